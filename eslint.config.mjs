@@ -1,0 +1,57 @@
+import js from '@eslint/js';
+import expo from 'eslint-config-expo/flat.js';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import globals from 'globals';
+import typescript from 'typescript-eslint';
+
+const tooling = ['**/dev/**', '**/tests/**', '**/bench/**'];
+const api = ['@keystand/api', '**/apps/api/**'];
+const mobile = ['@keystand/mobile', '**/apps/mobile/**'];
+const phoneCode = ['apps/mobile/**/*.{ts,tsx}', 'dev/app/**/*.{ts,tsx}'];
+
+/** Imports run one way; docs/architecture.md draws the layers. */
+const mayNotImport = (files, group) => ({
+  files,
+  rules: {
+    'no-restricted-imports': ['error', { patterns: [{ group, message: 'Imports run one way.' }] }],
+  },
+});
+
+export default defineConfig(
+  globalIgnores(['**/dist/', '**/.expo/', '**/android/', '**/ios/', '.data/', 'test-results/']),
+  { extends: [js.configs.recommended], ignores: phoneCode, languageOptions: { globals: globals.node } },
+  { files: ['**/*.{ts,tsx}'], extends: [typescript.configs.strict] },
+  {
+    files: phoneCode,
+    extends: [expo],
+    // tsc resolves and checks imports, platform twins included.
+    rules: Object.fromEntries(
+      [
+        'no-unresolved',
+        'namespace',
+        'default',
+        'export',
+        'no-named-as-default',
+        'no-named-as-default-member',
+      ].map((rule) => [`import/${rule}`, 'off']),
+    ),
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    rules: {
+      '@typescript-eslint/consistent-type-imports': ['error', { fixStyle: 'inline-type-imports' }],
+      '@typescript-eslint/no-unused-vars': ['error', { argsIgnorePattern: '^_', ignoreRestSiblings: true }],
+    },
+  },
+  mayNotImport(['packages/shared/**'], [...tooling, ...api, ...mobile, 'node:*']),
+  mayNotImport(['dev/**'], ['**/tests/**', '**/bench/**']),
+  mayNotImport(['apps/api/**'], [...tooling, ...mobile]),
+  mayNotImport(['apps/api/**/*.controller.ts'], [...tooling, ...mobile, '**/*.routes', '**/*.entity']),
+  mayNotImport(['apps/api/**/*.service.ts'], [...tooling, ...mobile, '**/*.routes', '**/*.controller']),
+  mayNotImport(['apps/mobile/**'], [...tooling, ...api]),
+  mayNotImport(['apps/mobile/src/features/**'], [...tooling, ...api, '@/app/**']),
+  mayNotImport(
+    ['apps/mobile/src/{components,lib,theme}/**'],
+    [...tooling, ...api, '@/app/**', '@/features/**'],
+  ),
+);

@@ -1,0 +1,3 @@
+import { defineMessages } from '../define-messages';
+
+export const claim = defineMessages({ en: {}, es: {} });

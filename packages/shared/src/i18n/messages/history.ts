@@ -1,0 +1,3 @@
+import { defineMessages } from '../define-messages';
+
+export const history = defineMessages({ en: {}, es: {} });

@@ -1,0 +1,3 @@
+import { defineMessages } from '../define-messages';
+
+export const signIn = defineMessages({ en: {}, es: {} });

@@ -1,0 +1,3 @@
+import { defineMessages } from '../define-messages';
+
+export const vehicle = defineMessages({ en: {}, es: {} });
