@@ -1,0 +1,142 @@
+import { z } from 'zod';
+import { endpoint, idParams } from '../endpoint';
+import { email, id } from '../fields';
+import { dutyInput, organisationInput, pin, profileInput, signInCode, userInput } from './inputs';
+import { driverSchema, organisationSchema, profileSchema, tokensSchema, userSchema } from './records';
+
+const refreshBody = z.object({ refreshToken: z.string().min(1).max(1000) });
+
+export const authEndpoints = {
+  requestCode: endpoint({
+    method: 'post',
+    path: '/auth/code',
+    access: 'public',
+    summary: 'E-mail a sign-in code',
+    body: z.object({ email }),
+    reply: z.null(),
+  }),
+  verify: endpoint({
+    method: 'post',
+    path: '/auth/verify',
+    access: 'public',
+    summary: 'Sign in with the code',
+    body: z.object({ email, code: signInCode }),
+    reply: tokensSchema.extend(profileSchema.shape),
+  }),
+  refresh: endpoint({
+    method: 'post',
+    path: '/auth/refresh',
+    access: 'public',
+    summary: 'Trade a refresh token for new tokens',
+    body: refreshBody,
+    reply: tokensSchema,
+  }),
+  signOut: endpoint({
+    method: 'post',
+    path: '/auth/sign-out',
+    access: 'public',
+    summary: 'End the session of a refresh token',
+    body: refreshBody,
+    reply: z.null(),
+  }),
+};
+
+export const organisationEndpoints = {
+  update: endpoint({
+    method: 'patch',
+    path: '/organisation',
+    access: 'manager',
+    summary: 'Change the organisation’s details',
+    body: organisationInput.partial(),
+    reply: organisationSchema,
+  }),
+};
+
+export const accountEndpoints = {
+  read: endpoint({
+    method: 'get',
+    path: '/users/me',
+    access: 'staff',
+    summary: 'The signed-in user and their organisation',
+    reply: profileSchema,
+  }),
+  update: endpoint({
+    method: 'patch',
+    path: '/users/me',
+    access: 'staff',
+    summary: 'Change your name or phone',
+    body: profileInput.partial(),
+    reply: userSchema,
+  }),
+  remove: endpoint({
+    method: 'delete',
+    path: '/users/me',
+    access: 'staff',
+    summary: 'Delete your account',
+    reply: z.null(),
+  }),
+  setPin: endpoint({
+    method: 'put',
+    path: '/users/me/pin',
+    access: 'manager',
+    summary: 'Set your approval PIN',
+    body: z.object({ pin }),
+    reply: z.null(),
+  }),
+};
+
+export const userEndpoints = {
+  list: endpoint({
+    method: 'get',
+    path: '/users',
+    access: 'manager',
+    summary: 'The organisation’s users',
+    reply: z.array(userSchema),
+  }),
+  create: endpoint({
+    method: 'post',
+    path: '/users',
+    access: 'manager',
+    summary: 'Add a user and e-mail an invitation',
+    status: 201,
+    body: userInput,
+    reply: userSchema,
+  }),
+  update: endpoint({
+    method: 'patch',
+    path: '/users/:id',
+    access: 'manager',
+    summary: 'Change a user',
+    params: idParams,
+    body: userInput.partial(),
+    reply: userSchema,
+  }),
+  remove: endpoint({
+    method: 'delete',
+    path: '/users/:id',
+    access: 'manager',
+    summary: 'Remove a user',
+    params: idParams,
+    reply: z.null(),
+  }),
+};
+
+export const driverEndpoints = {
+  list: endpoint({
+    method: 'get',
+    path: '/drivers',
+    access: 'staff',
+    summary: 'A site’s drivers; a driver gets only themself',
+    query: z.object({ siteId: id }),
+    reply: z.array(driverSchema),
+  }),
+  update: endpoint({
+    method: 'patch',
+    path: '/drivers/:id',
+    access: 'staff',
+    summary: 'Set duty and availability; a driver sets only their own',
+    params: idParams,
+    body: dutyInput,
+    reply: driverSchema,
+  }),
+};

@@ -1,0 +1,18 @@
+import { z } from 'zod';
+import { id, line, personName, requiredText } from '../fields';
+
+/** What a person types for an employee, at the desk or in Admin. */
+export const employeeDetails = z.object({
+  employeeCode: requiredText(64),
+  name: personName,
+  company: line.max(100).default(''),
+});
+export type EmployeeDetails = z.output<typeof employeeDetails>;
+
+export const employeeSchema = employeeDetails.extend({
+  id,
+  orgId: id,
+  qrPayload: z.string(),
+  verified: z.boolean().describe('False for someone first typed in at the desk'),
+});
+export type Employee = z.output<typeof employeeSchema>;

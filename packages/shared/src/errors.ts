@@ -1,0 +1,70 @@
+import type { Catalogue } from './i18n';
+
+export type ErrorCode = keyof Catalogue['errors'];
+
+export const errorStatus: Record<ErrorCode, number> = {
+  invalid: 400,
+  driver_required: 400,
+  place_required: 400,
+  unknown_zone: 400,
+  customer_type_not_taken: 400,
+  cash_short: 400,
+  not_an_image: 400,
+  approver_required: 400,
+  unauthenticated: 401,
+  wrong_code: 401,
+  bad_signature: 401,
+  forbidden: 403,
+  approval_refused: 403,
+  not_found: 404,
+  employee_not_found: 404,
+  stale_version: 409,
+  token_in_use: 409,
+  illegal_move: 409,
+  driver_unavailable: 409,
+  site_inactive: 409,
+  service_closed: 409,
+  payment_due: 409,
+  nothing_owed: 409,
+  quote_changed: 409,
+  already_exists: 409,
+  key_reused: 409,
+  too_many_photos: 409,
+  no_payee: 409,
+  email_in_use: 409,
+  employee_code_in_use: 409,
+  badge_in_use: 409,
+  has_open_vehicles: 409,
+  tariff_in_use: 409,
+  currency_fixed: 409,
+  last_manager: 409,
+  too_large: 413,
+  too_many_requests: 429,
+  pin_locked: 429,
+  internal: 500,
+  unavailable: 503,
+  mail_unavailable: 503,
+  photos_unavailable: 503,
+};
+
+/** A message for each refused field, or the figures behind a refusal, such as the right total. */
+export type ErrorDetails = Record<string, string | number>;
+
+/** A rule said no. The API turns it into a failure envelope. */
+export class Refusal extends Error {
+  constructor(
+    readonly code: ErrorCode,
+    readonly errors?: ErrorDetails,
+  ) {
+    super(code);
+  }
+}
+
+export interface Failure {
+  success: false;
+  code: ErrorCode;
+  message: string;
+  errors?: ErrorDetails;
+}
+
+export type Envelope<T> = { success: true; data: T } | Failure;

@@ -1,0 +1,42 @@
+import { z } from 'zod';
+import { endpoint } from './endpoint';
+import { day, id, line } from './fields';
+import { settlements } from './payments/records';
+import { problem } from './validation';
+import { vehicleSchema } from './vehicles/records';
+
+const term = line.max(100).optional();
+
+const historyFilter = z
+  .object({
+    siteId: id,
+    from: day.optional().describe('The first day, in the site’s time zone'),
+    to: day.optional().describe('The last day, included'),
+    token: term,
+    plate: term,
+    name: term,
+    method: z.enum(settlements).optional(),
+  })
+  .refine(({ from, to }) => !from || !to || from <= to, { path: ['to'], ...problem('invalid.dayOrder') });
+export type HistoryFilter = z.output<typeof historyFilter>;
+
+export const historyEndpoints = {
+  list: endpoint({
+    method: 'get',
+    path: '/vehicles/history',
+    access: 'desk',
+    summary:
+      'Handed-over vehicles, newest first. A token, or a term of one or two characters, matches as a prefix',
+    query: historyFilter.safeExtend({ cursor: z.string().max(100).optional() }),
+    reply: z.object({ items: z.array(vehicleSchema), nextCursor: z.string().nullable() }),
+  }),
+  export: endpoint({
+    method: 'get',
+    path: '/vehicles/history/export',
+    access: 'desk',
+    summary: 'The filtered History as CSV',
+    query: historyFilter,
+    media: 'text/csv',
+    reply: z.string(),
+  }),
+};

@@ -1,0 +1,30 @@
+import { z } from 'zod';
+import { customerTypes, tariffTermsSchema } from '../fees';
+import { id, requiredText } from '../fields';
+import { timeZoneName } from '../time';
+import { problem } from '../validation';
+
+export const zoneName = requiredText(30);
+
+export const siteInput = z.object({
+  name: requiredText(80),
+  zones: z
+    .array(zoneName)
+    .min(1)
+    .max(100)
+    .refine(
+      (zones) => new Set(zones.map((zone) => zone.toUpperCase())).size === zones.length,
+      problem('invalid.zoneTwice'),
+    ),
+  timezone: timeZoneName,
+  active: z.boolean().optional(),
+});
+
+export const tariffInput = tariffTermsSchema.extend({ name: requiredText(80).optional() });
+
+export const serviceInput = z.object({
+  siteId: id,
+  name: requiredText(80),
+  tariffId: id,
+  customerTypes: z.array(z.enum(customerTypes)).min(1).max(customerTypes.length),
+});

@@ -1,0 +1,22 @@
+import { sha256 } from '@noble/hashes/sha2.js';
+import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
+
+const isDigit = (codePoint: number) => /\p{Nd}/u.test(String.fromCodePoint(codePoint));
+
+/** Rewrites digits of any script as 0–9. Unicode lays each script's digits out in a run from zero. */
+export const asciiDigits = (text: string) =>
+  text.replace(/(?![0-9])\p{Nd}/gu, (digit) => {
+    const codePoint = digit.codePointAt(0) ?? 0;
+    let before = 0;
+    while (isDigit(codePoint - before - 1)) before++;
+    return String(before % 10);
+  });
+
+/** What searches compare: no case, accents or separators, and digits in one script. */
+export const searchKey = (text: string) =>
+  asciiDigits(text.normalize('NFKD'))
+    .toUpperCase()
+    .replace(/[\u0300-\u036f]|[^\p{L}\p{M}\p{N}]/gu, '')
+    .normalize('NFC');
+
+export const sha256Hex = (text: string) => bytesToHex(sha256(utf8ToBytes(text)));

@@ -1,0 +1,80 @@
+import { rawTimeZones } from '@vvo/tzdb';
+import { z } from 'zod';
+import { problem } from './validation';
+
+export const MINUTE_MS = 60_000;
+export const DAY_MINUTES = 24 * 60;
+export const DAY_MS = DAY_MINUTES * MINUTE_MS;
+
+export const msBetween = (from: string, to: string) => Date.parse(to) - Date.parse(from);
+export const addMs = (moment: string, ms: number) => new Date(Date.parse(moment) + ms).toISOString();
+export const latest = (a: string, b: string) => (a > b ? a : b);
+export const earliest = (a: string, b: string) => (a < b ? a : b);
+
+export const timeZones = rawTimeZones;
+
+const zoneNames = new Map(
+  ['UTC', ...rawTimeZones.flatMap(({ group }) => group)].map((name) => [name.toLowerCase(), name]),
+);
+
+export const timeZoneName = z
+  .string()
+  .overwrite((typed) => zoneNames.get(typed.trim().toLowerCase()) ?? typed)
+  .refine((name) => zoneNames.has(name.toLowerCase()), problem('invalid.timeZone'));
+
+const styles = {
+  time: { hour: 'numeric', minute: '2-digit' },
+  date: { year: 'numeric', month: 'short', day: 'numeric' },
+  dayAndTime: { month: 'short', day: 'numeric', hour: 'numeric', minute: '2-digit' },
+  dateAndTime: { year: 'numeric', month: 'short', day: 'numeric', hour: 'numeric', minute: '2-digit' },
+  digits: { year: 'numeric', month: '2-digit', day: '2-digit' },
+} satisfies Record<string, Intl.DateTimeFormatOptions>;
+
+export type TimeStyle = keyof typeof styles;
+
+/**
+ * Phones know some zones only by an older name (Asia/Calcutta, Europe/Kiev), so each name of the zone is
+ * tried. A phone that knows none shows UTC and says so.
+ */
+function createFormat(zone: string, locale: string, style: TimeStyle) {
+  const otherNames = rawTimeZones.find(({ group }) => group.includes(zone))?.group ?? [];
+  for (const timeZone of [zone, ...otherNames]) {
+    try {
+      return new Intl.DateTimeFormat(locale, { ...styles[style], timeZone });
+    } catch {
+      continue;
+    }
+  }
+  return new Intl.DateTimeFormat(locale, { ...styles[style], timeZone: 'UTC', timeZoneName: 'short' });
+}
+
+const formats = new Map<string, Intl.DateTimeFormat>();
+
+/** A moment as the clocks in a site's time zone showed it. */
+export function formatMoment(moment: string, zone: string, locale: string, style: TimeStyle = 'dateAndTime') {
+  const key = `${zone} ${locale} ${style}`;
+  const format = formats.get(key) ?? createFormat(zone, locale, style);
+  formats.set(key, format);
+  return format.format(new Date(moment));
+}
+
+/** The calendar day, `YYYY-MM-DD`, on which a moment falls in a time zone. */
+export const dayInZone = (moment: string, zone: string) =>
+  formatMoment(moment, zone, 'en-US', 'digits').replace(/^(\d\d)\/(\d\d)\/(\d{4}).*/, '$3-$1-$2');
+
+export const shiftDay = (day: string, days: number) => addMs(day, days * DAY_MS).slice(0, 10);
+
+/** `40 min`, `2 h 10 min` or `1 d 3 h`. The unit symbols read the same in every language we ship. */
+export function formatMinutes(minutes: number) {
+  const parts = [
+    [Math.floor(minutes / DAY_MINUTES), 'd'],
+    [Math.floor((minutes % DAY_MINUTES) / 60), 'h'],
+    [minutes % 60, 'min'],
+  ];
+  return (
+    parts
+      .filter(([count]) => count)
+      .flat()
+      .join(' ') || '0 min'
+  );
+}

@@ -1,0 +1,77 @@
+import { Refusal } from '../errors';
+import { tariffTermsSchema } from '../fees';
+import type { PricedService, Tariff } from '../sites/records';
+import { DAY_MS, earliest, msBetween } from '../time';
+import { checkCustomerType, detailFields, flagNewEmployee, type ResolvedDetails } from './details';
+import type { ClaimInput } from './inputs';
+import { begin, flagIf, type Outcome, record } from './outcome';
+import type { Vehicle } from './records';
+
+const OLD_CLAIM_MS = 7 * DAY_MS;
+
+export type Claim = ClaimInput & ResolvedDetails & { id: string; ticketSecret: string };
+
+/** The vehicle that a claim makes, with no checks: the phone draws its pending claims with this. */
+export function applyClaim(claim: Claim, tariff: Tariff, stamp: { byUserId: string; at: string }): Outcome {
+  const vehicle: Vehicle = {
+    id: claim.id,
+    siteId: claim.siteId,
+    serviceId: claim.serviceId,
+    version: 0,
+    ...detailFields(claim),
+    conditionNote: claim.conditionNote,
+    photoUrls: [],
+    ticketSecret: claim.ticketSecret,
+    state: 'claimed',
+    driverId: null,
+    location: null,
+    bay: null,
+    fetchStatus: null,
+    requestedByGuest: false,
+    claimedAt: stamp.at,
+    parkedAt: null,
+    releaseRequestedAt: null,
+    releaseCancelledAt: null,
+    atDeskAt: null,
+    handedOverAt: null,
+    lastEventAt: stamp.at,
+    tariffId: tariff.id,
+    tariff: tariffTermsSchema.parse(tariff),
+    billedMinutes: null,
+    feeMinor: null,
+    taxMinor: null,
+    totalMinor: null,
+    paidMinor: 0,
+    settlement: null,
+    paymentId: null,
+    skip: null,
+    createdBy: stamp.byUserId,
+  };
+  const claimed = flagNewEmployee(record(begin(vehicle, stamp), 'claim', {}), claim);
+  return claim.driverId
+    ? record(claimed, 'assign', { state: 'in_route', driverId: claim.driverId })
+    : claimed;
+}
+
+export interface ClaimFacts {
+  authorId: string;
+  now: string;
+  siteActive: boolean;
+  /** Undefined where the service has been deleted. */
+  service: Pick<PricedService, 'customerTypes' | 'tariff'> | undefined;
+  /** The driver that the claim names works at this site, and is on duty and available. */
+  driverAssignable: boolean;
+}
+
+/** A server's whole decision on a claim, but for the token's uniqueness, which its store enforces. */
+export function decideClaim(claim: Claim, facts: ClaimFacts): Outcome {
+  if (!facts.siteActive) throw new Refusal('site_inactive');
+  if (!facts.service) throw new Refusal('service_closed');
+  checkCustomerType(claim, facts.service.customerTypes);
+
+  const at = earliest(claim.occurredAt ?? facts.now, facts.now);
+  // The car is on site whoever drives it, so a driver who is no longer available leaves it as Claimed.
+  const kept = facts.driverAssignable ? claim : { ...claim, driverId: null };
+  const outcome = applyClaim(kept, facts.service.tariff, { byUserId: facts.authorId, at });
+  return flagIf(msBetween(at, facts.now) > OLD_CLAIM_MS, outcome, { kind: 'old_claim' });
+}

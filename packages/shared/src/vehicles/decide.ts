@@ -1,0 +1,73 @@
+import { Refusal } from '../errors';
+import type { CustomerType } from '../fees';
+import { billAt, pricingMoment } from '../payments/bill';
+import { checkCash } from '../payments/cash';
+import { earliest, latest, MINUTE_MS, msBetween } from '../time';
+import { applyCommand, type VehicleCommand } from './commands';
+import { checkCustomerType } from './details';
+import { type Actor, isPermitted, stateAfter } from './lifecycle';
+import { flagIf, type Outcome } from './outcome';
+import type { Vehicle } from './records';
+import { commandForTransition, type Transition } from './transition';
+
+/** Corrected clocks still differ a little, so only a larger step back counts as a jump. */
+const CLOCK_TOLERANCE_MS = 2 * MINUTE_MS;
+
+export interface CommandFacts {
+  /** Null for the guest. */
+  author: Actor | null;
+  now: string;
+  zones: string[];
+  customerTypes: CustomerType[];
+  /** The driver that the command names works at this site, and is on duty and available. */
+  driverAssignable: boolean;
+}
+
+export interface CommandRequest {
+  command: VehicleCommand | Transition;
+  /** Left out for cash and for a fetch's progress, which are true whatever else has happened. */
+  expectedVersion?: number;
+  occurredAt?: string;
+}
+
+/** The phone's time for an event, kept between the vehicle's last event and now. */
+export const eventTime = (vehicle: Vehicle, occurredAt: string | undefined, now: string) =>
+  latest(earliest(occurredAt ?? now, now), vehicle.lastEventAt);
+
+function checkCommand(vehicle: Vehicle, command: VehicleCommand, facts: CommandFacts, at: string) {
+  const { author } = facts;
+  if (author && !isPermitted(author, command.action, vehicle)) throw new Refusal('forbidden');
+  if (command.action === 'take_cash') return checkCash(vehicle, command, at);
+  if (!stateAfter(command.action, vehicle)) throw new Refusal('illegal_move');
+
+  if ('driverId' in command && command.driverId) {
+    if (author?.role === 'driver' && command.driverId !== author.id) throw new Refusal('forbidden');
+    if (!facts.driverAssignable) throw new Refusal('driver_unavailable');
+  }
+  if ('location' in command && !facts.zones.includes(command.location)) throw new Refusal('unknown_zone');
+  if (command.action === 'correct' && command.details.customerType !== vehicle.customerType) {
+    checkCustomerType(command.details, facts.customerTypes);
+  }
+  if (command.action === 'hand_over') {
+    const { totalMinor, owedMinor } = billAt(vehicle, pricingMoment(vehicle, command.startedAt, at));
+    if (owedMinor > 0) throw new Refusal('payment_due', { totalMinor, owedMinor });
+  }
+}
+
+/** The whole decision on a command: it throws a `Refusal`, or returns what to store. */
+export function decideCommand(vehicle: Vehicle, request: CommandRequest, facts: CommandFacts): Outcome {
+  const { expectedVersion, occurredAt } = request;
+  if (expectedVersion !== undefined && expectedVersion !== vehicle.version)
+    throw new Refusal('stale_version');
+
+  const named = 'to' in request.command ? commandForTransition(vehicle, request.command) : request.command;
+  const command = named.action === 'take_cash' ? { ...named, occurredAt } : named;
+  const at = eventTime(vehicle, occurredAt, facts.now);
+  checkCommand(vehicle, command, facts, at);
+
+  // A phone that names the current version has seen the last event; any other has at least seen the claim.
+  const lastSeenAt = expectedVersion === undefined ? vehicle.claimedAt : vehicle.lastEventAt;
+  const clockJumped = occurredAt !== undefined && msBetween(occurredAt, lastSeenAt) > CLOCK_TOLERANCE_MS;
+  const outcome = applyCommand(vehicle, command, { byUserId: facts.author?.id ?? null, at });
+  return flagIf(clockJumped, outcome, { kind: 'clock_jump' });
+}

@@ -1,0 +1,58 @@
+import type { EmployeeDetails } from '../employees/records';
+import { Refusal } from '../errors';
+import type { CustomerType } from '../fees';
+import { billAt } from '../payments/bill';
+import type { VehicleDetails } from './inputs';
+import { flagIf, type Outcome, record } from './outcome';
+
+/**
+ * Details whose employee has been looked up: `employee` holds the name and company that go on the vehicle.
+ * `newEmployee` says that the look-up found nobody, so the person was added unverified.
+ */
+export type ResolvedDetails = VehicleDetails & { employee?: EmployeeDetails | null; newEmployee?: boolean };
+
+export function detailFields(details: ResolvedDetails) {
+  const { token, plate, make, colour, keyHook, customerType } = details;
+  const visitor = customerType === 'visitor' ? details : null;
+  const staff = customerType === 'employee' ? details : null;
+  return {
+    token,
+    plate,
+    make,
+    colour,
+    keyHook,
+    customerType,
+    visitorName: visitor?.visitorName ?? null,
+    visitorPhone: visitor?.visitorPhone ?? null,
+    employeeId: staff?.employeeId ?? null,
+    employeeCode: staff?.employee?.employeeCode ?? null,
+    employeeName: staff?.employee?.name ?? null,
+    employeeCompany: staff?.employee?.company ?? null,
+  };
+}
+
+export function checkCustomerType({ customerType }: VehicleDetails, taken: CustomerType[]) {
+  if (!taken.includes(customerType)) throw new Refusal('customer_type_not_taken');
+}
+
+export const flagNewEmployee = (outcome: Outcome, details: ResolvedDetails) =>
+  flagIf(details.newEmployee === true, outcome, { kind: 'unverified_employee' });
+
+export function correct(outcome: Outcome, details: ResolvedDetails): Outcome {
+  const before = outcome.vehicle;
+  const fields = detailFields(details);
+  const changed = (Object.keys(fields) as (keyof typeof fields)[]).filter(
+    (name) => fields[name] !== before[name],
+  );
+  const corrected = record(outcome, 'correct', fields, {
+    changed,
+    ...(changed.includes('token') && { previousToken: before.token }),
+    ...(changed.includes('plate') && { previousPlate: before.plate }),
+  });
+  // The customer type picks the rate, so a change is flagged even while grace makes both prices zero.
+  return flagIf(changed.includes('customerType'), flagNewEmployee(corrected, details), {
+    kind: 'price_changed',
+    amountMinor: billAt(corrected.vehicle, outcome.stamp.at).totalMinor,
+    expectedMinor: billAt(before, outcome.stamp.at).totalMinor,
+  });
+}

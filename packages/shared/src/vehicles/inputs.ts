@@ -1,0 +1,77 @@
+import { z } from 'zod';
+import { employeeDetails } from '../employees/records';
+import { customerTypes } from '../fees';
+import { id, instant, line, optionalPhone, optionalText, requiredText } from '../fields';
+import { zoneName } from '../sites/inputs';
+import { asciiDigits, searchKey } from '../text';
+import { problem } from '../validation';
+import { vehicleStates } from './records';
+
+const MAX_PLATE_LENGTH = 12;
+const lengthOf = (text: string) => [...text].length;
+
+export const token = z
+  .string()
+  .overwrite((typed) => asciiDigits(typed.normalize('NFKC')).trim().toUpperCase())
+  .refine((tidy) => /^[A-Z0-9]{1,8}$/.test(tidy), problem('invalid.token'));
+
+export const plate = line
+  .toUpperCase()
+  .overwrite((typed) =>
+    lengthOf(typed) > MAX_PLATE_LENGTH ? typed.replace(/[^\p{L}\p{M}\p{N}]/gu, '') : typed,
+  )
+  .refine(
+    (tidy) => lengthOf(tidy) >= 2 && lengthOf(tidy) <= MAX_PLATE_LENGTH && searchKey(tidy) !== '',
+    problem('invalid.plate'),
+  );
+
+export const placeInput = z.object({ location: zoneName, bay: requiredText(10) });
+
+/** The car and its customer: what a claim takes and a correction replaces. Extend it with `safeExtend`. */
+export const vehicleDetailsInput = z
+  .object({
+    token,
+    plate,
+    make: line.max(40).default(''),
+    colour: line.max(30).default(''),
+    keyHook: optionalText(8),
+    customerType: z.enum(customerTypes),
+    visitorName: optionalText(100),
+    visitorPhone: optionalPhone,
+    employeeId: id.nullish(),
+    employee: employeeDetails.nullish().describe('Manual entry, in place of `employeeId`'),
+  })
+  .refine((details) => details.customerType !== 'visitor' || details.visitorName, {
+    path: ['visitorName'],
+    ...problem('invalid.nameRequired'),
+  })
+  .refine((details) => details.customerType !== 'employee' || details.employeeId || details.employee, {
+    path: ['employeeId'],
+    ...problem('invalid.employeeRequired'),
+  });
+export type VehicleDetails = z.output<typeof vehicleDetailsInput>;
+
+export const ticketSecret = z.string().regex(/^[\w-]{22,64}$/);
+
+export const timed = { occurredAt: instant.optional() };
+export const versioned = { ...timed, expectedVersion: z.int32().min(0) };
+
+export const claimInput = vehicleDetailsInput.safeExtend({
+  ...timed,
+  id: id.optional(),
+  siteId: id,
+  serviceId: id,
+  driverId: id.nullish(),
+  conditionNote: optionalText(300),
+  ticketSecret: ticketSecret.optional().describe('Random; lets a phone issue the guest’s ticket offline'),
+});
+export type ClaimInput = z.output<typeof claimInput>;
+
+export const transitionInput = z.object({
+  ...versioned,
+  ...placeInput.partial().shape,
+  to: z.enum(vehicleStates),
+  driverId: id.nullish(),
+  startedAt: instant.optional().describe('For a handover: when the fee was frozen'),
+});
+export type TransitionInput = z.output<typeof transitionInput>;

@@ -1,0 +1,143 @@
+import { z } from 'zod';
+import { customerTypes, tariffTermsSchema } from '../fees';
+import { id, instant, minor } from '../fields';
+import { paymentMethods, paymentSchema, settlements, skipReasons } from '../payments/records';
+
+export const openStates = ['claimed', 'in_route', 'parked', 'release_requested'] as const;
+export const vehicleStates = [...openStates, 'handed_over'] as const;
+export type OpenState = (typeof openStates)[number];
+export type VehicleState = (typeof vehicleStates)[number];
+
+export const fetchStatuses = ['on_its_way', 'at_desk'] as const;
+export const earlyReturnReasons = ['guest_returned', 'mistaken_claim'] as const;
+export type EarlyReturnReason = (typeof earlyReturnReasons)[number];
+
+const text = z.string().nullable();
+
+export const vehicleSchema = z.object({
+  id,
+  siteId: id,
+  serviceId: id,
+  version: z.int(),
+  token: z.string(),
+  plate: z.string(),
+  make: z.string(),
+  colour: z.string(),
+  keyHook: text,
+  conditionNote: text,
+  customerType: z.enum(customerTypes),
+  visitorName: text,
+  visitorPhone: text.describe('Null for drivers'),
+  employeeId: id.nullable(),
+  employeeCode: text,
+  employeeName: text,
+  employeeCompany: text,
+  photoUrls: z.array(z.string()).describe('Paths on this server; add `?size=thumb` for a thumbnail'),
+  ticketSecret: text.describe('The last part of the guest’s link; null for drivers'),
+  state: z.enum(vehicleStates),
+  driverId: id.nullable().describe('Who parks it or, once its release is requested, who fetches it'),
+  location: text,
+  bay: text,
+  fetchStatus: z.enum(fetchStatuses).nullable(),
+  requestedByGuest: z.boolean(),
+  claimedAt: instant,
+  parkedAt: instant.nullable(),
+  releaseRequestedAt: instant.nullable(),
+  releaseCancelledAt: instant.nullable(),
+  atDeskAt: instant.nullable(),
+  handedOverAt: instant.nullable(),
+  lastEventAt: instant,
+  tariffId: id,
+  tariff: tariffTermsSchema,
+  billedMinutes: z.int().nullable(),
+  feeMinor: minor.nullable(),
+  taxMinor: minor.nullable(),
+  totalMinor: minor.nullable(),
+  paidMinor: minor.describe('All the money received for this stay'),
+  settlement: z.enum(settlements).nullable(),
+  paymentId: id.nullable(),
+  skip: z
+    .object({
+      reason: z.enum(skipReasons),
+      note: z.string(),
+      approvedBy: id,
+      at: instant,
+      waivedMinor: minor,
+    })
+    .nullable(),
+  createdBy: id,
+});
+export type Vehicle = z.output<typeof vehicleSchema>;
+
+export const eventKinds = [
+  'claim',
+  'assign',
+  'park',
+  'move',
+  'request_release',
+  'assign_fetcher',
+  'cancel_release',
+  'start_fetch',
+  'arrive',
+  'correct',
+  'early_return',
+  'payment',
+  'skip',
+  'hand_over',
+] as const;
+
+export const stateEventSchema = z.object({
+  id: z.string(),
+  vehicleId: id,
+  kind: z.enum(eventKinds),
+  from: z.enum(vehicleStates).nullable(),
+  to: z.enum(vehicleStates),
+  byUserId: id.nullable().describe('Null for the guest’s request and the bank’s confirmation'),
+  driverId: id.nullable().describe('The driver that this event gave the vehicle to'),
+  at: instant,
+  recordedAt: instant.describe('When the server heard of it'),
+  detail: z
+    .object({
+      location: z.string(),
+      bay: z.string(),
+      method: z.enum(paymentMethods),
+      amountMinor: minor,
+      offline: z.boolean(),
+      reason: z.enum(earlyReturnReasons),
+      changed: z.array(z.string()).describe('The corrected fields'),
+      previousToken: z.string(),
+      previousPlate: z.string(),
+    })
+    .partial(),
+});
+export type StateEvent = z.output<typeof stateEventSchema>;
+
+export const photoStages = ['claim', 'parking', 'handover'] as const;
+export type PhotoStage = (typeof photoStages)[number];
+export const MAX_PHOTOS_PER_STAGE = 8;
+
+export const photoSchema = z.object({
+  id,
+  url: z.string(),
+  stage: z.enum(photoStages),
+  takenBy: id,
+  takenAt: instant,
+});
+export type Photo = z.output<typeof photoSchema>;
+
+export const photoUrl = (vehicleId: string, photoId: string) => `/vehicles/${vehicleId}/photos/${photoId}`;
+export const ticketUrl = (publicUrl: string, ticketSecret: string) => `${publicUrl}/t/${ticketSecret}`;
+
+export const vehicleDetailSchema = vehicleSchema.extend({
+  events: z.array(stateEventSchema),
+  payments: z.array(paymentSchema).describe('Empty for drivers'),
+  photos: z.array(photoSchema),
+  people: z
+    .record(z.string(), z.string())
+    .describe('The name behind each user id here; deleted accounts are left out'),
+  ticketUrl: text,
+});
+export type VehicleDetail = z.output<typeof vehicleDetailSchema>;
+
+export const customerName = (vehicle: Pick<Vehicle, 'visitorName' | 'employeeName'>) =>
+  vehicle.visitorName ?? vehicle.employeeName ?? '';

@@ -1,0 +1,36 @@
+import { searchKey } from '../text';
+import { type Actor, isOnBoard, type Standing } from './lifecycle';
+import { customerName, type Vehicle } from './records';
+
+/** Work that a driver has in hand: a car on its way to a bay or back to the desk. */
+export const isActiveJob = (vehicle: Standing) =>
+  vehicle.driverId !== null && vehicle.state !== 'parked' && isOnBoard(vehicle);
+
+export const isUnassignedJob = ({ state, driverId, fetchStatus }: Standing) =>
+  driverId === null && (state === 'claimed' || (state === 'release_requested' && fetchStatus === null));
+
+/** Within a site, the desk sees every vehicle, and a driver their own and those that nobody has. */
+export const canSee = (viewer: Actor, vehicle: Standing) =>
+  viewer.role !== 'driver' ||
+  isUnassignedJob(vehicle) ||
+  (vehicle.driverId === viewer.id && isOnBoard(vehicle));
+
+/** The one view per role that shapes replies and streams alike. */
+export const vehicleFor = ({ role }: Pick<Actor, 'role'>, vehicle: Vehicle): Vehicle =>
+  role === 'driver' ? { ...vehicle, visitorPhone: null, ticketSecret: null } : vehicle;
+
+/** Photos change no version and are never removed, so they break the tie between two copies. */
+export const isNewer = (copy: Vehicle, held: Vehicle) =>
+  copy.version === held.version ? copy.photoUrls.length > held.photoUrls.length : copy.version > held.version;
+
+/** A vehicle matches a search when this includes the `searchKey` of what was typed. */
+export const vehicleSearchText = (vehicle: Vehicle) =>
+  [
+    vehicle.token,
+    vehicle.plate,
+    customerName(vehicle),
+    vehicle.colour + vehicle.make,
+    `${vehicle.location ?? ''}${vehicle.bay ?? ''}`,
+  ]
+    .map(searchKey)
+    .join(' ');
