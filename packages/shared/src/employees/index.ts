@@ -1,1 +1,5 @@
+export * from './badges';
+export * from './directory';
+export * from './endpoints';
+export * from './inputs';
 export * from './records';

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { id, line, personName, requiredText } from '../fields';
+import { asciiDigits } from '../text';
 
 /** What a person types for an employee, at the desk or in Admin. */
 export const employeeDetails = z.object({
@@ -16,3 +17,6 @@ export const employeeSchema = employeeDetails.extend({
   verified: z.boolean().describe('False for someone first typed in at the desk'),
 });
 export type Employee = z.output<typeof employeeSchema>;
+
+/** Two codes name the same employee when their keys are equal. Leading zeros and separators count. */
+export const employeeCodeKey = (code: string) => asciiDigits(code.normalize('NFKC')).trim().toUpperCase();

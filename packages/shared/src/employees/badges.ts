@@ -1,0 +1,16 @@
+import { z } from 'zod';
+import { sha256Hex } from '../text';
+import { problem } from '../validation';
+
+/** Scanners add a newline and files change line endings. Case and leading zeros are part of a badge. */
+const tidyBadge = (payload: string) => payload.replace(/\r\n?/g, '\n').trim();
+
+export const badgePayload = z
+  .string()
+  .overwrite(tidyBadge)
+  .max(2000)
+  .refine((payload) => !payload.includes('\0') && !/\p{Cs}/u.test(payload), problem('invalid.characters'));
+
+/** What desk phones hold in place of a badge, so that a phone's storage cannot be printed as badges. */
+export const badgeHash = (orgId: string, payload: string) =>
+  sha256Hex(`${orgId}:${tidyBadge(payload)}`).slice(0, 16);
