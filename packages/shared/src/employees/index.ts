@@ -3,3 +3,4 @@ export * from './directory';
 export * from './endpoints';
 export * from './inputs';
 export * from './records';
+export * from './roster';
