@@ -1,0 +1,56 @@
+import { useTranslation } from 'react-i18next';
+import { create } from 'zustand';
+import { Button } from './button';
+import { Sheet } from './sheet';
+import { Text } from './text';
+
+interface Question {
+  title: string;
+  message?: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  /** The action loses something, so its button is red. */
+  danger?: boolean;
+}
+
+const useAsked = create<{ question?: Question; resolve?: (confirmed: boolean) => void }>(() => ({}));
+
+function answer(confirmed: boolean) {
+  useAsked.getState().resolve?.(confirmed);
+  useAsked.setState({}, true);
+}
+
+/** Asks in a sheet. Closing it any other way than by its confirm button answers no. */
+export function confirm(question: Question): Promise<boolean> {
+  answer(false);
+  return new Promise((resolve) => useAsked.setState({ question, resolve }));
+}
+
+export function ConfirmHost() {
+  const { t } = useTranslation();
+  const { question } = useAsked();
+  if (!question) return null;
+  return (
+    <Sheet
+      open
+      title={question.title}
+      onClose={() => answer(false)}
+      footer={
+        <>
+          <Button
+            label={question.confirmLabel}
+            variant={question.danger ? 'danger' : 'primary'}
+            onPress={() => answer(true)}
+          />
+          <Button
+            label={question.cancelLabel ?? t('common.cancel')}
+            variant="secondary"
+            onPress={() => answer(false)}
+          />
+        </>
+      }
+    >
+      {!!question.message && <Text colour="muted">{question.message}</Text>}
+    </Sheet>
+  );
+}

@@ -1,0 +1,32 @@
+import { useTranslation } from 'react-i18next';
+import { Button } from './button';
+import { EmptyState } from './empty-state';
+
+interface ErrorStateProps {
+  error?: unknown;
+  /** The phone knows that it has no connection, so nothing was tried. */
+  offline?: boolean;
+  onRetry: () => unknown;
+}
+
+export function ErrorState({ error, offline, onRetry }: ErrorStateProps) {
+  const { t } = useTranslation();
+  const retry = <Button label={t('common.retry')} icon="refresh" variant="secondary" onPress={onRetry} />;
+  return offline ? (
+    <EmptyState
+      icon="cloud-offline-outline"
+      tone="warning"
+      title={t('common.noConnection')}
+      hint={t('common.offlineHint')}
+      action={retry}
+    />
+  ) : (
+    <EmptyState
+      icon="alert-circle-outline"
+      tone="danger"
+      title={t('common.loadFailed')}
+      hint={error instanceof Error ? error.message : undefined}
+      action={retry}
+    />
+  );
+}

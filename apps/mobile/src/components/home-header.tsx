@@ -1,0 +1,47 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { makeStyles, useTheme } from '@/theme';
+import { Wordmark } from './wordmark';
+
+interface HomeHeaderProps {
+  /** Icon buttons, before the avatar. */
+  actions?: ReactNode;
+  /** Sits under the site chip. */
+  children?: ReactNode;
+}
+
+export function HomeHeader({ actions, children }: HomeHeaderProps) {
+  const { gradients, space } = useTheme();
+  const styles = useStyles();
+  const { top } = useSafeAreaInsets();
+  return (
+    <LinearGradient
+      colors={gradients.header}
+      start={{ x: 0, y: 0 }}
+      end={{ x: 1, y: 1 }}
+      style={[styles.header, { paddingTop: top + space.xs }]}
+    >
+      <View style={styles.row}>
+        <View style={styles.brand}>
+          <Wordmark />
+        </View>
+        {actions}
+      </View>
+      {children}
+    </LinearGradient>
+  );
+}
+
+const useStyles = makeStyles(({ radius, shadow, space }) => ({
+  header: {
+    paddingHorizontal: space.md,
+    paddingBottom: space.xs,
+    borderBottomLeftRadius: radius.header,
+    borderBottomRightRadius: radius.header,
+    boxShadow: shadow,
+  },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  brand: { flex: 1 },
+}));

@@ -1,0 +1,41 @@
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { makeStyles, useTheme, type Tone } from '@/theme';
+import { Icon, type IconName } from './icon';
+import { Text } from './text';
+
+interface PillProps {
+  label: string;
+  tone?: Tone;
+  icon?: IconName;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Pill({ label, tone = 'neutral', icon, style }: PillProps) {
+  const tint = useTheme().tints[tone];
+  const styles = useStyles();
+  return (
+    <View style={[styles.hug, style]}>
+      <View style={[styles.pill, { backgroundColor: tint.background }]}>
+        {icon && <Icon name={icon} tone={tone} size={15} />}
+        <Text variant="tag" numberOfLines={1} style={[styles.label, { color: tint.text }]}>
+          {label}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ radius, space }) => ({
+  // Keeps the pill as wide as its word in a column and as tall as its word in a row.
+  hug: { flexDirection: 'row', alignItems: 'center', flexShrink: 1 },
+  pill: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    flexShrink: 1,
+    gap: space.xxs,
+    paddingHorizontal: 10,
+    paddingVertical: space.xxs,
+    borderRadius: radius.round,
+  },
+  label: { flexShrink: 1 },
+}));

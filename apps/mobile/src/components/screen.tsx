@@ -1,0 +1,68 @@
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { makeStyles, useTheme } from '@/theme';
+import { PageTitle } from './page-title';
+import { ScreenHeader, type ScreenHeaderProps } from './screen-header';
+
+interface ScreenProps extends ScreenHeaderProps {
+  /** Replaces the inner header, as `HomeHeader` does. */
+  header?: ReactNode;
+  /** `false` for a body that scrolls itself, such as a list. It then fills the screen, with no padding. */
+  scroll?: boolean;
+  width?: 'form' | 'wide' | 'full';
+  /** Stays at the bottom, above the keyboard. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+export function Screen({ header, scroll = true, width = 'form', footer, children, ...heading }: ScreenProps) {
+  const { space } = useTheme();
+  const styles = useStyles();
+  const { bottom, left, right } = useSafeAreaInsets();
+  const [footerHeight, setFooterHeight] = useState(0);
+  const column = [styles.column, styles[width]];
+  const clearance = footer ? 0 : bottom;
+
+  return (
+    <View role="main" style={[styles.page, { paddingLeft: left, paddingRight: right }]}>
+      <PageTitle title={heading.title} />
+      {header ?? <ScreenHeader {...heading} />}
+      {scroll ? (
+        <KeyboardAwareScrollView
+          bottomOffset={(footer ? footerHeight : 0) + space.xxl}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.scrolled, { paddingBottom: clearance }]}
+        >
+          <View style={[column, styles.padded]}>{children}</View>
+        </KeyboardAwareScrollView>
+      ) : (
+        <View style={[column, styles.fill, { paddingBottom: clearance }]}>{children}</View>
+      )}
+      {footer && (
+        <KeyboardStickyView offset={{ opened: bottom }} style={[styles.footer, { paddingBottom: bottom }]}>
+          <View
+            style={[styles.column, styles.form, styles.actions]}
+            onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+          >
+            {footer}
+          </View>
+        </KeyboardStickyView>
+      )}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colours, size, space }) => ({
+  page: { flex: 1, backgroundColor: colours.page },
+  column: { width: '100%', alignSelf: 'center' },
+  form: { maxWidth: size.form },
+  wide: { maxWidth: size.wide },
+  full: {},
+  fill: { flex: 1 },
+  scrolled: { flexGrow: 1 },
+  padded: { flexGrow: 1, gap: space.md, padding: space.md },
+  footer: { borderTopWidth: 1, borderColor: colours.divider, backgroundColor: colours.card },
+  actions: { gap: space.xs, paddingHorizontal: space.md, paddingVertical: space.sm },
+}));

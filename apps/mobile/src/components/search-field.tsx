@@ -1,0 +1,56 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TextInput, View, type StyleProp, type ViewStyle } from 'react-native';
+import { makeStyles, useTheme } from '@/theme';
+import { useFieldStyles } from './field';
+import { Icon } from './icon';
+import { IconButton } from './icon-button';
+
+interface SearchFieldProps {
+  label: string;
+  value: string;
+  onChangeText: (text: string) => void;
+  placeholder?: string;
+  autoFocus?: boolean;
+  maxLength?: number;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function SearchField({ label, placeholder = label, style, ...input }: SearchFieldProps) {
+  const { t } = useTranslation();
+  const { colours, dark } = useTheme();
+  const field = useFieldStyles();
+  const styles = useStyles();
+  const [focused, setFocused] = useState(false);
+  return (
+    <View style={[field.box, styles.box, focused && field.focused, style]}>
+      <Icon name="search-outline" colour="muted" />
+      <TextInput
+        {...input}
+        role="searchbox"
+        aria-label={label}
+        placeholder={placeholder}
+        placeholderTextColor={colours.placeholder}
+        keyboardAppearance={dark ? 'dark' : 'light'}
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="search"
+        onFocus={() => setFocused(true)}
+        onBlur={() => setFocused(false)}
+        style={field.input}
+      />
+      {input.value !== '' && (
+        <IconButton
+          icon="close-circle"
+          variant="plain"
+          label={t('common.clear')}
+          onPress={() => input.onChangeText('')}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colours }) => ({
+  box: { minHeight: 48, paddingRight: 2, borderColor: colours.border },
+}));

@@ -1,0 +1,61 @@
+import { useState, type ReactNode, type Ref } from 'react';
+import { TextInput, View, type TextInputProps } from 'react-native';
+import { makeStyles, useTheme } from '@/theme';
+import { Field, useFieldStyles, type FieldProps } from './field';
+import { Icon, type IconName } from './icon';
+
+export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'> {
+  icon?: IconName;
+  trailing?: ReactNode;
+  /** Large type in the display face, for tokens, codes and money. */
+  display?: boolean;
+  ref?: Ref<TextInput>;
+}
+
+export function TextField({
+  label,
+  hideLabel,
+  error,
+  hint,
+  style,
+  icon,
+  trailing,
+  display,
+  ...input
+}: TextFieldProps) {
+  const { colours, dark } = useTheme();
+  const field = useFieldStyles();
+  const styles = useStyles();
+  const [focused, setFocused] = useState(false);
+  return (
+    <Field label={label} hideLabel={hideLabel} error={error} hint={hint} style={style}>
+      <View style={[field.box, focused && field.focused, !!error && field.invalid]}>
+        {icon && <Icon name={icon} colour="muted" />}
+        <TextInput
+          aria-label={label}
+          aria-invalid={!!error}
+          placeholderTextColor={colours.placeholder}
+          keyboardAppearance={dark ? 'dark' : 'light'}
+          autoCorrect={!!input.multiline}
+          {...input}
+          onFocus={(event) => {
+            setFocused(true);
+            input.onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setFocused(false);
+            input.onBlur?.(event);
+          }}
+          style={[field.input, display && styles.display, input.multiline && styles.multiline]}
+        />
+        {trailing && <View style={styles.trailing}>{trailing}</View>}
+      </View>
+    </Field>
+  );
+}
+
+const useStyles = makeStyles(({ size, space, type }) => ({
+  display: { fontFamily: type.title.fontFamily, fontSize: type.title.fontSize, letterSpacing: 1 },
+  multiline: { minHeight: 92, paddingVertical: 14, textAlignVertical: 'top' },
+  trailing: { minWidth: size.touch, alignItems: 'center', marginRight: -space.xs },
+}));

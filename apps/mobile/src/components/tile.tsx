@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { makeStyles, useTheme, type Tone } from '@/theme';
+import { CountBadge } from './count-badge';
+import type { IconName } from './icon';
+import { IconCircle } from './icon-circle';
+import { Text } from './text';
+import { Touchable } from './touchable';
+
+interface TileProps {
+  icon: IconName;
+  title: string;
+  subtitle?: string;
+  count?: number;
+  tone?: Tone;
+  onPress: () => unknown;
+}
+
+export function Tile({ icon, title, subtitle, count, tone = 'accent', onPress }: TileProps) {
+  const { tints } = useTheme();
+  const styles = useStyles();
+  return (
+    <Touchable onPress={() => onPress()} style={[styles.tile, { borderColor: tints[tone].border }]}>
+      <IconCircle name={icon} tone={tone} size={48} />
+      <View>
+        <Text variant="heading">{title}</Text>
+        {!!subtitle && (
+          <Text variant="caption" colour="muted">
+            {subtitle}
+          </Text>
+        )}
+      </View>
+      <CountBadge count={count} style={styles.count} />
+    </Touchable>
+  );
+}
+
+/** Lays tiles out in as many columns as fit. */
+export function TileGrid({ children }: { children: ReactNode }) {
+  return <View style={useStyles().grid}>{children}</View>;
+}
+
+const useStyles = makeStyles(({ colours, radius, shadow, space, textScale }) => ({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  tile: {
+    flexGrow: 1,
+    width: 150 * textScale,
+    gap: space.sm,
+    padding: space.md,
+    borderRadius: radius.tile,
+    borderWidth: 1.5,
+    backgroundColor: colours.card,
+    boxShadow: shadow,
+  },
+  count: { position: 'absolute', top: space.md, right: space.md },
+}));

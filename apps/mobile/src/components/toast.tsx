@@ -1,0 +1,79 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { create } from 'zustand';
+import { makeStyles, useTheme } from '@/theme';
+import { Icon } from './icon';
+import { Text } from './text';
+
+const kinds = {
+  success: { icon: 'checkmark-circle', colour: 'success', shownMs: 3000 },
+  info: { icon: 'information-circle', colour: 'link', shownMs: 4000 },
+  error: { icon: 'alert-circle', colour: 'danger', shownMs: 6000 },
+} as const;
+
+const useToast = create<{ shown?: { message: string; kind: keyof typeof kinds } }>(() => ({}));
+
+/** A passing message that needs no tap and blocks none. */
+export function toast(message: string, kind: keyof typeof kinds = 'success') {
+  useToast.setState({ shown: { message, kind } });
+  AccessibilityInfo.announceForAccessibility(message);
+}
+
+export function ToastHost() {
+  const { shown } = useToast();
+  const { reducedMotion } = useTheme();
+  const styles = useStyles();
+  const { top } = useSafeAreaInsets();
+
+  useEffect(() => {
+    if (!shown) return;
+    const timer = setTimeout(() => useToast.setState({}, true), kinds[shown.kind].shownMs);
+    return () => clearTimeout(timer);
+  }, [shown]);
+
+  if (!shown) return null;
+  const { icon, colour } = kinds[shown.kind];
+  return (
+    <View style={[styles.place, { top }]}>
+      <Animated.View
+        role="status"
+        entering={reducedMotion ? undefined : FadeIn.duration(120)}
+        style={styles.toast}
+      >
+        <Icon name={icon} colour={colour} size={24} />
+        <Text variant="label" style={styles.message}>
+          {shown.message}
+        </Text>
+      </Animated.View>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colours, radius, raisedShadow, size, space }) => ({
+  place: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    flexDirection: 'row',
+    justifyContent: 'center',
+    padding: space.xs,
+    pointerEvents: 'none',
+  },
+  toast: {
+    maxWidth: size.form,
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    borderRadius: radius.panel,
+    borderWidth: 1,
+    borderColor: colours.border,
+    backgroundColor: colours.card,
+    boxShadow: raisedShadow,
+  },
+  message: { flexShrink: 1 },
+}));

@@ -1,0 +1,39 @@
+import { File, Paths } from 'expo-file-system';
+import { printAsync, printToFileAsync } from 'expo-print';
+import { shareAsync } from 'expo-sharing';
+import { Platform, Share } from 'react-native';
+
+/** Names come from sites and plates, which may hold characters that a path cannot. */
+function freshCacheFile(name: string) {
+  const file = new File(Paths.cache, name.replace(/[^\p{L}\p{N}._-]+/gu, '-'));
+  if (file.exists) file.delete();
+  return file;
+}
+
+export async function printHtml(html: string): Promise<void> {
+  try {
+    await printAsync({ html });
+  } catch (error) {
+    // iOS rejects when the user closes the print dialog, which is no failure.
+    if ((error as { code?: string }).code !== 'ERR_PRINT_INCOMPLETE') throw error;
+  }
+}
+
+/** `name` has no extension. */
+export async function shareHtmlAsPdf(html: string, name: string): Promise<void> {
+  const { uri } = await printToFileAsync({ html });
+  const file = freshCacheFile(`${name}.pdf`);
+  await new File(uri).move(file);
+  await shareAsync(file.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
+}
+
+export async function shareTextFile(name: string, text: string, mimeType: string): Promise<void> {
+  const file = freshCacheFile(name);
+  file.create();
+  file.write(text);
+  await shareAsync(file.uri, { mimeType });
+}
+
+export async function shareLink(url: string): Promise<void> {
+  await Share.share(Platform.OS === 'ios' ? { url } : { message: url });
+}

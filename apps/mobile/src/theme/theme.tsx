@@ -1,0 +1,48 @@
+import { createContext, use, useMemo, type ReactNode } from 'react';
+import { StyleSheet, useColorScheme } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { usePreferences } from '@/lib/preferences';
+import { palettes } from './colours';
+import { radius, size, space } from './metrics';
+import { textScales, typography } from './typography';
+
+const buildTheme = (dark: boolean, textScale: number, reducedMotion: boolean) => ({
+  ...palettes[dark ? 'dark' : 'light'],
+  type: typography(textScale),
+  space,
+  radius,
+  size,
+  dark,
+  textScale,
+  reducedMotion,
+});
+
+export type Theme = ReturnType<typeof buildTheme>;
+export type Colour = keyof Theme['colours'];
+
+const ThemeContext = createContext(buildTheme(false, 1, false));
+
+export function ThemeProvider({ children }: { children: ReactNode }) {
+  const preferences = usePreferences();
+  const systemScheme = useColorScheme();
+  const dark = (preferences.theme === 'system' ? systemScheme : preferences.theme) === 'dark';
+  const textScale = textScales[preferences.textSize];
+  const reducedMotion = useReducedMotion() || preferences.reducedMotion;
+  const theme = useMemo(() => buildTheme(dark, textScale, reducedMotion), [dark, textScale, reducedMotion]);
+  return <ThemeContext value={theme}>{children}</ThemeContext>;
+}
+
+export const useTheme = () => use(ThemeContext);
+
+/** Returns a hook whose style sheet is built once per theme, however many components call it. */
+export function makeStyles<T extends StyleSheet.NamedStyles<T>>(build: (theme: Theme) => T) {
+  const sheets = new WeakMap<Theme, T>();
+  const sheetFor = (theme: Theme) => {
+    const sheet = sheets.get(theme) ?? StyleSheet.create(build(theme));
+    sheets.set(theme, sheet);
+    return sheet;
+  };
+  return function useStyles() {
+    return sheetFor(useTheme());
+  };
+}
