@@ -1,7 +1,8 @@
+import { i18n } from '@keystand/shared';
 import { useTranslation } from 'react-i18next';
 import { create } from 'zustand';
 import { Button } from './button';
-import { Sheet } from './sheet';
+import { SheetFrame } from './sheet-frame';
 import { Text } from './text';
 
 interface Question {
@@ -26,13 +27,21 @@ export function confirm(question: Question): Promise<boolean> {
   return new Promise((resolve) => useAsked.setState({ question, resolve }));
 }
 
+export const confirmDiscard = () =>
+  confirm({
+    title: i18n.t('common.discard.title'),
+    message: i18n.t('common.discard.message'),
+    confirmLabel: i18n.t('common.discard.confirm'),
+    cancelLabel: i18n.t('common.discard.cancel'),
+    danger: true,
+  });
+
 export function ConfirmHost() {
   const { t } = useTranslation();
   const { question } = useAsked();
   if (!question) return null;
   return (
-    <Sheet
-      open
+    <SheetFrame
       title={question.title}
       onClose={() => answer(false)}
       footer={
@@ -51,6 +60,6 @@ export function ConfirmHost() {
       }
     >
       {!!question.message && <Text colour="muted">{question.message}</Text>}
-    </Sheet>
+    </SheetFrame>
   );
 }

@@ -1,3 +1,4 @@
+import { searchKey } from '@keystand/shared';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -26,16 +27,10 @@ interface PickerSheetProps<Value> {
 const SEARCH_FROM = 8;
 const MOST_SHOWN = 40;
 
-const fold = (text: string) =>
-  text
-    .normalize('NFD')
-    .replace(/[^\p{L}\p{N}]/gu, '')
-    .toLowerCase();
-
 function matching<Value>(options: readonly PickerOption<Value>[], search: string) {
-  const words = search.split(/\s+/).map(fold);
+  const words = search.split(/\s+/).map(searchKey);
   return options.filter(({ label, subtitle = '', keywords = '' }) => {
-    const text = fold(label + subtitle + keywords);
+    const text = searchKey(label + subtitle + keywords);
     return words.every((word) => text.includes(word));
   });
 }

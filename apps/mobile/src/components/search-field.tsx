@@ -1,10 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput, View, type StyleProp, type ViewStyle } from 'react-native';
-import { makeStyles, useTheme } from '@/theme';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { makeStyles } from '@/theme';
 import { useFieldStyles } from './field';
 import { Icon } from './icon';
 import { IconButton } from './icon-button';
+import { Input } from './input';
 
 interface SearchFieldProps {
   label: string;
@@ -18,20 +19,17 @@ interface SearchFieldProps {
 
 export function SearchField({ label, placeholder = label, style, ...input }: SearchFieldProps) {
   const { t } = useTranslation();
-  const { colours, dark } = useTheme();
   const field = useFieldStyles();
   const styles = useStyles();
   const [focused, setFocused] = useState(false);
   return (
     <View style={[field.box, styles.box, focused && field.focused, style]}>
       <Icon name="search-outline" colour="muted" />
-      <TextInput
+      <Input
         {...input}
         role="searchbox"
         aria-label={label}
         placeholder={placeholder}
-        placeholderTextColor={colours.placeholder}
-        keyboardAppearance={dark ? 'dark' : 'light'}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"

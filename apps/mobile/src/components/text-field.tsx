@@ -1,8 +1,9 @@
 import { useState, type ReactNode, type Ref } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
-import { makeStyles, useTheme } from '@/theme';
+import { View, type TextInput, type TextInputProps } from 'react-native';
+import { makeStyles } from '@/theme';
 import { Field, useFieldStyles, type FieldProps } from './field';
 import { Icon, type IconName } from './icon';
+import { Input } from './input';
 
 export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'> {
   icon?: IconName;
@@ -23,7 +24,6 @@ export function TextField({
   display,
   ...input
 }: TextFieldProps) {
-  const { colours, dark } = useTheme();
   const field = useFieldStyles();
   const styles = useStyles();
   const [focused, setFocused] = useState(false);
@@ -31,11 +31,9 @@ export function TextField({
     <Field label={label} hideLabel={hideLabel} error={error} hint={hint} style={style}>
       <View style={[field.box, focused && field.focused, !!error && field.invalid]}>
         {icon && <Icon name={icon} colour="muted" />}
-        <TextInput
+        <Input
           aria-label={label}
           aria-invalid={!!error}
-          placeholderTextColor={colours.placeholder}
-          keyboardAppearance={dark ? 'dark' : 'light'}
           autoCorrect={!!input.multiline}
           {...input}
           onFocus={(event) => {

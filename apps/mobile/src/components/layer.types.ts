@@ -1,0 +1,9 @@
+import type { ReactNode } from 'react';
+
+export interface LayerProps {
+  label: string;
+  /** Called for Android's back button and for Escape. */
+  onClose: () => void;
+  /** On a phone these see the root's contexts, not the screen's: hand route params and forms in as props. */
+  children: ReactNode;
+}

@@ -1,0 +1,120 @@
+import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
+import { useRef, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View, useWindowDimensions } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { makeStyles, useTheme } from '@/theme';
+import { IconButton } from './icon-button';
+import { Layer } from './layer';
+import { Text } from './text';
+
+export interface SheetFrameProps {
+  onClose: () => void;
+  title: string;
+  /** Stays under the title while the rest scrolls. */
+  header?: ReactNode;
+  footer?: ReactNode;
+  children?: ReactNode;
+}
+
+const slide = { duration: 180 };
+/** The handle, and a strip of the screen behind. */
+const HEADROOM = 48;
+
+/** An open sheet: as tall as its content, up to the room left above the keyboard. */
+export function SheetFrame({ onClose, title, header, footer, children }: SheetFrameProps) {
+  const { t } = useTranslation();
+  const { reducedMotion } = useTheme();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const keyboard = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
+  const maxHeight = useWindowDimensions().height - keyboard - insets.top - HEADROOM;
+  const sheet = useRef<BottomSheet>(null);
+
+  function swipedAway() {
+    onClose();
+    // The owner may keep it open, to ask about typed text.
+    requestAnimationFrame(() => sheet.current?.expand());
+  }
+
+  return (
+    <Layer label={title} onClose={onClose}>
+      <View
+        style={[StyleSheet.absoluteFill, styles.scrim]}
+        onStartShouldSetResponder={() => true}
+        onResponderRelease={() => onClose()}
+      />
+      <View style={[styles.column, { marginBottom: keyboard }]}>
+        <BottomSheet
+          ref={sheet}
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          animateOnMount={!reducedMotion}
+          animationConfigs={slide}
+          backgroundComponent={null}
+          handleComponent={Handle}
+          enableContentPanningGesture={false}
+          enableOverDrag={false}
+          enablePanDownToClose
+          onClose={swipedAway}
+          style={styles.sheet}
+        >
+          <BottomSheetView style={{ maxHeight, paddingBottom: keyboard ? 0 : insets.bottom }}>
+            <View style={styles.heading}>
+              <Text role="heading" aria-level={2} variant="title" style={styles.title}>
+                {title}
+              </Text>
+              <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+            </View>
+            {header && <View style={styles.header}>{header}</View>}
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
+              {children}
+            </ScrollView>
+            {footer && <View style={styles.footer}>{footer}</View>}
+          </BottomSheetView>
+        </BottomSheet>
+      </View>
+    </Layer>
+  );
+}
+
+function Handle() {
+  return <View style={useStyles().handle} />;
+}
+
+const useStyles = makeStyles(({ colours, radius, size, space }) => ({
+  scrim: { flex: 1, backgroundColor: colours.scrim },
+  column: { flex: 1, width: '100%', maxWidth: size.form, alignSelf: 'center', pointerEvents: 'box-none' },
+  sheet: {
+    borderTopLeftRadius: radius.panel,
+    borderTopRightRadius: radius.panel,
+    backgroundColor: colours.card,
+  },
+  handle: {
+    alignSelf: 'center',
+    width: 40,
+    height: 4,
+    margin: 10,
+    borderRadius: 2,
+    backgroundColor: colours.border,
+  },
+  heading: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingBottom: space.xs,
+  },
+  title: { flex: 1 },
+  header: { paddingHorizontal: space.lg, paddingVertical: space.xxs },
+  body: { gap: space.md, padding: space.lg, paddingTop: space.xs },
+  footer: {
+    gap: space.xs,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+    borderTopWidth: 1,
+    borderColor: colours.divider,
+  },
+}));
