@@ -1,1 +1,5 @@
-export {};
+export * from './car-words';
+export * from './endpoints';
+export * from './known-cars';
+export * from './makes';
+export * from './tokens';
