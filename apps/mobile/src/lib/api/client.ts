@@ -1,0 +1,67 @@
+import { authEndpoints, type Endpoint, type EndpointInput, type Reply, type Tokens } from '@keystand/shared';
+import { ApiError, hasCode } from './api-error';
+import type { RequestOptions, Transport } from './transport';
+
+export type Credentials = Tokens & { userId: string };
+
+export interface CredentialStore {
+  read(): Promise<Credentials | null>;
+  write(credentials: Credentials | null): Promise<void>;
+}
+
+export type Api = <E extends Endpoint>(
+  endpoint: E,
+  input: EndpointInput<E>,
+  options?: RequestOptions,
+) => Promise<Reply<E>>;
+
+interface ClientPorts {
+  transport: Transport;
+  credentials: CredentialStore;
+  /** The server refused the refresh token. */
+  onSessionEnded(): void;
+}
+
+/** Calls endpoints as the signed-in user, refreshing the access token when it has expired. */
+export function createClient({ transport, credentials, onSessionEnded }: ClientPorts): Api {
+  let renewal: Promise<Credentials | null> | undefined;
+
+  async function renew(expired: Credentials) {
+    const isReplaced = async () => (await credentials.read())?.refreshToken !== expired.refreshToken;
+    if (await isReplaced()) return credentials.read();
+    try {
+      const body = { refreshToken: expired.refreshToken };
+      const tokens = await transport(authEndpoints.refresh, { body }, {});
+      if (!(await isReplaced())) await credentials.write({ ...tokens, userId: expired.userId });
+    } catch (error) {
+      if (!hasCode(error, 'unauthenticated')) throw error;
+      if (!(await isReplaced())) {
+        await credentials.write(null);
+        onSessionEnded();
+      }
+    }
+    return credentials.read();
+  }
+
+  return async (endpoint, input, options = {}) => {
+    if (endpoint.access === 'public') return transport(endpoint, input, options);
+
+    const caller = await credentials.read();
+    if (!caller) throw new ApiError('unauthenticated');
+
+    // A request belongs to whoever made it: the next user neither repeats it nor sees its reply.
+    const ofCaller = (current: Credentials | null) => {
+      if (current?.userId !== caller.userId) throw new ApiError('unauthenticated');
+      return current;
+    };
+    const send = ({ accessToken }: Credentials) => transport(endpoint, input, { ...options, accessToken });
+
+    const reply = await send(caller).catch(async (error: unknown) => {
+      if (!hasCode(error, 'unauthenticated')) throw error;
+      renewal ??= renew(caller).finally(() => (renewal = undefined));
+      return send(ofCaller(await renewal));
+    });
+    ofCaller(await credentials.read());
+    return reply;
+  };
+}

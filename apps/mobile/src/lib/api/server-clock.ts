@@ -1,0 +1,21 @@
+import { createStore } from 'zustand/vanilla';
+
+/** The phone's clock, corrected by how far it was from the server's when they last spoke. */
+export function createServerClock(phoneNow: () => number = () => Date.now()) {
+  const store = createStore(() => ({ offsetMs: 0 }));
+
+  return {
+    store,
+    phoneNow,
+    now: () => new Date(phoneNow() + store.getState().offsetMs).toISOString(),
+
+    /** The server read its clock between `sentAt` and now. The offset moves only as far as that proves it wrong. */
+    observe(serverMs: number, sentAt: number) {
+      const held = store.getState().offsetMs;
+      const offsetMs = Math.max(Math.min(held, serverMs - sentAt), serverMs - phoneNow());
+      if (offsetMs !== held) store.setState({ offsetMs });
+    },
+  };
+}
+
+export type ServerClock = ReturnType<typeof createServerClock>;

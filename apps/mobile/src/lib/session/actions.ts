@@ -1,0 +1,67 @@
+import { accountEndpoints, authEndpoints, type ChangedTopic, siteEndpoints } from '@keystand/shared';
+import { replaceEqualDeep } from '@tanstack/react-query';
+import { api, queryClient } from '../api';
+import { credentials } from '../api/credentials';
+import { coalesced } from '../serial';
+import { createSignal } from '../signal';
+import { wipeCaches } from '../storage/cache';
+import { activeService, signedOut, useSession } from './store';
+
+const signOuts = createSignal();
+export const changes = createSignal<[topic: ChangedTopic]>();
+
+/** For a feature that holds a user's data in memory. Stored caches are wiped without it. */
+export const onSignOut = signOuts.on;
+
+/** Calls back when the server's copy has changed, or may have while the phone was out of touch. */
+export const onChanged = (topic: ChangedTopic, listener: () => unknown) =>
+  changes.on((changed) => changed === topic && listener());
+
+export const requestCode = (email: string) => api(authEndpoints.requestCode, { body: { email } });
+
+export async function signIn(email: string, code: string) {
+  const { accessToken, refreshToken, ...profile } = await api(authEndpoints.verify, {
+    body: { email, code },
+  });
+  await credentials.write({ accessToken, refreshToken, userId: profile.user.id });
+  useSession.setState({ ...signedOut, status: 'signed_in', profile });
+}
+
+/** Forgets the user and all that was cached for them. Their queue stays. */
+export async function forgetUser() {
+  useSession.setState(signedOut);
+  signOuts.emit();
+  queryClient.clear();
+  await wipeCaches();
+}
+
+export async function signOut() {
+  const ending = await credentials.read();
+  await credentials.write(null);
+  await forgetUser();
+  if (!ending) return;
+  // With no signal the token is only forgotten here, and expires on the server in its own time.
+  api(authEndpoints.signOut, { body: { refreshToken: ending.refreshToken } }).catch(() => undefined);
+}
+
+export const selectService = (siteId: string, serviceId: string) =>
+  useSession.setState({ siteId, serviceId });
+
+/** Loads the sites again. A failure keeps the last ones and sets `sitesError`. */
+export const refreshSites = coalesced(async () => {
+  try {
+    const loaded = await api(siteEndpoints.list, {});
+    useSession.setState((session) => {
+      const next = { ...session, sites: replaceEqualDeep(session.sites, loaded), sitesError: null };
+      return activeService(next) ? next : { ...next, siteId: null, serviceId: null };
+    });
+  } catch (sitesError) {
+    if (useSession.getState().profile) useSession.setState({ sitesError });
+  }
+});
+
+/** Loads the user and their organisation again. A failure keeps the last ones. */
+export const refreshProfile = coalesced(async () => {
+  const loaded = await api(accountEndpoints.read, {}).catch(() => undefined);
+  if (loaded) useSession.setState(({ profile }) => ({ profile: replaceEqualDeep(profile, loaded) }));
+});

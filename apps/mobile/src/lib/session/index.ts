@@ -1,0 +1,12 @@
+export {
+  onChanged,
+  onSignOut,
+  refreshProfile,
+  refreshSites,
+  requestCode,
+  selectService,
+  signIn,
+  signOut,
+} from './actions';
+export { useActiveService, useActiveSite, useProfile, useStand, useUser } from './hooks';
+export { useSession } from './store';

@@ -1,0 +1,47 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { clock } from '../api/connection';
+import { credentials } from '../api/credentials';
+import { onOtherTabWrite } from '../storage/other-tabs';
+import { forgetUser } from './actions';
+import { type Session, signedOut, useSession } from './store';
+
+const SESSION_KEY = 'keystand.session';
+const CLOCK_KEY = 'keystand.clock';
+
+const read = <T>(key: string): Promise<T | null> =>
+  AsyncStorage.getItem(key)
+    .then((json) => JSON.parse(json ?? 'null'))
+    .catch(() => null);
+
+// Both can be had again from the server, so full storage must not stop the work.
+const write = (key: string, value: unknown) =>
+  AsyncStorage.setItem(key, JSON.stringify(value)).catch(() => undefined);
+
+async function storedSession(): Promise<Session> {
+  const [session, tokens] = await Promise.all([
+    read<Session>(SESSION_KEY),
+    credentials.read().catch(() => null),
+  ]);
+  return tokens && session?.profile?.user.id === tokens.userId ? session : signedOut;
+}
+
+/** Tabs of one browser share their tokens, so they sign in and out together. */
+async function followOtherTab(key: string) {
+  if (key !== SESSION_KEY) return;
+  const stored = await storedSession();
+  const { profile } = useSession.getState();
+  if (stored.profile?.user.id === profile?.user.id) return;
+  if (profile) await forgetUser();
+  useSession.setState(stored);
+}
+
+/** Opens the last session and clock offset with no network, and stores both from then on. */
+export async function restoreSession() {
+  const [session, offsetMs] = await Promise.all([storedSession(), read<number>(CLOCK_KEY)]);
+  clock.store.setState({ offsetMs: offsetMs ?? 0 });
+  useSession.setState(session);
+
+  clock.store.subscribe((next) => write(CLOCK_KEY, next.offsetMs));
+  useSession.subscribe((next) => write(SESSION_KEY, { ...next, sitesError: null }));
+  onOtherTabWrite(followOtherTab);
+}

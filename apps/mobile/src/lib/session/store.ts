@@ -1,0 +1,28 @@
+import type { Profile, SiteWithServices } from '@keystand/shared';
+import { create } from 'zustand';
+
+export interface Session {
+  status: 'loading' | 'signed_out' | 'signed_in';
+  profile: Profile | null;
+  /** Null until they have been loaded once. */
+  sites: SiteWithServices[] | null;
+  sitesError: unknown;
+  siteId: string | null;
+  serviceId: string | null;
+}
+
+export const signedOut: Session = {
+  status: 'signed_out',
+  profile: null,
+  sites: null,
+  sitesError: null,
+  siteId: null,
+  serviceId: null,
+};
+
+export const useSession = create<Session>(() => ({ ...signedOut, status: 'loading' }));
+
+export const activeSite = ({ sites, siteId }: Session) => sites?.find(({ id }) => id === siteId);
+
+export const activeService = (session: Session) =>
+  activeSite(session)?.services.find(({ id }) => id === session.serviceId);

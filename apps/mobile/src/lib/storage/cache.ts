@@ -1,0 +1,22 @@
+import { ApiError } from '../api/api-error';
+import { openFolder } from './folder';
+import type { Cache } from './types';
+
+const folder = openFolder('caches', 'durable');
+
+/** JSON of any size. One that cannot be read counts as empty; one that cannot be written throws `storage_full`. */
+export function createCache<T>(name: string): Cache<T> {
+  const fileName = `${name.replace(/[^\w-]/g, '_')}.json`;
+  return {
+    read: () =>
+      folder
+        .readText(fileName)
+        .then((json) => (json ? (JSON.parse(json) as T) : undefined))
+        .catch(() => undefined),
+    write: (value) =>
+      folder.write(fileName, JSON.stringify(value)).catch(() => Promise.reject(new ApiError('storage_full'))),
+    remove: () => folder.remove(fileName),
+  };
+}
+
+export const wipeCaches = () => folder.keepNewest(0);
