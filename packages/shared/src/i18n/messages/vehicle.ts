@@ -6,7 +6,7 @@ export const vehicle = defineMessages({
     title: 'Vehicle detail',
     token: 'Token {{token}}',
     gone: 'This vehicle is not available',
-    goneHint: 'It belongs to another site, or another driver has it.',
+    goneHint: 'It has left, belongs to another site, or is with another driver.',
     home: 'Go to Home',
     action: {
       assign: 'Assign driver',
@@ -53,7 +53,11 @@ export const vehicle = defineMessages({
     place: 'Zone/bay',
     driver: 'Driver',
     service: 'Service',
+    arrived: 'Arrived',
+    left: 'Left',
     call: 'Call {{phone}}',
+    cannotCall: 'This device cannot make calls',
+    elsewhere: 'This vehicle is at another site. Switch to that site to work on it.',
     fee: {
       tax: 'Tax ({{rate}}%)',
       taxIncluded: 'Tax ({{rate}}%, included)',
@@ -116,7 +120,7 @@ export const vehicle = defineMessages({
     title: 'Detalle del vehículo',
     token: 'Ficha {{token}}',
     gone: 'Este vehículo no está disponible',
-    goneHint: 'Es de otra sede o lo tiene otro conductor.',
+    goneHint: 'Ya salió, es de otra sede o lo tiene otro conductor.',
     home: 'Ir al inicio',
     action: {
       assign: 'Asignar conductor',
@@ -163,7 +167,11 @@ export const vehicle = defineMessages({
     place: 'Zona/plaza',
     driver: 'Conductor',
     service: 'Servicio',
+    arrived: 'Llegada',
+    left: 'Salida',
     call: 'Llamar al {{phone}}',
+    cannotCall: 'Este dispositivo no puede hacer llamadas',
+    elsewhere: 'Este vehículo está en otra sede. Cambia a esa sede para atenderlo.',
     fee: {
       tax: 'Impuesto ({{rate}} %)',
       taxIncluded: 'Impuesto ({{rate}} %, incluido)',
