@@ -4,6 +4,7 @@ export type ErrorCode = keyof Catalogue['errors'];
 
 export const errorStatus: Record<ErrorCode, number> = {
   invalid: 400,
+  unreadable: 400,
   driver_required: 400,
   place_required: 400,
   unknown_zone: 400,

@@ -4,6 +4,7 @@ import { defineMessages } from '../define-messages';
 export const errors = defineMessages({
   en: {
     invalid: 'Check the details and try again',
+    unreadable: 'The request is malformed and could not be read',
     driver_required: 'Pick a driver',
     place_required: 'Pick a zone and enter the bay',
     unknown_zone: 'This site has no such zone',
@@ -48,6 +49,7 @@ export const errors = defineMessages({
   },
   es: {
     invalid: 'Revisa los datos e inténtalo de nuevo',
+    unreadable: 'La solicitud está mal formada y no se pudo leer',
     driver_required: 'Elige un conductor',
     place_required: 'Elige una zona y escribe la plaza',
     unknown_zone: 'Esta sede no tiene esa zona',

@@ -9,6 +9,7 @@ export { evidence } from './evidence';
 export { guest } from './guest';
 export { help } from './help';
 export { history } from './history';
+export { historyExport } from './history-export';
 export { invalid } from './invalid';
 export { mail } from './mail';
 export { payment } from './payment';

@@ -1,0 +1,7 @@
+import { Accounts } from './1799280000000-accounts';
+import { Employees } from './1799280001000-employees';
+import { Stays } from './1799280002000-stays';
+import { Payments } from './1799280003000-payments';
+import { Books } from './1799280004000-books';
+
+export const migrations = [Accounts, Employees, Stays, Payments, Books];

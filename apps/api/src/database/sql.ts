@@ -1,0 +1,31 @@
+import type { EntitySchema, EntitySchemaColumnOptions } from 'typeorm';
+
+// SQL drawn from the entities, for the paths where building entity objects costs more than the query.
+
+const columnsOf = <Row>(entity: EntitySchema<Row>, wanted: (column: EntitySchemaColumnOptions) => boolean) =>
+  Object.entries<EntitySchemaColumnOptions | undefined>(entity.options.columns)
+    .filter(([, column]) => column && wanted(column))
+    .map(([name]) => name);
+
+const quoted = (names: string[], prefix = '') => names.map((name) => `${prefix}"${name}"`).join(', ');
+
+/** The columns that a repository would read. */
+export const selectList = <Row>(entity: EntitySchema<Row>, alias: string) =>
+  quoted(
+    columnsOf(entity, ({ select }) => select !== false),
+    `${alias}.`,
+  );
+
+/** Inserts the rows in a JSON array. The statement ends in its FROM clause, so a WHERE may follow. */
+export function insertFromJson<Row>(entity: EntitySchema<Row>, parameter: string) {
+  const table = entity.options.tableName;
+  const columns = quoted(columnsOf(entity, ({ generated }) => !generated));
+  return `INSERT INTO ${table} (${columns}) SELECT ${columns} FROM json_populate_recordset(NULL::${table}, ${parameter})`;
+}
+
+/** Sets the named columns from a JSON object. The row is `target` to the WHERE that must follow. */
+export function updateFromJson<Row>(entity: EntitySchema<Row>, names: string[], parameter: string) {
+  const table = entity.options.tableName;
+  return `UPDATE ${table} target SET (${quoted(names)}) = ROW(${quoted(names, 'source.')})
+    FROM json_populate_record(NULL::${table}, ${parameter}) source`;
+}

@@ -1,0 +1,40 @@
+import { randomBytes, randomUUID } from 'node:crypto';
+import { Refusal, type ResolvedDetails, type VehicleDetails } from '@keystand/shared';
+import { IsNull, Raw } from 'typeorm';
+import type { Context } from '../../shared/context';
+import { EmployeeEntity, type EmployeeRow } from './employees.entity';
+
+/**
+ * Looks up the employee that a claim names. A typed code that nobody has yields a `newEmployee`, unverified,
+ * for the caller to store with the claim.
+ */
+export async function resolveEmployee(
+  { db }: Context,
+  orgId: string,
+  details: VehicleDetails,
+): Promise<{ details: ResolvedDetails; newEmployee?: EmployeeRow }> {
+  if (details.customerType !== 'employee') return { details };
+  const { employeeId, employee: typed } = details;
+  const found = await db.manager.findOneBy(
+    EmployeeEntity,
+    employeeId
+      ? { orgId, id: employeeId }
+      : {
+          orgId,
+          archivedAt: IsNull(),
+          employeeCode: Raw((column) => `upper(${column}) = upper(:code)`, { code: typed?.employeeCode }),
+        },
+  );
+  if (found) return { details: { ...details, employeeId: found.id, employee: found } };
+  if (employeeId || !typed) throw new Refusal('employee_not_found');
+
+  const newEmployee = {
+    ...typed,
+    id: randomUUID(),
+    orgId,
+    qrPayload: randomBytes(16).toString('base64url'),
+    verified: false,
+    archivedAt: null,
+  };
+  return { details: { ...details, employeeId: newEmployee.id, newEmployee: true }, newEmployee };
+}

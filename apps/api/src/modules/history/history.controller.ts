@@ -1,0 +1,16 @@
+import { pipeline } from 'node:stream/promises';
+import { type historyEndpoints, translator } from '@keystand/shared';
+import type { Handler } from '../../shared/http/route';
+import { historyCsv } from './history-export.service';
+import { findHistorySite, listHistory } from './history.service';
+
+export const list: Handler<typeof historyEndpoints.list> = async ({ user, query }, context) =>
+  listHistory(context, await findHistorySite(context, user, query.siteId), query);
+
+export const exportCsv: Handler<typeof historyEndpoints.export> = async (
+  { user, query, language, res },
+  context,
+) => {
+  const site = await findHistorySite(context, user, query.siteId);
+  await pipeline(historyCsv(context, site, query, translator(language)), res.attachment('history.csv'));
+};

@@ -1,0 +1,68 @@
+import { type HistoryFilter, id, instant, Refusal, searchKey, type Vehicle } from '@keystand/shared';
+import { z } from 'zod';
+import { selectList } from '../../database/sql';
+import { type Requester, requireSite } from '../../shared/access';
+import type { Context } from '../../shared/context';
+import { SiteEntity, type SiteRow } from '../sites/sites.entity';
+import { VehicleEntity } from '../vehicles/vehicles.entity';
+
+const PAGE_SIZE = 50;
+
+/** A trigram index cannot find fewer than three characters in the middle of a text. */
+const MIN_SUBSTRING = 3;
+
+const cursorParts = z.tuple([instant, id]);
+const cursorAfter = (vehicle: Vehicle) =>
+  Buffer.from(`${vehicle.handedOverAt} ${vehicle.id}`).toString('base64url');
+
+function readCursor(cursor: string) {
+  const { data } = cursorParts.safeParse(Buffer.from(cursor, 'base64url').toString().split(' '));
+  if (!data) throw new Refusal('invalid');
+  return { cursorAt: data[0], cursorId: data[1] };
+}
+
+export async function findHistorySite({ db }: Context, user: Requester, siteId: string) {
+  requireSite(user, siteId);
+  return db.manager.findOneByOrFail(SiteEntity, { id: siteId });
+}
+
+export async function listHistory(
+  { db }: Context,
+  site: SiteRow,
+  filter: HistoryFilter & { cursor?: string },
+  pageSize = PAGE_SIZE,
+) {
+  const { from, to, method, cursor } = filter;
+  // Keys hold letters and digits alone, so nothing in them is special to LIKE.
+  const [token, plate, name] = [filter.token, filter.plate, filter.name].map(
+    (term) => term && (searchKey(term) || '-'),
+  );
+  const query = db
+    .createQueryBuilder(VehicleEntity, 'vehicle')
+    .select(selectList(VehicleEntity, 'vehicle'))
+    .where('"siteId" = :siteId AND "handedOverAt" IS NOT NULL', { siteId: site.id, zone: site.timezone })
+    .orderBy({ '"handedOverAt"': 'DESC', 'vehicle.id': 'DESC' })
+    .limit(pageSize + 1);
+
+  if (from) query.andWhere('"handedOverAt" >= CAST(:from AS timestamp) AT TIME ZONE :zone', { from });
+  if (to)
+    query.andWhere(`"handedOverAt" < (CAST(:to AS timestamp) + interval '1 day') AT TIME ZONE :zone`, { to });
+  if (method) query.andWhere('settlement = :method', { method });
+  if (token) query.andWhere('token LIKE :token', { token: `${token}%` });
+  if (plate)
+    query.andWhere('"plateKey" LIKE :plate', {
+      plate: plate.length < MIN_SUBSTRING ? `${plate}%` : `%${plate}%`,
+    });
+  if (name && name.length >= MIN_SUBSTRING) query.andWhere('"nameKey" LIKE :name', { name: `%${name}%` });
+  else if (name)
+    query.andWhere('("nameKey" LIKE :name OR "nameKey" LIKE :surname)', {
+      name: `${name}%`,
+      surname: `% ${name}%`,
+    });
+  if (cursor) query.andWhere('("handedOverAt", id) < (:cursorAt, :cursorId)', readCursor(cursor));
+
+  const rows = await query.getRawMany<Vehicle>();
+  const items = rows.slice(0, pageSize);
+  const last = items.at(-1);
+  return { items, nextCursor: last && rows.length > pageSize ? cursorAfter(last) : null };
+}

@@ -1,0 +1,16 @@
+import type { Organisation } from '@keystand/shared';
+import { EntitySchema } from 'typeorm';
+import { moment, nullable, primaryId, text } from '../../database/columns';
+
+export const OrganisationEntity = new EntitySchema<Organisation>({
+  name: 'Organisation',
+  tableName: 'organisations',
+  columns: {
+    id: primaryId,
+    name: text,
+    currency: text,
+    taxId: nullable(text),
+    language: text,
+    createdAt: moment,
+  },
+});

@@ -1,0 +1,102 @@
+import { customerName, flagIf, type Outcome, searchKey, type Vehicle } from '@keystand/shared';
+import type { EntitySchema } from 'typeorm';
+import { insertFromJson, updateFromJson } from '../../database/sql';
+import { type Change, CHANNEL } from '../../shared/change-feed';
+import type { Context } from '../../shared/context';
+import { EmployeeEntity, type EmployeeRow } from '../employees/employees.entity';
+import { PaymentEntity } from '../payments/payments.entity';
+import { PhotoEntity, type PhotoRow } from '../photos/photos.entity';
+import { FlagEntity } from '../review/review.entity';
+import type { Origin } from './origin';
+import { CommandEntity, StateEventEntity, VehicleEntity, type VehicleRow } from './vehicles.entity';
+
+export interface Decision extends Outcome {
+  /** The payment is already stored, and this settles it. */
+  paymentExists?: true;
+  photo?: PhotoRow;
+  /** Someone typed in at the desk, who is added only if the claim is. */
+  newEmployee?: EmployeeRow;
+}
+
+/** The name's key is followed by that of its last word, so that a short search finds surnames too. */
+function vehicleRow(vehicle: Vehicle): VehicleRow {
+  const name = customerName(vehicle);
+  const nameKey = `${searchKey(name)} ${searchKey(name.slice(name.lastIndexOf(' ') + 1))}`;
+  return { ...vehicle, plateKey: searchKey(vehicle.plate), nameKey };
+}
+
+/** An outcome as the rows of each table. */
+export function outcomeRows({ vehicle, events, flags, payment, stamp }: Outcome, recordedAt: string) {
+  return {
+    vehicle: vehicleRow(vehicle),
+    events: events.map((event) => ({ ...event, recordedAt })),
+    flags: flags.map((flag) => ({ ...stamp, siteId: vehicle.siteId, vehicleId: vehicle.id, ...flag })),
+    payment: payment && { ...payment, recordedAt },
+  };
+}
+
+function changedColumns(before: VehicleRow, after: VehicleRow) {
+  return (Object.keys(after) as (keyof VehicleRow)[]).filter((name) => after[name] !== before[name]);
+}
+
+/**
+ * Stores a decision and announces it, in one statement and so in one transaction. Every other write in the
+ * statement hangs on the vehicle's: if the vehicle is no longer `before`, nothing is stored and this is false.
+ */
+export async function saveOutcome(
+  { db, clock }: Context,
+  before: Vehicle | null,
+  decision: Decision,
+  origin: Origin | null,
+) {
+  const { vehicle, payment, photo, newEmployee } = decision;
+  const forAuthor = origin !== null && origin.authorId !== origin.sender.id;
+  const rows = outcomeRows(
+    flagIf(forAuthor, decision, { kind: 'sent_for_author', byUserId: origin?.sender.id }),
+    clock.now(),
+  );
+
+  const values: unknown[] = [];
+  const bind = (value: unknown) =>
+    `$${values.push(typeof value === 'object' ? JSON.stringify(value) : value)}`;
+  const writes = [
+    before
+      ? `${updateFromJson(VehicleEntity, changedColumns(vehicleRow(before), rows.vehicle), bind(rows.vehicle))}
+         WHERE target.id = ${bind(before.id)} AND target.version = ${bind(before.version)}
+           AND cardinality(target."photoUrls") = ${bind(before.photoUrls.length)} RETURNING 1`
+      : `${insertFromJson(VehicleEntity, bind([rows.vehicle]))} RETURNING 1`,
+  ];
+  const saved = 'EXISTS (SELECT FROM write0)';
+  const insert = <Row>(entity: EntitySchema<Row>, records: Partial<Row>[]) => {
+    if (records.length > 0) writes.push(`${insertFromJson(entity, bind(records))} WHERE ${saved}`);
+  };
+
+  insert(StateEventEntity, rows.events);
+  insert(FlagEntity, rows.flags);
+  if (photo) insert(PhotoEntity, [photo]);
+  if (newEmployee) insert(EmployeeEntity, [newEmployee]);
+  if (rows.payment && decision.paymentExists) {
+    const update = updateFromJson(PaymentEntity, Object.keys(rows.payment), bind(rows.payment));
+    writes.push(`${update} WHERE target.id = source.id AND ${saved}`);
+  } else if (rows.payment) {
+    insert(PaymentEntity, [rows.payment]);
+  }
+  if (origin?.key) {
+    const { authorId, key, target } = origin;
+    insert(CommandEntity, [{ authorId, key, target, vehicleId: vehicle.id, result: { vehicle, payment } }]);
+  }
+
+  const standing = before && {
+    state: before.state,
+    driverId: before.driverId,
+    fetchStatus: before.fetchStatus,
+  };
+  const changes: Change[] = [{ kind: 'vehicle', siteId: vehicle.siteId, vehicle, before: standing }];
+  if (newEmployee) changes.push({ kind: 'changed', orgId: newEmployee.orgId, topic: 'employees' });
+  const announced = await db.query<unknown[]>(
+    `WITH ${writes.map((write, index) => `write${index} AS (${write})`).join(', ')}
+     SELECT ${changes.map((change) => `pg_notify('${CHANNEL}', ${bind(change)})`).join(', ')} FROM write0`,
+    values,
+  );
+  return announced.length > 0;
+}

@@ -1,0 +1,44 @@
+import { type CommandRequest, type vehicleEndpoints, vehicleFor } from '@keystand/shared';
+import type { Context } from '../../shared/context';
+import type { ApiRequest, Handler } from '../../shared/http/route';
+import { claimVehicle, correctClaim } from './claims.service';
+import { runCommand } from './commands.service';
+import { originOf } from './origin';
+import { listBoard, readVehicle } from './vehicles.service';
+
+type Endpoints = typeof vehicleEndpoints;
+
+export const board: Handler<Endpoints['board']> = ({ user, query }, context) =>
+  listBoard(context, user, query.siteId);
+
+export const read: Handler<Endpoints['read']> = ({ user, params }, context) =>
+  readVehicle(context, user, params.id);
+
+export const claim: Handler<Endpoints['claim']> = async (request, context) => {
+  const origin = await originOf(request, context, request.body.id);
+  return (await claimVehicle(context, origin, request.body)).vehicle;
+};
+
+export const correct: Handler<Endpoints['correct']> = async (request, context) => {
+  const origin = await originOf(request, context);
+  return (await correctClaim(context, origin, request.params.id, request.body)).vehicle;
+};
+
+async function run(
+  request: ApiRequest<Endpoints['transition' | 'fetch' | 'returnEarly']>,
+  context: Context,
+  command: CommandRequest['command'],
+) {
+  const origin = await originOf(request, context);
+  const { vehicle } = await runCommand(context, origin, request.params.id, { ...request.body, command });
+  return vehicleFor(request.user, vehicle);
+}
+
+export const transition: Handler<Endpoints['transition']> = (request, context) =>
+  run(request, context, request.body);
+
+export const reportFetch: Handler<Endpoints['fetch']> = (request, context) =>
+  run(request, context, { action: request.body.status === 'at_desk' ? 'arrive' : 'start_fetch' });
+
+export const returnEarly: Handler<Endpoints['returnEarly']> = (request, context) =>
+  run(request, context, { action: 'early_return', reason: request.body.reason });

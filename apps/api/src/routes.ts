@@ -1,0 +1,46 @@
+import { authRoutes } from './modules/auth/auth.routes';
+import { bankRoutes } from './modules/bank/bank.routes';
+import { cashUpsRoutes } from './modules/cash-ups/cash-ups.routes';
+import { checkInRoutes } from './modules/check-in/check-in.routes';
+import { driversRoutes } from './modules/drivers/drivers.routes';
+import { employeesRoutes } from './modules/employees/employees.routes';
+import { guestRoutes } from './modules/guest/guest.routes';
+import { healthRoutes } from './modules/health/health.routes';
+import { historyRoutes } from './modules/history/history.routes';
+import { organisationsRoutes } from './modules/organisations/organisations.routes';
+import { paymentsRoutes } from './modules/payments/payments.routes';
+import { photosRoutes } from './modules/photos/photos.routes';
+import { reportsRoutes } from './modules/reports/reports.routes';
+import { reviewRoutes } from './modules/review/review.routes';
+import { servicesRoutes } from './modules/services/services.routes';
+import { sitesRoutes } from './modules/sites/sites.routes';
+import { skipsRoutes } from './modules/skips/skips.routes';
+import { streamRoutes } from './modules/stream/stream.routes';
+import { tariffsRoutes } from './modules/tariffs/tariffs.routes';
+import { usersRoutes } from './modules/users/users.routes';
+import { vehiclesRoutes } from './modules/vehicles/vehicles.routes';
+
+/** Every route that the server answers. */
+export const routes = [
+  ...vehiclesRoutes,
+  ...photosRoutes,
+  ...paymentsRoutes,
+  ...streamRoutes,
+  ...authRoutes,
+  ...bankRoutes,
+  ...cashUpsRoutes,
+  ...checkInRoutes,
+  ...driversRoutes,
+  ...employeesRoutes,
+  ...guestRoutes,
+  ...healthRoutes,
+  ...historyRoutes,
+  ...organisationsRoutes,
+  ...reportsRoutes,
+  ...reviewRoutes,
+  ...servicesRoutes,
+  ...sitesRoutes,
+  ...skipsRoutes,
+  ...tariffsRoutes,
+  ...usersRoutes,
+];

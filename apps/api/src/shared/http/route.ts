@@ -1,0 +1,75 @@
+import {
+  type Endpoint,
+  hasAccess,
+  type Language,
+  type ParsedInput,
+  parseInput,
+  Refusal,
+  type Reply,
+  translator,
+} from '@keystand/shared';
+import { type Request, type RequestHandler, type Response, Router } from 'express';
+import { authenticate, type Requester } from '../access';
+import type { Context } from '../context';
+import { bodyParserFor, readBody } from './body';
+import { languageOf } from './language';
+
+export type ApiRequest<E extends Endpoint> = ParsedInput<E> & {
+  user: E['access'] extends 'public' ? undefined : Requester;
+  file: E extends { upload: object } ? Express.Multer.File : undefined;
+  language: Language;
+  req: Request;
+  res: Response;
+};
+
+/** A controller returns the reply's data. Where the endpoint names a media type, it writes `res` itself. */
+export type Handler<E extends Endpoint> = (
+  request: ApiRequest<E>,
+  context: Context,
+) => Promise<E extends { media: string } ? unknown : Reply<E>>;
+
+export interface Route {
+  endpoint: Endpoint;
+  serve(context: Context): RequestHandler;
+}
+
+/** Puts a controller behind its endpoint's sign-in, role check, validation and envelope. */
+export function route<E extends Endpoint>(endpoint: E, handler: Handler<NoInfer<E>>): Route {
+  const { access, upload, media, status = 200 } = endpoint;
+  const bodyParser = bodyParserFor(endpoint);
+  return {
+    endpoint,
+    serve: (context) => async (req, res) => {
+      const user = access === 'public' ? undefined : await authenticate(context, req.headers.authorization);
+      if (user && !hasAccess(user.role, access)) throw new Refusal('forbidden');
+      if (bodyParser) await readBody(bodyParser, req, res);
+
+      const language = languageOf(req);
+      const t = translator(language);
+      if (upload && !req.file) throw new Refusal('invalid', { [upload.field]: t('invalid.required') });
+      const request = {
+        params: endpoint.params && parseInput(endpoint.params, req.params, t),
+        query: endpoint.query && parseInput(endpoint.query, req.query, t),
+        body: endpoint.body && parseInput(endpoint.body, req.body ?? {}, t),
+        file: req.file,
+        user,
+        language,
+        req,
+        res,
+      };
+      const data = await handler(request as ApiRequest<E>, context);
+      if (!media) res.status(status).json({ success: true, data });
+    },
+  };
+}
+
+const parameterCount = ({ endpoint }: Route) => endpoint.path.split(':').length;
+
+/** Fixed paths go first, so that `/vehicles/history` is never read as a vehicle's id. */
+export function mountRoutes(routes: Route[], context: Context) {
+  const router = Router();
+  for (const { endpoint, serve } of routes.toSorted((a, b) => parameterCount(a) - parameterCount(b))) {
+    router[endpoint.method](endpoint.path, serve(context));
+  }
+  return router;
+}

@@ -1,0 +1,38 @@
+import { defineMessages } from '../define-messages';
+
+export const historyExport = defineMessages({
+  en: {
+    receipt: 'Receipt',
+    token: 'Token',
+    plate: 'Plate',
+    make: 'Make',
+    colour: 'Colour',
+    customerType: 'Customer type',
+    name: 'Name',
+    company: 'Company',
+    minutes: 'Minutes',
+    method: 'Method',
+    currency: 'Currency',
+    waived: 'Waived',
+    refundDue: 'Refund due',
+    skipReason: 'Skip reason',
+    skipNote: 'Skip note',
+  },
+  es: {
+    receipt: 'Recibo',
+    token: 'Ficha',
+    plate: 'Matrícula',
+    make: 'Marca',
+    colour: 'Color',
+    customerType: 'Tipo de cliente',
+    name: 'Nombre',
+    company: 'Empresa',
+    minutes: 'Minutos',
+    method: 'Forma de pago',
+    currency: 'Moneda',
+    waived: 'Condonado',
+    refundDue: 'Reembolso pendiente',
+    skipReason: 'Motivo de la omisión',
+    skipNote: 'Nota de la omisión',
+  },
+});
