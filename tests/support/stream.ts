@@ -1,0 +1,40 @@
+import { EventEmitter, once } from 'node:events';
+import { get } from 'node:http';
+
+/** Opens a site's event stream as a person, and resolves once it is ready. */
+export async function openStream(url, person, siteId) {
+  const request = get(`${url}/sites/${siteId}/events`, {
+    headers: { Authorization: `Bearer ${person.accessToken()}` },
+  });
+  const [response] = await once(request, 'response');
+  if (response.statusCode !== 200) throw new Error(`The stream answered ${response.resume().statusCode}`);
+
+  const events = [];
+  const arrivals = new EventEmitter();
+  let unread = '';
+  response.setEncoding('utf8').on('data', (chunk) => {
+    const frames = (unread + chunk).split('\n\n');
+    unread = frames.pop();
+    for (const frame of frames) {
+      const [, name, data] = /^event: (.*)\ndata: (.*)$/.exec(frame);
+      events.push({ name, data: JSON.parse(data) });
+    }
+    arrivals.emit('events');
+  });
+
+  const stream = {
+    events,
+    /** The data of the first event, past or to come, with this name that passes the test. */
+    async next(name, test = (_data) => true) {
+      for (;;) {
+        const found = events.find((event) => event.name === name && test(event.data));
+        if (found) return found.data;
+        await once(arrivals, 'events');
+      }
+    },
+    ended: new Promise((resolve) => response.on('close', resolve).on('error', resolve)),
+    close: () => request.destroy(),
+  };
+  await stream.next('ready');
+  return stream;
+}
