@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { errorText, isUnreachable } from '@/lib/api';
 import { Button } from './button';
 import { EmptyState } from './empty-state';
 
@@ -12,7 +13,7 @@ interface ErrorStateProps {
 export function ErrorState({ error, offline, onRetry }: ErrorStateProps) {
   const { t } = useTranslation();
   const retry = <Button label={t('common.retry')} icon="refresh" variant="secondary" onPress={onRetry} />;
-  return offline ? (
+  return offline || isUnreachable(error) ? (
     <EmptyState
       icon="cloud-offline-outline"
       tone="warning"
@@ -25,7 +26,7 @@ export function ErrorState({ error, offline, onRetry }: ErrorStateProps) {
       icon="alert-circle-outline"
       tone="danger"
       title={t('common.loadFailed')}
-      hint={error instanceof Error ? error.message : undefined}
+      hint={errorText(error)}
       action={retry}
     />
   );

@@ -2,7 +2,9 @@ import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { makeStyles, useTheme } from '@/theme';
+import { makeStyles, useTheme, useWidth } from '@/theme';
+import { AccountButton } from './account-button';
+import { SiteChip } from './site-chip';
 import { Wordmark } from './wordmark';
 
 interface HomeHeaderProps {
@@ -16,6 +18,7 @@ export function HomeHeader({ actions, children }: HomeHeaderProps) {
   const { gradients, space } = useTheme();
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
+  const { medium } = useWidth();
   return (
     <LinearGradient
       colors={gradients.header}
@@ -26,9 +29,12 @@ export function HomeHeader({ actions, children }: HomeHeaderProps) {
       <View style={styles.row}>
         <View style={styles.brand}>
           <Wordmark />
+          {medium && <SiteChip />}
         </View>
         {actions}
+        <AccountButton />
       </View>
+      {!medium && <SiteChip />}
       {children}
     </LinearGradient>
   );
@@ -43,5 +49,5 @@ const useStyles = makeStyles(({ radius, shadow, space }) => ({
     boxShadow: shadow,
   },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
-  brand: { flex: 1 },
+  brand: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.md },
 }));

@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { goBack } from '@/lib/go-back';
-import { makeStyles } from '@/theme';
+import { makeStyles, useWidth } from '@/theme';
 import { IconButton } from './icon-button';
+import { SiteChip } from './site-chip';
 import { Text } from './text';
 
 export interface ScreenHeaderProps {
@@ -13,19 +14,31 @@ export interface ScreenHeaderProps {
   action?: ReactNode;
   /** Replaces going back; `null` removes the button. */
   onBack?: (() => unknown) | null;
+  /** `false` in the Site picker, which the chip opens. */
+  siteChip?: boolean;
 }
 
-export function ScreenHeader({ title, action, onBack = goBack }: ScreenHeaderProps) {
+export function ScreenHeader({ title, action, onBack = goBack, siteChip = true }: ScreenHeaderProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
+  const { medium } = useWidth();
+  const stacked = siteChip && !medium;
   return (
     <View style={[styles.header, { paddingTop: top }]}>
       <View style={styles.row}>
         {onBack && <IconButton icon="chevron-back" label={t('common.back')} onPress={onBack} />}
-        <Text role="heading" variant="title" numberOfLines={2} style={styles.title}>
-          {title}
-        </Text>
+        <View style={[styles.names, !stacked && styles.sideBySide]}>
+          <Text
+            role="heading"
+            variant="title"
+            numberOfLines={2}
+            style={[styles.title, stacked && styles.overChip]}
+          >
+            {title}
+          </Text>
+          {siteChip && <SiteChip />}
+        </View>
         {action}
       </View>
     </View>
@@ -41,5 +54,9 @@ const useStyles = makeStyles(({ colours, space }) => ({
     gap: space.sm,
     paddingHorizontal: space.md,
   },
-  title: { flex: 1 },
+  names: { flex: 1 },
+  sideBySide: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  title: { flexShrink: 1 },
+  // The chip's touch target is taller than its pill, and reaches up into the title's line.
+  overChip: { marginTop: 6, marginBottom: -space.xs },
 }));

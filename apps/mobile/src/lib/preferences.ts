@@ -1,5 +1,6 @@
 import type { Language } from '@keystand/shared';
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { useSyncExternalStore } from 'react';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
@@ -17,3 +18,6 @@ export const usePreferences = create<Preferences>()(
     { name: 'keystand.preferences', storage: createJSONStorage(() => AsyncStorage) },
   ),
 );
+
+export const usePreferencesLoaded = () =>
+  useSyncExternalStore(usePreferences.persist.onFinishHydration, usePreferences.persist.hasHydrated);

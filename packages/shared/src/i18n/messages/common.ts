@@ -29,6 +29,12 @@ export const common = defineMessages({
     noMatches: 'Nothing matches',
     searchForMore: 'Search to see {{count}} more',
     linkCopied: 'Link copied',
+    crash: {
+      title: 'Something went wrong',
+      hint: 'Your work is safe. Anything waiting to be sent is still on this phone.',
+      restart: 'Restart the app',
+    },
+    notFound: { title: 'There is no such page', hint: 'The link may be old or mistyped.' },
     discard: {
       title: 'Discard changes?',
       message: 'What you typed has not been saved.',
@@ -63,6 +69,12 @@ export const common = defineMessages({
     noMatches: 'No hay coincidencias',
     searchForMore: 'Busca para ver {{count}} más',
     linkCopied: 'Enlace copiado',
+    crash: {
+      title: 'Algo ha fallado',
+      hint: 'Tu trabajo está a salvo. Lo pendiente de enviar sigue en este teléfono.',
+      restart: 'Reiniciar la aplicación',
+    },
+    notFound: { title: 'Esta página no existe', hint: 'Puede que el enlace sea antiguo o esté mal escrito.' },
     discard: {
       title: '¿Descartar los cambios?',
       message: 'Lo que escribiste no se ha guardado.',

@@ -1,3 +1,152 @@
 import { defineMessages } from '../define-messages';
 
-export const help = defineMessages({ en: {}, es: {} });
+export const help = defineMessages({
+  en: {
+    title: 'Help',
+    role: 'Help for',
+    topics: {
+      claim: {
+        title: 'Claim a car',
+        text: 'Tap New claim, take a photo and enter the plate. The next free token is filled in for you. Add the visitor’s name, or tap Scan QR for an employee’s badge, then Save.',
+      },
+      assign: {
+        title: 'Send it to be parked',
+        text: 'Pick a driver on the claim, or open the car later and tap Assign driver. Only drivers who are on duty and available are listed; you can change both under Drivers.',
+      },
+      release: {
+        title: 'Call a car back',
+        text: 'Search Home by token, plate or name, open the car and tap Request release. Guests can also ask from their ticket page. Home shows On its way, then At desk.',
+      },
+      collect: {
+        title: 'Collect and hand over',
+        text: 'Tap Collect payment and choose Cash or QR, which holds the fee for 15 minutes. Once it is paid, the car is handed over and you can print or share the receipt.',
+      },
+      skip: {
+        title: 'Skip a fee',
+        text: 'Tap Skip payment, pick the reason and pass the phone to a manager for their PIN. It needs a connection, and the approver is recorded.',
+      },
+      cashUp: {
+        title: 'End your shift',
+        text: 'Open Cash-up, enter the float and count your drawer. You then see what was expected and any difference, and can print the slip.',
+      },
+      offline: {
+        title: 'With no signal',
+        text: 'Keep working. Claims, moves and cash are stored on this phone and sent when the signal returns; the banner counts them. If one is refused, it waits under Needs attention with a way to put it right.',
+      },
+      duty: {
+        title: 'Start your shift',
+        text: 'Switch on On duty and Available so that the desk can give you cars. Switch Available off for a break; jobs that you already have stay yours.',
+      },
+      park: {
+        title: 'Park a car',
+        text: 'A new job appears under My jobs and the phone vibrates. When the car is in its place, tap Mark parked, pick the zone and enter the bay.',
+      },
+      fetch: {
+        title: 'Fetch a car',
+        text: 'The job shows the zone, bay and key hook. Tap Bring to desk as you set off and At desk when you arrive, so that the desk and the guest know where it is.',
+      },
+      takeJob: {
+        title: 'Take a waiting job',
+        text: 'While you are available, cars that nobody has yet are listed under your own. Take one and it becomes yours.',
+      },
+      setUp: {
+        title: 'Set up a site',
+        text: 'In Admin, add a site with its zones and time zone, a tariff, and a service that uses it. A car keeps the tariff that it was claimed under. You can also do all that a supervisor does, at every site.',
+      },
+      staff: {
+        title: 'Staff and employees',
+        text: 'Add supervisors and drivers by e-mail and tick their sites; each gets an invitation. Import your tenants’ employees from a CSV or xlsx file, and print badges for those who have none.',
+      },
+      pin: {
+        title: 'Approve skipped fees',
+        text: 'Set your PIN in Admin, and enter it on the supervisor’s phone to approve a skip. Keep it to yourself: every approval carries your name.',
+      },
+      payee: {
+        title: 'Take QR payments',
+        text: 'Give each site a payee in Admin: UPI, Pix, SEPA or a payment link. Your bank confirms each payment, or a supervisor enters its reference.',
+      },
+      review: {
+        title: 'Review what stands out',
+        text: 'Skips, refunds due, drawer differences and other unusual things wait in Review. Open each one and close it with a note.',
+      },
+      reports: {
+        title: 'See where the money went',
+        text: 'Reports shows takings, waived fees and fetch times for any days, for one site or all. History exports each handover as CSV.',
+      },
+    },
+  },
+  es: {
+    title: 'Ayuda',
+    role: 'Ayuda para',
+    topics: {
+      claim: {
+        title: 'Recibir un vehículo',
+        text: 'Abre una recepción nueva, haz una foto y escribe la matrícula. La siguiente ficha libre ya aparece escrita. Añade el nombre del visitante o escanea la credencial del empleado, y guarda.',
+      },
+      assign: {
+        title: 'Mandarlo a estacionar',
+        text: 'Elige un conductor en la recepción, o abre el vehículo después y asígnalo. Solo aparecen los conductores de turno y disponibles; puedes cambiar ambas cosas en Conductores.',
+      },
+      release: {
+        title: 'Pedir un vehículo',
+        text: 'Busca en Inicio por ficha, matrícula o nombre, abre el vehículo y solicita la salida. El cliente también puede pedirlo desde su tique. Inicio muestra En camino y luego En el mostrador.',
+      },
+      collect: {
+        title: 'Cobrar y entregar',
+        text: 'Abre el cobro y elige Efectivo o QR: el importe se mantiene 15 minutos. Al pagar, el vehículo queda entregado y puedes imprimir o compartir el recibo.',
+      },
+      skip: {
+        title: 'Omitir un cobro',
+        text: 'Elige omitir el pago, indica el motivo y pasa el teléfono a un gerente para que escriba su PIN. Necesita conexión y queda registrado quién lo autorizó.',
+      },
+      cashUp: {
+        title: 'Terminar el turno',
+        text: 'Abre Cierre de caja, escribe el fondo y cuenta el efectivo. Después verás lo esperado y la diferencia, y podrás imprimir el comprobante.',
+      },
+      offline: {
+        title: 'Sin señal',
+        text: 'Sigue trabajando. Las recepciones, los movimientos y el efectivo se guardan en este teléfono y se envían al volver la señal; el aviso los cuenta. Si se rechaza alguno, toca el aviso para resolverlo.',
+      },
+      duty: {
+        title: 'Empezar el turno',
+        text: 'Activa De turno y Disponible para que el mostrador pueda asignarte vehículos. Desactiva Disponible en los descansos; los trabajos que ya tienes siguen siendo tuyos.',
+      },
+      park: {
+        title: 'Estacionar un vehículo',
+        text: 'El trabajo nuevo aparece en tu lista y el teléfono vibra. Con el vehículo en su sitio, márcalo como estacionado, elige la zona y escribe la plaza.',
+      },
+      fetch: {
+        title: 'Traer un vehículo',
+        text: 'El trabajo muestra la zona, la plaza y el gancho de la llave. Toca su botón al salir y otra vez al llegar, para que el mostrador y el cliente sepan dónde está.',
+      },
+      takeJob: {
+        title: 'Tomar un trabajo libre',
+        text: 'Mientras estés disponible, los vehículos sin conductor aparecen debajo de los tuyos. Toma uno y pasa a ser tuyo.',
+      },
+      setUp: {
+        title: 'Preparar una sede',
+        text: 'En Administración, añade una sede con sus zonas y su zona horaria, una tarifa y un servicio que la use. Cada vehículo conserva la tarifa con la que se recibió. Además puedes hacer todo lo que hace un supervisor, en cualquier sede.',
+      },
+      staff: {
+        title: 'Equipo y empleados',
+        text: 'Añade supervisores y conductores con su correo y marca sus sedes; cada uno recibe una invitación. Importa los empleados de tus inquilinos desde un CSV o xlsx e imprime credenciales para quien no tenga.',
+      },
+      pin: {
+        title: 'Autorizar cobros omitidos',
+        text: 'Crea tu PIN en Administración y escríbelo en el teléfono del supervisor para autorizar. No lo compartas: cada autorización lleva tu nombre.',
+      },
+      payee: {
+        title: 'Cobrar por QR',
+        text: 'Asigna a cada sede un beneficiario en Administración: UPI, Pix, SEPA o un enlace de pago. Tu banco confirma cada pago, o un supervisor escribe su referencia.',
+      },
+      review: {
+        title: 'Revisar lo inusual',
+        text: 'Los cobros omitidos, los reembolsos pendientes, las diferencias de caja y otros casos esperan en Revisión. Abre cada uno y ciérralo con una nota.',
+      },
+      reports: {
+        title: 'Ver adónde fue el dinero',
+        text: 'Informes muestra ingresos, cobros omitidos y tiempos de entrega de cualquier periodo, de una sede o de todas. Historial exporta cada entrega en CSV.',
+      },
+    },
+  },
+});

@@ -1,0 +1,1 @@
+export { SitePickerScreen as default } from '@/features/sites/site-picker-screen';

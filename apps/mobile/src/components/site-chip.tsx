@@ -1,0 +1,52 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useActiveService, useActiveSite } from '@/lib/session';
+import { makeStyles } from '@/theme';
+import { Icon } from './icon';
+import { Text } from './text';
+import { Touchable } from './touchable';
+
+/** Names the active site and service, and opens the Site picker. */
+export function SiteChip() {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const site = useActiveSite();
+  const service = useActiveService();
+  const name = site && service && t('sites.stand', { site: site.name, service: service.name });
+  return (
+    <Touchable
+      aria-label={name ? t('sites.switch', { name }) : t('sites.title')}
+      onPress={() => router.push('/sites')}
+      style={styles.target}
+    >
+      <View style={styles.chip}>
+        <Icon name="location" tone="accent" size={15} />
+        <Text variant="caption" numberOfLines={1} style={styles.name}>
+          {name ?? t('sites.title')}
+        </Text>
+        <Icon name="chevron-down" tone="accent" size={15} />
+      </View>
+    </Touchable>
+  );
+}
+
+const useStyles = makeStyles(({ radius, size, space, tints }) => ({
+  target: {
+    minHeight: size.touch,
+    maxWidth: '100%',
+    flexShrink: 1,
+    alignSelf: 'flex-start',
+    justifyContent: 'center',
+  },
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xxs,
+    paddingHorizontal: space.xs,
+    paddingVertical: space.xxs,
+    borderRadius: radius.round,
+    backgroundColor: tints.accent.background,
+  },
+  name: { flexShrink: 1, fontWeight: '600', color: tints.accent.text },
+}));

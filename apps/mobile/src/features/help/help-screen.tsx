@@ -1,0 +1,79 @@
+import { roles, type Catalogue, type Role } from '@keystand/shared';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Card } from '@/components/card';
+import { Choices } from '@/components/choices';
+import type { IconName } from '@/components/icon';
+import { IconCircle } from '@/components/icon-circle';
+import { Screen } from '@/components/screen';
+import { Text } from '@/components/text';
+import { useUser } from '@/lib/session';
+import { makeStyles, type Tone } from '@/theme';
+
+type Topic = [name: keyof Catalogue['help']['topics'], icon: IconName, tone: Tone];
+
+const offline: Topic = ['offline', 'cloud-offline-outline', 'neutral'];
+
+const topics: Record<Role, Topic[]> = {
+  supervisor: [
+    ['claim', 'camera-outline', 'indigo'],
+    ['assign', 'people-outline', 'accent'],
+    ['release', 'key-outline', 'warning'],
+    ['collect', 'cash-outline', 'success'],
+    ['skip', 'shield-checkmark-outline', 'indigo'],
+    ['cashUp', 'calculator-outline', 'accent'],
+    offline,
+  ],
+  driver: [
+    ['duty', 'walk-outline', 'indigo'],
+    ['park', 'car-outline', 'success'],
+    ['fetch', 'key-outline', 'warning'],
+    ['takeJob', 'hand-left-outline', 'accent'],
+    offline,
+  ],
+  manager: [
+    ['setUp', 'business-outline', 'accent'],
+    ['staff', 'people-outline', 'indigo'],
+    ['pin', 'shield-checkmark-outline', 'warning'],
+    ['payee', 'qr-code-outline', 'success'],
+    ['review', 'file-tray-outline', 'warning'],
+    ['reports', 'bar-chart-outline', 'accent'],
+  ],
+};
+
+export function HelpScreen() {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const [role, setRole] = useState(useUser().role);
+  return (
+    <Screen title={t('help.title')}>
+      <Choices
+        segmented
+        hideLabel
+        label={t('help.role')}
+        options={roles.map((value) => ({ value, label: t(`terms.role.${value}`) }))}
+        value={role}
+        onChange={setRole}
+      />
+      {topics[role].map(([name, icon, tone]) => (
+        <Card key={name}>
+          <View style={styles.heading}>
+            <IconCircle name={icon} tone={tone} size={40} />
+            <Text role="heading" aria-level={2} variant="heading" style={styles.title}>
+              {t(`help.topics.${name}.title`)}
+            </Text>
+          </View>
+          <Text variant="secondary" colour="muted">
+            {t(`help.topics.${name}.text`)}
+          </Text>
+        </Card>
+      ))}
+    </Screen>
+  );
+}
+
+const useStyles = makeStyles(({ space }) => ({
+  heading: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  title: { flex: 1 },
+}));

@@ -1,0 +1,45 @@
+import { Stack } from 'expo-router';
+import { hide as hideSplash } from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { createContext, use, useEffect, type ReactNode } from 'react';
+import { ConfirmHost } from '@/components/confirm';
+import { LayerHost } from '@/components/layer';
+import { ToastHost } from '@/components/toast';
+import { useSession } from '@/lib/session';
+import { useTheme } from '@/theme';
+import { Providers } from './providers';
+import { useStackOptions } from './use-stack-options';
+
+/** What the entry point wants drawn above every screen. */
+export const OverlayContext = createContext<ReactNode>(null);
+
+export function RootLayout() {
+  const restored = useSession(({ status }) => status !== 'loading');
+  return <Providers>{restored && <Shell />}</Providers>;
+}
+
+function Shell() {
+  const { colours, dark } = useTheme();
+  const signedIn = useSession(({ status }) => status === 'signed_in');
+  const screenOptions = useStackOptions();
+
+  useEffect(() => hideSplash(), []);
+  useEffect(() => void setBackgroundColorAsync(colours.page), [colours.page]);
+
+  return (
+    <LayerHost above={<ToastHost />}>
+      <StatusBar style={dark ? 'light' : 'dark'} />
+      <Stack screenOptions={screenOptions}>
+        <Stack.Protected guard={signedIn}>
+          <Stack.Screen name="(signed-in)" />
+        </Stack.Protected>
+        <Stack.Protected guard={!signedIn}>
+          <Stack.Screen name="sign-in" />
+        </Stack.Protected>
+      </Stack>
+      {use(OverlayContext)}
+      <ConfirmHost />
+    </LayerHost>
+  );
+}

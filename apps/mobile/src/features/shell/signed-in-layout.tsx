@@ -1,0 +1,36 @@
+import { hasAccess, type Access } from '@keystand/shared';
+import { Redirect, Stack } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useActiveService, useUser } from '@/lib/session';
+import { useStackOptions } from './use-stack-options';
+
+/** Both lists go by a route's first segment. The server enforces access; this only spares a dead end. */
+const needNoSite = ['sites', 'settings', 'help', 'attention', 'admin'];
+const accessBySection: Record<string, Access> = {
+  admin: 'manager',
+  review: 'manager',
+  reports: 'manager',
+  claim: 'desk',
+  history: 'desk',
+  drivers: 'desk',
+  'cash-up': 'desk',
+};
+
+export function SignedInLayout() {
+  return (
+    <Stack
+      screenOptions={useStackOptions()}
+      screenLayout={({ route, children }) => <Guard routeName={route.name}>{children}</Guard>}
+    />
+  );
+}
+
+/** Wraps each screen, so one further down the stack also stops when its site or role is taken away. */
+function Guard({ routeName, children }: { routeName: string; children: ReactNode }) {
+  const { role } = useUser();
+  const service = useActiveService();
+  const [section = ''] = routeName.split('/');
+  if (!hasAccess(role, accessBySection[section] ?? 'staff')) return <Redirect href="/" />;
+  if (!service && !needNoSite.includes(section)) return <Redirect href="/sites" />;
+  return children;
+}

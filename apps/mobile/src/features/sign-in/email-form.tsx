@@ -1,0 +1,47 @@
+import { authEndpoints } from '@keystand/shared';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/button';
+import { FormField } from '@/components/form-field';
+import { Notice } from '@/components/notice';
+import { showRefusal, useZodForm } from '@/lib/form';
+import { requestCode } from '@/lib/session';
+import { StepHeading } from './step-heading';
+
+export function EmailForm({ email, onSent }: { email: string; onSent: (email: string) => void }) {
+  const { t } = useTranslation();
+  const form = useZodForm(authEndpoints.requestCode.body, { email });
+  const { errors, isSubmitting } = form.formState;
+
+  const send = form.handleSubmit(async (values) => {
+    try {
+      await requestCode(values.email);
+      onSent(values.email);
+    } catch (error) {
+      showRefusal(form, error);
+    }
+  });
+
+  return (
+    <>
+      <StepHeading title={t('signIn.title')} hint={t('signIn.emailHint')} />
+      <FormField
+        control={form.control}
+        name="email"
+        label={t('signIn.email')}
+        icon="mail-outline"
+        placeholder={t('signIn.emailExample')}
+        inputMode="email"
+        autoComplete="email"
+        autoCapitalize="none"
+        enterKeyHint="send"
+        onSubmitEditing={() => send()}
+      />
+      <Notice kind="error" message={errors.root?.message} />
+      <Button
+        label={t(errors.root ? 'common.retry' : 'signIn.sendCode')}
+        busy={isSubmitting}
+        onPress={send}
+      />
+    </>
+  );
+}
