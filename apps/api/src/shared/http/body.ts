@@ -2,7 +2,7 @@ import { type Endpoint, Refusal } from '@keystand/shared';
 import express, { type Request, type RequestHandler, type Response } from 'express';
 import multer from 'multer';
 
-const json = express.json({ limit: '64kb' });
+const json = express.json({ limit: '1mb' });
 
 export function bodyParserFor({ upload, body }: Endpoint): RequestHandler | undefined {
   if (!upload) return body && json;
