@@ -1,0 +1,84 @@
+import type { StateEvent, Translate, VehicleDetail } from '@keystand/shared';
+import { placeText } from './describe';
+
+type Stay = Pick<VehicleDetail, 'people' | 'skip'>;
+type Money = (amountMinor: number) => string;
+
+const correctableFields = [
+  'token',
+  'plate',
+  'make',
+  'colour',
+  'keyHook',
+  'customerType',
+  'visitorName',
+  'visitorPhone',
+  'employeeCode',
+  'employeeName',
+  'employeeCompany',
+] as const;
+
+const nameOf = (userId: string | null | undefined, { people }: Stay, t: Translate) =>
+  people[userId ?? ''] ?? t('terms.deletedUser');
+
+function correctionText({ changed = [], previousToken, previousPlate }: StateEvent['detail'], t: Translate) {
+  const previous: Record<string, string | undefined> = { token: previousToken, plate: previousPlate };
+  const fields = correctableFields
+    .filter((name) => changed.includes(name))
+    .map((name) => {
+      const field = t(`vehicle.field.${name}`).toLowerCase();
+      return previous[name] ? t('vehicle.event.was', { field, value: previous[name] }) : field;
+    });
+  return fields.length > 0
+    ? t('vehicle.event.corrected', { fields: [...new Set(fields)].join(', ') })
+    : t('vehicle.event.correct');
+}
+
+function whatHappened(event: StateEvent, stay: Stay, t: Translate, money: Money) {
+  const { kind, detail } = event;
+  const driver = nameOf(event.driverId, stay, t);
+  const amount = money(detail.amountMinor ?? 0);
+  switch (kind) {
+    case 'assign':
+      return t(event.from === 'in_route' ? 'vehicle.event.reassign' : 'vehicle.event.assign', { driver });
+    case 'assign_fetcher':
+      return t('vehicle.event.assign_fetcher', { driver });
+    case 'request_release':
+      return event.driverId
+        ? t('vehicle.event.requestWithDriver', { driver })
+        : t('vehicle.event.request_release');
+    case 'park':
+    case 'move':
+      return t(`vehicle.event.${kind}`, { place: placeText(detail) });
+    case 'correct':
+      return correctionText(detail, t);
+    case 'early_return':
+      return t('vehicle.event.early_return', {
+        state: t(`terms.state.${event.to}`),
+        reason: t(`vehicle.early.reason.${detail.reason ?? 'guest_returned'}`).toLowerCase(),
+      });
+    case 'payment':
+      return t(`vehicle.event.${detail.offline ? 'cashOffline' : (detail.method ?? 'cash')}`, { amount });
+    case 'skip':
+      return t('vehicle.event.skip', {
+        amount,
+        reason: t(`terms.skipReason.${stay.skip?.reason ?? 'Other'}`),
+        approver: nameOf(stay.skip?.approvedBy, stay, t),
+      });
+    default:
+      return t(`vehicle.event.${kind}`);
+  }
+}
+
+/** A timeline event in words. */
+export function eventText(event: StateEvent, stay: Stay, t: Translate, money: Money): string {
+  const text = whatHappened(event, stay, t, money);
+  const alsoHandedOver = event.to === 'handed_over' && event.from !== event.to && event.kind !== 'hand_over';
+  return alsoHandedOver ? t('vehicle.event.andHandedOver', { event: text }) : text;
+}
+
+/** Who did it. Only the bank confirms a payment, and only a guest does anything else, without signing in. */
+export function eventAuthor({ byUserId, kind }: StateEvent, stay: Stay, t: Translate): string {
+  if (byUserId) return nameOf(byUserId, stay, t);
+  return t(kind === 'payment' ? 'vehicle.by.bank' : 'vehicle.by.guest');
+}
