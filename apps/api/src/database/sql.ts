@@ -2,9 +2,12 @@ import type { EntitySchema, EntitySchemaColumnOptions } from 'typeorm';
 
 // SQL drawn from the entities, for the paths where building entity objects costs more than the query.
 
-const columnsOf = <Row>(entity: EntitySchema<Row>, wanted: (column: EntitySchemaColumnOptions) => boolean) =>
+const columnsOf = <Row>(
+  entity: EntitySchema<Row>,
+  wanted: (column: EntitySchemaColumnOptions, name: string) => boolean,
+) =>
   Object.entries<EntitySchemaColumnOptions | undefined>(entity.options.columns)
-    .filter(([, column]) => column && wanted(column))
+    .filter(([name, column]) => column && wanted(column, name))
     .map(([name]) => name);
 
 const quoted = (names: string[], prefix = '') => names.map((name) => `${prefix}"${name}"`).join(', ');
@@ -16,10 +19,10 @@ export const selectList = <Row>(entity: EntitySchema<Row>, alias: string) =>
     `${alias}.`,
   );
 
-/** Inserts the rows in a JSON array. The statement ends in its FROM clause, so a WHERE may follow. */
-export function insertFromJson<Row>(entity: EntitySchema<Row>, parameter: string) {
+/** Inserts a JSON array of rows shaped like `sample`. The statement ends in its FROM clause, so a WHERE may follow. */
+export function insertFromJson<Row>(entity: EntitySchema<Row>, sample: object, parameter: string) {
   const table = entity.options.tableName;
-  const columns = quoted(columnsOf(entity, ({ generated }) => !generated));
+  const columns = quoted(columnsOf(entity, ({ generated }, name) => !generated || name in sample));
   return `INSERT INTO ${table} (${columns}) SELECT ${columns} FROM json_populate_recordset(NULL::${table}, ${parameter})`;
 }
 

@@ -68,7 +68,7 @@ export async function saveOutcome(
   ];
   const saved = 'EXISTS (SELECT FROM write0)';
   const insert = <Row>(entity: EntitySchema<Row>, records: Partial<Row>[]) => {
-    if (records.length > 0) writes.push(`${insertFromJson(entity, bind(records))} WHERE ${saved}`);
+    if (records[0]) writes.push(`${insertFromJson(entity, records[0], bind(records))} WHERE ${saved}`);
   };
 
   insert(StateEventEntity, rows.events);
