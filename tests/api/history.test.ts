@@ -1,0 +1,96 @@
+import Papa from 'papaparse';
+import { dataOf, refusalOf } from '../support/client';
+import { serverForFile } from '../support/jest-server';
+import { createStand } from '../support/stand';
+
+const server = serverForFile();
+let stand;
+const history = (filter) => stand.supervisor.get('/vehicles/history', { siteId: stand.site.id, ...filter });
+const tokens = async (filter) => (await dataOf(history(filter))).items.map(({ token }) => token);
+
+beforeEach(async () => {
+  stand = await createStand(server, { currency: 'GBP', timezone: 'Europe/London' });
+});
+
+test('filters ignore case, separators, accents and the script of digits', async () => {
+  await stand.vehicleIn('handed_over', {
+    token: 'A1',
+    plate: 'tü-ab 12',
+    visitorName: 'José O’Neil',
+    minutesAgo: 40,
+  });
+  await stand.vehicleIn('handed_over', { token: 'B2', plate: 'MH 12 AB 1234', visitorName: 'Wei Li' });
+  await stand.vehicleIn('parked', { token: 'A3', plate: 'tü-ab 12' });
+  const cases = [
+    [{}, ['B2', 'A1']],
+    [{ plate: '', name: ' ' }, ['B2', 'A1']],
+    [{ plate: 'tüab12' }, ['A1']],
+    [{ plate: '١٢٣٤' }, ['B2']],
+    [{ plate: 'mh' }, ['B2']],
+    [{ plate: 'm' }, ['B2']],
+    [{ plate: 'ab' }, []],
+    [{ plate: '%' }, []],
+    [{ token: 'a' }, ['A1']],
+    [{ token: 'b2' }, ['B2']],
+    [{ name: 'jose oneil' }, ['A1']],
+    [{ name: 'li' }, ['B2']],
+    [{ name: 'we' }, ['B2']],
+    [{ method: 'cash' }, ['A1']],
+    [{ method: 'free' }, ['B2']],
+    [{ method: 'cash', name: 'wei' }, []],
+  ];
+  for (const [filter, expected] of cases) expect([filter, await tokens(filter)]).toEqual([filter, expected]);
+});
+
+test('days are the site’s, across a clock change', async () => {
+  const handovers = {
+    SAT: '2027-03-27T23:59:00Z',
+    SUN1: '2027-03-28T00:00:00Z',
+    SUN2: '2027-03-28T22:59:00Z',
+    MON: '2027-03-28T23:00:00Z',
+  };
+  for (const [token, moment] of Object.entries(handovers)) {
+    server.clock.stopAt(moment);
+    await stand.vehicleIn('handed_over', { token });
+  }
+  expect(await tokens({ from: '2027-03-28', to: '2027-03-28' })).toEqual(['SUN2', 'SUN1']);
+  expect(await refusalOf(history({ from: '2027-03-29', to: '2027-03-28' }))).toBe('400 invalid');
+});
+
+test('pages skip and repeat nothing, even when handovers share a moment', async () => {
+  server.clock.stopAt('2027-02-01T10:00:00Z');
+  await Promise.all(Array.from({ length: 55 }, () => stand.vehicleIn('handed_over')));
+  const first = await dataOf(history());
+  const second = await dataOf(history({ cursor: first.nextCursor }));
+  expect([first.items.length, second.items.length, second.nextCursor]).toEqual([50, 5, null]);
+  expect(new Set([...first.items, ...second.items].map(({ id }) => id)).size).toBe(55);
+  expect(await refusalOf(history({ cursor: 'nonsense' }))).toBe('400 invalid');
+});
+
+test('the export holds the filtered stays in the site’s time, and a formula stays text', async () => {
+  server.clock.stopAt('2027-07-01T12:00:00Z');
+  await stand.vehicleIn('handed_over', {
+    plate: 'AB 12',
+    visitorName: '=SUM(A1)',
+    make: 'Kia, "new"',
+    minutesAgo: 130,
+  });
+  await stand.vehicleIn('handed_over', { plate: 'ZZ 99' });
+  const { text, type } = await stand.supervisor.get('/vehicles/history/export', {
+    siteId: stand.site.id,
+    plate: 'ab12',
+  });
+  expect(type).toBe('text/csv');
+  expect(Papa.parse(text, { header: true, skipEmptyLines: true }).data).toMatchObject([
+    {
+      Plate: 'AB 12',
+      Name: "'=SUM(A1)",
+      Make: 'Kia, "new"',
+      'Handed over': '2027-07-01 13:00',
+      Minutes: '130',
+      Total: '12.10',
+      Cash: '12.10',
+      QR: '0.00',
+    },
+  ]);
+});

@@ -1,0 +1,77 @@
+import { randomUUID } from 'node:crypto';
+import sharp from 'sharp';
+import { dataOf, refusalOf } from '../support/client';
+import { serverForFile } from '../support/jest-server';
+import { makePhoto } from '../support/photos';
+import { createStand } from '../support/stand';
+
+const server = serverForFile();
+let stand, vehicle;
+const upload = (bytes, fields = {}) =>
+  stand.supervisor.post(`/vehicles/${vehicle.id}/photos`).field(fields).attach('photo', bytes, 'car.jpg');
+const download = async (url) => (await stand.supervisor.get(url).expect(200)).body;
+
+beforeEach(async () => {
+  stand = await createStand(server);
+  vehicle = await stand.vehicleIn('in_route');
+});
+
+test('a photo is turned upright, loses its metadata, gets a thumbnail and changes no version', async () => {
+  const sideways = await sharp(await makePhoto({ width: 1200, height: 600 }))
+    .withMetadata({ orientation: 6 })
+    .withExifMerge({ IFD0: { Artist: 'Sam' } })
+    .toBuffer();
+  const { photoUrls } = await dataOf(upload(sideways));
+  const full = await sharp(await download(photoUrls[0])).metadata();
+  expect([full.width, full.height, full.exif]).toEqual([600, 1200, undefined]);
+  expect(await sharp(await download(`${photoUrls[0]}?size=thumb`)).metadata()).toMatchObject({
+    width: 160,
+    height: 320,
+  });
+  expect(await stand.read(vehicle)).toMatchObject({
+    version: vehicle.version,
+    photoUrls,
+    photos: [{ stage: 'claim', takenBy: stand.supervisor.id }],
+  });
+});
+
+test('what is not a whole photo, or is too large, is refused', async () => {
+  const jpeg = await makePhoto();
+  const svg = '<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>';
+  for (const bytes of [Buffer.from('hello'), Buffer.from(svg), jpeg.subarray(0, jpeg.length / 2)]) {
+    expect(await refusalOf(upload(bytes))).toBe('400 not_an_image');
+  }
+  expect(await refusalOf(upload(await makePhoto({ width: 9000, height: 8000 })))).toBe('413 too_large');
+  expect(await refusalOf(upload(Buffer.alloc(11 * 1024 * 1024)))).toBe('413 too_large');
+  expect((await stand.read(vehicle)).photoUrls).toEqual([]);
+});
+
+test('a photo cannot be replaced by sending its id again', async () => {
+  const id = randomUUID();
+  const { photoUrls } = await dataOf(upload(await makePhoto(), { id }));
+  const original = await download(photoUrls[0]);
+  expect(
+    await dataOf(upload(await makePhoto({ colour: 'red' }), { id }).set('Idempotency-Key', 'other')),
+  ).toEqual({ photoUrls });
+  expect(await download(photoUrls[0])).toEqual(original);
+});
+
+test('ten photos and a move sent at once keep the move and exactly eight photos', async () => {
+  const jpeg = await makePhoto();
+  const [move, ...uploads] = await Promise.all([
+    stand.move(vehicle, 'parked', { location: 'A', bay: '1' }),
+    ...Array.from({ length: 10 }, () => upload(jpeg)),
+  ]);
+  expect(move.status).toBe(200);
+  expect(uploads.filter(({ body }) => body.code === 'too_many_photos')).toHaveLength(2);
+  expect(new Set((await stand.read(vehicle)).photoUrls).size).toBe(8);
+});
+
+test('a driver’s late photo is kept, though only those who may see the vehicle can read it', async () => {
+  const fetcher = await stand.addPerson('driver', 'Rita Moss');
+  const parked = await dataOf(stand.move(vehicle, 'parked', { location: 'A', bay: '1' }));
+  await dataOf(stand.move(parked, 'release_requested', { driverId: fetcher.id }));
+  const { photoUrls } = await stand.addPhoto(vehicle, { person: stand.driver, stage: 'parking' });
+  expect((await fetcher.get(photoUrls[0])).status).toBe(200);
+  expect(await refusalOf(stand.driver.get(photoUrls[0]))).toBe('403 forbidden');
+});
