@@ -64,7 +64,7 @@ export async function saveOutcome(
       ? `${updateFromJson(VehicleEntity, changedColumns(vehicleRow(before), rows.vehicle), bind(rows.vehicle))}
          WHERE target.id = ${bind(before.id)} AND target.version = ${bind(before.version)}
            AND cardinality(target."photoUrls") = ${bind(before.photoUrls.length)} RETURNING 1`
-      : `${insertFromJson(VehicleEntity, bind([rows.vehicle]))} RETURNING 1`,
+      : `${insertFromJson(VehicleEntity, rows.vehicle, bind([rows.vehicle]))} RETURNING 1`,
   ];
   const saved = 'EXISTS (SELECT FROM write0)';
   const insert = <Row>(entity: EntitySchema<Row>, records: Partial<Row>[]) => {
