@@ -1,1 +1,5 @@
+export * from './endpoints';
+export * from './paper';
 export * from './payee';
+export * from './payment-code';
+export * from './receipt';

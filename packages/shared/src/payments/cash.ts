@@ -53,11 +53,12 @@ export function takeCash(outcome: Outcome, takenBy: string, cash: Cash): Outcome
     createdAt: takenAt,
   });
 
-  // The customer drove away on the quote, so it becomes the total. The exception is a phone that had not heard
-  // of a credit and asked for too much: then the fee stands, and the surplus is a refund due.
-  const missedCredit = outcome.vehicle.paidMinor > 0 && amountMinor > dueMinor;
+  // The customer drove away on the quote, so it becomes the total. The exception is where it and an earlier
+  // credit come to more than the fee: then the fee stands, and the surplus is a refund due.
+  const { paidMinor } = outcome.vehicle;
+  const overpaid = paidMinor > 0 && paidMinor + amountMinor > totalMinor;
   const differs = amountMinor !== dueMinor && amountMinor !== totalMinor;
-  return flagIf(offline && differs, receiveMoney(outcome, payment, missedCredit ? undefined : true), {
+  return flagIf(offline && differs, receiveMoney(outcome, payment, overpaid ? undefined : true), {
     kind: 'offline_cash_differs',
     amountMinor,
     expectedMinor: dueMinor,

@@ -1,10 +1,15 @@
-import { endpoint } from '../endpoint';
-import { paymentInput } from './inputs';
-import { paymentSchema } from './records';
+import { z } from 'zod';
+import { userSchema } from '../accounts/records';
+import { endpoint, idParams } from '../endpoint';
 import { vehicleSchema } from '../vehicles/records';
+import { confirmationInput, paymentInput, skipInput } from './inputs';
+import { paymentSchema } from './records';
 
 /** A payment, and its vehicle as the payment left it. */
 export const paymentReplySchema = paymentSchema.extend({ vehicle: vehicleSchema });
+export type PaymentReply = z.output<typeof paymentReplySchema>;
+
+const onePayment = { access: 'desk', params: idParams, reply: paymentReplySchema } as const;
 
 export const paymentEndpoints = {
   create: endpoint({
@@ -16,5 +21,45 @@ export const paymentEndpoints = {
     idempotent: true,
     body: paymentInput,
     reply: paymentReplySchema,
+  }),
+  read: endpoint({
+    ...onePayment,
+    method: 'get',
+    path: '/payments/:id',
+    summary: 'A payment and its vehicle',
+  }),
+  confirm: endpoint({
+    ...onePayment,
+    method: 'post',
+    path: '/payments/:id/confirm',
+    summary: 'Confirm a QR payment by the bank’s reference, which is flagged for review',
+    idempotent: true,
+    body: confirmationInput,
+  }),
+  cancel: endpoint({
+    ...onePayment,
+    method: 'post',
+    path: '/payments/:id/cancel',
+    summary: 'Expire a pending QR payment; any other payment is left as it is',
+  }),
+};
+
+export const skipEndpoints = {
+  approvers: endpoint({
+    method: 'get',
+    path: '/approvers',
+    access: 'desk',
+    summary: 'The managers who have set a PIN, and so can approve a skip',
+    reply: z.array(userSchema.pick({ id: true, name: true })),
+  }),
+  skip: endpoint({
+    method: 'post',
+    path: '/vehicles/:id/skip',
+    access: 'desk',
+    summary: 'Waive what is owed and hand the vehicle over, with a manager’s PIN',
+    idempotent: true,
+    params: idParams,
+    body: skipInput,
+    reply: vehicleSchema,
   }),
 };

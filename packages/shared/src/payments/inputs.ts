@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { pin } from '../accounts/inputs';
-import { id, instant, minor, optionalText } from '../fields';
+import { id, instant, minor, optionalText, requiredText } from '../fields';
 import { problem } from '../validation';
 import { timed, versioned } from '../vehicles/inputs';
 import { skipReasons } from './records';
@@ -21,6 +21,11 @@ const qrInput = z.object({ ...forVehicle, method: z.literal('qr') });
 export type QrInput = z.output<typeof qrInput>;
 
 export const paymentInput = z.discriminatedUnion('method', [cashInput, qrInput]);
+
+export const providerRef = requiredText(100).describe('The bank’s own reference for the transfer');
+
+export const confirmationInput = z.object({ ...timed, providerRef });
+export type ConfirmationInput = z.output<typeof confirmationInput>;
 
 export const skipInput = z
   .object({

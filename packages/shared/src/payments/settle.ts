@@ -33,7 +33,10 @@ export function receiveMoney(outcome: Outcome, payment: Payment, inFull?: boolea
 
   if (vehicle.state === 'handed_over') return flagRefund(receive({}), amountMinor);
 
-  const paidBy = { paymentId: payment.id, settlement: paidMinor === 0 ? 'free' : method } as const;
+  const coveredByCredit = amountMinor === 0 && paidMinor > 0;
+  const paidBy: Partial<Vehicle> = coveredByCredit
+    ? {}
+    : { paymentId: payment.id, settlement: paidMinor === 0 ? 'free' : method };
   const bill = billAt(vehicle, wasCancelledSince(vehicle, payment.startedAt) ? stamp.at : payment.startedAt);
   if (vehicle.state !== 'release_requested' || !(inFull ?? paidMinor >= bill.totalMinor))
     return receive(paidBy);
