@@ -1,0 +1,47 @@
+import { type Outcome, photoUrl } from '@keystand/shared';
+import type { EntityManager, EntitySchema } from 'typeorm';
+import { insertFromJson } from '../../apps/api/src/database/sql';
+import { PaymentEntity } from '../../apps/api/src/modules/payments/payments.entity';
+import { PhotoEntity } from '../../apps/api/src/modules/photos/photos.entity';
+import { FlagEntity } from '../../apps/api/src/modules/review/review.entity';
+import { outcomeRows } from '../../apps/api/src/modules/vehicles/save-outcome';
+import { StateEventEntity, VehicleEntity } from '../../apps/api/src/modules/vehicles/vehicles.entity';
+import { pictureIdOf } from './car-pictures';
+
+/** Stores played stays as the server would have, each with a picture of its car. */
+export async function storeStays(db: EntityManager, stays: Outcome[][]) {
+  const insert = async <Row>(entity: EntitySchema<Row>, rows: Partial<Row>[]) => {
+    if (rows[0]) await db.query(insertFromJson(entity, rows[0], '$1'), [JSON.stringify(rows)]);
+  };
+  const rowsByStay = stays.map((stay) => stay.map((outcome) => outcomeRows(outcome, outcome.stamp.at)));
+  const vehicles = rowsByStay.flatMap((stay) => stay.slice(-1)).map(({ vehicle }) => vehicle);
+  const steps = rowsByStay.flat();
+
+  await insert(
+    VehicleEntity,
+    vehicles.map((vehicle) => ({ ...vehicle, photoUrls: [photoUrl(vehicle.id, vehicle.id)] })),
+  );
+  await insert(
+    PhotoEntity,
+    vehicles.map(({ id, colour, createdBy, claimedAt }) => ({
+      id,
+      vehicleId: id,
+      fileId: pictureIdOf(colour),
+      stage: 'claim' as const,
+      takenBy: createdBy,
+      takenAt: claimedAt,
+    })),
+  );
+  await insert(
+    StateEventEntity,
+    steps.flatMap(({ events }) => events),
+  );
+  await insert(
+    PaymentEntity,
+    steps.flatMap(({ payment }) => payment ?? []),
+  );
+  await insert(
+    FlagEntity,
+    steps.flatMap(({ flags }) => flags),
+  );
+}
