@@ -4,6 +4,8 @@ import type { OpenFolder } from './types';
 export const openFolder: OpenFolder = (folderName, kind) => {
   const directory = () => new Directory(kind === 'durable' ? Paths.document : Paths.cache, folderName);
 
+  const list = () => (directory().exists ? directory().list() : []);
+
   function existing(name: string) {
     const file = new File(directory(), name);
     return file.exists ? file : undefined;
@@ -38,9 +40,10 @@ export const openFolder: OpenFolder = (folderName, kind) => {
     },
 
     remove: async (name) => existing(name)?.delete(),
+    names: async () => list().map(({ name }) => name),
 
     async keepNewest(count) {
-      const files = directory().exists ? directory().list() : [];
+      const files = list();
       if (files.length <= count) return;
       files
         .map((file) => ({ file, savedAt: file.info().modificationTime ?? 0 }))

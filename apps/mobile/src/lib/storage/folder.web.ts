@@ -1,4 +1,4 @@
-import { clear, createStore, del, delMany, entries, get, set } from 'idb-keyval';
+import { clear, createStore, del, delMany, entries, get, keys, set } from 'idb-keyval';
 import type { OpenFolder } from './types';
 
 interface StoredFile {
@@ -31,6 +31,7 @@ export const openFolder: OpenFolder = (folderName) => {
     },
 
     remove: (name) => del(name, store),
+    names: () => keys<string>(store),
 
     async keepNewest(count) {
       if (count === 0) return clear(store);

@@ -10,6 +10,7 @@ export interface Folder {
   /** A photo as a part of a multipart request. */
   upload(name: string): Promise<UploadFile | undefined>;
   remove(name: string): Promise<void>;
+  names(): Promise<string[]>;
   /** Removes all but this many of the newest files. */
   keepNewest(count: number): Promise<void>;
 }

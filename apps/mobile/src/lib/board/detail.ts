@@ -1,0 +1,50 @@
+import { type Photo, photoUrl, ticketUrl, type Vehicle, type VehicleDetail } from '@keystand/shared';
+import { type Entry, photosOf } from '../queue/entry';
+
+interface DetailParts {
+  vehicle: Vehicle;
+  /** The server's detail when it was last loaded. */
+  loaded: VehicleDetail | undefined;
+  /** This phone's steps for the vehicle, both pending and lately accepted. */
+  entries: Entry[];
+  people: { id: string; name: string }[];
+  publicUrl: string;
+}
+
+const uniqueById = <T extends { id: string }>(items: T[]) =>
+  items.filter((item, index) => items.findIndex(({ id }) => id === item.id) === index);
+
+function isIn(loaded: VehicleDetail | undefined, { step, expectedVersion }: Entry) {
+  if (!loaded) return false;
+  if (step.action === 'take_cash') return loaded.payments.some(({ id }) => id === step.id);
+  return loaded.version > expectedVersion;
+}
+
+const photoRecords = (entry: Entry): Photo[] =>
+  photosOf(entry).map(({ id, takenAt }) => ({
+    id,
+    url: photoUrl(entry.vehicle.id, id),
+    stage: entry.step.action === 'add_photos' ? entry.step.stage : 'claim',
+    takenBy: entry.author.id,
+    takenAt,
+  }));
+
+/** A vehicle's detail, with whatever this phone has done that the loaded one does not hold yet. */
+export function composeDetail({ vehicle, loaded, entries, people, publicUrl }: DetailParts): VehicleDetail {
+  const unseen = entries.filter((entry) => !isIn(loaded, entry));
+  const events = unseen.flatMap(({ commandId, preview }) =>
+    preview.events.map((event, index) => ({ ...event, id: `${commandId}.${index}`, recordedAt: event.at })),
+  );
+  const payments = unseen.flatMap(({ preview }) => preview.payment ?? []);
+  const known = [...people, ...entries.map(({ author }) => author)];
+
+  return {
+    ...loaded,
+    ...vehicle,
+    events: uniqueById([...(loaded?.events ?? []), ...events]),
+    payments: uniqueById([...(loaded?.payments ?? []), ...payments]),
+    photos: uniqueById([...(loaded?.photos ?? []), ...entries.flatMap(photoRecords)]),
+    people: { ...Object.fromEntries(known.map(({ id, name }) => [id, name])), ...loaded?.people },
+    ticketUrl: vehicle.ticketSecret && ticketUrl(publicUrl, vehicle.ticketSecret),
+  };
+}

@@ -1,0 +1,84 @@
+import { type Driver, driverEndpoints } from '@keystand/shared';
+import { replaceEqualDeep } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import { create } from 'zustand';
+import { api } from '../api';
+import { coalesced, serial } from '../serial';
+import { useSession } from '../session';
+import { createCache } from '../storage';
+import { loadStatus } from './load-status';
+
+type Duty = Partial<Pick<Driver, 'onDuty' | 'available'>>;
+type BySite = Record<string, Driver[]>;
+
+interface Team {
+  bySite: BySite;
+  /** Toggles that are shown while they are on their way to the server. */
+  toggles: { driverId: string; duty: Duty }[];
+  error: unknown;
+}
+
+const cache = createCache<BySite>('drivers');
+const useTeam = create<Team>(() => ({ bySite: {}, toggles: [], error: null }));
+const inTurn = serial();
+const heardDuringLoad = new Map<string, Driver>();
+
+function keep(loaded: BySite) {
+  const before = useTeam.getState().bySite;
+  const bySite = replaceEqualDeep(before, { ...before, ...loaded });
+  useTeam.setState({ bySite, error: null });
+  if (bySite !== before) cache.write(bySite).catch(() => undefined);
+}
+
+export const restoreDrivers = async () => useTeam.setState({ bySite: (await cache.read()) ?? {} });
+export const clearDrivers = () => useTeam.setState(useTeam.getInitialState());
+
+export const refreshDrivers = coalesced(async () => {
+  const { siteId } = useSession.getState();
+  if (!siteId) return;
+  heardDuringLoad.clear();
+  try {
+    const loaded = await api(driverEndpoints.list, { query: { siteId } });
+    keep({ [siteId]: loaded.map((driver) => heardDuringLoad.get(driver.id) ?? driver) });
+  } catch (error) {
+    if (siteId === useSession.getState().siteId) useTeam.setState({ error });
+  }
+});
+
+export function receiveDriver(driver: Driver) {
+  heardDuringLoad.set(driver.id, driver);
+  const replace = (drivers: Driver[]) => drivers.map((held) => (held.id === driver.id ? driver : held));
+  const sites = Object.entries(useTeam.getState().bySite);
+  keep(Object.fromEntries(sites.map(([siteId, drivers]) => [siteId, replace(drivers)])));
+}
+
+/** Shows at once. It needs a connection, and a failure puts the toggle back and throws. */
+export async function setDuty(driverId: string, duty: Duty) {
+  const toggle = { driverId, duty };
+  useTeam.setState(({ toggles }) => ({ toggles: [...toggles, toggle] }));
+  try {
+    receiveDriver(await inTurn(() => api(driverEndpoints.update, { params: { id: driverId }, body: duty })));
+  } finally {
+    useTeam.setState(({ toggles }) => ({ toggles: toggles.filter((other) => other !== toggle) }));
+  }
+}
+
+/** The active site's drivers. A driver gets only themself. */
+export function useDrivers() {
+  const siteId = useSession((session) => session.siteId);
+  const loaded = useTeam(({ bySite }) => (siteId ? bySite[siteId] : undefined));
+  const toggles = useTeam((team) => team.toggles);
+  const error = useTeam((team) => (loaded ? null : team.error));
+
+  const drivers = useMemo(
+    () =>
+      (loaded ?? []).map((driver) =>
+        toggles.reduce(
+          (shown, { driverId, duty }) => (driverId === driver.id ? { ...shown, ...duty } : shown),
+          driver,
+        ),
+      ),
+    [loaded, toggles],
+  );
+  return { drivers, status: loadStatus(loaded !== undefined, error), error, retry: refreshDrivers };
+}

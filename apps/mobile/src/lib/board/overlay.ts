@@ -1,0 +1,55 @@
+import { applyClaim, applyCommand, latest, photoUrl, stateAfter, type Vehicle } from '@keystand/shared';
+import { type Entry, isCash, isClaim, isSentBy, isUnversioned, photosOf } from '../queue/entry';
+import { heldSteps } from '../queue/order';
+
+/**
+ * The entries that a user sees as done. Refused steps and those that they hold are not, except for cash, which
+ * is sent regardless, and for a refused claim, whose car exists nowhere else.
+ */
+export function drawnEntries(entries: readonly Entry[], userId: string | undefined) {
+  const mine = entries.filter(isSentBy(userId));
+  const held = heldSteps(mine);
+  return mine.filter((entry) => {
+    const holder = held.get(entry.key);
+    return !holder || isClaim(holder) || isCash(entry);
+  });
+}
+
+/** The vehicle after a step, or undefined where it already holds the step's result or has moved on without it. */
+function afterStep(vehicle: Vehicle | undefined, entry: Entry, followsOn: boolean) {
+  const { step, author, occurredAt } = entry;
+  if (step.action === 'add_photos') return undefined;
+  if (step.action === 'claim') {
+    if (vehicle) return undefined;
+    return applyClaim(step.claim, step.tariff, { byUserId: author.id, at: occurredAt }).vehicle;
+  }
+  if (!vehicle) return undefined;
+
+  const isInStep = followsOn || isUnversioned(entry) || vehicle.version === entry.expectedVersion;
+  const applies =
+    step.action === 'take_cash'
+      ? vehicle.state !== 'handed_over' && vehicle.paymentId !== step.id
+      : isInStep && stateAfter(step.action, vehicle);
+  const stamp = { byUserId: author.id, at: latest(occurredAt, vehicle.lastEventAt) };
+  return applies ? applyCommand(vehicle, step, stamp).vehicle : undefined;
+}
+
+/** The server's copy of a vehicle with its pending entries applied on top. */
+export function drawVehicle(confirmed: Vehicle | undefined, lane: Entry[]) {
+  let vehicle = confirmed;
+  let lastApplied: string | undefined;
+  for (const entry of lane) {
+    const next = afterStep(vehicle, entry, entry.after === lastApplied);
+    if (!next) continue;
+    vehicle = next;
+    lastApplied = entry.key;
+  }
+  if (!vehicle) return undefined;
+
+  const { id, photoUrls } = vehicle;
+  const unsent = lane
+    .flatMap(photosOf)
+    .map((photo) => photoUrl(id, photo.id))
+    .filter((url) => !photoUrls.includes(url));
+  return unsent.length > 0 ? { ...vehicle, photoUrls: [...photoUrls, ...unsent] } : vehicle;
+}

@@ -1,0 +1,160 @@
+import { isNewer, isOnBoard, type Vehicle, vehicleEndpoints } from '@keystand/shared';
+import { createStore } from 'zustand/vanilla';
+import type { Api } from '../api/client';
+import { coalesced } from '../serial';
+import { createSignal } from '../signal';
+import type { Cache } from '../storage/types';
+
+const SITES_KEPT = 3;
+const DEPARTED_KEPT = 50;
+
+/** The version of a vehicle that a load found missing: it left at some version that we never saw. */
+const UNSEEN = Infinity;
+
+export interface StoredBoard {
+  vehicles: Vehicle[];
+  /** The sites that have been loaded, the latest first. */
+  siteIds: string[];
+}
+
+export interface BoardPorts {
+  api: Api;
+  cache: Cache<StoredBoard>;
+  siteId(): string | null;
+  saveDelayMs: number;
+}
+
+interface BoardState {
+  vehicles: ReadonlyMap<string, Vehicle>;
+  siteIds: string[];
+  error: unknown;
+}
+
+const byId = (vehicles: Vehicle[]) => new Map(vehicles.map((vehicle) => [vehicle.id, vehicle]));
+
+/** The server's vehicles as this phone last heard of them, whether by a load, the stream or a reply. */
+export function createServerBoard({ api, cache, siteId, saveDelayMs }: BoardPorts) {
+  const store = createStore<BoardState>(() => ({ vehicles: new Map(), siteIds: [], error: null }));
+  const changes = createSignal<[vehicle: Vehicle, before: Vehicle | undefined]>();
+  const goneAt = new Map<string, number>();
+  const heardDuringLoad = new Set<string>();
+  let saving: Promise<void> | undefined;
+  let saved = Promise.resolve();
+
+  const get = (id: string) => store.getState().vehicles.get(id);
+
+  function publish(next: Partial<BoardState>) {
+    saved = saving ??= new Promise((resolve) => setTimeout(resolve, saveDelayMs)).then(async () => {
+      saving = undefined;
+      const { vehicles, siteIds } = store.getState();
+      // It can be loaded again, so full storage must not stop the work.
+      await cache.write({ vehicles: [...vehicles.values()], siteIds }).catch(() => undefined);
+    });
+    store.setState(next);
+  }
+
+  function receive(vehicle: Vehicle) {
+    const held = get(vehicle.id);
+    if (held && !isNewer(vehicle, held)) return;
+    const leftAt = goneAt.get(vehicle.id) ?? 0;
+    if (isOnBoard(vehicle) && vehicle.version <= leftAt) {
+      // This is either late news or a job that came back to a driver, and only a load can tell which.
+      if (leftAt === UNSEEN) void refresh();
+      return;
+    }
+    heardDuringLoad.add(vehicle.id);
+    publish({ vehicles: new Map(store.getState().vehicles).set(vehicle.id, vehicle) });
+    changes.emit(vehicle, held);
+  }
+
+  /** A load is the truth, except for the vehicles that we heard of while it was on its way. */
+  function receiveLoad(loadedSiteId: string, loaded: Vehicle[]) {
+    const before = store.getState();
+    const siteIds = [...new Set([loadedSiteId, ...before.siteIds])].slice(0, SITES_KEPT);
+    const vehicles = new Map(before.vehicles);
+    const listed = byId(loaded);
+    const departed = [...vehicles.values()].filter((vehicle) => !isOnBoard(vehicle));
+    departed.slice(0, -DEPARTED_KEPT).forEach(({ id }) => vehicles.delete(id));
+
+    for (const held of vehicles.values()) {
+      if (before.siteIds.includes(held.siteId) && !siteIds.includes(held.siteId)) vehicles.delete(held.id);
+      if (held.siteId !== loadedSiteId || listed.has(held.id) || heardDuringLoad.has(held.id)) continue;
+      goneAt.set(held.id, UNSEEN);
+      if (isOnBoard(held)) vehicles.delete(held.id);
+    }
+
+    const news = loaded.filter((vehicle) => {
+      const held = before.vehicles.get(vehicle.id);
+      if (!heardDuringLoad.has(vehicle.id)) return !held || isNewer(vehicle, held) || isNewer(held, vehicle);
+      return held ? isNewer(vehicle, held) : vehicle.version > (goneAt.get(vehicle.id) ?? 0);
+    });
+    for (const vehicle of news) {
+      vehicles.set(vehicle.id, vehicle);
+      goneAt.delete(vehicle.id);
+    }
+
+    const isSame = news.length === 0 && vehicles.size === before.vehicles.size;
+    if (!isSame || before.error || before.siteIds[0] !== loadedSiteId) {
+      publish({ vehicles, siteIds, error: null });
+    }
+    if (!before.siteIds.includes(loadedSiteId)) return;
+    news.forEach((vehicle) => changes.emit(vehicle, before.vehicles.get(vehicle.id)));
+  }
+
+  /** Loads the active site's board. A failure keeps the last one and sets `error`. */
+  const refresh = coalesced(async () => {
+    const site = siteId();
+    if (!site) return;
+    heardDuringLoad.clear();
+    try {
+      receiveLoad(site, await api(vehicleEndpoints.board, { query: { siteId: site } }));
+    } catch (error) {
+      if (site === siteId()) store.setState({ error });
+    }
+  });
+
+  return {
+    store,
+    get,
+    receive,
+    refresh,
+    onChange: changes.on,
+    knows: (id: string) => get(id) !== undefined || goneAt.has(id),
+    /** Resolves once all that has been received so far is in the cache. */
+    saved: () => saved,
+
+    /** Loads one vehicle with its timeline. */
+    async read(id: string) {
+      const detail = await api(vehicleEndpoints.read, { params: { id } });
+      const { events, payments, photos, people, ticketUrl, ...vehicle } = detail;
+      receive(vehicle);
+      return detail;
+    },
+
+    receivePhotos(id: string, photoUrls: string[]) {
+      const held = get(id);
+      if (!held || photoUrls.length <= held.photoUrls.length) return;
+      publish({ vehicles: new Map(store.getState().vehicles).set(id, { ...held, photoUrls }) });
+    },
+
+    receiveGone({ id, version }: Pick<Vehicle, 'id' | 'version'>) {
+      if (version < (get(id)?.version ?? 0)) return;
+      goneAt.set(id, version);
+      heardDuringLoad.add(id);
+      const vehicles = new Map(store.getState().vehicles);
+      if (vehicles.delete(id)) publish({ vehicles });
+    },
+
+    async restore() {
+      const stored = await cache.read();
+      if (stored) store.setState({ vehicles: byId(stored.vehicles), siteIds: stored.siteIds });
+    },
+
+    clear() {
+      goneAt.clear();
+      store.setState(store.getInitialState());
+    },
+  };
+}
+
+export type ServerBoard = ReturnType<typeof createServerBoard>;

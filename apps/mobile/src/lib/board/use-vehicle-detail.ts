@@ -1,0 +1,46 @@
+import { isNewer, type VehicleDetail } from '@keystand/shared';
+import { useQuery } from '@tanstack/react-query';
+import { useEffect, useMemo } from 'react';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+import { isRefusal } from '../api/api-error';
+import { engine } from '../app-engine';
+import { isClaim } from '../queue/entry';
+import { useProfile } from '../session';
+import { composeDetail } from './detail';
+import { useDrivers } from './drivers';
+import { useVehicle } from './hooks';
+
+/** A vehicle with its timeline, payments and photos. `complete` is false until the server's have been loaded. */
+export function useVehicleDetail(id: string) {
+  const { user, publicUrl } = useProfile();
+  const { drivers } = useDrivers();
+  const shown = useVehicle(id);
+  const confirmed = useStore(engine.board.store, ({ vehicles }) => vehicles.get(id));
+  const pending = useStore(engine.view.store, ({ lanes }) => lanes.get(id));
+  const accepted = useStore(
+    engine.accepted,
+    useShallow((sent) => sent.accepted.filter(({ vehicle }) => vehicle.id === id)),
+  );
+
+  const isOnServer = confirmed !== undefined || !pending?.some(isClaim);
+  const { data, error, refetch } = useQuery({
+    queryKey: ['vehicle', id],
+    queryFn: () => engine.board.read(id),
+    enabled: isOnServer,
+  });
+
+  // The board hears of a change first, and drops a vehicle that left while the stream was down.
+  useEffect(() => {
+    if (data && (!confirmed || isNewer(confirmed, data))) void refetch({ cancelRefetch: false });
+  }, [confirmed, data, refetch]);
+
+  const loaded = isRefusal(error) ? undefined : data;
+  const vehicle = useMemo((): VehicleDetail | undefined => {
+    const base = shown ?? loaded;
+    const entries = [...accepted, ...(pending ?? [])];
+    return base && composeDetail({ vehicle: base, loaded, entries, people: [user, ...drivers], publicUrl });
+  }, [shown, loaded, accepted, pending, user, drivers, publicUrl]);
+
+  return { vehicle, complete: loaded !== undefined || !isOnServer, error, retry: () => refetch() };
+}

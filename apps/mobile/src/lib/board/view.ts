@@ -1,0 +1,84 @@
+import { canSee, isOnBoard, type Vehicle } from '@keystand/shared';
+import { createStore } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
+import { countQueue } from '../queue/counts';
+import { awaitsAnswer, type Entry, isClaim } from '../queue/entry';
+import type { QueueParts } from '../queue/parts';
+import { drawnEntries, drawVehicle } from './overlay';
+
+interface View {
+  /** The active site's board, the oldest claim first. */
+  board: Vehicle[];
+  /** Also those that have left lately, and those whose claim was refused. */
+  vehicles: ReadonlyMap<string, Vehicle>;
+  /** The pending entries that are drawn, by vehicle. */
+  lanes: ReadonlyMap<string, Entry[]>;
+  unsynced: ReadonlySet<string>;
+  counts: ReturnType<typeof countQueue>;
+}
+
+const byClaim = (a: Vehicle, b: Vehicle) => (a.claimedAt + a.id < b.claimedAt + b.id ? -1 : 1);
+const keepSame = <T>(before: T, next: T) => (shallow(before, next) ? before : next);
+
+/** What the screens show: the server's state with the queue on top. Whatever has not changed stays the same object. */
+export function createView({ board, journal, watches, user }: QueueParts, siteId: () => string | null) {
+  const store = createStore<View>(() => ({
+    board: [],
+    vehicles: new Map(),
+    lanes: new Map(),
+    unsynced: new Set(),
+    counts: countQueue([], undefined),
+  }));
+  let drawnOn = board.store.getState().vehicles;
+
+  function redraw() {
+    const before = store.getState();
+    const viewer = user();
+    const entries = journal.entries();
+    const { watched } = watches.store.getState();
+    const confirmed = board.store.getState().vehicles;
+
+    const lanes = new Map<string, Entry[]>();
+    for (const entry of drawnEntries(entries, viewer?.id)) {
+      if (watched.has(entry.key) && awaitsAnswer(entry)) continue;
+      lanes.set(entry.vehicle.id, [...(lanes.get(entry.vehicle.id) ?? []), entry]);
+    }
+
+    const vehicles = new Map(confirmed);
+    for (const [id, steps] of lanes) {
+      const lane = keepSame(before.lanes.get(id) ?? [], steps);
+      lanes.set(id, lane);
+      if (!confirmed.has(id) && board.knows(id)) continue;
+      const isSame = lane === before.lanes.get(id) && confirmed.get(id) === drawnOn.get(id);
+      const vehicle = isSame ? before.vehicles.get(id) : drawVehicle(confirmed.get(id), lane);
+      if (vehicle) vehicles.set(id, vehicle);
+    }
+    drawnOn = confirmed;
+
+    const site = siteId();
+    const isRefused = ({ id }: Vehicle) =>
+      !confirmed.has(id) && lanes.get(id)?.some((entry) => isClaim(entry) && entry.refusal);
+    const listed = [...vehicles.values()].filter(
+      (vehicle) =>
+        viewer &&
+        vehicle.siteId === site &&
+        isOnBoard(vehicle) &&
+        canSee(viewer, vehicle) &&
+        !isRefused(vehicle),
+    );
+    const waiting = entries.filter(({ key }) => !watched.has(key));
+
+    store.setState({
+      board: keepSame(before.board, listed.sort(byClaim)),
+      vehicles,
+      lanes,
+      unsynced: new Set(waiting.map(({ vehicle }) => vehicle.id)),
+      counts: keepSame(before.counts, countQueue(entries, viewer?.id)),
+    });
+  }
+
+  board.store.subscribe(redraw);
+  journal.store.subscribe(redraw);
+  watches.store.subscribe(redraw);
+  return { store, redraw };
+}

@@ -1,0 +1,45 @@
+import { type ChangedTopic, endpointPath, streamEndpoints } from '@keystand/shared';
+import { fetch } from 'expo/fetch';
+import { useConnection } from '../api/connection';
+import { credentials } from '../api/credentials';
+import { engine } from '../app-engine';
+import { receiveDriver, refreshDrivers } from '../board/drivers';
+import { changes } from '../session/actions';
+import { followSite } from './follow-site';
+
+const slowTopics: ChangedTopic[] = ['profile', 'sites', 'employees'];
+const POLLS_PER_SLOW_LOAD = 20;
+
+/** Keeps the board, the drivers and the session in step with one site. */
+export function goLive(siteId: string) {
+  const loadBoard = () => Promise.all([engine.board.refresh(), refreshDrivers()]);
+  const loadSlowTopics = () => slowTopics.forEach((topic) => changes.emit(topic));
+  let polls = 0;
+
+  return followSite({
+    async open(signal) {
+      // An expired token is refused here, and renewed by the polling that goes on meanwhile.
+      const accessToken = (await credentials.read())?.accessToken;
+      const url = useConnection.getState().apiUrl + endpointPath(streamEndpoints.site, { id: siteId });
+      return fetch(url, {
+        signal,
+        headers: { Accept: 'text/event-stream', Authorization: `Bearer ${accessToken}` },
+      });
+    },
+    handlers: {
+      ready() {
+        loadSlowTopics();
+        return loadBoard();
+      },
+      vehicle: engine.board.receive,
+      vehicle_gone: engine.board.receiveGone,
+      driver: receiveDriver,
+      changed: ({ topic }) => changes.emit(topic),
+    },
+    poll() {
+      if (++polls % POLLS_PER_SLOW_LOAD === 0) loadSlowTopics();
+      return loadBoard();
+    },
+    isBehind: () => !useConnection.getState().online || engine.board.store.getState().error !== null,
+  });
+}

@@ -1,0 +1,34 @@
+import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
+import { focusManager, onlineManager } from '@tanstack/react-query';
+import { AppState } from 'react-native';
+import { setOnline, useConnection } from '../api/connection';
+
+/** Calls back whenever the server may have come within reach: on a new network, and back from the background. */
+export function watchReachability(apiUrl: string, onChance: () => void) {
+  NetInfo.configure({
+    reachabilityUrl: `${apiUrl}/health`,
+    reachabilityMethod: 'GET',
+    reachabilityTest: async ({ status }) => status === 200,
+    useNativeReachability: false,
+  });
+
+  // NetInfo can say that we are offline. Only an answer from the server says that we are online again.
+  let last: NetInfoState | undefined;
+  NetInfo.addEventListener((network) => {
+    const isBack = network.isInternetReachable && !useConnection.getState().online;
+    const isAnother = last?.isConnected === false || (last !== undefined && last.type !== network.type);
+    last = network;
+    if (network.isConnected === false) setOnline(false);
+    else if (isBack || isAnother) onChance();
+  });
+
+  useConnection.subscribe(({ online }) => {
+    onlineManager.setOnline(online);
+    if (online) onChance();
+  });
+
+  AppState.addEventListener('change', (state) => {
+    focusManager.setFocused(state === 'active');
+    if (state === 'active') onChance();
+  });
+}

@@ -1,0 +1,55 @@
+import type { Vehicle } from '@keystand/shared';
+import type { Entry, QueueChange } from './entry';
+import { heldSteps } from './order';
+
+/** The part of an accepted step that the server left undone. */
+function remainder({ step, preview }: Entry, vehicle: Vehicle): Pick<Entry, 'step' | 'refusal'> | undefined {
+  if (step.action === 'claim' && step.claim.driverId && vehicle.state === 'claimed') {
+    const { driverId } = step.claim;
+    return { step: { action: 'assign', driverId }, refusal: { code: 'driver_unavailable' } };
+  }
+  // The car drove away, but the server could book its cash only as a credit.
+  const left = preview.events.some(({ to }) => to === 'handed_over');
+  if (step.action === 'take_cash' && left && vehicle.state !== 'handed_over') {
+    return { step: { action: 'hand_over', startedAt: step.startedAt } };
+  }
+  return undefined;
+}
+
+interface Acceptance {
+  entry: Entry;
+  vehicle: Vehicle;
+  /** The user is shown the result, so what was left undone needs no entry. */
+  watched: boolean;
+}
+
+/** What the server's acceptance of a step does to the queue. */
+export function followUp(
+  entries: readonly Entry[],
+  { entry, vehicle, watched }: Acceptance,
+  newId: () => string,
+): QueueChange {
+  const { step } = entry;
+  const sequel = { ...entry, expectedVersion: vehicle.version, preview: { events: [] } };
+  const put: Entry[] = [];
+
+  if (step.action === 'claim' && step.photos.length > 0) {
+    const photos = { action: 'add_photos', stage: 'claim', photos: step.photos } as const;
+    put.push({ ...sequel, key: `${entry.key}.photos`, step: photos });
+  }
+
+  const undone = watched ? undefined : remainder(entry, vehicle);
+  const next = entries.filter(({ after }) => after === entry.key);
+  if (undone) {
+    const photos = next.filter((later) => later.step.action === 'add_photos');
+    put.push(...photos.map((later) => ({ ...later, after: null })));
+    return { put: [...put, { ...sequel, ...undone, commandId: newId() }], remove: [] };
+  }
+
+  // Each step expects the version that the one before it returned. Cash that overtook a refused step vouches for none.
+  if (!heldSteps(entries).has(entry.key)) {
+    const outdated = next.filter(({ expectedVersion }) => expectedVersion < vehicle.version);
+    put.push(...outdated.map((later) => ({ ...later, expectedVersion: vehicle.version })));
+  }
+  return { put, remove: [entry] };
+}

@@ -1,0 +1,23 @@
+import type { ClaimInput } from '@keystand/shared';
+import { useStore } from 'zustand';
+import { ApiError } from '../api';
+import { engine } from '../app-engine';
+import { useSession } from '../session';
+import type { LocalPhoto } from './entry';
+
+export type { Command } from './submit';
+
+export const { submitCommand, submitPhotos } = engine;
+
+export async function submitClaim(claim: ClaimInput, photos: LocalPhoto[]) {
+  const services = useSession.getState().sites?.flatMap((site) => site.services);
+  const service = services?.find(({ id }) => id === claim.serviceId);
+  if (!service) throw new ApiError('service_closed');
+  return engine.submitClaim(claim, service.tariff, photos);
+}
+
+/** Whether this phone holds something for the vehicle that the server does not have. */
+export const useIsPending = (vehicleId: string) =>
+  useStore(engine.view.store, ({ unsynced }) => unsynced.has(vehicleId));
+
+export const useQueueCounts = () => useStore(engine.view.store, ({ counts }) => counts);

@@ -1,0 +1,97 @@
+import { type Actor, applyClaim, latest, type PricedService, type Vehicle } from '@keystand/shared';
+import { ApiError } from '../api/api-error';
+import { type Entry, isCash, type QueuedCommand, type Step } from './entry';
+import { foresee } from './foresee';
+
+/** What the user changes in a refused step before it is sent again. */
+export interface Fix {
+  token?: string;
+  driverId?: string;
+  location?: string;
+  service?: Pick<PricedService, 'id' | 'tariff'>;
+}
+
+function fixed({ step, refusal }: Entry, { token, driverId, location, service }: Fix): Step {
+  if (step.action === 'claim') {
+    // An employee who has since been deleted goes in as if typed at the desk.
+    const unlisted = refusal?.code === 'employee_not_found' && step.claim.employee && { employeeId: null };
+    const changes = { ...(token && { token }), ...(service && { serviceId: service.id }), ...unlisted };
+    return { ...step, claim: { ...step.claim, ...changes }, tariff: service?.tariff ?? step.tariff };
+  }
+  if (step.action === 'correct' && token) return { ...step, details: { ...step.details, token } };
+  if ('driverId' in step && driverId) return { ...step, driverId };
+  if ('location' in step && location) return { ...step, location };
+  return step;
+}
+
+/** The commands that now lead to what a step meant. */
+function adapted(step: QueuedCommand, entry: Entry, vehicle: Vehicle): QueuedCommand[] {
+  if (step.action === 'park' && vehicle.state === 'parked') return [{ ...step, action: 'move' }];
+  if (step.action === 'correct' && step.details.token === entry.vehicle.token) {
+    return [{ ...step, details: { ...step.details, token: vehicle.token } }];
+  }
+  if (step.action !== 'hand_over') return [step];
+  if (vehicle.state === 'parked') return [{ action: 'request_release' }, step];
+  const isUnparked = vehicle.state === 'claimed' || vehicle.state === 'in_route';
+  return isUnparked ? [{ action: 'early_return', reason: 'guest_returned' }, step] : [step];
+}
+
+interface Situation {
+  /** The server's copy of the vehicle. */
+  confirmed: Vehicle | undefined;
+  sender: Actor;
+  fix: Fix;
+  newId(): string;
+}
+
+/** A refused step and its later ones, drawn up again on the vehicle as it now stands, less those that no longer apply. */
+export function replan(chain: Entry[], { confirmed, sender, fix, newId }: Situation): Entry[] {
+  const plan: Entry[] = [];
+  let vehicle = confirmed;
+  let after: string | null = null;
+
+  for (const [index, held] of chain.entries()) {
+    const step = index === 0 ? fixed(held, fix) : held.step;
+    const entry = { ...held, step, refusal: undefined };
+
+    if (step.action === 'add_photos') {
+      plan.push(entry);
+    } else if (step.action === 'claim') {
+      const claimed = applyClaim(step.claim, step.tariff, {
+        byUserId: entry.author.id,
+        at: entry.occurredAt,
+      });
+      vehicle = claimed.vehicle;
+      after = entry.key;
+      plan.push({ ...entry, vehicle: { ...entry.vehicle, token: vehicle.token } });
+    } else if (!vehicle) {
+      if (isCash(entry)) plan.push({ ...entry, after });
+    } else {
+      const commands = adapted(step, entry, vehicle);
+      for (const command of commands) {
+        const before: Vehicle = vehicle;
+        // Money keeps the time at which it changed hands.
+        const occurredAt = isCash(entry) ? entry.occurredAt : latest(entry.occurredAt, before.lastEventAt);
+        const outcome = foresee(before, command, { id: entry.author.id, role: sender.role }, occurredAt);
+        if (outcome instanceof ApiError) {
+          if (isCash(entry)) plan.push({ ...entry, after });
+          continue;
+        }
+        const key: string = command === commands.at(-1) ? entry.key : newId();
+        plan.push({
+          ...entry,
+          ...(key !== entry.key && { key, commandId: key, order: entry.order - 0.5 }),
+          after,
+          step: command,
+          occurredAt,
+          vehicle: { id: before.id, token: before.token, plate: before.plate },
+          expectedVersion: before.version,
+          preview: { events: outcome.events, payment: outcome.payment },
+        });
+        vehicle = outcome.vehicle;
+        after = key;
+      }
+    }
+  }
+  return plan;
+}

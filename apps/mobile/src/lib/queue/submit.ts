@@ -1,0 +1,122 @@
+import { applyClaim, type ClaimInput, type PhotoStage, type Tariff, type Vehicle } from '@keystand/shared';
+import { ApiError } from '../api/api-error';
+import { drawnEntries, drawVehicle } from '../board/overlay';
+import { serial } from '../serial';
+import {
+  awaitsAnswer,
+  type Entry,
+  isCash,
+  isClaim,
+  isPhotos,
+  isUnversioned,
+  type LocalPhoto,
+  QUEUE_FORMAT,
+  type QueuedCommand,
+  type Step,
+} from './entry';
+import { foresee } from './foresee';
+import { heldSteps } from './order';
+import type { QueueParts } from './parts';
+
+export type Command =
+  | Exclude<QueuedCommand, { action: 'take_cash' }>
+  | { action: 'take_cash'; receivedMinor: number; quotedMinor: number; startedAt: string };
+
+export interface Submitted {
+  vehicle: Vehicle;
+  /** It is stored on the phone, and the server has not accepted it yet. */
+  pending: boolean;
+}
+
+/** The one way in for every claim, move, cash payment and photo. */
+export function createSubmitter({ journal, watches, board, user, isOnline, now, newId }: QueueParts) {
+  // Each step builds on the one before, so the next is not drawn up until that one is stored.
+  const inTurn = serial();
+
+  function author() {
+    const signedIn = user();
+    if (!signedIn) throw new ApiError('unauthenticated');
+    return signedIn;
+  }
+
+  const laneOf = (id: string) =>
+    drawnEntries(journal.entries(), user()?.id).filter(({ vehicle }) => vehicle.id === id);
+
+  const shown = (vehicle: Vehicle) => drawVehicle(board.get(vehicle.id), laneOf(vehicle.id)) ?? vehicle;
+
+  function entryFor({ id, token, plate, siteId, version }: Vehicle, step: Step, occurredAt: string): Entry {
+    const key = newId();
+    return {
+      format: QUEUE_FORMAT,
+      key,
+      order: journal.nextOrder(),
+      after: null,
+      commandId: key,
+      author: { id: author().id, name: author().name },
+      siteId,
+      vehicle: { id, token, plate },
+      expectedVersion: version,
+      occurredAt,
+      step,
+      preview: { events: [] },
+    };
+  }
+
+  async function submit(drawUp: () => { entry: Entry; foreseen: Vehicle }): Promise<Submitted> {
+    const { entry, foreseen, answer } = await inTurn(async () => {
+      const drawn = drawUp();
+      const { key, after } = drawn.entry;
+      const isHeld = after !== null && heldSteps(journal.entries()).has(after);
+      const answer = isOnline() && !isHeld ? watches.start(key) : undefined;
+      await journal.commit({ put: [drawn.entry], remove: [] }).catch((error: ApiError) => {
+        watches.answer(key, error);
+        throw error;
+      });
+      return { ...drawn, answer };
+    });
+
+    const result = awaitsAnswer(entry) ? await answer : 'pending';
+    if (result instanceof ApiError) {
+      await journal.settled();
+      throw result;
+    }
+    return { vehicle: shown(foreseen), pending: result !== 'accepted' };
+  }
+
+  return {
+    submitClaim: (input: ClaimInput, tariff: Tariff, photos: LocalPhoto[]) =>
+      submit(() => {
+        const claim = { ...input, id: newId(), ticketSecret: newId().replaceAll('-', '') };
+        const at = now();
+        const { vehicle, events } = applyClaim(claim, tariff, { byUserId: author().id, at });
+        const entry = entryFor(vehicle, { action: 'claim', claim, tariff, photos }, at);
+        return { entry: { ...entry, expectedVersion: 0, preview: { events } }, foreseen: vehicle };
+      }),
+
+    submitCommand: (seen: Vehicle, command: Command) =>
+      submit(() => {
+        const step = command.action === 'take_cash' ? { ...command, id: newId(), offline: true } : command;
+        const vehicle = shown(seen);
+        const earlier = laneOf(seen.id).filter((entry) => !isPhotos(entry));
+        const isSecondTap = isCash({ step }) && vehicle.state === 'handed_over' && earlier.some(isCash);
+        if (isSecondTap || (!isUnversioned({ step }) && seen.version < vehicle.version)) {
+          throw new ApiError('stale_version');
+        }
+
+        const at = now();
+        const outcome = foresee(vehicle, step, author(), at);
+        if (outcome instanceof ApiError) throw outcome;
+        const preview = { events: outcome.events, payment: outcome.payment };
+        const entry = { ...entryFor(vehicle, step, at), after: earlier.at(-1)?.key ?? null, preview };
+        return { entry, foreseen: outcome.vehicle };
+      }),
+
+    submitPhotos: (vehicle: Vehicle, stage: PhotoStage, photos: LocalPhoto[]) =>
+      inTurn(async () => {
+        if (photos.length === 0) return;
+        const entry = entryFor(vehicle, { action: 'add_photos', stage, photos }, now());
+        const after = laneOf(vehicle.id).find(isClaim)?.key ?? null;
+        await journal.commit({ put: [{ ...entry, after }], remove: [] });
+      }),
+  };
+}

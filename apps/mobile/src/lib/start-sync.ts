@@ -1,0 +1,74 @@
+import type { Vehicle } from '@keystand/shared';
+import { isRefusal } from './api/api-error';
+import { sessionEnded, useConnection } from './api/connection';
+import { engine } from './app-engine';
+import { clearDrivers, refreshDrivers, restoreDrivers } from './board/drivers';
+import { jobMessage } from './live/job-message';
+import { goLive } from './live/live-site';
+import { watchReachability } from './live/reachability';
+import type { Notifier } from './notifier';
+import { keepThumbnails } from './photos/keep-thumbnails';
+import { dropPhotosExcept } from './photos/kept-photos';
+import { wipePhotoCache } from './photos/photo-cache';
+import { isPhotos, photosOf } from './queue/entry';
+import { changes, forgetUser, onChanged, onSignOut, refreshProfile, refreshSites } from './session/actions';
+import { restoreSession } from './session/persistence';
+import { type Session, useSession } from './session/store';
+import { onOtherTabWrite } from './storage/other-tabs';
+
+let live: ReturnType<typeof goLive> | undefined;
+
+function catchUp() {
+  void engine.drain.now();
+  void keepThumbnails();
+  if (live) live.reconnect();
+  else if (useSession.getState().profile) void refreshSites();
+}
+
+function followSession(session: Session, before: Session, notifier: Notifier | undefined) {
+  const user = session.profile?.user;
+  const isNewUser = user?.id !== before.profile?.user.id;
+  if (!isNewUser && user?.role === before.profile?.user.role && session.siteId === before.siteId) return;
+
+  engine.view.redraw();
+  live?.stop();
+  live = user && session.siteId ? goLive(session.siteId) : undefined;
+  if (!user || !isNewUser) return;
+  void Promise.all([refreshProfile(), refreshSites(), engine.drain.now(), notifier?.register(user.id)]);
+}
+
+function announce(notifier: Notifier, vehicle: Vehicle, before: Vehicle | undefined) {
+  const user = useSession.getState().profile?.user;
+  const isOwnDoing = engine.journal
+    .entries()
+    .some((entry) => entry.vehicle.id === vehicle.id && !isPhotos(entry) && !entry.refusal);
+  const message = user && !isOwnDoing && jobMessage(user, vehicle, before);
+  if (message) void notifier.notify(user.id, message);
+}
+
+function wipe() {
+  engine.board.clear();
+  clearDrivers();
+  return Promise.all([wipePhotoCache(), dropPhotosExcept(engine.journal.entries().flatMap(photosOf))]);
+}
+
+/** Opens what the phone has stored, then keeps it in step with the server. Called once, as the app starts. */
+export async function startSync({ apiUrl, notifier }: { apiUrl: string; notifier?: Notifier }) {
+  useConnection.setState({ apiUrl });
+  watchReachability(apiUrl, catchUp);
+
+  sessionEnded.on(forgetUser);
+  onSignOut(wipe);
+  onChanged('profile', refreshProfile);
+  onChanged('profile', refreshSites);
+  onChanged('sites', refreshSites);
+  onChanged('drivers', refreshDrivers);
+  onOtherTabWrite((key) => engine.journal.reread(key, engine.drain.leave));
+  useSession.subscribe((session, before) => followSession(session, before, notifier));
+  engine.view.store.subscribe(({ board }, before) => board !== before.board && keepThumbnails());
+  engine.board.store.subscribe(({ error }) => isRefusal(error) && changes.emit('profile'));
+  if (notifier) engine.board.onChange((vehicle, before) => announce(notifier, vehicle, before));
+
+  await Promise.all([engine.open(), restoreDrivers()]);
+  await restoreSession();
+}
