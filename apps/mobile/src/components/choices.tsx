@@ -85,7 +85,7 @@ export function MultiChoices<Value extends string>({
   );
 }
 
-const useStyles = makeStyles(({ space }) => ({
+const useStyles = makeStyles(({ size, space }) => ({
   options: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs },
-  segment: { flexGrow: 1, minHeight: 48 },
+  segment: { flexGrow: 1, minWidth: size.touch, minHeight: 48, paddingHorizontal: space.xs },
 }));

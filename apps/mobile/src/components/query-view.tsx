@@ -4,7 +4,7 @@ import { ErrorState } from './error-state';
 import { Loading } from './loading';
 
 interface QueryViewProps<Data> {
-  query: Pick<UseQueryResult, 'error' | 'isPaused' | 'isFetching'> & {
+  query: Pick<UseQueryResult, 'error' | 'isFetching'> & {
     data: Data | undefined;
     refetch: () => unknown;
   };
@@ -14,8 +14,8 @@ interface QueryViewProps<Data> {
 /** A query's data once there is any; until then its loading, offline or failed state. */
 export function QueryView<Data>({ query, children }: QueryViewProps<Data>) {
   if (query.data !== undefined) return children(query.data);
-  if (query.isPaused || (query.error && !query.isFetching)) {
-    return <ErrorState error={query.error} offline={query.isPaused} onRetry={query.refetch} />;
+  if (query.error && !query.isFetching) {
+    return <ErrorState error={query.error} onRetry={query.refetch} />;
   }
   return <Loading />;
 }

@@ -58,5 +58,5 @@ const useStyles = makeStyles(({ colours, space }) => ({
   sideBySide: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   title: { flexShrink: 1 },
   // The chip's touch target is taller than its pill, and reaches up into the title's line.
-  overChip: { marginTop: 6, marginBottom: -space.xs },
+  overChip: { marginTop: space.xs, marginBottom: -space.xs },
 }));

@@ -1,5 +1,5 @@
 import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
-import { useRef, useState, type ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View, useWindowDimensions } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
@@ -56,6 +56,8 @@ export function SheetFrame({ onClose, title, header, footer, children }: SheetFr
           backgroundComponent={null}
           handleComponent={Handle}
           enableContentPanningGesture={false}
+          // Unclipped, so a browser cannot scroll the frame to reach a field that is still sliding in.
+          detached
           enableOverDrag={false}
           enablePanDownToClose
           onClose={swipedAway}

@@ -1,4 +1,4 @@
-import { authEndpoints } from '@keystand/shared';
+import { authEndpoints, signInCode } from '@keystand/shared';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -42,7 +42,8 @@ export function CodeForm({ email, onChangeEmail }: { email: string; onChangeEmai
         inputMode="numeric"
         autoComplete="one-time-code"
         enterKeyHint="go"
-        onSubmitEditing={() => verify()}
+        onChangeText={(code) => !isSubmitting && signInCode.safeParse(code).success && verify()}
+        onSubmitEditing={() => !isSubmitting && verify()}
       />
       <Notice kind="error" message={errors.root?.message} />
       <Button label={t(errors.root ? 'common.retry' : 'signIn.title')} busy={isSubmitting} onPress={verify} />

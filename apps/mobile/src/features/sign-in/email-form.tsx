@@ -34,7 +34,7 @@ export function EmailForm({ email, onSent }: { email: string; onSent: (email: st
         autoComplete="email"
         autoCapitalize="none"
         enterKeyHint="send"
-        onSubmitEditing={() => send()}
+        onSubmitEditing={() => !isSubmitting && send()}
       />
       <Notice kind="error" message={errors.root?.message} />
       <Button
