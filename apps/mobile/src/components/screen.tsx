@@ -4,6 +4,7 @@ import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboa
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles, useTheme } from '@/theme';
 import { PageTitle } from './page-title';
+import { PendingBanner } from './pending-banner';
 import { ScreenHeader, type ScreenHeaderProps } from './screen-header';
 
 interface ScreenProps extends ScreenHeaderProps {
@@ -29,6 +30,7 @@ export function Screen({ header, scroll = true, width = 'form', footer, children
     <View role="main" style={[styles.page, { paddingLeft: left, paddingRight: right }]}>
       <PageTitle title={heading.title} />
       {header ?? <ScreenHeader {...heading} />}
+      <PendingBanner />
       {scroll ? (
         <KeyboardAwareScrollView
           bottomOffset={(footer ? footerHeight : 0) + space.xxl}

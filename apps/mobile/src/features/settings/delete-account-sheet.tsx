@@ -1,0 +1,62 @@
+import { accountEndpoints } from '@keystand/shared';
+import { useMutation } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/button';
+import { Notice } from '@/components/notice';
+import { Sheet } from '@/components/sheet';
+import { Text } from '@/components/text';
+import { toast } from '@/components/toast';
+import { api, errorText } from '@/lib/api';
+import { useQueueCounts } from '@/lib/queue';
+import { signOut } from '@/lib/session';
+
+export function DeleteAccountSheet({ onClose }: { onClose: () => void }) {
+  const { t } = useTranslation();
+  const { total: unsent } = useQueueCounts();
+  const deletion = useMutation({
+    mutationFn: () => api(accountEndpoints.remove, {}),
+    async onSuccess() {
+      await signOut();
+      toast(t('settings.deleted'));
+    },
+  });
+
+  function showQueue() {
+    onClose();
+    router.push('/attention');
+  }
+
+  return (
+    <Sheet
+      open
+      title={t('settings.deleteAccount')}
+      onClose={onClose}
+      footer={
+        <>
+          {unsent > 0 ? (
+            <Button label={t('settings.showUnsent')} onPress={showQueue} />
+          ) : (
+            <Button
+              variant="danger"
+              label={t('settings.deleteConfirm')}
+              busy={deletion.isPending}
+              onPress={deletion.mutate}
+            />
+          )}
+          <Button variant="secondary" label={t('common.cancel')} onPress={onClose} />
+        </>
+      }
+    >
+      <Text colour="muted">{t('settings.deleteHint')}</Text>
+      {unsent > 0 && (
+        <Notice
+          kind="warning"
+          title={t('settings.unsent', { count: unsent })}
+          message={t('settings.sendFirst')}
+        />
+      )}
+      <Notice kind="error" message={deletion.error && errorText(deletion.error)} />
+    </Sheet>
+  );
+}
