@@ -1,0 +1,36 @@
+import { searchKey, vehicleSearchText, type OpenState, type Vehicle } from '@keystand/shared';
+import { byUrgency } from '../vehicle/waiting';
+
+export type Stages = Record<OpenState, Vehicle[]>;
+
+/** One service's vehicles by stage, from a board that has the oldest claim first. Queues stay in that order. */
+export function groupByStage(vehicles: Vehicle[], serviceId: string): Stages {
+  const inStage = (state: OpenState) =>
+    vehicles.filter((vehicle) => vehicle.state === state && vehicle.serviceId === serviceId);
+  return {
+    claimed: inStage('claimed'),
+    in_route: inStage('in_route'),
+    parked: inStage('parked').reverse(),
+    release_requested: inStage('release_requested').sort(byUrgency),
+  };
+}
+
+/** A vehicle is replaced, never changed, so its text is worked out once however often the board moves. */
+const searchTexts = new WeakMap<Vehicle, string>();
+
+function searchTextOf(vehicle: Vehicle) {
+  const text = searchTexts.get(vehicle) ?? vehicleSearchText(vehicle);
+  searchTexts.set(vehicle, text);
+  return text;
+}
+
+/** Prepares a board for searching. The token that was typed comes first, then tokens that begin with it. */
+export function createSearch(vehicles: Vehicle[]) {
+  const texts = vehicles.map(searchTextOf);
+  return (typed: string) => {
+    const key = searchKey(typed);
+    if (key === '') return undefined;
+    const rank = ({ token }: Vehicle) => Number(token === key) + Number(token.startsWith(key));
+    return vehicles.filter((_, index) => texts[index]?.includes(key)).sort((a, b) => rank(b) - rank(a));
+  };
+}

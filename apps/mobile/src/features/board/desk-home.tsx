@@ -1,0 +1,50 @@
+import type { Vehicle } from '@keystand/shared';
+import { router } from 'expo-router';
+import { useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, View } from 'react-native';
+import { HomeHeader } from '@/components/home-header';
+import { Screen } from '@/components/screen';
+import { makeStyles, useWidth } from '@/theme';
+import { DetailPane } from './detail-pane';
+import { Dock } from './dock';
+import { LoadedBoard } from './loaded-board';
+import { VehicleList } from './vehicle-list';
+
+export function DeskHome() {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { wide } = useWidth();
+  const [selectedId, setSelectedId] = useState<string>();
+
+  const open = useCallback(
+    ({ id }: Vehicle) => {
+      Keyboard.dismiss();
+      if (wide) setSelectedId(id);
+      else router.navigate(`/vehicle/${id}`);
+    },
+    [wide],
+  );
+
+  return (
+    <Screen title={t('common.home')} header={<HomeHeader />} scroll={false} width="full">
+      <View style={styles.panes}>
+        <View style={wide ? styles.beside : styles.alone}>
+          <LoadedBoard>
+            {(vehicles) => (
+              <VehicleList vehicles={vehicles} selectedId={wide ? selectedId : undefined} onOpen={open} />
+            )}
+          </LoadedBoard>
+        </View>
+        {wide && <DetailPane vehicleId={selectedId} />}
+      </View>
+      <Dock />
+    </Screen>
+  );
+}
+
+const useStyles = makeStyles(({ textScale }) => ({
+  panes: { flex: 1, flexDirection: 'row' },
+  alone: { flex: 1 },
+  beside: { width: 440 * textScale, maxWidth: '50%' },
+}));

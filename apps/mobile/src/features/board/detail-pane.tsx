@@ -1,0 +1,46 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { EmptyState } from '@/components/empty-state';
+import { VehicleDetail, type FrameProps } from '@/features/vehicle/vehicle-detail';
+import { makeStyles } from '@/theme';
+
+/** Vehicle detail beside the list, where the window is wide enough for both. */
+export function DetailPane({ vehicleId }: { vehicleId: string | undefined }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <View role="region" aria-label={t('vehicle.title')} style={styles.pane}>
+      {vehicleId ? (
+        <VehicleDetail key={vehicleId} id={vehicleId} Frame={PaneFrame} />
+      ) : (
+        <EmptyState
+          icon="car-sport-outline"
+          tone="neutral"
+          title={t('board.pickVehicle')}
+          hint={t('board.pickVehicleHint')}
+        />
+      )}
+    </View>
+  );
+}
+
+function PaneFrame({ footer, children }: FrameProps) {
+  const styles = useStyles();
+  return (
+    <>
+      <ScrollView contentContainerStyle={[styles.column, styles.body]}>{children}</ScrollView>
+      {footer && (
+        <View style={styles.footer}>
+          <View style={styles.column}>{footer}</View>
+        </View>
+      )}
+    </>
+  );
+}
+
+const useStyles = makeStyles(({ colours, space }) => ({
+  pane: { flex: 1, borderLeftWidth: 1, borderColor: colours.divider },
+  column: { width: '100%', maxWidth: 720, alignSelf: 'center', paddingHorizontal: space.xl },
+  body: { flexGrow: 1, gap: space.md, paddingVertical: space.sm },
+  footer: { paddingVertical: space.sm, borderTopWidth: 1, borderColor: colours.divider },
+}));

@@ -1,0 +1,141 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Button } from '@/components/button';
+import { CountBadge } from '@/components/count-badge';
+import { Icon, type IconName } from '@/components/icon';
+import { Sheet } from '@/components/sheet';
+import { Text } from '@/components/text';
+import { Tile, TileGrid } from '@/components/tile';
+import { Touchable } from '@/components/touchable';
+import { joined } from '@/features/vehicle/describe';
+import { useUser } from '@/lib/session';
+import { makeStyles, useWidth } from '@/theme';
+
+const places = [
+  { name: 'history', href: '/history', icon: 'time-outline', tone: 'accent', managers: false },
+  { name: 'drivers', href: '/drivers', icon: 'people-outline', tone: 'accent', managers: false },
+  { name: 'cashUp', href: '/cash-up', icon: 'wallet-outline', tone: 'success', managers: false },
+  { name: 'review', href: '/review', icon: 'flag-outline', tone: 'warning', managers: true },
+  { name: 'reports', href: '/reports', icon: 'bar-chart-outline', tone: 'accent', managers: true },
+  { name: 'admin', href: '/admin', icon: 'business-outline', tone: 'indigo', managers: true },
+  { name: 'help', href: '/help', icon: 'help-buoy-outline', tone: 'neutral', managers: false },
+] as const;
+
+const DOCKED_ON_A_PHONE = 2;
+
+/** New claim under the thumb, beside the other places. Those that do not fit are behind "More". */
+export function Dock() {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { bottom } = useSafeAreaInsets();
+  const { wide } = useWidth();
+  const { role } = useUser();
+  const toReview = 0;
+  const [showMore, setShowMore] = useState(false);
+
+  const offered = places.filter(({ managers }) => !managers || role === 'manager');
+  const docked = wide ? offered : offered.slice(0, DOCKED_ON_A_PHONE);
+  const more = offered.slice(docked.length);
+
+  function go(href: (typeof places)[number]['href']) {
+    setShowMore(false);
+    router.navigate(href);
+  }
+
+  return (
+    // The dock's colour runs under the home bar, which the screen has left clear.
+    <View role="navigation" style={[styles.dock, { paddingBottom: bottom, marginBottom: -bottom }]}>
+      <View style={styles.row}>
+        {docked.map(({ name, href, icon }) => (
+          <DockButton
+            key={name}
+            icon={icon}
+            label={t(`board.place.${name}`)}
+            count={name === 'review' ? toReview : 0}
+            onPress={() => go(href)}
+          />
+        ))}
+        {more.length > 0 && (
+          <DockButton
+            icon="grid-outline"
+            label={t('board.more')}
+            count={toReview}
+            onPress={() => setShowMore(true)}
+          />
+        )}
+        <View style={styles.end}>
+          <Button
+            icon="add"
+            label={t('board.newClaim')}
+            onPress={() => router.navigate('/claim')}
+            style={styles.claim}
+          />
+        </View>
+      </View>
+      <Sheet open={showMore} onClose={() => setShowMore(false)} title={t('board.more')}>
+        <TileGrid>
+          {more.map(({ name, href, icon, tone }) => (
+            <Tile
+              key={name}
+              icon={icon}
+              tone={tone}
+              title={t(`board.place.${name}`)}
+              subtitle={t(`board.placeHint.${name}`)}
+              count={name === 'review' ? toReview : 0}
+              onPress={() => go(href)}
+            />
+          ))}
+        </TileGrid>
+      </Sheet>
+    </View>
+  );
+}
+
+interface DockButtonProps {
+  icon: IconName;
+  label: string;
+  /** Of items to review. */
+  count: number;
+  onPress: () => void;
+}
+
+function DockButton({ icon, label, count, onPress }: DockButtonProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { medium } = useWidth();
+  return (
+    <Touchable
+      aria-label={joined([label, count > 0 && t('board.toReview', { count })], ', ')}
+      onPress={onPress}
+      style={[styles.place, medium && styles.roomy]}
+    >
+      <View>
+        <Icon name={icon} size={24} />
+        <CountBadge count={count} style={styles.count} />
+      </View>
+      <Text variant="tag" colour="muted" maxFontSizeMultiplier={1.2}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const useStyles = makeStyles(({ colours, size, space }) => ({
+  dock: { borderTopWidth: 1, borderColor: colours.divider, backgroundColor: colours.card },
+  row: { flexDirection: 'row', alignItems: 'center', padding: space.xs, paddingRight: space.md },
+  place: {
+    minWidth: size.control,
+    minHeight: size.control,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+    paddingHorizontal: 6,
+  },
+  roomy: { minWidth: 84 },
+  count: { position: 'absolute', top: -8, left: 14 },
+  end: { flex: 1, alignItems: 'flex-end', marginLeft: space.xxs },
+  claim: { width: '100%', maxWidth: 280, paddingHorizontal: space.xs, gap: space.xxs },
+}));

@@ -1,0 +1,91 @@
+import { openStates, type OpenState } from '@keystand/shared';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { Icon } from '@/components/icon';
+import { Text } from '@/components/text';
+import { Touchable } from '@/components/touchable';
+import { joined } from '@/features/vehicle/describe';
+import { isOverdue, TICK_MS } from '@/features/vehicle/waiting';
+import { useNow } from '@/lib/api';
+import { makeStyles, stageTones, useTheme } from '@/theme';
+import type { Stages } from './arrange';
+
+interface StageTabsProps {
+  stages: Stages;
+  value: OpenState;
+  onChange: (stage: OpenState) => void;
+}
+
+export function StageTabs({ stages, value, onChange }: StageTabsProps) {
+  const { t } = useTranslation();
+  const { tints } = useTheme();
+  const styles = useStyles();
+  const now = useNow(TICK_MS);
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scroller}
+      contentContainerStyle={styles.content}
+    >
+      <View role="tablist" aria-label={t('board.stages')} style={styles.tabs}>
+        {openStates.map((state) => {
+          const label = t(`terms.state.${state}`);
+          const count = String(stages[state].length);
+          const overdue = stages[state].filter((vehicle) => isOverdue(vehicle, now)).length;
+          const selected = state === value;
+          const tint = tints[stageTones[state]];
+          const ink = selected && { color: tint.text };
+          return (
+            <Touchable
+              key={state}
+              role="tab"
+              aria-selected={selected}
+              aria-label={joined(
+                [label, count, overdue > 0 && t('board.overdueCount', { count: overdue })],
+                ', ',
+              )}
+              onPress={() => onChange(state)}
+              style={[styles.tab, selected && { backgroundColor: tint.background, borderColor: tint.solid }]}
+            >
+              <View style={styles.count}>
+                <Text variant="heading" style={ink}>
+                  {count}
+                </Text>
+                {overdue > 0 && <Icon name="alarm" colour="danger" size={18} />}
+              </View>
+              <Text variant="tag" colour="muted" style={ink}>
+                {label}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </View>
+    </ScrollView>
+  );
+}
+
+const useStyles = makeStyles(({ colours, radius, space }) => ({
+  scroller: { flexGrow: 0, flexShrink: 0 },
+  content: { flexGrow: 1, paddingHorizontal: space.md },
+  tabs: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    padding: 3,
+    borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: colours.divider,
+    backgroundColor: colours.card,
+  },
+  tab: {
+    flexGrow: 1,
+    alignItems: 'center',
+    paddingHorizontal: 5,
+    paddingVertical: space.xxs,
+    borderRadius: radius.card - 4,
+    borderWidth: 1.5,
+    borderColor: colours.card,
+  },
+  count: { flexDirection: 'row', alignItems: 'center', gap: space.xxs },
+}));

@@ -1,0 +1,64 @@
+import type { Vehicle } from '@keystand/shared';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { Chip } from '@/components/chip';
+import { Text } from '@/components/text';
+import { joined } from '@/features/vehicle/describe';
+import { useDriverName } from '@/features/vehicle/use-driver-name';
+import { makeStyles } from '@/theme';
+
+interface StillToArriveProps {
+  vehicles: Vehicle[];
+  onOpen: (vehicle: Vehicle) => unknown;
+}
+
+/** Cars that are paid for while their driver is still bringing them. */
+export function StillToArrive({ vehicles, onOpen }: StillToArriveProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  if (vehicles.length === 0) return null;
+  return (
+    <View role="group" aria-label={t('board.stillToArrive')} style={styles.strip}>
+      <Text variant="tag" style={styles.title}>
+        {t('board.stillToArrive')}
+      </Text>
+      <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.cars}>
+        {vehicles.map((vehicle) => (
+          <ArrivingCar key={vehicle.id} vehicle={vehicle} onPress={() => onOpen(vehicle)} />
+        ))}
+      </ScrollView>
+    </View>
+  );
+}
+
+function ArrivingCar({ vehicle, onPress }: { vehicle: Vehicle; onPress: () => unknown }) {
+  const { t } = useTranslation();
+  const driver = useDriverName(vehicle.driverId);
+  const { token, plate, fetchStatus } = vehicle;
+  return (
+    <Chip
+      icon={fetchStatus ? 'navigate-outline' : 'hourglass-outline'}
+      label={joined([token, driver?.split(' ')[0]])}
+      aria-label={joined(
+        [t('vehicle.token', { token }), plate, driver, fetchStatus && t(`terms.fetch.${fetchStatus}`)],
+        ', ',
+      )}
+      onPress={onPress}
+    />
+  );
+}
+
+const useStyles = makeStyles(({ radius, space, tints }) => ({
+  strip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    marginHorizontal: space.md,
+    paddingLeft: space.sm,
+    overflow: 'hidden',
+    borderRadius: radius.card,
+    backgroundColor: tints.warning.background,
+  },
+  title: { color: tints.warning.text },
+  cars: { gap: space.xxs, padding: space.xxs },
+}));

@@ -1,0 +1,22 @@
+import type { Vehicle } from '@keystand/shared';
+import { useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { toast } from '@/components/toast';
+import { haptics } from '@/lib/haptics';
+
+const isGuestCall = ({ state, requestedByGuest }: Vehicle) =>
+  state === 'release_requested' && requestedByGuest;
+
+/** Nobody at the desk made a guest's request, so it is announced whichever tab is open. */
+export function useGuestCalls(vehicles: Vehicle[]) {
+  const { t } = useTranslation();
+  const known = useRef(vehicles);
+  useEffect(() => {
+    const heard = new Set(known.current.filter(isGuestCall).map(({ id }) => id));
+    known.current = vehicles;
+    const call = vehicles.find((vehicle) => isGuestCall(vehicle) && !heard.has(vehicle.id));
+    if (!call) return;
+    toast(t('board.guestCalled', { token: call.token }), 'info');
+    haptics.alert();
+  }, [vehicles, t]);
+}

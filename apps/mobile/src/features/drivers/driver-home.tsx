@@ -1,0 +1,137 @@
+import { isAssignable, isUnassignedJob, type Vehicle } from '@keystand/shared';
+import { FlashList } from '@shopify/flash-list';
+import { router } from 'expo-router';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Card } from '@/components/card';
+import { CountBadge } from '@/components/count-badge';
+import { EmptyState } from '@/components/empty-state';
+import { HomeHeader } from '@/components/home-header';
+import { Notice } from '@/components/notice';
+import { Screen } from '@/components/screen';
+import { Text } from '@/components/text';
+import { LoadedBoard } from '@/features/board/loaded-board';
+import { VehicleCard } from '@/features/board/vehicle-card';
+import { useSteps } from '@/features/vehicle/use-steps';
+import { byUrgency } from '@/features/vehicle/waiting';
+import { makeStyles } from '@/theme';
+import { dutyStatus, dutyTones, jobsOf } from './duty';
+import { DutyToggles } from './duty-toggles';
+import { JobCard } from './job-card';
+import { useNewJobs } from './use-new-jobs';
+import { useOwnDuty } from './use-own-duty';
+
+type Group = 'myJobs' | 'unassigned' | 'parkedByMe';
+type Row = { kind: 'heading'; group: Group; count: number } | { kind: Group; vehicle: Vehicle };
+
+const rowsOf = (group: Group, vehicles: Vehicle[]): Row[] =>
+  vehicles.length === 0 && group !== 'myJobs'
+    ? []
+    : [
+        { kind: 'heading', group, count: vehicles.length },
+        ...vehicles.map((vehicle) => ({ kind: group, vehicle })),
+      ];
+
+const keyOf = (row: Row) => (row.kind === 'heading' ? row.group : `${row.kind} ${row.vehicle.id}`);
+const kindOf = (row: Row) => row.kind;
+const isDelivered = ({ fetchStatus }: Vehicle) => Number(fetchStatus === 'at_desk');
+const openVehicle = ({ id }: Vehicle) => router.navigate(`/vehicle/${id}`);
+
+export function DriverHome() {
+  const { t } = useTranslation();
+  return (
+    <Screen title={t('drivers.myJobs')} header={<HomeHeader />} scroll={false}>
+      <LoadedBoard>{(vehicles) => <JobList vehicles={vehicles} />}</LoadedBoard>
+    </Screen>
+  );
+}
+
+function JobList({ vehicles }: { vehicles: Vehicle[] }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const me = useOwnDuty();
+  const status = dutyStatus(me);
+  const { start, sheet } = useSteps();
+
+  const jobs = useMemo(
+    () => jobsOf(me.id, vehicles).sort((a, b) => isDelivered(a) - isDelivered(b)),
+    [me.id, vehicles],
+  );
+  const { isNew, markSeen } = useNewJobs(jobs);
+  const rows = [
+    ...rowsOf('myJobs', jobs),
+    ...rowsOf('unassigned', vehicles.filter(isUnassignedJob).sort(byUrgency)),
+    ...rowsOf(
+      'parkedByMe',
+      vehicles.filter(({ state, driverId }) => state === 'parked' && driverId === me.id).reverse(),
+    ),
+  ];
+
+  function renderRow(row: Row) {
+    if (row.kind === 'parkedByMe') return <VehicleCard vehicle={row.vehicle} onPress={openVehicle} />;
+    if (row.kind === 'heading') {
+      return (
+        <>
+          <View style={styles.heading}>
+            <Text role="heading" aria-level={2} variant="heading">
+              {t(`drivers.${row.group}`)}
+            </Text>
+            <CountBadge count={row.count} />
+          </View>
+          {row.group === 'unassigned' && !isAssignable(me) && <Notice message={t('drivers.cannotTake')} />}
+          {row.count === 0 && (
+            <EmptyState
+              icon={status === 'available' ? 'checkmark-done-outline' : 'cafe-outline'}
+              tone={dutyTones[status]}
+              title={t('drivers.noJobs')}
+              hint={t(`drivers.noJobsHint.${status}`)}
+            />
+          )}
+        </>
+      );
+    }
+    const { kind, vehicle } = row;
+    return (
+      <JobCard
+        vehicle={vehicle}
+        isNew={kind === 'myJobs' && isNew(vehicle)}
+        disabled={kind === 'unassigned' && !isAssignable(me)}
+        onOpen={() => {
+          if (kind === 'myJobs') markSeen(vehicle);
+          openVehicle(vehicle);
+        }}
+        onStep={(step) => {
+          markSeen(vehicle);
+          return start(step, vehicle);
+        }}
+      />
+    );
+  }
+
+  return (
+    <>
+      <FlashList
+        data={rows}
+        keyExtractor={keyOf}
+        getItemType={kindOf}
+        maintainVisibleContentPosition={{ disabled: true }}
+        renderItem={({ item }) => <View style={styles.row}>{renderRow(item)}</View>}
+        ListHeaderComponent={
+          <Card divided style={styles.duty}>
+            <DutyToggles driver={me} openJobs={jobs.length} />
+          </Card>
+        }
+        contentContainerStyle={styles.list}
+      />
+      {sheet}
+    </>
+  );
+}
+
+const useStyles = makeStyles(({ space }) => ({
+  list: { paddingVertical: space.sm },
+  duty: { marginHorizontal: space.md },
+  row: { gap: space.xs, paddingHorizontal: space.md, paddingVertical: 6 },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: space.xs, marginTop: space.xs },
+}));

@@ -1,0 +1,69 @@
+import { isAssignable, type Driver, type Vehicle } from '@keystand/shared';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/button';
+import { EmptyState } from '@/components/empty-state';
+import { ErrorState } from '@/components/error-state';
+import { Loading } from '@/components/loading';
+import { Screen } from '@/components/screen';
+import { Text } from '@/components/text';
+import { LoadedBoard } from '@/features/board/loaded-board';
+import { useSteps } from '@/features/vehicle/use-steps';
+import { useDrivers } from '@/lib/board';
+import { useUser } from '@/lib/session';
+import { DriverCard } from './driver-card';
+import { jobsOf } from './duty';
+
+export function DriversScreen() {
+  const { t } = useTranslation();
+  const { drivers, status, error, retry } = useDrivers();
+  return (
+    <Screen title={t('drivers.title')}>
+      {status === 'loading' && <Loading />}
+      {status === 'error' && <ErrorState error={error} onRetry={retry} />}
+      {status === 'ready' && (
+        <LoadedBoard>{(vehicles) => <Team drivers={drivers} vehicles={vehicles} />}</LoadedBoard>
+      )}
+    </Screen>
+  );
+}
+
+function Team({ drivers, vehicles }: { drivers: Driver[]; vehicles: Vehicle[] }) {
+  const { t } = useTranslation();
+  const { role } = useUser();
+  const { start, sheet } = useSteps();
+  const onDuty = drivers.filter((driver) => driver.onDuty);
+  // Those on duty when the screen opened stay on top, so that no card moves from under a thumb.
+  const [onTop] = useState(() => new Set(onDuty.map(({ id }) => id)));
+
+  if (drivers.length === 0) {
+    const toAdmin = <Button label={t('drivers.openAdmin')} onPress={() => router.push('/admin')} />;
+    return (
+      <EmptyState
+        icon="people-outline"
+        title={t('drivers.none')}
+        hint={t('drivers.noneHint')}
+        action={role === 'manager' && toAdmin}
+      />
+    );
+  }
+  return (
+    <>
+      <Text role="status" variant="label" colour="muted">
+        {t('drivers.summary', { onDuty: onDuty.length, available: drivers.filter(isAssignable).length })}
+      </Text>
+      {[...drivers]
+        .sort((a, b) => Number(onTop.has(b.id)) - Number(onTop.has(a.id)) || a.name.localeCompare(b.name))
+        .map((driver) => (
+          <DriverCard
+            key={driver.id}
+            driver={driver}
+            jobs={jobsOf(driver.id, vehicles)}
+            onReassign={(job) => start('reassign', job)}
+          />
+        ))}
+      {sheet}
+    </>
+  );
+}

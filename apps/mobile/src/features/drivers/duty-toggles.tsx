@@ -1,0 +1,55 @@
+import type { Driver } from '@keystand/shared';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { confirm } from '@/components/confirm';
+import { toast } from '@/components/toast';
+import { ToggleRow } from '@/components/toggle-row';
+import { errorText } from '@/lib/api';
+import { setDuty } from '@/lib/board';
+import { useUser } from '@/lib/session';
+import { makeStyles } from '@/theme';
+
+const toggles = ['onDuty', 'available'] as const;
+
+export function DutyToggles({ driver, openJobs }: { driver: Driver; openJobs: number }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const own = useUser().id === driver.id;
+  const { name } = driver;
+
+  const confirmOffDuty = () =>
+    confirm({
+      title: own ? t('drivers.offDuty.titleOwn') : t('drivers.offDuty.title', { name }),
+      message: t('drivers.offDuty.body', { count: openJobs }),
+      confirmLabel: t(own ? 'drivers.offDuty.confirmOwn' : 'drivers.offDuty.confirm'),
+    });
+
+  async function change(toggle: (typeof toggles)[number], value: boolean) {
+    const leavesJobs = toggle === 'onDuty' && !value && openJobs > 0;
+    if (leavesJobs && !(await confirmOffDuty())) return;
+    await setDuty(driver.id, { [toggle]: value }).catch((error: unknown) => toast(errorText(error), 'error'));
+  }
+
+  return (
+    <View style={styles.toggles}>
+      {toggles.map((toggle) => {
+        const label = t(`drivers.${toggle}`);
+        return (
+          <ToggleRow
+            key={toggle}
+            label={label}
+            aria-label={own ? label : t('drivers.toggleFor', { toggle: label, name })}
+            value={driver[toggle]}
+            onChange={(value) => change(toggle, value)}
+            style={styles.toggle}
+          />
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ space, textScale }) => ({
+  toggles: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md },
+  toggle: { flexGrow: 1, flexBasis: 138 * textScale, gap: space.xxs },
+}));

@@ -1,0 +1,83 @@
+import { formatMinutes, isStillToArrive, stayMinutes, type Vehicle } from '@keystand/shared';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Card } from '@/components/card';
+import { Pill } from '@/components/pill';
+import { Touchable } from '@/components/touchable';
+import { joined, placeText } from '@/features/vehicle/describe';
+import { Facts } from '@/features/vehicle/facts';
+import { Identity } from '@/features/vehicle/identity';
+import { StepButton } from '@/features/vehicle/step-button';
+import { stepsFor, type Step } from '@/features/vehicle/steps';
+import { useMarks } from '@/features/vehicle/use-marks';
+import { TICK_MS, waitingSince } from '@/features/vehicle/waiting';
+import { useNow } from '@/lib/api';
+import { useUser } from '@/lib/session';
+import { makeStyles } from '@/theme';
+import { taskOf } from './duty';
+
+interface JobCardProps {
+  vehicle: Vehicle;
+  isNew: boolean;
+  disabled: boolean;
+  onOpen: () => void;
+  onStep: (step: Step) => unknown;
+}
+
+/** One car, what a driver needs to find it, and the one thing to do next. */
+export function JobCard({ vehicle, isNew, disabled, onOpen, onStep }: JobCardProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const now = useNow(TICK_MS);
+  const marks = useMarks(vehicle, now);
+  const [step] = stepsFor(useUser(), vehicle, false);
+  const name = t('vehicle.token', { token: vehicle.token });
+  const task = taskOf(vehicle);
+  const since = waitingSince(vehicle);
+  const settled = isStillToArrive(vehicle);
+
+  return (
+    <Card role="group" aria-label={name} style={[styles.card, isNew && styles.fresh]}>
+      <Touchable aria-label={joined([name, vehicle.plate, t(`drivers.task.${task}`)], ', ')} onPress={onOpen}>
+        <Identity vehicle={vehicle}>
+          <Pill label={t(`drivers.task.${task}`)} tone={task === 'fetch' ? 'warning' : 'accent'} />
+        </Identity>
+      </Touchable>
+      {(isNew || settled || marks.length > 0) && (
+        <View style={styles.marks}>
+          {isNew && <Pill label={t('drivers.newJob')} icon="sparkles-outline" tone="accent" />}
+          {settled && <Pill label={t('drivers.paid')} icon="checkmark-circle-outline" tone="success" />}
+          {marks.map((mark) => (
+            <Pill key={mark.label} {...mark} />
+          ))}
+        </View>
+      )}
+      <Facts
+        facts={[
+          { label: t('vehicle.place'), value: since && placeText(vehicle) },
+          { label: t('vehicle.field.keyHook'), value: step && vehicle.keyHook },
+          { label: t('drivers.waiting'), value: since && formatMinutes(stayMinutes(since, now)) },
+        ]}
+      />
+      {step && (
+        <StepButton
+          step={step}
+          variant={step === 'take' ? 'secondary' : 'primary'}
+          disabled={disabled}
+          onPress={() => onStep(step)}
+          style={step !== 'take' && styles.tall}
+        />
+      )}
+    </Card>
+  );
+}
+
+const useStyles = makeStyles(({ colours, space, tints }) => ({
+  card: { paddingHorizontal: space.sm, paddingVertical: space.sm },
+  fresh: {
+    borderColor: colours.accent,
+    boxShadow: `0 0 0 1px ${colours.accent}, 0 0 0 5px ${tints.accent.border}`,
+  },
+  marks: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xxs },
+  tall: { minHeight: 64 },
+}));

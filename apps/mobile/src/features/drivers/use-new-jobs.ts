@@ -1,0 +1,23 @@
+import type { Vehicle } from '@keystand/shared';
+import { useEffect, useRef, useState } from 'react';
+import { haptics } from '@/lib/haptics';
+
+/** Parking a car and fetching it later are two jobs. */
+const jobKey = ({ id, releaseRequestedAt }: Vehicle) => `${id} ${releaseRequestedAt}`;
+
+/** A job that arrives while the list is up vibrates once, and counts as new until the driver touches it. */
+export function useNewJobs(jobs: Vehicle[]) {
+  const [seen, setSeen] = useState(() => new Set(jobs.map(jobKey)));
+  const announced = useRef<string[]>([]);
+
+  useEffect(() => {
+    const fresh = jobs.map(jobKey).filter((key) => !seen.has(key));
+    if (fresh.some((key) => !announced.current.includes(key))) haptics.alert();
+    announced.current = fresh;
+  }, [jobs, seen]);
+
+  return {
+    isNew: (job: Vehicle) => !seen.has(jobKey(job)),
+    markSeen: (job: Vehicle) => setSeen((keys) => new Set(keys).add(jobKey(job))),
+  };
+}

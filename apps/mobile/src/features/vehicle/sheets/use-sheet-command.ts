@@ -1,0 +1,40 @@
+import { canDo, type Action, type Vehicle } from '@keystand/shared';
+import { useState } from 'react';
+import { errorText } from '@/lib/api';
+import { useVehicle } from '@/lib/board';
+import { useUser } from '@/lib/session';
+import { useCommand } from '../use-command';
+
+export interface VehicleSheetProps {
+  /** The live vehicle: someone else may change it while the sheet is open. */
+  vehicle: Vehicle;
+  onClose: () => void;
+}
+
+/** The state of a sheet that ends in one action on its vehicle. Hand it to `CommandSheet`. */
+export function useSheetCommand(
+  { vehicle, onClose }: VehicleSheetProps,
+  action: Action,
+  onError?: (error: unknown) => void,
+) {
+  const user = useUser();
+  const isGone = useVehicle(vehicle.id) === undefined;
+  const [openedVersion] = useState(vehicle.version);
+  const [error, setError] = useState<string>();
+  const { send, busy } = useCommand(onError ?? ((cause) => setError(errorText(cause))));
+
+  async function finish(...command: Parameters<typeof send>) {
+    if (await send(...command)) onClose();
+  }
+
+  return {
+    vehicle,
+    onClose,
+    send,
+    finish,
+    busy,
+    error,
+    updated: !busy && (isGone || vehicle.version !== openedVersion),
+    blocked: busy || isGone || !canDo(user, action, vehicle),
+  };
+}

@@ -1,0 +1,53 @@
+import { useState, type ComponentProps } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/button';
+import type { IconName } from '@/components/icon';
+import type { Step } from './steps';
+
+const icons: Record<Step, IconName> = {
+  take: 'hand-right-outline',
+  assign: 'person-add-outline',
+  reassign: 'swap-horizontal-outline',
+  park: 'location-outline',
+  move: 'move-outline',
+  request_release: 'notifications-outline',
+  early_return: 'return-down-back-outline',
+  cancel_release: 'close-circle-outline',
+  start_fetch: 'navigate-outline',
+  arrive: 'flag-outline',
+  correct: 'create-outline',
+  collect: 'cash-outline',
+  skip: 'shield-checkmark-outline',
+  hand_over: 'key-outline',
+  ticket: 'qr-code-outline',
+  receipt: 'receipt-outline',
+};
+
+/** These act at once, and the next step or job takes their place under the thumb. */
+const oneTapSteps: Step[] = ['take', 'start_fetch', 'arrive', 'hand_over'];
+const DOUBLE_TAP_MS = 500;
+
+interface StepButtonProps extends Omit<ComponentProps<typeof Button>, 'label' | 'icon' | 'busy'> {
+  step: Step;
+}
+
+export function StepButton({ step, onPress, ...button }: StepButtonProps) {
+  const { t } = useTranslation();
+  const [busy, setBusy] = useState(false);
+
+  async function pressOnce() {
+    setBusy(true);
+    await Promise.all([onPress(), new Promise((rested) => setTimeout(rested, DOUBLE_TAP_MS))]);
+    setBusy(false);
+  }
+
+  return (
+    <Button
+      {...button}
+      label={t(`vehicle.action.${step}`)}
+      icon={icons[step]}
+      busy={busy}
+      onPress={oneTapSteps.includes(step) ? pressOnce : onPress}
+    />
+  );
+}

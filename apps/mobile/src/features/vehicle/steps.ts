@@ -1,0 +1,35 @@
+import { canDo, type Action, type Actor, type Standing } from '@keystand/shared';
+
+/** What a button on a vehicle does. One step may stand for several of the rule book's actions. */
+export type Step =
+  Exclude<Action, 'assign_fetcher' | 'take_cash'> | 'take' | 'reassign' | 'collect' | 'ticket' | 'receipt';
+
+export const assignAction = ({ state }: Standing) =>
+  state === 'release_requested' ? 'assign_fetcher' : 'assign';
+
+/** The steps open to this user, the one that moves the vehicle on first. */
+export function stepsFor(user: Actor, vehicle: Standing, owesMoney: boolean): Step[] {
+  const can = (action: Action) => canDo(user, action, vehicle);
+  const atDesk = user.role !== 'driver';
+  const isOver = vehicle.state === 'handed_over';
+  const assignable = can(assignAction(vehicle));
+  const offered: Record<Step, boolean> = {
+    take: assignable && !atDesk,
+    collect: can('take_cash') && owesMoney,
+    hand_over: can('hand_over') && !owesMoney,
+    request_release: can('request_release'),
+    park: can('park'),
+    assign: assignable && atDesk && vehicle.driverId === null,
+    start_fetch: can('start_fetch') && !atDesk,
+    arrive: can('arrive'),
+    receipt: atDesk && isOver,
+    reassign: assignable && atDesk && vehicle.driverId !== null,
+    skip: can('skip') && owesMoney,
+    move: can('move'),
+    ticket: atDesk && !isOver,
+    correct: can('correct'),
+    early_return: can('early_return'),
+    cancel_release: can('cancel_release'),
+  };
+  return (Object.keys(offered) as Step[]).filter((step) => offered[step]);
+}

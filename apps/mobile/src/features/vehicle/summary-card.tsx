@@ -1,0 +1,63 @@
+import { isActiveJob, vehicleStates, type Bill, type VehicleDetail } from '@keystand/shared';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Card } from '@/components/card';
+import { Pill } from '@/components/pill';
+import { StagePill } from '@/components/stage-pill';
+import { useFormat } from '@/lib/use-format';
+import { makeStyles, stageTones, useTheme } from '@/theme';
+import { placeText } from './describe';
+import { Facts } from './facts';
+import { Identity } from './identity';
+import { useDriverName } from './use-driver-name';
+import { useMarks } from './use-marks';
+
+interface SummaryCardProps {
+  vehicle: VehicleDetail;
+  bill: Bill;
+  now: string;
+}
+
+/** Which car it is, how far along, where, with whom, and what it owes. */
+export function SummaryCard({ vehicle, bill, now }: SummaryCardProps) {
+  const { t } = useTranslation();
+  const { money } = useFormat();
+  const styles = useStyles();
+  const reached = { backgroundColor: useTheme().tints[stageTones[vehicle.state]].solid };
+  const marks = useMarks(vehicle, now);
+  const driver = useDriverName(vehicle.driverId);
+  const stage = vehicleStates.indexOf(vehicle.state);
+  return (
+    <Card role="region" aria-label={t('vehicle.token', { token: vehicle.token })}>
+      <Identity vehicle={vehicle}>
+        <StagePill state={vehicle.state} />
+      </Identity>
+      <View style={styles.progress}>
+        {vehicleStates.map((state, index) => (
+          <View key={state} style={[styles.stage, index <= stage && reached]} />
+        ))}
+      </View>
+      {marks.length > 0 && (
+        <View style={styles.marks}>
+          {marks.map((mark) => (
+            <Pill key={mark.label} {...mark} />
+          ))}
+        </View>
+      )}
+      <Facts
+        facts={[
+          { label: t('vehicle.place'), value: placeText(vehicle) },
+          { label: t('vehicle.field.keyHook'), value: vehicle.keyHook },
+          { label: t('terms.charge.owed'), value: vehicle.state !== 'handed_over' && money(bill.owedMinor) },
+          { label: t('vehicle.driver'), value: isActiveJob(vehicle) && driver },
+        ]}
+      />
+    </Card>
+  );
+}
+
+const useStyles = makeStyles(({ colours, radius, space }) => ({
+  progress: { flexDirection: 'row', gap: space.xxs },
+  stage: { flex: 1, height: 5, borderRadius: radius.round, backgroundColor: colours.divider },
+  marks: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xxs },
+}));

@@ -1,0 +1,16 @@
+import { isActiveJob, isAssignable } from '@keystand/shared';
+import { useMemo } from 'react';
+import { useBoard, useDrivers } from '@/lib/board';
+
+/** The drivers who are on duty and available, each with their count of active jobs, least busy first. */
+export function useAssignableDrivers() {
+  const { drivers } = useDrivers();
+  const { vehicles } = useBoard();
+  return useMemo(() => {
+    const active = vehicles.filter(isActiveJob);
+    return drivers
+      .filter(isAssignable)
+      .map((driver) => ({ ...driver, jobs: active.filter((job) => job.driverId === driver.id).length }))
+      .sort((a, b) => a.jobs - b.jobs || a.name.localeCompare(b.name));
+  }, [drivers, vehicles]);
+}

@@ -1,0 +1,110 @@
+import { isAssignable, type VehicleDetail as Detail } from '@keystand/shared';
+import { router } from 'expo-router';
+import type { ComponentType, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '@/components/button';
+import { EmptyState } from '@/components/empty-state';
+import { ErrorState } from '@/components/error-state';
+import { Loading } from '@/components/loading';
+import { Notice } from '@/components/notice';
+import { useOwnDuty } from '@/features/drivers/use-own-duty';
+import { hasCode } from '@/lib/api';
+import { useVehicleDetail } from '@/lib/board';
+import { useActiveSite, useUser } from '@/lib/session';
+import { makeStyles } from '@/theme';
+import { DetailsSection } from './details-section';
+import { FeeSection } from './fee-section';
+import { StepButton } from './step-button';
+import { stepsFor } from './steps';
+import { SummaryCard } from './summary-card';
+import { Timeline } from './timeline';
+import { useLiveBill } from './use-live-bill';
+import { useSteps } from './use-steps';
+
+export interface FrameProps {
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/** What holds the detail: a screen of its own, or the pane beside Home's list. */
+type Frame = ComponentType<FrameProps>;
+
+export function VehicleDetail({ id, Frame }: { id: string; Frame: Frame }) {
+  const { t } = useTranslation();
+  const { vehicle, ...load } = useVehicleDetail(id);
+  if (vehicle) return <LoadedDetail vehicle={vehicle} load={load} Frame={Frame} />;
+  return (
+    <Frame>
+      {hasCode(load.error, 'not_found', 'forbidden', 'invalid') ? (
+        <EmptyState
+          icon="car-outline"
+          title={t('vehicle.gone')}
+          hint={t('vehicle.goneHint')}
+          action={<Button label={t('vehicle.home')} onPress={() => router.dismissTo('/')} />}
+        />
+      ) : load.error ? (
+        <ErrorState error={load.error} onRetry={load.retry} />
+      ) : (
+        <Loading />
+      )}
+    </Frame>
+  );
+}
+
+interface LoadedDetailProps {
+  vehicle: Detail;
+  load: Omit<ReturnType<typeof useVehicleDetail>, 'vehicle'>;
+  Frame: Frame;
+}
+
+function LoadedDetail({ vehicle, load, Frame }: LoadedDetailProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const user = useUser();
+  const duty = useOwnDuty();
+  const { start, sheet } = useSteps();
+  const { bill, pricedAt } = useLiveBill(vehicle);
+  // The drivers and zones at hand are the active site's, so another site's open vehicle is only shown.
+  const elsewhere = useActiveSite()?.id !== vehicle.siteId && vehicle.state !== 'handed_over';
+  const [main, ...others] = elsewhere ? [] : stepsFor(user, vehicle, bill.owedMinor > 0);
+
+  const footer = main && (
+    <StepButton
+      step={main}
+      disabled={main === 'take' && !isAssignable(duty)}
+      onPress={() => start(main, vehicle, pricedAt)}
+    />
+  );
+  return (
+    <>
+      <Frame footer={footer}>
+        <SummaryCard vehicle={vehicle} bill={bill} now={pricedAt} />
+        {elsewhere && <Notice message={t('vehicle.elsewhere')} />}
+        {others.length > 0 && (
+          <View style={styles.steps}>
+            {others.map((step) => (
+              <StepButton
+                key={step}
+                compact
+                variant="secondary"
+                step={step}
+                onPress={() => start(step, vehicle)}
+                style={styles.step}
+              />
+            ))}
+          </View>
+        )}
+        <FeeSection vehicle={vehicle} bill={bill} />
+        <DetailsSection vehicle={vehicle} />
+        <Timeline vehicle={vehicle} {...load} />
+      </Frame>
+      {sheet}
+    </>
+  );
+}
+
+const useStyles = makeStyles(({ space }) => ({
+  steps: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs },
+  step: { flexGrow: 1, flexBasis: '45%', minHeight: 48, paddingHorizontal: space.xs },
+}));

@@ -1,0 +1,12 @@
+import { useTranslation } from 'react-i18next';
+import { Screen } from '@/components/screen';
+import { VehicleDetail, type FrameProps } from './vehicle-detail';
+
+function ScreenFrame(props: FrameProps) {
+  const { t } = useTranslation();
+  return <Screen title={t('vehicle.title')} {...props} />;
+}
+
+export function VehicleScreen({ id }: { id: string }) {
+  return <VehicleDetail id={id} Frame={ScreenFrame} />;
+}
