@@ -28,7 +28,7 @@ export const employeeEndpoints = {
     path: '/employees/directory',
     access: 'desk',
     summary: 'The directory that desk phones hold, or what has changed in it',
-    query: z.object({ since: z.coerce.number<number>().pipe(z.int32().min(0)).default(0) }),
+    query: z.object({ since: z.coerce.number<number>().int().min(0).default(0) }),
     reply: directoryUpdateSchema,
   }),
   list: endpoint({

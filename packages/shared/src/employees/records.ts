@@ -4,7 +4,7 @@ import { asciiDigits } from '../text';
 
 /** What a person types for an employee, at the desk or in Admin. */
 export const employeeDetails = z.object({
-  employeeCode: requiredText(64),
+  employeeCode: requiredText(64).overwrite(asciiDigits),
   name: personName,
   company: line.max(100).default(''),
 });
@@ -19,4 +19,4 @@ export const employeeSchema = employeeDetails.extend({
 export type Employee = z.output<typeof employeeSchema>;
 
 /** Two codes name the same employee when their keys are equal. Leading zeros and separators count. */
-export const employeeCodeKey = (code: string) => asciiDigits(code.normalize('NFKC')).trim().toUpperCase();
+export const employeeCodeKey = (code: string) => asciiDigits(code).trim().toUpperCase();

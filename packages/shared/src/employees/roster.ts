@@ -24,7 +24,9 @@ const layoutSchema = z
 export type RosterLayout = z.output<typeof layoutSchema>;
 
 const changesSchema = z.object({
-  people: z.array(employeeInput).describe('Added, or updated by code. A blank company or badge is left as it is'),
+  people: z
+    .array(employeeInput)
+    .describe('Added, or updated by code. A blank company or badge is left as it is'),
   leavers: z.array(employeeInput.shape.employeeCode).describe('The codes of employees to delete'),
 });
 export type RosterChanges = z.output<typeof changesSchema>;

@@ -1,8 +1,8 @@
-import { randomBytes, randomUUID } from 'node:crypto';
 import { Refusal, type ResolvedDetails, type VehicleDetails } from '@keystand/shared';
 import { IsNull, Raw } from 'typeorm';
 import type { Context } from '../../shared/context';
 import { EmployeeEntity, type EmployeeRow } from './employees.entity';
+import { draftEmployee } from './draft-employee';
 
 /**
  * Looks up the employee that a claim names. A typed code that nobody has yields a `newEmployee`, unverified,
@@ -28,13 +28,6 @@ export async function resolveEmployee(
   if (found) return { details: { ...details, employeeId: found.id, employee: found } };
   if (employeeId || !typed) throw new Refusal('employee_not_found');
 
-  const newEmployee = {
-    ...typed,
-    id: randomUUID(),
-    orgId,
-    qrPayload: randomBytes(16).toString('base64url'),
-    verified: false,
-    archivedAt: null,
-  };
+  const newEmployee = { ...draftEmployee(orgId, typed), verified: false };
   return { details: { ...details, employeeId: newEmployee.id, newEmployee: true }, newEmployee };
 }

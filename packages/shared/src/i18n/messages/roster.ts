@@ -33,7 +33,8 @@ export const roster = defineMessages({
       inactive: 'Inactive, left out',
       problems: 'Bad rows, left out',
     },
-    removedWarning_one: '1 employee is inactive in this file. They will be deleted and their badge will stop working.',
+    removedWarning_one:
+      '1 employee is inactive in this file. They will be deleted and their badge will stop working.',
     removedWarning_other:
       '{{count, number}} employees are inactive in this file. They will be deleted and their badges will stop working.',
     examples: 'First people in the file',
@@ -51,7 +52,8 @@ export const roster = defineMessages({
     seeEmployees: 'See employees',
     file: {
       notUtf8: 'This file is not UTF-8 text. In your spreadsheet, save it as “CSV UTF-8” or as .xlsx',
-      legacy: 'This is an old .xls workbook, or it has a password. Save it as .xlsx with no password, or as “CSV UTF-8”',
+      legacy:
+        'This is an old .xls workbook, or it has a password. Save it as .xlsx with no password, or as “CSV UTF-8”',
       unreadable: 'This file cannot be read as a workbook. Save it again as .xlsx or as “CSV UTF-8”',
       tooLarge:
         'This file is too large. A roster can have {{rows, number}} rows and {{megabytes}} MB: split it, or delete the columns and sheets that you do not need',
@@ -65,7 +67,8 @@ export const roster = defineMessages({
       codeTwice: 'Row {{row}} ({{name}}) has the same employee id',
       badgeTwice: 'Row {{row}} has the same badge',
       badgeTaken: 'This badge belongs to {{name}} ({{employeeCode}})',
-      extraCells: 'It has more cells than there are columns. Put quotation marks around a value that holds the separator',
+      extraCells:
+        'It has more cells than there are columns. Put quotation marks around a value that holds the separator',
     },
   },
   es: {
@@ -114,11 +117,13 @@ export const roster = defineMessages({
     stopped: '{{cause}}. Lo ya guardado se conserva.',
     resume: 'Seguir importando',
     done: 'Plantilla importada',
-    doneHint: 'Añadidos: {{added, number}}. Actualizados: {{updated, number}}. Eliminados: {{removed, number}}.',
+    doneHint:
+      'Añadidos: {{added, number}}. Actualizados: {{updated, number}}. Eliminados: {{removed, number}}.',
     seeEmployees: 'Ver empleados',
     file: {
       notUtf8: 'El archivo no es texto UTF-8. En tu hoja de cálculo, guárdalo como «CSV UTF-8» o como .xlsx',
-      legacy: 'Es un libro .xls antiguo o tiene contraseña. Guárdalo como .xlsx sin contraseña o como «CSV UTF-8»',
+      legacy:
+        'Es un libro .xls antiguo o tiene contraseña. Guárdalo como .xlsx sin contraseña o como «CSV UTF-8»',
       unreadable: 'El archivo no se puede leer como libro. Guárdalo de nuevo como .xlsx o como «CSV UTF-8»',
       tooLarge:
         'El archivo es demasiado grande. Una plantilla admite {{rows, number}} filas y {{megabytes}} MB: divídelo o borra las columnas y hojas que no necesites',
@@ -128,7 +133,8 @@ export const roster = defineMessages({
     },
     row: {
       status: 'El estado «{{status}}» no está claro. Escribe Activo o Inactivo',
-      formattedNumber: 'La hoja de cálculo convirtió «{{value}}» en un número. Da formato de texto a esa columna',
+      formattedNumber:
+        'La hoja de cálculo convirtió «{{value}}» en un número. Da formato de texto a esa columna',
       codeTwice: 'La fila {{row}} ({{name}}) tiene el mismo código de empleado',
       badgeTwice: 'La fila {{row}} tiene la misma credencial',
       badgeTaken: 'Esta credencial es de {{name}} ({{employeeCode}})',

@@ -1,0 +1,37 @@
+import { type employeeEndpoints, type rosterEndpoints, translator } from '@keystand/shared';
+import type { Handler } from '../../shared/http/route';
+import { directorySince } from './directory.service';
+import * as employees from './employees.service';
+import { applyRoster, previewRoster } from './roster.service';
+
+type Endpoints = typeof employeeEndpoints;
+
+export const byBadge: Handler<Endpoints['byBadge']> = ({ user, query }, context) =>
+  employees.findByBadge(context, user.orgId, query.payload);
+
+export const directory: Handler<Endpoints['directory']> = ({ user, query }, context) =>
+  directorySince(context, user.orgId, query.since);
+
+export const list: Handler<Endpoints['list']> = ({ user, query }, context) =>
+  employees.listEmployees(context, user.orgId, query);
+
+export const read: Handler<Endpoints['read']> = ({ user, params }, { db }) =>
+  employees.readEmployee(db.manager, user.orgId, params.id);
+
+export const create: Handler<Endpoints['create']> = ({ user, body }, context) =>
+  employees.createEmployee(context, user.orgId, body);
+
+export const update: Handler<Endpoints['update']> = ({ user, params, body }, context) =>
+  employees.updateEmployee(context, user.orgId, params.id, body);
+
+export const reissueBadge: Handler<Endpoints['reissueBadge']> = ({ user, params }, context) =>
+  employees.reissueBadge(context, user.orgId, params.id);
+
+export const remove: Handler<Endpoints['remove']> = ({ user, params }, context) =>
+  employees.archiveEmployee(context, user.orgId, params.id);
+
+export const preview: Handler<typeof rosterEndpoints.preview> = ({ user, body, file, language }, context) =>
+  previewRoster(context, user.orgId, { bytes: file.buffer, chosen: body }, translator(language));
+
+export const apply: Handler<typeof rosterEndpoints.apply> = ({ user, body }, context) =>
+  applyRoster(context, user.orgId, body);
