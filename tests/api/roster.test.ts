@@ -1,5 +1,5 @@
 import { rosterBatches, rosterLimits } from '@keystand/shared';
-import writeWorkbook from 'write-excel-file/node';
+import writeWorkbook from 'write-excel-file/universal';
 import { dataOf, refusalOf } from '../support/client';
 import { serverForFile } from '../support/jest-server';
 import { createStand } from '../support/stand';
@@ -7,6 +7,7 @@ import { createStand } from '../support/stand';
 const server = serverForFile();
 let stand;
 
+const workbook = async (data) => Buffer.from(await (await writeWorkbook(data).toBlob()).arrayBuffer());
 const upload = (file, chosen = {}) =>
   stand.manager.post('/employees/import/preview').field(chosen).attach('file', Buffer.from(file), 'roster');
 const preview = (file, chosen = {}) => dataOf(upload(file, chosen));
@@ -59,13 +60,13 @@ describe('files as people save them', () => {
   });
 
   test('a workbook with a cover sheet, a title and numbers for ids', async () => {
-    const file = await writeWorkbook([
+    const file = await workbook([
       { sheet: 'Notes', data: [['Exported by HR']] },
       {
         sheet: 'Staff',
         data: [['Staff'], [], ['Employee ID', 'Name', 'Company'], people[0], [1200, 'Zoë Li', 'Globex']],
       },
-    ]).toBuffer();
+    ]);
     expect(await preview(file)).toMatchObject({
       sheets: ['Notes', 'Staff'],
       layout: { sheet: 2, headerRow: 3 },
@@ -175,17 +176,13 @@ describe('a file that cannot be taken says why', () => {
     ['Windows-1252', () => Buffer.from('Id,Name\n1,José', 'latin1'), 'save it as “CSV UTF-8”'],
     ['UTF-16', () => Buffer.from('Id,Name\n1,Ann', 'utf16le'), 'save it as “CSV UTF-8”'],
     ['.xls', () => Buffer.from('d0cf11e0a1b11ae1', 'hex'), 'Save it as .xlsx'],
-    [
-      'half a workbook',
-      async () => (await writeWorkbook([['Id']]).toBuffer()).subarray(0, 700),
-      'cannot be read',
-    ],
+    ['half a workbook', async () => (await workbook([['Id']])).subarray(0, 700), 'cannot be read'],
     ['headings alone', () => 'Id,Name\n', 'lists nobody'],
     ['nothing', () => '', 'lists nobody'],
     ['an open quote', () => 'Id,Name\n1,Ann\n2,"Bo\n3,Cy\n', 'Row 3 opens a quotation mark'],
     ['a row too many', () => manyRows(rosterLimits.rows + 1), '30,000 rows'],
-    ['a cell far to the right', () => writeWorkbook(strayCell()).toBuffer(), '1,024 columns'],
-    ['a small workbook that unzips to 90 MB', () => writeWorkbook(hugeCells()).toBuffer(), 'too large'],
+    ['a cell far to the right', () => workbook(strayCell()), '1,024 columns'],
+    ['a small workbook that unzips to 90 MB', () => workbook(hugeCells()), 'too large'],
   ])(
     '%s',
     async (_name, makeFile, cause) => {
