@@ -3,6 +3,8 @@ import { focusManager, onlineManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 import { setOnline, useConnection } from '../api/connection';
 
+const CATCH_UP_GAP_MS = 3000;
+
 /** Calls back whenever the server may have come within reach: on a new network, and back from the background. */
 export function watchReachability(apiUrl: string, onChance: () => void) {
   NetInfo.configure({
@@ -22,9 +24,20 @@ export function watchReachability(apiUrl: string, onChance: () => void) {
     else if (isBack || isAnother) onChance();
   });
 
+  // Catching up makes requests, which on a poor line flip the state again, so it is spaced out.
+  let lastCatchUp = -Infinity;
+  let next: ReturnType<typeof setTimeout> | undefined;
   useConnection.subscribe(({ online }) => {
-    onlineManager.setOnline(online);
-    if (online) onChance();
+    clearTimeout(next);
+    if (!online) return onlineManager.setOnline(false);
+    next = setTimeout(
+      () => {
+        lastCatchUp = performance.now();
+        onlineManager.setOnline(true);
+        onChance();
+      },
+      Math.max(0, lastCatchUp + CATCH_UP_GAP_MS - performance.now()),
+    );
   });
 
   AppState.addEventListener('change', (state) => {

@@ -7,7 +7,7 @@ import type { LocalPhoto } from './entry';
 
 export type { Command } from './submit';
 
-export const { submitCommand, submitPhotos } = engine;
+export const { submitCommand, submitPhotos, applyAgain, discard, sendForAuthor } = engine;
 
 export async function submitClaim(claim: ClaimInput, photos: LocalPhoto[]) {
   const services = useSession.getState().sites?.flatMap((site) => site.services);
@@ -21,3 +21,5 @@ export const useIsPending = (vehicleId: string) =>
   useStore(engine.view.store, ({ unsynced }) => unsynced.has(vehicleId));
 
 export const useQueueCounts = () => useStore(engine.view.store, ({ counts }) => counts);
+
+export const useQueueEntries = () => useStore(engine.journal.store, ({ entries }) => entries);
