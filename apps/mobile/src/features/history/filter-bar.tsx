@@ -1,0 +1,91 @@
+import { dayInZone } from '@keystand/shared';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { Chip } from '@/components/chip';
+import { IconButton } from '@/components/icon-button';
+import { SearchField } from '@/components/search-field';
+import { serverNow } from '@/lib/api';
+import { useFormat } from '@/lib/use-format';
+import { makeStyles } from '@/theme';
+import { FilterSheet } from './filter-sheet';
+import { quickRanges, type FilterProps } from './filters';
+
+export function FilterBar({ filters, onChange }: FilterProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const format = useFormat();
+  const [open, setOpen] = useState(false);
+
+  const { from, to, token, name, method } = filters;
+  const ranges = quickRanges(dayInZone(serverNow(), format.timeZone));
+  const range = ranges.find((quick) => quick.from === from && quick.to === to);
+  const days = [from, to].map((day) => (day ? format.day(day) : '…')).join(' – ');
+  const setInSheet = [
+    { label: token && `${t('history.token')} ${token}`, without: { token: undefined } },
+    { label: name, without: { name: undefined } },
+    { label: method && t(`terms.settlement.${method}`), without: { method: undefined } },
+    { label: !range && days, without: { from: undefined, to: undefined } },
+  ].flatMap(({ label, without }) => (label ? [{ label, without }] : []));
+
+  return (
+    <View>
+      <View style={styles.search}>
+        <SearchField
+          label={t('history.searchPlate')}
+          maxLength={30}
+          value={filters.plate ?? ''}
+          onChangeText={(plate) => onChange({ ...filters, plate })}
+          style={styles.field}
+        />
+        <IconButton
+          icon="options-outline"
+          label={t('history.filters')}
+          count={setInSheet.length}
+          onPress={() => setOpen(true)}
+          style={styles.more}
+        />
+      </View>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.chips}
+      >
+        {setInSheet.map(({ label, without }) => (
+          <Chip
+            key={Object.keys(without)[0]}
+            selected
+            icon="close"
+            label={label}
+            aria-label={t('history.removeFilter', { label })}
+            onPress={() => onChange({ ...filters, ...without })}
+          />
+        ))}
+        {ranges.map((quick) => (
+          <Chip
+            key={quick.name}
+            role="radio"
+            selected={quick === range}
+            label={t(`history.ranges.${quick.name}`)}
+            onPress={() => onChange({ ...filters, from: quick.from, to: quick.to })}
+          />
+        ))}
+      </ScrollView>
+      {open && <FilterSheet filters={filters} onChange={onChange} onClose={() => setOpen(false)} />}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colours, radius, space }) => ({
+  search: { flexDirection: 'row', gap: space.xs, paddingHorizontal: space.md, paddingTop: space.sm },
+  field: { flex: 1 },
+  more: {
+    width: 48,
+    height: 48,
+    borderRadius: radius.control,
+    borderColor: colours.border,
+    backgroundColor: colours.card,
+  },
+  chips: { gap: space.xs, paddingHorizontal: space.md, paddingVertical: space.xs },
+}));

@@ -1,0 +1,115 @@
+import { historyEndpoints, type Vehicle } from '@keystand/shared';
+import { FlashList } from '@shopify/flash-list';
+import { useInfiniteQuery } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '@/components/button';
+import { EmptyState } from '@/components/empty-state';
+import { ErrorState } from '@/components/error-state';
+import { Loading } from '@/components/loading';
+import { QueryView } from '@/components/query-view';
+import { Text } from '@/components/text';
+import { VehicleCard } from '@/features/board/vehicle-card';
+import { api } from '@/lib/api';
+import { useStand } from '@/lib/session';
+import { useFormat } from '@/lib/use-format';
+import { makeStyles } from '@/theme';
+import { applied, type Filters } from './filters';
+
+const openVehicle = ({ id }: Vehicle) => router.push(`/vehicle/${id}`);
+
+/** The vehicles in their order, with each day's date before its first. */
+function underDays(vehicles: Vehicle[], dateOf: (moment: string) => string) {
+  const dates = vehicles.map(({ handedOverAt, lastEventAt }) => dateOf(handedOverAt ?? lastEventAt));
+  return vehicles.flatMap((vehicle, index) => {
+    const date = dates[index];
+    return date && date !== dates[index - 1] ? [date, vehicle] : [vehicle];
+  });
+}
+
+interface HandoverListProps {
+  filters: Filters;
+  onClear: () => void;
+}
+
+export const HandoverList = memo(function HandoverList({ filters, onClear }: HandoverListProps) {
+  const styles = useStyles();
+  const format = useFormat();
+  const query = { siteId: useStand().site.id, ...applied(filters) };
+  const history = useInfiniteQuery({
+    queryKey: ['history', query],
+    queryFn: ({ pageParam: cursor, signal }) =>
+      api(historyEndpoints.list, { query: { ...query, cursor } }, { signal }),
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: ({ nextCursor }) => nextCursor,
+    // Each visit starts from the newest page, instead of showing old pages and reloading them all.
+    gcTime: 0,
+    select: ({ pages }) => pages.flatMap(({ items }) => items),
+  });
+
+  const nextPage = history.isFetchNextPageError ? (
+    <ErrorState error={history.error} onRetry={history.fetchNextPage} />
+  ) : (
+    <Loading />
+  );
+
+  return (
+    <QueryView query={history}>
+      {(vehicles) =>
+        vehicles.length === 0 ? (
+          <NoHandovers filters={filters} onClear={onClear} />
+        ) : (
+          <FlashList
+            data={underDays(vehicles, format.date)}
+            keyExtractor={(row) => (typeof row === 'string' ? row : row.id)}
+            getItemType={(row) => typeof row}
+            renderItem={({ item }) =>
+              typeof item === 'string' ? (
+                <Text role="heading" aria-level={2} variant="overline" colour="muted" style={styles.day}>
+                  {item}
+                </Text>
+              ) : (
+                <View style={styles.row}>
+                  <VehicleCard vehicle={item} onPress={openVehicle} />
+                </View>
+              )
+            }
+            onEndReached={() =>
+              history.hasNextPage && !history.isFetching && !history.isError && history.fetchNextPage()
+            }
+            onEndReachedThreshold={1}
+            refreshing={history.isRefetching}
+            onRefresh={history.refetch}
+            maintainVisibleContentPosition={{ disabled: true }}
+            keyboardShouldPersistTaps="handled"
+            ListFooterComponent={history.hasNextPage ? nextPage : null}
+            contentContainerStyle={styles.list}
+          />
+        )
+      }
+    </QueryView>
+  );
+});
+
+function NoHandovers({ filters, onClear }: HandoverListProps) {
+  const { t } = useTranslation();
+  return Object.keys(applied(filters)).length === 0 ? (
+    <EmptyState icon="time-outline" title={t('history.empty')} hint={t('history.emptyHint')} />
+  ) : (
+    <EmptyState
+      icon="search-outline"
+      tone="neutral"
+      title={t('history.noMatches')}
+      hint={t('history.noMatchesHint')}
+      action={<Button variant="secondary" label={t('history.clearFilters')} onPress={onClear} />}
+    />
+  );
+}
+
+const useStyles = makeStyles(({ space }) => ({
+  list: { paddingBottom: space.md },
+  day: { paddingHorizontal: space.md, paddingVertical: space.xs },
+  row: { paddingHorizontal: space.md, paddingBottom: space.xs },
+}));

@@ -1,0 +1,53 @@
+import { historyEndpoints } from '@keystand/shared';
+import { useMutation } from '@tanstack/react-query';
+import { useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IconButton } from '@/components/icon-button';
+import { Screen } from '@/components/screen';
+import { toast } from '@/components/toast';
+import { api, errorText } from '@/lib/api';
+import { shareTextFile } from '@/lib/print';
+import { useStand } from '@/lib/session';
+import { useDebounced } from '@/lib/use-debounced';
+import { FilterBar } from './filter-bar';
+import { applied, type Filters } from './filters';
+import { HandoverList } from './handover-list';
+
+const EXPORT_TIMEOUT_MS = 120_000;
+
+export function HistoryScreen() {
+  const { t } = useTranslation();
+  const { site } = useStand();
+  const [filters, setFilters] = useState<Filters>({});
+  const clear = useCallback(() => setFilters({}), []);
+  const settled = useDebounced(filters);
+
+  const exporting = useMutation({
+    async mutationFn() {
+      const query = { siteId: site.id, ...applied(filters) };
+      const csv = await api(historyEndpoints.export, { query }, { timeoutMs: EXPORT_TIMEOUT_MS });
+      const name = [t('history.title'), site.name, filters.from, filters.to].filter(Boolean).join(' ');
+      // Reading a reply as text drops its byte-order mark, without which Excel garbles accents.
+      await shareTextFile(`${name}.csv`, csv.replace(/^\uFEFF?/, '\uFEFF'), 'text/csv');
+    },
+    onError: (error) => toast(errorText(error), 'error'),
+  });
+
+  return (
+    <Screen
+      title={t('history.title')}
+      scroll={false}
+      action={
+        <IconButton
+          icon={exporting.isPending ? 'hourglass-outline' : 'download-outline'}
+          label={t('history.export')}
+          disabled={exporting.isPending}
+          onPress={exporting.mutate}
+        />
+      }
+    >
+      <FilterBar filters={filters} onChange={setFilters} />
+      <HandoverList filters={settled} onClear={clear} />
+    </Screen>
+  );
+}
