@@ -1,14 +1,9 @@
-import { randomBytes } from 'node:crypto';
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
 import pino from 'pino';
 import { createApp } from '../../apps/api/src/app';
 import { readSettings } from '../../apps/api/src/config/settings';
 import { closeContext, openContext } from '../../apps/api/src/shared/context';
-import { createThrowAwayDatabase } from '../../dev/databases';
+import { createInstallation } from '../../dev/installation';
 import { listen } from '../../dev/listen';
-import { startMailbox } from '../../dev/mailbox/mailbox';
 
 /** Runs with real time until it is moved or stopped. */
 function movableClock() {
@@ -30,19 +25,9 @@ function movableClock() {
 
 /** The real API on a throw-away database, with a real SMTP mailbox and photos on disk. */
 export async function startServer({ webDirectory = undefined, ports = {}, environment = {} } = {}) {
-  const database = await createThrowAwayDatabase();
-  const mailbox = await startMailbox();
-  const photoDirectory = await mkdtemp(join(tmpdir(), 'keystand-photos-'));
+  const installation = await createInstallation();
   const http = await listen();
-  const settings = readSettings({
-    DATABASE_URL: database.url,
-    JWT_SECRET: randomBytes(32).toString('hex'),
-    SMTP_URL: mailbox.smtpUrl,
-    MAIL_FROM: 'Keystand <keystand@example.com>',
-    PUBLIC_URL: http.url,
-    PHOTO_DIR: photoDirectory,
-    ...environment,
-  });
+  const settings = readSettings({ ...installation.environment, PUBLIC_URL: http.url, ...environment });
   const clock = movableClock();
   const context = await openContext(settings, pino({ level: process.env.LOG_LEVEL ?? 'silent' }), {
     clock,
@@ -52,20 +37,16 @@ export async function startServer({ webDirectory = undefined, ports = {}, enviro
 
   return {
     url: http.url,
-    databaseUrl: database.url,
-    photoDirectory,
+    databaseUrl: settings.DATABASE_URL,
+    photoDirectory: settings.PHOTO_DIR,
     context,
     db: context.db,
     clock,
-    mailbox,
+    mailbox: installation.mailbox,
     async stop() {
       await http.close();
       await closeContext(context);
-      await Promise.all([
-        mailbox.close(),
-        database.drop(),
-        rm(photoDirectory, { recursive: true, force: true }),
-      ]);
+      await installation.remove();
     },
   };
 }
