@@ -12,7 +12,7 @@ const PAGE_SIZE = 50;
 const MIN_SUBSTRING = 3;
 
 const cursorParts = z.tuple([instant, id]);
-const cursorAfter = (vehicle: Vehicle) =>
+export const cursorAfter = (vehicle: Vehicle) =>
   Buffer.from(`${vehicle.handedOverAt} ${vehicle.id}`).toString('base64url');
 
 function readCursor(cursor: string) {
