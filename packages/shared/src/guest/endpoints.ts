@@ -22,12 +22,4 @@ export const guestEndpoints = {
     path: '/t/:secret',
     summary: 'Request the release of a parked car as its guest, then redirect to the ticket page',
   }),
-  font: endpoint({
-    method: 'get',
-    path: '/t/fonts/cal-sans.ttf',
-    access: 'public',
-    summary: 'The ticket page’s display face',
-    media: 'font/ttf',
-    reply: z.unknown(),
-  }),
 };

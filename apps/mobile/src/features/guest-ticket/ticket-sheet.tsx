@@ -1,0 +1,87 @@
+import type { Vehicle } from '@keystand/shared';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '@/components/button';
+import { Notice } from '@/components/notice';
+import { QrCode } from '@/components/qr-code';
+import { Sheet } from '@/components/sheet';
+import { Text } from '@/components/text';
+import { toast } from '@/components/toast';
+import { useLocale } from '@/lib/i18n';
+import { printHtml, shareLink } from '@/lib/print';
+import { useProfile, useStand } from '@/lib/session';
+import { makeStyles } from '@/theme';
+import { ticketSlipHtml } from './ticket-slip';
+import { useTicket } from './use-ticket';
+
+interface TicketSheetProps {
+  vehicle: Vehicle;
+  open: boolean;
+  onClose: () => void;
+}
+
+export function TicketSheet({ vehicle, open, onClose }: TicketSheetProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { organisation } = useProfile();
+  const { site } = useStand();
+  const locale = useLocale();
+  const ticket = useTicket(vehicle);
+  if (!ticket) return null;
+
+  const sayFailed = () => toast(t('guest.sheet.failed'), 'error');
+  const print = () =>
+    ticketSlipHtml(ticket.url, { vehicle, organisation, site, ...locale })
+      .then(printHtml)
+      .catch(sayFailed);
+  const share = () => shareLink(ticket.url).catch(sayFailed);
+
+  return (
+    <Sheet
+      open={open}
+      onClose={onClose}
+      title={t('guest.sheet.title')}
+      footer={
+        <View style={styles.actions}>
+          <Button
+            variant="secondary"
+            icon="print-outline"
+            label={t('common.print')}
+            onPress={print}
+            style={styles.action}
+          />
+          <Button
+            variant="secondary"
+            icon="share-outline"
+            label={t('common.share')}
+            onPress={share}
+            style={styles.action}
+          />
+        </View>
+      }
+    >
+      {!ticket.active && (
+        <Notice
+          kind="warning"
+          icon="cloud-offline-outline"
+          title={t('guest.sheet.inactive')}
+          message={t('guest.sheet.inactiveHint')}
+        />
+      )}
+      <QrCode value={ticket.url} label={t('guest.sheet.code')} size={248} />
+      <View>
+        <Text variant="title" align="center">
+          {vehicle.token} · {vehicle.plate}
+        </Text>
+        <Text variant="secondary" colour="muted" align="center">
+          {t('guest.sheet.hint')}
+        </Text>
+      </View>
+    </Sheet>
+  );
+}
+
+const useStyles = makeStyles(({ space }) => ({
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs },
+  action: { flexGrow: 1, paddingHorizontal: space.xs },
+}));
