@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 import { HomeHeader } from '@/components/home-header';
 import { Screen } from '@/components/screen';
+import { TicketOffer } from '@/features/guest-ticket/ticket-offer';
 import { makeStyles, useWidth } from '@/theme';
 import { DetailPane } from './detail-pane';
 import { Dock } from './dock';
@@ -35,6 +36,7 @@ export function DeskHome() {
               <VehicleList vehicles={vehicles} selectedId={wide ? selectedId : undefined} onOpen={open} />
             )}
           </LoadedBoard>
+          <TicketOffer style={styles.offer} />
         </View>
         {wide && <DetailPane vehicleId={selectedId} />}
       </View>
@@ -43,7 +45,8 @@ export function DeskHome() {
   );
 }
 
-const useStyles = makeStyles(({ textScale }) => ({
+const useStyles = makeStyles(({ space, textScale }) => ({
+  offer: { marginHorizontal: space.md, marginVertical: space.xs },
   panes: { flex: 1, flexDirection: 'row' },
   alone: { flex: 1 },
   beside: { width: 440 * textScale, maxWidth: '50%' },

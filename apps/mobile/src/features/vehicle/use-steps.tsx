@@ -4,6 +4,7 @@ import { useState, type ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
 import { confirm } from '@/components/confirm';
 import { toast } from '@/components/toast';
+import { TicketSheet } from '@/features/guest-ticket/ticket-sheet';
 import { errorText } from '@/lib/api';
 import { useVehicle } from '@/lib/board';
 import { useUser } from '@/lib/session';
@@ -26,7 +27,7 @@ const sheets = {
   early_return: EarlyReturnSheet,
   correct: CorrectSheet,
   skip: undefined,
-  ticket: undefined,
+  ticket: TicketSheet,
 } satisfies Partial<Record<Step, ComponentType<VehicleSheetProps & { open: boolean }>>>;
 
 /** `pricedAt` is the moment whose fee the user was looking at. */

@@ -9,6 +9,7 @@ import { ErrorState } from '@/components/error-state';
 import { Loading } from '@/components/loading';
 import { Notice } from '@/components/notice';
 import { useOwnDuty } from '@/features/drivers/use-own-duty';
+import { EvidenceSection } from '@/features/evidence/evidence-section';
 import { hasCode } from '@/lib/api';
 import { useVehicleDetail } from '@/lib/board';
 import { useActiveSite, useUser } from '@/lib/session';
@@ -97,6 +98,7 @@ function LoadedDetail({ vehicle, load, Frame }: LoadedDetailProps) {
         )}
         <FeeSection vehicle={vehicle} bill={bill} />
         <DetailsSection vehicle={vehicle} />
+        <EvidenceSection vehicle={vehicle} />
         <Timeline vehicle={vehicle} {...load} />
       </Frame>
       {sheet}

@@ -6,6 +6,7 @@ import { Button } from '@/components/button';
 import { Choices } from '@/components/choices';
 import { FormField } from '@/components/form-field';
 import { Notice } from '@/components/notice';
+import { AddPhotoButton } from '@/features/evidence/add-photo-button';
 import { useBoard } from '@/lib/board';
 import { useZodForm } from '@/lib/form';
 import { useStand } from '@/lib/session';
@@ -86,6 +87,7 @@ export function ParkSheet(props: VehicleSheetProps) {
         kind="warning"
         message={occupant && t('vehicle.park.taken', { token: occupant.token, plate: occupant.plate })}
       />
+      <AddPhotoButton vehicle={vehicle} stage="parking" />
     </CommandSheet>
   );
 }
