@@ -1,1 +1,7 @@
-export {};
+export * from './cash-up-slip';
+export * from './cash-ups';
+export * from './report-page';
+export * from './report-tables';
+export * from './reports';
+export * from './review';
+export * from './staff-name';

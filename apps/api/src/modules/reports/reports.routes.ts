@@ -1,3 +1,8 @@
-import type { Route } from '../../shared/http/route';
+import { reportEndpoints } from '@keystand/shared';
+import { route } from '../../shared/http/route';
+import * as controller from './reports.controller';
 
-export const reportsRoutes: Route[] = [];
+export const reportsRoutes = [
+  route(reportEndpoints.summary, controller.summary),
+  route(reportEndpoints.export, controller.exportCsv),
+];

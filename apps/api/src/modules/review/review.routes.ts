@@ -1,3 +1,9 @@
-import type { Route } from '../../shared/http/route';
+import { reviewEndpoints } from '@keystand/shared';
+import { route } from '../../shared/http/route';
+import * as controller from './review.controller';
 
-export const reviewRoutes: Route[] = [];
+export const reviewRoutes = [
+  route(reviewEndpoints.list, controller.list),
+  route(reviewEndpoints.count, controller.count),
+  route(reviewEndpoints.close, controller.close),
+];

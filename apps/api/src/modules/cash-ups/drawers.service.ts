@@ -1,0 +1,88 @@
+import { type CashUpInput, type OpenDrawer, Refusal } from '@keystand/shared';
+import { type Requester, requireSite } from '../../shared/access';
+import type { Context } from '../../shared/context';
+import { UserEntity } from '../users/users.entity';
+import { CashUpEntity } from './cash-ups.entity';
+import { readCashUp, requireDrawer } from './cash-ups.service';
+
+// A drawer is one user's paid payments and skips at one site that name no cash-up yet. Each skip has exactly
+// one flag, which stands for it here.
+//
+// The totals are those of the very rows that this statement marks. A payment that commits while it runs is
+// neither marked nor added, and so waits for the next cash-up.
+const CLOSE = `
+  WITH previous AS (
+    SELECT max("closedAt") AS at FROM cash_ups WHERE "siteId" = $2 AND "userId" = $3
+  ), paid AS (
+    UPDATE payments SET "cashUpId" = $1
+    WHERE "siteId" = $2 AND "takenBy" = $3 AND status = 'paid' AND "cashUpId" IS NULL AND "recordedAt" <= $5
+    RETURNING method, "amountMinor", "paidAt"
+  ), skipped AS (
+    UPDATE flags SET "cashUpId" = $1
+    WHERE "siteId" = $2 AND "byUserId" = $3 AND kind = 'skip' AND "cashUpId" IS NULL AND at <= $5
+    RETURNING "amountMinor"
+  ), cash AS (
+    SELECT * FROM paid WHERE method = 'cash' AND "amountMinor" > 0
+  ), closed AS (
+    INSERT INTO cash_ups (
+      id, "siteId", "userId", "closedBy", "closedAt", "floatMinor", "countedMinor", note, "previousClosedAt",
+      "cashMinor", "cashCount", "lateMinor", "lateCount", "qrMinor", "qrCount", "waivedMinor", "skipCount")
+    SELECT $1, $2, $3, $4, $5, $6, $7, $8, previous.at, taken.*, late.*, qr.*, waived.*
+    FROM previous,
+      (SELECT coalesce(sum("amountMinor"), 0), count(*) FROM cash) taken,
+      LATERAL (SELECT coalesce(sum("amountMinor"), 0), count(*) FROM cash WHERE "paidAt" < previous.at) late,
+      (SELECT coalesce(sum("amountMinor"), 0), count(*) FROM paid WHERE method = 'qr') qr,
+      (SELECT coalesce(sum("amountMinor"), 0), count(*) FROM skipped) waived
+    RETURNING *
+  )
+  INSERT INTO flags ("siteId", kind, "cashUpId", "byUserId", "amountMinor", "expectedMinor", at)
+  SELECT "siteId", 'drawer_difference', id, "userId", "countedMinor", "floatMinor" + "cashMinor", "closedAt"
+  FROM closed WHERE "countedMinor" <> "floatMinor" + "cashMinor"`;
+
+export async function closeDrawer(context: Context, user: Requester, input: CashUpInput) {
+  const { id, siteId, userId = user.id, floatMinor, countedMinor, note } = input;
+  requireDrawer(user, { siteId, userId });
+
+  await context.db.transaction(async (manager) => {
+    // Closes of one person's drawers take turns. This lock lets their payments go on meanwhile.
+    const holder = await manager.findOne(UserEntity, {
+      select: { id: true },
+      where: { id: userId, orgId: user.orgId },
+      lock: { mode: 'for_no_key_update' },
+    });
+    if (!holder) throw new Refusal('not_found');
+    if (await manager.existsBy(CashUpEntity, { id })) return;
+    await manager.query(CLOSE, [
+      id,
+      siteId,
+      userId,
+      user.id,
+      context.clock.now(),
+      floatMinor,
+      countedMinor,
+      note,
+    ]);
+  });
+
+  const cashUp = await readCashUp(context, user, id);
+  if (cashUp.siteId !== siteId || cashUp.userId !== userId) throw new Refusal('key_reused');
+  return cashUp;
+}
+
+const OPEN_DRAWERS = `
+  SELECT "userId", users.name AS "userName", min(since) AS since,
+    CASE WHEN "userId" <> $2 THEN coalesce(sum(cash), 0) END AS "cashMinor"
+  FROM (
+    SELECT "takenBy", min("paidAt"), sum("amountMinor") FILTER (WHERE method = 'cash')
+    FROM payments WHERE "siteId" = $1 AND status = 'paid' AND "cashUpId" IS NULL GROUP BY 1
+    UNION ALL
+    SELECT "byUserId", min(at), 0
+    FROM flags WHERE "siteId" = $1 AND kind = 'skip' AND "cashUpId" IS NULL GROUP BY 1
+  ) held ("userId", since, cash)
+  JOIN users ON users.id = "userId"
+  GROUP BY "userId", users.name ORDER BY since, "userId"`;
+
+export function listOpenDrawers({ db }: Context, user: Requester, siteId: string) {
+  requireSite(user, siteId);
+  return db.query<OpenDrawer[]>(OPEN_DRAWERS, [siteId, user.id]);
+}

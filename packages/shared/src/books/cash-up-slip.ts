@@ -1,0 +1,73 @@
+import type { Organisation } from '../accounts/records';
+import { paperPage, type PaperRow, paperRows } from '../collection/paper';
+import { html } from '../html';
+import { type Language, type Translate, translator } from '../i18n';
+import { formatMoney } from '../money';
+import { formatMoment } from '../time';
+import type { CashUp } from './cash-ups';
+import { nameOrDeleted } from './staff-name';
+
+export const drawerVerdict = (differenceMinor: number) =>
+  differenceMinor === 0 ? 'balanced' : differenceMinor > 0 ? 'over' : 'short';
+
+/** A cash-up in words, for its screen and its slip alike. */
+export function cashUpRows(cashUp: CashUp, t: Translate, currency: string, locale: string) {
+  const amount = (label: string, amountMinor: number): PaperRow => ({
+    label,
+    value: formatMoney(amountMinor, currency, locale),
+  });
+  const moment = (label: string, at: string): PaperRow => ({
+    label,
+    value: formatMoment(at, cashUp.timezone, locale),
+  });
+  const shown = (...rows: (PaperRow | false)[]) => rows.filter((row) => row !== false);
+  return {
+    drawer: shown(
+      amount(t('cashUp.float'), cashUp.floatMinor),
+      amount(
+        t('cashUp.cashTaken', { number: cashUp.cashCount - cashUp.lateCount }),
+        cashUp.cashMinor - cashUp.lateMinor,
+      ),
+      cashUp.lateCount > 0 && amount(t('cashUp.lateCash', { number: cashUp.lateCount }), cashUp.lateMinor),
+      amount(t('cashUp.expected'), cashUp.expectedMinor),
+      amount(t('cashUp.counted'), cashUp.countedMinor),
+      { ...amount(t('cashUp.difference'), cashUp.differenceMinor), strong: true },
+    ),
+    elsewhere: [
+      amount(t('cashUp.qrPayments', { number: cashUp.qrCount }), cashUp.qrMinor),
+      amount(t('cashUp.skipped', { number: cashUp.skipCount }), cashUp.waivedMinor),
+    ],
+    shift: shown(
+      { label: t('cashUp.site'), value: cashUp.siteName },
+      { label: t('cashUp.holder'), value: nameOrDeleted(cashUp.userName, t) },
+      cashUp.closedBy !== cashUp.userId && {
+        label: t('cashUp.countedBy'),
+        value: nameOrDeleted(cashUp.closedByName, t),
+      },
+      cashUp.previousClosedAt !== null && moment(t('cashUp.previous'), cashUp.previousClosedAt),
+      moment(t('cashUp.closed'), cashUp.closedAt),
+    ),
+  };
+}
+
+export function cashUpSlipHtml(
+  cashUp: CashUp,
+  organisation: Organisation,
+  language: Language,
+  locale: string,
+) {
+  const t = translator(language);
+  const { shift, drawer, elsewhere } = cashUpRows(cashUp, t, organisation.currency, locale);
+  const body = html`<header>
+      <h1>${organisation.name}</h1>
+      <p>${t('cashUp.title')} · ${t(`cashUp.verdict.${drawerVerdict(cashUp.differenceMinor)}`)}</p>
+    </header>
+    ${[shift, drawer, elsewhere].map(paperRows)}
+    <footer>
+      <p dir="auto">${cashUp.note}</p>
+      <p class="signature">${t('cashUp.countedBy')}</p>
+      <p class="signature">${t('cashUp.receivedBy')}</p>
+    </footer>`;
+  const css = '.paper .signature{margin-top:44px;border-top:1px solid}';
+  return paperPage({ title: t('cashUp.title'), language, size: 'slip', body, css });
+}

@@ -1,0 +1,147 @@
+import type { Translate } from '../i18n';
+import { formatMoney } from '../money';
+import { formatMinutes, formatMoment } from '../time';
+import { type Report, type ReportFigures, takingsMinor } from './reports';
+import { nameOrDeleted } from './staff-name';
+
+export interface ReportTable {
+  title: string;
+  headings: string[];
+  /** The first cell names the row. */
+  rows: string[][];
+}
+
+/** How figures are written: for people, or for a spreadsheet. */
+export interface ReportNotation {
+  money(amountMinor: number): string;
+  count(count: number): string;
+  day(day: string): string;
+  duration(seconds: number): string;
+}
+
+export const readableNotation = (currency: string, locale: string): ReportNotation => ({
+  money: (amountMinor) => formatMoney(amountMinor, currency, locale),
+  count: (count) => count.toLocaleString(locale),
+  day: (day) => formatMoment(day, 'UTC', locale, 'date'),
+  duration(seconds) {
+    if (seconds < 60) return `${seconds} s`;
+    const minutes = formatMinutes(Math.floor(seconds / 60));
+    return seconds % 60 && seconds < 3600 ? `${minutes} ${seconds % 60} s` : minutes;
+  },
+});
+
+export const reportScope = ({ sites: [site, another] }: Report, t: Translate) =>
+  site && !another ? site.name : t('reports.allSites');
+
+export const hourLabel = (hour: number) => `${String(hour).padStart(2, '0')}:00`;
+
+/** What the takings are made of. The parts always add up to them. */
+export function takingsParts(figures: ReportFigures) {
+  const { feeMinor, taxMinor, refundDueMinor } = figures;
+  return [
+    { part: 'fees', amountMinor: feeMinor },
+    { part: 'tax', amountMinor: taxMinor },
+    { part: 'refundsDue', amountMinor: refundDueMinor },
+    { part: 'otherDays', amountMinor: takingsMinor(figures) - feeMinor - taxMinor - refundDueMinor },
+  ] as const;
+}
+
+/** The report as tables, which the screen, the printed page and the CSV file share. */
+export function reportTables(report: Report, t: Translate, { money, count, day, duration }: ReportNotation) {
+  const figuresTable = <Row extends ReportFigures>(
+    title: string,
+    by: string,
+    rows: Row[],
+    name: (row: Row) => string,
+  ) => ({
+    title,
+    headings: [
+      by,
+      t('reports.takings'),
+      t('terms.settlement.cash'),
+      t('terms.settlement.qr'),
+      t('reports.parts.tax'),
+      t('reports.waived'),
+      t('reports.stays'),
+    ],
+    rows: rows.map((row) => [
+      name(row),
+      ...[takingsMinor(row), row.cashMinor, row.qrMinor, row.taxMinor, row.waivedMinor].map(money),
+      count(row.stays),
+    ]),
+  });
+  const { fetches, medianSeconds, p90Seconds } = report.fetchTime;
+  const waited = (seconds: number | null) => (seconds === null ? '' : duration(seconds));
+
+  return {
+    totals: {
+      title: t('reports.totals'),
+      headings: [t('reports.figure'), t('reports.value')],
+      rows: [
+        [t('reports.takings'), money(takingsMinor(report))],
+        [t('terms.settlement.cash'), money(report.cashMinor)],
+        [t('terms.settlement.qr'), money(report.qrMinor)],
+        ...takingsParts(report).map(({ part, amountMinor }) => [
+          t(`reports.parts.${part}`),
+          money(amountMinor),
+        ]),
+        [t('reports.waived'), money(report.waivedMinor)],
+        [t('reports.stays'), count(report.stays)],
+      ],
+    },
+    fetchTime: {
+      title: t('reports.fetchTime'),
+      headings: [t('reports.figure'), t('reports.value')],
+      rows: [
+        [t('reports.median'), waited(medianSeconds)],
+        [t('reports.p90'), waited(p90Seconds)],
+        [t('reports.timedFetches'), count(fetches)],
+      ],
+    },
+    sites: figuresTable(t('reports.bySite'), t('reports.site'), report.sites, ({ name }) => name),
+    days: figuresTable(t('reports.takingsBy.day'), t('reports.day'), report.days, (row) => day(row.day)),
+    reasons: {
+      title: t('reports.byReason'),
+      headings: [t('reports.reason'), t('reports.skips'), t('reports.waived')],
+      rows: report.waivedByReason.map((row) => [
+        t(`terms.skipReason.${row.reason}`),
+        count(row.skips),
+        money(row.waivedMinor),
+      ]),
+    },
+    approvers: {
+      title: t('reports.byApprover'),
+      headings: [t('reports.approver'), t('reports.skips'), t('reports.waived')],
+      rows: report.waivedByApprover.map((row) => [
+        nameOrDeleted(row.name, t),
+        count(row.skips),
+        money(row.waivedMinor),
+      ]),
+    },
+    drivers: {
+      title: t('reports.byDriver'),
+      headings: [t('terms.role.driver'), t('reports.parked'), t('reports.fetched'), t('reports.jobs')],
+      rows: report.drivers.map(({ name, parked, fetched }) => [
+        nameOrDeleted(name, t),
+        ...[parked, fetched, parked + fetched].map(count),
+      ]),
+    },
+    companies: {
+      title: t('reports.byCompany'),
+      headings: [t('reports.company'), t('reports.stays'), t('reports.charged'), t('reports.waived')],
+      rows: report.companies.map((row) => [
+        row.company || t('reports.noCompany'),
+        count(row.stays),
+        money(row.chargedMinor),
+        money(row.waivedMinor),
+      ]),
+    },
+    arrivals: {
+      title: t('reports.byHour'),
+      headings: [t('reports.hour'), t('reports.arrivals')],
+      rows: report.arrivalsByHour.flatMap((arrivals, hour) =>
+        arrivals ? [[hourLabel(hour), count(arrivals)]] : [],
+      ),
+    },
+  } satisfies Record<string, ReportTable>;
+}

@@ -1,0 +1,74 @@
+import { z } from 'zod';
+import { endpoint } from '../endpoint';
+import { day, id } from '../fields';
+import { skipReasons } from '../payments/records';
+import { problem } from '../validation';
+import { staffName } from './staff-name';
+
+const sum = z.int();
+
+const figuresSchema = z.object({
+  cashMinor: sum.describe('Cash taken on these days'),
+  qrMinor: sum.describe('QR payments confirmed on these days'),
+  stays: sum.describe('Stays handed over on these days; the figures that follow are theirs'),
+  feeMinor: sum.describe('Charged before tax, less what was waived'),
+  taxMinor: sum.describe('Tax charged, less what was waived'),
+  waivedMinor: sum,
+  refundDueMinor: sum.describe('Paid beyond what was charged'),
+});
+export type ReportFigures = z.output<typeof figuresSchema>;
+const figureNames = figuresSchema.keyof().options;
+
+const reportSchema = figuresSchema.extend({
+  from: day,
+  to: day,
+  currency: z.string(),
+  days: z.array(figuresSchema.extend({ day })).describe('Days with no payment and no handover are left out'),
+  sites: z.array(figuresSchema.extend({ siteId: id, name: z.string() })),
+  waivedByReason: z.array(z.object({ reason: z.enum(skipReasons), skips: sum, waivedMinor: sum })),
+  waivedByApprover: z.array(z.object({ userId: id, name: staffName, skips: sum, waivedMinor: sum })),
+  arrivalsByHour: z.array(sum).length(24),
+  fetchTime: z
+    .object({ fetches: sum, medianSeconds: sum.nullable(), p90Seconds: sum.nullable() })
+    .describe('From the release request to “At desk”'),
+  drivers: z.array(z.object({ userId: id, name: staffName, parked: sum, fetched: sum })),
+  companies: z.array(z.object({ company: z.string(), stays: sum, chargedMinor: sum, waivedMinor: sum })),
+});
+export type Report = z.output<typeof reportSchema>;
+
+export const takingsMinor = ({ cashMinor, qrMinor }: Pick<ReportFigures, 'cashMinor' | 'qrMinor'>) =>
+  cashMinor + qrMinor;
+
+export function addFigures(parts: Partial<ReportFigures>[]) {
+  const total = (name: keyof ReportFigures) => parts.reduce((sofar, part) => sofar + (part[name] ?? 0), 0);
+  return Object.fromEntries(figureNames.map((name) => [name, total(name)])) as ReportFigures;
+}
+
+const reportFilter = z
+  .object({
+    siteId: id.optional().describe('Left out for every site'),
+    from: day.describe('The first day, in each site’s own time zone'),
+    to: day.describe('The last day, included'),
+  })
+  .refine(({ from, to }) => from <= to, { path: ['to'], ...problem('invalid.dayOrder') });
+export type ReportFilter = z.output<typeof reportFilter>;
+
+export const reportEndpoints = {
+  summary: endpoint({
+    method: 'get',
+    path: '/reports/summary',
+    access: 'manager',
+    summary: 'Takings, tax, waivers, arrivals, fetch times, drivers and tenants for a range of days',
+    query: reportFilter,
+    reply: reportSchema,
+  }),
+  export: endpoint({
+    method: 'get',
+    path: '/reports/export',
+    access: 'manager',
+    summary: 'The same report as CSV',
+    query: reportFilter,
+    media: 'text/csv',
+    reply: z.string(),
+  }),
+};
