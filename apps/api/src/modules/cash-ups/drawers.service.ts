@@ -1,4 +1,5 @@
-import { type CashUpInput, type OpenDrawer, Refusal } from '@keystand/shared';
+import { type CashUp, type CashUpInput, type OpenDrawer, Refusal } from '@keystand/shared';
+import type { EntityManager } from 'typeorm';
 import { type Requester, requireSite } from '../../shared/access';
 import type { Context } from '../../shared/context';
 import { UserEntity } from '../users/users.entity';
@@ -39,8 +40,16 @@ const CLOSE = `
   SELECT "siteId", 'drawer_difference', id, "userId", "countedMinor", "floatMinor" + "cashMinor", "closedAt"
   FROM closed WHERE "countedMinor" <> "floatMinor" + "cashMinor"`;
 
+type Count = CashUpInput & Pick<CashUp, 'userId' | 'closedBy' | 'closedAt'>;
+
+/** Puts all that a drawer held at `closedAt` into a new cash-up, and flags a count that differs. */
+export async function storeCashUp(manager: EntityManager, count: Count) {
+  const { id, siteId, userId, closedBy, closedAt, floatMinor, countedMinor, note } = count;
+  await manager.query(CLOSE, [id, siteId, userId, closedBy, closedAt, floatMinor, countedMinor, note]);
+}
+
 export async function closeDrawer(context: Context, user: Requester, input: CashUpInput) {
-  const { id, siteId, userId = user.id, floatMinor, countedMinor, note } = input;
+  const { id, siteId, userId = user.id } = input;
   requireDrawer(user, { siteId, userId });
 
   await context.db.transaction(async (manager) => {
@@ -52,16 +61,7 @@ export async function closeDrawer(context: Context, user: Requester, input: Cash
     });
     if (!holder) throw new Refusal('not_found');
     if (await manager.existsBy(CashUpEntity, { id })) return;
-    await manager.query(CLOSE, [
-      id,
-      siteId,
-      userId,
-      user.id,
-      context.clock.now(),
-      floatMinor,
-      countedMinor,
-      note,
-    ]);
+    await storeCashUp(manager, { ...input, userId, closedBy: user.id, closedAt: context.clock.now() });
   });
 
   const cashUp = await readCashUp(context, user, id);

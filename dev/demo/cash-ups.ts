@@ -1,0 +1,55 @@
+import type { Faker } from '@faker-js/faker';
+import { addMs, DAY_MS, type FlagKind, MINUTE_MS } from '@keystand/shared';
+import { type EntityManager, LessThan } from 'typeorm';
+import { storeCashUp } from '../../apps/api/src/modules/cash-ups/drawers.service';
+import { FlagEntity } from '../../apps/api/src/modules/review/review.entity';
+import { UserEntity } from '../../apps/api/src/modules/users/users.entity';
+
+const FLOAT_MINOR = 200_000;
+const MISCOUNTS_MINOR = [-10_000, -5000, -2000, -1000, 1000, 2000];
+
+const closingNotes: Partial<Record<FlagKind, string[]>> = {
+  skip: ['Agreed with building management', 'Checked, all in order'],
+  refund_due: ['Refunded by UPI the next morning'],
+  manual_qr: ['Found on the bank statement'],
+  drawer_difference: ['Wrong change given in the evening rush', 'Recounted together, same result'],
+};
+
+const SHIFTS = `
+  SELECT "siteId", "takenBy" AS "userId", max("recordedAt") + interval '10 minutes' AS "endedAt",
+    coalesce(sum("amountMinor") FILTER (WHERE method = 'cash'), 0) AS "cashMinor"
+  FROM payments JOIN sites ON sites.id = "siteId",
+    -- A shift runs into the small hours, so its day turns at five.
+    LATERAL (SELECT ("recordedAt" AT TIME ZONE timezone - interval '5 hours')::date AS day) shift
+  WHERE status = 'paid' AND day < ($1::timestamptz AT TIME ZONE timezone - interval '6 hours')::date
+  GROUP BY 1, 2, day ORDER BY "endedAt"`;
+
+/** Closes the drawer of each finished shift, now and then a little out, and has the manager deal with older flags. */
+export async function closeDemoBooks(db: EntityManager, faker: Faker, now: string) {
+  const shifts = await db.query<{ siteId: string; userId: string; endedAt: string; cashMinor: number }[]>(
+    SHIFTS,
+    [now],
+  );
+  for (const [index, { siteId, userId, endedAt, cashMinor }] of shifts.entries()) {
+    const miscount = (shifts.length - index) % 7 === 2 ? faker.helpers.arrayElement(MISCOUNTS_MINOR) : 0;
+    await storeCashUp(db, {
+      id: faker.string.uuid(),
+      siteId,
+      userId,
+      closedBy: userId,
+      closedAt: endedAt,
+      floatMinor: FLOAT_MINOR,
+      countedMinor: FLOAT_MINOR + cashMinor + miscount,
+      note: null,
+    });
+  }
+
+  const manager = await db.findOneByOrFail(UserEntity, { role: 'manager' });
+  for (const { id, kind, at } of await db.findBy(FlagEntity, { at: LessThan(addMs(now, -3 * DAY_MS)) })) {
+    await db.update(FlagEntity, id, {
+      closedAt: addMs(at, faker.number.int({ min: 1380, max: 1500 }) * MINUTE_MS),
+      closedBy: manager.id,
+      closingNote: faker.helpers.arrayElement(closingNotes[kind] ?? ['Checked, all in order']),
+    });
+  }
+}
