@@ -36,7 +36,7 @@ export async function openContext(
     db,
     feed,
     clock: systemClock,
-    mailer: smtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
+    mailer: smtpMailer(settings.SMTP_URL, settings.MAIL_FROM, log),
     photos: diskPhotoStore(settings.PHOTO_DIR),
     ...ports,
   };

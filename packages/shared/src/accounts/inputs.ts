@@ -17,15 +17,22 @@ export const organisationInput = z.object({
   taxId: optionalText(40),
   language: z.enum(languages),
 });
+export type OrganisationInput = z.output<typeof organisationInput>;
 
 export const profileInput = z.object({ name: personName, phone: optionalPhone });
 
 export const dutyInput = z.object({ onDuty: z.boolean().optional(), available: z.boolean().optional() });
+export type DutyInput = z.output<typeof dutyInput>;
 
 export const userInput = z.object({
   ...profileInput.shape,
   ...dutyInput.shape,
   email,
   role: z.enum(roles),
-  siteIds: z.array(id).max(200).optional(),
+  siteIds: z
+    .array(id)
+    .max(200)
+    .overwrite((ids) => [...new Set(ids)])
+    .optional(),
 });
+export type UserInput = z.output<typeof userInput>;

@@ -19,12 +19,19 @@ export const siteInput = z.object({
   timezone: timeZoneName,
   active: z.boolean().optional(),
 });
+export type SiteInput = z.output<typeof siteInput>;
 
 export const tariffInput = tariffTermsSchema.extend({ name: requiredText(80).optional() });
+export type TariffInput = z.output<typeof tariffInput>;
 
 export const serviceInput = z.object({
   siteId: id,
   name: requiredText(80),
   tariffId: id,
-  customerTypes: z.array(z.enum(customerTypes)).min(1).max(customerTypes.length),
+  customerTypes: z
+    .array(z.enum(customerTypes))
+    .min(1)
+    .max(customerTypes.length)
+    .overwrite((types) => [...new Set(types)]),
 });
+export type ServiceInput = z.output<typeof serviceInput>;

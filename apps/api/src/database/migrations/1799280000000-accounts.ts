@@ -31,6 +31,28 @@ export class Accounts implements MigrationInterface {
       CREATE UNIQUE INDEX users_email ON users (email) WHERE "deletedAt" IS NULL;
       CREATE INDEX users_organisation ON users ("orgId");
 
+      CREATE TABLE sign_in_codes (
+        "userId" uuid PRIMARY KEY REFERENCES users,
+        hash text NOT NULL,
+        "triesLeft" integer NOT NULL,
+        "expiresAt" timestamptz NOT NULL
+      );
+
+      CREATE TABLE sessions (
+        id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+        "userId" uuid NOT NULL REFERENCES users,
+        generation integer NOT NULL,
+        "expiresAt" timestamptz NOT NULL
+      );
+      CREATE INDEX sessions_user ON sessions ("userId");
+
+      -- The columns are those that rate-limiter-flexible expects.
+      CREATE TABLE rate_limits (
+        key varchar(255) PRIMARY KEY,
+        points integer NOT NULL DEFAULT 0,
+        expire bigint
+      );
+
       CREATE TABLE sites (
         id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
         "orgId" uuid NOT NULL REFERENCES organisations,
@@ -56,6 +78,7 @@ export class Accounts implements MigrationInterface {
         "taxInclusive" boolean NOT NULL,
         "archivedAt" timestamptz
       );
+      CREATE INDEX tariffs_organisation ON tariffs ("orgId");
 
       CREATE TABLE services (
         id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
@@ -70,6 +93,8 @@ export class Accounts implements MigrationInterface {
   }
 
   async down(runner: QueryRunner) {
-    await runner.query('DROP TABLE services, tariffs, sites, users, organisations');
+    await runner.query(
+      'DROP TABLE services, tariffs, sites, rate_limits, sessions, sign_in_codes, users, organisations',
+    );
   }
 }

@@ -1,3 +1,8 @@
-import type { Route } from '../../shared/http/route';
+import { driverEndpoints } from '@keystand/shared';
+import { route } from '../../shared/http/route';
+import * as controller from './drivers.controller';
 
-export const driversRoutes: Route[] = [];
+export const driversRoutes = [
+  route(driverEndpoints.list, controller.list),
+  route(driverEndpoints.update, controller.update),
+];

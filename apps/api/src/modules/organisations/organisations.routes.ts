@@ -1,3 +1,5 @@
-import type { Route } from '../../shared/http/route';
+import { organisationEndpoints } from '@keystand/shared';
+import { route } from '../../shared/http/route';
+import * as controller from './organisations.controller';
 
-export const organisationsRoutes: Route[] = [];
+export const organisationsRoutes = [route(organisationEndpoints.update, controller.update)];

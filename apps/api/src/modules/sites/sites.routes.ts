@@ -1,3 +1,10 @@
-import type { Route } from '../../shared/http/route';
+import { siteEndpoints } from '@keystand/shared';
+import { route } from '../../shared/http/route';
+import * as controller from './sites.controller';
 
-export const sitesRoutes: Route[] = [];
+export const sitesRoutes = [
+  route(siteEndpoints.list, controller.list),
+  route(siteEndpoints.create, controller.create),
+  route(siteEndpoints.update, controller.update),
+  route(siteEndpoints.remove, controller.remove),
+];

@@ -1,3 +1,15 @@
-import type { Route } from '../../shared/http/route';
+import { accountEndpoints, userEndpoints } from '@keystand/shared';
+import { route } from '../../shared/http/route';
+import * as account from './account.controller';
+import * as controller from './users.controller';
 
-export const usersRoutes: Route[] = [];
+export const usersRoutes = [
+  route(accountEndpoints.read, account.read),
+  route(accountEndpoints.update, account.update),
+  route(accountEndpoints.remove, account.remove),
+  route(accountEndpoints.setPin, account.setPin),
+  route(userEndpoints.list, controller.list),
+  route(userEndpoints.create, controller.create),
+  route(userEndpoints.update, controller.update),
+  route(userEndpoints.remove, controller.remove),
+];

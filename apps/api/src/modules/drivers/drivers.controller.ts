@@ -1,0 +1,11 @@
+import type { driverEndpoints } from '@keystand/shared';
+import type { Handler } from '../../shared/http/route';
+import { listDrivers, setDuty } from './drivers.service';
+
+type Endpoints = typeof driverEndpoints;
+
+export const list: Handler<Endpoints['list']> = ({ user, query }, context) =>
+  listDrivers(context, user, query.siteId);
+
+export const update: Handler<Endpoints['update']> = ({ user, params, body }, context) =>
+  setDuty(context, user, params.id, body);

@@ -1,0 +1,42 @@
+import { type Driver, type DutyInput, Refusal } from '@keystand/shared';
+import { ArrayContains, IsNull } from 'typeorm';
+import { type Requester, requireSite } from '../../shared/access';
+import { publish } from '../../shared/change-feed';
+import type { Context } from '../../shared/context';
+import { changeSetup } from '../organisations/change-setup';
+import { UserEntity, type UserRow } from '../users/users.entity';
+import { findUser } from '../users/users.service';
+
+const driverRecord = ({ id, name, onDuty, available }: Driver): Driver => ({ id, name, onDuty, available });
+
+export async function listDrivers({ db }: Context, user: Requester, siteId: string) {
+  requireSite(user, siteId);
+  const drivers = await db.manager.find(UserEntity, {
+    where: {
+      orgId: user.orgId,
+      role: 'driver',
+      siteIds: ArrayContains([siteId]),
+      deletedAt: IsNull(),
+      ...(user.role === 'driver' && { id: user.id }),
+    },
+    order: { name: 'ASC' },
+  });
+  return drivers.map(driverRecord);
+}
+
+function maySetDuty(user: Requester, driver: UserRow) {
+  if (user.role === 'supervisor') return driver.siteIds.some((siteId) => user.siteIds.includes(siteId));
+  return user.role === 'manager' || user.id === driver.id;
+}
+
+/** Going off duty leaves a driver's jobs with them until the desk reassigns them. */
+export const setDuty = (context: Context, user: Requester, id: string, changes: DutyInput) =>
+  changeSetup(context, user.orgId, [], async (manager) => {
+    const row = await findUser(manager, user.orgId, id);
+    if (!maySetDuty(user, row)) throw new Refusal('forbidden');
+    if (row.role !== 'driver') throw new Refusal('not_found');
+    const driver = driverRecord({ ...row, ...changes });
+    await manager.update(UserEntity, id, { onDuty: driver.onDuty, available: driver.available });
+    await publish(manager, ...row.siteIds.map((siteId) => ({ kind: 'driver' as const, siteId, driver })));
+    return driver;
+  });

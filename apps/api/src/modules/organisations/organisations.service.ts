@@ -1,0 +1,38 @@
+import { type OrganisationInput, Refusal, type UserInput } from '@keystand/shared';
+import { type EntityManager, In, IsNull, Not } from 'typeorm';
+import type { Requester } from '../../shared/access';
+import type { Context } from '../../shared/context';
+import { SiteEntity } from '../sites/sites.entity';
+import { insertUser } from '../users/users.service';
+import { VehicleEntity } from '../vehicles/vehicles.entity';
+import { changeSetup } from './change-setup';
+import { OrganisationEntity } from './organisations.entity';
+
+export const createOrganisation = (
+  { db, clock }: Pick<Context, 'db' | 'clock'>,
+  input: OrganisationInput,
+  firstManager: Pick<UserInput, 'name' | 'email'>,
+) =>
+  db.transaction(async (manager) => {
+    const organisation = await manager.save(OrganisationEntity, { ...input, createdAt: clock.now() });
+    await insertUser(manager, organisation.id, { ...firstManager, phone: null, role: 'manager' });
+    return organisation;
+  });
+
+/** Open and finished stays are asked for apart, since each kind has its own index. */
+async function hasClaims(manager: EntityManager, siteIds: string[]) {
+  const exists = (handedOverAt: ReturnType<typeof IsNull>) =>
+    manager.existsBy(VehicleEntity, { siteId: In(siteIds), handedOverAt });
+  return (await exists(IsNull())) || exists(Not(IsNull()));
+}
+
+export const updateOrganisation = (context: Context, user: Requester, changes: Partial<OrganisationInput>) =>
+  changeSetup(context, user.orgId, ['profile', 'sites'], async (manager) => {
+    const organisation = await manager.findOneByOrFail(OrganisationEntity, { id: user.orgId });
+    if (changes.currency && changes.currency !== organisation.currency) {
+      if (await hasClaims(manager, user.orgSiteIds)) throw new Refusal('currency_fixed');
+      // A payee was checked against the old currency, and would collect the new one's figures in it.
+      await manager.update(SiteEntity, { orgId: user.orgId }, { payee: null });
+    }
+    return manager.save(OrganisationEntity, { ...organisation, ...changes });
+  });

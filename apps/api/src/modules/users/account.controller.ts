@@ -1,0 +1,16 @@
+import type { accountEndpoints } from '@keystand/shared';
+import type { Handler } from '../../shared/http/route';
+import { readProfile, storePin } from './account.service';
+import { eraseUser, updateUser } from './users.service';
+
+type Endpoints = typeof accountEndpoints;
+
+export const read: Handler<Endpoints['read']> = ({ user }, context) => readProfile(context, user.id);
+
+export const update: Handler<Endpoints['update']> = ({ user, body, language }, context) =>
+  updateUser(context, user, user.id, body, language);
+
+export const remove: Handler<Endpoints['remove']> = ({ user }, context) => eraseUser(context, user, user.id);
+
+export const setPin: Handler<Endpoints['setPin']> = ({ user, body }, context) =>
+  storePin(context, user.id, body.pin);

@@ -1,0 +1,16 @@
+import type { userEndpoints } from '@keystand/shared';
+import type { Handler } from '../../shared/http/route';
+import { createUser, eraseUser, listUsers, updateUser } from './users.service';
+
+type Endpoints = typeof userEndpoints;
+
+export const list: Handler<Endpoints['list']> = ({ user }, context) => listUsers(context, user.orgId);
+
+export const create: Handler<Endpoints['create']> = ({ user, body, language }, context) =>
+  createUser(context, user, body, language);
+
+export const update: Handler<Endpoints['update']> = ({ user, params, body, language }, context) =>
+  updateUser(context, user, params.id, body, language);
+
+export const remove: Handler<Endpoints['remove']> = ({ user, params }, context) =>
+  eraseUser(context, user, params.id);

@@ -1,0 +1,169 @@
+import { DAY_MINUTES } from '@keystand/shared';
+import { clientFor, dataOf, refusalOf } from '../support/client';
+import { serverForFile } from '../support/jest-server';
+import { createStand } from '../support/stand';
+
+const server = serverForFile();
+let stand, email, visitor;
+
+const mailTo = (address) => server.mailbox.messages.findLast(({ to }) => to === address);
+const verify = (code, address = email) => visitor.post('/auth/verify', { email: address, code });
+const refresh = ({ refreshToken }) => visitor.post('/auth/refresh', { refreshToken });
+const me = (token) => clientFor(server.url, () => token).get('/users/me');
+const otherThan = (code) => (code === '000000' ? '000001' : '000000');
+
+async function newCode(typed = email) {
+  await dataOf(visitor.post('/auth/code', { email: typed }));
+  return mailTo(email).code;
+}
+const signIn = async () => dataOf(verify(await newCode()));
+
+beforeEach(async () => {
+  stand = await createStand(server);
+  email = stand.supervisor.email;
+  visitor = clientFor(server.url);
+});
+
+describe('codes', () => {
+  test('a code signs in once, whatever the case and spacing', async () => {
+    const typed = `  ${email.toUpperCase()} `;
+    const code = await newCode(typed);
+    const session = await dataOf(verify(`${code.slice(0, 3)} ${code.slice(3)}`, typed));
+    expect(session.user).toEqual({
+      id: stand.supervisor.id,
+      orgId: stand.organisation.id,
+      name: 'Sam Okafor',
+      email,
+      phone: null,
+      role: 'supervisor',
+      siteIds: [stand.site.id],
+      onDuty: true,
+      available: true,
+      hasPin: false,
+      pushToken: null,
+    });
+    expect(await dataOf(me(session.accessToken))).toEqual({
+      user: session.user,
+      organisation: stand.organisation,
+      publicUrl: server.url,
+    });
+    expect(await refusalOf(verify(code))).toBe('401 wrong_code');
+  });
+
+  test('a code is stored hashed, and opens no other account', async () => {
+    const code = await newCode();
+    const [{ hash }] = await server.db.query('SELECT hash FROM sign_in_codes WHERE "userId" = $1', [
+      stand.supervisor.id,
+    ]);
+    expect(hash).toMatch(/^[\da-f]{64}$/);
+    expect(await refusalOf(verify(code, stand.manager.email))).toBe('401 wrong_code');
+  });
+
+  test.each([
+    [9, 200],
+    [11, 401],
+  ])('after %i minutes a code gets %i', async (minutes, status) => {
+    const code = await newCode();
+    server.clock.advanceMinutes(minutes);
+    expect((await verify(code)).status).toBe(status);
+  });
+
+  test.each([
+    [4, 200],
+    [5, 401],
+  ])('after %i simultaneous wrong tries the right code gets %i', async (length, status) => {
+    const code = await newCode();
+    await Promise.all(Array.from({ length }, () => verify(otherThan(code))));
+    expect((await verify(code)).status).toBe(status);
+  });
+
+  test('one code sent five times at once starts one session', async () => {
+    const code = await newCode();
+    const replies = await Promise.all(Array.from({ length: 5 }, () => verify(code)));
+    expect(replies.map(({ status }) => status).sort()).toEqual([200, 401, 401, 401, 401]);
+  });
+
+  test('an unknown address gets the same answers, limit included, and no mail', async () => {
+    const answersFor = async (address) => {
+      const answers = [];
+      while (answers.length < 11)
+        answers.push(await refusalOf(visitor.post('/auth/code', { email: address })));
+      return answers;
+    };
+    const [known, unknown] = await Promise.all([email, 'nobody@example.com'].map(answersFor));
+    expect(known).toEqual([...Array(10).fill('200 undefined'), '429 too_many_requests']);
+    expect(unknown).toEqual(known);
+    expect(await refusalOf(verify('123456', 'nobody@example.com'))).toBe('401 wrong_code');
+    expect(mailTo('nobody@example.com')).toBeUndefined();
+
+    await dataOf(verify(mailTo(email).code));
+    expect(await newCode()).toMatch(/^\d{6}$/);
+  });
+
+  test.each([
+    ['en', 'Your Keystand sign-in code'],
+    ['es-MX', 'Tu código de acceso a Keystand'],
+  ])('the %s e-mail holds no six digits but the code', async (language, subject) => {
+    await dataOf(visitor.post('/auth/code', { email }).set('Accept-Language', language));
+    const mail = mailTo(email);
+    expect(mail.subject).toBe(subject);
+    expect(`${mail.text} ${mail.html}`.match(/\d{6}/g)).toEqual([mail.code, mail.code]);
+  });
+});
+
+describe('sessions', () => {
+  test('a refresh whose reply was lost can be repeated, even days later', async () => {
+    const first = await signIn();
+    const lost = await dataOf(refresh(first));
+    expect(lost.refreshToken).not.toBe(first.refreshToken);
+
+    server.clock.advanceMinutes(20 * DAY_MINUTES);
+    expect(await refusalOf(me(first.accessToken))).toBe('401 unauthenticated');
+    const repeats = await Promise.all([dataOf(refresh(first)), dataOf(refresh(first))]);
+    expect(repeats.map(({ refreshToken }) => refreshToken)).toEqual([lost.refreshToken, lost.refreshToken]);
+    expect((await me(repeats[0].accessToken)).status).toBe(200);
+  });
+
+  test('a token whose successor was used is a copy, and ends that session alone', async () => {
+    const [first, otherPhone] = [await signIn(), await signIn()];
+    const third = await dataOf(refresh(await dataOf(refresh(first))));
+    expect(await refusalOf(refresh(first))).toBe('401 unauthenticated');
+    expect(await refusalOf(refresh(third))).toBe('401 unauthenticated');
+    expect((await refresh(otherPhone)).status).toBe(200);
+  });
+
+  test('a session lasts until it has been idle for 90 days', async () => {
+    let session = await signIn();
+    for (const days of [89, 89]) {
+      server.clock.advanceMinutes(days * DAY_MINUTES);
+      session = await dataOf(refresh(session));
+    }
+    server.clock.advanceMinutes(91 * DAY_MINUTES);
+    expect(await refusalOf(refresh(session))).toBe('401 unauthenticated');
+  });
+
+  test('signing out ends the session', async () => {
+    const session = await signIn();
+    await dataOf(visitor.post('/auth/sign-out', { refreshToken: session.refreshToken }));
+    expect(await refusalOf(refresh(session))).toBe('401 unauthenticated');
+  });
+
+  test('neither token does the other’s job, and an unsigned one does nothing', async () => {
+    const { accessToken, refreshToken } = await signIn();
+    const unsigned = `${Buffer.from('{"alg":"none"}').toString('base64url')}.${accessToken.split('.')[1]}.`;
+    expect(await refusalOf(me(refreshToken))).toBe('401 unauthenticated');
+    expect(await refusalOf(me(unsigned))).toBe('401 unauthenticated');
+    expect(await refusalOf(refresh({ refreshToken: accessToken }))).toBe('401 unauthenticated');
+  });
+
+  test.each([
+    ['removed', (path) => stand.manager.delete(path)],
+    ['given another address', (path) => stand.manager.patch(path, { email: `new.${email}` })],
+  ])('a user who is %s can neither refresh nor use a waiting code', async (_, change) => {
+    const session = await signIn();
+    const code = await newCode();
+    await dataOf(change(`/users/${stand.supervisor.id}`));
+    expect(await refusalOf(refresh(session))).toBe('401 unauthenticated');
+    expect(await refusalOf(verify(code))).toBe('401 wrong_code');
+  });
+});
