@@ -86,7 +86,7 @@ export function createSubmitter({ journal, watches, board, user, isOnline, now, 
   return {
     submitClaim: (input: ClaimInput, tariff: Tariff, photos: LocalPhoto[]) =>
       submit(() => {
-        const claim = { ...input, id: newId(), ticketSecret: newId().replaceAll('-', '') };
+        const claim = { ...input, id: input.id ?? newId(), ticketSecret: newId().replaceAll('-', '') };
         const at = now();
         const { vehicle, events } = applyClaim(claim, tariff, { byUserId: author().id, at });
         const entry = entryFor(vehicle, { action: 'claim', claim, tariff, photos }, at);

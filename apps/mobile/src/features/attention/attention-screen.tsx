@@ -1,0 +1,50 @@
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/button';
+import { EmptyState } from '@/components/empty-state';
+import { Screen } from '@/components/screen';
+import { Section } from '@/components/section';
+import { goBack } from '@/lib/go-back';
+import { useQueueEntries } from '@/lib/queue';
+import { isSentBy } from '@/lib/queue/entry';
+import { heldChain, heldSteps } from '@/lib/queue/order';
+import { useUser } from '@/lib/session';
+import { EntryList } from './entry-list';
+import { LeftByAuthor } from './left-by-author';
+import { RefusedCard } from './refused-card';
+
+export function AttentionScreen() {
+  const { t } = useTranslation();
+  const isMine = isSentBy(useUser().id);
+  const entries = useQueueEntries();
+
+  const mine = entries.filter(isMine);
+  const held = heldSteps(mine);
+  const pending = mine.filter(({ key }) => !held.has(key));
+  const others = entries.filter((entry) => !isMine(entry));
+  const authors = new Map(others.map(({ author }) => [author.id, author.name]));
+
+  return (
+    <Screen title={t('sync.attention.title')}>
+      {entries.length === 0 && (
+        <EmptyState
+          icon="cloud-done-outline"
+          tone="success"
+          title={t('sync.attention.empty')}
+          hint={t('sync.attention.emptyHint')}
+          action={<Button label={t('common.done')} onPress={goBack} />}
+        />
+      )}
+      {[...new Set(held.values())].map((refused) => (
+        <RefusedCard key={refused.key} refused={refused} chain={heldChain(mine, refused.key)} />
+      ))}
+      {[...authors].map(([id, name]) => (
+        <LeftByAuthor key={id} name={name} entries={others.filter(({ author }) => author.id === id)} />
+      ))}
+      {pending.length > 0 && (
+        <Section title={t('sync.attention.pending')} hint={t('sync.attention.pendingHint')}>
+          <EntryList entries={pending} />
+        </Section>
+      )}
+    </Screen>
+  );
+}

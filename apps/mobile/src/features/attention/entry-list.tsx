@@ -1,0 +1,28 @@
+import { useTranslation } from 'react-i18next';
+import { Card } from '@/components/card';
+import { ListRow } from '@/components/list-row';
+import { joined } from '@/features/vehicle/describe';
+import type { Entry } from '@/lib/queue/entry';
+import { useFormat } from '@/lib/use-format';
+import { useStepText } from './use-step-text';
+
+const MOST_SHOWN = 30;
+
+export function EntryList({ entries }: { entries: Entry[] }) {
+  const { t } = useTranslation();
+  const { time } = useFormat();
+  const stepText = useStepText();
+  const hidden = entries.length - MOST_SHOWN;
+  return (
+    <Card divided>
+      {entries.slice(0, MOST_SHOWN).map(({ key, step, vehicle, occurredAt }) => (
+        <ListRow
+          key={key}
+          title={stepText(step)}
+          subtitle={joined([t('sync.attention.token', vehicle), vehicle.plate, time(occurredAt)])}
+        />
+      ))}
+      {hidden > 0 && <ListRow title={t('sync.attention.more', { count: hidden })} />}
+    </Card>
+  );
+}

@@ -1,0 +1,117 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '@/components/button';
+import { Card } from '@/components/card';
+import { confirm } from '@/components/confirm';
+import { Notice } from '@/components/notice';
+import { StagePill } from '@/components/stage-pill';
+import { Text } from '@/components/text';
+import { VehiclePhoto } from '@/components/vehicle-photo';
+import { type ApiErrorCode, codeText } from '@/lib/api/api-error';
+import { discard } from '@/lib/queue';
+import { type Entry, isCash, isClaim, photosOf } from '@/lib/queue/entry';
+import { makeStyles } from '@/theme';
+import { attempt } from './attempt';
+import { HeldStep } from './held-step';
+import { usePlan } from './use-plan';
+import { WayForward, type Way } from './way-forward';
+
+const wayByCode: Partial<Record<ApiErrorCode, Way>> = {
+  token_in_use: 'token',
+  driver_unavailable: 'driver',
+  unknown_zone: 'zone',
+  service_closed: 'service',
+  customer_type_not_taken: 'service',
+  stale_version: 'again',
+  illegal_move: 'again',
+};
+
+function wayFor({ key, refusal }: Entry, possible: Set<string>): Way | undefined {
+  if (possible.size === 0 || !refusal || refusal.code === 'photo_lost') return undefined;
+  return possible.has(key) ? (wayByCode[refusal.code] ?? 'retry') : 'rest';
+}
+
+/** A refused step, with its cause, the later steps that it holds and the ways forward. */
+export function RefusedCard({ refused, chain }: { refused: Entry; chain: Entry[] }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { confirmed, possible } = usePlan(refused, chain);
+  const { vehicle, refusal } = refused;
+  const title = t('sync.attention.token', vehicle);
+  const way = possible && wayFor(refused, possible);
+  const holdsCash = chain.some(isCash);
+
+  async function askToDiscard() {
+    const confirmedByUser = await confirm({
+      title: t('sync.discard.title', { count: chain.length, token: vehicle.token }),
+      message: t(isClaim(refused) ? 'sync.discard.claim' : 'sync.discard.message'),
+      confirmLabel: t('sync.discard.confirm'),
+      danger: true,
+    });
+    if (confirmedByUser) await attempt(discard(refused.key));
+  }
+
+  return (
+    <Card role="group" aria-label={`${title}, ${vehicle.plate}`}>
+      <View style={styles.head}>
+        <VehiclePhoto url={chain.flatMap(photosOf)[0]?.id ?? confirmed?.photoUrls[0]} style={styles.photo} />
+        <View style={styles.names}>
+          <Text role="heading" aria-level={2} variant="heading">
+            {title}
+          </Text>
+          <View style={styles.wrap}>
+            <Text variant="secondary" colour="muted">
+              {vehicle.plate}
+            </Text>
+            {confirmed && <StagePill state={confirmed.state} />}
+          </View>
+        </View>
+      </View>
+
+      <Notice
+        kind="warning"
+        title={refusal && codeText(refusal.code)}
+        message={t(`sync.hint.${way ?? (possible ? 'none' : 'unknown')}`)}
+      />
+      {chain.map((entry) => (
+        <HeldStep key={entry.key} entry={entry} isMoot={possible?.has(entry.key) === false} />
+      ))}
+
+      {way && <WayForward way={way} refused={refused} />}
+      <View style={styles.wrap}>
+        {(confirmed || isClaim(refused)) && (
+          <Button
+            compact
+            variant="secondary"
+            label={t('sync.attention.open')}
+            onPress={() => router.push(`/vehicle/${vehicle.id}`)}
+            style={styles.share}
+          />
+        )}
+        {!holdsCash && (
+          <Button
+            compact
+            variant="secondary"
+            label={t('sync.discard.confirm')}
+            onPress={askToDiscard}
+            style={styles.share}
+          />
+        )}
+      </View>
+      {holdsCash && (
+        <Text variant="caption" colour="muted">
+          {t('sync.discard.cash')}
+        </Text>
+      )}
+    </Card>
+  );
+}
+
+const useStyles = makeStyles(({ space }) => ({
+  head: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  photo: { width: 64, height: 64 },
+  names: { flex: 1, gap: space.xxs },
+  wrap: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.xs },
+  share: { flexGrow: 1 },
+}));

@@ -1,0 +1,56 @@
+import { token } from '@keystand/shared';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { Button } from '@/components/button';
+import { FormField } from '@/components/form-field';
+import { Notice } from '@/components/notice';
+import { Sheet } from '@/components/sheet';
+import { useBoard } from '@/lib/board';
+import { showRefusal, useZodForm } from '@/lib/form';
+import { applyAgain } from '@/lib/queue';
+import type { Entry } from '@/lib/queue/entry';
+
+const tokenInput = z.object({ token });
+
+interface TokenSheetProps {
+  refused: Entry;
+  title: string;
+  onClose: () => void;
+}
+
+export function TokenSheet({ refused, title, onClose }: TokenSheetProps) {
+  const { t } = useTranslation();
+  const { vehicles } = useBoard();
+  const form = useZodForm(tokenInput, { token: '' });
+  const { errors, isDirty, isSubmitting } = form.formState;
+
+  const save = form.handleSubmit(async (fix) => {
+    const isTaken = vehicles.some(
+      (other) =>
+        other.siteId === refused.siteId && other.token === fix.token && other.state !== 'handed_over',
+    );
+    if (isTaken) return form.setError('token', { message: t('errors.token_in_use') });
+    await applyAgain(refused.key, fix).then(onClose, (error) => showRefusal(form, error));
+  });
+
+  return (
+    <Sheet
+      open
+      title={title}
+      onClose={onClose}
+      dirty={isDirty}
+      footer={<Button label={t('common.save')} busy={isSubmitting} onPress={save} />}
+    >
+      <FormField
+        control={form.control}
+        name="token"
+        label={t('sync.attention.newToken')}
+        autoFocus
+        autoCapitalize="characters"
+        autoCorrect={false}
+        onSubmitEditing={save}
+      />
+      <Notice kind="error" message={errors.root?.message} />
+    </Sheet>
+  );
+}

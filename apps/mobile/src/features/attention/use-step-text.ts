@@ -1,0 +1,26 @@
+import { useTranslation } from 'react-i18next';
+import { joined, placeText } from '@/features/vehicle/describe';
+import { useDrivers } from '@/lib/board';
+import type { Step } from '@/lib/queue/entry';
+import { useFormat } from '@/lib/use-format';
+
+/** A queued step in words, with what was entered for it. */
+export function useStepText() {
+  const { t } = useTranslation();
+  const { money } = useFormat();
+  const { drivers } = useDrivers();
+
+  function particulars(step: Step) {
+    if (step.action === 'claim' || step.action === 'correct') {
+      const details = step.action === 'claim' ? step.claim : step.details;
+      const customer = details.customerType === 'visitor' ? details.visitorName : details.employee?.name;
+      return step.action === 'claim' ? customer : joined([details.token, details.plate, customer], ', ');
+    }
+    if (step.action === 'take_cash') return money(step.quotedMinor ?? step.receivedMinor);
+    if (step.action === 'add_photos') return String(step.photos.length);
+    if ('location' in step) return placeText(step);
+    return 'driverId' in step && drivers.find(({ id }) => id === step.driverId)?.name;
+  }
+
+  return (step: Step) => joined([t(`sync.step.${step.action}`), particulars(step)], ': ');
+}

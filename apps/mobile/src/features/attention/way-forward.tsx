@@ -1,0 +1,72 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/button';
+import { PickerSheet } from '@/components/picker-sheet';
+import { Sheet } from '@/components/sheet';
+import { DriverList } from '@/features/vehicle/driver-list';
+import { applyAgain } from '@/lib/queue';
+import type { Entry } from '@/lib/queue/entry';
+import type { Fix } from '@/lib/queue/replan';
+import { selectService, useSession, useUser } from '@/lib/session';
+import { attempt } from './attempt';
+import { TokenSheet } from './token-sheet';
+
+export type Way = 'token' | 'driver' | 'zone' | 'service' | 'again' | 'rest' | 'retry';
+
+/** The button that sends a refused step again, and the sheet that first asks what to change. */
+export function WayForward({ way: offered, refused }: { way: Way; refused: Entry }) {
+  const { t } = useTranslation();
+  const { role } = useUser();
+  const site = useSession(({ sites }) => sites?.find(({ id }) => id === refused.siteId));
+  const isAtSite = useSession(({ siteId }) => siteId === refused.siteId);
+  const [open, setOpen] = useState(false);
+
+  // A driver can only take a job themself, once they are available again.
+  const way = offered === 'driver' && role === 'driver' ? 'retry' : offered;
+  const title = t(`sync.way.${way}`);
+  const sheet = { open, title, onClose: () => setOpen(false) };
+  const services = site?.services ?? [];
+
+  function apply(fix?: Fix) {
+    setOpen(false);
+    return attempt(applyAgain(refused.key, fix));
+  }
+
+  if (way === 'again' || way === 'rest' || way === 'retry') return <Button label={title} onPress={apply} />;
+
+  // The drivers that this phone knows are the active site's.
+  if (way === 'driver' && !isAtSite && services[0]) {
+    const { siteId, id } = services[0];
+    return (
+      <Button label={t('sync.way.site', { site: site?.name })} onPress={() => selectService(siteId, id)} />
+    );
+  }
+
+  return (
+    <>
+      <Button label={title} onPress={() => setOpen(true)} />
+      {way === 'token' && open && <TokenSheet {...sheet} refused={refused} />}
+      {way === 'driver' && (
+        <Sheet {...sheet}>
+          <DriverList onPick={({ id }) => apply({ driverId: id })} onLeave={sheet.onClose} />
+        </Sheet>
+      )}
+      {way === 'zone' && (
+        <PickerSheet
+          {...sheet}
+          options={(site?.zones ?? []).map((zone) => ({ value: zone, label: zone }))}
+          value={null}
+          onChange={(location) => apply({ location })}
+        />
+      )}
+      {way === 'service' && (
+        <PickerSheet
+          {...sheet}
+          options={services.map(({ id, name }) => ({ value: id, label: name }))}
+          value={null}
+          onChange={(serviceId) => apply({ service: services.find(({ id }) => id === serviceId) })}
+        />
+      )}
+    </>
+  );
+}
