@@ -1,0 +1,82 @@
+import { randomUUID } from 'node:crypto';
+import {
+  type CommandRequest,
+  decideClaim,
+  decideCommand,
+  Refusal,
+  type ResolvedDetails,
+  type VehicleDetails,
+  vehicleEndpoints,
+  vehicleFor,
+} from '@keystand/shared';
+import { found, type Memory } from './memory';
+import type { Caller, Serve } from './serve';
+
+export function runCommand(
+  memory: Memory,
+  { user, authorId }: Caller,
+  vehicleId: string,
+  request: CommandRequest,
+) {
+  const vehicle = found(memory.vehicles.get(vehicleId));
+  const site = memory.siteFor(user, vehicle.siteId);
+  const outcome = decideCommand(vehicle, request, {
+    author: { id: authorId, role: user.role },
+    now: memory.now(),
+    zones: site.zones,
+    customerTypes: found(site.services.find(({ id }) => id === vehicle.serviceId)).customerTypes,
+    driverAssignable: 'driverId' in request.command && memory.canTakeJob(request.command.driverId, site.id),
+  });
+  memory.save(outcome);
+  return vehicleFor(user, outcome.vehicle);
+}
+
+function withEmployee({ employees, organisation }: Memory, details: VehicleDetails): ResolvedDetails {
+  const { customerType, employeeId, employee: typed } = details;
+  if (customerType !== 'employee') return details;
+  const listed = employees.find(({ id, employeeCode }) =>
+    employeeId ? id === employeeId : employeeCode === typed?.employeeCode,
+  );
+  if (listed) return { ...details, employeeId: listed.id, employee: listed };
+  if (employeeId || !typed) throw new Refusal('employee_not_found');
+
+  const id = randomUUID();
+  employees.push({ ...typed, id, orgId: organisation.id, qrPayload: randomUUID(), verified: false });
+  return { ...details, employeeId: id, newEmployee: true };
+}
+
+/** Claims and moves. */
+export function serveCommands(serve: Serve, memory: Memory) {
+  serve(vehicleEndpoints.claim, ({ user, authorId, body }) => {
+    const site = memory.siteFor(user, body.siteId);
+    const { id = randomUUID(), ticketSecret = randomUUID() } = body;
+    if (memory.vehicles.has(id)) throw new Refusal('already_exists');
+    const outcome = decideClaim(
+      { ...body, ...withEmployee(memory, body), id, ticketSecret },
+      {
+        authorId,
+        now: memory.now(),
+        siteActive: site.active,
+        service: found(site.services.find((service) => service.id === body.serviceId)),
+        driverAssignable: memory.canTakeJob(body.driverId, site.id),
+      },
+    );
+    memory.save(outcome);
+    return outcome.vehicle;
+  });
+
+  type Call = Caller & { params: { id: string }; body: Omit<CommandRequest, 'command'> };
+  const run = (call: Call, command: CommandRequest['command']) =>
+    runCommand(memory, call, call.params.id, { ...call.body, command });
+
+  serve(vehicleEndpoints.transition, (call) => run(call, call.body));
+  serve(vehicleEndpoints.fetch, (call) =>
+    run(call, { action: call.body.status === 'at_desk' ? 'arrive' : 'start_fetch' }),
+  );
+  serve(vehicleEndpoints.returnEarly, (call) =>
+    run(call, { action: 'early_return', reason: call.body.reason }),
+  );
+  serve(vehicleEndpoints.correct, (call) =>
+    run(call, { action: 'correct', details: withEmployee(memory, call.body) }),
+  );
+}

@@ -1,0 +1,53 @@
+import {
+  badgeHash,
+  type DirectoryEntry,
+  driverEndpoints,
+  driverSchema,
+  employeeEndpoints,
+  Refusal,
+  siteEndpoints,
+  type User,
+} from '@keystand/shared';
+import { found, type Memory, worksAt } from './memory';
+import type { Serve } from './serve';
+
+const mayManage = (user: User, driver: User) => user.role !== 'driver' || user.id === driver.id;
+
+/** Sites, drivers and employees. */
+export function servePeople(serve: Serve, { sites, users, employees, siteFor, changes }: Memory) {
+  const drivers = users.filter(({ role }) => role === 'driver');
+
+  serve(siteEndpoints.list, ({ user }) => sites.filter(({ id }) => worksAt(user, id)));
+
+  serve(driverEndpoints.list, ({ user, query }) => {
+    const site = siteFor(user, query.siteId);
+    const listed = drivers.filter((driver) => worksAt(driver, site.id) && mayManage(user, driver));
+    return driverSchema.array().parse(listed);
+  });
+
+  serve(driverEndpoints.update, ({ user, params, body }) => {
+    const driver = found(drivers.find(({ id }) => id === params.id));
+    if (!mayManage(user, driver)) throw new Refusal('forbidden');
+    changes.emit('driver', Object.assign(driver, body));
+    return driverSchema.parse(driver);
+  });
+
+  serve(employeeEndpoints.byBadge, ({ query }) => {
+    const employee = employees.find(({ qrPayload }) => qrPayload === query.payload);
+    if (!employee) throw new Refusal('employee_not_found');
+    return employee;
+  });
+
+  serve(employeeEndpoints.directory, () => ({
+    revision: employees.length,
+    whole: true,
+    removedIds: [],
+    entries: employees.map(({ id, employeeCode, name, company, orgId, qrPayload }): DirectoryEntry => [
+      id,
+      employeeCode,
+      name,
+      company,
+      badgeHash(orgId, qrPayload),
+    ]),
+  }));
+}
