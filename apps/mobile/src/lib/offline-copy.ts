@@ -1,0 +1,2 @@
+/** An installed app already holds its own code. */
+export function keepOfflineCopy() {}
