@@ -1,0 +1,1 @@
+export { CashUpsScreen as default } from '@/features/cash-up/cash-ups-screen';

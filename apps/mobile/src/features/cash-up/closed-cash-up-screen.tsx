@@ -1,0 +1,89 @@
+import { cashUpEndpoints, cashUpRows, cashUpSlipHtml, type CashUp } from '@keystand/shared';
+import { useQuery } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '@/components/button';
+import { Card } from '@/components/card';
+import { IconCircle } from '@/components/icon-circle';
+import { Notice } from '@/components/notice';
+import { QueryView } from '@/components/query-view';
+import { Screen } from '@/components/screen';
+import { Section } from '@/components/section';
+import { Text } from '@/components/text';
+import { toast } from '@/components/toast';
+import { ValueRow } from '@/components/value-row';
+import { api } from '@/lib/api';
+import { printHtml } from '@/lib/print';
+import { useProfile } from '@/lib/session';
+import { useFormat } from '@/lib/use-format';
+import { makeStyles } from '@/theme';
+import { CashUpEntries } from './cash-up-entries';
+import { useVerdict } from './use-verdict';
+
+export function ClosedCashUpScreen({ id }: { id: string }) {
+  const { t } = useTranslation();
+  const { organisation } = useProfile();
+  const { language, locale } = useFormat();
+  const query = useQuery({
+    queryKey: ['cash-up', id],
+    queryFn: ({ signal }) => api(cashUpEndpoints.read, { params: { id } }, { signal }),
+  });
+  const { data } = query;
+  const print = (cashUp: CashUp) =>
+    printHtml(cashUpSlipHtml(cashUp, organisation, language, locale)).catch(() =>
+      toast(t('cashUp.printFailed'), 'error'),
+    );
+
+  return (
+    <Screen
+      title={t('cashUp.title')}
+      footer={data && <Button label={t('cashUp.print')} icon="print-outline" onPress={() => print(data)} />}
+    >
+      <QueryView query={query}>{(cashUp) => <Figures cashUp={cashUp} />}</QueryView>
+    </Screen>
+  );
+}
+
+function Figures({ cashUp }: { cashUp: CashUp }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { currency, locale, money } = useFormat();
+  const { label, tone, icon } = useVerdict()(cashUp.differenceMinor);
+  const rows = cashUpRows(cashUp, t, currency, locale);
+
+  return (
+    <>
+      <View style={styles.verdict}>
+        <IconCircle name={icon} tone={tone} size={56} />
+        <Text role="heading" aria-level={2} variant="hero" align="center">
+          {label}
+        </Text>
+        <Text variant="secondary" colour="muted" align="center">
+          {t(cashUp.differenceMinor === 0 ? 'cashUp.balancedHint' : 'cashUp.differenceHint')}
+        </Text>
+      </View>
+      {cashUp.lateCount > 0 && (
+        <Notice
+          kind="warning"
+          icon="time-outline"
+          message={t('cashUp.lateNotice', { amount: money(cashUp.lateMinor) })}
+        />
+      )}
+      <Notice icon="chatbubble-outline" message={cashUp.note} />
+      {(['drawer', 'elsewhere', 'shift'] as const).map((group) => (
+        <Section key={group} title={t(`cashUp.${group}`)}>
+          <Card>
+            {rows[group].map((row) => (
+              <ValueRow key={row.label} {...row} colour={row.strong ? tone : undefined} />
+            ))}
+          </Card>
+        </Section>
+      ))}
+      <CashUpEntries cashUp={cashUp} />
+    </>
+  );
+}
+
+const useStyles = makeStyles(({ space }) => ({
+  verdict: { alignItems: 'center', gap: space.xxs, paddingTop: space.xxs },
+}));

@@ -1,0 +1,122 @@
+import { cashUpEndpoints, drawerCountForm, nameOrDeleted, type OpenDrawer } from '@keystand/shared';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/button';
+import { confirm } from '@/components/confirm';
+import { FormField } from '@/components/form-field';
+import { Notice } from '@/components/notice';
+import { Sheet } from '@/components/sheet';
+import { Text } from '@/components/text';
+import { api, newId, queryClient, useIsOnline } from '@/lib/api';
+import { showRefusal, useZodForm } from '@/lib/form';
+import { haptics } from '@/lib/haptics';
+import { useQueueCounts } from '@/lib/queue';
+import { useStand, useUser } from '@/lib/session';
+import { useFormat } from '@/lib/use-format';
+
+export type Holder = Pick<OpenDrawer, 'userId' | 'userName'>;
+
+interface CountSheetProps {
+  holder: Holder;
+  /** False while another screen is on top. The count is kept for when the user comes back. */
+  open: boolean;
+  onClose: () => void;
+}
+
+export function CountSheet({ holder: { userId, userName }, open, onClose }: CountSheetProps) {
+  const { t } = useTranslation();
+  const { currency, money } = useFormat();
+  const siteId = useStand().site.id;
+  const isOwn = useUser().id === userId;
+  const online = useIsOnline();
+  const queue = useQueueCounts();
+  const unsent = isOwn ? queue.mine : queue.total;
+  // One id for every try, so that a retry after a lost reply cannot close the drawer twice.
+  const [id] = useState(newId);
+  const form = useZodForm(drawerCountForm(currency), { floatMinor: '', countedMinor: '', note: '' });
+  const { errors, isDirty, isSubmitting } = form.formState;
+
+  const close = form.handleSubmit(async (count) => {
+    const confirmed = await confirm({
+      title: t('cashUp.confirm.title', { counted: money(count.countedMinor) }),
+      message: t('cashUp.confirm.message', { float: money(count.floatMinor) }),
+      confirmLabel: t('cashUp.confirm.yes'),
+      cancelLabel: t('cashUp.confirm.no'),
+    });
+    if (!confirmed) return;
+    try {
+      const cashUp = await api(cashUpEndpoints.close, { body: { id, siteId, userId, ...count } });
+      queryClient.setQueryData(['cash-up', id], cashUp);
+      void queryClient.invalidateQueries({ queryKey: ['cash-ups'] });
+      haptics.light();
+      onClose();
+      router.push(`/cash-up/${id}`);
+    } catch (error) {
+      showRefusal(form, error);
+    }
+  });
+
+  const amountField = {
+    control: form.control,
+    display: true,
+    inputMode: 'decimal',
+    trailing: (
+      <Text variant="label" colour="muted">
+        {currency}
+      </Text>
+    ),
+  } as const;
+
+  return (
+    <Sheet
+      open={open}
+      title={isOwn ? t('cashUp.yourDrawer') : t('cashUp.drawerOf', { name: nameOrDeleted(userName, t) })}
+      dirty={isDirty}
+      onClose={onClose}
+      footer={
+        <>
+          <Notice kind="error" message={errors.root?.message} />
+          <Button
+            label={t('cashUp.close')}
+            icon="lock-closed-outline"
+            busy={isSubmitting}
+            disabled={unsent > 0}
+            onPress={close}
+          />
+        </>
+      }
+    >
+      {!online && <Notice kind="warning" icon="cloud-offline-outline" message={t('cashUp.offline')} />}
+      {unsent > 0 && (
+        <Notice
+          icon="sync-outline"
+          message={t('cashUp.waiting', { count: unsent })}
+          action={
+            unsent > queue.pending && (
+              <Button
+                compact
+                variant="secondary"
+                label={t('cashUp.seeWaiting')}
+                onPress={() => router.push('/attention')}
+              />
+            )
+          }
+        />
+      )}
+      <FormField {...amountField} name="floatMinor" label={t('cashUp.float')} hint={t('cashUp.floatHint')} />
+      <FormField
+        {...amountField}
+        name="countedMinor"
+        label={t('cashUp.cashCounted')}
+        hint={t('cashUp.countedHint')}
+      />
+      <FormField
+        control={form.control}
+        name="note"
+        label={t('cashUp.note')}
+        placeholder={t('common.optional')}
+      />
+    </Sheet>
+  );
+}

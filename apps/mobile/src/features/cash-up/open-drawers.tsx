@@ -1,0 +1,47 @@
+import { cashUpEndpoints, nameOrDeleted, type OpenDrawer } from '@keystand/shared';
+import { useQuery } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { Card } from '@/components/card';
+import { ListRow } from '@/components/list-row';
+import { QueryView } from '@/components/query-view';
+import { Section } from '@/components/section';
+import { Text } from '@/components/text';
+import { api, isUnreachable } from '@/lib/api';
+import { useStand } from '@/lib/session';
+import { useFormat } from '@/lib/use-format';
+import { useShortMoment } from './use-short-moment';
+
+/** Who still holds money at this site. The manager can count a drawer that its holder has left behind. */
+export function OpenDrawers({ onCount }: { onCount: (drawer: OpenDrawer) => void }) {
+  const { t } = useTranslation();
+  const { money } = useFormat();
+  const shortMoment = useShortMoment();
+  const query = { siteId: useStand().site.id };
+  const drawers = useQuery({
+    queryKey: ['cash-ups', 'open', query],
+    queryFn: ({ signal }) => api(cashUpEndpoints.openDrawers, { query }, { signal }),
+    gcTime: 0,
+  });
+  // The list below already says when the server is out of reach.
+  if (drawers.data?.length === 0 || isUnreachable(drawers.error)) return null;
+
+  return (
+    <Section title={t('cashUp.openDrawers')}>
+      <QueryView query={drawers}>
+        {(open) => (
+          <Card divided>
+            {open.map((drawer) => (
+              <ListRow
+                key={drawer.userId}
+                title={drawer.cashMinor === null ? t('cashUp.yourDrawer') : nameOrDeleted(drawer.userName, t)}
+                subtitle={t('cashUp.since', { moment: shortMoment(drawer.since) })}
+                trailing={drawer.cashMinor !== null && <Text variant="label">{money(drawer.cashMinor)}</Text>}
+                onPress={() => onCount(drawer)}
+              />
+            ))}
+          </Card>
+        )}
+      </QueryView>
+    </Section>
+  );
+}

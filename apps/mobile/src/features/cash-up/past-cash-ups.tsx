@@ -1,0 +1,62 @@
+import { cashUpEndpoints, nameOrDeleted, type CashUp } from '@keystand/shared';
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { Card } from '@/components/card';
+import { EmptyState } from '@/components/empty-state';
+import { ListRow } from '@/components/list-row';
+import { Pill } from '@/components/pill';
+import { QueryView } from '@/components/query-view';
+import { Section } from '@/components/section';
+import { ShowMore } from '@/components/show-more';
+import { api } from '@/lib/api';
+import { useStand, useUser } from '@/lib/session';
+import { useFormat } from '@/lib/use-format';
+import { usePages } from '@/lib/use-pages';
+import { useVerdict } from './use-verdict';
+
+export function PastCashUps() {
+  const { t } = useTranslation();
+  const siteId = useStand().site.id;
+  const pages = usePages(['cash-ups', 'past', siteId], (cursor, signal) =>
+    api(cashUpEndpoints.list, { query: { siteId, cursor } }, { signal }),
+  );
+
+  return (
+    <QueryView query={pages}>
+      {(cashUps) =>
+        cashUps.length === 0 ? (
+          <EmptyState
+            icon="receipt-outline"
+            tone="neutral"
+            title={t('cashUp.none')}
+            hint={t('cashUp.noneHint')}
+          />
+        ) : (
+          <Section title={t('cashUp.past')}>
+            <Card divided>
+              {cashUps.map((cashUp) => (
+                <CashUpRow key={cashUp.id} cashUp={cashUp} />
+              ))}
+            </Card>
+            <ShowMore pages={pages} />
+          </Section>
+        )
+      }
+    </QueryView>
+  );
+}
+
+function CashUpRow({ cashUp }: { cashUp: CashUp }) {
+  const { t } = useTranslation();
+  const { date, time } = useFormat();
+  const { label, tone } = useVerdict()(cashUp.differenceMinor);
+  const seesEveryone = useUser().role === 'manager';
+  return (
+    <ListRow
+      title={date(cashUp.closedAt)}
+      subtitle={seesEveryone ? nameOrDeleted(cashUp.userName, t) : time(cashUp.closedAt)}
+      trailing={<Pill label={label} tone={tone} />}
+      onPress={() => router.push(`/cash-up/${cashUp.id}`)}
+    />
+  );
+}

@@ -1,0 +1,22 @@
+import { drawerVerdict } from '@keystand/shared';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '@/lib/use-format';
+
+const looks = {
+  balanced: { tone: 'success', icon: 'checkmark' },
+  over: { tone: 'warning', icon: 'arrow-up' },
+  short: { tone: 'danger', icon: 'arrow-down' },
+} as const;
+
+/** How a count came out, in words, a tone and an icon. */
+export function useVerdict() {
+  const { t } = useTranslation();
+  const { money } = useFormat();
+  return (differenceMinor: number) => {
+    const verdict = drawerVerdict(differenceMinor);
+    return {
+      ...looks[verdict],
+      label: t(`cashUp.result.${verdict}`, { amount: money(Math.abs(differenceMinor)) }),
+    };
+  };
+}

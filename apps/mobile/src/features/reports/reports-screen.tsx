@@ -1,0 +1,87 @@
+import { reportEndpoints, reportPageHtml, reportScope, type Report } from '@keystand/shared';
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '@/components/empty-state';
+import { IconButton } from '@/components/icon-button';
+import { QueryView } from '@/components/query-view';
+import { Screen } from '@/components/screen';
+import { toast } from '@/components/toast';
+import { api, errorText } from '@/lib/api';
+import { printHtml } from '@/lib/print';
+import { useProfile } from '@/lib/session';
+import { shareCsv } from '@/lib/share-csv';
+import { useFormat } from '@/lib/use-format';
+import { ReportFilters, useReportFilter } from './report-filters';
+import { ReportView } from './report-view';
+
+/** Years of a busy site take longer than an ordinary request may. */
+const timeoutMs = 120_000;
+
+const isEmpty = ({ days, arrivalsByHour }: Report) => days.length === 0 && !arrivalsByHour.some(Boolean);
+
+export function ReportsScreen() {
+  const { t } = useTranslation();
+  const { organisation } = useProfile();
+  const { language, locale } = useFormat();
+  const filter = useReportFilter();
+  const { query } = filter;
+  const daysInOrder = query.from <= query.to;
+
+  const summary = useQuery({
+    queryKey: ['report', query],
+    queryFn: ({ signal }) => api(reportEndpoints.summary, { query }, { signal, timeoutMs }),
+    enabled: daysInOrder,
+    // Figures from an earlier visit would pass for current ones.
+    gcTime: 0,
+  });
+  const report = summary.data;
+
+  const exporting = useMutation({
+    mutationFn: async (shown: Report) =>
+      shareCsv(
+        [t('reports.document'), reportScope(shown, t), shown.from, shown.to].join(' '),
+        await api(reportEndpoints.export, { query }, { timeoutMs }),
+      ),
+    onError: (error) => toast(errorText(error), 'error'),
+  });
+  const print = (shown: Report) =>
+    printHtml(reportPageHtml(shown, organisation, language, locale)).catch(() =>
+      toast(t('reports.printFailed'), 'error'),
+    );
+
+  return (
+    <Screen
+      title={t('reports.title')}
+      width="wide"
+      action={
+        <>
+          <IconButton
+            icon="print-outline"
+            label={t('common.print')}
+            disabled={!report}
+            onPress={() => report && print(report)}
+          />
+          <IconButton
+            icon={exporting.isPending ? 'hourglass-outline' : 'download-outline'}
+            label={t('reports.exportCsv')}
+            disabled={!report || exporting.isPending}
+            onPress={() => report && exporting.mutate(report)}
+          />
+        </>
+      }
+    >
+      <ReportFilters {...filter} />
+      {daysInOrder && (
+        <QueryView query={summary}>
+          {(loaded) =>
+            isEmpty(loaded) ? (
+              <EmptyState icon="bar-chart-outline" title={t('reports.empty')} hint={t('reports.emptyHint')} />
+            ) : (
+              <ReportView report={loaded} />
+            )
+          }
+        </QueryView>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,13 @@
+import { readableNotation } from '@keystand/shared';
+import { useFormat } from '@/lib/use-format';
+
+export function useNotation() {
+  const { currency, locale } = useFormat();
+  const notation = readableNotation(currency, locale);
+  return {
+    ...notation,
+    locale,
+    /** For a plural message: `count` picks its form, and `number` is what it shows. */
+    plural: (count: number) => ({ count, number: notation.count(count) }),
+  };
+}

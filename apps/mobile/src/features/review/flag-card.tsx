@@ -1,0 +1,107 @@
+import { nameOrDeleted, type FlagKind, type ReviewItem } from '@keystand/shared';
+import { router } from 'expo-router';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '@/components/button';
+import { Card } from '@/components/card';
+import type { IconName } from '@/components/icon';
+import { IconCircle } from '@/components/icon-circle';
+import { Text } from '@/components/text';
+import { useFormat } from '@/lib/use-format';
+import { makeStyles, useWidth, type Tone } from '@/theme';
+import { useFlagWords } from './use-flag-words';
+
+/** Red where money is wrong, orange where it wants checking, and cool colours where none is at stake. */
+const looks: Record<FlagKind, { name: IconName; tone: Tone }> = {
+  refund_due: { name: 'return-down-back-outline', tone: 'danger' },
+  wrong_amount: { name: 'alert-outline', tone: 'danger' },
+  drawer_difference: { name: 'cash-outline', tone: 'danger' },
+  skip: { name: 'play-skip-forward-outline', tone: 'warning' },
+  manual_qr: { name: 'qr-code-outline', tone: 'warning' },
+  offline_cash_differs: { name: 'cloud-offline-outline', tone: 'warning' },
+  price_changed: { name: 'pricetag-outline', tone: 'warning' },
+  unverified_employee: { name: 'id-card-outline', tone: 'indigo' },
+  photo_missing: { name: 'camera-outline', tone: 'indigo' },
+  clock_jump: { name: 'time-outline', tone: 'neutral' },
+  old_claim: { name: 'hourglass-outline', tone: 'neutral' },
+  sent_for_author: { name: 'people-outline', tone: 'neutral' },
+};
+
+interface FlagCardProps {
+  item: ReviewItem;
+  onClose: (item: ReviewItem) => void;
+}
+
+export const FlagCard = memo(function FlagCard({ item, onClose }: FlagCardProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { dateTime } = useFormat(item.timezone);
+  const { title, sum, what, evidence } = useFlagWords(item);
+  const { vehicle, closedAt } = item;
+  const action = {
+    compact: true,
+    variant: 'secondary',
+    style: !useWidth().medium && styles.stretched,
+  } as const;
+
+  return (
+    <Card role="group" aria-label={title} style={styles.card}>
+      <View style={styles.heading}>
+        <IconCircle {...looks[item.kind]} size={40} />
+        <View style={styles.names}>
+          <View style={styles.titleLine}>
+            <Text variant="strong" style={styles.title}>
+              {title}
+            </Text>
+            {sum && <Text variant="heading">{sum}</Text>}
+          </View>
+          <Text variant="caption" colour="muted">
+            {item.siteName} · {dateTime(item.at)}
+          </Text>
+        </View>
+      </View>
+      <View style={styles.words}>
+        {vehicle && (
+          <Text variant="label">{t('review.vehicle', { token: vehicle.token, plate: vehicle.plate })}</Text>
+        )}
+        <Text variant="secondary">{what}</Text>
+        {!!evidence && (
+          <Text variant="secondary" colour="muted">
+            {evidence}
+          </Text>
+        )}
+      </View>
+      {closedAt && (
+        <View style={styles.closing}>
+          <Text variant="secondary">{item.closingNote}</Text>
+          <Text variant="caption" colour="muted">
+            {t('review.closedBy', { name: nameOrDeleted(item.closedByName, t), moment: dateTime(closedAt) })}
+          </Text>
+        </View>
+      )}
+      <View style={styles.actions}>
+        <Button
+          {...action}
+          label={t(vehicle ? 'review.openVehicle' : 'review.openCashUp')}
+          onPress={() => router.push(vehicle ? `/vehicle/${item.vehicleId}` : `/cash-up/${item.cashUpId}`)}
+        />
+        {!closedAt && (
+          <Button {...action} icon="checkmark" label={t('review.close')} onPress={() => onClose(item)} />
+        )}
+      </View>
+    </Card>
+  );
+});
+
+const useStyles = makeStyles(({ colours, radius, space }) => ({
+  card: { marginBottom: space.sm },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  names: { flex: 1 },
+  titleLine: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: space.xs },
+  title: { flexShrink: 1 },
+  words: { gap: space.xxs },
+  closing: { padding: space.sm, borderRadius: radius.small, backgroundColor: colours.page },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs },
+  stretched: { flexGrow: 1 },
+}));

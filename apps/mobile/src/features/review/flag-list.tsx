@@ -1,0 +1,58 @@
+import { reviewEndpoints, type ReviewFilter, type ReviewItem } from '@keystand/shared';
+import { FlashList } from '@shopify/flash-list';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '@/components/empty-state';
+import { QueryView } from '@/components/query-view';
+import { ShowMore } from '@/components/show-more';
+import { api, queryClient } from '@/lib/api';
+import { usePages } from '@/lib/use-pages';
+import { makeStyles } from '@/theme';
+import { FlagCard } from './flag-card';
+
+interface FlagListProps extends Pick<ReviewFilter, 'status' | 'kind'> {
+  onClose: (item: ReviewItem) => void;
+}
+
+export const FlagList = memo(function FlagList({ status, kind, onClose }: FlagListProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const pages = usePages(['flags', status, kind], (cursor, signal) =>
+    api(reviewEndpoints.list, { query: { status, kind, cursor } }, { signal }),
+  );
+
+  return (
+    <QueryView query={pages}>
+      {(items) =>
+        items.length === 0 ? (
+          <EmptyState
+            icon={status === 'open' ? 'checkmark-done-outline' : 'file-tray-outline'}
+            tone={status === 'open' ? 'success' : 'neutral'}
+            title={t(`review.empty.${status}`)}
+            hint={t(`review.emptyHint.${status}`)}
+          />
+        ) : (
+          <FlashList
+            data={items}
+            keyExtractor={({ id }) => id}
+            renderItem={({ item }) => <FlagCard item={item} onClose={onClose} />}
+            onEndReached={() =>
+              pages.hasNextPage && !pages.isFetching && !pages.isError && pages.fetchNextPage()
+            }
+            refreshing={pages.isRefetching}
+            onRefresh={() => queryClient.invalidateQueries({ queryKey: ['flags'] })}
+            maintainVisibleContentPosition={{ disabled: true }}
+            ListFooterComponent={<ShowMore pages={pages} />}
+            style={styles.list}
+            contentContainerStyle={styles.items}
+          />
+        )
+      }
+    </QueryView>
+  );
+});
+
+const useStyles = makeStyles(({ space }) => ({
+  list: { marginTop: space.sm },
+  items: { paddingHorizontal: space.md },
+}));

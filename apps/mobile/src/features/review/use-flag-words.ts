@@ -1,0 +1,30 @@
+import { nameOrDeleted, type ReviewItem, type Translate } from '@keystand/shared';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '@/lib/use-format';
+
+function evidenceOf({ kind, vehicle, providerRef }: ReviewItem, t: Translate) {
+  if (kind === 'skip' && vehicle?.skip)
+    return [t(`terms.skipReason.${vehicle.skip.reason}`), vehicle.skip.note];
+  if (kind === 'manual_qr' && providerRef) return [t('review.bankReference', { reference: providerRef })];
+  if (kind === 'unverified_employee') return [vehicle?.employeeName, vehicle?.employeeCode];
+  return [];
+}
+
+/** A flag in plain words. Its `sum` is the money at stake: the amount, or how far it is from the right one. */
+export function useFlagWords(item: ReviewItem) {
+  const { t } = useTranslation();
+  const { money } = useFormat();
+  const { kind, amountMinor, expectedMinor } = item;
+  const atStake = (amountMinor ?? 0) - (expectedMinor ?? 0);
+  return {
+    title: t(`review.kind.${kind}`),
+    sum: amountMinor === null ? null : `${expectedMinor !== null && atStake > 0 ? '+' : ''}${money(atStake)}`,
+    what: t(`review.what.${kind}`, {
+      name: nameOrDeleted(item.byName, t),
+      approver: nameOrDeleted(item.approverName, t),
+      amount: money(amountMinor ?? 0),
+      expected: money(expectedMinor ?? 0),
+    }),
+    evidence: evidenceOf(item, t).filter(Boolean).join(' · '),
+  };
+}
