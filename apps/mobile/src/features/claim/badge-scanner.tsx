@@ -1,0 +1,106 @@
+import { type BarcodeScanningResult, CameraView } from 'expo-camera';
+import { useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Button } from '@/components/button';
+import { Card } from '@/components/card';
+import { IconButton } from '@/components/icon-button';
+import { Notice } from '@/components/notice';
+import { Text } from '@/components/text';
+import { NightLayer } from '@/features/evidence/night-layer';
+import { haptics } from '@/lib/haptics';
+import { useUser } from '@/lib/session';
+import type { KnownEmployee } from './claim-values';
+import { employeeWithBadge } from './directory';
+import { prepareScanner } from './scanner-engine';
+import { Viewfinder } from './viewfinder';
+
+type Phase = 'starting' | 'aiming' | 'checking' | 'notFound' | 'unchecked' | 'cameraFailed';
+
+interface BadgeScannerProps {
+  onFound: (employee: KnownEmployee) => void;
+  onManual: () => void;
+  onClose: () => void;
+}
+
+export function BadgeScanner({ onFound, onManual, onClose }: BadgeScannerProps) {
+  const { t } = useTranslation();
+  const { orgId } = useUser();
+  const [phase, setPhase] = useState<Phase>('starting');
+  const [torch, setTorch] = useState(false);
+  // The camera reports a code many times a second, and an answer may arrive after the scanner has closed.
+  const scan = useRef<'free' | 'taken' | 'closed'>('free');
+
+  useEffect(() => {
+    if (phase !== 'starting') return;
+    scan.current = 'free';
+    prepareScanner().then(
+      () => setPhase('aiming'),
+      () => setPhase('cameraFailed'),
+    );
+  }, [phase]);
+  useEffect(() => () => void (scan.current = 'closed'), []);
+
+  async function check({ raw, data }: BarcodeScanningResult) {
+    if (scan.current !== 'free') return;
+    scan.current = 'taken';
+    setPhase('checking');
+    // On Android `data` is a display value, and the badge's own text is in `raw`.
+    const employee = await employeeWithBadge(orgId, raw ?? data).catch(() => undefined);
+    if (scan.current !== 'taken') return;
+    if (employee) {
+      haptics.light();
+      return onFound(employee);
+    }
+    haptics.alert();
+    setPhase(employee === null ? 'notFound' : 'unchecked');
+  }
+
+  const hasFailed = phase === 'notFound' || phase === 'unchecked' || phase === 'cameraFailed';
+  const footer = hasFailed ? (
+    <Card>
+      <Notice
+        kind="error"
+        title={t(phase === 'notFound' ? 'errors.employee_not_found' : `claim.scan.${phase}`)}
+        message={t(`claim.scan.${phase}Hint`)}
+      />
+      <Button label={t('claim.scan.manual')} onPress={onManual} />
+      <Button variant="secondary" label={t('claim.scan.again')} onPress={() => setPhase('starting')} />
+    </Card>
+  ) : (
+    <>
+      <Text role="status" variant="secondary" colour="onNight" align="center">
+        {t(phase === 'checking' ? 'claim.scan.checking' : 'claim.scan.aim')}
+      </Text>
+      <Button variant="secondary" label={t('claim.scan.manual')} onPress={onManual} />
+    </>
+  );
+
+  return (
+    <NightLayer
+      title={t('claim.scan.title')}
+      onClose={onClose}
+      footer={footer}
+      action={
+        <IconButton
+          variant={torch ? 'primary' : 'overlay'}
+          icon="flashlight-outline"
+          label={t(torch ? 'claim.scan.torchOff' : 'claim.scan.torchOn')}
+          onPress={() => setTorch(!torch)}
+        />
+      }
+    >
+      {phase !== 'starting' && phase !== 'cameraFailed' && (
+        <CameraView
+          facing="back"
+          enableTorch={torch}
+          barcodeScannerSettings={{ barcodeTypes: ['qr'] }}
+          onBarcodeScanned={check}
+          onMountError={() => setPhase('cameraFailed')}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+      <Viewfinder />
+    </NightLayer>
+  );
+}

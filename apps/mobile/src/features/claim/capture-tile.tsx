@@ -1,0 +1,53 @@
+import { ActivityIndicator } from 'react-native';
+import { Icon, type IconName } from '@/components/icon';
+import { Text } from '@/components/text';
+import { Touchable } from '@/components/touchable';
+import { makeStyles, type Tone, useTheme } from '@/theme';
+
+interface CaptureTileProps {
+  icon: IconName;
+  label: string;
+  tone: Tone;
+  busy?: boolean;
+  disabled?: boolean;
+  onPress: () => unknown;
+}
+
+/** A large target that opens the camera. */
+export function CaptureTile({ icon, label, tone, busy, disabled, onPress }: CaptureTileProps) {
+  const styles = useStyles();
+  const tint = useTheme().tints[tone];
+  return (
+    <Touchable
+      aria-label={label}
+      aria-busy={busy}
+      disabled={busy || disabled}
+      onPress={() => onPress()}
+      style={[styles.tile, { backgroundColor: tint.background, borderColor: tint.border }]}
+    >
+      {busy ? (
+        <ActivityIndicator aria-hidden color={tint.text} />
+      ) : (
+        <Icon name={icon} tone={tone} size={26} />
+      )}
+      <Text variant="strong" style={[styles.label, { color: tint.text }]}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const useStyles = makeStyles(({ radius, space }) => ({
+  tile: {
+    flexGrow: 1,
+    minHeight: 64,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.xs,
+    padding: space.xs,
+    borderRadius: radius.control,
+    borderWidth: 1.5,
+  },
+  label: { flexShrink: 1 },
+}));

@@ -1,0 +1,117 @@
+import { type KnownCar, MAX_PHOTOS_PER_STAGE } from '@keystand/shared';
+import { useState } from 'react';
+import { useController, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import { Field } from '@/components/field';
+import { Notice } from '@/components/notice';
+import type { CameraAccess } from '@/features/evidence/camera-access';
+import { PhotoGrid } from '@/features/evidence/photo-grid';
+import { useTakePhoto } from '@/features/evidence/use-take-photo';
+import { joined } from '@/features/vehicle/describe';
+import { useStand } from '@/lib/session';
+import { BadgeScanner } from './badge-scanner';
+import { CaptureTile } from './capture-tile';
+import { type ClaimForm, fillCar, fillEmployee } from './claim-values';
+import { useDraftKey } from './draft';
+import { DraftPhotos } from './draft-photos';
+import { KnownCarList } from './known-car-list';
+import { useKnownCars } from './known-cars';
+
+interface CaptureProps {
+  form: ClaimForm;
+  access: CameraAccess;
+  onManualEntry: () => void;
+}
+
+/** What the camera brings to a claim: the car's photos and the employee's badge. */
+export function Capture({ form, access, onManualEntry }: CaptureProps) {
+  const { t } = useTranslation();
+  const takesEmployees = useStand().service.customerTypes.includes('employee');
+  const [scanning, setScanning] = useState(false);
+  const { field, fieldState } = useController({ control: form.control, name: 'photos' });
+  const { value: photos, onChange: setPhotos } = field;
+  const camera = useTakePhoto(access, { draftKey: useDraftKey() }, (photo) =>
+    setPhotos([...form.getValues('photos'), photo]),
+  );
+
+  async function openScanner() {
+    Keyboard.dismiss();
+    setScanning(await access.askToScan());
+  }
+
+  return (
+    <>
+      <Field
+        hideLabel
+        label={t('evidence.title')}
+        error={fieldState.error?.message}
+        hint={photos.length >= MAX_PHOTOS_PER_STAGE ? t('claim.photosFull') : undefined}
+      >
+        <PhotoGrid>
+          <CaptureTile
+            icon="camera-outline"
+            label={t(photos.length > 0 ? 'evidence.addPhoto' : 'evidence.takePhoto')}
+            tone={fieldState.error ? 'danger' : 'accent'}
+            busy={camera.busy}
+            disabled={photos.length >= MAX_PHOTOS_PER_STAGE}
+            onPress={camera.take}
+          />
+          {takesEmployees && (
+            <CaptureTile
+              icon="qr-code-outline"
+              label={t('claim.scan.open')}
+              tone="indigo"
+              onPress={openScanner}
+            />
+          )}
+        </PhotoGrid>
+      </Field>
+      <Notice kind="error" message={camera.failure} />
+      <Recognised form={form} onCarPicked={photos.length === 0 ? camera.take : undefined} />
+      <DraftPhotos photos={photos} onChange={setPhotos} />
+      {scanning && (
+        <BadgeScanner
+          onClose={() => setScanning(false)}
+          onFound={(employee) => {
+            setScanning(false);
+            fillEmployee(form, employee);
+          }}
+          onManual={() => {
+            setScanning(false);
+            onManualEntry();
+          }}
+        />
+      )}
+    </>
+  );
+}
+
+/** Says who was recognised, above the fold, and offers their last car. Taking the offer opens the camera too. */
+function Recognised({ form, onCarPicked }: { form: ClaimForm; onCarPicked?: () => unknown }) {
+  const { t } = useTranslation();
+  const cars = useKnownCars();
+  const [employee, customerType, plate] = useWatch({
+    control: form.control,
+    name: ['knownEmployee', 'customerType', 'plate'],
+  });
+  if (!employee || customerType !== 'employee') return null;
+  const lastCar = plate === '' && cars.find(({ employeeId }) => employeeId === employee.id);
+
+  function pick(car: KnownCar) {
+    fillCar(form, car);
+    onCarPicked?.();
+  }
+
+  return (
+    <>
+      <Notice kind="success" icon="id-card-outline" message={joined([employee.name, employee.company])} />
+      <KnownCarList
+        label={t(onCarPicked ? 'claim.lastCarAndPhoto' : 'claim.lastCar')}
+        icon={onCarPicked ? 'camera-outline' : 'time-outline'}
+        cars={lastCar ? [lastCar] : []}
+        onPick={pick}
+      />
+    </>
+  );
+}

@@ -1,0 +1,151 @@
+import { nextFreeToken, type Vehicle } from '@keystand/shared';
+import { type ReactNode, useState } from 'react';
+import { useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '@/components/button';
+import { confirm } from '@/components/confirm';
+import { FormField } from '@/components/form-field';
+import { IconButton } from '@/components/icon-button';
+import { Notice } from '@/components/notice';
+import { Screen } from '@/components/screen';
+import { useCameraAccess } from '@/features/evidence/camera-access';
+import { CameraDenied } from '@/features/evidence/camera-denied';
+import { useBoard } from '@/lib/board';
+import { useZodForm } from '@/lib/form';
+import { dropPhoto } from '@/lib/photos';
+import { useStand } from '@/lib/session';
+import { makeStyles } from '@/theme';
+import { Capture } from './capture';
+import { type ClaimForm, claimSchema, isBegun, openingValues } from './claim-values';
+import { CustomerFields } from './customer-fields';
+import { type Draft, useDraftKey } from './draft';
+import { DriverField } from './driver-field';
+import { MakeAndColour } from './make-and-colour';
+import { TokenAndPlate } from './token-and-plate';
+import { useKeptDraft } from './use-kept-draft';
+import { type AfterSave, useSaveClaim } from './use-save-claim';
+
+interface ClaimEditorProps {
+  draft: Draft | undefined;
+  onSaved: (vehicle: Vehicle, then: AfterSave) => void;
+  onDiscarded: () => void;
+  /** Shown above the fields. */
+  children: ReactNode;
+}
+
+export function ClaimEditor({ draft, onSaved, onDiscarded, children }: ClaimEditorProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { service } = useStand();
+  const { vehicles } = useBoard();
+  const [opening] = useState(() => openingValues(nextFreeToken(vehicles), service.customerTypes, draft));
+  const form = useZodForm(claimSchema, opening);
+  const access = useCameraAccess();
+  const { others, saving, isQueued, save } = useSaveClaim(form, onSaved);
+  const isDraftLost = useKeptDraft(form, useDraftKey(), isQueued);
+
+  async function startOver() {
+    const values = form.getValues();
+    const question = {
+      title: t('claim.startOverTitle'),
+      message: t('claim.startOverMessage'),
+      confirmLabel: t('common.discard.confirm'),
+      cancelLabel: t('common.discard.cancel'),
+      danger: true,
+    };
+    if (isBegun(values) && !(await confirm(question))) return;
+    onDiscarded();
+    await Promise.all(values.photos.map(({ id }) => dropPhoto(id)));
+  }
+
+  function enterEmployee() {
+    form.setValue('customerType', 'employee');
+    // The field exists once the form has been drawn for an employee.
+    requestAnimationFrame(() => form.setFocus('employee.employeeCode'));
+  }
+
+  const footer = (
+    <>
+      <Hindrance form={form} isDraftLost={isDraftLost} />
+      <View style={styles.actions}>
+        <Button
+          variant="secondary"
+          label={t('claim.saveAndNext')}
+          busy={saving === 'next'}
+          disabled={!!saving}
+          onPress={() => save('next')}
+          style={styles.next}
+        />
+        <Button
+          label={t('common.save')}
+          busy={saving === 'home'}
+          disabled={!!saving}
+          onPress={() => save('home')}
+          style={styles.save}
+        />
+      </View>
+    </>
+  );
+
+  return (
+    <Screen
+      title={t('claim.title')}
+      action={
+        <IconButton
+          icon="refresh-outline"
+          label={t('claim.startOver')}
+          disabled={!!saving}
+          onPress={startOver}
+        />
+      }
+      footer={footer}
+    >
+      <View style={[styles.fields, saving && styles.locked]}>
+        {children}
+        {draft && <Notice icon="time-outline" message={t('claim.restored')} />}
+        <CameraDenied access={access} />
+        <TokenAndPlate form={form} board={others} autoFocus={!draft} />
+        <Capture form={form} access={access} onManualEntry={enterEmployee} />
+        <MakeAndColour form={form} />
+        <CustomerFields form={form} />
+        <DriverField form={form} />
+        <FormField
+          control={form.control}
+          name="keyHook"
+          label={t('claim.keyHook')}
+          placeholder={t('common.optional')}
+          autoCapitalize="characters"
+          autoComplete="off"
+        />
+        <FormField
+          multiline
+          control={form.control}
+          name="conditionNote"
+          label={t('claim.conditionNote')}
+          placeholder={t('claim.conditionHint')}
+        />
+      </View>
+    </Screen>
+  );
+}
+
+/** What stands in the way of saving and has no field that could scroll into view. */
+function Hindrance({ form, isDraftLost }: { form: ClaimForm; isDraftLost: boolean }) {
+  const { t } = useTranslation();
+  const { errors } = useFormState({ control: form.control });
+  if (errors.root) return <Notice kind="error" message={errors.root.message} />;
+  if (isDraftLost) return <Notice kind="error" message={t('claim.draftNotKept')} />;
+  return (
+    <Notice kind="error" message={Object.keys(errors).join() === 'photos' ? t('claim.photoFirst') : null} />
+  );
+}
+
+const useStyles = makeStyles(({ space }) => ({
+  fields: { gap: space.md },
+  // The queue now holds these photos, so none may be removed.
+  locked: { pointerEvents: 'none' },
+  actions: { flexDirection: 'row', gap: space.xs },
+  next: { flexGrow: 1, flexShrink: 1, paddingHorizontal: space.xs },
+  save: { flexGrow: 3 },
+}));

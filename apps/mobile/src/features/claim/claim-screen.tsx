@@ -1,0 +1,60 @@
+import type { Vehicle } from '@keystand/shared';
+import { useNavigation } from 'expo-router';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '@/components/empty-state';
+import { Screen } from '@/components/screen';
+import { offerTicket, TicketStrip } from '@/features/guest-ticket/ticket-offer';
+import { goBack } from '@/lib/go-back';
+import { useStand } from '@/lib/session';
+import { ClaimEditor } from './claim-editor';
+import { type Draft, readDraft, removeDraft, useDraftKey } from './draft';
+import { knownCarsAt } from './known-cars';
+import type { AfterSave } from './use-save-claim';
+
+export function ClaimScreen() {
+  const { t } = useTranslation();
+  const { site } = useStand();
+  const draftKey = useDraftKey();
+  useEffect(() => void knownCarsAt(site.id).refresh(), [site.id]);
+
+  if (site.active) return <RunOfClaims key={draftKey} draftKey={draftKey} />;
+  return (
+    <Screen title={t('claim.title')}>
+      <EmptyState
+        icon="pause-circle-outline"
+        tone="warning"
+        title={t('errors.site_inactive')}
+        hint={t('claim.inactiveHint')}
+      />
+    </Screen>
+  );
+}
+
+/** One form after another, for as long as the supervisor chooses "Save and next". */
+function RunOfClaims({ draftKey }: { draftKey: string }) {
+  const navigation = useNavigation();
+  const [round, setRound] = useState<{ number: number; draft?: Draft }>();
+  const [lastSaved, setLastSaved] = useState<Vehicle>();
+  useEffect(() => void readDraft(draftKey).then((draft) => setRound({ number: 0, draft })), [draftKey]);
+  if (!round) return null;
+
+  const startNext = () => setRound({ number: round.number + 1 });
+
+  function finish(vehicle: Vehicle, then: AfterSave) {
+    void removeDraft(draftKey);
+    if (then === 'next') {
+      setLastSaved(vehicle);
+      return startNext();
+    }
+    offerTicket(vehicle.id);
+    // The supervisor may have left while a slow server was answering.
+    if (navigation.isFocused()) goBack();
+  }
+
+  return (
+    <ClaimEditor key={round.number} draft={round.draft} onSaved={finish} onDiscarded={startNext}>
+      {lastSaved && <TicketStrip vehicle={lastSaved} onDone={() => setLastSaved(undefined)} />}
+    </ClaimEditor>
+  );
+}

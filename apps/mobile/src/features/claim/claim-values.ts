@@ -1,0 +1,114 @@
+import {
+  claimInput,
+  type CustomerType,
+  type EmployeeDetails,
+  type KnownCar,
+  problem,
+  vehicleDetailsInput,
+} from '@keystand/shared';
+import type { UseFormReturn } from 'react-hook-form';
+import { z } from 'zod';
+import type { LocalPhoto } from '@/lib/photos';
+
+export type KnownEmployee = EmployeeDetails & { id: string };
+
+/** New claim's fields, as typed. */
+export interface ClaimValues {
+  token: string;
+  plate: string;
+  photos: LocalPhoto[];
+  make: string;
+  colour: string;
+  customerType: CustomerType;
+  visitorName: string;
+  visitorPhone: string;
+  employee: EmployeeDetails;
+  /** Whose badge was scanned or id typed. Their name and company stand in for the typed ones. */
+  knownEmployee: KnownEmployee | null;
+  driverId: string | null;
+  keyHook: string;
+  conditionNote: string;
+}
+
+/** A blank form or a draft, which may have been begun under a service that takes other customers. */
+export const openingValues = (
+  token: string,
+  taken: CustomerType[],
+  draft: Partial<ClaimValues> = {},
+): ClaimValues => ({
+  token,
+  plate: '',
+  photos: [],
+  make: '',
+  colour: '',
+  visitorName: '',
+  visitorPhone: '',
+  employee: { employeeCode: '', name: '', company: '' },
+  knownEmployee: null,
+  driverId: null,
+  keyHook: '',
+  conditionNote: '',
+  ...draft,
+  customerType: taken.find((type) => type === (draft.customerType ?? 'visitor')) ?? taken[0] ?? 'visitor',
+});
+
+/** Whether there is anything to lose. */
+export const isBegun = ({ token, customerType, photos, employee, ...typed }: ClaimValues) =>
+  photos.length > 0 || Object.values({ ...typed, ...employee }).some(Boolean);
+
+const { driverId, conditionNote } = claimInput.shape;
+const completeClaim = vehicleDetailsInput.safeExtend({
+  driverId,
+  conditionNote,
+  photos: z
+    .array(z.custom<LocalPhoto>())
+    .refine((photos) => photos.length > 0, problem('claim.photoRequired')),
+});
+
+/** What was typed for the other type of customer stays in the form, but is neither checked nor saved. */
+export const claimSchema = z
+  .transform(
+    ({
+      visitorName,
+      visitorPhone,
+      employee,
+      knownEmployee,
+      ...car
+    }: ClaimValues): z.input<typeof completeClaim> =>
+      car.customerType === 'visitor'
+        ? { ...car, visitorName, visitorPhone }
+        : { ...car, employeeId: knownEmployee?.id, employee: knownEmployee ?? employee },
+  )
+  .pipe(completeClaim);
+
+export type CompleteClaim = z.output<typeof claimSchema>;
+export type ClaimForm = UseFormReturn<ClaimValues, unknown, CompleteClaim>;
+
+export function fillEmployee(form: ClaimForm, employee: KnownEmployee) {
+  form.setValue('customerType', 'employee');
+  form.setValue('employee.employeeCode', employee.employeeCode);
+  form.setValue('knownEmployee', employee);
+  form.clearErrors('employee');
+}
+
+export function fillCar(form: ClaimForm, car: KnownCar) {
+  for (const name of ['plate', 'make', 'colour'] as const)
+    form.setValue(name, car[name], { shouldValidate: true });
+}
+
+/** A customer who was already scanned or typed in is kept: the car may have changed hands. */
+export function fillCustomer(form: ClaimForm, car: KnownCar) {
+  const { customerType, visitorName, employee } = form.getValues();
+  if (customerType === 'visitor' ? visitorName : employee.employeeCode) return;
+  const known = {
+    employeeCode: car.employeeCode ?? '',
+    name: car.employeeName ?? '',
+    company: car.employeeCompany ?? '',
+  };
+  if (car.employeeId) return fillEmployee(form, { ...known, id: car.employeeId });
+  form.setValue('customerType', car.customerType);
+  form.setValue('visitorName', car.visitorName ?? '');
+  form.setValue('visitorPhone', car.visitorPhone ?? '');
+  form.setValue('employee', known);
+  form.clearErrors(['visitorName', 'visitorPhone', 'employee']);
+}

@@ -1,0 +1,57 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { IconButton } from '@/components/icon-button';
+import { Touchable } from '@/components/touchable';
+import { VehiclePhoto } from '@/components/vehicle-photo';
+import { PhotoGrid } from '@/features/evidence/photo-grid';
+import { PhotoViewer } from '@/features/evidence/photo-viewer';
+import { dropPhoto, type LocalPhoto } from '@/lib/photos';
+import { makeStyles } from '@/theme';
+
+interface DraftPhotosProps {
+  photos: LocalPhoto[];
+  onChange: (photos: LocalPhoto[]) => void;
+}
+
+export function DraftPhotos({ photos, onChange }: DraftPhotosProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const [viewed, setViewed] = useState<number | null>(null);
+  if (photos.length === 0) return null;
+
+  function remove(id: string) {
+    onChange(photos.filter((photo) => photo.id !== id));
+    return dropPhoto(id);
+  }
+
+  return (
+    <>
+      <PhotoGrid>
+        {photos.map(({ id }, index) => (
+          <View key={id}>
+            <Touchable
+              aria-label={t('evidence.photo', { number: index + 1, count: photos.length })}
+              onPress={() => setViewed(index)}
+            >
+              <VehiclePhoto url={id} style={styles.photo} />
+            </Touchable>
+            <IconButton
+              variant="overlay"
+              icon="close"
+              label={t('evidence.removePhoto', { number: index + 1 })}
+              onPress={() => remove(id)}
+              style={styles.remove}
+            />
+          </View>
+        ))}
+      </PhotoGrid>
+      <PhotoViewer photos={photos.map(({ id }) => ({ url: id }))} index={viewed} onChange={setViewed} />
+    </>
+  );
+}
+
+const useStyles = makeStyles(({ radius, space }) => ({
+  photo: { aspectRatio: 16 / 10, borderRadius: radius.control },
+  remove: { position: 'absolute', top: space.xxs, right: space.xxs },
+}));

@@ -1,0 +1,116 @@
+import { carsMatching, type KnownCar, nextFreeToken, searchKey, token, type Vehicle } from '@keystand/shared';
+import { useEffect, useMemo, useRef, useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, View } from 'react-native';
+import { FormField } from '@/components/form-field';
+import { Notice } from '@/components/notice';
+import { useStand } from '@/lib/session';
+import { makeStyles } from '@/theme';
+import { type ClaimForm, fillCar, fillCustomer, isBegun } from './claim-values';
+import { KnownCarList } from './known-car-list';
+import { useKnownCars } from './known-cars';
+
+interface Props {
+  form: ClaimForm;
+  board: Vehicle[];
+}
+
+export const isTokenInUse = (board: Vehicle[], tidyToken: string | undefined) =>
+  board.some((vehicle) => vehicle.token === tidyToken && vehicle.state !== 'handed_over');
+
+export function TokenAndPlate({ form, board, autoFocus }: Props & { autoFocus: boolean }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const [isTyping, setTyping] = useState(false);
+  return (
+    <>
+      <View style={styles.row}>
+        <TokenField form={form} board={board} />
+        <FormField
+          display
+          control={form.control}
+          name="plate"
+          label={t('claim.plate')}
+          autoFocus={autoFocus}
+          autoCapitalize="characters"
+          autoComplete="off"
+          enterKeyHint="next"
+          submitBehavior="submit"
+          onChangeText={() => setTyping(true)}
+          onSubmitEditing={() => form.setFocus('make')}
+          style={styles.plate}
+        />
+      </View>
+      <PlateWarning form={form} board={board} />
+      {isTyping && <PlateSuggestions form={form} onPicked={() => setTyping(false)} />}
+    </>
+  );
+}
+
+function TokenField({ form, board }: Props) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const typed = useWatch({ control: form.control, name: 'token' });
+  const suggested = useMemo(() => nextFreeToken(board), [board]);
+  const isOvertyped = useRef(false);
+
+  // Once a claim is begun its tag may be in the guest's hand, so the token no longer changes by itself.
+  useEffect(() => {
+    if (!isOvertyped.current && !isBegun(form.getValues())) form.setValue('token', suggested);
+  }, [form, suggested]);
+
+  return (
+    <FormField
+      display
+      selectTextOnFocus
+      control={form.control}
+      name="token"
+      label={t('claim.token')}
+      error={isTokenInUse(board, token.safeParse(typed).data) ? t('errors.token_in_use') : undefined}
+      autoCapitalize="characters"
+      autoComplete="off"
+      enterKeyHint="next"
+      submitBehavior="submit"
+      onChangeText={() => (isOvertyped.current = true)}
+      onSubmitEditing={() => form.setFocus('plate')}
+      style={[styles.token, typed.length > 4 && styles.longToken]}
+    />
+  );
+}
+
+function PlateWarning({ form, board }: Props) {
+  const { t } = useTranslation();
+  const plate = useWatch({ control: form.control, name: 'plate' });
+  const tokenByPlate = useMemo(
+    () =>
+      new Map(
+        board.filter(({ state }) => state !== 'handed_over').map((car) => [searchKey(car.plate), car.token]),
+      ),
+    [board],
+  );
+  const held = tokenByPlate.get(searchKey(plate));
+  return <Notice kind="warning" message={held && t('claim.plateOnSite', { token: held })} />;
+}
+
+function PlateSuggestions({ form, onPicked }: { form: ClaimForm; onPicked: () => void }) {
+  const { t } = useTranslation();
+  const { customerTypes } = useStand().service;
+  const cars = carsMatching(useKnownCars(), useWatch({ control: form.control, name: 'plate' }));
+
+  function pick(car: KnownCar) {
+    fillCar(form, car);
+    if (customerTypes.includes(car.customerType)) fillCustomer(form, car);
+    Keyboard.dismiss();
+    onPicked();
+  }
+
+  return <KnownCarList label={t('claim.seenBefore')} icon="time-outline" cars={cars} onPick={pick} />;
+}
+
+const useStyles = makeStyles(({ space, textScale }) => ({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs },
+  token: { flexGrow: 1, flexBasis: 96 * textScale },
+  longToken: { flexBasis: 170 * textScale },
+  plate: { flexGrow: 3, flexBasis: 220 * textScale },
+}));

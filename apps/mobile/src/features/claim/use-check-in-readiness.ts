@@ -1,0 +1,41 @@
+import { hasAccess } from '@keystand/shared';
+import { router } from 'expo-router';
+import { useEffect } from 'react';
+import { toast } from '@/components/toast';
+import { recoverPhoto } from '@/features/evidence/camera';
+import { photoFailureText } from '@/features/evidence/use-take-photo';
+import { useIsOnline } from '@/lib/api';
+import { submitPhotos } from '@/lib/queue';
+import { onChanged, useSession, useUser } from '@/lib/session';
+import { directoryOf, indexCodes } from './directory';
+import { addPhotoToDraft } from './draft';
+import { knownCarsAt } from './known-cars';
+import { prepareScanner } from './scanner-engine';
+
+async function resumeAfterCamera() {
+  const recovered = await recoverPhoto();
+  if (!recovered) return;
+  const { purpose, photo } = recovered;
+  if ('vehicle' in purpose) return submitPhotos(purpose.vehicle, purpose.stage, [photo]);
+  await addPhotoToDraft(purpose.draftKey, photo);
+  router.navigate('/claim');
+}
+
+/** Runs while someone is signed in: loads what New claim needs while there is signal, and resumes a photo. */
+export function useCheckInReadiness() {
+  const { role, orgId } = useUser();
+  const siteId = useSession((session) => session.siteId);
+  const isOnline = useIsOnline();
+
+  useEffect(() => void resumeAfterCamera().catch((error) => toast(photoFailureText(error), 'error')), []);
+
+  useEffect(() => {
+    if (!siteId || !hasAccess(role, 'desk')) return;
+    const refreshDirectory = () =>
+      directoryOf(orgId)
+        .refresh()
+        .then(() => indexCodes(orgId));
+    void Promise.allSettled([refreshDirectory(), knownCarsAt(siteId).refresh(), prepareScanner()]);
+    return onChanged('employees', refreshDirectory);
+  }, [role, orgId, siteId, isOnline]);
+}

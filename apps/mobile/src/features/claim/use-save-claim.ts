@@ -1,0 +1,66 @@
+import type { Vehicle } from '@keystand/shared';
+import { useNavigation } from 'expo-router';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { toast } from '@/components/toast';
+import { errorText, hasCode, newId } from '@/lib/api';
+import { useBoard } from '@/lib/board';
+import { showRefusal } from '@/lib/form';
+import { haptics } from '@/lib/haptics';
+import { submitClaim } from '@/lib/queue';
+import { useStand } from '@/lib/session';
+import type { ClaimForm, CompleteClaim } from './claim-values';
+import { useDraftKey, writeDraft } from './draft';
+import { rememberCar } from './known-cars';
+import { isTokenInUse } from './token-and-plate';
+
+export type AfterSave = 'home' | 'next';
+
+export function useSaveClaim(form: ClaimForm, onSaved: (vehicle: Vehicle, then: AfterSave) => void) {
+  const { t } = useTranslation();
+  const { site, service } = useStand();
+  const { vehicles } = useBoard();
+  const navigation = useNavigation();
+  const draftKey = useDraftKey();
+  const [saving, setSaving] = useState<{ id: string; then: AfterSave }>();
+  // The board shows a claim as soon as it is queued, and the form must not find its own token taken.
+  const others = useMemo(() => vehicles.filter(({ id }) => id !== saving?.id), [vehicles, saving]);
+
+  const refuseToken = () =>
+    form.setError('token', { message: t('errors.token_in_use') }, { shouldFocus: true });
+
+  async function submit({ photos, ...claim }: CompleteClaim, then: AfterSave) {
+    if (isTokenInUse(others, claim.token)) return refuseToken();
+    const id = newId();
+    const typed = form.getValues();
+    setSaving({ id, then });
+    try {
+      const { vehicle, pending } = await submitClaim(
+        { ...claim, id, siteId: site.id, serviceId: service.id },
+        photos,
+      );
+      const car = { plate: vehicle.plate, token: vehicle.token };
+      if (claim.driverId && vehicle.state === 'claimed') toast(t('claim.savedWithoutDriver', car), 'error');
+      else toast(t(pending ? 'claim.savedOffline' : 'claim.saved', car), pending ? 'info' : 'success');
+      haptics.light();
+      void rememberCar(vehicle);
+      onSaved(vehicle, then);
+    } catch (error) {
+      setSaving(undefined);
+      if (!navigation.isFocused()) {
+        // The supervisor has left while the server was answering, so the claim goes back to being a draft.
+        toast(t('claim.refused', { plate: claim.plate, cause: errorText(error) }), 'error');
+        await writeDraft(draftKey, typed);
+      }
+      if (hasCode(error, 'token_in_use')) refuseToken();
+      else showRefusal(form, error);
+    }
+  }
+
+  return {
+    others,
+    saving: saving?.then,
+    isQueued: others.length < vehicles.length,
+    save: (then: AfterSave) => form.handleSubmit((claim) => submit(claim, then), haptics.alert)(),
+  };
+}
