@@ -13,12 +13,11 @@ types.setTypeParser(pg.types.builtins.DATE, String);
 types.setTypeParser(pg.types.builtins.TIMESTAMPTZ, (moment) => new Date(moment).toISOString());
 
 /** Servers that start together take turns, so each migration runs once. */
-async function migrate(db: DataSource) {
-  await db.transaction(async (lockHolder) => {
+export const whileMigrationLocked = (db: DataSource, migrate: () => Promise<unknown>) =>
+  db.transaction(async (lockHolder) => {
     await lockHolder.query('SELECT pg_advisory_xact_lock($1)', [MIGRATION_LOCK]);
-    await db.runMigrations();
+    await migrate();
   });
-}
 
 /** Connects, and applies pending migrations. */
 export async function openDatabase(url: string) {
@@ -30,10 +29,10 @@ export async function openDatabase(url: string) {
     connectTimeoutMS: 5000,
     installExtensions: false,
     uuidExtension: 'pgcrypto',
-    extra: { types, keepAlive: true },
+    extra: { types, keepAlive: true, keepAliveInitialDelayMillis: 10_000 },
     entities,
     migrations,
   }).initialize();
-  await migrate(db);
+  await whileMigrationLocked(db, () => db.runMigrations());
   return db;
 }

@@ -10,11 +10,11 @@ export function violatedUniqueIndex(error: unknown) {
   return code === '23505' ? constraint : undefined;
 }
 
-/** PostgreSQL is down, full or unreachable. pg gives a dropped or timed-out connection no code. */
+/** PostgreSQL is down, full, read-only or unreachable. pg gives a dropped or timed-out connection no code. */
 export function isConnectionLoss(error: unknown) {
   const { code = '', message = '' } = error as DriverError;
   return (
-    /^(08|53|57P|ECONN|EPIPE|ETIMEDOUT)/.test(code) ||
+    /^(08|25006|53|57P|ECONN|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN|E\w+UNREACH)/.test(code) ||
     /Connection terminated|timeout exceeded|not queryable|already released/.test(message)
   );
 }

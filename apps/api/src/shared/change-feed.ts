@@ -46,6 +46,10 @@ export class ChangeFeed {
     return this.client !== undefined;
   }
 
+  get subscriberCount() {
+    return new Set([...this.subscribers.values()].flatMap((group) => [...group])).size;
+  }
+
   /** Listens, and keeps trying to whenever the connection is lost. */
   async listen() {
     const client = new pg.Client({

@@ -1,11 +1,11 @@
 import type { Logger } from 'pino';
 import type { DataSource } from 'typeorm';
-import type { Settings } from '../config/settings';
+import { blameSetting, type Settings } from '../config/settings';
 import { openDatabase } from '../database/data-source';
 import { ChangeFeed } from './change-feed';
 import { type Clock, systemClock } from './ports/clock';
 import { type Mailer, smtpMailer } from './ports/mailer';
-import { diskPhotoStore, type PhotoStore } from './ports/photo-store';
+import { openPhotoStore, type PhotoStore } from './ports/photo-store';
 
 interface Ports {
   clock: Clock;
@@ -27,7 +27,8 @@ export async function openContext(
   log: Logger,
   ports: Partial<Ports> = {},
 ): Promise<Context> {
-  const db = await openDatabase(settings.DATABASE_URL);
+  const photos = ports.photos ?? (await openPhotoStore(settings));
+  const db = await openDatabase(settings.DATABASE_URL).catch(blameSetting('DATABASE_URL'));
   const feed = new ChangeFeed(settings.DATABASE_URL, log);
   await feed.listen();
   return {
@@ -37,7 +38,7 @@ export async function openContext(
     feed,
     clock: systemClock,
     mailer: smtpMailer(settings.SMTP_URL, settings.MAIL_FROM, log),
-    photos: diskPhotoStore(settings.PHOTO_DIR),
+    photos,
     ...ports,
   };
 }

@@ -13,7 +13,9 @@ const codeByUniqueIndex: Record<string, ErrorCode> = {
 
 function refusalFor(error: unknown) {
   if (error instanceof Refusal) return error;
-  if (error instanceof URIError) return new Refusal('unreadable');
+  // Express and its file server mark what is the sender's fault with a status.
+  const { status = 500 } = error as { status?: number };
+  if (status < 500) return new Refusal(status === 404 ? 'not_found' : 'unreadable');
   const index = violatedUniqueIndex(error);
   if (index) return new Refusal(codeByUniqueIndex[index] ?? 'already_exists');
   return new Refusal(isConnectionLoss(error) ? 'unavailable' : 'internal');
@@ -25,7 +27,14 @@ export const errorHandler =
   (error, req, res, _next) => {
     const refusal = refusalFor(error);
     const status = errorStatus[refusal.code];
-    if (status >= 500) log.error({ err: error }, 'Request failed');
-    if (res.headersSent) res.destroy();
-    else res.status(status).json(failureOf(refusal, translator(languageOf(req))));
+    res.locals.refusal = refusal.code;
+    if (status >= 500 && refusal !== error)
+      log.error({ err: error, route: res.locals.route }, 'Request failed');
+    if (res.headersSent) return void res.destroy();
+
+    if (refusal.errors?.retryAfterSeconds) res.setHeader('Retry-After', refusal.errors.retryAfterSeconds);
+    // A file's headers may already be set.
+    res.removeHeader('Content-Disposition');
+    res.set('Cache-Control', 'no-store').type('json');
+    res.status(status).json(failureOf(refusal, translator(languageOf(req))));
   };

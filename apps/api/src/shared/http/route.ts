@@ -11,6 +11,7 @@ import {
 import { type Request, type RequestHandler, type Response, Router } from 'express';
 import { authenticate, type Requester } from '../access';
 import type { Context } from '../context';
+import { rateLimit } from '../rate-limit';
 import { bodyParserFor, readBody } from './body';
 import { languageOf } from './language';
 
@@ -33,6 +34,8 @@ export interface Route {
   serve(context: Context): RequestHandler;
 }
 
+const uploads = rateLimit({ name: 'uploads', tries: 600, minutes: 1 });
+
 /** Puts a controller behind its endpoint's sign-in, role check, validation and envelope. */
 export function route<E extends Endpoint>(endpoint: E, handler: Handler<NoInfer<E>>): Route {
   const { access, upload, media, status = 200 } = endpoint;
@@ -40,8 +43,11 @@ export function route<E extends Endpoint>(endpoint: E, handler: Handler<NoInfer<
   return {
     endpoint,
     serve: (context) => async (req, res) => {
+      res.locals.route = endpoint.path;
       const user = access === 'public' ? undefined : await authenticate(context, req.headers.authorization);
+      res.locals.userId = user?.id;
       if (user && !hasAccess(user.role, access)) throw new Refusal('forbidden');
+      if (user && upload) await uploads.spend(context, user.id);
       if (bodyParser) await readBody(bodyParser, req, res);
 
       const language = languageOf(req);
@@ -57,6 +63,7 @@ export function route<E extends Endpoint>(endpoint: E, handler: Handler<NoInfer<
         req,
         res,
       };
+      res.locals.id = request.params?.id;
       const data = await handler(request as ApiRequest<E>, context);
       if (!media) res.status(status).json({ success: true, data });
     },
