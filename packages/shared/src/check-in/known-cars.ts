@@ -1,11 +1,9 @@
 import { z } from 'zod';
 import { instant } from '../fields';
 import { searchKey } from '../text';
-import { DAY_MS } from '../time';
 import { vehicleSchema } from '../vehicles/records';
 
 export const MAX_KNOWN_CARS = 3000;
-export const KNOWN_FOR_MS = 365 * DAY_MS;
 
 /** A car and its customer, as they were on its last stay at a site. */
 export const knownCarSchema = vehicleSchema

@@ -1,3 +1,5 @@
-import type { Route } from '../../shared/http/route';
+import { checkInEndpoints } from '@keystand/shared';
+import { route } from '../../shared/http/route';
+import * as controller from './check-in.controller';
 
-export const checkInRoutes: Route[] = [];
+export const checkInRoutes = [route(checkInEndpoints.knownCars, controller.knownCars)];

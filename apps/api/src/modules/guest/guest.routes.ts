@@ -1,3 +1,8 @@
-import type { Route } from '../../shared/http/route';
+import { guestEndpoints } from '@keystand/shared';
+import { route } from '../../shared/http/route';
+import * as controller from './guest.controller';
 
-export const guestRoutes: Route[] = [];
+export const guestRoutes = [
+  route(guestEndpoints.ticket, controller.showTicket),
+  route(guestEndpoints.requestCar, controller.requestCar),
+];

@@ -7,7 +7,8 @@ import { Section } from '@/components/section';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { VehiclePhoto } from '@/components/vehicle-photo';
-import { useSession, useUser } from '@/lib/session';
+import { useSiteOf } from '@/features/vehicle/use-site-of';
+import { useUser } from '@/lib/session';
 import { useFormat } from '@/lib/use-format';
 import { makeStyles } from '@/theme';
 import { AddPhotoButton } from './add-photo-button';
@@ -26,7 +27,7 @@ export function EvidenceSection({ vehicle }: { vehicle: VehicleDetail }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { role } = useUser();
-  const site = useSession(({ sites }) => sites?.find(({ id }) => id === vehicle.siteId));
+  const site = useSiteOf(vehicle);
   const photos = captionPhotos(vehicle, t, useFormat(site?.timezone).dateTime);
   const [viewed, setViewed] = useState<number | null>(null);
 
