@@ -5,10 +5,16 @@ import { problem } from '../validation';
 /** Scanners add a newline and files change line endings. Case and leading zeros are part of a badge. */
 const tidyBadge = (payload: string) => payload.replace(/\r\n?/g, '\n').trim();
 
+/** Little more fits in a QR code. */
+const MAX_BYTES = 2000;
+
 export const badgePayload = z
   .string()
   .overwrite(tidyBadge)
-  .max(2000)
+  .refine(
+    (payload) => new TextEncoder().encode(payload).length <= MAX_BYTES,
+    problem('invalid.tooLong', { limit: MAX_BYTES }),
+  )
   .refine((payload) => !payload.includes('\0') && !/\p{Cs}/u.test(payload), problem('invalid.characters'));
 
 /** What desk phones hold in place of a badge, so that a phone's storage cannot be printed as badges. */

@@ -3,12 +3,12 @@ import { defineMessages } from '../define-messages';
 export const roster = defineMessages({
   en: {
     title: 'Import roster',
+    import: 'Import',
     intro: 'Add everyone from one file',
     introHint:
       'A CSV or xlsx file with an employee id and a name for each person, up to {{rows, number}} rows and {{megabytes}} MB. You see what will change before anything is saved.',
     choose: 'Choose file',
     chooseAnother: 'Choose another file',
-    reading: 'Reading the file…',
     columns: 'Columns',
     sheet: 'Sheet',
     hasHeadings: 'Row {{row}} holds the column names',
@@ -33,10 +33,6 @@ export const roster = defineMessages({
       inactive: 'Inactive, left out',
       problems: 'Bad rows, left out',
     },
-    removedWarning_one:
-      '1 employee is inactive in this file. They will be deleted and their badge will stop working.',
-    removedWarning_other:
-      '{{count, number}} employees are inactive in this file. They will be deleted and their badges will stop working.',
     examples: 'First people in the file',
     problems: 'Bad rows',
     problemsHint: 'These are left out. Fix them and import the file again: nobody is added twice.',
@@ -44,12 +40,15 @@ export const roster = defineMessages({
     apply_one: 'Import 1 change',
     apply_other: 'Import {{count, number}} changes',
     nothingToApply: 'Nothing to import',
+    removeQuestion_one: 'Delete 1 inactive employee?',
+    removeQuestion_other: 'Delete {{count, number}} inactive employees?',
+    removeHint: 'Their badges stop working until a roster lists them as active again.',
+    removeConfirm: 'Import and delete',
+    importing: 'Importing…',
+    importingHint: 'Keep the app open until this is done.',
+    stopped: '{{cause}}. Import again to finish: nobody is added twice.',
+    done: 'Imported: {{added, number}} added, {{updated, number}} updated, {{removed, number}} deleted',
     progress: 'Saved {{done, number}} of {{total, number}}',
-    stopped: '{{cause}}. What was saved stays saved.',
-    resume: 'Continue import',
-    done: 'Roster imported',
-    doneHint: '{{added, number}} added, {{updated, number}} updated, {{removed, number}} deleted.',
-    seeEmployees: 'See employees',
     file: {
       notUtf8: 'This file is not UTF-8 text. In your spreadsheet, save it as “CSV UTF-8” or as .xlsx',
       legacy:
@@ -73,12 +72,12 @@ export const roster = defineMessages({
   },
   es: {
     title: 'Importar plantilla',
+    import: 'Importar',
     intro: 'Añade a todos desde un archivo',
     introHint:
       'Un archivo CSV o xlsx con el código de empleado y el nombre de cada persona, de hasta {{rows, number}} filas y {{megabytes}} MB. Verás qué cambia antes de guardar nada.',
     choose: 'Elegir archivo',
     chooseAnother: 'Elegir otro archivo',
-    reading: 'Leyendo el archivo…',
     columns: 'Columnas',
     sheet: 'Hoja',
     hasHeadings: 'La fila {{row}} tiene los nombres de las columnas',
@@ -103,9 +102,6 @@ export const roster = defineMessages({
       inactive: 'Inactivos, se omiten',
       problems: 'Filas con errores, se omiten',
     },
-    removedWarning_one: '1 empleado figura como inactivo. Se eliminará y su credencial dejará de funcionar.',
-    removedWarning_other:
-      '{{count, number}} empleados figuran como inactivos. Se eliminarán y sus credenciales dejarán de funcionar.',
     examples: 'Primeras personas del archivo',
     problems: 'Filas con errores',
     problemsHint: 'Se omiten. Corrígelas e importa el archivo otra vez: nadie se añade dos veces.',
@@ -113,13 +109,15 @@ export const roster = defineMessages({
     apply_one: 'Importar 1 cambio',
     apply_other: 'Importar {{count, number}} cambios',
     nothingToApply: 'Nada que importar',
+    removeQuestion_one: '¿Eliminar a 1 empleado inactivo?',
+    removeQuestion_other: '¿Eliminar a {{count, number}} empleados inactivos?',
+    removeHint: 'Sus credenciales no funcionarán hasta que otra plantilla los incluya como activos.',
+    removeConfirm: 'Importar y eliminar',
+    importing: 'Importando…',
+    importingHint: 'No cierres la aplicación hasta que termine.',
+    stopped: '{{cause}}. Importa otra vez para terminar: nadie se añade dos veces.',
+    done: 'Añadidos: {{added, number}}. Actualizados: {{updated, number}}. Eliminados: {{removed, number}}',
     progress: 'Guardados {{done, number}} de {{total, number}}',
-    stopped: '{{cause}}. Lo ya guardado se conserva.',
-    resume: 'Seguir importando',
-    done: 'Plantilla importada',
-    doneHint:
-      'Añadidos: {{added, number}}. Actualizados: {{updated, number}}. Eliminados: {{removed, number}}.',
-    seeEmployees: 'Ver empleados',
     file: {
       notUtf8: 'El archivo no es texto UTF-8. En tu hoja de cálculo, guárdalo como «CSV UTF-8» o como .xlsx',
       legacy:

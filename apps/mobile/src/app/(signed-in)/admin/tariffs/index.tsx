@@ -1,0 +1,1 @@
+export { TariffsScreen as default } from '@/features/admin/tariffs/screens';

@@ -1,0 +1,61 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/button';
+import { Notice } from '@/components/notice';
+import { Screen } from '@/components/screen';
+import { Text } from '@/components/text';
+import { Tile, TileGrid } from '@/components/tile';
+import { useIsOnline } from '@/lib/api';
+import { useProfile, useSession } from '@/lib/session';
+import { sections } from './sections';
+
+const names = Object.keys(sections) as (keyof typeof sections)[];
+
+export function AdminScreen() {
+  const { t } = useTranslation();
+  const { user, organisation } = useProfile();
+  const sites = useSession((session) => session.sites);
+  const isOnline = useIsOnline();
+
+  return (
+    <Screen title={t('admin.title')}>
+      {!isOnline && (
+        <Notice kind="warning" icon="cloud-offline-outline" message={t('admin.needsConnection')} />
+      )}
+      {sites?.every(({ services }) => services.length === 0) && (
+        <Notice
+          icon="flag-outline"
+          message={t('sites.firstSiteHint')}
+          action={
+            <Button
+              compact
+              label={t(sites.length === 0 ? 'sites.firstSite' : 'admin.setup.resume')}
+              onPress={() => router.push('/admin/setup')}
+            />
+          }
+        />
+      )}
+      <Text variant="overline" colour="muted">
+        {organisation.name}
+      </Text>
+      <TileGrid>
+        {names.map((name) => (
+          <Tile
+            key={name}
+            {...sections[name]}
+            title={t(`admin.${name}.title`)}
+            subtitle={t(name === 'pin' && !user.hasPin ? 'admin.pin.unset' : `admin.${name}.summary`)}
+            onPress={() => router.push(`/admin/${name}`)}
+          />
+        ))}
+        <Tile
+          icon="link-outline"
+          tone="success"
+          title={t('payment.bank.title')}
+          subtitle={t('payment.bank.summary')}
+          onPress={() => router.push('/admin/bank')}
+        />
+      </TileGrid>
+    </Screen>
+  );
+}

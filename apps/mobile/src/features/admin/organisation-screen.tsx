@@ -1,0 +1,72 @@
+import { currencies, languages, organisationEndpoints, organisationInput } from '@keystand/shared';
+import { useTranslation } from 'react-i18next';
+import { Choices } from '@/components/choices';
+import { FormField } from '@/components/form-field';
+import { Notice } from '@/components/notice';
+import { PickerField } from '@/components/picker-field';
+import { api } from '@/lib/api';
+import { useZodForm } from '@/lib/form';
+import { useProfile } from '@/lib/session';
+import { EditorScreen } from './records/editor-screen';
+import { useBound } from './records/use-bound';
+
+const currencyOptions = currencies.map(({ code, name, countries }) => ({
+  value: code,
+  label: `${code} · ${name}`,
+  keywords: countries.join(' '),
+}));
+
+export function OrganisationScreen() {
+  const { t } = useTranslation();
+  const { name, taxId, ...saved } = useProfile().organisation;
+  const form = useZodForm(organisationInput, {
+    name,
+    taxId: taxId ?? '',
+    currency: saved.currency,
+    language: saved.language,
+  });
+  const currency = useBound(form.control, 'currency');
+  const language = useBound(form.control, 'language');
+
+  return (
+    <EditorScreen
+      title={t('admin.organisation.title')}
+      form={form}
+      save={(body) => api(organisationEndpoints.update, { body })}
+      fieldByCode={{ currency_fixed: 'currency' }}
+    >
+      <FormField
+        control={form.control}
+        name="name"
+        label={t('admin.organisation.name')}
+        autoCapitalize="words"
+      />
+      <FormField
+        control={form.control}
+        name="taxId"
+        label={t('admin.organisation.taxId')}
+        hint={t('admin.organisation.taxIdHint')}
+        autoCapitalize="characters"
+      />
+      <PickerField
+        {...currency}
+        label={t('admin.organisation.currency')}
+        hint={t('errors.currency_fixed')}
+        options={currencyOptions}
+      />
+      {currency.value !== saved.currency && !currency.error && (
+        <Notice kind="warning" message={t('admin.organisation.currencyWarning')} />
+      )}
+      <Choices
+        {...language}
+        label={t('admin.organisation.language')}
+        hint={t('admin.organisation.languageHint')}
+        options={languages.map((value) => ({
+          value,
+          label: t('admin.organisation.languageName', { lng: value }),
+        }))}
+        segmented
+      />
+    </EditorScreen>
+  );
+}

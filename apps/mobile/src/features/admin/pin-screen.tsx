@@ -1,0 +1,42 @@
+import { accountEndpoints, pin, problem } from '@keystand/shared';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { FormField } from '@/components/form-field';
+import { Text } from '@/components/text';
+import { api } from '@/lib/api';
+import { useZodForm } from '@/lib/form';
+import { useUser } from '@/lib/session';
+import { EditorScreen } from './records/editor-screen';
+
+const pinForm = z
+  .object({ pin, again: pin })
+  .refine((typed) => typed.pin === typed.again, { path: ['again'], ...problem('admin.pin.differs') });
+
+const secretDigits = { secureTextEntry: true, inputMode: 'numeric', autoComplete: 'off' } as const;
+
+export function PinScreen() {
+  const { t } = useTranslation();
+  const { hasPin } = useUser();
+  const form = useZodForm(pinForm, { pin: '', again: '' });
+
+  return (
+    <EditorScreen
+      title={t('admin.pin.title')}
+      form={form}
+      save={(typed) => api(accountEndpoints.setPin, { body: { pin: typed.pin } })}
+      saveLabel={t(hasPin ? 'admin.pin.change' : 'admin.pin.set')}
+    >
+      <Text variant="secondary" colour="muted">
+        {t('admin.pin.about')}
+      </Text>
+      <FormField
+        {...secretDigits}
+        control={form.control}
+        name="pin"
+        label={t('admin.pin.new')}
+        hint={t('admin.pin.hint')}
+      />
+      <FormField {...secretDigits} control={form.control} name="again" label={t('admin.pin.again')} />
+    </EditorScreen>
+  );
+}

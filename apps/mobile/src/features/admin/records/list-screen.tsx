@@ -1,0 +1,72 @@
+import { searchKey } from '@keystand/shared';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/button';
+import { EmptyState } from '@/components/empty-state';
+import { QueryView } from '@/components/query-view';
+import { Screen } from '@/components/screen';
+import { SearchField } from '@/components/search-field';
+import { makeStyles } from '@/theme';
+import { sections } from '../sections';
+import { type Row, RowList } from './row-list';
+
+const SEARCH_FROM = 8;
+
+interface ListScreenProps<Item> {
+  section: 'sites' | 'services' | 'tariffs' | 'users';
+  query: UseQueryResult<Item[]>;
+  toRow: (item: Item) => Row;
+}
+
+/** An Admin section's records. Each opens its editor, and the footer adds another. */
+export function ListScreen<Item>({ section, query, toRow }: ListScreenProps<Item>) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const [search, setSearch] = useState('');
+  const open = (id: string) => router.push(`/admin/${section}/${id}`);
+  const matches = ({ title, subtitle = '' }: Row) => searchKey(title + subtitle).includes(searchKey(search));
+
+  return (
+    <Screen
+      title={t(`admin.${section}.title`)}
+      scroll={false}
+      footer={<Button icon="add" label={t(`admin.${section}.add`)} onPress={() => open('new')} />}
+    >
+      <QueryView query={query}>
+        {(items) =>
+          items.length === 0 ? (
+            <EmptyState
+              {...sections[section]}
+              title={t(`admin.${section}.empty`)}
+              hint={t(`admin.${section}.about`)}
+            />
+          ) : (
+            <>
+              {(items.length >= SEARCH_FROM || search !== '') && (
+                <SearchField
+                  label={t('common.search')}
+                  value={search}
+                  onChangeText={setSearch}
+                  style={styles.search}
+                />
+              )}
+              <RowList
+                data={items.map(toRow).filter(matches)}
+                toRow={(row) => ({ ...row, onPress: () => open(row.id) })}
+                ListEmptyComponent={
+                  <EmptyState icon="search-outline" tone="neutral" title={t('common.noMatches')} />
+                }
+              />
+            </>
+          )
+        }
+      </QueryView>
+    </Screen>
+  );
+}
+
+const useStyles = makeStyles(({ space }) => ({
+  search: { marginHorizontal: space.md, marginTop: space.md },
+}));

@@ -1,0 +1,114 @@
+import {
+  customerTypes,
+  type Service,
+  serviceEndpoints,
+  serviceInput,
+  type Site,
+  type Tariff,
+} from '@keystand/shared';
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/button';
+import { MultiChoices } from '@/components/choices';
+import { FormField } from '@/components/form-field';
+import { Notice } from '@/components/notice';
+import { PickerField } from '@/components/picker-field';
+import { Text } from '@/components/text';
+import { api } from '@/lib/api';
+import { useZodForm } from '@/lib/form';
+import { EditorScreen, type Step } from '../records/editor-screen';
+import { useBound } from '../records/use-bound';
+import { useTariffSummary } from '../tariffs/use-tariff-summary';
+
+interface ServiceEditorProps {
+  service?: Service;
+  /** The site that a new service starts at. */
+  siteId?: string;
+  sites: Site[];
+  tariffs: Tariff[];
+  step?: Step<Service>;
+}
+
+const onlyId = ([first, second]: { id: string }[]) => (first && !second ? first.id : '');
+
+export function ServiceEditor({ service, siteId, sites, tariffs, step }: ServiceEditorProps) {
+  const { t } = useTranslation();
+  const summarise = useTariffSummary();
+  const form = useZodForm(serviceInput, {
+    name: service?.name ?? '',
+    siteId: service?.siteId ?? siteId ?? onlyId(sites),
+    tariffId: service?.tariffId ?? onlyId(tariffs),
+    customerTypes: service?.customerTypes ?? [...customerTypes],
+  });
+  const site = useBound(form.control, 'siteId');
+  const tariff = useBound(form.control, 'tariffId');
+  const customers = useBound(form.control, 'customerTypes');
+
+  return (
+    <EditorScreen
+      title={t(service ? 'admin.services.edit' : 'admin.services.add')}
+      form={form}
+      step={step}
+      save={(body) =>
+        service
+          ? api(serviceEndpoints.update, { params: { id: service.id }, body })
+          : api(serviceEndpoints.create, { body })
+      }
+      removal={
+        service && {
+          label: t('admin.services.delete'),
+          name: service.name,
+          consequence: t('admin.services.deleteHint'),
+          run: () => api(serviceEndpoints.remove, { params: { id: service.id } }),
+        }
+      }
+    >
+      {sites.length === 0 && <Missing section="sites" />}
+      {tariffs.length === 0 && <Missing section="tariffs" />}
+      {service && (
+        <Text variant="overline" colour="muted">
+          {sites.find(({ id }) => id === service.siteId)?.name}
+        </Text>
+      )}
+      <FormField
+        control={form.control}
+        name="name"
+        label={t('admin.services.name')}
+        hint={t('admin.services.nameHint')}
+      />
+      {!service && (
+        <PickerField
+          {...site}
+          label={t('admin.services.site')}
+          options={sites.map(({ id, name }) => ({ value: id, label: name }))}
+        />
+      )}
+      <PickerField
+        {...tariff}
+        label={t('admin.services.tariff')}
+        options={tariffs.map((each) => ({ value: each.id, label: each.name, subtitle: summarise(each) }))}
+      />
+      <MultiChoices
+        {...customers}
+        label={t('admin.services.customers')}
+        options={customerTypes.map((value) => ({ value, label: t(`sites.customers.${value}`) }))}
+      />
+    </EditorScreen>
+  );
+}
+
+function Missing({ section }: { section: 'sites' | 'tariffs' }) {
+  const { t } = useTranslation();
+  return (
+    <Notice
+      message={t(`admin.services.needs.${section}`)}
+      action={
+        <Button
+          compact
+          label={t(`admin.${section}.add`)}
+          onPress={() => router.push(`/admin/${section}/new`)}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,34 @@
+import { useQuery } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { Pill } from '@/components/pill';
+import { sitesQuery } from '../queries';
+import { ListScreen } from '../records/list-screen';
+import { RecordScreen } from '../records/loaded-screen';
+import { sections } from '../sections';
+import { SiteEditor } from './site-editor';
+
+export function SitesScreen() {
+  const { t } = useTranslation();
+  return (
+    <ListScreen
+      section="sites"
+      query={useQuery(sitesQuery)}
+      toRow={({ id, name, zones, services, active }) => ({
+        ...sections.sites,
+        id,
+        title: name,
+        subtitle: `${t('admin.sites.zoneCount', { count: zones.length })} · ${t('admin.sites.serviceCount', { count: services.length })}`,
+        trailing: !active && <Pill tone="warning" label={t('admin.sites.closed')} />,
+      })}
+    />
+  );
+}
+
+export function SiteScreen() {
+  const { t } = useTranslation();
+  return (
+    <RecordScreen title={t('admin.sites.edit')} query={useQuery(sitesQuery)}>
+      {(site) => <SiteEditor site={site} />}
+    </RecordScreen>
+  );
+}

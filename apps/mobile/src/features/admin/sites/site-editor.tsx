@@ -1,0 +1,58 @@
+import { type Site, siteEndpoints, type SiteWithServices } from '@keystand/shared';
+import { useTranslation } from 'react-i18next';
+import { Card } from '@/components/card';
+import { FormField } from '@/components/form-field';
+import { PickerField } from '@/components/picker-field';
+import { ToggleRow } from '@/components/toggle-row';
+import { api, ApiError, hasCode } from '@/lib/api';
+import { useZodForm } from '@/lib/form';
+import { EditorScreen, type Step } from '../records/editor-screen';
+import { useBound } from '../records/use-bound';
+import { siteForm, siteValues, timeZoneOptions } from './site-form';
+import { SiteLinks } from './site-links';
+import { ZoneFields } from './zone-fields';
+
+export function SiteEditor({ site, step }: { site?: SiteWithServices; step?: Step<Site> }) {
+  const { t } = useTranslation();
+  const form = useZodForm(siteForm, siteValues(site));
+  const timezone = useBound(form.control, 'timezone');
+  const active = useBound(form.control, 'active');
+
+  function blameZone(error: unknown): never {
+    if (!hasCode(error, 'has_open_vehicles')) throw error;
+    throw new ApiError('has_open_vehicles', undefined, t('admin.sites.zoneInUse'));
+  }
+
+  return (
+    <EditorScreen
+      title={t(site ? 'admin.sites.edit' : 'admin.sites.add')}
+      form={form}
+      step={step}
+      save={(body) =>
+        site
+          ? api(siteEndpoints.update, { params: { id: site.id }, body }).catch(blameZone)
+          : api(siteEndpoints.create, { body })
+      }
+      removal={
+        site && {
+          label: t('admin.sites.delete'),
+          name: site.name,
+          consequence: t('admin.sites.deleteHint'),
+          run: () => api(siteEndpoints.remove, { params: { id: site.id } }),
+        }
+      }
+    >
+      <FormField control={form.control} name="name" label={t('admin.sites.name')} autoCapitalize="words" />
+      <PickerField {...timezone} label={t('admin.sites.timezone')} options={timeZoneOptions} />
+      <ZoneFields control={form.control} />
+      {site && (
+        <>
+          <Card divided>
+            <ToggleRow {...active} label={t('admin.sites.active')} hint={t('admin.sites.activeHint')} />
+          </Card>
+          <SiteLinks site={site} />
+        </>
+      )}
+    </EditorScreen>
+  );
+}

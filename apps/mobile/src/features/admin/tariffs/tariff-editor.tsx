@@ -1,0 +1,84 @@
+import { type Tariff, tariffEndpoints } from '@keystand/shared';
+import { useMemo } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Card } from '@/components/card';
+import { FormField } from '@/components/form-field';
+import { Notice } from '@/components/notice';
+import { Text } from '@/components/text';
+import { ToggleRow } from '@/components/toggle-row';
+import { api } from '@/lib/api';
+import { useZodForm } from '@/lib/form';
+import { useFormat } from '@/lib/use-format';
+import { EditorScreen, type Step } from '../records/editor-screen';
+import { FieldGrid } from '../records/field-grid';
+import { useBound } from '../records/use-bound';
+import { SampleStays } from './sample-stays';
+import { tariffForm, tariffValues, typedTerms } from './tariff-form';
+
+export function TariffEditor({ tariff, step }: { tariff?: Tariff; step?: Step<Tariff> }) {
+  const { t } = useTranslation();
+  const { currency } = useFormat();
+  const [schema, terms] = useMemo(() => [tariffForm(currency), typedTerms(currency)] as const, [currency]);
+  const form = useZodForm(schema, tariffValues(currency, tariff));
+  const taxInclusive = useBound(form.control, 'taxInclusive');
+  const typed = useWatch({ control: form.control });
+
+  const figures = [
+    ['firstHourMinor', currency],
+    ['perHourMinor', currency],
+    ['dailyCapMinor', currency],
+    ['employeeRateMinor', currency],
+    ['graceMinutes', 'min'],
+    ['taxRatePct', '%'],
+  ] as const;
+
+  return (
+    <EditorScreen
+      title={t(tariff ? 'admin.tariffs.edit' : 'admin.tariffs.add')}
+      form={form}
+      step={step}
+      save={(body) =>
+        tariff
+          ? api(tariffEndpoints.update, { params: { id: tariff.id }, body })
+          : api(tariffEndpoints.create, { body })
+      }
+      removal={
+        tariff && {
+          label: t('admin.tariffs.delete'),
+          name: tariff.name,
+          consequence: t('admin.tariffs.deleteHint'),
+          run: () => api(tariffEndpoints.remove, { params: { id: tariff.id } }),
+        }
+      }
+    >
+      <FormField control={form.control} name="name" label={t('admin.tariffs.name')} />
+      <FieldGrid>
+        {figures.map(([name, unit]) => (
+          <FormField
+            key={name}
+            control={form.control}
+            name={name}
+            label={t(`admin.tariffs.figure.${name}`)}
+            hint={t(`admin.tariffs.figureHint.${name}`)}
+            inputMode={name === 'graceMinutes' ? 'numeric' : 'decimal'}
+            trailing={
+              <Text variant="caption" colour="muted">
+                {unit}
+              </Text>
+            }
+          />
+        ))}
+      </FieldGrid>
+      <Card divided>
+        <ToggleRow
+          {...taxInclusive}
+          label={t('admin.tariffs.taxInclusive')}
+          hint={t(taxInclusive.value ? 'admin.tariffs.taxInside' : 'admin.tariffs.taxOnTop')}
+        />
+      </Card>
+      <SampleStays terms={terms.safeParse(typed).data} />
+      {tariff && <Notice message={t('admin.tariffs.fromNowOn')} />}
+    </EditorScreen>
+  );
+}

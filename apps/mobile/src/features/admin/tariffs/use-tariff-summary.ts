@@ -1,0 +1,10 @@
+import type { TariffTerms } from '@keystand/shared';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '@/lib/use-format';
+
+export function useTariffSummary() {
+  const { t } = useTranslation();
+  const { money } = useFormat();
+  return ({ firstHourMinor, perHourMinor }: TariffTerms) =>
+    t('admin.tariffs.prices', { first: money(firstHourMinor), later: money(perHourMinor) });
+}

@@ -1,0 +1,47 @@
+import { useQuery } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { Avatar } from '@/components/avatar';
+import { Pill } from '@/components/pill';
+import { useActiveSite } from '@/lib/session';
+import { sitesQuery, usersQuery } from '../queries';
+import { ListScreen } from '../records/list-screen';
+import { LoadedScreen, RecordScreen } from '../records/loaded-screen';
+import { UserEditor } from './user-editor';
+
+export function UsersScreen() {
+  const { t } = useTranslation();
+  const { data: sites = [] } = useQuery(sitesQuery);
+  const namesOf = (siteIds: string[]) => sites.flatMap(({ id, name }) => (siteIds.includes(id) ? name : []));
+  return (
+    <ListScreen
+      section="users"
+      query={useQuery(usersQuery)}
+      toRow={({ id, name, role, siteIds }) => ({
+        id,
+        leading: <Avatar name={name} size={40} />,
+        title: name,
+        subtitle: [t(`terms.role.${role}`), role === 'manager' ? t('admin.users.allSites') : namesOf(siteIds)]
+          .flat()
+          .join(' · '),
+        trailing: role !== 'manager' && siteIds.length === 0 && (
+          <Pill tone="warning" label={t('admin.users.noSite')} />
+        ),
+      })}
+    />
+  );
+}
+
+export function UserScreen() {
+  const title = useTranslation().t('admin.users.title');
+  const users = useQuery(usersQuery);
+  const siteId = useActiveSite()?.id;
+  return (
+    <LoadedScreen title={title} query={useQuery(sitesQuery)}>
+      {(sites) => (
+        <RecordScreen title={title} query={users}>
+          {(user) => <UserEditor user={user} siteId={siteId} sites={sites} />}
+        </RecordScreen>
+      )}
+    </LoadedScreen>
+  );
+}

@@ -1,0 +1,109 @@
+import { roles, type Site, type User, userEndpoints, userInput } from '@keystand/shared';
+import { useTranslation } from 'react-i18next';
+import { Card } from '@/components/card';
+import { Choices, MultiChoices } from '@/components/choices';
+import { FormField } from '@/components/form-field';
+import { ToggleRow } from '@/components/toggle-row';
+import { api } from '@/lib/api';
+import { useZodForm } from '@/lib/form';
+import { useUser } from '@/lib/session';
+import { EditorScreen, type Step } from '../records/editor-screen';
+import { useBound } from '../records/use-bound';
+
+const userForm = userInput.required({ siteIds: true, onDuty: true });
+
+interface UserEditorProps {
+  user?: User;
+  /** The site that a new user starts at. */
+  siteId?: string;
+  sites: Site[];
+  step?: Step<User>;
+}
+
+export function UserEditor({ user, siteId, sites, step }: UserEditorProps) {
+  const { t } = useTranslation();
+  const isSelf = useUser().id === user?.id;
+  const form = useZodForm(userForm, {
+    name: user?.name ?? '',
+    email: user?.email ?? '',
+    phone: user?.phone ?? '',
+    role: user?.role ?? 'driver',
+    siteIds: user?.siteIds ?? (siteId ? [siteId] : []),
+    // The first car needs someone to park it.
+    onDuty: step !== undefined,
+  });
+  const role = useBound(form.control, 'role');
+  const siteIds = useBound(form.control, 'siteIds');
+  const duty = useBound(form.control, 'onDuty');
+
+  return (
+    <EditorScreen
+      title={t(user ? 'admin.users.edit' : 'admin.users.add')}
+      form={form}
+      step={step}
+      save={({ onDuty, ...body }) =>
+        user
+          ? api(userEndpoints.update, { params: { id: user.id }, body })
+          : api(userEndpoints.create, { body: { ...body, onDuty: onDuty && body.role === 'driver' } })
+      }
+      {...(!user && { saveLabel: t('admin.users.invite'), savedMessage: t('admin.users.invited') })}
+      fieldByCode={{ email_in_use: 'email' }}
+      removal={
+        // Your own account is deleted in Settings, which first checks this phone's queue.
+        user && !isSelf
+          ? {
+              label: t('admin.users.delete'),
+              name: user.name,
+              consequence: t('admin.users.deleteHint'),
+              run: () => api(userEndpoints.remove, { params: { id: user.id } }),
+            }
+          : undefined
+      }
+    >
+      <FormField
+        control={form.control}
+        name="name"
+        label={t('admin.users.name')}
+        autoCapitalize="words"
+        autoComplete="off"
+      />
+      <FormField
+        control={form.control}
+        name="email"
+        label={t('admin.users.email')}
+        hint={t('admin.users.emailHint')}
+        inputMode="email"
+        autoCapitalize="none"
+        autoComplete="off"
+      />
+      <FormField
+        control={form.control}
+        name="phone"
+        label={t('admin.users.phone')}
+        hint={t('common.optional')}
+        inputMode="tel"
+        autoComplete="off"
+      />
+      <Choices
+        {...role}
+        label={t('admin.users.role')}
+        hint={t(`admin.users.roleHint.${role.value}`)}
+        options={roles.map((value) => ({ value, label: t(`terms.role.${value}`) }))}
+        segmented
+      />
+      {role.value !== 'manager' && sites.length > 0 && (
+        <MultiChoices
+          {...siteIds}
+          label={t('admin.users.sites')}
+          hint={siteIds.value.length === 0 ? t('admin.users.noSiteHint') : undefined}
+          options={sites.map(({ id, name }) => ({ value: id, label: name }))}
+        />
+      )}
+      {role.value === 'driver' && !user && (
+        <Card divided>
+          <ToggleRow {...duty} label={t('admin.users.onDuty')} hint={t('admin.users.onDutyHint')} />
+        </Card>
+      )}
+    </EditorScreen>
+  );
+}

@@ -1,0 +1,54 @@
+import { type Employee, employeeEndpoints } from '@keystand/shared';
+import { useMutation } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/button';
+import { Card } from '@/components/card';
+import { confirm } from '@/components/confirm';
+import { QrCode } from '@/components/qr-code';
+import { toast } from '@/components/toast';
+import { refreshAdmin } from '@/features/admin/queries';
+import { api, errorText } from '@/lib/api';
+import { useBadgePrinter } from './use-badge-printer';
+
+const onError = (error: unknown) => toast(errorText(error), 'error');
+
+export function BadgeCard({ employee }: { employee: Employee }) {
+  const { t } = useTranslation();
+  const printing = useMutation({ mutationFn: useBadgePrinter(), onError });
+  const reissuing = useMutation({
+    mutationFn: async () => {
+      await api(employeeEndpoints.reissueBadge, { params: { id: employee.id } });
+      await refreshAdmin();
+      toast(t('admin.badges.reissued'));
+    },
+    onError,
+  });
+
+  async function reissue() {
+    const question = { title: t('admin.badges.reissueQuestion'), message: t('admin.badges.reissueHint') };
+    if (await confirm({ ...question, confirmLabel: t('admin.badges.reissue'), danger: true }))
+      reissuing.mutate();
+  }
+
+  return (
+    <Card>
+      <QrCode value={employee.qrPayload} label={t('admin.badges.of', { name: employee.name })} size={176} />
+      <Button
+        compact
+        variant="secondary"
+        icon="print-outline"
+        label={t('admin.badges.print')}
+        busy={printing.isPending}
+        onPress={() => printing.mutate([employee])}
+      />
+      <Button
+        compact
+        variant="quiet"
+        icon="refresh"
+        label={t('admin.badges.reissue')}
+        busy={reissuing.isPending}
+        onPress={reissue}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,149 @@
+import { type Employee, employeeEndpoints } from '@keystand/shared';
+import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '@/components/button';
+import { Chip } from '@/components/chip';
+import { EmptyState } from '@/components/empty-state';
+import { ErrorState } from '@/components/error-state';
+import { IconButton } from '@/components/icon-button';
+import { Loading } from '@/components/loading';
+import { Pill } from '@/components/pill';
+import { QueryView } from '@/components/query-view';
+import { Screen } from '@/components/screen';
+import { SearchField } from '@/components/search-field';
+import { Text } from '@/components/text';
+import { RowList } from '@/features/admin/records/row-list';
+import { sections } from '@/features/admin/sections';
+import { api } from '@/lib/api';
+import { useDebounced } from '@/lib/use-debounced';
+import { makeStyles } from '@/theme';
+import { codeAndCompany } from './code-and-company';
+import { type EmployeeFilter, PrintBadgesSheet } from './print-badges-sheet';
+
+const open = (page: string) => router.push(`/admin/employees/${page}`);
+
+export function EmployeesScreen() {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const [typed, setTyped] = useState('');
+  const [onlyUnverified, setOnlyUnverified] = useState(false);
+  const [isPrinting, setPrinting] = useState(false);
+  const filter: EmployeeFilter = {
+    search: useDebounced(typed.trim()),
+    unverified: onlyUnverified ? 'true' : undefined,
+  };
+
+  const list = useInfiniteQuery({
+    queryKey: ['admin', 'employees', filter],
+    queryFn: ({ pageParam: cursor, signal }) =>
+      api(employeeEndpoints.list, { query: { ...filter, cursor } }, { signal }),
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: ({ nextCursor }) => nextCursor,
+    placeholderData: keepPreviousData,
+    gcTime: 0,
+  });
+  const total = list.data?.pages[0]?.total ?? 0;
+  const isFiltered = typed !== '' || !!filter.search || onlyUnverified || list.isPlaceholderData;
+
+  const toRow = (employee: Employee) => ({
+    id: employee.id,
+    title: employee.name,
+    subtitle: codeAndCompany(employee),
+    trailing: !employee.verified && <Pill tone="warning" label={t('admin.employees.unverified')} />,
+    onPress: () => open(employee.id),
+  });
+  const nextPage = list.isFetchNextPageError ? (
+    <ErrorState error={list.error} onRetry={list.fetchNextPage} />
+  ) : (
+    <Loading />
+  );
+  const nobody = isFiltered ? (
+    <EmptyState icon="search-outline" tone="neutral" title={t('common.noMatches')} />
+  ) : (
+    <EmptyState
+      {...sections.employees}
+      title={t('admin.employees.empty')}
+      hint={t('admin.employees.about')}
+    />
+  );
+
+  return (
+    <Screen
+      title={t('admin.employees.title')}
+      scroll={false}
+      action={
+        total > 0 && (
+          <IconButton
+            icon="print-outline"
+            label={t('admin.badges.printAll')}
+            onPress={() => setPrinting(true)}
+          />
+        )
+      }
+      footer={
+        <View style={styles.row}>
+          <Button
+            variant="secondary"
+            label={t('roster.import')}
+            aria-label={t('roster.title')}
+            icon="cloud-upload-outline"
+            style={styles.grow}
+            onPress={() => open('import')}
+          />
+          <Button
+            label={t('common.add')}
+            aria-label={t('admin.employees.add')}
+            icon="add"
+            style={styles.grow}
+            onPress={() => open('new')}
+          />
+        </View>
+      }
+    >
+      {(total > 0 || isFiltered) && (
+        <View style={styles.filters}>
+          <SearchField
+            label={t('admin.employees.search')}
+            value={typed}
+            onChangeText={setTyped}
+            maxLength={100}
+          />
+          <View style={styles.row}>
+            <Text role="status" variant="secondary" colour="muted" style={styles.grow}>
+              {t('admin.employees.count', { count: total })}
+            </Text>
+            <Chip
+              role="checkbox"
+              label={t('admin.employees.unverified')}
+              selected={onlyUnverified}
+              onPress={() => setOnlyUnverified(!onlyUnverified)}
+            />
+          </View>
+        </View>
+      )}
+      <QueryView query={list}>
+        {({ pages }) => (
+          <RowList
+            key={JSON.stringify(filter)}
+            data={pages.flatMap(({ items }) => items)}
+            toRow={toRow}
+            onEndReached={() => list.hasNextPage && !list.isFetching && !list.isError && list.fetchNextPage()}
+            onEndReachedThreshold={1}
+            ListEmptyComponent={nobody}
+            ListFooterComponent={list.hasNextPage ? nextPage : null}
+          />
+        )}
+      </QueryView>
+      {isPrinting && <PrintBadgesSheet filter={filter} total={total} onClose={() => setPrinting(false)} />}
+    </Screen>
+  );
+}
+
+const useStyles = makeStyles(({ space }) => ({
+  filters: { gap: space.xs, paddingHorizontal: space.md, paddingTop: space.md },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  grow: { flexGrow: 1, flexShrink: 1 },
+}));

@@ -1,0 +1,136 @@
+import type { RosterLayout, RosterPreview } from '@keystand/shared';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '@/components/button';
+import { Card } from '@/components/card';
+import { confirm } from '@/components/confirm';
+import { EmptyState } from '@/components/empty-state';
+import { ListRow } from '@/components/list-row';
+import { Notice } from '@/components/notice';
+import { ProgressBar } from '@/components/progress-bar';
+import { QueryView } from '@/components/query-view';
+import { Screen } from '@/components/screen';
+import { toast } from '@/components/toast';
+import { RowList } from '@/features/admin/records/row-list';
+import { errorText, hasCode } from '@/lib/api';
+import { haptics } from '@/lib/haptics';
+import { makeStyles } from '@/theme';
+import { ColumnFields } from './column-fields';
+import type { RosterFile } from './pick-roster';
+import { PreviewSummary } from './preview-summary';
+import { changeCount, useRosterImport } from './use-roster-import';
+
+export function PreviewScreen({
+  file,
+  onChooseAnother,
+}: {
+  file: RosterFile;
+  onChooseAnother: () => unknown;
+}) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const [chosen, setChosen] = useState<Partial<RosterLayout>>({});
+  const { preview, importing, saved } = useRosterImport(file, chosen);
+  const { data } = preview;
+
+  async function start({ changes, counts }: RosterPreview) {
+    const question = {
+      title: t('roster.removeQuestion', { count: counts.removed }),
+      message: t('roster.removeHint'),
+      confirmLabel: t('roster.removeConfirm'),
+      danger: true,
+    };
+    if (counts.removed > 0 && !(await confirm(question))) return;
+    importing.mutate(changes, {
+      onSuccess() {
+        haptics.light();
+        toast(t('roster.done', counts));
+        router.dismissTo('/admin/employees');
+      },
+    });
+  }
+
+  const fileCard = (
+    <Card divided>
+      <ListRow
+        icon="document-text-outline"
+        title={file.name}
+        subtitle={t('roster.chooseAnother')}
+        onPress={onChooseAnother}
+      />
+    </Card>
+  );
+
+  if (!data) {
+    return (
+      <Screen title={t('roster.title')}>
+        {fileCard}
+        {hasCode(preview.error, 'invalid') ? (
+          <Notice kind="error" message={errorText(preview.error)} />
+        ) : (
+          <QueryView query={preview}>{() => null}</QueryView>
+        )}
+      </Screen>
+    );
+  }
+
+  const total = changeCount(data.changes);
+  if (importing.isPending) {
+    const progress = { done: saved, total };
+    return (
+      <Screen
+        title={t('roster.title')}
+        footer={<ProgressBar {...progress} label={t('roster.progress', progress)} />}
+      >
+        <EmptyState
+          icon="cloud-upload-outline"
+          title={t('roster.importing')}
+          hint={t('roster.importingHint')}
+        />
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen
+      title={t('roster.title')}
+      scroll={false}
+      footer={
+        <>
+          <Notice
+            kind="error"
+            message={importing.error && t('roster.stopped', { cause: errorText(importing.error) })}
+          />
+          <Button
+            label={total > 0 ? t('roster.apply', { count: total }) : t('roster.nothingToApply')}
+            busy={preview.isFetching}
+            disabled={total === 0}
+            onPress={() => start(data)}
+          />
+        </>
+      }
+    >
+      <RowList
+        data={data.problems}
+        toRow={({ row, who, cause }) => ({
+          id: String(row),
+          title: [t('roster.rowNumber', { row }), who].filter(Boolean).join(' · '),
+          subtitle: cause,
+        })}
+        ListHeaderComponent={
+          <View style={styles.header}>
+            {fileCard}
+            <ColumnFields preview={data} chosen={chosen} onChange={setChosen} />
+            <PreviewSummary preview={data} />
+          </View>
+        }
+      />
+    </Screen>
+  );
+}
+
+const useStyles = makeStyles(({ space }) => ({
+  header: { gap: space.md, paddingHorizontal: space.md, paddingBottom: space.sm },
+}));
