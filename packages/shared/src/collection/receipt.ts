@@ -69,7 +69,7 @@ export function receiptRows(facts: ReceiptFacts) {
     ],
     payment: [
       ...row(t('receipt.method'), settlement && t(`terms.settlement.${settlement}`)),
-      ...row(t('receipt.paidEarlier'), moneyIfAny(unlistedMinor)),
+      ...row(t(paid.length > 0 ? 'receipt.paidEarlier' : 'terms.charge.paid'), moneyIfAny(unlistedMinor)),
       ...paid.flatMap(({ method, amountMinor, receivedMinor, reference }) => [
         ...row(t(`receipt.paidBy.${method}`), money(amountMinor)),
         ...row(t('receipt.reference'), reference),

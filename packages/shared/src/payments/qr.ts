@@ -1,6 +1,7 @@
 import { type Payee, usablePayee } from '../collection/payee';
 import { paymentCode } from '../collection/payment-code';
 import { Refusal } from '../errors';
+import { searchKey } from '../text';
 import { addMs } from '../time';
 import { flagIf, type Outcome } from '../vehicles/outcome';
 import type { Vehicle } from '../vehicles/records';
@@ -52,6 +53,10 @@ export interface Transfer {
   providerRef: string;
   amountMinor: number;
 }
+
+/** References are compared as people copy them: whatever their case and spacing. */
+export const isSameTransfer = ({ providerRef }: Payment, transfer: Pick<Transfer, 'providerRef'>) =>
+  providerRef !== null && searchKey(providerRef) === searchKey(transfer.providerRef);
 
 /**
  * Money that the bank reports for a code. The first transfer of the right amount pays the code, however late.

@@ -18,6 +18,7 @@ export class Payments implements MigrationInterface {
         reference text,
         payload text,
         "providerRef" text,
+        "reportedRef" text,
         "startedAt" timestamptz NOT NULL,
         "createdAt" timestamptz NOT NULL,
         "expiresAt" timestamptz,
@@ -25,10 +26,18 @@ export class Payments implements MigrationInterface {
         "recordedAt" timestamptz
       );
       CREATE INDEX payments_vehicle ON payments ("vehicleId");
+      CREATE UNIQUE INDEX payments_code ON payments (reference) WHERE payload IS NOT NULL;
+      CREATE UNIQUE INDEX payments_transfer ON payments (reference, "reportedRef") WHERE "reportedRef" IS NOT NULL;
+
+      CREATE TABLE bank_connections (
+        "orgId" uuid PRIMARY KEY REFERENCES organisations,
+        secret text NOT NULL,
+        "lastNoticeAt" timestamptz
+      );
     `);
   }
 
   async down(runner: QueryRunner) {
-    await runner.query('DROP TABLE payments');
+    await runner.query('DROP TABLE bank_connections, payments');
   }
 }

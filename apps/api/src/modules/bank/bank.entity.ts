@@ -1,3 +1,16 @@
-import type { EntitySchema } from 'typeorm';
+import { EntitySchema } from 'typeorm';
+import { moment, nullable, text, uuid } from '../../database/columns';
 
-export const bankEntities: EntitySchema[] = [];
+export interface BankConnectionRow {
+  orgId: string;
+  secret: string;
+  lastNoticeAt: string | null;
+}
+
+export const BankConnectionEntity = new EntitySchema<BankConnectionRow>({
+  name: 'BankConnection',
+  tableName: 'bank_connections',
+  columns: { orgId: { ...uuid, primary: true }, secret: text, lastNoticeAt: nullable(moment) },
+});
+
+export const bankEntities = [BankConnectionEntity];

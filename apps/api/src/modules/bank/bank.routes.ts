@@ -1,3 +1,12 @@
-import type { Route } from '../../shared/http/route';
+import { bankEndpoints } from '@keystand/shared';
+import { route } from '../../shared/http/route';
+import * as controller from './bank.controller';
 
-export const bankRoutes: Route[] = [];
+// A signature covers the body's exact bytes, so the controller reads the body itself, and parses it once verified.
+const { body: _parsedLater, ...unparsedNotice } = bankEndpoints.notify;
+
+export const bankRoutes = [
+  route(bankEndpoints.connection, controller.connection),
+  route(bankEndpoints.rotateSecret, controller.rotate),
+  { ...route(unparsedNotice, controller.notify), endpoint: bankEndpoints.notify },
+];

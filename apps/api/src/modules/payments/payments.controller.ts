@@ -1,10 +1,40 @@
-import { type paymentEndpoints, Refusal } from '@keystand/shared';
+import {
+  type payeeEndpoints,
+  type paymentEndpoints,
+  parseInput,
+  payeeIn,
+  translator,
+} from '@keystand/shared';
 import type { Handler } from '../../shared/http/route';
 import { originOf } from '../vehicles/origin';
-import { recordCash } from './payments.service';
+import { currencyOf, savePayee } from './payees.service';
+import { readPayment, recordCash } from './payments.service';
+import { cancelQr, confirmQr, startQr } from './qr.service';
 
-export const create: Handler<typeof paymentEndpoints.create> = async (request, context) => {
+type Endpoints = typeof paymentEndpoints & typeof payeeEndpoints;
+
+export const create: Handler<Endpoints['create']> = async (request, context) => {
   const { body } = request;
-  if (body.method === 'qr') throw new Refusal('no_payee');
-  return recordCash(context, await originOf(request, context, body.id), body);
+  const origin = await originOf(request, context, body.id);
+  return body.method === 'qr' ? startQr(context, origin, body) : recordCash(context, origin, body);
+};
+
+export const read: Handler<Endpoints['read']> = ({ user, params }, context) =>
+  readPayment(context, user, params.id);
+
+export const confirm: Handler<Endpoints['confirm']> = async (request, context) =>
+  confirmQr(context, await originOf(request, context), request.params.id, request.body);
+
+export const cancel: Handler<Endpoints['cancel']> = ({ user, params }, context) =>
+  cancelQr(context, user, params.id);
+
+export const setPayee: Handler<Endpoints['set']> = async ({ user, params, body, language }, context) => {
+  const payee = parseInput(payeeIn(await currencyOf(context, user.orgId)), body, translator(language));
+  await savePayee(context, user, params.id, payee);
+  return payee;
+};
+
+export const removePayee: Handler<Endpoints['remove']> = async ({ user, params }, context) => {
+  await savePayee(context, user, params.id, null);
+  return null;
 };

@@ -5,6 +5,8 @@ import { amount, boolean, moment, nullable, text, uuid } from '../../database/co
 export interface PaymentRow extends Payment {
   /** When the server heard that it was paid. */
   recordedAt: string | null;
+  /** The transfer's reference as the bank itself sent it. `providerRef` may have been typed at the desk. */
+  reportedRef?: string | null;
 }
 
 export const PaymentEntity = new EntitySchema<PaymentRow>({
@@ -23,6 +25,7 @@ export const PaymentEntity = new EntitySchema<PaymentRow>({
     reference: nullable(text),
     payload: nullable(text),
     providerRef: nullable(text),
+    reportedRef: nullable(text),
     startedAt: moment,
     createdAt: moment,
     expiresAt: nullable(moment),

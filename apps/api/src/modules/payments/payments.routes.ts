@@ -1,5 +1,12 @@
-import { paymentEndpoints } from '@keystand/shared';
+import { payeeEndpoints, paymentEndpoints } from '@keystand/shared';
 import { route } from '../../shared/http/route';
 import * as controller from './payments.controller';
 
-export const paymentsRoutes = [route(paymentEndpoints.create, controller.create)];
+export const paymentsRoutes = [
+  route(paymentEndpoints.create, controller.create),
+  route(paymentEndpoints.read, controller.read),
+  route(paymentEndpoints.confirm, controller.confirm),
+  route(paymentEndpoints.cancel, controller.cancel),
+  route(payeeEndpoints.set, controller.setPayee),
+  route(payeeEndpoints.remove, controller.removePayee),
+];

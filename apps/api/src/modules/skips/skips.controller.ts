@@ -1,0 +1,12 @@
+import type { skipEndpoints } from '@keystand/shared';
+import type { Handler } from '../../shared/http/route';
+import { originOf } from '../vehicles/origin';
+import { listApprovers, skipWithApproval } from './skips.service';
+
+type Endpoints = typeof skipEndpoints;
+
+export const approvers: Handler<Endpoints['approvers']> = ({ user }, context) =>
+  listApprovers(context, user.orgId);
+
+export const skip: Handler<Endpoints['skip']> = async (request, context) =>
+  skipWithApproval(context, await originOf(request, context), request.params.id, request.body);
