@@ -1,0 +1,1 @@
+export { PayeeScreen as default } from '@/features/payee/payee-screen';

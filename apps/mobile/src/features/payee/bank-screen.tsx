@@ -1,0 +1,106 @@
+import { type BankConnection, bankEndpoints } from '@keystand/shared';
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { setStringAsync } from 'expo-clipboard';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/button';
+import { Card } from '@/components/card';
+import { confirm } from '@/components/confirm';
+import { IconButton } from '@/components/icon-button';
+import { Notice } from '@/components/notice';
+import { QueryView } from '@/components/query-view';
+import { Screen } from '@/components/screen';
+import { Section } from '@/components/section';
+import { Text } from '@/components/text';
+import { toast } from '@/components/toast';
+import { api, errorText, queryClient } from '@/lib/api';
+import { useFormat } from '@/lib/use-format';
+import { makeStyles } from '@/theme';
+
+const queryKey = ['bank-connection'];
+const MASK = '•'.repeat(12);
+
+function Connection({ url, secret, lastNoticeAt }: BankConnection) {
+  const { t } = useTranslation();
+  const { dateTime } = useFormat();
+  const styles = useStyles();
+  const [shown, setShown] = useState(false);
+  const rotation = useMutation({
+    mutationFn: async () =>
+      void queryClient.setQueryData(queryKey, await api(bankEndpoints.rotateSecret, {})),
+    onSuccess: () => toast(t('payment.bank.rotated')),
+    // The secret may have been replaced and only the reply lost.
+    onError: () => void queryClient.invalidateQueries({ queryKey }),
+  });
+
+  async function copy(text: string) {
+    if (await setStringAsync(text)) toast(t('payment.bank.copied'));
+  }
+
+  async function rotate() {
+    const confirmed = await confirm({
+      title: t('payment.bank.rotateTitle'),
+      message: t('payment.bank.rotateHint'),
+      confirmLabel: t('payment.bank.rotate'),
+      danger: true,
+    });
+    if (confirmed) rotation.mutate();
+  }
+
+  return (
+    <>
+      <Text variant="secondary" colour="muted">
+        {t('payment.bank.intro')}
+      </Text>
+      {lastNoticeAt ? (
+        <Notice kind="success" message={t('payment.bank.heard', { time: dateTime(lastNoticeAt) })} />
+      ) : (
+        <Notice message={t('payment.bank.silent')} />
+      )}
+      <Section title={t('payment.bank.url')}>
+        <Card style={styles.card}>
+          <Text variant="secondary" selectable style={styles.value}>
+            {url}
+          </Text>
+          <IconButton icon="copy-outline" label={t('payment.bank.copyUrl')} onPress={() => copy(url)} />
+        </Card>
+      </Section>
+      <Section title={t('payment.bank.secret')} hint={t('payment.bank.secretHint')}>
+        <Card style={styles.card}>
+          <Text variant="secondary" selectable={shown} aria-hidden={!shown} style={styles.value}>
+            {shown ? secret : MASK}
+          </Text>
+          <IconButton
+            icon={shown ? 'eye-off-outline' : 'eye-outline'}
+            label={t(shown ? 'payment.bank.hide' : 'payment.bank.show')}
+            onPress={() => setShown(!shown)}
+          />
+          <IconButton icon="copy-outline" label={t('payment.bank.copySecret')} onPress={() => copy(secret)} />
+        </Card>
+      </Section>
+      <Notice kind="error" message={rotation.error && errorText(rotation.error)} />
+      <Button
+        label={t('payment.bank.rotate')}
+        icon="refresh"
+        variant="secondary"
+        busy={rotation.isPending}
+        onPress={rotate}
+      />
+    </>
+  );
+}
+
+export function BankScreen() {
+  const { t } = useTranslation();
+  const query = useQuery({ queryKey, queryFn: () => api(bankEndpoints.connection, {}), gcTime: 0 });
+  return (
+    <Screen title={t('payment.bank.title')}>
+      <QueryView query={query}>{(connection) => <Connection {...connection} />}</QueryView>
+    </Screen>
+  );
+}
+
+const useStyles = makeStyles(({ space }) => ({
+  card: { flexDirection: 'row', alignItems: 'center', gap: space.xs, paddingVertical: space.sm },
+  value: { flex: 1, minWidth: 0 },
+}));

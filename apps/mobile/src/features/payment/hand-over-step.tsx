@@ -1,0 +1,42 @@
+import { useMutation } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/button';
+import { Notice } from '@/components/notice';
+import { toast } from '@/components/toast';
+import { errorText } from '@/lib/api';
+import { useFormat } from '@/lib/use-format';
+import { PaymentPage } from './payment-page';
+import type { StepProps } from './step';
+import type { Pricing } from './use-bill';
+
+/** Nothing is owed: the stay is free, or a credit covers it. */
+export function HandOverStep({ vehicle, settle, pricing }: StepProps & { pricing: Pricing }) {
+  const { t } = useTranslation();
+  const { money } = useFormat();
+  const surplusMinor = pricing.bill.paidMinor - pricing.bill.totalMinor;
+  const handOver = useMutation({
+    mutationFn: () => settle({ action: 'hand_over', startedAt: pricing.pricedAt }),
+    onError: (error) => toast(errorText(error), 'error'),
+  });
+
+  return (
+    <PaymentPage
+      vehicle={vehicle}
+      pricing={pricing}
+      footer={
+        <Button
+          label={t('payment.handOver')}
+          icon="key-outline"
+          busy={handOver.isPending}
+          onPress={handOver.mutate}
+        />
+      }
+    >
+      {surplusMinor > 0 ? (
+        <Notice kind="warning" message={t('payment.overpaid', { amount: money(surplusMinor) })} />
+      ) : (
+        <Notice kind="success" message={t('payment.nothingOwed')} />
+      )}
+    </PaymentPage>
+  );
+}

@@ -1,0 +1,15 @@
+import { addMs, billAt, FREEZE_MS, isFrozen, latest, pricingMoment, type Vehicle } from '@keystand/shared';
+import { useNow } from '@/lib/api';
+
+const LIVE_FEE_MS = 30_000;
+
+/** A vehicle's bill: as it stood when payment started or, before that and once it has thawed, live. */
+export function useBill(vehicle: Vehicle, startedAt?: string) {
+  const lastTick = latest(useNow(LIVE_FEE_MS), vehicle.lastEventAt);
+  const now = latest(lastTick, startedAt ?? lastTick);
+  const pricedAt = pricingMoment(vehicle, startedAt, now);
+  const frozenUntil = startedAt && isFrozen(vehicle, startedAt, now) ? addMs(startedAt, FREEZE_MS) : null;
+  return { bill: billAt(vehicle, pricedAt), pricedAt, frozenUntil };
+}
+
+export type Pricing = ReturnType<typeof useBill>;

@@ -1,0 +1,118 @@
+import {
+  changeMinor,
+  type ReceiptFacts,
+  receiptHtml,
+  receiptTitle,
+  refundDueMinor,
+  type Site,
+  unfetchedPlace,
+  type VehicleDetail,
+} from '@keystand/shared';
+import { router } from 'expo-router';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '@/components/button';
+import { Card } from '@/components/card';
+import { IconCircle } from '@/components/icon-circle';
+import { Notice } from '@/components/notice';
+import { Screen } from '@/components/screen';
+import { Text } from '@/components/text';
+import { toast } from '@/components/toast';
+import { LargeAmount } from '@/features/payment/large-amount';
+import { haptics } from '@/lib/haptics';
+import { printHtml, shareHtmlAsPdf } from '@/lib/print';
+import { useIsPending } from '@/lib/queue';
+import { useProfile } from '@/lib/session';
+import { useFormat } from '@/lib/use-format';
+import { makeStyles } from '@/theme';
+import { ReceiptCard } from './receipt-card';
+
+interface ReceiptProps {
+  vehicle: VehicleDetail;
+  site: Site;
+  /** The guest is still at the desk, waiting for their change and their car. */
+  justPaid: boolean;
+}
+
+export function Receipt({ vehicle, site, justPaid }: ReceiptProps) {
+  const { t } = useTranslation();
+  const { money, language, locale } = useFormat();
+  const { organisation } = useProfile();
+  const styles = useStyles();
+  const unsent = useIsPending(vehicle.id);
+  useEffect(() => {
+    if (justPaid) haptics.light();
+  }, [justPaid]);
+
+  const facts: ReceiptFacts = { vehicle, payments: vehicle.payments, organisation, site, language, locale };
+  const change = changeMinor(vehicle, vehicle.payments);
+  const refundMinor = refundDueMinor(vehicle);
+  const place = unfetchedPlace(vehicle);
+  const print = () => printHtml(receiptHtml(facts)).catch(() => toast(t('receipt.printFailed'), 'error'));
+  const share = () =>
+    shareHtmlAsPdf(receiptHtml(facts), receiptTitle(facts)).catch(() =>
+      toast(t('receipt.shareFailed'), 'error'),
+    );
+
+  return (
+    <Screen
+      title={t('receipt.title')}
+      footer={
+        <>
+          <View style={styles.row}>
+            <Button
+              label={t('common.print')}
+              icon="print-outline"
+              variant="secondary"
+              compact={justPaid}
+              onPress={print}
+              style={styles.fill}
+            />
+            <Button
+              label={t('common.share')}
+              icon="share-outline"
+              variant="secondary"
+              compact={justPaid}
+              onPress={share}
+              style={styles.fill}
+            />
+          </View>
+          {justPaid && <Button label={t('common.done')} onPress={() => router.dismissTo('/')} />}
+        </>
+      }
+    >
+      {justPaid && (
+        <Card>
+          <View role="status" style={styles.row}>
+            <IconCircle name="checkmark" tone="success" size={48} />
+            <View style={styles.fill}>
+              <Text variant="title">{t('terms.state.handed_over')}</Text>
+              <Text variant="secondary" colour="muted">
+                {t('payment.token', { token: vehicle.token })}
+                {place && ` · ${t('receipt.parkedAt', { place })}`}
+              </Text>
+            </View>
+          </View>
+          {!!change && (
+            <LargeAmount label={t('payment.cash.change')} amount={money(change)} colour="success" />
+          )}
+        </Card>
+      )}
+      {refundMinor > 0 && (
+        <Notice
+          kind="warning"
+          title={t('receipt.refundDue')}
+          message={t('receipt.refundHint', { amount: money(refundMinor) })}
+        />
+      )}
+      {unsent && <Notice icon="cloud-upload-outline" message={t('receipt.unsent')} />}
+      <ReceiptCard facts={facts} />
+    </Screen>
+  );
+}
+
+const useStyles = makeStyles(({ space }) => ({
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  fill: { flex: 1 },
+}));
