@@ -7,19 +7,14 @@ import {
   type Translate,
   type Vehicle,
 } from '@keystand/shared';
-import Papa from 'papaparse';
 import type { Context } from '../../shared/context';
+import { BYTE_ORDER_MARK, csvLines } from '../../shared/csv';
 import { OrganisationEntity } from '../organisations/organisations.entity';
 import { PaymentEntity } from '../payments/payments.entity';
 import type { SiteRow } from '../sites/sites.entity';
 import { listHistory } from './history.service';
 
 const BATCH_SIZE = 1000;
-const BYTE_ORDER_MARK = '\ufeff';
-
-// A leading apostrophe keeps a spreadsheet from running a cell that begins with =, +, - or @.
-const csvLines = (rows: unknown[][]) =>
-  rows.map((row) => `${Papa.unparse([row], { escapeFormulae: true })}\r\n`).join('');
 
 interface Takings {
   vehicleId: string;

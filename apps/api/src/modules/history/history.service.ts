@@ -1,8 +1,8 @@
-import { type HistoryFilter, id, instant, Refusal, searchKey, type Vehicle } from '@keystand/shared';
-import { z } from 'zod';
+import { type HistoryFilter, searchKey, type Vehicle } from '@keystand/shared';
 import { selectList } from '../../database/sql';
 import { type Requester, requireSite } from '../../shared/access';
 import type { Context } from '../../shared/context';
+import { readCursor, toPage } from '../../shared/paging';
 import { SiteEntity, type SiteRow } from '../sites/sites.entity';
 import { VehicleEntity } from '../vehicles/vehicles.entity';
 
@@ -10,16 +10,6 @@ const PAGE_SIZE = 50;
 
 /** A trigram index cannot find fewer than three characters in the middle of a text. */
 const MIN_SUBSTRING = 3;
-
-const cursorParts = z.tuple([instant, id]);
-export const cursorAfter = (vehicle: Vehicle) =>
-  Buffer.from(`${vehicle.handedOverAt} ${vehicle.id}`).toString('base64url');
-
-function readCursor(cursor: string) {
-  const { data } = cursorParts.safeParse(Buffer.from(cursor, 'base64url').toString().split(' '));
-  if (!data) throw new Refusal('invalid');
-  return { cursorAt: data[0], cursorId: data[1] };
-}
 
 export async function findHistorySite({ db }: Context, user: Requester, siteId: string) {
   requireSite(user, siteId);
@@ -61,8 +51,5 @@ export async function listHistory(
     });
   if (cursor) query.andWhere('("handedOverAt", id) < (:cursorAt, :cursorId)', readCursor(cursor));
 
-  const rows = await query.getRawMany<Vehicle>();
-  const items = rows.slice(0, pageSize);
-  const last = items.at(-1);
-  return { items, nextCursor: last && rows.length > pageSize ? cursorAfter(last) : null };
+  return toPage(await query.getRawMany<Vehicle>(), pageSize, ({ handedOverAt }) => handedOverAt);
 }
