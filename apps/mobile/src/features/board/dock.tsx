@@ -10,6 +10,7 @@ import { Sheet } from '@/components/sheet';
 import { Text } from '@/components/text';
 import { Tile, TileGrid } from '@/components/tile';
 import { Touchable } from '@/components/touchable';
+import { useReviewCount } from '@/features/review/use-review-count';
 import { joined } from '@/features/vehicle/describe';
 import { useUser } from '@/lib/session';
 import { makeStyles, useWidth } from '@/theme';
@@ -33,7 +34,7 @@ export function Dock() {
   const { bottom } = useSafeAreaInsets();
   const { wide } = useWidth();
   const { role } = useUser();
-  const toReview = 0;
+  const toReview = useReviewCount();
   const [showMore, setShowMore] = useState(false);
 
   const offered = places.filter(({ managers }) => !managers || role === 'manager');

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { confirm } from '@/components/confirm';
 import { toast } from '@/components/toast';
 import { TicketSheet } from '@/features/guest-ticket/ticket-sheet';
+import { SkipSheet } from '@/features/payment/skip-sheet';
 import { errorText } from '@/lib/api';
 import { useVehicle } from '@/lib/board';
 import { useUser } from '@/lib/session';
@@ -26,7 +27,7 @@ const sheets = {
   request_release: ReleaseSheet,
   early_return: EarlyReturnSheet,
   correct: CorrectSheet,
-  skip: undefined,
+  skip: SkipSheet,
   ticket: TicketSheet,
 } satisfies Partial<Record<Step, ComponentType<VehicleSheetProps & { open: boolean }>>>;
 
