@@ -1,10 +1,25 @@
-import { useId, useLayoutEffect, type ReactNode } from 'react';
+import { useEffect, useId, useLayoutEffect, useState, type ReactNode } from 'react';
 import { createPortal } from 'react-dom';
 import { Modal, StyleSheet, View } from 'react-native';
 import { create } from 'zustand';
 import type { LayerProps } from './layer.types';
 
 const useOpenIds = create<string[]>(() => []);
+
+/** Gives the focus back to what opened the layer, unless a field took it as the layer closed. */
+function useFocusReturn() {
+  const [opener] = useState(() => document.activeElement as HTMLElement | null);
+  // `Modal` would always give it back, to whatever holds it just after this.
+  useLayoutEffect(() => opener?.blur(), [opener]);
+  useEffect(
+    () => () => {
+      requestAnimationFrame(
+        () => document.activeElement === document.body && opener?.focus({ preventScroll: true }),
+      );
+    },
+    [opener],
+  );
+}
 
 /** Covers the app and the layers opened before it, and holds the keyboard's focus. */
 export function Layer({ label, onClose, children }: LayerProps) {
@@ -14,6 +29,7 @@ export function Layer({ label, onClose, children }: LayerProps) {
     useOpenIds.setState((ids) => [...ids, id], true);
     return () => useOpenIds.setState((ids) => ids.filter((other) => other !== id), true);
   }, [id]);
+  useFocusReturn();
 
   return (
     <Modal transparent aria-label={label} aria-hidden={covered} onRequestClose={onClose}>

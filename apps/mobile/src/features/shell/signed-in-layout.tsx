@@ -1,6 +1,7 @@
 import { hasAccess, type Access } from '@keystand/shared';
 import { Redirect, Stack } from 'expo-router';
 import type { ReactNode } from 'react';
+import { useCheckInReadiness } from '@/features/claim/use-check-in-readiness';
 import { useActiveService, useUser } from '@/lib/session';
 import { useStackOptions } from './use-stack-options';
 
@@ -18,11 +19,20 @@ const accessBySection: Record<string, Access> = {
 
 export function SignedInLayout() {
   return (
-    <Stack
-      screenOptions={useStackOptions()}
-      screenLayout={({ route, children }) => <Guard routeName={route.name}>{children}</Guard>}
-    />
+    <>
+      <Stack
+        screenOptions={useStackOptions()}
+        screenLayout={({ route, children }) => <Guard routeName={route.name}>{children}</Guard>}
+      />
+      <CheckInReadiness />
+    </>
   );
+}
+
+/** A component of its own, so that its updates do not draw the stack again. */
+function CheckInReadiness() {
+  useCheckInReadiness();
+  return null;
 }
 
 /** Wraps each screen, so one further down the stack also stops when its site or role is taken away. */
