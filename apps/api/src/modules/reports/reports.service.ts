@@ -1,5 +1,5 @@
 import { addFigures, type Report, type ReportFigures, type ReportFilter } from '@keystand/shared';
-import { In } from 'typeorm';
+import { type DataSource, type EntityManager, In } from 'typeorm';
 import { type Requester, requireSite } from '../../shared/access';
 import type { Context } from '../../shared/context';
 import { OrganisationEntity } from '../organisations/organisations.entity';
@@ -18,6 +18,14 @@ function totalsBy(key: 'siteId' | 'day', rows: SiteDay[]) {
   return totals;
 }
 
+/** Queries that see the same moment, so that a payment made meanwhile is in all of them or in none. */
+const inSnapshot = <Result>(db: DataSource, read: (manager: EntityManager) => Promise<Result>) =>
+  db.transaction('REPEATABLE READ', async (manager) => {
+    // Compiling these queries takes longer than running them.
+    await manager.query('SET LOCAL jit = off');
+    return read(manager);
+  });
+
 /** Money counts on the day that it was paid, and everything about a stay on the day of its handover. */
 export async function buildReport({ db }: Context, user: Requester, filter: ReportFilter): Promise<Report> {
   const { siteId, from, to } = filter;
@@ -25,13 +33,17 @@ export async function buildReport({ db }: Context, user: Requester, filter: Repo
   const siteIds = siteId ? [siteId] : user.orgSiteIds;
   const values = [siteIds, from, to];
 
-  const [{ currency }, sites, takings, [{ charges, ...handovers }], arrivals, drivers] = await Promise.all([
-    db.manager.findOneByOrFail(OrganisationEntity, { id: user.orgId }),
-    db.manager.find(SiteEntity, { where: { id: In(siteIds) }, order: { name: 'ASC' } }),
-    db.query<SiteDay[]>(TAKINGS, values),
-    db.query<[Handovers]>(HANDOVERS, values),
-    db.query<{ hour: number; arrivals: number }[]>(ARRIVALS, values),
-    db.query<Report['drivers']>(DRIVER_JOBS, values),
+  const { currency } = await db.manager.findOneByOrFail(OrganisationEntity, { id: user.orgId });
+  const sites = await db.manager.find(SiteEntity, { where: { id: In(siteIds) }, order: { name: 'ASC' } });
+  const [{ takings, charges, ...handovers }, { arrivals, drivers }] = await Promise.all([
+    inSnapshot(db, async (manager) => ({
+      takings: await manager.query<SiteDay[]>(TAKINGS, values),
+      ...(await manager.query<[Handovers]>(HANDOVERS, values))[0],
+    })),
+    inSnapshot(db, async (manager) => ({
+      arrivals: await manager.query<{ hour: number; arrivals: number }[]>(ARRIVALS, values),
+      drivers: await manager.query<Report['drivers']>(DRIVER_JOBS, values),
+    })),
   ]);
 
   const rows = [...takings, ...charges].sort((a, b) => a.day.localeCompare(b.day));

@@ -14,7 +14,7 @@ const asReviewItems = (flags: string) => `
     (SELECT "providerRef" FROM payments
      WHERE flag.kind = 'manual_qr' AND "vehicleId" = flag."vehicleId" AND method = 'qr' AND "paidAt" <= flag.at
      ORDER BY "paidAt" DESC LIMIT 1),
-    (SELECT to_json(shown) FROM (SELECT token, plate, skip, "employeeCode", "employeeName") shown
+    (SELECT to_json(shown) FROM (SELECT token, plate, skip, "employeeId", "employeeCode", "employeeName") shown
      WHERE vehicles.id IS NOT NULL) AS vehicle
   FROM (${flags}) flag
   JOIN sites site ON site.id = flag."siteId"

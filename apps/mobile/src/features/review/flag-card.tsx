@@ -86,6 +86,13 @@ export const FlagCard = memo(function FlagCard({ item, onClose }: FlagCardProps)
           label={t(vehicle ? 'review.openVehicle' : 'review.openCashUp')}
           onPress={() => router.push(vehicle ? `/vehicle/${item.vehicleId}` : `/cash-up/${item.cashUpId}`)}
         />
+        {!closedAt && item.kind === 'unverified_employee' && vehicle?.employeeId && (
+          <Button
+            {...action}
+            label={t('review.checkEmployee')}
+            onPress={() => router.push(`/admin/employees/${vehicle.employeeId}`)}
+          />
+        )}
         {!closedAt && (
           <Button {...action} icon="checkmark" label={t('review.close')} onPress={() => onClose(item)} />
         )}

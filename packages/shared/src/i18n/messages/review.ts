@@ -25,11 +25,11 @@ export const review = defineMessages({
       skip: '{{name}} skipped {{amount}}, approved by {{approver}}.',
       refund_due: 'The customer paid {{amount}} more than the stay cost. Refund it, and note how.',
       manual_qr: '{{name}} confirmed {{amount}} without the bank’s notice. Check it against the statement.',
-      wrong_amount: 'The bank reported {{amount}} for a QR code of {{expected}}.',
+      wrong_amount: 'The bank reported {{amount}} where {{expected}} was expected.',
       offline_cash_differs: '{{name}} took {{amount}} while offline, but the fee was {{expected}}.',
       price_changed:
         '{{name}} changed the customer type, which took the price from {{expected}} to {{amount}}.',
-      unverified_employee: '{{name}} typed in an employee who was not in the directory. Check them in Admin.',
+      unverified_employee: '{{name}} typed in an employee who was not in the directory.',
       photo_missing:
         '{{name}} claimed this vehicle, but its photo has not arrived. It may still be on their phone.',
       drawer_difference: 'The drawer of {{name}} held {{amount}}, and {{expected}} was expected.',
@@ -42,6 +42,7 @@ export const review = defineMessages({
     vehicle: 'Token {{token}} · {{plate}}',
     openVehicle: 'Open vehicle',
     openCashUp: 'Open cash-up',
+    checkEmployee: 'Check employee',
     close: 'Close item',
     note: 'Note',
     noteHint: 'What you found or did. It is kept with your name and the time.',
@@ -80,11 +81,10 @@ export const review = defineMessages({
       skip: '{{name}} omitió {{amount}}, con la aprobación de {{approver}}.',
       refund_due: 'El cliente pagó {{amount}} de más. Reembólsalo y anota cómo.',
       manual_qr: '{{name}} confirmó {{amount}} sin el aviso del banco. Compruébalo en el extracto.',
-      wrong_amount: 'El banco notificó {{amount}} para un código QR de {{expected}}.',
+      wrong_amount: 'El banco notificó {{amount}} y se esperaban {{expected}}.',
       offline_cash_differs: '{{name}} cobró {{amount}} sin conexión, pero la tarifa era {{expected}}.',
       price_changed: '{{name}} cambió el tipo de cliente, y el precio pasó de {{expected}} a {{amount}}.',
-      unverified_employee:
-        '{{name}} escribió un empleado que no estaba en el directorio. Compruébalo en Administración.',
+      unverified_employee: '{{name}} escribió un empleado que no estaba en el directorio.',
       photo_missing:
         '{{name}} recibió este vehículo, pero su foto no ha llegado. Puede que siga en su teléfono.',
       drawer_difference: 'La caja de {{name}} tenía {{amount}} y se esperaban {{expected}}.',
@@ -98,6 +98,7 @@ export const review = defineMessages({
     vehicle: 'Ficha {{token}} · {{plate}}',
     openVehicle: 'Ver vehículo',
     openCashUp: 'Ver cierre',
+    checkEmployee: 'Ver empleado',
     close: 'Cerrar aviso',
     note: 'Nota',
     noteHint: 'Lo que encontraste o hiciste. Se guarda con tu nombre y la hora.',
