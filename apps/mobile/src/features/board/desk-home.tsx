@@ -6,7 +6,7 @@ import { Keyboard, View } from 'react-native';
 import { HomeHeader } from '@/components/home-header';
 import { Screen } from '@/components/screen';
 import { TicketOffer } from '@/features/guest-ticket/ticket-offer';
-import { makeStyles, useWidth } from '@/theme';
+import { makeStyles, useTheme, useWidth } from '@/theme';
 import { DetailPane } from './detail-pane';
 import { Dock } from './dock';
 import { LoadedBoard } from './loaded-board';
@@ -15,7 +15,8 @@ import { VehicleList } from './vehicle-list';
 export function DeskHome() {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { wide } = useWidth();
+  const { wide, width } = useWidth();
+  const listWidth = Math.min(440 * useTheme().textScale, width / 2);
   const [selectedId, setSelectedId] = useState<string>();
 
   const open = useCallback(
@@ -30,7 +31,7 @@ export function DeskHome() {
   return (
     <Screen title={t('common.home')} header={<HomeHeader />} scroll={false} width="full">
       <View style={styles.panes}>
-        <View style={wide ? styles.beside : styles.alone}>
+        <View style={wide ? { width: listWidth } : styles.alone}>
           <LoadedBoard>
             {(vehicles) => (
               <VehicleList vehicles={vehicles} selectedId={wide ? selectedId : undefined} onOpen={open} />
@@ -40,14 +41,13 @@ export function DeskHome() {
         </View>
         {wide && <DetailPane vehicleId={selectedId} />}
       </View>
-      <Dock />
+      <Dock listWidth={listWidth} />
     </Screen>
   );
 }
 
-const useStyles = makeStyles(({ space, textScale }) => ({
+const useStyles = makeStyles(({ space }) => ({
   offer: { marginHorizontal: space.md, marginVertical: space.xs },
   panes: { flex: 1, flexDirection: 'row' },
   alone: { flex: 1 },
-  beside: { width: 440 * textScale, maxWidth: '50%' },
 }));

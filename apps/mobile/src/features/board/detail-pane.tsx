@@ -38,9 +38,9 @@ function PaneFrame({ footer, children }: FrameProps) {
   );
 }
 
-const useStyles = makeStyles(({ colours, space }) => ({
+const useStyles = makeStyles(({ colours, size, space }) => ({
   pane: { flex: 1, borderLeftWidth: 1, borderColor: colours.divider },
-  column: { width: '100%', maxWidth: 720, alignSelf: 'center', paddingHorizontal: space.xl },
+  column: { width: '100%', maxWidth: size.wide, alignSelf: 'center', paddingHorizontal: space.md },
   body: { flexGrow: 1, gap: space.md, paddingVertical: space.sm },
   footer: { paddingVertical: space.sm, borderTopWidth: 1, borderColor: colours.divider },
 }));

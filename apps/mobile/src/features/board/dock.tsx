@@ -13,7 +13,7 @@ import { Touchable } from '@/components/touchable';
 import { useReviewCount } from '@/features/review/use-review-count';
 import { joined } from '@/features/vehicle/describe';
 import { useUser } from '@/lib/session';
-import { makeStyles, useWidth } from '@/theme';
+import { makeStyles, useTheme, useWidth } from '@/theme';
 
 const places = [
   { name: 'history', href: '/history', icon: 'time-outline', tone: 'accent', managers: false },
@@ -28,11 +28,12 @@ const places = [
 const DOCKED_ON_A_PHONE = 2;
 
 /** New claim under the thumb, beside the other places. Those that do not fit are behind "More". */
-export function Dock() {
+export function Dock({ listWidth }: { listWidth: number }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
-  const { wide } = useWidth();
+  const { medium, wide } = useWidth();
+  const { textScale } = useTheme();
   const { role } = useUser();
   const toReview = useReviewCount();
   const [showMore, setShowMore] = useState(false);
@@ -49,26 +50,30 @@ export function Dock() {
   return (
     // The dock's colour runs under the home bar, which the screen has left clear.
     <View role="navigation" style={[styles.dock, { paddingBottom: bottom, marginBottom: -bottom }]}>
-      <View style={styles.row}>
-        {docked.map(({ name, href, icon }) => (
-          <DockButton
-            key={name}
-            icon={icon}
-            label={t(`board.place.${name}`)}
-            count={name === 'review' ? toReview : 0}
-            onPress={() => go(href)}
-          />
-        ))}
-        {more.length > 0 && (
-          <DockButton
-            icon="grid-outline"
-            label={t('board.more')}
-            count={toReview}
-            onPress={() => setShowMore(true)}
-          />
-        )}
-        <View style={styles.end}>
+      <View style={[styles.row, wide && styles.underList]}>
+        <View style={[styles.places, wide && styles.rest]}>
+          {' '}
+          {docked.map(({ name, href, icon }) => (
+            <DockButton
+              key={name}
+              icon={icon}
+              label={t(`board.place.${name}`)}
+              count={name === 'review' ? toReview : 0}
+              onPress={() => go(href)}
+            />
+          ))}
+          {more.length > 0 && (
+            <DockButton
+              icon="grid-outline"
+              label={t('board.more')}
+              count={toReview}
+              onPress={() => setShowMore(true)}
+            />
+          )}
+        </View>
+        <View style={wide ? [styles.padded, { width: listWidth }] : [styles.rest, styles.end]}>
           <Button
+            compact={textScale > 1 && !medium}
             icon="add"
             label={t('board.newClaim')}
             onPress={() => router.navigate('/claim')}
@@ -126,7 +131,11 @@ function DockButton({ icon, label, count, onPress }: DockButtonProps) {
 
 const useStyles = makeStyles(({ colours, size, space }) => ({
   dock: { borderTopWidth: 1, borderColor: colours.divider, backgroundColor: colours.card },
-  row: { flexDirection: 'row', alignItems: 'center', padding: space.xs, paddingRight: space.md },
+  row: { flexDirection: 'row', alignItems: 'center', paddingVertical: space.xs },
+  underList: { flexDirection: 'row-reverse' },
+  places: { flexDirection: 'row', justifyContent: 'space-evenly', paddingHorizontal: space.xs },
+  rest: { flex: 1 },
+  padded: { paddingHorizontal: space.md },
   place: {
     minWidth: size.control,
     minHeight: size.control,
@@ -135,8 +144,8 @@ const useStyles = makeStyles(({ colours, size, space }) => ({
     gap: 2,
     paddingHorizontal: 6,
   },
-  roomy: { minWidth: 84 },
+  roomy: { flexBasis: 96, flexShrink: 1, paddingHorizontal: 0 },
   count: { position: 'absolute', top: -8, left: 14 },
-  end: { flex: 1, alignItems: 'flex-end', marginLeft: space.xxs },
-  claim: { width: '100%', maxWidth: 280, paddingHorizontal: space.xs, gap: space.xxs },
+  end: { paddingRight: space.md },
+  claim: { minHeight: size.control, paddingHorizontal: space.xs, gap: space.xxs },
 }));

@@ -1,4 +1,5 @@
 import { openStates, type OpenState } from '@keystand/shared';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { Icon } from '@/components/icon';
@@ -21,8 +22,18 @@ export function StageTabs({ stages, value, onChange }: StageTabsProps) {
   const { tints } = useTheme();
   const styles = useStyles();
   const now = useNow(TICK_MS);
+
+  // Large text makes the tabs wider than a phone.
+  const scroller = useRef<ScrollView>(null);
+  function reveal(state: OpenState) {
+    if (state === 'release_requested') scroller.current?.scrollToEnd({ animated: false });
+    if (state === 'claimed') scroller.current?.scrollTo({ x: 0, animated: false });
+  }
+
   return (
     <ScrollView
+      ref={scroller}
+      onContentSizeChange={() => reveal(value)}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
@@ -46,7 +57,10 @@ export function StageTabs({ stages, value, onChange }: StageTabsProps) {
                 [label, count, overdue > 0 && t('board.overdueCount', { count: overdue })],
                 ', ',
               )}
-              onPress={() => onChange(state)}
+              onPress={() => {
+                reveal(state);
+                onChange(state);
+              }}
               style={[styles.tab, selected && { backgroundColor: tint.background, borderColor: tint.solid }]}
             >
               <View style={styles.count}>

@@ -82,7 +82,7 @@ export const VehicleCard = memo(function VehicleCard({ vehicle, onPress, selecte
         <VehiclePhoto url={vehicle.photoUrls[0]} size="thumb" style={styles.photo} />
         <View style={styles.words}>
           <View style={styles.line}>
-            <Text variant="title">{token}</Text>
+            <Text variant={token.length > 5 ? 'heading' : 'title'}>{token}</Text>
             <StagePill state={state} />
           </View>
           <Text variant="caption" colour="muted" numberOfLines={1}>

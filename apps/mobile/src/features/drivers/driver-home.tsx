@@ -9,6 +9,7 @@ import { CountBadge } from '@/components/count-badge';
 import { EmptyState } from '@/components/empty-state';
 import { HomeHeader } from '@/components/home-header';
 import { Notice } from '@/components/notice';
+import { Pill } from '@/components/pill';
 import { Screen } from '@/components/screen';
 import { Text } from '@/components/text';
 import { LoadedBoard } from '@/features/board/loaded-board';
@@ -59,6 +60,7 @@ function JobList({ vehicles }: { vehicles: Vehicle[] }) {
     [me.id, vehicles],
   );
   const { isNew, markSeen } = useNewJobs(jobs);
+  const newJobs = jobs.filter(isNew).length;
   const rows = [
     ...rowsOf('myJobs', jobs),
     ...rowsOf('unassigned', vehicles.filter(isUnassignedJob).sort(byUrgency)),
@@ -78,6 +80,9 @@ function JobList({ vehicles }: { vehicles: Vehicle[] }) {
               {t(`drivers.${row.group}`)}
             </Text>
             <CountBadge count={row.count} />
+            {row.group === 'myJobs' && newJobs > 0 && (
+              <Pill tone="accent" icon="sparkles-outline" label={t('drivers.newJobs', { count: newJobs })} />
+            )}
           </View>
           {row.group === 'unassigned' && !isAssignable(me) && <Notice message={t('drivers.cannotTake')} />}
           {row.count === 0 && (

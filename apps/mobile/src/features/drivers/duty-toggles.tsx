@@ -51,5 +51,6 @@ export function DutyToggles({ driver, openJobs }: { driver: Driver; openJobs: nu
 
 const useStyles = makeStyles(({ space, textScale }) => ({
   toggles: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md },
-  toggle: { flexGrow: 1, flexBasis: 138 * textScale, gap: space.xxs },
+  // Side by side, a switch after its label would read as the next label's.
+  toggle: { flexDirection: 'row-reverse', flexGrow: 1, flexBasis: 138 * textScale, gap: space.xs },
 }));

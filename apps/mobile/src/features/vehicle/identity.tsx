@@ -16,7 +16,7 @@ export function Identity({ vehicle, children }: { vehicle: Vehicle; children: Re
       <VehiclePhoto url={vehicle.photoUrls[0]} size="thumb" style={styles.photo} />
       <View style={styles.words}>
         <View style={styles.heading}>
-          <Text variant="hero">{vehicle.token}</Text>
+          <Text variant={vehicle.token.length > 5 ? 'heading' : 'hero'}>{vehicle.token}</Text>
           {children}
         </View>
         <Text variant="strong">{vehicle.plate}</Text>

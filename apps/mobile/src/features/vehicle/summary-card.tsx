@@ -1,15 +1,15 @@
-import { isActiveJob, vehicleStates, type Bill, type VehicleDetail } from '@keystand/shared';
+import { vehicleStates, type Bill, type VehicleDetail } from '@keystand/shared';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '@/components/card';
 import { Pill } from '@/components/pill';
 import { StagePill } from '@/components/stage-pill';
+import { ValueRow } from '@/components/value-row';
 import { useFormat } from '@/lib/use-format';
 import { makeStyles, stageTones, useTheme } from '@/theme';
 import { placeText } from './describe';
 import { Facts } from './facts';
 import { Identity } from './identity';
-import { useDriverName } from './use-driver-name';
 import { useMarks } from './use-marks';
 
 interface SummaryCardProps {
@@ -25,7 +25,7 @@ export function SummaryCard({ vehicle, bill, now }: SummaryCardProps) {
   const styles = useStyles();
   const reached = { backgroundColor: useTheme().tints[stageTones[vehicle.state]].solid };
   const marks = useMarks(vehicle, now);
-  const driver = useDriverName(vehicle.driverId);
+  const driver = vehicle.people[vehicle.driverId ?? ''];
   const stage = vehicleStates.indexOf(vehicle.state);
   return (
     <Card role="region" aria-label={t('vehicle.token', { token: vehicle.token })}>
@@ -49,9 +49,9 @@ export function SummaryCard({ vehicle, bill, now }: SummaryCardProps) {
           { label: t('vehicle.place'), value: placeText(vehicle) },
           { label: t('vehicle.field.keyHook'), value: vehicle.keyHook },
           { label: t('terms.charge.owed'), value: vehicle.state !== 'handed_over' && money(bill.owedMinor) },
-          { label: t('vehicle.driver'), value: isActiveJob(vehicle) && driver },
         ]}
       />
+      {!!driver && <ValueRow label={t('vehicle.driver')} value={driver} />}
     </Card>
   );
 }

@@ -1,4 +1,4 @@
-import type { VehicleDetail } from '@keystand/shared';
+import { formatMoment, type VehicleDetail } from '@keystand/shared';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/button';
@@ -24,7 +24,7 @@ interface TimelineProps {
 
 export function Timeline({ vehicle, complete, ...load }: TimelineProps) {
   const { t } = useTranslation();
-  const { money, dateTime } = useFormat(useSiteOf(vehicle)?.timezone);
+  const { money, timeZone, locale } = useFormat(useSiteOf(vehicle)?.timezone);
   const { tints } = useTheme();
   const styles = useStyles();
   const { events } = vehicle;
@@ -42,7 +42,10 @@ export function Timeline({ vehicle, complete, ...load }: TimelineProps) {
               <View style={styles.words}>
                 <Text variant="label">{eventText(event, vehicle, t, money)}</Text>
                 <Text variant="caption" colour="muted">
-                  {joined([eventAuthor(event, vehicle, t), dateTime(event.at)])}
+                  {joined([
+                    eventAuthor(event, vehicle, t),
+                    formatMoment(event.at, timeZone, locale, 'dayAndTime'),
+                  ])}
                 </Text>
               </View>
             </View>

@@ -10,6 +10,7 @@ import { Loading } from '@/components/loading';
 import { Notice } from '@/components/notice';
 import { useOwnDuty } from '@/features/drivers/use-own-duty';
 import { EvidenceSection } from '@/features/evidence/evidence-section';
+import { useBill } from '@/features/payment/use-bill';
 import { hasCode } from '@/lib/api';
 import { useVehicleDetail } from '@/lib/board';
 import { useActiveSite, useUser } from '@/lib/session';
@@ -20,7 +21,6 @@ import { StepButton } from './step-button';
 import { stepsFor } from './steps';
 import { SummaryCard } from './summary-card';
 import { Timeline } from './timeline';
-import { useLiveBill } from './use-live-bill';
 import { useSteps } from './use-steps';
 
 export interface FrameProps {
@@ -65,7 +65,7 @@ function LoadedDetail({ vehicle, load, Frame }: LoadedDetailProps) {
   const user = useUser();
   const duty = useOwnDuty();
   const { start, sheet } = useSteps();
-  const { bill, pricedAt } = useLiveBill(vehicle);
+  const { bill, pricedAt } = useBill(vehicle);
   // The drivers and zones at hand are the active site's, so another site's open vehicle is only shown.
   const elsewhere = useActiveSite()?.id !== vehicle.siteId && vehicle.state !== 'handed_over';
   const [main, ...others] = elsewhere ? [] : stepsFor(user, vehicle, bill.owedMinor > 0);
@@ -80,33 +80,41 @@ function LoadedDetail({ vehicle, load, Frame }: LoadedDetailProps) {
   return (
     <>
       <Frame footer={footer}>
-        <SummaryCard vehicle={vehicle} bill={bill} now={pricedAt} />
-        {elsewhere && <Notice message={t('vehicle.elsewhere')} />}
-        {others.length > 0 && (
-          <View style={styles.steps}>
-            {others.map((step) => (
-              <StepButton
-                key={step}
-                compact
-                variant="secondary"
-                step={step}
-                onPress={() => start(step, vehicle)}
-                style={styles.step}
-              />
-            ))}
+        <View style={styles.columns}>
+          <View style={styles.column}>
+            <SummaryCard vehicle={vehicle} bill={bill} now={pricedAt} />
+            {elsewhere && <Notice message={t('vehicle.elsewhere')} />}
+            {others.length > 0 && (
+              <View style={styles.steps}>
+                {others.map((step) => (
+                  <StepButton
+                    key={step}
+                    compact
+                    variant="secondary"
+                    step={step}
+                    onPress={() => start(step, vehicle)}
+                    style={styles.step}
+                  />
+                ))}
+              </View>
+            )}
+            <FeeSection vehicle={vehicle} bill={bill} />
           </View>
-        )}
-        <FeeSection vehicle={vehicle} bill={bill} />
-        <DetailsSection vehicle={vehicle} />
-        <EvidenceSection vehicle={vehicle} />
-        <Timeline vehicle={vehicle} {...load} />
+          <View style={styles.column}>
+            <DetailsSection vehicle={vehicle} />
+            <EvidenceSection vehicle={vehicle} />
+            <Timeline vehicle={vehicle} {...load} />
+          </View>
+        </View>{' '}
       </Frame>
       {sheet}
     </>
   );
 }
 
-const useStyles = makeStyles(({ space }) => ({
+const useStyles = makeStyles(({ space, textScale }) => ({
+  columns: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
+  column: { flexGrow: 1, flexShrink: 1, flexBasis: 360 * textScale, gap: space.md },
   steps: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs },
   step: { flexGrow: 1, flexBasis: '45%', minHeight: 48, paddingHorizontal: space.xs },
 }));

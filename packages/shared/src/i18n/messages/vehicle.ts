@@ -117,7 +117,7 @@ export const vehicle = defineMessages({
     correct: { save: 'Save details', priceFlag: 'This changes the rate, so a manager will review it.' },
   },
   es: {
-    title: 'Detalle del vehículo',
+    title: 'Vehículo',
     token: 'Ficha {{token}}',
     gone: 'Este vehículo no está disponible',
     goneHint: 'Ya salió, es de otra sede o lo tiene otro conductor.',

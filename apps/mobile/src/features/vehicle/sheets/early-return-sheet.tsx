@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/button';
 import { Choices } from '@/components/choices';
 import { Notice } from '@/components/notice';
+import { useBill } from '@/features/payment/use-bill';
 import { useFormat } from '@/lib/use-format';
-import { useLiveBill } from '../use-live-bill';
 import { CommandSheet } from './command-sheet';
 import { useSheetCommand, type VehicleSheetProps } from './use-sheet-command';
 
@@ -17,7 +17,7 @@ export function EarlyReturnSheet(props: VehicleSheetProps) {
   const { money } = useFormat();
   const command = useSheetCommand(props, 'early_return');
   const [reason, setReason] = useState<EarlyReturnReason>('guest_returned');
-  const { owedMinor } = useLiveBill(vehicle).bill;
+  const { owedMinor } = useBill(vehicle).bill;
 
   async function returnEarly() {
     const released = await command.send(vehicle, { action: 'early_return', reason });
