@@ -1,0 +1,27 @@
+import { faker } from '@faker-js/faker/locale/en_IN';
+import { OrganisationEntity } from '../../apps/api/src/modules/organisations/organisations.entity';
+import type { Context } from '../../apps/api/src/shared/context';
+import { storeCarPictures } from './car-pictures';
+import { closeDemoBooks } from './cash-ups';
+import { createDemoOrganisation, DEMO_ORGANISATION_ID } from './organisation';
+import { storeStays } from './store-stays';
+import { finishedStays, openStays } from './traffic';
+
+/** Adds the demo organisation unless it is there: two sites, cars in every stage and a month of history. */
+export async function seedDemo({ db, photos, clock }: Context) {
+  await storeCarPictures(photos);
+  if (await db.manager.existsBy(OrganisationEntity, { id: DEMO_ORGANISATION_ID })) return;
+
+  const now = clock.now();
+  faker.seed(7);
+  await db.transaction(async (transaction) => {
+    for (const stand of await createDemoOrganisation(transaction, faker, now)) {
+      await storeStays(transaction, [
+        ...finishedStays(faker, stand, now, 31, 35),
+        ...openStays(faker, stand, now, 14),
+      ]);
+    }
+    await closeDemoBooks(transaction, faker, now);
+  });
+  await db.query('ANALYZE');
+}

@@ -1,0 +1,55 @@
+import { openStates } from '@keystand/shared';
+import { DEMO_PIN, demoLogins } from '../../dev/demo/organisation';
+import { seedDemo } from '../../dev/demo/seed';
+import { listen } from '../../dev/listen';
+import { prepareDevDatabase } from '../../dev/server/dev-database';
+import { clientFor, dataOf } from '../support/client';
+import { serverForFile } from '../support/jest-server';
+import { createStand } from '../support/stand';
+
+describe('on an empty database', () => {
+  const server = serverForFile();
+
+  test('the demo is seeded once, and its supervisor can sign in and work', async () => {
+    for (let start = 0; start < 2; start++) {
+      await prepareDevDatabase(server.databaseUrl);
+      await seedDemo(server.context);
+    }
+    const email = demoLogins.supervisor;
+    const [{ code }] = await Promise.all([
+      server.mailbox.next(email),
+      clientFor(server.url).post('/auth/code', { email }),
+    ]);
+    const { accessToken } = await dataOf(clientFor(server.url).post('/auth/verify', { email, code }));
+    const desk = clientFor(server.url, () => accessToken);
+
+    const sites = await dataOf(desk.get('/sites'));
+    expect(sites).toHaveLength(2);
+    const board = await dataOf(desk.get('/vehicles', { siteId: sites[0].id }));
+    expect(new Set(board.map(({ state }) => state))).toEqual(new Set(openStates));
+    expect(board.filter(({ lastEventAt }) => lastEventAt > server.clock.now())).toEqual([]);
+    expect((await desk.get(board[0].photoUrls[0])).type).toBe('image/jpeg');
+    expect((await dataOf(desk.get('/vehicles/history', { siteId: sites[0].id }))).items).toHaveLength(50);
+
+    const { id, version } = board.find(({ state }) => state === 'release_requested');
+    const skip = { reason: 'Service failure', pin: DEMO_PIN, expectedVersion: version };
+    expect((await dataOf(desk.post(`/vehicles/${id}/skip`, skip))).state).toBe('handed_over');
+  });
+});
+
+describe('on a database in real use', () => {
+  const server = serverForFile();
+
+  test('the dev entry refuses to start', async () => {
+    await createStand(server);
+    await expect(prepareDevDatabase(server.databaseUrl)).rejects.toThrow("holds data that is not the demo's");
+  });
+});
+
+test('an unreachable PostgreSQL gets one clear line', async () => {
+  const { url, close } = await listen();
+  await close();
+  await expect(prepareDevDatabase(`${url.replace('http', 'postgres')}/keystand`)).rejects.toThrow(
+    /^Cannot reach PostgreSQL at 127\.0\.0\.1:\d+ .* set DATABASE_URL\.$/,
+  );
+});
