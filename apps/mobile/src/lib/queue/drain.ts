@@ -65,6 +65,14 @@ export function createDrain(
     }
   }
 
+  const flights = () => [...inFlight.steps.values(), ...inFlight.photos.values()];
+
+  function endRests() {
+    rests.forEach((timer) => clearTimeout(timer));
+    rests.clear();
+    pump();
+  }
+
   journal.store.subscribe(pump);
 
   return {
@@ -73,12 +81,11 @@ export function createDrain(
 
     /** Sends at once all that was waiting for a retry, and resolves when nothing is in flight. */
     async now() {
-      rests.forEach((timer) => clearTimeout(timer));
-      rests.clear();
-      pump();
-      while (inFlight.steps.size + inFlight.photos.size > 0) {
-        await Promise.all([...inFlight.steps.values(), ...inFlight.photos.values()]);
-      }
+      // These may have gone out while there was no signal, so their failure is no reason to rest.
+      const earlier = flights();
+      endRests();
+      if (earlier.length > 0) await Promise.all(earlier).then(endRests);
+      while (flights().length > 0) await Promise.all(flights());
     },
   };
 }
