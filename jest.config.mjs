@@ -10,5 +10,7 @@ export default {
       transformIgnorePatterns: ['/node_modules/(?!@noble/|sepa-payment-qr-code/)'],
       moduleNameMapper: { '^@/(.*)$': '<rootDir>/apps/mobile/src/$1' },
     },
+    '<rootDir>/tests/native/jest.ios.config.js',
+    '<rootDir>/tests/native/jest.android.config.js',
   ],
 };

@@ -1,0 +1,92 @@
+/** @jest-environment <rootDir>/tests/native/support/server-environment.js */
+import { screen, waitFor } from '@testing-library/react-native';
+import { aimCameraAt } from './support/camera';
+import { createStand, expectText, makePhoto, openAppAs, press, type } from './support/app';
+
+let stand;
+beforeEach(async () => {
+  stand = await createStand();
+});
+
+const expectOnServer = (vehicle, fields) =>
+  waitFor(async () => expect(await stand.read(vehicle)).toMatchObject(fields));
+
+test('Home counts each stage and searches the site', async () => {
+  await stand.vehicleIn('claimed', { token: '12' });
+  await stand.vehicleIn('parked', { token: '13', plate: 'TÜ-AB 12' });
+  await openAppAs(stand.supervisor);
+
+  expect(await screen.findByRole('tab', { name: 'Claimed, 1' })).toBeOnTheScreen();
+  await type('Search vehicles', 'tüab12');
+  expect(await screen.findByLabelText(/^Token 13,/)).toBeOnTheScreen();
+  expect(screen.queryByLabelText(/^Token 12,/)).toBeNull();
+});
+
+test('Vehicle detail assigns a driver from its sheet', async () => {
+  const vehicle = await stand.vehicleIn('claimed', { token: '12' });
+  await openAppAs(stand.supervisor);
+
+  await press(/^Token 12,/);
+  await press('Assign driver');
+  await press(/Dev Patel/, 'radio');
+  await expectText('In-route');
+  await expectOnServer(vehicle, { state: 'in_route', driverId: stand.driver.id });
+});
+
+test('Driver home parks a job', async () => {
+  const vehicle = await stand.vehicleIn('in_route');
+  await openAppAs(stand.driver);
+
+  await press(/^Mark parked/);
+  await press('B', 'radio');
+  await type('Bay', '14');
+  await press(/^(Mark parked|Save bay)/);
+  await expectText('No jobs right now');
+  await expectOnServer(vehicle, { state: 'parked', location: 'B', bay: '14' });
+});
+
+test('New claim needs a photo, then saves the car and uploads it', async () => {
+  aimCameraAt(await makePhoto());
+  await openAppAs(stand.supervisor);
+
+  await press('New claim');
+  await type('Token', '12');
+  await type('Plate', 'ka 01 1234');
+  await type('Name', 'Ann Lee');
+  await press('Save');
+  await expectText('Photo required');
+
+  await press('Take photo');
+  await waitFor(() => expect(screen.queryByText('Photo required')).toBeNull());
+  await press('Save');
+  expect(await screen.findByRole('tab', { name: 'Claimed, 1' })).toBeOnTheScreen();
+  const [vehicle] = await stand.board();
+  await expectOnServer(vehicle, { token: '12', plate: 'KA 01 1234', photoUrls: [expect.any(String)] });
+});
+
+test('Payment takes cash, shows the change and hands the car over', async () => {
+  const vehicle = await stand.vehicleIn('release_requested', { token: '12', minutesAgo: 130 });
+  await openAppAs(stand.supervisor);
+
+  await press(/^Release requested/, 'tab');
+  await press(/^Token 12,/);
+  await press(/^Collect payment/);
+  await press('Cash');
+  await type('Amount received', '15');
+  await expectText('₹2.90');
+  await press('Confirm cash');
+  await expectText(/Handed over/);
+  await expectOnServer(vehicle, { state: 'handed_over', paidMinor: 1210 });
+});
+
+test('History lists a handover, and signing out leads back to Sign-in', async () => {
+  await stand.vehicleIn('handed_over', { token: '12', minutesAgo: 130 });
+  await openAppAs(stand.supervisor);
+
+  await press('History');
+  expect(await screen.findByLabelText(/^Token 12,.*₹12.10 Cash/)).toBeOnTheScreen();
+  await press('Back');
+  await press('Settings');
+  await press('Sign out');
+  expect(await screen.findByLabelText('E-mail')).toBeOnTheScreen();
+});

@@ -1,0 +1,35 @@
+import { File, Paths } from 'expo-file-system';
+import { printAsync, printToFileAsync } from 'expo-print';
+import { shareAsync } from 'expo-sharing';
+import { printHtml, shareHtmlAsPdf, shareTextFile } from '@/lib/print';
+
+jest.mock('expo-print', () => ({ printAsync: jest.fn(), printToFileAsync: jest.fn() }));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+
+const lastShared = () => new File(shareAsync.mock.lastCall[0]);
+
+test('a file is shared under a name that a path can hold, and replaces the one before it', async () => {
+  await shareTextFile('History ../Torre Ñ.csv', 'old', 'text/csv');
+  await shareTextFile('History ../Torre Ñ.csv', 'token,plate', 'text/csv');
+
+  expect(decodeURI(lastShared().uri)).toBe(`${Paths.cache.uri}History-..-Torre-Ñ.csv`);
+  expect(await lastShared().text()).toBe('token,plate');
+});
+
+test('a PDF is shared under the name asked for, not the printer’s random one', async () => {
+  const printed = new File(Paths.cache, '8f1c.pdf');
+  printed.write('%PDF');
+  printToFileAsync.mockResolvedValue({ uri: printed.uri });
+
+  await shareHtmlAsPdf('<p>Paid</p>', 'Receipt 12');
+  expect(lastShared().name).toBe('Receipt-12.pdf');
+  expect(await lastShared().text()).toBe('%PDF');
+});
+
+test('closing the print dialog is no failure, but a failed job is', async () => {
+  printAsync.mockRejectedValueOnce({ code: 'ERR_PRINT_INCOMPLETE' });
+  await expect(printHtml('<p>Paid</p>')).resolves.toBeUndefined();
+
+  printAsync.mockRejectedValueOnce({ code: 'ERR_PRINTING_JOB_FAILED' });
+  await expect(printHtml('<p>Paid</p>')).rejects.toEqual({ code: 'ERR_PRINTING_JOB_FAILED' });
+});

@@ -1,0 +1,28 @@
+import { File } from 'expo-file-system';
+
+const mockPhoto = { uri: 'file:///mock/cache/camera.jpg', width: 4000, height: 3000 };
+const mockGranted = { granted: true, status: 'granted' };
+const mockPermissions = [mockGranted, async () => mockGranted, async () => mockGranted];
+
+jest.mock('expo-camera', () => ({
+  ...jest.requireActual('expo-camera'),
+  useCameraPermissions: () => mockPermissions,
+}));
+
+jest.mock('expo-image-picker', () => ({
+  ...jest.requireActual('expo-image-picker'),
+  launchCameraAsync: async () => ({ canceled: false, assets: [mockPhoto] }),
+}));
+
+jest.mock('expo-image-manipulator', () => {
+  const image = {
+    resize() {},
+    release() {},
+    renderAsync: async () => image,
+    saveAsync: async () => mockPhoto,
+  };
+  return { ImageManipulator: { manipulate: () => image }, SaveFormat: { JPEG: 'jpeg' } };
+});
+
+/** Sets what the system camera hands back next. */
+export const aimCameraAt = (jpeg) => new File(mockPhoto.uri).write(new Uint8Array(jpeg));
