@@ -3,6 +3,7 @@ import { compare } from 'bcryptjs';
 import { dataOf, refusalOf } from '../support/client';
 import { serverForFile } from '../support/jest-server';
 import { createStand } from '../support/stand';
+import { everythingStored } from '../support/stored';
 import { openStream } from '../support/stream';
 
 const server = serverForFile();
@@ -91,9 +92,7 @@ describe('deleting an account', () => {
     const vehicle = await stand.vehicleIn('handed_over', { minutesAgo: 130 });
     await dataOf(supervisor.delete('/users/me'));
 
-    const [{ everything }] = await server.db.query(
-      `SELECT schema_to_xml('public', false, false, '') AS everything`,
-    );
+    const everything = await everythingStored(server);
     expect(everything).toContain(manager.email);
     for (const trace of ['Zebedee', '5550104477', supervisor.email])
       expect(everything.includes(trace)).toBe(false);

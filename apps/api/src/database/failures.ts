@@ -15,6 +15,8 @@ export function isConnectionLoss(error: unknown) {
   const { code = '', message = '' } = error as DriverError;
   return (
     /^(08|25006|53|57P|ECONN|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN|E\w+UNREACH)/.test(code) ||
-    /Connection terminated|timeout exceeded|not queryable|already released/.test(message)
+    /Connection terminated|timeout exceeded|not queryable|already released|not currently accepting connections/.test(
+      message,
+    )
   );
 }

@@ -2,7 +2,15 @@ import { type Endpoint, Refusal } from '@keystand/shared';
 import express, { type Request, type RequestHandler, type Response } from 'express';
 import multer from 'multer';
 
-const json = express.json({ limit: '1mb' });
+const MAX_LIST_ITEMS = 2000;
+
+// Read whatever the stated type: a body that was passed over would look like a change of nothing, and succeed.
+const json = express.json({ limit: '1mb', type: () => true });
+
+/** A schema checks every item of a list before its length, which for a huge one takes seconds. */
+const hasHugeList = (body: unknown) =>
+  !Buffer.isBuffer(body) &&
+  Object.values(body ?? {}).some((field) => Array.isArray(field) && field.length > MAX_LIST_ITEMS);
 
 export function bodyParserFor({ upload, body }: Endpoint): RequestHandler | undefined {
   if (!upload) return body && json;
@@ -14,7 +22,7 @@ export function bodyParserFor({ upload, body }: Endpoint): RequestHandler | unde
 export const readBody = (parser: RequestHandler, req: Request, res: Response) =>
   new Promise<void>((resolve, reject) => {
     parser(req, res, (error?: unknown) => {
-      if (!error) return resolve();
+      if (!error) return hasHugeList(req.body) ? reject(new Refusal('too_large')) : resolve();
       const { status, code } = error as { status?: number; code?: string };
       reject(new Refusal(status === 413 || code === 'LIMIT_FILE_SIZE' ? 'too_large' : 'unreadable'));
     });

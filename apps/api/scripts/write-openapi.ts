@@ -1,0 +1,4 @@
+import { writeFileSync } from 'node:fs';
+import { describeApi } from './openapi';
+
+writeFileSync('docs/openapi.yaml', describeApi());

@@ -1,0 +1,6539 @@
+openapi: 3.1.0
+info:
+  title: Keystand API
+  version: 0.1.0
+  description: Made by `npm run openapi`; docs/api.md introduces it.
+security:
+  - accessToken: []
+components:
+  securitySchemes:
+    accessToken:
+      type: http
+      scheme: bearer
+  schemas:
+    Vehicle:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        siteId:
+          type: string
+          format: uuid
+        serviceId:
+          type: string
+          format: uuid
+        version:
+          type: integer
+        token:
+          type: string
+        plate:
+          type: string
+        make:
+          type: string
+        colour:
+          type: string
+        keyHook:
+          type:
+            - string
+            - 'null'
+        conditionNote:
+          type:
+            - string
+            - 'null'
+        customerType:
+          type: string
+          enum:
+            - visitor
+            - employee
+        visitorName:
+          type:
+            - string
+            - 'null'
+        visitorPhone:
+          type:
+            - string
+            - 'null'
+          description: Null for drivers
+        employeeId:
+          type:
+            - string
+            - 'null'
+          format: uuid
+        employeeCode:
+          type:
+            - string
+            - 'null'
+        employeeName:
+          type:
+            - string
+            - 'null'
+        employeeCompany:
+          type:
+            - string
+            - 'null'
+        photoUrls:
+          type: array
+          items:
+            type: string
+          description: Paths on this server; add `?size=thumb` for a thumbnail
+        ticketSecret:
+          type:
+            - string
+            - 'null'
+          description: The last part of the guest’s link; null for drivers
+        state:
+          type: string
+          enum:
+            - claimed
+            - in_route
+            - parked
+            - release_requested
+            - handed_over
+        driverId:
+          type:
+            - string
+            - 'null'
+          format: uuid
+          description: Who parks it or, once its release is requested, who fetches it
+        location:
+          type:
+            - string
+            - 'null'
+        bay:
+          type:
+            - string
+            - 'null'
+        fetchStatus:
+          type:
+            - string
+            - 'null'
+          enum:
+            - on_its_way
+            - at_desk
+            - null
+        requestedByGuest:
+          type: boolean
+        claimedAt:
+          type: string
+          format: date-time
+        parkedAt:
+          type:
+            - string
+            - 'null'
+          format: date-time
+        releaseRequestedAt:
+          type:
+            - string
+            - 'null'
+          format: date-time
+        releaseCancelledAt:
+          type:
+            - string
+            - 'null'
+          format: date-time
+        atDeskAt:
+          type:
+            - string
+            - 'null'
+          format: date-time
+        handedOverAt:
+          type:
+            - string
+            - 'null'
+          format: date-time
+        lastEventAt:
+          type: string
+          format: date-time
+        tariffId:
+          type: string
+          format: uuid
+        tariff:
+          $ref: '#/components/schemas/TariffTerms'
+        billedMinutes:
+          type:
+            - integer
+            - 'null'
+        feeMinor:
+          type:
+            - integer
+            - 'null'
+          minimum: 0
+          maximum: 1000000000000
+        taxMinor:
+          type:
+            - integer
+            - 'null'
+          minimum: 0
+          maximum: 1000000000000
+        totalMinor:
+          type:
+            - integer
+            - 'null'
+          minimum: 0
+          maximum: 1000000000000
+        paidMinor:
+          type: integer
+          minimum: 0
+          maximum: 1000000000000
+          description: All the money received for this stay
+        settlement:
+          type:
+            - string
+            - 'null'
+          enum:
+            - cash
+            - qr
+            - skipped
+            - free
+            - null
+        paymentId:
+          type:
+            - string
+            - 'null'
+          format: uuid
+        skip:
+          type:
+            - object
+            - 'null'
+          properties:
+            reason:
+              type: string
+              enum:
+                - Management guest
+                - Tenant agreement
+                - Service failure
+                - Other
+            note:
+              type: string
+            approvedBy:
+              type: string
+              format: uuid
+            at:
+              type: string
+              format: date-time
+            waivedMinor:
+              type: integer
+              minimum: 0
+              maximum: 1000000000000
+          required:
+            - reason
+            - note
+            - approvedBy
+            - at
+            - waivedMinor
+        createdBy:
+          type: string
+          format: uuid
+      required:
+        - id
+        - siteId
+        - serviceId
+        - version
+        - token
+        - plate
+        - make
+        - colour
+        - keyHook
+        - conditionNote
+        - customerType
+        - visitorName
+        - visitorPhone
+        - employeeId
+        - employeeCode
+        - employeeName
+        - employeeCompany
+        - photoUrls
+        - ticketSecret
+        - state
+        - driverId
+        - location
+        - bay
+        - fetchStatus
+        - requestedByGuest
+        - claimedAt
+        - parkedAt
+        - releaseRequestedAt
+        - releaseCancelledAt
+        - atDeskAt
+        - handedOverAt
+        - lastEventAt
+        - tariffId
+        - tariff
+        - billedMinutes
+        - feeMinor
+        - taxMinor
+        - totalMinor
+        - paidMinor
+        - settlement
+        - paymentId
+        - skip
+        - createdBy
+    TariffTerms:
+      type: object
+      properties:
+        graceMinutes:
+          type: integer
+          minimum: 0
+          maximum: 1440
+        firstHourMinor:
+          type: integer
+          minimum: 0
+          maximum: 1000000000
+        perHourMinor:
+          type: integer
+          minimum: 0
+          maximum: 1000000000
+        dailyCapMinor:
+          type: integer
+          minimum: 0
+          maximum: 1000000000
+          description: 0 means no cap
+        employeeRateMinor:
+          type: integer
+          minimum: 0
+          maximum: 1000000000
+        taxRatePct:
+          type: number
+          minimum: 0
+          maximum: 30
+        taxInclusive:
+          type: boolean
+      required:
+        - graceMinutes
+        - firstHourMinor
+        - perHourMinor
+        - dailyCapMinor
+        - employeeRateMinor
+        - taxRatePct
+        - taxInclusive
+    Failure:
+      type: object
+      properties:
+        success:
+          type: boolean
+          enum:
+            - false
+        code:
+          type: string
+          enum:
+            - invalid
+            - unreadable
+            - driver_required
+            - place_required
+            - unknown_zone
+            - customer_type_not_taken
+            - cash_short
+            - not_an_image
+            - approver_required
+            - unauthenticated
+            - wrong_code
+            - bad_signature
+            - forbidden
+            - approval_refused
+            - not_found
+            - employee_not_found
+            - stale_version
+            - token_in_use
+            - illegal_move
+            - driver_unavailable
+            - site_inactive
+            - service_closed
+            - payment_due
+            - nothing_owed
+            - quote_changed
+            - already_exists
+            - key_reused
+            - too_many_photos
+            - no_payee
+            - email_in_use
+            - employee_code_in_use
+            - badge_in_use
+            - has_open_vehicles
+            - tariff_in_use
+            - currency_fixed
+            - last_manager
+            - too_large
+            - too_many_requests
+            - pin_locked
+            - internal
+            - unavailable
+            - mail_unavailable
+            - photos_unavailable
+        message:
+          type: string
+          description: In the language that Accept-Language asks for
+        errors:
+          type: object
+          additionalProperties:
+            anyOf:
+              - type: string
+              - type: number
+          description: A message for each refused field, or the figures behind the refusal
+      required:
+        - success
+        - code
+        - message
+    VehicleDetail:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        siteId:
+          type: string
+          format: uuid
+        serviceId:
+          type: string
+          format: uuid
+        version:
+          type: integer
+        token:
+          type: string
+        plate:
+          type: string
+        make:
+          type: string
+        colour:
+          type: string
+        keyHook:
+          type:
+            - string
+            - 'null'
+        conditionNote:
+          type:
+            - string
+            - 'null'
+        customerType:
+          type: string
+          enum:
+            - visitor
+            - employee
+        visitorName:
+          type:
+            - string
+            - 'null'
+        visitorPhone:
+          type:
+            - string
+            - 'null'
+          description: Null for drivers
+        employeeId:
+          type:
+            - string
+            - 'null'
+          format: uuid
+        employeeCode:
+          type:
+            - string
+            - 'null'
+        employeeName:
+          type:
+            - string
+            - 'null'
+        employeeCompany:
+          type:
+            - string
+            - 'null'
+        photoUrls:
+          type: array
+          items:
+            type: string
+          description: Paths on this server; add `?size=thumb` for a thumbnail
+        ticketSecret:
+          type:
+            - string
+            - 'null'
+          description: The last part of the guest’s link; null for drivers
+        state:
+          type: string
+          enum:
+            - claimed
+            - in_route
+            - parked
+            - release_requested
+            - handed_over
+        driverId:
+          type:
+            - string
+            - 'null'
+          format: uuid
+          description: Who parks it or, once its release is requested, who fetches it
+        location:
+          type:
+            - string
+            - 'null'
+        bay:
+          type:
+            - string
+            - 'null'
+        fetchStatus:
+          type:
+            - string
+            - 'null'
+          enum:
+            - on_its_way
+            - at_desk
+            - null
+        requestedByGuest:
+          type: boolean
+        claimedAt:
+          type: string
+          format: date-time
+        parkedAt:
+          type:
+            - string
+            - 'null'
+          format: date-time
+        releaseRequestedAt:
+          type:
+            - string
+            - 'null'
+          format: date-time
+        releaseCancelledAt:
+          type:
+            - string
+            - 'null'
+          format: date-time
+        atDeskAt:
+          type:
+            - string
+            - 'null'
+          format: date-time
+        handedOverAt:
+          type:
+            - string
+            - 'null'
+          format: date-time
+        lastEventAt:
+          type: string
+          format: date-time
+        tariffId:
+          type: string
+          format: uuid
+        tariff:
+          $ref: '#/components/schemas/TariffTerms'
+        billedMinutes:
+          type:
+            - integer
+            - 'null'
+        feeMinor:
+          type:
+            - integer
+            - 'null'
+          minimum: 0
+          maximum: 1000000000000
+        taxMinor:
+          type:
+            - integer
+            - 'null'
+          minimum: 0
+          maximum: 1000000000000
+        totalMinor:
+          type:
+            - integer
+            - 'null'
+          minimum: 0
+          maximum: 1000000000000
+        paidMinor:
+          type: integer
+          minimum: 0
+          maximum: 1000000000000
+          description: All the money received for this stay
+        settlement:
+          type:
+            - string
+            - 'null'
+          enum:
+            - cash
+            - qr
+            - skipped
+            - free
+            - null
+        paymentId:
+          type:
+            - string
+            - 'null'
+          format: uuid
+        skip:
+          type:
+            - object
+            - 'null'
+          properties:
+            reason:
+              type: string
+              enum:
+                - Management guest
+                - Tenant agreement
+                - Service failure
+                - Other
+            note:
+              type: string
+            approvedBy:
+              type: string
+              format: uuid
+            at:
+              type: string
+              format: date-time
+            waivedMinor:
+              type: integer
+              minimum: 0
+              maximum: 1000000000000
+          required:
+            - reason
+            - note
+            - approvedBy
+            - at
+            - waivedMinor
+        createdBy:
+          type: string
+          format: uuid
+        events:
+          type: array
+          items:
+            $ref: '#/components/schemas/StateEvent'
+        payments:
+          type: array
+          items:
+            $ref: '#/components/schemas/Payment'
+          description: Empty for drivers
+        photos:
+          type: array
+          items:
+            $ref: '#/components/schemas/Photo'
+        people:
+          type: object
+          additionalProperties:
+            type: string
+          description: The name behind each user id here; deleted accounts are left out
+        ticketUrl:
+          type:
+            - string
+            - 'null'
+      required:
+        - id
+        - siteId
+        - serviceId
+        - version
+        - token
+        - plate
+        - make
+        - colour
+        - keyHook
+        - conditionNote
+        - customerType
+        - visitorName
+        - visitorPhone
+        - employeeId
+        - employeeCode
+        - employeeName
+        - employeeCompany
+        - photoUrls
+        - ticketSecret
+        - state
+        - driverId
+        - location
+        - bay
+        - fetchStatus
+        - requestedByGuest
+        - claimedAt
+        - parkedAt
+        - releaseRequestedAt
+        - releaseCancelledAt
+        - atDeskAt
+        - handedOverAt
+        - lastEventAt
+        - tariffId
+        - tariff
+        - billedMinutes
+        - feeMinor
+        - taxMinor
+        - totalMinor
+        - paidMinor
+        - settlement
+        - paymentId
+        - skip
+        - createdBy
+        - events
+        - payments
+        - photos
+        - people
+        - ticketUrl
+    StateEvent:
+      type: object
+      properties:
+        id:
+          type: string
+        vehicleId:
+          type: string
+          format: uuid
+        kind:
+          type: string
+          enum:
+            - claim
+            - assign
+            - park
+            - move
+            - request_release
+            - assign_fetcher
+            - cancel_release
+            - start_fetch
+            - arrive
+            - correct
+            - early_return
+            - payment
+            - skip
+            - hand_over
+        from:
+          type:
+            - string
+            - 'null'
+          enum:
+            - claimed
+            - in_route
+            - parked
+            - release_requested
+            - handed_over
+            - null
+        to:
+          type: string
+          enum:
+            - claimed
+            - in_route
+            - parked
+            - release_requested
+            - handed_over
+        byUserId:
+          type:
+            - string
+            - 'null'
+          format: uuid
+          description: Null for the guest’s request and the bank’s confirmation
+        driverId:
+          type:
+            - string
+            - 'null'
+          format: uuid
+          description: The driver that this event gave the vehicle to
+        at:
+          type: string
+          format: date-time
+        recordedAt:
+          type: string
+          format: date-time
+          description: When the server heard of it
+        detail:
+          type: object
+          properties:
+            location:
+              type: string
+            bay:
+              type: string
+            method:
+              type: string
+              enum:
+                - cash
+                - qr
+            amountMinor:
+              type: integer
+              minimum: 0
+              maximum: 1000000000000
+            offline:
+              type: boolean
+            reason:
+              type: string
+              enum:
+                - guest_returned
+                - mistaken_claim
+            changed:
+              type: array
+              items:
+                type: string
+              description: The corrected fields
+            previousToken:
+              type: string
+            previousPlate:
+              type: string
+      required:
+        - id
+        - vehicleId
+        - kind
+        - from
+        - to
+        - byUserId
+        - driverId
+        - at
+        - recordedAt
+        - detail
+    Payment:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        vehicleId:
+          type: string
+          format: uuid
+        siteId:
+          type: string
+          format: uuid
+        method:
+          type: string
+          enum:
+            - cash
+            - qr
+        status:
+          type: string
+          enum:
+            - pending
+            - paid
+            - failed
+            - expired
+        amountMinor:
+          type: integer
+          minimum: 0
+          maximum: 1000000000000
+        receivedMinor:
+          type:
+            - integer
+            - 'null'
+          minimum: 0
+          maximum: 1000000000000
+          description: Cash handed in; the change is this less the amount
+        offline:
+          type: boolean
+        takenBy:
+          type: string
+          format: uuid
+          description: Who took the cash or started the QR payment
+        reference:
+          type:
+            - string
+            - 'null'
+        payload:
+          type:
+            - string
+            - 'null'
+          description: The text of the payment QR
+        providerRef:
+          type:
+            - string
+            - 'null'
+        startedAt:
+          type: string
+          format: date-time
+          description: The moment at which the fee was frozen
+        createdAt:
+          type: string
+          format: date-time
+        expiresAt:
+          type:
+            - string
+            - 'null'
+          format: date-time
+        paidAt:
+          type:
+            - string
+            - 'null'
+          format: date-time
+      required:
+        - id
+        - vehicleId
+        - siteId
+        - method
+        - status
+        - amountMinor
+        - receivedMinor
+        - offline
+        - takenBy
+        - reference
+        - payload
+        - providerRef
+        - startedAt
+        - createdAt
+        - expiresAt
+        - paidAt
+    Photo:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        url:
+          type: string
+        stage:
+          type: string
+          enum:
+            - claim
+            - parking
+            - handover
+        takenBy:
+          type: string
+          format: uuid
+        takenAt:
+          type: string
+          format: date-time
+      required:
+        - id
+        - url
+        - stage
+        - takenBy
+        - takenAt
+    PaymentReply:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        vehicleId:
+          type: string
+          format: uuid
+        siteId:
+          type: string
+          format: uuid
+        method:
+          type: string
+          enum:
+            - cash
+            - qr
+        status:
+          type: string
+          enum:
+            - pending
+            - paid
+            - failed
+            - expired
+        amountMinor:
+          type: integer
+          minimum: 0
+          maximum: 1000000000000
+        receivedMinor:
+          type:
+            - integer
+            - 'null'
+          minimum: 0
+          maximum: 1000000000000
+          description: Cash handed in; the change is this less the amount
+        offline:
+          type: boolean
+        takenBy:
+          type: string
+          format: uuid
+          description: Who took the cash or started the QR payment
+        reference:
+          type:
+            - string
+            - 'null'
+        payload:
+          type:
+            - string
+            - 'null'
+          description: The text of the payment QR
+        providerRef:
+          type:
+            - string
+            - 'null'
+        startedAt:
+          type: string
+          format: date-time
+          description: The moment at which the fee was frozen
+        createdAt:
+          type: string
+          format: date-time
+        expiresAt:
+          type:
+            - string
+            - 'null'
+          format: date-time
+        paidAt:
+          type:
+            - string
+            - 'null'
+          format: date-time
+        vehicle:
+          $ref: '#/components/schemas/Vehicle'
+      required:
+        - id
+        - vehicleId
+        - siteId
+        - method
+        - status
+        - amountMinor
+        - receivedMinor
+        - offline
+        - takenBy
+        - reference
+        - payload
+        - providerRef
+        - startedAt
+        - createdAt
+        - expiresAt
+        - paidAt
+        - vehicle
+    Payee:
+      oneOf:
+        - type: object
+          properties:
+            scheme:
+              type: string
+              enum:
+                - upi
+            name:
+              type: string
+              minLength: 1
+              maxLength: 70
+            address:
+              type: string
+              minLength: 1
+              maxLength: 100
+          required:
+            - scheme
+            - name
+            - address
+        - type: object
+          properties:
+            scheme:
+              type: string
+              enum:
+                - pix
+            name:
+              type: string
+              minLength: 1
+              maxLength: 25
+            key:
+              type: string
+              minLength: 1
+              maxLength: 77
+            city:
+              type: string
+              minLength: 1
+              maxLength: 15
+          required:
+            - scheme
+            - name
+            - key
+            - city
+        - type: object
+          properties:
+            scheme:
+              type: string
+              enum:
+                - sepa
+            name:
+              type: string
+              minLength: 1
+              maxLength: 70
+            iban:
+              type: string
+              minLength: 1
+              maxLength: 60
+          required:
+            - scheme
+            - name
+            - iban
+        - type: object
+          properties:
+            scheme:
+              type: string
+              enum:
+                - link
+            template:
+              type: string
+              minLength: 1
+              maxLength: 300
+          required:
+            - scheme
+            - template
+    User:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        orgId:
+          type: string
+          format: uuid
+        name:
+          type: string
+        email:
+          type: string
+        phone:
+          type:
+            - string
+            - 'null'
+        role:
+          type: string
+          enum:
+            - supervisor
+            - driver
+            - manager
+        siteIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          description: A manager works at every site, whatever this lists
+        onDuty:
+          type: boolean
+        available:
+          type: boolean
+        hasPin:
+          type: boolean
+        pushToken:
+          type: 'null'
+      required:
+        - id
+        - orgId
+        - name
+        - email
+        - phone
+        - role
+        - siteIds
+        - onDuty
+        - available
+        - hasPin
+        - pushToken
+    Organisation:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        currency:
+          type: string
+        taxId:
+          type:
+            - string
+            - 'null'
+        language:
+          type: string
+          enum:
+            - en
+            - es
+          description: For invitations, and for guests whose browser names no language we have
+        createdAt:
+          type: string
+          format: date-time
+      required:
+        - id
+        - name
+        - currency
+        - taxId
+        - language
+        - createdAt
+    Tokens:
+      type: object
+      properties:
+        accessToken:
+          type: string
+        refreshToken:
+          type: string
+      required:
+        - accessToken
+        - refreshToken
+    KnownCar:
+      type: object
+      properties:
+        plate:
+          type: string
+        make:
+          type: string
+        colour:
+          type: string
+        customerType:
+          type: string
+          enum:
+            - visitor
+            - employee
+        visitorName:
+          type:
+            - string
+            - 'null'
+        visitorPhone:
+          type:
+            - string
+            - 'null'
+          description: Null for drivers
+        employeeId:
+          type:
+            - string
+            - 'null'
+          format: uuid
+        employeeCode:
+          type:
+            - string
+            - 'null'
+        employeeName:
+          type:
+            - string
+            - 'null'
+        employeeCompany:
+          type:
+            - string
+            - 'null'
+        plateKey:
+          type: string
+          description: The plate without case or separators
+        seenAt:
+          type: string
+          format: date-time
+      required:
+        - plate
+        - make
+        - colour
+        - customerType
+        - visitorName
+        - visitorPhone
+        - employeeId
+        - employeeCode
+        - employeeName
+        - employeeCompany
+        - plateKey
+        - seenAt
+    Driver:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        onDuty:
+          type: boolean
+        available:
+          type: boolean
+      required:
+        - id
+        - name
+        - onDuty
+        - available
+    Employee:
+      type: object
+      properties:
+        employeeCode:
+          type: string
+          minLength: 1
+          maxLength: 64
+        name:
+          type: string
+          minLength: 1
+          maxLength: 100
+        company:
+          type: string
+          maxLength: 100
+          default: ''
+        id:
+          type: string
+          format: uuid
+        orgId:
+          type: string
+          format: uuid
+        qrPayload:
+          type: string
+        verified:
+          type: boolean
+          description: False for someone first typed in at the desk
+      required:
+        - employeeCode
+        - name
+        - id
+        - orgId
+        - qrPayload
+        - verified
+    DirectoryUpdate:
+      type: object
+      properties:
+        revision:
+          type: integer
+          description: Send this as `since` next time
+        whole:
+          type: boolean
+          description: These entries replace all that the phone holds
+        entries:
+          type: array
+          items:
+            type: array
+            prefixItems:
+              - type: string
+                format: uuid
+              - type: string
+              - type: string
+              - type: string
+              - type: string
+            minItems: 5
+            maxItems: 5
+            description: id, employeeCode, name, company and the badge’s hash
+          description: Added or changed
+        removedIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+      required:
+        - revision
+        - whole
+        - entries
+        - removedIds
+    Service:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        siteId:
+          type: string
+          format: uuid
+        name:
+          type: string
+        tariffId:
+          type: string
+          format: uuid
+        customerTypes:
+          type: array
+          items:
+            type: string
+            enum:
+              - visitor
+              - employee
+      required:
+        - id
+        - siteId
+        - name
+        - tariffId
+        - customerTypes
+    SiteWithServices:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        orgId:
+          type: string
+          format: uuid
+        name:
+          type: string
+        zones:
+          type: array
+          items:
+            type: string
+        timezone:
+          type: string
+        active:
+          type: boolean
+        payee:
+          $ref: '#/components/schemas/Payee'
+        services:
+          type: array
+          items:
+            type: object
+            properties:
+              id:
+                type: string
+                format: uuid
+              siteId:
+                type: string
+                format: uuid
+              name:
+                type: string
+              tariffId:
+                type: string
+                format: uuid
+              customerTypes:
+                type: array
+                items:
+                  type: string
+                  enum:
+                    - visitor
+                    - employee
+              tariff:
+                $ref: '#/components/schemas/Tariff'
+            required:
+              - id
+              - siteId
+              - name
+              - tariffId
+              - customerTypes
+              - tariff
+      required:
+        - id
+        - orgId
+        - name
+        - zones
+        - timezone
+        - active
+        - payee
+        - services
+    Tariff:
+      type: object
+      properties:
+        graceMinutes:
+          type: integer
+          minimum: 0
+          maximum: 1440
+        firstHourMinor:
+          type: integer
+          minimum: 0
+          maximum: 1000000000
+        perHourMinor:
+          type: integer
+          minimum: 0
+          maximum: 1000000000
+        dailyCapMinor:
+          type: integer
+          minimum: 0
+          maximum: 1000000000
+          description: 0 means no cap
+        employeeRateMinor:
+          type: integer
+          minimum: 0
+          maximum: 1000000000
+        taxRatePct:
+          type: number
+          minimum: 0
+          maximum: 30
+        taxInclusive:
+          type: boolean
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+      required:
+        - graceMinutes
+        - firstHourMinor
+        - perHourMinor
+        - dailyCapMinor
+        - employeeRateMinor
+        - taxRatePct
+        - taxInclusive
+        - id
+        - name
+    Site:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        orgId:
+          type: string
+          format: uuid
+        name:
+          type: string
+        zones:
+          type: array
+          items:
+            type: string
+        timezone:
+          type: string
+        active:
+          type: boolean
+        payee:
+          $ref: '#/components/schemas/Payee'
+      required:
+        - id
+        - orgId
+        - name
+        - zones
+        - timezone
+        - active
+        - payee
+    Profile:
+      type: object
+      properties:
+        user:
+          $ref: '#/components/schemas/User'
+        organisation:
+          $ref: '#/components/schemas/Organisation'
+        publicUrl:
+          type: string
+          description: Where guests reach this server
+      required:
+        - user
+        - organisation
+        - publicUrl
+  parameters: {}
+paths:
+  /vehicles:
+    get:
+      tags:
+        - vehicles
+      summary: A site’s open vehicles, and those still to arrive at the desk
+      description: 'Roles: supervisor, driver, manager'
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: siteId
+          in: query
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  success:
+                    type: boolean
+                    enum:
+                      - true
+                  data:
+                    type: array
+                    items:
+                      $ref: '#/components/schemas/Vehicle'
+                required:
+                  - success
+                  - data
+        default:
+          description: Failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Failure'
+    post:
+      tags:
+        - vehicles
+      summary: Claim a vehicle; it stays Claimed if its driver is not available
+      description: 'Roles: supervisor, manager'
+      parameters:
+        - schema:
+            type: string
+            description: A repeat gets the first answer
+          required: false
+          description: A repeat gets the first answer
+          name: Idempotency-Key
+          in: header
+        - schema:
+            type: string
+            format: uuid
+            description: The colleague whose queued command this is
+          required: false
+          description: The colleague whose queued command this is
+          name: On-Behalf-Of
+          in: header
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                token:
+                  type: string
+                plate:
+                  type: string
+                make:
+                  type: string
+                  maxLength: 40
+                  default: ''
+                colour:
+                  type: string
+                  maxLength: 30
+                  default: ''
+                keyHook:
+                  type:
+                    - string
+                    - 'null'
+                  maxLength: 8
+                customerType:
+                  type: string
+                  enum:
+                    - visitor
+                    - employee
+                visitorName:
+                  type:
+                    - string
+                    - 'null'
+                  maxLength: 100
+                visitorPhone:
+                  type:
+                    - string
+                    - 'null'
+                  maxLength: 30
+                employeeId:
+                  type:
+                    - string
+                    - 'null'
+                  format: uuid
+                employee:
+                  type:
+                    - object
+                    - 'null'
+                  properties:
+                    employeeCode:
+                      type: string
+                      minLength: 1
+                      maxLength: 64
+                    name:
+                      type: string
+                      minLength: 1
+                      maxLength: 100
+                    company:
+                      type: string
+                      maxLength: 100
+                      default: ''
+                  required:
+                    - employeeCode
+                    - name
+                  description: Manual entry, in place of `employeeId`
+                occurredAt:
+                  type: string
+                  format: date-time
+                id:
+                  type: string
+                  format: uuid
+                siteId:
+                  type: string
+                  format: uuid
+                serviceId:
+                  type: string
+                  format: uuid
+                driverId:
+                  type:
+                    - string
+                    - 'null'
+                  format: uuid
+                conditionNote:
+                  type:
+                    - string
+                    - 'null'
+                  maxLength: 300
+                ticketSecret:
+                  type: string
+                  pattern: ^[\w-]{22,64}$
+                  description: Random; lets a phone issue the guest’s ticket offline
+              required:
+                - token
+                - plate
+                - customerType
+                - siteId
+                - serviceId
+      responses:
+        '201':
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  success:
+                    type: boolean
+                    enum:
+                      - true
+                  data:
+                    $ref: '#/components/schemas/Vehicle'
+                required:
+                  - success
+                  - data
+        default:
+          description: Failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Failure'
+  /vehicles/{id}/transition:
+    post:
+      tags:
+        - vehicles
+      summary: Move to the next state; naming the present one changes the driver or the bay
+      description: 'Roles: supervisor, driver, manager'
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+        - schema:
+            type: string
+            description: A repeat gets the first answer
+          required: false
+          description: A repeat gets the first answer
+          name: Idempotency-Key
+          in: header
+        - schema:
+            type: string
+            format: uuid
+            description: The colleague whose queued command this is
+          required: false
+          description: The colleague whose queued command this is
+          name: On-Behalf-Of
+          in: header
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                occurredAt:
+                  type: string
+                  format: date-time
+                expectedVersion:
+                  type: number
+                  minimum: 0
+                location:
+                  type: string
+                  minLength: 1
+                  maxLength: 30
+                bay:
+                  type: string
+                  minLength: 1
+                  maxLength: 10
+                to:
+                  type: string
+                  enum:
+                    - claimed
+                    - in_route
+                    - parked
+                    - release_requested
+                    - handed_over
+                driverId:
+                  type:
+                    - string
+                    - 'null'
+                  format: uuid
+                startedAt:
+                  type: string
+                  format: date-time
+                  description: 'For a handover: when the fee was frozen'
+              required:
+                - expectedVersion
+                - to
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  success:
+                    type: boolean
+                    enum:
+                      - true
+                  data:
+                    $ref: '#/components/schemas/Vehicle'
+                required:
+                  - success
+                  - data
+        default:
+          description: Failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Failure'
+  /vehicles/{id}:
+    get:
+      tags:
+        - vehicles
+      summary: A vehicle with its timeline, payments and photos
+      description: 'Roles: supervisor, driver, manager'
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  success:
+                    type: boolean
+                    enum:
+                      - true
+                  data:
+                    $ref: '#/components/schemas/VehicleDetail'
+                required:
+                  - success
+                  - data
+        default:
+          description: Failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Failure'
+  /vehicles/{id}/fetch:
+    post:
+      tags:
+        - vehicles
+      summary: Report that a vehicle is on its way, or at the desk
+      description: 'Roles: supervisor, driver, manager'
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+        - schema:
+            type: string
+            description: A repeat gets the first answer
+          required: false
+          description: A repeat gets the first answer
+          name: Idempotency-Key
+          in: header
+        - schema:
+            type: string
+            format: uuid
+            description: The colleague whose queued command this is
+          required: false
+          description: The colleague whose queued command this is
+          name: On-Behalf-Of
+          in: header
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                occurredAt:
+                  type: string
+                  format: date-time
+                status:
+                  type: string
+                  enum:
+                    - on_its_way
+                    - at_desk
+              required:
+                - status
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  success:
+                    type: boolean
+                    enum:
+                      - true
+                  data:
+                    $ref: '#/components/schemas/Vehicle'
+                required:
+                  - success
+                  - data
+        default:
+          description: Failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Failure'
+  /vehicles/{id}/details:
+    put:
+      tags:
+        - vehicles
+      summary: Correct the car’s and the customer’s details
+      description: 'Roles: supervisor, manager'
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+        - schema:
+            type: string
+            description: A repeat gets the first answer
+          required: false
+          description: A repeat gets the first answer
+          name: Idempotency-Key
+          in: header
+        - schema:
+            type: string
+            format: uuid
+            description: The colleague whose queued command this is
+          required: false
+          description: The colleague whose queued command this is
+          name: On-Behalf-Of
+          in: header
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                token:
+                  type: string
+                plate:
+                  type: string
+                make:
+                  type: string
+                  maxLength: 40
+                  default: ''
+                colour:
+                  type: string
+                  maxLength: 30
+                  default: ''
+                keyHook:
+                  type:
+                    - string
+                    - 'null'
+                  maxLength: 8
+                customerType:
+                  type: string
+                  enum:
+                    - visitor
+                    - employee
+                visitorName:
+                  type:
+                    - string
+                    - 'null'
+                  maxLength: 100
+                visitorPhone:
+                  type:
+                    - string
+                    - 'null'
+                  maxLength: 30
+                employeeId:
+                  type:
+                    - string
+                    - 'null'
+                  format: uuid
+                employee:
+                  type:
+                    - object
+                    - 'null'
+                  properties:
+                    employeeCode:
+                      type: string
+                      minLength: 1
+                      maxLength: 64
+                    name:
+                      type: string
+                      minLength: 1
+                      maxLength: 100
+                    company:
+                      type: string
+                      maxLength: 100
+                      default: ''
+                  required:
+                    - employeeCode
+                    - name
+                  description: Manual entry, in place of `employeeId`
+                occurredAt:
+                  type: string
+                  format: date-time
+                expectedVersion:
+                  type: number
+                  minimum: 0
+              required:
+                - token
+                - plate
+                - customerType
+                - expectedVersion
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  success:
+                    type: boolean
+                    enum:
+                      - true
+                  data:
+                    $ref: '#/components/schemas/Vehicle'
+                required:
+                  - success
+                  - data
+        default:
+          description: Failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Failure'
+  /vehicles/{id}/early-return:
+    post:
+      tags:
+        - vehicles
+      summary: Take a vehicle that is not parked yet straight to its release
+      description: 'Roles: supervisor, manager'
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+        - schema:
+            type: string
+            description: A repeat gets the first answer
+          required: false
+          description: A repeat gets the first answer
+          name: Idempotency-Key
+          in: header
+        - schema:
+            type: string
+            format: uuid
+            description: The colleague whose queued command this is
+          required: false
+          description: The colleague whose queued command this is
+          name: On-Behalf-Of
+          in: header
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                occurredAt:
+                  type: string
+                  format: date-time
+                expectedVersion:
+                  type: number
+                  minimum: 0
+                reason:
+                  type: string
+                  enum:
+                    - guest_returned
+                    - mistaken_claim
+              required:
+                - expectedVersion
+                - reason
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  success:
+                    type: boolean
+                    enum:
+                      - true
+                  data:
+                    $ref: '#/components/schemas/Vehicle'
+                required:
+                  - success
+                  - data
+        default:
+          description: Failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Failure'
+  /vehicles/{id}/photos:
+    post:
+      tags:
+        - vehicles
+      summary: Add a JPEG, PNG or WebP photo
+      description: 'Roles: supervisor, driver, manager'
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+        - schema:
+            type: string
+            description: A repeat gets the first answer
+          required: false
+          description: A repeat gets the first answer
+          name: Idempotency-Key
+          in: header
+        - schema:
+            type: string
+            format: uuid
+            description: The colleague whose queued command this is
+          required: false
+          description: The colleague whose queued command this is
+          name: On-Behalf-Of
+          in: header
+      requestBody:
+        required: true
+        content:
+          multipart/form-data:
+            schema:
+              type: object
+              properties:
+                photo:
+                  type: string
+                  format: binary
+                  description: At most 10485760 bytes
+                occurredAt:
+                  type: string
+                  format: date-time
+                id:
+                  type: string
+                  format: uuid
+                stage:
+                  type: string
+                  enum:
+                    - claim
+                    - parking
+                    - handover
+                  default: claim
+              required:
+                - photo
+      responses:
+        '201':
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  success:
+                    type: boolean
+                    enum:
+                      - true
+                  data:
+                    type: object
+                    properties:
+                      photoUrls:
+                        type: array
+                        items:
+                          type: string
+                        description: Paths on this server; add `?size=thumb` for a thumbnail
+                    required:
+                      - photoUrls
+                required:
+                  - success
+                  - data
+        default:
+          description: Failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Failure'
+  /vehicles/{id}/photos/{photoId}:
+    get:
+      tags:
+        - vehicles
+      summary: A photo or its thumbnail
+      description: 'Roles: supervisor, driver, manager'
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: photoId
+          in: path
+        - schema:
+            type: string
+            enum:
+              - full
+              - thumb
+            default: full
+          required: false
+          name: size
+          in: query
+      responses:
+        '200':
+          description: Success
+          content:
+            image/jpeg:
+              schema:
+                type: string
+        default:
+          description: Failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Failure'
+  /payments:
+    post:
+      tags:
+        - payments
+      summary: Record cash, or start a QR payment
+      description: 'Roles: supervisor, manager'
+      parameters:
+        - schema:
+            type: string
+            description: A repeat gets the first answer
+          required: false
+          description: A repeat gets the first answer
+          name: Idempotency-Key
+          in: header
+        - schema:
+            type: string
+            format: uuid
+            description: The colleague whose queued command this is
+          required: false
+          description: The colleague whose queued command this is
+          name: On-Behalf-Of
+          in: header
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              oneOf:
+                - type: object
+                  properties:
+                    occurredAt:
+                      type: string
+                      format: date-time
+                    id:
+                      type: string
+                      format: uuid
+                    vehicleId:
+                      type: string
+                      format: uuid
+                    method:
+                      type: string
+                      enum:
+                        - cash
+                    receivedMinor:
+                      type: integer
+                      minimum: 0
+                      maximum: 1000000000000
+                    quotedMinor:
+                      type: integer
+                      minimum: 0
+                      maximum: 1000000000000
+                      description: What the customer was asked for
+                    startedAt:
+                      type: string
+                      format: date-time
+                      description: When the fee was frozen
+                    offline:
+                      type: boolean
+                      description: The money was taken without the server’s answer
+                  required:
+                    - vehicleId
+                    - method
+                    - receivedMinor
+                - type: object
+                  properties:
+                    occurredAt:
+                      type: string
+                      format: date-time
+                    id:
+                      type: string
+                      format: uuid
+                    vehicleId:
+                      type: string
+                      format: uuid
+                    method:
+                      type: string
+                      enum:
+                        - qr
+                  required:
+                    - vehicleId
+                    - method
+      responses:
+        '201':
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  success:
+                    type: boolean
+                    enum:
+                      - true
+                  data:
+                    $ref: '#/components/schemas/PaymentReply'
+                required:
+                  - success
+                  - data
+        default:
+          description: Failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Failure'
+  /payments/{id}:
+    get:
+      tags:
+        - payments
+      summary: A payment and its vehicle
+      description: 'Roles: supervisor, manager'
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  success:
+                    type: boolean
+                    enum:
+                      - true
+                  data:
+                    $ref: '#/components/schemas/PaymentReply'
+                required:
+                  - success
+                  - data
+        default:
+          description: Failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Failure'
+  /payments/{id}/confirm:
+    post:
+      tags:
+        - payments
+      summary: Confirm a QR payment by the bank’s reference, which is flagged for review
+      description: 'Roles: supervisor, manager'
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+        - schema:
+            type: string
+            description: A repeat gets the first answer
+          required: false
+          description: A repeat gets the first answer
+          name: Idempotency-Key
+          in: header
+        - schema:
+            type: string
+            format: uuid
+            description: The colleague whose queued command this is
+          required: false
+          description: The colleague whose queued command this is
+          name: On-Behalf-Of
+          in: header
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                occurredAt:
+                  type: string
+                  format: date-time
+                providerRef:
+                  type: string
+                  minLength: 1
+                  maxLength: 100
+                  description: The bank’s own reference for the transfer
+              required:
+                - providerRef
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  success:
+                    type: boolean
+                    enum:
+                      - true
+                  data:
+                    $ref: '#/components/schemas/PaymentReply'
+                required:
+                  - success
+                  - data
+        default:
+          description: Failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Failure'
+  /payments/{id}/cancel:
+    post:
+      tags:
+        - payments
+      summary: Expire a pending QR payment; any other payment is left as it is
+      description: 'Roles: supervisor, manager'
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  success:
+                    type: boolean
+                    enum:
+                      - true
+                  data:
+                    $ref: '#/components/schemas/PaymentReply'
+                required:
+                  - success
+                  - data
+        default:
+          description: Failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Failure'
+  /sites/{id}/payee:
+    put:
+      tags:
+        - sites
+      summary: Set who a site’s QR payments go to
+      description: 'Roles: manager'
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/Payee'
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  success:
+                    type: boolean
+                    enum:
+                      - true
+                  data:
+                    $ref: '#/components/schemas/Payee'
+                required:
+                  - success
+                  - data
+        default:
+          description: Failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Failure'
+    delete:
+      tags:
+        - sites
+      summary: Stop taking QR payments at a site
+      description: 'Roles: manager'
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  success:
+                    type: boolean
+                    enum:
+                      - true
+                  data:
+                    type: 'null'
+                required:
+                  - success
+                  - data
+        default:
+          description: Failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Failure'
+  /sites/{id}/events:
+    get:
+      tags:
+        - sites
+      summary: A site’s changes as server-sent events
+      description: 'Roles: supervisor, driver, manager'
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+      responses:
+        '200':
+          description: Success
+          content:
+            text/event-stream:
+              schema:
+                type: string
+        default:
+          description: Failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Failure'
+  /auth/code:
+    post:
+      tags:
+        - auth
+      summary: E-mail a sign-in code
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                email:
+                  type: string
+                  maxLength: 254
+                  format: email
+              required:
+                - email
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  success:
+                    type: boolean
+                    enum:
+                      - true
+                  data:
+                    type: 'null'
+                required:
+                  - success
+                  - data
+        default:
+          description: Failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Failure'
+  /auth/verify:
+    post:
+      tags:
+        - auth
+      summary: Sign in with the code
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                email:
+                  type: string
+                  maxLength: 254
+                  format: email
+                code:
+                  type: string
+              required:
+                - email
+                - code
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  success:
+                    type: boolean
+                    enum:
+                      - true
+                  data:
+                    type: object
+                    properties:
+                      accessToken:
+                        type: string
+                      refreshToken:
+                        type: string
+                      user:
+                        $ref: '#/components/schemas/User'
+                      organisation:
+                        $ref: '#/components/schemas/Organisation'
+                      publicUrl:
+                        type: string
+                        description: Where guests reach this server
+                    required:
+                      - accessToken
+                      - refreshToken
+                      - user
+                      - organisation
+                      - publicUrl
+                required:
+                  - success
+                  - data
+        default:
+          description: Failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Failure'
+  /auth/refresh:
+    post:
+      tags:
+        - auth
+      summary: Trade a refresh token for new tokens
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                refreshToken:
+                  type: string
+                  minLength: 1
+                  maxLength: 1000
+              required:
+                - refreshToken
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  success:
+                    type: boolean
+                    enum:
+                      - true
+                  data:
+                    $ref: '#/components/schemas/Tokens'
+                required:
+                  - success
+                  - data
+        default:
+          description: Failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Failure'
+  /auth/sign-out:
+    post:
+      tags:
+        - auth
+      summary: End the session of a refresh token
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                refreshToken:
+                  type: string
+                  minLength: 1
+                  maxLength: 1000
+              required:
+                - refreshToken
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  success:
+                    type: boolean
+                    enum:
+                      - true
+                  data:
+                    type: 'null'
+                required:
+                  - success
+                  - data
+        default:
+          description: Failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Failure'
+  /bank/connection:
+    get:
+      tags:
+        - bank
+      summary: The organisation’s webhook address and secret
+      description: 'Roles: manager'
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  success:
+                    type: boolean
+                    enum:
+                      - true
+                  data:
+                    type: object
+                    properties:
+                      url:
+                        type: string
+                        description: Where the bank sends its notices
+                      secret:
+                        type: string
+                        description: The Standard Webhooks secret that signs them
+                      lastNoticeAt:
+                        type:
+                          - string
+                          - 'null'
+                        format: date-time
+                        description: When a notice signed with this secret last arrived
+                    required:
+                      - url
+                      - secret
+                      - lastNoticeAt
+                required:
+                  - success
+                  - data
+        default:
+          description: Failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Failure'
+  /bank/connection/rotate:
+    post:
+      tags:
+        - bank
+      summary: Replace the webhook secret; the old one stops working at once
+      description: 'Roles: manager'
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  success:
+                    type: boolean
+                    enum:
+                      - true
+                  data:
+                    type: object
+                    properties:
+                      url:
+                        type: string
+                        description: Where the bank sends its notices
+                      secret:
+                        type: string
+                        description: The Standard Webhooks secret that signs them
+                      lastNoticeAt:
+                        type:
+                          - string
+                          - 'null'
+                        format: date-time
+                        description: When a notice signed with this secret last arrived
+                    required:
+                      - url
+                      - secret
+                      - lastNoticeAt
+                required:
+                  - success
+                  - data
+        default:
+          description: Failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Failure'
+  /bank/webhooks/{id}:
+    post:
+      tags:
+        - bank
+      summary: The bank reports a QR payment as paid or failed, signed as Standard Webhooks lays down
+      security: []
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              oneOf:
+                - type: object
+                  properties:
+                    type:
+                      type: string
+                      enum:
+                        - payment.paid
+                    data:
+                      type: object
+                      properties:
+                        reference:
+                          type: string
+                          minLength: 1
+                          maxLength: 140
+                          description: The reference in the payment code
+                        providerRef:
+                          type: string
+                          minLength: 1
+                          maxLength: 100
+                          description: The bank’s own reference for the transfer
+                        amountMinor:
+                          type: integer
+                          minimum: 1
+                          maximum: 1000000000000
+                        currency:
+                          type: string
+                      required:
+                        - reference
+                        - providerRef
+                        - amountMinor
+                        - currency
+                  required:
+                    - type
+                    - data
+                - type: object
+                  properties:
+                    type:
+                      type: string
+                      enum:
+                        - payment.failed
+                    data:
+                      type: object
+                      properties:
+                        reference:
+                          type: string
+                          minLength: 1
+                          maxLength: 140
+                          description: The reference in the payment code
+                      required:
+                        - reference
+                  required:
+                    - type
+                    - data
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  success:
+                    type: boolean
+                    enum:
+                      - true
+                  data:
+                    type: 'null'
+                required:
+                  - success
+                  - data
+        default:
+          description: Failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Failure'
+  /cash-ups:
+    post:
+      tags:
+        - cash-ups
+      summary: Close a drawer with its count. The reply is the first sight of the expected figure
+      description: 'Roles: supervisor, manager'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                id:
+                  type: string
+                  format: uuid
+                  description: Made by the caller. A repeat gets the cash-up that the first request closed
+                siteId:
+                  type: string
+                  format: uuid
+                userId:
+                  type: string
+                  format: uuid
+                  description: A manager may count someone else’s drawer
+                floatMinor:
+                  type: integer
+                  minimum: 0
+                  maximum: 1000000000000
+                countedMinor:
+                  type: integer
+                  minimum: 0
+                  maximum: 1000000000000
+                  description: All the cash in the drawer, the float included
+                note:
+                  type:
+                    - string
+                    - 'null'
+                  maxLength: 300
+              required:
+                - id
+                - siteId
+                - floatMinor
+                - countedMinor
+      responses:
+        '201':
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  success:
+                    type: boolean
+                    enum:
+                      - true
+                  data:
+                    type: object
+                    properties:
+                      id:
+                        type: string
+                        format: uuid
+                      siteId:
+                        type: string
+                        format: uuid
+                      siteName:
+                        type: string
+                      timezone:
+                        type: string
+                      userId:
+                        type: string
+                        format: uuid
+                        description: Whose drawer it is
+                      userName:
+                        type: string
+                        description: Empty for a deleted account
+                      closedBy:
+                        type: string
+                        format: uuid
+                        description: Who counted it
+                      closedByName:
+                        type: string
+                        description: Empty for a deleted account
+                      previousClosedAt:
+                        type:
+                          - string
+                          - 'null'
+                        format: date-time
+                      closedAt:
+                        type: string
+                        format: date-time
+                      floatMinor:
+                        type: integer
+                        minimum: 0
+                        maximum: 1000000000000
+                      cashMinor:
+                        type: integer
+                        minimum: 0
+                        maximum: 1000000000000
+                        description: Late cash included
+                      cashCount:
+                        type: integer
+                      lateMinor:
+                        type: integer
+                        minimum: 0
+                        maximum: 1000000000000
+                        description: Cash taken before the previous cash-up that reached the server after it
+                      lateCount:
+                        type: integer
+                      expectedMinor:
+                        type: integer
+                        minimum: 0
+                        maximum: 1000000000000
+                        description: The float plus the cash
+                      countedMinor:
+                        type: integer
+                        minimum: 0
+                        maximum: 1000000000000
+                      differenceMinor:
+                        type: integer
+                        description: Counted less expected
+                      qrMinor:
+                        type: integer
+                        minimum: 0
+                        maximum: 1000000000000
+                      qrCount:
+                        type: integer
+                      waivedMinor:
+                        type: integer
+                        minimum: 0
+                        maximum: 1000000000000
+                      skipCount:
+                        type: integer
+                      note:
+                        type:
+                          - string
+                          - 'null'
+                    required:
+                      - id
+                      - siteId
+                      - siteName
+                      - timezone
+                      - userId
+                      - userName
+                      - closedBy
+                      - closedByName
+                      - previousClosedAt
+                      - closedAt
+                      - floatMinor
+                      - cashMinor
+                      - cashCount
+                      - lateMinor
+                      - lateCount
+                      - expectedMinor
+                      - countedMinor
+                      - differenceMinor
+                      - qrMinor
+                      - qrCount
+                      - waivedMinor
+                      - skipCount
+                      - note
+                required:
+                  - success
+                  - data
+        default:
+          description: Failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Failure'
+    get:
+      tags:
+        - cash-ups
+      summary: 'A site’s closed cash-ups, newest first: one’s own or, for a manager, everyone’s'
+      description: 'Roles: supervisor, manager'
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: siteId
+          in: query
+        - schema:
+            type: string
+            maxLength: 100
+            description: The `nextCursor` of the page before
+          required: false
+          description: The `nextCursor` of the page before
+          name: cursor
+          in: query
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  success:
+                    type: boolean
+                    enum:
+                      - true
+                  data:
+                    type: object
+                    properties:
+                      items:
+                        type: array
+                        items:
+                          type: object
+                          properties:
+                            id:
+                              type: string
+                              format: uuid
+                            siteId:
+                              type: string
+                              format: uuid
+                            siteName:
+                              type: string
+                            timezone:
+                              type: string
+                            userId:
+                              type: string
+                              format: uuid
+                              description: Whose drawer it is
+                            userName:
+                              type: string
+                              description: Empty for a deleted account
+                            closedBy:
+                              type: string
+                              format: uuid
+                              description: Who counted it
+                            closedByName:
+                              type: string
+                              description: Empty for a deleted account
+                            previousClosedAt:
+                              type:
+                                - string
+                                - 'null'
+                              format: date-time
+                            closedAt:
+                              type: string
+                              format: date-time
+                            floatMinor:
+                              type: integer
+                              minimum: 0
+                              maximum: 1000000000000
+                            cashMinor:
+                              type: integer
+                              minimum: 0
+                              maximum: 1000000000000
+                              description: Late cash included
+                            cashCount:
+                              type: integer
+                            lateMinor:
+                              type: integer
+                              minimum: 0
+                              maximum: 1000000000000
+                              description: Cash taken before the previous cash-up that reached the server after it
+                            lateCount:
+                              type: integer
+                            expectedMinor:
+                              type: integer
+                              minimum: 0
+                              maximum: 1000000000000
+                              description: The float plus the cash
+                            countedMinor:
+                              type: integer
+                              minimum: 0
+                              maximum: 1000000000000
+                            differenceMinor:
+                              type: integer
+                              description: Counted less expected
+                            qrMinor:
+                              type: integer
+                              minimum: 0
+                              maximum: 1000000000000
+                            qrCount:
+                              type: integer
+                            waivedMinor:
+                              type: integer
+                              minimum: 0
+                              maximum: 1000000000000
+                            skipCount:
+                              type: integer
+                            note:
+                              type:
+                                - string
+                                - 'null'
+                          required:
+                            - id
+                            - siteId
+                            - siteName
+                            - timezone
+                            - userId
+                            - userName
+                            - closedBy
+                            - closedByName
+                            - previousClosedAt
+                            - closedAt
+                            - floatMinor
+                            - cashMinor
+                            - cashCount
+                            - lateMinor
+                            - lateCount
+                            - expectedMinor
+                            - countedMinor
+                            - differenceMinor
+                            - qrMinor
+                            - qrCount
+                            - waivedMinor
+                            - skipCount
+                            - note
+                      nextCursor:
+                        type:
+                          - string
+                          - 'null'
+                    required:
+                      - items
+                      - nextCursor
+                required:
+                  - success
+                  - data
+        default:
+          description: Failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Failure'
+  /cash-ups/open-drawers:
+    get:
+      tags:
+        - cash-ups
+      summary: Who has payments or skips at a site that are in no cash-up yet
+      description: 'Roles: manager'
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: siteId
+          in: query
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  success:
+                    type: boolean
+                    enum:
+                      - true
+                  data:
+                    type: array
+                    items:
+                      type: object
+                      properties:
+                        userId:
+                          type: string
+                          format: uuid
+                        userName:
+                          type: string
+                          description: Empty for a deleted account
+                        since:
+                          type: string
+                          format: date-time
+                          description: The oldest payment or skip in it
+                        cashMinor:
+                          type:
+                            - integer
+                            - 'null'
+                          minimum: 0
+                          maximum: 1000000000000
+                          description: Null for the asker’s own drawer, which they count blind
+                      required:
+                        - userId
+                        - userName
+                        - since
+                        - cashMinor
+                required:
+                  - success
+                  - data
+        default:
+          description: Failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Failure'
+  /cash-ups/{id}:
+    get:
+      tags:
+        - cash-ups
+      summary: A closed cash-up
+      description: 'Roles: supervisor, manager'
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  success:
+                    type: boolean
+                    enum:
+                      - true
+                  data:
+                    type: object
+                    properties:
+                      id:
+                        type: string
+                        format: uuid
+                      siteId:
+                        type: string
+                        format: uuid
+                      siteName:
+                        type: string
+                      timezone:
+                        type: string
+                      userId:
+                        type: string
+                        format: uuid
+                        description: Whose drawer it is
+                      userName:
+                        type: string
+                        description: Empty for a deleted account
+                      closedBy:
+                        type: string
+                        format: uuid
+                        description: Who counted it
+                      closedByName:
+                        type: string
+                        description: Empty for a deleted account
+                      previousClosedAt:
+                        type:
+                          - string
+                          - 'null'
+                        format: date-time
+                      closedAt:
+                        type: string
+                        format: date-time
+                      floatMinor:
+                        type: integer
+                        minimum: 0
+                        maximum: 1000000000000
+                      cashMinor:
+                        type: integer
+                        minimum: 0
+                        maximum: 1000000000000
+                        description: Late cash included
+                      cashCount:
+                        type: integer
+                      lateMinor:
+                        type: integer
+                        minimum: 0
+                        maximum: 1000000000000
+                        description: Cash taken before the previous cash-up that reached the server after it
+                      lateCount:
+                        type: integer
+                      expectedMinor:
+                        type: integer
+                        minimum: 0
+                        maximum: 1000000000000
+                        description: The float plus the cash
+                      countedMinor:
+                        type: integer
+                        minimum: 0
+                        maximum: 1000000000000
+                      differenceMinor:
+                        type: integer
+                        description: Counted less expected
+                      qrMinor:
+                        type: integer
+                        minimum: 0
+                        maximum: 1000000000000
+                      qrCount:
+                        type: integer
+                      waivedMinor:
+                        type: integer
+                        minimum: 0
+                        maximum: 1000000000000
+                      skipCount:
+                        type: integer
+                      note:
+                        type:
+                          - string
+                          - 'null'
+                    required:
+                      - id
+                      - siteId
+                      - siteName
+                      - timezone
+                      - userId
+                      - userName
+                      - closedBy
+                      - closedByName
+                      - previousClosedAt
+                      - closedAt
+                      - floatMinor
+                      - cashMinor
+                      - cashCount
+                      - lateMinor
+                      - lateCount
+                      - expectedMinor
+                      - countedMinor
+                      - differenceMinor
+                      - qrMinor
+                      - qrCount
+                      - waivedMinor
+                      - skipCount
+                      - note
+                required:
+                  - success
+                  - data
+        default:
+          description: Failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Failure'
+  /cash-ups/{id}/entries:
+    get:
+      tags:
+        - cash-ups
+      summary: The payments and skips in a cash-up whose stays are still in History, newest first
+      description: 'Roles: supervisor, manager'
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+        - schema:
+            type: string
+            maxLength: 100
+            description: The `nextCursor` of the page before
+          required: false
+          description: The `nextCursor` of the page before
+          name: cursor
+          in: query
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  success:
+                    type: boolean
+                    enum:
+                      - true
+                  data:
+                    type: object
+                    properties:
+                      items:
+                        type: array
+                        items:
+                          type: object
+                          properties:
+                            id:
+                              type: string
+                              format: uuid
+                            kind:
+                              type: string
+                              enum:
+                                - cash
+                                - qr
+                                - skipped
+                                - free
+                            vehicleId:
+                              type: string
+                              format: uuid
+                            token:
+                              type: string
+                            plate:
+                              type: string
+                            amountMinor:
+                              type: integer
+                              minimum: 0
+                              maximum: 1000000000000
+                            at:
+                              type: string
+                              format: date-time
+                            late:
+                              type: boolean
+                          required:
+                            - id
+                            - kind
+                            - vehicleId
+                            - token
+                            - plate
+                            - amountMinor
+                            - at
+                            - late
+                      nextCursor:
+                        type:
+                          - string
+                          - 'null'
+                    required:
+                      - items
+                      - nextCursor
+                required:
+                  - success
+                  - data
+        default:
+          description: Failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Failure'
+  /sites/{id}/known-cars:
+    get:
+      tags:
+        - sites
+      summary: The cars that a site handed over most recently, one entry for each plate, newest first
+      description: 'Roles: supervisor, manager'
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+        - schema:
+            type: string
+            format: date-time
+            description: Only cars handed over from this moment on
+          required: false
+          description: Only cars handed over from this moment on
+          name: since
+          in: query
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  success:
+                    type: boolean
+                    enum:
+                      - true
+                  data:
+                    type: array
+                    items:
+                      $ref: '#/components/schemas/KnownCar'
+                required:
+                  - success
+                  - data
+        default:
+          description: Failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Failure'
+  /drivers:
+    get:
+      tags:
+        - drivers
+      summary: A site’s drivers; a driver gets only themself
+      description: 'Roles: supervisor, driver, manager'
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: siteId
+          in: query
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  success:
+                    type: boolean
+                    enum:
+                      - true
+                  data:
+                    type: array
+                    items:
+                      $ref: '#/components/schemas/Driver'
+                required:
+                  - success
+                  - data
+        default:
+          description: Failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Failure'
+  /drivers/{id}:
+    patch:
+      tags:
+        - drivers
+      summary: Set duty and availability; a driver sets only their own
+      description: 'Roles: supervisor, driver, manager'
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                onDuty:
+                  type: boolean
+                available:
+                  type: boolean
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  success:
+                    type: boolean
+                    enum:
+                      - true
+                  data:
+                    $ref: '#/components/schemas/Driver'
+                required:
+                  - success
+                  - data
+        default:
+          description: Failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Failure'
+  /employees/by-qr:
+    get:
+      tags:
+        - employees
+      summary: The employee who holds a badge
+      description: 'Roles: supervisor, manager'
+      parameters:
+        - schema:
+            type: string
+            minLength: 1
+          required: true
+          name: payload
+          in: query
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  success:
+                    type: boolean
+                    enum:
+                      - true
+                  data:
+                    $ref: '#/components/schemas/Employee'
+                required:
+                  - success
+                  - data
+        default:
+          description: Failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Failure'
+  /employees/directory:
+    get:
+      tags:
+        - employees
+      summary: The directory that desk phones hold, or what has changed in it
+      description: 'Roles: supervisor, manager'
+      parameters:
+        - schema:
+            type:
+              - integer
+              - 'null'
+            minimum: 0
+            default: 0
+          required: false
+          name: since
+          in: query
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  success:
+                    type: boolean
+                    enum:
+                      - true
+                  data:
+                    $ref: '#/components/schemas/DirectoryUpdate'
+                required:
+                  - success
+                  - data
+        default:
+          description: Failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Failure'
+  /employees:
+    get:
+      tags:
+        - employees
+      summary: Employees, by name
+      description: 'Roles: manager'
+      parameters:
+        - schema:
+            type: string
+            maxLength: 100
+            description: Words of a name, employee code or company
+          required: false
+          description: Words of a name, employee code or company
+          name: search
+          in: query
+        - schema:
+            type: string
+            enum:
+              - 'true'
+          required: false
+          name: unverified
+          in: query
+        - schema:
+            type: string
+            format: uuid
+          required: false
+          name: cursor
+          in: query
+        - schema:
+            type: integer
+            minimum: 1
+            maximum: 500
+            default: 50
+          required: false
+          name: limit
+          in: query
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  success:
+                    type: boolean
+                    enum:
+                      - true
+                  data:
+                    type: object
+                    properties:
+                      items:
+                        type: array
+                        items:
+                          $ref: '#/components/schemas/Employee'
+                      nextCursor:
+                        type:
+                          - string
+                          - 'null'
+                        format: uuid
+                      total:
+                        type: integer
+                    required:
+                      - items
+                      - nextCursor
+                      - total
+                required:
+                  - success
+                  - data
+        default:
+          description: Failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Failure'
+    post:
+      tags:
+        - employees
+      summary: Add an employee
+      description: 'Roles: manager'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                employeeCode:
+                  type: string
+                  minLength: 1
+                  maxLength: 64
+                name:
+                  type: string
+                  minLength: 1
+                  maxLength: 100
+                company:
+                  type: string
+                  maxLength: 100
+                  default: ''
+                qrPayload:
+                  type:
+                    - string
+                    - 'null'
+                  description: An existing badge’s text. Without it, a random badge is issued
+              required:
+                - employeeCode
+                - name
+      responses:
+        '201':
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  success:
+                    type: boolean
+                    enum:
+                      - true
+                  data:
+                    $ref: '#/components/schemas/Employee'
+                required:
+                  - success
+                  - data
+        default:
+          description: Failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Failure'
+  /employees/{id}:
+    get:
+      tags:
+        - employees
+      summary: An employee
+      description: 'Roles: manager'
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  success:
+                    type: boolean
+                    enum:
+                      - true
+                  data:
+                    $ref: '#/components/schemas/Employee'
+                required:
+                  - success
+                  - data
+        default:
+          description: Failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Failure'
+    patch:
+      tags:
+        - employees
+      summary: Change or verify an employee
+      description: 'Roles: manager'
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                employeeCode:
+                  type: string
+                  minLength: 1
+                  maxLength: 64
+                name:
+                  type: string
+                  minLength: 1
+                  maxLength: 100
+                company:
+                  type: string
+                  maxLength: 100
+                qrPayload:
+                  type:
+                    - string
+                    - 'null'
+                  description: An existing badge’s text. Without it, a random badge is issued
+                verified:
+                  type: boolean
+                  enum:
+                    - true
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  success:
+                    type: boolean
+                    enum:
+                      - true
+                  data:
+                    $ref: '#/components/schemas/Employee'
+                required:
+                  - success
+                  - data
+        default:
+          description: Failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Failure'
+    delete:
+      tags:
+        - employees
+      summary: Delete an employee; their stays remain in History
+      description: 'Roles: manager'
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  success:
+                    type: boolean
+                    enum:
+                      - true
+                  data:
+                    type: 'null'
+                required:
+                  - success
+                  - data
+        default:
+          description: Failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Failure'
+  /employees/{id}/badge:
+    post:
+      tags:
+        - employees
+      summary: Issue a new random badge; the old one stops working
+      description: 'Roles: manager'
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  success:
+                    type: boolean
+                    enum:
+                      - true
+                  data:
+                    $ref: '#/components/schemas/Employee'
+                required:
+                  - success
+                  - data
+        default:
+          description: Failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Failure'
+  /employees/import/preview:
+    post:
+      tags:
+        - employees
+      summary: Read a CSV or xlsx roster and say what it would change. What the body leaves out is suggested
+      description: 'Roles: manager'
+      requestBody:
+        required: true
+        content:
+          multipart/form-data:
+            schema:
+              type: object
+              properties:
+                file:
+                  type: string
+                  format: binary
+                  description: At most 10485760 bytes
+                sheet:
+                  type:
+                    - integer
+                    - 'null'
+                  minimum: 0
+                  maximum: 20000
+                headerRow:
+                  type:
+                    - integer
+                    - 'null'
+                  minimum: 0
+                  maximum: 20000
+                employeeCode:
+                  type:
+                    - integer
+                    - 'null'
+                  minimum: 0
+                  maximum: 20000
+                name:
+                  type:
+                    - integer
+                    - 'null'
+                  minimum: 0
+                  maximum: 20000
+                  description: The whole name or, with `lastName`, the first name
+                lastName:
+                  type:
+                    - integer
+                    - 'null'
+                  minimum: 0
+                  maximum: 20000
+                company:
+                  type:
+                    - integer
+                    - 'null'
+                  minimum: 0
+                  maximum: 20000
+                qrPayload:
+                  type:
+                    - integer
+                    - 'null'
+                  minimum: 0
+                  maximum: 20000
+                status:
+                  type:
+                    - integer
+                    - 'null'
+                  minimum: 0
+                  maximum: 20000
+              required:
+                - file
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  success:
+                    type: boolean
+                    enum:
+                      - true
+                  data:
+                    type: object
+                    properties:
+                      sheets:
+                        type: array
+                        items:
+                          type: string
+                      columns:
+                        type: array
+                        items:
+                          type: object
+                          properties:
+                            heading:
+                              type: string
+                            example:
+                              type: string
+                          required:
+                            - heading
+                            - example
+                      layout:
+                        type: object
+                        properties:
+                          sheet:
+                            type:
+                              - integer
+                              - 'null'
+                            minimum: 0
+                            maximum: 20000
+                          headerRow:
+                            type:
+                              - integer
+                              - 'null'
+                            minimum: 0
+                            maximum: 20000
+                          employeeCode:
+                            type:
+                              - integer
+                              - 'null'
+                            minimum: 0
+                            maximum: 20000
+                          name:
+                            type:
+                              - integer
+                              - 'null'
+                            minimum: 0
+                            maximum: 20000
+                            description: The whole name or, with `lastName`, the first name
+                          lastName:
+                            type:
+                              - integer
+                              - 'null'
+                            minimum: 0
+                            maximum: 20000
+                          company:
+                            type:
+                              - integer
+                              - 'null'
+                            minimum: 0
+                            maximum: 20000
+                          qrPayload:
+                            type:
+                              - integer
+                              - 'null'
+                            minimum: 0
+                            maximum: 20000
+                          status:
+                            type:
+                              - integer
+                              - 'null'
+                            minimum: 0
+                            maximum: 20000
+                        required:
+                          - sheet
+                          - headerRow
+                          - employeeCode
+                          - name
+                          - lastName
+                          - company
+                          - qrPayload
+                          - status
+                        description: The sheet, the row of headings and each field’s column, counted from 1; 0 is none
+                      firstRow:
+                        type: integer
+                        description: The table’s first row, whether or not it holds headings
+                      counts:
+                        type: object
+                        properties:
+                          added:
+                            type: integer
+                          updated:
+                            type: integer
+                          unchanged:
+                            type: integer
+                          removed:
+                            type: integer
+                          inactive:
+                            type: integer
+                            description: Inactive workers who are not employees here, and are left out
+                        required:
+                          - added
+                          - updated
+                          - unchanged
+                          - removed
+                          - inactive
+                      examples:
+                        type: array
+                        items:
+                          type: object
+                          properties:
+                            employeeCode:
+                              type: string
+                              minLength: 1
+                              maxLength: 64
+                            name:
+                              type: string
+                              minLength: 1
+                              maxLength: 100
+                            company:
+                              type: string
+                              maxLength: 100
+                              default: ''
+                            qrPayload:
+                              type:
+                                - string
+                                - 'null'
+                              description: An existing badge’s text. Without it, a random badge is issued
+                          required:
+                            - employeeCode
+                            - name
+                        description: The first few people, as they were read
+                      problems:
+                        type: array
+                        items:
+                          type: object
+                          properties:
+                            row:
+                              type: integer
+                            who:
+                              type: string
+                            cause:
+                              type: string
+                          required:
+                            - row
+                            - who
+                            - cause
+                      changes:
+                        type: object
+                        properties:
+                          people:
+                            type: array
+                            items:
+                              type: object
+                              properties:
+                                employeeCode:
+                                  type: string
+                                  minLength: 1
+                                  maxLength: 64
+                                name:
+                                  type: string
+                                  minLength: 1
+                                  maxLength: 100
+                                company:
+                                  type: string
+                                  maxLength: 100
+                                  default: ''
+                                qrPayload:
+                                  type:
+                                    - string
+                                    - 'null'
+                                  description: An existing badge’s text. Without it, a random badge is issued
+                              required:
+                                - employeeCode
+                                - name
+                            description: Added, or updated by code. A blank company or badge is left as it is
+                          leavers:
+                            type: array
+                            items:
+                              type: string
+                              minLength: 1
+                              maxLength: 64
+                            description: The codes of employees to delete
+                        required:
+                          - people
+                          - leavers
+                    required:
+                      - sheets
+                      - columns
+                      - layout
+                      - firstRow
+                      - counts
+                      - examples
+                      - problems
+                      - changes
+                required:
+                  - success
+                  - data
+        default:
+          description: Failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Failure'
+  /employees/import:
+    post:
+      tags:
+        - employees
+      summary: Apply a batch of a preview’s changes. Sending a batch again changes nothing
+      description: 'Roles: manager'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                people:
+                  type: array
+                  items:
+                    type: object
+                    properties:
+                      employeeCode:
+                        type: string
+                        minLength: 1
+                        maxLength: 64
+                      name:
+                        type: string
+                        minLength: 1
+                        maxLength: 100
+                      company:
+                        type: string
+                        maxLength: 100
+                        default: ''
+                      qrPayload:
+                        type:
+                          - string
+                          - 'null'
+                        description: An existing badge’s text. Without it, a random badge is issued
+                    required:
+                      - employeeCode
+                      - name
+                  maxItems: 1000
+                  default: []
+                  description: Added, or updated by code. A blank company or badge is left as it is
+                leavers:
+                  type: array
+                  items:
+                    type: string
+                    minLength: 1
+                    maxLength: 64
+                  maxItems: 1000
+                  default: []
+                  description: The codes of employees to delete
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  success:
+                    type: boolean
+                    enum:
+                      - true
+                  data:
+                    type: 'null'
+                required:
+                  - success
+                  - data
+        default:
+          description: Failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Failure'
+  /t/{secret}:
+    get:
+      tags:
+        - t
+      summary: 'The guest’s ticket page: 404 until its claim has synced, 410 from 7 days after the handover'
+      security: []
+      parameters:
+        - schema:
+            type: string
+          required: true
+          name: secret
+          in: path
+      responses:
+        '200':
+          description: Success
+          content:
+            text/html:
+              schema:
+                type: string
+        default:
+          description: Failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Failure'
+    post:
+      tags:
+        - t
+      summary: Request the release of a parked car as its guest, then redirect to the ticket page
+      security: []
+      parameters:
+        - schema:
+            type: string
+          required: true
+          name: secret
+          in: path
+      responses:
+        '200':
+          description: Success
+          content:
+            text/html:
+              schema:
+                type: string
+        default:
+          description: Failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Failure'
+  /health:
+    get:
+      tags:
+        - health
+      summary: 'Liveness: the process answers'
+      security: []
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  success:
+                    type: boolean
+                    enum:
+                      - true
+                  data:
+                    type: 'null'
+                required:
+                  - success
+                  - data
+        default:
+          description: Failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Failure'
+  /health/ready:
+    get:
+      tags:
+        - health
+      summary: 'Readiness: the database and live updates work'
+      security: []
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  success:
+                    type: boolean
+                    enum:
+                      - true
+                  data:
+                    type: 'null'
+                required:
+                  - success
+                  - data
+        default:
+          description: Failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Failure'
+  /vehicles/history:
+    get:
+      tags:
+        - vehicles
+      summary: Handed-over vehicles, newest first. A token, or a term of one or two characters, matches as a prefix
+      description: 'Roles: supervisor, manager'
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: siteId
+          in: query
+        - schema:
+            type: string
+            format: date
+            description: The first day, in the site’s time zone
+          required: false
+          description: The first day, in the site’s time zone
+          name: from
+          in: query
+        - schema:
+            type: string
+            format: date
+            description: The last day, included
+          required: false
+          description: The last day, included
+          name: to
+          in: query
+        - schema:
+            type: string
+            maxLength: 100
+          required: false
+          name: token
+          in: query
+        - schema:
+            type: string
+            maxLength: 100
+          required: false
+          name: plate
+          in: query
+        - schema:
+            type: string
+            maxLength: 100
+          required: false
+          name: name
+          in: query
+        - schema:
+            type: string
+            enum:
+              - cash
+              - qr
+              - skipped
+              - free
+          required: false
+          name: method
+          in: query
+        - schema:
+            type: string
+            maxLength: 100
+          required: false
+          name: cursor
+          in: query
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  success:
+                    type: boolean
+                    enum:
+                      - true
+                  data:
+                    type: object
+                    properties:
+                      items:
+                        type: array
+                        items:
+                          $ref: '#/components/schemas/Vehicle'
+                      nextCursor:
+                        type:
+                          - string
+                          - 'null'
+                    required:
+                      - items
+                      - nextCursor
+                required:
+                  - success
+                  - data
+        default:
+          description: Failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Failure'
+  /vehicles/history/export:
+    get:
+      tags:
+        - vehicles
+      summary: The filtered History as CSV
+      description: 'Roles: supervisor, manager'
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: siteId
+          in: query
+        - schema:
+            type: string
+            format: date
+            description: The first day, in the site’s time zone
+          required: false
+          description: The first day, in the site’s time zone
+          name: from
+          in: query
+        - schema:
+            type: string
+            format: date
+            description: The last day, included
+          required: false
+          description: The last day, included
+          name: to
+          in: query
+        - schema:
+            type: string
+            maxLength: 100
+          required: false
+          name: token
+          in: query
+        - schema:
+            type: string
+            maxLength: 100
+          required: false
+          name: plate
+          in: query
+        - schema:
+            type: string
+            maxLength: 100
+          required: false
+          name: name
+          in: query
+        - schema:
+            type: string
+            enum:
+              - cash
+              - qr
+              - skipped
+              - free
+          required: false
+          name: method
+          in: query
+      responses:
+        '200':
+          description: Success
+          content:
+            text/csv:
+              schema:
+                type: string
+        default:
+          description: Failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Failure'
+  /organisation:
+    patch:
+      tags:
+        - organisation
+      summary: Change the organisation’s details
+      description: 'Roles: manager'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                name:
+                  type: string
+                  minLength: 1
+                  maxLength: 100
+                currency:
+                  type: string
+                taxId:
+                  type:
+                    - string
+                    - 'null'
+                  maxLength: 40
+                language:
+                  type: string
+                  enum:
+                    - en
+                    - es
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  success:
+                    type: boolean
+                    enum:
+                      - true
+                  data:
+                    $ref: '#/components/schemas/Organisation'
+                required:
+                  - success
+                  - data
+        default:
+          description: Failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Failure'
+  /reports/summary:
+    get:
+      tags:
+        - reports
+      summary: Takings, tax, waivers, arrivals, fetch times, drivers and tenants for a range of days
+      description: 'Roles: manager'
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+            description: Left out for every site
+          required: false
+          description: Left out for every site
+          name: siteId
+          in: query
+        - schema:
+            type: string
+            format: date
+            description: The first day, in each site’s own time zone
+          required: true
+          description: The first day, in each site’s own time zone
+          name: from
+          in: query
+        - schema:
+            type: string
+            format: date
+            description: The last day, included
+          required: true
+          description: The last day, included
+          name: to
+          in: query
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  success:
+                    type: boolean
+                    enum:
+                      - true
+                  data:
+                    type: object
+                    properties:
+                      cashMinor:
+                        type: integer
+                        description: Cash taken on these days
+                      qrMinor:
+                        type: integer
+                        description: QR payments confirmed on these days
+                      stays:
+                        type: integer
+                        description: Stays handed over on these days; the figures that follow are theirs
+                      feeMinor:
+                        type: integer
+                        description: Charged before tax, less what was waived
+                      taxMinor:
+                        type: integer
+                        description: Tax charged, less what was waived
+                      waivedMinor:
+                        type: integer
+                      refundDueMinor:
+                        type: integer
+                        description: Paid beyond what was charged
+                      from:
+                        type: string
+                        format: date
+                      to:
+                        type: string
+                        format: date
+                      currency:
+                        type: string
+                      days:
+                        type: array
+                        items:
+                          type: object
+                          properties:
+                            cashMinor:
+                              type: integer
+                              description: Cash taken on these days
+                            qrMinor:
+                              type: integer
+                              description: QR payments confirmed on these days
+                            stays:
+                              type: integer
+                              description: Stays handed over on these days; the figures that follow are theirs
+                            feeMinor:
+                              type: integer
+                              description: Charged before tax, less what was waived
+                            taxMinor:
+                              type: integer
+                              description: Tax charged, less what was waived
+                            waivedMinor:
+                              type: integer
+                            refundDueMinor:
+                              type: integer
+                              description: Paid beyond what was charged
+                            day:
+                              type: string
+                              format: date
+                          required:
+                            - cashMinor
+                            - qrMinor
+                            - stays
+                            - feeMinor
+                            - taxMinor
+                            - waivedMinor
+                            - refundDueMinor
+                            - day
+                        description: Days with no payment and no handover are left out
+                      sites:
+                        type: array
+                        items:
+                          type: object
+                          properties:
+                            cashMinor:
+                              type: integer
+                              description: Cash taken on these days
+                            qrMinor:
+                              type: integer
+                              description: QR payments confirmed on these days
+                            stays:
+                              type: integer
+                              description: Stays handed over on these days; the figures that follow are theirs
+                            feeMinor:
+                              type: integer
+                              description: Charged before tax, less what was waived
+                            taxMinor:
+                              type: integer
+                              description: Tax charged, less what was waived
+                            waivedMinor:
+                              type: integer
+                            refundDueMinor:
+                              type: integer
+                              description: Paid beyond what was charged
+                            siteId:
+                              type: string
+                              format: uuid
+                            name:
+                              type: string
+                          required:
+                            - cashMinor
+                            - qrMinor
+                            - stays
+                            - feeMinor
+                            - taxMinor
+                            - waivedMinor
+                            - refundDueMinor
+                            - siteId
+                            - name
+                      waivedByReason:
+                        type: array
+                        items:
+                          type: object
+                          properties:
+                            reason:
+                              type: string
+                              enum:
+                                - Management guest
+                                - Tenant agreement
+                                - Service failure
+                                - Other
+                            skips:
+                              type: integer
+                            waivedMinor:
+                              type: integer
+                          required:
+                            - reason
+                            - skips
+                            - waivedMinor
+                      waivedByApprover:
+                        type: array
+                        items:
+                          type: object
+                          properties:
+                            userId:
+                              type: string
+                              format: uuid
+                            name:
+                              type: string
+                              description: Empty for a deleted account
+                            skips:
+                              type: integer
+                            waivedMinor:
+                              type: integer
+                          required:
+                            - userId
+                            - name
+                            - skips
+                            - waivedMinor
+                      arrivalsByHour:
+                        type: array
+                        items:
+                          type: integer
+                      fetchTime:
+                        type: object
+                        properties:
+                          fetches:
+                            type: integer
+                          medianSeconds:
+                            type:
+                              - integer
+                              - 'null'
+                          p90Seconds:
+                            type:
+                              - integer
+                              - 'null'
+                        required:
+                          - fetches
+                          - medianSeconds
+                          - p90Seconds
+                        description: From the release request to “At desk”
+                      drivers:
+                        type: array
+                        items:
+                          type: object
+                          properties:
+                            userId:
+                              type: string
+                              format: uuid
+                            name:
+                              type: string
+                              description: Empty for a deleted account
+                            parked:
+                              type: integer
+                            fetched:
+                              type: integer
+                          required:
+                            - userId
+                            - name
+                            - parked
+                            - fetched
+                      companies:
+                        type: array
+                        items:
+                          type: object
+                          properties:
+                            company:
+                              type: string
+                            stays:
+                              type: integer
+                            chargedMinor:
+                              type: integer
+                            waivedMinor:
+                              type: integer
+                          required:
+                            - company
+                            - stays
+                            - chargedMinor
+                            - waivedMinor
+                    required:
+                      - cashMinor
+                      - qrMinor
+                      - stays
+                      - feeMinor
+                      - taxMinor
+                      - waivedMinor
+                      - refundDueMinor
+                      - from
+                      - to
+                      - currency
+                      - days
+                      - sites
+                      - waivedByReason
+                      - waivedByApprover
+                      - arrivalsByHour
+                      - fetchTime
+                      - drivers
+                      - companies
+                required:
+                  - success
+                  - data
+        default:
+          description: Failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Failure'
+  /reports/export:
+    get:
+      tags:
+        - reports
+      summary: The same report as CSV
+      description: 'Roles: manager'
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+            description: Left out for every site
+          required: false
+          description: Left out for every site
+          name: siteId
+          in: query
+        - schema:
+            type: string
+            format: date
+            description: The first day, in each site’s own time zone
+          required: true
+          description: The first day, in each site’s own time zone
+          name: from
+          in: query
+        - schema:
+            type: string
+            format: date
+            description: The last day, included
+          required: true
+          description: The last day, included
+          name: to
+          in: query
+      responses:
+        '200':
+          description: Success
+          content:
+            text/csv:
+              schema:
+                type: string
+        default:
+          description: Failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Failure'
+  /flags:
+    get:
+      tags:
+        - flags
+      summary: 'The review inbox of every site: open flags by when they were raised, closed ones by closing'
+      description: 'Roles: manager'
+      parameters:
+        - schema:
+            type: string
+            enum:
+              - open
+              - closed
+            default: open
+          required: false
+          name: status
+          in: query
+        - schema:
+            type: string
+            enum:
+              - skip
+              - refund_due
+              - manual_qr
+              - wrong_amount
+              - offline_cash_differs
+              - price_changed
+              - unverified_employee
+              - photo_missing
+              - drawer_difference
+              - clock_jump
+              - old_claim
+              - sent_for_author
+          required: false
+          name: kind
+          in: query
+        - schema:
+            type: string
+            maxLength: 100
+            description: The `nextCursor` of the page before
+          required: false
+          description: The `nextCursor` of the page before
+          name: cursor
+          in: query
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  success:
+                    type: boolean
+                    enum:
+                      - true
+                  data:
+                    type: object
+                    properties:
+                      items:
+                        type: array
+                        items:
+                          type: object
+                          properties:
+                            id:
+                              type: string
+                              format: uuid
+                            siteId:
+                              type: string
+                              format: uuid
+                            kind:
+                              type: string
+                              enum:
+                                - skip
+                                - refund_due
+                                - manual_qr
+                                - wrong_amount
+                                - offline_cash_differs
+                                - price_changed
+                                - unverified_employee
+                                - photo_missing
+                                - drawer_difference
+                                - clock_jump
+                                - old_claim
+                                - sent_for_author
+                            vehicleId:
+                              type:
+                                - string
+                                - 'null'
+                              format: uuid
+                            cashUpId:
+                              type:
+                                - string
+                                - 'null'
+                              format: uuid
+                            byUserId:
+                              type:
+                                - string
+                                - 'null'
+                              format: uuid
+                            amountMinor:
+                              type:
+                                - integer
+                                - 'null'
+                              description: The amount taken, waived, counted or to be refunded
+                            expectedMinor:
+                              type:
+                                - integer
+                                - 'null'
+                              description: What it should have been, where the two differ
+                            at:
+                              type: string
+                              format: date-time
+                            closedAt:
+                              type:
+                                - string
+                                - 'null'
+                              format: date-time
+                            closedBy:
+                              type:
+                                - string
+                                - 'null'
+                              format: uuid
+                            closingNote:
+                              type:
+                                - string
+                                - 'null'
+                            siteName:
+                              type: string
+                            timezone:
+                              type: string
+                            byName:
+                              type:
+                                - string
+                                - 'null'
+                              description: Empty for a deleted account
+                            closedByName:
+                              type:
+                                - string
+                                - 'null'
+                              description: Empty for a deleted account
+                            approverName:
+                              type:
+                                - string
+                                - 'null'
+                              description: Empty for a deleted account
+                            providerRef:
+                              type:
+                                - string
+                                - 'null'
+                              description: The bank’s reference, for a QR payment confirmed by hand
+                            vehicle:
+                              type:
+                                - object
+                                - 'null'
+                              properties:
+                                token:
+                                  type: string
+                                plate:
+                                  type: string
+                                skip:
+                                  type:
+                                    - object
+                                    - 'null'
+                                  properties:
+                                    reason:
+                                      type: string
+                                      enum:
+                                        - Management guest
+                                        - Tenant agreement
+                                        - Service failure
+                                        - Other
+                                    note:
+                                      type: string
+                                    approvedBy:
+                                      type: string
+                                      format: uuid
+                                    at:
+                                      type: string
+                                      format: date-time
+                                    waivedMinor:
+                                      type: integer
+                                      minimum: 0
+                                      maximum: 1000000000000
+                                  required:
+                                    - reason
+                                    - note
+                                    - approvedBy
+                                    - at
+                                    - waivedMinor
+                                employeeCode:
+                                  type:
+                                    - string
+                                    - 'null'
+                                employeeName:
+                                  type:
+                                    - string
+                                    - 'null'
+                              required:
+                                - token
+                                - plate
+                                - skip
+                                - employeeCode
+                                - employeeName
+                          required:
+                            - id
+                            - siteId
+                            - kind
+                            - vehicleId
+                            - cashUpId
+                            - byUserId
+                            - amountMinor
+                            - expectedMinor
+                            - at
+                            - closedAt
+                            - closedBy
+                            - closingNote
+                            - siteName
+                            - timezone
+                            - byName
+                            - closedByName
+                            - approverName
+                            - providerRef
+                            - vehicle
+                      nextCursor:
+                        type:
+                          - string
+                          - 'null'
+                    required:
+                      - items
+                      - nextCursor
+                required:
+                  - success
+                  - data
+        default:
+          description: Failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Failure'
+  /flags/count:
+    get:
+      tags:
+        - flags
+      summary: How many flags are open
+      description: 'Roles: manager'
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  success:
+                    type: boolean
+                    enum:
+                      - true
+                  data:
+                    type: object
+                    properties:
+                      open:
+                        type: integer
+                      kinds:
+                        type: array
+                        items:
+                          type: object
+                          properties:
+                            kind:
+                              type: string
+                              enum:
+                                - skip
+                                - refund_due
+                                - manual_qr
+                                - wrong_amount
+                                - offline_cash_differs
+                                - price_changed
+                                - unverified_employee
+                                - photo_missing
+                                - drawer_difference
+                                - clock_jump
+                                - old_claim
+                                - sent_for_author
+                            open:
+                              type: integer
+                          required:
+                            - kind
+                            - open
+                    required:
+                      - open
+                      - kinds
+                required:
+                  - success
+                  - data
+        default:
+          description: Failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Failure'
+  /flags/{id}/close:
+    post:
+      tags:
+        - flags
+      summary: Close a flag with a note. If it is already closed, the first note stands
+      description: 'Roles: manager'
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                note:
+                  type: string
+                  maxLength: 500
+              required:
+                - note
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  success:
+                    type: boolean
+                    enum:
+                      - true
+                  data:
+                    type: object
+                    properties:
+                      id:
+                        type: string
+                        format: uuid
+                      siteId:
+                        type: string
+                        format: uuid
+                      kind:
+                        type: string
+                        enum:
+                          - skip
+                          - refund_due
+                          - manual_qr
+                          - wrong_amount
+                          - offline_cash_differs
+                          - price_changed
+                          - unverified_employee
+                          - photo_missing
+                          - drawer_difference
+                          - clock_jump
+                          - old_claim
+                          - sent_for_author
+                      vehicleId:
+                        type:
+                          - string
+                          - 'null'
+                        format: uuid
+                      cashUpId:
+                        type:
+                          - string
+                          - 'null'
+                        format: uuid
+                      byUserId:
+                        type:
+                          - string
+                          - 'null'
+                        format: uuid
+                      amountMinor:
+                        type:
+                          - integer
+                          - 'null'
+                        description: The amount taken, waived, counted or to be refunded
+                      expectedMinor:
+                        type:
+                          - integer
+                          - 'null'
+                        description: What it should have been, where the two differ
+                      at:
+                        type: string
+                        format: date-time
+                      closedAt:
+                        type:
+                          - string
+                          - 'null'
+                        format: date-time
+                      closedBy:
+                        type:
+                          - string
+                          - 'null'
+                        format: uuid
+                      closingNote:
+                        type:
+                          - string
+                          - 'null'
+                      siteName:
+                        type: string
+                      timezone:
+                        type: string
+                      byName:
+                        type:
+                          - string
+                          - 'null'
+                        description: Empty for a deleted account
+                      closedByName:
+                        type:
+                          - string
+                          - 'null'
+                        description: Empty for a deleted account
+                      approverName:
+                        type:
+                          - string
+                          - 'null'
+                        description: Empty for a deleted account
+                      providerRef:
+                        type:
+                          - string
+                          - 'null'
+                        description: The bank’s reference, for a QR payment confirmed by hand
+                      vehicle:
+                        type:
+                          - object
+                          - 'null'
+                        properties:
+                          token:
+                            type: string
+                          plate:
+                            type: string
+                          skip:
+                            type:
+                              - object
+                              - 'null'
+                            properties:
+                              reason:
+                                type: string
+                                enum:
+                                  - Management guest
+                                  - Tenant agreement
+                                  - Service failure
+                                  - Other
+                              note:
+                                type: string
+                              approvedBy:
+                                type: string
+                                format: uuid
+                              at:
+                                type: string
+                                format: date-time
+                              waivedMinor:
+                                type: integer
+                                minimum: 0
+                                maximum: 1000000000000
+                            required:
+                              - reason
+                              - note
+                              - approvedBy
+                              - at
+                              - waivedMinor
+                          employeeCode:
+                            type:
+                              - string
+                              - 'null'
+                          employeeName:
+                            type:
+                              - string
+                              - 'null'
+                        required:
+                          - token
+                          - plate
+                          - skip
+                          - employeeCode
+                          - employeeName
+                    required:
+                      - id
+                      - siteId
+                      - kind
+                      - vehicleId
+                      - cashUpId
+                      - byUserId
+                      - amountMinor
+                      - expectedMinor
+                      - at
+                      - closedAt
+                      - closedBy
+                      - closingNote
+                      - siteName
+                      - timezone
+                      - byName
+                      - closedByName
+                      - approverName
+                      - providerRef
+                      - vehicle
+                required:
+                  - success
+                  - data
+        default:
+          description: Failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Failure'
+  /services:
+    post:
+      tags:
+        - services
+      summary: Add a service
+      description: 'Roles: manager'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                siteId:
+                  type: string
+                  format: uuid
+                name:
+                  type: string
+                  minLength: 1
+                  maxLength: 80
+                tariffId:
+                  type: string
+                  format: uuid
+                customerTypes:
+                  type: array
+                  items:
+                    type: string
+                    enum:
+                      - visitor
+                      - employee
+                  minItems: 1
+                  maxItems: 2
+              required:
+                - siteId
+                - name
+                - tariffId
+                - customerTypes
+      responses:
+        '201':
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  success:
+                    type: boolean
+                    enum:
+                      - true
+                  data:
+                    $ref: '#/components/schemas/Service'
+                required:
+                  - success
+                  - data
+        default:
+          description: Failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Failure'
+  /services/{id}:
+    patch:
+      tags:
+        - services
+      summary: Change a service
+      description: 'Roles: manager'
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                name:
+                  type: string
+                  minLength: 1
+                  maxLength: 80
+                tariffId:
+                  type: string
+                  format: uuid
+                customerTypes:
+                  type: array
+                  items:
+                    type: string
+                    enum:
+                      - visitor
+                      - employee
+                  minItems: 1
+                  maxItems: 2
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  success:
+                    type: boolean
+                    enum:
+                      - true
+                  data:
+                    $ref: '#/components/schemas/Service'
+                required:
+                  - success
+                  - data
+        default:
+          description: Failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Failure'
+    delete:
+      tags:
+        - services
+      summary: Delete a service with no open vehicle
+      description: 'Roles: manager'
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  success:
+                    type: boolean
+                    enum:
+                      - true
+                  data:
+                    type: 'null'
+                required:
+                  - success
+                  - data
+        default:
+          description: Failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Failure'
+  /sites:
+    get:
+      tags:
+        - sites
+      summary: Your sites, with their services and tariffs
+      description: 'Roles: supervisor, driver, manager'
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  success:
+                    type: boolean
+                    enum:
+                      - true
+                  data:
+                    type: array
+                    items:
+                      $ref: '#/components/schemas/SiteWithServices'
+                required:
+                  - success
+                  - data
+        default:
+          description: Failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Failure'
+    post:
+      tags:
+        - sites
+      summary: Add a site
+      description: 'Roles: manager'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                name:
+                  type: string
+                  minLength: 1
+                  maxLength: 80
+                zones:
+                  type: array
+                  items:
+                    type: string
+                    minLength: 1
+                    maxLength: 30
+                  minItems: 1
+                  maxItems: 100
+                timezone:
+                  type: string
+                active:
+                  type: boolean
+              required:
+                - name
+                - zones
+                - timezone
+      responses:
+        '201':
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  success:
+                    type: boolean
+                    enum:
+                      - true
+                  data:
+                    $ref: '#/components/schemas/Site'
+                required:
+                  - success
+                  - data
+        default:
+          description: Failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Failure'
+  /sites/{id}:
+    patch:
+      tags:
+        - sites
+      summary: Change a site or its zones
+      description: 'Roles: manager'
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                name:
+                  type: string
+                  minLength: 1
+                  maxLength: 80
+                zones:
+                  type: array
+                  items:
+                    type: string
+                    minLength: 1
+                    maxLength: 30
+                  minItems: 1
+                  maxItems: 100
+                timezone:
+                  type: string
+                active:
+                  type: boolean
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  success:
+                    type: boolean
+                    enum:
+                      - true
+                  data:
+                    $ref: '#/components/schemas/Site'
+                required:
+                  - success
+                  - data
+        default:
+          description: Failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Failure'
+    delete:
+      tags:
+        - sites
+      summary: Delete a site with no open vehicle
+      description: 'Roles: manager'
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  success:
+                    type: boolean
+                    enum:
+                      - true
+                  data:
+                    type: 'null'
+                required:
+                  - success
+                  - data
+        default:
+          description: Failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Failure'
+  /approvers:
+    get:
+      tags:
+        - approvers
+      summary: The managers who have set a PIN, and so can approve a skip
+      description: 'Roles: supervisor, manager'
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  success:
+                    type: boolean
+                    enum:
+                      - true
+                  data:
+                    type: array
+                    items:
+                      type: object
+                      properties:
+                        id:
+                          type: string
+                          format: uuid
+                        name:
+                          type: string
+                      required:
+                        - id
+                        - name
+                required:
+                  - success
+                  - data
+        default:
+          description: Failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Failure'
+  /vehicles/{id}/skip:
+    post:
+      tags:
+        - vehicles
+      summary: Waive what is owed and hand the vehicle over, with a manager’s PIN
+      description: 'Roles: supervisor, manager'
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+        - schema:
+            type: string
+            description: A repeat gets the first answer
+          required: false
+          description: A repeat gets the first answer
+          name: Idempotency-Key
+          in: header
+        - schema:
+            type: string
+            format: uuid
+            description: The colleague whose queued command this is
+          required: false
+          description: The colleague whose queued command this is
+          name: On-Behalf-Of
+          in: header
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                occurredAt:
+                  type: string
+                  format: date-time
+                expectedVersion:
+                  type: number
+                  minimum: 0
+                reason:
+                  type: string
+                  enum:
+                    - Management guest
+                    - Tenant agreement
+                    - Service failure
+                    - Other
+                note:
+                  type:
+                    - string
+                    - 'null'
+                  maxLength: 300
+                pin:
+                  type: string
+                approverId:
+                  type:
+                    - string
+                    - 'null'
+                  format: uuid
+              required:
+                - expectedVersion
+                - reason
+                - pin
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  success:
+                    type: boolean
+                    enum:
+                      - true
+                  data:
+                    $ref: '#/components/schemas/Vehicle'
+                required:
+                  - success
+                  - data
+        default:
+          description: Failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Failure'
+  /tariffs:
+    get:
+      tags:
+        - tariffs
+      summary: The organisation’s tariffs
+      description: 'Roles: manager'
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  success:
+                    type: boolean
+                    enum:
+                      - true
+                  data:
+                    type: array
+                    items:
+                      $ref: '#/components/schemas/Tariff'
+                required:
+                  - success
+                  - data
+        default:
+          description: Failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Failure'
+    post:
+      tags:
+        - tariffs
+      summary: Add a tariff
+      description: 'Roles: manager'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                graceMinutes:
+                  type: integer
+                  minimum: 0
+                  maximum: 1440
+                firstHourMinor:
+                  type: integer
+                  minimum: 0
+                  maximum: 1000000000
+                perHourMinor:
+                  type: integer
+                  minimum: 0
+                  maximum: 1000000000
+                dailyCapMinor:
+                  type: integer
+                  minimum: 0
+                  maximum: 1000000000
+                  description: 0 means no cap
+                employeeRateMinor:
+                  type: integer
+                  minimum: 0
+                  maximum: 1000000000
+                taxRatePct:
+                  type: number
+                  minimum: 0
+                  maximum: 30
+                taxInclusive:
+                  type: boolean
+                name:
+                  type: string
+                  minLength: 1
+                  maxLength: 80
+              required:
+                - graceMinutes
+                - firstHourMinor
+                - perHourMinor
+                - dailyCapMinor
+                - employeeRateMinor
+                - taxRatePct
+                - taxInclusive
+      responses:
+        '201':
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  success:
+                    type: boolean
+                    enum:
+                      - true
+                  data:
+                    $ref: '#/components/schemas/Tariff'
+                required:
+                  - success
+                  - data
+        default:
+          description: Failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Failure'
+  /tariffs/{id}:
+    patch:
+      tags:
+        - tariffs
+      summary: Change a tariff, for vehicles claimed from now on
+      description: 'Roles: manager'
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                graceMinutes:
+                  type: integer
+                  minimum: 0
+                  maximum: 1440
+                firstHourMinor:
+                  type: integer
+                  minimum: 0
+                  maximum: 1000000000
+                perHourMinor:
+                  type: integer
+                  minimum: 0
+                  maximum: 1000000000
+                dailyCapMinor:
+                  type: integer
+                  minimum: 0
+                  maximum: 1000000000
+                  description: 0 means no cap
+                employeeRateMinor:
+                  type: integer
+                  minimum: 0
+                  maximum: 1000000000
+                taxRatePct:
+                  type: number
+                  minimum: 0
+                  maximum: 30
+                taxInclusive:
+                  type: boolean
+                name:
+                  type: string
+                  minLength: 1
+                  maxLength: 80
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  success:
+                    type: boolean
+                    enum:
+                      - true
+                  data:
+                    $ref: '#/components/schemas/Tariff'
+                required:
+                  - success
+                  - data
+        default:
+          description: Failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Failure'
+    delete:
+      tags:
+        - tariffs
+      summary: Delete a tariff that is not in use
+      description: 'Roles: manager'
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  success:
+                    type: boolean
+                    enum:
+                      - true
+                  data:
+                    type: 'null'
+                required:
+                  - success
+                  - data
+        default:
+          description: Failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Failure'
+  /users/me:
+    get:
+      tags:
+        - users
+      summary: The signed-in user and their organisation
+      description: 'Roles: supervisor, driver, manager'
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  success:
+                    type: boolean
+                    enum:
+                      - true
+                  data:
+                    $ref: '#/components/schemas/Profile'
+                required:
+                  - success
+                  - data
+        default:
+          description: Failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Failure'
+    patch:
+      tags:
+        - users
+      summary: Change your name or phone
+      description: 'Roles: supervisor, driver, manager'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                name:
+                  type: string
+                  minLength: 1
+                  maxLength: 100
+                phone:
+                  type:
+                    - string
+                    - 'null'
+                  maxLength: 30
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  success:
+                    type: boolean
+                    enum:
+                      - true
+                  data:
+                    $ref: '#/components/schemas/User'
+                required:
+                  - success
+                  - data
+        default:
+          description: Failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Failure'
+    delete:
+      tags:
+        - users
+      summary: Delete your account
+      description: 'Roles: supervisor, driver, manager'
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  success:
+                    type: boolean
+                    enum:
+                      - true
+                  data:
+                    type: 'null'
+                required:
+                  - success
+                  - data
+        default:
+          description: Failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Failure'
+  /users/me/pin:
+    put:
+      tags:
+        - users
+      summary: Set your approval PIN
+      description: 'Roles: manager'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                pin:
+                  type: string
+              required:
+                - pin
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  success:
+                    type: boolean
+                    enum:
+                      - true
+                  data:
+                    type: 'null'
+                required:
+                  - success
+                  - data
+        default:
+          description: Failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Failure'
+  /users:
+    get:
+      tags:
+        - users
+      summary: The organisation’s users
+      description: 'Roles: manager'
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  success:
+                    type: boolean
+                    enum:
+                      - true
+                  data:
+                    type: array
+                    items:
+                      $ref: '#/components/schemas/User'
+                required:
+                  - success
+                  - data
+        default:
+          description: Failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Failure'
+    post:
+      tags:
+        - users
+      summary: Add a user and e-mail an invitation
+      description: 'Roles: manager'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                name:
+                  type: string
+                  minLength: 1
+                  maxLength: 100
+                phone:
+                  type:
+                    - string
+                    - 'null'
+                  maxLength: 30
+                onDuty:
+                  type: boolean
+                available:
+                  type: boolean
+                email:
+                  type: string
+                  maxLength: 254
+                  format: email
+                role:
+                  type: string
+                  enum:
+                    - supervisor
+                    - driver
+                    - manager
+                siteIds:
+                  type: array
+                  items:
+                    type: string
+                    format: uuid
+                  maxItems: 200
+              required:
+                - name
+                - email
+                - role
+      responses:
+        '201':
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  success:
+                    type: boolean
+                    enum:
+                      - true
+                  data:
+                    $ref: '#/components/schemas/User'
+                required:
+                  - success
+                  - data
+        default:
+          description: Failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Failure'
+  /users/{id}:
+    patch:
+      tags:
+        - users
+      summary: Change a user
+      description: 'Roles: manager'
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                name:
+                  type: string
+                  minLength: 1
+                  maxLength: 100
+                phone:
+                  type:
+                    - string
+                    - 'null'
+                  maxLength: 30
+                onDuty:
+                  type: boolean
+                available:
+                  type: boolean
+                email:
+                  type: string
+                  maxLength: 254
+                  format: email
+                role:
+                  type: string
+                  enum:
+                    - supervisor
+                    - driver
+                    - manager
+                siteIds:
+                  type: array
+                  items:
+                    type: string
+                    format: uuid
+                  maxItems: 200
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  success:
+                    type: boolean
+                    enum:
+                      - true
+                  data:
+                    $ref: '#/components/schemas/User'
+                required:
+                  - success
+                  - data
+        default:
+          description: Failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Failure'
+    delete:
+      tags:
+        - users
+      summary: Remove a user
+      description: 'Roles: manager'
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  success:
+                    type: boolean
+                    enum:
+                      - true
+                  data:
+                    type: 'null'
+                required:
+                  - success
+                  - data
+        default:
+          description: Failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Failure'
+webhooks: {}

@@ -1,0 +1,59 @@
+import { readdir } from 'node:fs/promises';
+import { forgetExpiredSignIns, startSession } from '../../apps/api/src/modules/auth/sessions.service';
+import { purgeOldHistory } from '../../apps/api/src/modules/retention/retention.service';
+import { forgetLapsedLimits } from '../../apps/api/src/shared/rate-limit';
+import { dataOf, refusalOf } from '../support/client';
+import { serverForFile } from '../support/jest-server';
+import { createStand } from '../support/stand';
+import { everythingStored } from '../support/stored';
+
+const server = serverForFile();
+const photoFiles = async () =>
+  (await readdir(server.photoDirectory, { recursive: true })).filter((name) => name.endsWith('.jpg'));
+
+test('the purge takes stays that ended over 24 months ago, with photos and contact details, and no open one', async () => {
+  server.clock.stopAt('2027-03-10T12:00:00Z');
+  const stand = await createStand(server);
+  const old = await stand.vehicleIn('handed_over', {
+    minutesAgo: 40,
+    visitorName: 'Zebedee Quill',
+    visitorPhone: '+15550104477',
+  });
+  const open = await stand.vehicleIn('parked');
+  const leaver = await dataOf(stand.manager.post('/employees', { employeeCode: 'E1', name: 'Ysolde Marsh' }));
+  await dataOf(stand.manager.delete(`/employees/${leaver.id}`));
+  server.clock.advanceMinutes(2);
+  const recent = await stand.vehicleIn('handed_over', { minutesAgo: 40 });
+  for (const vehicle of [old, open, recent]) await stand.addPhoto(vehicle);
+
+  server.clock.stopAt('2029-03-10T12:01:00Z');
+  const brokenStore = { remove: () => Promise.reject(new Error('The store is down')) };
+  await expect(purgeOldHistory({ ...server.context, photos: brokenStore })).rejects.toThrow('down');
+  expect(await photoFiles()).toHaveLength(6);
+  await purgeOldHistory(server.context);
+
+  expect(await refusalOf(stand.manager.get(`/vehicles/${old.id}`))).toBe('404 not_found');
+  expect((await everythingStored(server)).match(/zebedee|5550104477|ysolde/gi)).toBeNull();
+  expect(await photoFiles()).toHaveLength(4);
+  for (const kept of [open, recent]) {
+    expect((await stand.manager.get((await stand.read(kept)).photoUrls[0])).status).toBe(200);
+  }
+});
+
+test('expired codes, sessions and rate counts are forgotten, and live ones kept', async () => {
+  const { manager } = await createStand(server);
+  await dataOf(manager.post('/auth/code', { email: manager.email }));
+  await startSession(server.context, manager.id);
+  const keptAfter = async (minutes) => {
+    server.clock.advanceMinutes(minutes);
+    await Promise.all([forgetExpiredSignIns(server.context), forgetLapsedLimits(server.context)]);
+    const rows = await server.db.query(
+      `SELECT 'code' AS kind FROM sign_in_codes UNION SELECT 'count' FROM rate_limits
+       UNION SELECT 'session' FROM sessions ORDER BY kind`,
+    );
+    return rows.map(({ kind }) => kind);
+  };
+  expect(await keptAfter(1)).toEqual(['code', 'count', 'session']);
+  expect(await keptAfter(120)).toEqual(['session']);
+  expect(await keptAfter(91 * 24 * 60)).toEqual([]);
+});

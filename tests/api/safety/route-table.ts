@@ -1,0 +1,261 @@
+import { randomUUID } from 'node:crypto';
+import { hashSync } from 'bcryptjs';
+import { Webhook } from 'standardwebhooks';
+import { dataOf } from '../../support/client';
+import { makePhoto } from '../../support/photos';
+import { standardTariff } from '../../support/tariff';
+
+const PIN = '4711';
+const payee = { scheme: 'upi', name: 'Harbour Estates', address: 'harbour@bank' };
+const newEmployee = { employeeCode: 'E7', name: 'Eva Stone', company: 'Acme', qrPayload: 'badge-7' };
+const newAddress = () => `${randomUUID()}@example.com`;
+const byId = ({ id }, rest = {}) => ({ params: { id }, ...rest });
+const atSite = ({ site }) => ({ query: { siteId: site.id } });
+const nothing = () => ({});
+
+const owing = (stand) => stand.vehicleIn('release_requested', { minutesAgo: 40 });
+const employee = ({ manager }) =>
+  dataOf(manager.post('/employees', { ...newEmployee, qrPayload: randomUUID() }));
+const spareTariff = ({ manager }) => dataOf(manager.post('/tariffs', standardTariff));
+const count = ({ site }) => ({ id: randomUUID(), siteId: site.id, floatMinor: 0, countedMinor: 1 });
+const cashUp = (stand) => dataOf(stand.supervisor.post('/cash-ups', count(stand)));
+
+async function qrPayment(stand) {
+  await dataOf(stand.manager.put(`/sites/${stand.site.id}/payee`, payee));
+  return dataOf(stand.supervisor.post('/payments', { vehicleId: (await owing(stand)).id, method: 'qr' }));
+}
+
+const command = (state, fields) => async (stand) => {
+  const vehicle = await stand.vehicleIn(state, { minutesAgo: 40 });
+  return byId(vehicle, { body: { expectedVersion: vehicle.version, ...(await fields(stand)) } });
+};
+
+async function finishedDays(stand) {
+  const day = (await stand.vehicleIn('handed_over', { minutesAgo: 40 })).handedOverAt.slice(0, 10);
+  return { query: { siteId: stand.site.id, from: day, to: day } };
+}
+
+const ticket = async (stand) => ({ params: { secret: (await stand.vehicleIn('parked')).ticketSecret } });
+
+/**
+ * Every route, with the lowest role that may call it, what it is about, and a request that succeeds on a fresh
+ * stand. It is about one `site`, a record of the `organisation`, or whatever is the caller's `own`. This is
+ * written out, not read from the endpoints, so that loosening one of those fails a test.
+ */
+export const routeTable = {
+  'GET /health': ['anyone', 'own', nothing],
+  'GET /health/ready': ['anyone', 'own', nothing],
+  'GET /t/:secret': ['anyone', 'own', ticket],
+  'POST /t/:secret': ['anyone', 'own', ticket],
+  'POST /auth/code': ['anyone', 'own', () => ({ body: { email: newAddress() } })],
+  'POST /auth/verify': ['anyone', 'own', async (stand) => ({ body: await stand.newCode() })],
+  'POST /auth/refresh': ['anyone', 'own', async (stand) => ({ body: await stand.newSession() })],
+  'POST /auth/sign-out': ['anyone', 'own', async (stand) => ({ body: await stand.newSession() })],
+
+  'PATCH /organisation': ['manager', 'own', () => ({ body: { name: 'Quay' } })],
+  'GET /users/me': ['driver', 'own', nothing],
+  'PATCH /users/me': ['driver', 'own', () => ({ body: { name: 'Renamed' } })],
+  'DELETE /users/me': ['driver', 'own', (stand) => stand.addPerson('manager', 'Heir').then(nothing)],
+  'PUT /users/me/pin': ['manager', 'own', () => ({ body: { pin: PIN } })],
+  'GET /users': ['manager', 'own', nothing],
+  'POST /users': [
+    'manager',
+    'organisation',
+    ({ site }) => ({ body: { name: 'Noor', email: newAddress(), role: 'driver', siteIds: [site.id] } }),
+  ],
+  'PATCH /users/:id': [
+    'manager',
+    'organisation',
+    ({ driver, site }) => byId(driver, { body: { siteIds: [site.id] } }),
+  ],
+  'DELETE /users/:id': ['manager', 'organisation', ({ driver }) => byId(driver)],
+  'GET /drivers': ['driver', 'site', atSite],
+  'PATCH /drivers/:id': ['driver', 'site', ({ driver }) => byId(driver, { body: { available: false } })],
+
+  'GET /sites': ['driver', 'own', nothing],
+  'POST /sites': ['manager', 'own', () => ({ body: { name: 'Annex', zones: ['A'], timezone: 'UTC' } })],
+  'PATCH /sites/:id': ['manager', 'site', ({ site }) => byId(site, { body: { name: 'Annex' } })],
+  'DELETE /sites/:id': ['manager', 'site', ({ site }) => byId(site)],
+  'GET /sites/:id/events': ['driver', 'site', ({ site }) => byId(site)],
+  'GET /sites/:id/known-cars': ['supervisor', 'site', ({ site }) => byId(site)],
+  'PUT /sites/:id/payee': ['manager', 'site', ({ site }) => byId(site, { body: payee })],
+  'DELETE /sites/:id/payee': ['manager', 'site', ({ site }) => byId(site)],
+  'GET /tariffs': ['manager', 'own', nothing],
+  'POST /tariffs': ['manager', 'own', () => ({ body: standardTariff })],
+  'PATCH /tariffs/:id': [
+    'manager',
+    'organisation',
+    ({ tariff }) => byId(tariff, { body: { perHourMinor: 1 } }),
+  ],
+  'DELETE /tariffs/:id': ['manager', 'organisation', (stand) => spareTariff(stand).then(byId)],
+  'POST /services': [
+    'manager',
+    'site',
+    ({ site, tariff }) => ({
+      body: { siteId: site.id, tariffId: tariff.id, name: 'Staff', customerTypes: ['employee'] },
+    }),
+  ],
+  'PATCH /services/:id': [
+    'manager',
+    'site',
+    ({ service, tariff }) => byId(service, { body: { tariffId: tariff.id } }),
+  ],
+  'DELETE /services/:id': ['manager', 'site', ({ service }) => byId(service)],
+
+  'GET /employees': ['manager', 'own', (stand) => employee(stand).then(nothing)],
+  'GET /employees/directory': ['supervisor', 'own', (stand) => employee(stand).then(nothing)],
+  'GET /employees/by-qr': [
+    'supervisor',
+    'organisation',
+    async (stand) => ({ query: { payload: (await employee(stand)).qrPayload } }),
+  ],
+  'GET /employees/:id': ['manager', 'organisation', (stand) => employee(stand).then(byId)],
+  'POST /employees': ['manager', 'own', () => ({ body: newEmployee })],
+  'PATCH /employees/:id': [
+    'manager',
+    'organisation',
+    async (stand) => byId(await employee(stand), { body: { name: 'Eva S' } }),
+  ],
+  'POST /employees/:id/badge': ['manager', 'organisation', (stand) => employee(stand).then(byId)],
+  'DELETE /employees/:id': ['manager', 'organisation', (stand) => employee(stand).then(byId)],
+  'POST /employees/import/preview': [
+    'manager',
+    'own',
+    () => ({ body: {}, file: ['file', 'Employee code,Name\nE7,Eva Stone\n', 'staff.csv'] }),
+  ],
+  'POST /employees/import': ['manager', 'own', () => ({ body: { people: [newEmployee], leavers: ['E8'] } })],
+
+  'GET /vehicles': ['driver', 'site', atSite],
+  'POST /vehicles': [
+    'supervisor',
+    'site',
+    async (stand) => ({
+      body: stand.claimBody({
+        id: randomUUID(),
+        driverId: stand.driver.id,
+        customerType: 'employee',
+        employeeId: (await employee(stand)).id,
+      }),
+      headers: { 'On-Behalf-Of': stand.supervisor.id },
+    }),
+  ],
+  'GET /vehicles/:id': ['driver', 'site', (stand) => stand.vehicleIn('in_route').then(byId)],
+  'POST /vehicles/:id/transition': [
+    'driver',
+    'site',
+    command('claimed', ({ driver }) => ({ to: 'in_route', driverId: driver.id })),
+  ],
+  'POST /vehicles/:id/fetch': [
+    'driver',
+    'site',
+    async (stand) => {
+      const vehicle = await dataOf(
+        stand.move(await owing(stand), 'release_requested', { driverId: stand.driver.id }),
+      );
+      return byId(vehicle, { body: { status: 'at_desk' } });
+    },
+  ],
+  'PUT /vehicles/:id/details': [
+    'supervisor',
+    'site',
+    command('in_route', async (stand) => ({
+      token: '9',
+      plate: 'AB 12',
+      customerType: 'employee',
+      employeeId: (await employee(stand)).id,
+    })),
+  ],
+  'POST /vehicles/:id/early-return': [
+    'supervisor',
+    'site',
+    command('in_route', () => ({ reason: 'guest_returned' })),
+  ],
+  'POST /vehicles/:id/photos': [
+    'driver',
+    'site',
+    async (stand) =>
+      byId(await stand.vehicleIn('in_route'), {
+        body: { id: randomUUID() },
+        file: ['photo', await makePhoto(), 'car.jpg'],
+      }),
+  ],
+  'GET /vehicles/:id/photos/:photoId': [
+    'driver',
+    'site',
+    async (stand) => {
+      const vehicle = await stand.vehicleIn('in_route');
+      const { photoUrls } = await stand.addPhoto(vehicle);
+      return { params: { id: vehicle.id, photoId: photoUrls[0].split('/').at(-1) } };
+    },
+  ],
+  'GET /vehicles/history': ['supervisor', 'site', finishedDays],
+  'GET /vehicles/history/export': ['supervisor', 'site', finishedDays],
+
+  'POST /payments': [
+    'supervisor',
+    'site',
+    async (stand) => ({
+      body: { id: randomUUID(), vehicleId: (await owing(stand)).id, method: 'cash', receivedMinor: 1000 },
+    }),
+  ],
+  'GET /payments/:id': ['supervisor', 'site', (stand) => qrPayment(stand).then(byId)],
+  'POST /payments/:id/confirm': [
+    'supervisor',
+    'site',
+    async (stand) => byId(await qrPayment(stand), { body: { providerRef: 'BANK-1' } }),
+  ],
+  'POST /payments/:id/cancel': ['supervisor', 'site', (stand) => qrPayment(stand).then(byId)],
+  'GET /approvers': ['supervisor', 'own', (stand) => stand.setPinHash(hashSync(PIN, 4)).then(nothing)],
+  'POST /vehicles/:id/skip': [
+    'supervisor',
+    'site',
+    command('release_requested', async (stand) => {
+      await stand.setPinHash(hashSync(PIN, 4));
+      return { reason: 'Service failure', pin: PIN, approverId: stand.manager.id };
+    }),
+  ],
+  'GET /bank/connection': ['manager', 'own', nothing],
+  'POST /bank/connection/rotate': ['manager', 'own', nothing],
+  'POST /bank/webhooks/:id': [
+    'anyone',
+    'own',
+    async (stand) => {
+      const { reference, amountMinor } = await qrPayment(stand);
+      const { secret } = await dataOf(stand.manager.get('/bank/connection'));
+      const sentAt = new Date();
+      return byId(stand.organisation, {
+        body: {
+          type: 'payment.paid',
+          data: { reference, providerRef: 'BANK-1', amountMinor, currency: 'INR' },
+        },
+        sign: (text) => ({
+          'webhook-id': 'notice-1',
+          'webhook-timestamp': String(Math.floor(sentAt.getTime() / 1000)),
+          'webhook-signature': new Webhook(secret).sign('notice-1', sentAt, text),
+        }),
+      });
+    },
+  ],
+
+  'POST /cash-ups': [
+    'supervisor',
+    'site',
+    (stand) => ({ body: { ...count(stand), userId: stand.supervisor.id } }),
+  ],
+  'GET /cash-ups': ['supervisor', 'site', atSite],
+  'GET /cash-ups/open-drawers': ['manager', 'site', atSite],
+  'GET /cash-ups/:id': ['supervisor', 'site', (stand) => cashUp(stand).then(byId)],
+  'GET /cash-ups/:id/entries': ['supervisor', 'site', (stand) => cashUp(stand).then(byId)],
+  'GET /flags': ['manager', 'own', (stand) => cashUp(stand).then(nothing)],
+  'GET /flags/count': ['manager', 'own', nothing],
+  'POST /flags/:id/close': [
+    'manager',
+    'site',
+    async (stand) => {
+      await cashUp(stand);
+      return byId((await dataOf(stand.manager.get('/flags'))).items[0], { body: { note: 'Seen' } });
+    },
+  ],
+  'GET /reports/summary': ['manager', 'site', finishedDays],
+  'GET /reports/export': ['manager', 'site', finishedDays],
+};

@@ -1,0 +1,39 @@
+import { migrations } from '../../apps/api/src/database/migrations';
+import { serverForFile } from '../support/jest-server';
+
+const server = serverForFile();
+
+const storedColumns = () =>
+  server.db.query(
+    `SELECT relname || '.' || attname AS name, format_type(atttypid, NULL) AS type, NOT attnotnull AS nullable,
+       attnotnull AND NOT atthasdef AS needed
+     FROM pg_attribute JOIN pg_class ON pg_class.oid = attrelid
+     WHERE relname = ANY($1) AND attnum > 0 AND NOT attisdropped ORDER BY name`,
+    [server.db.entityMetadatas.map(({ tableName }) => tableName)],
+  );
+
+test('each entity’s columns are as the migrations make them, and it lacks none that an insert needs', async () => {
+  const declared = new Map(
+    server.db.entityMetadatas.flatMap(({ tableName, columns }) =>
+      columns.map((column) => [
+        `${tableName}.${column.databaseName}`,
+        {
+          type: server.db.driver.normalizeType(column) + (column.isArray ? '[]' : ''),
+          nullable: column.isNullable,
+        },
+      ]),
+    ),
+  );
+  const stored = (await storedColumns())
+    .filter(({ name, needed }) => needed || declared.has(name))
+    .map(({ name, type, nullable }) => [name, { type, nullable }]);
+  expect(Object.fromEntries(declared)).toEqual(Object.fromEntries(stored));
+});
+
+test('every migration can be undone and applied again', async () => {
+  const before = await storedColumns();
+  for (let left = migrations.length; left > 0; left--) await server.db.undoLastMigration();
+  expect(await storedColumns()).toEqual([]);
+  await server.db.runMigrations();
+  expect(await storedColumns()).toEqual(before);
+});
