@@ -25,21 +25,23 @@ const places = [
   { name: 'help', href: '/help', icon: 'help-buoy-outline', tone: 'neutral', managers: false },
 ] as const;
 
-const DOCKED_ON_A_PHONE = 2;
+const ALWAYS_DOCKED = 2;
+const PLACE_WIDTH = 80;
 
 /** New claim under the thumb, beside the other places. Those that do not fit are behind "More". */
 export function Dock({ listWidth }: { listWidth: number }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
-  const { medium, wide } = useWidth();
+  const { medium, wide, width } = useWidth();
   const { textScale } = useTheme();
   const { role } = useUser();
   const toReview = useReviewCount();
   const [showMore, setShowMore] = useState(false);
 
   const offered = places.filter(({ managers }) => !managers || role === 'manager');
-  const docked = wide ? offered : offered.slice(0, DOCKED_ON_A_PHONE);
+  const allFit = wide && width - listWidth >= offered.length * PLACE_WIDTH * textScale;
+  const docked = allFit ? offered : offered.slice(0, ALWAYS_DOCKED);
   const more = offered.slice(docked.length);
 
   function go(href: (typeof places)[number]['href']) {
@@ -144,7 +146,7 @@ const useStyles = makeStyles(({ colours, size, space }) => ({
     gap: 2,
     paddingHorizontal: 6,
   },
-  roomy: { flexBasis: 96, flexShrink: 1, paddingHorizontal: 0 },
+  roomy: { minWidth: PLACE_WIDTH - space.sm },
   count: { position: 'absolute', top: -8, left: 14 },
   end: { paddingRight: space.md },
   claim: { minHeight: size.control, paddingHorizontal: space.xs, gap: space.xxs },

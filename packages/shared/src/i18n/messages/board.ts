@@ -111,7 +111,7 @@ export const board = defineMessages({
       cashUp: 'Cierre de caja',
       review: 'Revisión',
       reports: 'Informes',
-      admin: 'Admin',
+      admin: 'Administración',
       help: 'Ayuda',
     },
     placeHint: {

@@ -1,0 +1,156 @@
+import { addMs, MINUTE_MS } from '@keystand/shared';
+import { expect, expectAccessible, pickSite, signIn, test } from '../support/browser';
+import { dataOf } from '../support/client';
+import { button, cardOf, sheetOf, stageTab, summaryOf } from '../support/desk';
+
+test('Home counts each stage, and a card gives the token, plate, driver, bay and time', async ({
+  stand,
+  phoneOf,
+}) => {
+  await stand.vehicleIn('claimed', { token: '1' });
+  await stand.vehicleIn('in_route', { token: '2' });
+  for (const token of ['3', '4', '5', '6']) {
+    await stand.addPhoto(
+      await stand.vehicleIn('parked', { token, plate: `KA 05 ${token}`, minutesAgo: 130 }),
+    );
+  }
+  const desk = await phoneOf(stand.supervisor);
+
+  await expect(stageTab(desk, 'Claimed', 1)).toHaveAttribute('aria-selected', 'true');
+  await expect(cardOf(desk, '1')).toContainText('No driver');
+  await stageTab(desk, 'In-route', 1).click();
+  await expect(cardOf(desk, '2')).toContainText('Dev Patel');
+  await stageTab(desk, 'Release requested', 0).click();
+  await expect(desk.getByText('Nobody is waiting for a car')).toBeVisible();
+
+  await stageTab(desk, 'Parked', 4).click();
+  await expect(cardOf(desk, '3')).toHaveText(/3.*Parked.*KA 05 3.*Blue Honda.*A\/7.*Dev Patel.*2 h 1\d min/);
+  for (const token of ['3', '4', '5', '6']) await expect(cardOf(desk, token)).toBeInViewport({ ratio: 1 });
+  await expectAccessible(desk);
+});
+
+test('search covers every stage and service, however a plate is typed', async ({ stand, phoneOf }) => {
+  await stand.vehicleIn('parked', { token: '7', plate: 'tü-ab 12' });
+  await stand.vehicleIn('in_route', { token: '120', plate: 'XY 9', visitorName: 'José Núñez' });
+  const desk = await phoneOf(stand.supervisor);
+  const staffValet = await dataOf(
+    stand.manager.post('/services', {
+      siteId: stand.site.id,
+      name: 'Staff valet',
+      tariffId: stand.tariff.id,
+      customerTypes: ['visitor'],
+    }),
+  );
+  await stand.vehicleIn('claimed', { token: '12', plate: 'ZZ 8', serviceId: staffValet.id });
+  const search = desk.getByRole('searchbox', { name: 'Search vehicles' });
+
+  await search.fill('12');
+  await expect(desk.getByText('3 vehicles found at this site')).toBeVisible();
+  await expect.poll(() => tokensDownThePage(desk)).toEqual(['12', '120', '7']);
+  for (const [typed, token] of [
+    ['tüab١٢', '7'],
+    ['nunez', '120'],
+    ['a/7', '7'],
+  ]) {
+    await search.fill(typed);
+    await expect.poll(() => tokensDownThePage(desk)).toEqual([token]);
+  }
+
+  await search.fill('nothing like it');
+  await expect(desk.getByText('No vehicle matches')).toBeVisible();
+  await button(desk, 'Clear').click();
+  await expect(stageTab(desk, 'Claimed', 0)).toBeVisible();
+});
+
+/** The list recycles its rows, so their order on screen is not their order in the document. */
+const tokensDownThePage = (page) =>
+  cardOf(page).evaluateAll((cards) =>
+    cards
+      .sort((a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top)
+      .map((card) => card.ariaLabel.match(/^Token (\w+)/)[1]),
+  );
+
+test('release requests are listed oldest first, and an overdue one stands out', async ({
+  stand,
+  server,
+  phoneOf,
+}) => {
+  for (const [token, minutes] of [
+    ['1', 2],
+    ['2', 14],
+    ['3', 6],
+  ]) {
+    const minutesAgo = (ago) => ({ occurredAt: addMs(server.clock.now(), -ago * MINUTE_MS) });
+    const inRoute = await stand.vehicleIn('in_route', { token, minutesAgo: 60, driverId: stand.driver.id });
+    const parked = await dataOf(
+      stand.move(inRoute, 'parked', { location: 'A', bay: token, ...minutesAgo(50) }),
+    );
+    await dataOf(stand.move(parked, 'release_requested', minutesAgo(minutes)));
+  }
+  const desk = await phoneOf(stand.supervisor);
+
+  await expect(stageTab(desk, 'Release requested')).toHaveAccessibleName('Release requested, 3, 1 overdue');
+  await expect.poll(() => tokensDownThePage(desk)).toEqual(['2', '3', '1']);
+  await expect(cardOf(desk).filter({ hasText: 'Overdue' })).toHaveAccessibleName(
+    /^Token 2,.*Waiting 1\d min/,
+  );
+  await expectAccessible(desk);
+});
+
+test('Home tells a failed load and a lost connection from an empty site', async ({
+  stand,
+  server,
+  newPhone,
+}) => {
+  const desk = await newPhone();
+  const board = (url) => url.pathname === '/vehicles';
+  await desk.route(board, (route) =>
+    route.fulfill({ status: 500, json: { success: false, code: 'internal' } }),
+  );
+  await signIn(desk, server, stand.supervisor.email);
+  await pickSite(desk);
+  await expect(desk.getByText('This could not be loaded')).toBeVisible();
+
+  await desk.route(board, (route) => route.abort());
+  await button(desk, 'Retry').click();
+  await expect(desk.getByRole('heading', { name: 'No connection' })).toBeVisible();
+
+  await desk.unrouteAll();
+  await expect(desk.getByText('No vehicles on site')).toBeVisible();
+  await expectAccessible(desk);
+});
+
+test('More leads a supervisor to Cash-up and Help, and a manager to Admin too', async ({
+  stand,
+  phoneOf,
+}) => {
+  const [desk, office] = await Promise.all([phoneOf(stand.supervisor), phoneOf(stand.manager)]);
+  const tiles = (page) => sheetOf(page, 'More').getByRole('button').filter({ hasText: /\w/ });
+
+  await button(desk, 'More').click();
+  await expect(tiles(desk)).toHaveText([/Cash-up/, /Help/]);
+
+  await button(office, 'More').click();
+  await expect(tiles(office)).toHaveText([/Cash-up/, /Review/, /Reports/, /Admin/, /Help/]);
+  await expectAccessible(office);
+  await tiles(office).filter({ hasText: 'Admin' }).click();
+  await expect(office.getByRole('heading', { name: 'Admin' })).toBeVisible();
+});
+
+test('a wide window shows the list and the detail side by side', async ({ stand, phoneOf }) => {
+  await stand.vehicleIn('parked', { token: '1' });
+  await stand.vehicleIn('parked', { token: '2' });
+  const desk = await phoneOf(stand.manager, { viewport: { width: 1280, height: 800 } });
+
+  await expect(desk.getByText('Pick a vehicle')).toBeVisible();
+  await cardOf(desk, '1').click();
+  await expect(summaryOf(desk, '1')).toBeVisible();
+  await cardOf(desk, '2').click();
+  await button(desk, 'Request release').click();
+  await button(desk, 'Request without a driver').click();
+
+  await expect(summaryOf(desk, '2')).toContainText('Release requested');
+  await expect(stageTab(desk, 'Release requested', 1)).toBeVisible();
+  await expect(button(desk, 'Reports')).toBeVisible();
+  await expectAccessible(desk);
+});
