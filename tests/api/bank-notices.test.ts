@@ -96,6 +96,14 @@ test('a payment after the release was cancelled is a credit, and a second one is
   expect(await flagsOn(stand, vehicle)).toEqual(['wrong_amount 1210 for 0']);
 });
 
+test('a cancelled release thaws a code’s fee, so paying it later leaves the rise owed', async () => {
+  await dataOf(stand.move(await dataOf(stand.move(vehicle, 'parked')), 'release_requested'));
+  server.clock.advanceMinutes(60);
+  await bank.pay(code);
+  expect(await outcome()).toEqual({ ...untouched, money: ['qr 1210'] });
+  expect(await dataOf(startQr(stand, vehicle))).toMatchObject({ amountMinor: 330 });
+});
+
 describe('a wrong amount is recorded and flagged, and hands nothing over', () => {
   test('too little leaves the rest to pay', async () => {
     await bank.pay(code, { amountMinor: 1000, providerRef: 'E2E-1' });

@@ -16,9 +16,8 @@ export const paperCss = `
 .paper h1,.paper header h2{font-size:20px;line-height:1.25}
 .paper h2{font-size:15px}
 .paper dl,.paper footer{margin:0;padding:10px 0;border-top:1px dashed;break-inside:avoid}
-.paper dl div{display:flex;justify-content:space-between;align-items:baseline;gap:12px;padding:1px 0}
-.paper dt{flex:none;max-width:60%}
-.paper dd{margin:0;text-align:right;font-variant-numeric:tabular-nums}
+.paper dl div{display:flex;flex-wrap:wrap;align-items:baseline;gap:0 12px;padding:1px 0}
+.paper dd{flex:auto;margin:0;text-align:right;font-variant-numeric:tabular-nums}
 .paper .strong{font-size:18px;font-weight:700}`;
 
 const pageCss = {

@@ -33,7 +33,7 @@ export function BankReferenceSheet({ payment, onClose }: { payment: Payment; onC
       open
       onClose={onClose}
       dirty={isDirty}
-      title={t('payment.qr.byHand')}
+      title={t('payment.qr.confirm')}
       footer={<Button label={t('payment.qr.confirm')} busy={isSubmitting} onPress={submit} />}
     >
       <Text variant="secondary" colour="muted">

@@ -2,6 +2,9 @@ import { View } from 'react-native';
 import { Text } from '@/components/text';
 import { makeStyles } from '@/theme';
 
+/** As many as fit across a small phone at the largest text size. */
+const GIANT_CHARACTERS = 9;
+
 interface LargeAmountProps {
   label: string;
   amount: string;
@@ -14,7 +17,12 @@ export function LargeAmount({ label, amount, colour }: LargeAmountProps) {
   return (
     <View role="group" aria-label={label} aria-live="polite" style={styles.row}>
       <Text variant="strong">{label}</Text>
-      <Text variant="giant" colour={colour} align="right" style={styles.amount}>
+      <Text
+        variant={amount.length > GIANT_CHARACTERS ? 'hero' : 'giant'}
+        colour={colour}
+        align="right"
+        style={styles.amount}
+      >
         {amount}
       </Text>
     </View>
@@ -23,5 +31,5 @@ export function LargeAmount({ label, amount, colour }: LargeAmountProps) {
 
 const useStyles = makeStyles(({ space }) => ({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
-  amount: { flexGrow: 1 },
+  amount: { flexGrow: 1, flexShrink: 1 },
 }));

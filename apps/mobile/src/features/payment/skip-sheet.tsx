@@ -109,7 +109,13 @@ function OpenSkipSheet({ vehicle, onClose }: Omit<SkipSheetProps, 'open'>) {
           />
         )}
       />
-      <FormField control={control} name="note" label={t('payment.skip.note')} autoCorrect />
+      <FormField
+        control={control}
+        name="note"
+        label={t('payment.skip.note')}
+        hint={t('payment.skip.noteHint')}
+        autoCorrect
+      />
       {approvers && approvers.length > 1 && (
         <Controller
           control={control}

@@ -1,0 +1,142 @@
+import { receiptNumber } from '@keystand/shared';
+import { expect, expectAccessible, test } from '../support/browser';
+import { dataOf } from '../support/client';
+import { button, stageTab } from '../support/desk';
+import { figure, noticeOf, openPayment, printedPage } from '../support/payment-screen';
+import { connectBank, moneyIn, owing1210, startQr } from '../support/payments';
+
+test('acceptance check 7: a stay of 130 minutes shows fee 1100, tax 110 and total 1210', async ({
+  stand,
+  phoneOf,
+}) => {
+  const page = await phoneOf(stand.supervisor);
+  await openPayment(page, await owing1210(stand));
+  await expect(figure(page, 'Base fee')).toContainText('₹11.00');
+  await expect(figure(page, 'Tax (10%)')).toContainText('₹1.10');
+  await expect(figure(page, 'Total')).toContainText('₹12.10');
+  await expect(noticeOf(page, 'Parked at A/7')).toBeVisible();
+  await expectAccessible(page);
+});
+
+test('acceptance check 8: cash of 1500 for 1210 shows change of 290 and hands over', async ({
+  stand,
+  phoneOf,
+}) => {
+  const vehicle = await owing1210(stand, { visitorName: '<b>Ann</b> & Co' });
+  const page = await phoneOf(stand.supervisor);
+  await openPayment(page, vehicle);
+  await button(page, 'Cash').click();
+
+  const received = page.getByRole('textbox', { name: 'Amount received' });
+  await received.fill('12');
+  await button(page, 'Confirm cash').click();
+  await expect(noticeOf(page, 'The amount received is less than the total')).toBeVisible();
+  await button(page, '₹20.00').click();
+  await expect(figure(page, 'Change due')).toContainText('₹7.90');
+  await expectAccessible(page);
+
+  await received.fill('15,00');
+  await expect(figure(page, 'Change due')).toContainText('₹2.90');
+  await button(page, 'Confirm cash').click();
+  await expect(noticeOf(page, 'Handed over')).toBeVisible();
+  await expect(figure(page, 'Change due')).toContainText('₹2.90');
+  expect(await stand.read(vehicle)).toMatchObject({
+    state: 'handed_over',
+    payments: [{ amountMinor: 1210, receivedMinor: 1500, offline: false }],
+  });
+  await expectAccessible(page);
+
+  await button(page, 'Print').click();
+  await expect(printedPage(page)).toContainText(
+    /Harbour Estates.*TAX-4471.*<b>Ann<\/b> & Co.*Change\s+₹2\.90/s,
+  );
+  await button(page, 'Done').click();
+  await expect(stageTab(page, 'Release requested', '0')).toBeVisible();
+});
+
+test('the fee freezes on choosing Cash and thaws on backing out', async ({ server, stand, phoneOf }) => {
+  const page = await phoneOf(stand.supervisor);
+  await page.clock.install();
+  await openPayment(page, await owing1210(stand, { minutesAgo: 175 }));
+  await button(page, 'Cash').click();
+  server.clock.advanceMinutes(10);
+  await page.clock.fastForward('10:00');
+  await button(page, 'Exact').click();
+  await expect(figure(page, 'To pay')).toContainText(/₹12\.10.*Held until/);
+  await button(page, 'Back').click();
+  await expect(figure(page, 'To pay')).toContainText('₹15.40');
+
+  server.clock.advanceMinutes(60);
+  await page.clock.fastForward('01:00:00');
+  await expect(figure(page, 'To pay')).toContainText('₹18.70');
+});
+
+test('the fee thaws after 15 minutes, and the screen says so', async ({ server, stand, phoneOf }) => {
+  const page = await phoneOf(stand.supervisor);
+  await page.clock.install();
+  await openPayment(page, await owing1210(stand, { minutesAgo: 175 }));
+  await button(page, 'Cash').click();
+  server.clock.advanceMinutes(16);
+  await page.clock.fastForward('16:00');
+  await expect(noticeOf(page, 'The amount to pay is now ₹15.40')).toBeVisible();
+});
+
+test('a quote that the server refuses gives way to the right total, and keeps what was typed', async ({
+  stand,
+  phoneOf,
+}) => {
+  const bank = await connectBank(stand);
+  const vehicle = await owing1210(stand);
+  const code = await dataOf(startQr(stand, vehicle));
+  const page = await phoneOf(stand.supervisor);
+  await openPayment(page, vehicle);
+  const payPartFirst = (route) => bank.pay(code, { amountMinor: 1000 }).then(() => route.continue());
+  await page.route('**/payments', payPartFirst, { times: 1 });
+  for (const name of ['Cash', '₹20.00', 'Confirm cash']) await button(page, name).click();
+  await expect(noticeOf(page, 'The amount to pay is now ₹2.10')).toBeVisible();
+  await expect(figure(page, 'Change due')).toContainText('₹17.90');
+  await button(page, 'Confirm cash').click();
+  await expect(noticeOf(page, 'Handed over')).toBeVisible();
+  expect(moneyIn(await stand.read(vehicle))).toEqual(['cash 210', 'qr 1000']);
+});
+
+test('offline, QR asks for a connection and cash gives a receipt', async ({ stand, phoneOf }) => {
+  const vehicle = await owing1210(stand);
+  const page = await phoneOf(stand.supervisor);
+  await openPayment(page, vehicle);
+  await page.context().setOffline(true);
+  await button(page, 'QR').click();
+  await expect(noticeOf(page, 'Connect to take QR payment')).toBeVisible();
+  for (const name of ['Pay another way', 'Cash', 'Exact', 'Confirm cash', 'Print'])
+    await button(page, name).click();
+  await expect(noticeOf(page, 'Saved on this phone')).toBeVisible();
+  await expect(printedPage(page)).toContainText(receiptNumber(vehicle.id));
+  await expect(printedPage(page)).toContainText('Cash received ₹12.10');
+
+  await page.context().setOffline(false);
+  await expect(noticeOf(page, 'Saved on this phone')).toBeHidden();
+  expect(await stand.read(vehicle)).toMatchObject({
+    state: 'handed_over',
+    payments: [{ amountMinor: 1210, offline: true }],
+  });
+});
+
+test('a free stay is handed over in one tap', async ({ stand, phoneOf }) => {
+  const vehicle = await stand.vehicleIn('release_requested');
+  const page = await phoneOf(stand.supervisor);
+  await page.goto(`/app/vehicle/${vehicle.id}/payment`);
+  await button(page, 'Hand over').click();
+  await expect(figure(page, 'Method')).toContainText('Free');
+  expect((await stand.read(vehicle)).payments).toMatchObject([{ status: 'paid', amountMinor: 0 }]);
+});
+
+test('a release cancelled at another desk stops the payment', async ({ stand, phoneOf }) => {
+  const vehicle = await owing1210(stand);
+  const page = await phoneOf(stand.supervisor);
+  await openPayment(page, vehicle);
+  await button(page, 'Cash').click();
+  await dataOf(stand.move(vehicle, 'parked', {}, stand.manager));
+  await expect(noticeOf(page, 'The release was cancelled')).toBeVisible();
+  await button(page, 'Open vehicle').click();
+  await expect(button(page, 'Request release')).toBeVisible();
+});

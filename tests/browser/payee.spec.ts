@@ -1,0 +1,64 @@
+import { expect, expectAccessible, test } from '../support/browser';
+import { dataOf } from '../support/client';
+import { button } from '../support/desk';
+import { noticeOf, openPayment } from '../support/payment-screen';
+import { connectBank, owing1210, payees } from '../support/payments';
+import { readQr } from '../support/read-qr';
+
+const payeeOf = async (stand) => (await dataOf(stand.manager.get('/sites')))[0].payee;
+
+test('with no payee QR says who can set one, and a manager sets it and carries on', async ({
+  stand,
+  phoneOf,
+}) => {
+  const page = await phoneOf(stand.manager);
+  await openPayment(page, await owing1210(stand));
+  await button(page, 'QR').click();
+  await expect(noticeOf(page, 'A manager can add the payee')).toBeVisible();
+  await button(page, 'Set payee').click();
+
+  const address = page.getByRole('textbox', { name: 'UPI id' });
+  await address.fill('harbour');
+  await button(page, 'Save').click();
+  await expect(noticeOf(page, 'Enter a UPI id')).toBeVisible();
+  await expect(page.getByRole('radio')).toHaveText(['UPI', 'Payment link']);
+  await address.fill(' Harbour@OKBank ');
+  expect(await readQr(page.getByRole('img', { name: 'Sample payment QR' }))).toContain(
+    'pa=harbour@okbank&pn=Harbour%20Estates',
+  );
+  await expectAccessible(page);
+
+  await button(page, 'Save').click();
+  await expect(page.getByRole('img', { name: 'Payment QR for ₹12.10' })).toBeVisible();
+});
+
+test('a manager changes the payee to a link, then removes it', async ({ stand, phoneOf }) => {
+  await connectBank(stand);
+  const page = await phoneOf(stand.manager);
+  await page.goto(`/app/admin/payee/${stand.site.id}`);
+  await page.getByRole('radio', { name: 'Payment link' }).click();
+  await page.getByRole('textbox', { name: 'Link' }).fill(payees.link.template);
+  await button(page, 'Save').click();
+  await expect.poll(() => payeeOf(stand)).toEqual(payees.link);
+
+  await page.goto(`/app/admin/payee/${stand.site.id}`);
+  await button(page, 'Remove payee').click();
+  await button(page.getByRole('dialog'), 'Remove').click();
+  await expect.poll(() => payeeOf(stand)).toBeNull();
+});
+
+test('the bank connection hides its secret until asked, and replaces it', async ({ stand, phoneOf }) => {
+  const { connection } = await connectBank(stand);
+  const page = await phoneOf(stand.manager);
+  await page.goto('/app/admin/bank');
+  await expect(page.getByText(connection.url)).toBeVisible();
+  await expect(page.getByText(connection.secret)).toBeHidden();
+  await button(page, 'Show secret').click();
+  await expect(page.getByText(connection.secret)).toBeVisible();
+  await expectAccessible(page);
+
+  await button(page, 'Replace secret').click();
+  await button(page.getByRole('dialog'), 'Replace secret').click();
+  await expect(page.getByText(connection.secret)).toBeHidden();
+  await expect(page.getByText((await dataOf(stand.manager.get('/bank/connection'))).secret)).toBeVisible();
+});
