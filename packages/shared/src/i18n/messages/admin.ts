@@ -8,6 +8,8 @@ export const admin = defineMessages({
     checkFields: 'Check the fields marked above',
     deleteQuestion: 'Delete {{name}}?',
     deleted: 'Deleted {{name}}',
+    inUse_one: '{{reason}} (token {{tokens}})',
+    inUse_other: '{{reason}} ({{count}} in all, with tokens such as {{tokens}})',
     gone: 'This has been deleted',
     sites: {
       title: 'Sites',
@@ -205,6 +207,8 @@ export const admin = defineMessages({
     checkFields: 'Revisa los campos marcados',
     deleteQuestion: '¿Eliminar «{{name}}»?',
     deleted: 'Se eliminó «{{name}}»',
+    inUse_one: '{{reason}} (ficha {{tokens}})',
+    inUse_other: '{{reason}} ({{count}} en total, con fichas como {{tokens}})',
     gone: 'Esto se ha eliminado',
     sites: {
       title: 'Sedes',

@@ -9,7 +9,7 @@ import { Notice } from '@/components/notice';
 import { Screen } from '@/components/screen';
 import { Text } from '@/components/text';
 import { toast } from '@/components/toast';
-import { useIsOnline } from '@/lib/api';
+import { ApiError, useIsOnline } from '@/lib/api';
 import { showRefusal } from '@/lib/form';
 import { haptics } from '@/lib/haptics';
 import { useLeaveGuard } from '@/lib/use-leave-guard';
@@ -61,6 +61,14 @@ export function EditorScreen<Input extends FieldValues, Output, Saved>({
   const leave = useLeaveGuard(isDirty);
   const { root: refusal, ...fieldErrors } = errors;
 
+  function explain(error: unknown) {
+    if (!(error instanceof ApiError && error.errors?.tokens)) return showRefusal(form, error, fieldByCode);
+    const { tokens, count } = error.errors;
+    form.setError('root', {
+      message: t('admin.inUse', { reason: error.message, tokens, count: Number(count) }),
+    });
+  }
+
   const submit = form.handleSubmit(async (values) => {
     try {
       const saved = await save(values);
@@ -70,7 +78,7 @@ export function EditorScreen<Input extends FieldValues, Output, Saved>({
       toast(savedMessage ?? t('common.saved'));
       leave();
     } catch (error) {
-      showRefusal(form, error, fieldByCode);
+      explain(error);
     }
   });
 
@@ -84,7 +92,7 @@ export function EditorScreen<Input extends FieldValues, Output, Saved>({
         toast(t('admin.deleted', { name }));
         leave();
       } catch (error) {
-        showRefusal(form, error);
+        explain(error);
       }
     });
   }

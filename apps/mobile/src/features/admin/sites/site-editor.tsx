@@ -4,7 +4,7 @@ import { Card } from '@/components/card';
 import { FormField } from '@/components/form-field';
 import { PickerField } from '@/components/picker-field';
 import { ToggleRow } from '@/components/toggle-row';
-import { api, ApiError, hasCode } from '@/lib/api';
+import { api, ApiError } from '@/lib/api';
 import { useZodForm } from '@/lib/form';
 import { EditorScreen, type Step } from '../records/editor-screen';
 import { useBound } from '../records/use-bound';
@@ -19,8 +19,8 @@ export function SiteEditor({ site, step }: { site?: SiteWithServices; step?: Ste
   const active = useBound(form.control, 'active');
 
   function blameZone(error: unknown): never {
-    if (!hasCode(error, 'has_open_vehicles')) throw error;
-    throw new ApiError('has_open_vehicles', undefined, t('admin.sites.zoneInUse'));
+    if (!(error instanceof ApiError) || error.code !== 'has_open_vehicles') throw error;
+    throw new ApiError(error.code, error.errors, t('admin.sites.zoneInUse'));
   }
 
   return (
