@@ -3,26 +3,22 @@ import { promisify } from 'node:util';
 import writeWorkbook from 'write-excel-file/universal';
 import { createInstallation } from '../../dev/installation';
 import { chooseFile, entry, fillIn, pickBySearch, typedTariff } from '../support/admin';
-import { test as base, expect, signIn } from '../support/browser';
+import { test as base, expect, pickSite, signIn } from '../support/browser';
 import { fillClaim } from '../support/claim';
 import { button, cardOf, jobOf, saveBay } from '../support/desk';
 
 /** The built server as a process of its own, serving the built app, with an empty database. */
 const test = base.extend({
-  server: [
-    async ({ browserName: _browserName }, use) => {
-      const installation = await createInstallation();
-      await use({ ...installation, ...(await installation.startProcess()) });
-      await installation.remove();
-    },
-    { scope: 'worker' },
-  ],
+  production: async ({ browserName: _browserName }, use) => {
+    const installation = await createInstallation();
+    await use({ ...installation, ...(await installation.startProcess()) });
+    await installation.remove();
+  },
 });
 
 test('the production build goes from create-organisation to a handover in History', async ({
-  server,
+  production,
   newPhone,
-  phoneOf,
 }) => {
   await promisify(execFile)(
     process.execPath,
@@ -31,10 +27,11 @@ test('the production build goes from create-organisation to a handover in Histor
       ...['--name', 'Quay Holdings', '--currency', 'INR'],
       ...['--manager-name', 'Mara Quinn', '--manager-email', 'mara@example.com'],
     ],
-    { env: { ...process.env, ...server.environment } },
+    { env: { ...process.env, ...production.environment } },
   );
   const desk = await newPhone();
-  await signIn(desk, server, 'mara@example.com');
+  const driver = await newPhone();
+  await signIn(desk, production, 'mara@example.com');
 
   await test.step('set the stand up', async () => {
     await button(desk, 'Add your first site').click();
@@ -69,7 +66,8 @@ test('the production build goes from create-organisation to a handover in Histor
     await desk.getByRole('radio', { name: 'Dev Patel' }).click();
     await button(desk, 'Save').click();
 
-    const driver = await phoneOf({ email: 'dev@example.com' });
+    await signIn(driver, production, 'dev@example.com');
+    await pickSite(driver);
     await jobOf(driver, '12').getByRole('button', { name: 'Mark parked' }).click();
     await saveBay(driver, 'B', '14');
   });
@@ -80,6 +78,8 @@ test('the production build goes from create-organisation to a handover in Histor
     await cardOf(desk, '12').click();
     await button(desk, 'Request release').click();
     await desk.getByRole('radio', { name: 'Dev Patel' }).click();
+    await jobOf(driver, '12').getByRole('button', { name: 'Bring to desk' }).click();
+    await jobOf(driver, '12').getByRole('button', { name: 'At desk' }).click();
     await button(desk, 'Collect payment').click();
     await entry(desk, 'Cash').click();
     await fillIn(desk, { 'Amount received': '10' });
@@ -87,7 +87,7 @@ test('the production build goes from create-organisation to a handover in Histor
     await desk.waitForURL('**/receipt*');
   });
 
-  await desk.goto('/app/history');
+  await desk.goto(`${production.url}/app/history`);
   await expect(cardOf(desk)).toHaveText([/KA 05 MX 42/]);
   await expect(cardOf(desk, '12')).toContainText('₹5.50');
 });

@@ -17,6 +17,7 @@ import { Text } from '@/components/text';
 import { api } from '@/lib/api';
 import { useZodForm } from '@/lib/form';
 import { EditorScreen, type Step } from '../records/editor-screen';
+import { onlyId } from '../records/only-id';
 import { useBound } from '../records/use-bound';
 import { useTariffSummary } from '../tariffs/use-tariff-summary';
 
@@ -29,15 +30,13 @@ interface ServiceEditorProps {
   step?: Step<Service>;
 }
 
-const onlyId = ([first, second]: { id: string }[]) => (first && !second ? first.id : '');
-
 export function ServiceEditor({ service, siteId, sites, tariffs, step }: ServiceEditorProps) {
   const { t } = useTranslation();
   const summarise = useTariffSummary();
   const form = useZodForm(serviceInput, {
     name: service?.name ?? '',
-    siteId: service?.siteId ?? siteId ?? onlyId(sites),
-    tariffId: service?.tariffId ?? onlyId(tariffs),
+    siteId: service?.siteId ?? siteId ?? onlyId(sites) ?? '',
+    tariffId: service?.tariffId ?? onlyId(tariffs) ?? '',
     customerTypes: service?.customerTypes ?? [...customerTypes],
   });
   const site = useBound(form.control, 'siteId');

@@ -80,7 +80,6 @@ function Steps({ start }: { start: Progress }) {
     <UserEditor
       key={invited.length}
       sites={[site]}
-      siteId={site.id}
       step={{
         intro: (
           <>

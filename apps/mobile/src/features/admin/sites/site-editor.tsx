@@ -44,7 +44,7 @@ export function SiteEditor({ site, step }: { site?: SiteWithServices; step?: Ste
     >
       <FormField control={form.control} name="name" label={t('admin.sites.name')} autoCapitalize="words" />
       <PickerField {...timezone} label={t('admin.sites.timezone')} options={timeZoneOptions} />
-      <ZoneFields control={form.control} />
+      <ZoneFields form={form} />
       {site && (
         <>
           <Card divided>

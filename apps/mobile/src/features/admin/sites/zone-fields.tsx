@@ -1,4 +1,4 @@
-import { type Control, useFieldArray, useFormState } from 'react-hook-form';
+import { useFieldArray, type UseFormReturn, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 import { Button } from '@/components/button';
@@ -8,11 +8,12 @@ import { IconButton } from '@/components/icon-button';
 import type { SiteForm } from './site-form';
 
 export function ZoneFields({
-  control,
+  form,
 }: {
-  control: Control<z.input<SiteForm>, unknown, z.output<SiteForm>>;
+  form: UseFormReturn<z.input<SiteForm>, unknown, z.output<SiteForm>>;
 }) {
   const { t } = useTranslation();
+  const { control, trigger } = form;
   const { fields, append, remove } = useFieldArray({ control, name: 'zones' });
   const { zones: error } = useFormState({ control }).errors;
 
@@ -30,6 +31,7 @@ export function ZoneFields({
           label={t('admin.sites.zone', { number: index + 1 })}
           placeholder={t('admin.sites.zoneName')}
           hideLabel
+          onChangeText={() => error && trigger('zones')}
           trailing={
             fields.length > 1 && (
               <IconButton

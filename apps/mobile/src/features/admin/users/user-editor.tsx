@@ -8,6 +8,7 @@ import { api } from '@/lib/api';
 import { useZodForm } from '@/lib/form';
 import { useUser } from '@/lib/session';
 import { EditorScreen, type Step } from '../records/editor-screen';
+import { onlyId } from '../records/only-id';
 import { useBound } from '../records/use-bound';
 
 const userForm = userInput.required({ siteIds: true, onDuty: true });
@@ -20,7 +21,7 @@ interface UserEditorProps {
   step?: Step<User>;
 }
 
-export function UserEditor({ user, siteId, sites, step }: UserEditorProps) {
+export function UserEditor({ user, sites, siteId = onlyId(sites), step }: UserEditorProps) {
   const { t } = useTranslation();
   const isSelf = useUser().id === user?.id;
   const form = useZodForm(userForm, {
