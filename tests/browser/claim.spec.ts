@@ -140,13 +140,14 @@ test('a denied camera prompts to open settings and blocks the claim until it is 
   await expect(page.getByRole('alert')).toContainText(/Camera access is off.*Open settings/);
   await fieldOf(page, 'Plate').fill('GJ 9');
   await fieldOf(page, 'Name').fill('Ann Lee');
-  await button(page, 'Save').click();
-  await expect(page.getByText('Photo required')).toBeVisible();
-  expect(await stand.board()).toEqual([]);
+  await expect(button(page, 'Save')).toBeDisabled();
 
   await page.context().grantPermissions(['camera']);
   await button(page, 'Retry').click();
   await expect(page.getByText('Camera access is off')).toBeHidden();
+  await button(page, 'Save').click();
+  await expect(page.getByText('Photo required')).toBeVisible();
+  expect(await stand.board()).toEqual([]);
 });
 
 test('full storage is an error before the car leaves, and the claim saves once there is room', async ({

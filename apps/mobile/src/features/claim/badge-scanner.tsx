@@ -9,23 +9,21 @@ import { Notice } from '@/components/notice';
 import { Text } from '@/components/text';
 import { NightLayer } from '@/features/evidence/night-layer';
 import { haptics } from '@/lib/haptics';
-import { useUser } from '@/lib/session';
-import type { KnownEmployee } from './claim-values';
-import { employeeWithBadge } from './directory';
 import { prepareScanner } from './scanner-engine';
 import { Viewfinder } from './viewfinder';
 
 type Phase = 'starting' | 'aiming' | 'checking' | 'notFound' | 'unchecked' | 'cameraFailed';
 
-interface BadgeScannerProps {
-  onFound: (employee: KnownEmployee) => void;
+interface BadgeScannerProps<Found> {
+  /** Resolves to null where nobody holds the badge, and rejects where that cannot be known. */
+  lookUp: (payload: string) => Promise<Found | null>;
+  onFound: (found: Found) => void;
   onManual: () => void;
   onClose: () => void;
 }
 
-export function BadgeScanner({ onFound, onManual, onClose }: BadgeScannerProps) {
+export function BadgeScanner<Found>({ lookUp, onFound, onManual, onClose }: BadgeScannerProps<Found>) {
   const { t } = useTranslation();
-  const { orgId } = useUser();
   const [phase, setPhase] = useState<Phase>('starting');
   const [torch, setTorch] = useState(false);
   // The camera reports a code many times a second, and an answer may arrive after the scanner has closed.
@@ -46,14 +44,14 @@ export function BadgeScanner({ onFound, onManual, onClose }: BadgeScannerProps) 
     scan.current = 'taken';
     setPhase('checking');
     // On Android `data` is a display value, and the badge's own text is in `raw`.
-    const employee = await employeeWithBadge(orgId, raw ?? data).catch(() => undefined);
+    const found = await lookUp(raw ?? data).catch(() => undefined);
     if (scan.current !== 'taken') return;
-    if (employee) {
+    if (found) {
       haptics.light();
-      return onFound(employee);
+      return onFound(found);
     }
     haptics.alert();
-    setPhase(employee === null ? 'notFound' : 'unchecked');
+    setPhase(found === null ? 'notFound' : 'unchecked');
   }
 
   const hasFailed = phase === 'notFound' || phase === 'unchecked' || phase === 'cameraFailed';

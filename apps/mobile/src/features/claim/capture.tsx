@@ -7,13 +7,13 @@ import { Field } from '@/components/field';
 import { Notice } from '@/components/notice';
 import type { CameraAccess } from '@/features/evidence/camera-access';
 import { PhotoGrid } from '@/features/evidence/photo-grid';
-import { useTakePhoto } from '@/features/evidence/use-take-photo';
+import type { useTakePhoto } from '@/features/evidence/use-take-photo';
 import { joined } from '@/features/vehicle/describe';
 import { useStand } from '@/lib/session';
 import { BadgeScanner } from './badge-scanner';
 import { CaptureTile } from './capture-tile';
 import { type ClaimForm, fillCar, fillEmployee } from './claim-values';
-import { useDraftKey } from './draft';
+import { employeeWithBadge } from './directory';
 import { DraftPhotos } from './draft-photos';
 import { KnownCarList } from './known-car-list';
 import { useKnownCars } from './known-cars';
@@ -21,19 +21,18 @@ import { useKnownCars } from './known-cars';
 interface CaptureProps {
   form: ClaimForm;
   access: CameraAccess;
+  camera: ReturnType<typeof useTakePhoto>;
   onManualEntry: () => void;
 }
 
 /** What the camera brings to a claim: the car's photos and the employee's badge. */
-export function Capture({ form, access, onManualEntry }: CaptureProps) {
+export function Capture({ form, access, camera, onManualEntry }: CaptureProps) {
   const { t } = useTranslation();
-  const takesEmployees = useStand().service.customerTypes.includes('employee');
+  const { site, service } = useStand();
+  const takesEmployees = service.customerTypes.includes('employee');
   const [scanning, setScanning] = useState(false);
   const { field, fieldState } = useController({ control: form.control, name: 'photos' });
   const { value: photos, onChange: setPhotos } = field;
-  const camera = useTakePhoto(access, { draftKey: useDraftKey() }, (photo) =>
-    setPhotos([...form.getValues('photos'), photo]),
-  );
 
   async function openScanner() {
     Keyboard.dismiss();
@@ -72,6 +71,7 @@ export function Capture({ form, access, onManualEntry }: CaptureProps) {
       <DraftPhotos photos={photos} onChange={setPhotos} />
       {scanning && (
         <BadgeScanner
+          lookUp={(payload) => employeeWithBadge(site.orgId, payload)}
           onClose={() => setScanning(false)}
           onFound={(employee) => {
             setScanning(false);

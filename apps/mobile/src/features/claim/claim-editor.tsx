@@ -1,6 +1,6 @@
 import { nextFreeToken, type Vehicle } from '@keystand/shared';
 import { type ReactNode, useState } from 'react';
-import { useFormState } from 'react-hook-form';
+import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/button';
@@ -11,6 +11,7 @@ import { Notice } from '@/components/notice';
 import { Screen } from '@/components/screen';
 import { useCameraAccess } from '@/features/evidence/camera-access';
 import { CameraDenied } from '@/features/evidence/camera-denied';
+import { useTakePhoto } from '@/features/evidence/use-take-photo';
 import { useBoard } from '@/lib/board';
 import { useZodForm } from '@/lib/form';
 import { dropPhoto } from '@/lib/photos';
@@ -41,9 +42,20 @@ export function ClaimEditor({ draft, onSaved, onDiscarded, children }: ClaimEdit
   const { vehicles } = useBoard();
   const [opening] = useState(() => openingValues(nextFreeToken(vehicles), service.customerTypes, draft));
   const form = useZodForm(claimSchema, opening);
+  const draftKey = useDraftKey();
   const access = useCameraAccess();
+  const camera = useTakePhoto(access, { draftKey }, (photo) =>
+    form.setValue('photos', [...form.getValues('photos'), photo], { shouldValidate: true }),
+  );
+  const hasPhoto = useWatch({
+    control: form.control,
+    name: 'photos',
+    compute: (photos) => photos.length > 0,
+  });
   const { others, saving, isQueued, save } = useSaveClaim(form, onSaved);
-  const isDraftLost = useKeptDraft(form, useDraftKey(), isQueued);
+  const isDraftLost = useKeptDraft(form, draftKey, isQueued);
+  // Saving while a photo is being encoded would leave that photo out.
+  const isBlocked = !!saving || camera.busy || (access.denied && !hasPhoto);
 
   async function startOver() {
     const values = form.getValues();
@@ -73,14 +85,14 @@ export function ClaimEditor({ draft, onSaved, onDiscarded, children }: ClaimEdit
           variant="secondary"
           label={t('claim.saveAndNext')}
           busy={saving === 'next'}
-          disabled={!!saving}
+          disabled={isBlocked}
           onPress={() => save('next')}
           style={styles.next}
         />
         <Button
           label={t('common.save')}
           busy={saving === 'home'}
-          disabled={!!saving}
+          disabled={isBlocked}
           onPress={() => save('home')}
           style={styles.save}
         />
@@ -93,7 +105,7 @@ export function ClaimEditor({ draft, onSaved, onDiscarded, children }: ClaimEdit
       title={t('claim.title')}
       action={
         <IconButton
-          icon="refresh-outline"
+          icon="trash-outline"
           label={t('claim.startOver')}
           disabled={!!saving}
           onPress={startOver}
@@ -106,7 +118,7 @@ export function ClaimEditor({ draft, onSaved, onDiscarded, children }: ClaimEdit
         {draft && <Notice icon="time-outline" message={t('claim.restored')} />}
         <CameraDenied access={access} />
         <TokenAndPlate form={form} board={others} autoFocus={!draft} />
-        <Capture form={form} access={access} onManualEntry={enterEmployee} />
+        <Capture form={form} camera={camera} access={access} onManualEntry={enterEmployee} />
         <MakeAndColour form={form} />
         <CustomerFields form={form} />
         <DriverField form={form} />

@@ -57,29 +57,23 @@ export const isBegun = ({ token, customerType, photos, employee, ...typed }: Cla
   photos.length > 0 || Object.values({ ...typed, ...employee }).some(Boolean);
 
 const { driverId, conditionNote } = claimInput.shape;
-const completeClaim = vehicleDetailsInput.safeExtend({
-  driverId,
-  conditionNote,
-  photos: z
-    .array(z.custom<LocalPhoto>())
-    .refine((photos) => photos.length > 0, problem('claim.photoRequired')),
-});
+const photoList = z.array(z.custom<LocalPhoto>());
+const details = vehicleDetailsInput.safeExtend({ driverId, conditionNote, photos: photoList });
 
 /** What was typed for the other type of customer stays in the form, but is neither checked nor saved. */
-export const claimSchema = z
-  .transform(
-    ({
-      visitorName,
-      visitorPhone,
-      employee,
-      knownEmployee,
-      ...car
-    }: ClaimValues): z.input<typeof completeClaim> =>
-      car.customerType === 'visitor'
-        ? { ...car, visitorName, visitorPhone }
-        : { ...car, employeeId: knownEmployee?.id, employee: knownEmployee ?? employee },
-  )
-  .pipe(completeClaim);
+const chosenCustomer = z.transform(
+  ({ visitorName, visitorPhone, employee, knownEmployee, ...car }: ClaimValues): z.input<typeof details> =>
+    car.customerType === 'visitor'
+      ? { ...car, visitorName, visitorPhone }
+      : { ...car, employeeId: knownEmployee?.id, employee: knownEmployee ?? employee },
+);
+
+export const correctionSchema = chosenCustomer.pipe(details);
+export const claimSchema = chosenCustomer.pipe(
+  details.safeExtend({
+    photos: photoList.refine(({ length }) => length > 0, problem('claim.photoRequired')),
+  }),
+);
 
 export type CompleteClaim = z.output<typeof claimSchema>;
 export type ClaimForm = UseFormReturn<ClaimValues, unknown, CompleteClaim>;

@@ -1,3 +1,4 @@
+import type { CustomerType } from '@keystand/shared';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Choices } from '@/components/choices';
@@ -9,7 +10,7 @@ import { employeeWithCode } from './directory';
 
 const icons = { visitor: 'person-outline', employee: 'id-card-outline' } as const;
 
-export function CustomerFields({ form }: { form: ClaimForm }) {
+export function CustomerFields({ form, types }: { form: ClaimForm; types?: CustomerType[] }) {
   const { t } = useTranslation();
   const { customerTypes } = useStand().service;
   const { field, fieldState } = useController({ control: form.control, name: 'customerType' });
@@ -18,7 +19,7 @@ export function CustomerFields({ form }: { form: ClaimForm }) {
       <Choices
         segmented
         label={t('claim.customer')}
-        options={customerTypes.map((type) => ({
+        options={(types ?? customerTypes).map((type) => ({
           value: type,
           label: t(`terms.customerType.${type}`),
           icon: icons[type],

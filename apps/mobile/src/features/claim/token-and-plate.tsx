@@ -22,7 +22,7 @@ export const isTokenInUse = (board: Vehicle[], tidyToken: string | undefined) =>
 export function TokenAndPlate({ form, board, autoFocus }: Props & { autoFocus: boolean }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const [isTyping, setTyping] = useState(false);
+  const [typed, setTyped] = useState('');
   return (
     <>
       <View style={styles.row}>
@@ -37,13 +37,13 @@ export function TokenAndPlate({ form, board, autoFocus }: Props & { autoFocus: b
           autoComplete="off"
           enterKeyHint="next"
           submitBehavior="submit"
-          onChangeText={() => setTyping(true)}
+          onChangeText={setTyped}
           onSubmitEditing={() => form.setFocus('make')}
           style={styles.plate}
         />
       </View>
       <PlateWarning form={form} board={board} />
-      {isTyping && <PlateSuggestions form={form} onPicked={() => setTyping(false)} />}
+      <PlateSuggestions form={form} typed={typed} onPicked={() => setTyped('')} />
     </>
   );
 }
@@ -93,10 +93,20 @@ function PlateWarning({ form, board }: Props) {
   return <Notice kind="warning" message={held && t('claim.plateOnSite', { token: held })} />;
 }
 
-function PlateSuggestions({ form, onPicked }: { form: ClaimForm; onPicked: () => void }) {
+/** Only a plate that is being typed gets suggestions; one that was filled in does not. */
+function PlateSuggestions({
+  form,
+  typed,
+  onPicked,
+}: {
+  form: ClaimForm;
+  typed: string;
+  onPicked: () => void;
+}) {
   const { t } = useTranslation();
   const { customerTypes } = useStand().service;
-  const cars = carsMatching(useKnownCars(), useWatch({ control: form.control, name: 'plate' }));
+  const plate = useWatch({ control: form.control, name: 'plate' });
+  const cars = carsMatching(useKnownCars(), plate === typed ? plate : '');
 
   function pick(car: KnownCar) {
     fillCar(form, car);

@@ -1,6 +1,7 @@
 import type { Vehicle } from '@keystand/shared';
 import { useNavigation } from 'expo-router';
-import { useMemo, useState } from 'react';
+import { usePreventRemove } from 'expo-router/react-navigation';
+import { useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { toast } from '@/components/toast';
 import { errorText, hasCode, newId } from '@/lib/api';
@@ -26,19 +27,25 @@ export function useSaveClaim(form: ClaimForm, onSaved: (vehicle: Vehicle, then: 
   // The board shows a claim as soon as it is queued, and the form must not find its own token taken.
   const others = useMemo(() => vehicles.filter(({ id }) => id !== saving?.id), [vehicles, saving]);
 
+  // A refusal goes back to the form, so the screen stays until the server has answered.
+  const isWaiting = useRef(false);
+  usePreventRemove(saving !== undefined, ({ data }) => isWaiting.current || navigation.dispatch(data.action));
+
   const refuseToken = () =>
     form.setError('token', { message: t('errors.token_in_use') }, { shouldFocus: true });
 
   async function submit({ photos, ...claim }: CompleteClaim, then: AfterSave) {
+    if (isWaiting.current) return;
     if (isTokenInUse(others, claim.token)) return refuseToken();
     const id = newId();
     const typed = form.getValues();
+    isWaiting.current = true;
     setSaving({ id, then });
     try {
       const { vehicle, pending } = await submitClaim(
         { ...claim, id, siteId: site.id, serviceId: service.id },
         photos,
-      );
+      ).finally(() => (isWaiting.current = false));
       const car = { plate: vehicle.plate, token: vehicle.token };
       if (claim.driverId && vehicle.state === 'claimed') toast(t('claim.savedWithoutDriver', car), 'error');
       else toast(t(pending ? 'claim.savedOffline' : 'claim.saved', car), pending ? 'info' : 'success');
@@ -48,7 +55,7 @@ export function useSaveClaim(form: ClaimForm, onSaved: (vehicle: Vehicle, then: 
     } catch (error) {
       setSaving(undefined);
       if (!navigation.isFocused()) {
-        // The supervisor has left while the server was answering, so the claim goes back to being a draft.
+        // The supervisor may have switched site meanwhile, which closes this form.
         toast(t('claim.refused', { plate: claim.plate, cause: errorText(error) }), 'error');
         await writeDraft(draftKey, typed);
       }

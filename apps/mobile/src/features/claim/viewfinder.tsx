@@ -9,7 +9,7 @@ export function Viewfinder() {
   const styles = useStyles();
   const { colours } = useTheme();
   const { width, height } = useWindowDimensions();
-  const side = Math.round(Math.min(width * 0.7, height * 0.4));
+  const side = Math.round(Math.min(width * 0.7, height * 0.36));
   return (
     <View aria-hidden style={StyleSheet.absoluteFill}>
       <View style={styles.mask} />

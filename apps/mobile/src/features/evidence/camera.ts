@@ -1,34 +1,12 @@
 import type { PhotoStage, Vehicle } from '@keystand/shared';
-import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
-import {
-  CameraType,
-  getPendingResultAsync,
-  type ImagePickerAsset,
-  launchCameraAsync,
-} from 'expo-image-picker';
-import { keepPhoto } from '@/lib/photos';
+import { CameraType, getPendingResultAsync, launchCameraAsync } from 'expo-image-picker';
 import { createCache } from '@/lib/storage';
-
-/** Enough to show a scratch, at a few hundred kilobytes. */
-const LONGEST_SIDE = 1600;
-const JPEG_QUALITY = 0.75;
+import { keepAsJpeg } from './jpeg';
 
 export type PhotoPurpose = { draftKey: string } | { vehicle: Vehicle; stage: PhotoStage };
 
 /** Android may kill the app while the camera is open, so what the photo is for is stored first. */
 const awaited = createCache<PhotoPurpose>('awaited-photo');
-
-/** Every photo is re-encoded, since iOS may hand back HEIC. */
-async function keepAsJpeg({ uri, width, height }: ImagePickerAsset) {
-  const editing = ImageManipulator.manipulate(uri);
-  if (Math.max(width, height) > LONGEST_SIDE)
-    editing.resize({ [width > height ? 'width' : 'height']: LONGEST_SIDE });
-  const image = await editing.renderAsync().finally(() => editing.release());
-  const jpeg = await image
-    .saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY })
-    .finally(() => image.release());
-  return keepPhoto(jpeg.uri);
-}
 
 /** Opens the system camera. Resolves to undefined where the user backs out. */
 export async function takePhoto(purpose: PhotoPurpose) {

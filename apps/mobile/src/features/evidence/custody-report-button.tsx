@@ -10,7 +10,7 @@ import { printHtml } from '@/lib/print';
 import { useIsPending } from '@/lib/queue';
 import { useProfile } from '@/lib/session';
 import { custodyReportHtml } from './custody-report';
-import { jpegDataUrl } from './data-url';
+import { jpegDataUrl } from './jpeg';
 
 async function embed(url: string) {
   const link = await linkPhoto(url, 'full');

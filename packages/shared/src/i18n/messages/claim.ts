@@ -129,7 +129,7 @@ export const claim = defineMessages({
     inactiveHint: 'Un gerente puede volver a activarla en Administración.',
     scan: {
       open: 'Escanear QR',
-      title: 'Escanea una credencial',
+      title: 'Escanear credencial',
       aim: 'Coloca el código QR del empleado dentro del marco',
       checking: 'Comprobando la credencial',
       torchOn: 'Encender la linterna',
