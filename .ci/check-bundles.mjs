@@ -10,7 +10,14 @@ for (const platform of ['ios', 'android', 'web']) {
     .flatMap((name) => JSON.parse(readFileSync(join(folder, name), 'utf8')).sources)
     .filter((source) => !source.includes('node_modules/'));
 
-  assert(ours.some((source) => source.endsWith('apps/mobile/src/start.tsx')), `The ${platform} bundle lacks the app`);
-  assert.deepEqual(ours.filter((source) => /(^|\/)(dev|tests)\//.test(source)), [], `The ${platform} bundle holds dev code`);
+  assert(
+    ours.some((source) => source.endsWith('apps/mobile/src/start.tsx')),
+    `The ${platform} bundle lacks the app`,
+  );
+  assert.deepEqual(
+    ours.filter((source) => /(^|\/)(dev|tests)\//.test(source)),
+    [],
+    `The ${platform} bundle holds dev code`,
+  );
   console.log(`${platform}: ${ours.length} source files, none from dev/ or tests/`);
 }

@@ -38,7 +38,7 @@ function columnsFor(
   site: SiteRow,
   currency: string,
   t: Translate,
-): [string, (stay: Vehicle & Partial<Takings>) => unknown][] {
+): [string, (stay: Vehicle, takings?: Takings) => unknown][] {
   // Swedish writes `2027-03-28 02:20`, which every spreadsheet reads as a date.
   const clock = new Intl.DateTimeFormat('sv', {
     dateStyle: 'short',
@@ -47,28 +47,29 @@ function columnsFor(
   });
   const local = (moment: string | null) => moment && clock.format(new Date(moment));
   const money = (amountMinor: number | null | undefined) => decimalAmount(amountMinor ?? 0, currency);
+  const terms = t('terms', { returnObjects: true });
   return [
     [t('historyExport.receipt'), ({ id }) => receiptNumber(id)],
     [t('historyExport.token'), ({ token }) => token],
     [t('historyExport.plate'), ({ plate }) => plate],
     [t('historyExport.make'), ({ make }) => make],
     [t('historyExport.colour'), ({ colour }) => colour],
-    [t('historyExport.customerType'), ({ customerType }) => t(`terms.customerType.${customerType}`)],
+    [t('historyExport.customerType'), ({ customerType }) => terms.customerType[customerType]],
     [t('historyExport.name'), customerName],
     [t('historyExport.company'), ({ employeeCompany }) => employeeCompany],
-    [t('terms.state.claimed'), ({ claimedAt }) => local(claimedAt)],
-    [t('terms.state.handed_over'), ({ handedOverAt }) => local(handedOverAt)],
+    [terms.state.claimed, ({ claimedAt }) => local(claimedAt)],
+    [terms.state.handed_over, ({ handedOverAt }) => local(handedOverAt)],
     [t('historyExport.minutes'), ({ billedMinutes }) => billedMinutes],
-    [t('historyExport.method'), ({ settlement }) => settlement && t(`terms.settlement.${settlement}`)],
+    [t('historyExport.method'), ({ settlement }) => settlement && terms.settlement[settlement]],
     [t('historyExport.currency'), () => currency],
-    [t('terms.charge.fee'), ({ feeMinor }) => money(feeMinor)],
-    [t('terms.charge.tax'), ({ taxMinor }) => money(taxMinor)],
-    [t('terms.charge.total'), ({ totalMinor }) => money(totalMinor)],
-    [t('terms.settlement.cash'), ({ cashMinor }) => money(cashMinor)],
-    [t('terms.settlement.qr'), ({ qrMinor }) => money(qrMinor)],
+    [terms.charge.fee, ({ feeMinor }) => money(feeMinor)],
+    [terms.charge.tax, ({ taxMinor }) => money(taxMinor)],
+    [terms.charge.total, ({ totalMinor }) => money(totalMinor)],
+    [terms.settlement.cash, (_, takings) => money(takings?.cashMinor)],
+    [terms.settlement.qr, (_, takings) => money(takings?.qrMinor)],
     [t('historyExport.waived'), ({ skip }) => money(skip?.waivedMinor)],
     [t('historyExport.refundDue'), (stay) => money(refundDueMinor(stay))],
-    [t('historyExport.skipReason'), ({ skip }) => skip && t(`terms.skipReason.${skip.reason}`)],
+    [t('historyExport.skipReason'), ({ skip }) => skip && terms.skipReason[skip.reason]],
     [t('historyExport.skipNote'), ({ skip }) => skip?.note],
   ];
 }
@@ -83,8 +84,7 @@ export async function* historyCsv(context: Context, site: SiteRow, filter: Histo
   do {
     const { items, nextCursor } = await listHistory(context, site, { ...filter, cursor }, BATCH_SIZE);
     const takings = await takingsOf(context, items);
-    const stays = items.map((vehicle) => ({ ...vehicle, ...takings.get(vehicle.id) }));
-    yield csvLines(stays.map((stay) => columns.map(([, cell]) => cell(stay))));
+    yield csvLines(items.map((stay) => columns.map(([, cell]) => cell(stay, takings.get(stay.id)))));
     cursor = nextCursor ?? undefined;
   } while (cursor);
 }
