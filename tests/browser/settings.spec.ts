@@ -21,7 +21,7 @@ test('theme, text size, motion and language apply at once and survive a reload',
   await page.getByRole('radio', { name: 'Español' }).click();
 
   async function expectApplied() {
-    await expect(page.getByRole('heading', { name: 'Ajustes' })).toHaveCSS('font-size', '33px');
+    await expect(page.getByRole('heading', { name: 'Ajustes' })).toHaveCSS('font-size', '29px');
     await expect(page.getByRole('main')).toHaveCSS('background-color', 'rgb(15, 23, 42)');
     await expect(page.getByRole('switch', { name: 'Reducir el movimiento' })).toBeChecked();
   }

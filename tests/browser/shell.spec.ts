@@ -24,6 +24,46 @@ test('a page that is not for this role, or does not exist, leads Home', async ({
   await expect(page.getByText('No jobs right now')).toBeVisible();
 });
 
+test('preferences that cannot be read leave the defaults', async ({ newPhone }) => {
+  const page = await newPhone();
+  await page.goto('/app/');
+  await page.evaluate(() => localStorage.setItem('keystand.preferences', '{"state":'));
+  await page.reload();
+  await expect(page.getByRole('button', { name: 'Send code' })).toBeVisible();
+});
+
+for (const reducedMotion of ['no-preference', 'reduce']) {
+  test(`swiping a sheet down closes it, or brings it back if text would be lost (motion: ${reducedMotion})`, async ({
+    phoneOf,
+    stand,
+  }) => {
+    const page = await phoneOf(stand.driver, { reducedMotion });
+    await page.getByRole('button', { name: 'Settings' }).click();
+    await page.getByRole('button', { name: 'Edit profile' }).click();
+    const title = page.getByRole('heading', { name: 'Edit profile' });
+    const name = page.getByRole('textbox', { name: 'Name' });
+
+    async function swipeDown() {
+      await expect(page.getByRole('button', { name: 'Save' })).toBeInViewport({ ratio: 1 });
+      await title.hover();
+      const handle = (await title.boundingBox()).y - 18;
+      await page.mouse.move(195, handle);
+      await page.mouse.down();
+      await page.mouse.move(195, 840, { steps: 8 });
+      await page.mouse.up();
+    }
+
+    await name.fill('Devika Patel');
+    await swipeDown();
+    await page.getByRole('button', { name: 'Keep editing' }).click();
+    await expect(name).toHaveValue('Devika Patel');
+
+    await name.fill('Dev Patel');
+    await swipeDown();
+    await expect(page.getByRole('dialog')).toHaveCount(0);
+  });
+}
+
 /** React logs the crash that it catches. Takes that one entry off the console, where any other still fails the test. */
 const takeNextConsoleError = (page) =>
   page.evaluate(

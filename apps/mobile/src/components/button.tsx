@@ -53,7 +53,7 @@ export function Button({
   );
 }
 
-const useStyles = makeStyles(({ colours, radius, size, space }) => ({
+const useStyles = makeStyles(({ colours, dark, radius, size, space }) => ({
   button: {
     minHeight: size.control,
     flexDirection: 'row',
@@ -67,7 +67,11 @@ const useStyles = makeStyles(({ colours, radius, size, space }) => ({
   compact: { minHeight: size.touch, paddingHorizontal: space.sm },
   label: { flexShrink: 1 },
   primary: { backgroundColor: colours.primary },
-  secondary: { backgroundColor: colours.card, borderWidth: 1.5, borderColor: colours.border },
+  secondary: {
+    backgroundColor: dark ? colours.well : colours.card,
+    borderWidth: 1.5,
+    borderColor: colours.border,
+  },
   danger: { backgroundColor: colours.dangerFill },
   quiet: {},
 }));

@@ -56,6 +56,7 @@ const useStyles = makeStyles(({ colours, radius, size, space, tints }) => ({
     justifyContent: 'center',
     gap: 6,
     paddingHorizontal: space.sm + 1,
+    paddingVertical: space.xxs + 1,
     borderRadius: radius.control,
     borderWidth: 1,
     borderColor: colours.border,
@@ -63,6 +64,7 @@ const useStyles = makeStyles(({ colours, radius, size, space, tints }) => ({
   },
   selected: {
     paddingHorizontal: space.sm,
+    paddingVertical: space.xxs,
     borderWidth: 2,
     borderColor: colours.accent,
     backgroundColor: tints.accent.background,

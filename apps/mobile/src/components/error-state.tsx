@@ -4,16 +4,14 @@ import { Button } from './button';
 import { EmptyState } from './empty-state';
 
 interface ErrorStateProps {
-  error?: unknown;
-  /** The phone knows that it has no connection, so nothing was tried. */
-  offline?: boolean;
+  error: unknown;
   onRetry: () => unknown;
 }
 
-export function ErrorState({ error, offline, onRetry }: ErrorStateProps) {
+export function ErrorState({ error, onRetry }: ErrorStateProps) {
   const { t } = useTranslation();
   const retry = <Button label={t('common.retry')} icon="refresh" variant="secondary" onPress={onRetry} />;
-  return offline || isUnreachable(error) ? (
+  return isUnreachable(error) ? (
     <EmptyState
       icon="cloud-offline-outline"
       tone="warning"

@@ -26,7 +26,7 @@ export function Notice({ kind = 'info', title, message, icon, action }: NoticePr
   const styles = useStyles();
   if (!message) return null;
   return (
-    <View role={look.role} style={[styles.notice, { backgroundColor: tint.background }]}>
+    <View role={look.role} aria-live="polite" style={[styles.notice, { backgroundColor: tint.background }]}>
       <Icon name={icon ?? look.icon} tone={look.tone} />
       <View style={styles.words}>
         {!!title && (

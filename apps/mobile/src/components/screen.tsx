@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles, useTheme } from '@/theme';
+import { keyboardScrollable } from './keyboard-scrollable';
 import { PageTitle } from './page-title';
 import { PendingBanner } from './pending-banner';
 import { ScreenHeader, type ScreenHeaderProps } from './screen-header';
@@ -33,6 +34,7 @@ export function Screen({ header, scroll = true, width = 'form', footer, children
       <PendingBanner />
       {scroll ? (
         <KeyboardAwareScrollView
+          {...keyboardScrollable}
           bottomOffset={(footer ? footerHeight : 0) + space.xxl}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.scrolled, { paddingBottom: clearance }]}

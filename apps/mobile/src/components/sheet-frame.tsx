@@ -1,12 +1,13 @@
 import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
 import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View, useWindowDimensions } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles, useTheme } from '@/theme';
 import { IconButton } from './icon-button';
 import { Layer } from './layer';
+import { SheetBody } from './sheet-body';
 import { Text } from './text';
 
 export interface SheetFrameProps {
@@ -71,9 +72,7 @@ export function SheetFrame({ onClose, title, header, footer, children }: SheetFr
               <IconButton icon="close" label={t('common.close')} onPress={onClose} />
             </View>
             {header && <View style={styles.header}>{header}</View>}
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
-              {children}
-            </ScrollView>
+            <SheetBody>{children}</SheetBody>
             {footer && <View style={styles.footer}>{footer}</View>}
           </BottomSheetView>
         </BottomSheet>
@@ -111,7 +110,6 @@ const useStyles = makeStyles(({ colours, radius, size, space }) => ({
   },
   title: { flex: 1 },
   header: { paddingHorizontal: space.lg, paddingVertical: space.xxs },
-  body: { gap: space.md, padding: space.lg, paddingTop: space.xs },
   footer: {
     gap: space.xs,
     paddingHorizontal: space.lg,

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { makeStyles, useTheme, type Tone } from '@/theme';
+import { makeStyles, useTheme, useWidth, type Tone } from '@/theme';
 import { CountBadge } from './count-badge';
 import type { IconName } from './icon';
 import { IconCircle } from './icon-circle';
@@ -16,13 +16,19 @@ interface TileProps {
   onPress: () => unknown;
 }
 
+const TILE_WIDTH = 150;
+
 export function Tile({ icon, title, subtitle, count, tone = 'accent', onPress }: TileProps) {
-  const { tints } = useTheme();
+  const { space, textScale, tints } = useTheme();
   const styles = useStyles();
+  const oneColumn = useWidth().width < 2 * (TILE_WIDTH * textScale + space.md) + space.sm;
   return (
-    <Touchable onPress={() => onPress()} style={[styles.tile, { borderColor: tints[tone].border }]}>
+    <Touchable
+      onPress={() => onPress()}
+      style={[styles.tile, oneColumn && styles.row, { borderColor: tints[tone].border }]}
+    >
       <IconCircle name={icon} tone={tone} size={48} />
-      <View>
+      <View style={oneColumn && styles.fill}>
         <Text variant="heading">{title}</Text>
         {!!subtitle && (
           <Text variant="caption" colour="muted">
@@ -30,7 +36,7 @@ export function Tile({ icon, title, subtitle, count, tone = 'accent', onPress }:
           </Text>
         )}
       </View>
-      <CountBadge count={count} style={styles.count} />
+      <CountBadge count={count} style={!oneColumn && styles.count} />
     </Touchable>
   );
 }
@@ -44,7 +50,7 @@ const useStyles = makeStyles(({ colours, radius, shadow, space, textScale }) => 
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   tile: {
     flexGrow: 1,
-    width: 150 * textScale,
+    width: TILE_WIDTH * textScale,
     gap: space.sm,
     padding: space.md,
     borderRadius: radius.tile,
@@ -52,5 +58,7 @@ const useStyles = makeStyles(({ colours, radius, shadow, space, textScale }) => 
     backgroundColor: colours.card,
     boxShadow: shadow,
   },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  fill: { flex: 1 },
   count: { position: 'absolute', top: space.md, right: space.md },
 }));

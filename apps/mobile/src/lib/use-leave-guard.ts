@@ -1,6 +1,7 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
+import { Platform } from 'react-native';
 import { confirmDiscard } from '@/components/confirm';
 import { goBack } from './go-back';
 
@@ -15,6 +16,13 @@ export function useLeaveGuard(dirty: boolean) {
   usePreventRemove(dirty, async ({ data }) => {
     if (saved.current || (await confirmDiscard())) navigation.dispatch(data.action);
   });
+
+  useEffect(() => {
+    if (!dirty || Platform.OS !== 'web') return;
+    const askBeforeClosingTab = (event: Event) => saved.current || event.preventDefault();
+    window.addEventListener('beforeunload', askBeforeClosingTab);
+    return () => window.removeEventListener('beforeunload', askBeforeClosingTab);
+  }, [dirty]);
 
   return (navigate: () => void = goBack) => {
     saved.current = true;

@@ -6,16 +6,17 @@ export const textScales = { normal: 1, large: 1.12, largest: 1.25 } as const;
 
 export function typography(scale: number) {
   const sized = (fontSize: number, leading: number) => ({
-    fontSize: Math.round(fontSize * scale),
-    lineHeight: Math.round(fontSize * scale * leading),
+    fontSize: Math.round(fontSize),
+    lineHeight: Math.round(fontSize * leading),
   });
+  // Titles are large already, so they grow half as much and stay on one line.
   const display = (fontSize: number) => ({
-    ...sized(fontSize, 1.25),
+    ...sized((fontSize * (1 + scale)) / 2, 1.25),
     fontFamily: displayFont,
     letterSpacing: 0.3,
   });
   const system = (fontSize: number, fontWeight: TextStyle['fontWeight']) => ({
-    ...sized(fontSize, 1.35),
+    ...sized(fontSize * scale, 1.35),
     fontWeight,
   });
 

@@ -1,31 +1,28 @@
 import { CalSans_400Regular } from '@expo-google-fonts/cal-sans/400Regular';
 import Ionicons from '@expo/vector-icons/Ionicons';
-import { i18n } from '@keystand/shared';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
 import type { ReactNode } from 'react';
-import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { queryClient } from '@/lib/api';
-import { useFollowLanguage } from '@/lib/i18n';
+import { LanguageProvider } from '@/lib/i18n';
 import { usePreferencesLoaded } from '@/lib/preferences';
 import { ThemeProvider } from '@/theme';
 
 export function Providers({ children }: { children: ReactNode }) {
   const [fontsLoaded, fontError] = useFonts({ CalSans_400Regular, ...Ionicons.font });
   const preferencesLoaded = usePreferencesLoaded();
-  useFollowLanguage();
   if (!preferencesLoaded || !(fontsLoaded || fontError)) return null;
 
   return (
     <GestureHandlerRootView>
       <KeyboardProvider>
-        <I18nextProvider i18n={i18n}>
+        <LanguageProvider>
           <QueryClientProvider client={queryClient}>
             <ThemeProvider>{children}</ThemeProvider>
           </QueryClientProvider>
-        </I18nextProvider>
+        </LanguageProvider>
       </KeyboardProvider>
     </GestureHandlerRootView>
   );

@@ -37,6 +37,7 @@ export function SiteCard({ site }: { site: SiteWithServices }) {
           key={id}
           aria-label={t('sites.stand', { site: site.name, service: name })}
           aria-current={id === activeId}
+          accessibilityState={{ selected: id === activeId }}
           onPress={() => open(id)}
           style={[styles.row, styles.service, id === activeId && styles.active]}
         >

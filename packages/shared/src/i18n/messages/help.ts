@@ -85,7 +85,7 @@ export const help = defineMessages({
       },
       assign: {
         title: 'Mandarlo a estacionar',
-        text: 'Elige un conductor en la recepción, o abre el vehículo después y asígnalo. Solo aparecen los conductores de turno y disponibles; puedes cambiar ambas cosas en Conductores.',
+        text: 'Elige un conductor en la recepción, o abre el vehículo después y asígnalo. Solo aparecen los conductores de turno y disponibles; puedes cambiar ambas cosas en Equipo.',
       },
       release: {
         title: 'Pedir un vehículo',
