@@ -1,32 +1,24 @@
 import { randomUUID } from 'node:crypto';
 import bcrypt from 'bcryptjs';
-import { SiteEntity } from '../../apps/api/src/modules/sites/sites.entity';
 import { UserEntity } from '../../apps/api/src/modules/users/users.entity';
-import { sendNotice } from '../../dev/bank/notices';
 import { dataOf } from './client';
+import { connectBank, owing1210, payees } from './payments';
 
 const PIN = '2468';
 const managerPinHash = bcrypt.hashSync(PIN, 4);
 
 /** Readies a stand for every way of settling a stay, and gives the steps that put money on its books. */
-export async function booksOf(server, { organisation: { currency }, site, manager, supervisor, vehicleIn }) {
-  const payee = { scheme: 'link', template: 'https://pay.example/?amount={amount}&ref={reference}' };
-  await server.db.manager.update(SiteEntity, site.id, { payee });
+export async function booksOf(server, stand) {
+  const { site, manager, supervisor } = stand;
   await server.db.manager.update(UserEntity, manager.id, { managerPinHash });
-  const bank = await dataOf(manager.get('/bank/connection'));
+  const bank = await connectBank(stand, payees.link);
 
   return {
     /** A release-requested stay. It owes 1210 unless `minutesAgo` says otherwise. */
-    due: (fields = {}) => vehicleIn('release_requested', { minutesAgo: 130, ...fields }),
+    due: (fields = {}) => owing1210(stand, fields),
     startQr: (vehicle, person = supervisor) =>
       dataOf(person.post('/payments', { vehicleId: vehicle.id, method: 'qr' })),
-    async bankPays({ reference, amountMinor }) {
-      const reply = await sendNotice(bank, {
-        type: 'payment.paid',
-        data: { reference, amountMinor, currency, providerRef: randomUUID() },
-      });
-      if (!reply.ok) throw new Error(`The webhook answered ${await reply.text()}`);
-    },
+    bankPays: bank.pay,
     skip: (vehicle, fields = {}, person = supervisor) =>
       dataOf(
         person.post(`/vehicles/${vehicle.id}/skip`, {

@@ -1,0 +1,74 @@
+import { flagKinds, translator } from '@keystand/shared';
+import { FlagEntity } from '../../apps/api/src/modules/review/review.entity';
+import { booksOf } from '../support/books';
+import { expect, expectAccessible, test } from '../support/browser';
+import { fieldOf } from '../support/claim';
+import { dataOf } from '../support/client';
+import { button, summaryOf } from '../support/desk';
+
+const itemOf = (page, name) => page.getByRole('group', { name, exact: true });
+
+test('a manager follows Home’s count to each item, and closes it with a note', async ({
+  server,
+  stand,
+  phoneOf,
+}) => {
+  const books = await booksOf(server, stand);
+  await dataOf(stand.payCash(await stand.vehicleIn('handed_over', { token: '12', minutesAgo: 130 })));
+  await dataOf(books.close({ countedMinor: 2000 }));
+  const page = await phoneOf(stand.manager);
+  await button(page, 'More, 2 to review').click();
+  await page.getByRole('button', { name: /^Review/ }).click();
+  const [refund, drawer] = [itemOf(page, 'Refund due'), itemOf(page, 'Drawer difference')];
+  await expect(refund).toContainText('The customer paid ₹12.10 more than the stay cost');
+  await expect(drawer).toContainText('The drawer of Sam Okafor held ₹20.00, and ₹24.20 was expected');
+  await expectAccessible(page);
+
+  await button(drawer, 'Open cash-up').click();
+  await expect(page.getByRole('heading', { name: '₹4.20 short' })).toBeVisible();
+  await button(page, 'Back').click();
+  await button(refund, 'Open vehicle').click();
+  await expect(summaryOf(page, '12')).toBeVisible();
+  await button(page, 'Back').click();
+
+  await button(refund, 'Close item').click();
+  await button(page, 'Close with note').click();
+  await expect(page.getByText('Note required')).toBeVisible();
+  await expectAccessible(page);
+  await fieldOf(page, 'Note').fill('Given back <b>in cash</b>');
+  await page.route('**/close', (route) => route.abort(), { times: 1 });
+  await button(page, 'Close with note').click();
+  await expect(page.getByRole('dialog').getByRole('alert')).toContainText('No connection');
+  await button(page, 'Close with note').click();
+  await expect(refund).toBeHidden();
+
+  await page.getByRole('radio', { name: 'Closed' }).click();
+  await expect(refund).toContainText(/Given back <b>in cash<\/b>\s*Closed by Mara Quinn/);
+  await button(page, 'Back').click();
+  await expect(button(page, 'More, 1 to review')).toBeVisible();
+});
+
+test('every kind of flag has its own words and filter', async ({ server, stand, phoneOf }) => {
+  const page = await phoneOf(stand.manager, { viewport: { width: 1280, height: 800 } });
+  await page.goto('/app/review');
+  await expect(page.getByText('Nothing to review')).toBeVisible();
+
+  const { id: vehicleId, siteId, createdBy: byUserId, claimedAt: at } = await stand.vehicleIn('claimed');
+  const flags = flagKinds.map((kind) => ({
+    kind,
+    siteId,
+    vehicleId,
+    byUserId,
+    at,
+    amountMinor: 880,
+    expectedMinor: 1210,
+  }));
+  await server.db.manager.insert(FlagEntity, flags);
+  await page.reload();
+  for (const kind of flagKinds) {
+    const title = translator('en')(`review.kind.${kind}`);
+    await page.getByRole('radio', { name: `${title} (1)` }).click();
+    await expect(button(page, 'Close item')).toHaveCount(1);
+    await expect(itemOf(page, title)).toContainText(/Sam Okafor|₹8\.80/);
+  }
+});
