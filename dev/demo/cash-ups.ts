@@ -1,9 +1,12 @@
 import type { Faker } from '@faker-js/faker';
-import { addMs, DAY_MS, type FlagKind, MINUTE_MS } from '@keystand/shared';
+import { addMs, applyCommand, DAY_MS, type FlagKind, MINUTE_MS } from '@keystand/shared';
 import { type EntityManager, LessThan } from 'typeorm';
 import { storeCashUp } from '../../apps/api/src/modules/cash-ups/drawers.service';
+import { PaymentEntity } from '../../apps/api/src/modules/payments/payments.entity';
 import { FlagEntity } from '../../apps/api/src/modules/review/review.entity';
 import { UserEntity } from '../../apps/api/src/modules/users/users.entity';
+import { outcomeRows } from '../../apps/api/src/modules/vehicles/save-outcome';
+import { StateEventEntity, VehicleEntity } from '../../apps/api/src/modules/vehicles/vehicles.entity';
 
 const FLOAT_MINOR = 200_000;
 const MISCOUNTS_MINOR = [-10_000, -5000, -2000, -1000, 1000, 2000];
@@ -24,8 +27,28 @@ const SHIFTS = `
   WHERE status = 'paid' AND day < ($1::timestamptz AT TIME ZONE timezone - interval '6 hours')::date
   GROUP BY 1, 2, day ORDER BY "endedAt"`;
 
+/** A guest who paid by QR had also paid cash to a phone that synced the next day: late cash, and a refund due. */
+async function payTwice(db: EntityManager, id: string, now: string) {
+  const stay = await db.findOneOrFail(VehicleEntity, {
+    where: { settlement: 'qr', handedOverAt: LessThan(addMs(now, -2 * DAY_MS)) },
+    order: { handedOverAt: 'DESC' },
+  });
+  const { paidMinor, lastEventAt, createdBy } = stay;
+  const outcome = applyCommand(
+    stay,
+    { action: 'take_cash', id, receivedMinor: paidMinor, offline: true },
+    { byUserId: createdBy, at: lastEventAt },
+  );
+  const { events, flags, payment } = outcomeRows(outcome, addMs(lastEventAt, DAY_MS));
+  await db.save(VehicleEntity, outcome.vehicle);
+  await db.insert(StateEventEntity, events);
+  await db.insert(FlagEntity, flags);
+  await db.insert(PaymentEntity, payment ?? []);
+}
+
 /** Closes the drawer of each finished shift, now and then a little out, and has the manager deal with older flags. */
 export async function closeDemoBooks(db: EntityManager, faker: Faker, now: string) {
+  await payTwice(db, faker.string.uuid(), now);
   const shifts = await db.query<{ siteId: string; userId: string; endedAt: string; cashMinor: number }[]>(
     SHIFTS,
     [now],
