@@ -19,16 +19,19 @@ export interface ReportNotation {
   duration(seconds: number): string;
 }
 
-export const readableNotation = (currency: string, locale: string): ReportNotation => ({
-  money: (amountMinor) => formatMoney(amountMinor, currency, locale),
-  count: (count) => count.toLocaleString(locale),
-  day: (day) => formatMoment(day, 'UTC', locale, 'date'),
-  duration(seconds) {
-    if (seconds < 60) return `${seconds} s`;
-    const minutes = formatMinutes(Math.floor(seconds / 60));
-    return seconds % 60 && seconds < 3600 ? `${minutes} ${seconds % 60} s` : minutes;
-  },
-});
+export function readableNotation(currency: string, locale: string): ReportNotation {
+  const counts = new Intl.NumberFormat(locale);
+  return {
+    money: (amountMinor) => formatMoney(amountMinor, currency, locale),
+    count: (count) => counts.format(count),
+    day: (day) => formatMoment(day, 'UTC', locale, 'date'),
+    duration(seconds) {
+      if (seconds < 60) return `${seconds} s`;
+      const minutes = formatMinutes(Math.floor(seconds / 60));
+      return seconds % 60 && seconds < 3600 ? `${minutes} ${seconds % 60} s` : minutes;
+    },
+  };
+}
 
 export const reportScope = ({ sites: [site, another] }: Report, t: Translate) =>
   site && !another ? site.name : t('reports.allSites');

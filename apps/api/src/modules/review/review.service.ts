@@ -1,4 +1,4 @@
-import { type FlagKind, Refusal, type ReviewFilter, type ReviewItem } from '@keystand/shared';
+import { type FlagKind, flagKinds, Refusal, type ReviewFilter, type ReviewItem } from '@keystand/shared';
 import { In, IsNull } from 'typeorm';
 import type { Requester } from '../../shared/access';
 import type { Context } from '../../shared/context';
@@ -51,8 +51,8 @@ export async function countOpenFlags({ db }: Context, user: Requester) {
     .addSelect('count(*)', 'open')
     .where({ siteId: In(user.orgSiteIds), closedAt: IsNull() })
     .groupBy('kind')
-    .orderBy('kind')
     .getRawMany<{ kind: FlagKind; open: number }>();
+  kinds.sort((a, b) => flagKinds.indexOf(a.kind) - flagKinds.indexOf(b.kind));
   return { open: kinds.reduce((sum, { open }) => sum + open, 0), kinds };
 }
 

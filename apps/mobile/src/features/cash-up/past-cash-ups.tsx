@@ -12,6 +12,7 @@ import { api } from '@/lib/api';
 import { useStand, useUser } from '@/lib/session';
 import { useFormat } from '@/lib/use-format';
 import { usePages } from '@/lib/use-pages';
+import { useShortMoment } from './use-short-moment';
 import { useVerdict } from './use-verdict';
 
 export function PastCashUps() {
@@ -48,13 +49,18 @@ export function PastCashUps() {
 
 function CashUpRow({ cashUp }: { cashUp: CashUp }) {
   const { t } = useTranslation();
-  const { date, time } = useFormat();
+  const { money } = useFormat();
+  const shortMoment = useShortMoment();
   const { label, tone } = useVerdict()(cashUp.differenceMinor);
   const seesEveryone = useUser().role === 'manager';
   return (
     <ListRow
-      title={date(cashUp.closedAt)}
-      subtitle={seesEveryone ? nameOrDeleted(cashUp.userName, t) : time(cashUp.closedAt)}
+      title={shortMoment(cashUp.closedAt)}
+      subtitle={
+        seesEveryone
+          ? nameOrDeleted(cashUp.userName, t)
+          : `${t('cashUp.counted')} ${money(cashUp.countedMinor)}`
+      }
       trailing={<Pill label={label} tone={tone} />}
       onPress={() => router.push(`/cash-up/${cashUp.id}`)}
     />

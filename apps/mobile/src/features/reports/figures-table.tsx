@@ -6,8 +6,8 @@ import { Button } from '@/components/button';
 import { Text } from '@/components/text';
 import { makeStyles, useTheme } from '@/theme';
 
-/** A little more than a digit's width in the system faces, in ems. */
-const CHARACTER_WIDTH = 0.66;
+/** About the width of a digit in the system faces, in ems. */
+const CHARACTER_WIDTH = 0.6;
 
 /** The exact figures behind a chart, on request. They are also how a screen reader reads it. */
 export function FiguresTable({ table }: { table: ReportTable }) {

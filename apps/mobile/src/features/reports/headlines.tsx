@@ -80,6 +80,6 @@ const useStyles = makeStyles(({ space }) => ({
   half: { flex: 1, columnGap: space.md },
   // A tile takes half of the row, or all of it when its amount would not fit on one line.
   pair: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.sm, columnGap: space.sm },
-  tile: { flexGrow: 1, minWidth: '47%', maxWidth: '100%', gap: space.xxs, paddingVertical: space.sm },
+  tile: { flexGrow: 1, minWidth: '48%', maxWidth: '100%', gap: space.xxs, paddingVertical: space.sm },
   label: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
 }));

@@ -1,7 +1,7 @@
 import { dayInZone, MINUTE_MS } from '@keystand/shared';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { Choices } from '@/components/choices';
 import { DateField } from '@/components/date-field';
 import { useNow } from '@/lib/api';
@@ -32,20 +32,14 @@ export function ReportFilters({ days, period, choose, scope, setScope }: ReturnT
   return (
     <View style={styles.filters}>
       <View style={[styles.filters, wide && styles.sideBySide]}>
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          style={styles.bleed}
-          contentContainerStyle={styles.periods}
-        >
-          <Choices
-            hideLabel
-            label={t('reports.period')}
-            options={periodNames.map((value) => ({ value, label: t(`reports.periods.${value}`) }))}
-            value={period}
-            onChange={(name) => choose(name === 'custom' ? days : name)}
-          />
-        </ScrollView>
+        <Choices
+          hideLabel
+          segmented={!wide}
+          label={t('reports.period')}
+          options={periodNames.map((value) => ({ value, label: t(`reports.periods.${value}`) }))}
+          value={period}
+          onChange={(name) => choose(name === 'custom' ? days : name)}
+        />
         {hasOtherSites && (
           <Choices
             hideLabel
@@ -80,9 +74,7 @@ export function ReportFilters({ days, period, choose, scope, setScope }: ReturnT
 
 const useStyles = makeStyles(({ size, space }) => ({
   filters: { gap: space.xs },
-  sideBySide: { flexDirection: 'row', gap: space.xl },
-  bleed: { marginHorizontal: -space.md },
-  periods: { paddingHorizontal: space.md },
+  sideBySide: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
   dates: { maxWidth: size.form, flexDirection: 'row', flexWrap: 'wrap', gap: space.xs },
   date: { flexGrow: 1, flexBasis: 170 },
 }));

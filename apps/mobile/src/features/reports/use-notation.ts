@@ -1,9 +1,10 @@
 import { readableNotation } from '@keystand/shared';
+import { useMemo } from 'react';
 import { useFormat } from '@/lib/use-format';
 
 export function useNotation() {
   const { currency, locale } = useFormat();
-  const notation = readableNotation(currency, locale);
+  const notation = useMemo(() => readableNotation(currency, locale), [currency, locale]);
   return {
     ...notation,
     locale,
