@@ -35,14 +35,14 @@ export async function startJobs(context: Context) {
   });
 
   for (const { name, run } of jobs) {
-    await boss.work(name, async () => {
+    await boss.work(name, async ([job]) => {
       try {
         await run(context);
         jobRuns.inc({ name, outcome: 'done' });
-        log.info({ job: name }, 'Job done');
+        log.info({ job: name, runId: job?.id }, 'Job done');
       } catch (error) {
         jobRuns.inc({ name, outcome: 'failed' });
-        log.error({ job: name, err: error }, 'Job failed');
+        log.error({ job: name, runId: job?.id, err: error }, 'Job failed');
       }
     });
   }

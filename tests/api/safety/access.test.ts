@@ -61,6 +61,14 @@ describe.each(Object.entries(routeTable))('%s', (name, rule) => {
     expect(answers).toEqual(expected);
   });
 
+  test('replies with what its endpoint declares, and nothing more', async () => {
+    const { media, reply } = mountedEndpoints[name];
+    const { stand, request } = await prepare(server, name);
+    const { text } = await send(server, name, request, stand.manager);
+    const data = media ? text : JSON.parse(text).data;
+    expect(data).toEqual(reply.parse(data));
+  });
+
   test('shows no other organisation’s record, and takes none of its ids', async () => {
     const theirs = await prepare(server, name);
     const theirReply = await send(server, name, theirs.request, theirs.stand.manager);
