@@ -79,6 +79,19 @@ describe('claims', () => {
     expect(await stand.read(vehicle)).toMatchObject({ state: 'parked', driverId, ...bay });
   });
 
+  test('a claim whose service has been deleted takes another service', async () => {
+    phone.loseSignal();
+    const { vehicle } = await phone.claim();
+    const { id } = await dataOf(stand.manager.post('/services', { ...stand.service, name: 'Evening' }));
+    await dataOf(stand.manager.delete(`/services/${stand.service.id}`));
+    await phone.sync();
+    expect(phone.attention()).toMatchObject([{ code: 'service_closed' }]);
+
+    await phone.engine.applyAgain(phone.attention()[0].key, { service: { id, tariff: stand.tariff } });
+    await phone.sync();
+    expect(await stand.board()).toEqual([{ ...vehicle, serviceId: id }]);
+  });
+
   test('a token that was freed and used again offline syncs with no refusal', async () => {
     const car = await carOnBoard('parked');
     phone.loseSignal();
@@ -116,6 +129,30 @@ describe('moves', () => {
 
     expect([phone.told, phone.entries()]).toEqual([['Vehicle was updated'], []]);
     await eventually(() => expect(phone.shown(car)).toMatchObject({ location: 'A', bay: '1' }));
+  });
+
+  test('a driver who loses the race for a release is told, and is left with nothing to tidy up', async () => {
+    const car = await carOnBoard('release_requested');
+    const floor = await startPhone(server.url, stand, stand.driver);
+    const { id: driverId } = await stand.addPerson('driver', 'Eli Stone');
+    await dataOf(stand.move(car, 'release_requested', { driverId }));
+    await floor.act(car, 'assign_fetcher', { driverId: stand.driver.id });
+    await floor.act(car, 'start_fetch');
+    await floor.sync();
+    expect([floor.told, floor.entries(), floor.board()]).toEqual([['Vehicle was updated'], [], []]);
+  });
+
+  test('a park in a zone that has been removed takes another zone', async () => {
+    const car = await carOnBoard('in_route');
+    phone.loseSignal();
+    await phone.act(car, 'park', bay);
+    await dataOf(stand.manager.patch(`/sites/${stand.site.id}`, { zones: ['A', 'C'] }));
+    await phone.sync();
+    expect(phone.attention()).toMatchObject([{ code: 'unknown_zone' }]);
+
+    await phone.engine.applyAgain(phone.attention()[0].key, { location: 'C' });
+    await phone.sync();
+    expect(await stand.read(car)).toMatchObject({ location: 'C', bay: '14' });
   });
 
   test('a park that lost a race offline waits, and is applied again as a move, with no clock flag', async () => {

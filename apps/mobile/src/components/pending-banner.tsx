@@ -26,17 +26,16 @@ function useHasLasted(condition: boolean, ms: number) {
   return condition && hasLasted;
 }
 
-function useBanner(): { tone: Tone; icon: IconName; text: string } {
+function useBanner({ pending = 0, attention = 0, others = 0 }): { tone: Tone; icon: IconName; text: string } {
   const { t } = useTranslation();
   const online = useIsOnline();
-  const { pending, attention, others } = useQueueCounts();
   const isSlow = useHasLasted(pending > 0, SLOW_SEND_MS);
 
   const text = [
     !online && t('sync.banner.offline'),
     pending > 0 && (isSlow || !online) && t('sync.banner.pending', { count: pending }),
     attention > 0 && t('sync.banner.attention', { count: attention }),
-    others > 0 && t('sync.banner.others', { count: others }),
+    others > 0 && attention === 0 && t('sync.banner.others', { count: others }),
   ]
     .filter(Boolean)
     .join(' · ');
@@ -48,10 +47,10 @@ function useBanner(): { tone: Tone; icon: IconName; text: string } {
 
 /** Says that the phone is offline or holds work that the server lacks, and leads to that work. */
 export function PendingBanner() {
-  const { tone, icon, text } = useBanner();
-  const { total } = useQueueCounts();
+  const counts = useQueueCounts();
+  const leadsOn = usePathname() !== '/attention' && counts.total > 0;
+  const { tone, icon, text } = useBanner(leadsOn ? counts : {});
   const isSignedIn = useSession(({ status }) => status === 'signed_in');
-  const leadsOn = usePathname() !== '/attention' && total > 0;
   const tint = useTheme().tints[tone];
   const styles = useStyles();
   if (!text || !isSignedIn) return null;
@@ -79,7 +78,12 @@ export function PendingBanner() {
 }
 
 const useStyles = makeStyles(({ radius, size, space }) => ({
-  banner: { marginHorizontal: space.md, marginTop: space.xs, borderRadius: radius.control },
+  banner: {
+    marginHorizontal: space.md,
+    marginTop: space.xs,
+    marginBottom: space.xxs,
+    borderRadius: radius.control,
+  },
   row: {
     minHeight: size.touch,
     flexDirection: 'row',

@@ -28,8 +28,11 @@ function catchUp() {
 function followSession(session: Session, before: Session, notifier: Notifier | undefined) {
   const user = session.profile?.user;
   const isNewUser = user?.id !== before.profile?.user.id;
-  if (!isNewUser && user?.role === before.profile?.user.role && session.siteId === before.siteId) return;
+  const isNewRole = !isNewUser && user?.role !== before.profile?.user.role;
+  if (!isNewUser && !isNewRole && session.siteId === before.siteId) return;
 
+  // The copies that we hold were shaped for the old role.
+  if (isNewRole) engine.board.clear();
   engine.view.redraw();
   live?.stop();
   live = user && session.siteId ? goLive(session.siteId) : undefined;
@@ -46,10 +49,12 @@ function announce(notifier: Notifier, vehicle: Vehicle, before: Vehicle | undefi
   if (message) void notifier.notify(user.id, message);
 }
 
-function wipe() {
+async function wipe() {
   engine.board.clear();
+  engine.accepted.setState({ accepted: [] });
   clearDrivers();
-  return Promise.all([wipePhotoCache(), dropPhotosExcept(engine.journal.entries().flatMap(photosOf))]);
+  await wipePhotoCache();
+  if (engine.journal.isWhole()) await dropPhotosExcept(engine.journal.entries().flatMap(photosOf));
 }
 
 /** Opens what the phone has stored, then keeps it in step with the server. Called once, as the app starts. */
@@ -69,6 +74,6 @@ export async function startSync({ apiUrl, notifier }: { apiUrl: string; notifier
   engine.board.store.subscribe(({ error }) => isRefusal(error) && changes.emit('profile'));
   if (notifier) engine.board.onChange((vehicle, before) => announce(notifier, vehicle, before));
 
-  await Promise.all([engine.open(), restoreDrivers()]);
+  await Promise.allSettled([engine.open(), restoreDrivers()]);
   await restoreSession();
 }

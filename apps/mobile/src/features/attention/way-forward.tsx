@@ -47,7 +47,18 @@ export function WayForward({ way: offered, refused }: { way: Way; refused: Entry
       <Button label={title} onPress={() => setOpen(true)} />
       {way === 'token' && open && <TokenSheet {...sheet} refused={refused} />}
       {way === 'driver' && (
-        <Sheet {...sheet}>
+        <Sheet
+          {...sheet}
+          footer={
+            refused.step.action === 'request_release' && (
+              <Button
+                variant="secondary"
+                label={t('vehicle.release.later')}
+                onPress={() => apply({ driverId: null })}
+              />
+            )
+          }
+        >
           <DriverList onPick={({ id }) => apply({ driverId: id })} onLeave={sheet.onClose} />
         </Sheet>
       )}

@@ -32,7 +32,7 @@ export function useVehicleDetail(id: string) {
 
   // The board hears of a change first, and drops a vehicle that left while the stream was down.
   useEffect(() => {
-    if (data && (!confirmed || isNewer(confirmed, data))) void refetch({ cancelRefetch: false });
+    if (data && (!confirmed || isNewer(confirmed, data))) void refetch();
   }, [confirmed, data, refetch]);
 
   const loaded = isRefusal(error) ? undefined : data;

@@ -17,8 +17,10 @@ interface View {
   counts: ReturnType<typeof countQueue>;
 }
 
-const byClaim = (a: Vehicle, b: Vehicle) => (a.claimedAt + a.id < b.claimedAt + b.id ? -1 : 1);
-const keepSame = <T>(before: T, next: T) => (shallow(before, next) ? before : next);
+const byClaim = (a: Vehicle, b: Vehicle) =>
+  (a.claimedAt === b.claimedAt ? a.id < b.id : a.claimedAt < b.claimedAt) ? -1 : 1;
+const keepSame = <T>(before: T[], next: T[]) =>
+  before.length === next.length && before.every((item, index) => item === next[index]) ? before : next;
 
 /** What the screens show: the server's state with the queue on top. Whatever has not changed stays the same object. */
 export function createView({ board, journal, watches, user }: QueueParts, siteId: () => string | null) {
@@ -66,6 +68,7 @@ export function createView({ board, journal, watches, user }: QueueParts, siteId
         canSee(viewer, vehicle) &&
         !isRefused(vehicle),
     );
+    const counts = countQueue(entries, viewer?.id);
     const waiting = entries.filter(({ key }) => !watched.has(key));
 
     store.setState({
@@ -73,7 +76,7 @@ export function createView({ board, journal, watches, user }: QueueParts, siteId
       vehicles,
       lanes,
       unsynced: new Set(waiting.map(({ vehicle }) => vehicle.id)),
-      counts: keepSame(before.counts, countQueue(entries, viewer?.id)),
+      counts: shallow(before.counts, counts) ? before.counts : counts,
     });
   }
 

@@ -21,6 +21,10 @@ export function createDelivery({ api, journal, watches, board, photos, newId, on
   /** The latest accepted steps, which keep a timeline whole until it has been loaded again. */
   const store = createStore<{ accepted: Entry[] }>(() => ({ accepted: [] }));
 
+  /** Meanwhile the user may have discarded it, or another tab may have finished it. */
+  const stillQueued = (sent: Entry) =>
+    journal.entries().find(({ key, commandId }) => key === sent.key && commandId === sent.commandId);
+
   /** A transition names only a state, so at another stage the server would read it as another move. */
   function checkMeaning(entry: Entry, { action }: QueuedCommand) {
     const confirmed = board.get(entry.vehicle.id);
@@ -38,7 +42,7 @@ export function createDelivery({ api, journal, watches, board, photos, newId, on
     }
     board.receive(vehicle);
 
-    const entry = journal.find(sent.key);
+    const entry = stillQueued(sent);
     if (entry) {
       const done = { ...entry, preview: { ...entry.preview, payment: payment ?? entry.preview.payment } };
       store.setState(({ accepted }) => ({ accepted: [...accepted, done].slice(-ACCEPTED_KEPT) }));
@@ -64,7 +68,7 @@ export function createDelivery({ api, journal, watches, board, photos, newId, on
     if (!photoUrls.includes(photoUrl(params.id, photo.id))) throw new ApiError('photo_lost');
     board.receivePhotos(params.id, photoUrls);
 
-    const entry = journal.find(sent.key);
+    const entry = stillQueued(sent);
     if (!entry) return;
     const change =
       rest.length > 0
@@ -87,22 +91,22 @@ export function createDelivery({ api, journal, watches, board, photos, newId, on
     ];
   }
 
-  function refuse(key: string, error: ApiError) {
-    const entry = journal.find(key);
+  function refuse(sent: Entry, error: ApiError) {
+    const entry = stillQueued(sent);
     if (!entry) return;
     if (error.code === 'stale_version' || error.code === 'illegal_move') void board.refresh();
 
-    const isBuiltOn = journal.entries().some(({ after }) => after === key);
-    if (watches.has(key) && !isBuiltOn) {
-      void journal.advance({ put: [], remove: [entry] });
-      watches.answer(key, error);
-      if (awaitsAnswer(entry)) return;
-    } else {
-      const put = setApart({ ...entry, refusal: { code: error.code, errors: error.errors } });
-      void journal.advance({ put, remove: [] });
-      heldChain(journal.entries(), key).forEach((held) => watches.answer(held.key, 'pending'));
-    }
-    onRefused(error, entry);
+    const refused = { ...entry, refusal: { code: error.code, errors: error.errors } };
+    const chain = heldChain(
+      journal.entries().map((other) => (other === entry ? refused : other)),
+      entry.key,
+    );
+    // A user who is still looking sees the steps undone, and carries on from the vehicle as it stands.
+    const isWatched = chain.length > 0 && chain.every(({ key }) => watches.has(key));
+    const isUndone = isWatched && !chain.slice(1).some(isCash);
+    void journal.advance(isUndone ? { put: [], remove: chain } : { put: setApart(refused), remove: [] });
+    chain.forEach(({ key }) => watches.answer(key, isUndone ? error : 'pending'));
+    if (!isUndone || !chain.some(awaitsAnswer)) onRefused(error);
   }
 
   /** It throws where the entry should be sent again later. */
@@ -117,7 +121,7 @@ export function createDelivery({ api, journal, watches, board, photos, newId, on
       if (!isRefusal(error)) throw error;
       // The desk stopped waiting and let the car go, so this cash is sent again as taken offline.
       if (isAtDesk && !watches.has(key)) return;
-      refuse(key, error);
+      refuse(entry, error);
     }
   }
 

@@ -32,6 +32,7 @@ export function createJournal(storage: KeyValueStore) {
   const inTurn = serial();
   const unsaved = new Set<Entry>();
   let lastOrder = 0;
+  let isWhole = false;
 
   function show({ put, remove }: QueueChange) {
     lastOrder = Math.max(lastOrder, ...put.map(({ order }) => order));
@@ -50,20 +51,25 @@ export function createJournal(storage: KeyValueStore) {
     if (remove.length > 0) await storage.multiRemove(remove.map(storageKey));
   }
 
-  async function read(keys: readonly string[]) {
-    const ours = keys.filter((key) => key.startsWith(PREFIX));
-    return ours.length > 0 ? (await storage.multiGet(ours)).flatMap(([, json]) => parse(json)) : [];
-  }
+  const read = async (keys: string[]) =>
+    keys.length > 0 ? (await storage.multiGet(keys)).flatMap(([, json]) => parse(json)) : [];
 
   return {
     store,
     entries,
-    find: (key: string) => entries().find((entry) => entry.key === key),
+    /** False while storage may hold entries that are not listed. */
+    isWhole: () => isWhole,
     nextOrder: () => lastOrder + 1,
     /** Resolves once the writes begun so far have ended. */
     settled: () => inTurn(async () => undefined),
 
-    load: () => inTurn(async () => show({ put: await read(await storage.getAllKeys()), remove: [] })),
+    load: () =>
+      inTurn(async () => {
+        const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(PREFIX));
+        const put = await read(keys);
+        isWhole = put.length === keys.length;
+        show({ put, remove: [] });
+      }),
 
     /** Takes over what another tab did to one storage key, calling back first with an entry that it put there. */
     reread: (key: string, onPut: (entry: Entry) => void) =>

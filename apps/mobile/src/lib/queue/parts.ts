@@ -3,7 +3,6 @@ import type { ApiError } from '../api/api-error';
 import type { Api } from '../api/client';
 import type { UploadFile } from '../api/transport';
 import type { ServerBoard } from '../board/server-board';
-import type { Entry } from './entry';
 import type { Journal } from './journal';
 import type { Watches } from './watches';
 
@@ -21,7 +20,7 @@ export interface QueuePorts {
   now(): string;
   newId(): string;
   /** A step that had been shown as done was refused. */
-  onRefused(error: ApiError, entry: Entry): void;
+  onRefused(error: ApiError): void;
 }
 
 export interface QueueParts extends QueuePorts {

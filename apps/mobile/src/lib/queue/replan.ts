@@ -6,7 +6,8 @@ import { foresee } from './foresee';
 /** What the user changes in a refused step before it is sent again. */
 export interface Fix {
   token?: string;
-  driverId?: string;
+  /** Null asks for a release with no driver. */
+  driverId?: string | null;
   location?: string;
   service?: Pick<PricedService, 'id' | 'tariff'>;
 }
@@ -19,6 +20,7 @@ function fixed({ step, refusal }: Entry, { token, driverId, location, service }:
     return { ...step, claim: { ...step.claim, ...changes }, tariff: service?.tariff ?? step.tariff };
   }
   if (step.action === 'correct' && token) return { ...step, details: { ...step.details, token } };
+  if (step.action === 'request_release' && driverId === null) return { ...step, driverId };
   if ('driverId' in step && driverId) return { ...step, driverId };
   if ('location' in step && location) return { ...step, location };
   return step;

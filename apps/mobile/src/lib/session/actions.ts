@@ -23,6 +23,8 @@ export async function signIn(email: string, code: string) {
   const { accessToken, refreshToken, ...profile } = await api(authEndpoints.verify, {
     body: { email, code },
   });
+  // The app may have been killed half way through the last sign-out.
+  await forgetUser();
   await credentials.write({ accessToken, refreshToken, userId: profile.user.id });
   useSession.setState({ ...signedOut, status: 'signed_in', profile });
 }

@@ -58,7 +58,7 @@ export const sync = defineMessages({
     },
     hint: {
       token: 'Another car has this token. Give this one a new token, and everything else is kept.',
-      driver: 'The car is safe on the server, with no driver. It needs one who is available.',
+      driver: 'The car is safe on the server. Pick a driver who is available, and any later steps follow.',
       zone: 'The site’s zones have changed. Pick the one where the car stands.',
       service: 'Pick a service that takes this car. Its tariff will apply.',
       again: 'Someone else changed it first. If your step is still right, apply it again.',
@@ -148,7 +148,8 @@ export const sync = defineMessages({
     },
     hint: {
       token: 'Otro vehículo tiene esta ficha. Dale una nueva a este y se conserva todo lo demás.',
-      driver: 'El vehículo está a salvo en el servidor, sin conductor. Necesita uno disponible.',
+      driver:
+        'El vehículo está a salvo en el servidor. Elige un conductor disponible y seguirán los demás pasos.',
       zone: 'Las zonas de la sede han cambiado. Elige aquella en la que está el vehículo.',
       service: 'Elige un servicio que admita este vehículo. Se aplicará su tarifa.',
       again: 'Otra persona lo cambió antes. Si tu paso sigue siendo correcto, aplícalo de nuevo.',
