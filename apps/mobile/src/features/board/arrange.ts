@@ -1,5 +1,5 @@
 import { searchKey, vehicleSearchText, type OpenState, type Vehicle } from '@keystand/shared';
-import { byUrgency } from '../vehicle/waiting';
+import { byUrgency } from '@/features/vehicle/waiting';
 
 export type Stages = Record<OpenState, Vehicle[]>;
 
@@ -14,6 +14,11 @@ export function groupByStage(vehicles: Vehicle[], serviceId: string): Stages {
     release_requested: inStage('release_requested').sort(byUrgency),
   };
 }
+
+const mostUrgentFirst: OpenState[] = ['release_requested', 'claimed', 'in_route', 'parked'];
+
+export const mostUrgentStage = (stages: Stages) =>
+  mostUrgentFirst.find((state) => stages[state].length > 0) ?? 'claimed';
 
 /** A vehicle is replaced, never changed, so its text is worked out once however often the board moves. */
 const searchTexts = new WeakMap<Vehicle, string>();

@@ -7,10 +7,10 @@ import { HomeHeader } from '@/components/home-header';
 import { Screen } from '@/components/screen';
 import { TicketOffer } from '@/features/guest-ticket/ticket-offer';
 import { makeStyles, useTheme, useWidth } from '@/theme';
+import { Board } from './board';
 import { DetailPane } from './detail-pane';
 import { Dock } from './dock';
 import { LoadedBoard } from './loaded-board';
-import { VehicleList } from './vehicle-list';
 
 export function DeskHome() {
   const { t } = useTranslation();
@@ -34,7 +34,7 @@ export function DeskHome() {
         <View style={wide ? { width: listWidth } : styles.alone}>
           <LoadedBoard>
             {(vehicles) => (
-              <VehicleList vehicles={vehicles} selectedId={wide ? selectedId : undefined} onOpen={open} />
+              <Board vehicles={vehicles} selectedId={wide ? selectedId : undefined} onOpen={open} />
             )}
           </LoadedBoard>
           <TicketOffer style={styles.offer} />

@@ -1,9 +1,10 @@
-import type { OpenState, Vehicle } from '@keystand/shared';
+import type { OpenState } from '@keystand/shared';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/button';
 import { EmptyState } from '@/components/empty-state';
 import type { IconName } from '@/components/icon';
+import { useBoard } from '@/lib/board';
 import { useStand } from '@/lib/session';
 import { stageTones } from '@/theme';
 
@@ -15,17 +16,15 @@ const stageIcons: Record<OpenState, IconName> = {
 };
 
 interface EmptyBoardProps {
-  /** The whole site's. */
-  vehicles: Vehicle[];
   /** The open tab, or none during a search. */
   stage: OpenState | undefined;
 }
 
 /** Says why the list is empty: the search, the site, the service or just this stage. */
-export function EmptyBoard({ vehicles, stage }: EmptyBoardProps) {
+export function EmptyBoard({ stage }: EmptyBoardProps) {
   const { t } = useTranslation();
   const { service } = useStand();
-  const open = vehicles.filter(({ state }) => state !== 'handed_over');
+  const open = useBoard().vehicles.filter(({ state }) => state !== 'handed_over');
 
   if (!stage) {
     return (

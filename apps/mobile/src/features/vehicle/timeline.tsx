@@ -14,7 +14,7 @@ import { joined } from './describe';
 import { eventAuthor, eventText } from './event-text';
 import { useSiteOf } from './use-site-of';
 
-interface TimelineProps {
+export interface TimelineProps {
   vehicle: VehicleDetail;
   /** False while the server's events are missing, so that only this phone's are shown. */
   complete: boolean;

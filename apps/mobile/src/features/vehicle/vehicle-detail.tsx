@@ -1,6 +1,6 @@
-import { isAssignable, type VehicleDetail as Detail } from '@keystand/shared';
+import { isAssignable } from '@keystand/shared';
 import { router } from 'expo-router';
-import type { ComponentType, ReactNode } from 'react';
+import { memo, useDeferredValue, type ComponentType, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/button';
@@ -20,7 +20,7 @@ import { FeeSection } from './fee-section';
 import { StepButton } from './step-button';
 import { stepsFor } from './steps';
 import { SummaryCard } from './summary-card';
-import { Timeline } from './timeline';
+import { Timeline, type TimelineProps } from './timeline';
 import { useSteps } from './use-steps';
 
 export interface FrameProps {
@@ -34,7 +34,7 @@ type Frame = ComponentType<FrameProps>;
 export function VehicleDetail({ id, Frame }: { id: string; Frame: Frame }) {
   const { t } = useTranslation();
   const { vehicle, ...load } = useVehicleDetail(id);
-  if (vehicle) return <LoadedDetail vehicle={vehicle} load={load} Frame={Frame} />;
+  if (vehicle) return <LoadedDetail stay={{ vehicle, ...load }} Frame={Frame} />;
   return (
     <Frame>
       {hasCode(load.error, 'not_found', 'forbidden', 'invalid') ? (
@@ -53,19 +53,26 @@ export function VehicleDetail({ id, Frame }: { id: string; Frame: Frame }) {
   );
 }
 
-interface LoadedDetailProps {
-  vehicle: Detail;
-  load: Omit<ReturnType<typeof useVehicleDetail>, 'vehicle'>;
-  Frame: Frame;
-}
+const StayRecord = memo(function StayRecord(stay: TimelineProps) {
+  return (
+    <>
+      <DetailsSection vehicle={stay.vehicle} />
+      <EvidenceSection vehicle={stay.vehicle} />
+      <Timeline {...stay} />
+    </>
+  );
+});
 
-function LoadedDetail({ vehicle, load, Frame }: LoadedDetailProps) {
+function LoadedDetail({ stay, Frame }: { stay: TimelineProps; Frame: Frame }) {
+  const { vehicle } = stay;
   const { t } = useTranslation();
   const styles = useStyles();
   const user = useUser();
   const duty = useOwnDuty();
   const { start, sheet } = useSteps();
   const { bill, pricedAt } = useBill(vehicle);
+  // On a phone the record is below the fold, so the summary and the buttons do not wait for it.
+  const record = useDeferredValue<TimelineProps | null>(stay, null);
   // The drivers and zones at hand are the active site's, so another site's open vehicle is only shown.
   const elsewhere = useActiveSite()?.id !== vehicle.siteId && vehicle.state !== 'handed_over';
   const [main, ...others] = elsewhere ? [] : stepsFor(user, vehicle, bill.owedMinor > 0);
@@ -100,11 +107,7 @@ function LoadedDetail({ vehicle, load, Frame }: LoadedDetailProps) {
             )}
             <FeeSection vehicle={vehicle} bill={bill} />
           </View>
-          <View style={styles.column}>
-            <DetailsSection vehicle={vehicle} />
-            <EvidenceSection vehicle={vehicle} />
-            <Timeline vehicle={vehicle} {...load} />
-          </View>
+          <View style={styles.column}>{record && <StayRecord {...record} />}</View>
         </View>{' '}
       </Frame>
       {sheet}

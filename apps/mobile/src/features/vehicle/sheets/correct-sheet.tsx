@@ -1,49 +1,44 @@
-import { customerTypes, employeeCodeKey, vehicleDetailsInput, type Vehicle } from '@keystand/shared';
-import { useEffect } from 'react';
-import { Controller, useWatch } from 'react-hook-form';
+import { customerTypes, type Vehicle } from '@keystand/shared';
+import { useEffect, useRef } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { z } from 'zod';
+import { shallow } from 'zustand/shallow';
 import { Button } from '@/components/button';
-import { Choices } from '@/components/choices';
 import { FormField } from '@/components/form-field';
 import { Notice } from '@/components/notice';
-import { ColourPicker } from '@/features/claim/colour-picker';
+import { correctionSchema, type ClaimValues } from '@/features/claim/claim-values';
+import { CustomerFields } from '@/features/claim/customer-fields';
+import { MakeAndColour } from '@/features/claim/make-and-colour';
 import { showRefusal, useZodForm } from '@/lib/form';
 import { makeStyles } from '@/theme';
-import { joined } from '../describe';
 import { useSiteOf } from '../use-site-of';
 import { CommandSheet } from './command-sheet';
 import { useSheetCommand, type VehicleSheetProps } from './use-sheet-command';
 
-const valuesOf = (vehicle: Vehicle) => ({
-  token: vehicle.token,
-  plate: vehicle.plate,
-  make: vehicle.make,
-  colour: vehicle.colour,
-  keyHook: vehicle.keyHook ?? '',
-  customerType: vehicle.customerType,
-  visitorName: vehicle.visitorName ?? '',
-  visitorPhone: vehicle.visitorPhone ?? '',
-  employee: { employeeCode: vehicle.employeeCode ?? '', name: '', company: '' },
-});
-type Values = ReturnType<typeof valuesOf>;
-
-const isSameEmployee = ({ employeeCode }: Vehicle, typed: string) =>
-  employeeCode !== null && employeeCodeKey(employeeCode) === employeeCodeKey(typed);
-
-/** Leaves out the fields of the other customer type, so that nothing hidden can fail the form. */
-function detailsOf(vehicle: Vehicle, values: Values): z.input<typeof vehicleDetailsInput> {
-  const { visitorName, visitorPhone, employee, ...car } = values;
-  if (car.customerType === 'visitor') return { ...car, visitorName, visitorPhone };
-  if (!isSameEmployee(vehicle, employee.employeeCode)) return { ...car, employee };
-  const { employeeId, employeeName, employeeCompany } = vehicle;
+function valuesOf(vehicle: Vehicle): ClaimValues {
+  const { token, plate, make, colour, customerType, employeeId } = vehicle;
+  const employeeCode = vehicle.employeeCode ?? '';
+  const employee = { employeeCode, name: vehicle.employeeName ?? '', company: vehicle.employeeCompany ?? '' };
   return {
-    ...car,
-    employeeId,
-    employee: { ...employee, name: employeeName ?? '', company: employeeCompany ?? '' },
+    token,
+    plate,
+    make,
+    colour,
+    customerType,
+    keyHook: vehicle.keyHook ?? '',
+    visitorName: vehicle.visitorName ?? '',
+    visitorPhone: vehicle.visitorPhone ?? '',
+    employee: { employeeCode, name: '', company: '' },
+    knownEmployee: employeeId ? { ...employee, id: employeeId } : null,
+    photos: [],
+    driverId: null,
+    conditionNote: '',
   };
 }
+
+const differing = (values: ClaimValues, others: Partial<Record<keyof ClaimValues, unknown>>) =>
+  (Object.keys(values) as (keyof ClaimValues)[]).filter((name) => !shallow(values[name], others[name]));
 
 export function CorrectSheet(props: VehicleSheetProps) {
   const { vehicle, onClose } = props;
@@ -54,32 +49,38 @@ export function CorrectSheet(props: VehicleSheetProps) {
     (type) => type === vehicle.customerType || service?.customerTypes.includes(type),
   );
 
-  const schema = z.transform((values: Values) => detailsOf(vehicle, values)).pipe(vehicleDetailsInput);
-  const form = useZodForm(schema, valuesOf(vehicle));
-  const { control, reset } = form;
-  const { errors, dirtyFields } = form.formState;
-  const dirty = Object.keys(dirtyFields).length > 0;
-  const [customerType, code] = useWatch({ control, name: ['customerType', 'employee.employeeCode'] });
-  const sameEmployee = isSameEmployee(vehicle, code);
+  const form = useZodForm(correctionSchema, valuesOf(vehicle));
+  const { control, getValues, setValue } = form;
+  const typed = useWatch({ control });
+  const dirty = differing(valuesOf(vehicle), typed).length > 0;
   const command = useSheetCommand(props, 'correct', (error) =>
     showRefusal(form, error, { token_in_use: 'token' }),
   );
 
-  // Untouched fields follow the live vehicle, so that saving never undoes someone else's correction.
-  useEffect(() => reset(valuesOf(vehicle), { keepDirtyValues: true, keepErrors: true }), [vehicle, reset]);
+  // What someone else corrects meanwhile comes into the form, so that saving does not undo it.
+  const base = useRef(vehicle);
+  useEffect(() => {
+    const [before, now] = [valuesOf(base.current), valuesOf(vehicle)];
+    const edited = differing(before, getValues());
+    for (const name of differing(now, before)) if (!edited.includes(name)) setValue(name, now[name]);
+    base.current = vehicle;
+  }, [vehicle, getValues, setValue]);
 
-  const save = form.handleSubmit((details) =>
+  const save = form.handleSubmit(({ photos, driverId, conditionNote, ...details }) =>
     dirty ? command.finish(vehicle, { action: 'correct', details }, t('vehicle.done.correct')) : onClose(),
   );
-  const field = (name: Exclude<keyof Values, 'employee'>) => ({
-    control,
-    name,
-    label: t(`vehicle.field.${name}`),
-  });
+  const code = (name: 'token' | 'keyHook' | 'plate') =>
+    ({
+      control,
+      name,
+      label: t(`vehicle.field.${name}`),
+      autoCapitalize: 'characters',
+      autoComplete: 'off',
+    }) as const;
 
   return (
     <CommandSheet
-      command={{ ...command, error: errors.root?.message }}
+      command={{ ...command, error: form.formState.errors.root?.message }}
       title={t('vehicle.action.correct')}
       dirty={dirty && !command.blocked}
       footer={
@@ -92,60 +93,14 @@ export function CorrectSheet(props: VehicleSheetProps) {
       }
     >
       <View style={styles.pair}>
-        <FormField {...field('token')} autoCapitalize="characters" style={styles.short} />
-        <FormField {...field('plate')} autoCapitalize="characters" style={styles.long} />
+        <FormField {...code('token')} style={styles.half} />
+        <FormField {...code('keyHook')} style={styles.half} />
       </View>
-      <View style={styles.pair}>
-        <FormField {...field('keyHook')} autoCapitalize="characters" style={styles.short} />
-        <FormField {...field('make')} autoCapitalize="words" style={styles.long} />
-      </View>
-      <Controller
-        control={control}
-        name="colour"
-        render={({ field: { value, onChange } }) => (
-          <ColourPicker value={value} onChange={onChange} error={errors.colour?.message} />
-        )}
-      />
-      <Choices
-        segmented
-        label={t('vehicle.field.customerType')}
-        options={types.map((value) => ({ value, label: t(`terms.customerType.${value}`) }))}
-        value={customerType}
-        onChange={(type) => form.setValue('customerType', type, { shouldDirty: true })}
-      />
-      {customerType !== vehicle.customerType && (
+      <FormField {...code('plate')} />
+      <MakeAndColour form={form} />
+      <CustomerFields form={form} types={types} />
+      {typed.customerType !== vehicle.customerType && (
         <Notice kind="warning" message={t('vehicle.correct.priceFlag')} />
-      )}
-      {customerType === 'visitor' && (
-        <>
-          <FormField {...field('visitorName')} autoCapitalize="words" />
-          <FormField {...field('visitorPhone')} inputMode="tel" />
-        </>
-      )}
-      {customerType === 'employee' && (
-        <FormField
-          control={control}
-          name="employee.employeeCode"
-          label={t('vehicle.field.employeeCode')}
-          hint={sameEmployee ? joined([vehicle.employeeName, vehicle.employeeCompany]) : undefined}
-          autoCapitalize="characters"
-        />
-      )}
-      {customerType === 'employee' && !sameEmployee && (
-        <>
-          <FormField
-            control={control}
-            name="employee.name"
-            label={t('vehicle.field.employeeName')}
-            autoCapitalize="words"
-          />
-          <FormField
-            control={control}
-            name="employee.company"
-            label={t('vehicle.field.employeeCompany')}
-            autoCapitalize="words"
-          />
-        </>
       )}
     </CommandSheet>
   );
@@ -153,6 +108,5 @@ export function CorrectSheet(props: VehicleSheetProps) {
 
 const useStyles = makeStyles(({ space }) => ({
   pair: { flexDirection: 'row', gap: space.sm },
-  short: { flex: 2 },
-  long: { flex: 3 },
+  half: { flex: 1 },
 }));

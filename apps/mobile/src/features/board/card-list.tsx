@@ -1,0 +1,53 @@
+import type { OpenState, Vehicle } from '@keystand/shared';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { memo, useCallback, useEffect, useRef } from 'react';
+import { View } from 'react-native';
+import { makeStyles } from '@/theme';
+import { EmptyBoard } from './empty-board';
+import { VehicleCard } from './vehicle-card';
+
+/** A stage's vehicles, or what a search found. */
+export type Listing = { vehicles: Vehicle[]; stage?: OpenState; search?: string };
+
+interface CardListProps {
+  listing: Listing;
+  selectedId: string | undefined;
+  onOpen: (vehicle: Vehicle) => unknown;
+}
+
+const idOf = ({ id }: Vehicle) => id;
+/** By default the list would scroll to hide a vehicle that arrives at its top. */
+const stayAtTop = { disabled: true };
+
+export const CardList = memo(function CardList({ listing, selectedId, onOpen }: CardListProps) {
+  const { vehicles, stage, search } = listing;
+  const styles = useStyles();
+  const list = useRef<FlashListRef<Vehicle>>(null);
+  useEffect(() => void list.current?.scrollToOffset({ offset: 0, animated: false }), [stage, search]);
+
+  const renderItem = useCallback(
+    ({ item }: { item: Vehicle }) => (
+      <View style={styles.row}>
+        <VehicleCard vehicle={item} selected={item.id === selectedId} onPress={onOpen} />
+      </View>
+    ),
+    [styles, selectedId, onOpen],
+  );
+
+  return (
+    <FlashList
+      ref={list}
+      data={vehicles}
+      renderItem={renderItem}
+      keyExtractor={idOf}
+      drawDistance={150}
+      maintainVisibleContentPosition={stayAtTop}
+      keyboardShouldPersistTaps="handled"
+      ListEmptyComponent={<EmptyBoard stage={stage} />}
+    />
+  );
+});
+
+const useStyles = makeStyles(({ space }) => ({
+  row: { paddingHorizontal: space.md, paddingTop: 1, paddingBottom: space.xs - 1 },
+}));
