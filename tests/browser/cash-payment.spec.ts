@@ -127,6 +127,8 @@ test('a free stay is handed over in one tap', async ({ stand, phoneOf }) => {
   await page.goto(`/app/vehicle/${vehicle.id}/payment`);
   await button(page, 'Hand over').click();
   await expect(figure(page, 'Method')).toContainText('Free');
+  await button(page, 'Share').click();
+  await expect(printedPage(page)).toContainText('Total ₹0.00');
   expect((await stand.read(vehicle)).payments).toMatchObject([{ status: 'paid', amountMinor: 0 }]);
 });
 

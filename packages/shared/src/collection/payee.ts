@@ -6,10 +6,10 @@ import { searchKey } from '../text';
 import { problem } from '../validation';
 
 export const payeeSchemes = ['upi', 'pix', 'sepa', 'link'] as const;
-export type PayeeScheme = (typeof payeeSchemes)[number];
+type PayeeScheme = (typeof payeeSchemes)[number];
 
 /** The one currency that a scheme moves. A payment link takes any. */
-export const schemeCurrency: Record<PayeeScheme, string | null> = {
+const schemeCurrency: Record<PayeeScheme, string | null> = {
   upi: 'INR',
   pix: 'BRL',
   sepa: 'EUR',

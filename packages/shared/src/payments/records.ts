@@ -6,7 +6,6 @@ export type PaymentMethod = (typeof paymentMethods)[number];
 
 /** How a stay ended up paid for. */
 export const settlements = [...paymentMethods, 'skipped', 'free'] as const;
-export type Settlement = (typeof settlements)[number];
 
 export const skipReasons = ['Management guest', 'Tenant agreement', 'Service failure', 'Other'] as const;
 export type SkipReason = (typeof skipReasons)[number];
