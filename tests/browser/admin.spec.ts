@@ -150,7 +150,7 @@ test('users: a new one is invited by e-mail, then edited and deleted', async ({
   await page.getByRole('radio', { name: 'Supervisor' }).click();
   await page.getByRole('checkbox', { name: 'Tower A' }).click();
   await button(page, 'Save').click();
-  await expect(entry(page, 'Noor Haddad')).toHaveText(/Supervisor.*No site/);
+  await expect(entry(page, 'Noor Haddad')).toHaveText(/No site · Supervisor/);
   await expectAccessible(page);
 
   await entry(page, 'Noor Haddad').click();

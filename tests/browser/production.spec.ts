@@ -47,7 +47,7 @@ test('the production build goes from create-organisation to a handover in Histor
     await button(desk, 'Finish setup').click();
   });
 
-  await test.step('import a workbook, which the built server reads in a thread', async () => {
+  await test.step('import a workbook, which the built server reads in a separate process', async () => {
     const roster = await writeWorkbook([
       ['Id', 'Name'],
       ['E1', 'Bo Chen'],

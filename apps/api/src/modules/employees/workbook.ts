@@ -1,37 +1,42 @@
+import { fork } from 'node:child_process';
 import path from 'node:path';
-import { Worker } from 'node:worker_threads';
 
 export interface Sheet {
   name: string;
   rows: string[][];
 }
 
-const MAX_UNZIPPED_BYTES = 80 * 1024 * 1024;
+type Outcome = Sheet[] | 'tooLarge' | 'unreadable';
+
 const MAX_HEAP_MB = 384;
 const TIME_LIMIT_MS = 30_000;
 
-type Outcome = Sheet[] | 'tooLarge' | 'unreadable';
+const readApart = (bytes: Buffer) =>
+  new Promise<Outcome>((resolve, reject) => {
+    fork(path.join(__dirname, 'workbook.worker.mjs'), {
+      execArgv: [`--max-old-space-size=${MAX_HEAP_MB}`],
+      timeout: TIME_LIMIT_MS,
+      serialization: 'advanced',
+      stdio: 'ignore',
+    })
+      .on('message', (outcome) => resolve(outcome as Outcome))
+      // A signal ends a process that has run out of memory or time.
+      .on('close', (_code, signal) => resolve(signal ? 'tooLarge' : 'unreadable'))
+      .on('error', reject)
+      .send(bytes);
+  });
+
+let previous: Promise<unknown> = Promise.resolve();
 
 /**
  * A workbook's sheets, every cell as text. Parsing takes seconds and cannot pause, and a small file can
- * unfold into gigabytes, so it runs in a thread of its own with a bound on size, memory and time.
+ * unfold into gigabytes, so workbooks are read one at a time, each in a bounded process of its own.
  */
 export function readWorkbook(bytes: Buffer) {
-  const worker = new Worker(path.join(__dirname, 'workbook.worker.mjs'), {
-    workerData: { bytes, maxUnzippedBytes: MAX_UNZIPPED_BYTES },
-    resourceLimits: { maxOldGenerationSizeMb: MAX_HEAP_MB },
-  });
-  let timer: NodeJS.Timeout;
-  return new Promise<Outcome>((resolve) => {
-    timer = setTimeout(resolve, TIME_LIMIT_MS, 'tooLarge');
-    worker.on('message', (sheets: Sheet[] | null) => resolve(sheets ?? 'tooLarge'));
-    worker.on('error', ({ code }: NodeJS.ErrnoException) =>
-      resolve(code === 'ERR_WORKER_OUT_OF_MEMORY' ? 'tooLarge' : 'unreadable'),
-    );
-    // An archive that was cut short leaves the thread with nothing more to wait for.
-    worker.on('exit', () => resolve('unreadable'));
-  }).finally(() => {
-    clearTimeout(timer);
-    void worker.terminate();
-  });
+  const outcome = previous.then(() => readApart(bytes));
+  previous = outcome.then(
+    () => undefined,
+    () => undefined,
+  );
+  return outcome;
 }

@@ -1,11 +1,12 @@
-// Runs in a worker thread, which Node starts from a plain file: see workbook.ts.
+// Runs as a process of its own, which Node starts from a plain file: see workbook.ts.
+import { once } from 'node:events';
 import { Readable } from 'node:stream';
-import { parentPort, workerData } from 'node:worker_threads';
 import readWorkbook from 'read-excel-file/node';
 import { Parse } from 'unzipper-esm';
 
-const { bytes, maxUnzippedBytes } = workerData;
-const file = Buffer.from(bytes);
+const MAX_UNZIPPED_BYTES = 80 * 1024 * 1024;
+
+const [file] = await once(process, 'message');
 
 /** Counts what really comes out, as well as what the archive declares, and keeps none of it. */
 async function isTooLarge() {
@@ -14,10 +15,10 @@ async function isTooLarge() {
   for await (const entry of Readable.from([file]).pipe(Parse({ forceStream: true }))) {
     // The largest 32-bit size only says that the real one is stored elsewhere.
     if (entry.vars.uncompressedSize !== 0xffffffff) declared += entry.vars.uncompressedSize;
-    if (declared > maxUnzippedBytes) return true;
+    if (declared > MAX_UNZIPPED_BYTES) return true;
     for await (const chunk of entry) {
       unzipped += chunk.length;
-      if (unzipped > maxUnzippedBytes) return true;
+      if (unzipped > MAX_UNZIPPED_BYTES) return true;
     }
   }
   return false;
@@ -32,4 +33,4 @@ async function readSheets() {
   return sheets.map(({ sheet, data }) => ({ name: sheet, rows: data.map((row) => row.map(cellText)) }));
 }
 
-parentPort.postMessage((await isTooLarge()) ? null : await readSheets());
+process.send((await isTooLarge()) ? 'tooLarge' : await readSheets());

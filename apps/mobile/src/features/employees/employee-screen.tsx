@@ -5,9 +5,11 @@ import { FormField } from '@/components/form-field';
 import { Notice } from '@/components/notice';
 import { EditorScreen } from '@/features/admin/records/editor-screen';
 import { RecordScreen, useRecordId } from '@/features/admin/records/loaded-screen';
+import { useBound } from '@/features/admin/records/use-bound';
 import { api, hasCode } from '@/lib/api';
 import { useZodForm } from '@/lib/form';
 import { BadgeCard } from './badge-card';
+import { ExistingBadgeField } from './existing-badge-field';
 
 async function withId(id: string) {
   try {
@@ -38,6 +40,7 @@ function EmployeeEditor({ employee }: { employee?: Employee }) {
   const { name = '', employeeCode = '', company = '', verified = true } = employee ?? {};
   const form = useZodForm(employeeInput, { name, employeeCode, company, qrPayload: '' });
   const { control } = form;
+  const badge = useBound(control, 'qrPayload');
 
   return (
     <EditorScreen
@@ -87,12 +90,9 @@ function EmployeeEditor({ employee }: { employee?: Employee }) {
         autoCapitalize="words"
       />
       {employee && <BadgeCard employee={employee} />}
-      <FormField
-        control={control}
-        name="qrPayload"
-        label={t('admin.badges.existing')}
+      <ExistingBadgeField
+        {...badge}
         hint={t(employee ? 'admin.badges.replaceHint' : 'admin.badges.existingHint')}
-        autoCapitalize="none"
       />
     </EditorScreen>
   );

@@ -10,17 +10,16 @@ import { EmptyState } from '@/components/empty-state';
 import { ErrorState } from '@/components/error-state';
 import { IconButton } from '@/components/icon-button';
 import { Loading } from '@/components/loading';
-import { Pill } from '@/components/pill';
 import { QueryView } from '@/components/query-view';
 import { Screen } from '@/components/screen';
 import { SearchField } from '@/components/search-field';
 import { Text } from '@/components/text';
 import { RowList } from '@/features/admin/records/row-list';
 import { sections } from '@/features/admin/sections';
+import { joined } from '@/features/vehicle/describe';
 import { api } from '@/lib/api';
 import { useDebounced } from '@/lib/use-debounced';
 import { makeStyles } from '@/theme';
-import { codeAndCompany } from './code-and-company';
 import { type EmployeeFilter, PrintBadgesSheet } from './print-badges-sheet';
 
 const open = (page: string) => router.push(`/admin/employees/${page}`);
@@ -51,8 +50,8 @@ export function EmployeesScreen() {
   const toRow = (employee: Employee) => ({
     id: employee.id,
     title: employee.name,
-    subtitle: codeAndCompany(employee),
-    trailing: !employee.verified && <Pill tone="warning" label={t('admin.employees.unverified')} />,
+    subtitle: joined([employee.employeeCode, employee.company]),
+    warning: !employee.verified && t('admin.employees.unverified'),
     onPress: () => open(employee.id),
   });
   const nextPage = list.isFetchNextPageError ? (
@@ -117,6 +116,7 @@ export function EmployeesScreen() {
             </Text>
             <Chip
               role="checkbox"
+              icon="funnel-outline"
               label={t('admin.employees.unverified')}
               selected={onlyUnverified}
               onPress={() => setOnlyUnverified(!onlyUnverified)}
@@ -125,17 +125,22 @@ export function EmployeesScreen() {
         </View>
       )}
       <QueryView query={list}>
-        {({ pages }) => (
-          <RowList
-            key={JSON.stringify(filter)}
-            data={pages.flatMap(({ items }) => items)}
-            toRow={toRow}
-            onEndReached={() => list.hasNextPage && !list.isFetching && !list.isError && list.fetchNextPage()}
-            onEndReachedThreshold={1}
-            ListEmptyComponent={nobody}
-            ListFooterComponent={list.hasNextPage ? nextPage : null}
-          />
-        )}
+        {({ pages }) =>
+          total === 0 ? (
+            nobody
+          ) : (
+            <RowList
+              key={JSON.stringify(filter)}
+              data={pages.flatMap(({ items }) => items)}
+              toRow={toRow}
+              onEndReached={() =>
+                list.hasNextPage && !list.isFetching && !list.isError && list.fetchNextPage()
+              }
+              onEndReachedThreshold={1}
+              ListFooterComponent={list.hasNextPage ? nextPage : null}
+            />
+          )
+        }
       </QueryView>
       {isPrinting && <PrintBadgesSheet filter={filter} total={total} onClose={() => setPrinting(false)} />}
     </Screen>

@@ -146,8 +146,9 @@ export const admin = defineMessages({
       of: 'Badge of {{name}}',
       existing: 'Existing badge',
       existingHint:
-        'The text in the QR code of a badge that they already carry. Leave it blank to issue a new one.',
-      replaceHint: 'To use a badge that they already carry instead, enter the text in its QR code.',
+        'Scan a badge that they already carry, or type the text in its QR code. Leave it blank to issue a new one.',
+      replaceHint: 'To use a badge that they already carry instead, scan it or type the text in its QR code.',
+      noCamera: 'Allow the camera in this device’s settings to scan',
       print: 'Print badge',
       printAll: 'Print badges',
       sheet: 'Badges',
@@ -347,8 +348,10 @@ export const admin = defineMessages({
       of: 'Credencial de {{name}}',
       existing: 'Credencial existente',
       existingHint:
-        'El texto del código QR de una credencial que ya tenga. Déjalo vacío para emitir una nueva.',
-      replaceHint: 'Para usar en su lugar una credencial que ya tenga, escribe el texto de su código QR.',
+        'Escanea una credencial que ya tenga o escribe el texto de su código QR. Déjalo vacío para emitir una nueva.',
+      replaceHint:
+        'Para usar en su lugar una credencial que ya tenga, escanéala o escribe el texto de su código QR.',
+      noCamera: 'Permite la cámara en los ajustes del dispositivo para escanear',
       print: 'Imprimir credencial',
       printAll: 'Imprimir credenciales',
       sheet: 'Credenciales',

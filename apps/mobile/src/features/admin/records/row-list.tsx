@@ -3,9 +3,15 @@ import type { ComponentProps } from 'react';
 import { View } from 'react-native';
 import { Card } from '@/components/card';
 import { ListRow } from '@/components/list-row';
-import { makeStyles } from '@/theme';
+import { Pill } from '@/components/pill';
+import { joined } from '@/features/vehicle/describe';
+import { makeStyles, useWidth } from '@/theme';
 
-export type Row = ComponentProps<typeof ListRow> & { id: string };
+export type Row = ComponentProps<typeof ListRow> & {
+  id: string;
+  /** Something about the record that needs the manager's eye. */
+  warning?: string | false;
+};
 
 interface RowListProps<Item> extends Omit<
   FlashListProps<Item>,
@@ -17,16 +23,24 @@ interface RowListProps<Item> extends Omit<
 /** A list of any length, each row on a card. */
 export function RowList<Item>({ toRow, ...list }: RowListProps<Item>) {
   const styles = useStyles();
+  const { medium } = useWidth();
+
+  /** A phone has no room for a pill beside a long name. */
+  const marked = (row: Omit<Row, 'id'>, warning: string) =>
+    medium
+      ? { trailing: <Pill tone="warning" label={warning} /> }
+      : ({ icon: 'alert-outline', tone: 'warning', subtitle: joined([warning, row.subtitle]) } as const);
+
   return (
     <FlashList
       {...list}
       keyExtractor={(item) => toRow(item).id}
       renderItem={({ item }) => {
-        const { id, ...row } = toRow(item);
+        const { id, warning, ...row } = toRow(item);
         return (
           <View style={styles.row}>
             <Card divided>
-              <ListRow {...row} />
+              <ListRow {...row} {...(warning ? marked(row, warning) : null)} />
             </Card>
           </View>
         );

@@ -1,6 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { Pill } from '@/components/pill';
 import { sitesQuery } from '../queries';
 import { ListScreen } from '../records/list-screen';
 import { RecordScreen } from '../records/loaded-screen';
@@ -18,7 +17,7 @@ export function SitesScreen() {
         id,
         title: name,
         subtitle: `${t('admin.sites.zoneCount', { count: zones.length })} · ${t('admin.sites.serviceCount', { count: services.length })}`,
-        trailing: !active && <Pill tone="warning" label={t('admin.sites.closed')} />,
+        warning: !active && t('admin.sites.closed'),
       })}
     />
   );

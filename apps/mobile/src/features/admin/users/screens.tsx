@@ -1,7 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { Avatar } from '@/components/avatar';
-import { Pill } from '@/components/pill';
 import { useActiveSite } from '@/lib/session';
 import { sitesQuery, usersQuery } from '../queries';
 import { ListScreen } from '../records/list-screen';
@@ -23,9 +22,7 @@ export function UsersScreen() {
         subtitle: [t(`terms.role.${role}`), role === 'manager' ? t('admin.users.allSites') : namesOf(siteIds)]
           .flat()
           .join(' · '),
-        trailing: role !== 'manager' && siteIds.length === 0 && (
-          <Pill tone="warning" label={t('admin.users.noSite')} />
-        ),
+        warning: role !== 'manager' && siteIds.length === 0 && t('admin.users.noSite'),
       })}
     />
   );

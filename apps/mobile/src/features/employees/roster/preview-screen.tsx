@@ -14,6 +14,7 @@ import { QueryView } from '@/components/query-view';
 import { Screen } from '@/components/screen';
 import { toast } from '@/components/toast';
 import { RowList } from '@/features/admin/records/row-list';
+import { joined } from '@/features/vehicle/describe';
 import { errorText, hasCode } from '@/lib/api';
 import { haptics } from '@/lib/haptics';
 import { makeStyles } from '@/theme';
@@ -116,7 +117,7 @@ export function PreviewScreen({
         data={data.problems}
         toRow={({ row, who, cause }) => ({
           id: String(row),
-          title: [t('roster.rowNumber', { row }), who].filter(Boolean).join(' · '),
+          title: joined([t('roster.rowNumber', { row }), who]),
           subtitle: cause,
         })}
         ListHeaderComponent={

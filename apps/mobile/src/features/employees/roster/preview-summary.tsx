@@ -5,8 +5,8 @@ import { ListRow } from '@/components/list-row';
 import { Notice } from '@/components/notice';
 import { Section } from '@/components/section';
 import { ValueRow } from '@/components/value-row';
+import { joined } from '@/features/vehicle/describe';
 import { useFormat } from '@/lib/use-format';
-import { codeAndCompany } from '../code-and-company';
 
 const outcomes = [
   ['added', 'success'],
@@ -44,7 +44,11 @@ export function PreviewSummary({ preview }: { preview: RosterPreview }) {
         <Section title={t('roster.examples')}>
           <Card divided>
             {examples.map((person) => (
-              <ListRow key={person.employeeCode} title={person.name} subtitle={codeAndCompany(person)} />
+              <ListRow
+                key={person.employeeCode}
+                title={person.name}
+                subtitle={joined([person.employeeCode, person.company])}
+              />
             ))}
           </Card>
         </Section>
