@@ -5195,6 +5195,11 @@ paths:
                                     - approvedBy
                                     - at
                                     - waivedMinor
+                                employeeId:
+                                  type:
+                                    - string
+                                    - 'null'
+                                  format: uuid
                                 employeeCode:
                                   type:
                                     - string
@@ -5207,6 +5212,7 @@ paths:
                                 - token
                                 - plate
                                 - skip
+                                - employeeId
                                 - employeeCode
                                 - employeeName
                           required:
@@ -5471,6 +5477,11 @@ paths:
                               - approvedBy
                               - at
                               - waivedMinor
+                          employeeId:
+                            type:
+                              - string
+                              - 'null'
+                            format: uuid
                           employeeCode:
                             type:
                               - string
@@ -5483,6 +5494,7 @@ paths:
                           - token
                           - plate
                           - skip
+                          - employeeId
                           - employeeCode
                           - employeeName
                     required:

@@ -1,5 +1,8 @@
 import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
 import { compare } from 'bcryptjs';
+import { SMTPServer } from 'smtp-server';
+import { smtpMailer } from '../../apps/api/src/shared/ports/mailer';
 import { dataOf, refusalOf } from '../support/client';
 import { serverForFile } from '../support/jest-server';
 import { createStand } from '../support/stand';
@@ -159,4 +162,27 @@ describe('drivers', () => {
       '403 forbidden',
     );
   });
+});
+
+test('an address that the mail server refuses is a fault of that field, and adds nobody', async () => {
+  const smtp = new SMTPServer({
+    disabledCommands: ['AUTH', 'STARTTLS'],
+    disableReverseLookup: true,
+    onRcptTo: (_address, _session, done) =>
+      done(Object.assign(new Error('No such user'), { responseCode: 550 })),
+  });
+  const socket = smtp.listen(0, '127.0.0.1');
+  await once(socket, 'listening');
+  const refusing = smtpMailer(
+    `smtp://127.0.0.1:${socket.address().port}`,
+    'k@example.com',
+    server.context.log,
+  );
+  const replaced = jest.replaceProperty(server.context, 'mailer', refusing);
+  const { body } = await manager.post('/users', newUser());
+  replaced.restore();
+  smtp.close();
+
+  expect(body.errors).toEqual({ email: 'Mail to this address is refused. Check its spelling' });
+  expect(await dataOf(manager.get('/users'))).toHaveLength(3);
 });

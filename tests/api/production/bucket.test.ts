@@ -20,8 +20,6 @@ async function startSeaweed() {
   const [accessKey, secretKey] = ['keystand', 'only-for-this-test'];
   const identity = { name: 'keystand', credentials: [{ accessKey, secretKey }], actions: ['Admin'] };
   await writeFile(join(folder, 's3.json'), JSON.stringify({ identities: [identity] }));
-  // A new master holds writes for ten seconds while it makes any volume beyond the first.
-  await writeFile(join(folder, 'master.toml'), '[master.volume_growth]\ncopy_1 = 1\n');
 
   const portFlags = ['s3', 'master', 'volume', 'filer'].flatMap((part) => [
     `${part}.port`,
@@ -61,9 +59,11 @@ async function startSeaweed() {
     async ready() {
       await until(() => statusAt(endpoint));
       await s3.createBucket({ Bucket });
-      // It may answer before it has a volume to store anything in.
+      // The first write makes a volume. The master then warms up for some seconds, which the second waits out.
       const probe = { Bucket, Key: 'probe' };
-      await until(() => s3.putObject({ ...probe, Body: Buffer.alloc(4096) }).catch(() => false));
+      const write = () => s3.putObject({ ...probe, Body: Buffer.alloc(4096) }).catch(() => false);
+      await until(write);
+      await until(write);
       await s3.deleteObject(probe);
     },
     objects: async () => (await s3.listObjectsV2({ Bucket })).Contents ?? [],

@@ -47,7 +47,7 @@ test('the purge is scheduled once, and one server runs it', async () => {
 });
 
 test('a server told to stop ends its streams, finishes the write under way, and exits cleanly', async () => {
-  const [leaving, staying] = servers;
+  const [leaving] = servers;
   const vehicle = await stand.vehicleIn('parked');
   const [onLeaving, onStaying] = await Promise.all(
     servers.map(({ url }) => openStream(url, stand.supervisor, stand.site.id)),
