@@ -29,7 +29,7 @@ export type Handler<E extends Endpoint> = (
   context: Context,
 ) => Promise<E extends { media: string } ? unknown : Reply<E>>;
 
-export interface Route {
+interface Route {
   endpoint: Endpoint;
   serve(context: Context): RequestHandler;
 }
