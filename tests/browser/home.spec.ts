@@ -1,7 +1,7 @@
 import { addMs, MINUTE_MS } from '@keystand/shared';
 import { expect, expectAccessible, pickSite, signIn, test } from '../support/browser';
 import { dataOf } from '../support/client';
-import { button, cardOf, sheetOf, stageTab, summaryOf } from '../support/desk';
+import { button, cardOf, sheetOf, stageTab, summaryOf, timelineOf } from '../support/desk';
 
 test('Home counts each stage, and a card gives the token, plate, driver, bay and time', async ({
   stand,
@@ -153,4 +153,56 @@ test('a wide window shows the list and the detail side by side', async ({ stand,
   await expect(stageTab(desk, 'Release requested', 1)).toBeVisible();
   await expect(button(desk, 'Reports')).toBeVisible();
   await expectAccessible(desk);
+});
+
+test('a guest’s request is announced and marked', async ({ stand, phoneOf, newPhone }) => {
+  const parked = await stand.vehicleIn('parked', { token: '12' });
+  const [desk, guest] = await Promise.all([phoneOf(stand.supervisor), newPhone()]);
+  await expect(cardOf(desk, '12')).toBeVisible();
+  await guest.goto((await stand.read(parked)).ticketUrl);
+
+  const announced = expect(desk.getByText('A guest asked for token 12')).toBeVisible();
+  await button(guest, 'Bring my car').click();
+  await announced;
+  await stageTab(desk, 'Release requested', 1).click();
+  await expect(cardOf(desk, '12')).toHaveText(/No driver.*Guest request/);
+});
+
+test('a search stays after a look at its car, and clears once that car has left', async ({
+  stand,
+  phoneOf,
+}) => {
+  await stand.vehicleIn('release_requested', { token: '12' });
+  const desk = await phoneOf(stand.supervisor);
+  await desk.getByRole('searchbox').fill('12');
+
+  await cardOf(desk, '12').click();
+  await button(desk, 'Back').click();
+  await expect(desk.getByRole('searchbox')).toHaveValue('12');
+
+  await cardOf(desk, '12').click();
+  await button(desk, 'Hand over').click();
+  await expect(summaryOf(desk, '12')).toContainText('Handed over');
+  await button(desk, 'Back').click();
+  await expect(desk.getByRole('searchbox')).toHaveValue('');
+});
+
+test('a long list draws a screenful, and keeps its place behind Vehicle detail', async ({
+  stand,
+  phoneOf,
+}) => {
+  await Promise.all(
+    Array.from({ length: 60 }, (_, index) =>
+      stand.vehicleIn('claimed', { token: `${index}`, minutesAgo: 60 - index }),
+    ),
+  );
+  const desk = await phoneOf(stand.supervisor);
+  await cardOf(desk, '0').hover();
+  await desk.mouse.wheel(0, 2000);
+
+  await cardOf(desk, '21').click();
+  await expect(timelineOf(desk)).toHaveCount(1);
+  expect(await desk.getByLabel(/^Token \d+,/).count()).toBeLessThan(25);
+  await button(desk, 'Back').click();
+  await expect(cardOf(desk, '21')).toBeInViewport();
 });

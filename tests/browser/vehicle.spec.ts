@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { expect, expectAccessible, pickSite, signIn, test } from '../support/browser';
 import { dataOf } from '../support/client';
 import { button, cardOf, saveBay, sheetOf, stageTab, summaryOf, timelineOf } from '../support/desk';
+import { connectBank, owing1210, startQr } from '../support/payments';
 
 const row = (page, name) => page.getByRole('group', { name, exact: true });
 const field = (page, name) => page.getByRole('dialog').getByRole('textbox', { name, exact: true });
@@ -243,4 +244,47 @@ test('a link to a vehicle that is not there leads back Home', async ({ stand, ph
   await expect(desk.getByText('This vehicle is not available')).toBeVisible();
   await button(desk, 'Go to Home').click();
   await expect(desk.getByRole('heading', { name: 'No vehicles on site' })).toBeVisible();
+});
+
+test('a correction keeps what someone else corrected meanwhile', async ({ stand, phoneOf }) => {
+  const vehicle = await stand.vehicleIn('parked', { token: '12' });
+  const desk = await openDetail(phoneOf, stand.supervisor, vehicle);
+  await button(desk, 'Correct details').click();
+  await field(desk, 'Name').fill('Anne Leigh');
+
+  const theirs = { ...vehicle, plate: 'NEW 1', expectedVersion: vehicle.version };
+  await dataOf(stand.manager.put(`/vehicles/${vehicle.id}/details`, theirs));
+  await expect(desk.getByRole('dialog')).toContainText('Vehicle was updated');
+  await button(desk, 'Save details').click();
+
+  await expect.poll(() => stand.read(vehicle)).toMatchObject({ plate: 'NEW 1', visitorName: 'Anne Leigh' });
+});
+
+test('the timeline names the guest, the bank, the approver and a deleted user', async ({
+  stand,
+  phoneOf,
+}) => {
+  const bank = await connectBank(stand);
+  const paid = await stand.vehicleIn('parked', { minutesAgo: 130 });
+  await fetch((await stand.read(paid)).ticketUrl, { method: 'POST' });
+  await bank.pay(await dataOf(startQr(stand, paid)));
+  const skipped = await owing1210(stand);
+  await dataOf(stand.manager.put('/users/me/pin', { pin: '4711' }));
+  const skip = { reason: 'Other', note: 'Lift broke', pin: '4711', expectedVersion: skipped.version };
+  await dataOf(stand.supervisor.post(`/vehicles/${skipped.id}/skip`, skip));
+  await dataOf(stand.driver.delete('/users/me'));
+  const desk = await phoneOf(stand.supervisor);
+  await expect(desk.getByText('No vehicles on site')).toBeVisible();
+
+  await desk.goto(`/app/vehicle/${paid.id}`);
+  await expect(timelineOf(desk)).toContainText([
+    /Given to Deleted user to park/,
+    /Release requested.*Guest/,
+    /Handed over: ₹12\.10 paid by QR.*Bank/,
+  ]);
+
+  await desk.goto(`/app/vehicle/${skipped.id}`);
+  await expect(timelineOf(desk).last()).toHaveText(/skipped \(Other\), approved by Mara Quinn.*Sam Okafor/);
+  await expect(row(desk, 'Waived')).toContainText('12.10');
+  await expect(desk.getByText('Other: Lift broke')).toBeVisible();
 });
