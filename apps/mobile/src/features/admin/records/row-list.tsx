@@ -2,6 +2,7 @@ import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import type { ComponentProps } from 'react';
 import { View } from 'react-native';
 import { Card } from '@/components/card';
+import { ListCell } from '@/components/list-cell';
 import { ListRow } from '@/components/list-row';
 import { Pill } from '@/components/pill';
 import { joined } from '@/features/vehicle/describe';
@@ -34,6 +35,7 @@ export function RowList<Item>({ toRow, ...list }: RowListProps<Item>) {
   return (
     <FlashList
       {...list}
+      CellRendererComponent={ListCell}
       keyExtractor={(item) => toRow(item).id}
       renderItem={({ item }) => {
         const { id, warning, ...row } = toRow(item);
