@@ -1,5 +1,6 @@
 import express from 'express';
 import { createApp } from '../../apps/api/src/app';
+import { createLog } from '../../apps/api/src/shared/log';
 import { smtpMailer } from '../../apps/api/src/shared/ports/mailer';
 import { DEMO_PIN } from '../../dev/demo/organisation';
 import { createFaultSwitch } from '../../dev/faults/switch';
@@ -31,7 +32,7 @@ export const servers = {
   async memory() {
     const mailbox = await startMailbox();
     const world = demoWorld();
-    const mailer = smtpMailer(mailbox.smtpUrl, 'keystand@example.com');
+    const mailer = smtpMailer(mailbox.smtpUrl, 'keystand@example.com', createLog('silent'));
     const app = createMemoryApp(world, { mailer, publicUrl: 'https://valet.example.com' });
     return behindSwitch(app, { mailbox, users: world.users, stop: mailbox.close });
   },

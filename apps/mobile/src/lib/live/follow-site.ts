@@ -7,7 +7,7 @@ const SILENCE_MS = HEARTBEAT_MS + 5000;
 const FIRST_RECONNECT_MS = 500;
 const LAST_RECONNECT_MS = 15_000;
 
-export type StreamHandlers = { [Name in keyof StreamEvents]?: (data: StreamEvents[Name]) => unknown };
+type StreamHandlers = { [Name in keyof StreamEvents]?: (data: StreamEvents[Name]) => unknown };
 
 interface LivePorts {
   open(signal: AbortSignal): Promise<{ ok: boolean; body: ReadableStream<Uint8Array> | null }>;

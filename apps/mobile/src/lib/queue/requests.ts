@@ -8,7 +8,7 @@ import {
 import type { Api } from '../api/client';
 import type { ClaimStep, Entry, QueuedCommand } from './entry';
 
-export interface Accepted {
+interface Accepted {
   vehicle: Vehicle;
   payment?: Payment;
 }

@@ -22,7 +22,7 @@ export type Command =
   | Exclude<QueuedCommand, { action: 'take_cash' }>
   | { action: 'take_cash'; receivedMinor: number; quotedMinor: number; startedAt: string };
 
-export interface Submitted {
+interface Submitted {
   vehicle: Vehicle;
   /** It is stored on the phone, and the server has not accepted it yet. */
   pending: boolean;

@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import type { ApiError } from '../api/api-error';
 
-export type Answer = 'accepted' | 'pending' | ApiError;
+type Answer = 'accepted' | 'pending' | ApiError;
 
 /** The steps that were only just made online, whose user is still looking and can be told the server's answer. */
 export function createWatches(patienceMs: number) {
