@@ -17,7 +17,7 @@ const FORMATTED_NUMBER = /^(\d([.,]\d+)?E\+\d+|\d{1,3}(,\d{3})+(\.0+)?)$/i;
 /** Exports write ="007" to keep a spreadsheet from dropping the zeros, and 7.0 for a whole number. */
 const cellValue = (cell = '') => cell.trim().replace(/^="(.*)"$|^(\d+)[.,]00?$/, '$1$2');
 
-export interface Listed {
+interface Listed {
   row: number;
   person: EmployeeInput;
 }

@@ -4,6 +4,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/button';
 import { EmptyState } from '@/components/empty-state';
+import { Loading } from '@/components/loading';
 import { QueryView } from '@/components/query-view';
 import { Screen } from '@/components/screen';
 import { goBack } from '@/lib/go-back';
@@ -46,14 +47,18 @@ export function RecordScreen<Row extends { id: string }>({
   return (
     <Screen title={title}>
       <QueryView query={query}>
-        {() => (
-          <EmptyState
-            icon="trash-outline"
-            tone="neutral"
-            title={t('admin.gone')}
-            action={<Button variant="secondary" label={t('common.back')} onPress={goBack} />}
-          />
-        )}
+        {() =>
+          query.isFetching ? (
+            <Loading />
+          ) : (
+            <EmptyState
+              icon="trash-outline"
+              tone="neutral"
+              title={t('admin.gone')}
+              action={<Button variant="secondary" label={t('common.back')} onPress={goBack} />}
+            />
+          )
+        }
       </QueryView>
     </Screen>
   );
