@@ -3,7 +3,7 @@ import { byUrgency } from '@/features/vehicle/waiting';
 
 export type Stages = Record<OpenState, Vehicle[]>;
 
-/** One service's vehicles by stage, from a board that has the oldest claim first. Queues stay in that order. */
+/** One service's vehicles by stage, from a board with the oldest claim first. Only Parked is not a queue. */
 export function groupByStage(vehicles: Vehicle[], serviceId: string): Stages {
   const inStage = (state: OpenState) =>
     vehicles.filter((vehicle) => vehicle.state === state && vehicle.serviceId === serviceId);

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -29,7 +29,7 @@ const ALWAYS_DOCKED = 2;
 const PLACE_WIDTH = 80;
 
 /** New claim under the thumb, beside the other places. Those that do not fit are behind "More". */
-export function Dock({ listWidth }: { listWidth: number }) {
+export const Dock = memo(function Dock({ listWidth }: { listWidth: number }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
@@ -100,7 +100,7 @@ export function Dock({ listWidth }: { listWidth: number }) {
       </Sheet>
     </View>
   );
-}
+});
 
 interface DockButtonProps {
   icon: IconName;

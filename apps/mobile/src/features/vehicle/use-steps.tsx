@@ -1,38 +1,18 @@
 import type { Vehicle } from '@keystand/shared';
 import { router } from 'expo-router';
-import { useState, type ComponentType } from 'react';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { confirm } from '@/components/confirm';
 import { toast } from '@/components/toast';
-import { TicketSheet } from '@/features/guest-ticket/ticket-sheet';
-import { SkipSheet } from '@/features/payment/skip-sheet';
 import { errorText } from '@/lib/api';
-import { useVehicle } from '@/lib/board';
 import { useUser } from '@/lib/session';
 import { joined } from './describe';
-import { AssignSheet } from './sheets/assign-sheet';
-import { CorrectSheet } from './sheets/correct-sheet';
-import { EarlyReturnSheet } from './sheets/early-return-sheet';
-import { ParkSheet } from './sheets/park-sheet';
-import { ReleaseSheet } from './sheets/release-sheet';
-import type { VehicleSheetProps } from './sheets/use-sheet-command';
+import { StepSheets, type StepSheetsHandle } from './sheets/step-sheets';
 import { assignAction, type Step } from './steps';
 import { useCommand } from './use-command';
 
-const sheets = {
-  assign: AssignSheet,
-  reassign: AssignSheet,
-  park: ParkSheet,
-  move: ParkSheet,
-  request_release: ReleaseSheet,
-  early_return: EarlyReturnSheet,
-  correct: CorrectSheet,
-  skip: SkipSheet,
-  ticket: TicketSheet,
-} satisfies Partial<Record<Step, ComponentType<VehicleSheetProps & { open: boolean }>>>;
-
 /** `pricedAt` is the moment whose fee the user was looking at. */
-export type StartStep = (step: Step, vehicle: Vehicle, pricedAt?: string) => unknown;
+type StartStep = (step: Step, vehicle: Vehicle, pricedAt?: string) => unknown;
 
 /**
  * Carries out the steps of any vehicle on a screen. Render `sheet` once, outside any list, so that it
@@ -42,8 +22,7 @@ export function useSteps() {
   const { t } = useTranslation();
   const user = useUser();
   const { send } = useCommand((error) => toast(errorText(error), 'error'));
-  const [opened, setOpened] = useState<{ step: keyof typeof sheets; vehicle: Vehicle }>();
-  const live = useVehicle(opened?.vehicle.id ?? '');
+  const sheets = useRef<StepSheetsHandle>(null);
 
   const start: StartStep = async (step, vehicle, pricedAt) => {
     const { id, token } = vehicle;
@@ -77,13 +56,9 @@ export function useSteps() {
         return confirmed && send(vehicle, { action: step }, t('vehicle.done.cancel_release', { token }));
       }
       default:
-        return setOpened({ step, vehicle });
+        return sheets.current?.open({ step, vehicle });
     }
   };
 
-  const OpenedSheet = opened && sheets[opened.step];
-  const sheet = OpenedSheet && (
-    <OpenedSheet open vehicle={live ?? opened.vehicle} onClose={() => setOpened(undefined)} />
-  );
-  return { start, sheet };
+  return { start, sheet: <StepSheets ref={sheets} /> };
 }
