@@ -2,6 +2,7 @@ import type { OpenState, Vehicle } from '@keystand/shared';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { memo, useCallback, useEffect, useRef } from 'react';
 import { View } from 'react-native';
+import { ListCell } from '@/components/list-cell';
 import { makeStyles } from '@/theme';
 import { EmptyBoard } from './empty-board';
 import { VehicleCard } from './vehicle-card';
@@ -39,6 +40,7 @@ export const CardList = memo(function CardList({ listing, selectedId, onOpen }: 
       ref={list}
       data={vehicles}
       renderItem={renderItem}
+      CellRendererComponent={ListCell}
       keyExtractor={idOf}
       drawDistance={150}
       maintainVisibleContentPosition={stayAtTop}

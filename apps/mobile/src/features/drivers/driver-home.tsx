@@ -8,6 +8,7 @@ import { Card } from '@/components/card';
 import { CountBadge } from '@/components/count-badge';
 import { EmptyState } from '@/components/empty-state';
 import { HomeHeader } from '@/components/home-header';
+import { ListCell } from '@/components/list-cell';
 import { Notice } from '@/components/notice';
 import { Pill } from '@/components/pill';
 import { Screen } from '@/components/screen';
@@ -118,6 +119,7 @@ function JobList({ vehicles }: { vehicles: Vehicle[] }) {
     <>
       <FlashList
         data={rows}
+        CellRendererComponent={ListCell}
         keyExtractor={keyOf}
         getItemType={kindOf}
         maintainVisibleContentPosition={{ disabled: true }}

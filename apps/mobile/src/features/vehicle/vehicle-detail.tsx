@@ -108,7 +108,7 @@ function LoadedDetail({ stay, Frame }: { stay: TimelineProps; Frame: Frame }) {
             <FeeSection vehicle={vehicle} bill={bill} />
           </View>
           <View style={styles.column}>{record && <StayRecord {...record} />}</View>
-        </View>{' '}
+        </View>
       </Frame>
       {sheet}
     </>
