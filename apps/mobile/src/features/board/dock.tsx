@@ -54,7 +54,6 @@ export const Dock = memo(function Dock({ listWidth }: { listWidth: number }) {
     <View role="navigation" style={[styles.dock, { paddingBottom: bottom, marginBottom: -bottom }]}>
       <View style={[styles.row, wide && styles.underList]}>
         <View style={[styles.places, wide && styles.rest]}>
-          {' '}
           {docked.map(({ name, href, icon }) => (
             <DockButton
               key={name}
