@@ -6,6 +6,12 @@ import { readQr } from '../support/read-qr';
 
 const heading = (page, name) => page.getByRole('heading', { name, exact: true });
 
+/** The page reaches a stage within its own 5 s, which are skipped rather than waited for. */
+async function expectUnaided(page, stage) {
+  await page.clock.fastForward(5000);
+  await expect(heading(page, stage)).toBeVisible();
+}
+
 test('a guest calls for the car and follows it through to the handover and the receipt', async ({
   stand,
   phoneOf,
@@ -13,6 +19,7 @@ test('a guest calls for the car and follows it through to the handover and the r
 }) => {
   const parked = await stand.vehicleIn('parked', { token: '12', minutesAgo: 130 });
   const [desk, guest] = [await phoneOf(stand.supervisor), await newPhone()];
+  await guest.clock.install();
   await guest.goto((await stand.read(parked)).ticketUrl);
   await expect(heading(guest, 'Token 12')).toBeVisible();
   await expect(guest.getByText('₹12.10')).toBeVisible();
@@ -27,11 +34,11 @@ test('a guest calls for the car and follows it through to the handover and the r
   );
   const report = (status) => dataOf(stand.driver.post(`/vehicles/${parked.id}/fetch`, { status }));
   await report('on_its_way');
-  await expect(heading(guest, 'On its way')).toBeVisible();
+  await expectUnaided(guest, 'On its way');
   await report('at_desk');
-  await expect(heading(guest, 'At desk')).toBeVisible();
+  await expectUnaided(guest, 'At desk');
   await dataOf(stand.payCash(parked, { receivedMinor: 1500 }));
-  await expect(heading(guest, 'Handed over')).toBeVisible();
+  await expectUnaided(guest, 'Handed over');
   await expect(guest.getByRole('article')).toContainText(/Total\s*₹12.10.*Change\s*₹2.90/s);
   await expectAccessible(guest);
 });

@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/button';
 import { confirm } from '@/components/confirm';
-import { FormField } from '@/components/form-field';
 import { IconButton } from '@/components/icon-button';
 import { Notice } from '@/components/notice';
 import { Screen } from '@/components/screen';
@@ -19,10 +18,8 @@ import { useStand } from '@/lib/session';
 import { makeStyles } from '@/theme';
 import { Capture } from './capture';
 import { type ClaimForm, claimSchema, isBegun, openingValues } from './claim-values';
-import { CustomerFields } from './customer-fields';
+import { DetailFields } from './detail-fields';
 import { type Draft, useDraftKey } from './draft';
-import { DriverField } from './driver-field';
-import { MakeAndColour } from './make-and-colour';
 import { TokenAndPlate } from './token-and-plate';
 import { useKeptDraft } from './use-kept-draft';
 import { type AfterSave, useSaveClaim } from './use-save-claim';
@@ -119,24 +116,7 @@ export function ClaimEditor({ draft, onSaved, onDiscarded, children }: ClaimEdit
         <CameraDenied access={access} />
         <TokenAndPlate form={form} board={others} autoFocus={!draft} />
         <Capture form={form} camera={camera} access={access} onManualEntry={enterEmployee} />
-        <MakeAndColour form={form} />
-        <CustomerFields form={form} />
-        <DriverField form={form} />
-        <FormField
-          control={form.control}
-          name="keyHook"
-          label={t('claim.keyHook')}
-          placeholder={t('common.optional')}
-          autoCapitalize="characters"
-          autoComplete="off"
-        />
-        <FormField
-          multiline
-          control={form.control}
-          name="conditionNote"
-          label={t('claim.conditionNote')}
-          placeholder={t('claim.conditionHint')}
-        />
+        <DetailFields form={form} />
       </View>
     </Screen>
   );
