@@ -50,7 +50,7 @@ test('a token that another desk takes first is refused by the server, and the dr
   await expect(page.getByText('Token already in use')).toBeVisible();
 
   await fieldOf(page, 'Token').fill('13');
-  await button(page, 'Save').click();
+  await button(page, 'Save').dblclick();
   await expect(cardOf(page, '13')).toContainText('KA 05 MX 42');
   await photosOnServer(stand).toHaveLength(1);
 });
