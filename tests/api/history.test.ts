@@ -57,6 +57,13 @@ test('days are the site’s, across a clock change', async () => {
   expect(await refusalOf(history({ from: '2027-03-29', to: '2027-03-28' }))).toBe('400 invalid');
 });
 
+test('a day with two midnights starts at the first', async () => {
+  stand = await createStand(server, { timezone: 'America/Havana' });
+  server.clock.stopAt('2027-11-07T00:30:00-04:00');
+  await stand.vehicleIn('handed_over', { token: 'SUN' });
+  expect([await tokens({ to: '2027-11-06' }), await tokens({ from: '2027-11-07' })]).toEqual([[], ['SUN']]);
+});
+
 test('pages skip and repeat nothing, even when handovers share a moment', async () => {
   server.clock.stopAt('2027-02-01T10:00:00Z');
   await Promise.all(Array.from({ length: 55 }, () => stand.vehicleIn('handed_over')));

@@ -1,4 +1,4 @@
-import { type HistoryFilter, searchKey, type Vehicle } from '@keystand/shared';
+import { type HistoryFilter, searchKey, shiftDay, type Vehicle } from '@keystand/shared';
 import { selectList } from '../../database/sql';
 import { type Requester, requireSite } from '../../shared/access';
 import type { Context } from '../../shared/context';
@@ -10,6 +10,10 @@ const PAGE_SIZE = 50;
 
 /** A trigram index cannot find fewer than three characters in the middle of a text. */
 const MIN_SUBSTRING = 3;
+
+/** Where the clocks go back over midnight it happens twice, and PostgreSQL alone would take the second. */
+const startOf = (day: string) => `least(CAST(${day} AS timestamp) AT TIME ZONE :zone,
+  (CAST(${day} AS timestamp) - interval '1 ms') AT TIME ZONE :zone + interval '1 ms')`;
 
 export async function findHistorySite({ db }: Context, user: Requester, siteId: string) {
   requireSite(user, siteId);
@@ -34,9 +38,8 @@ export async function listHistory(
     .orderBy({ '"handedOverAt"': 'DESC', 'vehicle.id': 'DESC' })
     .limit(pageSize + 1);
 
-  if (from) query.andWhere('"handedOverAt" >= CAST(:from AS timestamp) AT TIME ZONE :zone', { from });
-  if (to)
-    query.andWhere(`"handedOverAt" < (CAST(:to AS timestamp) + interval '1 day') AT TIME ZONE :zone`, { to });
+  if (from) query.andWhere(`"handedOverAt" >= ${startOf(':from')}`, { from });
+  if (to) query.andWhere(`"handedOverAt" < ${startOf(':dayAfter')}`, { dayAfter: shiftDay(to, 1) });
   if (method) query.andWhere('settlement = :method', { method });
   if (token) query.andWhere('token LIKE :token', { token: `${token}%` });
   if (plate)
