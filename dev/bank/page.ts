@@ -1,4 +1,5 @@
 import { decimalAmount, formatMoney, html, type Payment } from '@keystand/shared';
+import { toolPage } from '../tool-page';
 
 export interface Code extends Payment {
   reference: string;
@@ -9,7 +10,7 @@ export interface Code extends Payment {
 }
 
 const card = ({ reference, token, site, status, amountMinor, currency, payload }: Code) =>
-  html`<form method="post" aria-label="${reference}">
+  html`<form class="card" method="post" aria-label="${reference}">
     <small>${site} · token ${token} · ${reference} · ${status}</small>
     <h2>${formatMoney(amountMinor, currency, 'en')}</h2>
     <pre>${payload}</pre>
@@ -23,46 +24,9 @@ const card = ({ reference, token, site, status, amountMinor, currency, payload }
   </form>`;
 
 export const bankPage = (codes: Code[], result: string) =>
-  html`<!doctype html>
-    <html lang="en">
-      <head>
-        <meta name="viewport" content="width=device-width" />
-        <title>Keystand test bank</title>
-        <style>
-          :root {
-            color-scheme: light dark;
-          }
-          body {
-            font: 16px system-ui;
-            max-width: 36rem;
-            margin: 2rem auto;
-            padding: 0 1rem;
-          }
-          form {
-            border: 1px solid #94a3b8;
-            border-radius: 16px;
-            padding: 1rem;
-            margin: 1rem 0;
-          }
-          h2 {
-            margin: 0.25rem 0;
-            font-size: 2rem;
-          }
-          pre {
-            white-space: pre-wrap;
-            overflow-wrap: anywhere;
-          }
-          input,
-          button {
-            font: inherit;
-            padding: 0.6rem 1rem;
-          }
-        </style>
-      </head>
-      <body>
-        <h1>Test bank</h1>
-        <p>Pays the newest QR codes through the real webhook. <a href="?">Refresh</a></p>
-        <p role="status"><strong>${result}</strong></p>
-        ${codes.length > 0 ? codes.map(card) : 'Nothing yet. Choose QR on a Payment screen, then refresh.'}
-      </body>
-    </html>`.markup;
+  toolPage(
+    'Test bank',
+    html`<p>Pays the newest QR codes through the real webhook. <a href="?">Refresh</a></p>
+      <p role="status"><strong>${result}</strong></p>
+      ${codes.length > 0 ? codes.map(card) : 'Nothing yet. Choose QR on a Payment screen, then refresh.'}`,
+  );

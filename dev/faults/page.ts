@@ -1,4 +1,5 @@
 import { html } from '@keystand/shared';
+import { toolPage } from '../tool-page';
 
 export const faults = ['none', '409', '403', 'timeout', 'offline'] as const;
 export type Fault = (typeof faults)[number];
@@ -12,49 +13,14 @@ const words: Record<Fault, [name: string, effect: string]> = {
 };
 
 export const faultPage = (current: Fault) =>
-  html`<!doctype html>
-    <html lang="en">
-      <head>
-        <meta name="viewport" content="width=device-width" />
-        <title>Keystand fault switch</title>
-        <style>
-          html {
-            color-scheme: light dark;
-          }
-          body {
-            font: 16px system-ui;
-            max-width: 36rem;
-            margin: 2rem auto;
-            padding: 0 1rem;
-          }
-          button {
-            display: grid;
-            gap: 0.25rem;
-            width: 100%;
-            margin: 0.75rem 0;
-            padding: 1rem;
-            border: 2px solid #94a3b8;
-            border-radius: 16px;
-            background: none;
-            font: inherit;
-            text-align: left;
-            cursor: pointer;
-          }
-          button[aria-pressed='true'] {
-            border-color: #3b82f6;
-            background: #3b82f633;
-          }
-        </style>
-      </head>
-      <body>
-        <h1>Fault switch</h1>
-        <form method="post">
-          ${faults.map(
-            (fault) =>
-              html`<button name="fault" value="${fault}" aria-pressed="${String(fault === current)}">
-                <strong>${words[fault][0]}</strong> ${words[fault][1]}
-              </button>`,
-          )}
-        </form>
-      </body>
-    </html>`.markup;
+  toolPage(
+    'Fault switch',
+    html`<form method="post">
+      ${faults.map(
+        (fault) =>
+          html`<button class="card" name="fault" value="${fault}" aria-pressed="${String(fault === current)}">
+            <strong>${words[fault][0]}</strong><br />${words[fault][1]}
+          </button>`,
+      )}
+    </form>`,
+  );

@@ -28,8 +28,8 @@ export function bearerOf(context: Signer, authorization = '') {
       algorithms: ['HS256'],
       audience: AUDIENCE,
       clockTimestamp: seconds(context),
-    });
-    return String(sub);
+    }) as jwt.JwtPayload;
+    return sub;
   } catch {
     return undefined;
   }
