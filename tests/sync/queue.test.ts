@@ -121,14 +121,26 @@ describe('claims', () => {
 });
 
 describe('moves', () => {
-  test('a move shows at once, and a lost race says "Vehicle was updated" and shows the winner', async () => {
+  test('a move shows at once, and a lost race shows the winner and can be applied again', async () => {
     const car = await carOnBoard('in_route');
     await dataOf(stand.move(car, 'parked', { location: 'A', bay: '1' }));
     expect((await phone.act(car, 'park', bay)).vehicle).toMatchObject(bay);
     await phone.engine.drain.now();
 
+    expect(phone.told).toEqual(['Vehicle was updated']);
+    expect(phone.shown(car)).toMatchObject({ location: 'A', bay: '1' });
+
+    await phone.engine.applyAgain(phone.attention()[0].key);
+    await phone.sync();
+    expect(await stand.read(car)).toMatchObject(bay);
+  });
+
+  test('a lost race that cannot be applied again leaves nothing to tidy up', async () => {
+    const car = await carOnBoard('parked');
+    await dataOf(stand.move(car, 'release_requested'));
+    await phone.act(car, 'request_release');
+    await phone.engine.drain.now();
     expect([phone.told, phone.entries()]).toEqual([['Vehicle was updated'], []]);
-    await eventually(() => expect(phone.shown(car)).toMatchObject({ location: 'A', bay: '1' }));
   });
 
   test('a driver who loses the race for a release is told, and is left with nothing to tidy up', async () => {

@@ -12,12 +12,13 @@ import {
 import { followUp } from './follow-up';
 import { heldChain, heldSteps } from './order';
 import type { QueueParts } from './parts';
+import { replan } from './replan';
 import { sendStep } from './requests';
 
 const ACCEPTED_KEPT = 100;
 
 /** Sends one entry and acts on the answer. */
-export function createDelivery({ api, journal, watches, board, photos, newId, onRefused }: QueueParts) {
+export function createDelivery({ api, journal, watches, board, photos, user, newId, onRefused }: QueueParts) {
   /** The latest accepted steps, which keep a timeline whole until it has been loaded again. */
   const store = createStore<{ accepted: Entry[] }>(() => ({ accepted: [] }));
 
