@@ -2,7 +2,7 @@
 export type Tone = 'neutral' | 'accent' | 'success' | 'warning' | 'danger' | 'indigo';
 
 /** `text` reads on `background` at 4.5:1 or better; `solid` is for stripes, dots and bars. */
-export interface Tint {
+interface Tint {
   solid: string;
   background: string;
   border: string;
@@ -61,7 +61,7 @@ const light = {
 };
 
 type Gradient = [string, string, string];
-export type Palette = typeof light;
+type Palette = typeof light;
 
 const darkTint = (solid: string, text: string): Tint => ({
   solid,

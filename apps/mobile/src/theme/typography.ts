@@ -1,6 +1,6 @@
 import type { TextStyle } from 'react-native';
 
-export const displayFont = 'CalSans_400Regular';
+const displayFont = 'CalSans_400Regular';
 
 export const textScales = { normal: 1, large: 1.12, largest: 1.25 } as const;
 

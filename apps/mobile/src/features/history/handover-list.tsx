@@ -8,6 +8,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/button';
 import { EmptyState } from '@/components/empty-state';
 import { ErrorState } from '@/components/error-state';
+import { ListCell } from '@/components/list-cell';
 import { Loading } from '@/components/loading';
 import { QueryView } from '@/components/query-view';
 import { Text } from '@/components/text';
@@ -64,6 +65,7 @@ export const HandoverList = memo(function HandoverList({ filters, onClear }: Han
           <FlashList
             data={underDays(vehicles, format.date)}
             keyExtractor={(row) => (typeof row === 'string' ? row : row.id)}
+            CellRendererComponent={ListCell}
             getItemType={(row) => typeof row}
             renderItem={({ item }) =>
               typeof item === 'string' ? (

@@ -3,6 +3,7 @@ import { Redirect, Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useCheckInReadiness } from '@/features/claim/use-check-in-readiness';
 import { useActiveService, useUser } from '@/lib/session';
+import { StackedScreen, stackedPresentation } from './stacked-screen';
 import { useStackOptions } from './use-stack-options';
 
 /** Both lists go by a route's first segment. The server enforces access; this only spares a dead end. */
@@ -21,8 +22,12 @@ export function SignedInLayout() {
   return (
     <>
       <Stack
-        screenOptions={useStackOptions()}
-        screenLayout={({ route, children }) => <Guard routeName={route.name}>{children}</Guard>}
+        screenOptions={{ ...useStackOptions(), presentation: stackedPresentation }}
+        screenLayout={({ route, children }) => (
+          <StackedScreen>
+            <Guard routeName={route.name}>{children}</Guard>
+          </StackedScreen>
+        )}
       />
       <CheckInReadiness />
     </>
