@@ -92,10 +92,19 @@ export function createDelivery({ api, journal, watches, board, photos, user, new
     ];
   }
 
-  function refuse(sent: Entry, error: ApiError) {
+  /** A move is shown before it is sent, so its user may already have put the phone away. */
+  function isWorthOffering(move: Entry) {
+    const sender = user();
+    if (!sender || awaitsAnswer(move)) return false;
+    return replan([move], { confirmed: board.get(move.vehicle.id), sender, fix: {}, newId }).length > 0;
+  }
+
+  async function refuse(sent: Entry, error: ApiError) {
+    const lostRace = error.code === 'stale_version' || error.code === 'illegal_move';
+    const refreshed = lostRace && board.refresh();
+    if (!awaitsAnswer(sent)) await refreshed;
     const entry = stillQueued(sent);
     if (!entry) return;
-    if (error.code === 'stale_version' || error.code === 'illegal_move') void board.refresh();
 
     const refused = { ...entry, refusal: { code: error.code, errors: error.errors } };
     const chain = heldChain(
@@ -104,7 +113,7 @@ export function createDelivery({ api, journal, watches, board, photos, user, new
     );
     // A user who is still looking sees the steps undone, and carries on from the vehicle as it stands.
     const isWatched = chain.length > 0 && chain.every(({ key }) => watches.has(key));
-    const isUndone = isWatched && !chain.slice(1).some(isCash);
+    const isUndone = isWatched && !chain.slice(1).some(isCash) && !(lostRace && isWorthOffering(entry));
     void journal.advance(isUndone ? { put: [], remove: chain } : { put: setApart(refused), remove: [] });
     chain.forEach(({ key }) => watches.answer(key, isUndone ? error : 'pending'));
     if (!isUndone || !chain.some(awaitsAnswer)) onRefused(error);
@@ -122,7 +131,7 @@ export function createDelivery({ api, journal, watches, board, photos, user, new
       if (!isRefusal(error)) throw error;
       // The desk stopped waiting and let the car go, so this cash is sent again as taken offline.
       if (isAtDesk && !watches.has(key)) return;
-      refuse(entry, error);
+      await refuse(entry, error);
     }
   }
 
