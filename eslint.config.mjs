@@ -3,6 +3,7 @@ import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
 import typescript from 'typescript-eslint';
+import { noStrayText } from './dev/no-stray-text.mjs';
 
 const tooling = ['**/dev/**', '**/tests/**', '**/bench/**'];
 const api = ['@keystand/api', '**/apps/api/**'];
@@ -41,6 +42,15 @@ export default defineConfig(
     rules: {
       '@typescript-eslint/consistent-type-imports': ['error', { fixStyle: 'inline-type-imports' }],
       '@typescript-eslint/no-unused-vars': ['error', { argsIgnorePattern: '^_', ignoreRestSiblings: true }],
+    },
+  },
+  {
+    files: ['{apps,packages}/*/src/**/*.{ts,tsx}'],
+    languageOptions: { parserOptions: { projectService: true } },
+    plugins: { keystand: { rules: { 'no-stray-text': noStrayText } } },
+    rules: {
+      'keystand/no-stray-text': 'error',
+      '@typescript-eslint/no-floating-promises': 'error',
     },
   },
   mayNotImport(['packages/shared/**'], [...tooling, ...api, ...mobile, 'node:*']),

@@ -22,7 +22,7 @@ import type { DemoStand } from './organisation';
 /** How many commands take a stay to each stage. */
 export const stepsTo = { claimed: 1, in_route: 2, parked: 3, release_requested: 4, on_its_way: 5 };
 
-export interface Visit {
+interface Visit {
   service: PricedService;
   details: ResolvedDetails;
   claimedAt: string;

@@ -30,7 +30,7 @@ const styles = {
   digits: { year: 'numeric', month: '2-digit', day: '2-digit' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
-export type TimeStyle = keyof typeof styles;
+type TimeStyle = keyof typeof styles;
 
 /**
  * Phones know some zones only by an older name (Asia/Calcutta, Europe/Kiev), so each name of the zone is

@@ -29,7 +29,7 @@ export function EmptyState({ icon, title, hint, tone, action }: EmptyStateProps)
           </Text>
         )}
       </View>
-      {action && <View style={styles.action}>{action}</View>}
+      {!!action && <View style={styles.action}>{action}</View>}
     </View>
   );
 }

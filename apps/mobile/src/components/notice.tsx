@@ -37,7 +37,7 @@ export function Notice({ kind = 'info', title, message, icon, action }: NoticePr
         <Text variant="secondary" style={{ color: tint.text }}>
           {message}
         </Text>
-        {action && <View style={styles.action}>{action}</View>}
+        {!!action && <View style={styles.action}>{action}</View>}
       </View>
     </View>
   );

@@ -44,7 +44,7 @@ export function Screen({ header, scroll = true, width = 'form', footer, children
       ) : (
         <View style={[column, styles.fill, { paddingBottom: clearance }]}>{children}</View>
       )}
-      {footer && (
+      {!!footer && (
         <KeyboardStickyView offset={{ opened: bottom }} style={[styles.footer, { paddingBottom: bottom }]}>
           <View
             style={[styles.column, styles.form, styles.actions]}

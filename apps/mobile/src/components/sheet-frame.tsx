@@ -71,9 +71,9 @@ export function SheetFrame({ onClose, title, header, footer, children }: SheetFr
               </Text>
               <IconButton icon="close" label={t('common.close')} onPress={onClose} />
             </View>
-            {header && <View style={styles.header}>{header}</View>}
+            {!!header && <View style={styles.header}>{header}</View>}
             <SheetBody>{children}</SheetBody>
-            {footer && <View style={styles.footer}>{footer}</View>}
+            {!!footer && <View style={styles.footer}>{footer}</View>}
           </BottomSheetView>
         </BottomSheet>
       </View>

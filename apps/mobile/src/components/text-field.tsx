@@ -46,7 +46,7 @@ export function TextField({
           }}
           style={[field.input, display && styles.display, input.multiline && styles.multiline]}
         />
-        {trailing && <View style={styles.trailing}>{trailing}</View>}
+        {!!trailing && <View style={styles.trailing}>{trailing}</View>}
       </View>
     </Field>
   );

@@ -24,7 +24,7 @@ export function VehiclePhoto({ url, size = 'thumb', contentFit = 'cover', label,
       style={[styles.frame, contentFit === 'cover' && styles.well, style]}
     >
       {missing && <Icon name="car-outline" colour="muted" size={28} />}
-      {uri && (
+      {!!uri && (
         <Image
           source={{ uri }}
           accessibilityLabel=""

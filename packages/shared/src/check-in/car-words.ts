@@ -21,7 +21,7 @@ export const swatchOf = (colour: string) =>
   carColours.find((name) => name.toLowerCase() === colour.toLowerCase());
 
 /** A swatch's name in the reader's language; any other colour as it was typed. */
-export function colourName(colour: string, t: Translate) {
+function colourName(colour: string, t: Translate) {
   const swatch = swatchOf(colour);
   return swatch ? t(`claim.colours.${swatch}`) : colour;
 }

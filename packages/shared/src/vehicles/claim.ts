@@ -53,7 +53,7 @@ export function applyClaim(claim: Claim, tariff: Tariff, stamp: { byUserId: stri
     : claimed;
 }
 
-export interface ClaimFacts {
+interface ClaimFacts {
   authorId: string;
   now: string;
   siteActive: boolean;

@@ -69,7 +69,7 @@ export const vehicleSchema = z.object({
 });
 export type Vehicle = z.output<typeof vehicleSchema>;
 
-export const eventKinds = [
+const eventKinds = [
   'claim',
   'assign',
   'park',

@@ -29,7 +29,7 @@ function PaneFrame({ footer, children }: FrameProps) {
   return (
     <>
       <ScrollView contentContainerStyle={[styles.column, styles.body]}>{children}</ScrollView>
-      {footer && (
+      {!!footer && (
         <View style={styles.footer}>
           <View style={styles.column}>{footer}</View>
         </View>

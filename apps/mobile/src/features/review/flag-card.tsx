@@ -54,7 +54,7 @@ export const FlagCard = memo(function FlagCard({ item, onClose }: FlagCardProps)
             <Text variant="strong" style={styles.title}>
               {title}
             </Text>
-            {sum && <Text variant="heading">{sum}</Text>}
+            {!!sum && <Text variant="heading">{sum}</Text>}
           </View>
           <Text variant="caption" colour="muted">
             {item.siteName} · {dateTime(item.at)}
@@ -72,7 +72,7 @@ export const FlagCard = memo(function FlagCard({ item, onClose }: FlagCardProps)
           </Text>
         )}
       </View>
-      {closedAt && (
+      {!!closedAt && (
         <View style={styles.closing}>
           <Text variant="secondary">{item.closingNote}</Text>
           <Text variant="caption" colour="muted">
@@ -86,7 +86,7 @@ export const FlagCard = memo(function FlagCard({ item, onClose }: FlagCardProps)
           label={t(vehicle ? 'review.openVehicle' : 'review.openCashUp')}
           onPress={() => router.push(vehicle ? `/vehicle/${item.vehicleId}` : `/cash-up/${item.cashUpId}`)}
         />
-        {!closedAt && item.kind === 'unverified_employee' && vehicle?.employeeId && (
+        {!closedAt && item.kind === 'unverified_employee' && !!vehicle?.employeeId && (
           <Button
             {...action}
             label={t('review.checkEmployee')}

@@ -25,9 +25,9 @@ interface Progress {
 /** Each step is saved as it is taken, so what exists says where to go on from, on any phone. */
 async function loadProgress(): Promise<Progress> {
   const [sites, tariffs, users] = await Promise.all([
-    queryClient.fetchQuery(sitesQuery),
-    queryClient.fetchQuery(tariffsQuery),
-    queryClient.fetchQuery(usersQuery),
+    queryClient.query(sitesQuery),
+    queryClient.query(tariffsQuery),
+    queryClient.query(usersQuery),
   ]);
   const site = sites.find(({ services }) => services.length === 0) ?? sites[0];
   const isStaffed = users.some(({ role, siteIds }) => role !== 'manager' && siteIds.includes(site?.id ?? ''));
