@@ -1,8 +1,9 @@
 /** @jest-environment <rootDir>/tests/native/support/server-environment.js */
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { Paths } from 'expo-file-system';
 import { ExpoRoot } from 'expo-router';
 import { requireContext } from 'expo-router/internal/testing';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import { aimCameraAt } from './support/camera';
 import { createStand, expectText, makePhoto, openAppAs, press, type } from './support/app';
 
@@ -38,6 +39,35 @@ test('a photo taken while the system killed the app returns to its claim', async
   await waitFor(async () =>
     expect(await stand.board()).toMatchObject([{ plate: 'GJ 9', photoUrls: [expect.any(String)] }]),
   );
+});
+
+test('a kept photo leaves neither its original nor its resized copy in the cache', async () => {
+  aimCameraAt(await makePhoto());
+  await openAppAs(stand.supervisor);
+  await press('New claim');
+  await press('Take photo');
+  await screen.findByLabelText('Photo 1 of 1');
+
+  expect(
+    Paths.cache
+      .list()
+      .map(({ name }) => name)
+      .filter((name) => name.endsWith('.jpg')),
+  ).toEqual([]);
+});
+
+test('Android asks again for a permission that may only have lapsed, before it offers the settings', async () => {
+  const lapsed = { granted: false, status: 'denied', canAskAgain: true };
+  const request = jest.fn(async () => lapsed);
+  permissions.mockReturnValue([lapsed, request, async () => lapsed]);
+  await openAppAs(stand.supervisor);
+  await press('New claim');
+  await screen.findByLabelText('Take photo');
+  expect(screen.queryAllByLabelText('Open settings')).toHaveLength(Platform.OS === 'android' ? 0 : 1);
+
+  await press('Take photo');
+  await screen.findByLabelText('Open settings');
+  expect(request).toHaveBeenCalled();
 });
 
 test('a denied camera offers the phone’s settings and blocks the claim', async () => {

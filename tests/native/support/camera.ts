@@ -1,6 +1,8 @@
 import { File } from 'expo-file-system';
 
 const mockPhoto = { uri: 'file:///mock/cache/camera.jpg', width: 4000, height: 3000 };
+let mockJpeg;
+const mockSave = (uri) => new File(uri).write(mockJpeg);
 const mockGranted = { granted: true, status: 'granted' };
 const mockPermissions = [mockGranted, async () => mockGranted, async () => mockGranted];
 
@@ -11,7 +13,10 @@ jest.mock('expo-camera', () => ({
 
 jest.mock('expo-image-picker', () => ({
   ...jest.requireActual('expo-image-picker'),
-  launchCameraAsync: async () => ({ canceled: false, assets: [mockPhoto] }),
+  async launchCameraAsync() {
+    mockSave(mockPhoto.uri);
+    return { canceled: false, assets: [mockPhoto] };
+  },
 }));
 
 jest.mock('expo-image-manipulator', () => {
@@ -19,10 +24,14 @@ jest.mock('expo-image-manipulator', () => {
     resize() {},
     release() {},
     renderAsync: async () => image,
-    saveAsync: async () => mockPhoto,
+    async saveAsync() {
+      const uri = 'file:///mock/cache/resized.jpg';
+      mockSave(uri);
+      return { uri };
+    },
   };
   return { ImageManipulator: { manipulate: () => image }, SaveFormat: { JPEG: 'jpeg' } };
 });
 
 /** Sets what the system camera hands back next. */
-export const aimCameraAt = (jpeg) => new File(mockPhoto.uri).write(new Uint8Array(jpeg));
+export const aimCameraAt = (jpeg) => void (mockJpeg = new Uint8Array(jpeg));

@@ -21,11 +21,16 @@ interface NightLayerProps {
 export function NightLayer({ title, onClose, action, footer, children }: NightLayerProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { top, bottom } = useSafeAreaInsets();
+  const { top, bottom, left, right } = useSafeAreaInsets();
   return (
     <Layer label={title} onClose={onClose}>
       <StatusBar style="light" />
-      <View style={[styles.night, { paddingTop: top, paddingBottom: bottom }]}>
+      <View
+        style={[
+          styles.night,
+          { paddingTop: top, paddingBottom: bottom, paddingLeft: left, paddingRight: right },
+        ]}
+      >
         <View style={styles.bar}>
           <IconButton variant="overlay" icon="close" label={t('common.close')} onPress={onClose} />
           <Text
