@@ -26,6 +26,18 @@ test('a PDF is shared under the name asked for, not the printer’s random one',
   expect(await lastShared().text()).toBe('%PDF');
 });
 
+test('paper and PDFs are given margins, without which iOS prints to the edge', async () => {
+  const printed = new File(Paths.cache, '27be.pdf');
+  printed.write('%PDF');
+  printToFileAsync.mockResolvedValue({ uri: printed.uri });
+  await printHtml('<p>Paid</p>');
+  await shareHtmlAsPdf('<p>Paid</p>', 'Receipt 12');
+
+  const margins = { top: 36, right: 36, bottom: 36, left: 36 };
+  expect(printAsync).toHaveBeenLastCalledWith({ html: '<p>Paid</p>', margins });
+  expect(printToFileAsync).toHaveBeenLastCalledWith({ html: '<p>Paid</p>', margins });
+});
+
 test('closing the print dialog is no failure, but a failed job is', async () => {
   printAsync.mockRejectedValueOnce({ code: 'ERR_PRINT_INCOMPLETE' });
   await expect(printHtml('<p>Paid</p>')).resolves.toBeUndefined();

@@ -3,6 +3,9 @@ import { printAsync, printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { Platform, Share } from 'react-native';
 
+/** In points. iOS takes its margins from here, not from the page's `@page` rule, and has none by default. */
+const margins = { top: 36, right: 36, bottom: 36, left: 36 };
+
 /** Names come from sites and plates, which may hold characters that a path cannot. */
 function freshCacheFile(name: string) {
   const file = new File(Paths.cache, name.replace(/[^\p{L}\p{N}._-]+/gu, '-'));
@@ -12,7 +15,7 @@ function freshCacheFile(name: string) {
 
 export async function printHtml(html: string): Promise<void> {
   try {
-    await printAsync({ html });
+    await printAsync({ html, margins });
   } catch (error) {
     // iOS rejects when the user closes the print dialog, which is no failure.
     if ((error as { code?: string }).code !== 'ERR_PRINT_INCOMPLETE') throw error;
@@ -21,7 +24,7 @@ export async function printHtml(html: string): Promise<void> {
 
 /** `name` has no extension. */
 export async function shareHtmlAsPdf(html: string, name: string): Promise<void> {
-  const { uri } = await printToFileAsync({ html });
+  const { uri } = await printToFileAsync({ html, margins });
   const file = freshCacheFile(`${name}.pdf`);
   await new File(uri).move(file);
   await shareAsync(file.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
