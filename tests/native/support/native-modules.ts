@@ -1,4 +1,5 @@
 // jest-expo stands in for Expo's native side. These are the other libraries' own mocks, and the few that it leaves empty.
+import './hermes';
 import 'react-native-gesture-handler/jestSetup';
 import { configure } from '@testing-library/react-native';
 
