@@ -7,6 +7,7 @@ import {
   Refusal,
   type Reply,
   translator,
+  withoutBlanks,
 } from '@keystand/shared';
 import type { Response, Router } from 'express';
 import { bodyParserFor, readBody } from '../../apps/api/src/shared/http/body';
@@ -45,9 +46,10 @@ export function serveOn(router: Router, bearers: Map<string, Member>): Serve {
       }
       if (bodyParser) await readBody(bodyParser, req, res);
 
+      const sent = { params: req.params, query: withoutBlanks(req.query), body: req.body ?? {} };
       const parts = (['params', 'query', 'body'] as const).map((part) => {
         const schema = endpoint[part];
-        return [part, schema && parseInput(schema, req[part] ?? {}, translator(languageOf(req)))];
+        return [part, schema && parseInput(schema, sent[part], translator(languageOf(req)))];
       });
       const commandId = endpoint.idempotent && req.get(headerNames.commandId);
       const key = `${authorId} ${req.path} ${commandId}`;

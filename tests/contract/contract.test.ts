@@ -150,6 +150,13 @@ describe.each(Object.entries(servers))('the %s server', (_name, start) => {
     });
   });
 
+  test('reads a blank filter as no filter', async () => {
+    const history = (filters) => dataOf(desk.get('/vehicles/history', { siteId: site.id, ...filters }));
+    const blank = { from: '', to: '', token: '', plate: '', name: '', method: '', cursor: '' };
+    expect(await history(blank)).toEqual(await history({}));
+    expect(await refusalOf(desk.get('/vehicles/history', { siteId: '' }))).toBe('400 invalid');
+  });
+
   test('finds an employee by their badge and puts them on a claim', async () => {
     const employee = await dataOf(desk.get('/employees/by-qr', { payload: 'E1001' }));
     expect(await claim({ customerType: 'employee', employeeId: employee.id })).toMatchObject({

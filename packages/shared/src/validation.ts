@@ -38,6 +38,10 @@ export function parseInput<S extends z.ZodType>(schema: S, input: unknown, t: Tr
   throw new Refusal('invalid', errors);
 }
 
+/** A form sends an unused filter as `from=`, which means the same as leaving it out. */
+export const withoutBlanks = (query: object) =>
+  Object.fromEntries(Object.entries(query).filter(([, value]) => value !== ''));
+
 /** A refusal as the API sends it. Where one field is at fault, its message is the reply's too. */
 export function failureOf({ code, errors }: Refusal, t: Translate): Failure {
   const causes = code === 'invalid' ? Object.values(errors ?? {}) : [];

@@ -7,6 +7,7 @@ import {
   Refusal,
   type Reply,
   translator,
+  withoutBlanks,
 } from '@keystand/shared';
 import { type Request, type RequestHandler, type Response, Router } from 'express';
 import { authenticate, type Requester } from '../access';
@@ -55,7 +56,7 @@ export function route<E extends Endpoint>(endpoint: E, handler: Handler<NoInfer<
       if (upload && !req.file) throw new Refusal('invalid', { [upload.field]: t('invalid.required') });
       const request = {
         params: endpoint.params && parseInput(endpoint.params, req.params, t),
-        query: endpoint.query && parseInput(endpoint.query, req.query, t),
+        query: endpoint.query && parseInput(endpoint.query, withoutBlanks(req.query), t),
         body: endpoint.body && parseInput(endpoint.body, req.body ?? {}, t),
         file: req.file,
         user,
