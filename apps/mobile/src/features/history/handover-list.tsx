@@ -4,7 +4,7 @@ import { useInfiniteQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { Button } from '@/components/button';
 import { EmptyState } from '@/components/empty-state';
 import { ErrorState } from '@/components/error-state';
@@ -86,6 +86,7 @@ export const HandoverList = memo(function HandoverList({ filters, onClear }: Han
             onRefresh={history.refetch}
             maintainVisibleContentPosition={{ disabled: true }}
             keyboardShouldPersistTaps="handled"
+            keyboardDismissMode={Platform.select({ native: 'on-drag' })}
             ListFooterComponent={history.hasNextPage ? nextPage : null}
             contentContainerStyle={styles.list}
           />

@@ -1,6 +1,6 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import type { ComponentProps } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { Card } from '@/components/card';
 import { ListCell } from '@/components/list-cell';
 import { ListRow } from '@/components/list-row';
@@ -49,6 +49,7 @@ export function RowList<Item>({ toRow, ...list }: RowListProps<Item>) {
       }}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode={Platform.select({ native: 'on-drag' })}
       contentContainerStyle={styles.list}
     />
   );
