@@ -27,7 +27,7 @@ export const help = defineMessages({
       },
       cashUp: {
         title: 'End your shift',
-        text: 'Open Cash-up, enter the float and count your drawer. You then see what was expected and any difference, and can print the slip.',
+        text: 'Open Cash-up, under More on a phone, and tap Count drawer. Enter the float and the cash that you counted. You then see what was expected and any difference, and can print the slip.',
       },
       offline: {
         title: 'With no signal',
@@ -47,7 +47,7 @@ export const help = defineMessages({
       },
       takeJob: {
         title: 'Take a waiting job',
-        text: 'While you are available, cars that nobody has yet are listed under your own. Take one and it becomes yours.',
+        text: 'While you are available, tap Take job on a car under Waiting for a driver, and it becomes yours.',
       },
       setUp: {
         title: 'Set up a site',
@@ -59,7 +59,7 @@ export const help = defineMessages({
       },
       pin: {
         title: 'Approve skipped fees',
-        text: 'Set your PIN in Admin, and enter it on the supervisor’s phone to approve a skip. Keep it to yourself: every approval carries your name.',
+        text: 'In Admin, set My PIN, and enter it on the supervisor’s phone to approve a skip. Keep it to yourself: every approval carries your name.',
       },
       payee: {
         title: 'Take QR payments',
@@ -67,7 +67,7 @@ export const help = defineMessages({
       },
       review: {
         title: 'Review what stands out',
-        text: 'Skips, refunds due, drawer differences and other unusual things wait in Review. Open each one and close it with a note.',
+        text: 'Skips, refunds due, drawer differences and other unusual things wait in Review. Check each one, then tap Close item and leave a note.',
       },
       reports: {
         title: 'See where the money went',
@@ -81,47 +81,47 @@ export const help = defineMessages({
     topics: {
       claim: {
         title: 'Recibir un vehículo',
-        text: 'Abre una recepción nueva, haz una foto y escribe la matrícula. La siguiente ficha libre ya aparece escrita. Añade el nombre del visitante o escanea la credencial del empleado, y guarda.',
+        text: 'Toca Nueva recepción, haz una foto y escribe la matrícula. La siguiente ficha libre ya aparece escrita. Añade el nombre del visitante o toca Escanear QR para leer la credencial de un empleado, y luego Guardar.',
       },
       assign: {
         title: 'Mandarlo a estacionar',
-        text: 'Elige un conductor en la recepción, o abre el vehículo después y asígnalo. Solo aparecen los conductores de turno y disponibles; puedes cambiar ambas cosas en Equipo.',
+        text: 'Elige un conductor en la recepción, o abre el vehículo después y toca Asignar conductor. Solo aparecen los conductores de turno y disponibles; puedes cambiar ambas cosas en Equipo.',
       },
       release: {
         title: 'Pedir un vehículo',
-        text: 'Busca en Inicio por ficha, matrícula o nombre, abre el vehículo y solicita la salida. El cliente también puede pedirlo desde su tique. Inicio muestra En camino y luego En el mostrador.',
+        text: 'Busca en Inicio por ficha, matrícula o nombre, abre el vehículo y toca Solicitar salida. El cliente también puede pedirlo desde su tique. Inicio muestra En camino y luego En el mostrador.',
       },
       collect: {
         title: 'Cobrar y entregar',
-        text: 'Abre el cobro y elige Efectivo o QR: el importe se mantiene 15 minutos. Al pagar, el vehículo queda entregado y puedes imprimir o compartir el recibo.',
+        text: 'Toca Cobrar y elige Efectivo o QR: el importe se mantiene 15 minutos. Al pagar, el vehículo queda entregado y puedes imprimir o compartir el recibo.',
       },
       skip: {
         title: 'Omitir un cobro',
-        text: 'Elige omitir el pago, indica el motivo y pasa el teléfono a un gerente para que escriba su PIN. Necesita conexión y queda registrado quién lo autorizó.',
+        text: 'Toca Omitir cobro, indica el motivo y pasa el teléfono a un gerente para que escriba su PIN. Necesita conexión y queda registrado quién lo autorizó.',
       },
       cashUp: {
         title: 'Terminar el turno',
-        text: 'Abre Cierre de caja, escribe el fondo y cuenta el efectivo. Después verás lo esperado y la diferencia, y podrás imprimir el comprobante.',
+        text: 'Abre Cierre de caja, que en un teléfono está en Más, y toca Contar la caja. Escribe el fondo y el efectivo contado. Después verás lo esperado y la diferencia, y podrás imprimir el comprobante.',
       },
       offline: {
         title: 'Sin señal',
-        text: 'Sigue trabajando. Las recepciones, los movimientos y el efectivo se guardan en este teléfono y se envían al volver la señal; el aviso los cuenta. Si se rechaza alguno, toca el aviso para resolverlo.',
+        text: 'Sigue trabajando. Las recepciones, los movimientos y el efectivo se guardan en este teléfono y se envían al volver la señal; el aviso los cuenta. Si se rechaza alguno, espera en Requiere atención con una forma de resolverlo.',
       },
       duty: {
         title: 'Empezar el turno',
-        text: 'Activa De turno y Disponible para que el mostrador pueda asignarte vehículos. Desactiva Disponible en los descansos; los trabajos que ya tienes siguen siendo tuyos.',
+        text: 'Activa De turno y Disponible para que el mostrador pueda asignarte vehículos. Desactiva Disponible en los descansos; las tareas que ya tienes siguen siendo tuyas.',
       },
       park: {
         title: 'Estacionar un vehículo',
-        text: 'El trabajo nuevo aparece en tu lista y el teléfono vibra. Con el vehículo en su sitio, márcalo como estacionado, elige la zona y escribe la plaza.',
+        text: 'La tarea nueva aparece en Mis tareas y el teléfono vibra. Con el vehículo en su sitio, toca Marcar estacionado, elige la zona y escribe la plaza.',
       },
       fetch: {
         title: 'Traer un vehículo',
-        text: 'El trabajo muestra la zona, la plaza y el gancho de la llave. Toca su botón al salir y otra vez al llegar, para que el mostrador y el cliente sepan dónde está.',
+        text: 'La tarea muestra la zona, la plaza y el gancho de la llave. Toca Llevar al mostrador al salir y En el mostrador al llegar, para que el mostrador y el cliente sepan dónde está.',
       },
       takeJob: {
-        title: 'Tomar un trabajo libre',
-        text: 'Mientras estés disponible, los vehículos sin conductor aparecen debajo de los tuyos. Toma uno y pasa a ser tuyo.',
+        title: 'Tomar una tarea libre',
+        text: 'Mientras estés disponible, toca Tomar tarea en un vehículo de la lista Esperan conductor y pasa a ser tuyo.',
       },
       setUp: {
         title: 'Preparar una sede',
@@ -133,7 +133,7 @@ export const help = defineMessages({
       },
       pin: {
         title: 'Autorizar cobros omitidos',
-        text: 'Crea tu PIN en Administración y escríbelo en el teléfono del supervisor para autorizar. No lo compartas: cada autorización lleva tu nombre.',
+        text: 'En Administración, configura Mi PIN y escríbelo en el teléfono del supervisor para autorizar. No lo compartas: cada autorización lleva tu nombre.',
       },
       payee: {
         title: 'Cobrar por QR',
@@ -141,7 +141,7 @@ export const help = defineMessages({
       },
       review: {
         title: 'Revisar lo inusual',
-        text: 'Los cobros omitidos, los reembolsos pendientes, las diferencias de caja y otros casos esperan en Revisión. Abre cada uno y ciérralo con una nota.',
+        text: 'Los cobros omitidos, los reembolsos pendientes, las diferencias de caja y otros casos esperan en Revisión. Comprueba cada uno, toca Cerrar aviso y deja una nota.',
       },
       reports: {
         title: 'Ver adónde fue el dinero',

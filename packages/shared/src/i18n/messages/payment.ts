@@ -126,7 +126,7 @@ export const payment = defineMessages({
     title: 'Pago',
     token: 'Ficha {{token}}',
     toPay: 'A pagar',
-    method: 'Método de pago',
+    method: 'Forma de pago',
     anotherWay: 'Pagar de otra forma',
     syncing: 'Enviando antes los pasos anteriores de este vehículo',
     unfetched: 'Nadie lo está trayendo. Está en {{place}}',

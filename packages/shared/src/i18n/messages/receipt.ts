@@ -40,7 +40,7 @@ export const receipt = defineMessages({
     in: 'Entrada',
     out: 'Salida',
     tax: 'Impuesto ({{rate}} %)',
-    method: 'Método',
+    method: 'Forma de pago',
     paidEarlier: 'Pagado antes',
     paidBy: { cash: 'Pagado en efectivo', qr: 'Pagado por QR' },
     reference: 'Referencia',

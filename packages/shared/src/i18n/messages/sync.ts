@@ -123,7 +123,7 @@ export const sync = defineMessages({
       claim: 'Recepción',
       add_photos: 'Fotos',
       assign: 'Asignar conductor',
-      park: 'Estacionar',
+      park: 'Marcar estacionado',
       move: 'Mover',
       request_release: 'Solicitar salida',
       early_return: 'Salida anticipada',

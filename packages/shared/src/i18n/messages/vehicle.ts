@@ -160,7 +160,7 @@ export const vehicle = defineMessages({
       customerType: 'Tipo de cliente',
       visitorName: 'Nombre',
       visitorPhone: 'Teléfono',
-      employeeCode: 'Id de empleado',
+      employeeCode: 'Código de empleado',
       employeeName: 'Nombre',
       employeeCompany: 'Empresa',
     },

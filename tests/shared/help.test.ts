@@ -1,0 +1,27 @@
+import { languages, translator } from '@keystand/shared';
+
+/** The buttons and headings that each topic sends its reader to. */
+const named = {
+  claim: ['board.newClaim', 'claim.scan.open', 'common.save'],
+  assign: ['vehicle.action.assign', 'board.place.drivers'],
+  release: ['vehicle.action.request_release', 'terms.fetch.on_its_way', 'terms.fetch.at_desk'],
+  collect: ['vehicle.action.collect', 'terms.settlement.cash', 'terms.settlement.qr'],
+  skip: ['vehicle.action.skip'],
+  cashUp: ['board.more', 'board.place.cashUp', 'cashUp.countDrawer'],
+  offline: ['sync.attention.title'],
+  duty: ['drivers.onDuty', 'drivers.available'],
+  park: ['drivers.myJobs', 'vehicle.action.park'],
+  fetch: ['vehicle.action.start_fetch', 'vehicle.action.arrive'],
+  takeJob: ['drivers.unassigned', 'vehicle.action.take'],
+  setUp: ['board.place.admin'],
+  pin: ['board.place.admin', 'admin.pin.title'],
+  review: ['board.place.review', 'review.close'],
+  reports: ['board.place.reports', 'board.place.history'],
+};
+
+test.each(languages)('Help in %s names each control as the screen does', (language) => {
+  const t = translator(language);
+  for (const [topic, labels] of Object.entries(named)) {
+    for (const label of labels) expect(t(`help.topics.${topic}.text`)).toContain(t(label));
+  }
+});
