@@ -62,13 +62,27 @@ export function createSubmitter({ journal, watches, board, user, isOnline, now, 
     };
   }
 
+  /** A refused move that its author makes afresh has nothing left to offer, unless other steps built on it. */
+  function redoneBy(entry: Entry) {
+    if (awaitsAnswer(entry)) return [];
+    const entries = [...journal.entries(), entry];
+    return entries.filter(
+      (old) =>
+        old.refusal &&
+        old.author.id === entry.author.id &&
+        old.vehicle.id === entry.vehicle.id &&
+        old.step.action === entry.step.action &&
+        !entries.some(({ after }) => after === old.key),
+    );
+  }
+
   async function submit(drawUp: () => { entry: Entry; foreseen: Vehicle }): Promise<Submitted> {
     const { entry, foreseen, answer } = await inTurn(async () => {
       const drawn = drawUp();
       const { key, after } = drawn.entry;
       const isHeld = after !== null && heldSteps(journal.entries()).has(after);
       const answer = isOnline() && !isHeld ? watches.start(key) : undefined;
-      await journal.commit({ put: [drawn.entry], remove: [] }).catch((error: ApiError) => {
+      await journal.commit({ put: [drawn.entry], remove: redoneBy(drawn.entry) }).catch((error: ApiError) => {
         watches.answer(key, error);
         throw error;
       });
