@@ -25,7 +25,7 @@ export class Stays implements MigrationInterface {
         "employeeCode" text,
         "employeeName" text,
         "employeeCompany" text,
-        "photoUrls" text[] NOT NULL,
+        "photoUrls" jsonb NOT NULL,
         "ticketSecret" text COLLATE "C" NOT NULL UNIQUE,
         state text NOT NULL
           CHECK (state IN ('claimed', 'in_route', 'parked', 'release_requested', 'handed_over')),

@@ -63,7 +63,7 @@ export async function saveOutcome(
     before
       ? `${updateFromJson(VehicleEntity, changedColumns(vehicleRow(before), rows.vehicle), bind(rows.vehicle))}
          WHERE target.id = ${bind(before.id)} AND target.version = ${bind(before.version)}
-           AND cardinality(target."photoUrls") = ${bind(before.photoUrls.length)} RETURNING 1`
+           AND jsonb_array_length(target."photoUrls") = ${bind(before.photoUrls.length)} RETURNING 1`
       : `${insertFromJson(VehicleEntity, rows.vehicle, bind([rows.vehicle]))} RETURNING 1`,
   ];
   const saved = 'EXISTS (SELECT FROM write0)';

@@ -1,6 +1,6 @@
 import type { Payment, StateEvent, Vehicle } from '@keystand/shared';
 import { EntitySchema } from 'typeorm';
-import { amount, boolean, integer, json, listOf, moment, nullable, text, uuid } from '../../database/columns';
+import { amount, boolean, integer, json, moment, nullable, text, uuid } from '../../database/columns';
 
 export interface VehicleRow extends Vehicle {
   /** What History's plate and name filters match. */
@@ -43,7 +43,7 @@ export const VehicleEntity = new EntitySchema<VehicleRow>({
     employeeCode: nullable(text),
     employeeName: nullable(text),
     employeeCompany: nullable(text),
-    photoUrls: listOf(text),
+    photoUrls: json,
     ticketSecret: text,
     state: text,
     driverId: nullable(uuid),
