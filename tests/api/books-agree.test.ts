@@ -16,6 +16,7 @@ const evenings = [
   { timezone: 'America/Santiago', start: '2027-09-04T22:30-04:00' },
   { timezone: 'America/Santiago', start: '2027-04-03T22:30-03:00' },
   { timezone: 'Australia/Lord_Howe', start: '2027-04-03T22:30+11:00' },
+  { timezone: 'America/Havana', start: '2027-11-06T22:30-04:00' },
 ];
 
 /** Each way that a stay can be paid for. At a `yield`, time passes and other stays and cash-ups have their turn. */

@@ -2,7 +2,7 @@ import { allPages, booksOf } from '../support/books';
 import { expect, expectAccessible, test } from '../support/browser';
 import { fieldOf } from '../support/claim';
 import { dataOf } from '../support/client';
-import { button } from '../support/desk';
+import { button, saveBay } from '../support/desk';
 import { figure, noticeOf, openPayment, printedPage } from '../support/payment-screen';
 
 async function openCashUp(page) {
@@ -84,6 +84,30 @@ test('closing waits for the cash that is still on this phone', async ({ server, 
   await page.context().setOffline(false);
   await closeDrawer(page);
   await expect(page.getByRole('heading', { name: 'Balanced' })).toBeVisible();
+});
+
+test('a refused change holds the drawer open, and the count survives a look at it', async ({
+  stand,
+  phoneOf,
+}) => {
+  const vehicle = await stand.vehicleIn('in_route');
+  const page = await phoneOf(stand.supervisor);
+  await page.route('**/transition', (route) => route.abort());
+  await page.goto(`/app/vehicle/${vehicle.id}`);
+  await button(page, 'Mark parked').click();
+  await saveBay(page, 'A', '1');
+  await expect(button(page, 'Request release')).toBeVisible();
+  await dataOf(stand.move(vehicle, 'parked', { location: 'B', bay: '2' }, stand.driver));
+  await page.unroute('**/transition');
+
+  await page.goto('/app/cash-up');
+  await button(page, 'Count drawer').click();
+  await typeCount(page, '50', '62.10');
+  await button(page, 'See what is waiting').click();
+  await expect(page.getByRole('heading', { name: 'Needs attention' })).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(fieldOf(page, 'Cash counted')).toHaveValue('62.10');
+  await expect(button(page, 'Close drawer')).toBeDisabled();
 });
 
 test('a close whose reply was lost is tried again and closes once', async ({ stand, phoneOf }) => {

@@ -10,6 +10,9 @@ import { nameOrDeleted } from './staff-name';
 export const drawerVerdict = (differenceMinor: number) =>
   differenceMinor === 0 ? 'balanced' : differenceMinor > 0 ? 'over' : 'short';
 
+export const formatDifference = (differenceMinor: number, currency: string, locale: string) =>
+  `${differenceMinor > 0 ? '+' : ''}${formatMoney(differenceMinor, currency, locale)}`;
+
 /** A cash-up in words, for its screen and its slip alike. */
 export function cashUpRows(cashUp: CashUp, t: Translate, currency: string, locale: string) {
   const amount = (label: string, amountMinor: number): PaperRow => ({
@@ -31,7 +34,11 @@ export function cashUpRows(cashUp: CashUp, t: Translate, currency: string, local
       cashUp.lateCount > 0 && amount(t('cashUp.lateCash', { number: cashUp.lateCount }), cashUp.lateMinor),
       amount(t('cashUp.expected'), cashUp.expectedMinor),
       amount(t('cashUp.counted'), cashUp.countedMinor),
-      { ...amount(t('cashUp.difference'), cashUp.differenceMinor), strong: true },
+      {
+        label: t('cashUp.difference'),
+        value: formatDifference(cashUp.differenceMinor, currency, locale),
+        strong: true,
+      },
     ),
     elsewhere: [
       amount(t('cashUp.qrPayments', { number: cashUp.qrCount }), cashUp.qrMinor),

@@ -12,7 +12,7 @@ export interface ReportTable {
 }
 
 /** How figures are written: for people, or for a spreadsheet. */
-export interface ReportNotation {
+interface ReportNotation {
   money(amountMinor: number): string;
   count(count: number): string;
   day(day: string): string;

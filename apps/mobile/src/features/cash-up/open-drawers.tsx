@@ -5,7 +5,6 @@ import { Card } from '@/components/card';
 import { ListRow } from '@/components/list-row';
 import { QueryView } from '@/components/query-view';
 import { Section } from '@/components/section';
-import { Text } from '@/components/text';
 import { api, isUnreachable } from '@/lib/api';
 import { useStand } from '@/lib/session';
 import { useFormat } from '@/lib/use-format';
@@ -25,6 +24,9 @@ export function OpenDrawers({ onCount }: { onCount: (drawer: OpenDrawer) => void
   // The list below already says when the server is out of reach.
   if (drawers.data?.length === 0 || isUnreachable(drawers.error)) return null;
 
+  const describe = ({ since, cashMinor }: OpenDrawer) =>
+    (cashMinor === null ? '' : `${money(cashMinor)} · `) + t('cashUp.since', { moment: shortMoment(since) });
+
   return (
     <Section title={t('cashUp.openDrawers')}>
       <QueryView query={drawers}>
@@ -34,8 +36,7 @@ export function OpenDrawers({ onCount }: { onCount: (drawer: OpenDrawer) => void
               <ListRow
                 key={drawer.userId}
                 title={drawer.cashMinor === null ? t('cashUp.yourDrawer') : nameOrDeleted(drawer.userName, t)}
-                subtitle={t('cashUp.since', { moment: shortMoment(drawer.since) })}
-                trailing={drawer.cashMinor !== null && <Text variant="label">{money(drawer.cashMinor)}</Text>}
+                subtitle={describe(drawer)}
                 onPress={() => onCount(drawer)}
               />
             ))}

@@ -133,8 +133,7 @@ export function BarChart({ title, series, bars, format, formatAxis }: BarChartPr
             {bars.map(({ label, tick }, position) => {
               const left = (position + 0.5) * slot - tickWidth / 2;
               return (
-                position % tickEvery === 0 &&
-                left + tickWidth * 0.8 < width && (
+                position % tickEvery === 0 && (
                   <Text
                     key={label}
                     variant="caption"

@@ -3,6 +3,7 @@ import { FlashList } from '@shopify/flash-list';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/empty-state';
+import { ListCell } from '@/components/list-cell';
 import { QueryView } from '@/components/query-view';
 import { ShowMore } from '@/components/show-more';
 import { api, queryClient } from '@/lib/api';
@@ -34,6 +35,7 @@ export const FlagList = memo(function FlagList({ status, kind, onClose }: FlagLi
         ) : (
           <FlashList
             data={items}
+            CellRendererComponent={ListCell}
             keyExtractor={({ id }) => id}
             renderItem={({ item }) => <FlagCard item={item} onClose={onClose} />}
             onEndReached={() =>

@@ -1,4 +1,4 @@
-import { nameOrDeleted, type ReviewItem, type Translate } from '@keystand/shared';
+import { formatDifference, nameOrDeleted, type ReviewItem, type Translate } from '@keystand/shared';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/lib/use-format';
 
@@ -13,12 +13,13 @@ function evidenceOf({ kind, vehicle, providerRef }: ReviewItem, t: Translate) {
 /** A flag in plain words. Its `sum` is the money at stake: the amount, or how far it is from the right one. */
 export function useFlagWords(item: ReviewItem) {
   const { t } = useTranslation();
-  const { money } = useFormat();
+  const { money, currency, locale } = useFormat();
   const { kind, amountMinor, expectedMinor } = item;
-  const atStake = (amountMinor ?? 0) - (expectedMinor ?? 0);
+  const atStake = (amount: number) =>
+    expectedMinor === null ? money(amount) : formatDifference(amount - expectedMinor, currency, locale);
   return {
     title: t(`review.kind.${kind}`),
-    sum: amountMinor === null ? null : `${expectedMinor !== null && atStake > 0 ? '+' : ''}${money(atStake)}`,
+    sum: amountMinor === null ? null : atStake(amountMinor),
     what: t(`review.what.${kind}`, {
       name: nameOrDeleted(item.byName, t),
       approver: nameOrDeleted(item.approverName, t),
