@@ -40,7 +40,7 @@ Keystand is running.
                  ${demoLogins.manager} (PIN ${DEMO_PIN})
   Read the code  ${tools.url}
 
-  API            ${localUrl}${values.memory ? ' (in memory)' : ''}
+  API            ${localUrl}${values.memory ? ' (in memory: no Admin, Cash-up, Review, Reports or guest page)' : ''}
   Fault switch   ${localUrl}/dev/faults
   ${bank ? `Test bank      ${tools.url}/bank\n` : ''}`);
 }
