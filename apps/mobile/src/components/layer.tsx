@@ -39,6 +39,7 @@ export function LayerHost({ above, children }: { above: ReactNode; children: Rea
       {layers.map(([id, layer], index) => (
         <View
           key={id}
+          collapsable={false}
           role="dialog"
           aria-label={layer.label}
           aria-hidden={index < layers.length - 1}
