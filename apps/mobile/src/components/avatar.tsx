@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { makeStyles, useTheme, type Tone } from '@/theme';
 import { Text } from './text';
@@ -17,7 +18,7 @@ function initials(name: string) {
     .toUpperCase();
 }
 
-export function Avatar({ name, size = 44, presence }: AvatarProps) {
+export const Avatar = memo(function Avatar({ name, size = 44, presence }: AvatarProps) {
   const { tints } = useTheme();
   const styles = useStyles();
   return (
@@ -33,7 +34,7 @@ export function Avatar({ name, size = 44, presence }: AvatarProps) {
       {presence && <View style={[styles.dot, { backgroundColor: tints[presence].solid }]} />}
     </View>
   );
-}
+});
 
 const useStyles = makeStyles(({ colours, radius }) => ({
   circle: {

@@ -1,4 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
+import { memo } from 'react';
 import { useTheme, type Colour, type Tone } from '@/theme';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
@@ -12,7 +13,7 @@ interface IconProps {
 }
 
 /** Decoration: the words beside it, or its button's label, carry the meaning. */
-export function Icon({ name, size = 22, colour = 'text', tone }: IconProps) {
+export const Icon = memo(function Icon({ name, size = 22, colour = 'text', tone }: IconProps) {
   const { colours, tints } = useTheme();
   return <Ionicons aria-hidden name={name} size={size} color={tone ? tints[tone].text : colours[colour]} />;
-}
+});

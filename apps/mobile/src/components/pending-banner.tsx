@@ -1,5 +1,5 @@
 import { router, usePathname } from 'expo-router';
-import { useEffect, useState } from 'react';
+import { memo, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useIsOnline } from '@/lib/api';
@@ -46,7 +46,7 @@ function useBanner({ pending = 0, attention = 0, others = 0 }): { tone: Tone; ic
 }
 
 /** Says that the phone is offline or holds work that the server lacks, and leads to that work. */
-export function PendingBanner() {
+export const PendingBanner = memo(function PendingBanner() {
   const counts = useQueueCounts();
   const leadsOn = usePathname() !== '/attention' && counts.total > 0;
   const { tone, icon, text } = useBanner(leadsOn ? counts : {});
@@ -75,7 +75,7 @@ export function PendingBanner() {
       )}
     </View>
   );
-}
+});
 
 const useStyles = makeStyles(({ radius, size, space }) => ({
   banner: {

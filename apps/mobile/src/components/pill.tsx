@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { makeStyles, useTheme, type Tone } from '@/theme';
 import { Icon, type IconName } from './icon';
@@ -10,7 +11,7 @@ interface PillProps {
   style?: StyleProp<ViewStyle>;
 }
 
-export function Pill({ label, tone = 'neutral', icon, style }: PillProps) {
+export const Pill = memo(function Pill({ label, tone = 'neutral', icon, style }: PillProps) {
   const tint = useTheme().tints[tone];
   const styles = useStyles();
   return (
@@ -23,7 +24,7 @@ export function Pill({ label, tone = 'neutral', icon, style }: PillProps) {
       </View>
     </View>
   );
-}
+});
 
 const useStyles = makeStyles(({ radius, space }) => ({
   // Keeps the pill as wide as its word in a column and as tall as its word in a row.

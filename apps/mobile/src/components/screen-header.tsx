@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -18,7 +18,12 @@ export interface ScreenHeaderProps {
   siteChip?: boolean;
 }
 
-export function ScreenHeader({ title, action, onBack = goBack, siteChip = true }: ScreenHeaderProps) {
+export const ScreenHeader = memo(function ScreenHeader({
+  title,
+  action,
+  onBack = goBack,
+  siteChip = true,
+}: ScreenHeaderProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
@@ -43,7 +48,7 @@ export function ScreenHeader({ title, action, onBack = goBack, siteChip = true }
       </View>
     </View>
   );
-}
+});
 
 const useStyles = makeStyles(({ colours, space }) => ({
   header: { borderBottomWidth: 1, borderColor: colours.divider, backgroundColor: colours.card },

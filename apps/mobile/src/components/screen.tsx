@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { Platform, View, type LayoutChangeEvent } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles, useTheme } from '@/theme';
@@ -24,6 +24,10 @@ export function Screen({ header, scroll = true, width = 'form', footer, children
   const styles = useStyles();
   const { bottom, left, right } = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
+  // Only a phone's keyboard lifts the footer over the fields.
+  const measureFooter = Platform.select({
+    native: (event: LayoutChangeEvent) => setFooterHeight(event.nativeEvent.layout.height),
+  });
   const column = [styles.column, styles[width]];
   const clearance = footer ? 0 : bottom;
 
@@ -46,10 +50,7 @@ export function Screen({ header, scroll = true, width = 'form', footer, children
       )}
       {!!footer && (
         <KeyboardStickyView offset={{ opened: bottom }} style={[styles.footer, { paddingBottom: bottom }]}>
-          <View
-            style={[styles.column, styles.form, styles.actions]}
-            onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
-          >
+          <View style={[styles.column, styles.form, styles.actions]} onLayout={measureFooter}>
             {footer}
           </View>
         </KeyboardStickyView>

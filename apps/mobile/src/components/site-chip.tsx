@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useActiveService, useActiveSite } from '@/lib/session';
@@ -8,7 +9,7 @@ import { Text } from './text';
 import { Touchable } from './touchable';
 
 /** Names the active site and service, and opens the Site picker. */
-export function SiteChip() {
+export const SiteChip = memo(function SiteChip() {
   const { t } = useTranslation();
   const styles = useStyles();
   const site = useActiveSite();
@@ -29,7 +30,7 @@ export function SiteChip() {
       </View>
     </Touchable>
   );
-}
+});
 
 const useStyles = makeStyles(({ radius, size, space, tints }) => ({
   target: {

@@ -1,5 +1,6 @@
 import { searchKey, vehicleSearchText, type OpenState, type Vehicle } from '@keystand/shared';
 import { byUrgency } from '@/features/vehicle/waiting';
+import { oncePerVehicle } from '@/lib/board/once-per-vehicle';
 
 export type Stages = Record<OpenState, Vehicle[]>;
 
@@ -20,14 +21,7 @@ const mostUrgentFirst: OpenState[] = ['release_requested', 'claimed', 'in_route'
 export const mostUrgentStage = (stages: Stages) =>
   mostUrgentFirst.find((state) => stages[state].length > 0) ?? 'claimed';
 
-/** A vehicle is replaced, never changed, so its text is worked out once however often the board moves. */
-const searchTexts = new WeakMap<Vehicle, string>();
-
-function searchTextOf(vehicle: Vehicle) {
-  const text = searchTexts.get(vehicle) ?? vehicleSearchText(vehicle);
-  searchTexts.set(vehicle, text);
-  return text;
-}
+const searchTextOf = oncePerVehicle(vehicleSearchText);
 
 /** Prepares a board for searching. The token that was typed comes first, then tokens that begin with it. */
 export function createSearch(vehicles: Vehicle[]) {

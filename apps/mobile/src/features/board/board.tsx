@@ -5,7 +5,6 @@ import { View } from 'react-native';
 import { SearchField } from '@/components/search-field';
 import { Text } from '@/components/text';
 import { useStand } from '@/lib/session';
-import { useDebounced } from '@/lib/use-debounced';
 import { makeStyles } from '@/theme';
 import { createSearch, groupByStage, mostUrgentStage } from './arrange';
 import { CardList, type Listing } from './card-list';
@@ -13,8 +12,6 @@ import { StageTabs } from './stage-tabs';
 import { StillToArrive } from './still-to-arrive';
 import { useGuestCalls } from './use-guest-calls';
 import { useOwnClaims } from './use-own-claims';
-
-const FRAME_MS = 16;
 
 interface BoardProps {
   /** The whole site's. */
@@ -59,9 +56,6 @@ export function Board({ vehicles, selectedId, onOpen }: BoardProps) {
     const found = find(search);
     return found ? { vehicles: found, search } : { vehicles: stages[stage], stage };
   }, [find, search, stages, stage]);
-  // A tab or a letter shows at once, and the cards a frame later. FlashList changes its layouts as it
-  // renders, so the interruptible render of `useDeferredValue` would crash it.
-  const drawn = useDebounced(listing, FRAME_MS);
 
   return (
     <View style={styles.board}>
@@ -83,7 +77,7 @@ export function Board({ vehicles, selectedId, onOpen }: BoardProps) {
           {t('board.found', { count: listing.vehicles.length })}
         </Text>
       )}
-      <CardList listing={drawn} selectedId={selectedId} onOpen={open} />
+      <CardList listing={listing} selectedId={selectedId} onOpen={open} />
     </View>
   );
 }

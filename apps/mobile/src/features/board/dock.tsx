@@ -29,14 +29,18 @@ const ALWAYS_DOCKED = 2;
 const PLACE_WIDTH = 80;
 
 /** New claim under the thumb, beside the other places. Those that do not fit are behind "More". */
-export const Dock = memo(function Dock({ listWidth }: { listWidth: number }) {
+export function Dock({ listWidth }: { listWidth: number }) {
+  return <DockBar listWidth={listWidth} toReview={useReviewCount()} />;
+}
+
+/** Apart from the count, which renders again whenever Home is covered or uncovered. */
+const DockBar = memo(function DockBar({ listWidth, toReview }: { listWidth: number; toReview: number }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   const { medium, wide, width } = useWidth();
   const { textScale } = useTheme();
   const { role } = useUser();
-  const toReview = useReviewCount();
   const [showMore, setShowMore] = useState(false);
 
   const offered = places.filter(({ managers }) => !managers || role === 'manager');

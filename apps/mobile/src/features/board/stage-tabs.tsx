@@ -1,5 +1,5 @@
 import { openStates, type OpenState } from '@keystand/shared';
-import { useRef } from 'react';
+import { memo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { Icon } from '@/components/icon';
@@ -17,7 +17,7 @@ interface StageTabsProps {
   onChange: (stage: OpenState) => void;
 }
 
-export function StageTabs({ stages, value, onChange }: StageTabsProps) {
+export const StageTabs = memo(function StageTabs({ stages, value, onChange }: StageTabsProps) {
   const { t } = useTranslation();
   const { tints } = useTheme();
   const styles = useStyles();
@@ -78,7 +78,7 @@ export function StageTabs({ stages, value, onChange }: StageTabsProps) {
       </View>
     </ScrollView>
   );
-}
+});
 
 const useStyles = makeStyles(({ colours, radius, space }) => ({
   scroller: { flexGrow: 0, flexShrink: 0 },

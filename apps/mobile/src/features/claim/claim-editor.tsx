@@ -1,5 +1,5 @@
 import { nextFreeToken, type Vehicle } from '@keystand/shared';
-import { type ReactNode, useState } from 'react';
+import { memo, type ReactNode, useState } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -11,7 +11,7 @@ import { Screen } from '@/components/screen';
 import { useCameraAccess } from '@/features/evidence/camera-access';
 import { CameraDenied } from '@/features/evidence/camera-denied';
 import { useTakePhoto } from '@/features/evidence/use-take-photo';
-import { useBoard } from '@/lib/board';
+import { currentBoard, useIsOnBoard } from '@/lib/board';
 import { useZodForm } from '@/lib/form';
 import { dropPhoto } from '@/lib/photos';
 import { useStand } from '@/lib/session';
@@ -32,13 +32,24 @@ interface ClaimEditorProps {
   children: ReactNode;
 }
 
-export function ClaimEditor({ draft, onSaved, onDiscarded, children }: ClaimEditorProps) {
+export function ClaimEditor(props: ClaimEditorProps) {
+  const { service } = useStand();
+  const [opening] = useState(() =>
+    openingValues(nextFreeToken(currentBoard()), service.customerTypes, props.draft),
+  );
+  return <ClaimPage form={useZodForm(claimSchema, opening)} {...props} />;
+}
+
+/** Apart from the form's owner, which renders again as the form mounts and at each check of its fields. */
+const ClaimPage = memo(function ClaimPage({
+  form,
+  draft,
+  onSaved,
+  onDiscarded,
+  children,
+}: ClaimEditorProps & { form: ClaimForm }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { service } = useStand();
-  const { vehicles } = useBoard();
-  const [opening] = useState(() => openingValues(nextFreeToken(vehicles), service.customerTypes, draft));
-  const form = useZodForm(claimSchema, opening);
   const draftKey = useDraftKey();
   const access = useCameraAccess();
   const camera = useTakePhoto(access, { draftKey }, (photo) =>
@@ -49,8 +60,8 @@ export function ClaimEditor({ draft, onSaved, onDiscarded, children }: ClaimEdit
     name: 'photos',
     compute: (photos) => photos.length > 0,
   });
-  const { others, saving, isQueued, save } = useSaveClaim(form, onSaved);
-  const isDraftLost = useKeptDraft(form, draftKey, isQueued);
+  const { saving, savingId, save } = useSaveClaim(form, onSaved);
+  const isDraftLost = useKeptDraft(form, draftKey, useIsOnBoard(savingId));
   // Saving while a photo is being encoded would leave that photo out.
   const isBlocked = !!saving || camera.busy || (access.denied && !hasPhoto);
 
@@ -114,13 +125,13 @@ export function ClaimEditor({ draft, onSaved, onDiscarded, children }: ClaimEdit
         {children}
         {draft && <Notice icon="time-outline" message={t('claim.restored')} />}
         <CameraDenied access={access} />
-        <TokenAndPlate form={form} board={others} autoFocus={!draft} />
+        <TokenAndPlate form={form} savingId={savingId} autoFocus={!draft} />
         <Capture form={form} camera={camera} access={access} onManualEntry={enterEmployee} />
         <DetailFields form={form} />
       </View>
     </Screen>
   );
-}
+});
 
 /** What stands in the way of saving and has no field that could scroll into view. */
 function Hindrance({ form, isDraftLost }: { form: ClaimForm; isDraftLost: boolean }) {

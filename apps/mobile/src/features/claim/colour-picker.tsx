@@ -1,5 +1,5 @@
 import { carColours, swatchOf } from '@keystand/shared';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Field } from '@/components/field';
@@ -18,7 +18,12 @@ interface ColourPickerProps {
   error?: string;
 }
 
-export function ColourPicker({ value, onChange, onPicked, error }: ColourPickerProps) {
+export const ColourPicker = memo(function ColourPicker({
+  value,
+  onChange,
+  onPicked,
+  error,
+}: ColourPickerProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const [typing, setTyping] = useState(false);
@@ -58,7 +63,7 @@ export function ColourPicker({ value, onChange, onPicked, error }: ColourPickerP
       )}
     </Field>
   );
-}
+});
 
 interface SwatchProps {
   name: string;

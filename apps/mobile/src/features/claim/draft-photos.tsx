@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconButton } from '@/components/icon-button';
@@ -14,7 +14,7 @@ interface DraftPhotosProps {
   onChange: (photos: LocalPhoto[]) => void;
 }
 
-export function DraftPhotos({ photos, onChange }: DraftPhotosProps) {
+export const DraftPhotos = memo(function DraftPhotos({ photos, onChange }: DraftPhotosProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const [viewed, setViewed] = useState<number | null>(null);
@@ -49,7 +49,7 @@ export function DraftPhotos({ photos, onChange }: DraftPhotosProps) {
       <PhotoViewer photos={photos.map(({ id }) => ({ url: id }))} index={viewed} onChange={setViewed} />
     </>
   );
-}
+});
 
 const useStyles = makeStyles(({ radius, space }) => ({
   photo: { aspectRatio: 16 / 10, borderRadius: radius.control },

@@ -1,5 +1,5 @@
 import { makeCompleter } from '@keystand/shared';
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { Controller, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -14,10 +14,10 @@ export function MakeAndColour({ form }: { form: ClaimForm }) {
   const { t } = useTranslation();
   const [isTyping, setTyping] = useState(false);
 
-  function moveToCustomer() {
+  const moveToCustomer = useCallback(() => {
     const name = form.getValues('customerType') === 'visitor' ? 'visitorName' : 'employee.employeeCode';
     if (!form.getValues(name)) form.setFocus(name);
-  }
+  }, [form]);
 
   return (
     <>

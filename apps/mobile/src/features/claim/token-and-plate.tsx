@@ -1,10 +1,12 @@
 import { carsMatching, type KnownCar, nextFreeToken, searchKey, token, type Vehicle } from '@keystand/shared';
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { memo, useEffect, useMemo, useRef, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 import { FormField } from '@/components/form-field';
 import { Notice } from '@/components/notice';
+import { useBoard } from '@/lib/board';
+import { oncePerVehicle } from '@/lib/board/once-per-vehicle';
 import { useStand } from '@/lib/session';
 import { makeStyles } from '@/theme';
 import { type ClaimForm, fillCar, fillCustomer, isBegun } from './claim-values';
@@ -19,10 +21,19 @@ interface Props {
 export const isTokenInUse = (board: Vehicle[], tidyToken: string | undefined) =>
   board.some((vehicle) => vehicle.token === tidyToken && vehicle.state !== 'handed_over');
 
-export function TokenAndPlate({ form, board, autoFocus }: Props & { autoFocus: boolean }) {
+interface TokenAndPlateProps {
+  form: ClaimForm;
+  savingId: string | undefined;
+  autoFocus: boolean;
+}
+
+export const TokenAndPlate = memo(function TokenAndPlate({ form, savingId, autoFocus }: TokenAndPlateProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const [typed, setTyped] = useState('');
+  const { vehicles } = useBoard();
+  // The board shows a claim as soon as it is queued, and the form must not find its own token taken.
+  const board = useMemo(() => vehicles.filter(({ id }) => id !== savingId), [vehicles, savingId]);
   return (
     <>
       <View style={styles.row}>
@@ -46,7 +57,7 @@ export function TokenAndPlate({ form, board, autoFocus }: Props & { autoFocus: b
       <PlateSuggestions form={form} typed={typed} onPicked={() => setTyped('')} />
     </>
   );
-}
+});
 
 function TokenField({ form, board }: Props) {
   const { t } = useTranslation();
@@ -79,17 +90,13 @@ function TokenField({ form, board }: Props) {
   );
 }
 
+const plateKeyOf = oncePerVehicle(({ plate }) => searchKey(plate));
+
 function PlateWarning({ form, board }: Props) {
   const { t } = useTranslation();
   const plate = useWatch({ control: form.control, name: 'plate' });
-  const tokenByPlate = useMemo(
-    () =>
-      new Map(
-        board.filter(({ state }) => state !== 'handed_over').map((car) => [searchKey(car.plate), car.token]),
-      ),
-    [board],
-  );
-  const held = tokenByPlate.get(searchKey(plate));
+  const key = searchKey(plate);
+  const held = key && board.findLast((car) => car.state !== 'handed_over' && plateKeyOf(car) === key)?.token;
   return <Notice kind="warning" message={held && t('claim.plateOnSite', { token: held })} />;
 }
 

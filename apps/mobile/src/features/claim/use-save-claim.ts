@@ -1,11 +1,11 @@
 import type { Vehicle } from '@keystand/shared';
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
-import { useMemo, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { toast } from '@/components/toast';
 import { errorText, hasCode, newId } from '@/lib/api';
-import { useBoard } from '@/lib/board';
+import { currentBoard } from '@/lib/board';
 import { showRefusal } from '@/lib/form';
 import { haptics } from '@/lib/haptics';
 import { submitClaim } from '@/lib/queue';
@@ -20,12 +20,9 @@ export type AfterSave = 'home' | 'next';
 export function useSaveClaim(form: ClaimForm, onSaved: (vehicle: Vehicle, then: AfterSave) => void) {
   const { t } = useTranslation();
   const { site, service } = useStand();
-  const { vehicles } = useBoard();
   const navigation = useNavigation();
   const draftKey = useDraftKey();
   const [saving, setSaving] = useState<{ id: string; then: AfterSave }>();
-  // The board shows a claim as soon as it is queued, and the form must not find its own token taken.
-  const others = useMemo(() => vehicles.filter(({ id }) => id !== saving?.id), [vehicles, saving]);
 
   // A refusal goes back to the form, so the screen stays until the server has answered.
   const isWaiting = useRef(false);
@@ -36,7 +33,7 @@ export function useSaveClaim(form: ClaimForm, onSaved: (vehicle: Vehicle, then: 
 
   async function submit({ photos, ...claim }: CompleteClaim, then: AfterSave) {
     if (isWaiting.current) return;
-    if (isTokenInUse(others, claim.token)) return refuseToken();
+    if (isTokenInUse(currentBoard(), claim.token)) return refuseToken();
     const id = newId();
     const typed = form.getValues();
     isWaiting.current = true;
@@ -65,9 +62,8 @@ export function useSaveClaim(form: ClaimForm, onSaved: (vehicle: Vehicle, then: 
   }
 
   return {
-    others,
     saving: saving?.then,
-    isQueued: others.length < vehicles.length,
+    savingId: saving?.id,
     save: (then: AfterSave) => form.handleSubmit((claim) => submit(claim, then), haptics.alert)(),
   };
 }

@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Avatar } from '@/components/avatar';
+import { useIsFirstDraw } from '@/components/below-fold';
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
 import { ListRow } from '@/components/list-row';
@@ -15,14 +16,21 @@ import { makeStyles } from '@/theme';
 import { dutyStatus, dutyTones, taskOf } from './duty';
 import { DutyToggles } from './duty-toggles';
 
+/** The name and the switches. */
+export const DRIVER_ROWS = 2;
+
 interface DriverCardProps {
   driver: Driver;
   jobs: Vehicle[];
+  /** How many of the card's rows can be seen as the screen opens. The rest are drawn just after. */
+  rowsInView: number;
   onReassign: (job: Vehicle) => unknown;
 }
 
-export function DriverCard({ driver, jobs, onReassign }: DriverCardProps) {
+export function DriverCard({ driver, jobs, rowsInView, onReassign }: DriverCardProps) {
   const { t } = useTranslation();
+  const rows = useIsFirstDraw() ? rowsInView : Infinity;
+  if (rows <= 0) return null;
   const status = dutyStatus(driver);
   return (
     <Card divided role="group" aria-label={driver.name}>
@@ -32,7 +40,7 @@ export function DriverCard({ driver, jobs, onReassign }: DriverCardProps) {
         subtitle={joined([t(`drivers.status.${status}`), t('drivers.jobs', { count: jobs.length })])}
       />
       <DutyToggles driver={driver} openJobs={jobs.length} />
-      {jobs.map((job) => (
+      {jobs.slice(0, Math.max(0, rows - DRIVER_ROWS)).map((job) => (
         <JobRow key={job.id} job={job} onReassign={() => onReassign(job)} />
       ))}
     </Card>

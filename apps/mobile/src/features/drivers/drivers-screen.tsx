@@ -2,6 +2,7 @@ import { isAssignable, type Driver, type Vehicle } from '@keystand/shared';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { Button } from '@/components/button';
 import { EmptyState } from '@/components/empty-state';
 import { ErrorState } from '@/components/error-state';
@@ -9,11 +10,14 @@ import { Loading } from '@/components/loading';
 import { Screen } from '@/components/screen';
 import { Text } from '@/components/text';
 import { LoadedBoard } from '@/features/board/loaded-board';
+import { byName } from '@/features/vehicle/use-assignable-drivers';
 import { useSteps } from '@/features/vehicle/use-steps';
 import { useDrivers } from '@/lib/board';
 import { useUser } from '@/lib/session';
-import { DriverCard } from './driver-card';
+import { DRIVER_ROWS, DriverCard } from './driver-card';
 import { jobsOf } from './duty';
+
+const ROW_HEIGHT = 60;
 
 export function DriversScreen() {
   const { t } = useTranslation();
@@ -33,6 +37,7 @@ function Team({ drivers, vehicles }: { drivers: Driver[]; vehicles: Vehicle[] })
   const { t } = useTranslation();
   const { role } = useUser();
   const { start, sheet } = useSteps();
+  const rowsInView = Math.ceil(useWindowDimensions().height / ROW_HEIGHT);
   const onDuty = drivers.filter((driver) => driver.onDuty);
   // Those on duty when the screen opened stay on top, so that no card moves from under a thumb.
   const [onTop] = useState(() => new Set(onDuty.map(({ id }) => id)));
@@ -48,21 +53,27 @@ function Team({ drivers, vehicles }: { drivers: Driver[]; vehicles: Vehicle[] })
       />
     );
   }
+
+  const team = [...drivers]
+    .sort((a, b) => Number(onTop.has(b.id)) - Number(onTop.has(a.id)) || byName(a, b))
+    .map((driver) => ({ driver, jobs: jobsOf(driver.id, vehicles) }));
+  const rowsAbove = (index: number) =>
+    team.slice(0, index).reduce((rows, { jobs }) => rows + DRIVER_ROWS + jobs.length, 0);
+
   return (
     <>
       <Text role="status" variant="label" colour="muted">
         {t('drivers.summary', { onDuty: onDuty.length, available: drivers.filter(isAssignable).length })}
       </Text>
-      {[...drivers]
-        .sort((a, b) => Number(onTop.has(b.id)) - Number(onTop.has(a.id)) || a.name.localeCompare(b.name))
-        .map((driver) => (
-          <DriverCard
-            key={driver.id}
-            driver={driver}
-            jobs={jobsOf(driver.id, vehicles)}
-            onReassign={(job) => start('reassign', job)}
-          />
-        ))}
+      {team.map(({ driver, jobs }, index) => (
+        <DriverCard
+          key={driver.id}
+          driver={driver}
+          jobs={jobs}
+          rowsInView={rowsInView - rowsAbove(index)}
+          onReassign={(job) => start('reassign', job)}
+        />
+      ))}
       {sheet}
     </>
   );

@@ -1,4 +1,5 @@
 import { addMs, billAt, FREEZE_MS, isFrozen, latest, pricingMoment, type Vehicle } from '@keystand/shared';
+import { useMemo } from 'react';
 import { useNow } from '@/lib/api';
 
 const LIVE_FEE_MS = 30_000;
@@ -9,7 +10,8 @@ export function useBill(vehicle: Vehicle, startedAt?: string) {
   const now = latest(lastTick, startedAt ?? lastTick);
   const pricedAt = pricingMoment(vehicle, startedAt, now);
   const frozenUntil = startedAt && isFrozen(vehicle, startedAt, now) ? addMs(startedAt, FREEZE_MS) : null;
-  return { bill: billAt(vehicle, pricedAt), pricedAt, frozenUntil };
+  const bill = useMemo(() => billAt(vehicle, pricedAt), [vehicle, pricedAt]);
+  return { bill, pricedAt, frozenUntil };
 }
 
 export type Pricing = ReturnType<typeof useBill>;

@@ -7,11 +7,16 @@ import type { ReactNode } from 'react';
  */
 export const stackedPresentation: NativeStackNavigationOptions['presentation'] = 'transparentModal';
 
-/** Takes a covered screen out of sight and of the keyboard's reach, and leaves it its size. */
+/**
+ * Takes a covered screen out of sight and of the keyboard's reach, and leaves it its size. Unlike `visibility`,
+ * `content-visibility` is not inherited, so the browser does not restyle the whole screen at each move.
+ */
 export function StackedScreen({ children }: { children: ReactNode }) {
-  const visibility = useIsFocused() ? 'visible' : 'hidden';
+  const contentVisibility = useIsFocused() ? 'visible' : 'hidden';
   return (
-    <div style={{ position: 'absolute', inset: 0, display: 'flex', flexDirection: 'column', visibility }}>
+    <div
+      style={{ position: 'absolute', inset: 0, display: 'flex', flexDirection: 'column', contentVisibility }}
+    >
       {children}
     </div>
   );

@@ -1,5 +1,5 @@
 import { formatMinutes, type Bill, type TariffTerms } from '@keystand/shared';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '@/components/card';
@@ -15,7 +15,7 @@ interface FeeBreakdownProps {
   children?: ReactNode;
 }
 
-export function FeeBreakdown({ bill, tariff, children }: FeeBreakdownProps) {
+export const FeeBreakdown = memo(function FeeBreakdown({ bill, tariff, children }: FeeBreakdownProps) {
   const { t } = useTranslation();
   const { money, locale } = useFormat();
   const styles = useStyles();
@@ -41,6 +41,6 @@ export function FeeBreakdown({ bill, tariff, children }: FeeBreakdownProps) {
       {children}
     </Card>
   );
-}
+});
 
 const useStyles = makeStyles(({ colours }) => ({ rule: { height: 1, backgroundColor: colours.divider } }));

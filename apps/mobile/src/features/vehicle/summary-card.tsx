@@ -1,4 +1,4 @@
-import { vehicleStates, type Bill, type VehicleDetail } from '@keystand/shared';
+import { vehicleStates, type Bill, type Vehicle } from '@keystand/shared';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '@/components/card';
@@ -13,19 +13,19 @@ import { Identity } from './identity';
 import { useMarks } from './use-marks';
 
 interface SummaryCardProps {
-  vehicle: VehicleDetail;
+  vehicle: Vehicle;
+  driver: string | undefined;
   bill: Bill;
   now: string;
 }
 
 /** Which car it is, how far along, where, with whom, and what it owes. */
-export function SummaryCard({ vehicle, bill, now }: SummaryCardProps) {
+export function SummaryCard({ vehicle, driver, bill, now }: SummaryCardProps) {
   const { t } = useTranslation();
   const { money } = useFormat();
   const styles = useStyles();
   const reached = { backgroundColor: useTheme().tints[stageTones[vehicle.state]].solid };
   const marks = useMarks(vehicle, now);
-  const driver = vehicle.people[vehicle.driverId ?? ''];
   const stage = vehicleStates.indexOf(vehicle.state);
   return (
     <Card role="region" aria-label={t('vehicle.token', { token: vehicle.token })}>

@@ -1,6 +1,9 @@
-import { isActiveJob, isAssignable } from '@keystand/shared';
+import { isActiveJob, isAssignable, type Driver } from '@keystand/shared';
 import { useMemo } from 'react';
 import { useBoard, useDrivers } from '@/lib/board';
+
+const collator = new Intl.Collator();
+export const byName = (a: Driver, b: Driver) => collator.compare(a.name, b.name);
 
 /** The drivers who are on duty and available, each with their count of active jobs, least busy first. */
 export function useAssignableDrivers() {
@@ -11,6 +14,6 @@ export function useAssignableDrivers() {
     return drivers
       .filter(isAssignable)
       .map((driver) => ({ ...driver, jobs: active.filter((job) => job.driverId === driver.id).length }))
-      .sort((a, b) => a.jobs - b.jobs || a.name.localeCompare(b.name));
+      .sort((a, b) => a.jobs - b.jobs || byName(a, b));
   }, [drivers, vehicles]);
 }

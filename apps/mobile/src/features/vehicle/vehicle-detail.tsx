@@ -1,6 +1,6 @@
-import { isAssignable } from '@keystand/shared';
+import { isAssignable, type Vehicle } from '@keystand/shared';
 import { router } from 'expo-router';
-import { memo, useDeferredValue, type ComponentType, type ReactNode } from 'react';
+import { createContext, memo, use, useDeferredValue, type ComponentType, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/button';
@@ -12,7 +12,7 @@ import { useOwnDuty } from '@/features/drivers/use-own-duty';
 import { EvidenceSection } from '@/features/evidence/evidence-section';
 import { useBill } from '@/features/payment/use-bill';
 import { hasCode } from '@/lib/api';
-import { useVehicleDetail } from '@/lib/board';
+import { useVehicle, useVehicleDetail } from '@/lib/board';
 import { useActiveSite, useUser } from '@/lib/session';
 import { makeStyles } from '@/theme';
 import { DetailsSection } from './details-section';
@@ -31,10 +31,24 @@ export interface FrameProps {
 /** What holds the detail: a screen of its own, or the pane beside Home's list. */
 type Frame = ComponentType<FrameProps>;
 
+/** The timeline changes several times as one step is sent, so it reaches the record past the rest of the screen. */
+const StayContext = createContext<TimelineProps | null>(null);
+
 export function VehicleDetail({ id, Frame }: { id: string; Frame: Frame }) {
   const { t } = useTranslation();
   const { vehicle, ...load } = useVehicleDetail(id);
-  if (vehicle) return <LoadedDetail stay={{ vehicle, ...load }} Frame={Frame} />;
+  const onBoard = useVehicle(id);
+  if (vehicle) {
+    return (
+      <StayContext value={{ vehicle, ...load }}>
+        <LoadedDetail
+          vehicle={onBoard ?? vehicle}
+          driver={vehicle.people[vehicle.driverId ?? '']}
+          Frame={Frame}
+        />
+      </StayContext>
+    );
+  }
   return (
     <Frame>
       {hasCode(load.error, 'not_found', 'forbidden', 'invalid') ? (
@@ -63,16 +77,25 @@ const StayRecord = memo(function StayRecord(stay: TimelineProps) {
   );
 });
 
-function LoadedDetail({ stay, Frame }: { stay: TimelineProps; Frame: Frame }) {
-  const { vehicle } = stay;
+/** On a phone the record is below the fold, so the summary and the buttons do not wait for it. */
+function DeferredRecord() {
+  const stay = useDeferredValue(use(StayContext), null);
+  return stay && <StayRecord {...stay} />;
+}
+
+interface LoadedDetailProps {
+  vehicle: Vehicle;
+  driver: string | undefined;
+  Frame: Frame;
+}
+
+const LoadedDetail = memo(function LoadedDetail({ vehicle, driver, Frame }: LoadedDetailProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const user = useUser();
   const duty = useOwnDuty();
   const { start, sheet } = useSteps();
   const { bill, pricedAt } = useBill(vehicle);
-  // On a phone the record is below the fold, so the summary and the buttons do not wait for it.
-  const record = useDeferredValue<TimelineProps | null>(stay, null);
   // The drivers and zones at hand are the active site's, so another site's open vehicle is only shown.
   const elsewhere = useActiveSite()?.id !== vehicle.siteId && vehicle.state !== 'handed_over';
   const [main, ...others] = elsewhere ? [] : stepsFor(user, vehicle, bill.owedMinor > 0);
@@ -89,7 +112,7 @@ function LoadedDetail({ stay, Frame }: { stay: TimelineProps; Frame: Frame }) {
       <Frame footer={footer}>
         <View style={styles.columns}>
           <View style={styles.column}>
-            <SummaryCard vehicle={vehicle} bill={bill} now={pricedAt} />
+            <SummaryCard vehicle={vehicle} driver={driver} bill={bill} now={pricedAt} />
             {elsewhere && <Notice message={t('vehicle.elsewhere')} />}
             {others.length > 0 && (
               <View style={styles.steps}>
@@ -107,13 +130,15 @@ function LoadedDetail({ stay, Frame }: { stay: TimelineProps; Frame: Frame }) {
             )}
             <FeeSection vehicle={vehicle} bill={bill} />
           </View>
-          <View style={styles.column}>{record && <StayRecord {...record} />}</View>
+          <View style={styles.column}>
+            <DeferredRecord />
+          </View>
         </View>
       </Frame>
       {sheet}
     </>
   );
-}
+});
 
 const useStyles = makeStyles(({ space, textScale }) => ({
   columns: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },

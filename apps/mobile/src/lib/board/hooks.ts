@@ -13,6 +13,12 @@ export function useBoard() {
   return { vehicles, status, error, retry: engine.board.refresh };
 }
 
+/** The board at this moment, for a screen that need not be drawn again whenever it moves. */
+export const currentBoard = () => engine.view.store.getState().board;
+
+export const useIsOnBoard = (id: string | undefined) =>
+  useStore(engine.view.store, ({ board }) => board.some((vehicle) => vehicle.id === id));
+
 export const useVehicle = (id: string) => useStore(engine.view.store, ({ vehicles }) => vehicles.get(id));
 
 /** For a vehicle in the reply to a request that does not go through the queue. */

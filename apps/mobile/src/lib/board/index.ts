@@ -1,3 +1,3 @@
 export { setDuty, useDrivers } from './drivers';
-export { receiveVehicle, useBoard, useVehicle } from './hooks';
+export { currentBoard, receiveVehicle, useBoard, useIsOnBoard, useVehicle } from './hooks';
 export { useVehicleDetail } from './use-vehicle-detail';

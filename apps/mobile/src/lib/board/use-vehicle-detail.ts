@@ -1,6 +1,6 @@
 import { isNewer, type VehicleDetail } from '@keystand/shared';
 import { useQuery } from '@tanstack/react-query';
-import { useEffect, useMemo } from 'react';
+import { useCallback, useEffect, useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { isRefusal } from '../api/api-error';
@@ -42,5 +42,7 @@ export function useVehicleDetail(id: string) {
     return base && composeDetail({ vehicle: base, loaded, entries, people: [user, ...drivers], publicUrl });
   }, [shown, loaded, accepted, pending, user, drivers, publicUrl]);
 
-  return { vehicle, complete: loaded !== undefined || !isOnServer, error, retry: () => refetch() };
+  const retry = useCallback(() => refetch(), [refetch]);
+
+  return { vehicle, complete: loaded !== undefined || !isOnServer, error, retry };
 }
