@@ -136,7 +136,7 @@ test('a manager sees who holds uncounted cash, and counts a drawer with late cas
   await dataOf(stand.payCash(vehicle, { offline: true, occurredAt: vehicle.lastEventAt }));
   const page = await phoneOf(stand.manager);
   await openCashUp(page);
-  const drawer = page.getByRole('button', { name: /Sam Okafor.*Since.*₹12\.10/ });
+  const drawer = page.getByRole('button', { name: /Sam Okafor.*₹12\.10 · Since/ });
   await expect(drawer).toBeVisible();
   await expectAccessible(page);
 

@@ -47,7 +47,7 @@ afterEach(async () => {
 
 export async function press(name, role = 'button') {
   const control = await screen.findByRole(role, { name, disabled: false });
-  await act(async () => fireEvent.press(control));
+  await act(async () => void fireEvent.press(control));
 }
 
 export async function type(label, text) {
