@@ -1,6 +1,6 @@
 import { expect, expectAccessible, pickSite, signIn, test } from '../support/browser';
 import { dataOf } from '../support/client';
-import { button, cardOf, jobOf, saveBay, sheetOf, stageTab } from '../support/desk';
+import { button, cardOf, jobOf, saveBay, sheetOf, stageTab, summaryOf } from '../support/desk';
 
 const toggle = (page, name) => page.getByRole('switch', { name, exact: true });
 
@@ -128,10 +128,36 @@ test('a car that is paid for on its way stays in sight until it is at the desk',
   await expect(jobOf(driver, '12')).toContainText('Paid, guest waiting');
   await expectAccessible(desk);
 
+  await button(desk, 'History').click();
+  await expect(cardOf(desk, '12').filter({ hasText: 'Handed over' })).toHaveText(
+    /12\.10 Cash.*Still to arrive/,
+  );
+  await button(desk, 'Back').click();
+  await expect(strip).toBeVisible();
+
   await button(driver, 'Bring to desk').click();
   await button(driver, 'At desk').click();
   await expect(strip).toBeHidden();
   await expect(driver.getByText('No jobs right now')).toBeVisible();
+});
+
+test('a job whose driver is taken off the site is marked until it has another', async ({
+  stand,
+  phoneOf,
+}) => {
+  await stand.addPerson('driver', 'Dara Moss');
+  await stand.vehicleIn('in_route', { token: '12' });
+  const desk = await phoneOf(stand.supervisor);
+  await expect(cardOf(desk, '12')).toContainText('Dev Patel');
+  await expect(cardOf(desk, '12')).not.toContainText('Needs another driver');
+
+  await dataOf(stand.manager.patch(`/users/${stand.driver.id}`, { siteIds: [] }));
+  await expect(cardOf(desk, '12')).toContainText('Needs another driver');
+  await cardOf(desk, '12').click();
+  await button(desk, 'Change driver').click();
+  await desk.getByRole('radio', { name: 'Dara Moss' }).click();
+  await expect(summaryOf(desk, '12')).toContainText('Dara Moss');
+  await expect(summaryOf(desk, '12')).not.toContainText('Needs another driver');
 });
 
 test('a site with no drivers says so, and Assign driver leads there', async ({ stand, phoneOf }) => {

@@ -2,7 +2,6 @@ import {
   customerName,
   describeCar,
   formatMinutes,
-  isOnBoard,
   isUnassignedJob,
   stayMinutes,
   type Vehicle,
@@ -35,7 +34,7 @@ function useStanding(vehicle: Vehicle, now: string) {
   const { t } = useTranslation();
   const { money, time } = useFormat();
   const driver = useDriverName(vehicle.driverId);
-  if (!isOnBoard(vehicle)) {
+  if (vehicle.state === 'handed_over') {
     return {
       lead: joined(
         [

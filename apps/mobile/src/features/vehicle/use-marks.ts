@@ -1,7 +1,9 @@
-import { isOnBoard, type Vehicle } from '@keystand/shared';
+import { isActiveJob, isOnBoard, type Vehicle } from '@keystand/shared';
 import { useTranslation } from 'react-i18next';
 import type { IconName } from '@/components/icon';
+import { useDrivers } from '@/lib/board';
 import { useIsPending } from '@/lib/queue';
+import { useSession } from '@/lib/session';
 import type { Tone } from '@/theme';
 import { isOverdue } from './waiting';
 
@@ -11,13 +13,30 @@ interface Mark {
   tone: Tone;
 }
 
+/** Its driver no longer works at this site, so nobody will do the job until the desk gives it to another. */
+function useIsStranded(vehicle: Vehicle) {
+  const { drivers, status } = useDrivers();
+  const isHere = useSession(({ siteId }) => siteId === vehicle.siteId);
+  const needsDriver =
+    isActiveJob(vehicle) && vehicle.state !== 'handed_over' && vehicle.fetchStatus !== 'at_desk';
+  return needsDriver && isHere && status === 'ready' && !drivers.some(({ id }) => id === vehicle.driverId);
+}
+
 /** What staff should notice about a vehicle besides its stage, as the props of pills. */
 export function useMarks(vehicle: Vehicle, now: string) {
   const { t } = useTranslation();
   const pending = useIsPending(vehicle.id);
+  const stranded = useIsStranded(vehicle);
   const open = isOnBoard(vehicle);
   const marks: (Mark | false)[] = [
     isOverdue(vehicle, now) && { label: t('board.overdue'), icon: 'alarm-outline', tone: 'danger' },
+    stranded && { label: t('board.driverGone'), icon: 'person-remove-outline', tone: 'danger' },
+    open &&
+      vehicle.state === 'handed_over' && {
+        label: t('board.stillToArrive'),
+        icon: 'hourglass-outline',
+        tone: 'warning',
+      },
     open &&
       vehicle.fetchStatus === 'on_its_way' && {
         label: t('terms.fetch.on_its_way'),
