@@ -23,9 +23,14 @@ export const SiteChip = memo(function SiteChip() {
     >
       <View style={styles.chip}>
         <Icon name="location" tone="accent" size={15} />
-        <Text variant="caption" numberOfLines={1} style={styles.name}>
-          {name ?? t('sites.title')}
+        <Text variant="caption" numberOfLines={1} style={[styles.name, styles.site]}>
+          {name ? site.name : t('sites.title')}
         </Text>
+        {!!name && (
+          <Text variant="caption" numberOfLines={1} style={styles.name}>
+            {t('sites.stand', { site: '', service: service.name })}
+          </Text>
+        )}
         <Icon name="chevron-down" tone="accent" size={15} />
       </View>
     </Touchable>
@@ -49,5 +54,6 @@ const useStyles = makeStyles(({ radius, size, space, tints }) => ({
     borderRadius: radius.round,
     backgroundColor: tints.accent.background,
   },
+  site: { flexShrink: 3 },
   name: { flexShrink: 1, fontWeight: '600', color: tints.accent.text },
 }));
