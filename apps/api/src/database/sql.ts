@@ -10,14 +10,22 @@ const columnsOf = <Row>(
     .filter(([name, column]) => column && wanted(column, name))
     .map(([name]) => name);
 
+const isRead = ({ select }: EntitySchemaColumnOptions) => select !== false;
+
 const quoted = (names: string[], prefix = '') => names.map((name) => `${prefix}"${name}"`).join(', ');
 
 /** The columns that a repository would read. */
 export const selectList = <Row>(entity: EntitySchema<Row>, alias: string) =>
-  quoted(
-    columnsOf(entity, ({ select }) => select !== false),
-    `${alias}.`,
-  );
+  quoted(columnsOf(entity, isRead), `${alias}.`);
+
+/** The same columns, for a row that PostgreSQL turns into JSON: its moments are spelt as JavaScript spells them. */
+export function jsonSelectList<Row>(entity: EntitySchema<Row>) {
+  const moments = columnsOf(entity, ({ type }) => type === 'timestamptz');
+  const spelt = (name: string) => `to_char("${name}" AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+  return columnsOf(entity, isRead)
+    .map((name) => (moments.includes(name) ? `${spelt(name)} AS "${name}"` : `"${name}"`))
+    .join(', ');
+}
 
 /** Inserts a JSON array of rows shaped like `sample`. The statement ends in its FROM clause, so a WHERE may follow. */
 export function insertFromJson<Row>(entity: EntitySchema<Row>, sample: object, parameter: string) {

@@ -1,5 +1,6 @@
 import {
   canSee,
+  hasAccess,
   photoUrl,
   Refusal,
   ticketUrl,
@@ -8,9 +9,10 @@ import {
   vehicleFor,
 } from '@keystand/shared';
 import { In, IsNull } from 'typeorm';
-import { selectList } from '../../database/sql';
+import { jsonSelectList } from '../../database/sql';
 import { type Requester, requireSite } from '../../shared/access';
 import type { Context } from '../../shared/context';
+import { JsonText } from '../../shared/json-text';
 import { listPayments } from '../payments/payments.service';
 import { PhotoEntity } from '../photos/photos.entity';
 import { UserEntity } from '../users/users.entity';
@@ -18,13 +20,18 @@ import { StateEventEntity, VehicleEntity } from './vehicles.entity';
 
 // The condition is that of the vehicles_board index.
 const BOARD = `
-  SELECT ${selectList(VehicleEntity, 'vehicles')} FROM vehicles
-  WHERE "siteId" = $1 AND ("handedOverAt" IS NULL OR ("driverId" IS NOT NULL AND "atDeskAt" IS NULL))
-  ORDER BY "claimedAt"`;
+  SELECT coalesce(json_agg(board)::text, '[]') AS json FROM (
+    SELECT ${jsonSelectList(VehicleEntity)} FROM vehicles
+    WHERE "siteId" = $1 AND ("handedOverAt" IS NULL OR ("driverId" IS NOT NULL AND "atDeskAt" IS NULL))
+    ORDER BY vehicles."claimedAt"
+  ) board`;
 
 export async function listBoard({ db }: Context, user: Requester, siteId: string) {
   requireSite(user, siteId);
-  const vehicles = await db.query<Vehicle[]>(BOARD, [siteId]);
+  const [{ json }] = await db.query<[{ json: string }]>(BOARD, [siteId]);
+  // The desk sees every vehicle whole, and building hundreds of objects only to write them out is most of the cost.
+  if (hasAccess(user.role, 'desk')) return new JsonText(json);
+  const vehicles: Vehicle[] = JSON.parse(json);
   return vehicles.filter((vehicle) => canSee(user, vehicle)).map((vehicle) => vehicleFor(user, vehicle));
 }
 

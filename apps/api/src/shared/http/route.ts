@@ -12,6 +12,7 @@ import {
 import { type Request, type RequestHandler, type Response, Router } from 'express';
 import { authenticate, type Requester } from '../access';
 import type { Context } from '../context';
+import { JsonText } from '../json-text';
 import { rateLimit } from '../rate-limit';
 import { bodyParserFor, readBody } from './body';
 import { languageOf } from './language';
@@ -28,7 +29,7 @@ export type ApiRequest<E extends Endpoint> = ParsedInput<E> & {
 export type Handler<E extends Endpoint> = (
   request: ApiRequest<E>,
   context: Context,
-) => Promise<E extends { media: string } ? unknown : Reply<E>>;
+) => Promise<E extends { media: string } ? unknown : Reply<E> | JsonText>;
 
 interface Route {
   endpoint: Endpoint;
@@ -66,7 +67,10 @@ export function route<E extends Endpoint>(endpoint: E, handler: Handler<NoInfer<
       };
       res.locals.id = request.params?.id;
       const data = await handler(request as ApiRequest<E>, context);
-      if (!media) res.status(status).json({ success: true, data });
+      if (media) return;
+      const json = data instanceof JsonText ? data.text : JSON.stringify(data ?? null);
+      res.status(status).setHeader('Content-Type', 'application/json; charset=utf-8');
+      res.end(`{"success":true,"data":${json}}`);
     },
   };
 }
