@@ -12,10 +12,13 @@ import { createInstallation } from './installation';
 async function shoot(page: Page, name: string) {
   await page.mouse.move(0, 0);
   await page.waitForTimeout(2500);
-  await sharp(await page.screenshot()).webp({ quality: 88 }).toFile(`docs/screenshots/${name}.webp`);
+  await sharp(await page.screenshot())
+    .webp({ quality: 88 })
+    .toFile(`docs/screenshots/${name}.webp`);
 }
 
-const tap = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true }).first().click();
+const tap = (page: Page, name: string | RegExp) =>
+  page.getByRole('button', { name, exact: true }).first().click();
 
 async function main() {
   const installation = await createInstallation('screenshots');
