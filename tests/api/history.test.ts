@@ -1,3 +1,4 @@
+import { searchKey } from '@keystand/shared';
 import Papa from 'papaparse';
 import { dataOf, refusalOf } from '../support/client';
 import { serverForFile } from '../support/jest-server';
@@ -73,6 +74,56 @@ test('pages skip and repeat nothing, even when handovers share a moment', async 
   expect(new Set([...first.items, ...second.items].map(({ id }) => id)).size).toBe(55);
   expect(await refusalOf(history({ cursor: 'nonsense' }))).toBe('400 invalid');
 });
+
+test('a search of two years finds, page by page, just what reading every stay finds', async () => {
+  const names = ['Anna Annand', 'Ann Nanda', 'Nand Anna Li', 'Banana', 'राम शर्मा', '𠮷田 太郎', 'Li'];
+  const plates = ['AB 121 212', 'AB 12', '12 AB', 'KA 21 BA 1212', 'A1'];
+  const stays = [];
+  for (let index = 0; index < 140; index++) {
+    // Gaps grow from an hour to two weeks, and many stays are whole days apart, as the search's windows are.
+    const hoursAgo = index < 30 ? index : 24 * (index - 28 + Math.floor((index - 30) ** 2 / 20));
+    server.clock.stopAt(new Date(Date.UTC(2027, 0, 1, -hoursAgo)).toISOString());
+    const details = { token: `${index}A`, plate: plates[index % 5], visitorName: names[index % 7] };
+    stays.push(await stand.vehicleIn('handed_over', { ...details, minutesAgo: index % 3 ? 0 : 40 }));
+  }
+
+  const has = (term, text, ...otherStarts) =>
+    [...term].length < 3
+      ? [text, ...otherStarts].some((start) => searchKey(start).startsWith(term))
+      : searchKey(text).includes(term);
+  const expected = ({ token = '', plate = '', name = '', method = '', from = '', to = '9' }) =>
+    stays
+      .filter((stay) => stay.token.startsWith(token) && stay.settlement.startsWith(method))
+      .filter(
+        (stay) => has(plate, stay.plate) && has(name, stay.visitorName, stay.visitorName.split(' ').at(-1)),
+      )
+      .filter(({ handedOverAt }) => handedOverAt >= from && handedOverAt.slice(0, 10) <= to)
+      .map((stay) => stay.token);
+  const allPages = async (filter) => {
+    const { items, nextCursor: cursor } = await dataOf(history(filter));
+    return [...items.map(({ token }) => token), ...(cursor ? await allPages({ ...filter, cursor }) : [])];
+  };
+  const partsOf = (text) => {
+    const key = [...searchKey(text)];
+    return key.flatMap((_, start) =>
+      key.slice(start).map((_, last) => key.slice(start, start + last + 1).join('')),
+    );
+  };
+
+  const terms = [
+    // Some stay has every run of three in NANAN and in 1212121, though none has the whole.
+    ...[...new Set([...names.flatMap(partsOf), 'NANAN'])].map((name) => ({ name })),
+    ...[...new Set([...plates.flatMap(partsOf), '1212121'])].map((plate) => ({ plate })),
+    ...['1', '12', '12A', '121A', '2A', 'A'].map((token) => ({ token })),
+  ];
+  const others = [{ method: 'cash' }, { from: '2025-12-01', to: '2026-12-20' }, { token: '1', name: 'AN' }];
+  for (const [index, term] of terms.entries()) {
+    for (const filter of [term, { ...others[index % 3], ...term }]) {
+      expect([filter, await allPages(filter)]).toEqual([filter, expected(filter)]);
+    }
+  }
+  expect(expected({ plate: 'A' })).toHaveLength(84);
+}, 120_000);
 
 test('the export holds the filtered stays in the site’s time, and a formula stays text', async () => {
   server.clock.stopAt('2027-07-01T12:00:00Z');

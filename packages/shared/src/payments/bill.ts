@@ -24,7 +24,11 @@ export function billAt(vehicle: Vehicle, at: string): Bill {
 }
 
 /** Money received beyond what a handed-over stay was settled for. */
-export const refundDueMinor = ({ totalMinor, paidMinor, skip }: Vehicle) =>
+export const refundDueMinor = ({
+  totalMinor,
+  paidMinor,
+  skip,
+}: Pick<Vehicle, 'totalMinor' | 'paidMinor' | 'skip'>) =>
   totalMinor === null ? 0 : paidMinor + (skip?.waivedMinor ?? 0) - totalMinor;
 
 export const wasCancelledSince = ({ releaseCancelledAt }: Vehicle, startedAt: string) =>

@@ -3,5 +3,6 @@ import { Employees } from './1799280001000-employees';
 import { Stays } from './1799280002000-stays';
 import { Payments } from './1799280003000-payments';
 import { Books } from './1799280004000-books';
+import { HistorySearch } from './1799280005000-history-search';
 
-export const migrations = [Accounts, Employees, Stays, Payments, Books];
+export const migrations = [Accounts, Employees, Stays, Payments, Books, HistorySearch];

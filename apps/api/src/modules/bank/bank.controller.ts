@@ -2,7 +2,7 @@ import { bankEndpoints, parseInput, Refusal, translator } from '@keystand/shared
 import express from 'express';
 import { readBody } from '../../shared/http/body';
 import type { Handler } from '../../shared/http/route';
-import { currencyOf } from '../payments/payees.service';
+import { currencyOf } from '../organisations/organisations.service';
 import { readConnection, rotateSecret, verifyNotice } from './bank.service';
 import { applyNotice } from './notices.service';
 

@@ -9,36 +9,43 @@ import {
 } from '@keystand/shared';
 import type { Context } from '../../shared/context';
 import { BYTE_ORDER_MARK, csvLines } from '../../shared/csv';
-import { OrganisationEntity } from '../organisations/organisations.entity';
-import { PaymentEntity } from '../payments/payments.entity';
+import { currencyOf } from '../organisations/organisations.service';
 import type { SiteRow } from '../sites/sites.entity';
 import { listHistory } from './history.service';
 
-const BATCH_SIZE = 1000;
+const fields = [
+  'id',
+  'token',
+  'plate',
+  'make',
+  'colour',
+  'customerType',
+  'visitorName',
+  'employeeName',
+  'employeeCompany',
+  'claimedAt',
+  'handedOverAt',
+  'billedMinutes',
+  'settlement',
+  'feeMinor',
+  'taxMinor',
+  'totalMinor',
+  'paidMinor',
+  'skip',
+] as const;
 
-interface Takings {
-  vehicleId: string;
-  cashMinor: number | null;
-  qrMinor: number | null;
+interface Stay extends Pick<Vehicle, (typeof fields)[number]> {
+  takings: Record<'cash' | 'qr', number | null>;
 }
 
-async function takingsOf({ db }: Context, vehicles: Vehicle[]) {
-  const rows = await db
-    .createQueryBuilder(PaymentEntity, 'payment')
-    .select('"vehicleId"')
-    .addSelect(`sum("amountMinor") FILTER (WHERE method = 'cash')`, 'cashMinor')
-    .addSelect(`sum("amountMinor") FILTER (WHERE method = 'qr')`, 'qrMinor')
-    .where(`"vehicleId" = ANY(:ids) AND status = 'paid'`, { ids: vehicles.map(({ id }) => id) })
-    .groupBy('"vehicleId"')
-    .getRawMany<Takings>();
-  return new Map(rows.map((row) => [row.vehicleId, row]));
-}
+const TAKINGS = `(
+  SELECT json_build_object(
+    'cash', sum("amountMinor") FILTER (WHERE method = 'cash'), 'qr', sum("amountMinor") FILTER (WHERE method = 'qr'))
+  FROM payments WHERE "vehicleId" = vehicle.id AND status = 'paid') AS takings`;
 
-function columnsFor(
-  site: SiteRow,
-  currency: string,
-  t: Translate,
-): [string, (stay: Vehicle, takings?: Takings) => unknown][] {
+const BATCH = { size: 1000, columns: [...fields.map((name) => `"${name}"`), TAKINGS].join(', ') };
+
+function columnsFor(site: SiteRow, currency: string, t: Translate): [string, (stay: Stay) => unknown][] {
   // Swedish writes `2027-03-28 02:20`, which every spreadsheet reads as a date.
   const clock = new Intl.DateTimeFormat('sv', {
     dateStyle: 'short',
@@ -65,8 +72,8 @@ function columnsFor(
     [terms.charge.fee, ({ feeMinor }) => money(feeMinor)],
     [terms.charge.tax, ({ taxMinor }) => money(taxMinor)],
     [terms.charge.total, ({ totalMinor }) => money(totalMinor)],
-    [terms.settlement.cash, (_, takings) => money(takings?.cashMinor)],
-    [terms.settlement.qr, (_, takings) => money(takings?.qrMinor)],
+    [terms.settlement.cash, ({ takings }) => money(takings.cash)],
+    [terms.settlement.qr, ({ takings }) => money(takings.qr)],
     [t('historyExport.waived'), ({ skip }) => money(skip?.waivedMinor)],
     [t('historyExport.refundDue'), (stay) => money(refundDueMinor(stay))],
     [t('historyExport.skipReason'), ({ skip }) => skip && terms.skipReason[skip.reason]],
@@ -76,15 +83,13 @@ function columnsFor(
 
 /** The filtered History as CSV, a batch at a time, so that any length of it fits in memory. */
 export async function* historyCsv(context: Context, site: SiteRow, filter: HistoryFilter, t: Translate) {
-  const { currency } = await context.db.manager.findOneByOrFail(OrganisationEntity, { id: site.orgId });
-  const columns = columnsFor(site, currency, t);
+  const columns = columnsFor(site, await currencyOf(context, site.orgId), t);
   yield BYTE_ORDER_MARK + csvLines([columns.map(([heading]) => heading)]);
 
   let cursor: string | undefined;
   do {
-    const { items, nextCursor } = await listHistory(context, site, { ...filter, cursor }, BATCH_SIZE);
-    const takings = await takingsOf(context, items);
-    yield csvLines(items.map((stay) => columns.map(([, cell]) => cell(stay, takings.get(stay.id)))));
+    const { items, nextCursor } = await listHistory<Stay>(context, site, { ...filter, cursor }, BATCH);
+    yield csvLines(items.map((stay) => columns.map(([, cell]) => cell(stay))));
     cursor = nextCursor ?? undefined;
   } while (cursor);
 }

@@ -8,6 +8,9 @@ import { VehicleEntity } from '../vehicles/vehicles.entity';
 import { changeSetup } from './change-setup';
 import { OrganisationEntity } from './organisations.entity';
 
+export const currencyOf = async ({ db }: Context, orgId: string) =>
+  (await db.manager.findOneByOrFail(OrganisationEntity, { id: orgId })).currency;
+
 export const createOrganisation = (
   { db, clock }: Pick<Context, 'db' | 'clock'>,
   input: OrganisationInput,

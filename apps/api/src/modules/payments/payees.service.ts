@@ -3,11 +3,7 @@ import { IsNull } from 'typeorm';
 import type { Requester } from '../../shared/access';
 import { publish } from '../../shared/change-feed';
 import type { Context } from '../../shared/context';
-import { OrganisationEntity } from '../organisations/organisations.entity';
 import { SiteEntity } from '../sites/sites.entity';
-
-export const currencyOf = async ({ db }: Context, orgId: string) =>
-  (await db.manager.findOneByOrFail(OrganisationEntity, { id: orgId })).currency;
 
 export const payeeOf = async ({ db }: Context, siteId: string) =>
   (await db.manager.findOneByOrFail(SiteEntity, { id: siteId })).payee;

@@ -6,8 +6,9 @@ import {
   translator,
 } from '@keystand/shared';
 import type { Handler } from '../../shared/http/route';
+import { currencyOf } from '../organisations/organisations.service';
 import { originOf } from '../vehicles/origin';
-import { currencyOf, savePayee } from './payees.service';
+import { savePayee } from './payees.service';
 import { readPayment, recordCash } from './payments.service';
 import { cancelQr, confirmQr, startQr } from './qr.service';
 

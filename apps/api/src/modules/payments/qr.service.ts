@@ -13,10 +13,11 @@ import {
 } from '@keystand/shared';
 import type { Requester } from '../../shared/access';
 import type { Context } from '../../shared/context';
+import { currencyOf } from '../organisations/organisations.service';
 import { changeVehicle } from '../vehicles/commands.service';
 import type { Origin } from '../vehicles/origin';
 import { findVisibleVehicle } from '../vehicles/vehicles.service';
-import { currencyOf, payeeOf } from './payees.service';
+import { payeeOf } from './payees.service';
 import { PaymentEntity } from './payments.entity';
 import { findPayment, listPayments, readPayment } from './payments.service';
 

@@ -2,7 +2,7 @@ import { addFigures, type Report, type ReportFigures, type ReportFilter } from '
 import { type DataSource, type EntityManager, In } from 'typeorm';
 import { type Requester, requireSite } from '../../shared/access';
 import type { Context } from '../../shared/context';
-import { OrganisationEntity } from '../organisations/organisations.entity';
+import { currencyOf } from '../organisations/organisations.service';
 import { SiteEntity } from '../sites/sites.entity';
 import { ARRIVALS, DRIVER_JOBS, HANDOVERS, TAKINGS } from './report-queries';
 
@@ -27,13 +27,14 @@ const inSnapshot = <Result>(db: DataSource, read: (manager: EntityManager) => Pr
   });
 
 /** Money counts on the day that it was paid, and everything about a stay on the day of its handover. */
-export async function buildReport({ db }: Context, user: Requester, filter: ReportFilter): Promise<Report> {
+export async function buildReport(context: Context, user: Requester, filter: ReportFilter): Promise<Report> {
+  const { db } = context;
   const { siteId, from, to } = filter;
   if (siteId) requireSite(user, siteId);
   const siteIds = siteId ? [siteId] : user.orgSiteIds;
   const values = [siteIds, from, to];
 
-  const { currency } = await db.manager.findOneByOrFail(OrganisationEntity, { id: user.orgId });
+  const currency = await currencyOf(context, user.orgId);
   const sites = await db.manager.find(SiteEntity, { where: { id: In(siteIds) }, order: { name: 'ASC' } });
   const [{ takings, charges, ...handovers }, { arrivals, drivers }] = await Promise.all([
     inSnapshot(db, async (manager) => ({

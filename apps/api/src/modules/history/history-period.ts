@@ -1,0 +1,22 @@
+import { type HistoryFilter, shiftDay } from '@keystand/shared';
+import type { DataSource } from 'typeorm';
+import { readCursor } from '../../shared/paging';
+import type { SiteRow } from '../sites/sites.entity';
+import { VehicleEntity } from '../vehicles/vehicles.entity';
+
+export type PagedFilter = HistoryFilter & { cursor?: string };
+
+/** Where the clocks go back over midnight it happens twice, and PostgreSQL alone would take the second. */
+const startOf = (day: string) => `least(CAST(${day} AS timestamp) AT TIME ZONE :zone,
+  (CAST(${day} AS timestamp) - interval '1 ms') AT TIME ZONE :zone + interval '1 ms')`;
+
+/** A site's finished stays on the filter's days, from its cursor on. */
+export function staysInPeriod(db: DataSource, site: SiteRow, { from, to, cursor }: PagedFilter) {
+  const query = db
+    .createQueryBuilder(VehicleEntity, 'vehicle')
+    .where('"siteId" = :siteId AND "handedOverAt" IS NOT NULL', { siteId: site.id, zone: site.timezone });
+  if (from) query.andWhere(`"handedOverAt" >= ${startOf(':from')}`, { from });
+  if (to) query.andWhere(`"handedOverAt" < ${startOf(':dayAfter')}`, { dayAfter: shiftDay(to, 1) });
+  if (cursor) query.andWhere('("handedOverAt", id) < (:cursorAt, :cursorId)', readCursor(cursor));
+  return query;
+}
