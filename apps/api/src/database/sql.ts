@@ -34,9 +34,9 @@ export function insertFromJson<Row>(entity: EntitySchema<Row>, sample: object, p
   return `INSERT INTO ${table} (${columns}) SELECT ${columns} FROM json_populate_recordset(NULL::${table}, ${parameter})`;
 }
 
-/** Sets the named columns from a JSON object. The row is `target` to the WHERE that must follow. */
-export function updateFromJson<Row>(entity: EntitySchema<Row>, names: string[], parameter: string) {
-  const table = entity.options.tableName;
-  return `UPDATE ${table} target SET (${quoted(names)}) = ROW(${quoted(names, 'source.')})
-    FROM json_populate_record(NULL::${table}, ${parameter}) source`;
+/** Sets the columns that a JSON object has, and keeps the rest. The row is `target` to the WHERE that must follow. */
+export function updateFromJson<Row>(entity: EntitySchema<Row>, parameter: string) {
+  const columns = quoted(columnsOf(entity, ({ primary }) => !primary));
+  return `UPDATE ${entity.options.tableName} target
+    SET (${columns}) = (SELECT ${columns} FROM json_populate_record(target, ${parameter}))`;
 }

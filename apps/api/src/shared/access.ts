@@ -1,5 +1,6 @@
 import { Refusal, type User } from '@keystand/shared';
 import jwt from 'jsonwebtoken';
+import { queryPrepared } from '../database/prepared';
 import type { Context } from './context';
 
 const ACCESS_TOKEN_SECONDS = 15 * 60;
@@ -39,7 +40,8 @@ export function bearerOf(context: Signer, authorization = '') {
 export async function authenticate(context: Context, authorization: string | undefined): Promise<Requester> {
   const userId = bearerOf(context, authorization);
   if (!userId) throw new Refusal('unauthenticated');
-  const [user] = await context.db.query<Requester[]>(
+  const [user] = await queryPrepared<Requester>(
+    context.db,
     `SELECT id, "orgId", role, "siteIds", ARRAY(SELECT id FROM sites WHERE "orgId" = users."orgId") AS "orgSiteIds"
      FROM users WHERE id = $1 AND "deletedAt" IS NULL`,
     [userId],

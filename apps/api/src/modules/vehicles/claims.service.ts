@@ -10,6 +10,7 @@ import {
   type VehicleDetails,
 } from '@keystand/shared';
 import { violatedUniqueIndex } from '../../database/failures';
+import { queryPrepared } from '../../database/prepared';
 import { requireSite } from '../../shared/access';
 import type { Context } from '../../shared/context';
 import { resolveEmployee } from '../employees/resolve-employee';
@@ -42,7 +43,7 @@ export async function claimVehicle(
   const { siteId, serviceId, driverId } = input;
   requireSite(origin.sender, siteId);
   const load = async () => {
-    const [row] = await context.db.query<Loaded[]>(LOAD, [
+    const [row] = await queryPrepared<Loaded>(context.db, LOAD, [
       siteId,
       serviceId,
       driverId,

@@ -5,7 +5,8 @@ import {
   Refusal,
   type Vehicle,
 } from '@keystand/shared';
-import { selectList } from '../../database/sql';
+import { queryPrepared } from '../../database/prepared';
+import { jsonSelectList } from '../../database/sql';
 import { requireSite } from '../../shared/access';
 import type { Context } from '../../shared/context';
 import { canTakeJob, type NamedDriver, namedDriverSql } from './named-driver';
@@ -13,16 +14,19 @@ import { type EarlierCommand, earlierCommandSql, type Origin, repeatAnswer } fro
 import { type Decision, saveOutcome } from './save-outcome';
 import { type CommandResult, VehicleEntity } from './vehicles.entity';
 
-interface Loaded extends Vehicle, Pick<CommandFacts, 'zones' | 'customerTypes'> {
+interface Loaded extends Pick<CommandFacts, 'zones' | 'customerTypes'> {
+  vehicle: Vehicle;
   driver: NamedDriver | null;
   earlier: EarlierCommand | null;
 }
 
+// pg reads one JSON value faster than the vehicle's many columns.
 const LOAD = `
-  SELECT ${selectList(VehicleEntity, 'vehicle')}, site.zones,
+  SELECT to_json(vehicle) AS vehicle, site.zones,
     (SELECT "customerTypes" FROM services WHERE id = vehicle."serviceId") AS "customerTypes",
     ${namedDriverSql('$2')} AS driver, ${earlierCommandSql('$3', '$4')} AS earlier
-  FROM vehicles vehicle JOIN sites site ON site.id = vehicle."siteId" WHERE vehicle.id = $1`;
+  FROM (SELECT ${jsonSelectList(VehicleEntity)} FROM vehicles WHERE id = $1) vehicle
+  JOIN sites site ON site.id = vehicle."siteId"`;
 
 interface Subject {
   vehicleId: string;
@@ -42,14 +46,14 @@ export async function changeVehicle(
   decide: (vehicle: Vehicle, facts: CommandFacts) => Decision | null | Promise<Decision | null>,
 ): Promise<CommandResult> {
   for (;;) {
-    const [loaded] = await context.db.query<Loaded[]>(LOAD, [
+    const [loaded] = await queryPrepared<Loaded>(context.db, LOAD, [
       vehicleId,
       driverId,
       origin?.authorId,
       origin?.key,
     ]);
     if (!loaded) throw new Refusal('not_found');
-    const { zones, customerTypes, driver, earlier, ...vehicle } = loaded;
+    const { zones, customerTypes, driver, earlier, vehicle } = loaded;
     if (origin) requireSite(origin.sender, vehicle.siteId);
     if (origin && earlier) return repeatAnswer(origin, earlier, vehicleId);
 

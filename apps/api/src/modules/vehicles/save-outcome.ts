@@ -1,5 +1,6 @@
 import { customerName, flagIf, type Outcome, searchKey, type Vehicle } from '@keystand/shared';
 import type { EntitySchema } from 'typeorm';
+import { queryPrepared } from '../../database/prepared';
 import { insertFromJson, updateFromJson } from '../../database/sql';
 import { type Change, CHANNEL } from '../../shared/change-feed';
 import type { Context } from '../../shared/context';
@@ -35,8 +36,9 @@ export function outcomeRows({ vehicle, events, flags, payment, stamp }: Outcome,
   };
 }
 
-function changedColumns(before: VehicleRow, after: VehicleRow) {
-  return (Object.keys(after) as (keyof VehicleRow)[]).filter((name) => after[name] !== before[name]);
+function changedFields(before: VehicleRow, after: VehicleRow) {
+  const changed = Object.entries(after).filter(([name, value]) => value !== before[name as keyof VehicleRow]);
+  return Object.fromEntries(changed);
 }
 
 /**
@@ -61,7 +63,7 @@ export async function saveOutcome(
     `$${values.push(typeof value === 'object' ? JSON.stringify(value) : value)}`;
   const writes = [
     before
-      ? `${updateFromJson(VehicleEntity, changedColumns(vehicleRow(before), rows.vehicle), bind(rows.vehicle))}
+      ? `${updateFromJson(VehicleEntity, bind(changedFields(vehicleRow(before), rows.vehicle)))}
          WHERE target.id = ${bind(before.id)} AND target.version = ${bind(before.version)}
            AND jsonb_array_length(target."photoUrls") = ${bind(before.photoUrls.length)} RETURNING 1`
       : `${insertFromJson(VehicleEntity, rows.vehicle, bind([rows.vehicle]))} RETURNING 1`,
@@ -76,8 +78,8 @@ export async function saveOutcome(
   if (photo) insert(PhotoEntity, [photo]);
   if (newEmployee) insert(EmployeeEntity, [newEmployee]);
   if (rows.payment && decision.paymentExists) {
-    const update = updateFromJson(PaymentEntity, Object.keys(rows.payment), bind(rows.payment));
-    writes.push(`${update} WHERE target.id = source.id AND ${saved}`);
+    const update = updateFromJson(PaymentEntity, bind(rows.payment));
+    writes.push(`${update} WHERE target.id = ${bind(rows.payment.id)} AND ${saved}`);
   } else if (rows.payment) {
     insert(PaymentEntity, [rows.payment]);
   }
@@ -93,7 +95,8 @@ export async function saveOutcome(
   };
   const changes: Change[] = [{ kind: 'vehicle', siteId: vehicle.siteId, vehicle, before: standing }];
   if (newEmployee) changes.push({ kind: 'changed', orgId: newEmployee.orgId, topic: 'employees' });
-  const announced = await db.query<unknown[]>(
+  const announced = await queryPrepared(
+    db,
     `WITH ${writes.map((write, index) => `write${index} AS (${write})`).join(', ')}
      SELECT ${changes.map((change) => `pg_notify('${CHANNEL}', ${bind(change)})`).join(', ')} FROM write0`,
     values,

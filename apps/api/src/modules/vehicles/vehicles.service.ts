@@ -9,6 +9,7 @@ import {
   vehicleFor,
 } from '@keystand/shared';
 import { In, IsNull } from 'typeorm';
+import { queryPrepared } from '../../database/prepared';
 import { jsonSelectList } from '../../database/sql';
 import { type Requester, requireSite } from '../../shared/access';
 import type { Context } from '../../shared/context';
@@ -20,7 +21,7 @@ import { StateEventEntity, VehicleEntity } from './vehicles.entity';
 
 // The condition is that of the vehicles_board index.
 const BOARD = `
-  SELECT coalesce(json_agg(board)::text, '[]') AS json FROM (
+  SELECT json_agg(board)::text AS json FROM (
     SELECT ${jsonSelectList(VehicleEntity)} FROM vehicles
     WHERE "siteId" = $1 AND ("handedOverAt" IS NULL OR ("driverId" IS NOT NULL AND "atDeskAt" IS NULL))
     ORDER BY vehicles."claimedAt"
@@ -28,7 +29,8 @@ const BOARD = `
 
 export async function listBoard({ db }: Context, user: Requester, siteId: string) {
   requireSite(user, siteId);
-  const [{ json }] = await db.query<[{ json: string }]>(BOARD, [siteId]);
+  const [board] = await queryPrepared<{ json: string | null }>(db, BOARD, [siteId]);
+  const json = board?.json ?? '[]';
   // The desk sees every vehicle whole, and building hundreds of objects only to write them out is most of the cost.
   if (hasAccess(user.role, 'desk')) return new JsonText(json);
   const vehicles: Vehicle[] = JSON.parse(json);
