@@ -65,6 +65,20 @@ test('a day with two midnights starts at the first', async () => {
   expect([await tokens({ to: '2027-11-06' }), await tokens({ from: '2027-11-07' })]).toEqual([[], ['SUN']]);
 });
 
+test.each([
+  ['cet', '2027-07-01T22:30:00Z'],
+  ['MET', '2027-07-01T22:30:00Z'],
+  ['EET', '2027-07-01T21:30:00Z'],
+  ['WET', '2027-07-01T23:30:00Z'],
+])('a site whose zone is given as %s keeps summer time', async (timezone, halfPastMidnight) => {
+  await dataOf(stand.manager.patch(`/sites/${stand.site.id}`, { timezone }));
+  server.clock.stopAt(halfPastMidnight);
+  await stand.vehicleIn('handed_over', { token: 'FRI' });
+  const { text } = await stand.supervisor.get('/vehicles/history/export', { siteId: stand.site.id });
+  expect(await tokens({ from: '2027-07-02' })).toEqual(['FRI']);
+  expect(text).toContain('2027-07-02 00:30,2027-07-02 00:30');
+});
+
 test('pages skip and repeat nothing, even when handovers share a moment', async () => {
   server.clock.stopAt('2027-02-01T10:00:00Z');
   await Promise.all(Array.from({ length: 55 }, () => stand.vehicleIn('handed_over')));

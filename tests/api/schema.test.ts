@@ -1,5 +1,6 @@
 import { migrations } from '../../apps/api/src/database/migrations';
 import { serverForFile } from '../support/jest-server';
+import { createStand } from '../support/stand';
 
 const server = serverForFile();
 
@@ -28,6 +29,19 @@ test('each entity’s columns are as the migrations make them, and it lacks none
     .filter(({ name, needed }) => needed || declared.has(name))
     .map(({ name, type, nullable }) => [name, { type, nullable }]);
   expect(Object.fromEntries(declared)).toEqual(Object.fromEntries(stored));
+});
+
+test('a site and a stay stored under the first five migrations are found after the rest', async () => {
+  for (let left = migrations.length; left > 5; left--) await server.db.undoLastMigration();
+  const stand = await createStand(server);
+  await server.db.query(`UPDATE sites SET timezone = 'CET'`);
+  server.clock.stopAt('2027-07-01T22:30:00Z');
+  await stand.vehicleIn('handed_over', { token: 'A1', visitorName: 'Wei Li' });
+  await server.db.runMigrations();
+  const filter = { siteId: stand.site.id, from: '2027-07-02', name: 'li' };
+  expect((await stand.supervisor.get('/vehicles/history', filter)).body.data.items).toMatchObject([
+    { token: 'A1' },
+  ]);
 });
 
 test('every migration can be undone and applied again', async () => {

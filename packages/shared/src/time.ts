@@ -13,8 +13,13 @@ export const earliest = (a: string, b: string) => (a < b ? a : b);
 
 export const timeZones = rawTimeZones;
 
+/** PostgreSQL takes these for fixed offsets, with no summer time, so each is stored as its zone's city. */
+const ABBREVIATIONS = ['CET', 'EET', 'MET', 'WET'];
+
 const zoneNames = new Map(
-  ['UTC', ...rawTimeZones.flatMap(({ group }) => group)].map((name) => [name.toLowerCase(), name]),
+  [{ name: 'UTC', group: ['UTC'] }, ...rawTimeZones].flatMap(({ name, group }) =>
+    group.map((alias) => [alias.toLowerCase(), ABBREVIATIONS.includes(alias) ? name : alias]),
+  ),
 );
 
 export const timeZoneName = z

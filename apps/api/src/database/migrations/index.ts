@@ -4,5 +4,6 @@ import { Stays } from './1799280002000-stays';
 import { Payments } from './1799280003000-payments';
 import { Books } from './1799280004000-books';
 import { HistorySearch } from './1799280005000-history-search';
+import { ZoneNames } from './1799280006000-zone-names';
 
-export const migrations = [Accounts, Employees, Stays, Payments, Books, HistorySearch];
+export const migrations = [Accounts, Employees, Stays, Payments, Books, HistorySearch, ZoneNames];
