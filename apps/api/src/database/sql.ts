@@ -18,12 +18,15 @@ const quoted = (names: string[], prefix = '') => names.map((name) => `${prefix}"
 export const selectList = <Row>(entity: EntitySchema<Row>, alias: string) =>
   quoted(columnsOf(entity, isRead), `${alias}.`);
 
-/** The same columns, for a row that PostgreSQL turns into JSON: its moments are spelt as JavaScript spells them. */
+/** A moment as JavaScript spells it. */
+export const isoText = (moment: string) =>
+  `to_char(${moment} AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+
+/** The same columns as `selectList`, for a row that PostgreSQL turns into JSON. */
 export function jsonSelectList<Row>(entity: EntitySchema<Row>) {
   const moments = columnsOf(entity, ({ type }) => type === 'timestamptz');
-  const spelt = (name: string) => `to_char("${name}" AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
   return columnsOf(entity, isRead)
-    .map((name) => (moments.includes(name) ? `${spelt(name)} AS "${name}"` : `"${name}"`))
+    .map((name) => (moments.includes(name) ? `${isoText(`"${name}"`)} AS "${name}"` : `"${name}"`))
     .join(', ');
 }
 

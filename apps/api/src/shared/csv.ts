@@ -8,4 +8,4 @@ const FORMULA = /^(?!-\d+(\.\d+)?$)[=+\-@\t\r]/;
 
 /** Rows of CSV, in which a leading apostrophe keeps a would-be formula as text. */
 export const csvLines = (rows: unknown[][]) =>
-  rows.map((row) => `${Papa.unparse([row], { escapeFormulae: FORMULA })}\r\n`).join('');
+  rows.length > 0 ? `${Papa.unparse(rows, { escapeFormulae: FORMULA })}\r\n` : '';

@@ -23,7 +23,6 @@ const fields = [
   'visitorName',
   'employeeName',
   'employeeCompany',
-  'claimedAt',
   'handedOverAt',
   'billedMinutes',
   'settlement',
@@ -35,6 +34,8 @@ const fields = [
 ] as const;
 
 interface Stay extends Pick<Vehicle, (typeof fields)[number]> {
+  claimed: string;
+  handedOver: string;
   takings: Record<'cash' | 'qr', number | null>;
 }
 
@@ -43,16 +44,16 @@ const TAKINGS = `(
     'cash', sum("amountMinor") FILTER (WHERE method = 'cash'), 'qr', sum("amountMinor") FILTER (WHERE method = 'qr'))
   FROM payments WHERE "vehicleId" = vehicle.id AND status = 'paid') AS takings`;
 
-const BATCH = { size: 1000, columns: [...fields.map((name) => `"${name}"`), TAKINGS].join(', ') };
+/** A moment by the site's clocks, as `2027-03-28 02:20`, which every spreadsheet reads as a date. */
+const local = (moment: string) =>
+  `to_char("${moment}At" AT TIME ZONE :zone, 'YYYY-MM-DD HH24:MI') AS "${moment}"`;
 
-function columnsFor(site: SiteRow, currency: string, t: Translate): [string, (stay: Stay) => unknown][] {
-  // Swedish writes `2027-03-28 02:20`, which every spreadsheet reads as a date.
-  const clock = new Intl.DateTimeFormat('sv', {
-    dateStyle: 'short',
-    timeStyle: 'short',
-    timeZone: site.timezone,
-  });
-  const local = (moment: string | null) => moment && clock.format(new Date(moment));
+const BATCH = {
+  size: 500,
+  columns: [...fields.map((name) => `"${name}"`), local('claimed'), local('handedOver'), TAKINGS].join(', '),
+};
+
+function columnsFor(currency: string, t: Translate): [string, (stay: Stay) => unknown][] {
   const money = (amountMinor: number | null | undefined) => decimalAmount(amountMinor ?? 0, currency);
   const terms = t('terms', { returnObjects: true });
   return [
@@ -64,8 +65,8 @@ function columnsFor(site: SiteRow, currency: string, t: Translate): [string, (st
     [t('historyExport.customerType'), ({ customerType }) => terms.customerType[customerType]],
     [t('historyExport.name'), customerName],
     [t('historyExport.company'), ({ employeeCompany }) => employeeCompany],
-    [terms.state.claimed, ({ claimedAt }) => local(claimedAt)],
-    [terms.state.handed_over, ({ handedOverAt }) => local(handedOverAt)],
+    [terms.state.claimed, ({ claimed }) => claimed],
+    [terms.state.handed_over, ({ handedOver }) => handedOver],
     [t('historyExport.minutes'), ({ billedMinutes }) => billedMinutes],
     [t('historyExport.method'), ({ settlement }) => settlement && terms.settlement[settlement]],
     [t('historyExport.currency'), () => currency],
@@ -83,7 +84,7 @@ function columnsFor(site: SiteRow, currency: string, t: Translate): [string, (st
 
 /** The filtered History as CSV, a batch at a time, so that any length of it fits in memory. */
 export async function* historyCsv(context: Context, site: SiteRow, filter: HistoryFilter, t: Translate) {
-  const columns = columnsFor(site, await currencyOf(context, site.orgId), t);
+  const columns = columnsFor(await currencyOf(context, site.orgId), t);
   yield BYTE_ORDER_MARK + csvLines([columns.map(([heading]) => heading)]);
 
   let cursor: string | undefined;

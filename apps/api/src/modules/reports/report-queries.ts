@@ -80,12 +80,13 @@ export const HANDOVERS = `
      ) timed) AS "fetchTime"`;
 
 // A finished stay names who fetched it; who parked it is the last driver that it was assigned to.
+// Taking stays by id reads each page of the events' index once.
 export const DRIVER_JOBS = `
   WITH stay AS MATERIALIZED (
     SELECT "driverId" AS fetcher,
       (SELECT "driverId" FROM state_events WHERE "vehicleId" = parked.id AND kind = 'assign'
        ORDER BY id DESC LIMIT 1) AS parker
-    FROM (${onDays('vehicles', 'handedOverAt', ['vehicles.id', '"driverId"'], '"parkedAt" IS NOT NULL')}) parked
+    FROM (${onDays('vehicles', 'handedOverAt', ['vehicles.id', '"driverId"'], '"parkedAt" IS NOT NULL')} ORDER BY id) parked
   )
   SELECT id AS "userId", name, coalesce(parks, 0) AS parked, coalesce(fetches, 0) AS fetched
   FROM (SELECT parker AS id, count(*) AS parks FROM stay GROUP BY 1) parkers
