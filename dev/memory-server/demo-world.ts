@@ -2,22 +2,13 @@ import { randomUUID } from 'node:crypto';
 import { customerTypes, type Role } from '@keystand/shared';
 import bcrypt from 'bcryptjs';
 import { DEMO_PIN, demoLogins } from '../demo/organisation';
+import { standardTariff } from '../demo/tariff';
 import type { Member, World } from './memory';
 
 /** One empty site with the test logins, and an employee whose badge reads `E1001`. */
 export function demoWorld(): World {
   const [orgId, siteId] = [randomUUID(), randomUUID()];
-  const tariff = {
-    id: randomUUID(),
-    name: 'Standard',
-    graceMinutes: 10,
-    firstHourMinor: 500,
-    perHourMinor: 300,
-    dailyCapMinor: 3000,
-    employeeRateMinor: 200,
-    taxRatePct: 10,
-    taxInclusive: false,
-  };
+  const tariff = { id: randomUUID(), name: 'Standard', ...standardTariff };
   const member = (role: Role, name: string, pinHash?: string): Member => ({
     id: randomUUID(),
     orgId,

@@ -1,5 +1,6 @@
 import { EventEmitter, once } from 'node:events';
 import { get } from 'node:http';
+import { createParser } from 'eventsource-parser';
 
 /** Opens a site's event stream as a person, and resolves once it is ready. */
 export async function openStream(url, person, siteId) {
@@ -11,16 +12,13 @@ export async function openStream(url, person, siteId) {
 
   const events = [];
   const arrivals = new EventEmitter();
-  let unread = '';
-  response.setEncoding('utf8').on('data', (chunk) => {
-    const frames = (unread + chunk).split('\n\n');
-    unread = frames.pop();
-    for (const frame of frames) {
-      const [, name, data] = /^event: (.*)\ndata: (.*)$/.exec(frame);
-      events.push({ name, data: JSON.parse(data) });
-    }
-    arrivals.emit('events');
+  const parser = createParser({
+    onEvent({ event, data }) {
+      events.push({ name: event, data: JSON.parse(data) });
+      arrivals.emit('events');
+    },
   });
+  response.setEncoding('utf8').on('data', (chunk) => parser.feed(chunk));
 
   const stream = {
     events,
