@@ -50,9 +50,13 @@ for (const streamBlocked of [false, true]) {
     const saved = driver.waitForResponse('**/transition');
     await saveBay(driver, 'B', '14');
     await saved;
-    await desk.clock.runFor(5000);
+    await desk.clock.runFor(4000);
 
-    await expect(stageTab(desk, 'Parked', 1)).toBeVisible();
+    // The last second passes a frame at a time, since the reply that is drawn arrives in real time.
+    await expect(async () => {
+      await desk.clock.runFor(20);
+      expect(await stageTab(desk, 'Parked', 1).isVisible()).toBe(true);
+    }).toPass({ intervals: [300], timeout: 15_000 });
     await desk.clock.resume();
     await expect(cardOf(desk, '12')).toHaveText(/Parked.*B\/14/);
     await expect(driver.getByText('No jobs right now')).toBeVisible();

@@ -206,3 +206,28 @@ test('a long list draws a screenful, and keeps its place behind Vehicle detail',
   await button(desk, 'Back').click();
   await expect(cardOf(desk, '21')).toBeInViewport();
 });
+
+test('a stage opens at its top, with what changed while it was behind its tab', async ({
+  stand,
+  phoneOf,
+}) => {
+  await Promise.all(
+    Array.from({ length: 30 }, (_, index) =>
+      stand.vehicleIn('claimed', { token: `${index}`, minutesAgo: 30 - index }),
+    ),
+  );
+  const desk = await phoneOf(stand.supervisor);
+  await cardOf(desk, '0').hover();
+  await desk.mouse.wheel(0, 2000);
+  await expect(cardOf(desk, '21')).toBeInViewport();
+
+  await stageTab(desk, 'Release requested', 0).click();
+  await desk.keyboard.press('Tab');
+  await expect(button(desk, 'History')).toBeFocused();
+  await stand.vehicleIn('claimed', { token: 'OLDEST', minutesAgo: 90 });
+
+  await stageTab(desk, 'Claimed', 31).click();
+  await expect(cardOf(desk, 'OLDEST')).toBeInViewport({ ratio: 1 });
+  await expect(cardOf(desk, '3')).toBeInViewport({ ratio: 1 });
+  await expectAccessible(desk);
+});

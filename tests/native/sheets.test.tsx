@@ -1,8 +1,6 @@
-import { i18n } from '@keystand/shared';
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { useState } from 'react';
-import { I18nextProvider } from 'react-i18next';
 import { BackHandler, Platform } from 'react-native';
 import { ConfirmHost } from '@/components/confirm';
 import { DateField } from '@/components/date-field';
@@ -12,12 +10,10 @@ import { Text } from '@/components/text';
 import { TextField } from '@/components/text-field';
 
 const wrapper = ({ children }) => (
-  <I18nextProvider i18n={i18n}>
-    <LayerHost above={null}>
-      {children}
-      <ConfirmHost />
-    </LayerHost>
-  </I18nextProvider>
+  <LayerHost above={null}>
+    {children}
+    <ConfirmHost />
+  </LayerHost>
 );
 
 const backListeners = new Set();

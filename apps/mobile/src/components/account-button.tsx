@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 import { useIsOnline } from '@/lib/api';
+import { useTranslation } from '@/lib/i18n';
 import { useUser } from '@/lib/session';
 import { Avatar } from './avatar';
 import { Touchable } from './touchable';

@@ -1,7 +1,7 @@
 import { memo } from 'react';
-import { View } from 'react-native';
 import { makeStyles, useTheme, type Tone } from '@/theme';
 import { Text } from './text';
+import { View } from './view';
 
 interface AvatarProps {
   name: string;

@@ -1,6 +1,6 @@
 import { i18n } from '@keystand/shared';
-import { useTranslation } from 'react-i18next';
 import { create } from 'zustand';
+import { useTranslation } from '@/lib/i18n';
 import { Button } from './button';
 import { SheetFrame } from './sheet-frame';
 import { Text } from './text';

@@ -2,9 +2,8 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
-import { useLocale } from '@/lib/i18n';
+import { useTranslation } from '@/lib/i18n';
 import { useTheme } from '@/theme';
 import { Button } from './button';
 import type { DateFieldProps } from './date-field.types';
@@ -15,8 +14,7 @@ import { Text } from './text';
 import { Touchable } from './touchable';
 
 export function DateField({ value, onChange, min, max, ...field }: DateFieldProps) {
-  const { t } = useTranslation();
-  const { locale } = useLocale();
+  const { t, locale } = useTranslation();
   const { colours, dark } = useTheme();
   const styles = useFieldStyles();
   const [draft, setDraft] = useState<Date>();

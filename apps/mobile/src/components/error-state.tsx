@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { errorText, isUnreachable } from '@/lib/api';
+import { useTranslation } from '@/lib/i18n';
 import { Button } from './button';
 import { EmptyState } from './empty-state';
 

@@ -1,6 +1,6 @@
-import { View } from 'react-native';
-import { useTheme, type Tone } from '@/theme';
+import { makeStyles, useTint, type Tone } from '@/theme';
 import { Icon, type IconName } from './icon';
+import { View } from './view';
 
 interface IconCircleProps {
   name: IconName;
@@ -9,19 +9,13 @@ interface IconCircleProps {
 }
 
 export function IconCircle({ name, tone = 'accent', size = 44 }: IconCircleProps) {
-  const { tints } = useTheme();
   return (
-    <View
-      style={{
-        width: size,
-        height: size,
-        borderRadius: size / 2,
-        alignItems: 'center',
-        justifyContent: 'center',
-        backgroundColor: tints[tone].background,
-      }}
-    >
+    <View style={[useStyles().circle, useTint(tone), { width: size, height: size }]}>
       <Icon name={name} tone={tone} size={size / 2} />
     </View>
   );
 }
+
+const useStyles = makeStyles(({ radius }) => ({
+  circle: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.round },
+}));

@@ -1,6 +1,8 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { memo } from 'react';
-import { useTheme, type Colour, type Tone } from '@/theme';
+import { StyleSheet, type TextStyle } from 'react-native';
+import { useInk, type Colour, type Tone } from '@/theme';
+import { BaseText } from './base-text';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 
@@ -14,6 +16,15 @@ interface IconProps {
 
 /** Decoration: the words beside it, or its button's label, carry the meaning. */
 export const Icon = memo(function Icon({ name, size = 22, colour = 'text', tone }: IconProps) {
-  const { colours, tints } = useTheme();
-  return <Ionicons aria-hidden name={name} size={size} color={tone ? tints[tone].text : colours[colour]} />;
+  return (
+    <BaseText aria-hidden allowFontScaling={false} style={[glyphAt(size), useInk(colour, tone)]}>
+      {String.fromCodePoint(Number(Ionicons.glyphMap[name]))}
+    </BaseText>
+  );
 });
+
+const glyphs: Record<number, TextStyle> = {};
+const glyphAt = (fontSize: number) =>
+  (glyphs[fontSize] ??= StyleSheet.create({
+    glyph: { fontSize, fontFamily: Ionicons.getFontFamily(), userSelect: 'none' },
+  }).glyph);

@@ -1,8 +1,10 @@
 import { useEffect, useId, useLayoutEffect, useState, type ReactNode } from 'react';
 import { createPortal } from 'react-dom';
-import { Modal, StyleSheet, View } from 'react-native';
+import { Modal, StyleSheet } from 'react-native';
 import { create } from 'zustand';
+import { afterFrame } from '@/lib/frames';
 import type { LayerProps } from './layer.types';
+import { View } from './view';
 
 const useOpenIds = create<string[]>(() => []);
 
@@ -13,9 +15,10 @@ function useFocusReturn() {
   useLayoutEffect(() => opener?.blur(), [opener]);
   useEffect(
     () => () => {
-      requestAnimationFrame(
-        () => document.activeElement === document.body && opener?.focus({ preventScroll: true }),
-      );
+      const giveBack = () =>
+        document.activeElement === document.body && opener?.focus({ preventScroll: true });
+      // After the frame, since taking the focus would lay the screen out a second time.
+      void afterFrame().then(giveBack);
     },
     [opener],
   );

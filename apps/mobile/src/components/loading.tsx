@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
+import { useTranslation } from '@/lib/i18n';
 import { useTheme } from '@/theme';
 
 export function Loading() {

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { makeStyles, useTheme } from '@/theme';
+import { makeStyles, useTint } from '@/theme';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
+import { View } from './view';
 
 const kinds = {
   info: { tone: 'accent', icon: 'information-circle-outline', role: 'status' },
@@ -22,19 +22,19 @@ interface NoticeProps {
 
 export function Notice({ kind = 'info', title, message, icon, action }: NoticeProps) {
   const look = kinds[kind];
-  const tint = useTheme().tints[look.tone];
+  const tint = useTint(look.tone);
   const styles = useStyles();
   if (!message) return null;
   return (
-    <View role={look.role} aria-live="polite" style={[styles.notice, { backgroundColor: tint.background }]}>
+    <View role={look.role} aria-live="polite" style={[styles.notice, tint]}>
       <Icon name={icon ?? look.icon} tone={look.tone} />
       <View style={styles.words}>
         {!!title && (
-          <Text variant="label" style={{ color: tint.text }}>
+          <Text variant="label" tone={look.tone}>
             {title}
           </Text>
         )}
-        <Text variant="secondary" style={{ color: tint.text }}>
+        <Text variant="secondary" tone={look.tone}>
           {message}
         </Text>
         {!!action && <View style={styles.action}>{action}</View>}

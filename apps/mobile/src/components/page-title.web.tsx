@@ -1,15 +1,8 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
-import { useLocale } from '@/lib/i18n';
 
-/** Names the browser's tab, and tells screen readers the page's language. */
+/** Names the browser's tab. */
 export function PageTitle({ title }: { title: string }) {
-  const { language } = useLocale();
-  useFocusEffect(
-    useCallback(() => {
-      document.title = `${title} · Keystand`;
-      document.documentElement.lang = language;
-    }, [title, language]),
-  );
+  useFocusEffect(useCallback(() => void (document.title = `${title} · Keystand`), [title]));
   return null;
 }

@@ -1,14 +1,15 @@
-import { router, usePathname } from 'expo-router';
+import { router } from 'expo-router';
+import { useRoute } from 'expo-router/react-navigation';
 import { memo, useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useIsOnline } from '@/lib/api';
+import { useTranslation } from '@/lib/i18n';
 import { useQueueCounts } from '@/lib/queue';
 import { useSession } from '@/lib/session';
-import { makeStyles, type Tone, useTheme } from '@/theme';
+import { makeStyles, type Tone, useTint } from '@/theme';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
 import { Touchable } from './touchable';
+import { View } from './view';
 
 /** Online, a step is normally sent before this, and the screen should not jump for it. */
 const SLOW_SEND_MS = 2000;
@@ -48,23 +49,23 @@ function useBanner({ pending = 0, attention = 0, others = 0 }): { tone: Tone; ic
 /** Says that the phone is offline or holds work that the server lacks, and leads to that work. */
 export const PendingBanner = memo(function PendingBanner() {
   const counts = useQueueCounts();
-  const leadsOn = usePathname() !== '/attention' && counts.total > 0;
+  const leadsOn = useRoute().name !== 'attention' && counts.total > 0;
   const { tone, icon, text } = useBanner(leadsOn ? counts : {});
   const isSignedIn = useSession(({ status }) => status === 'signed_in');
-  const tint = useTheme().tints[tone];
+  const tint = useTint(tone);
   const styles = useStyles();
   if (!text || !isSignedIn) return null;
 
   const content = (
     <>
       <Icon name={icon} tone={tone} size={20} />
-      <Text variant="label" style={[styles.words, { color: tint.text }]}>
+      <Text variant="label" tone={tone} style={styles.words}>
         {text}
       </Text>
     </>
   );
   return (
-    <View role="status" style={[styles.banner, { backgroundColor: tint.background }]}>
+    <View role="status" style={[styles.banner, tint]}>
       {leadsOn ? (
         <Touchable aria-label={text} onPress={() => router.push('/attention')} style={styles.row}>
           {content}

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@/lib/i18n';
 import { Field, useFieldStyles, type FieldProps } from './field';
 import { Icon } from './icon';
 import { PickerSheet, type PickerOption } from './picker-sheet';

@@ -1,8 +1,9 @@
 import { memo } from 'react';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
-import { makeStyles, useTheme, type Tone } from '@/theme';
+import type { StyleProp, ViewStyle } from 'react-native';
+import { makeStyles, useTint, type Tone } from '@/theme';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
+import { View } from './view';
 
 interface PillProps {
   label: string;
@@ -12,13 +13,12 @@ interface PillProps {
 }
 
 export const Pill = memo(function Pill({ label, tone = 'neutral', icon, style }: PillProps) {
-  const tint = useTheme().tints[tone];
   const styles = useStyles();
   return (
     <View style={[styles.hug, style]}>
-      <View style={[styles.pill, { backgroundColor: tint.background }]}>
+      <View style={[styles.pill, useTint(tone)]}>
         {icon && <Icon name={icon} tone={tone} size={15} />}
-        <Text variant="tag" numberOfLines={1} style={[styles.label, { color: tint.text }]}>
+        <Text variant="tag" tone={tone} numberOfLines={1} style={styles.label}>
           {label}
         </Text>
       </View>

@@ -1,6 +1,7 @@
-import { View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 import { useTheme } from '@/theme';
+import { AfterFirstDraw } from './after-first-draw';
+import { View } from './view';
 
 interface QrCodeProps {
   value: string;
@@ -19,18 +20,22 @@ export function QrCode({ value, label, size = 264 }: QrCodeProps) {
       aria-label={label}
       style={{
         alignSelf: 'center',
+        width: size,
+        height: size,
         padding: quietZone,
         borderRadius: radius.card,
         backgroundColor: colours.paper,
       }}
     >
-      <QRCode
-        value={value}
-        size={size - 2 * quietZone}
-        ecl="M"
-        color={colours.ink}
-        backgroundColor={colours.paper}
-      />
+      <AfterFirstDraw>
+        <QRCode
+          value={value}
+          size={size - 2 * quietZone}
+          ecl="M"
+          color={colours.ink}
+          backgroundColor={colours.paper}
+        />
+      </AfterFirstDraw>
     </View>
   );
 }

@@ -1,12 +1,12 @@
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { goBack } from '@/lib/go-back';
+import { useTranslation } from '@/lib/i18n';
 import { makeStyles, useWidth } from '@/theme';
 import { IconButton } from './icon-button';
 import { SiteChip } from './site-chip';
 import { Text } from './text';
+import { View } from './view';
 
 export interface ScreenHeaderProps {
   title: string;

@@ -1,12 +1,12 @@
 import { useState, type ReactNode } from 'react';
-import { Platform, View, type LayoutChangeEvent } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { Platform, type LayoutChangeEvent } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles, useTheme } from '@/theme';
-import { keyboardScrollable } from './keyboard-scrollable';
+import { KeyboardAwareScrollView, KeyboardStickyView } from './keyboard-views';
 import { PageTitle } from './page-title';
 import { PendingBanner } from './pending-banner';
 import { ScreenHeader, type ScreenHeaderProps } from './screen-header';
+import { View } from './view';
 
 interface ScreenProps extends ScreenHeaderProps {
   /** Replaces the inner header, as `HomeHeader` does. */
@@ -26,7 +26,7 @@ export function Screen({ header, scroll = true, width = 'form', footer, children
   const [footerHeight, setFooterHeight] = useState(0);
   // Only a phone's keyboard lifts the footer over the fields.
   const measureFooter = Platform.select({
-    native: (event: LayoutChangeEvent) => setFooterHeight(event.nativeEvent.layout.height),
+    native: (event: LayoutChangeEvent) => setFooterHeight(event.nativeEvent.layout.height - bottom),
   });
   const column = [styles.column, styles[width]];
   const clearance = footer ? 0 : bottom;
@@ -38,7 +38,6 @@ export function Screen({ header, scroll = true, width = 'form', footer, children
       <PendingBanner />
       {scroll ? (
         <KeyboardAwareScrollView
-          {...keyboardScrollable}
           bottomOffset={(footer ? footerHeight : 0) + space.xxl}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.scrolled, { paddingBottom: clearance }]}
@@ -49,10 +48,12 @@ export function Screen({ header, scroll = true, width = 'form', footer, children
         <View style={[column, styles.fill, { paddingBottom: clearance }]}>{children}</View>
       )}
       {!!footer && (
-        <KeyboardStickyView offset={{ opened: bottom }} style={[styles.footer, { paddingBottom: bottom }]}>
-          <View style={[styles.column, styles.form, styles.actions]} onLayout={measureFooter}>
-            {footer}
-          </View>
+        <KeyboardStickyView
+          onLayout={measureFooter}
+          offset={{ opened: bottom }}
+          style={[styles.footer, { paddingBottom: bottom }]}
+        >
+          <View style={[styles.column, styles.form, styles.actions]}>{footer}</View>
         </KeyboardStickyView>
       )}
     </View>

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import type { StyleProp, ViewStyle } from 'react-native';
 import { makeStyles } from '@/theme';
 import { Text } from './text';
+import { View } from './view';
 
 interface SectionProps {
   title: string;

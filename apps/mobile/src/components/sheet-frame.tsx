@@ -1,9 +1,10 @@
 import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
 import { useRef, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
+import { Easing } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTranslation } from '@/lib/i18n';
 import { makeStyles, useTheme } from '@/theme';
 import { IconButton } from './icon-button';
 import { Layer } from './layer';
@@ -19,7 +20,7 @@ export interface SheetFrameProps {
   children?: ReactNode;
 }
 
-const slide = { duration: 180 };
+const slide = { duration: 220, easing: Easing.out(Easing.exp) };
 /** The handle, and a strip of the screen behind. */
 const HEADROOM = 48;
 

@@ -1,6 +1,6 @@
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
-import { useTranslation } from 'react-i18next';
 import { errorText } from '@/lib/api';
+import { useTranslation } from '@/lib/i18n';
 import { Button } from './button';
 import { Notice } from './notice';
 

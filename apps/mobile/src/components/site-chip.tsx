@@ -1,12 +1,12 @@
 import { router } from 'expo-router';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useTranslation } from '@/lib/i18n';
 import { useActiveService, useActiveSite } from '@/lib/session';
 import { makeStyles } from '@/theme';
 import { Icon } from './icon';
 import { Text } from './text';
 import { Touchable } from './touchable';
+import { View } from './view';
 
 /** Names the active site and service, and opens the Site picker. */
 export const SiteChip = memo(function SiteChip() {

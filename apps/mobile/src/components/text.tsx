@@ -1,22 +1,20 @@
-import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
-import { makeStyles, type Colour, type TextVariant } from '@/theme';
+import { StyleSheet } from 'react-native';
+import { makeStyles, useInk, type Colour, type TextVariant, type Tone } from '@/theme';
+import { BaseText } from './base-text';
+import type { BaseTextProps } from './base-text.types';
 
-interface TextProps extends NativeTextProps {
+interface TextProps extends BaseTextProps {
   variant?: TextVariant;
   colour?: Colour;
+  /** For words that sit on that tone's tint. */
+  tone?: Tone;
   align?: 'center' | 'right';
 }
 
-export function Text({ variant = 'body', colour = 'text', align, style, ...props }: TextProps) {
-  const inks = useInks();
-  const variants = useVariants();
-  return (
-    <NativeText {...props} style={[variants[variant], inks[colour], align && alignments[align], style]} />
-  );
+export function Text({ variant = 'body', colour = 'text', tone, align, style, ...props }: TextProps) {
+  const ink = useInk(colour, tone);
+  return <BaseText {...props} style={[useVariants()[variant], ink, align && alignments[align], style]} />;
 }
 
 const useVariants = makeStyles(({ type }) => type);
-const useInks = makeStyles(({ colours }) =>
-  Object.fromEntries(Object.entries(colours).map(([name, color]) => [name, { color }])),
-);
 const alignments = StyleSheet.create({ center: { textAlign: 'center' }, right: { textAlign: 'right' } });

@@ -1,11 +1,12 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
-import Animated, { FadeIn } from 'react-native-reanimated';
+import { AccessibilityInfo } from 'react-native';
+import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 import { makeStyles, useTheme } from '@/theme';
 import { Icon } from './icon';
 import { Text } from './text';
+import { View } from './view';
 
 const kinds = {
   success: { icon: 'checkmark-circle', colour: 'success', shownMs: 3000 },
@@ -33,19 +34,18 @@ export function ToastHost() {
     return () => clearTimeout(timer);
   }, [shown]);
 
-  if (!shown) return null;
-  const { icon, colour } = kinds[shown.kind];
+  const fade = { transitionProperty: 'opacity', transitionDuration: reducedMotion ? 0 : 120 } as const;
   return (
     <View style={[styles.place, { top }]}>
-      <Animated.View
-        role="status"
-        entering={reducedMotion ? undefined : FadeIn.duration(120)}
-        style={styles.toast}
-      >
-        <Icon name={icon} colour={colour} size={24} />
-        <Text variant="label" style={styles.message}>
-          {shown.message}
-        </Text>
+      <Animated.View style={{ ...fade, flexShrink: 1, opacity: shown ? 1 : 0 }}>
+        {shown && (
+          <View role="status" style={styles.toast}>
+            <Icon name={kinds[shown.kind].icon} colour={kinds[shown.kind].colour} size={24} />
+            <Text variant="label" style={styles.message}>
+              {shown.message}
+            </Text>
+          </View>
+        )}
       </Animated.View>
     </View>
   );

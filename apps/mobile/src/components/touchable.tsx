@@ -1,36 +1,13 @@
-import {
-  Platform,
-  Pressable,
-  StyleSheet,
-  type GestureResponderEvent,
-  type PressableProps,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
-
-interface TouchableProps extends Omit<PressableProps, 'style'> {
-  style?: StyleProp<ViewStyle>;
-}
-
-/** In a browser Space presses only buttons, though keyboard users expect it of switches and options too. */
-function pressOnSpace({ role = 'button', onPress, disabled }: TouchableProps) {
-  if (Platform.OS !== 'web' || role === 'button' || disabled) return undefined;
-  return {
-    onKeyDown(event: GestureResponderEvent & { key: string }) {
-      if (event.key !== ' ') return;
-      event.preventDefault();
-      onPress?.(event);
-    },
-  };
-}
+import { Pressable, StyleSheet } from 'react-native';
+import type { TouchableProps } from './touchable.types';
 
 /** The base of everything that can be tapped: a button by default, dimmed while pressed or disabled. */
-export function Touchable({ style, ...props }: TouchableProps) {
+export function Touchable({ style, onPress, ...props }: TouchableProps) {
   return (
     <Pressable
       role="button"
       {...props}
-      {...pressOnSpace(props)}
+      onPress={() => onPress()}
       style={({ pressed }) => [style, pressed && styles.pressed, props.disabled && styles.disabled]}
     />
   );

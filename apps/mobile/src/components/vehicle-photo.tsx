@@ -1,8 +1,9 @@
 import { Image } from 'expo-image';
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import { type PhotoSize, usePhoto } from '@/lib/photos';
 import { makeStyles } from '@/theme';
 import { Icon } from './icon';
+import { View } from './view';
 
 interface VehiclePhotoProps {
   /** One of a vehicle's `photoUrls`, sent or not, or a draft photo's id. */

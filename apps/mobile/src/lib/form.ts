@@ -8,9 +8,9 @@ import {
   type Path,
   type UseFormReturn,
 } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 import { ApiError, errorText } from './api';
+import { useTranslation } from './i18n';
 
 /** A form checked by the schema that the server uses, with its messages in the user's language. */
 export function useZodForm<Input extends FieldValues, Output>(

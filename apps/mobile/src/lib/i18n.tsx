@@ -1,13 +1,19 @@
-import { i18n, languages, type Language } from '@keystand/shared';
+import { i18n, languages, translator, type Language } from '@keystand/shared';
 import { useLocales } from 'expo-localization';
 import { createContext, use, useLayoutEffect, useMemo, type ReactNode } from 'react';
-import { I18nextProvider } from 'react-i18next';
+import { Platform } from 'react-native';
 import { usePreferences } from './preferences';
 
-const LocaleContext = createContext<{ language: Language; locale: string }>({ language: 'en', locale: 'en' });
+const speaking = (language: Language, region: string | null) => ({
+  t: translator(language),
+  language,
+  locale: region ? `${language}-${region}` : language,
+});
 
-/** The language being shown, and the locale for dates and money: that language as the phone's region writes it. */
-export const useLocale = () => use(LocaleContext);
+const LanguageContext = createContext(speaking('en', null));
+
+/** The words and language being shown, and the locale for dates and money: that language as the phone's region writes it. */
+export const useTranslation = () => use(LanguageContext);
 
 /** Keeps the app in the language that Settings, or else the phone, asks for. */
 export function LanguageProvider({ children }: { children: ReactNode }) {
@@ -18,16 +24,12 @@ export function LanguageProvider({ children }: { children: ReactNode }) {
   );
   const language = chosen === 'system' ? (spoken[0] ?? 'en') : chosen;
   const region = deviceLocales[0].regionCode;
-  const value = useMemo(
-    () => ({ language, locale: region ? `${language}-${region}` : language }),
-    [language, region],
-  );
+  const value = useMemo(() => speaking(language, region), [language, region]);
 
-  useLayoutEffect(() => void i18n.changeLanguage(language), [language]);
+  useLayoutEffect(() => {
+    void i18n.changeLanguage(language);
+    if (Platform.OS === 'web') document.documentElement.lang = language;
+  }, [language]);
 
-  return (
-    <LocaleContext value={value}>
-      <I18nextProvider i18n={i18n}>{children}</I18nextProvider>
-    </LocaleContext>
-  );
+  return <LanguageContext value={value}>{children}</LanguageContext>;
 }

@@ -1,11 +1,11 @@
 import { formatMinutes, formatMoment, formatMoney } from '@keystand/shared';
 import { useMemo } from 'react';
-import { useLocale } from './i18n';
+import { useTranslation } from './i18n';
 import { useActiveSite, useProfile } from './session';
 
 /** Money in the organisation's currency, and moments by the active site's clocks unless `zone` names others. */
 export function useFormat(zone?: string) {
-  const { language, locale } = useLocale();
+  const { language, locale } = useTranslation();
   const { currency } = useProfile().organisation;
   const siteZone = useActiveSite()?.timezone;
   const timeZone = zone ?? siteZone ?? 'UTC';

@@ -37,12 +37,13 @@ export const useTheme = () => use(ThemeContext);
 /** Returns a hook whose style sheet is built once per theme, however many components call it. */
 export function makeStyles<T extends StyleSheet.NamedStyles<T>>(build: (theme: Theme) => T) {
   const sheets = new WeakMap<Theme, T>();
-  const sheetFor = (theme: Theme) => {
-    const sheet = sheets.get(theme) ?? StyleSheet.create(build(theme));
+  const buildSheet = (theme: Theme) => {
+    const sheet = StyleSheet.create(build(theme));
     sheets.set(theme, sheet);
     return sheet;
   };
   return function useStyles() {
-    return sheetFor(useTheme());
+    const theme = useTheme();
+    return sheets.get(theme) ?? buildSheet(theme);
   };
 }

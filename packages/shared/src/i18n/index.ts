@@ -29,5 +29,15 @@ void i18n.init({
   interpolation: { escapeValue: false },
 });
 
+/** i18next takes a dozen steps to find a message, and a screen asks for the same plain ones each time it is drawn. */
+function remembering(translate: (key: string, values?: object) => string) {
+  const plain = new Map<string, string>();
+  return (key: string, values?: object) => {
+    if (values) return translate(key, values);
+    if (!plain.has(key)) plain.set(key, translate(key));
+    return plain.get(key);
+  };
+}
+
 /** Words in one language, whatever the app is showing: for e-mails, receipts and API replies. */
-export const translator = (language: Language): Translate => i18n.getFixedT(language);
+export const translator = (language: Language) => remembering(i18n.getFixedT(language) as never) as Translate;

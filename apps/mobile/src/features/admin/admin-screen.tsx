@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/button';
 import { Notice } from '@/components/notice';
 import { Screen } from '@/components/screen';
 import { Text } from '@/components/text';
 import { Tile, TileGrid } from '@/components/tile';
 import { useIsOnline } from '@/lib/api';
+import { useTranslation } from '@/lib/i18n';
 import { useProfile, useSession } from '@/lib/session';
 import { sections } from './sections';
 

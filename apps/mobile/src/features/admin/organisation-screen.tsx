@@ -1,11 +1,11 @@
 import { currencies, languages, organisationEndpoints, organisationInput } from '@keystand/shared';
-import { useTranslation } from 'react-i18next';
 import { Choices } from '@/components/choices';
 import { FormField } from '@/components/form-field';
 import { Notice } from '@/components/notice';
 import { PickerField } from '@/components/picker-field';
 import { api } from '@/lib/api';
 import { useZodForm } from '@/lib/form';
+import { useTranslation } from '@/lib/i18n';
 import { useProfile } from '@/lib/session';
 import { EditorScreen } from './records/editor-screen';
 import { useBound } from './records/use-bound';

@@ -1,10 +1,10 @@
 import { accountEndpoints, pin, problem } from '@keystand/shared';
-import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { FormField } from '@/components/form-field';
 import { Text } from '@/components/text';
 import { api } from '@/lib/api';
 import { useZodForm } from '@/lib/form';
+import { useTranslation } from '@/lib/i18n';
 import { useUser } from '@/lib/session';
 import { EditorScreen } from './records/editor-screen';
 

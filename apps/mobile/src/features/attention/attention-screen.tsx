@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/button';
 import { EmptyState } from '@/components/empty-state';
 import { Screen } from '@/components/screen';
 import { Section } from '@/components/section';
 import { goBack } from '@/lib/go-back';
+import { useTranslation } from '@/lib/i18n';
 import { useQueueEntries } from '@/lib/queue';
 import { isSentBy } from '@/lib/queue/entry';
 import { heldChain, heldSteps } from '@/lib/queue/order';

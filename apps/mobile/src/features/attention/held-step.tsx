@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Icon } from '@/components/icon';
 import { Text } from '@/components/text';
+import { View } from '@/components/view';
 import { joined } from '@/features/vehicle/describe';
+import { useTranslation } from '@/lib/i18n';
 import type { Entry } from '@/lib/queue/entry';
 import { useFormat } from '@/lib/use-format';
 import { makeStyles } from '@/theme';

@@ -1,9 +1,9 @@
 import { hasAccess } from '@keystand/shared';
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/button';
 import { confirm } from '@/components/confirm';
 import { Notice } from '@/components/notice';
 import { Section } from '@/components/section';
+import { useTranslation } from '@/lib/i18n';
 import { sendForAuthor } from '@/lib/queue';
 import type { Entry } from '@/lib/queue/entry';
 import { useSession, useUser } from '@/lib/session';

@@ -1,6 +1,4 @@
 import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
 import { confirm } from '@/components/confirm';
@@ -8,7 +6,9 @@ import { Notice } from '@/components/notice';
 import { StagePill } from '@/components/stage-pill';
 import { Text } from '@/components/text';
 import { VehiclePhoto } from '@/components/vehicle-photo';
+import { View } from '@/components/view';
 import { type ApiErrorCode, codeText } from '@/lib/api/api-error';
+import { useTranslation } from '@/lib/i18n';
 import { discard } from '@/lib/queue';
 import { type Entry, isCash, isClaim, photosOf } from '@/lib/queue/entry';
 import { makeStyles } from '@/theme';

@@ -1,5 +1,4 @@
 import { token } from '@keystand/shared';
-import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { Button } from '@/components/button';
 import { FormField } from '@/components/form-field';
@@ -7,6 +6,7 @@ import { Notice } from '@/components/notice';
 import { Sheet } from '@/components/sheet';
 import { useBoard } from '@/lib/board';
 import { showRefusal, useZodForm } from '@/lib/form';
+import { useTranslation } from '@/lib/i18n';
 import { applyAgain } from '@/lib/queue';
 import type { Entry } from '@/lib/queue/entry';
 

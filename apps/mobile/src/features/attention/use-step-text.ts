@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { joined, placeText } from '@/features/vehicle/describe';
 import { useDrivers } from '@/lib/board';
+import { useTranslation } from '@/lib/i18n';
 import type { Step } from '@/lib/queue/entry';
 import { useFormat } from '@/lib/use-format';
 

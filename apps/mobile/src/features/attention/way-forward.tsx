@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/button';
 import { PickerSheet } from '@/components/picker-sheet';
 import { Sheet } from '@/components/sheet';
 import { DriverList } from '@/features/vehicle/driver-list';
+import { useTranslation } from '@/lib/i18n';
 import { applyAgain } from '@/lib/queue';
 import type { Entry } from '@/lib/queue/entry';
 import type { Fix } from '@/lib/queue/replan';

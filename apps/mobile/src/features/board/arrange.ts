@@ -23,13 +23,10 @@ export const mostUrgentStage = (stages: Stages) =>
 
 const searchTextOf = oncePerVehicle(vehicleSearchText);
 
-/** Prepares a board for searching. The token that was typed comes first, then tokens that begin with it. */
-export function createSearch(vehicles: Vehicle[]) {
-  const texts = vehicles.map(searchTextOf);
-  return (typed: string) => {
-    const key = searchKey(typed);
-    if (key === '') return undefined;
-    const rank = ({ token }: Vehicle) => Number(token === key) + Number(token.startsWith(key));
-    return vehicles.filter((_, index) => texts[index]?.includes(key)).sort((a, b) => rank(b) - rank(a));
-  };
+/** The token that was typed comes first, then tokens that begin with it. A blank search gives `undefined`. */
+export function findVehicles(vehicles: Vehicle[], typed: string) {
+  const key = searchKey(typed);
+  if (key === '') return undefined;
+  const rank = ({ token }: Vehicle) => Number(token === key) + Number(token.startsWith(key));
+  return vehicles.filter((vehicle) => searchTextOf(vehicle).includes(key)).sort((a, b) => rank(b) - rank(a));
 }

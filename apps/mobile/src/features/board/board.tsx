@@ -1,13 +1,16 @@
-import { isStillToArrive, type Vehicle } from '@keystand/shared';
-import { useCallback, useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { isStillToArrive, openStates, type Vehicle } from '@keystand/shared';
+import { useIsFocused } from 'expo-router';
+import { memo, useCallback, useMemo, useState } from 'react';
 import { SearchField } from '@/components/search-field';
 import { Text } from '@/components/text';
+import { View } from '@/components/view';
+import { useTranslation } from '@/lib/i18n';
 import { useStand } from '@/lib/session';
+import { useDebounced } from '@/lib/use-debounced';
+import { useUnhurried } from '@/lib/use-unhurried';
 import { makeStyles } from '@/theme';
-import { createSearch, groupByStage, mostUrgentStage } from './arrange';
-import { CardList, type Listing } from './card-list';
+import { findVehicles, groupByStage, mostUrgentStage } from './arrange';
+import { CardList } from './card-list';
 import { StageTabs } from './stage-tabs';
 import { StillToArrive } from './still-to-arrive';
 import { useGuestCalls } from './use-guest-calls';
@@ -20,13 +23,18 @@ interface BoardProps {
   onOpen: (vehicle: Vehicle) => unknown;
 }
 
+const FRAME_MS = 16;
+
 /** The active service's vehicles by stage, under a search of the whole site. */
-export function Board({ vehicles, selectedId, onOpen }: BoardProps) {
+export function Board({ vehicles, ...props }: BoardProps) {
+  return <DrawnBoard {...props} vehicles={useUnhurried(vehicles, useIsFocused())} />;
+}
+
+const DrawnBoard = memo(function DrawnBoard({ vehicles, selectedId, onOpen }: BoardProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const serviceId = useStand().service.id;
   const stages = useMemo(() => groupByStage(vehicles, serviceId), [vehicles, serviceId]);
-  const find = useMemo(() => createSearch(vehicles), [vehicles]);
   const [stage, setStage] = useState(() => mostUrgentStage(stages));
   const [search, setSearch] = useState('');
 
@@ -52,10 +60,10 @@ export function Board({ vehicles, selectedId, onOpen }: BoardProps) {
     [onOpen],
   );
 
-  const listing = useMemo((): Listing => {
-    const found = find(search);
-    return found ? { vehicles: found, search } : { vehicles: stages[stage], stage };
-  }, [find, search, stages, stage]);
+  // A letter shows at once, and its cards a frame later. FlashList changes its layouts as it renders, so the
+  // interruptible render of `useDeferredValue` would crash it.
+  const searched = useDebounced(search, FRAME_MS);
+  const found = useMemo(() => findVehicles(vehicles, searched), [vehicles, searched]);
 
   return (
     <View style={styles.board}>
@@ -67,22 +75,38 @@ export function Board({ vehicles, selectedId, onOpen }: BoardProps) {
         onChangeText={type}
         style={styles.inset}
       />
-      {listing.stage ? (
+      {!found ? (
         <>
           <StageTabs stages={stages} value={stage} onChange={setStage} />
           <StillToArrive vehicles={vehicles.filter(isStillToArrive)} onOpen={onOpen} />
         </>
       ) : (
         <Text role="status" variant="caption" colour="muted" style={styles.inset}>
-          {t('board.found', { count: listing.vehicles.length })}
+          {t('board.found', { count: found.length })}
         </Text>
       )}
-      <CardList listing={listing} selectedId={selectedId} onOpen={open} />
+      <View style={styles.lists}>
+        {openStates.map((state) => {
+          const results = state === stage ? found : undefined;
+          return (
+            <CardList
+              key={state}
+              shown={state === stage}
+              stage={state}
+              vehicles={results ?? stages[state]}
+              search={results && searched}
+              selectedId={selectedId}
+              onOpen={open}
+            />
+          );
+        })}
+      </View>
     </View>
   );
-}
+});
 
 const useStyles = makeStyles(({ space }) => ({
   board: { flex: 1, gap: space.xs, paddingTop: space.sm },
+  lists: { flex: 1 },
   inset: { marginHorizontal: space.md },
 }));

@@ -1,19 +1,21 @@
 import type { OpenState, Vehicle } from '@keystand/shared';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useIsFocused } from 'expo-router';
-import { memo, useCallback, useEffect, useRef } from 'react';
-import { Platform, View } from 'react-native';
+import { memo, useCallback, useEffect, useRef, type Ref } from 'react';
+import { Platform } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
 import { ListCell } from '@/components/list-cell';
-import { useDebounced } from '@/lib/use-debounced';
+import { Pane } from '@/components/pane';
+import { View } from '@/components/view';
+import { useUnhurried } from '@/lib/use-unhurried';
 import { makeStyles } from '@/theme';
 import { EmptyBoard } from './empty-board';
 import { VehicleCard } from './vehicle-card';
 
-/** A stage's vehicles, or what a search found. */
-export type Listing = { vehicles: Vehicle[]; stage?: OpenState; search?: string };
-
 interface CardListProps {
-  listing: Listing;
+  /** A stage's vehicles, or what a search found. */
+  vehicles: Vehicle[];
+  stage: OpenState;
+  search: string | undefined;
   selectedId: string | undefined;
   onOpen: (vehicle: Vehicle) => unknown;
 }
@@ -24,24 +26,32 @@ const stayAtTop = { disabled: true };
 /** A browser takes every scroll for a drag, also the one to the top as a search changes. */
 const dismissKeyboard = Platform.select({ native: 'on-drag' as const });
 
-const FRAME_MS = 16;
-const COVERED_MS = 300;
+/** Each stage's list stays drawn behind its tab, so that switching tabs draws no card. It opens at its top. */
+export function CardList({ shown, vehicles, ...props }: CardListProps & { shown: boolean }) {
+  const unlessSame = useShallow((listed: Vehicle[]) => listed);
+  const drawn = useUnhurried<Vehicle[] | null>(unlessSame(vehicles), shown, null);
+  const list = useRef<FlashListRef<Vehicle>>(null);
+  useEffect(() => {
+    if (list.current?.getAbsoluteLastScrollOffset())
+      list.current.scrollToOffset({ offset: 0, animated: false });
+  }, [shown, props.search]);
 
-/**
- * A tab or a letter shows at once, and the cards a frame later. Under another screen they wait until it has
- * drawn its own news. FlashList changes its layouts as it renders, so the interruptible render of
- * `useDeferredValue` would crash it.
- */
-export function CardList({ listing, ...props }: CardListProps) {
-  const drawn = useDebounced(listing, useIsFocused() ? FRAME_MS : COVERED_MS);
-  return <Cards listing={drawn} {...props} />;
+  return (
+    <Pane shown={shown}>
+      {drawn && (shown || drawn.length > 0) && <Cards {...props} ref={list} vehicles={drawn} />}
+    </Pane>
+  );
 }
 
-const Cards = memo(function Cards({ listing, selectedId, onOpen }: CardListProps) {
-  const { vehicles, stage, search } = listing;
+const Cards = memo(function Cards({
+  vehicles,
+  stage,
+  search,
+  selectedId,
+  onOpen,
+  ref,
+}: CardListProps & { ref: Ref<FlashListRef<Vehicle>> }) {
   const styles = useStyles();
-  const list = useRef<FlashListRef<Vehicle>>(null);
-  useEffect(() => void list.current?.scrollToOffset({ offset: 0, animated: false }), [stage, search]);
 
   const renderItem = useCallback(
     ({ item }: { item: Vehicle }) => (
@@ -54,7 +64,7 @@ const Cards = memo(function Cards({ listing, selectedId, onOpen }: CardListProps
 
   return (
     <FlashList
-      ref={list}
+      ref={ref}
       data={vehicles}
       renderItem={renderItem}
       CellRendererComponent={ListCell}
@@ -63,7 +73,7 @@ const Cards = memo(function Cards({ listing, selectedId, onOpen }: CardListProps
       maintainVisibleContentPosition={stayAtTop}
       keyboardDismissMode={dismissKeyboard}
       keyboardShouldPersistTaps="handled"
-      ListEmptyComponent={<EmptyBoard stage={stage} />}
+      ListEmptyComponent={<EmptyBoard stage={search ? undefined : stage} />}
     />
   );
 });

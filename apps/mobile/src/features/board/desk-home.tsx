@@ -1,11 +1,12 @@
 import type { Vehicle } from '@keystand/shared';
 import { router } from 'expo-router';
 import { useCallback, useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { Keyboard } from 'react-native';
 import { HomeHeader } from '@/components/home-header';
 import { Screen } from '@/components/screen';
+import { View } from '@/components/view';
 import { TicketOffer } from '@/features/guest-ticket/ticket-offer';
+import { useTranslation } from '@/lib/i18n';
 import { makeStyles, useTheme, useWidth } from '@/theme';
 import { Board } from './board';
 import { DetailPane } from './detail-pane';

@@ -1,7 +1,8 @@
-import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
 import { EmptyState } from '@/components/empty-state';
+import { View } from '@/components/view';
 import { VehicleDetail, type FrameProps } from '@/features/vehicle/vehicle-detail';
+import { useTranslation } from '@/lib/i18n';
 import { makeStyles } from '@/theme';
 
 /** Vehicle detail beside the list, where the window is wide enough for both. */

@@ -1,7 +1,5 @@
 import { router } from 'expo-router';
 import { memo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '@/components/button';
 import { CountBadge } from '@/components/count-badge';
@@ -10,8 +8,10 @@ import { Sheet } from '@/components/sheet';
 import { Text } from '@/components/text';
 import { Tile, TileGrid } from '@/components/tile';
 import { Touchable } from '@/components/touchable';
+import { View } from '@/components/view';
 import { useReviewCount } from '@/features/review/use-review-count';
 import { joined } from '@/features/vehicle/describe';
+import { useTranslation } from '@/lib/i18n';
 import { useUser } from '@/lib/session';
 import { makeStyles, useTheme, useWidth } from '@/theme';
 

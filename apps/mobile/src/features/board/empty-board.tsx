@@ -1,10 +1,10 @@
 import type { OpenState } from '@keystand/shared';
 import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/button';
 import { EmptyState } from '@/components/empty-state';
 import type { IconName } from '@/components/icon';
 import { useBoard } from '@/lib/board';
+import { useTranslation } from '@/lib/i18n';
 import { useStand } from '@/lib/session';
 import { stageTones } from '@/theme';
 

@@ -1,13 +1,14 @@
 import { openStates, type OpenState } from '@keystand/shared';
 import { memo, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
 import { Icon } from '@/components/icon';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
+import { View } from '@/components/view';
 import { joined } from '@/features/vehicle/describe';
 import { isOverdue, TICK_MS } from '@/features/vehicle/waiting';
 import { useNow } from '@/lib/api';
+import { useTranslation } from '@/lib/i18n';
 import { makeStyles, stageTones, useTheme } from '@/theme';
 import type { Stages } from './arrange';
 

@@ -1,10 +1,11 @@
 import type { Vehicle } from '@keystand/shared';
-import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
 import { Chip } from '@/components/chip';
 import { Text } from '@/components/text';
+import { View } from '@/components/view';
 import { joined } from '@/features/vehicle/describe';
-import { useDriverName } from '@/features/vehicle/use-driver-name';
+import { useDriverName } from '@/lib/board';
+import { useTranslation } from '@/lib/i18n';
 import { makeStyles } from '@/theme';
 
 interface StillToArriveProps {
@@ -33,7 +34,7 @@ export function StillToArrive({ vehicles, onOpen }: StillToArriveProps) {
 
 function ArrivingCar({ vehicle, onPress }: { vehicle: Vehicle; onPress: () => unknown }) {
   const { t } = useTranslation();
-  const driver = useDriverName(vehicle.driverId);
+  const driver = useDriverName(vehicle);
   const { token, plate, fetchStatus } = vehicle;
   return (
     <Chip

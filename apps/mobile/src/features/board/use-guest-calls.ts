@@ -1,8 +1,8 @@
 import type { Vehicle } from '@keystand/shared';
 import { useEffect, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { toast } from '@/components/toast';
 import { haptics } from '@/lib/haptics';
+import { useTranslation } from '@/lib/i18n';
 
 const isGuestCall = ({ state, requestedByGuest }: Vehicle) =>
   state === 'release_requested' && requestedByGuest;

@@ -7,18 +7,17 @@ import {
   type Vehicle,
 } from '@keystand/shared';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Pill } from '@/components/pill';
 import { StagePill } from '@/components/stage-pill';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { VehiclePhoto } from '@/components/vehicle-photo';
+import { View } from '@/components/view';
 import { joined, placeText } from '@/features/vehicle/describe';
-import { useDriverName } from '@/features/vehicle/use-driver-name';
-import { useMarks } from '@/features/vehicle/use-marks';
+import { Marks, useMarks } from '@/features/vehicle/marks';
 import { isOverdue, TICK_MS, waitingSince } from '@/features/vehicle/waiting';
 import { useNow } from '@/lib/api';
+import { useDriverName } from '@/lib/board';
+import { useTranslation } from '@/lib/i18n';
 import { useFormat } from '@/lib/use-format';
 import { makeStyles, stageTones, useTheme } from '@/theme';
 
@@ -33,7 +32,7 @@ interface VehicleCardProps {
 function useStanding(vehicle: Vehicle, now: string) {
   const { t } = useTranslation();
   const { money, time } = useFormat();
-  const driver = useDriverName(vehicle.driverId);
+  const driver = useDriverName(vehicle);
   if (vehicle.state === 'handed_over') {
     return {
       lead: joined(
@@ -101,13 +100,7 @@ export const VehicleCard = memo(function VehicleCard({ vehicle, onPress, selecte
           </View>
         </View>
       </View>
-      {marks.length > 0 && (
-        <View style={styles.marks}>
-          {marks.map((mark) => (
-            <Pill key={mark.label} {...mark} />
-          ))}
-        </View>
-      )}
+      <Marks marks={marks} />
     </Touchable>
   );
 });
@@ -140,5 +133,4 @@ const useStyles = makeStyles(({ colours, radius, shadow, space, textScale, tints
   },
   standing: { flexGrow: 1, flexShrink: 1, flexBasis: 100 * textScale },
   strong: { fontWeight: '700' },
-  marks: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xxs },
 }));

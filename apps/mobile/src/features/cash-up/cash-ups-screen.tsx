@@ -1,12 +1,13 @@
 import { useIsFocused } from 'expo-router';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { AfterFirstDraw } from '@/components/after-first-draw';
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
 import { IconCircle } from '@/components/icon-circle';
 import { Screen } from '@/components/screen';
 import { Text } from '@/components/text';
+import { View } from '@/components/view';
+import { useTranslation } from '@/lib/i18n';
 import { useUser } from '@/lib/session';
 import { makeStyles } from '@/theme';
 import { CountSheet, type Holder } from './count-sheet';
@@ -38,8 +39,10 @@ export function CashUpsScreen() {
           onPress={() => setCounting({ userId: user.id, userName: user.name })}
         />
       </Card>
-      {user.role === 'manager' && <OpenDrawers onCount={setCounting} />}
-      <PastCashUps />
+      <AfterFirstDraw>
+        {user.role === 'manager' && <OpenDrawers onCount={setCounting} />}
+        <PastCashUps />
+      </AfterFirstDraw>
       {counting && <CountSheet holder={counting} open={focused} onClose={() => setCounting(undefined)} />}
     </Screen>
   );

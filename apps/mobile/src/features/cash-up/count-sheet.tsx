@@ -1,7 +1,6 @@
 import { cashUpEndpoints, drawerCountForm, nameOrDeleted, type OpenDrawer } from '@keystand/shared';
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/button';
 import { confirm } from '@/components/confirm';
 import { FormField } from '@/components/form-field';
@@ -11,6 +10,7 @@ import { Text } from '@/components/text';
 import { api, newId, queryClient, useIsOnline } from '@/lib/api';
 import { showRefusal, useZodForm } from '@/lib/form';
 import { haptics } from '@/lib/haptics';
+import { useTranslation } from '@/lib/i18n';
 import { useQueueCounts } from '@/lib/queue';
 import { useStand, useUser } from '@/lib/session';
 import { useFormat } from '@/lib/use-format';

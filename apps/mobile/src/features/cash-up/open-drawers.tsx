@@ -1,11 +1,11 @@
 import { cashUpEndpoints, nameOrDeleted, type OpenDrawer } from '@keystand/shared';
 import { useQuery } from '@tanstack/react-query';
-import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/card';
 import { ListRow } from '@/components/list-row';
 import { QueryView } from '@/components/query-view';
 import { Section } from '@/components/section';
 import { api, isUnreachable } from '@/lib/api';
+import { useTranslation } from '@/lib/i18n';
 import { useStand } from '@/lib/session';
 import { useFormat } from '@/lib/use-format';
 import { useShortMoment } from './use-short-moment';

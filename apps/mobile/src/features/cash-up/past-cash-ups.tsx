@@ -1,6 +1,5 @@
 import { cashUpEndpoints, nameOrDeleted, type CashUp } from '@keystand/shared';
 import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/card';
 import { EmptyState } from '@/components/empty-state';
 import { ListRow } from '@/components/list-row';
@@ -9,6 +8,7 @@ import { QueryView } from '@/components/query-view';
 import { Section } from '@/components/section';
 import { ShowMore } from '@/components/show-more';
 import { api } from '@/lib/api';
+import { useTranslation } from '@/lib/i18n';
 import { useStand, useUser } from '@/lib/session';
 import { useFormat } from '@/lib/use-format';
 import { usePages } from '@/lib/use-pages';

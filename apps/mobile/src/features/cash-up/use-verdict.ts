@@ -1,5 +1,5 @@
 import { drawerVerdict } from '@keystand/shared';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@/lib/i18n';
 import { useFormat } from '@/lib/use-format';
 
 const looks = {

@@ -1,6 +1,5 @@
 import { type BarcodeScanningResult, CameraView } from 'expo-camera';
 import { useEffect, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
@@ -9,6 +8,7 @@ import { Notice } from '@/components/notice';
 import { Text } from '@/components/text';
 import { NightLayer } from '@/features/evidence/night-layer';
 import { haptics } from '@/lib/haptics';
+import { useTranslation } from '@/lib/i18n';
 import { prepareScanner } from './scanner-engine';
 import { Viewfinder } from './viewfinder';
 

@@ -1,7 +1,6 @@
 import { type KnownCar, MAX_PHOTOS_PER_STAGE } from '@keystand/shared';
 import { useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { Field } from '@/components/field';
 import { Notice } from '@/components/notice';
@@ -9,6 +8,7 @@ import type { CameraAccess } from '@/features/evidence/camera-access';
 import { PhotoGrid } from '@/features/evidence/photo-grid';
 import type { useTakePhoto } from '@/features/evidence/use-take-photo';
 import { joined } from '@/features/vehicle/describe';
+import { useTranslation } from '@/lib/i18n';
 import { useStand } from '@/lib/session';
 import { BadgeScanner } from './badge-scanner';
 import { CaptureTile } from './capture-tile';

@@ -1,18 +1,18 @@
 import { nextFreeToken, type Vehicle } from '@keystand/shared';
 import { memo, type ReactNode, useState } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Button } from '@/components/button';
 import { confirm } from '@/components/confirm';
 import { IconButton } from '@/components/icon-button';
 import { Notice } from '@/components/notice';
 import { Screen } from '@/components/screen';
+import { View } from '@/components/view';
 import { useCameraAccess } from '@/features/evidence/camera-access';
 import { CameraDenied } from '@/features/evidence/camera-denied';
 import { useTakePhoto } from '@/features/evidence/use-take-photo';
 import { currentBoard, useIsOnBoard } from '@/lib/board';
 import { useZodForm } from '@/lib/form';
+import { useTranslation } from '@/lib/i18n';
 import { dropPhoto } from '@/lib/photos';
 import { useStand } from '@/lib/session';
 import { makeStyles } from '@/theme';
@@ -121,13 +121,14 @@ const ClaimPage = memo(function ClaimPage({
       }
       footer={footer}
     >
-      <View style={[styles.fields, saving && styles.locked]}>
+      <View style={styles.fields}>
         {children}
         {draft && <Notice icon="time-outline" message={t('claim.restored')} />}
         <CameraDenied access={access} />
         <TokenAndPlate form={form} savingId={savingId} autoFocus={!draft} />
         <Capture form={form} camera={camera} access={access} onManualEntry={enterEmployee} />
         <DetailFields form={form} />
+        {saving && <View style={styles.lock} />}
       </View>
     </Screen>
   );
@@ -147,7 +148,7 @@ function Hindrance({ form, isDraftLost }: { form: ClaimForm; isDraftLost: boolea
 const useStyles = makeStyles(({ space }) => ({
   fields: { gap: space.md },
   // The queue now holds these photos, so none may be removed.
-  locked: { pointerEvents: 'none' },
+  lock: { position: 'absolute', inset: 0, pointerEvents: 'box-only' },
   actions: { flexDirection: 'row', gap: space.xs },
   next: { flexGrow: 1, flexShrink: 1, paddingHorizontal: space.xs },
   save: { flexGrow: 3 },

@@ -1,11 +1,12 @@
 import type { Vehicle } from '@keystand/shared';
 import { useNavigation } from 'expo-router';
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/empty-state';
 import { Screen } from '@/components/screen';
 import { offerTicket, TicketStrip } from '@/features/guest-ticket/ticket-offer';
+import { afterFrame } from '@/lib/frames';
 import { goBack } from '@/lib/go-back';
+import { useTranslation } from '@/lib/i18n';
 import { useStand } from '@/lib/session';
 import { ClaimEditor } from './claim-editor';
 import { type Draft, readDraft, removeDraft, useDraftKey } from './draft';
@@ -16,7 +17,7 @@ export function ClaimScreen() {
   const { t } = useTranslation();
   const { site } = useStand();
   const draftKey = useDraftKey();
-  useEffect(() => void knownCarsAt(site.id).refresh(), [site.id]);
+  useEffect(() => void afterFrame().then(knownCarsAt(site.id).refresh), [site.id]);
 
   if (site.active) return <RunOfClaims key={draftKey} draftKey={draftKey} />;
   return (
@@ -34,19 +35,25 @@ export function ClaimScreen() {
 /** One form after another, for as long as the supervisor chooses "Save and next". */
 function RunOfClaims({ draftKey }: { draftKey: string }) {
   const navigation = useNavigation();
-  const [round, setRound] = useState<{ number: number; draft?: Draft }>();
+  const [round, setRound] = useState<{ number: number; draft?: Draft }>({ number: 0 });
   const [lastSaved, setLastSaved] = useState<Vehicle>();
-  useEffect(() => void readDraft(draftKey).then((draft) => setRound({ number: 0, draft })), [draftKey]);
-  if (!round) return null;
+  // There is seldom a draft, so a blank form does not wait for the answer.
+  useEffect(
+    () => void readDraft(draftKey).then((draft) => draft && setRound({ number: -1, draft })),
+    [draftKey],
+  );
 
-  const startNext = () => setRound({ number: round.number + 1 });
+  function startNext() {
+    void removeDraft(draftKey);
+    setRound({ number: round.number + 1 });
+  }
 
   function finish(vehicle: Vehicle, then: AfterSave) {
-    void removeDraft(draftKey);
     if (then === 'next') {
       setLastSaved(vehicle);
       return startNext();
     }
+    void removeDraft(draftKey);
     offerTicket(vehicle.id);
     // The supervisor may have left while a slow server was answering.
     if (navigation.isFocused()) goBack();

@@ -1,12 +1,12 @@
 import { carColours, swatchOf } from '@keystand/shared';
 import { memo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Field } from '@/components/field';
 import { Icon } from '@/components/icon';
 import { Text } from '@/components/text';
 import { TextField } from '@/components/text-field';
 import { Touchable } from '@/components/touchable';
+import { View } from '@/components/view';
+import { useTranslation } from '@/lib/i18n';
 import { makeStyles } from '@/theme';
 import { paints } from '@/theme/paints';
 

@@ -1,9 +1,9 @@
 import type { CustomerType } from '@keystand/shared';
 import { useController, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { Choices } from '@/components/choices';
 import { FormField } from '@/components/form-field';
 import { TextField } from '@/components/text-field';
+import { useTranslation } from '@/lib/i18n';
 import { useStand } from '@/lib/session';
 import type { ClaimForm } from './claim-values';
 import { employeeWithCode } from './directory';

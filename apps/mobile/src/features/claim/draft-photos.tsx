@@ -1,11 +1,11 @@
 import { memo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { IconButton } from '@/components/icon-button';
 import { Touchable } from '@/components/touchable';
 import { VehiclePhoto } from '@/components/vehicle-photo';
+import { View } from '@/components/view';
 import { PhotoGrid } from '@/features/evidence/photo-grid';
 import { PhotoViewer } from '@/features/evidence/photo-viewer';
+import { useTranslation } from '@/lib/i18n';
 import { dropPhoto, type LocalPhoto } from '@/lib/photos';
 import { makeStyles } from '@/theme';
 

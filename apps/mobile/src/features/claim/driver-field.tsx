@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Chip } from '@/components/chip';
 import { Field } from '@/components/field';
 import { Sheet } from '@/components/sheet';
+import { View } from '@/components/view';
 import { DriverList } from '@/features/vehicle/driver-list';
 import { useAssignableDrivers } from '@/features/vehicle/use-assignable-drivers';
+import { useTranslation } from '@/lib/i18n';
 import { makeStyles } from '@/theme';
 import type { ClaimForm } from './claim-values';
 

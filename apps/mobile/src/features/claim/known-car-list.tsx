@@ -1,10 +1,10 @@
 import { customerName, describeCar, type KnownCar } from '@keystand/shared';
-import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/card';
 import { Field } from '@/components/field';
 import type { IconName } from '@/components/icon';
 import { ListRow } from '@/components/list-row';
 import { joined } from '@/features/vehicle/describe';
+import { useTranslation } from '@/lib/i18n';
 
 interface KnownCarListProps {
   label: string;

@@ -1,10 +1,10 @@
 import { makeCompleter } from '@keystand/shared';
 import { useCallback, useMemo, useState } from 'react';
 import { Controller, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Chip } from '@/components/chip';
 import { FormField } from '@/components/form-field';
+import { View } from '@/components/view';
+import { useTranslation } from '@/lib/i18n';
 import { makeStyles } from '@/theme';
 import type { ClaimForm } from './claim-values';
 import { ColourPicker } from './colour-picker';

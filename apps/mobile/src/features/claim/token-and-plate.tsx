@@ -1,12 +1,13 @@
 import { carsMatching, type KnownCar, nextFreeToken, searchKey, token, type Vehicle } from '@keystand/shared';
 import { memo, useEffect, useMemo, useRef, useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { Keyboard } from 'react-native';
 import { FormField } from '@/components/form-field';
 import { Notice } from '@/components/notice';
+import { View } from '@/components/view';
 import { useBoard } from '@/lib/board';
 import { oncePerVehicle } from '@/lib/board/once-per-vehicle';
+import { useTranslation } from '@/lib/i18n';
 import { useStand } from '@/lib/session';
 import { makeStyles } from '@/theme';
 import { type ClaimForm, fillCar, fillCustomer, isBegun } from './claim-values';

@@ -2,12 +2,13 @@ import type { Vehicle } from '@keystand/shared';
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { toast } from '@/components/toast';
 import { errorText, hasCode, newId } from '@/lib/api';
 import { currentBoard } from '@/lib/board';
 import { showRefusal } from '@/lib/form';
+import { afterFrame } from '@/lib/frames';
 import { haptics } from '@/lib/haptics';
+import { useTranslation } from '@/lib/i18n';
 import { submitClaim } from '@/lib/queue';
 import { useStand } from '@/lib/session';
 import type { ClaimForm, CompleteClaim } from './claim-values';
@@ -47,7 +48,7 @@ export function useSaveClaim(form: ClaimForm, onSaved: (vehicle: Vehicle, then: 
       if (claim.driverId && vehicle.state === 'claimed') toast(t('claim.savedWithoutDriver', car), 'error');
       else toast(t(pending ? 'claim.savedOffline' : 'claim.saved', car), pending ? 'info' : 'success');
       haptics.light();
-      void rememberCar(vehicle);
+      void afterFrame().then(() => rememberCar(vehicle));
       onSaved(vehicle, then);
     } catch (error) {
       setSaving(undefined);

@@ -1,7 +1,6 @@
 import { isAssignable, type Driver, type Vehicle } from '@keystand/shared';
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { Button } from '@/components/button';
 import { EmptyState } from '@/components/empty-state';
@@ -13,6 +12,7 @@ import { LoadedBoard } from '@/features/board/loaded-board';
 import { byName } from '@/features/vehicle/use-assignable-drivers';
 import { useSteps } from '@/features/vehicle/use-steps';
 import { useDrivers } from '@/lib/board';
+import { useTranslation } from '@/lib/i18n';
 import { useUser } from '@/lib/session';
 import { DRIVER_ROWS, DriverCard } from './driver-card';
 import { jobsOf } from './duty';

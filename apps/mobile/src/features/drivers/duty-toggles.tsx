@@ -1,11 +1,11 @@
 import type { Driver } from '@keystand/shared';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { confirm } from '@/components/confirm';
 import { toast } from '@/components/toast';
 import { ToggleRow } from '@/components/toggle-row';
+import { View } from '@/components/view';
 import { errorText } from '@/lib/api';
 import { setDuty } from '@/lib/board';
+import { useTranslation } from '@/lib/i18n';
 import { useUser } from '@/lib/session';
 import { makeStyles } from '@/theme';
 

@@ -1,6 +1,4 @@
 import { formatMinutes, isStillToArrive, stayMinutes, type Vehicle } from '@keystand/shared';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Card } from '@/components/card';
 import { Pill } from '@/components/pill';
 import { Touchable } from '@/components/touchable';
@@ -9,9 +7,10 @@ import { Facts } from '@/features/vehicle/facts';
 import { Identity } from '@/features/vehicle/identity';
 import { StepButton } from '@/features/vehicle/step-button';
 import { stepsFor, type Step } from '@/features/vehicle/steps';
-import { useMarks } from '@/features/vehicle/use-marks';
+import { type Mark, Marks, useMarks } from '@/features/vehicle/marks';
 import { TICK_MS, waitingSince } from '@/features/vehicle/waiting';
 import { useNow } from '@/lib/api';
+import { useTranslation } from '@/lib/i18n';
 import { useUser } from '@/lib/session';
 import { makeStyles } from '@/theme';
 import { taskOf } from './duty';
@@ -34,7 +33,14 @@ export function JobCard({ vehicle, isNew, disabled, onOpen, onStep }: JobCardPro
   const name = t('vehicle.token', { token: vehicle.token });
   const task = taskOf(vehicle);
   const since = waitingSince(vehicle);
-  const settled = isStillToArrive(vehicle);
+  const news: (Mark | false)[] = [
+    isNew && { label: t('drivers.newJob'), icon: 'sparkles-outline', tone: 'accent' },
+    isStillToArrive(vehicle) && {
+      label: t('drivers.paid'),
+      icon: 'checkmark-circle-outline',
+      tone: 'success',
+    },
+  ];
 
   return (
     <Card role="group" aria-label={name} style={[styles.card, isNew && styles.fresh]}>
@@ -43,15 +49,7 @@ export function JobCard({ vehicle, isNew, disabled, onOpen, onStep }: JobCardPro
           <Pill label={t(`drivers.task.${task}`)} tone={task === 'fetch' ? 'warning' : 'accent'} />
         </Identity>
       </Touchable>
-      {(isNew || settled || marks.length > 0) && (
-        <View style={styles.marks}>
-          {isNew && <Pill label={t('drivers.newJob')} icon="sparkles-outline" tone="accent" />}
-          {settled && <Pill label={t('drivers.paid')} icon="checkmark-circle-outline" tone="success" />}
-          {marks.map((mark) => (
-            <Pill key={mark.label} {...mark} />
-          ))}
-        </View>
-      )}
+      <Marks marks={[...news.filter((mark) => mark !== false), ...marks]} />
       <Facts
         facts={[
           { label: t('vehicle.place'), value: since && placeText(vehicle) },
@@ -78,6 +76,5 @@ const useStyles = makeStyles(({ colours, space, tints }) => ({
     borderColor: colours.accent,
     boxShadow: `0 0 0 1px ${colours.accent}, 0 0 0 5px ${tints.accent.border}`,
   },
-  marks: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xxs },
   tall: { minHeight: 64 },
 }));

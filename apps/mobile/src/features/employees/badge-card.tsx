@@ -1,6 +1,5 @@
 import { type Employee, employeeEndpoints } from '@keystand/shared';
 import { useMutation } from '@tanstack/react-query';
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
 import { confirm } from '@/components/confirm';
@@ -8,6 +7,7 @@ import { QrCode } from '@/components/qr-code';
 import { toast } from '@/components/toast';
 import { refreshAdmin } from '@/features/admin/queries';
 import { api, errorText } from '@/lib/api';
+import { useTranslation } from '@/lib/i18n';
 import { useBadgePrinter } from './use-badge-printer';
 
 const onError = (error: unknown) => toast(errorText(error), 'error');

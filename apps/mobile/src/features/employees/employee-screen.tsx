@@ -1,6 +1,5 @@
 import { type Employee, employeeEndpoints, employeeInput } from '@keystand/shared';
 import { skipToken, useQuery } from '@tanstack/react-query';
-import { useTranslation } from 'react-i18next';
 import { FormField } from '@/components/form-field';
 import { Notice } from '@/components/notice';
 import { EditorScreen } from '@/features/admin/records/editor-screen';
@@ -8,6 +7,7 @@ import { RecordScreen, useRecordId } from '@/features/admin/records/loaded-scree
 import { useBound } from '@/features/admin/records/use-bound';
 import { api, hasCode } from '@/lib/api';
 import { useZodForm } from '@/lib/form';
+import { useTranslation } from '@/lib/i18n';
 import { BadgeCard } from './badge-card';
 import { ExistingBadgeField } from './existing-badge-field';
 

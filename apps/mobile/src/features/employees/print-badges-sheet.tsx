@@ -1,12 +1,12 @@
 import { employeeEndpoints, type EmployeeSearch } from '@keystand/shared';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/button';
 import { Notice } from '@/components/notice';
 import { Sheet } from '@/components/sheet';
 import { Text } from '@/components/text';
 import { api, errorText } from '@/lib/api';
+import { useTranslation } from '@/lib/i18n';
 import { useBadgePrinter } from './use-badge-printer';
 
 /** Twenty-five sheets, which a phone's print preview still opens promptly. */

@@ -1,6 +1,6 @@
 import { type Employee, Html, html, paperPage } from '@keystand/shared';
 import { toString as drawCode } from 'qrcode';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@/lib/i18n';
 import { printHtml } from '@/lib/print';
 import { useProfile } from '@/lib/session';
 import { useFormat } from '@/lib/use-format';

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { Linking, Platform } from 'react-native';
 import { Button } from '@/components/button';
 import { Notice } from '@/components/notice';
+import { useTranslation } from '@/lib/i18n';
 import type { CameraAccess } from './camera-access';
 
 export function CameraDenied({ access }: { access: CameraAccess }) {

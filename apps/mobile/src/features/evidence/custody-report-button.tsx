@@ -1,10 +1,9 @@
 import { type Site, vehicleEndpoints } from '@keystand/shared';
 import { useMutation } from '@tanstack/react-query';
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/button';
 import { toast } from '@/components/toast';
 import { api, ApiError, errorText, serverNow } from '@/lib/api';
-import { useLocale } from '@/lib/i18n';
+import { useTranslation } from '@/lib/i18n';
 import { linkPhoto } from '@/lib/photos';
 import { printHtml } from '@/lib/print';
 import { useIsPending } from '@/lib/queue';
@@ -20,16 +19,15 @@ async function embed(url: string) {
 
 /** The report is evidence, so it is made from the server's record and only when that is whole. */
 export function CustodyReportButton({ vehicleId, site }: { vehicleId: string; site: Site }) {
-  const { t } = useTranslation();
+  const { t, language, locale } = useTranslation();
   const { organisation } = useProfile();
-  const locale = useLocale();
   const isUnsynced = useIsPending(vehicleId);
   const print = useMutation({
     async mutationFn() {
       const vehicle = await api(vehicleEndpoints.read, { params: { id: vehicleId } });
       const images = Object.fromEntries(await Promise.all(vehicle.photoUrls.map(embed)));
       await printHtml(
-        custodyReportHtml({ vehicle, images, organisation, site, ...locale, printedAt: serverNow() }),
+        custodyReportHtml({ vehicle, images, organisation, site, language, locale, printedAt: serverNow() }),
       );
     },
     onError: (error) => toast(errorText(error), 'error'),

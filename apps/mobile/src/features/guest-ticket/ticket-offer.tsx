@@ -1,14 +1,15 @@
 import type { Vehicle } from '@keystand/shared';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { type StyleProp, View, type ViewStyle } from 'react-native';
+import type { StyleProp, ViewStyle } from 'react-native';
 import { create } from 'zustand';
 import { Card } from '@/components/card';
 import { IconButton } from '@/components/icon-button';
 import { QrCode } from '@/components/qr-code';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
+import { View } from '@/components/view';
 import { useVehicle } from '@/lib/board';
+import { useTranslation } from '@/lib/i18n';
 import { makeStyles } from '@/theme';
 import { TicketSheet } from './ticket-sheet';
 import { useTicket } from './use-ticket';

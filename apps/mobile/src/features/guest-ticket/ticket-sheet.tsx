@@ -1,13 +1,12 @@
 import type { Vehicle } from '@keystand/shared';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Button } from '@/components/button';
 import { Notice } from '@/components/notice';
 import { QrCode } from '@/components/qr-code';
 import { Sheet } from '@/components/sheet';
 import { Text } from '@/components/text';
 import { toast } from '@/components/toast';
-import { useLocale } from '@/lib/i18n';
+import { View } from '@/components/view';
+import { useTranslation } from '@/lib/i18n';
 import { printHtml, shareLink } from '@/lib/print';
 import { useProfile, useStand } from '@/lib/session';
 import { makeStyles } from '@/theme';
@@ -21,17 +20,16 @@ interface TicketSheetProps {
 }
 
 export function TicketSheet({ vehicle, open, onClose }: TicketSheetProps) {
-  const { t } = useTranslation();
+  const { t, language, locale } = useTranslation();
   const styles = useStyles();
   const { organisation } = useProfile();
   const { site } = useStand();
-  const locale = useLocale();
   const ticket = useTicket(vehicle);
   if (!ticket) return null;
 
   const sayFailed = () => toast(t('guest.sheet.failed'), 'error');
   const print = () =>
-    ticketSlipHtml(ticket.url, { vehicle, organisation, site, ...locale })
+    ticketSlipHtml(ticket.url, { vehicle, organisation, site, language, locale })
       .then(printHtml)
       .catch(sayFailed);
   const share = () => shareLink(ticket.url).catch(sayFailed);

@@ -1,11 +1,12 @@
 import { dayInZone } from '@keystand/shared';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
 import { Chip } from '@/components/chip';
 import { IconButton } from '@/components/icon-button';
 import { SearchField } from '@/components/search-field';
+import { View } from '@/components/view';
 import { serverNow } from '@/lib/api';
+import { useTranslation } from '@/lib/i18n';
 import { useFormat } from '@/lib/use-format';
 import { makeStyles } from '@/theme';
 import { FilterSheet } from './filter-sheet';

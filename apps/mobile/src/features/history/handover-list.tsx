@@ -1,10 +1,8 @@
 import { historyEndpoints, type Vehicle } from '@keystand/shared';
 import { FlashList } from '@shopify/flash-list';
-import { useInfiniteQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Platform, View } from 'react-native';
+import { Platform } from 'react-native';
 import { Button } from '@/components/button';
 import { EmptyState } from '@/components/empty-state';
 import { ErrorState } from '@/components/error-state';
@@ -12,10 +10,13 @@ import { ListCell } from '@/components/list-cell';
 import { Loading } from '@/components/loading';
 import { QueryView } from '@/components/query-view';
 import { Text } from '@/components/text';
+import { View } from '@/components/view';
 import { VehicleCard } from '@/features/board/vehicle-card';
 import { api } from '@/lib/api';
+import { useTranslation } from '@/lib/i18n';
 import { useStand } from '@/lib/session';
 import { useFormat } from '@/lib/use-format';
+import { usePages } from '@/lib/use-pages';
 import { makeStyles } from '@/theme';
 import { applied, type Filters } from './filters';
 
@@ -39,16 +40,9 @@ export const HandoverList = memo(function HandoverList({ filters, onClear }: Han
   const styles = useStyles();
   const format = useFormat();
   const query = { siteId: useStand().site.id, ...applied(filters) };
-  const history = useInfiniteQuery({
-    queryKey: ['history', query],
-    queryFn: ({ pageParam: cursor, signal }) =>
-      api(historyEndpoints.list, { query: { ...query, cursor } }, { signal }),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: ({ nextCursor }) => nextCursor,
-    // Each visit starts from the newest page, instead of showing old pages and reloading them all.
-    gcTime: 0,
-    select: ({ pages }) => pages.flatMap(({ items }) => items),
-  });
+  const history = usePages(['history', query], (cursor, signal) =>
+    api(historyEndpoints.list, { query: { ...query, cursor } }, { signal }),
+  );
 
   const nextPage = history.isFetchNextPageError ? (
     <ErrorState error={history.error} onRetry={history.fetchNextPage} />

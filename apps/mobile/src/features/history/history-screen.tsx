@@ -1,11 +1,11 @@
 import { historyEndpoints } from '@keystand/shared';
 import { useMutation } from '@tanstack/react-query';
 import { useCallback, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/icon-button';
 import { Screen } from '@/components/screen';
 import { toast } from '@/components/toast';
 import { api, errorText } from '@/lib/api';
+import { useTranslation } from '@/lib/i18n';
 import { shareTextFile } from '@/lib/print';
 import { useStand } from '@/lib/session';
 import { useDebounced } from '@/lib/use-debounced';

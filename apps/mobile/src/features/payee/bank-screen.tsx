@@ -2,7 +2,6 @@ import { type BankConnection, bankEndpoints } from '@keystand/shared';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { setStringAsync } from 'expo-clipboard';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
 import { confirm } from '@/components/confirm';
@@ -14,6 +13,7 @@ import { Section } from '@/components/section';
 import { Text } from '@/components/text';
 import { toast } from '@/components/toast';
 import { api, errorText, queryClient } from '@/lib/api';
+import { useTranslation } from '@/lib/i18n';
 import { useFormat } from '@/lib/use-format';
 import { makeStyles } from '@/theme';
 

@@ -7,7 +7,6 @@ import {
   usablePayee,
 } from '@keystand/shared';
 import { Controller, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/button';
 import { Choices } from '@/components/choices';
 import { confirm } from '@/components/confirm';
@@ -18,6 +17,7 @@ import { Text } from '@/components/text';
 import { toast } from '@/components/toast';
 import { api, useIsOnline } from '@/lib/api';
 import { showRefusal, useZodForm } from '@/lib/form';
+import { useTranslation } from '@/lib/i18n';
 import { refreshSites, useProfile } from '@/lib/session';
 import { useLeaveGuard } from '@/lib/use-leave-guard';
 import { PayeePreview } from './payee-preview';

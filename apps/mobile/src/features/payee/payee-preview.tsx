@@ -1,10 +1,10 @@
 import { currencyDigits, type Payee, paymentCode } from '@keystand/shared';
-import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/card';
 import { IconCircle } from '@/components/icon-circle';
 import { QrCode } from '@/components/qr-code';
 import { Section } from '@/components/section';
 import { Text } from '@/components/text';
+import { useTranslation } from '@/lib/i18n';
 import { useFormat } from '@/lib/use-format';
 
 /** A code for one unit of the currency, to try in a banking app before any guest does. */

@@ -1,5 +1,4 @@
 import { confirmationInput, type Payment, paymentEndpoints } from '@keystand/shared';
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/button';
 import { FormField } from '@/components/form-field';
 import { Notice } from '@/components/notice';
@@ -8,6 +7,7 @@ import { Text } from '@/components/text';
 import { api, hasCode } from '@/lib/api';
 import { receiveVehicle } from '@/lib/board';
 import { showRefusal, useZodForm } from '@/lib/form';
+import { useTranslation } from '@/lib/i18n';
 import { useFormat } from '@/lib/use-format';
 
 export function BankReferenceSheet({ payment, onClose }: { payment: Payment; onClose: () => void }) {

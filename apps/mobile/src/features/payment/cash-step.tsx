@@ -1,15 +1,16 @@
 import { billAt, decimalAmount, isFrozen, problem, roundAmounts, typedAmount } from '@keystand/shared';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { Keyboard } from 'react-native';
 import { z } from 'zod';
 import { Button } from '@/components/button';
 import { Chip } from '@/components/chip';
 import { FormField } from '@/components/form-field';
 import { Notice } from '@/components/notice';
+import { View } from '@/components/view';
 import { hasCode, serverNow } from '@/lib/api';
 import { showRefusal, useZodForm } from '@/lib/form';
+import { useTranslation } from '@/lib/i18n';
 import { useFormat } from '@/lib/use-format';
 import { makeStyles } from '@/theme';
 import { HandOverStep } from './hand-over-step';
@@ -18,9 +19,9 @@ import { PaymentPage } from './payment-page';
 import type { FrozenStepProps } from './step';
 import { useBill } from './use-bill';
 
-const cashForm = (currency: string, owedMinor: number) =>
+const cashForm = (typed: ReturnType<typeof typedAmount>, owedMinor: number) =>
   z.object({
-    received: typedAmount(currency).refine((amount) => amount >= owedMinor, problem('errors.cash_short')),
+    received: typed.refine((amount) => amount >= owedMinor, problem('errors.cash_short')),
   });
 
 export function CashStep({ onBack, ...step }: FrozenStepProps) {
@@ -33,9 +34,11 @@ export function CashStep({ onBack, ...step }: FrozenStepProps) {
   const { owedMinor } = pricing.bill;
   const [firstQuoteMinor] = useState(owedMinor);
 
-  const form = useZodForm(cashForm(currency, owedMinor), { received: '' });
+  const typed = useMemo(() => typedAmount(currency), [currency]);
+  const schema = useMemo(() => cashForm(typed, owedMinor), [typed, owedMinor]);
+  const form = useZodForm(schema, { received: '' });
   const { control, formState } = form;
-  const receivedMinor = typedAmount(currency).safeParse(useWatch({ control, name: 'received' })).data;
+  const receivedMinor = typed.safeParse(useWatch({ control, name: 'received' })).data;
   if (owedMinor === 0) return <HandOverStep {...step} pricing={pricing} />;
 
   const submit = form.handleSubmit(async ({ received }) => {

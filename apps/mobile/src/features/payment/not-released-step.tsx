@@ -1,8 +1,8 @@
 import type { Vehicle } from '@keystand/shared';
 import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/button';
 import { Notice } from '@/components/notice';
+import { useTranslation } from '@/lib/i18n';
 import { useFormat } from '@/lib/use-format';
 import { PaymentPage } from './payment-page';
 import { useBill } from './use-bill';

@@ -1,11 +1,11 @@
 import { hasAccess, type PaymentMethod, type Vehicle } from '@keystand/shared';
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ErrorState } from '@/components/error-state';
 import { Loading } from '@/components/loading';
 import { Screen } from '@/components/screen';
 import { useVehicleDetail } from '@/lib/board';
+import { useTranslation } from '@/lib/i18n';
 import { submitCommand } from '@/lib/queue';
 import { useUser } from '@/lib/session';
 import { CashStep } from './cash-step';

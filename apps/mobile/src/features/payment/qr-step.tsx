@@ -1,11 +1,11 @@
 import { usablePayee } from '@keystand/shared';
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/button';
 import { Loading } from '@/components/loading';
 import { Notice } from '@/components/notice';
 import { errorText, hasCode, newId, useIsOnline } from '@/lib/api';
+import { useTranslation } from '@/lib/i18n';
 import { useIsPending } from '@/lib/queue';
 import { useProfile, useSession } from '@/lib/session';
 import { BankReferenceSheet } from './bank-reference-sheet';

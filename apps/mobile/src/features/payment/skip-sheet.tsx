@@ -2,7 +2,6 @@ import { skipEndpoints, skipInput, skipReasons, type Vehicle } from '@keystand/s
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { Controller, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/button';
 import { Choices } from '@/components/choices';
 import { FormField } from '@/components/form-field';
@@ -13,6 +12,7 @@ import { api, hasCode, newId, useIsOnline } from '@/lib/api';
 import { receiveVehicle } from '@/lib/board';
 import { showRefusal, useZodForm } from '@/lib/form';
 import { haptics } from '@/lib/haptics';
+import { useTranslation } from '@/lib/i18n';
 import { useUser } from '@/lib/session';
 import { useFormat } from '@/lib/use-format';
 import { useBill } from './use-bill';

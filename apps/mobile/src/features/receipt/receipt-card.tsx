@@ -1,9 +1,9 @@
 import { type ReceiptFacts, receiptRows } from '@keystand/shared';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Card } from '@/components/card';
 import { Text } from '@/components/text';
 import { ValueRow } from '@/components/value-row';
+import { View } from '@/components/view';
+import { useTranslation } from '@/lib/i18n';
 import { makeStyles } from '@/theme';
 
 /** The receipt on screen, line for line as it prints. */

@@ -1,6 +1,5 @@
 import { hasAccess } from '@keystand/shared';
 import { Redirect, useLocalSearchParams } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/button';
 import { EmptyState } from '@/components/empty-state';
 import { ErrorState } from '@/components/error-state';
@@ -8,6 +7,7 @@ import { Loading } from '@/components/loading';
 import { Screen } from '@/components/screen';
 import { useVehicleDetail } from '@/lib/board';
 import { goBack } from '@/lib/go-back';
+import { useTranslation } from '@/lib/i18n';
 import { useSession, useUser } from '@/lib/session';
 import { Receipt } from './receipt';
 

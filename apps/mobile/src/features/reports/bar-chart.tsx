@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View, type GestureResponderEvent } from 'react-native';
 import Svg, { G, Line, Rect } from 'react-native-svg';
 import { Text } from '@/components/text';
+import { useTranslation } from '@/lib/i18n';
 import { makeStyles, useTheme } from '@/theme';
 
 const HEIGHT = 168;

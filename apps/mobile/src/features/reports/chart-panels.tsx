@@ -1,5 +1,5 @@
 import { decimalAmount, hourLabel, takingsMinor, type Report, type ReportTable } from '@keystand/shared';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@/lib/i18n';
 import { useTheme } from '@/theme';
 import { BarChart } from './bar-chart';
 import { FiguresTable } from './figures-table';

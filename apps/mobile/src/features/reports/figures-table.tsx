@@ -1,9 +1,10 @@
 import type { ReportTable } from '@keystand/shared';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, useWindowDimensions } from 'react-native';
 import { Button } from '@/components/button';
 import { Text } from '@/components/text';
+import { View } from '@/components/view';
+import { useTranslation } from '@/lib/i18n';
 import { makeStyles, useTheme } from '@/theme';
 
 /** About the width of a digit in the system faces, in ems. */

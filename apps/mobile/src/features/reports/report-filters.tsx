@@ -1,10 +1,10 @@
 import { dayInZone, MINUTE_MS } from '@keystand/shared';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Choices } from '@/components/choices';
 import { DateField } from '@/components/date-field';
+import { View } from '@/components/view';
 import { useNow } from '@/lib/api';
+import { useTranslation } from '@/lib/i18n';
 import { useSession, useStand } from '@/lib/session';
 import { makeStyles, useWidth } from '@/theme';
 import { periodNames, presetDays, type Days, type PeriodName } from './periods';

@@ -1,9 +1,10 @@
 import { nameOrDeleted, reportTables, takingsMinor, takingsParts, type Report } from '@keystand/shared';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { AfterFirstDraw } from '@/components/after-first-draw';
 import { Text } from '@/components/text';
 import { ValueRow } from '@/components/value-row';
+import { View } from '@/components/view';
+import { useTranslation } from '@/lib/i18n';
 import { makeStyles } from '@/theme';
 import { ArrivalsPanel, TakingsPanel } from './chart-panels';
 import { Headlines } from './headlines';
@@ -12,6 +13,17 @@ import { Ranking } from './ranking';
 import { useNotation } from './use-notation';
 
 export const ReportView = memo(function ReportView({ report }: { report: Report }) {
+  return (
+    <>
+      <Headlines report={report} />
+      <AfterFirstDraw>
+        <Panels report={report} />
+      </AfterFirstDraw>
+    </>
+  );
+});
+
+function Panels({ report }: { report: Report }) {
   const { t } = useTranslation();
   const notation = useNotation();
   const { money, count, plural } = notation;
@@ -33,7 +45,6 @@ export const ReportView = memo(function ReportView({ report }: { report: Report 
 
   return (
     <>
-      <Headlines report={report} />
       <PanelRow>
         <TakingsPanel report={report} table={tables.days} />
         <Breakdown report={report} />
@@ -88,7 +99,7 @@ export const ReportView = memo(function ReportView({ report }: { report: Report 
       </PanelRow>
     </>
   );
-});
+}
 
 /** The takings split two ways, by how they came and by what they are. */
 function Breakdown({ report }: { report: Report }) {

@@ -1,12 +1,12 @@
 import { reportEndpoints, reportPageHtml, reportScope, type Report } from '@keystand/shared';
 import { useMutation, useQuery } from '@tanstack/react-query';
-import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/empty-state';
 import { IconButton } from '@/components/icon-button';
 import { QueryView } from '@/components/query-view';
 import { Screen } from '@/components/screen';
 import { toast } from '@/components/toast';
 import { api, errorText } from '@/lib/api';
+import { useTranslation } from '@/lib/i18n';
 import { printHtml } from '@/lib/print';
 import { useProfile } from '@/lib/session';
 import { shareCsv } from '@/lib/share-csv';

@@ -1,6 +1,4 @@
 import { closeFlagInput, nameOrDeleted, reviewEndpoints, type ReviewItem } from '@keystand/shared';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Button } from '@/components/button';
 import { Chip } from '@/components/chip';
 import { FormField } from '@/components/form-field';
@@ -8,9 +6,11 @@ import { Notice } from '@/components/notice';
 import { Sheet } from '@/components/sheet';
 import { Text } from '@/components/text';
 import { toast } from '@/components/toast';
+import { View } from '@/components/view';
 import { api, queryClient } from '@/lib/api';
 import { showRefusal, useZodForm } from '@/lib/form';
 import { haptics } from '@/lib/haptics';
+import { useTranslation } from '@/lib/i18n';
 import { useUser } from '@/lib/session';
 import { makeStyles } from '@/theme';
 import { useFlagWords } from './use-flag-words';

@@ -1,13 +1,13 @@
 import { nameOrDeleted, type FlagKind, type ReviewItem } from '@keystand/shared';
 import { router } from 'expo-router';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
 import type { IconName } from '@/components/icon';
 import { IconCircle } from '@/components/icon-circle';
 import { Text } from '@/components/text';
+import { View } from '@/components/view';
+import { useTranslation } from '@/lib/i18n';
 import { useFormat } from '@/lib/use-format';
 import { makeStyles, useWidth, type Tone } from '@/theme';
 import { useFlagWords } from './use-flag-words';

@@ -1,12 +1,12 @@
 import { reviewEndpoints, type ReviewFilter, type ReviewItem } from '@keystand/shared';
 import { FlashList } from '@shopify/flash-list';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/empty-state';
 import { ListCell } from '@/components/list-cell';
 import { QueryView } from '@/components/query-view';
 import { ShowMore } from '@/components/show-more';
 import { api, queryClient } from '@/lib/api';
+import { useTranslation } from '@/lib/i18n';
 import { usePages } from '@/lib/use-pages';
 import { makeStyles } from '@/theme';
 import { FlagCard } from './flag-card';

@@ -1,10 +1,11 @@
 import { reviewStatuses, type FlagKind, type ReviewFilter, type ReviewItem } from '@keystand/shared';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
 import { Chip } from '@/components/chip';
 import { Choices } from '@/components/choices';
 import { Screen } from '@/components/screen';
+import { View } from '@/components/view';
+import { useTranslation } from '@/lib/i18n';
 import { makeStyles, useWidth } from '@/theme';
 import { CloseSheet } from './close-sheet';
 import { FlagList } from './flag-list';

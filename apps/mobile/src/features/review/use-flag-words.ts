@@ -1,5 +1,5 @@
 import { formatDifference, nameOrDeleted, type ReviewItem, type Translate } from '@keystand/shared';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@/lib/i18n';
 import { useFormat } from '@/lib/use-format';
 
 function evidenceOf({ kind, vehicle, providerRef }: ReviewItem, t: Translate) {

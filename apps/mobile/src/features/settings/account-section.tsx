@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/card';
 import { confirm } from '@/components/confirm';
 import { ListRow } from '@/components/list-row';
 import { Section } from '@/components/section';
+import { useTranslation } from '@/lib/i18n';
 import { useQueueCounts } from '@/lib/queue';
 import { signOut } from '@/lib/session';
 import { DeleteAccountSheet } from './delete-account-sheet';

@@ -1,13 +1,13 @@
 import { accountEndpoints } from '@keystand/shared';
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/button';
 import { Notice } from '@/components/notice';
 import { Sheet } from '@/components/sheet';
 import { Text } from '@/components/text';
 import { toast } from '@/components/toast';
 import { api, errorText } from '@/lib/api';
+import { useTranslation } from '@/lib/i18n';
 import { useQueueCounts } from '@/lib/queue';
 import { signOut } from '@/lib/session';
 

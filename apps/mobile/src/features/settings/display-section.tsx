@@ -1,9 +1,9 @@
 import { languages, translator } from '@keystand/shared';
-import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/card';
 import { Choices } from '@/components/choices';
 import { Section } from '@/components/section';
 import { ToggleRow } from '@/components/toggle-row';
+import { useTranslation } from '@/lib/i18n';
 import { usePreferences } from '@/lib/preferences';
 
 const themes = ['system', 'light', 'dark'] as const;

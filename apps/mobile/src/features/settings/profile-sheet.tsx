@@ -1,5 +1,4 @@
 import { accountEndpoints, profileInput } from '@keystand/shared';
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/button';
 import { FormField } from '@/components/form-field';
 import { Notice } from '@/components/notice';
@@ -7,6 +6,7 @@ import { Sheet } from '@/components/sheet';
 import { toast } from '@/components/toast';
 import { api } from '@/lib/api';
 import { showRefusal, useZodForm } from '@/lib/form';
+import { useTranslation } from '@/lib/i18n';
 import { refreshProfile, useUser } from '@/lib/session';
 
 export function ProfileSheet({ onClose }: { onClose: () => void }) {

@@ -1,7 +1,7 @@
 import Constants from 'expo-constants';
-import { useTranslation } from 'react-i18next';
 import { Screen } from '@/components/screen';
 import { Text } from '@/components/text';
+import { useTranslation } from '@/lib/i18n';
 import { AccountSection } from './account-section';
 import { DisplaySection } from './display-section';
 import { ProfileCard } from './profile-card';

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/button';
+import { useTranslation } from '@/lib/i18n';
 import { DeadEnd } from './dead-end';
 
 export function NotFoundScreen() {

@@ -1,5 +1,6 @@
 import { useIsFocused, type NativeStackNavigationOptions } from 'expo-router';
 import type { ReactNode } from 'react';
+import { Pane } from '@/components/pane';
 
 /**
  * Under any other presentation the router gives a covered screen `display: none`. Its list then measures
@@ -7,17 +8,7 @@ import type { ReactNode } from 'react';
  */
 export const stackedPresentation: NativeStackNavigationOptions['presentation'] = 'transparentModal';
 
-/**
- * Takes a covered screen out of sight and of the keyboard's reach, and leaves it its size. Unlike `visibility`,
- * `content-visibility` is not inherited, so the browser does not restyle the whole screen at each move.
- */
+/** Takes a covered screen out of sight and of the keyboard's reach, and leaves it its size. */
 export function StackedScreen({ children }: { children: ReactNode }) {
-  const contentVisibility = useIsFocused() ? 'visible' : 'hidden';
-  return (
-    <div
-      style={{ position: 'absolute', inset: 0, display: 'flex', flexDirection: 'column', contentVisibility }}
-    >
-      {children}
-    </div>
-  );
+  return <Pane shown={useIsFocused()}>{children}</Pane>;
 }

@@ -1,9 +1,9 @@
 import { authEndpoints } from '@keystand/shared';
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/button';
 import { FormField } from '@/components/form-field';
 import { Notice } from '@/components/notice';
 import { showRefusal, useZodForm } from '@/lib/form';
+import { useTranslation } from '@/lib/i18n';
 import { requestCode } from '@/lib/session';
 import { StepHeading } from './step-heading';
 

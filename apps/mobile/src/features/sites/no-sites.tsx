@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import { useTransition } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/button';
 import { EmptyState } from '@/components/empty-state';
+import { useTranslation } from '@/lib/i18n';
 import { refreshSites, useProfile } from '@/lib/session';
 
 export function NoSites() {

@@ -1,7 +1,6 @@
 import { searchKey } from '@keystand/shared';
 import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AccountButton } from '@/components/account-button';
 import { Button } from '@/components/button';
 import { ErrorState } from '@/components/error-state';
@@ -9,6 +8,7 @@ import { Loading } from '@/components/loading';
 import { Screen } from '@/components/screen';
 import { SearchField } from '@/components/search-field';
 import { Text } from '@/components/text';
+import { useTranslation } from '@/lib/i18n';
 import { refreshSites, useActiveService, useProfile, useSession } from '@/lib/session';
 import { NoSites } from './no-sites';
 import { SiteCard } from './site-card';

@@ -1,11 +1,11 @@
 import { customerName, type VehicleDetail } from '@keystand/shared';
 import { openURL } from 'expo-linking';
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
 import { Section } from '@/components/section';
 import { toast } from '@/components/toast';
 import { ValueRow } from '@/components/value-row';
+import { useTranslation } from '@/lib/i18n';
 import { useFormat } from '@/lib/use-format';
 import { joined } from './describe';
 import { useSiteOf } from './use-site-of';

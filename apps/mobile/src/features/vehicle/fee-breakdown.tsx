@@ -1,10 +1,10 @@
 import { formatMinutes, type Bill, type TariffTerms } from '@keystand/shared';
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Card } from '@/components/card';
 import { Pill } from '@/components/pill';
 import { ValueRow } from '@/components/value-row';
+import { View } from '@/components/view';
+import { useTranslation } from '@/lib/i18n';
 import { useFormat } from '@/lib/use-format';
 import { makeStyles } from '@/theme';
 

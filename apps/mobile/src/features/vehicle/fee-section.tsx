@@ -1,8 +1,8 @@
 import { refundDueMinor, type Bill, type Vehicle } from '@keystand/shared';
-import { useTranslation } from 'react-i18next';
 import { Section } from '@/components/section';
 import { Text } from '@/components/text';
 import { ValueRow } from '@/components/value-row';
+import { useTranslation } from '@/lib/i18n';
 import { useFormat } from '@/lib/use-format';
 import { joined } from './describe';
 import { FeeBreakdown } from './fee-breakdown';

@@ -1,9 +1,9 @@
 import { describeCar, type Vehicle } from '@keystand/shared';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Text } from '@/components/text';
 import { VehiclePhoto } from '@/components/vehicle-photo';
+import { View } from '@/components/view';
+import { useTranslation } from '@/lib/i18n';
 import { makeStyles } from '@/theme';
 
 /** How to tell a car from the others: its photo, token, plate, colour and make. `children` are pills. */

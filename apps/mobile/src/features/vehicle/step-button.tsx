@@ -1,7 +1,7 @@
 import { useState, type ComponentProps } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/button';
 import type { IconName } from '@/components/icon';
+import { useTranslation } from '@/lib/i18n';
 import type { Step } from './steps';
 
 const icons: Record<Step, IconName> = {

@@ -1,16 +1,15 @@
 import { vehicleStates, type Bill, type Vehicle } from '@keystand/shared';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Card } from '@/components/card';
-import { Pill } from '@/components/pill';
 import { StagePill } from '@/components/stage-pill';
 import { ValueRow } from '@/components/value-row';
+import { View } from '@/components/view';
+import { useTranslation } from '@/lib/i18n';
 import { useFormat } from '@/lib/use-format';
 import { makeStyles, stageTones, useTheme } from '@/theme';
 import { placeText } from './describe';
 import { Facts } from './facts';
 import { Identity } from './identity';
-import { useMarks } from './use-marks';
+import { Marks, useMarks } from './marks';
 
 interface SummaryCardProps {
   vehicle: Vehicle;
@@ -37,13 +36,7 @@ export function SummaryCard({ vehicle, driver, bill, now }: SummaryCardProps) {
           <View key={state} style={[styles.stage, index <= stage && reached]} />
         ))}
       </View>
-      {marks.length > 0 && (
-        <View style={styles.marks}>
-          {marks.map((mark) => (
-            <Pill key={mark.label} {...mark} />
-          ))}
-        </View>
-      )}
+      <Marks marks={marks} />
       <Facts
         facts={[
           { label: t('vehicle.place'), value: placeText(vehicle) },
@@ -59,5 +52,4 @@ export function SummaryCard({ vehicle, driver, bill, now }: SummaryCardProps) {
 const useStyles = makeStyles(({ colours, radius, space }) => ({
   progress: { flexDirection: 'row', gap: space.xxs },
   stage: { flex: 1, height: 5, borderRadius: radius.round, backgroundColor: colours.divider },
-  marks: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xxs },
 }));

@@ -1,5 +1,5 @@
 import type { Vehicle } from '@keystand/shared';
-import { useState } from 'react';
+import { startTransition, useRef, useState } from 'react';
 import { toast } from '@/components/toast';
 import { haptics } from '@/lib/haptics';
 import { submitCommand } from '@/lib/queue';
@@ -12,9 +12,13 @@ type Command = Parameters<typeof submitCommand>[1];
  */
 export function useCommand(onError: (error: unknown) => void) {
   const [busy, setBusy] = useState(false);
+  const isSending = useRef(false);
 
   async function send(vehicle: Vehicle, command: Command, doneMessage?: string) {
-    setBusy(true);
+    if (isSending.current) return undefined;
+    isSending.current = true;
+    // Most commands are stored before this could be drawn.
+    startTransition(() => setBusy(true));
     try {
       const result = await submitCommand(vehicle, command);
       haptics.light();
@@ -24,7 +28,8 @@ export function useCommand(onError: (error: unknown) => void) {
       onError(error);
       return undefined;
     } finally {
-      setBusy(false);
+      isSending.current = false;
+      startTransition(() => setBusy(false));
     }
   }
 

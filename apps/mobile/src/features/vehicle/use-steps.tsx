@@ -1,10 +1,10 @@
 import type { Vehicle } from '@keystand/shared';
 import { router } from 'expo-router';
 import { useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { confirm } from '@/components/confirm';
 import { toast } from '@/components/toast';
 import { errorText } from '@/lib/api';
+import { useTranslation } from '@/lib/i18n';
 import { useUser } from '@/lib/session';
 import { joined } from './describe';
 import { StepSheets, type StepSheetsHandle } from './sheets/step-sheets';

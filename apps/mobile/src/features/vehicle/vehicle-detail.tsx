@@ -1,18 +1,19 @@
 import { isAssignable, type Vehicle } from '@keystand/shared';
 import { router } from 'expo-router';
 import { createContext, memo, use, useDeferredValue, type ComponentType, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { AfterFirstDraw } from '@/components/after-first-draw';
 import { Button } from '@/components/button';
 import { EmptyState } from '@/components/empty-state';
 import { ErrorState } from '@/components/error-state';
 import { Loading } from '@/components/loading';
 import { Notice } from '@/components/notice';
+import { View } from '@/components/view';
 import { useOwnDuty } from '@/features/drivers/use-own-duty';
 import { EvidenceSection } from '@/features/evidence/evidence-section';
 import { useBill } from '@/features/payment/use-bill';
 import { hasCode } from '@/lib/api';
 import { useVehicle, useVehicleDetail } from '@/lib/board';
+import { useTranslation } from '@/lib/i18n';
 import { useActiveSite, useUser } from '@/lib/session';
 import { makeStyles } from '@/theme';
 import { DetailsSection } from './details-section';
@@ -128,7 +129,9 @@ const LoadedDetail = memo(function LoadedDetail({ vehicle, driver, Frame }: Load
                 ))}
               </View>
             )}
-            <FeeSection vehicle={vehicle} bill={bill} />
+            <AfterFirstDraw>
+              <FeeSection vehicle={vehicle} bill={bill} />
+            </AfterFirstDraw>
           </View>
           <View style={styles.column}>
             <DeferredRecord />

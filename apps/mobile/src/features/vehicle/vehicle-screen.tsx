@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { Screen } from '@/components/screen';
+import { useTranslation } from '@/lib/i18n';
 import { VehicleDetail, type FrameProps } from './vehicle-detail';
 
 function ScreenFrame(props: FrameProps) {

@@ -1,4 +1,4 @@
-import { type Driver, driverEndpoints } from '@keystand/shared';
+import { type Driver, driverEndpoints, type Vehicle } from '@keystand/shared';
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { create } from 'zustand';
@@ -82,3 +82,7 @@ export function useDrivers() {
   );
   return { drivers, status: loadStatus(loaded !== undefined, error), error, retry: refreshDrivers };
 }
+
+/** The name of a vehicle's driver, `null` if no driver at its site is the one, or `undefined` until those are known. */
+export const useDriverName = ({ siteId, driverId }: Vehicle) =>
+  useTeam(({ bySite }) => bySite[siteId] && (bySite[siteId].find(({ id }) => id === driverId)?.name ?? null));

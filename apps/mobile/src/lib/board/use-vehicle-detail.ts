@@ -4,9 +4,10 @@ import { useCallback, useEffect, useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { isRefusal } from '../api/api-error';
-import { engine } from '../app-engine';
+import { engine, stores } from '../app-engine';
 import { isClaim } from '../queue/entry';
 import { useProfile } from '../session';
+import { useIsFirstDraw } from '../use-is-first-draw';
 import { composeDetail } from './detail';
 import { useDrivers } from './drivers';
 import { useVehicle } from './hooks';
@@ -16,18 +17,19 @@ export function useVehicleDetail(id: string) {
   const { user, publicUrl } = useProfile();
   const { drivers } = useDrivers();
   const shown = useVehicle(id);
-  const confirmed = useStore(engine.board.store, ({ vehicles }) => vehicles.get(id));
-  const pending = useStore(engine.view.store, ({ lanes }) => lanes.get(id));
+  const confirmed = useStore(stores.board, ({ vehicles }) => vehicles.get(id));
+  const pending = useStore(stores.view, ({ lanes }) => lanes.get(id));
   const accepted = useStore(
-    engine.accepted,
+    stores.accepted,
     useShallow((sent) => sent.accepted.filter(({ vehicle }) => vehicle.id === id)),
   );
 
   const isOnServer = confirmed !== undefined || !pending?.some(isClaim);
+  const canWait = useIsFirstDraw() && shown !== undefined;
   const { data, error, refetch } = useQuery({
     queryKey: ['vehicle', id],
     queryFn: () => engine.board.read(id),
-    enabled: isOnServer,
+    enabled: isOnServer && !canWait,
   });
 
   // The board hears of a change first, and drops a vehicle that left while the stream was down.

@@ -1,6 +1,5 @@
 import { type ReactNode, useTransition } from 'react';
 import { type FieldValues, type UseFormReturn, useFormState } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
 import { confirm } from '@/components/confirm';
@@ -12,6 +11,7 @@ import { toast } from '@/components/toast';
 import { ApiError, useIsOnline } from '@/lib/api';
 import { showRefusal } from '@/lib/form';
 import { haptics } from '@/lib/haptics';
+import { useTranslation } from '@/lib/i18n';
 import { useLeaveGuard } from '@/lib/use-leave-guard';
 import { refreshAdmin } from '../queries';
 

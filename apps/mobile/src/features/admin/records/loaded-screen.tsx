@@ -1,13 +1,13 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/button';
 import { EmptyState } from '@/components/empty-state';
 import { Loading } from '@/components/loading';
 import { QueryView } from '@/components/query-view';
 import { Screen } from '@/components/screen';
 import { goBack } from '@/lib/go-back';
+import { useTranslation } from '@/lib/i18n';
 
 interface LoadedScreenProps<Data, Given = Data> {
   title: string;

@@ -1,10 +1,11 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import type { ComponentProps } from 'react';
-import { Platform, View } from 'react-native';
+import { Platform } from 'react-native';
 import { Card } from '@/components/card';
 import { ListCell } from '@/components/list-cell';
 import { ListRow } from '@/components/list-row';
 import { Pill } from '@/components/pill';
+import { View } from '@/components/view';
 import { joined } from '@/features/vehicle/describe';
 import { makeStyles, useWidth } from '@/theme';
 

@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@/lib/i18n';
 import { sitesQuery, tariffsQuery, useServices } from '../queries';
 import { ListScreen } from '../records/list-screen';
 import { LoadedScreen, RecordScreen } from '../records/loaded-screen';

@@ -7,7 +7,6 @@ import {
   type Tariff,
 } from '@keystand/shared';
 import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/button';
 import { MultiChoices } from '@/components/choices';
 import { FormField } from '@/components/form-field';
@@ -16,6 +15,7 @@ import { PickerField } from '@/components/picker-field';
 import { Text } from '@/components/text';
 import { api } from '@/lib/api';
 import { useZodForm } from '@/lib/form';
+import { useTranslation } from '@/lib/i18n';
 import { EditorScreen, type Step } from '../records/editor-screen';
 import { onlyId } from '../records/only-id';
 import { useBound } from '../records/use-bound';

@@ -1,12 +1,12 @@
 import type { Service, Site } from '@keystand/shared';
 import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
 import { EmptyState } from '@/components/empty-state';
 import { ListRow } from '@/components/list-row';
 import { Screen } from '@/components/screen';
 import { Section } from '@/components/section';
+import { useTranslation } from '@/lib/i18n';
 import { selectService } from '@/lib/session';
 import { sections } from '../sections';
 

@@ -1,10 +1,10 @@
 import type { Service, Site, Tariff, User } from '@keystand/shared';
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/button';
 import { Notice } from '@/components/notice';
 import { queryClient } from '@/lib/api';
+import { useTranslation } from '@/lib/i18n';
 import { sitesQuery, tariffsQuery, usersQuery } from '../queries';
 import { LoadedScreen } from '../records/loaded-screen';
 import { ServiceEditor } from '../services/service-editor';

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { ProgressBar } from '@/components/progress-bar';
 import { Text } from '@/components/text';
+import { View } from '@/components/view';
+import { useTranslation } from '@/lib/i18n';
 import { useTheme } from '@/theme';
 
 const steps = ['sites', 'tariffs', 'services', 'users'] as const;

@@ -1,11 +1,11 @@
 import { type Site, siteEndpoints, type SiteWithServices } from '@keystand/shared';
-import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/card';
 import { FormField } from '@/components/form-field';
 import { PickerField } from '@/components/picker-field';
 import { ToggleRow } from '@/components/toggle-row';
 import { api, ApiError } from '@/lib/api';
 import { useZodForm } from '@/lib/form';
+import { useTranslation } from '@/lib/i18n';
 import { EditorScreen, type Step } from '../records/editor-screen';
 import { useBound } from '../records/use-bound';
 import { siteForm, siteValues, timeZoneOptions } from './site-form';

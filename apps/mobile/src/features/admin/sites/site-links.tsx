@@ -1,9 +1,9 @@
 import type { SiteWithServices } from '@keystand/shared';
 import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/card';
 import { ListRow } from '@/components/list-row';
 import { Section } from '@/components/section';
+import { useTranslation } from '@/lib/i18n';
 import { sections } from '../sections';
 
 /** What belongs to a site and has an editor of its own. */

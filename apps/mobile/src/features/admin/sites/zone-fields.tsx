@@ -1,10 +1,10 @@
 import { useFieldArray, type UseFormReturn, useFormState } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 import { Button } from '@/components/button';
 import { Field } from '@/components/field';
 import { FormField } from '@/components/form-field';
 import { IconButton } from '@/components/icon-button';
+import { useTranslation } from '@/lib/i18n';
 import type { SiteForm } from './site-form';
 
 export function ZoneFields({

@@ -1,9 +1,9 @@
 import { type CustomerType, DAY_MINUTES, priceStay, type TariffTerms } from '@keystand/shared';
-import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/card';
 import { Section } from '@/components/section';
 import { Text } from '@/components/text';
 import { ValueRow } from '@/components/value-row';
+import { useTranslation } from '@/lib/i18n';
 import { useFormat } from '@/lib/use-format';
 
 const SAMPLE_MINUTES = [5, 40, 130, 8 * 60, DAY_MINUTES + 120];

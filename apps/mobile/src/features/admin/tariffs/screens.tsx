@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@/lib/i18n';
 import { tariffsQuery } from '../queries';
 import { ListScreen } from '../records/list-screen';
 import { RecordScreen } from '../records/loaded-screen';

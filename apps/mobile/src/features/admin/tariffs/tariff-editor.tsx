@@ -1,7 +1,6 @@
 import { type Tariff, tariffEndpoints } from '@keystand/shared';
 import { useMemo } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/card';
 import { FormField } from '@/components/form-field';
 import { Notice } from '@/components/notice';
@@ -9,6 +8,7 @@ import { Text } from '@/components/text';
 import { ToggleRow } from '@/components/toggle-row';
 import { api } from '@/lib/api';
 import { useZodForm } from '@/lib/form';
+import { useTranslation } from '@/lib/i18n';
 import { useFormat } from '@/lib/use-format';
 import { EditorScreen, type Step } from '../records/editor-screen';
 import { FieldGrid } from '../records/field-grid';

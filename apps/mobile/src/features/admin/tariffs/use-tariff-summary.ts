@@ -1,5 +1,5 @@
 import type { TariffTerms } from '@keystand/shared';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@/lib/i18n';
 import { useFormat } from '@/lib/use-format';
 
 export function useTariffSummary() {

@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
-import { useTranslation } from 'react-i18next';
 import { Avatar } from '@/components/avatar';
+import { useTranslation } from '@/lib/i18n';
 import { useActiveSite } from '@/lib/session';
 import { sitesQuery, usersQuery } from '../queries';
 import { ListScreen } from '../records/list-screen';

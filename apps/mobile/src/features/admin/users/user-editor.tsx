@@ -1,11 +1,11 @@
 import { roles, type Site, type User, userEndpoints, userInput } from '@keystand/shared';
-import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/card';
 import { Choices, MultiChoices } from '@/components/choices';
 import { FormField } from '@/components/form-field';
 import { ToggleRow } from '@/components/toggle-row';
 import { api } from '@/lib/api';
 import { useZodForm } from '@/lib/form';
+import { useTranslation } from '@/lib/i18n';
 import { useUser } from '@/lib/session';
 import { EditorScreen, type Step } from '../records/editor-screen';
 import { onlyId } from '../records/only-id';

@@ -1,9 +1,9 @@
 import { rosterFields, type RosterLayout, type RosterPreview } from '@keystand/shared';
-import { useTranslation } from 'react-i18next';
 import { PickerField } from '@/components/picker-field';
 import { Section } from '@/components/section';
 import { ToggleRow } from '@/components/toggle-row';
 import { FieldGrid } from '@/features/admin/records/field-grid';
+import { useTranslation } from '@/lib/i18n';
 
 interface ColumnFieldsProps {
   preview: RosterPreview;

@@ -1,11 +1,11 @@
 import type { RosterPreview } from '@keystand/shared';
-import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/card';
 import { ListRow } from '@/components/list-row';
 import { Notice } from '@/components/notice';
 import { Section } from '@/components/section';
 import { ValueRow } from '@/components/value-row';
 import { joined } from '@/features/vehicle/describe';
+import { useTranslation } from '@/lib/i18n';
 import { useFormat } from '@/lib/use-format';
 
 const outcomes = [

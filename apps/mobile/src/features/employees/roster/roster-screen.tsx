@@ -1,11 +1,11 @@
 import { rosterLimits } from '@keystand/shared';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/button';
 import { EmptyState } from '@/components/empty-state';
 import { Screen } from '@/components/screen';
 import { toast } from '@/components/toast';
 import { errorText } from '@/lib/api';
+import { useTranslation } from '@/lib/i18n';
 import { pickRoster, type RosterFile } from './pick-roster';
 import { PreviewScreen } from './preview-screen';
 

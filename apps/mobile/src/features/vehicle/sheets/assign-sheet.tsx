@@ -1,6 +1,6 @@
 import type { Driver } from '@keystand/shared';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@/lib/i18n';
 import { DriverList } from '../driver-list';
 import { assignAction } from '../steps';
 import { CommandSheet } from './command-sheet';

@@ -1,10 +1,10 @@
 import type { ComponentProps } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Notice } from '@/components/notice';
 import { Sheet } from '@/components/sheet';
 import { StagePill } from '@/components/stage-pill';
 import { Text } from '@/components/text';
+import { View } from '@/components/view';
+import { useTranslation } from '@/lib/i18n';
 import { makeStyles } from '@/theme';
 import { joined, placeText } from '../describe';
 import type { useSheetCommand } from './use-sheet-command';

@@ -1,16 +1,16 @@
 import { customerTypes, type Vehicle } from '@keystand/shared';
 import { useEffect, useRef } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { shallow } from 'zustand/shallow';
 import { Button } from '@/components/button';
 import { FormField } from '@/components/form-field';
 import { Notice } from '@/components/notice';
+import { View } from '@/components/view';
 import { correctionSchema, type ClaimValues } from '@/features/claim/claim-values';
 import { CustomerFields } from '@/features/claim/customer-fields';
 import { MakeAndColour } from '@/features/claim/make-and-colour';
 import { showRefusal, useZodForm } from '@/lib/form';
+import { useTranslation } from '@/lib/i18n';
 import { makeStyles } from '@/theme';
 import { useSiteOf } from '../use-site-of';
 import { CommandSheet } from './command-sheet';

@@ -1,11 +1,11 @@
 import { billAt, earlyReturnReasons, type EarlyReturnReason } from '@keystand/shared';
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/button';
 import { Choices } from '@/components/choices';
 import { Notice } from '@/components/notice';
 import { useBill } from '@/features/payment/use-bill';
+import { useTranslation } from '@/lib/i18n';
 import { useFormat } from '@/lib/use-format';
 import { CommandSheet } from './command-sheet';
 import { useSheetCommand, type VehicleSheetProps } from './use-sheet-command';

@@ -1,7 +1,6 @@
 import { placeInput, searchKey, type Vehicle } from '@keystand/shared';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/button';
 import { Choices } from '@/components/choices';
 import { FormField } from '@/components/form-field';
@@ -9,6 +8,7 @@ import { Notice } from '@/components/notice';
 import { AddPhotoButton } from '@/features/evidence/add-photo-button';
 import { useBoard } from '@/lib/board';
 import { useZodForm } from '@/lib/form';
+import { useTranslation } from '@/lib/i18n';
 import { useStand } from '@/lib/session';
 import { placeText } from '../describe';
 import { CommandSheet } from './command-sheet';

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/button';
 import { Section } from '@/components/section';
+import { useTranslation } from '@/lib/i18n';
 import { DriverList } from '../driver-list';
 import { CommandSheet } from './command-sheet';
 import { useSheetCommand, type VehicleSheetProps } from './use-sheet-command';

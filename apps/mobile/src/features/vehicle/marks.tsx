@@ -1,13 +1,15 @@
 import { isActiveJob, isOnBoard, type Vehicle } from '@keystand/shared';
-import { useTranslation } from 'react-i18next';
 import type { IconName } from '@/components/icon';
-import { useDrivers } from '@/lib/board';
+import { Pill } from '@/components/pill';
+import { View } from '@/components/view';
+import { useDriverName } from '@/lib/board';
+import { useTranslation } from '@/lib/i18n';
 import { useIsPending } from '@/lib/queue';
 import { useSession } from '@/lib/session';
-import type { Tone } from '@/theme';
+import { makeStyles, type Tone } from '@/theme';
 import { isOverdue } from './waiting';
 
-interface Mark {
+export interface Mark {
   label: string;
   icon: IconName;
   tone: Tone;
@@ -15,11 +17,11 @@ interface Mark {
 
 /** Its driver no longer works at this site, so nobody will do the job until the desk gives it to another. */
 function useIsStranded(vehicle: Vehicle) {
-  const { drivers, status } = useDrivers();
+  const isDriverUnknown = useDriverName(vehicle) === null;
   const isHere = useSession(({ siteId }) => siteId === vehicle.siteId);
   const needsDriver =
     isActiveJob(vehicle) && vehicle.state !== 'handed_over' && vehicle.fetchStatus !== 'at_desk';
-  return needsDriver && isHere && status === 'ready' && !drivers.some(({ id }) => id === vehicle.driverId);
+  return needsDriver && isHere && isDriverUnknown;
 }
 
 /** What staff should notice about a vehicle besides its stage, as the props of pills. */
@@ -59,3 +61,19 @@ export function useMarks(vehicle: Vehicle, now: string) {
   ];
   return marks.filter((mark) => mark !== false);
 }
+
+export function Marks({ marks }: { marks: Mark[] }) {
+  const styles = useStyles();
+  if (marks.length === 0) return null;
+  return (
+    <View style={styles.marks}>
+      {marks.map((mark) => (
+        <Pill key={mark.label} {...mark} />
+      ))}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ space }) => ({
+  marks: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xxs },
+}));
