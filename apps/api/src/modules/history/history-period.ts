@@ -1,9 +1,9 @@
 import { type HistoryFilter, shiftDay } from '@keystand/shared';
-import type { DataSource } from 'typeorm';
+import type { DataSource, ObjectLiteral, SelectQueryBuilder } from 'typeorm';
 import { readCursor } from '../../shared/paging';
 import type { SiteRow } from '../sites/sites.entity';
-import { VehicleEntity } from '../vehicles/vehicles.entity';
 
+export type Stays = SelectQueryBuilder<ObjectLiteral>;
 export type PagedFilter = HistoryFilter & { cursor?: string };
 
 /** Where the clocks go back over midnight it happens twice, and PostgreSQL alone would take the second. */
@@ -11,9 +11,15 @@ const startOf = (day: string) => `least(CAST(${day} AS timestamp) AT TIME ZONE :
   (CAST(${day} AS timestamp) - interval '1 ms') AT TIME ZONE :zone + interval '1 ms')`;
 
 /** A site's finished stays on the filter's days, from its cursor on. */
-export function staysInPeriod(db: DataSource, site: SiteRow, { from, to, cursor }: PagedFilter) {
+export function staysInPeriod(
+  db: DataSource,
+  site: SiteRow,
+  { from, to, cursor }: PagedFilter,
+  source = 'vehicles',
+) {
   const query = db
-    .createQueryBuilder(VehicleEntity, 'vehicle')
+    .createQueryBuilder()
+    .from(source, 'vehicle')
     .where('"siteId" = :siteId AND "handedOverAt" IS NOT NULL', { siteId: site.id, zone: site.timezone });
   if (from) query.andWhere(`"handedOverAt" >= ${startOf(':from')}`, { from });
   if (to) query.andWhere(`"handedOverAt" < ${startOf(':dayAfter')}`, { dayAfter: shiftDay(to, 1) });

@@ -1,6 +1,5 @@
 import { type HistoryFilter, searchKey } from '@keystand/shared';
-import type { SelectQueryBuilder } from 'typeorm';
-import type { VehicleRow } from '../vehicles/vehicles.entity';
+import type { Stays } from './history-period';
 
 // The marks and sizes are those of the database's search_fragments, which fills the vehicles_search index.
 const SHORTEST = 3;
@@ -20,12 +19,8 @@ const cut = (text: string, size: number) => {
 
 export const hasTerms = (filter: HistoryFilter) => fields.some(({ name }) => filter[name]);
 
-/** The index finds the stays that have every piece of every term, and LIKE keeps those that have them whole. */
-export function whereTermsMatch(
-  query: SelectQueryBuilder<VehicleRow>,
-  siteId: string,
-  filter: HistoryFilter,
-) {
+/** `CANDIDATES` have every piece of every term, and LIKE keeps those that have the terms whole. */
+export function whereTermsMatch(query: Stays, siteId: string, filter: HistoryFilter) {
   const fragments = filter.method ? [`m${filter.method}`] : [];
   for (const { name, mark, longest, text } of fields) {
     if (!filter[name]) continue;
@@ -37,10 +32,5 @@ export function whereTermsMatch(
     const pieces = cut(term, [...term].length < longest ? SHORTEST : longest);
     fragments.push(...pieces.map((piece) => mark + piece));
   }
-  return query.andWhere(
-    'search_fragments("siteId", settlement, token, "plateKey", "nameKey") @> :fragments',
-    {
-      fragments: fragments.map((fragment) => siteId.slice(0, 8) + fragment),
-    },
-  );
+  return query.setParameters({ fragments: fragments.map((fragment) => siteId.slice(0, 8) + fragment) });
 }

@@ -7,7 +7,7 @@ import { SiteEntity, type SiteRow } from '../sites/sites.entity';
 import { VehicleEntity } from '../vehicles/vehicles.entity';
 import { type PagedFilter, staysInPeriod } from './history-period';
 import { hasTerms, whereTermsMatch } from './history-terms';
-import { searchBackwards } from './search-backwards';
+import { CANDIDATES, searchBackwards } from './search-backwards';
 
 const PAGE = { size: 50, columns: selectList(VehicleEntity, 'vehicle') };
 
@@ -22,15 +22,19 @@ export async function listHistory<Row extends Pick<Vehicle, 'id' | 'handedOverAt
   filter: PagedFilter,
   { size, columns } = PAGE,
 ) {
-  const period = staysInPeriod(db, site, filter);
-  const matches = period.clone().select(columns);
-  if (filter.method) matches.andWhere('settlement = :method', { method: filter.method });
-
+  const newestIn = (source?: string) => {
+    const query = staysInPeriod(db, site, filter, source)
+      .select(columns)
+      .orderBy({ '"handedOverAt"': 'DESC', 'vehicle.id': 'DESC' });
+    return filter.method ? query.andWhere('settlement = :method', { method: filter.method }) : query;
+  };
+  const wanted = size + 1;
   const rows = hasTerms(filter)
-    ? await searchBackwards<Row>(period, whereTermsMatch(matches, site.id, filter), size + 1)
-    : await matches
-        .orderBy({ '"handedOverAt"': 'DESC', 'vehicle.id': 'DESC' })
-        .limit(size + 1)
-        .getRawMany<Row>();
+    ? await searchBackwards<Row>(
+        staysInPeriod(db, site, filter),
+        whereTermsMatch(newestIn(CANDIDATES), site.id, filter),
+        wanted,
+      )
+    : await newestIn().limit(wanted).getRawMany<Row>();
   return toPage(rows, size, ({ handedOverAt }) => handedOverAt);
 }

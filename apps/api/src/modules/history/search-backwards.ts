@@ -1,48 +1,59 @@
 import { DAY_MS } from '@keystand/shared';
-import type { SelectQueryBuilder } from 'typeorm';
-import type { VehicleRow } from '../vehicles/vehicles.entity';
-
-type Stays = SelectQueryBuilder<VehicleRow>;
+import type { Stays } from './history-period';
 
 const MAX_GROWTH = 12;
 /** Naming more weeks than this to the index costs more than it saves. */
 const LONGEST_WINDOW_MS = 120 * DAY_MS;
 
-const IN_WEEKS = `ARRAY[week_of("handedOverAt")] && ARRAY(SELECT generate_series(week_of(:start), week_of(:end)))`;
+/**
+ * What the vehicles_search index finds. OFFSET 0 keeps the other conditions out: the table's statistics lack its
+ * newest weeks, so PostgreSQL would take those for empty and read through them by date instead.
+ */
+export const CANDIDATES = `(
+  SELECT * FROM vehicles
+  WHERE "handedOverAt" IS NOT NULL
+    AND search_fragments("siteId", settlement, token, "plateKey", "nameKey") @> :fragments
+    AND (:isAllTheRest OR ARRAY[week_of("handedOverAt")] && ARRAY(SELECT generate_series(week_of(:start), week_of(:end))))
+  OFFSET 0
+)`;
+
+/** From the period's first handover to just after its last one before a moment. */
+async function spanBefore(period: Stays, moment: Date | 'infinity') {
+  const span = await period
+    .clone()
+    .select('min("handedOverAt") AS oldest, max("handedOverAt") AS newest')
+    .andWhere('"handedOverAt" < :moment', { moment })
+    .getRawOne<Record<'oldest' | 'newest', string | null>>();
+  return span?.oldest && span.newest && { first: Date.parse(span.oldest), end: Date.parse(span.newest) + 1 };
+}
 
 /**
- * The newest `wanted` of a period's matches. The search index finds matches in no order, so one query would have
- * to read them all. This asks for a day, and then for ever earlier windows, each sized by what the last ones held.
+ * The newest `wanted` of a period's matches among `CANDIDATES`. The index finds them in no order, so one query would
+ * read them all. This asks for a day, and then for ever earlier windows, each sized by what the last one held.
  */
 export async function searchBackwards<Row>(period: Stays, matches: Stays, wanted: number) {
-  const { oldest, newest } =
-    (await period
-      .select('min("handedOverAt") AS oldest, max("handedOverAt") AS newest')
-      .getRawOne<Record<'oldest' | 'newest', string | null>>()) ?? {};
-  if (!oldest || !newest) return [];
-
-  const [first, last] = [Date.parse(oldest), Date.parse(newest) + 1];
   const found: Row[] = [];
-  let end = last;
+  let reached: Date | 'infinity' = 'infinity';
   let length = DAY_MS;
-  while (found.length < wanted && end > first) {
+  while (found.length < wanted) {
+    // Each window ends at a handover, so that a site's closed season does not make a common term look rare.
+    const span = await spanBefore(period, reached);
+    if (!span) break;
+    const { first, end } = span;
     const isAllTheRest = length > LONGEST_WINDOW_MS;
     const start = isAllTheRest ? first : Math.max(first, end - length);
+    reached = new Date(start);
     const window = matches
       .clone()
-      .andWhere('"handedOverAt" >= :start AND "handedOverAt" < :end', {
-        start: new Date(start),
-        end: new Date(end),
-      })
-      // No index has this order, so PostgreSQL cannot bet on soon meeting enough matches along one.
-      .orderBy({ [`"handedOverAt" + interval '0'`]: 'DESC', 'vehicle.id': 'DESC' })
+      .andWhere('"handedOverAt" >= :start AND "handedOverAt" < :end')
+      .setParameters({ start: reached, end: new Date(end), isAllTheRest })
       .limit(wanted - found.length);
-    if (!isAllTheRest) window.andWhere(IN_WEEKS);
-    found.push(...(await window.getRawMany<Row>()));
+    const rows = await window.getRawMany<Row>();
+    found.push(...rows);
+    if (start === first) break;
 
-    const likelyEnough = (1.5 * (last - start) * (wanted - found.length)) / found.length;
-    length = Math.ceil(Math.min(MAX_GROWTH * length, Math.max(2 * length, likelyEnough)));
-    end = start;
+    const likelyEnough = (1.5 * (wanted - found.length)) / rows.length;
+    length *= Math.ceil(Math.min(MAX_GROWTH, Math.max(2, likelyEnough)));
   }
   return found;
 }
