@@ -1,18 +1,27 @@
-import { copyFile, readFile, rm } from 'node:fs/promises';
+import { readFile, rm } from 'node:fs/promises';
 import { build } from 'esbuild';
 
 const { dependencies } = JSON.parse(await readFile('package.json', 'utf8'));
 
+// The shared workspace is TypeScript source. The others have the most text, which Node keeps on its heap, and
+// under load V8 lets the heap grow to four times what it keeps.
+const compiledIn = ['@keystand/shared', 'typeorm', 'zod', 'nodemailer'];
+
 await rm('dist', { recursive: true, force: true });
 await build({
-  entryPoints: { server: 'src/server.ts', 'create-organisation': 'scripts/create-organisation.ts' },
+  entryPoints: {
+    server: 'src/server.ts',
+    'roster.worker': 'src/modules/employees/roster.worker.ts',
+    'create-organisation': 'scripts/create-organisation.ts',
+  },
   outdir: 'dist',
   bundle: true,
   platform: 'node',
   target: 'node20',
   sourcemap: true,
-  // The shared workspace is TypeScript source, so it is compiled in.
-  external: Object.keys(dependencies).filter((name) => name !== '@keystand/shared'),
+  minifyWhitespace: true,
+  lineLimit: 200,
+  legalComments: 'linked',
+  external: Object.keys(dependencies).filter((name) => !compiledIn.includes(name)),
   logLevel: 'warning',
 });
-await copyFile('src/modules/employees/workbook.worker.mjs', 'dist/workbook.worker.mjs');

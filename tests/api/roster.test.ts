@@ -25,6 +25,15 @@ beforeEach(async () => {
   stand = await createStand(server);
 });
 
+test('a roster of thousands is compared with every employee, and reaches a phone whole', async () => {
+  const codes = Array.from({ length: 2001 }, (_, index) => `E${index}`);
+  const file = ['Id,Name', ...codes.map((code) => `${code},Ann`)].join('\n');
+  expect(await importRoster(file)).toMatchObject({ added: 2001 });
+  expect((await preview(file)).counts).toMatchObject({ added: 0, updated: 0, unchanged: 2001 });
+  const { entries } = await dataOf(stand.supervisor.get('/employees/directory'));
+  expect(entries.map(([, code]) => code).sort()).toEqual(codes.sort());
+});
+
 describe('files as people save them', () => {
   const people = [
     ['007', 'José Núñez', 'Acme, Inc.'],

@@ -5,6 +5,9 @@ import { closeContext, openContext } from '../../apps/api/src/shared/context';
 import { createInstallation } from '../../dev/installation';
 import { listen } from '../../dev/listen';
 
+// The API runs from source here, so the process that it starts to read a roster must load TypeScript too.
+process.execArgv.push('--require', 'tsx/cjs');
+
 /** Runs with real time until it is moved or stopped. */
 function movableClock() {
   let offset = 0;

@@ -17,6 +17,9 @@ export const badgePayload = z
   )
   .refine((payload) => !payload.includes('\0') && !/\p{Cs}/u.test(payload), problem('invalid.characters'));
 
-/** What desk phones hold in place of a badge, so that a phone's storage cannot be printed as badges. */
-export const badgeHash = (orgId: string, payload: string) =>
-  sha256Hex(`${orgId}:${tidyBadge(payload)}`).slice(0, 16);
+/**
+ * What desk phones hold in place of a badge, so that a phone's storage cannot be printed as badges. A caller with
+ * thousands to hash may bring its platform's own SHA-256.
+ */
+export const badgeHash = (orgId: string, payload: string, sha256 = sha256Hex) =>
+  sha256(`${orgId}:${tidyBadge(payload)}`).slice(0, 16);

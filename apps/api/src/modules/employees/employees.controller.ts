@@ -1,8 +1,9 @@
-import { type employeeEndpoints, type rosterEndpoints, translator } from '@keystand/shared';
+import type { employeeEndpoints, rosterEndpoints } from '@keystand/shared';
 import type { Handler } from '../../shared/http/route';
 import { directorySince } from './directory.service';
 import * as employees from './employees.service';
-import { applyRoster, previewRoster } from './roster.service';
+import { previewRoster } from './roster-process';
+import { applyRoster } from './roster.service';
 
 type Endpoints = typeof employeeEndpoints;
 
@@ -31,7 +32,7 @@ export const remove: Handler<Endpoints['remove']> = ({ user, params }, context) 
   employees.archiveEmployee(context, user.orgId, params.id);
 
 export const preview: Handler<typeof rosterEndpoints.preview> = ({ user, body, file, language }, context) =>
-  previewRoster(context, user.orgId, { bytes: file.buffer, chosen: body }, translator(language));
+  previewRoster(context, user.orgId, { bytes: file.buffer, chosen: body, language });
 
 export const apply: Handler<typeof rosterEndpoints.apply> = ({ user, body }, context) =>
   applyRoster(context, user.orgId, body);

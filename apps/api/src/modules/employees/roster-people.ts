@@ -7,7 +7,6 @@ import {
   type RowProblem,
   type Translate,
 } from '@keystand/shared';
-import { inTurns } from './in-turns';
 import { isActive, isBlank } from './roster-layout';
 import { excerpt, type RosterTable } from './roster-table';
 
@@ -32,7 +31,7 @@ export const rowProblem = (
  * The people in a table by the key of their code, the keys on its inactive rows, and what is wrong with
  * every other row. Of two different active people with one code or badge, the second is the bad row.
  */
-export async function readPeople({ lines, layout, width }: RosterTable, t: Translate) {
+export function readPeople({ lines, layout, width }: RosterTable, t: Translate) {
   const active = new Map<string, Listed>();
   const inactiveKeys: string[] = [];
   const problems: RowProblem[] = [];
@@ -67,20 +66,16 @@ export async function readPeople({ lines, layout, width }: RosterTable, t: Trans
     active.set(key, { row, person });
   }
 
-  for await (const turn of inTurns(layout.employeeCode && layout.name ? lines : [])) {
-    for (const { row, cells } of turn) {
-      const cell = (field: RosterField) => cellValue(cells[layout[field] - 1]);
-      const typed = {
-        employeeCode: cell('employeeCode'),
-        name: `${cell('name')} ${cell('lastName')}`,
-        company: cell('company'),
-        qrPayload: cell('qrPayload'),
-      };
-      const cause = isBlank(cells.slice(width))
-        ? take(row, typed, cell('status'))
-        : t('roster.row.extraCells');
-      if (cause) problems.push(rowProblem(row, typed, cause));
-    }
+  for (const { row, cells } of layout.employeeCode && layout.name ? lines : []) {
+    const cell = (field: RosterField) => cellValue(cells[layout[field] - 1]);
+    const typed = {
+      employeeCode: cell('employeeCode'),
+      name: `${cell('name')} ${cell('lastName')}`,
+      company: cell('company'),
+      qrPayload: cell('qrPayload'),
+    };
+    const cause = isBlank(cells.slice(width)) ? take(row, typed, cell('status')) : t('roster.row.extraCells');
+    if (cause) problems.push(rowProblem(row, typed, cause));
   }
   return { active, inactiveKeys, problems };
 }

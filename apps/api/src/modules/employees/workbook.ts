@@ -1,42 +1,38 @@
-import { fork } from 'node:child_process';
-import path from 'node:path';
+import { Readable } from 'node:stream';
+import readExcelFile from 'read-excel-file/node';
+import { Parse } from 'unzipper-esm';
 
 export interface Sheet {
   name: string;
   rows: string[][];
 }
 
-type Outcome = Sheet[] | 'tooLarge' | 'unreadable';
+const MAX_UNZIPPED_BYTES = 80 * 1024 * 1024;
 
-const MAX_HEAP_MB = 384;
-const TIME_LIMIT_MS = 30_000;
+/** Counts what really comes out, as well as what the archive declares, and keeps none of it. */
+async function isTooLarge(file: Buffer) {
+  let declared = 0;
+  let unzipped = 0;
+  for await (const entry of Readable.from([file]).pipe(Parse({ forceStream: true }))) {
+    // The largest 32-bit size only says that the real one is stored elsewhere.
+    if (entry.vars.uncompressedSize !== 0xffffffff) declared += entry.vars.uncompressedSize;
+    if (declared > MAX_UNZIPPED_BYTES) return true;
+    for await (const chunk of entry) {
+      unzipped += chunk.length;
+      if (unzipped > MAX_UNZIPPED_BYTES) return true;
+    }
+  }
+  return false;
+}
 
-const readApart = (bytes: Buffer) =>
-  new Promise<Outcome>((resolve, reject) => {
-    fork(path.join(__dirname, 'workbook.worker.mjs'), {
-      execArgv: [`--max-old-space-size=${MAX_HEAP_MB}`],
-      timeout: TIME_LIMIT_MS,
-      serialization: 'advanced',
-      stdio: 'ignore',
-    })
-      .on('message', (outcome) => resolve(outcome as Outcome))
-      // A signal ends a process that has run out of memory or time.
-      .on('close', (_code, signal) => resolve(signal ? 'tooLarge' : 'unreadable'))
-      .on('error', reject)
-      .send(bytes);
-  });
+const parseNumber = (stored: string) => (/^\d+$/.test(stored) ? stored : String(Number(stored)));
 
-let previous: Promise<unknown> = Promise.resolve();
+const cellText = (cell: unknown) =>
+  cell instanceof Date ? cell.toISOString().slice(0, 10) : String(cell ?? '');
 
-/**
- * A workbook's sheets, every cell as text. Parsing takes seconds and cannot pause, and a small file can
- * unfold into gigabytes, so workbooks are read one at a time, each in a bounded process of its own.
- */
-export function readWorkbook(bytes: Buffer) {
-  const outcome = previous.then(() => readApart(bytes));
-  previous = outcome.then(
-    () => undefined,
-    () => undefined,
-  );
-  return outcome;
+/** A workbook's sheets, every cell as text. */
+export async function readWorkbook(file: Buffer): Promise<Sheet[] | 'tooLarge'> {
+  if (await isTooLarge(file)) return 'tooLarge';
+  const sheets = await readExcelFile(file, { parseNumber });
+  return sheets.map(({ sheet, data }) => ({ name: sheet, rows: data.map((row) => row.map(cellText)) }));
 }
