@@ -86,6 +86,19 @@ test('a driver takes an unassigned job, but only while available', async ({ stan
   await expect.poll(() => stand.read(released)).toMatchObject({ fetchStatus: 'on_its_way', driverId });
 });
 
+test('taps that come before the first is stored count once for each car', async ({ stand, phoneOf }) => {
+  await stand.vehicleIn('claimed', { token: '1', minutesAgo: 1 });
+  await stand.vehicleIn('claimed', { token: '2' });
+  const driver = await phoneOf(stand.driver);
+  await expect(button(driver, 'Take job')).toHaveCount(2);
+
+  await button(driver, 'Take job').evaluateAll((jobs) => [...jobs, ...jobs].forEach((job) => job.click()));
+
+  await expect(driver.getByRole('status')).toContainText('Token 2 is yours');
+  const taken = { state: 'in_route', version: 2 };
+  await expect.poll(() => stand.board()).toMatchObject([taken, taken]);
+});
+
 test('going off duty with a job warns, and the job stays until the desk reassigns it', async ({
   stand,
   phoneOf,

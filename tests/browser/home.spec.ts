@@ -187,15 +187,18 @@ test('a search stays after a look at its car, and clears once that car has left'
   await expect(desk.getByRole('searchbox')).toHaveValue('');
 });
 
+const claimMany = (stand, length) =>
+  Promise.all(
+    Array.from({ length }, (_, index) =>
+      stand.vehicleIn('claimed', { token: `${index}`, minutesAgo: length - index }),
+    ),
+  );
+
 test('a long list draws a screenful, and keeps its place behind Vehicle detail', async ({
   stand,
   phoneOf,
 }) => {
-  await Promise.all(
-    Array.from({ length: 60 }, (_, index) =>
-      stand.vehicleIn('claimed', { token: `${index}`, minutesAgo: 60 - index }),
-    ),
-  );
+  await claimMany(stand, 60);
   const desk = await phoneOf(stand.supervisor);
   await cardOf(desk, '0').hover();
   await desk.mouse.wheel(0, 2000);
@@ -211,11 +214,7 @@ test('a stage opens at its top, with what changed while it was behind its tab', 
   stand,
   phoneOf,
 }) => {
-  await Promise.all(
-    Array.from({ length: 30 }, (_, index) =>
-      stand.vehicleIn('claimed', { token: `${index}`, minutesAgo: 30 - index }),
-    ),
-  );
+  await claimMany(stand, 30);
   const desk = await phoneOf(stand.supervisor);
   await cardOf(desk, '0').hover();
   await desk.mouse.wheel(0, 2000);

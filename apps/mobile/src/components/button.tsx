@@ -38,7 +38,7 @@ export function Button({
       aria-label={aria['aria-label'] ?? label}
       aria-busy={busy}
       disabled={disabled || busy}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={[styles.button, styles[variant], compact && styles.compact, style]}
     >
       {busy ? (

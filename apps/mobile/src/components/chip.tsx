@@ -35,7 +35,7 @@ export function Chip({
       {...props}
       role={role}
       aria-checked={role === 'button' ? undefined : selected}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={[styles.chip, selected && styles.selected, style]}
     >
       {icon ? <Icon name={icon} size={20} colour="muted" tone={selected ? 'accent' : undefined} /> : leading}

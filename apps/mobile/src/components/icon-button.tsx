@@ -33,7 +33,7 @@ export function IconButton({
     <Touchable
       aria-label={label}
       disabled={disabled}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={[styles.button, styles[variant], style]}
     >
       <Icon name={icon} colour={colour ?? iconColours[variant]} />

@@ -57,7 +57,7 @@ export function ListRow({
       {...props}
       role={isOption ? 'radio' : 'button'}
       aria-checked={selected}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={styles.row}
     >
       {content}

@@ -24,7 +24,7 @@ export function Tile({ icon, title, subtitle, count, tone = 'accent', onPress }:
   const oneColumn = useWidth().width < 2 * (TILE_WIDTH * textScale + space.md) + space.sm;
   return (
     <Touchable
-      onPress={() => onPress()}
+      onPress={onPress}
       style={[styles.tile, oneColumn && styles.row, { borderColor: tints[tone].border }]}
     >
       <IconCircle name={icon} tone={tone} size={48} />

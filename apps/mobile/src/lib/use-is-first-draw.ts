@@ -1,4 +1,9 @@
-import { useDeferredValue } from 'react';
+import { useEffect, useState } from 'react';
+import { afterFrame } from './frames';
 
-/** True while a component is first drawn. React then draws it again without holding up that frame. */
-export const useIsFirstDraw = () => useDeferredValue(false, true);
+/** True until a component's first frame is on the screen. */
+export function useIsFirstDraw() {
+  const [isFirst, setFirst] = useState(true);
+  useEffect(() => void afterFrame().then(() => setFirst(false)), []);
+  return isFirst;
+}

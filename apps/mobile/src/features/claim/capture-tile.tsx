@@ -22,7 +22,7 @@ export function CaptureTile({ icon, label, tone, busy, disabled, onPress }: Capt
       aria-label={label}
       aria-busy={busy}
       disabled={busy || disabled}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={[styles.tile, { backgroundColor: tint.background, borderColor: tint.border }]}
     >
       {busy ? (

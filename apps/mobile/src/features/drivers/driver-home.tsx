@@ -14,9 +14,11 @@ import { Text } from '@/components/text';
 import { View } from '@/components/view';
 import { LoadedBoard } from '@/features/board/loaded-board';
 import { VehicleCard } from '@/features/board/vehicle-card';
+import type { Step } from '@/features/vehicle/steps';
 import { useSteps } from '@/features/vehicle/use-steps';
 import { byUrgency } from '@/features/vehicle/waiting';
 import { useTranslation } from '@/lib/i18n';
+import { useHandler } from '@/lib/use-handler';
 import { makeStyles } from '@/theme';
 import { dutyStatus, dutyTones, jobsOf } from './duty';
 import { DutyToggles } from './duty-toggles';
@@ -71,6 +73,15 @@ function JobList({ vehicles }: { vehicles: Vehicle[] }) {
     ),
   ];
 
+  const openJob = useHandler((job: Vehicle) => {
+    markSeen(job);
+    openVehicle(job);
+  });
+  const takeStep = useHandler((step: Step, job: Vehicle) => {
+    markSeen(job);
+    return start(step, job);
+  });
+
   function renderRow(row: Row) {
     if (row.kind === 'parkedByMe') return <VehicleCard vehicle={row.vehicle} onPress={openVehicle} />;
     if (row.kind === 'heading') {
@@ -103,14 +114,8 @@ function JobList({ vehicles }: { vehicles: Vehicle[] }) {
         vehicle={vehicle}
         isNew={kind === 'myJobs' && isNew(vehicle)}
         disabled={kind === 'unassigned' && !isAssignable(me)}
-        onOpen={() => {
-          if (kind === 'myJobs') markSeen(vehicle);
-          openVehicle(vehicle);
-        }}
-        onStep={(step) => {
-          markSeen(vehicle);
-          return start(step, vehicle);
-        }}
+        onOpen={kind === 'myJobs' ? openJob : openVehicle}
+        onStep={takeStep}
       />
     );
   }

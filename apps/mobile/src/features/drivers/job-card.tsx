@@ -1,4 +1,5 @@
 import { formatMinutes, isStillToArrive, stayMinutes, type Vehicle } from '@keystand/shared';
+import { memo } from 'react';
 import { Card } from '@/components/card';
 import { Pill } from '@/components/pill';
 import { Touchable } from '@/components/touchable';
@@ -19,12 +20,12 @@ interface JobCardProps {
   vehicle: Vehicle;
   isNew: boolean;
   disabled: boolean;
-  onOpen: () => void;
-  onStep: (step: Step) => unknown;
+  onOpen: (vehicle: Vehicle) => void;
+  onStep: (step: Step, vehicle: Vehicle) => unknown;
 }
 
 /** One car, what a driver needs to find it, and the one thing to do next. */
-export function JobCard({ vehicle, isNew, disabled, onOpen, onStep }: JobCardProps) {
+export const JobCard = memo(function JobCard({ vehicle, isNew, disabled, onOpen, onStep }: JobCardProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const now = useNow(TICK_MS);
@@ -44,7 +45,10 @@ export function JobCard({ vehicle, isNew, disabled, onOpen, onStep }: JobCardPro
 
   return (
     <Card role="group" aria-label={name} style={[styles.card, isNew && styles.fresh]}>
-      <Touchable aria-label={joined([name, vehicle.plate, t(`drivers.task.${task}`)], ', ')} onPress={onOpen}>
+      <Touchable
+        aria-label={joined([name, vehicle.plate, t(`drivers.task.${task}`)], ', ')}
+        onPress={() => onOpen(vehicle)}
+      >
         <Identity vehicle={vehicle}>
           <Pill label={t(`drivers.task.${task}`)} tone={task === 'fetch' ? 'warning' : 'accent'} />
         </Identity>
@@ -62,13 +66,13 @@ export function JobCard({ vehicle, isNew, disabled, onOpen, onStep }: JobCardPro
           step={step}
           variant={step === 'take' ? 'secondary' : 'primary'}
           disabled={disabled}
-          onPress={() => onStep(step)}
+          onPress={() => onStep(step, vehicle)}
           style={step !== 'take' && styles.tall}
         />
       )}
     </Card>
   );
-}
+});
 
 const useStyles = makeStyles(({ colours, space, tints }) => ({
   card: { paddingHorizontal: space.sm, paddingVertical: space.sm },

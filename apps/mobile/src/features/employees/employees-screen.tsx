@@ -1,7 +1,7 @@
 import { type Employee, employeeEndpoints } from '@keystand/shared';
 import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { Button } from '@/components/button';
 import { Chip } from '@/components/chip';
 import { EmptyState } from '@/components/empty-state';
@@ -27,11 +27,11 @@ const open = (page: string) => router.push(`/admin/employees/${page}`);
 export function EmployeesScreen() {
   const { t } = useTranslation();
   const styles = useStyles();
-  const [typed, setTyped] = useState('');
+  const [search, setSearch] = useState('');
   const [onlyUnverified, setOnlyUnverified] = useState(false);
   const [isPrinting, setPrinting] = useState(false);
   const filter: EmployeeFilter = {
-    search: useDebounced(typed.trim()),
+    search,
     unverified: onlyUnverified ? 'true' : undefined,
   };
 
@@ -45,7 +45,7 @@ export function EmployeesScreen() {
     gcTime: 0,
   });
   const total = list.data?.pages[0]?.total ?? 0;
-  const isFiltered = typed !== '' || !!filter.search || onlyUnverified || list.isPlaceholderData;
+  const isFiltered = search !== '' || onlyUnverified || list.isPlaceholderData;
 
   const toRow = (employee: Employee) => ({
     id: employee.id,
@@ -104,12 +104,7 @@ export function EmployeesScreen() {
     >
       {(total > 0 || isFiltered) && (
         <View style={styles.filters}>
-          <SearchField
-            label={t('admin.employees.search')}
-            value={typed}
-            onChangeText={setTyped}
-            maxLength={100}
-          />
+          <EmployeeSearch onSettled={setSearch} />
           <View style={styles.row}>
             <Text role="status" variant="secondary" colour="muted" style={styles.grow}>
               {t('admin.employees.count', { count: total })}
@@ -144,6 +139,17 @@ export function EmployeesScreen() {
       </QueryView>
       {isPrinting && <PrintBadgesSheet filter={filter} total={total} onClose={() => setPrinting(false)} />}
     </Screen>
+  );
+}
+
+/** Holds what is being typed itself, so that a letter does not draw the list again. */
+function EmployeeSearch({ onSettled }: { onSettled: (search: string) => void }) {
+  const { t } = useTranslation();
+  const [typed, setTyped] = useState('');
+  const settled = useDebounced(typed.trim());
+  useEffect(() => onSettled(settled), [onSettled, settled]);
+  return (
+    <SearchField label={t('admin.employees.search')} value={typed} onChangeText={setTyped} maxLength={100} />
   );
 }
 

@@ -1,5 +1,5 @@
 import type { Vehicle } from '@keystand/shared';
-import { startTransition, useRef, useState } from 'react';
+import { startTransition, useState } from 'react';
 import { toast } from '@/components/toast';
 import { haptics } from '@/lib/haptics';
 import { submitCommand } from '@/lib/queue';
@@ -8,15 +8,15 @@ type Command = Parameters<typeof submitCommand>[1];
 
 /**
  * Puts a command on the queue, with the feedback that each one gives. `send` resolves to the vehicle as the
- * command left it, or to nothing after handing a failure to `onError`.
+ * command left it, or to nothing for a second tap or after handing a failure to `onError`.
  */
 export function useCommand(onError: (error: unknown) => void) {
   const [busy, setBusy] = useState(false);
-  const isSending = useRef(false);
+  const [sending] = useState(() => new Set<string>());
 
   async function send(vehicle: Vehicle, command: Command, doneMessage?: string) {
-    if (isSending.current) return undefined;
-    isSending.current = true;
+    if (sending.has(vehicle.id)) return undefined;
+    sending.add(vehicle.id);
     // Most commands are stored before this could be drawn.
     startTransition(() => setBusy(true));
     try {
@@ -28,7 +28,7 @@ export function useCommand(onError: (error: unknown) => void) {
       onError(error);
       return undefined;
     } finally {
-      isSending.current = false;
+      sending.delete(vehicle.id);
       startTransition(() => setBusy(false));
     }
   }

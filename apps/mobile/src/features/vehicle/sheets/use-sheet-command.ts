@@ -19,9 +19,15 @@ export function useSheetCommand(
 ) {
   const user = useUser();
   const isGone = useVehicle(vehicle.id) === undefined;
-  const [openedVersion] = useState(vehicle.version);
+  const [knownVersion, setKnownVersion] = useState(vehicle.version);
   const [error, setError] = useState<string>();
-  const { send, busy } = useCommand(onError ?? ((cause) => setError(errorText(cause))));
+  const { send: queue, busy } = useCommand(onError ?? ((cause) => setError(errorText(cause))));
+
+  async function send(...command: Parameters<typeof queue>) {
+    const changed = await queue(...command);
+    if (changed) setKnownVersion(changed.version);
+    return changed;
+  }
 
   async function finish(...command: Parameters<typeof send>) {
     if (await send(...command)) onClose();
@@ -34,7 +40,7 @@ export function useSheetCommand(
     finish,
     busy,
     error,
-    updated: !busy && (isGone || vehicle.version !== openedVersion),
+    updated: !busy && (isGone || vehicle.version !== knownVersion),
     blocked: busy || isGone || !canDo(user, action, vehicle),
   };
 }
