@@ -13,7 +13,7 @@ export const directoryUpdateSchema = z.object({
   entries: z.array(entrySchema).describe('Added or changed'),
   removedIds: z.array(id),
 });
-export type DirectoryUpdate = z.output<typeof directoryUpdateSchema>;
+type DirectoryUpdate = z.output<typeof directoryUpdateSchema>;
 
 /** The employees that a desk phone holds, so that badges scan with no signal. */
 export interface Directory {
