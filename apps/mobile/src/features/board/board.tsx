@@ -1,12 +1,13 @@
 import { isStillToArrive, openStates, type Vehicle } from '@keystand/shared';
 import { useIsFocused } from 'expo-router';
-import { memo, useCallback, useMemo, useState } from 'react';
+import { memo, useMemo, useState } from 'react';
 import { SearchField } from '@/components/search-field';
 import { Text } from '@/components/text';
 import { View } from '@/components/view';
 import { useTranslation } from '@/lib/i18n';
 import { useStand } from '@/lib/session';
 import { useDebounced } from '@/lib/use-debounced';
+import { useHandler } from '@/lib/use-handler';
 import { useUnhurried } from '@/lib/use-unhurried';
 import { makeStyles } from '@/theme';
 import { findVehicles, groupByStage, mostUrgentStage } from './arrange';
@@ -52,13 +53,10 @@ const DrawnBoard = memo(function DrawnBoard({ vehicles, selectedId, onOpen }: Bo
   }
   if (openedId && !vehicles.some(({ id, state }) => id === openedId && state !== 'handed_over')) type('');
 
-  const open = useCallback(
-    (vehicle: Vehicle) => {
-      setOpenedId(vehicle.id);
-      onOpen(vehicle);
-    },
-    [onOpen],
-  );
+  const open = useHandler((vehicle: Vehicle) => {
+    if (search) setOpenedId(vehicle.id);
+    onOpen(vehicle);
+  });
 
   // A letter shows at once, and its cards a frame later. FlashList changes its layouts as it renders, so the
   // interruptible render of `useDeferredValue` would crash it.

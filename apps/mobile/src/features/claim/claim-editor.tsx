@@ -61,7 +61,8 @@ const ClaimPage = memo(function ClaimPage({
     compute: (photos) => photos.length > 0,
   });
   const { saving, savingId, save } = useSaveClaim(form, onSaved);
-  const isDraftLost = useKeptDraft(form, draftKey, useIsOnBoard(savingId));
+  const isQueued = useIsOnBoard(savingId);
+  const isDraftLost = useKeptDraft(form, draftKey, isQueued);
   // Saving while a photo is being encoded would leave that photo out.
   const isBlocked = !!saving || camera.busy || (access.denied && !hasPhoto);
 
@@ -125,7 +126,7 @@ const ClaimPage = memo(function ClaimPage({
         {children}
         {draft && <Notice icon="time-outline" message={t('claim.restored')} />}
         <CameraDenied access={access} />
-        <TokenAndPlate form={form} savingId={savingId} autoFocus={!draft} />
+        <TokenAndPlate form={form} queuedId={isQueued ? savingId : undefined} autoFocus={!draft} />
         <Capture form={form} camera={camera} access={access} onManualEntry={enterEmployee} />
         <DetailFields form={form} />
         {saving && <View style={styles.lock} />}

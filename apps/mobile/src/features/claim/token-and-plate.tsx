@@ -24,17 +24,17 @@ export const isTokenInUse = (board: Vehicle[], tidyToken: string | undefined) =>
 
 interface TokenAndPlateProps {
   form: ClaimForm;
-  savingId: string | undefined;
+  queuedId: string | undefined;
   autoFocus: boolean;
 }
 
-export const TokenAndPlate = memo(function TokenAndPlate({ form, savingId, autoFocus }: TokenAndPlateProps) {
+export const TokenAndPlate = memo(function TokenAndPlate({ form, queuedId, autoFocus }: TokenAndPlateProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const [typed, setTyped] = useState('');
   const { vehicles } = useBoard();
   // The board shows a claim as soon as it is queued, and the form must not find its own token taken.
-  const board = useMemo(() => vehicles.filter(({ id }) => id !== savingId), [vehicles, savingId]);
+  const board = useMemo(() => vehicles.filter(({ id }) => id !== queuedId), [vehicles, queuedId]);
   return (
     <>
       <View style={styles.row}>

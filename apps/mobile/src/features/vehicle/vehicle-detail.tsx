@@ -1,7 +1,6 @@
 import { isAssignable, type Vehicle } from '@keystand/shared';
 import { router } from 'expo-router';
 import { createContext, memo, use, useDeferredValue, type ComponentType, type ReactNode } from 'react';
-import { AfterFirstDraw } from '@/components/after-first-draw';
 import { Button } from '@/components/button';
 import { EmptyState } from '@/components/empty-state';
 import { ErrorState } from '@/components/error-state';
@@ -129,9 +128,7 @@ const LoadedDetail = memo(function LoadedDetail({ vehicle, driver, Frame }: Load
                 ))}
               </View>
             )}
-            <AfterFirstDraw>
-              <FeeSection vehicle={vehicle} bill={bill} />
-            </AfterFirstDraw>
+            <FeeSection vehicle={vehicle} bill={bill} />
           </View>
           <View style={styles.column}>
             <DeferredRecord />

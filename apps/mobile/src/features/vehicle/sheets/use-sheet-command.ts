@@ -23,14 +23,15 @@ export function useSheetCommand(
   const [error, setError] = useState<string>();
   const { send: queue, busy } = useCommand(onError ?? ((cause) => setError(errorText(cause))));
 
+  /** For a step after which the sheet stays open. */
   async function send(...command: Parameters<typeof queue>) {
     const changed = await queue(...command);
     if (changed) setKnownVersion(changed.version);
     return changed;
   }
 
-  async function finish(...command: Parameters<typeof send>) {
-    if (await send(...command)) onClose();
+  async function finish(...command: Parameters<typeof queue>) {
+    if (await queue(...command)) onClose();
   }
 
   return {
