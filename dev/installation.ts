@@ -5,9 +5,12 @@ import { mkdtemp, open, readFile, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
+import manifest from '../package.json' with { type: 'json' };
 import { createThrowAwayDatabase } from './databases';
 import { listen } from './listen';
 import { startMailbox } from './mailbox/mailbox';
+
+const [, ...startArguments] = manifest.scripts.start.split(' ');
 
 async function freeAddress() {
   const { url, close } = await listen();
@@ -33,8 +36,8 @@ export async function createInstallation(purpose = 'test') {
   };
   const stops: (() => Promise<unknown>)[] = [];
 
-  /** Runs a server as a Node process of its own (the production build, unless told otherwise) until it answers. */
-  async function startProcess(args = ['apps/api/dist/server.js'], settings: Record<string, string> = {}) {
+  /** Runs a server as a Node process of its own (as `npm start` does, unless told otherwise) until it answers. */
+  async function startProcess(args = startArguments, settings: Record<string, string> = {}) {
     const url = await freeAddress();
     const { port } = new URL(url);
     const logPath = join(folder, `${port}.log`);
