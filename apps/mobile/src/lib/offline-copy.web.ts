@@ -4,11 +4,13 @@ async function storeBuild() {
   const base = `${process.env.EXPO_BASE_URL}/`;
   const { scope } = await navigator.serviceWorker.register(`${base}service-worker.js`);
 
-  // A script's name holds a hash of its code, so the names tell one build from the next.
-  const scripts = [...document.scripts].map(({ src }) => src).filter((src) => src.startsWith(scope));
-  const name = CACHE_PREFIX + scripts.join();
+  // Each of these names holds a hash of its file, so the names tell one build from the next.
+  const scripts = [...document.scripts].map(({ src }) => src);
+  const styles = [...document.styleSheets].flatMap(({ href }) => href ?? []);
+  const files = [...scripts, ...styles].filter((url) => url.startsWith(scope));
+  const name = CACHE_PREFIX + files.join();
   const cache = await caches.open(name);
-  if (!(await cache.match(scope))) await cache.addAll([new Request(scope, { cache: 'reload' }), ...scripts]);
+  if (!(await cache.match(scope))) await cache.addAll([new Request(scope, { cache: 'reload' }), ...files]);
 
   const earlier = (await caches.keys()).filter((other) => other.startsWith(CACHE_PREFIX) && other !== name);
   await Promise.all(earlier.map((other) => caches.delete(other)));
