@@ -14,6 +14,7 @@ export * from './html';
 export * from './i18n';
 export * from './money';
 export * from './payments';
+export * from './serial';
 export * from './sites';
 export * from './stream';
 export * from './text';

@@ -29,6 +29,7 @@ export function Chip({
   ...props
 }: ChipProps) {
   const styles = useStyles();
+  const tone = selected ? 'accent' : undefined;
   return (
     <Touchable
       aria-label={label}
@@ -38,8 +39,8 @@ export function Chip({
       onPress={onPress}
       style={[styles.chip, selected && styles.selected, style]}
     >
-      {icon ? <Icon name={icon} size={20} colour="muted" tone={selected ? 'accent' : undefined} /> : leading}
-      <Text variant="label" style={[styles.label, selected && styles.selectedLabel]}>
+      {icon ? <Icon name={icon} size={20} colour="muted" tone={tone} /> : leading}
+      <Text variant="label" tone={tone} style={styles.label}>
         {label}
       </Text>
     </Touchable>
@@ -70,5 +71,4 @@ const useStyles = makeStyles(({ colours, radius, size, space, tints }) => ({
     backgroundColor: tints.accent.background,
   },
   label: { flexShrink: 1 },
-  selectedLabel: { color: tints.accent.text },
 }));

@@ -23,11 +23,11 @@ export const SiteChip = memo(function SiteChip() {
     >
       <View style={styles.chip}>
         <Icon name="location" tone="accent" size={15} />
-        <Text variant="caption" numberOfLines={1} style={[styles.name, styles.site]}>
+        <Text variant="caption" tone="accent" numberOfLines={1} style={[styles.name, styles.site]}>
           {name ? site.name : t('sites.title')}
         </Text>
         {!!name && (
-          <Text variant="caption" numberOfLines={1} style={styles.name}>
+          <Text variant="caption" tone="accent" numberOfLines={1} style={styles.name}>
             {t('sites.stand', { site: '', service: service.name })}
           </Text>
         )}
@@ -55,5 +55,5 @@ const useStyles = makeStyles(({ radius, size, space, tints }) => ({
     backgroundColor: tints.accent.background,
   },
   site: { flexShrink: 3 },
-  name: { flexShrink: 1, fontWeight: '600', color: tints.accent.text },
+  name: { flexShrink: 1, fontWeight: '600' },
 }));

@@ -1,7 +1,14 @@
 import { fork, type Serializable } from 'node:child_process';
 import { once } from 'node:events';
 import { extname, join } from 'node:path';
-import { type Language, Refusal, type RosterLayout, rosterLimits, translator } from '@keystand/shared';
+import {
+  type Language,
+  Refusal,
+  type RosterLayout,
+  rosterLimits,
+  serial,
+  translator,
+} from '@keystand/shared';
 import type { Context } from '../../shared/context';
 import { JsonText } from '../../shared/json-text';
 import { employeeBatches } from './employee-batches';
@@ -48,17 +55,11 @@ async function previewApart({ db }: Context, orgId: string, upload: RosterUpload
   return new JsonText(answer.json);
 }
 
-let previous: Promise<unknown> = Promise.resolve();
+const inTurn = serial();
 
 /**
  * What importing a file would change. Reading one takes seconds and cannot pause, and a small file can unfold into
  * gigabytes, so rosters are read one at a time, each in a bounded process that gives its memory back as it ends.
  */
-export function previewRoster(context: Context, orgId: string, upload: RosterUpload) {
-  const preview = previous.then(() => previewApart(context, orgId, upload));
-  previous = preview.then(
-    () => undefined,
-    () => undefined,
-  );
-  return preview;
-}
+export const previewRoster = (context: Context, orgId: string, upload: RosterUpload) =>
+  inTurn(() => previewApart(context, orgId, upload));

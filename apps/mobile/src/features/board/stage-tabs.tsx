@@ -48,7 +48,7 @@ export const StageTabs = memo(function StageTabs({ stages, value, onChange }: St
           const overdue = stages[state].filter((vehicle) => isOverdue(vehicle, now)).length;
           const selected = state === value;
           const tint = tints[stageTones[state]];
-          const ink = selected && { color: tint.text };
+          const tone = selected ? stageTones[state] : undefined;
           return (
             <Touchable
               key={state}
@@ -65,12 +65,12 @@ export const StageTabs = memo(function StageTabs({ stages, value, onChange }: St
               style={[styles.tab, selected && { backgroundColor: tint.background, borderColor: tint.solid }]}
             >
               <View style={styles.count}>
-                <Text variant="heading" style={ink}>
+                <Text variant="heading" tone={tone}>
                   {count}
                 </Text>
                 {overdue > 0 && <Icon name="alarm" colour="danger" size={18} />}
               </View>
-              <Text variant="tag" colour="muted" style={ink}>
+              <Text variant="tag" colour="muted" tone={tone}>
                 {label}
               </Text>
             </Touchable>

@@ -20,7 +20,7 @@ export function StillToArrive({ vehicles, onOpen }: StillToArriveProps) {
   if (vehicles.length === 0) return null;
   return (
     <View role="group" aria-label={t('board.stillToArrive')} style={styles.strip}>
-      <Text variant="tag" style={styles.title}>
+      <Text variant="tag" tone="warning">
         {t('board.stillToArrive')}
       </Text>
       <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.cars}>
@@ -60,6 +60,5 @@ const useStyles = makeStyles(({ radius, space, tints }) => ({
     borderRadius: radius.card,
     backgroundColor: tints.warning.background,
   },
-  title: { color: tints.warning.text },
   cars: { gap: space.xxs, padding: space.xxs },
 }));

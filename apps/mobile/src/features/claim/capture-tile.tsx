@@ -30,7 +30,7 @@ export function CaptureTile({ icon, label, tone, busy, disabled, onPress }: Capt
       ) : (
         <Icon name={icon} tone={tone} size={26} />
       )}
-      <Text variant="strong" style={[styles.label, { color: tint.text }]}>
+      <Text variant="strong" tone={tone} style={styles.label}>
         {label}
       </Text>
     </Touchable>

@@ -1,5 +1,5 @@
+import { serial } from '@keystand/shared';
 import type { LocalPhoto } from '@/lib/photos';
-import { serial } from '@/lib/serial';
 import { useStand, useUser } from '@/lib/session';
 import { createCache } from '@/lib/storage';
 import type { ClaimValues } from './claim-values';

@@ -1,5 +1,5 @@
+import { coalesced } from '@keystand/shared';
 import { createStore } from 'zustand';
-import { coalesced } from '@/lib/serial';
 import { onSignOut } from '@/lib/session';
 import { createCache } from '@/lib/storage';
 

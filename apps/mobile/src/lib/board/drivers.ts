@@ -1,9 +1,8 @@
-import { type Driver, driverEndpoints, type Vehicle } from '@keystand/shared';
+import { type Driver, driverEndpoints, type Vehicle, coalesced, serial } from '@keystand/shared';
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { create } from 'zustand';
 import { api } from '../api';
-import { coalesced, serial } from '../serial';
 import { useSession } from '../session';
 import { createCache } from '../storage';
 import { loadStatus } from './load-status';

@@ -1,7 +1,6 @@
-import { isNewer, isOnBoard, type Vehicle, vehicleEndpoints } from '@keystand/shared';
+import { isNewer, isOnBoard, type Vehicle, vehicleEndpoints, coalesced } from '@keystand/shared';
 import { createStore } from 'zustand/vanilla';
 import type { Api } from '../api/client';
-import { coalesced } from '../serial';
 import { createSignal } from '../signal';
 import type { Cache } from '../storage/types';
 

@@ -1,6 +1,6 @@
+import { coalesced } from '@keystand/shared';
 import { isRefusal } from '../api/api-error';
 import { engine } from '../app-engine';
-import { coalesced } from '../serial';
 import { cacheThumbnail } from './photo-cache';
 
 let done = new Set<string>();

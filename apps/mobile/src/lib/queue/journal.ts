@@ -1,6 +1,6 @@
+import { serial } from '@keystand/shared';
 import { createStore } from 'zustand/vanilla';
 import { ApiError } from '../api/api-error';
-import { serial } from '../serial';
 import { type Entry, QUEUE_FORMAT, type QueueChange } from './entry';
 
 const PREFIX = 'keystand.queue.';

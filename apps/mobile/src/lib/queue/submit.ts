@@ -1,7 +1,13 @@
-import { applyClaim, type ClaimInput, type PhotoStage, type Tariff, type Vehicle } from '@keystand/shared';
+import {
+  applyClaim,
+  type ClaimInput,
+  type PhotoStage,
+  type Tariff,
+  type Vehicle,
+  serial,
+} from '@keystand/shared';
 import { ApiError } from '../api/api-error';
 import { drawnEntries, drawVehicle } from '../board/overlay';
-import { serial } from '../serial';
 import {
   awaitsAnswer,
   type Entry,

@@ -1,8 +1,13 @@
-import { accountEndpoints, authEndpoints, type ChangedTopic, siteEndpoints } from '@keystand/shared';
+import {
+  accountEndpoints,
+  authEndpoints,
+  type ChangedTopic,
+  siteEndpoints,
+  coalesced,
+} from '@keystand/shared';
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { api, queryClient } from '../api';
 import { credentials } from '../api/credentials';
-import { coalesced } from '../serial';
 import { createSignal } from '../signal';
 import { wipeCaches } from '../storage/cache';
 import { activeService, signedOut, useSession } from './store';

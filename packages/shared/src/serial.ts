@@ -1,9 +1,11 @@
+const forget = () => undefined;
+
 /** Runs tasks one after another, whether or not the one before failed. */
 export function serial() {
   let last: Promise<unknown> = Promise.resolve();
   return <T>(task: () => Promise<T>) => {
     const result = last.then(task);
-    last = result.catch(() => undefined);
+    last = result.then(forget, forget);
     return result;
   };
 }
