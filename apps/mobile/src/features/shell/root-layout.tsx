@@ -1,4 +1,3 @@
-import { Stack } from 'expo-router';
 import { hide as hideSplash } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
@@ -9,7 +8,7 @@ import { ToastHost } from '@/components/toast';
 import { useSession } from '@/lib/session';
 import { useTheme } from '@/theme';
 import { Providers } from './providers';
-import { useStackOptions } from './use-stack-options';
+import { ScreenStack } from './screen-stack';
 
 /** What the entry point wants drawn above every screen. */
 export const OverlayContext = createContext<ReactNode>(null);
@@ -22,7 +21,6 @@ export function RootLayout() {
 function Shell() {
   const { colours, dark } = useTheme();
   const signedIn = useSession(({ status }) => status === 'signed_in');
-  const screenOptions = useStackOptions();
 
   useEffect(() => hideSplash(), []);
   useEffect(() => void setBackgroundColorAsync(colours.page), [colours.page]);
@@ -30,14 +28,14 @@ function Shell() {
   return (
     <LayerHost above={<ToastHost />}>
       <StatusBar style={dark ? 'light' : 'dark'} />
-      <Stack screenOptions={screenOptions}>
-        <Stack.Protected guard={signedIn}>
-          <Stack.Screen name="(signed-in)" />
-        </Stack.Protected>
-        <Stack.Protected guard={!signedIn}>
-          <Stack.Screen name="sign-in" />
-        </Stack.Protected>
-      </Stack>
+      <ScreenStack>
+        <ScreenStack.Protected guard={signedIn}>
+          <ScreenStack.Screen name="(signed-in)" />
+        </ScreenStack.Protected>
+        <ScreenStack.Protected guard={!signedIn}>
+          <ScreenStack.Screen name="sign-in" />
+        </ScreenStack.Protected>
+      </ScreenStack>
       {use(OverlayContext)}
       <ConfirmHost />
     </LayerHost>

@@ -1,10 +1,9 @@
 import { hasAccess, type Access } from '@keystand/shared';
-import { Redirect, Stack } from 'expo-router';
+import { Redirect } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useCheckInReadiness } from '@/features/claim/use-check-in-readiness';
 import { useActiveService, useUser } from '@/lib/session';
-import { StackedScreen, stackedPresentation } from './stacked-screen';
-import { useStackOptions } from './use-stack-options';
+import { ScreenStack } from './screen-stack';
 
 /** Both lists go by a route's first segment. The server enforces access; this only spares a dead end. */
 const needNoSite = ['sites', 'settings', 'help', 'attention', 'admin'];
@@ -21,14 +20,7 @@ const accessBySection: Record<string, Access> = {
 export function SignedInLayout() {
   return (
     <>
-      <Stack
-        screenOptions={{ ...useStackOptions(), presentation: stackedPresentation }}
-        screenLayout={({ route, children }) => (
-          <StackedScreen>
-            <Guard routeName={route.name}>{children}</Guard>
-          </StackedScreen>
-        )}
-      />
+      <ScreenStack screenLayout={({ route, children }) => <Guard routeName={route.name}>{children}</Guard>} />
       <CheckInReadiness />
     </>
   );
