@@ -1,10 +1,11 @@
 import { type CommandRequest, type vehicleEndpoints, vehicleFor } from '@keystand/shared';
 import type { Context } from '../../shared/context';
 import type { ApiRequest, Handler } from '../../shared/http/route';
+import { listBoard } from './board.service';
 import { claimVehicle, correctClaim } from './claims.service';
 import { runCommand } from './commands.service';
 import { originOf } from './origin';
-import { listBoard, readVehicle } from './vehicles.service';
+import { readVehicle } from './vehicles.service';
 
 type Endpoints = typeof vehicleEndpoints;
 

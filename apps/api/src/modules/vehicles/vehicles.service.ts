@@ -1,6 +1,5 @@
 import {
   canSee,
-  hasAccess,
   photoUrl,
   Refusal,
   ticketUrl,
@@ -9,33 +8,12 @@ import {
   vehicleFor,
 } from '@keystand/shared';
 import { In, IsNull } from 'typeorm';
-import { queryPrepared } from '../../database/prepared';
-import { jsonSelectList } from '../../database/sql';
 import { type Requester, requireSite } from '../../shared/access';
 import type { Context } from '../../shared/context';
-import { JsonText } from '../../shared/json-text';
 import { listPayments } from '../payments/payments.service';
 import { PhotoEntity } from '../photos/photos.entity';
 import { UserEntity } from '../users/users.entity';
 import { StateEventEntity, VehicleEntity } from './vehicles.entity';
-
-// The condition is that of the vehicles_board index.
-const BOARD = `
-  SELECT json_agg(board)::text AS json FROM (
-    SELECT ${jsonSelectList(VehicleEntity)} FROM vehicles
-    WHERE "siteId" = $1 AND ("handedOverAt" IS NULL OR ("driverId" IS NOT NULL AND "atDeskAt" IS NULL))
-    ORDER BY vehicles."claimedAt"
-  ) board`;
-
-export async function listBoard({ db }: Context, user: Requester, siteId: string) {
-  requireSite(user, siteId);
-  const [board] = await queryPrepared<{ json: string | null }>(db, BOARD, [siteId]);
-  const json = board?.json ?? '[]';
-  // The desk sees every vehicle whole, and building hundreds of objects only to write them out is most of the cost.
-  if (hasAccess(user.role, 'desk')) return new JsonText(json);
-  const vehicles: Vehicle[] = JSON.parse(json);
-  return vehicles.filter((vehicle) => canSee(user, vehicle)).map((vehicle) => vehicleFor(user, vehicle));
-}
 
 /** A vehicle as this user may see it. */
 export async function findVisibleVehicle({ db }: Context, user: Requester, id: string) {
