@@ -24,6 +24,7 @@
   background: none;
   text-align: start;
   touch-action: manipulation;
+  user-select: none;
 }
 
 .touchable:enabled {
@@ -79,4 +80,16 @@
 .pane[aria-hidden='true'] {
   z-index: 0;
   content-visibility: hidden;
+}
+
+.layer {
+  position: fixed;
+  inset: 0;
+  z-index: 2;
+  outline: none;
+}
+
+.above-layers {
+  z-index: 3;
+  pointer-events: none;
 }

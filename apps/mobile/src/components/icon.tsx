@@ -2,7 +2,7 @@ import Ionicons from '@expo/vector-icons/Ionicons';
 import { memo } from 'react';
 import { StyleSheet, type TextStyle } from 'react-native';
 import { useInk, type Colour, type Tone } from '@/theme';
-import { BaseText } from './base-text';
+import { drawText } from './base-text';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 
@@ -16,11 +16,9 @@ interface IconProps {
 
 /** Decoration: the words beside it, or its button's label, carry the meaning. */
 export const Icon = memo(function Icon({ name, size = 22, colour = 'text', tone }: IconProps) {
-  return (
-    <BaseText aria-hidden allowFontScaling={false} style={[glyphAt(size), useInk(colour, tone)]}>
-      {String.fromCodePoint(Number(Ionicons.glyphMap[name]))}
-    </BaseText>
-  );
+  const children = String.fromCodePoint(Number(Ionicons.glyphMap[name]));
+  const ink = useInk(colour, tone);
+  return drawText({ 'aria-hidden': true, allowFontScaling: false, children }, [glyphAt(size), ink]);
 });
 
 const glyphs: Record<number, TextStyle> = {};

@@ -1,45 +1,57 @@
-import { useEffect, useId, useLayoutEffect, useState, type ReactNode } from 'react';
+import { FocusScope } from '@radix-ui/react-focus-scope';
+import { useEffect, useEffectEvent, useId, useLayoutEffect, useRef, useState, type ReactNode } from 'react';
 import { createPortal } from 'react-dom';
-import { Modal, StyleSheet } from 'react-native';
 import { create } from 'zustand';
 import { afterFrame } from '@/lib/frames';
+import './elements.css';
 import type { LayerProps } from './layer.types';
-import { View } from './view';
 
 const useOpenIds = create<string[]>(() => []);
 
-/** Gives the focus back to what opened the layer, unless a field took it as the layer closed. */
-function useFocusReturn() {
-  const [opener] = useState(() => document.activeElement as HTMLElement | null);
-  // `Modal` would always give it back, to whatever holds it just after this.
-  useLayoutEffect(() => opener?.blur(), [opener]);
-  useEffect(
-    () => () => {
-      const giveBack = () =>
-        document.activeElement === document.body && opener?.focus({ preventScroll: true });
-      // After the frame, since taking the focus would lay the screen out a second time.
-      void afterFrame().then(giveBack);
-    },
-    [opener],
-  );
+/** Moving the focus lays the page out, which the tap that opens or closes a layer need not wait for. */
+function focusLater(event: Event, choose: () => HTMLElement | null) {
+  event.preventDefault();
+  void afterFrame().then(() => choose()?.focus({ preventScroll: true }));
 }
 
 /** Covers the app and the layers opened before it, and holds the keyboard's focus. */
 export function Layer({ label, onClose, children }: LayerProps) {
   const id = useId();
   const covered = useOpenIds((ids) => ids.slice(0, -1).includes(id));
+  const layer = useRef<HTMLDivElement>(null);
+  const [opener] = useState(() => document.activeElement as HTMLElement | null);
+  const closeOnEscape = useEffectEvent(({ key }: KeyboardEvent) => key === 'Escape' && !covered && onClose());
+
   useLayoutEffect(() => {
     useOpenIds.setState((ids) => [...ids, id], true);
     return () => useOpenIds.setState((ids) => ids.filter((other) => other !== id), true);
   }, [id]);
-  useFocusReturn();
+  useEffect(() => {
+    const listener = (event: KeyboardEvent) => closeOnEscape(event);
+    document.addEventListener('keyup', listener);
+    return () => document.removeEventListener('keyup', listener);
+  }, []);
 
-  return (
-    <Modal transparent aria-label={label} aria-hidden={covered} onRequestClose={onClose}>
-      <View tabIndex={-1} style={styles.focusStart}>
-        {children}
-      </View>
-    </Modal>
+  // A field that takes the focus as the layer opens or closes keeps it.
+  const entered = () => (layer.current?.contains(document.activeElement) ? null : layer.current);
+  const left = () => (document.activeElement === document.body ? opener : null);
+
+  return createPortal(
+    <FocusScope
+      ref={layer}
+      loop
+      trapped
+      role="dialog"
+      aria-modal
+      aria-label={label}
+      aria-hidden={covered}
+      className="view layer"
+      onMountAutoFocus={(event) => focusLater(event, entered)}
+      onUnmountAutoFocus={(event) => focusLater(event, left)}
+    >
+      {children}
+    </FocusScope>,
+    document.body,
   );
 }
 
@@ -47,12 +59,7 @@ export function LayerHost({ above, children }: { above: ReactNode; children: Rea
   return (
     <>
       {children}
-      {createPortal(
-        <div style={{ position: 'fixed', inset: 0, zIndex: 10_000, pointerEvents: 'none' }}>{above}</div>,
-        document.body,
-      )}
+      {createPortal(<div className="layer above-layers">{above}</div>, document.body)}
     </>
   );
 }
-
-const styles = StyleSheet.create({ focusStart: { flex: 1, outlineWidth: 0, outlineStyle: 'solid' } });

@@ -36,6 +36,7 @@ export const ScreenHeader = memo(function ScreenHeader({
         <View style={[styles.names, !stacked && styles.sideBySide]}>
           <Text
             role="heading"
+            aria-level={1}
             variant="title"
             numberOfLines={2}
             style={[styles.title, stacked && styles.overChip]}

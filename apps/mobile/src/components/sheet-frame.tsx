@@ -1,15 +1,15 @@
-import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
-import { useRef, type ReactNode } from 'react';
-import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View as TouchedView, useWindowDimensions } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
-import { Easing } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTranslation } from '@/lib/i18n';
-import { makeStyles, useTheme } from '@/theme';
+import { makeStyles } from '@/theme';
 import { IconButton } from './icon-button';
 import { Layer } from './layer';
 import { SheetBody } from './sheet-body';
+import { SlidingPanel } from './sliding-panel';
 import { Text } from './text';
+import { View } from './view';
 
 export interface SheetFrameProps {
   onClose: () => void;
@@ -20,52 +20,27 @@ export interface SheetFrameProps {
   children?: ReactNode;
 }
 
-const slide = { duration: 220, easing: Easing.out(Easing.exp) };
 /** The handle, and a strip of the screen behind. */
 const HEADROOM = 48;
 
 /** An open sheet: as tall as its content, up to the room left above the keyboard. */
 export function SheetFrame({ onClose, title, header, footer, children }: SheetFrameProps) {
   const { t } = useTranslation();
-  const { reducedMotion } = useTheme();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const keyboard = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
   const maxHeight = useWindowDimensions().height - keyboard - insets.top - HEADROOM;
-  const sheet = useRef<BottomSheet>(null);
-
-  function swipedAway() {
-    onClose();
-    // The owner may keep it open, to ask about typed text.
-    requestAnimationFrame(() => sheet.current?.expand());
-  }
 
   return (
     <Layer label={title} onClose={onClose}>
-      <View
+      <TouchedView
         style={[StyleSheet.absoluteFill, styles.scrim]}
         onStartShouldSetResponder={() => true}
         onResponderRelease={() => onClose()}
       />
       <View style={[styles.column, { marginBottom: keyboard }]}>
-        <BottomSheet
-          ref={sheet}
-          accessible={false}
-          accessibilityRole={null}
-          accessibilityLabel={null}
-          animateOnMount={!reducedMotion}
-          animationConfigs={slide}
-          backgroundComponent={null}
-          handleComponent={Handle}
-          enableContentPanningGesture={false}
-          // Unclipped, so a browser cannot scroll the frame to reach a field that is still sliding in.
-          detached
-          enableOverDrag={false}
-          enablePanDownToClose
-          onClose={swipedAway}
-          style={styles.sheet}
-        >
-          <BottomSheetView style={{ maxHeight, paddingBottom: keyboard ? 0 : insets.bottom }}>
+        <SlidingPanel onSwipedAway={onClose}>
+          <View style={{ maxHeight, paddingBottom: keyboard ? 0 : insets.bottom }}>
             <View style={styles.heading}>
               <Text role="heading" aria-level={2} variant="title" style={styles.title}>
                 {title}
@@ -75,33 +50,16 @@ export function SheetFrame({ onClose, title, header, footer, children }: SheetFr
             {!!header && <View style={styles.header}>{header}</View>}
             <SheetBody>{children}</SheetBody>
             {!!footer && <View style={styles.footer}>{footer}</View>}
-          </BottomSheetView>
-        </BottomSheet>
+          </View>
+        </SlidingPanel>
       </View>
     </Layer>
   );
 }
 
-function Handle() {
-  return <View style={useStyles().handle} />;
-}
-
-const useStyles = makeStyles(({ colours, radius, size, space }) => ({
+const useStyles = makeStyles(({ colours, size, space }) => ({
   scrim: { flex: 1, backgroundColor: colours.scrim },
   column: { flex: 1, width: '100%', maxWidth: size.form, alignSelf: 'center', pointerEvents: 'box-none' },
-  sheet: {
-    borderTopLeftRadius: radius.panel,
-    borderTopRightRadius: radius.panel,
-    backgroundColor: colours.card,
-  },
-  handle: {
-    alignSelf: 'center',
-    width: 40,
-    height: 4,
-    margin: 10,
-    borderRadius: 2,
-    backgroundColor: colours.border,
-  },
   heading: {
     flexDirection: 'row',
     alignItems: 'center',

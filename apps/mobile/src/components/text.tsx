@@ -1,6 +1,6 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type StyleProp, type TextStyle } from 'react-native';
 import { makeStyles, useInk, type Colour, type TextVariant, type Tone } from '@/theme';
-import { BaseText } from './base-text';
+import { drawText } from './base-text';
 import type { BaseTextProps } from './base-text.types';
 
 interface TextProps extends BaseTextProps {
@@ -9,11 +9,12 @@ interface TextProps extends BaseTextProps {
   /** For words that sit on that tone's tint. */
   tone?: Tone;
   align?: 'center' | 'right';
+  style?: StyleProp<TextStyle>;
 }
 
 export function Text({ variant = 'body', colour = 'text', tone, align, style, ...props }: TextProps) {
   const ink = useInk(colour, tone);
-  return <BaseText {...props} style={[useVariants()[variant], ink, align && alignments[align], style]} />;
+  return drawText(props, [useVariants()[variant], ink, align && alignments[align], style]);
 }
 
 const useVariants = makeStyles(({ type }) => type);

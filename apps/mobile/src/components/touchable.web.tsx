@@ -3,5 +3,8 @@ import type { TouchableProps } from './touchable.types';
 
 const button = domElement('button', 'touchable');
 
-export const Touchable = ({ style, onPress, disabled, accessibilityState, ...props }: TouchableProps) =>
-  button({ role: 'button', ...props, 'aria-disabled': disabled, onClick: () => onPress() }, style);
+/** A field's caret outlives its focus, and at each layout the browser would search the hidden screens for its place. */
+const dropCaret = () => getSelection()?.removeAllRanges();
+
+export const Touchable = ({ style, onPress, accessible, accessibilityState, ...props }: TouchableProps) =>
+  button({ role: 'button', ...props, onFocus: dropCaret, onClick: () => onPress() }, style);
