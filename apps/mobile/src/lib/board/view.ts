@@ -31,33 +31,29 @@ export function createView({ board, journal, watches, user }: QueueParts, siteId
     unsynced: new Set(),
     counts: countQueue([], undefined),
   }));
-  let drawnOn = board.store.getState().vehicles;
+  const sources = () => ({ confirmed: board.store.getState().vehicles, viewer: user(), site: siteId() });
+  let drawnFrom: ReturnType<typeof sources> | undefined;
 
-  function redraw() {
-    const before = store.getState();
-    const viewer = user();
-    const entries = journal.entries();
-    const { watched } = watches.store.getState();
-    const confirmed = board.store.getState().vehicles;
-
+  function drawLanes(before: View, watched: ReadonlySet<string>) {
     const lanes = new Map<string, Entry[]>();
-    for (const entry of drawnEntries(entries, viewer?.id)) {
+    for (const entry of drawnEntries(journal.entries(), user()?.id)) {
       if (watched.has(entry.key) && awaitsAnswer(entry)) continue;
       lanes.set(entry.vehicle.id, [...(lanes.get(entry.vehicle.id) ?? []), entry]);
     }
+    for (const [id, steps] of lanes) lanes.set(id, keepSame(before.lanes.get(id) ?? [], steps));
+    return lanes;
+  }
 
+  function drawVehicles(before: View, lanes: View['lanes']) {
+    const { confirmed, viewer, site } = sources();
     const vehicles = new Map(confirmed);
-    for (const [id, steps] of lanes) {
-      const lane = keepSame(before.lanes.get(id) ?? [], steps);
-      lanes.set(id, lane);
+    for (const [id, lane] of lanes) {
       if (!confirmed.has(id) && board.knows(id)) continue;
-      const isSame = lane === before.lanes.get(id) && confirmed.get(id) === drawnOn.get(id);
+      const isSame = lane === before.lanes.get(id) && confirmed.get(id) === drawnFrom?.confirmed.get(id);
       const vehicle = isSame ? before.vehicles.get(id) : drawVehicle(confirmed.get(id), lane);
       if (vehicle) vehicles.set(id, vehicle);
     }
-    drawnOn = confirmed;
 
-    const site = siteId();
     const isRefused = ({ id }: Vehicle) =>
       !confirmed.has(id) && lanes.get(id)?.some((entry) => isClaim(entry) && entry.refusal);
     const listed = [...vehicles.values()].filter(
@@ -68,13 +64,22 @@ export function createView({ board, journal, watches, user }: QueueParts, siteId
         canSee(viewer, vehicle) &&
         !isRefused(vehicle),
     );
-    const counts = countQueue(entries, viewer?.id);
-    const waiting = entries.filter(({ key }) => !watched.has(key));
+    return { board: keepSame(before.board, listed.sort(byClaim)), vehicles, lanes };
+  }
 
+  function redraw() {
+    const before = store.getState();
+    const entries = journal.entries();
+    const { watched } = watches.store.getState();
+    const lanes = drawLanes(before, watched);
+    const isUnmoved = shallow(lanes, before.lanes) && shallow(sources(), drawnFrom);
+    const drawn = isUnmoved ? before : drawVehicles(before, lanes);
+    drawnFrom = sources();
+
+    const counts = countQueue(entries, user()?.id);
+    const waiting = entries.filter(({ key }) => !watched.has(key));
     store.setState({
-      board: keepSame(before.board, listed.sort(byClaim)),
-      vehicles,
-      lanes,
+      ...drawn,
       unsynced: new Set(waiting.map(({ vehicle }) => vehicle.id)),
       counts: shallow(before.counts, counts) ? before.counts : counts,
     });
