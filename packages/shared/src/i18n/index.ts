@@ -29,13 +29,16 @@ void i18n.init({
   interpolation: { escapeValue: false },
 });
 
-/** i18next takes a dozen steps to find a message, and a screen asks for the same plain ones each time it is drawn. */
+const MOST_REMEMBERED = 5000;
+
+/** i18next takes a dozen steps to word a message, and a screen asks for the same ones each time it is drawn. */
 function remembering(translate: (key: string, values?: object) => string) {
-  const plain = new Map<string, string>();
+  const worded = new Map<string, string>();
   return (key: string, values?: object) => {
-    if (values) return translate(key, values);
-    if (!plain.has(key)) plain.set(key, translate(key));
-    return plain.get(key);
+    const asked = values ? key + JSON.stringify(values) : key;
+    if (worded.size > MOST_REMEMBERED) worded.clear();
+    if (!worded.has(asked)) worded.set(asked, translate(key, values));
+    return worded.get(asked);
   };
 }
 

@@ -1,4 +1,4 @@
-import { isAssignable, type Driver, type Vehicle } from '@keystand/shared';
+import { isActiveJob, isAssignable, type Driver, type Vehicle } from '@keystand/shared';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useWindowDimensions } from 'react-native';
@@ -54,9 +54,10 @@ function Team({ drivers, vehicles }: { drivers: Driver[]; vehicles: Vehicle[] })
     );
   }
 
+  const active = vehicles.filter(isActiveJob);
   const team = [...drivers]
     .sort((a, b) => Number(onTop.has(b.id)) - Number(onTop.has(a.id)) || byName(a, b))
-    .map((driver) => ({ driver, jobs: jobsOf(driver.id, vehicles) }));
+    .map((driver) => ({ driver, jobs: jobsOf(driver.id, active) }));
   const rowsAbove = (index: number) =>
     team.slice(0, index).reduce((rows, { jobs }) => rows + DRIVER_ROWS + jobs.length, 0);
 

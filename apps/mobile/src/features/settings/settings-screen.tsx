@@ -1,4 +1,5 @@
 import Constants from 'expo-constants';
+import { AfterFirstDraw } from '@/components/after-first-draw';
 import { Screen } from '@/components/screen';
 import { Text } from '@/components/text';
 import { useTranslation } from '@/lib/i18n';
@@ -12,10 +13,12 @@ export function SettingsScreen() {
     <Screen title={t('settings.title')}>
       <ProfileCard />
       <DisplaySection />
-      <AccountSection />
-      <Text variant="caption" colour="muted" align="center">
-        {t('settings.version', { version: Constants.expoConfig?.version })}
-      </Text>
+      <AfterFirstDraw>
+        <AccountSection />
+        <Text variant="caption" colour="muted" align="center">
+          {t('settings.version', { version: Constants.expoConfig?.version })}
+        </Text>
+      </AfterFirstDraw>
     </Screen>
   );
 }

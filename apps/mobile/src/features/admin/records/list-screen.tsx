@@ -10,7 +10,8 @@ import { SearchField } from '@/components/search-field';
 import { useTranslation } from '@/lib/i18n';
 import { makeStyles } from '@/theme';
 import { sections } from '../sections';
-import { type Row, RowList } from './row-list';
+import type { Row } from './row-card';
+import { FewRows, RowList } from './row-list';
 
 const SEARCH_FROM = 8;
 
@@ -35,33 +36,31 @@ export function ListScreen<Item>({ section, query, toRow }: ListScreenProps<Item
       footer={<Button icon="add" label={t(`admin.${section}.add`)} onPress={() => open('new')} />}
     >
       <QueryView query={query}>
-        {(items) =>
-          items.length === 0 ? (
-            <EmptyState
-              {...sections[section]}
-              title={t(`admin.${section}.empty`)}
-              hint={t(`admin.${section}.about`)}
-            />
-          ) : (
+        {(items) => {
+          const rows = items.map(toRow).map((row) => ({ ...row, onPress: () => open(row.id) }));
+          if (rows.length === 0) {
+            const words = { title: t(`admin.${section}.empty`), hint: t(`admin.${section}.about`) };
+            return <EmptyState {...sections[section]} {...words} />;
+          }
+          if (rows.length < SEARCH_FROM && search === '') return <FewRows rows={rows} />;
+          return (
             <>
-              {(items.length >= SEARCH_FROM || search !== '') && (
-                <SearchField
-                  label={t('common.search')}
-                  value={search}
-                  onChangeText={setSearch}
-                  style={styles.search}
-                />
-              )}
+              <SearchField
+                label={t('common.search')}
+                value={search}
+                onChangeText={setSearch}
+                style={styles.search}
+              />
               <RowList
-                data={items.map(toRow).filter(matches)}
-                toRow={(row) => ({ ...row, onPress: () => open(row.id) })}
+                data={rows.filter(matches)}
+                toRow={(row) => row}
                 ListEmptyComponent={
                   <EmptyState icon="search-outline" tone="neutral" title={t('common.noMatches')} />
                 }
               />
             </>
-          )
-        }
+          );
+        }}
       </QueryView>
     </Screen>
   );

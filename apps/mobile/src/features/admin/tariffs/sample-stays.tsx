@@ -1,17 +1,26 @@
 import { type CustomerType, DAY_MINUTES, priceStay, type TariffTerms } from '@keystand/shared';
+import { useMemo } from 'react';
+import { type Control, type FieldValues, useWatch } from 'react-hook-form';
 import { Card } from '@/components/card';
 import { Section } from '@/components/section';
 import { Text } from '@/components/text';
 import { ValueRow } from '@/components/value-row';
 import { useTranslation } from '@/lib/i18n';
 import { useFormat } from '@/lib/use-format';
+import { typedTerms } from './tariff-form';
 
 const SAMPLE_MINUTES = [5, 40, 130, 8 * 60, DAY_MINUTES + 120];
 
-/** What some stays would cost, tax included. There are no `terms` while a figure is missing or wrong. */
-export function SampleStays({ terms }: { terms: TariffTerms | undefined }) {
+/** What some stays would cost at the typed figures, tax included, once none is missing or wrong. */
+export function SampleStays<Values extends FieldValues, Output>({
+  control,
+}: {
+  control: Control<Values, unknown, Output>;
+}) {
   const { t } = useTranslation();
-  const { money, duration } = useFormat();
+  const { money, duration, currency } = useFormat();
+  const schema = useMemo(() => typedTerms(currency), [currency]);
+  const terms = schema.safeParse(useWatch({ control })).data;
 
   const total = (priced: TariffTerms, customerType: CustomerType, minutes: number) => {
     const { totalMinor } = priceStay(priced, customerType, minutes);

@@ -1,6 +1,6 @@
 import { type Tariff, tariffEndpoints } from '@keystand/shared';
 import { useMemo } from 'react';
-import { useWatch } from 'react-hook-form';
+import { AfterFirstDraw } from '@/components/after-first-draw';
 import { Card } from '@/components/card';
 import { FormField } from '@/components/form-field';
 import { Notice } from '@/components/notice';
@@ -14,15 +14,14 @@ import { EditorScreen, type Step } from '../records/editor-screen';
 import { FieldGrid } from '../records/field-grid';
 import { useBound } from '../records/use-bound';
 import { SampleStays } from './sample-stays';
-import { tariffForm, tariffValues, typedTerms } from './tariff-form';
+import { tariffForm, tariffValues } from './tariff-form';
 
 export function TariffEditor({ tariff, step }: { tariff?: Tariff; step?: Step<Tariff> }) {
   const { t } = useTranslation();
   const { currency } = useFormat();
-  const [schema, terms] = useMemo(() => [tariffForm(currency), typedTerms(currency)] as const, [currency]);
+  const schema = useMemo(() => tariffForm(currency), [currency]);
   const form = useZodForm(schema, tariffValues(currency, tariff));
   const taxInclusive = useBound(form.control, 'taxInclusive');
-  const typed = useWatch({ control: form.control });
 
   const figures = [
     ['firstHourMinor', currency],
@@ -77,8 +76,10 @@ export function TariffEditor({ tariff, step }: { tariff?: Tariff; step?: Step<Ta
           hint={t(taxInclusive.value ? 'admin.tariffs.taxInside' : 'admin.tariffs.taxOnTop')}
         />
       </Card>
-      <SampleStays terms={terms.safeParse(typed).data} />
-      {tariff && <Notice message={t('admin.tariffs.fromNowOn')} />}
+      <AfterFirstDraw>
+        <SampleStays control={form.control} />
+        {tariff && <Notice message={t('admin.tariffs.fromNowOn')} />}
+      </AfterFirstDraw>
     </EditorScreen>
   );
 }
