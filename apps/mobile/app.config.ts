@@ -36,7 +36,7 @@ const config: ExpoConfig = {
     },
   },
   // The API serves the web build here, clear of its own routes.
-  experiments: { baseUrl: '/app' },
+  experiments: { baseUrl: '/app', reactCompiler: true },
   plugins: [
     ['expo-router', { sitemap: false }],
     ['expo-camera', { cameraPermission, microphonePermission: false, recordAudioAndroid: false }],

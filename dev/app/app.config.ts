@@ -5,9 +5,8 @@ const app = '../../apps/mobile';
 /** The app's own native settings under another id, so that a development build installs beside a release. */
 export default function devConfig({ projectRoot }: ConfigContext): ExpoConfig {
   const released = JSON.stringify(getConfig(`${projectRoot}/${app}`).exp);
-  const { name, version, icon, userInterfaceStyle, ios, android, web, plugins }: ExpoConfig = JSON.parse(
-    released.replaceAll('./assets/', `${app}/assets/`),
-  );
+  const { name, version, icon, userInterfaceStyle, ios, android, web, plugins, experiments }: ExpoConfig =
+    JSON.parse(released.replaceAll('./assets/', `${app}/assets/`));
   return {
     name: `${name} Dev`,
     slug: 'keystand-dev',
@@ -19,5 +18,6 @@ export default function devConfig({ projectRoot }: ConfigContext): ExpoConfig {
     android: { ...android, package: 'app.keystand.dev' },
     web,
     plugins,
+    experiments: { reactCompiler: experiments?.reactCompiler },
   };
 }

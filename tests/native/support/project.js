@@ -14,7 +14,13 @@ module.exports = (platform) => {
     rootDir,
     testMatch: ['<rootDir>/tests/native/*.test.{ts,tsx}'],
     transform: {
-      [scripts]: ['babel-jest', { ...babel, configFile: `${rootDir}/apps/mobile/babel.config.js` }],
+      [scripts]: [
+        'babel-jest',
+        {
+          caller: { ...babel.caller, supportsReactCompiler: true },
+          configFile: `${rootDir}/apps/mobile/babel.config.js`,
+        },
+      ],
     },
     // These ship only as ES modules.
     transformIgnorePatterns: [

@@ -1,11 +1,11 @@
-import { dayInZone } from '@keystand/shared';
+import { dayInZone, MINUTE_MS } from '@keystand/shared';
 import { useState } from 'react';
 import { ScrollView } from 'react-native';
 import { Chip } from '@/components/chip';
 import { IconButton } from '@/components/icon-button';
 import { SearchField } from '@/components/search-field';
 import { View } from '@/components/view';
-import { serverNow } from '@/lib/api';
+import { useNow } from '@/lib/api';
 import { useTranslation } from '@/lib/i18n';
 import { useFormat } from '@/lib/use-format';
 import { makeStyles } from '@/theme';
@@ -19,7 +19,7 @@ export function FilterBar({ filters, onChange }: FilterProps) {
   const [open, setOpen] = useState(false);
 
   const { from, to, token, name, method } = filters;
-  const ranges = quickRanges(dayInZone(serverNow(), format.timeZone));
+  const ranges = quickRanges(dayInZone(useNow(MINUTE_MS), format.timeZone));
   const range = ranges.find((quick) => quick.from === from && quick.to === to);
   const days = [from, to].map((day) => (day ? format.day(day) : '…')).join(' – ');
   const setInSheet = [
