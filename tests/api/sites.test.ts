@@ -2,7 +2,7 @@ import { dataOf, refusalOf } from '../support/client';
 import { serverForFile } from '../support/jest-server';
 import { createStand } from '../support/stand';
 import { openStream } from '../support/stream';
-import { standardTariff } from '../support/tariff';
+import { standardTariff } from '../../dev/demo/tariff';
 
 const server = serverForFile();
 let stand, manager;

@@ -5,7 +5,7 @@ import { expect, expectAccessible, signIn, test } from '../support/browser';
 import { fieldOf } from '../support/claim';
 import { dataOf } from '../support/client';
 import { button } from '../support/desk';
-import { standardTariff } from '../support/tariff';
+import { standardTariff } from '../../dev/demo/tariff';
 
 async function remove(page, label) {
   await button(page, label).click();

@@ -1,6 +1,6 @@
 import { priceStay, splitTotal, stayMinutes } from '@keystand/shared';
 import fc from 'fast-check';
-import { standardTariff } from '../support/tariff';
+import { standardTariff } from '../../dev/demo/tariff';
 
 test.each([
   [10, 'visitor', {}, 0, 0, 0],

@@ -13,7 +13,7 @@ import {
   receiveTransfer,
 } from '@keystand/shared';
 import { payees } from '../support/payments';
-import { standardTariff } from '../support/tariff';
+import { standardTariff } from '../../dev/demo/tariff';
 
 const claimedAt = '2027-03-28T00:40:00.000Z';
 const id = randomUUID();

@@ -8,7 +8,7 @@ import { UserEntity } from '../../apps/api/src/modules/users/users.entity';
 import { signAccessToken } from '../../apps/api/src/shared/access';
 import { clientFor, dataOf } from './client';
 import { makePhoto } from './photos';
-import { standardTariff } from './tariff';
+import { standardTariff } from '../../dev/demo/tariff';
 
 /**
  * A fresh organisation with one site (zones A and B), one service on the standard tariff, a manager, a

@@ -3,7 +3,7 @@ import { hashSync } from 'bcryptjs';
 import { Webhook } from 'standardwebhooks';
 import { dataOf } from '../../support/client';
 import { makePhoto } from '../../support/photos';
-import { standardTariff } from '../../support/tariff';
+import { standardTariff } from '../../../dev/demo/tariff';
 
 const PIN = '4711';
 const payee = { scheme: 'upi', name: 'Harbour Estates', address: 'harbour@bank' };

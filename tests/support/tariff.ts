@@ -1,1 +1,0 @@
-export { standardTariff } from '../../dev/demo/tariff';
