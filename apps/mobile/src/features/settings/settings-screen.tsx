@@ -1,5 +1,4 @@
 import Constants from 'expo-constants';
-import { AfterFirstDraw } from '@/components/after-first-draw';
 import { Screen } from '@/components/screen';
 import { Text } from '@/components/text';
 import { useTranslation } from '@/lib/i18n';
@@ -13,12 +12,10 @@ export function SettingsScreen() {
     <Screen title={t('settings.title')}>
       <ProfileCard />
       <DisplaySection />
-      <AfterFirstDraw>
-        <AccountSection />
-        <Text variant="caption" colour="muted" align="center">
-          {t('settings.version', { version: Constants.expoConfig?.version })}
-        </Text>
-      </AfterFirstDraw>
+      <AccountSection />
+      <Text variant="caption" colour="muted" align="center">
+        {t('settings.version', { version: Constants.expoConfig?.version })}
+      </Text>
     </Screen>
   );
 }
