@@ -1,12 +1,4 @@
-import {
-  canSee,
-  photoUrl,
-  Refusal,
-  ticketUrl,
-  type Vehicle,
-  type VehicleDetail,
-  vehicleFor,
-} from '@keystand/shared';
+import { canSee, photoUrl, Refusal, ticketUrl, type VehicleDetail, vehicleFor } from '@keystand/shared';
 import { In, IsNull } from 'typeorm';
 import { type Requester, requireSite } from '../../shared/access';
 import type { Context } from '../../shared/context';
