@@ -1,6 +1,5 @@
 import { type Tariff, tariffEndpoints } from '@keystand/shared';
 import { useMemo } from 'react';
-import { AfterFirstDraw } from '@/components/after-first-draw';
 import { Card } from '@/components/card';
 import { FormField } from '@/components/form-field';
 import { Notice } from '@/components/notice';
@@ -76,10 +75,8 @@ export function TariffEditor({ tariff, step }: { tariff?: Tariff; step?: Step<Ta
           hint={t(taxInclusive.value ? 'admin.tariffs.taxInside' : 'admin.tariffs.taxOnTop')}
         />
       </Card>
-      <AfterFirstDraw>
-        <SampleStays control={form.control} />
-        {tariff && <Notice message={t('admin.tariffs.fromNowOn')} />}
-      </AfterFirstDraw>
+      <SampleStays control={form.control} />
+      {tariff && <Notice message={t('admin.tariffs.fromNowOn')} />}
     </EditorScreen>
   );
 }
