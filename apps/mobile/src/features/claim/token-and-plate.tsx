@@ -69,7 +69,9 @@ function TokenField({ form, board }: Props) {
 
   // Once a claim is begun its tag may be in the guest's hand, so the token no longer changes by itself.
   useEffect(() => {
-    if (!isOvertyped.current && !isBegun(form.getValues())) form.setValue('token', suggested);
+    const values = form.getValues();
+    if (values.token !== suggested && !isOvertyped.current && !isBegun(values))
+      form.setValue('token', suggested);
   }, [form, suggested]);
 
   return (

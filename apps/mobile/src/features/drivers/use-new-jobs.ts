@@ -16,8 +16,7 @@ export function useNewJobs(jobs: Vehicle[]) {
     announced.current = fresh;
   }, [jobs, seen]);
 
-  return {
-    isNew: (job: Vehicle) => !seen.has(jobKey(job)),
-    markSeen: (job: Vehicle) => setSeen((keys) => new Set(keys).add(jobKey(job))),
-  };
+  const isNew = (job: Vehicle) => !seen.has(jobKey(job));
+  const markSeen = (job: Vehicle) => isNew(job) && setSeen((keys) => new Set(keys).add(jobKey(job)));
+  return { isNew, markSeen };
 }
