@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View as TouchedView, useWindowDimensions } from 'react-native';
+import { StyleSheet, View as NativeView, useWindowDimensions } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTranslation } from '@/lib/i18n';
@@ -33,7 +33,7 @@ export function SheetFrame({ onClose, title, header, footer, children }: SheetFr
 
   return (
     <Layer label={title} onClose={onClose}>
-      <TouchedView
+      <NativeView
         style={[StyleSheet.absoluteFill, styles.scrim]}
         onStartShouldSetResponder={() => true}
         onResponderRelease={() => onClose()}

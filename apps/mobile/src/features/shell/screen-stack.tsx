@@ -1,8 +1,8 @@
 import { Stack } from 'expo-router';
+import type { ComponentProps } from 'react';
 import { useTheme } from '@/theme';
-import type { ScreenStackProps } from './screen-stack.types';
 
-export function ScreenStack(props: ScreenStackProps) {
+export function ScreenStack(props: Pick<ComponentProps<typeof Stack>, 'screenLayout' | 'children'>) {
   const { colours, reducedMotion } = useTheme();
   return (
     <Stack

@@ -17,6 +17,13 @@ interface View {
   counts: ReturnType<typeof countQueue>;
 }
 
+/** What the vehicles are drawn from, besides the queue. */
+interface Sources {
+  confirmed: ReadonlyMap<string, Vehicle>;
+  viewer: ReturnType<QueueParts['user']>;
+  site: string | null;
+}
+
 const byClaim = (a: Vehicle, b: Vehicle) =>
   (a.claimedAt === b.claimedAt ? a.id < b.id : a.claimedAt < b.claimedAt) ? -1 : 1;
 const keepSame = <T>(before: T[], next: T[]) =>
@@ -31,12 +38,11 @@ export function createView({ board, journal, watches, user }: QueueParts, siteId
     unsynced: new Set(),
     counts: countQueue([], undefined),
   }));
-  const sources = () => ({ confirmed: board.store.getState().vehicles, viewer: user(), site: siteId() });
-  let drawnFrom: ReturnType<typeof sources> | undefined;
+  let drawnFrom: Sources | undefined;
 
-  function drawLanes(before: View, watched: ReadonlySet<string>) {
+  function drawLanes(before: View, entries: Entry[], watched: ReadonlySet<string>) {
     const lanes = new Map<string, Entry[]>();
-    for (const entry of drawnEntries(journal.entries(), user()?.id)) {
+    for (const entry of entries) {
       if (watched.has(entry.key) && awaitsAnswer(entry)) continue;
       lanes.set(entry.vehicle.id, [...(lanes.get(entry.vehicle.id) ?? []), entry]);
     }
@@ -44,8 +50,7 @@ export function createView({ board, journal, watches, user }: QueueParts, siteId
     return lanes;
   }
 
-  function drawVehicles(before: View, lanes: View['lanes']) {
-    const { confirmed, viewer, site } = sources();
+  function drawVehicles(before: View, lanes: View['lanes'], { confirmed, viewer, site }: Sources) {
     const vehicles = new Map(confirmed);
     for (const [id, lane] of lanes) {
       if (!confirmed.has(id) && board.knows(id)) continue;
@@ -71,12 +76,14 @@ export function createView({ board, journal, watches, user }: QueueParts, siteId
     const before = store.getState();
     const entries = journal.entries();
     const { watched } = watches.store.getState();
-    const lanes = drawLanes(before, watched);
-    const isUnmoved = shallow(lanes, before.lanes) && shallow(sources(), drawnFrom);
-    const drawn = isUnmoved ? before : drawVehicles(before, lanes);
-    drawnFrom = sources();
+    const viewer = user();
+    const sources = { confirmed: board.store.getState().vehicles, viewer, site: siteId() };
+    const lanes = drawLanes(before, drawnEntries(entries, viewer?.id), watched);
+    const isUnmoved = shallow(lanes, before.lanes) && shallow(sources, drawnFrom);
+    const drawn = isUnmoved ? before : drawVehicles(before, lanes, sources);
+    drawnFrom = sources;
 
-    const counts = countQueue(entries, user()?.id);
+    const counts = countQueue(entries, viewer?.id);
     const waiting = entries.filter(({ key }) => !watched.has(key));
     store.setState({
       ...drawn,
