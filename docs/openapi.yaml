@@ -1683,6 +1683,16 @@ paths:
                   type: string
                   minLength: 1
                   maxLength: 10
+                action:
+                  type: string
+                  enum:
+                    - assign
+                    - park
+                    - move
+                    - cancel_release
+                    - request_release
+                    - assign_fetcher
+                    - hand_over
                 to:
                   type: string
                   enum:
@@ -1691,6 +1701,7 @@ paths:
                     - parked
                     - release_requested
                     - handed_over
+                  description: 'Without `action`: whichever action leads to this state'
                 driverId:
                   type:
                     - string
@@ -1702,7 +1713,6 @@ paths:
                   description: 'For a handover: when the fee was frozen'
               required:
                 - expectedVersion
-                - to
       responses:
         '200':
           description: Success

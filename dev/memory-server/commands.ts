@@ -69,7 +69,7 @@ export function serveCommands(serve: Serve, memory: Memory) {
   const run = (call: Call, command: CommandRequest['command']) =>
     runCommand(memory, call, call.params.id, { ...call.body, command });
 
-  serve(vehicleEndpoints.transition, (call) => run(call, call.body));
+  serve(vehicleEndpoints.transition, (call) => run(call, { transition: call.body }));
   serve(vehicleEndpoints.fetch, (call) =>
     run(call, { action: call.body.status === 'at_desk' ? 'arrive' : 'start_fetch' }),
   );

@@ -228,3 +228,22 @@ test('a supervisor can send a colleague’s command in their name, which is flag
     { kind: 'sent_for_author', byUserId: stand.supervisor.id },
   ]);
 });
+
+describe('a move that names its action', () => {
+  const act = (vehicle, fields) => stand.move(vehicle, undefined, fields);
+  const place = { location: 'B', bay: '14' };
+
+  test('needs no state', async () => {
+    const parked = await dataOf(act(await stand.vehicleIn('in_route'), { action: 'park', ...place }));
+    expect(parked).toMatchObject({ state: 'parked', ...place });
+  });
+
+  test('is never taken for another that leads to the same state', async () => {
+    const requested = await stand.vehicleIn('release_requested');
+    for (const to of [undefined, 'parked']) {
+      expect(await refusalOf(act(requested, { action: 'move', to, ...place }))).toBe('409 illegal_move');
+    }
+    expect((await act(requested, {})).body.errors).toEqual({ to: 'Required' });
+    expect(await stand.read(requested)).toMatchObject(requested);
+  });
+});

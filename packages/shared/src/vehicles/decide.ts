@@ -24,7 +24,7 @@ export interface CommandFacts {
 }
 
 export interface CommandRequest {
-  command: VehicleCommand | Transition;
+  command: VehicleCommand | { transition: Transition };
   /** Left out for cash and for a fetch's progress, which are true whatever else has happened. */
   expectedVersion?: number;
   occurredAt?: string;
@@ -60,7 +60,10 @@ export function decideCommand(vehicle: Vehicle, request: CommandRequest, facts: 
   if (expectedVersion !== undefined && expectedVersion !== vehicle.version)
     throw new Refusal('stale_version');
 
-  const named = 'to' in request.command ? commandForTransition(vehicle, request.command) : request.command;
+  const named =
+    'transition' in request.command
+      ? commandForTransition(vehicle, request.command.transition)
+      : request.command;
   const command = named.action === 'take_cash' ? { ...named, occurredAt } : named;
   const at = eventTime(vehicle, occurredAt, facts.now);
   checkCommand(vehicle, command, facts, at);

@@ -67,11 +67,25 @@ export const claimInput = vehicleDetailsInput.safeExtend({
 });
 export type ClaimInput = z.output<typeof claimInput>;
 
-export const transitionInput = z.object({
-  ...versioned,
-  ...placeInput.partial().shape,
-  to: z.enum(vehicleStates),
-  driverId: id.nullish(),
-  startedAt: instant.optional().describe('For a handover: when the fee was frozen'),
-});
+/** The actions that travel as `POST /vehicles/:id/transition`. */
+export const transitionActions = [
+  'assign',
+  'park',
+  'move',
+  'cancel_release',
+  'request_release',
+  'assign_fetcher',
+  'hand_over',
+] as const;
+
+export const transitionInput = z
+  .object({
+    ...versioned,
+    ...placeInput.partial().shape,
+    action: z.enum(transitionActions).optional(),
+    to: z.enum(vehicleStates).optional().describe('Without `action`: whichever action leads to this state'),
+    driverId: id.nullish(),
+    startedAt: instant.optional().describe('For a handover: when the fee was frozen'),
+  })
+  .refine(({ action, to }) => action ?? to, { path: ['to'], ...problem('invalid.required') });
 export type TransitionInput = z.output<typeof transitionInput>;

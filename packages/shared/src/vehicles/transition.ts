@@ -1,6 +1,6 @@
 import { Refusal } from '../errors';
 import type { VehicleCommand } from './commands';
-import type { TransitionInput } from './inputs';
+import { transitionActions, type TransitionInput } from './inputs';
 import { type Action, type Standing, stateAfter } from './lifecycle';
 import type { VehicleState } from './records';
 
@@ -15,15 +15,17 @@ export const transitionTargets = {
   hand_over: 'handed_over',
 } as const satisfies Partial<Record<Action, VehicleState>>;
 
-type TransitionAction = keyof typeof transitionTargets;
 export type Transition = Omit<TransitionInput, 'expectedVersion' | 'occurredAt'>;
 
-/** The command that "go to this state" means for a vehicle where it stands. */
+/** A request names its action, the state to go to from where the vehicle stands, or both. */
+function actionOf(vehicle: Standing, { action, to }: Transition) {
+  if (!to) return action;
+  return (action ? [action] : transitionActions).find((candidate) => stateAfter(candidate, vehicle) === to);
+}
+
 export function commandForTransition(vehicle: Standing, transition: Transition): VehicleCommand {
-  const { to, driverId, location, bay, startedAt } = transition;
-  const action = (Object.keys(transitionTargets) as TransitionAction[]).find(
-    (candidate) => stateAfter(candidate, vehicle) === to,
-  );
+  const { driverId, location, bay, startedAt } = transition;
+  const action = actionOf(vehicle, transition);
   switch (action) {
     case undefined:
       throw new Refusal('illegal_move');

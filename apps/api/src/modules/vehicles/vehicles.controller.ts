@@ -36,7 +36,7 @@ async function run(
 }
 
 export const transition: Handler<Endpoints['transition']> = (request, context) =>
-  run(request, context, request.body);
+  run(request, context, { transition: request.body });
 
 export const reportFetch: Handler<Endpoints['fetch']> = (request, context) =>
   run(request, context, { action: request.body.status === 'at_desk' ? 'arrive' : 'start_fetch' });
