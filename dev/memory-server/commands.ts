@@ -3,6 +3,7 @@ import {
   type CommandRequest,
   decideClaim,
   decideCommand,
+  driverNamedBy,
   Refusal,
   type ResolvedDetails,
   type VehicleDetails,
@@ -25,7 +26,7 @@ export function runCommand(
     now: memory.now(),
     zones: site.zones,
     customerTypes: found(site.services.find(({ id }) => id === vehicle.serviceId)).customerTypes,
-    driverAssignable: 'driverId' in request.command && memory.canTakeJob(request.command.driverId, site.id),
+    driverAssignable: memory.canTakeJob(driverNamedBy(request), site.id),
   });
   memory.save(outcome);
   return vehicleFor(user, outcome.vehicle);

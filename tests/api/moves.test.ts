@@ -231,7 +231,6 @@ test('a supervisor can send a colleague’s command in their name, which is flag
 
 describe('a move that names its action', () => {
   const act = (vehicle, fields) => stand.move(vehicle, undefined, fields);
-  const place = { location: 'B', bay: '14' };
 
   test('needs no state', async () => {
     const parked = await dataOf(act(await stand.vehicleIn('in_route'), { action: 'park', ...place }));

@@ -30,6 +30,11 @@ export interface CommandRequest {
   occurredAt?: string;
 }
 
+export function driverNamedBy({ command }: CommandRequest) {
+  const fields = 'transition' in command ? command.transition : command;
+  return 'driverId' in fields ? fields.driverId : null;
+}
+
 /** The phone's time for an event, kept between the vehicle's last event and now. */
 export const eventTime = (vehicle: Vehicle, occurredAt: string | undefined, now: string) =>
   latest(earliest(occurredAt ?? now, now), vehicle.lastEventAt);

@@ -2,6 +2,7 @@ import {
   type CommandFacts,
   type CommandRequest,
   decideCommand,
+  driverNamedBy,
   Refusal,
   type Vehicle,
 } from '@keystand/shared';
@@ -77,7 +78,7 @@ export function runCommand(
   vehicleId: string,
   request: CommandRequest,
 ) {
-  const driverId = 'driverId' in request.command ? request.command.driverId : null;
+  const driverId = driverNamedBy(request);
   return changeVehicle(context, { vehicleId, origin, driverId }, (vehicle, facts) =>
     decideCommand(vehicle, request, facts),
   );
