@@ -4,7 +4,7 @@ export default {
   projects: [
     {
       displayName: 'node',
-      testMatch: ['<rootDir>/tests/{shared,api,contract,sync,dev}/**/*.test.ts'],
+      testMatch: ['<rootDir>/tests/{shared,api,contract,sync,dev,upgrade}/**/*.test.ts'],
       transform: { '\\.[mc]?[tj]s$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
       // These ship only as ES modules.
       transformIgnorePatterns: ['/node_modules/(?!@noble/|sepa-payment-qr-code/)'],

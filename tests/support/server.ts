@@ -26,9 +26,18 @@ function movableClock() {
   };
 }
 
-/** The real API on a throw-away database, with a real SMTP mailbox and photos on disk. */
-export async function startServer({ webDirectory = undefined, ports = {}, environment = {} } = {}) {
+/**
+ * The real API on a throw-away database, with a real SMTP mailbox and photos on disk. `beforeStart` may fill
+ * the empty database and photo folder first.
+ */
+export async function startServer({
+  webDirectory = undefined,
+  ports = {},
+  environment = {},
+  beforeStart = undefined,
+} = {}) {
   const installation = await createInstallation();
+  await beforeStart?.(installation.environment);
   const http = await listen();
   const settings = readSettings({ ...installation.environment, PUBLIC_URL: http.url, ...environment });
   const clock = movableClock();
