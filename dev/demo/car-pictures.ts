@@ -1,6 +1,6 @@
 import { type CarColour, carColours } from '@keystand/shared';
 import sharp from 'sharp';
-import { photoKeys } from '../../apps/api/src/modules/photos/photos.entity';
+import { photoKeys } from '../../apps/api/src/database/entities/photos.entity';
 import type { PhotoStore } from '../../apps/api/src/shared/ports/photo-store';
 
 const WIDTH = 960;

@@ -1,12 +1,13 @@
 import type { Faker } from '@faker-js/faker';
 import { addMs, applyCommand, DAY_MS, type FlagKind, MINUTE_MS } from '@keystand/shared';
 import { type EntityManager, LessThan } from 'typeorm';
-import { storeCashUp } from '../../apps/api/src/modules/cash-ups/drawers.service';
-import { PaymentEntity } from '../../apps/api/src/modules/payments/payments.entity';
-import { FlagEntity } from '../../apps/api/src/modules/review/review.entity';
-import { UserEntity } from '../../apps/api/src/modules/users/users.entity';
-import { outcomeRows } from '../../apps/api/src/modules/vehicles/save-outcome';
-import { StateEventEntity, VehicleEntity } from '../../apps/api/src/modules/vehicles/vehicles.entity';
+import { FlagEntity } from '../../apps/api/src/database/entities/flags.entity';
+import { PaymentEntity } from '../../apps/api/src/database/entities/payments.entity';
+import { StateEventEntity } from '../../apps/api/src/database/entities/state-events.entity';
+import { UserEntity } from '../../apps/api/src/database/entities/users.entity';
+import { VehicleEntity } from '../../apps/api/src/database/entities/vehicles.entity';
+import { storeCashUp } from '../../apps/api/src/modules/cash-ups/drawers.repository';
+import { outcomeRows } from '../../apps/api/src/modules/vehicles/outcomes.repository';
 
 const FLOAT_MINOR = 200_000;
 const MISCOUNTS_MINOR = [-10_000, -5000, -2000, -1000, 1000, 2000];

@@ -2,12 +2,12 @@ import type { Faker } from '@faker-js/faker';
 import type { CustomerType, Role } from '@keystand/shared';
 import bcrypt from 'bcryptjs';
 import type { EntityManager } from 'typeorm';
-import { EmployeeEntity } from '../../apps/api/src/modules/employees/employees.entity';
-import { OrganisationEntity } from '../../apps/api/src/modules/organisations/organisations.entity';
-import { ServiceEntity } from '../../apps/api/src/modules/services/services.entity';
-import { SiteEntity, type SiteRow } from '../../apps/api/src/modules/sites/sites.entity';
-import { TariffEntity, type TariffRow } from '../../apps/api/src/modules/tariffs/tariffs.entity';
-import { UserEntity } from '../../apps/api/src/modules/users/users.entity';
+import { EmployeeEntity } from '../../apps/api/src/database/entities/employees.entity';
+import { OrganisationEntity } from '../../apps/api/src/database/entities/organisations.entity';
+import { ServiceEntity } from '../../apps/api/src/database/entities/services.entity';
+import { SiteEntity, type SiteRow } from '../../apps/api/src/database/entities/sites.entity';
+import { TariffEntity, type TariffRow } from '../../apps/api/src/database/entities/tariffs.entity';
+import { UserEntity } from '../../apps/api/src/database/entities/users.entity';
 import { inventName } from './customers';
 
 export const DEMO_ORGANISATION_ID = '6b657973-7461-4e64-8000-000000000001';

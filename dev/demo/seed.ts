@@ -1,5 +1,5 @@
 import { faker } from '@faker-js/faker/locale/en_IN';
-import { OrganisationEntity } from '../../apps/api/src/modules/organisations/organisations.entity';
+import { OrganisationEntity } from '../../apps/api/src/database/entities/organisations.entity';
 import type { Context } from '../../apps/api/src/shared/context';
 import { storeCarPictures } from './car-pictures';
 import { closeDemoBooks } from './cash-ups';

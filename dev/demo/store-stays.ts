@@ -1,11 +1,12 @@
 import { type Outcome, photoUrl } from '@keystand/shared';
 import type { EntityManager, EntitySchema } from 'typeorm';
+import { FlagEntity } from '../../apps/api/src/database/entities/flags.entity';
+import { PaymentEntity } from '../../apps/api/src/database/entities/payments.entity';
+import { PhotoEntity } from '../../apps/api/src/database/entities/photos.entity';
+import { StateEventEntity } from '../../apps/api/src/database/entities/state-events.entity';
+import { VehicleEntity } from '../../apps/api/src/database/entities/vehicles.entity';
 import { insertFromJson } from '../../apps/api/src/database/sql';
-import { PaymentEntity } from '../../apps/api/src/modules/payments/payments.entity';
-import { PhotoEntity } from '../../apps/api/src/modules/photos/photos.entity';
-import { FlagEntity } from '../../apps/api/src/modules/review/review.entity';
-import { outcomeRows } from '../../apps/api/src/modules/vehicles/save-outcome';
-import { StateEventEntity, VehicleEntity } from '../../apps/api/src/modules/vehicles/vehicles.entity';
+import { outcomeRows } from '../../apps/api/src/modules/vehicles/outcomes.repository';
 import { pictureIdOf } from './car-pictures';
 
 /** Stores played stays as the server would have, each with a picture of its car. */

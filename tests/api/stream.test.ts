@@ -35,6 +35,20 @@ test('a driver hears of unassigned jobs without the phone number, and nothing of
   ]);
 });
 
+test('a vehicle of any size is written and announced', async () => {
+  const desk = await streamOf(stand.supervisor);
+  const vehicle = await stand.vehicleIn('parked');
+  const conditionNote = 'scratch '.repeat(5000);
+  await server.db.query('UPDATE vehicles SET "conditionNote" = $2 WHERE id = $1', [
+    vehicle.id,
+    conditionNote,
+  ]);
+  await dataOf(stand.move(vehicle, 'release_requested'));
+  expect(await desk.next('vehicle', ({ state }) => state === 'release_requested')).toMatchObject({
+    conditionNote,
+  });
+});
+
 test('the largest vehicle that the limits allow still fits an announcement', async () => {
   const desk = await streamOf(stand.supervisor);
   const wide = (length) => '𠮷'.repeat(length);

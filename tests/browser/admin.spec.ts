@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { createOrganisation } from '../../apps/api/src/modules/organisations/organisations.service';
+import { standardTariff } from '../../dev/demo/tariff';
 import { entry, fillIn, openAdmin, pickBySearch, typedTariff } from '../support/admin';
 import { expect, expectAccessible, signIn, test } from '../support/browser';
 import { fieldOf } from '../support/claim';
 import { dataOf } from '../support/client';
 import { button } from '../support/desk';
-import { standardTariff } from '../../dev/demo/tariff';
 
 async function remove(page, label) {
   await button(page, label).click();

@@ -1,5 +1,5 @@
 import { flagKinds, translator } from '@keystand/shared';
-import { FlagEntity } from '../../apps/api/src/modules/review/review.entity';
+import { FlagEntity } from '../../apps/api/src/database/entities/flags.entity';
 import { booksOf } from '../support/books';
 import { expect, expectAccessible, test } from '../support/browser';
 import { fieldOf } from '../support/claim';

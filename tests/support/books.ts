@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import bcrypt from 'bcryptjs';
-import { UserEntity } from '../../apps/api/src/modules/users/users.entity';
+import { UserEntity } from '../../apps/api/src/database/entities/users.entity';
 import { dataOf } from './client';
 import { connectBank, owing1210, payees } from './payments';
 

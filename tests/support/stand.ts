@@ -1,14 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { addMs, billAt, MINUTE_MS, vehicleStates } from '@keystand/shared';
-import { OrganisationEntity } from '../../apps/api/src/modules/organisations/organisations.entity';
-import { ServiceEntity } from '../../apps/api/src/modules/services/services.entity';
-import { SiteEntity } from '../../apps/api/src/modules/sites/sites.entity';
-import { TariffEntity } from '../../apps/api/src/modules/tariffs/tariffs.entity';
-import { UserEntity } from '../../apps/api/src/modules/users/users.entity';
+import { OrganisationEntity } from '../../apps/api/src/database/entities/organisations.entity';
+import { ServiceEntity } from '../../apps/api/src/database/entities/services.entity';
+import { SiteEntity } from '../../apps/api/src/database/entities/sites.entity';
+import { TariffEntity } from '../../apps/api/src/database/entities/tariffs.entity';
+import { UserEntity } from '../../apps/api/src/database/entities/users.entity';
 import { signAccessToken } from '../../apps/api/src/shared/access';
+import { standardTariff } from '../../dev/demo/tariff';
 import { clientFor, dataOf } from './client';
 import { makePhoto } from './photos';
-import { standardTariff } from '../../dev/demo/tariff';
 
 /**
  * A fresh organisation with one site (zones A and B), one service on the standard tariff, a manager, a

@@ -1,6 +1,5 @@
 import type { EntitySchemaColumnOptions as Column } from 'typeorm';
 
-// Entities describe columns. Keys, checks and indexes are in the migrations alone.
 export const primaryId: Column = { type: 'uuid', primary: true, generated: 'uuid' };
 export const uuid: Column = { type: 'uuid' };
 export const text: Column = { type: 'text' };

@@ -1,6 +1,6 @@
 import type { EntitySchema, EntitySchemaColumnOptions } from 'typeorm';
 
-// SQL drawn from the entities, for the paths where building entity objects costs more than the query.
+// SQL built from the entities, for the paths where building entity objects costs more than the query.
 
 const columnsOf = <Row>(
   entity: EntitySchema<Row>,

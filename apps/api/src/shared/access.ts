@@ -1,6 +1,6 @@
 import { Refusal, type User } from '@keystand/shared';
 import jwt from 'jsonwebtoken';
-import { queryPrepared } from '../database/prepared';
+import { findRequester } from './access.repository';
 import type { Context } from './context';
 
 const ACCESS_TOKEN_SECONDS = 15 * 60;
@@ -40,12 +40,7 @@ export function bearerOf(context: Signer, authorization = '') {
 export async function authenticate(context: Context, authorization: string | undefined): Promise<Requester> {
   const userId = bearerOf(context, authorization);
   if (!userId) throw new Refusal('unauthenticated');
-  const [user] = await queryPrepared<Requester>(
-    context.db,
-    `SELECT id, "orgId", role, "siteIds", ARRAY(SELECT id FROM sites WHERE "orgId" = users."orgId") AS "orgSiteIds"
-     FROM users WHERE id = $1 AND "deletedAt" IS NULL`,
-    [userId],
-  );
+  const user = await findRequester(context.db.manager, userId);
   if (!user) throw new Refusal('unauthenticated');
   return user;
 }

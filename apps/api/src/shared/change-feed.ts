@@ -1,4 +1,4 @@
-import type { ChangedTopic, Driver, Standing, Vehicle } from '@keystand/shared';
+import { type ChangedTopic, coalesced, type Driver, type Standing, type Vehicle } from '@keystand/shared';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import type { EntityManager } from 'typeorm';
@@ -7,16 +7,22 @@ export const CHANNEL = 'keystand_changes';
 const RETRY_MS = 500;
 const PROBE_MS = 5000;
 
-/** Each must fit a NOTIFY's 8,000 bytes; the limits on a vehicle's fields and photos see to that. */
-export type Change =
-  | { kind: 'vehicle'; siteId: string; vehicle: Vehicle; before: Standing | null }
+/** What one server tells the others. A NOTIFY holds under 8,000 bytes, so a vehicle goes by its id. */
+export type ChangeNotice = (VehicleNotice & { vehicleId: string }) | SmallChange;
+
+/** What a subscriber is told. The vehicle is as it stands now, which may be some changes later. */
+export type Change = (VehicleNotice & { vehicle: Vehicle }) | SmallChange;
+
+type VehicleNotice = { kind: 'vehicle'; siteId: string; before: Standing | null };
+
+type SmallChange =
   | { kind: 'driver'; siteId: string; driver: Driver }
   | { kind: 'changed'; orgId: string; topic: ChangedTopic }
   /** The user's role, sites or account changed: their streams end, and must be opened afresh. */
   | { kind: 'access'; orgId: string; userId: string };
 
 /** Tells every server. Inside a transaction, nothing is sent until it commits. */
-export async function publish(db: Pick<EntityManager, 'query'>, ...changes: Change[]) {
+export async function publish(db: Pick<EntityManager, 'query'>, ...changes: ChangeNotice[]) {
   await db.query(`SELECT pg_notify('${CHANNEL}', change) FROM unnest($1::text[]) change`, [
     changes.map((change) => JSON.stringify(change)),
   ]);
@@ -30,9 +36,10 @@ interface Subscriber {
   onGap(): void;
 }
 
-/** This server's ear on the changes that any server publishes. */
+/** Hears the changes that any server publishes, and passes them to this server's subscribers in order. */
 export class ChangeFeed {
   private readonly subscribers = new Map<string, Set<Subscriber>>();
+  private readonly undelivered: ChangeNotice[] = [];
   private client?: pg.Client;
   private timer?: NodeJS.Timeout;
   private closed = false;
@@ -40,6 +47,7 @@ export class ChangeFeed {
   constructor(
     private readonly databaseUrl: string,
     private readonly log: Logger,
+    private readonly findVehicles: (ids: string[]) => Promise<Vehicle[]>,
   ) {}
 
   get isListening() {
@@ -62,7 +70,7 @@ export class ChangeFeed {
       if (this.client === client) this.retry(client, error);
     };
     client.on('error', onError);
-    client.on('notification', ({ payload }) => payload && this.deliver(JSON.parse(payload)));
+    client.on('notification', ({ payload }) => payload && this.receive(JSON.parse(payload)));
     try {
       await client.connect();
       await client.query(`LISTEN ${CHANNEL}`);
@@ -92,9 +100,41 @@ export class ChangeFeed {
     await client?.end();
   }
 
-  private deliver(change: Change) {
-    const group = this.subscribers.get('siteId' in change ? change.siteId : change.orgId);
-    group?.forEach((subscriber) => subscriber.onChange(change));
+  private subscribersTo(notice: ChangeNotice) {
+    return [...(this.subscribers.get('siteId' in notice ? notice.siteId : notice.orgId) ?? [])];
+  }
+
+  private receive(notice: ChangeNotice) {
+    if (this.subscribersTo(notice).length === 0) return;
+    this.undelivered.push(notice);
+    void this.deliverWaiting();
+  }
+
+  /** Notices that arrive while vehicles are being read share the next read. */
+  private readonly deliverWaiting = coalesced(async () => {
+    const notices = this.undelivered.splice(0);
+    try {
+      await this.deliver(notices);
+    } catch (error) {
+      this.log.warn({ err: error }, 'Could not read changed vehicles; ending their streams');
+      notices.flatMap((notice) => this.subscribersTo(notice)).forEach((subscriber) => subscriber.onGap());
+    }
+  });
+
+  private async deliver(notices: ChangeNotice[]) {
+    const ids = notices.flatMap((notice) => (notice.kind === 'vehicle' ? notice.vehicleId : []));
+    const vehicles = ids.length > 0 ? await this.findVehicles(ids) : [];
+    const byId = new Map(vehicles.map((vehicle) => [vehicle.id, vehicle]));
+    for (const notice of notices) {
+      const tell = (change: Change) =>
+        this.subscribersTo(notice).forEach((subscriber) => subscriber.onChange(change));
+      if (notice.kind !== 'vehicle') {
+        tell(notice);
+        continue;
+      }
+      const vehicle = byId.get(notice.vehicleId);
+      if (vehicle) tell({ ...notice, vehicle });
+    }
   }
 
   private stop() {

@@ -2,6 +2,7 @@ import type { Logger } from 'pino';
 import type { DataSource } from 'typeorm';
 import { blameSetting, type Settings } from '../config/settings';
 import { openDatabase } from '../database/data-source';
+import { findVehicles } from '../modules/vehicles/board.repository';
 import { ChangeFeed } from './change-feed';
 import { type Clock, systemClock } from './ports/clock';
 import { type Mailer, smtpMailer } from './ports/mailer';
@@ -29,7 +30,7 @@ export async function openContext(
 ): Promise<Context> {
   const photos = ports.photos ?? (await openPhotoStore(settings));
   const db = await openDatabase(settings.DATABASE_URL).catch(blameSetting('DATABASE_URL'));
-  const feed = new ChangeFeed(settings.DATABASE_URL, log);
+  const feed = new ChangeFeed(settings.DATABASE_URL, log, (ids) => findVehicles(db.manager, ids));
   await feed.listen();
   return {
     settings,

@@ -43,7 +43,7 @@ export function pricingMoment(vehicle: Vehicle, startedAt: string | undefined, n
   return earliest(latest(startedAt, vehicle.releaseRequestedAt ?? vehicle.claimedAt), now);
 }
 
-/** Drawn from the vehicle's random id, so a phone with no signal prints the same number as the server. */
+/** Derived from the vehicle's random id, so a phone with no signal prints the same number as the server. */
 export const receiptNumber = (vehicleId: string) =>
   sha256Hex(vehicleId)
     .slice(0, 16)

@@ -11,7 +11,30 @@ const OLD_CLAIM_MS = 7 * DAY_MS;
 
 export type Claim = ClaimInput & ResolvedDetails & { id: string; ticketSecret: string };
 
-/** The vehicle that a claim makes, with no checks: the phone draws its pending claims with this. */
+/** The fields that moves and payments fill in, as a claim leaves them. */
+export const NEW_STAY = {
+  state: 'claimed',
+  driverId: null,
+  location: null,
+  bay: null,
+  fetchStatus: null,
+  requestedByGuest: false,
+  parkedAt: null,
+  releaseRequestedAt: null,
+  releaseCancelledAt: null,
+  atDeskAt: null,
+  handedOverAt: null,
+  billedMinutes: null,
+  feeMinor: null,
+  taxMinor: null,
+  totalMinor: null,
+  paidMinor: 0,
+  settlement: null,
+  paymentId: null,
+  skip: null,
+} satisfies Partial<Vehicle>;
+
+/** The vehicle that a claim makes, with no checks: the phone previews its pending claims with this. */
 export function applyClaim(claim: Claim, tariff: Tariff, stamp: { byUserId: string; at: string }): Outcome {
   const vehicle: Vehicle = {
     id: claim.id,
@@ -22,29 +45,11 @@ export function applyClaim(claim: Claim, tariff: Tariff, stamp: { byUserId: stri
     conditionNote: claim.conditionNote,
     photoUrls: [],
     ticketSecret: claim.ticketSecret,
-    state: 'claimed',
-    driverId: null,
-    location: null,
-    bay: null,
-    fetchStatus: null,
-    requestedByGuest: false,
+    ...NEW_STAY,
     claimedAt: stamp.at,
-    parkedAt: null,
-    releaseRequestedAt: null,
-    releaseCancelledAt: null,
-    atDeskAt: null,
-    handedOverAt: null,
     lastEventAt: stamp.at,
     tariffId: tariff.id,
     tariff: tariffTermsSchema.parse(tariff),
-    billedMinutes: null,
-    feeMinor: null,
-    taxMinor: null,
-    totalMinor: null,
-    paidMinor: 0,
-    settlement: null,
-    paymentId: null,
-    skip: null,
     createdBy: stamp.byUserId,
   };
   const claimed = flagNewEmployee(record(begin(vehicle, stamp), 'claim', {}), claim);

@@ -31,7 +31,7 @@ function returnEarly(outcome: Outcome, reason: EarlyReturnReason): Outcome {
     );
 }
 
-/** What a command does to a vehicle, with no checks: the phone draws its pending commands with this. */
+/** What a command does to a vehicle, with no checks: the phone previews its pending commands with this. */
 export function applyCommand(vehicle: Vehicle, command: VehicleCommand, stamp: Stamp): Outcome {
   const outcome = begin(vehicle, stamp);
   const { at, byUserId } = stamp;

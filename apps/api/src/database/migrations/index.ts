@@ -5,5 +5,15 @@ import { Payments } from './1799280003000-payments';
 import { Books } from './1799280004000-books';
 import { HistorySearch } from './1799280005000-history-search';
 import { ZoneNames } from './1799280006000-zone-names';
+import { SlimCommands } from './1799280007000-slim-commands';
 
-export const migrations = [Accounts, Employees, Stays, Payments, Books, HistorySearch, ZoneNames];
+export const migrations = [
+  Accounts,
+  Employees,
+  Stays,
+  Payments,
+  Books,
+  HistorySearch,
+  ZoneNames,
+  SlimCommands,
+];

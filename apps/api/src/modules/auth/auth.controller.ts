@@ -2,8 +2,8 @@ import type { authEndpoints } from '@keystand/shared';
 import { clientAddress } from '../../shared/http/client-address';
 import type { Handler } from '../../shared/http/route';
 import { rateLimit } from '../../shared/rate-limit';
-import { readProfile } from '../users/account.service';
 import { redeemCode, sendCode } from './codes.service';
+import { readProfile } from './profile.service';
 import { endSession, rotateSession, startSession } from './sessions.service';
 
 type Endpoints = typeof authEndpoints;

@@ -1,11 +1,12 @@
 import { createHmac, randomInt } from 'node:crypto';
 import { addMs, type Language, MINUTE_MS, Refusal, translator } from '@keystand/shared';
 import { IsNull } from 'typeorm';
+import { SignInCodeEntity } from '../../database/entities/auth.entity';
+import { UserEntity } from '../../database/entities/users.entity';
 import type { Context } from '../../shared/context';
 import { composeMail } from '../../shared/mail-layout';
 import { rateLimit } from '../../shared/rate-limit';
-import { UserEntity } from '../users/users.entity';
-import { SignInCodeEntity } from './auth.entity';
+import { tryCode } from './codes.repository';
 
 const CODE_MINUTES = 10;
 const CODE_TRIES = 5;
@@ -37,7 +38,7 @@ export async function sendCode(context: Context, email: string, language: Langua
   const user = await db.manager.findOneBy(UserEntity, { email, deletedAt: IsNull() });
   const code = String(randomInt(1_000_000)).padStart(6, '0');
   try {
-    await (user ? mailer.send(codeMail(email, code, language)) : mailer.rehearse());
+    await (user ? mailer.send(codeMail(email, code, language)) : mailer.imitateSend());
   } catch (error) {
     // Retrying through a mail outage must not lock anyone out once it is over.
     await unusedCodes.refund(context, email);
@@ -56,23 +57,10 @@ export async function sendCode(context: Context, email: string, language: Langua
   );
 }
 
-// One statement counts the try and uses the code up, so that simultaneous guesses gain nothing.
-const TRY_CODE = `
-  WITH tried AS (
-    UPDATE sign_in_codes SET "triesLeft" = CASE hash WHEN $2 THEN 0 ELSE "triesLeft" - 1 END
-    WHERE "userId" = (SELECT id FROM users WHERE email = $1 AND "deletedAt" IS NULL)
-      AND "triesLeft" > 0 AND "expiresAt" > $3
-    RETURNING "userId", hash)
-  SELECT "userId" FROM tried WHERE hash = $2`;
-
 /** The id of the user whose code this is. */
 export async function redeemCode(context: Context, email: string, code: string) {
-  const [match] = await context.db.query<{ userId: string }[]>(TRY_CODE, [
-    email,
-    hashOf(context, email, code),
-    context.clock.now(),
-  ]);
-  if (!match) throw new Refusal('wrong_code');
+  const userId = await tryCode(context.db.manager, email, hashOf(context, email, code), context.clock.now());
+  if (!userId) throw new Refusal('wrong_code');
   await unusedCodes.reset(context, email);
-  return match.userId;
+  return userId;
 }

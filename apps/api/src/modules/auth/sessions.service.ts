@@ -1,9 +1,9 @@
 import { addMs, DAY_MS, Refusal, type Tokens } from '@keystand/shared';
 import jwt from 'jsonwebtoken';
 import { type EntityManager, In, LessThan, MoreThan } from 'typeorm';
+import { SessionEntity, type SessionRow, SignInCodeEntity } from '../../database/entities/auth.entity';
 import { signAccessToken } from '../../shared/access';
 import type { Context } from '../../shared/context';
-import { SessionEntity, type SessionRow, SignInCodeEntity } from './auth.entity';
 
 const IDLE_DAYS = 90;
 const AUDIENCE = 'keystand-refresh';

@@ -1,8 +1,10 @@
 import { randomBytes } from 'node:crypto';
 import { type BankConnection, bankEndpoints, endpointPath, Refusal } from '@keystand/shared';
 import { Webhook, WebhookVerificationError } from 'standardwebhooks';
+import { BankConnectionEntity, type BankConnectionRow } from '../../database/entities/bank.entity';
+import type { Requester } from '../../shared/access';
 import type { Context } from '../../shared/context';
-import { BankConnectionEntity, type BankConnectionRow } from './bank.entity';
+import { adminWrite } from '../admin/admin.service';
 
 const newConnection = (orgId: string): BankConnectionRow => ({
   orgId,
@@ -28,11 +30,12 @@ export async function readConnection(context: Context, orgId: string) {
   return describe(context, await manager.findOneByOrFail(BankConnectionEntity, { orgId }));
 }
 
-export async function rotateSecret(context: Context, orgId: string) {
-  const connection = newConnection(orgId);
-  await context.db.manager.upsert(BankConnectionEntity, connection, ['orgId']);
-  return describe(context, connection);
-}
+export const rotateSecret = (context: Context, user: Requester) =>
+  adminWrite(context, user, { subject: 'bankSecret', verb: 'update' }, async (manager) => {
+    const connection = newConnection(user.orgId);
+    await manager.upsert(BankConnectionEntity, connection, ['orgId']);
+    return describe(context, connection);
+  });
 
 function openSigned(secret: string, body: Buffer | string, headers: Record<string, string>) {
   try {

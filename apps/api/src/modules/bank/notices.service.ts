@@ -10,13 +10,13 @@ import {
   type Vehicle,
 } from '@keystand/shared';
 import { IsNull, Not } from 'typeorm';
+import { FlagEntity } from '../../database/entities/flags.entity';
+import { PaymentEntity, type PaymentRow } from '../../database/entities/payments.entity';
+import { SiteEntity } from '../../database/entities/sites.entity';
 import type { Context } from '../../shared/context';
-import { PaymentEntity, type PaymentRow } from '../payments/payments.entity';
 import { paymentOf } from '../payments/payments.service';
-import { FlagEntity } from '../review/review.entity';
-import { SiteEntity } from '../sites/sites.entity';
 import { changeVehicle } from '../vehicles/commands.service';
-import type { Decision } from '../vehicles/save-outcome';
+import type { Decision } from '../vehicles/outcomes.repository';
 
 /** A typed reference may be misspelt, so the right amount is enough to show that it is the same money. */
 const wasConfirmedByHand = (code: PaymentRow, transfer: Transfer) =>

@@ -1,10 +1,10 @@
 import { type Driver, type DutyInput, Refusal } from '@keystand/shared';
 import { ArrayContains, IsNull } from 'typeorm';
+import { UserEntity, type UserRow } from '../../database/entities/users.entity';
 import { type Requester, requireSite } from '../../shared/access';
 import { publish } from '../../shared/change-feed';
 import type { Context } from '../../shared/context';
-import { changeSetup } from '../organisations/change-setup';
-import { UserEntity, type UserRow } from '../users/users.entity';
+import { adminWrite } from '../admin/admin.service';
 import { findUser } from '../users/users.service';
 
 const driverRecord = ({ id, name, onDuty, available }: Driver): Driver => ({ id, name, onDuty, available });
@@ -31,7 +31,7 @@ function maySetDuty(user: Requester, driver: UserRow) {
 
 /** Going off duty leaves a driver's jobs with them until the desk reassigns them. */
 export const setDuty = (context: Context, user: Requester, id: string, changes: DutyInput) =>
-  changeSetup(context, user.orgId, [], async (manager) => {
+  adminWrite(context, user, { subject: 'duty', verb: 'update' }, async (manager) => {
     const row = await findUser(manager, user.orgId, id);
     if (!maySetDuty(user, row)) throw new Refusal('forbidden');
     if (row.role !== 'driver') throw new Refusal('not_found');

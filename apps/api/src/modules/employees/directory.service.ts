@@ -2,17 +2,14 @@ import { hash } from 'node:crypto';
 import { badgeHash, type DirectoryEntry } from '@keystand/shared';
 import type { Context } from '../../shared/context';
 import { JsonText } from '../../shared/json-text';
-import { employeeBatches } from './employee-batches';
+import { employeeBatches, latestRevision } from './employees.repository';
 
 const sha256 = (text: string) => hash('sha256', text);
 
 /** What a phone that holds revision `since` lacks. One that is ahead of a restored database starts again. */
 export const directorySince = ({ db }: Context, orgId: string, since: number) =>
   db.transaction('REPEATABLE READ', async (snapshot) => {
-    const [{ revision }] = await snapshot.query<[{ revision: number }]>(
-      'SELECT coalesce(max(revision), 0) AS revision FROM employees WHERE "orgId" = $1',
-      [orgId],
-    );
+    const revision = await latestRevision(snapshot, orgId);
     const whole = since > revision || (since === 0 && revision > 0);
     // Each batch's entries are kept as JSON, which takes a fraction of their room as objects.
     const written: string[] = [];

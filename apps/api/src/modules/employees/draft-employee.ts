@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { EmployeeDetails } from '@keystand/shared';
-import type { EmployeeRow } from './employees.entity';
+import type { EmployeeRow } from '../../database/entities/employees.entity';
 
 /** Capitals and digits make a QR code with fewer, larger squares, which scans from further away. */
 export const randomBadge = () => `KS-${randomUUID().replaceAll('-', '').toUpperCase()}`;

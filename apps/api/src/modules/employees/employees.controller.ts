@@ -20,19 +20,19 @@ export const read: Handler<Endpoints['read']> = ({ user, params }, { db }) =>
   employees.readEmployee(db.manager, user.orgId, params.id);
 
 export const create: Handler<Endpoints['create']> = ({ user, body }, context) =>
-  employees.createEmployee(context, user.orgId, body);
+  employees.createEmployee(context, user, body);
 
 export const update: Handler<Endpoints['update']> = ({ user, params, body }, context) =>
-  employees.updateEmployee(context, user.orgId, params.id, body);
+  employees.updateEmployee(context, user, params.id, body);
 
 export const reissueBadge: Handler<Endpoints['reissueBadge']> = ({ user, params }, context) =>
-  employees.reissueBadge(context, user.orgId, params.id);
+  employees.reissueBadge(context, user, params.id);
 
 export const remove: Handler<Endpoints['remove']> = ({ user, params }, context) =>
-  employees.archiveEmployee(context, user.orgId, params.id);
+  employees.archiveEmployee(context, user, params.id);
 
 export const preview: Handler<typeof rosterEndpoints.preview> = ({ user, body, file, language }, context) =>
   previewRoster(context, user.orgId, { bytes: file.buffer, chosen: body, language });
 
 export const apply: Handler<typeof rosterEndpoints.apply> = ({ user, body }, context) =>
-  applyRoster(context, user.orgId, body);
+  applyRoster(context, user, body);

@@ -6,95 +6,55 @@ import {
   Refusal,
 } from '@keystand/shared';
 import { type EntityManager, IsNull } from 'typeorm';
-import { publish } from '../../shared/change-feed';
+import { EmployeeEntity, type EmployeeRow } from '../../database/entities/employees.entity';
+import type { Requester } from '../../shared/access';
 import type { Context } from '../../shared/context';
+import { adminWrite } from '../admin/admin.service';
 import { draftEmployee, randomBadge } from './draft-employee';
-import { EmployeeEntity, type EmployeeRow } from './employees.entity';
+import { findBadgeHolder, searchEmployees } from './employees.repository';
 
 const toEmployee = ({ archivedAt, ...employee }: EmployeeRow): Employee => employee;
 
-const employeesOf = (manager: EntityManager, orgId: string) =>
-  manager.createQueryBuilder(EmployeeEntity, 'employee').where({ orgId, archivedAt: IsNull() });
-
-/** Changes an organisation's employees with nobody else doing so, and tells its phones. */
-export const changeEmployees = <T>(
-  { db }: Context,
-  orgId: string,
-  change: (manager: EntityManager) => Promise<T>,
-) =>
-  db.transaction(async (manager) => {
-    await manager.query('SELECT lock_employees($1)', [orgId]);
-    await publish(manager, { kind: 'changed', orgId, topic: 'employees' });
-    return change(manager);
-  });
-
 export async function readEmployee(manager: EntityManager, orgId: string, id: string) {
-  const found = await employeesOf(manager, orgId).andWhere({ id }).getOne();
+  const found = await manager.findOneBy(EmployeeEntity, { id, orgId, archivedAt: IsNull() });
   if (!found) throw new Refusal('not_found');
   return toEmployee(found);
 }
 
 export async function findByBadge({ db }: Context, orgId: string, qrPayload: string) {
-  const found = await employeesOf(db.manager, orgId)
-    .andWhere('md5("qrPayload") = md5(:qrPayload) AND "qrPayload" = :qrPayload', { qrPayload })
-    .getOne();
+  const found = await findBadgeHolder(db.manager, orgId, qrPayload);
   if (!found) throw new Refusal('employee_not_found');
   return toEmployee(found);
 }
 
-const NAME_ORDER = 'left("searchText", 100)';
-
-export async function listEmployees(
-  { db }: Context,
-  orgId: string,
-  { search, unverified, cursor, limit }: EmployeeSearch,
-) {
-  const matching = employeesOf(db.manager, orgId);
-  if (unverified) matching.andWhere({ verified: false });
-  search?.split(' ').forEach((word, index) => {
-    matching.andWhere(`strpos("searchText", folded(:word${index})) > 0`, { [`word${index}`]: word });
-  });
-
-  const page = matching
-    .clone()
-    .orderBy(NAME_ORDER)
-    .addOrderBy('employee.id')
-    .limit(limit + 1);
-  if (cursor) {
-    page.andWhere(
-      `(${NAME_ORDER}, id) > (SELECT ${NAME_ORDER}, id FROM employees WHERE id = :cursor AND "orgId" = :orgId)`,
-      { cursor, orgId },
-    );
-  }
-  const [rows, counted] = await Promise.all([
-    page.getMany(),
-    matching.select('count(*)', 'total').getRawOne<{ total: number }>(),
-  ]);
+export async function listEmployees({ db }: Context, orgId: string, search: EmployeeSearch) {
+  const { limit } = search;
+  const { rows, total } = await searchEmployees(db.manager, orgId, { ...search, limit: limit + 1 });
   const items = rows.slice(0, limit).map(toEmployee);
-  return { items, nextCursor: (rows.length > limit && items.at(-1)?.id) || null, total: counted?.total ?? 0 };
+  return { items, nextCursor: (rows.length > limit && items.at(-1)?.id) || null, total };
 }
 
-export const createEmployee = (context: Context, orgId: string, input: EmployeeInput) =>
-  changeEmployees(context, orgId, async (manager) => {
-    const employee = draftEmployee(orgId, input);
+export const createEmployee = (context: Context, user: Requester, input: EmployeeInput) =>
+  adminWrite(context, user, { subject: 'employee', verb: 'create' }, async (manager) => {
+    const employee = draftEmployee(user.orgId, input);
     await manager.insert(EmployeeEntity, employee);
     return toEmployee(employee);
   });
 
-export const updateEmployee = (context: Context, orgId: string, id: string, changes: EmployeeChanges) =>
-  changeEmployees(context, orgId, async (manager) => {
-    const before = await readEmployee(manager, orgId, id);
+export const updateEmployee = (context: Context, user: Requester, id: string, changes: EmployeeChanges) =>
+  adminWrite(context, user, { subject: 'employee', verb: 'update' }, async (manager) => {
+    const before = await readEmployee(manager, user.orgId, id);
     const employee = { ...before, ...changes, qrPayload: changes.qrPayload ?? before.qrPayload };
     await manager.update(EmployeeEntity, id, employee);
     return employee;
   });
 
-export const reissueBadge = (context: Context, orgId: string, id: string) =>
-  updateEmployee(context, orgId, id, { qrPayload: randomBadge() });
+export const reissueBadge = (context: Context, user: Requester, id: string) =>
+  updateEmployee(context, user, id, { qrPayload: randomBadge() });
 
-export const archiveEmployee = (context: Context, orgId: string, id: string) =>
-  changeEmployees(context, orgId, async (manager) => {
-    await readEmployee(manager, orgId, id);
+export const archiveEmployee = (context: Context, user: Requester, id: string) =>
+  adminWrite(context, user, { subject: 'employee', verb: 'delete' }, async (manager) => {
+    await readEmployee(manager, user.orgId, id);
     await manager.update(EmployeeEntity, id, { archivedAt: context.clock.now() });
     return null;
   });

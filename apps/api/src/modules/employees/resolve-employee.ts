@@ -1,7 +1,7 @@
 import { Refusal, type ResolvedDetails, type VehicleDetails } from '@keystand/shared';
 import { IsNull, Raw } from 'typeorm';
+import { EmployeeEntity, type EmployeeRow } from '../../database/entities/employees.entity';
 import type { Context } from '../../shared/context';
-import { EmployeeEntity, type EmployeeRow } from './employees.entity';
 import { draftEmployee } from './draft-employee';
 
 /**

@@ -1,5 +1,5 @@
 import { employeeCodeKey, type EmployeeInput } from '@keystand/shared';
-import type { EmployeeRow } from './employees.entity';
+import type { EmployeeRow } from '../../database/entities/employees.entity';
 
 export const byCode = (rows: EmployeeRow[]) =>
   new Map(rows.map((row) => [employeeCodeKey(row.employeeCode), row]));

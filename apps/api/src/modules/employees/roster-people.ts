@@ -1,7 +1,7 @@
 import {
   employeeCodeKey,
-  type EmployeeInput,
   employeeInput,
+  type EmployeeInput,
   issueMessages,
   type RosterField,
   type RowProblem,

@@ -1,5 +1,5 @@
 import type { EmployeeInput, RosterLayout, RosterPreview, Translate } from '@keystand/shared';
-import type { EmployeeRow } from './employees.entity';
+import type { EmployeeRow } from '../../database/entities/employees.entity';
 import { byCode, isUpToDate } from './roster-merge';
 import { readPeople, rowProblem } from './roster-people';
 import { readTable } from './roster-table';

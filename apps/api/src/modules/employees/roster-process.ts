@@ -11,7 +11,7 @@ import {
 } from '@keystand/shared';
 import type { Context } from '../../shared/context';
 import { JsonText } from '../../shared/json-text';
-import { employeeBatches } from './employee-batches';
+import { employeeBatches } from './employees.repository';
 
 export interface RosterUpload {
   bytes: Buffer;

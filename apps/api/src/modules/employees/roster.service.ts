@@ -1,57 +1,20 @@
-import { employeeCodeKey, type EmployeeInput, type RosterChanges } from '@keystand/shared';
-import type { EntityManager } from 'typeorm';
-import { selectList } from '../../database/sql';
+import { employeeCodeKey, type RosterChanges } from '@keystand/shared';
+import type { Requester } from '../../shared/access';
 import type { Context } from '../../shared/context';
+import { adminWrite } from '../admin/admin.service';
 import { draftEmployee } from './draft-employee';
-import { EmployeeEntity, type EmployeeRow } from './employees.entity';
-import { changeEmployees } from './employees.service';
 import { byCode, isUpToDate, merged } from './roster-merge';
+import { archiveLeavers, findListed, upsertEmployees } from './roster.repository';
 
-const OF_ORGANISATION = `SELECT ${selectList(EmployeeEntity, 'employee')} FROM employees employee WHERE "orgId" = $1`;
-const WITH_CODES = 'upper("employeeCode") IN (SELECT upper(unnest($2::text[])))';
-
-/**
- * The employees that these people are. Someone who was deleted and is listed again under the same code and
- * name is the same employee, and keeps their printed badge unless it has passed to another.
- */
-async function findListed(manager: EntityManager, orgId: string, people: EmployeeInput[]) {
-  const rows = await manager.query<EmployeeRow[]>(
-    `(${OF_ORGANISATION} AND "archivedAt" IS NOT NULL
-        AND ("employeeCode", name) IN (SELECT * FROM unnest($2::text[], $3::text[]))
-        AND "qrPayload" <> ALL ($4)
-        AND NOT EXISTS (SELECT FROM employees holder WHERE holder."orgId" = $1 AND holder."archivedAt" IS NULL
-          AND md5(holder."qrPayload") = md5(employee."qrPayload")))
-     UNION ALL (${OF_ORGANISATION} AND "archivedAt" IS NULL AND ${WITH_CODES})
-     ORDER BY "archivedAt" NULLS LAST`,
-    [
-      orgId,
-      people.map(({ employeeCode }) => employeeCode),
-      people.map(({ name }) => name),
-      people.flatMap(({ qrPayload }) => qrPayload ?? []),
-    ],
-  );
-  return byCode(rows);
-}
-
-export const applyRoster = (context: Context, orgId: string, { people, leavers }: RosterChanges) =>
-  changeEmployees(context, orgId, async (manager) => {
-    await manager.query(
-      `UPDATE employees SET "archivedAt" = $3 WHERE "orgId" = $1 AND "archivedAt" IS NULL AND ${WITH_CODES}`,
-      [orgId, leavers, context.clock.now()],
-    );
-    const known = await findListed(manager, orgId, people);
+export const applyRoster = (context: Context, user: Requester, { people, leavers }: RosterChanges) =>
+  adminWrite(context, user, { subject: 'employee', verb: 'import' }, async (manager) => {
+    await archiveLeavers(manager, user.orgId, leavers, context.clock.now());
+    const known = await findListed(manager, user.orgId, people);
     const rows = people.flatMap((person) => {
       const employee = known.get(employeeCodeKey(person.employeeCode));
-      if (!employee) return draftEmployee(orgId, person);
+      if (!employee) return draftEmployee(user.orgId, person);
       return isUpToDate(employee, person) ? [] : merged(employee, person);
     });
-    await manager.query(
-      `INSERT INTO employees (id, "orgId", "employeeCode", name, company, "qrPayload", verified)
-       SELECT id, "orgId", "employeeCode", name, company, "qrPayload", verified
-       FROM json_populate_recordset(NULL::employees, $1)
-       ON CONFLICT (id) DO UPDATE SET ("employeeCode", name, company, "qrPayload", verified, "archivedAt") =
-         (excluded."employeeCode", excluded.name, excluded.company, excluded."qrPayload", excluded.verified, NULL)`,
-      [JSON.stringify([...byCode(rows).values()])],
-    );
+    await upsertEmployees(manager, [...byCode(rows).values()]);
     return null;
   });

@@ -1,8 +1,9 @@
-// Runs as a process of its own: see roster-process.ts.
 import { Refusal, translator } from '@keystand/shared';
-import type { EmployeeRow } from './employees.entity';
+import type { EmployeeRow } from '../../database/entities/employees.entity';
 import { compareRoster } from './roster-preview';
 import type { RosterAnswer, RosterUpload } from './roster-process';
+
+// Runs as a process of its own: see roster-process.ts.
 
 const employees: EmployeeRow[] = [];
 

@@ -9,12 +9,11 @@ import {
   ticketSecret,
   type Vehicle,
 } from '@keystand/shared';
-import { selectList } from '../../database/sql';
 import type { Context } from '../../shared/context';
 import { rateLimit } from '../../shared/rate-limit';
 import { listPayments } from '../payments/payments.service';
 import { changeVehicle } from '../vehicles/commands.service';
-import { VehicleEntity } from '../vehicles/vehicles.entity';
+import { findTicketHolder, usualWaitMs } from './guest.repository';
 
 const KEPT_AFTER_HANDOVER_MS = 7 * DAY_MS;
 
@@ -33,21 +32,6 @@ export interface Ticket {
 }
 
 export type Closure = 'broken' | 'inactive' | 'expired' | 'busy';
-
-const LOAD = `
-  SELECT ${selectList(VehicleEntity, 'vehicle')}, to_json(organisation) AS organisation,
-    json_build_object('name', site.name, 'timezone', site.timezone) AS site
-  FROM vehicles vehicle JOIN sites site ON site.id = vehicle."siteId"
-    JOIN organisations organisation ON organisation.id = site."orgId"
-  WHERE vehicle."ticketSecret" = $1`;
-
-// The median over the site's last handovers. A car that was never parked was never fetched.
-const USUAL_WAIT = `
-  SELECT 1000 * percentile_cont(0.5) WITHIN GROUP (ORDER BY extract(epoch FROM "atDeskAt" - "releaseRequestedAt")) AS ms
-  FROM (
-    SELECT "parkedAt", "releaseRequestedAt", "atDeskAt" FROM vehicles
-    WHERE "siteId" = $1 AND "handedOverAt" IS NOT NULL ORDER BY "handedOverAt" DESC LIMIT 30
-  ) recent WHERE "parkedAt" IS NOT NULL`;
 
 async function isWithinLimits(context: Context, secret: string, address: string) {
   try {
@@ -69,14 +53,13 @@ export async function openTicket(
   if (!ticketSecret.safeParse(secret).success) return 'broken';
   if (!(await isWithinLimits(context, secret, address))) return 'busy';
 
-  const [found] = await context.db.query<(Vehicle & Pick<Ticket, 'site' | 'organisation'>)[]>(LOAD, [secret]);
+  const found = await findTicketHolder(context.db.manager, secret);
   if (!found) return 'inactive';
-  const { site, organisation, ...vehicle } = found;
-  const ticket = { vehicle, site, organisation, payments: [], usualWaitMs: null, now: context.clock.now() };
+  const { vehicle } = found;
+  const ticket = { ...found, payments: [], usualWaitMs: null, now: context.clock.now() };
 
   if (!vehicle.handedOverAt) {
-    const [wait] = await context.db.query<{ ms: number | null }[]>(USUAL_WAIT, [vehicle.siteId]);
-    return { ...ticket, usualWaitMs: wait?.ms ?? null };
+    return { ...ticket, usualWaitMs: await usualWaitMs(context.db.manager, vehicle.siteId) };
   }
   if (msBetween(vehicle.handedOverAt, ticket.now) >= KEPT_AFTER_HANDOVER_MS) return 'expired';
   return { ...ticket, payments: await listPayments(context, vehicle.id) };

@@ -5,55 +5,14 @@ import {
   receiptNumber,
   refundDueMinor,
   type Translate,
-  type Vehicle,
 } from '@keystand/shared';
+import type { SiteRow } from '../../database/entities/sites.entity';
 import type { Context } from '../../shared/context';
 import { BYTE_ORDER_MARK, csvLines } from '../../shared/csv';
 import { currencyOf } from '../organisations/organisations.service';
-import type { SiteRow } from '../sites/sites.entity';
-import { listHistory } from './history.service';
+import { type ExportedStay, findExportBatch } from './history-export.repository';
 
-const fields = [
-  'id',
-  'token',
-  'plate',
-  'make',
-  'colour',
-  'customerType',
-  'visitorName',
-  'employeeName',
-  'employeeCompany',
-  'handedOverAt',
-  'billedMinutes',
-  'settlement',
-  'feeMinor',
-  'taxMinor',
-  'totalMinor',
-  'paidMinor',
-  'skip',
-] as const;
-
-interface Stay extends Pick<Vehicle, (typeof fields)[number]> {
-  claimed: string;
-  handedOver: string;
-  takings: Record<'cash' | 'qr', number | null>;
-}
-
-const TAKINGS = `(
-  SELECT json_build_object(
-    'cash', sum("amountMinor") FILTER (WHERE method = 'cash'), 'qr', sum("amountMinor") FILTER (WHERE method = 'qr'))
-  FROM payments WHERE "vehicleId" = vehicle.id AND status = 'paid') AS takings`;
-
-/** A moment by the site's clocks, as `2027-03-28 02:20`, which every spreadsheet reads as a date. */
-const local = (moment: string) =>
-  `to_char("${moment}At" AT TIME ZONE :zone, 'YYYY-MM-DD HH24:MI') AS "${moment}"`;
-
-const BATCH = {
-  size: 500,
-  columns: [...fields.map((name) => `"${name}"`), local('claimed'), local('handedOver'), TAKINGS].join(', '),
-};
-
-function columnsFor(currency: string, t: Translate): [string, (stay: Stay) => unknown][] {
+function columnsFor(currency: string, t: Translate): [string, (stay: ExportedStay) => unknown][] {
   const money = (amountMinor: number | null | undefined) => decimalAmount(amountMinor ?? 0, currency);
   const terms = t('terms', { returnObjects: true });
   return [
@@ -89,7 +48,7 @@ export async function* historyCsv(context: Context, site: SiteRow, filter: Histo
 
   let cursor: string | undefined;
   do {
-    const { items, nextCursor } = await listHistory<Stay>(context, site, { ...filter, cursor }, BATCH);
+    const { items, nextCursor } = await findExportBatch(context.db.manager, site, { ...filter, cursor });
     yield csvLines(items.map((stay) => columns.map(([, cell]) => cell(stay))));
     cursor = nextCursor ?? undefined;
   } while (cursor);

@@ -1,7 +1,7 @@
 import { type HistoryFilter, shiftDay } from '@keystand/shared';
-import type { DataSource, ObjectLiteral, SelectQueryBuilder } from 'typeorm';
+import type { EntityManager, ObjectLiteral, SelectQueryBuilder } from 'typeorm';
+import type { SiteRow } from '../../database/entities/sites.entity';
 import { readCursor } from '../../shared/paging';
-import type { SiteRow } from '../sites/sites.entity';
 
 export type Stays = SelectQueryBuilder<ObjectLiteral>;
 export type PagedFilter = HistoryFilter & { cursor?: string };
@@ -12,12 +12,12 @@ const startOf = (day: string) => `least(CAST(${day} AS timestamp) AT TIME ZONE :
 
 /** A site's finished stays on the filter's days, from its cursor on. */
 export function staysInPeriod(
-  db: DataSource,
+  manager: EntityManager,
   site: SiteRow,
   { from, to, cursor }: PagedFilter,
   source = 'vehicles',
 ) {
-  const query = db
+  const query = manager
     .createQueryBuilder()
     .from(source, 'vehicle')
     .where('"siteId" = :siteId AND "handedOverAt" IS NOT NULL', { siteId: site.id, zone: site.timezone });

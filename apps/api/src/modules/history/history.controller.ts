@@ -5,7 +5,7 @@ import { historyCsv } from './history-export.service';
 import { findHistorySite, listHistory } from './history.service';
 
 export const list: Handler<typeof historyEndpoints.list> = async ({ user, query }, context) =>
-  listHistory(context, await findHistorySite(context, user, query.siteId), query);
+  listHistory(context, user, query);
 
 export const exportCsv: Handler<typeof historyEndpoints.export> = async (
   { user, query, language, res },

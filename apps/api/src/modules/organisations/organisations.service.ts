@@ -1,12 +1,12 @@
 import { type OrganisationInput, Refusal, type UserInput } from '@keystand/shared';
 import { type EntityManager, In, IsNull, Not } from 'typeorm';
+import { OrganisationEntity } from '../../database/entities/organisations.entity';
+import { SiteEntity } from '../../database/entities/sites.entity';
+import { VehicleEntity } from '../../database/entities/vehicles.entity';
 import type { Requester } from '../../shared/access';
 import type { Context } from '../../shared/context';
-import { SiteEntity } from '../sites/sites.entity';
+import { adminWrite } from '../admin/admin.service';
 import { insertUser } from '../users/users.service';
-import { VehicleEntity } from '../vehicles/vehicles.entity';
-import { changeSetup } from './change-setup';
-import { OrganisationEntity } from './organisations.entity';
 
 export const currencyOf = async ({ db }: Context, orgId: string) =>
   (await db.manager.findOneByOrFail(OrganisationEntity, { id: orgId })).currency;
@@ -30,7 +30,7 @@ async function hasClaims(manager: EntityManager, siteIds: string[]) {
 }
 
 export const updateOrganisation = (context: Context, user: Requester, changes: Partial<OrganisationInput>) =>
-  changeSetup(context, user.orgId, ['profile', 'sites'], async (manager) => {
+  adminWrite(context, user, { subject: 'organisation', verb: 'update' }, async (manager) => {
     const organisation = await manager.findOneByOrFail(OrganisationEntity, { id: user.orgId });
     if (changes.currency && changes.currency !== organisation.currency) {
       if (await hasClaims(manager, user.orgSiteIds)) throw new Refusal('currency_fixed');

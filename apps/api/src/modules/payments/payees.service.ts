@@ -1,21 +1,15 @@
-import { type Payee, Refusal } from '@keystand/shared';
-import { IsNull } from 'typeorm';
+import type { Payee } from '@keystand/shared';
+import { SiteEntity } from '../../database/entities/sites.entity';
 import type { Requester } from '../../shared/access';
-import { publish } from '../../shared/change-feed';
 import type { Context } from '../../shared/context';
-import { SiteEntity } from '../sites/sites.entity';
+import { adminWrite } from '../admin/admin.service';
+import { findSite } from '../sites/sites.service';
 
 export const payeeOf = async ({ db }: Context, siteId: string) =>
   (await db.manager.findOneByOrFail(SiteEntity, { id: siteId })).payee;
 
-export function savePayee({ db }: Context, { orgId }: Requester, siteId: string, payee: Payee | null) {
-  return db.transaction(async (manager) => {
-    const { affected } = await manager.update(
-      SiteEntity,
-      { id: siteId, orgId, archivedAt: IsNull() },
-      { payee },
-    );
-    if (!affected) throw new Refusal('not_found');
-    await publish(manager, { kind: 'changed', orgId, topic: 'sites' });
+export const savePayee = (context: Context, user: Requester, siteId: string, payee: Payee | null) =>
+  adminWrite(context, user, { subject: 'payee', verb: payee ? 'update' : 'delete' }, async (manager) => {
+    await findSite(manager, user.orgId, siteId);
+    await manager.update(SiteEntity, siteId, { payee });
   });
-}

@@ -1,8 +1,8 @@
 import {
-  type payeeEndpoints,
-  type paymentEndpoints,
   parseInput,
+  type payeeEndpoints,
   payeeIn,
+  type paymentEndpoints,
   translator,
 } from '@keystand/shared';
 import type { Handler } from '../../shared/http/route';

@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { type CashInput, type Payment, type PaymentReply, paymentStatusAt, Refusal } from '@keystand/shared';
+import { PaymentEntity, type PaymentRow } from '../../database/entities/payments.entity';
+import { VehicleEntity } from '../../database/entities/vehicles.entity';
 import { type Requester, requireSite } from '../../shared/access';
 import type { Context } from '../../shared/context';
 import { runCommand } from '../vehicles/commands.service';
 import type { Origin } from '../vehicles/origin';
-import { VehicleEntity } from '../vehicles/vehicles.entity';
-import { PaymentEntity, type PaymentRow } from './payments.entity';
 
 /** Every payment that is read passes through here, so none shows as pending past its time. */
 export const paymentOf = (
@@ -41,10 +41,10 @@ export async function readPayment(context: Context, user: Requester, id: string)
 }
 
 export async function recordCash(context: Context, origin: Origin, input: CashInput): Promise<PaymentReply> {
-  const { vehicle, payment } = await runCommand(context, origin, input.vehicleId, {
+  const { vehicle, paymentId } = await runCommand(context, origin, input.vehicleId, {
     command: { ...input, action: 'take_cash', id: input.id ?? randomUUID() },
     occurredAt: input.occurredAt,
   });
-  if (!payment) throw new Refusal('key_reused');
-  return { ...payment, vehicle };
+  if (!paymentId) throw new Refusal('key_reused');
+  return { ...(await findPayment(context, origin.sender, paymentId)), vehicle };
 }

@@ -11,6 +11,7 @@ import {
   Refusal,
   sha256Hex,
 } from '@keystand/shared';
+import { PaymentEntity } from '../../database/entities/payments.entity';
 import type { Requester } from '../../shared/access';
 import type { Context } from '../../shared/context';
 import { currencyOf } from '../organisations/organisations.service';
@@ -18,7 +19,6 @@ import { changeVehicle } from '../vehicles/commands.service';
 import type { Origin } from '../vehicles/origin';
 import { findVisibleVehicle } from '../vehicles/vehicles.service';
 import { payeeOf } from './payees.service';
-import { PaymentEntity } from './payments.entity';
 import { findPayment, listPayments, readPayment } from './payments.service';
 
 /** Thirty-two characters, so each is equally likely, and none that is misread as another. */

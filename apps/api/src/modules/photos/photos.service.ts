@@ -8,14 +8,14 @@ import {
   Refusal,
   type Vehicle,
 } from '@keystand/shared';
+import { PhotoEntity, photoKeys } from '../../database/entities/photos.entity';
+import { StateEventEntity } from '../../database/entities/state-events.entity';
 import type { Requester } from '../../shared/access';
 import type { Context } from '../../shared/context';
 import { changeVehicle } from '../vehicles/commands.service';
 import type { Origin } from '../vehicles/origin';
-import { StateEventEntity } from '../vehicles/vehicles.entity';
 import { findVisibleVehicle } from '../vehicles/vehicles.service';
 import { developPhoto } from './develop-photo';
-import { PhotoEntity, photoKeys } from './photos.entity';
 
 interface Upload {
   vehicleId: string;

@@ -1,9 +1,9 @@
 import { In, LessThan, Not } from 'typeorm';
+import { EmployeeEntity } from '../../database/entities/employees.entity';
+import { PhotoEntity, photoKeys } from '../../database/entities/photos.entity';
+import { SiteEntity } from '../../database/entities/sites.entity';
+import { VehicleEntity } from '../../database/entities/vehicles.entity';
 import type { Context } from '../../shared/context';
-import { EmployeeEntity } from '../employees/employees.entity';
-import { PhotoEntity, photoKeys } from '../photos/photos.entity';
-import { SiteEntity } from '../sites/sites.entity';
-import { VehicleEntity } from '../vehicles/vehicles.entity';
 
 const KEPT_MONTHS = 24;
 const BATCH = 200;

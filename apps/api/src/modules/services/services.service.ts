@@ -1,11 +1,12 @@
 import { Refusal, type Service, type ServiceInput } from '@keystand/shared';
 import { type EntityManager, In, IsNull } from 'typeorm';
+import { ServiceEntity, type ServiceRow } from '../../database/entities/services.entity';
 import type { Requester } from '../../shared/access';
 import type { Context } from '../../shared/context';
-import { changeSetup, requireNoOpenVehicle } from '../organisations/change-setup';
+import { adminWrite } from '../admin/admin.service';
 import { findSite } from '../sites/sites.service';
 import { findTariff } from '../tariffs/tariffs.service';
-import { ServiceEntity, type ServiceRow } from './services.entity';
+import { requireNoOpenVehicle } from '../vehicles/open-vehicles';
 
 const serviceRecord = ({ archivedAt, ...service }: ServiceRow): Service => service;
 
@@ -19,10 +20,10 @@ async function findService(manager: EntityManager, { orgSiteIds }: Requester, id
   return service;
 }
 
-export const createService = (context: Context, { orgId }: Requester, input: ServiceInput) =>
-  changeSetup(context, orgId, ['sites'], async (manager) => {
-    await findSite(manager, orgId, input.siteId);
-    await findTariff(manager, orgId, input.tariffId);
+export const createService = (context: Context, user: Requester, input: ServiceInput) =>
+  adminWrite(context, user, { subject: 'service', verb: 'create' }, async (manager) => {
+    await findSite(manager, user.orgId, input.siteId);
+    await findTariff(manager, user.orgId, input.tariffId);
     return serviceRecord(await manager.save(ServiceEntity, input));
   });
 
@@ -32,14 +33,14 @@ export const updateService = (
   id: string,
   changes: Partial<Omit<ServiceInput, 'siteId'>>,
 ) =>
-  changeSetup(context, user.orgId, ['sites'], async (manager) => {
+  adminWrite(context, user, { subject: 'service', verb: 'update' }, async (manager) => {
     const service = await findService(manager, user, id);
     if (changes.tariffId) await findTariff(manager, user.orgId, changes.tariffId);
     return serviceRecord(await manager.save(ServiceEntity, { ...service, ...changes }));
   });
 
 export const archiveService = (context: Context, user: Requester, id: string) =>
-  changeSetup(context, user.orgId, ['sites'], async (manager) => {
+  adminWrite(context, user, { subject: 'service', verb: 'delete' }, async (manager) => {
     const { siteId } = await findService(manager, user, id);
     await requireNoOpenVehicle(manager, { siteId, serviceId: id });
     await manager.update(ServiceEntity, id, { archivedAt: context.clock.now() });

@@ -1,10 +1,10 @@
 import { decideCommand, Refusal, type SkipInput } from '@keystand/shared';
 import bcrypt from 'bcryptjs';
 import { IsNull, Not } from 'typeorm';
+import { UserEntity, type UserRow } from '../../database/entities/users.entity';
 import type { Requester } from '../../shared/access';
 import type { Context } from '../../shared/context';
 import { rateLimit } from '../../shared/rate-limit';
-import { UserEntity, type UserRow } from '../users/users.entity';
 import { changeVehicle } from '../vehicles/commands.service';
 import type { Origin } from '../vehicles/origin';
 

@@ -1,10 +1,11 @@
 import { Refusal, type Tariff, type TariffInput } from '@keystand/shared';
 import { type EntityManager, In, IsNull } from 'typeorm';
+import { ServiceEntity } from '../../database/entities/services.entity';
+import { TariffEntity, type TariffRow } from '../../database/entities/tariffs.entity';
 import type { Requester } from '../../shared/access';
 import type { Context } from '../../shared/context';
-import { changeSetup, requireNoOpenVehicle } from '../organisations/change-setup';
-import { ServiceEntity } from '../services/services.entity';
-import { TariffEntity, type TariffRow } from './tariffs.entity';
+import { adminWrite } from '../admin/admin.service';
+import { requireNoOpenVehicle } from '../vehicles/open-vehicles';
 
 const tariffRecord = ({ orgId, archivedAt, ...tariff }: TariffRow): Tariff => tariff;
 
@@ -23,27 +24,22 @@ export async function findTariff(manager: EntityManager, orgId: string, id: stri
 }
 
 /** A tariff sent with no name is numbered. */
-export const createTariff = (context: Context, { orgId }: Requester, input: TariffInput) =>
-  changeSetup(context, orgId, ['sites'], async (manager) => {
-    const name = input.name ?? `#${(await manager.countBy(TariffEntity, { orgId })) + 1}`;
-    return tariffRecord(await manager.save(TariffEntity, { ...input, orgId, name }));
+export const createTariff = (context: Context, user: Requester, input: TariffInput) =>
+  adminWrite(context, user, { subject: 'tariff', verb: 'create' }, async (manager) => {
+    const name = input.name ?? `#${(await manager.countBy(TariffEntity, { orgId: user.orgId })) + 1}`;
+    return tariffRecord(await manager.save(TariffEntity, { ...input, orgId: user.orgId, name }));
   });
 
-export const updateTariff = (
-  context: Context,
-  { orgId }: Requester,
-  id: string,
-  changes: Partial<TariffInput>,
-) =>
-  changeSetup(context, orgId, ['sites'], async (manager) => {
-    const tariff = await findTariff(manager, orgId, id);
+export const updateTariff = (context: Context, user: Requester, id: string, changes: Partial<TariffInput>) =>
+  adminWrite(context, user, { subject: 'tariff', verb: 'update' }, async (manager) => {
+    const tariff = await findTariff(manager, user.orgId, id);
     return tariffRecord(await manager.save(TariffEntity, { ...tariff, ...changes }));
   });
 
-export const archiveTariff = (context: Context, { orgId, orgSiteIds }: Requester, id: string) =>
-  changeSetup(context, orgId, ['sites'], async (manager) => {
-    await findTariff(manager, orgId, id);
-    await requireNoOpenVehicle(manager, { siteId: In(orgSiteIds), tariffId: id });
+export const archiveTariff = (context: Context, user: Requester, id: string) =>
+  adminWrite(context, user, { subject: 'tariff', verb: 'delete' }, async (manager) => {
+    await findTariff(manager, user.orgId, id);
+    await requireNoOpenVehicle(manager, { siteId: In(user.orgSiteIds), tariffId: id });
     const isInUse = await manager.existsBy(ServiceEntity, { tariffId: id, archivedAt: IsNull() });
     if (isInUse) throw new Refusal('tariff_in_use');
     await manager.update(TariffEntity, id, { archivedAt: context.clock.now() });

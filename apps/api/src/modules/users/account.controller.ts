@@ -1,6 +1,7 @@
 import type { accountEndpoints } from '@keystand/shared';
 import type { Handler } from '../../shared/http/route';
-import { readProfile, storePin } from './account.service';
+import { readProfile } from '../auth/profile.service';
+import { storePin } from './pin.service';
 import { eraseUser, updateUser } from './users.service';
 
 type Endpoints = typeof accountEndpoints;
@@ -13,4 +14,4 @@ export const update: Handler<Endpoints['update']> = ({ user, body, language }, c
 export const remove: Handler<Endpoints['remove']> = ({ user }, context) => eraseUser(context, user, user.id);
 
 export const setPin: Handler<Endpoints['setPin']> = ({ user, body }, context) =>
-  storePin(context, user.id, body.pin);
+  storePin(context, user, body.pin);

@@ -1,9 +1,9 @@
 import { type Language, Refusal, translator, type User } from '@keystand/shared';
 import { IsNull } from 'typeorm';
+import { OrganisationEntity } from '../../database/entities/organisations.entity';
+import { UserEntity } from '../../database/entities/users.entity';
 import type { Context } from '../../shared/context';
 import { composeMail } from '../../shared/mail-layout';
-import { OrganisationEntity } from '../organisations/organisations.entity';
-import { UserEntity } from './users.entity';
 
 /**
  * Sent before the address is stored, so that mail which cannot go out stores nothing and the manager can

@@ -1,13 +1,14 @@
 import { isDeepStrictEqual } from 'node:util';
 import { type Language, Refusal, type User, type UserInput } from '@keystand/shared';
 import { type EntityManager, In, IsNull, Not } from 'typeorm';
+import { UserEntity, type UserRow } from '../../database/entities/users.entity';
 import { type Requester, requireSite } from '../../shared/access';
 import { publish } from '../../shared/change-feed';
 import type { Context } from '../../shared/context';
+import { adminWrite } from '../admin/admin.service';
 import { signOutEverywhere } from '../auth/sessions.service';
-import { changeSetup, requireNoOpenVehicle } from '../organisations/change-setup';
+import { requireNoOpenVehicle } from '../vehicles/open-vehicles';
 import { invite } from './invitation.service';
-import { UserEntity, type UserRow } from './users.entity';
 
 export function userRecord({ managerPinHash, deletedAt, ...user }: UserRow): User {
   return { ...user, hasPin: managerPinHash !== null };
@@ -39,7 +40,7 @@ export const insertUser = (manager: EntityManager, orgId: string, input: UserInp
 export async function createUser(context: Context, user: Requester, input: UserInput, language: Language) {
   input.siteIds?.forEach((siteId) => requireSite(user, siteId));
   await invite(context, { ...input, orgId: user.orgId }, language);
-  return changeSetup(context, user.orgId, ['drivers'], async (manager) =>
+  return adminWrite(context, user, { subject: 'user', verb: 'create' }, async (manager) =>
     userRecord(await insertUser(manager, user.orgId, input)),
   );
 }
@@ -57,7 +58,7 @@ export async function updateUser(
   const isNewAddress = changes.email !== undefined && changes.email !== known.email;
   if (isNewAddress) await invite(context, { ...known, ...changes }, language);
 
-  return changeSetup(context, orgId, ['profile', 'drivers'], async (manager) => {
+  return adminWrite(context, user, { subject: 'user', verb: 'update' }, async (manager) => {
     const before = await findUser(manager, orgId, id);
     const isDemoted = before.role === 'manager' && (changes.role ?? before.role) !== 'manager';
     if (isDemoted) await requireAnotherManager(manager, before);
@@ -74,10 +75,10 @@ export async function updateUser(
 }
 
 /** Events, payments and approvals hold only the user's id, so blanking this row erases them everywhere. */
-export const eraseUser = (context: Context, { orgId, orgSiteIds }: Requester, id: string) =>
-  changeSetup(context, orgId, ['drivers'], async (manager) => {
-    await requireAnotherManager(manager, await findUser(manager, orgId, id));
-    await requireNoOpenVehicle(manager, { siteId: In(orgSiteIds), driverId: id });
+export const eraseUser = (context: Context, user: Requester, id: string) =>
+  adminWrite(context, user, { subject: 'user', verb: 'delete' }, async (manager) => {
+    await requireAnotherManager(manager, await findUser(manager, user.orgId, id));
+    await requireNoOpenVehicle(manager, { siteId: In(user.orgSiteIds), driverId: id });
     await manager.update(UserEntity, id, {
       name: '',
       email: '',
@@ -88,6 +89,6 @@ export const eraseUser = (context: Context, { orgId, orgSiteIds }: Requester, id
       deletedAt: context.clock.now(),
     });
     await signOutEverywhere(manager, id);
-    await publish(manager, { kind: 'access', orgId, userId: id });
+    await publish(manager, { kind: 'access', orgId: user.orgId, userId: id });
     return null;
   });

@@ -2,59 +2,35 @@ import { randomBytes, randomUUID } from 'node:crypto';
 import {
   type ClaimInput,
   type CommandRequest,
-  type CustomerType,
   decideClaim,
   decideCommand,
   Refusal,
-  type Tariff,
+  type Vehicle,
   type VehicleDetails,
 } from '@keystand/shared';
+import { VehicleEntity } from '../../database/entities/vehicles.entity';
 import { violatedUniqueIndex } from '../../database/failures';
-import { queryPrepared } from '../../database/prepared';
 import { requireSite } from '../../shared/access';
 import type { Context } from '../../shared/context';
 import { resolveEmployee } from '../employees/resolve-employee';
-import { changeVehicle } from './commands.service';
-import { canTakeJob, type NamedDriver, namedDriverSql } from './named-driver';
-import { type EarlierCommand, earlierCommandSql, type Origin, repeatAnswer } from './origin';
-import { saveOutcome } from './save-outcome';
-import type { CommandResult } from './vehicles.entity';
+import { loadForClaim } from './commands.repository';
+import { canTakeJob, changeVehicle } from './commands.service';
+import type { Origin } from './origin';
+import { saveOutcome } from './outcomes.repository';
+import { type EarlierCommand, repeatAnswer } from './repeats';
 
-interface Loaded {
-  siteActive: boolean;
-  serviceOpen: boolean;
-  customerTypes: CustomerType[];
-  tariff: Tariff;
-  driver: NamedDriver | null;
-  earlier: EarlierCommand | null;
-}
-
-const LOAD = `
-  SELECT site.active AND site."archivedAt" IS NULL AS "siteActive", service."archivedAt" IS NULL AS "serviceOpen",
-    service."customerTypes", (SELECT to_json(tariffs) FROM tariffs WHERE id = service."tariffId") AS tariff,
-    ${namedDriverSql('$3')} AS driver, ${earlierCommandSql('$4', '$5')} AS earlier
-  FROM sites site, services service WHERE site.id = $1 AND service.id = $2 AND service."siteId" = $1`;
-
-export async function claimVehicle(
-  context: Context,
-  origin: Origin,
-  input: ClaimInput,
-): Promise<CommandResult> {
+export async function claimVehicle(context: Context, origin: Origin, input: ClaimInput): Promise<Vehicle> {
   const { siteId, serviceId, driverId } = input;
   requireSite(origin.sender, siteId);
-  const load = async () => {
-    const [row] = await queryPrepared<Loaded>(context.db, LOAD, [
-      siteId,
-      serviceId,
-      driverId,
-      origin.authorId,
-      origin.key,
-    ]);
-    if (!row) throw new Refusal('not_found');
-    return row;
-  };
+  const { manager } = context.db;
+  const load = () => loadForClaim(manager, { siteId, serviceId, driverId, origin });
+  async function repeat(earlier: EarlierCommand) {
+    const vehicle = await manager.findOneBy(VehicleEntity, { id: input.id ?? earlier.vehicleId });
+    if (!vehicle) throw new Refusal('key_reused');
+    return repeatAnswer(origin, earlier, vehicle).vehicle;
+  }
   const { siteActive, serviceOpen, driver, earlier, ...service } = await load();
-  if (earlier) return repeatAnswer(origin, earlier, input.id);
+  if (earlier) return repeat(earlier);
 
   const { details, newEmployee } = await resolveEmployee(context, origin.sender.orgId, input);
   const id = input.id ?? randomUUID();
@@ -70,13 +46,17 @@ export async function claimVehicle(
     },
   );
   try {
-    await saveOutcome(context, null, { ...outcome, newEmployee }, origin);
-    return { vehicle: outcome.vehicle };
+    await saveOutcome(
+      manager,
+      { ...outcome, newEmployee },
+      { before: null, origin, now: context.clock.now() },
+    );
+    return outcome.vehicle;
   } catch (error) {
     // The claim that took the token may be this very command, sent twice at once.
     const index = violatedUniqueIndex(error);
     const twin = index && (await load()).earlier;
-    if (twin) return repeatAnswer(origin, twin, input.id);
+    if (twin) return repeat(twin);
     // Another desk has just added the same employee, whom a second try will find.
     if (index === 'employees_code') return claimVehicle(context, origin, input);
     throw error;

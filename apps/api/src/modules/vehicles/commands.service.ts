@@ -3,31 +3,22 @@ import {
   type CommandRequest,
   decideCommand,
   driverNamedBy,
+  isAssignable,
   Refusal,
   type Vehicle,
 } from '@keystand/shared';
-import { queryPrepared } from '../../database/prepared';
-import { jsonSelectList } from '../../database/sql';
+import type { EntityManager } from 'typeorm';
 import { requireSite } from '../../shared/access';
 import type { Context } from '../../shared/context';
-import { canTakeJob, type NamedDriver, namedDriverSql } from './named-driver';
-import { type EarlierCommand, earlierCommandSql, type Origin, repeatAnswer } from './origin';
-import { type Decision, saveOutcome } from './save-outcome';
-import { type CommandResult, VehicleEntity } from './vehicles.entity';
+import { loadForChange, type NamedDriver } from './commands.repository';
+import type { Origin } from './origin';
+import { type Decision, saveOutcome } from './outcomes.repository';
+import { type CommandResult, repeatAnswer } from './repeats';
 
-interface Loaded extends Pick<CommandFacts, 'zones' | 'customerTypes'> {
-  vehicle: Vehicle;
-  driver: NamedDriver | null;
-  earlier: EarlierCommand | null;
+export function canTakeJob(driverId: string | null | undefined, driver: NamedDriver | null) {
+  if (driverId && !driver) throw new Refusal('not_found');
+  return driver !== null && driver.worksHere && isAssignable(driver);
 }
-
-// pg reads one JSON value faster than the vehicle's many columns.
-const LOAD = `
-  SELECT to_json(vehicle) AS vehicle, site.zones,
-    (SELECT "customerTypes" FROM services WHERE id = vehicle."serviceId") AS "customerTypes",
-    ${namedDriverSql('$2')} AS driver, ${earlierCommandSql('$3', '$4')} AS earlier
-  FROM (SELECT ${jsonSelectList(VehicleEntity)} FROM vehicles WHERE id = $1) vehicle
-  JOIN sites site ON site.id = vehicle."siteId"`;
 
 interface Subject {
   vehicleId: string;
@@ -35,6 +26,8 @@ interface Subject {
   origin: Origin | null;
   /** The driver that the change names, if any. */
   driverId?: string | null;
+  /** A transaction to make the change in. `decide` must then query through it alone. */
+  manager?: EntityManager;
 }
 
 /**
@@ -43,31 +36,27 @@ interface Subject {
  */
 export async function changeVehicle(
   context: Context,
-  { vehicleId, origin, driverId }: Subject,
+  { vehicleId, origin, driverId, manager = context.db.manager }: Subject,
   decide: (vehicle: Vehicle, facts: CommandFacts) => Decision | null | Promise<Decision | null>,
 ): Promise<CommandResult> {
   for (;;) {
-    const [loaded] = await queryPrepared<Loaded>(context.db, LOAD, [
+    const { driver, earlier, vehicle, ...setup } = await loadForChange(manager, {
       vehicleId,
+      origin,
       driverId,
-      origin?.authorId,
-      origin?.key,
-    ]);
-    if (!loaded) throw new Refusal('not_found');
-    const { zones, customerTypes, driver, earlier, vehicle } = loaded;
+    });
     if (origin) requireSite(origin.sender, vehicle.siteId);
-    if (origin && earlier) return repeatAnswer(origin, earlier, vehicleId);
+    if (origin && earlier) return repeatAnswer(origin, earlier, vehicle);
 
     const decision = await decide(vehicle, {
       author: origin && { id: origin.authorId, role: origin.sender.role },
       now: context.clock.now(),
-      zones,
-      customerTypes,
+      ...setup,
       driverAssignable: canTakeJob(driverId, driver),
     });
-    if (!decision) return { vehicle };
-    if (await saveOutcome(context, vehicle, decision, origin))
-      return { vehicle: decision.vehicle, payment: decision.payment };
+    if (!decision) return { vehicle, paymentId: null };
+    const saved = await saveOutcome(manager, decision, { before: vehicle, origin, now: context.clock.now() });
+    if (saved) return saved;
   }
 }
 

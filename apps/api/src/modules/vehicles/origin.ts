@@ -1,10 +1,9 @@
 import { hasAccess, headerNames, id, type Language, parseInput, Refusal, translator } from '@keystand/shared';
 import type { Request } from 'express';
 import { z } from 'zod';
+import { UserEntity } from '../../database/entities/users.entity';
 import type { Requester } from '../../shared/access';
 import type { Context } from '../../shared/context';
-import { UserEntity } from '../users/users.entity';
-import type { CommandRow } from './vehicles.entity';
 
 /** Where a command came from. */
 export interface Origin {
@@ -40,21 +39,4 @@ export async function originOf(
     if (!isColleague) throw new Refusal('not_found');
   }
   return { sender: user, authorId, key, target: `${req.method} ${req.path}` };
-}
-
-export type EarlierCommand = Pick<CommandRow, 'target' | 'result'>;
-
-/** A subquery for the `EarlierCommand` that an author sent under a key. */
-export const earlierCommandSql = (authorId: string, key: string) =>
-  `(SELECT json_build_object('target', target, 'result', result) FROM commands
-    WHERE "authorId" = ${authorId} AND key = ${key})`;
-
-/** The answer that a command got the first time. A key sent for another route or vehicle is a mistake. */
-export function repeatAnswer(
-  origin: Origin,
-  { target, result }: EarlierCommand,
-  vehicleId = result.vehicle.id,
-) {
-  if (target !== origin.target || vehicleId !== result.vehicle.id) throw new Refusal('key_reused');
-  return result;
 }

@@ -1,11 +1,10 @@
 import { type CommandRequest, type vehicleEndpoints, vehicleFor } from '@keystand/shared';
 import type { Context } from '../../shared/context';
 import type { ApiRequest, Handler } from '../../shared/http/route';
-import { listBoard } from './board.service';
 import { claimVehicle, correctClaim } from './claims.service';
 import { runCommand } from './commands.service';
 import { originOf } from './origin';
-import { readVehicle } from './vehicles.service';
+import { listBoard, readVehicle } from './vehicles.service';
 
 type Endpoints = typeof vehicleEndpoints;
 
@@ -17,7 +16,7 @@ export const read: Handler<Endpoints['read']> = ({ user, params }, context) =>
 
 export const claim: Handler<Endpoints['claim']> = async (request, context) => {
   const origin = await originOf(request, context, request.body.id);
-  return (await claimVehicle(context, origin, request.body)).vehicle;
+  return claimVehicle(context, origin, request.body);
 };
 
 export const correct: Handler<Endpoints['correct']> = async (request, context) => {

@@ -1,11 +1,23 @@
-import { canSee, photoUrl, Refusal, ticketUrl, type VehicleDetail, vehicleFor } from '@keystand/shared';
+import {
+  canSee,
+  hasAccess,
+  photoUrl,
+  Refusal,
+  ticketUrl,
+  type Vehicle,
+  type VehicleDetail,
+  vehicleFor,
+} from '@keystand/shared';
 import { In, IsNull } from 'typeorm';
+import { PhotoEntity } from '../../database/entities/photos.entity';
+import { StateEventEntity } from '../../database/entities/state-events.entity';
+import { UserEntity } from '../../database/entities/users.entity';
+import { VehicleEntity } from '../../database/entities/vehicles.entity';
 import { type Requester, requireSite } from '../../shared/access';
 import type { Context } from '../../shared/context';
+import { JsonText } from '../../shared/json-text';
 import { listPayments } from '../payments/payments.service';
-import { PhotoEntity } from '../photos/photos.entity';
-import { UserEntity } from '../users/users.entity';
-import { StateEventEntity, VehicleEntity } from './vehicles.entity';
+import { boardJson } from './board.repository';
 
 /** A vehicle as this user may see it. */
 export async function findVisibleVehicle({ db }: Context, user: Requester, id: string) {
@@ -51,4 +63,13 @@ export async function readVehicle(
     people: Object.fromEntries(people.map(({ id, name }) => [id, name])),
     ticketUrl: vehicle.ticketSecret && ticketUrl(context.settings.PUBLIC_URL, vehicle.ticketSecret),
   };
+}
+
+export async function listBoard({ db }: Context, user: Requester, siteId: string) {
+  requireSite(user, siteId);
+  const json = await boardJson(db.manager, siteId);
+  // The desk sees every vehicle whole, so hundreds of objects need not be built only to be written out.
+  if (hasAccess(user.role, 'desk')) return new JsonText(json);
+  const vehicles: Vehicle[] = JSON.parse(json);
+  return vehicles.filter((vehicle) => canSee(user, vehicle)).map((vehicle) => vehicleFor(user, vehicle));
 }

@@ -18,7 +18,7 @@ export interface Mailer {
   /** False where the mail server knows no such recipient. */
   send(mail: Mail): Promise<boolean>;
   /** Sends nothing, but fails when `send` would and takes as long. */
-  rehearse(): Promise<void>;
+  imitateSend(): Promise<void>;
 }
 
 interface SmtpError {
@@ -57,7 +57,7 @@ export function smtpMailer(url: string, from: string, log: Logger): Mailer {
       lastSendMs = performance.now() - started;
       return true;
     },
-    async rehearse() {
+    async imitateSend() {
       await Promise.all([transport.verify().catch(failed), wait(lastSendMs)]);
     },
   };

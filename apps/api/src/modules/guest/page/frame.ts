@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { Html, html, type Language, translator } from '@keystand/shared';
+import { html, Html, type Language, translator } from '@keystand/shared';
 import { style } from './style';
 
 /** Loads the page again every 5 s while it is in view, and swaps the sections that have changed. */

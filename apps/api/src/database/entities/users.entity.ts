@@ -1,11 +1,15 @@
-import type { User } from '@keystand/shared';
+import type { Organisation, User } from '@keystand/shared';
 import { EntitySchema } from 'typeorm';
-import { boolean, listOf, moment, nullable, primaryId, text, uuid } from '../../database/columns';
+import { boolean, listOf, moment, nullable, primaryId, text, uuid } from '../columns';
+import { checks, relationsFrom } from '../constraints';
+
+const belongsTo = relationsFrom('users');
 
 export interface UserRow extends Omit<User, 'hasPin'> {
   managerPinHash: string | null;
   /** Deleting an account blanks its name, e-mail and phone, and keeps the row for what refers to it. */
   deletedAt: string | null;
+  organisation?: Organisation;
 }
 
 export const UserEntity = new EntitySchema<UserRow>({
@@ -25,4 +29,10 @@ export const UserEntity = new EntitySchema<UserRow>({
     pushToken: nullable(text),
     deletedAt: nullable(moment),
   },
+  relations: { organisation: belongsTo('Organisation', 'orgId') },
+  indices: [
+    { name: 'users_email', columns: ['email'], unique: true, where: '"deletedAt" IS NULL' },
+    { name: 'users_organisation', columns: ['orgId'] },
+  ],
+  checks: checks({ users_role_check: "role IN ('supervisor', 'driver', 'manager')" }),
 });

@@ -1,15 +1,17 @@
 import { customerName, flagIf, type Outcome, searchKey, type Vehicle } from '@keystand/shared';
-import type { EntitySchema } from 'typeorm';
+import type { EntityManager, EntitySchema } from 'typeorm';
+import { CommandEntity } from '../../database/entities/commands.entity';
+import { EmployeeEntity, type EmployeeRow } from '../../database/entities/employees.entity';
+import { FlagEntity } from '../../database/entities/flags.entity';
+import { PaymentEntity } from '../../database/entities/payments.entity';
+import { PhotoEntity, type PhotoRow } from '../../database/entities/photos.entity';
+import { StateEventEntity } from '../../database/entities/state-events.entity';
+import { VehicleEntity, type VehicleRow } from '../../database/entities/vehicles.entity';
 import { queryPrepared } from '../../database/prepared';
 import { insertFromJson, updateFromJson } from '../../database/sql';
-import { type Change, CHANNEL } from '../../shared/change-feed';
-import type { Context } from '../../shared/context';
-import { EmployeeEntity, type EmployeeRow } from '../employees/employees.entity';
-import { PaymentEntity } from '../payments/payments.entity';
-import { PhotoEntity, type PhotoRow } from '../photos/photos.entity';
-import { FlagEntity } from '../review/review.entity';
+import { type ChangeNotice, CHANNEL } from '../../shared/change-feed';
 import type { Origin } from './origin';
-import { CommandEntity, StateEventEntity, VehicleEntity, type VehicleRow } from './vehicles.entity';
+import { type CommandResult, rememberCommand } from './repeats';
 
 export interface Decision extends Outcome {
   /** The payment is already stored, and this settles it. */
@@ -42,20 +44,20 @@ function changedFields(before: VehicleRow, after: VehicleRow) {
 }
 
 /**
- * Stores a decision and announces it, in one statement and so in one transaction. Every other write in the
- * statement hangs on the vehicle's: if the vehicle is no longer `before`, nothing is stored and this is false.
+ * Stores a decision and announces it, in one statement, which joins the manager's transaction if that has one. Every
+ * other write in it hangs on the vehicle's: if the vehicle is no longer `before`, nothing is stored and this is null.
  */
 export async function saveOutcome(
-  { db, clock }: Context,
-  before: Vehicle | null,
+  manager: EntityManager,
   decision: Decision,
-  origin: Origin | null,
-) {
+  { before, origin, now }: { before: Vehicle | null; origin: Origin | null; now: string },
+): Promise<CommandResult | null> {
   const { vehicle, payment, photo, newEmployee } = decision;
+  const result = { vehicle, paymentId: payment?.id ?? null };
   const forAuthor = origin !== null && origin.authorId !== origin.sender.id;
   const rows = outcomeRows(
     flagIf(forAuthor, decision, { kind: 'sent_for_author', byUserId: origin?.sender.id }),
-    clock.now(),
+    now,
   );
 
   const values: unknown[] = [];
@@ -84,8 +86,9 @@ export async function saveOutcome(
     insert(PaymentEntity, [rows.payment]);
   }
   if (origin?.key) {
-    const { authorId, key, target } = origin;
-    insert(CommandEntity, [{ authorId, key, target, vehicleId: vehicle.id, result: { vehicle, payment } }]);
+    insert(CommandEntity, [
+      { authorId: origin.authorId, key: origin.key, ...rememberCommand(origin, result) },
+    ]);
   }
 
   const standing = before && {
@@ -93,13 +96,15 @@ export async function saveOutcome(
     driverId: before.driverId,
     fetchStatus: before.fetchStatus,
   };
-  const changes: Change[] = [{ kind: 'vehicle', siteId: vehicle.siteId, vehicle, before: standing }];
+  const changes: ChangeNotice[] = [
+    { kind: 'vehicle', siteId: vehicle.siteId, vehicleId: vehicle.id, before: standing },
+  ];
   if (newEmployee) changes.push({ kind: 'changed', orgId: newEmployee.orgId, topic: 'employees' });
   const announced = await queryPrepared(
-    db,
+    manager,
     `WITH ${writes.map((write, index) => `write${index} AS (${write})`).join(', ')}
      SELECT ${changes.map((change) => `pg_notify('${CHANNEL}', ${bind(change)})`).join(', ')} FROM write0`,
     values,
   );
-  return announced.length > 0;
+  return announced.length > 0 ? result : null;
 }

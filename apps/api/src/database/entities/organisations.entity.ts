@@ -1,6 +1,6 @@
 import type { Organisation } from '@keystand/shared';
 import { EntitySchema } from 'typeorm';
-import { moment, nullable, primaryId, text } from '../../database/columns';
+import { moment, nullable, primaryId, text } from '../columns';
 
 export const OrganisationEntity = new EntitySchema<Organisation>({
   name: 'Organisation',

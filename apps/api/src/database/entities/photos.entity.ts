@@ -1,11 +1,18 @@
 import type { Photo } from '@keystand/shared';
 import { EntitySchema } from 'typeorm';
-import { moment, text, uuid } from '../../database/columns';
+import { moment, text, uuid } from '../columns';
+import { relationsFrom } from '../constraints';
+import type { UserRow } from './users.entity';
+import type { VehicleRow } from './vehicles.entity';
+
+const belongsTo = relationsFrom('photos');
 
 export interface PhotoRow extends Omit<Photo, 'url'> {
   vehicleId: string;
   /** Made by the server for each upload, so that no request can replace a stored file. */
   fileId: string;
+  vehicle?: VehicleRow;
+  photographer?: UserRow;
 }
 
 /** Where the photo store keeps a photo and its thumbnail. */
@@ -25,4 +32,9 @@ export const PhotoEntity = new EntitySchema<PhotoRow>({
     takenBy: uuid,
     takenAt: moment,
   },
+  relations: {
+    vehicle: belongsTo('Vehicle', 'vehicleId', 'CASCADE'),
+    photographer: belongsTo('User', 'takenBy'),
+  },
+  indices: [{ name: 'photos_vehicle', columns: ['vehicleId'] }],
 });

@@ -1,3 +1,6 @@
+import type { Report, ReportFigures } from '@keystand/shared';
+import type { DataSource, EntityManager } from 'typeorm';
+
 // Every query takes the same values: $1 the sites, $2 the first day and $3 the last.
 
 /**
@@ -16,7 +19,7 @@ const onDays = (table: string, moment: string, columns: string[], condition = 't
 
 const asList = (query: string) => `(SELECT coalesce(json_agg(item), '[]') FROM (${query}) item)`;
 
-export const TAKINGS = `
+const TAKINGS = `
   SELECT "siteId", local::date AS day,
     coalesce(sum("amountMinor") FILTER (WHERE method = 'cash'), 0) AS "cashMinor",
     coalesce(sum("amountMinor") FILTER (WHERE method = 'qr'), 0) AS "qrMinor"
@@ -24,7 +27,7 @@ export const TAKINGS = `
   GROUP BY 1, 2`;
 
 // Open and finished stays have an index each.
-export const ARRIVALS = `
+const ARRIVALS = `
   SELECT date_part('hour', local) AS hour, count(*) AS arrivals
   FROM (
     ${onDays('vehicles', 'claimedAt', [], '"handedOverAt" IS NOT NULL')}
@@ -45,7 +48,7 @@ const stayColumns = [
   `CASE WHEN "parkedAt" IS NOT NULL THEN date_part('epoch', "atDeskAt" - "releaseRequestedAt") END AS wait`,
 ];
 
-export const HANDOVERS = `
+const HANDOVERS = `
   WITH stay AS MATERIALIZED (${onDays('vehicles', 'handedOverAt', stayColumns)})
   SELECT
     ${asList(`
@@ -81,7 +84,7 @@ export const HANDOVERS = `
 
 // A finished stay names who fetched it; who parked it is the last driver that it was assigned to.
 // Taking stays by id reads each page of the events' index once.
-export const DRIVER_JOBS = `
+const DRIVER_JOBS = `
   WITH stay AS MATERIALIZED (
     SELECT "driverId" AS fetcher,
       (SELECT "driverId" FROM state_events WHERE "vehicleId" = parked.id AND kind = 'assign'
@@ -93,3 +96,32 @@ export const DRIVER_JOBS = `
   FULL JOIN (SELECT fetcher AS id, count(*) AS fetches FROM stay GROUP BY 1) fetchers USING (id)
   JOIN users USING (id)
   ORDER BY coalesce(parks, 0) + coalesce(fetches, 0) DESC, name`;
+
+export type SiteDay = Partial<ReportFigures> & { siteId: string; day: string };
+
+interface Handovers extends Pick<Report, 'waivedByReason' | 'waivedByApprover' | 'companies' | 'fetchTime'> {
+  charges: SiteDay[];
+}
+
+/** Queries that see the same moment, so that a payment made meanwhile is in all of them or in none. */
+const inSnapshot = <Result>(db: DataSource, read: (manager: EntityManager) => Promise<Result>) =>
+  db.transaction('REPEATABLE READ', async (manager) => {
+    // Compiling these queries takes longer than running them.
+    await manager.query('SET LOCAL jit = off');
+    return read(manager);
+  });
+
+export async function readReportRows(db: DataSource, siteIds: string[], from: string, to: string) {
+  const values = [siteIds, from, to];
+  const [money, work] = await Promise.all([
+    inSnapshot(db, async (manager) => ({
+      takings: await manager.query<SiteDay[]>(TAKINGS, values),
+      ...(await manager.query<[Handovers]>(HANDOVERS, values))[0],
+    })),
+    inSnapshot(db, async (manager) => ({
+      arrivals: await manager.query<{ hour: number; arrivals: number }[]>(ARRIVALS, values),
+      drivers: await manager.query<Report['drivers']>(DRIVER_JOBS, values),
+    })),
+  ]);
+  return { ...money, ...work };
+}

@@ -1,10 +1,14 @@
-import type { Employee } from '@keystand/shared';
+import type { Employee, Organisation } from '@keystand/shared';
 import { EntitySchema } from 'typeorm';
-import { boolean, moment, nullable, primaryId, text, uuid } from '../../database/columns';
+import { boolean, moment, nullable, primaryId, text, uuid } from '../columns';
+import { migrationIndexes, relationsFrom } from '../constraints';
+
+const belongsTo = relationsFrom('employees');
 
 /** A deleted employee is only archived: a phone may still hold a claim that names them. */
 export interface EmployeeRow extends Employee {
   archivedAt: string | null;
+  organisation?: Organisation;
 }
 
 // The database keeps two more columns by itself: `searchText` and `revision`.
@@ -21,4 +25,6 @@ export const EmployeeEntity = new EntitySchema<EmployeeRow>({
     verified: boolean,
     archivedAt: nullable(moment),
   },
+  relations: { organisation: belongsTo('Organisation', 'orgId') },
+  indices: migrationIndexes('employees_code', 'employees_badge', 'employees_by_name', 'employees_revision'),
 });

@@ -1,0 +1,34 @@
+import { SessionEntity, SignInCodeEntity } from './auth.entity';
+import { BankConnectionEntity } from './bank.entity';
+import { CashUpEntity } from './cash-ups.entity';
+import { CommandEntity } from './commands.entity';
+import { EmployeeEntity } from './employees.entity';
+import { FlagEntity } from './flags.entity';
+import { OrganisationEntity } from './organisations.entity';
+import { PaymentEntity } from './payments.entity';
+import { PhotoEntity } from './photos.entity';
+import { ServiceEntity } from './services.entity';
+import { SiteEntity } from './sites.entity';
+import { StateEventEntity } from './state-events.entity';
+import { TariffEntity } from './tariffs.entity';
+import { UserEntity } from './users.entity';
+import { VehicleEntity } from './vehicles.entity';
+
+export const entities = [
+  BankConnectionEntity,
+  CashUpEntity,
+  CommandEntity,
+  EmployeeEntity,
+  FlagEntity,
+  OrganisationEntity,
+  PaymentEntity,
+  PhotoEntity,
+  ServiceEntity,
+  SessionEntity,
+  SignInCodeEntity,
+  SiteEntity,
+  StateEventEntity,
+  TariffEntity,
+  UserEntity,
+  VehicleEntity,
+];

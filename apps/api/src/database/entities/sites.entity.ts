@@ -1,0 +1,28 @@
+import type { Organisation, Site } from '@keystand/shared';
+import { EntitySchema } from 'typeorm';
+import { boolean, json, listOf, moment, nullable, primaryId, text, uuid } from '../columns';
+import { relationsFrom } from '../constraints';
+
+const belongsTo = relationsFrom('sites');
+
+export interface SiteRow extends Site {
+  archivedAt: string | null;
+  organisation?: Organisation;
+}
+
+export const SiteEntity = new EntitySchema<SiteRow>({
+  name: 'Site',
+  tableName: 'sites',
+  columns: {
+    id: primaryId,
+    orgId: uuid,
+    name: text,
+    zones: listOf(text),
+    timezone: text,
+    active: boolean,
+    payee: nullable(json),
+    archivedAt: nullable(moment),
+  },
+  relations: { organisation: belongsTo('Organisation', 'orgId') },
+  indices: [{ name: 'sites_organisation', columns: ['orgId'] }],
+});

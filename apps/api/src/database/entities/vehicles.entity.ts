@@ -1,0 +1,110 @@
+import type { Vehicle } from '@keystand/shared';
+import { EntitySchema } from 'typeorm';
+import { amount, boolean, integer, json, moment, nullable, text, uuid } from '../columns';
+import { checks, migrationIndexes, relationsFrom } from '../constraints';
+import type { EmployeeRow } from './employees.entity';
+import type { ServiceRow } from './services.entity';
+import type { SiteRow } from './sites.entity';
+import type { TariffRow } from './tariffs.entity';
+import type { UserRow } from './users.entity';
+
+const belongsTo = relationsFrom('vehicles');
+
+export interface VehicleRow extends Vehicle {
+  /** What History's plate and name filters match. */
+  plateKey: string;
+  nameKey: string;
+  site?: SiteRow;
+  service?: ServiceRow;
+  employee?: EmployeeRow;
+  driver?: UserRow;
+  sourceTariff?: TariffRow;
+  creator?: UserRow;
+}
+
+const IS_FINISHED = '"handedOverAt" IS NOT NULL';
+export const IS_ON_BOARD = '"handedOverAt" IS NULL OR ("driverId" IS NOT NULL AND "atDeskAt" IS NULL)';
+
+export const VehicleEntity = new EntitySchema<VehicleRow>({
+  name: 'Vehicle',
+  tableName: 'vehicles',
+  columns: {
+    id: { ...uuid, primary: true },
+    siteId: uuid,
+    serviceId: uuid,
+    version: integer,
+    token: { ...text, collation: 'C' },
+    plate: text,
+    make: text,
+    colour: text,
+    keyHook: nullable(text),
+    conditionNote: nullable(text),
+    customerType: text,
+    visitorName: nullable(text),
+    visitorPhone: nullable(text),
+    employeeId: nullable(uuid),
+    employeeCode: nullable(text),
+    employeeName: nullable(text),
+    employeeCompany: nullable(text),
+    photoUrls: json,
+    ticketSecret: { ...text, collation: 'C' },
+    state: text,
+    driverId: nullable(uuid),
+    location: nullable(text),
+    bay: nullable(text),
+    fetchStatus: nullable(text),
+    requestedByGuest: boolean,
+    claimedAt: moment,
+    parkedAt: nullable(moment),
+    releaseRequestedAt: nullable(moment),
+    releaseCancelledAt: nullable(moment),
+    atDeskAt: nullable(moment),
+    handedOverAt: nullable(moment),
+    lastEventAt: moment,
+    tariffId: uuid,
+    tariff: json,
+    billedMinutes: nullable(integer),
+    feeMinor: nullable(amount),
+    taxMinor: nullable(amount),
+    totalMinor: nullable(amount),
+    paidMinor: amount,
+    settlement: nullable(text),
+    paymentId: nullable(uuid),
+    skip: nullable(json),
+    createdBy: uuid,
+    plateKey: { ...text, select: false },
+    nameKey: { ...text, select: false },
+  },
+  relations: {
+    site: belongsTo('Site', 'siteId'),
+    service: belongsTo('Service', 'serviceId'),
+    employee: belongsTo('Employee', 'employeeId'),
+    driver: belongsTo('User', 'driverId'),
+    sourceTariff: belongsTo('Tariff', 'tariffId'),
+    creator: belongsTo('User', 'createdBy'),
+  },
+  uniques: [{ name: 'vehicles_ticketSecret_key', columns: ['ticketSecret'] }],
+  indices: [
+    {
+      name: 'vehicles_open_token',
+      columns: ['siteId', 'token'],
+      unique: true,
+      where: "state <> 'handed_over'",
+    },
+    { name: 'vehicles_board', columns: ['siteId', 'claimedAt'], where: IS_ON_BOARD },
+    { name: 'vehicles_history', columns: ['siteId', 'handedOverAt', 'id'], where: IS_FINISHED },
+    {
+      name: 'vehicles_history_method',
+      columns: ['siteId', 'settlement', 'handedOverAt', 'id'],
+      where: IS_FINISHED,
+    },
+    { name: 'vehicles_arrivals', columns: ['siteId', 'claimedAt'], where: IS_FINISHED },
+    ...migrationIndexes('vehicles_search'),
+  ],
+  checks: checks({
+    vehicles_state_check: "state IN ('claimed', 'in_route', 'parked', 'release_requested', 'handed_over')",
+    vehicles_amounts:
+      'least("feeMinor", "taxMinor", "paidMinor") >= 0 AND "feeMinor" + "taxMinor" = "totalMinor"',
+    vehicles_handover: `num_nonnulls("handedOverAt", "totalMinor") = CASE state WHEN 'handed_over' THEN 2 ELSE 0 END`,
+  }),
+});

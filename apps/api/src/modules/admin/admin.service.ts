@@ -1,0 +1,48 @@
+import type { ChangedTopic } from '@keystand/shared';
+import type { EntityManager } from 'typeorm';
+import type { Requester } from '../../shared/access';
+import { publish } from '../../shared/change-feed';
+import type { Context } from '../../shared/context';
+import { lockEmployees, lockOrganisation } from './admin.repository';
+
+/** What Admin changes, each with what phones must then load again. */
+const topicsBySubject = {
+  organisation: ['profile', 'sites'],
+  site: ['sites'],
+  service: ['sites'],
+  tariff: ['sites'],
+  payee: ['sites'],
+  bankSecret: [],
+  user: ['profile', 'drivers'],
+  pin: [],
+  duty: [],
+  employee: ['employees'],
+} satisfies Record<string, ChangedTopic[]>;
+
+interface AdminAction {
+  subject: keyof typeof topicsBySubject;
+  verb: 'create' | 'update' | 'delete' | 'import';
+}
+
+/**
+ * The one way to change what an organisation has set up. It runs the change in a transaction, tells the phones and
+ * logs who made it. Changes take turns, so a check such as "another manager remains" still holds at the commit.
+ */
+export async function adminWrite<T>(
+  { db, log }: Context,
+  { id: userId, orgId }: Requester,
+  { subject, verb }: AdminAction,
+  change: (manager: EntityManager) => Promise<T>,
+) {
+  const result = await db.transaction(async (manager) => {
+    // A roster takes seconds to import, so employees take turns of their own.
+    await (subject === 'employee' ? lockEmployees : lockOrganisation)(manager, orgId);
+    await publish(
+      manager,
+      ...topicsBySubject[subject].map((topic) => ({ kind: 'changed' as const, orgId, topic })),
+    );
+    return change(manager);
+  });
+  log.info({ userId, subject, verb }, 'Admin change');
+  return result;
+}

@@ -1,0 +1,3 @@
+import type { EntityManager } from 'typeorm';
+
+export const pingDatabase = (manager: EntityManager) => manager.query('SELECT');

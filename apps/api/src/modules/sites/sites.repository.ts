@@ -1,0 +1,17 @@
+import type { SiteWithServices } from '@keystand/shared';
+import type { EntityManager } from 'typeorm';
+
+/** A claim can land in the very moment that its site or service is deleted. That car must stay in reach. */
+const isListed = (table: 'site' | 'service') =>
+  `(${table}."archivedAt" IS NULL OR EXISTS (
+    SELECT FROM vehicles WHERE "siteId" = site.id AND "${table}Id" = ${table}.id AND state <> 'handed_over'))`;
+
+const SITES = `
+  SELECT id, "orgId", name, zones, timezone, active, payee, ARRAY(
+    SELECT to_jsonb(service) - 'archivedAt' || jsonb_build_object('tariff', to_jsonb(tariff) - 'archivedAt' - 'orgId')
+    FROM services service JOIN tariffs tariff ON tariff.id = service."tariffId"
+    WHERE service."siteId" = site.id AND ${isListed('service')} ORDER BY service.name) AS services
+  FROM sites site WHERE id = ANY($1) AND ${isListed('site')} ORDER BY name`;
+
+export const findSitesWithServices = (manager: EntityManager, siteIds: string[]) =>
+  manager.query<SiteWithServices[]>(SITES, [siteIds]);

@@ -1,0 +1,79 @@
+import {
+  type CommandFacts,
+  type CustomerType,
+  type Driver,
+  Refusal,
+  type Tariff,
+  type Vehicle,
+} from '@keystand/shared';
+import type { EntityManager } from 'typeorm';
+import { VehicleEntity } from '../../database/entities/vehicles.entity';
+import { queryPrepared } from '../../database/prepared';
+import { jsonSelectList } from '../../database/sql';
+import type { Origin } from './origin';
+import type { EarlierCommand } from './repeats';
+
+// Each of these loads all that a command is decided on in one round trip.
+
+export interface NamedDriver extends Pick<Driver, 'onDuty' | 'available'> {
+  worksHere: boolean;
+}
+
+interface CommandSubject {
+  origin: Origin | null;
+  driverId?: string | null;
+}
+
+interface CommonFacts {
+  driver: NamedDriver | null;
+  earlier: EarlierCommand | null;
+}
+
+const COMMON_FACTS = `
+  (SELECT json_build_object('onDuty', "onDuty", 'available', available,
+     'worksHere', role = 'driver' AND "deletedAt" IS NULL AND site.id = ANY("siteIds"))
+   FROM users WHERE id = $1 AND "orgId" = site."orgId") AS driver,
+  (SELECT to_json(commands) FROM commands WHERE "authorId" = $2 AND key = $3) AS earlier`;
+
+const commonValues = ({ driverId, origin }: CommandSubject) => [driverId, origin?.authorId, origin?.key];
+
+interface LoadedService extends CommonFacts {
+  siteActive: boolean;
+  serviceOpen: boolean;
+  customerTypes: CustomerType[];
+  tariff: Tariff;
+}
+
+const FOR_CLAIM = `
+  SELECT site.active AND site."archivedAt" IS NULL AS "siteActive", service."archivedAt" IS NULL AS "serviceOpen",
+    service."customerTypes", (SELECT to_json(tariffs) FROM tariffs WHERE id = service."tariffId") AS tariff,
+    ${COMMON_FACTS}
+  FROM sites site, services service WHERE site.id = $4 AND service.id = $5 AND service."siteId" = $4`;
+
+export async function loadForClaim(
+  manager: EntityManager,
+  subject: CommandSubject & Pick<Vehicle, 'siteId' | 'serviceId'>,
+) {
+  const values = [...commonValues(subject), subject.siteId, subject.serviceId];
+  const [loaded] = await queryPrepared<LoadedService>(manager, FOR_CLAIM, values);
+  if (!loaded) throw new Refusal('not_found');
+  return loaded;
+}
+
+interface LoadedVehicle extends CommonFacts, Pick<CommandFacts, 'zones' | 'customerTypes'> {
+  vehicle: Vehicle;
+}
+
+// pg reads one JSON value faster than the vehicle's many columns.
+const FOR_CHANGE = `
+  SELECT to_json(vehicle) AS vehicle, site.zones,
+    (SELECT "customerTypes" FROM services WHERE id = vehicle."serviceId") AS "customerTypes", ${COMMON_FACTS}
+  FROM (SELECT ${jsonSelectList(VehicleEntity)} FROM vehicles WHERE id = $4) vehicle
+  JOIN sites site ON site.id = vehicle."siteId"`;
+
+export async function loadForChange(manager: EntityManager, subject: CommandSubject & { vehicleId: string }) {
+  const values = [...commonValues(subject), subject.vehicleId];
+  const [loaded] = await queryPrepared<LoadedVehicle>(manager, FOR_CHANGE, values);
+  if (!loaded) throw new Refusal('not_found');
+  return loaded;
+}
