@@ -1,7 +1,6 @@
-import { memo } from 'react';
+import { View } from 'react-native';
 import { makeStyles, useTheme, type Tone } from '@/theme';
 import { Text } from './text';
-import { View } from './view';
 
 interface AvatarProps {
   name: string;
@@ -18,7 +17,7 @@ function initials(name: string) {
     .toUpperCase();
 }
 
-export const Avatar = memo(function Avatar({ name, size = 44, presence }: AvatarProps) {
+export function Avatar({ name, size = 44, presence }: AvatarProps) {
   const { tints } = useTheme();
   const styles = useStyles();
   return (
@@ -34,7 +33,7 @@ export const Avatar = memo(function Avatar({ name, size = 44, presence }: Avatar
       {presence && <View style={[styles.dot, { backgroundColor: tints[presence].solid }]} />}
     </View>
   );
-});
+}
 
 const useStyles = makeStyles(({ colours, radius }) => ({
   circle: {

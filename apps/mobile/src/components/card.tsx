@@ -1,7 +1,6 @@
 import { Children, Fragment, isValidElement } from 'react';
+import { View, type ViewProps } from 'react-native';
 import { makeStyles } from '@/theme';
-import { View } from './view';
-import type { ViewProps } from './view.types';
 
 interface CardProps extends ViewProps {
   /** For a group of `ListRow`s or `ToggleRow`s: a line between each two. */

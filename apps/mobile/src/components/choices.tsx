@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { makeStyles } from '@/theme';
 import { Chip } from './chip';
 import { Field, type FieldProps } from './field';
 import type { IconName } from './icon';
-import { View } from './view';
 
 interface Choice<Value> {
   value: Value;

@@ -1,7 +1,6 @@
-import type { StyleProp, ViewStyle } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { makeStyles } from '@/theme';
 import { Text } from './text';
-import { View } from './view';
 
 /** Shows nothing for zero. */
 export function CountBadge({ count, style }: { count?: number; style?: StyleProp<ViewStyle> }) {

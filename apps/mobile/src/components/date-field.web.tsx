@@ -1,8 +1,8 @@
 import { useState } from 'react';
+import { View } from 'react-native';
 import { useTheme } from '@/theme';
 import type { DateFieldProps } from './date-field.types';
 import { Field, useFieldStyles } from './field';
-import { View } from './view';
 
 export function DateField({
   value = '',

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { makeStyles, type Tone } from '@/theme';
 import type { IconName } from './icon';
 import { IconCircle } from './icon-circle';
 import { Text } from './text';
-import { View } from './view';
 
 interface EmptyStateProps {
   icon: IconName;

@@ -1,10 +1,10 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles, useTheme, useWidth } from '@/theme';
 import { AccountButton } from './account-button';
 import { SiteChip } from './site-chip';
-import { View } from './view';
 import { Wordmark } from './wordmark';
 
 interface HomeHeaderProps {

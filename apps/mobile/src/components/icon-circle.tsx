@@ -1,6 +1,6 @@
-import { makeStyles, useTint, type Tone } from '@/theme';
+import { View } from 'react-native';
+import { makeStyles, useTheme, type Tone } from '@/theme';
 import { Icon, type IconName } from './icon';
-import { View } from './view';
 
 interface IconCircleProps {
   name: IconName;
@@ -9,8 +9,10 @@ interface IconCircleProps {
 }
 
 export function IconCircle({ name, tone = 'accent', size = 44 }: IconCircleProps) {
+  const { tints } = useTheme();
+  const styles = useStyles();
   return (
-    <View style={[useStyles().circle, useTint(tone), { width: size, height: size }]}>
+    <View style={[styles.circle, { width: size, height: size, backgroundColor: tints[tone].background }]}>
       <Icon name={name} tone={tone} size={size / 2} />
     </View>
   );

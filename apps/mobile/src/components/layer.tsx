@@ -1,20 +1,16 @@
-import { useEffect, useEffectEvent, useId, useLayoutEffect, type ReactNode } from 'react';
+import { Portal, PortalProvider } from '@gorhom/portal';
+import { useEffect, useEffectEvent, useLayoutEffect } from 'react';
 import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
-import { create } from 'zustand';
-import type { LayerProps } from './layer.types';
-
-const useLayers = create<Record<string, LayerProps>>(() => ({}));
+import { useIsAnyLayerOpen, useLayerStack } from './layer-stack';
+import type { LayerHostProps, LayerProps } from './layer.types';
 
 /**
- * Covers the app and the layers opened before it. It is drawn by `LayerHost`, not in a native modal, because
+ * Covers the app and the layers opened before it. It is a portal to `LayerHost`, not a native modal, because
  * iOS can neither present two modals side by side nor dismiss two at once.
  */
-export function Layer(props: LayerProps) {
-  const id = useId();
-  const close = useEffectEvent(props.onClose);
-
-  useLayoutEffect(() => useLayers.setState({ [id]: props }), [id, props]);
-  useLayoutEffect(() => () => useLayers.setState(({ [id]: closed, ...others }) => others, true), [id]);
+export function Layer({ label, onClose, children }: LayerProps) {
+  const { covered } = useLayerStack();
+  const close = useEffectEvent(onClose);
 
   useLayoutEffect(() => Keyboard.dismiss(), []);
   useEffect(() => {
@@ -25,30 +21,32 @@ export function Layer(props: LayerProps) {
     return () => back.remove();
   }, []);
 
-  return null;
-}
-
-/** Draws the app, then the open layers, then `above`. Screen readers see only the top layer. */
-export function LayerHost({ above, children }: { above: ReactNode; children: ReactNode }) {
-  const layers = Object.entries(useLayers());
   return (
-    <>
-      <View collapsable={false} aria-hidden={layers.length > 0} style={StyleSheet.absoluteFill}>
+    <Portal>
+      <View
+        collapsable={false}
+        role="dialog"
+        aria-label={label}
+        aria-hidden={covered}
+        onAccessibilityEscape={onClose}
+        style={StyleSheet.absoluteFill}
+      >
         {children}
       </View>
-      {layers.map(([id, layer], index) => (
-        <View
-          key={id}
-          collapsable={false}
-          role="dialog"
-          aria-label={layer.label}
-          aria-hidden={index < layers.length - 1}
-          onAccessibilityEscape={layer.onClose}
-          style={StyleSheet.absoluteFill}
-        >
-          {layer.children}
+    </Portal>
+  );
+}
+
+/** Renders the app, then the open layers, then `above`. Screen readers see only the top layer. */
+export function LayerHost({ above, children }: LayerHostProps) {
+  const covered = useIsAnyLayerOpen();
+  return (
+    <>
+      <PortalProvider>
+        <View collapsable={false} aria-hidden={covered} style={StyleSheet.absoluteFill}>
+          {children}
         </View>
-      ))}
+      </PortalProvider>
       {above}
     </>
   );

@@ -7,3 +7,9 @@ export interface LayerProps {
   /** On a phone these see the root's contexts, not the screen's: hand route params and forms in as props. */
   children: ReactNode;
 }
+
+export interface LayerHostProps {
+  /** Shown over every layer. */
+  above: ReactNode;
+  children: ReactNode;
+}

@@ -1,40 +1,32 @@
 import { FocusScope } from '@radix-ui/react-focus-scope';
-import { useEffect, useEffectEvent, useId, useLayoutEffect, useRef, useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useRef, useState, type CSSProperties } from 'react';
 import { createPortal } from 'react-dom';
-import { create } from 'zustand';
-import { afterFrame } from '@/lib/frames';
-import './elements.css';
-import type { LayerProps } from './layer.types';
-
-const useOpenIds = create<string[]>(() => []);
-
-/** Moving the focus lays the page out, which the tap that opens or closes a layer need not wait for. */
-function focusLater(event: Event, choose: () => HTMLElement | null) {
-  event.preventDefault();
-  void afterFrame().then(() => choose()?.focus({ preventScroll: true }));
-}
+import { useLayerStack } from './layer-stack';
+import type { LayerHostProps, LayerProps } from './layer.types';
 
 /** Covers the app and the layers opened before it, and holds the keyboard's focus. */
 export function Layer({ label, onClose, children }: LayerProps) {
-  const id = useId();
-  const covered = useOpenIds((ids) => ids.slice(0, -1).includes(id));
+  const { covered } = useLayerStack();
   const layer = useRef<HTMLDivElement>(null);
   const [opener] = useState(() => document.activeElement as HTMLElement | null);
   const closeOnEscape = useEffectEvent(({ key }: KeyboardEvent) => key === 'Escape' && !covered && onClose());
 
-  useLayoutEffect(() => {
-    useOpenIds.setState((ids) => [...ids, id], true);
-    return () => useOpenIds.setState((ids) => ids.filter((other) => other !== id), true);
-  }, [id]);
   useEffect(() => {
     const listener = (event: KeyboardEvent) => closeOnEscape(event);
     document.addEventListener('keyup', listener);
     return () => document.removeEventListener('keyup', listener);
   }, []);
 
-  // A field that takes the focus as the layer opens or closes keeps it.
-  const entered = () => (layer.current?.contains(document.activeElement) ? null : layer.current);
-  const left = () => (document.activeElement === document.body ? opener : null);
+  function focusLayer(event: Event) {
+    event.preventDefault();
+    layer.current?.focus({ preventScroll: true });
+  }
+
+  function focusOpener(event: Event) {
+    event.preventDefault();
+    // A field that took the focus as the layer closed keeps it.
+    if (document.activeElement === document.body) opener?.focus({ preventScroll: true });
+  }
 
   return createPortal(
     <FocusScope
@@ -45,9 +37,9 @@ export function Layer({ label, onClose, children }: LayerProps) {
       aria-modal
       aria-label={label}
       aria-hidden={covered}
-      className="view layer"
-      onMountAutoFocus={(event) => focusLater(event, entered)}
-      onUnmountAutoFocus={(event) => focusLater(event, left)}
+      style={layerStyle}
+      onMountAutoFocus={focusLayer}
+      onUnmountAutoFocus={focusOpener}
     >
       {children}
     </FocusScope>,
@@ -55,11 +47,21 @@ export function Layer({ label, onClose, children }: LayerProps) {
   );
 }
 
-export function LayerHost({ above, children }: { above: ReactNode; children: ReactNode }) {
+export function LayerHost({ above, children }: LayerHostProps) {
   return (
     <>
       {children}
-      {createPortal(<div className="layer above-layers">{above}</div>, document.body)}
+      {createPortal(<div style={aboveStyle}>{above}</div>, document.body)}
     </>
   );
 }
+
+const layerStyle: CSSProperties = {
+  position: 'fixed',
+  inset: 0,
+  zIndex: 2,
+  display: 'flex',
+  flexDirection: 'column',
+  outline: 'none',
+};
+const aboveStyle: CSSProperties = { position: 'fixed', inset: 0, zIndex: 3, pointerEvents: 'none' };

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { makeStyles, type Tone } from '@/theme';
 import { Icon, type IconName } from './icon';
 import { IconCircle } from './icon-circle';
 import { Text } from './text';
 import { Touchable } from './touchable';
-import { View } from './view';
 
 interface ListRowProps {
   title: string;

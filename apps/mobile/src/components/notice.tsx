@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { makeStyles, useTint } from '@/theme';
+import { View } from 'react-native';
+import { makeStyles, useTheme } from '@/theme';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
-import { View } from './view';
 
 const kinds = {
   info: { tone: 'accent', icon: 'information-circle-outline', role: 'status' },
@@ -22,11 +22,15 @@ interface NoticeProps {
 
 export function Notice({ kind = 'info', title, message, icon, action }: NoticeProps) {
   const look = kinds[kind];
-  const tint = useTint(look.tone);
+  const { tints } = useTheme();
   const styles = useStyles();
   if (!message) return null;
   return (
-    <View role={look.role} aria-live="polite" style={[styles.notice, tint]}>
+    <View
+      role={look.role}
+      aria-live="polite"
+      style={[styles.notice, { backgroundColor: tints[look.tone].background }]}
+    >
       <Icon name={icon ?? look.icon} tone={look.tone} />
       <View style={styles.words}>
         {!!title && (

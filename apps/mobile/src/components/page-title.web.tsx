@@ -1,11 +1,9 @@
 import { useFocusEffect } from 'expo-router';
-import { useCallback } from 'react';
-import { afterFrame } from '@/lib/frames';
 
 /** Names the browser's tab. */
 export function PageTitle({ title }: { title: string }) {
-  useFocusEffect(
-    useCallback(() => void afterFrame().then(() => (document.title = `${title} · Keystand`)), [title]),
-  );
+  useFocusEffect(() => {
+    document.title = `${title} · Keystand`;
+  });
   return null;
 }

@@ -1,15 +1,15 @@
 import { router } from 'expo-router';
 import { useRoute } from 'expo-router/react-navigation';
-import { memo, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
+import { View } from 'react-native';
 import { useIsOnline } from '@/lib/api';
 import { useTranslation } from '@/lib/i18n';
 import { useQueueCounts } from '@/lib/queue';
 import { useSession } from '@/lib/session';
-import { makeStyles, type Tone, useTint } from '@/theme';
+import { makeStyles, useTheme, type Tone } from '@/theme';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
 import { Touchable } from './touchable';
-import { View } from './view';
 
 /** Online, a step is normally sent before this, and the screen should not jump for it. */
 const SLOW_SEND_MS = 2000;
@@ -47,12 +47,12 @@ function useBanner({ pending = 0, attention = 0, others = 0 }): { tone: Tone; ic
 }
 
 /** Says that the phone is offline or holds work that the server lacks, and leads to that work. */
-export const PendingBanner = memo(function PendingBanner() {
+export function PendingBanner() {
   const counts = useQueueCounts();
   const leadsOn = useRoute().name !== 'attention' && counts.total > 0;
   const { tone, icon, text } = useBanner(leadsOn ? counts : {});
   const isSignedIn = useSession(({ status }) => status === 'signed_in');
-  const tint = useTint(tone);
+  const { tints } = useTheme();
   const styles = useStyles();
   if (!text || !isSignedIn) return null;
 
@@ -65,7 +65,7 @@ export const PendingBanner = memo(function PendingBanner() {
     </>
   );
   return (
-    <View role="status" style={[styles.banner, tint]}>
+    <View role="status" style={[styles.banner, { backgroundColor: tints[tone].background }]}>
       {leadsOn ? (
         <Touchable aria-label={text} onPress={() => router.push('/attention')} style={styles.row}>
           {content}
@@ -76,7 +76,7 @@ export const PendingBanner = memo(function PendingBanner() {
       )}
     </View>
   );
-});
+}
 
 const useStyles = makeStyles(({ radius, size, space }) => ({
   banner: {

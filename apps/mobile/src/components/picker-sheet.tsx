@@ -1,11 +1,11 @@
 import { searchKey } from '@keystand/shared';
 import { useState } from 'react';
+import { View } from 'react-native';
 import { useTranslation } from '@/lib/i18n';
 import { ListRow } from './list-row';
 import { SearchField } from './search-field';
 import { Sheet } from './sheet';
 import { Text } from './text';
-import { View } from './view';
 
 export interface PickerOption<Value> {
   value: Value;

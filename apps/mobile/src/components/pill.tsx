@@ -1,9 +1,7 @@
-import { memo } from 'react';
-import type { StyleProp, ViewStyle } from 'react-native';
-import { makeStyles, useTint, type Tone } from '@/theme';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { makeStyles, useTheme, type Tone } from '@/theme';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
-import { View } from './view';
 
 interface PillProps {
   label: string;
@@ -12,11 +10,12 @@ interface PillProps {
   style?: StyleProp<ViewStyle>;
 }
 
-export const Pill = memo(function Pill({ label, tone = 'neutral', icon, style }: PillProps) {
+export function Pill({ label, tone = 'neutral', icon, style }: PillProps) {
+  const { tints } = useTheme();
   const styles = useStyles();
   return (
     <View style={[styles.hug, style]}>
-      <View style={[styles.pill, useTint(tone)]}>
+      <View style={[styles.pill, { backgroundColor: tints[tone].background }]}>
         {icon && <Icon name={icon} tone={tone} size={15} />}
         <Text variant="tag" tone={tone} numberOfLines={1} style={styles.label}>
           {label}
@@ -24,7 +23,7 @@ export const Pill = memo(function Pill({ label, tone = 'neutral', icon, style }:
       </View>
     </View>
   );
-});
+}
 
 const useStyles = makeStyles(({ radius, space }) => ({
   // Keeps the pill as wide as its word in a column and as tall as its word in a row.

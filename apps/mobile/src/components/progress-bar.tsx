@@ -1,6 +1,6 @@
+import { View } from 'react-native';
 import { makeStyles } from '@/theme';
 import { Text } from './text';
-import { View } from './view';
 
 interface ProgressBarProps {
   label: string;

@@ -1,7 +1,6 @@
+import { View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 import { useTheme } from '@/theme';
-import { AfterFirstDraw } from './after-first-draw';
-import { View } from './view';
 
 interface QrCodeProps {
   value: string;
@@ -27,15 +26,13 @@ export function QrCode({ value, label, size = 264 }: QrCodeProps) {
         backgroundColor: colours.paper,
       }}
     >
-      <AfterFirstDraw>
-        <QRCode
-          value={value}
-          size={size - 2 * quietZone}
-          ecl="M"
-          color={colours.ink}
-          backgroundColor={colours.paper}
-        />
-      </AfterFirstDraw>
+      <QRCode
+        value={value}
+        size={size - 2 * quietZone}
+        ecl="M"
+        color={colours.ink}
+        backgroundColor={colours.paper}
+      />
     </View>
   );
 }

@@ -1,4 +1,5 @@
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { goBack } from '@/lib/go-back';
 import { useTranslation } from '@/lib/i18n';
@@ -6,7 +7,6 @@ import { makeStyles, useWidth } from '@/theme';
 import { IconButton } from './icon-button';
 import { SiteChip } from './site-chip';
 import { Text } from './text';
-import { View } from './view';
 
 export interface ScreenHeaderProps {
   title: string;
@@ -18,12 +18,7 @@ export interface ScreenHeaderProps {
   siteChip?: boolean;
 }
 
-export const ScreenHeader = memo(function ScreenHeader({
-  title,
-  action,
-  onBack = goBack,
-  siteChip = true,
-}: ScreenHeaderProps) {
+export function ScreenHeader({ title, action, onBack = goBack, siteChip = true }: ScreenHeaderProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
@@ -49,7 +44,7 @@ export const ScreenHeader = memo(function ScreenHeader({
       </View>
     </View>
   );
-});
+}
 
 const useStyles = makeStyles(({ colours, space }) => ({
   header: { borderBottomWidth: 1, borderColor: colours.divider, backgroundColor: colours.card },

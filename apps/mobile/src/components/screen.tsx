@@ -1,12 +1,12 @@
 import { useState, type ReactNode } from 'react';
-import { Platform, type LayoutChangeEvent } from 'react-native';
+import { Platform, View, type LayoutChangeEvent } from 'react-native';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles, useTheme } from '@/theme';
-import { KeyboardAwareScrollView, KeyboardStickyView } from './keyboard-views';
+import { keyboardScrollable } from './keyboard-scrollable';
 import { PageTitle } from './page-title';
 import { PendingBanner } from './pending-banner';
 import { ScreenHeader, type ScreenHeaderProps } from './screen-header';
-import { View } from './view';
 
 interface ScreenProps extends ScreenHeaderProps {
   /** Replaces the inner header, as `HomeHeader` does. */
@@ -38,6 +38,7 @@ export function Screen({ header, scroll = true, width = 'form', footer, children
       <PendingBanner />
       {scroll ? (
         <KeyboardAwareScrollView
+          {...keyboardScrollable}
           bottomOffset={(footer ? footerHeight : 0) + space.xxl}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.scrolled, { paddingBottom: clearance }]}

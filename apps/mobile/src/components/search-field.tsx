@@ -1,12 +1,11 @@
 import { useState } from 'react';
-import type { StyleProp, ViewStyle } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { useTranslation } from '@/lib/i18n';
 import { makeStyles } from '@/theme';
 import { useFieldStyles } from './field';
 import { Icon } from './icon';
 import { IconButton } from './icon-button';
 import { Input } from './input';
-import { View } from './view';
 
 interface SearchFieldProps {
   label: string;

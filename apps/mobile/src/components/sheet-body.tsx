@@ -1,7 +1,8 @@
 import { useRef, type ReactNode } from 'react';
-import { Platform, ScrollView, TextInput, View, type LayoutChangeEvent } from 'react-native';
+import { ScrollView, TextInput, View, type LayoutChangeEvent } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
 import { useTheme } from '@/theme';
+import { keyboardScrollable } from './keyboard-scrollable';
 
 /** The part of a sheet that scrolls. When the keyboard shrinks it, it keeps the focused field in view. */
 export function SheetBody({ children }: { children: ReactNode }) {
@@ -18,8 +19,7 @@ export function SheetBody({ children }: { children: ReactNode }) {
 
   return (
     <ScrollView
-      // A browser's keyboard can then scroll it even when it holds no control.
-      {...Platform.select({ web: { tabIndex: 0 as const } })}
+      {...keyboardScrollable}
       ref={scroller}
       keyboardShouldPersistTaps="handled"
       onLayout={revealFocus}

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View as NativeView, useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTranslation } from '@/lib/i18n';
@@ -9,7 +9,6 @@ import { Layer } from './layer';
 import { SheetBody } from './sheet-body';
 import { SlidingPanel } from './sliding-panel';
 import { Text } from './text';
-import { View } from './view';
 
 export interface SheetFrameProps {
   onClose: () => void;
@@ -33,7 +32,7 @@ export function SheetFrame({ onClose, title, header, footer, children }: SheetFr
 
   return (
     <Layer label={title} onClose={onClose}>
-      <NativeView
+      <View
         style={[StyleSheet.absoluteFill, styles.scrim]}
         onStartShouldSetResponder={() => true}
         onResponderRelease={() => onClose()}

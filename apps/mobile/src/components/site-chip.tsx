@@ -1,15 +1,14 @@
 import { router } from 'expo-router';
-import { memo } from 'react';
+import { View } from 'react-native';
 import { useTranslation } from '@/lib/i18n';
 import { useActiveService, useActiveSite } from '@/lib/session';
 import { makeStyles } from '@/theme';
 import { Icon } from './icon';
 import { Text } from './text';
 import { Touchable } from './touchable';
-import { View } from './view';
 
 /** Names the active site and service, and opens the Site picker. */
-export const SiteChip = memo(function SiteChip() {
+export function SiteChip() {
   const { t } = useTranslation();
   const styles = useStyles();
   const site = useActiveSite();
@@ -35,7 +34,7 @@ export const SiteChip = memo(function SiteChip() {
       </View>
     </Touchable>
   );
-});
+}
 
 const useStyles = makeStyles(({ radius, size, space, tints }) => ({
   target: {

@@ -1,26 +1,13 @@
 import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
-import { createContext, memo, use, useRef, type ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { Easing } from 'react-native-reanimated';
-import { useHandler } from '@/lib/use-handler';
 import { makeStyles, useTheme } from '@/theme';
-import { View } from './view';
 
 const slide = { duration: 220, easing: Easing.out(Easing.exp) };
 
-/** Takes the content past the sheet library, which is slow to draw again at each keystroke. */
-const ContentContext = createContext<ReactNode>(null);
-const Content = () => use(ContentContext);
-
 /** Slides up from the bottom of its parent, as tall as its content, and can be swiped down by its handle. */
 export function SlidingPanel({ onSwipedAway, children }: { onSwipedAway: () => void; children: ReactNode }) {
-  return (
-    <ContentContext value={children}>
-      <Panel onSwipedAway={useHandler(onSwipedAway)} />
-    </ContentContext>
-  );
-}
-
-const Panel = memo(function Panel({ onSwipedAway }: { onSwipedAway: () => void }) {
   const { reducedMotion } = useTheme();
   const styles = useStyles();
   const sheet = useRef<BottomSheet>(null);
@@ -49,12 +36,10 @@ const Panel = memo(function Panel({ onSwipedAway }: { onSwipedAway: () => void }
       onClose={closed}
       style={styles.panel}
     >
-      <BottomSheetView>
-        <Content />
-      </BottomSheetView>
+      <BottomSheetView>{children}</BottomSheetView>
     </BottomSheet>
   );
-});
+}
 
 function Handle() {
   return <View style={useStyles().handle} />;

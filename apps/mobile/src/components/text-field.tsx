@@ -1,10 +1,9 @@
 import { useState, type ReactNode, type Ref } from 'react';
-import type { TextInput, TextInputProps } from 'react-native';
+import { View, type TextInput, type TextInputProps } from 'react-native';
 import { makeStyles } from '@/theme';
 import { Field, useFieldStyles, type FieldProps } from './field';
 import { Icon, type IconName } from './icon';
 import { Input } from './input';
-import { View } from './view';
 
 export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'> {
   icon?: IconName;

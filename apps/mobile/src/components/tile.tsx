@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { makeStyles, useTheme, useWidth, type Tone } from '@/theme';
 import { CountBadge } from './count-badge';
 import type { IconName } from './icon';
 import { IconCircle } from './icon-circle';
 import { Text } from './text';
 import { Touchable } from './touchable';
-import { View } from './view';
 
 interface TileProps {
   icon: IconName;

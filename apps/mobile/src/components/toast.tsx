@@ -1,12 +1,11 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 import { makeStyles, useTheme } from '@/theme';
 import { Icon } from './icon';
 import { Text } from './text';
-import { View } from './view';
 
 const kinds = {
   success: { icon: 'checkmark-circle', colour: 'success', shownMs: 3000 },

@@ -1,8 +1,7 @@
-import type { StyleProp, ViewStyle } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { makeStyles } from '@/theme';
 import { Text } from './text';
 import { Touchable } from './touchable';
-import { View } from './view';
 
 interface ToggleRowProps {
   label: string;

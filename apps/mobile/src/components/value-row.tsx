@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { makeStyles, type Colour } from '@/theme';
 import { Text } from './text';
-import { View } from './view';
 
 interface ValueRowProps {
   label: string;

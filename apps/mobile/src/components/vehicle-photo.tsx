@@ -1,9 +1,8 @@
 import { Image } from 'expo-image';
-import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { type PhotoSize, usePhoto } from '@/lib/photos';
 import { makeStyles } from '@/theme';
 import { Icon } from './icon';
-import { View } from './view';
 
 interface VehiclePhotoProps {
   /** One of a vehicle's `photoUrls`, sent or not, or a draft photo's id. */

@@ -3,7 +3,6 @@ import { toast } from '@/components/toast';
 import { api, newId, serverNow } from './api';
 import { useConnection } from './api/connection';
 import { createEngine } from './engine';
-import { oncePerFrame } from './frames';
 import { haptics } from './haptics';
 import { dropPhoto, openPhoto } from './photos/kept-photos';
 import { cacheSentPhoto } from './photos/photo-cache';
@@ -28,11 +27,3 @@ export const engine = createEngine({
   patienceMs: 4000,
   saveDelayMs: 500,
 });
-
-/** The engine's stores for screens. One step changes them several times in a row, and is drawn once. */
-export const stores = {
-  view: oncePerFrame(engine.view.store),
-  board: oncePerFrame(engine.board.store),
-  journal: oncePerFrame(engine.journal.store),
-  accepted: oncePerFrame(engine.accepted),
-};

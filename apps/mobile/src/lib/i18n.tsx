@@ -1,6 +1,6 @@
 import { i18n, languages, translator, type Language } from '@keystand/shared';
 import { useLocales } from 'expo-localization';
-import { createContext, use, useLayoutEffect, useMemo, type ReactNode } from 'react';
+import { createContext, use, useLayoutEffect, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { usePreferences } from './preferences';
 
@@ -24,7 +24,7 @@ export function LanguageProvider({ children }: { children: ReactNode }) {
   );
   const language = chosen === 'system' ? (spoken[0] ?? 'en') : chosen;
   const region = deviceLocales[0].regionCode;
-  const value = useMemo(() => speaking(language, region), [language, region]);
+  const value = speaking(language, region);
 
   useLayoutEffect(() => {
     void i18n.changeLanguage(language);

@@ -1,5 +1,4 @@
 import { formatMinutes, formatMoment, formatMoney } from '@keystand/shared';
-import { useMemo } from 'react';
 import { useTranslation } from './i18n';
 import { useActiveSite, useProfile } from './session';
 
@@ -10,20 +9,17 @@ export function useFormat(zone?: string) {
   const siteZone = useActiveSite()?.timezone;
   const timeZone = zone ?? siteZone ?? 'UTC';
 
-  return useMemo(
-    () => ({
-      language,
-      locale,
-      currency,
-      timeZone,
-      money: (amountMinor: number) => formatMoney(amountMinor, currency, locale),
-      time: (moment: string) => formatMoment(moment, timeZone, locale, 'time'),
-      date: (moment: string) => formatMoment(moment, timeZone, locale, 'date'),
-      dateTime: (moment: string) => formatMoment(moment, timeZone, locale, 'dateAndTime'),
-      /** A calendar day, `YYYY-MM-DD`, which is the same in every zone. */
-      day: (day: string) => formatMoment(day, 'UTC', locale, 'date'),
-      duration: formatMinutes,
-    }),
-    [language, locale, currency, timeZone],
-  );
+  return {
+    language,
+    locale,
+    currency,
+    timeZone,
+    money: (amountMinor: number) => formatMoney(amountMinor, currency, locale),
+    time: (moment: string) => formatMoment(moment, timeZone, locale, 'time'),
+    date: (moment: string) => formatMoment(moment, timeZone, locale, 'date'),
+    dateTime: (moment: string) => formatMoment(moment, timeZone, locale, 'dateAndTime'),
+    /** A calendar day, `YYYY-MM-DD`, which is the same in every zone. */
+    day: (day: string) => formatMoment(day, 'UTC', locale, 'date'),
+    duration: formatMinutes,
+  };
 }

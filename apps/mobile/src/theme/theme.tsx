@@ -1,4 +1,4 @@
-import { createContext, use, useMemo, type ReactNode } from 'react';
+import { createContext, use, type ReactNode } from 'react';
 import { StyleSheet, useColorScheme } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { usePreferences } from '@/lib/preferences';
@@ -28,7 +28,7 @@ export function ThemeProvider({ children }: { children: ReactNode }) {
   const dark = (preferences.theme === 'system' ? systemScheme : preferences.theme) === 'dark';
   const textScale = textScales[preferences.textSize];
   const reducedMotion = useReducedMotion() || preferences.reducedMotion;
-  const theme = useMemo(() => buildTheme(dark, textScale, reducedMotion), [dark, textScale, reducedMotion]);
+  const theme = buildTheme(dark, textScale, reducedMotion);
   return <ThemeContext value={theme}>{children}</ThemeContext>;
 }
 

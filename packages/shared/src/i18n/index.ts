@@ -29,18 +29,5 @@ void i18n.init({
   interpolation: { escapeValue: false },
 });
 
-const MOST_REMEMBERED = 5000;
-
-/** i18next takes a dozen steps to word a message, and a screen asks for the same ones each time it is drawn. */
-function remembering(translate: (key: string, values?: object) => string) {
-  const worded = new Map<string, string>();
-  return (key: string, values?: object) => {
-    const asked = values ? key + JSON.stringify(values) : key;
-    if (worded.size > MOST_REMEMBERED) worded.clear();
-    if (!worded.has(asked)) worded.set(asked, translate(key, values));
-    return worded.get(asked);
-  };
-}
-
 /** Words in one language, whatever the app is showing: for e-mails, receipts and API replies. */
-export const translator = (language: Language) => remembering(i18n.getFixedT(language) as never) as Translate;
+export const translator = (language: Language): Translate => i18n.getFixedT(language);

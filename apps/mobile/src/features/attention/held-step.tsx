@@ -1,6 +1,6 @@
+import { View } from 'react-native';
 import { Icon } from '@/components/icon';
 import { Text } from '@/components/text';
-import { View } from '@/components/view';
 import { joined } from '@/features/vehicle/describe';
 import { useTranslation } from '@/lib/i18n';
 import type { Entry } from '@/lib/queue/entry';

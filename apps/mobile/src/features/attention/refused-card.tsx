@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { View } from 'react-native';
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
 import { confirm } from '@/components/confirm';
@@ -6,7 +7,6 @@ import { Notice } from '@/components/notice';
 import { StagePill } from '@/components/stage-pill';
 import { Text } from '@/components/text';
 import { VehiclePhoto } from '@/components/vehicle-photo';
-import { View } from '@/components/view';
 import { type ApiErrorCode, codeText } from '@/lib/api/api-error';
 import { useTranslation } from '@/lib/i18n';
 import { discard } from '@/lib/queue';

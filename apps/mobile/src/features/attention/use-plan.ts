@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 import { newId } from '@/lib/api';
 import { isRefusal } from '@/lib/api/api-error';
-import { engine, stores } from '@/lib/app-engine';
+import { engine } from '@/lib/app-engine';
 import { type Entry, isClaim, isPhotos } from '@/lib/queue/entry';
 import { replan } from '@/lib/queue/replan';
 import { useUser } from '@/lib/session';
@@ -11,7 +11,7 @@ import { useUser } from '@/lib/session';
 export function usePlan(refused: Entry, chain: Entry[]) {
   const { id } = refused.vehicle;
   const sender = useUser();
-  const confirmed = useStore(stores.board, ({ vehicles }) => vehicles.get(id));
+  const confirmed = useStore(engine.board.store, ({ vehicles }) => vehicles.get(id));
 
   // It is at another site, or has left the board.
   const mustLoad = !confirmed && !isClaim(refused) && !isPhotos(refused);

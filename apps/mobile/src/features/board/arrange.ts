@@ -1,6 +1,5 @@
 import { searchKey, vehicleSearchText, type OpenState, type Vehicle } from '@keystand/shared';
 import { byUrgency } from '@/features/vehicle/waiting';
-import { oncePerVehicle } from '@/lib/board/once-per-vehicle';
 
 export type Stages = Record<OpenState, Vehicle[]>;
 
@@ -21,12 +20,12 @@ const mostUrgentFirst: OpenState[] = ['release_requested', 'claimed', 'in_route'
 export const mostUrgentStage = (stages: Stages) =>
   mostUrgentFirst.find((state) => stages[state].length > 0) ?? 'claimed';
 
-const searchTextOf = oncePerVehicle(vehicleSearchText);
-
 /** The token that was typed comes first, then tokens that begin with it. A blank search gives `undefined`. */
 export function findVehicles(vehicles: Vehicle[], typed: string) {
   const key = searchKey(typed);
   if (key === '') return undefined;
   const rank = ({ token }: Vehicle) => Number(token === key) + Number(token.startsWith(key));
-  return vehicles.filter((vehicle) => searchTextOf(vehicle).includes(key)).sort((a, b) => rank(b) - rank(a));
+  return vehicles
+    .filter((vehicle) => vehicleSearchText(vehicle).includes(key))
+    .sort((a, b) => rank(b) - rank(a));
 }

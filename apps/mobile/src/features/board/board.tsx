@@ -1,14 +1,10 @@
-import { isStillToArrive, openStates, type Vehicle } from '@keystand/shared';
-import { useIsFocused } from 'expo-router';
-import { memo, useMemo, useState } from 'react';
+import { isStillToArrive, type Vehicle } from '@keystand/shared';
+import { useState } from 'react';
+import { View } from 'react-native';
 import { SearchField } from '@/components/search-field';
 import { Text } from '@/components/text';
-import { View } from '@/components/view';
 import { useTranslation } from '@/lib/i18n';
 import { useStand } from '@/lib/session';
-import { useDebounced } from '@/lib/use-debounced';
-import { useHandler } from '@/lib/use-handler';
-import { useUnhurried } from '@/lib/use-unhurried';
 import { makeStyles } from '@/theme';
 import { findVehicles, groupByStage, mostUrgentStage } from './arrange';
 import { CardList } from './card-list';
@@ -24,18 +20,12 @@ interface BoardProps {
   onOpen: (vehicle: Vehicle) => unknown;
 }
 
-const FRAME_MS = 16;
-
 /** The active service's vehicles by stage, under a search of the whole site. */
-export function Board({ vehicles, ...props }: BoardProps) {
-  return <DrawnBoard {...props} vehicles={useUnhurried(vehicles, useIsFocused())} />;
-}
-
-const DrawnBoard = memo(function DrawnBoard({ vehicles, selectedId, onOpen }: BoardProps) {
+export function Board({ vehicles, selectedId, onOpen }: BoardProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const serviceId = useStand().service.id;
-  const stages = useMemo(() => groupByStage(vehicles, serviceId), [vehicles, serviceId]);
+  const stages = groupByStage(vehicles, serviceId);
   const [stage, setStage] = useState(() => mostUrgentStage(stages));
   const [search, setSearch] = useState('');
 
@@ -53,15 +43,12 @@ const DrawnBoard = memo(function DrawnBoard({ vehicles, selectedId, onOpen }: Bo
   }
   if (openedId && !vehicles.some(({ id, state }) => id === openedId && state !== 'handed_over')) type('');
 
-  const open = useHandler((vehicle: Vehicle) => {
+  function open(vehicle: Vehicle) {
     if (search) setOpenedId(vehicle.id);
     onOpen(vehicle);
-  });
+  }
 
-  // A letter shows at once, and its cards a frame later. FlashList changes its layouts as it renders, so the
-  // interruptible render of `useDeferredValue` would crash it.
-  const searched = useDebounced(search, FRAME_MS);
-  const found = useMemo(() => findVehicles(vehicles, searched), [vehicles, searched]);
+  const found = findVehicles(vehicles, search);
 
   return (
     <View style={styles.board}>
@@ -83,28 +70,19 @@ const DrawnBoard = memo(function DrawnBoard({ vehicles, selectedId, onOpen }: Bo
           {t('board.found', { count: found.length })}
         </Text>
       )}
-      <View style={styles.lists}>
-        {openStates.map((state) => {
-          const results = state === stage ? found : undefined;
-          return (
-            <CardList
-              key={state}
-              shown={state === stage}
-              stage={state}
-              vehicles={results ?? stages[state]}
-              search={results && searched}
-              selectedId={selectedId}
-              onOpen={open}
-            />
-          );
-        })}
-      </View>
+      <CardList
+        key={stage}
+        stage={stage}
+        vehicles={found ?? stages[stage]}
+        search={found && search}
+        selectedId={selectedId}
+        onOpen={open}
+      />
     </View>
   );
-});
+}
 
 const useStyles = makeStyles(({ space }) => ({
   board: { flex: 1, gap: space.xs, paddingTop: space.sm },
-  lists: { flex: 1 },
   inset: { marginHorizontal: space.md },
 }));

@@ -1,10 +1,9 @@
 import type { Vehicle } from '@keystand/shared';
 import { router } from 'expo-router';
-import { useCallback, useState } from 'react';
-import { Keyboard } from 'react-native';
+import { useState } from 'react';
+import { Keyboard, View } from 'react-native';
 import { HomeHeader } from '@/components/home-header';
 import { Screen } from '@/components/screen';
-import { View } from '@/components/view';
 import { TicketOffer } from '@/features/guest-ticket/ticket-offer';
 import { useTranslation } from '@/lib/i18n';
 import { makeStyles, useTheme, useWidth } from '@/theme';
@@ -20,14 +19,11 @@ export function DeskHome() {
   const listWidth = Math.min(440 * useTheme().textScale, width / 2);
   const [selectedId, setSelectedId] = useState<string>();
 
-  const open = useCallback(
-    ({ id }: Vehicle) => {
-      Keyboard.dismiss();
-      if (wide) setSelectedId(id);
-      else router.navigate(`/vehicle/${id}`);
-    },
-    [wide],
-  );
+  function open({ id }: Vehicle) {
+    Keyboard.dismiss();
+    if (wide) setSelectedId(id);
+    else router.navigate(`/vehicle/${id}`);
+  }
 
   return (
     <Screen title={t('common.home')} header={<HomeHeader />} scroll={false} width="full">

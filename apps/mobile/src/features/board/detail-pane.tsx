@@ -1,6 +1,5 @@
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { EmptyState } from '@/components/empty-state';
-import { View } from '@/components/view';
 import { VehicleDetail, type FrameProps } from '@/features/vehicle/vehicle-detail';
 import { useTranslation } from '@/lib/i18n';
 import { makeStyles } from '@/theme';

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
-import { memo, useState } from 'react';
+import { useState } from 'react';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '@/components/button';
 import { CountBadge } from '@/components/count-badge';
@@ -8,7 +9,6 @@ import { Sheet } from '@/components/sheet';
 import { Text } from '@/components/text';
 import { Tile, TileGrid } from '@/components/tile';
 import { Touchable } from '@/components/touchable';
-import { View } from '@/components/view';
 import { useReviewCount } from '@/features/review/use-review-count';
 import { joined } from '@/features/vehicle/describe';
 import { useTranslation } from '@/lib/i18n';
@@ -30,17 +30,13 @@ const PLACE_WIDTH = 80;
 
 /** New claim under the thumb, beside the other places. Those that do not fit are behind "More". */
 export function Dock({ listWidth }: { listWidth: number }) {
-  return <DockBar listWidth={listWidth} toReview={useReviewCount()} />;
-}
-
-/** Apart from the count, which renders again whenever Home is covered or uncovered. */
-const DockBar = memo(function DockBar({ listWidth, toReview }: { listWidth: number; toReview: number }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   const { medium, wide, width } = useWidth();
   const { textScale } = useTheme();
   const { role } = useUser();
+  const toReview = useReviewCount();
   const [showMore, setShowMore] = useState(false);
 
   const offered = places.filter(({ managers }) => !managers || role === 'manager');
@@ -103,7 +99,7 @@ const DockBar = memo(function DockBar({ listWidth, toReview }: { listWidth: numb
       </Sheet>
     </View>
   );
-});
+}
 
 interface DockButtonProps {
   icon: IconName;

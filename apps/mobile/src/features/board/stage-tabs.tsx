@@ -1,10 +1,9 @@
 import { openStates, type OpenState } from '@keystand/shared';
-import { memo, useRef } from 'react';
-import { ScrollView } from 'react-native';
+import { useRef } from 'react';
+import { ScrollView, View } from 'react-native';
 import { Icon } from '@/components/icon';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
-import { View } from '@/components/view';
 import { joined } from '@/features/vehicle/describe';
 import { isOverdue, TICK_MS } from '@/features/vehicle/waiting';
 import { useNow } from '@/lib/api';
@@ -18,7 +17,7 @@ interface StageTabsProps {
   onChange: (stage: OpenState) => void;
 }
 
-export const StageTabs = memo(function StageTabs({ stages, value, onChange }: StageTabsProps) {
+export function StageTabs({ stages, value, onChange }: StageTabsProps) {
   const { t } = useTranslation();
   const { tints } = useTheme();
   const styles = useStyles();
@@ -79,7 +78,7 @@ export const StageTabs = memo(function StageTabs({ stages, value, onChange }: St
       </View>
     </ScrollView>
   );
-});
+}
 
 const useStyles = makeStyles(({ colours, radius, space }) => ({
   scroller: { flexGrow: 0, flexShrink: 0 },

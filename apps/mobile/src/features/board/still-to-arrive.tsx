@@ -1,8 +1,7 @@
 import type { Vehicle } from '@keystand/shared';
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { Chip } from '@/components/chip';
 import { Text } from '@/components/text';
-import { View } from '@/components/view';
 import { joined } from '@/features/vehicle/describe';
 import { useDriverName } from '@/lib/board';
 import { useTranslation } from '@/lib/i18n';

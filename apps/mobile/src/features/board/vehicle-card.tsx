@@ -6,12 +6,11 @@ import {
   stayMinutes,
   type Vehicle,
 } from '@keystand/shared';
-import { memo } from 'react';
+import { View } from 'react-native';
 import { StagePill } from '@/components/stage-pill';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { VehiclePhoto } from '@/components/vehicle-photo';
-import { View } from '@/components/view';
 import { joined, placeText } from '@/features/vehicle/describe';
 import { Marks, useMarks } from '@/features/vehicle/marks';
 import { isOverdue, TICK_MS, waitingSince } from '@/features/vehicle/waiting';
@@ -55,7 +54,7 @@ function useStanding(vehicle: Vehicle, now: string) {
   };
 }
 
-export const VehicleCard = memo(function VehicleCard({ vehicle, onPress, selected }: VehicleCardProps) {
+export function VehicleCard({ vehicle, onPress, selected }: VehicleCardProps) {
   const { t } = useTranslation();
   const { tints } = useTheme();
   const styles = useStyles();
@@ -103,7 +102,7 @@ export const VehicleCard = memo(function VehicleCard({ vehicle, onPress, selecte
       <Marks marks={marks} />
     </Touchable>
   );
-});
+}
 
 const useStyles = makeStyles(({ colours, radius, shadow, space, textScale, tints }) => ({
   card: {

@@ -1,12 +1,12 @@
 import { cashUpEndpoints, type CashUp } from '@keystand/shared';
 import { router } from 'expo-router';
+import { View } from 'react-native';
 import { Card } from '@/components/card';
 import { ListRow } from '@/components/list-row';
 import { QueryView } from '@/components/query-view';
 import { Section } from '@/components/section';
 import { ShowMore } from '@/components/show-more';
 import { Text } from '@/components/text';
-import { View } from '@/components/view';
 import { api } from '@/lib/api';
 import { useTranslation } from '@/lib/i18n';
 import { useFormat } from '@/lib/use-format';

@@ -1,12 +1,11 @@
 import { useIsFocused } from 'expo-router';
 import { useState } from 'react';
-import { AfterFirstDraw } from '@/components/after-first-draw';
+import { View } from 'react-native';
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
 import { IconCircle } from '@/components/icon-circle';
 import { Screen } from '@/components/screen';
 import { Text } from '@/components/text';
-import { View } from '@/components/view';
 import { useTranslation } from '@/lib/i18n';
 import { useUser } from '@/lib/session';
 import { makeStyles } from '@/theme';
@@ -39,10 +38,8 @@ export function CashUpsScreen() {
           onPress={() => setCounting({ userId: user.id, userName: user.name })}
         />
       </Card>
-      <AfterFirstDraw>
-        {user.role === 'manager' && <OpenDrawers onCount={setCounting} />}
-        <PastCashUps />
-      </AfterFirstDraw>
+      {user.role === 'manager' && <OpenDrawers onCount={setCounting} />}
+      <PastCashUps />
       {counting && <CountSheet holder={counting} open={focused} onClose={() => setCounting(undefined)} />}
     </Screen>
   );

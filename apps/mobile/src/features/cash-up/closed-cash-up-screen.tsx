@@ -1,5 +1,6 @@
 import { cashUpEndpoints, cashUpRows, cashUpSlipHtml, type CashUp } from '@keystand/shared';
 import { useQuery } from '@tanstack/react-query';
+import { View } from 'react-native';
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
 import { IconCircle } from '@/components/icon-circle';
@@ -10,7 +11,6 @@ import { Section } from '@/components/section';
 import { Text } from '@/components/text';
 import { toast } from '@/components/toast';
 import { ValueRow } from '@/components/value-row';
-import { View } from '@/components/view';
 import { api } from '@/lib/api';
 import { useTranslation } from '@/lib/i18n';
 import { printHtml } from '@/lib/print';

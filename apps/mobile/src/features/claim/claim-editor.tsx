@@ -1,12 +1,12 @@
 import { nextFreeToken, type Vehicle } from '@keystand/shared';
-import { memo, type ReactNode, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
+import { View } from 'react-native';
 import { Button } from '@/components/button';
 import { confirm } from '@/components/confirm';
 import { IconButton } from '@/components/icon-button';
 import { Notice } from '@/components/notice';
 import { Screen } from '@/components/screen';
-import { View } from '@/components/view';
 import { useCameraAccess } from '@/features/evidence/camera-access';
 import { CameraDenied } from '@/features/evidence/camera-denied';
 import { useTakePhoto } from '@/features/evidence/use-take-photo';
@@ -32,24 +32,14 @@ interface ClaimEditorProps {
   children: ReactNode;
 }
 
-export function ClaimEditor(props: ClaimEditorProps) {
-  const { service } = useStand();
-  const [opening] = useState(() =>
-    openingValues(nextFreeToken(currentBoard()), service.customerTypes, props.draft),
-  );
-  return <ClaimPage form={useZodForm(claimSchema, opening)} {...props} />;
-}
-
-/** Apart from the form's owner, which renders again as the form mounts and at each check of its fields. */
-const ClaimPage = memo(function ClaimPage({
-  form,
-  draft,
-  onSaved,
-  onDiscarded,
-  children,
-}: ClaimEditorProps & { form: ClaimForm }) {
+export function ClaimEditor({ draft, onSaved, onDiscarded, children }: ClaimEditorProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { service } = useStand();
+  const [opening] = useState(() =>
+    openingValues(nextFreeToken(currentBoard()), service.customerTypes, draft),
+  );
+  const form: ClaimForm = useZodForm(claimSchema, opening);
   const draftKey = useDraftKey();
   const access = useCameraAccess();
   const camera = useTakePhoto(access, { draftKey }, (photo) =>
@@ -133,7 +123,7 @@ const ClaimPage = memo(function ClaimPage({
       </View>
     </Screen>
   );
-});
+}
 
 /** What stands in the way of saving and has no field that could scroll into view. */
 function Hindrance({ form, isDraftLost }: { form: ClaimForm; isDraftLost: boolean }) {

@@ -4,20 +4,19 @@ import { useEffect, useState } from 'react';
 import { EmptyState } from '@/components/empty-state';
 import { Screen } from '@/components/screen';
 import { offerTicket, TicketStrip } from '@/features/guest-ticket/ticket-offer';
-import { afterFrame } from '@/lib/frames';
 import { goBack } from '@/lib/go-back';
 import { useTranslation } from '@/lib/i18n';
 import { useStand } from '@/lib/session';
 import { ClaimEditor } from './claim-editor';
 import { type Draft, readDraft, removeDraft, useDraftKey } from './draft';
-import { knownCarsAt } from './known-cars';
+import { refreshKnownCars } from './known-cars';
 import type { AfterSave } from './use-save-claim';
 
 export function ClaimScreen() {
   const { t } = useTranslation();
   const { site } = useStand();
   const draftKey = useDraftKey();
-  useEffect(() => void afterFrame().then(knownCarsAt(site.id).refresh), [site.id]);
+  useEffect(() => void refreshKnownCars(), [site.id]);
 
   if (site.active) return <RunOfClaims key={draftKey} draftKey={draftKey} />;
   return (

@@ -1,11 +1,11 @@
 import { carColours, swatchOf } from '@keystand/shared';
-import { memo, useState } from 'react';
+import { useState } from 'react';
+import { View } from 'react-native';
 import { Field } from '@/components/field';
 import { Icon } from '@/components/icon';
 import { Text } from '@/components/text';
 import { TextField } from '@/components/text-field';
 import { Touchable } from '@/components/touchable';
-import { View } from '@/components/view';
 import { useTranslation } from '@/lib/i18n';
 import { makeStyles } from '@/theme';
 import { paints } from '@/theme/paints';
@@ -18,12 +18,7 @@ interface ColourPickerProps {
   error?: string;
 }
 
-export const ColourPicker = memo(function ColourPicker({
-  value,
-  onChange,
-  onPicked,
-  error,
-}: ColourPickerProps) {
+export function ColourPicker({ value, onChange, onPicked, error }: ColourPickerProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const [typing, setTyping] = useState(false);
@@ -63,7 +58,7 @@ export const ColourPicker = memo(function ColourPicker({
       )}
     </Field>
   );
-});
+}
 
 interface SwatchProps {
   name: string;

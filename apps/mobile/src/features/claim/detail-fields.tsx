@@ -1,5 +1,3 @@
-import { memo } from 'react';
-import { AfterFirstDraw } from '@/components/after-first-draw';
 import { FormField } from '@/components/form-field';
 import { useTranslation } from '@/lib/i18n';
 import type { ClaimForm } from './claim-values';
@@ -7,11 +5,11 @@ import { CustomerFields } from './customer-fields';
 import { DriverField } from './driver-field';
 import { MakeAndColour } from './make-and-colour';
 
-/** The fields that the keyboard covers as the form opens. Taking a photo or saving does not redraw them. */
-export const DetailFields = memo(function DetailFields({ form }: { form: ClaimForm }) {
+/** The fields under the photos: the car, its customer and its driver. */
+export function DetailFields({ form }: { form: ClaimForm }) {
   const { t } = useTranslation();
   return (
-    <AfterFirstDraw>
+    <>
       <MakeAndColour form={form} />
       <CustomerFields form={form} />
       <DriverField form={form} />
@@ -30,6 +28,6 @@ export const DetailFields = memo(function DetailFields({ form }: { form: ClaimFo
         label={t('claim.conditionNote')}
         placeholder={t('claim.conditionHint')}
       />
-    </AfterFirstDraw>
+    </>
   );
-});
+}

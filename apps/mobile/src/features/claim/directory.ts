@@ -1,20 +1,35 @@
 import {
   badgeHash,
   badgePayload,
-  type Directory,
-  type DirectoryEntry,
+  coalesced,
   employeeCodeKey,
   employeeEndpoints,
   emptyDirectory,
   updateDirectory,
+  type Directory,
+  type DirectoryEntry,
 } from '@keystand/shared';
 import { api, hasCode } from '@/lib/api';
+import { useSession } from '@/lib/session';
+import { storedQuery } from '@/lib/storage';
 import type { KnownEmployee } from './claim-values';
-import { heldCopies } from './held-copy';
 
-export const directoryOf = heldCopies<Directory>('directory', emptyDirectory, async (_orgId, held) =>
-  updateDirectory(held(), await api(employeeEndpoints.directory, { query: { since: held().revision } })),
-);
+const directoryOf = (orgId: string) => storedQuery<Directory>(`directory-${orgId}`, emptyDirectory);
+
+/** Loads what has changed in the employee directory. A failure leaves the last copy in use. */
+export const refreshDirectory = coalesced(async () => {
+  const orgId = useSession.getState().profile?.user.orgId;
+  if (!orgId) return;
+  await loadChanges(orgId).catch(() => undefined);
+  indexCodes(orgId);
+});
+
+async function loadChanges(orgId: string) {
+  const directory = directoryOf(orgId);
+  const { revision } = await directory.read();
+  const changes = await api(employeeEndpoints.directory, { query: { since: revision } });
+  await directory.update((stored) => updateDirectory(stored, changes));
+}
 
 const employeeIn = ([id, employeeCode, name, company]: DirectoryEntry): KnownEmployee => ({
   id,
@@ -26,8 +41,8 @@ const employeeIn = ([id, employeeCode, name, company]: DirectoryEntry): KnownEmp
 const codeIndexes = new WeakMap<Directory, Map<string, DirectoryEntry>>();
 
 /** Built once for each revision, so that a keystroke is one look-up however large the roster is. */
-export function indexCodes(orgId: string) {
-  const directory = directoryOf(orgId).store.getState();
+function indexCodes(orgId: string) {
+  const directory = directoryOf(orgId).current();
   const index =
     codeIndexes.get(directory) ??
     new Map(directory.entries.map((entry) => [employeeCodeKey(entry[1]), entry]));
@@ -42,10 +57,9 @@ export function employeeWithCode(orgId: string, code: string) {
 
 /** Null only where it is certain that nobody holds the badge. If the server cannot say, this throws. */
 export async function employeeWithBadge(orgId: string, payload: string): Promise<KnownEmployee | null> {
-  const { store, opened } = directoryOf(orgId);
-  await opened;
+  const { entries } = await directoryOf(orgId).read();
   const hash = badgeHash(orgId, payload);
-  const entry = store.getState().entries.find((held) => held[4] === hash);
+  const entry = entries.find((listed) => listed[4] === hash);
   if (entry) return employeeIn(entry);
   if (!badgePayload.safeParse(payload).data) return null;
   try {

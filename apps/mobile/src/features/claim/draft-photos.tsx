@@ -1,8 +1,8 @@
-import { memo, useState } from 'react';
+import { useState } from 'react';
+import { View } from 'react-native';
 import { IconButton } from '@/components/icon-button';
 import { Touchable } from '@/components/touchable';
 import { VehiclePhoto } from '@/components/vehicle-photo';
-import { View } from '@/components/view';
 import { PhotoGrid } from '@/features/evidence/photo-grid';
 import { PhotoViewer } from '@/features/evidence/photo-viewer';
 import { useTranslation } from '@/lib/i18n';
@@ -14,7 +14,7 @@ interface DraftPhotosProps {
   onChange: (photos: LocalPhoto[]) => void;
 }
 
-export const DraftPhotos = memo(function DraftPhotos({ photos, onChange }: DraftPhotosProps) {
+export function DraftPhotos({ photos, onChange }: DraftPhotosProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const [viewed, setViewed] = useState<number | null>(null);
@@ -49,7 +49,7 @@ export const DraftPhotos = memo(function DraftPhotos({ photos, onChange }: Draft
       <PhotoViewer photos={photos.map(({ id }) => ({ url: id }))} index={viewed} onChange={setViewed} />
     </>
   );
-});
+}
 
 const useStyles = makeStyles(({ radius, space }) => ({
   photo: { aspectRatio: 16 / 10, borderRadius: radius.control },

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
+import { View } from 'react-native';
 import { Chip } from '@/components/chip';
 import { Field } from '@/components/field';
 import { Sheet } from '@/components/sheet';
-import { View } from '@/components/view';
 import { DriverList } from '@/features/vehicle/driver-list';
 import { useAssignableDrivers } from '@/features/vehicle/use-assignable-drivers';
 import { useTranslation } from '@/lib/i18n';

@@ -19,10 +19,9 @@ export function KnownCarList({ label, icon, cars, onPick }: KnownCarListProps) {
   return (
     <Field label={label}>
       <Card divided role="group" aria-label={label}>
-        {cars.map((car, index) => (
-          // Keyed by position, so that a keystroke changes three rows' words and mounts nothing.
+        {cars.map((car) => (
           <ListRow
-            key={index}
+            key={car.plateKey}
             icon={icon}
             title={car.plate}
             subtitle={joined([describeCar(car, t), customerName(car)])}

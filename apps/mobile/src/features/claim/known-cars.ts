@@ -1,18 +1,19 @@
 import {
   addMs,
   checkInEndpoints,
-  type KnownCar,
+  coalesced,
   knownCarSchema,
   mergeKnownCars,
   MINUTE_MS,
   msBetween,
   searchKey,
+  type KnownCar,
   type Vehicle,
 } from '@keystand/shared';
-import { useStore } from 'zustand';
+import { useQuery } from '@tanstack/react-query';
 import { api, serverNow } from '@/lib/api';
-import { useStand } from '@/lib/session';
-import { heldCopies } from './held-copy';
+import { useSession, useStand } from '@/lib/session';
+import { storedQuery } from '@/lib/storage';
 
 /** A whole load picks up what a top-up misses: corrections, purges and handovers that synced late. */
 const RELOAD_MS = 6 * 60 * MINUTE_MS;
@@ -22,27 +23,46 @@ interface KnownCars {
   loaded?: { wholeAt: string; lastAt: string };
 }
 
-export const knownCarsAt = heldCopies<KnownCars>('known-cars', { cars: [] }, async (siteId, held) => {
+const knownCarsAt = (siteId: string) => storedQuery<KnownCars>(`known-cars-${siteId}`, { cars: [] });
+
+/** Loads the cars that the active site has seen. They only save typing, so a failure leaves the last copy in use. */
+export const refreshKnownCars = coalesced(async () => {
+  const { siteId } = useSession.getState();
+  if (siteId) await loadCars(siteId).catch(() => undefined);
+});
+
+async function loadCars(siteId: string) {
+  const known = knownCarsAt(siteId);
+  const { loaded } = await known.read();
   const now = serverNow();
   const load = (since?: string) =>
     api(checkInEndpoints.knownCars, { params: { id: siteId }, query: { since } });
-  const { loaded } = held();
-  if (!loaded || msBetween(loaded.wholeAt, now) > RELOAD_MS)
-    return { cars: await load(), loaded: { wholeAt: now, lastAt: now } };
 
-  const learned = await load(addMs(loaded.lastAt, -MINUTE_MS));
-  if (learned.length === 0) return held();
-  return { cars: mergeKnownCars(held().cars, learned), loaded: { ...loaded, lastAt: now } };
-});
+  if (!loaded || msBetween(loaded.wholeAt, now) > RELOAD_MS) {
+    const cars = await load();
+    return known.update(() => ({ cars, loaded: { wholeAt: now, lastAt: now } }));
+  }
+
+  const recent = await load(addMs(loaded.lastAt, -MINUTE_MS));
+  if (recent.length === 0) return;
+  await known.update(({ cars }) => ({
+    cars: mergeKnownCars(cars, recent),
+    loaded: { ...loaded, lastAt: now },
+  }));
+}
+
+function withCar(known: KnownCars, vehicle: Vehicle): KnownCars {
+  const car = knownCarSchema.parse({
+    ...vehicle,
+    plateKey: searchKey(vehicle.plate),
+    seenAt: vehicle.claimedAt,
+  });
+  return { ...known, cars: mergeKnownCars(known.cars, [car]) };
+}
 
 export const rememberCar = (vehicle: Vehicle) =>
-  knownCarsAt(vehicle.siteId).change((held) => {
-    const car = knownCarSchema.parse({
-      ...vehicle,
-      plateKey: searchKey(vehicle.plate),
-      seenAt: vehicle.claimedAt,
-    });
-    return { ...held(), cars: mergeKnownCars(held().cars, [car]) };
-  });
+  knownCarsAt(vehicle.siteId)
+    .update((known) => withCar(known, vehicle))
+    .catch(() => undefined);
 
-export const useKnownCars = () => useStore(knownCarsAt(useStand().site.id).store, ({ cars }) => cars);
+export const useKnownCars = () => useQuery(knownCarsAt(useStand().site.id).options).data?.cars ?? [];

@@ -1,9 +1,9 @@
 import { makeCompleter } from '@keystand/shared';
-import { useCallback, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { Controller, useWatch } from 'react-hook-form';
+import { View } from 'react-native';
 import { Chip } from '@/components/chip';
 import { FormField } from '@/components/form-field';
-import { View } from '@/components/view';
 import { useTranslation } from '@/lib/i18n';
 import { makeStyles } from '@/theme';
 import type { ClaimForm } from './claim-values';
@@ -14,10 +14,10 @@ export function MakeAndColour({ form }: { form: ClaimForm }) {
   const { t } = useTranslation();
   const [isTyping, setTyping] = useState(false);
 
-  const moveToCustomer = useCallback(() => {
+  function moveToCustomer() {
     const name = form.getValues('customerType') === 'visitor' ? 'visitorName' : 'employee.employeeCode';
     if (!form.getValues(name)) form.setFocus(name);
-  }, [form]);
+  }
 
   return (
     <>
@@ -52,6 +52,7 @@ export function MakeAndColour({ form }: { form: ClaimForm }) {
 function Completions({ form }: { form: ClaimForm }) {
   const styles = useStyles();
   const cars = useKnownCars();
+  // React Compiler would count the makes of thousands of cars again at each keystroke.
   const complete = useMemo(() => makeCompleter(cars.map(({ make }) => make)), [cars]);
   const makes = complete(useWatch({ control: form.control, name: 'make' }));
   if (makes.length === 0) return null;

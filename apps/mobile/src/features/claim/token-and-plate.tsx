@@ -1,12 +1,10 @@
 import { carsMatching, type KnownCar, nextFreeToken, searchKey, token, type Vehicle } from '@keystand/shared';
-import { memo, useEffect, useMemo, useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { Keyboard } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { FormField } from '@/components/form-field';
 import { Notice } from '@/components/notice';
-import { View } from '@/components/view';
 import { useBoard } from '@/lib/board';
-import { oncePerVehicle } from '@/lib/board/once-per-vehicle';
 import { useTranslation } from '@/lib/i18n';
 import { useStand } from '@/lib/session';
 import { makeStyles } from '@/theme';
@@ -28,13 +26,13 @@ interface TokenAndPlateProps {
   autoFocus: boolean;
 }
 
-export const TokenAndPlate = memo(function TokenAndPlate({ form, queuedId, autoFocus }: TokenAndPlateProps) {
+export function TokenAndPlate({ form, queuedId, autoFocus }: TokenAndPlateProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const [typed, setTyped] = useState('');
   const { vehicles } = useBoard();
   // The board shows a claim as soon as it is queued, and the form must not find its own token taken.
-  const board = useMemo(() => vehicles.filter(({ id }) => id !== queuedId), [vehicles, queuedId]);
+  const board = vehicles.filter(({ id }) => id !== queuedId);
   return (
     <>
       <View style={styles.row}>
@@ -58,13 +56,13 @@ export const TokenAndPlate = memo(function TokenAndPlate({ form, queuedId, autoF
       <PlateSuggestions form={form} typed={typed} onPicked={() => setTyped('')} />
     </>
   );
-});
+}
 
 function TokenField({ form, board }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const typed = useWatch({ control: form.control, name: 'token' });
-  const suggested = useMemo(() => nextFreeToken(board), [board]);
+  const suggested = nextFreeToken(board);
   const isOvertyped = useRef(false);
 
   // Once a claim is begun its tag may be in the guest's hand, so the token no longer changes by itself.
@@ -93,13 +91,12 @@ function TokenField({ form, board }: Props) {
   );
 }
 
-const plateKeyOf = oncePerVehicle(({ plate }) => searchKey(plate));
-
 function PlateWarning({ form, board }: Props) {
   const { t } = useTranslation();
   const plate = useWatch({ control: form.control, name: 'plate' });
   const key = searchKey(plate);
-  const held = key && board.findLast((car) => car.state !== 'handed_over' && plateKeyOf(car) === key)?.token;
+  const held =
+    key && board.findLast((car) => car.state !== 'handed_over' && searchKey(car.plate) === key)?.token;
   return <Notice kind="warning" message={held && t('claim.plateOnSite', { token: held })} />;
 }
 

@@ -7,9 +7,9 @@ import { photoFailureText } from '@/features/evidence/use-take-photo';
 import { useIsOnline } from '@/lib/api';
 import { submitPhotos } from '@/lib/queue';
 import { onChanged, useSession, useUser } from '@/lib/session';
-import { directoryOf, indexCodes } from './directory';
+import { refreshDirectory } from './directory';
 import { addPhotoToDraft } from './draft';
-import { knownCarsAt } from './known-cars';
+import { refreshKnownCars } from './known-cars';
 import { prepareScanner } from './scanner-engine';
 
 async function resumeAfterCamera() {
@@ -31,11 +31,7 @@ export function useCheckInReadiness() {
 
   useEffect(() => {
     if (!siteId || !hasAccess(role, 'desk')) return;
-    const refreshDirectory = () =>
-      directoryOf(orgId)
-        .refresh()
-        .then(() => indexCodes(orgId));
-    void Promise.allSettled([refreshDirectory(), knownCarsAt(siteId).refresh(), prepareScanner()]);
+    void Promise.allSettled([refreshDirectory(), refreshKnownCars(), prepareScanner()]);
     return onChanged('employees', refreshDirectory);
   }, [role, orgId, siteId, isOnline]);
 }

@@ -6,7 +6,6 @@ import { toast } from '@/components/toast';
 import { errorText, hasCode, newId } from '@/lib/api';
 import { currentBoard } from '@/lib/board';
 import { showRefusal } from '@/lib/form';
-import { afterFrame } from '@/lib/frames';
 import { haptics } from '@/lib/haptics';
 import { useTranslation } from '@/lib/i18n';
 import { submitClaim } from '@/lib/queue';
@@ -48,7 +47,7 @@ export function useSaveClaim(form: ClaimForm, onSaved: (vehicle: Vehicle, then: 
       if (claim.driverId && vehicle.state === 'claimed') toast(t('claim.savedWithoutDriver', car), 'error');
       else toast(t(pending ? 'claim.savedOffline' : 'claim.saved', car), pending ? 'info' : 'success');
       haptics.light();
-      void afterFrame().then(() => rememberCar(vehicle));
+      void rememberCar(vehicle);
       onSaved(vehicle, then);
     } catch (error) {
       setSaving(undefined);

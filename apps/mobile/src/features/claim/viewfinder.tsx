@@ -1,6 +1,5 @@
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { View } from '@/components/view';
 import { makeStyles, useTheme } from '@/theme';
 
 const BRACKETS = 'M1 18V1H18M82 1H99V18M99 82V99H82M18 99H1V82';

@@ -1,36 +1,28 @@
 import { canDo, type Driver, type Vehicle } from '@keystand/shared';
 import { router } from 'expo-router';
+import { View } from 'react-native';
 import { Avatar } from '@/components/avatar';
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
 import { ListRow } from '@/components/list-row';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
-import { View } from '@/components/view';
 import { joined, placeText } from '@/features/vehicle/describe';
 import { assignAction } from '@/features/vehicle/steps';
 import { useTranslation } from '@/lib/i18n';
 import { useUser } from '@/lib/session';
-import { useIsFirstDraw } from '@/lib/use-is-first-draw';
 import { makeStyles } from '@/theme';
 import { dutyStatus, dutyTones, taskOf } from './duty';
 import { DutyToggles } from './duty-toggles';
 
-/** The name and the switches. */
-export const DRIVER_ROWS = 2;
-
 interface DriverCardProps {
   driver: Driver;
   jobs: Vehicle[];
-  /** How many of the card's rows can be seen as the screen opens. The rest are drawn just after. */
-  rowsInView: number;
   onReassign: (job: Vehicle) => unknown;
 }
 
-export function DriverCard({ driver, jobs, rowsInView, onReassign }: DriverCardProps) {
+export function DriverCard({ driver, jobs, onReassign }: DriverCardProps) {
   const { t } = useTranslation();
-  const rows = useIsFirstDraw() ? rowsInView : Infinity;
-  if (rows <= 0) return null;
   const status = dutyStatus(driver);
   return (
     <Card divided role="group" aria-label={driver.name}>
@@ -40,7 +32,7 @@ export function DriverCard({ driver, jobs, rowsInView, onReassign }: DriverCardP
         subtitle={joined([t(`drivers.status.${status}`), t('drivers.jobs', { count: jobs.length })])}
       />
       <DutyToggles driver={driver} openJobs={jobs.length} />
-      {jobs.slice(0, Math.max(0, rows - DRIVER_ROWS)).map((job) => (
+      {jobs.map((job) => (
         <JobRow key={job.id} job={job} onReassign={() => onReassign(job)} />
       ))}
     </Card>

@@ -1,7 +1,7 @@
 import { isAssignable, isUnassignedJob, type Vehicle } from '@keystand/shared';
 import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
-import { useMemo } from 'react';
+import { View } from 'react-native';
 import { Card } from '@/components/card';
 import { CountBadge } from '@/components/count-badge';
 import { EmptyState } from '@/components/empty-state';
@@ -11,14 +11,12 @@ import { Notice } from '@/components/notice';
 import { Pill } from '@/components/pill';
 import { Screen } from '@/components/screen';
 import { Text } from '@/components/text';
-import { View } from '@/components/view';
 import { LoadedBoard } from '@/features/board/loaded-board';
 import { VehicleCard } from '@/features/board/vehicle-card';
 import type { Step } from '@/features/vehicle/steps';
 import { useSteps } from '@/features/vehicle/use-steps';
 import { byUrgency } from '@/features/vehicle/waiting';
 import { useTranslation } from '@/lib/i18n';
-import { useHandler } from '@/lib/use-handler';
 import { makeStyles } from '@/theme';
 import { dutyStatus, dutyTones, jobsOf } from './duty';
 import { DutyToggles } from './duty-toggles';
@@ -58,10 +56,7 @@ function JobList({ vehicles }: { vehicles: Vehicle[] }) {
   const status = dutyStatus(me);
   const { start, sheet } = useSteps();
 
-  const jobs = useMemo(
-    () => jobsOf(me.id, vehicles).sort((a, b) => isDelivered(a) - isDelivered(b)),
-    [me.id, vehicles],
-  );
+  const jobs = jobsOf(me.id, vehicles).sort((a, b) => isDelivered(a) - isDelivered(b));
   const { isNew, markSeen } = useNewJobs(jobs);
   const newJobs = jobs.filter(isNew).length;
   const rows = [
@@ -73,14 +68,15 @@ function JobList({ vehicles }: { vehicles: Vehicle[] }) {
     ),
   ];
 
-  const openJob = useHandler((job: Vehicle) => {
+  function openJob(job: Vehicle) {
     markSeen(job);
     openVehicle(job);
-  });
-  const takeStep = useHandler((step: Step, job: Vehicle) => {
+  }
+
+  function takeStep(step: Step, job: Vehicle) {
     markSeen(job);
     return start(step, job);
-  });
+  }
 
   function renderRow(row: Row) {
     if (row.kind === 'parkedByMe') return <VehicleCard vehicle={row.vehicle} onPress={openVehicle} />;

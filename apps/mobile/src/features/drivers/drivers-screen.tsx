@@ -1,7 +1,6 @@
 import { isActiveJob, isAssignable, type Driver, type Vehicle } from '@keystand/shared';
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { Button } from '@/components/button';
 import { EmptyState } from '@/components/empty-state';
 import { ErrorState } from '@/components/error-state';
@@ -14,10 +13,8 @@ import { useSteps } from '@/features/vehicle/use-steps';
 import { useDrivers } from '@/lib/board';
 import { useTranslation } from '@/lib/i18n';
 import { useUser } from '@/lib/session';
-import { DRIVER_ROWS, DriverCard } from './driver-card';
+import { DriverCard } from './driver-card';
 import { jobsOf } from './duty';
-
-const ROW_HEIGHT = 60;
 
 export function DriversScreen() {
   const { t } = useTranslation();
@@ -37,7 +34,6 @@ function Team({ drivers, vehicles }: { drivers: Driver[]; vehicles: Vehicle[] })
   const { t } = useTranslation();
   const { role } = useUser();
   const { start, sheet } = useSteps();
-  const rowsInView = Math.ceil(useWindowDimensions().height / ROW_HEIGHT);
   const onDuty = drivers.filter((driver) => driver.onDuty);
   // Those on duty when the screen opened stay on top, so that no card moves from under a thumb.
   const [onTop] = useState(() => new Set(onDuty.map(({ id }) => id)));
@@ -55,23 +51,18 @@ function Team({ drivers, vehicles }: { drivers: Driver[]; vehicles: Vehicle[] })
   }
 
   const active = vehicles.filter(isActiveJob);
-  const team = [...drivers]
-    .sort((a, b) => Number(onTop.has(b.id)) - Number(onTop.has(a.id)) || byName(a, b))
-    .map((driver) => ({ driver, jobs: jobsOf(driver.id, active) }));
-  const rowsAbove = (index: number) =>
-    team.slice(0, index).reduce((rows, { jobs }) => rows + DRIVER_ROWS + jobs.length, 0);
+  const team = [...drivers].sort((a, b) => Number(onTop.has(b.id)) - Number(onTop.has(a.id)) || byName(a, b));
 
   return (
     <>
       <Text role="status" variant="label" colour="muted">
         {t('drivers.summary', { onDuty: onDuty.length, available: drivers.filter(isAssignable).length })}
       </Text>
-      {team.map(({ driver, jobs }, index) => (
+      {team.map((driver) => (
         <DriverCard
           key={driver.id}
           driver={driver}
-          jobs={jobs}
-          rowsInView={rowsInView - rowsAbove(index)}
+          jobs={jobsOf(driver.id, active)}
           onReassign={(job) => start('reassign', job)}
         />
       ))}

@@ -1,8 +1,8 @@
 import type { Driver } from '@keystand/shared';
+import { View } from 'react-native';
 import { confirm } from '@/components/confirm';
 import { toast } from '@/components/toast';
 import { ToggleRow } from '@/components/toggle-row';
-import { View } from '@/components/view';
 import { errorText } from '@/lib/api';
 import { setDuty } from '@/lib/board';
 import { useTranslation } from '@/lib/i18n';

@@ -1,14 +1,13 @@
 import { formatMinutes, isStillToArrive, stayMinutes, type Vehicle } from '@keystand/shared';
-import { memo } from 'react';
 import { Card } from '@/components/card';
 import { Pill } from '@/components/pill';
 import { Touchable } from '@/components/touchable';
 import { joined, placeText } from '@/features/vehicle/describe';
 import { Facts } from '@/features/vehicle/facts';
 import { Identity } from '@/features/vehicle/identity';
+import { type Mark, Marks, useMarks } from '@/features/vehicle/marks';
 import { StepButton } from '@/features/vehicle/step-button';
 import { stepsFor, type Step } from '@/features/vehicle/steps';
-import { type Mark, Marks, useMarks } from '@/features/vehicle/marks';
 import { TICK_MS, waitingSince } from '@/features/vehicle/waiting';
 import { useNow } from '@/lib/api';
 import { useTranslation } from '@/lib/i18n';
@@ -25,7 +24,7 @@ interface JobCardProps {
 }
 
 /** One car, what a driver needs to find it, and the one thing to do next. */
-export const JobCard = memo(function JobCard({ vehicle, isNew, disabled, onOpen, onStep }: JobCardProps) {
+export function JobCard({ vehicle, isNew, disabled, onOpen, onStep }: JobCardProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const now = useNow(TICK_MS);
@@ -72,7 +71,7 @@ export const JobCard = memo(function JobCard({ vehicle, isNew, disabled, onOpen,
       )}
     </Card>
   );
-});
+}
 
 const useStyles = makeStyles(({ colours, space, tints }) => ({
   card: { paddingHorizontal: space.sm, paddingVertical: space.sm },

@@ -1,11 +1,11 @@
 import { hasAccess, isOnBoard, type PhotoStage, type Role, type VehicleDetail } from '@keystand/shared';
 import { useState } from 'react';
+import { View } from 'react-native';
 import { Card } from '@/components/card';
 import { Section } from '@/components/section';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { VehiclePhoto } from '@/components/vehicle-photo';
-import { View } from '@/components/view';
 import { useSiteOf } from '@/features/vehicle/use-site-of';
 import { useTranslation } from '@/lib/i18n';
 import { useUser } from '@/lib/session';

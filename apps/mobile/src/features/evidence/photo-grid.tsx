@@ -1,5 +1,5 @@
 import { Children, isValidElement, type ReactNode } from 'react';
-import { View } from '@/components/view';
+import { View } from 'react-native';
 import { makeStyles } from '@/theme';
 
 /** Lays its children out in two columns. */

@@ -1,9 +1,8 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 import { IconButton } from '@/components/icon-button';
 import { Text } from '@/components/text';
 import { VehiclePhoto } from '@/components/vehicle-photo';
-import { View } from '@/components/view';
 import { useTranslation } from '@/lib/i18n';
 import type { CaptionedPhoto } from './captions';
 import { NightLayer } from './night-layer';

@@ -1,13 +1,12 @@
 import type { Vehicle } from '@keystand/shared';
 import { useState } from 'react';
-import type { StyleProp, ViewStyle } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { create } from 'zustand';
 import { Card } from '@/components/card';
 import { IconButton } from '@/components/icon-button';
 import { QrCode } from '@/components/qr-code';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
-import { View } from '@/components/view';
 import { useVehicle } from '@/lib/board';
 import { useTranslation } from '@/lib/i18n';
 import { makeStyles } from '@/theme';

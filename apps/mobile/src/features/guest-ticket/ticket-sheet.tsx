@@ -1,11 +1,11 @@
 import type { Vehicle } from '@keystand/shared';
+import { View } from 'react-native';
 import { Button } from '@/components/button';
 import { Notice } from '@/components/notice';
 import { QrCode } from '@/components/qr-code';
 import { Sheet } from '@/components/sheet';
 import { Text } from '@/components/text';
 import { toast } from '@/components/toast';
-import { View } from '@/components/view';
 import { useTranslation } from '@/lib/i18n';
 import { printHtml, shareLink } from '@/lib/print';
 import { useProfile, useStand } from '@/lib/session';

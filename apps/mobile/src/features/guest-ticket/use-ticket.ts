@@ -1,6 +1,6 @@
 import { ticketUrl, type Vehicle } from '@keystand/shared';
 import { useStore } from 'zustand';
-import { stores } from '@/lib/app-engine';
+import { engine } from '@/lib/app-engine';
 import { useIsPending } from '@/lib/queue';
 import { useProfile } from '@/lib/session';
 
@@ -8,6 +8,6 @@ import { useProfile } from '@/lib/session';
 export function useTicket({ id, ticketSecret }: Vehicle) {
   const { publicUrl } = useProfile();
   const isPending = useIsPending(id);
-  const isOnServer = useStore(stores.board, ({ vehicles }) => vehicles.has(id));
+  const isOnServer = useStore(engine.board.store, ({ vehicles }) => vehicles.has(id));
   return ticketSecret ? { url: ticketUrl(publicUrl, ticketSecret), active: isOnServer || !isPending } : null;
 }

@@ -1,12 +1,12 @@
 import { roles, type Catalogue, type Role } from '@keystand/shared';
 import { useState } from 'react';
+import { View } from 'react-native';
 import { Card } from '@/components/card';
 import { Choices } from '@/components/choices';
 import type { IconName } from '@/components/icon';
 import { IconCircle } from '@/components/icon-circle';
 import { Screen } from '@/components/screen';
 import { Text } from '@/components/text';
-import { View } from '@/components/view';
 import { useTranslation } from '@/lib/i18n';
 import { useUser } from '@/lib/session';
 import { makeStyles, type Tone } from '@/theme';

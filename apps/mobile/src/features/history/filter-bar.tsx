@@ -1,10 +1,9 @@
 import { dayInZone, MINUTE_MS } from '@keystand/shared';
 import { useState } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { Chip } from '@/components/chip';
 import { IconButton } from '@/components/icon-button';
 import { SearchField } from '@/components/search-field';
-import { View } from '@/components/view';
 import { useNow } from '@/lib/api';
 import { useTranslation } from '@/lib/i18n';
 import { useFormat } from '@/lib/use-format';

@@ -1,10 +1,10 @@
 import { earliest, latest, settlements } from '@keystand/shared';
+import { View } from 'react-native';
 import { Button } from '@/components/button';
 import { Choices } from '@/components/choices';
 import { DateField } from '@/components/date-field';
 import { Sheet } from '@/components/sheet';
 import { TextField } from '@/components/text-field';
-import { View } from '@/components/view';
 import { useTranslation } from '@/lib/i18n';
 import { makeStyles } from '@/theme';
 import type { FilterProps, Filters } from './filters';

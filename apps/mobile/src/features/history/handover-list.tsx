@@ -1,8 +1,7 @@
 import { historyEndpoints, type Vehicle } from '@keystand/shared';
 import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
-import { memo } from 'react';
-import { Platform } from 'react-native';
+import { Platform, View } from 'react-native';
 import { Button } from '@/components/button';
 import { EmptyState } from '@/components/empty-state';
 import { ErrorState } from '@/components/error-state';
@@ -10,7 +9,6 @@ import { ListCell } from '@/components/list-cell';
 import { Loading } from '@/components/loading';
 import { QueryView } from '@/components/query-view';
 import { Text } from '@/components/text';
-import { View } from '@/components/view';
 import { VehicleCard } from '@/features/board/vehicle-card';
 import { api } from '@/lib/api';
 import { useTranslation } from '@/lib/i18n';
@@ -36,7 +34,7 @@ interface HandoverListProps {
   onClear: () => void;
 }
 
-export const HandoverList = memo(function HandoverList({ filters, onClear }: HandoverListProps) {
+export function HandoverList({ filters, onClear }: HandoverListProps) {
   const styles = useStyles();
   const format = useFormat();
   const query = { siteId: useStand().site.id, ...applied(filters) };
@@ -88,7 +86,7 @@ export const HandoverList = memo(function HandoverList({ filters, onClear }: Han
       }
     </QueryView>
   );
-});
+}
 
 function NoHandovers({ filters, onClear }: HandoverListProps) {
   const { t } = useTranslation();

@@ -1,6 +1,6 @@
 import { historyEndpoints } from '@keystand/shared';
 import { useMutation } from '@tanstack/react-query';
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { IconButton } from '@/components/icon-button';
 import { Screen } from '@/components/screen';
 import { toast } from '@/components/toast';
@@ -19,7 +19,7 @@ export function HistoryScreen() {
   const { t } = useTranslation();
   const { site } = useStand();
   const [filters, setFilters] = useState<Filters>({});
-  const clear = useCallback(() => setFilters({}), []);
+  const clear = () => setFilters({});
   const settled = useDebounced(filters);
 
   const exporting = useMutation({

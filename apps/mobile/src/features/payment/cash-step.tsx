@@ -1,13 +1,12 @@
 import { billAt, decimalAmount, isFrozen, problem, roundAmounts, typedAmount } from '@keystand/shared';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { Keyboard } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { z } from 'zod';
 import { Button } from '@/components/button';
 import { Chip } from '@/components/chip';
 import { FormField } from '@/components/form-field';
 import { Notice } from '@/components/notice';
-import { View } from '@/components/view';
 import { hasCode, serverNow } from '@/lib/api';
 import { showRefusal, useZodForm } from '@/lib/form';
 import { useTranslation } from '@/lib/i18n';
@@ -34,8 +33,8 @@ export function CashStep({ onBack, ...step }: FrozenStepProps) {
   const { owedMinor } = pricing.bill;
   const [firstQuoteMinor] = useState(owedMinor);
 
-  const typed = useMemo(() => typedAmount(currency), [currency]);
-  const schema = useMemo(() => cashForm(typed, owedMinor), [typed, owedMinor]);
+  const typed = typedAmount(currency);
+  const schema = cashForm(typed, owedMinor);
   const form = useZodForm(schema, { received: '' });
   const { control, formState } = form;
   const receivedMinor = typed.safeParse(useWatch({ control, name: 'received' })).data;

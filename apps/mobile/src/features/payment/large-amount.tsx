@@ -1,5 +1,5 @@
+import { View } from 'react-native';
 import { Text } from '@/components/text';
-import { View } from '@/components/view';
 import { makeStyles } from '@/theme';
 
 /** As many as fit across a small phone at the largest text size. */

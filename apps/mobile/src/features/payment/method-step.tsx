@@ -1,8 +1,8 @@
 import { type PaymentMethod, paymentMethods } from '@keystand/shared';
 import { useState } from 'react';
+import { View } from 'react-native';
 import { Button } from '@/components/button';
 import { Notice } from '@/components/notice';
-import { View } from '@/components/view';
 import { useTranslation } from '@/lib/i18n';
 import { useFormat } from '@/lib/use-format';
 import { makeStyles } from '@/theme';

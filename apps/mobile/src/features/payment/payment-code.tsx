@@ -1,11 +1,10 @@
 import { FREEZE_MS, msBetween, type Payment, paymentStatusAt } from '@keystand/shared';
-import { ActivityIndicator, useWindowDimensions } from 'react-native';
+import { ActivityIndicator, useWindowDimensions, View } from 'react-native';
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
 import { Notice } from '@/components/notice';
 import { QrCode } from '@/components/qr-code';
 import { Text } from '@/components/text';
-import { View } from '@/components/view';
 import { useNow } from '@/lib/api';
 import { useTranslation } from '@/lib/i18n';
 import { useFormat } from '@/lib/use-format';

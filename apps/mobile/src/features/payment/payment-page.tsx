@@ -1,9 +1,9 @@
 import { unfetchedPlace, type Vehicle } from '@keystand/shared';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { Notice } from '@/components/notice';
 import { Screen } from '@/components/screen';
 import { Text } from '@/components/text';
-import { View } from '@/components/view';
 import { FeeBreakdown } from '@/features/vehicle/fee-breakdown';
 import { useTranslation } from '@/lib/i18n';
 import { useFormat } from '@/lib/use-format';

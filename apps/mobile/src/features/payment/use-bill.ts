@@ -1,5 +1,4 @@
 import { addMs, billAt, FREEZE_MS, isFrozen, latest, pricingMoment, type Vehicle } from '@keystand/shared';
-import { useMemo } from 'react';
 import { useNow } from '@/lib/api';
 
 const LIVE_FEE_MS = 30_000;
@@ -10,7 +9,7 @@ export function useBill(vehicle: Vehicle, startedAt?: string) {
   const now = latest(lastTick, startedAt ?? lastTick);
   const pricedAt = pricingMoment(vehicle, startedAt, now);
   const frozenUntil = startedAt && isFrozen(vehicle, startedAt, now) ? addMs(startedAt, FREEZE_MS) : null;
-  const bill = useMemo(() => billAt(vehicle, pricedAt), [vehicle, pricedAt]);
+  const bill = billAt(vehicle, pricedAt);
   return { bill, pricedAt, frozenUntil };
 }
 

@@ -1,8 +1,8 @@
 import { type ReceiptFacts, receiptRows } from '@keystand/shared';
+import { View } from 'react-native';
 import { Card } from '@/components/card';
 import { Text } from '@/components/text';
 import { ValueRow } from '@/components/value-row';
-import { View } from '@/components/view';
 import { useTranslation } from '@/lib/i18n';
 import { makeStyles } from '@/theme';
 

@@ -10,6 +10,7 @@ import {
 } from '@keystand/shared';
 import { router } from 'expo-router';
 import { useEffect } from 'react';
+import { View } from 'react-native';
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
 import { IconCircle } from '@/components/icon-circle';
@@ -17,7 +18,6 @@ import { Notice } from '@/components/notice';
 import { Screen } from '@/components/screen';
 import { Text } from '@/components/text';
 import { toast } from '@/components/toast';
-import { View } from '@/components/view';
 import { LargeAmount } from '@/features/payment/large-amount';
 import { haptics } from '@/lib/haptics';
 import { useTranslation } from '@/lib/i18n';

@@ -1,9 +1,8 @@
 import type { ReportTable } from '@keystand/shared';
 import { useState } from 'react';
-import { ScrollView, useWindowDimensions } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { Button } from '@/components/button';
 import { Text } from '@/components/text';
-import { View } from '@/components/view';
 import { useTranslation } from '@/lib/i18n';
 import { makeStyles, useTheme } from '@/theme';
 

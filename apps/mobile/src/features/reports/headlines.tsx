@@ -1,8 +1,8 @@
 import { takingsMinor, type Report } from '@keystand/shared';
+import { View } from 'react-native';
 import { Card } from '@/components/card';
 import { IconCircle } from '@/components/icon-circle';
 import { Text } from '@/components/text';
-import { View } from '@/components/view';
 import { useTranslation } from '@/lib/i18n';
 import { makeStyles, useWidth } from '@/theme';
 import { useNotation } from './use-notation';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { Card } from '@/components/card';
 import { Text } from '@/components/text';
-import { View } from '@/components/view';
 import { makeStyles, useWidth } from '@/theme';
 
 interface PanelProps {

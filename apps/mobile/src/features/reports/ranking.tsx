@@ -1,7 +1,7 @@
 import { useState } from 'react';
+import { View } from 'react-native';
 import { Button } from '@/components/button';
 import { Text } from '@/components/text';
-import { View } from '@/components/view';
 import { useTranslation } from '@/lib/i18n';
 import { makeStyles, useTheme, type Theme } from '@/theme';
 import { Panel } from './panel';

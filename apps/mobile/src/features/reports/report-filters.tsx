@@ -1,8 +1,8 @@
 import { dayInZone, MINUTE_MS } from '@keystand/shared';
 import { useState } from 'react';
+import { View } from 'react-native';
 import { Choices } from '@/components/choices';
 import { DateField } from '@/components/date-field';
-import { View } from '@/components/view';
 import { useNow } from '@/lib/api';
 import { useTranslation } from '@/lib/i18n';
 import { useSession, useStand } from '@/lib/session';

@@ -1,9 +1,7 @@
 import { nameOrDeleted, reportTables, takingsMinor, takingsParts, type Report } from '@keystand/shared';
-import { memo } from 'react';
-import { AfterFirstDraw } from '@/components/after-first-draw';
+import { View } from 'react-native';
 import { Text } from '@/components/text';
 import { ValueRow } from '@/components/value-row';
-import { View } from '@/components/view';
 import { useTranslation } from '@/lib/i18n';
 import { makeStyles } from '@/theme';
 import { ArrivalsPanel, TakingsPanel } from './chart-panels';
@@ -12,16 +10,14 @@ import { Panel, PanelRow } from './panel';
 import { Ranking } from './ranking';
 import { useNotation } from './use-notation';
 
-export const ReportView = memo(function ReportView({ report }: { report: Report }) {
+export function ReportView({ report }: { report: Report }) {
   return (
     <>
       <Headlines report={report} />
-      <AfterFirstDraw>
-        <Panels report={report} />
-      </AfterFirstDraw>
+      <Panels report={report} />
     </>
   );
-});
+}
 
 function Panels({ report }: { report: Report }) {
   const { t } = useTranslation();

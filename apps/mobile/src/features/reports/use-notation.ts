@@ -1,10 +1,9 @@
 import { readableNotation } from '@keystand/shared';
-import { useMemo } from 'react';
 import { useFormat } from '@/lib/use-format';
 
 export function useNotation() {
   const { currency, locale } = useFormat();
-  const notation = useMemo(() => readableNotation(currency, locale), [currency, locale]);
+  const notation = readableNotation(currency, locale);
   return {
     ...notation,
     locale,

@@ -1,4 +1,5 @@
 import { closeFlagInput, nameOrDeleted, reviewEndpoints, type ReviewItem } from '@keystand/shared';
+import { View } from 'react-native';
 import { Button } from '@/components/button';
 import { Chip } from '@/components/chip';
 import { FormField } from '@/components/form-field';
@@ -6,7 +7,6 @@ import { Notice } from '@/components/notice';
 import { Sheet } from '@/components/sheet';
 import { Text } from '@/components/text';
 import { toast } from '@/components/toast';
-import { View } from '@/components/view';
 import { api, queryClient } from '@/lib/api';
 import { showRefusal, useZodForm } from '@/lib/form';
 import { haptics } from '@/lib/haptics';

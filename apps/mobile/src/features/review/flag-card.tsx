@@ -1,12 +1,11 @@
 import { nameOrDeleted, type FlagKind, type ReviewItem } from '@keystand/shared';
 import { router } from 'expo-router';
-import { memo } from 'react';
+import { View } from 'react-native';
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
 import type { IconName } from '@/components/icon';
 import { IconCircle } from '@/components/icon-circle';
 import { Text } from '@/components/text';
-import { View } from '@/components/view';
 import { useTranslation } from '@/lib/i18n';
 import { useFormat } from '@/lib/use-format';
 import { makeStyles, useWidth, type Tone } from '@/theme';
@@ -33,7 +32,7 @@ interface FlagCardProps {
   onClose: (item: ReviewItem) => void;
 }
 
-export const FlagCard = memo(function FlagCard({ item, onClose }: FlagCardProps) {
+export function FlagCard({ item, onClose }: FlagCardProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { dateTime } = useFormat(item.timezone);
@@ -99,7 +98,7 @@ export const FlagCard = memo(function FlagCard({ item, onClose }: FlagCardProps)
       </View>
     </Card>
   );
-});
+}
 
 const useStyles = makeStyles(({ colours, radius, space }) => ({
   card: { marginBottom: space.sm },

@@ -1,6 +1,5 @@
 import { reviewEndpoints, type ReviewFilter, type ReviewItem } from '@keystand/shared';
 import { FlashList } from '@shopify/flash-list';
-import { memo } from 'react';
 import { EmptyState } from '@/components/empty-state';
 import { ListCell } from '@/components/list-cell';
 import { QueryView } from '@/components/query-view';
@@ -15,7 +14,7 @@ interface FlagListProps extends Pick<ReviewFilter, 'status' | 'kind'> {
   onClose: (item: ReviewItem) => void;
 }
 
-export const FlagList = memo(function FlagList({ status, kind, onClose }: FlagListProps) {
+export function FlagList({ status, kind, onClose }: FlagListProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const pages = usePages(['flags', status, kind], (cursor, signal) =>
@@ -52,7 +51,7 @@ export const FlagList = memo(function FlagList({ status, kind, onClose }: FlagLi
       }
     </QueryView>
   );
-});
+}
 
 const useStyles = makeStyles(({ space }) => ({
   list: { marginTop: space.sm },

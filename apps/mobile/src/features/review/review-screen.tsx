@@ -1,10 +1,9 @@
 import { reviewStatuses, type FlagKind, type ReviewFilter, type ReviewItem } from '@keystand/shared';
 import { useState } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { Chip } from '@/components/chip';
 import { Choices } from '@/components/choices';
 import { Screen } from '@/components/screen';
-import { View } from '@/components/view';
 import { useTranslation } from '@/lib/i18n';
 import { makeStyles, useWidth } from '@/theme';
 import { CloseSheet } from './close-sheet';

@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
+import { View } from 'react-native';
 import { Avatar } from '@/components/avatar';
 import { Card } from '@/components/card';
 import { ListRow } from '@/components/list-row';
 import { Text } from '@/components/text';
-import { View } from '@/components/view';
 import { useTranslation } from '@/lib/i18n';
 import { useProfile } from '@/lib/session';
 import { makeStyles } from '@/theme';

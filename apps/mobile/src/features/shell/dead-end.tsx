@@ -1,6 +1,6 @@
 import type { ComponentProps } from 'react';
+import { View } from 'react-native';
 import { EmptyState } from '@/components/empty-state';
-import { View } from '@/components/view';
 import { useTheme } from '@/theme';
 
 /** A whole page that says what went wrong and offers a way on. It needs no session. */

@@ -3,18 +3,31 @@ import {
   unstable_createStandardRouterNavigator as createNavigator,
   type NavigatorContentProps,
 } from 'expo-router';
-import { Pane } from '@/components/pane';
+import type { CSSProperties } from 'react';
 
-function Panes({ state, descriptors }: NavigatorContentProps<object>) {
-  return state.routes.map(({ key }, index) => (
-    <Pane key={key} shown={index === state.index}>
-      {descriptors[key]?.render()}
-    </Pane>
-  ));
+const topScreen: CSSProperties = {
+  position: 'absolute',
+  inset: 0,
+  zIndex: 1,
+  display: 'flex',
+  flexDirection: 'column',
+  contain: 'strict',
+};
+const coveredScreen: CSSProperties = { ...topScreen, zIndex: 0, contentVisibility: 'hidden' };
+
+function StackedScreens({ state, descriptors }: NavigatorContentProps<object>) {
+  return state.routes.map(({ key }, index) => {
+    const covered = index !== state.index;
+    return (
+      <div key={key} aria-hidden={covered} style={covered ? coveredScreen : topScreen}>
+        {descriptors[key]?.render()}
+      </div>
+    );
+  });
 }
 
 /**
  * The router's own stack gives a covered screen `display: none`. Its list then measures every row as 0 high, and so
- * draws them all and loads every page.
+ * renders them all and loads every page. Here a covered screen keeps its size.
  */
-export const ScreenStack = createNavigator(Panes, StackRouter);
+export const ScreenStack = createNavigator(StackedScreens, StackRouter);

@@ -1,11 +1,10 @@
 import { authEndpoints, signInCode } from '@keystand/shared';
 import { useMutation } from '@tanstack/react-query';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/button';
 import { FormField } from '@/components/form-field';
 import { Notice } from '@/components/notice';
 import { toast } from '@/components/toast';
-import { View } from '@/components/view';
 import { errorText } from '@/lib/api';
 import { showRefusal, useZodForm } from '@/lib/form';
 import { useTranslation } from '@/lib/i18n';

@@ -1,9 +1,9 @@
 import { useState } from 'react';
+import { View } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { KeyboardAwareScrollView } from '@/components/keyboard-views';
 import { PageTitle } from '@/components/page-title';
 import { Text } from '@/components/text';
-import { View } from '@/components/view';
 import { Wordmark } from '@/components/wordmark';
 import { useTranslation } from '@/lib/i18n';
 import { makeStyles, useTheme, useWidth } from '@/theme';

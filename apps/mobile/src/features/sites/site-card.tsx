@@ -1,12 +1,12 @@
 import type { SiteWithServices } from '@keystand/shared';
 import { router } from 'expo-router';
+import { View } from 'react-native';
 import { Card } from '@/components/card';
 import { Icon } from '@/components/icon';
 import { IconCircle } from '@/components/icon-circle';
 import { Pill } from '@/components/pill';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
-import { View } from '@/components/view';
 import { useTranslation } from '@/lib/i18n';
 import { selectService, useSession } from '@/lib/session';
 import { makeStyles } from '@/theme';

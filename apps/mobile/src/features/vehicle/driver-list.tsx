@@ -1,12 +1,12 @@
 import type { Driver } from '@keystand/shared';
 import { router } from 'expo-router';
+import { View } from 'react-native';
 import { Avatar } from '@/components/avatar';
 import { Button } from '@/components/button';
 import { EmptyState } from '@/components/empty-state';
 import { ErrorState } from '@/components/error-state';
 import { ListRow } from '@/components/list-row';
 import { Loading } from '@/components/loading';
-import { View } from '@/components/view';
 import { useDrivers } from '@/lib/board';
 import { useTranslation } from '@/lib/i18n';
 import { useAssignableDrivers } from './use-assignable-drivers';

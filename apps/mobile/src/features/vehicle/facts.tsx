@@ -1,5 +1,5 @@
+import { View } from 'react-native';
 import { Text } from '@/components/text';
-import { View } from '@/components/view';
 import { makeStyles } from '@/theme';
 
 interface Fact {

@@ -1,9 +1,9 @@
 import { formatMinutes, type Bill, type TariffTerms } from '@keystand/shared';
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { Card } from '@/components/card';
 import { Pill } from '@/components/pill';
 import { ValueRow } from '@/components/value-row';
-import { View } from '@/components/view';
 import { useTranslation } from '@/lib/i18n';
 import { useFormat } from '@/lib/use-format';
 import { makeStyles } from '@/theme';
@@ -15,7 +15,7 @@ interface FeeBreakdownProps {
   children?: ReactNode;
 }
 
-export const FeeBreakdown = memo(function FeeBreakdown({ bill, tariff, children }: FeeBreakdownProps) {
+export function FeeBreakdown({ bill, tariff, children }: FeeBreakdownProps) {
   const { t } = useTranslation();
   const { money, locale } = useFormat();
   const styles = useStyles();
@@ -41,6 +41,6 @@ export const FeeBreakdown = memo(function FeeBreakdown({ bill, tariff, children 
       {children}
     </Card>
   );
-});
+}
 
 const useStyles = makeStyles(({ colours }) => ({ rule: { height: 1, backgroundColor: colours.divider } }));

@@ -1,8 +1,8 @@
 import { describeCar, type Vehicle } from '@keystand/shared';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { Text } from '@/components/text';
 import { VehiclePhoto } from '@/components/vehicle-photo';
-import { View } from '@/components/view';
 import { useTranslation } from '@/lib/i18n';
 import { makeStyles } from '@/theme';
 

@@ -1,7 +1,7 @@
 import { isActiveJob, isOnBoard, type Vehicle } from '@keystand/shared';
+import { View } from 'react-native';
 import type { IconName } from '@/components/icon';
 import { Pill } from '@/components/pill';
-import { View } from '@/components/view';
 import { useDriverName } from '@/lib/board';
 import { useTranslation } from '@/lib/i18n';
 import { useIsPending } from '@/lib/queue';

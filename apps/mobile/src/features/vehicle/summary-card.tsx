@@ -1,8 +1,8 @@
 import { vehicleStates, type Bill, type Vehicle } from '@keystand/shared';
+import { View } from 'react-native';
 import { Card } from '@/components/card';
 import { StagePill } from '@/components/stage-pill';
 import { ValueRow } from '@/components/value-row';
-import { View } from '@/components/view';
 import { useTranslation } from '@/lib/i18n';
 import { useFormat } from '@/lib/use-format';
 import { makeStyles, stageTones, useTheme } from '@/theme';

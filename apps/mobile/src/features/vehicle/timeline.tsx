@@ -1,11 +1,11 @@
 import { formatMoment, type VehicleDetail } from '@keystand/shared';
+import { View } from 'react-native';
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
 import { Loading } from '@/components/loading';
 import { Notice } from '@/components/notice';
 import { Section } from '@/components/section';
 import { Text } from '@/components/text';
-import { View } from '@/components/view';
 import { errorText, useIsOnline } from '@/lib/api';
 import { useTranslation } from '@/lib/i18n';
 import { useFormat } from '@/lib/use-format';

@@ -1,10 +1,8 @@
 import type { Vehicle } from '@keystand/shared';
-import { startTransition, useState } from 'react';
+import { useState } from 'react';
 import { toast } from '@/components/toast';
 import { haptics } from '@/lib/haptics';
-import { submitCommand } from '@/lib/queue';
-
-type Command = Parameters<typeof submitCommand>[1];
+import { submitCommand, type Command } from '@/lib/queue';
 
 /**
  * Puts a command on the queue, with the feedback that each one gives. `send` resolves to the vehicle as the
@@ -17,8 +15,7 @@ export function useCommand(onError: (error: unknown) => void) {
   async function send(vehicle: Vehicle, command: Command, doneMessage?: string) {
     if (sending.has(vehicle.id)) return undefined;
     sending.add(vehicle.id);
-    // Most commands are stored before this could be drawn.
-    startTransition(() => setBusy(true));
+    setBusy(true);
     try {
       const result = await submitCommand(vehicle, command);
       haptics.light();
@@ -29,7 +26,7 @@ export function useCommand(onError: (error: unknown) => void) {
       return undefined;
     } finally {
       sending.delete(vehicle.id);
-      startTransition(() => setBusy(false));
+      setBusy(false);
     }
   }
 

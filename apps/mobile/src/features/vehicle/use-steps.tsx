@@ -1,13 +1,13 @@
 import type { Vehicle } from '@keystand/shared';
 import { router } from 'expo-router';
-import { useRef } from 'react';
+import { useState } from 'react';
 import { confirm } from '@/components/confirm';
 import { toast } from '@/components/toast';
 import { errorText } from '@/lib/api';
 import { useTranslation } from '@/lib/i18n';
 import { useUser } from '@/lib/session';
 import { joined } from './describe';
-import { StepSheets, type StepSheetsHandle } from './sheets/step-sheets';
+import { StepSheet, type OpenedStep } from './sheets/step-sheet';
 import { assignAction, type Step } from './steps';
 import { useCommand } from './use-command';
 
@@ -22,7 +22,7 @@ export function useSteps() {
   const { t } = useTranslation();
   const user = useUser();
   const { send } = useCommand((error) => toast(errorText(error), 'error'));
-  const sheets = useRef<StepSheetsHandle>(null);
+  const [opened, setOpened] = useState<OpenedStep>();
 
   const start: StartStep = async (step, vehicle, pricedAt) => {
     const { id, token } = vehicle;
@@ -56,9 +56,9 @@ export function useSteps() {
         return confirmed && send(vehicle, { action: step }, t('vehicle.done.cancel_release', { token }));
       }
       default:
-        return sheets.current?.open({ step, vehicle });
+        return setOpened({ step, vehicle });
     }
   };
 
-  return { start, sheet: <StepSheets ref={sheets} /> };
+  return { start, sheet: opened && <StepSheet {...opened} onClose={() => setOpened(undefined)} /> };
 }

@@ -1,17 +1,17 @@
-import { isAssignable, type Vehicle } from '@keystand/shared';
+import { isAssignable } from '@keystand/shared';
 import { router } from 'expo-router';
-import { createContext, memo, use, useDeferredValue, type ComponentType, type ReactNode } from 'react';
+import type { ComponentType, ReactNode } from 'react';
+import { View } from 'react-native';
 import { Button } from '@/components/button';
 import { EmptyState } from '@/components/empty-state';
 import { ErrorState } from '@/components/error-state';
 import { Loading } from '@/components/loading';
 import { Notice } from '@/components/notice';
-import { View } from '@/components/view';
 import { useOwnDuty } from '@/features/drivers/use-own-duty';
 import { EvidenceSection } from '@/features/evidence/evidence-section';
 import { useBill } from '@/features/payment/use-bill';
 import { hasCode } from '@/lib/api';
-import { useVehicle, useVehicleDetail } from '@/lib/board';
+import { useVehicleDetail } from '@/lib/board';
 import { useTranslation } from '@/lib/i18n';
 import { useActiveSite, useUser } from '@/lib/session';
 import { makeStyles } from '@/theme';
@@ -31,24 +31,11 @@ export interface FrameProps {
 /** What holds the detail: a screen of its own, or the pane beside Home's list. */
 type Frame = ComponentType<FrameProps>;
 
-/** The timeline changes several times as one step is sent, so it reaches the record past the rest of the screen. */
-const StayContext = createContext<TimelineProps | null>(null);
-
 export function VehicleDetail({ id, Frame }: { id: string; Frame: Frame }) {
   const { t } = useTranslation();
   const { vehicle, ...load } = useVehicleDetail(id);
-  const onBoard = useVehicle(id);
-  if (vehicle) {
-    return (
-      <StayContext value={{ vehicle, ...load }}>
-        <LoadedDetail
-          vehicle={onBoard ?? vehicle}
-          driver={vehicle.people[vehicle.driverId ?? '']}
-          Frame={Frame}
-        />
-      </StayContext>
-    );
-  }
+  if (vehicle) return <LoadedDetail vehicle={vehicle} {...load} Frame={Frame} />;
+
   return (
     <Frame>
       {hasCode(load.error, 'not_found', 'forbidden', 'invalid') ? (
@@ -67,29 +54,7 @@ export function VehicleDetail({ id, Frame }: { id: string; Frame: Frame }) {
   );
 }
 
-const StayRecord = memo(function StayRecord(stay: TimelineProps) {
-  return (
-    <>
-      <DetailsSection vehicle={stay.vehicle} />
-      <EvidenceSection vehicle={stay.vehicle} />
-      <Timeline {...stay} />
-    </>
-  );
-});
-
-/** On a phone the record is below the fold, so the summary and the buttons do not wait for it. */
-function DeferredRecord() {
-  const stay = useDeferredValue(use(StayContext), null);
-  return stay && <StayRecord {...stay} />;
-}
-
-interface LoadedDetailProps {
-  vehicle: Vehicle;
-  driver: string | undefined;
-  Frame: Frame;
-}
-
-const LoadedDetail = memo(function LoadedDetail({ vehicle, driver, Frame }: LoadedDetailProps) {
+function LoadedDetail({ vehicle, Frame, ...load }: TimelineProps & { Frame: Frame }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const user = useUser();
@@ -112,7 +77,12 @@ const LoadedDetail = memo(function LoadedDetail({ vehicle, driver, Frame }: Load
       <Frame footer={footer}>
         <View style={styles.columns}>
           <View style={styles.column}>
-            <SummaryCard vehicle={vehicle} driver={driver} bill={bill} now={pricedAt} />
+            <SummaryCard
+              vehicle={vehicle}
+              driver={vehicle.people[vehicle.driverId ?? '']}
+              bill={bill}
+              now={pricedAt}
+            />
             {elsewhere && <Notice message={t('vehicle.elsewhere')} />}
             {others.length > 0 && (
               <View style={styles.steps}>
@@ -131,14 +101,16 @@ const LoadedDetail = memo(function LoadedDetail({ vehicle, driver, Frame }: Load
             <FeeSection vehicle={vehicle} bill={bill} />
           </View>
           <View style={styles.column}>
-            <DeferredRecord />
+            <DetailsSection vehicle={vehicle} />
+            <EvidenceSection vehicle={vehicle} />
+            <Timeline vehicle={vehicle} {...load} />
           </View>
         </View>
       </Frame>
       {sheet}
     </>
   );
-});
+}
 
 const useStyles = makeStyles(({ space, textScale }) => ({
   columns: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },

@@ -1,6 +1,5 @@
 import { type Driver, driverEndpoints, type Vehicle, coalesced, serial } from '@keystand/shared';
 import { replaceEqualDeep } from '@tanstack/react-query';
-import { useMemo } from 'react';
 import { create } from 'zustand';
 import { api } from '../api';
 import { useSession } from '../session';
@@ -69,15 +68,11 @@ export function useDrivers() {
   const toggles = useTeam((team) => team.toggles);
   const error = useTeam((team) => (loaded ? null : team.error));
 
-  const drivers = useMemo(
-    () =>
-      (loaded ?? []).map((driver) =>
-        toggles.reduce(
-          (shown, { driverId, duty }) => (driverId === driver.id ? { ...shown, ...duty } : shown),
-          driver,
-        ),
-      ),
-    [loaded, toggles],
+  const drivers = (loaded ?? []).map((driver) =>
+    toggles.reduce(
+      (shown, { driverId, duty }) => (driverId === driver.id ? { ...shown, ...duty } : shown),
+      driver,
+    ),
   );
   return { drivers, status: loadStatus(loaded !== undefined, error), error, retry: refreshDrivers };
 }

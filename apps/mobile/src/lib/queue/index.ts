@@ -1,7 +1,7 @@
 import type { ClaimInput } from '@keystand/shared';
 import { useStore } from 'zustand';
 import { ApiError } from '../api';
-import { engine, stores } from '../app-engine';
+import { engine } from '../app-engine';
 import { useSession } from '../session';
 import type { LocalPhoto } from './entry';
 
@@ -18,8 +18,8 @@ export async function submitClaim(claim: ClaimInput, photos: LocalPhoto[]) {
 
 /** Whether this phone holds something for the vehicle that the server does not have. */
 export const useIsPending = (vehicleId: string) =>
-  useStore(stores.view, ({ unsynced }) => unsynced.has(vehicleId));
+  useStore(engine.view.store, ({ unsynced }) => unsynced.has(vehicleId));
 
-export const useQueueCounts = () => useStore(stores.view, ({ counts }) => counts);
+export const useQueueCounts = () => useStore(engine.view.store, ({ counts }) => counts);
 
-export const useQueueEntries = () => useStore(stores.journal, ({ entries }) => entries);
+export const useQueueEntries = () => useStore(engine.journal.store, ({ entries }) => entries);

@@ -1,1 +1,2 @@
 export { createCache } from './cache';
+export { storedQuery } from './stored-query';

@@ -1,5 +1,5 @@
 import { Children, type ReactNode } from 'react';
-import { View } from '@/components/view';
+import { View } from 'react-native';
 import { makeStyles } from '@/theme';
 
 /** Short fields two abreast, or one under another where they would not fit. */

@@ -11,7 +11,7 @@ import { useTranslation } from '@/lib/i18n';
 import { makeStyles } from '@/theme';
 import { sections } from '../sections';
 import type { Row } from './row-card';
-import { FewRows, RowList } from './row-list';
+import { RowList } from './row-list';
 
 const SEARCH_FROM = 8;
 
@@ -42,15 +42,16 @@ export function ListScreen<Item>({ section, query, toRow }: ListScreenProps<Item
             const words = { title: t(`admin.${section}.empty`), hint: t(`admin.${section}.about`) };
             return <EmptyState {...sections[section]} {...words} />;
           }
-          if (rows.length < SEARCH_FROM && search === '') return <FewRows rows={rows} />;
           return (
             <>
-              <SearchField
-                label={t('common.search')}
-                value={search}
-                onChangeText={setSearch}
-                style={styles.search}
-              />
+              {(rows.length >= SEARCH_FROM || search !== '') && (
+                <SearchField
+                  label={t('common.search')}
+                  value={search}
+                  onChangeText={setSearch}
+                  style={styles.search}
+                />
+              )}
               <RowList
                 data={rows.filter(matches)}
                 toRow={(row) => row}

@@ -1,8 +1,8 @@
 import type { ComponentProps } from 'react';
+import { View } from 'react-native';
 import { Card } from '@/components/card';
 import { ListRow } from '@/components/list-row';
 import { Pill } from '@/components/pill';
-import { View } from '@/components/view';
 import { joined } from '@/features/vehicle/describe';
 import { makeStyles, useWidth } from '@/theme';
 

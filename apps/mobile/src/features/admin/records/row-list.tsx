@@ -1,6 +1,5 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import { Platform } from 'react-native';
-import { KeyboardAwareScrollView } from '@/components/keyboard-views';
 import { ListCell } from '@/components/list-cell';
 import { makeStyles } from '@/theme';
 import { type Row, RowCard } from './row-card';
@@ -25,17 +24,6 @@ export function RowList<Item>({ toRow, ...list }: RowListProps<Item>) {
       keyboardDismissMode={Platform.select({ native: 'on-drag' })}
       contentContainerStyle={useStyles().list}
     />
-  );
-}
-
-/** The same for a handful of rows, which are drawn sooner than FlashList can measure them. */
-export function FewRows({ rows }: { rows: Row[] }) {
-  return (
-    <KeyboardAwareScrollView contentContainerStyle={useStyles().list}>
-      {rows.map((row) => (
-        <RowCard key={row.id} {...row} />
-      ))}
-    </KeyboardAwareScrollView>
   );
 }
 

@@ -1,6 +1,6 @@
+import { View } from 'react-native';
 import { ProgressBar } from '@/components/progress-bar';
 import { Text } from '@/components/text';
-import { View } from '@/components/view';
 import { useTranslation } from '@/lib/i18n';
 import { useTheme } from '@/theme';
 

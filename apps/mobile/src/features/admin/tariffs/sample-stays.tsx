@@ -1,5 +1,4 @@
 import { type CustomerType, DAY_MINUTES, priceStay, type TariffTerms } from '@keystand/shared';
-import { useMemo } from 'react';
 import { type Control, type FieldValues, useWatch } from 'react-hook-form';
 import { Card } from '@/components/card';
 import { Section } from '@/components/section';
@@ -19,7 +18,7 @@ export function SampleStays<Values extends FieldValues, Output>({
 }) {
   const { t } = useTranslation();
   const { money, duration, currency } = useFormat();
-  const schema = useMemo(() => typedTerms(currency), [currency]);
+  const schema = typedTerms(currency);
   const terms = schema.safeParse(useWatch({ control })).data;
 
   const total = (priced: TariffTerms, customerType: CustomerType, minutes: number) => {

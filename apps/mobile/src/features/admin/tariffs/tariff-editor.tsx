@@ -1,5 +1,4 @@
 import { type Tariff, tariffEndpoints } from '@keystand/shared';
-import { useMemo } from 'react';
 import { Card } from '@/components/card';
 import { FormField } from '@/components/form-field';
 import { Notice } from '@/components/notice';
@@ -18,7 +17,7 @@ import { tariffForm, tariffValues } from './tariff-form';
 export function TariffEditor({ tariff, step }: { tariff?: Tariff; step?: Step<Tariff> }) {
   const { t } = useTranslation();
   const { currency } = useFormat();
-  const schema = useMemo(() => tariffForm(currency), [currency]);
+  const schema = tariffForm(currency);
   const form = useZodForm(schema, tariffValues(currency, tariff));
   const taxInclusive = useBound(form.control, 'taxInclusive');
 

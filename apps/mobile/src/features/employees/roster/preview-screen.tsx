@@ -1,6 +1,7 @@
 import type { RosterLayout, RosterPreview } from '@keystand/shared';
 import { router } from 'expo-router';
 import { useState } from 'react';
+import { View } from 'react-native';
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
 import { confirm } from '@/components/confirm';
@@ -11,7 +12,6 @@ import { ProgressBar } from '@/components/progress-bar';
 import { QueryView } from '@/components/query-view';
 import { Screen } from '@/components/screen';
 import { toast } from '@/components/toast';
-import { View } from '@/components/view';
 import { RowList } from '@/features/admin/records/row-list';
 import { joined } from '@/features/vehicle/describe';
 import { errorText, hasCode } from '@/lib/api';

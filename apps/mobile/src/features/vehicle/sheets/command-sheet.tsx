@@ -1,9 +1,9 @@
 import type { ComponentProps } from 'react';
+import { View } from 'react-native';
 import { Notice } from '@/components/notice';
 import { Sheet } from '@/components/sheet';
 import { StagePill } from '@/components/stage-pill';
 import { Text } from '@/components/text';
-import { View } from '@/components/view';
 import { useTranslation } from '@/lib/i18n';
 import { makeStyles } from '@/theme';
 import { joined, placeText } from '../describe';

@@ -1,11 +1,11 @@
 import { customerTypes, type Vehicle } from '@keystand/shared';
 import { useEffect, useRef } from 'react';
 import { useWatch } from 'react-hook-form';
+import { View } from 'react-native';
 import { shallow } from 'zustand/shallow';
 import { Button } from '@/components/button';
 import { FormField } from '@/components/form-field';
 import { Notice } from '@/components/notice';
-import { View } from '@/components/view';
 import { correctionSchema, type ClaimValues } from '@/features/claim/claim-values';
 import { CustomerFields } from '@/features/claim/customer-fields';
 import { MakeAndColour } from '@/features/claim/make-and-colour';

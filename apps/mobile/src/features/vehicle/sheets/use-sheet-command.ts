@@ -31,7 +31,7 @@ export function useSheetCommand(
   }
 
   async function finish(...command: Parameters<typeof queue>) {
-    if (await queue(...command)) onClose();
+    if (await send(...command)) onClose();
   }
 
   return {

@@ -1,5 +1,5 @@
 import type { Vehicle } from '@keystand/shared';
-import { useImperativeHandle, useState, type ComponentType, type Ref } from 'react';
+import type { ComponentType } from 'react';
 import { TicketSheet } from '@/features/guest-ticket/ticket-sheet';
 import { SkipSheet } from '@/features/payment/skip-sheet';
 import { useVehicle } from '@/lib/board';
@@ -23,21 +23,14 @@ const sheets = {
   ticket: TicketSheet,
 } satisfies Partial<Record<Step, ComponentType<VehicleSheetProps & { open: boolean }>>>;
 
-interface Opened {
+export interface OpenedStep {
   step: keyof typeof sheets;
   vehicle: Vehicle;
 }
 
-export interface StepSheetsHandle {
-  open: (opened: Opened) => void;
-}
-
-/** Holds which sheet is open itself, so that opening one does not draw the screen behind it again. */
-export function StepSheets({ ref }: { ref: Ref<StepSheetsHandle> }) {
-  const [opened, setOpened] = useState<Opened>();
-  const live = useVehicle(opened?.vehicle.id ?? '');
-  useImperativeHandle(ref, () => ({ open: setOpened }), []);
-  if (!opened) return null;
-  const OpenSheet = sheets[opened.step];
-  return <OpenSheet open vehicle={live ?? opened.vehicle} onClose={() => setOpened(undefined)} />;
+/** The sheet that asks for a step's details. It follows the vehicle as others change it. */
+export function StepSheet({ step, vehicle, onClose }: OpenedStep & { onClose: () => void }) {
+  const live = useVehicle(vehicle.id);
+  const OpenSheet = sheets[step];
+  return <OpenSheet open vehicle={live ?? vehicle} onClose={onClose} />;
 }

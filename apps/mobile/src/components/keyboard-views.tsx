@@ -1,1 +1,0 @@
-export { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
