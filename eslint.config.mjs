@@ -1,8 +1,10 @@
+import { fileURLToPath } from 'node:url';
 import js from '@eslint/js';
 import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
 import typescript from 'typescript-eslint';
+import { noFolderCycles } from './dev/no-folder-cycles.mjs';
 import { noStrayText } from './dev/no-stray-text.mjs';
 
 const tooling = ['**/dev/**', '**/tests/**', '**/bench/**'];
@@ -16,6 +18,11 @@ const mayNotImport = (files, group) => ({
   rules: {
     'no-restricted-imports': ['error', { patterns: [{ group, message: 'Imports run one way.' }] }],
   },
+});
+
+const noCyclesAmong = (folders) => ({
+  files: [`${folders}/**/*.{ts,tsx}`],
+  rules: { 'keystand/no-folder-cycles': ['error', fileURLToPath(new URL(folders, import.meta.url))] },
 });
 
 export default defineConfig(
@@ -47,7 +54,7 @@ export default defineConfig(
   {
     files: ['{apps,packages}/*/src/**/*.{ts,tsx}'],
     languageOptions: { parserOptions: { projectService: true } },
-    plugins: { keystand: { rules: { 'no-stray-text': noStrayText } } },
+    plugins: { keystand: { rules: { 'no-folder-cycles': noFolderCycles, 'no-stray-text': noStrayText } } },
     rules: {
       'keystand/no-stray-text': 'error',
       '@typescript-eslint/no-floating-promises': 'error',
@@ -60,8 +67,10 @@ export default defineConfig(
   mayNotImport(['apps/api/**/*.service.ts'], [...tooling, ...mobile, '**/*.routes', '**/*.controller']),
   mayNotImport(['apps/mobile/**'], [...tooling, ...api]),
   mayNotImport(['apps/mobile/src/features/**'], [...tooling, ...api, '@/app/**']),
+  mayNotImport(['apps/mobile/src/components/**'], [...tooling, ...api, '@/app/**', '**/features/**']),
   mayNotImport(
-    ['apps/mobile/src/{components,lib,theme}/**'],
-    [...tooling, ...api, '@/app/**', '@/features/**'],
+    ['apps/mobile/src/{lib,theme}/**'],
+    [...tooling, ...api, '@/app/**', '**/features/**', '**/components/**'],
   ),
+  noCyclesAmong('apps/mobile/src/features'),
 );

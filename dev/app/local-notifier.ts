@@ -1,6 +1,6 @@
 import { create } from 'zustand';
-import { toast } from '@/components/toast';
 import type { Notifier } from '@/lib/notifier';
+import { toast } from '@/lib/toast';
 
 interface Inbox {
   userId?: string;

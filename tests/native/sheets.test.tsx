@@ -2,7 +2,7 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { useState } from 'react';
 import { BackHandler, Platform } from 'react-native';
-import { ConfirmHost } from '@/components/confirm';
+import { ConfirmHost } from '@/components/confirm-host';
 import { DateField } from '@/components/date-field';
 import { LayerHost } from '@/components/layer';
 import { Sheet } from '@/components/sheet';

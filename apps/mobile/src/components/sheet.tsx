@@ -1,4 +1,4 @@
-import { confirmDiscard } from './confirm';
+import { confirmDiscard } from '@/lib/confirm';
 import { SheetFrame, type SheetFrameProps } from './sheet-frame';
 
 interface SheetProps extends SheetFrameProps {

@@ -1,5 +1,4 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { toast } from '@/components/toast';
 import { api, newId, serverNow } from './api';
 import { useConnection } from './api/connection';
 import { createEngine } from './engine';
@@ -8,6 +7,7 @@ import { dropPhoto, openPhoto } from './photos/kept-photos';
 import { cacheSentPhoto } from './photos/photo-cache';
 import { useSession } from './session';
 import { createCache } from './storage';
+import { toast } from './toast';
 
 /** The engine, on this phone's storage, network and clock. */
 export const engine = createEngine({

@@ -1,6 +1,6 @@
 import { i18n } from '@keystand/shared';
 import { setStringAsync } from 'expo-clipboard';
-import { toast } from '@/components/toast';
+import { toast } from './toast';
 
 let printFrame: HTMLIFrameElement | undefined;
 

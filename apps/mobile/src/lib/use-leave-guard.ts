@@ -2,7 +2,7 @@ import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useEffect, useRef } from 'react';
 import { Platform } from 'react-native';
-import { confirmDiscard } from '@/components/confirm';
+import { confirmDiscard } from './confirm';
 import { goBack } from './go-back';
 
 /**

@@ -1,5 +1,5 @@
-import { toast } from '@/components/toast';
 import { errorText } from '@/lib/api';
+import { toast } from '@/lib/toast';
 
 /** Shows why an action failed, if it does. */
 export const attempt = (action: Promise<unknown>) =>

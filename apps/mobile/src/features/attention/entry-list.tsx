@@ -1,7 +1,7 @@
 import { Card } from '@/components/card';
 import { ListRow } from '@/components/list-row';
-import { joined } from '@/features/vehicle/describe';
 import { useTranslation } from '@/lib/i18n';
+import { joined } from '@/lib/joined';
 import type { Entry } from '@/lib/queue/entry';
 import { useFormat } from '@/lib/use-format';
 import { useStepText } from './use-step-text';

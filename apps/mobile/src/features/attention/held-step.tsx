@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 import { Icon } from '@/components/icon';
 import { Text } from '@/components/text';
-import { joined } from '@/features/vehicle/describe';
 import { useTranslation } from '@/lib/i18n';
+import { joined } from '@/lib/joined';
 import type { Entry } from '@/lib/queue/entry';
 import { useFormat } from '@/lib/use-format';
 import { makeStyles } from '@/theme';

@@ -1,8 +1,8 @@
 import { hasAccess } from '@keystand/shared';
 import { Button } from '@/components/button';
-import { confirm } from '@/components/confirm';
 import { Notice } from '@/components/notice';
 import { Section } from '@/components/section';
+import { confirm } from '@/lib/confirm';
 import { useTranslation } from '@/lib/i18n';
 import { sendForAuthor } from '@/lib/queue';
 import type { Entry } from '@/lib/queue/entry';

@@ -1,6 +1,7 @@
-import { joined, placeText } from '@/features/vehicle/describe';
+import { placeText } from '@/features/vehicle/place-text';
 import { useDrivers } from '@/lib/board';
 import { useTranslation } from '@/lib/i18n';
+import { joined } from '@/lib/joined';
 import type { Step } from '@/lib/queue/entry';
 import { useFormat } from '@/lib/use-format';
 

@@ -3,9 +3,9 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef } from 'react';
 import { Platform, View } from 'react-native';
 import { ListCell } from '@/components/list-cell';
+import { VehicleCard } from '@/features/vehicle/vehicle-card';
 import { makeStyles } from '@/theme';
 import { EmptyBoard } from './empty-board';
-import { VehicleCard } from './vehicle-card';
 
 interface CardListProps {
   /** A stage's vehicles, or what a search found. */

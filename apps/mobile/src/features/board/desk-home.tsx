@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { Keyboard, View } from 'react-native';
 import { HomeHeader } from '@/components/home-header';
+import { LoadedBoard } from '@/components/loaded-board';
 import { Screen } from '@/components/screen';
 import { TicketOffer } from '@/features/guest-ticket/ticket-offer';
 import { useTranslation } from '@/lib/i18n';
@@ -10,7 +11,6 @@ import { makeStyles, useTheme, useWidth } from '@/theme';
 import { Board } from './board';
 import { DetailPane } from './detail-pane';
 import { Dock } from './dock';
-import { LoadedBoard } from './loaded-board';
 
 export function DeskHome() {
   const { t } = useTranslation();

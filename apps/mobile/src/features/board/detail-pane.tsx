@@ -1,6 +1,6 @@
 import { ScrollView, View } from 'react-native';
 import { EmptyState } from '@/components/empty-state';
-import { VehicleDetail, type FrameProps } from '@/features/vehicle/vehicle-detail';
+import { VehicleDetail, type FrameProps } from '@/features/vehicle-detail/vehicle-detail';
 import { useTranslation } from '@/lib/i18n';
 import { makeStyles } from '@/theme';
 

@@ -10,8 +10,8 @@ import { Text } from '@/components/text';
 import { Tile, TileGrid } from '@/components/tile';
 import { Touchable } from '@/components/touchable';
 import { useReviewCount } from '@/features/review/use-review-count';
-import { joined } from '@/features/vehicle/describe';
 import { useTranslation } from '@/lib/i18n';
+import { joined } from '@/lib/joined';
 import { useUser } from '@/lib/session';
 import { makeStyles, useTheme, useWidth } from '@/theme';
 

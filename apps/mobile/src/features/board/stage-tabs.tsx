@@ -4,10 +4,10 @@ import { ScrollView, View } from 'react-native';
 import { Icon } from '@/components/icon';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
-import { joined } from '@/features/vehicle/describe';
 import { isOverdue, TICK_MS } from '@/features/vehicle/waiting';
 import { useNow } from '@/lib/api';
 import { useTranslation } from '@/lib/i18n';
+import { joined } from '@/lib/joined';
 import { makeStyles, stageTones, useTheme } from '@/theme';
 import type { Stages } from './arrange';
 

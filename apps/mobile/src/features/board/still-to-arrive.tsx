@@ -2,9 +2,9 @@ import type { Vehicle } from '@keystand/shared';
 import { ScrollView, View } from 'react-native';
 import { Chip } from '@/components/chip';
 import { Text } from '@/components/text';
-import { joined } from '@/features/vehicle/describe';
 import { useDriverName } from '@/lib/board';
 import { useTranslation } from '@/lib/i18n';
+import { joined } from '@/lib/joined';
 import { makeStyles } from '@/theme';
 
 interface StillToArriveProps {

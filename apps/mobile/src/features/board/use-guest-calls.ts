@@ -1,8 +1,8 @@
 import type { Vehicle } from '@keystand/shared';
 import { useEffect, useRef } from 'react';
-import { toast } from '@/components/toast';
 import { haptics } from '@/lib/haptics';
 import { useTranslation } from '@/lib/i18n';
+import { toast } from '@/lib/toast';
 
 const isGuestCall = ({ state, requestedByGuest }: Vehicle) =>
   state === 'release_requested' && requestedByGuest;

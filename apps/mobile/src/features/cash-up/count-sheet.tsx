@@ -2,12 +2,12 @@ import { cashUpEndpoints, drawerCountForm, nameOrDeleted, type OpenDrawer } from
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { Button } from '@/components/button';
-import { confirm } from '@/components/confirm';
 import { FormField } from '@/components/form-field';
 import { Notice } from '@/components/notice';
 import { Sheet } from '@/components/sheet';
 import { Text } from '@/components/text';
 import { api, newId, queryClient, useIsOnline } from '@/lib/api';
+import { confirm } from '@/lib/confirm';
 import { showRefusal, useZodForm } from '@/lib/form';
 import { haptics } from '@/lib/haptics';
 import { useTranslation } from '@/lib/i18n';

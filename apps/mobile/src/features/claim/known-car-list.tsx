@@ -3,8 +3,8 @@ import { Card } from '@/components/card';
 import { Field } from '@/components/field';
 import type { IconName } from '@/components/icon';
 import { ListRow } from '@/components/list-row';
-import { joined } from '@/features/vehicle/describe';
 import { useTranslation } from '@/lib/i18n';
+import { joined } from '@/lib/joined';
 
 interface KnownCarListProps {
   label: string;

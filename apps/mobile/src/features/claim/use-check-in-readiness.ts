@@ -1,12 +1,12 @@
 import { hasAccess } from '@keystand/shared';
 import { router } from 'expo-router';
 import { useEffect } from 'react';
-import { toast } from '@/components/toast';
 import { recoverPhoto } from '@/features/evidence/camera';
 import { photoFailureText } from '@/features/evidence/use-take-photo';
 import { useIsOnline } from '@/lib/api';
 import { submitPhotos } from '@/lib/queue';
 import { onChanged, useSession, useUser } from '@/lib/session';
+import { toast } from '@/lib/toast';
 import { refreshDirectory } from './directory';
 import { addPhotoToDraft } from './draft';
 import { refreshKnownCars } from './known-cars';

@@ -1,12 +1,12 @@
 import type { Driver } from '@keystand/shared';
 import { View } from 'react-native';
-import { confirm } from '@/components/confirm';
-import { toast } from '@/components/toast';
 import { ToggleRow } from '@/components/toggle-row';
 import { errorText } from '@/lib/api';
 import { setDuty } from '@/lib/board';
+import { confirm } from '@/lib/confirm';
 import { useTranslation } from '@/lib/i18n';
 import { useUser } from '@/lib/session';
+import { toast } from '@/lib/toast';
 import { makeStyles } from '@/theme';
 
 const toggles = ['onDuty', 'available'] as const;

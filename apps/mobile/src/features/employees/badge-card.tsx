@@ -2,12 +2,12 @@ import { type Employee, employeeEndpoints } from '@keystand/shared';
 import { useMutation } from '@tanstack/react-query';
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
-import { confirm } from '@/components/confirm';
 import { QrCode } from '@/components/qr-code';
-import { toast } from '@/components/toast';
 import { refreshAdmin } from '@/features/admin/queries';
 import { api, errorText } from '@/lib/api';
+import { confirm } from '@/lib/confirm';
 import { useTranslation } from '@/lib/i18n';
+import { toast } from '@/lib/toast';
 import { useBadgePrinter } from './use-badge-printer';
 
 const onError = (error: unknown) => toast(errorText(error), 'error');

@@ -2,10 +2,10 @@ import { useState } from 'react';
 import { Keyboard } from 'react-native';
 import { IconButton } from '@/components/icon-button';
 import { TextField } from '@/components/text-field';
-import { toast } from '@/components/toast';
 import { BadgeScanner } from '@/features/claim/badge-scanner';
 import { useCameraAccess } from '@/features/evidence/camera-access';
 import { useTranslation } from '@/lib/i18n';
+import { toast } from '@/lib/toast';
 
 interface ExistingBadgeFieldProps {
   value: string | null | undefined;

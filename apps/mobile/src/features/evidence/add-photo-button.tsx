@@ -2,11 +2,11 @@ import { MAX_PHOTOS_PER_STAGE, type PhotoStage, type Vehicle } from '@keystand/s
 import { useState } from 'react';
 import { Button } from '@/components/button';
 import { Notice } from '@/components/notice';
-import { toast } from '@/components/toast';
 import { useVehicleDetail } from '@/lib/board';
 import { haptics } from '@/lib/haptics';
 import { useTranslation } from '@/lib/i18n';
 import { submitPhotos } from '@/lib/queue';
+import { toast } from '@/lib/toast';
 import { useCameraAccess } from './camera-access';
 import { CameraDenied } from './camera-denied';
 import { useTakePhoto } from './use-take-photo';

@@ -1,13 +1,13 @@
 import { type Site, vehicleEndpoints } from '@keystand/shared';
 import { useMutation } from '@tanstack/react-query';
 import { Button } from '@/components/button';
-import { toast } from '@/components/toast';
 import { api, ApiError, errorText, serverNow } from '@/lib/api';
 import { useTranslation } from '@/lib/i18n';
 import { linkPhoto } from '@/lib/photos';
 import { printHtml } from '@/lib/print';
 import { useIsPending } from '@/lib/queue';
 import { useProfile } from '@/lib/session';
+import { toast } from '@/lib/toast';
 import { custodyReportHtml } from './custody-report';
 import { jpegDataUrl } from './jpeg';
 

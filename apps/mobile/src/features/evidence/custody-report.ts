@@ -11,8 +11,8 @@ import {
   translator,
   type VehicleDetail,
 } from '@keystand/shared';
-import { joined } from '@/features/vehicle/describe';
 import { eventAuthor, eventText } from '@/features/vehicle/event-text';
+import { joined } from '@/lib/joined';
 import { captionPhotos } from './captions';
 
 const css = `

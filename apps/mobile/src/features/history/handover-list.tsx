@@ -9,7 +9,7 @@ import { ListCell } from '@/components/list-cell';
 import { Loading } from '@/components/loading';
 import { QueryView } from '@/components/query-view';
 import { Text } from '@/components/text';
-import { VehicleCard } from '@/features/board/vehicle-card';
+import { VehicleCard } from '@/features/vehicle/vehicle-card';
 import { api } from '@/lib/api';
 import { useTranslation } from '@/lib/i18n';
 import { useStand } from '@/lib/session';

@@ -4,16 +4,16 @@ import { setStringAsync } from 'expo-clipboard';
 import { useState } from 'react';
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
-import { confirm } from '@/components/confirm';
 import { IconButton } from '@/components/icon-button';
 import { Notice } from '@/components/notice';
 import { QueryView } from '@/components/query-view';
 import { Screen } from '@/components/screen';
 import { Section } from '@/components/section';
 import { Text } from '@/components/text';
-import { toast } from '@/components/toast';
 import { api, errorText, queryClient } from '@/lib/api';
+import { confirm } from '@/lib/confirm';
 import { useTranslation } from '@/lib/i18n';
+import { toast } from '@/lib/toast';
 import { useFormat } from '@/lib/use-format';
 import { makeStyles } from '@/theme';
 

@@ -9,16 +9,16 @@ import {
 import { Controller, useWatch } from 'react-hook-form';
 import { Button } from '@/components/button';
 import { Choices } from '@/components/choices';
-import { confirm } from '@/components/confirm';
 import { FormField } from '@/components/form-field';
 import { Notice } from '@/components/notice';
 import { Screen } from '@/components/screen';
 import { Text } from '@/components/text';
-import { toast } from '@/components/toast';
 import { api, useIsOnline } from '@/lib/api';
+import { confirm } from '@/lib/confirm';
 import { showRefusal, useZodForm } from '@/lib/form';
 import { useTranslation } from '@/lib/i18n';
 import { refreshSites, useProfile } from '@/lib/session';
+import { toast } from '@/lib/toast';
 import { useLeaveGuard } from '@/lib/use-leave-guard';
 import { PayeePreview } from './payee-preview';
 

@@ -1,9 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
 import { Button } from '@/components/button';
 import { Notice } from '@/components/notice';
-import { toast } from '@/components/toast';
 import { errorText } from '@/lib/api';
 import { useTranslation } from '@/lib/i18n';
+import { toast } from '@/lib/toast';
 import { useFormat } from '@/lib/use-format';
 import { PaymentPage } from './payment-page';
 import type { StepProps } from './step';

@@ -6,12 +6,12 @@ import { FormField } from '@/components/form-field';
 import { Notice } from '@/components/notice';
 import { Sheet } from '@/components/sheet';
 import { Text } from '@/components/text';
-import { toast } from '@/components/toast';
 import { api, queryClient } from '@/lib/api';
 import { showRefusal, useZodForm } from '@/lib/form';
 import { haptics } from '@/lib/haptics';
 import { useTranslation } from '@/lib/i18n';
 import { useUser } from '@/lib/session';
+import { toast } from '@/lib/toast';
 import { makeStyles } from '@/theme';
 import { useFlagWords } from './use-flag-words';
 

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { Card } from '@/components/card';
-import { confirm } from '@/components/confirm';
 import { ListRow } from '@/components/list-row';
 import { Section } from '@/components/section';
+import { confirm } from '@/lib/confirm';
 import { useTranslation } from '@/lib/i18n';
 import { useQueueCounts } from '@/lib/queue';
 import { signOut } from '@/lib/session';

@@ -5,11 +5,11 @@ import { Button } from '@/components/button';
 import { Notice } from '@/components/notice';
 import { Sheet } from '@/components/sheet';
 import { Text } from '@/components/text';
-import { toast } from '@/components/toast';
 import { api, errorText } from '@/lib/api';
 import { useTranslation } from '@/lib/i18n';
 import { useQueueCounts } from '@/lib/queue';
 import { signOut } from '@/lib/session';
+import { toast } from '@/lib/toast';
 
 export function DeleteAccountSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation();

@@ -3,11 +3,11 @@ import { Button } from '@/components/button';
 import { FormField } from '@/components/form-field';
 import { Notice } from '@/components/notice';
 import { Sheet } from '@/components/sheet';
-import { toast } from '@/components/toast';
 import { api } from '@/lib/api';
 import { showRefusal, useZodForm } from '@/lib/form';
 import { useTranslation } from '@/lib/i18n';
 import { refreshProfile, useUser } from '@/lib/session';
+import { toast } from '@/lib/toast';
 
 export function ProfileSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation();

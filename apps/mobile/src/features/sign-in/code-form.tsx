@@ -4,11 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/button';
 import { FormField } from '@/components/form-field';
 import { Notice } from '@/components/notice';
-import { toast } from '@/components/toast';
 import { errorText } from '@/lib/api';
 import { showRefusal, useZodForm } from '@/lib/form';
 import { useTranslation } from '@/lib/i18n';
 import { requestCode, signIn } from '@/lib/session';
+import { toast } from '@/lib/toast';
 import { StepHeading } from './step-heading';
 
 export function CodeForm({ email, onChangeEmail }: { email: string; onChangeEmail: () => void }) {

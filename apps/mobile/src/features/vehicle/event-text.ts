@@ -1,5 +1,5 @@
 import type { StateEvent, Translate, VehicleDetail } from '@keystand/shared';
-import { placeText } from './describe';
+import { placeText } from './place-text';
 
 type Stay = Pick<VehicleDetail, 'people' | 'skip'>;
 type Money = (amountMinor: number) => string;

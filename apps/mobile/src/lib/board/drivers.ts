@@ -2,7 +2,7 @@ import { type Driver, driverEndpoints, type Vehicle, coalesced, serial } from '@
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { create } from 'zustand';
 import { api } from '../api';
-import { useSession } from '../session';
+import { useSession, useUser } from '../session';
 import { createCache } from '../storage';
 import { loadStatus } from './load-status';
 
@@ -80,3 +80,9 @@ export function useDrivers() {
 /** The name of a vehicle's driver, `null` if no driver at its site is the one, or `undefined` until those are known. */
 export const useDriverName = ({ siteId, driverId }: Vehicle) =>
   useTeam(({ bySite }) => bySite[siteId] && (bySite[siteId].find(({ id }) => id === driverId)?.name ?? null));
+
+/** The signed-in user as a driver. The site's list is live, so it has the desk's changes before the profile. */
+export function useOwnDuty(): Driver {
+  const user = useUser();
+  return useDrivers().drivers.find(({ id }) => id === user.id) ?? user;
+}

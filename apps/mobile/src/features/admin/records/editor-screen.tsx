@@ -2,16 +2,16 @@ import { type ReactNode, useTransition } from 'react';
 import { type FieldValues, type UseFormReturn, useFormState } from 'react-hook-form';
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
-import { confirm } from '@/components/confirm';
 import { ListRow } from '@/components/list-row';
 import { Notice } from '@/components/notice';
 import { Screen } from '@/components/screen';
 import { Text } from '@/components/text';
-import { toast } from '@/components/toast';
 import { ApiError, useIsOnline } from '@/lib/api';
+import { confirm } from '@/lib/confirm';
 import { showRefusal } from '@/lib/form';
 import { haptics } from '@/lib/haptics';
 import { useTranslation } from '@/lib/i18n';
+import { toast } from '@/lib/toast';
 import { useLeaveGuard } from '@/lib/use-leave-guard';
 import { refreshAdmin } from '../queries';
 

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Card } from '@/components/card';
 import { ListRow } from '@/components/list-row';
 import { Pill } from '@/components/pill';
-import { joined } from '@/features/vehicle/describe';
+import { joined } from '@/lib/joined';
 import { makeStyles, useWidth } from '@/theme';
 
 export type Row = ComponentProps<typeof ListRow> & {

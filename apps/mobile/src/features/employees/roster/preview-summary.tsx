@@ -4,8 +4,8 @@ import { ListRow } from '@/components/list-row';
 import { Notice } from '@/components/notice';
 import { Section } from '@/components/section';
 import { ValueRow } from '@/components/value-row';
-import { joined } from '@/features/vehicle/describe';
 import { useTranslation } from '@/lib/i18n';
+import { joined } from '@/lib/joined';
 import { useFormat } from '@/lib/use-format';
 
 const outcomes = [

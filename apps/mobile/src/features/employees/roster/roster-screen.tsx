@@ -3,9 +3,9 @@ import { useState } from 'react';
 import { Button } from '@/components/button';
 import { EmptyState } from '@/components/empty-state';
 import { Screen } from '@/components/screen';
-import { toast } from '@/components/toast';
 import { errorText } from '@/lib/api';
 import { useTranslation } from '@/lib/i18n';
+import { toast } from '@/lib/toast';
 import { pickRoster, type RosterFile } from './pick-roster';
 import { PreviewScreen } from './preview-screen';
 

@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import { VehicleScreen } from '@/features/vehicle/vehicle-screen';
+import { VehicleScreen } from '@/features/vehicle-detail/vehicle-screen';
 
 export default function VehicleRoute() {
   const { id } = useLocalSearchParams<{ id: string }>();

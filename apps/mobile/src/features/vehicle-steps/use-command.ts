@@ -1,8 +1,8 @@
 import type { Vehicle } from '@keystand/shared';
 import { useState } from 'react';
-import { toast } from '@/components/toast';
 import { haptics } from '@/lib/haptics';
 import { submitCommand, type Command } from '@/lib/queue';
+import { toast } from '@/lib/toast';
 
 /**
  * Puts a command on the queue, with the feedback that each one gives. `send` resolves to the vehicle as the

@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { create } from 'zustand';
+import { hideToast, useToast } from '@/lib/toast';
 import { makeStyles, useTheme } from '@/theme';
 import { Icon } from './icon';
 import { Text } from './text';
@@ -13,14 +13,6 @@ const kinds = {
   error: { icon: 'alert-circle', colour: 'danger', shownMs: 6000 },
 } as const;
 
-const useToast = create<{ shown?: { message: string; kind: keyof typeof kinds } }>(() => ({}));
-
-/** A passing message that needs no tap and blocks none. */
-export function toast(message: string, kind: keyof typeof kinds = 'success') {
-  useToast.setState({ shown: { message, kind } });
-  AccessibilityInfo.announceForAccessibility(message);
-}
-
 export function ToastHost() {
   const { shown } = useToast();
   const { reducedMotion } = useTheme();
@@ -29,7 +21,7 @@ export function ToastHost() {
 
   useEffect(() => {
     if (!shown) return;
-    const timer = setTimeout(() => useToast.setState({}, true), kinds[shown.kind].shownMs);
+    const timer = setTimeout(hideToast, kinds[shown.kind].shownMs);
     return () => clearTimeout(timer);
   }, [shown]);
 

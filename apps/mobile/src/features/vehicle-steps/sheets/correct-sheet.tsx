@@ -9,10 +9,10 @@ import { Notice } from '@/components/notice';
 import { correctionSchema, type ClaimValues } from '@/features/claim/claim-values';
 import { CustomerFields } from '@/features/claim/customer-fields';
 import { MakeAndColour } from '@/features/claim/make-and-colour';
+import { useSiteOf } from '@/features/vehicle/use-site-of';
 import { showRefusal, useZodForm } from '@/lib/form';
 import { useTranslation } from '@/lib/i18n';
 import { makeStyles } from '@/theme';
-import { useSiteOf } from '../use-site-of';
 import { CommandSheet } from './command-sheet';
 import { useSheetCommand, type VehicleSheetProps } from './use-sheet-command';
 

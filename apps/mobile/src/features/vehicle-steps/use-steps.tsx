@@ -1,12 +1,12 @@
 import type { Vehicle } from '@keystand/shared';
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { confirm } from '@/components/confirm';
-import { toast } from '@/components/toast';
 import { errorText } from '@/lib/api';
+import { confirm } from '@/lib/confirm';
 import { useTranslation } from '@/lib/i18n';
+import { joined } from '@/lib/joined';
 import { useUser } from '@/lib/session';
-import { joined } from './describe';
+import { toast } from '@/lib/toast';
 import { StepSheet, type OpenedStep } from './sheets/step-sheet';
 import { assignAction, type Step } from './steps';
 import { useCommand } from './use-command';

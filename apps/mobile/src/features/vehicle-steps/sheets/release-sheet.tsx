@@ -1,7 +1,7 @@
 import { Button } from '@/components/button';
 import { Section } from '@/components/section';
+import { DriverList } from '@/features/vehicle/driver-list';
 import { useTranslation } from '@/lib/i18n';
-import { DriverList } from '../driver-list';
 import { CommandSheet } from './command-sheet';
 import { useSheetCommand, type VehicleSheetProps } from './use-sheet-command';
 

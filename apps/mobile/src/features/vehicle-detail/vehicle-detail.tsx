@@ -7,21 +7,20 @@ import { EmptyState } from '@/components/empty-state';
 import { ErrorState } from '@/components/error-state';
 import { Loading } from '@/components/loading';
 import { Notice } from '@/components/notice';
-import { useOwnDuty } from '@/features/drivers/use-own-duty';
 import { EvidenceSection } from '@/features/evidence/evidence-section';
 import { useBill } from '@/features/payment/use-bill';
+import { StepButton } from '@/features/vehicle-steps/step-button';
+import { stepsFor } from '@/features/vehicle-steps/steps';
+import { useSteps } from '@/features/vehicle-steps/use-steps';
 import { hasCode } from '@/lib/api';
-import { useVehicleDetail } from '@/lib/board';
+import { useOwnDuty, useVehicleDetail } from '@/lib/board';
 import { useTranslation } from '@/lib/i18n';
 import { useActiveSite, useUser } from '@/lib/session';
 import { makeStyles } from '@/theme';
 import { DetailsSection } from './details-section';
 import { FeeSection } from './fee-section';
-import { StepButton } from './step-button';
-import { stepsFor } from './steps';
 import { SummaryCard } from './summary-card';
 import { Timeline, type TimelineProps } from './timeline';
-import { useSteps } from './use-steps';
 
 export interface FrameProps {
   footer?: ReactNode;

@@ -2,10 +2,10 @@ import { refundDueMinor, type Bill, type Vehicle } from '@keystand/shared';
 import { Section } from '@/components/section';
 import { Text } from '@/components/text';
 import { ValueRow } from '@/components/value-row';
+import { FeeBreakdown } from '@/features/vehicle/fee-breakdown';
 import { useTranslation } from '@/lib/i18n';
+import { joined } from '@/lib/joined';
 import { useFormat } from '@/lib/use-format';
-import { joined } from './describe';
-import { FeeBreakdown } from './fee-breakdown';
 
 /** What a stay costs and, once it is over, how it was settled. */
 export function FeeSection({ vehicle, bill }: { vehicle: Vehicle; bill: Bill }) {

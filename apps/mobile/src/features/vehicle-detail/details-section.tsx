@@ -3,12 +3,12 @@ import { openURL } from 'expo-linking';
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
 import { Section } from '@/components/section';
-import { toast } from '@/components/toast';
 import { ValueRow } from '@/components/value-row';
+import { useSiteOf } from '@/features/vehicle/use-site-of';
 import { useTranslation } from '@/lib/i18n';
+import { joined } from '@/lib/joined';
+import { toast } from '@/lib/toast';
 import { useFormat } from '@/lib/use-format';
-import { joined } from './describe';
-import { useSiteOf } from './use-site-of';
 
 export function DetailsSection({ vehicle }: { vehicle: VehicleDetail }) {
   const { t } = useTranslation();

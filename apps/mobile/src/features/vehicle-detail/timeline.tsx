@@ -6,13 +6,13 @@ import { Loading } from '@/components/loading';
 import { Notice } from '@/components/notice';
 import { Section } from '@/components/section';
 import { Text } from '@/components/text';
+import { eventAuthor, eventText } from '@/features/vehicle/event-text';
+import { useSiteOf } from '@/features/vehicle/use-site-of';
 import { errorText, useIsOnline } from '@/lib/api';
 import { useTranslation } from '@/lib/i18n';
+import { joined } from '@/lib/joined';
 import { useFormat } from '@/lib/use-format';
 import { makeStyles, stageTones, useTheme } from '@/theme';
-import { joined } from './describe';
-import { eventAuthor, eventText } from './event-text';
-import { useSiteOf } from './use-site-of';
 
 export interface TimelineProps {
   vehicle: VehicleDetail;

@@ -3,13 +3,13 @@ import { View } from 'react-native';
 import { Card } from '@/components/card';
 import { StagePill } from '@/components/stage-pill';
 import { ValueRow } from '@/components/value-row';
+import { Facts } from '@/features/vehicle/facts';
+import { Identity } from '@/features/vehicle/identity';
+import { Marks, useMarks } from '@/features/vehicle/marks';
+import { placeText } from '@/features/vehicle/place-text';
 import { useTranslation } from '@/lib/i18n';
 import { useFormat } from '@/lib/use-format';
 import { makeStyles, stageTones, useTheme } from '@/theme';
-import { placeText } from './describe';
-import { Facts } from './facts';
-import { Identity } from './identity';
-import { Marks, useMarks } from './marks';
 
 interface SummaryCardProps {
   vehicle: Vehicle;

@@ -1,7 +1,7 @@
 import type { Driver } from '@keystand/shared';
 import { useState } from 'react';
+import { DriverList } from '@/features/vehicle/driver-list';
 import { useTranslation } from '@/lib/i18n';
-import { DriverList } from '../driver-list';
 import { assignAction } from '../steps';
 import { CommandSheet } from './command-sheet';
 import { useSheetCommand, type VehicleSheetProps } from './use-sheet-command';

@@ -11,14 +11,15 @@ import { StagePill } from '@/components/stage-pill';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { VehiclePhoto } from '@/components/vehicle-photo';
-import { joined, placeText } from '@/features/vehicle/describe';
-import { Marks, useMarks } from '@/features/vehicle/marks';
-import { isOverdue, TICK_MS, waitingSince } from '@/features/vehicle/waiting';
 import { useNow } from '@/lib/api';
 import { useDriverName } from '@/lib/board';
 import { useTranslation } from '@/lib/i18n';
+import { joined } from '@/lib/joined';
 import { useFormat } from '@/lib/use-format';
 import { makeStyles, stageTones, useTheme } from '@/theme';
+import { Marks, useMarks } from './marks';
+import { placeText } from './place-text';
+import { isOverdue, TICK_MS, waitingSince } from './waiting';
 
 interface VehicleCardProps {
   vehicle: Vehicle;

@@ -1,8 +1,8 @@
 import type { Vehicle } from '@keystand/shared';
 import type { ReactNode } from 'react';
-import { ErrorState } from '@/components/error-state';
-import { Loading } from '@/components/loading';
 import { useBoard } from '@/lib/board';
+import { ErrorState } from './error-state';
+import { Loading } from './loading';
 
 /** The site's vehicles once there are any to show, from the server or the phone's last copy. */
 export function LoadedBoard({ children }: { children: (vehicles: Vehicle[]) => ReactNode }) {

@@ -6,11 +6,11 @@ import { Choices } from '@/components/choices';
 import { FormField } from '@/components/form-field';
 import { Notice } from '@/components/notice';
 import { AddPhotoButton } from '@/features/evidence/add-photo-button';
+import { placeText } from '@/features/vehicle/place-text';
 import { useBoard } from '@/lib/board';
 import { useZodForm } from '@/lib/form';
 import { useTranslation } from '@/lib/i18n';
 import { useStand } from '@/lib/session';
-import { placeText } from '../describe';
 import { CommandSheet } from './command-sheet';
 import { useSheetCommand, type VehicleSheetProps } from './use-sheet-command';
 

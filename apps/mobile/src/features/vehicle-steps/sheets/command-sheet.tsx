@@ -4,9 +4,10 @@ import { Notice } from '@/components/notice';
 import { Sheet } from '@/components/sheet';
 import { StagePill } from '@/components/stage-pill';
 import { Text } from '@/components/text';
+import { placeText } from '@/features/vehicle/place-text';
 import { useTranslation } from '@/lib/i18n';
+import { joined } from '@/lib/joined';
 import { makeStyles } from '@/theme';
-import { joined, placeText } from '../describe';
 import type { useSheetCommand } from './use-sheet-command';
 
 interface CommandSheetProps extends Pick<
