@@ -52,7 +52,7 @@ for (const streamBlocked of [false, true]) {
     await saved;
     await desk.clock.runFor(4000);
 
-    // The last second passes a frame at a time, since the reply that is drawn arrives in real time.
+    // The last second passes a frame at a time, since the reply that is shown arrives in real time.
     await expect(async () => {
       await desk.clock.runFor(20);
       expect(await stageTab(desk, 'Parked', 1).isVisible()).toBe(true);

@@ -194,7 +194,7 @@ const claimMany = (stand, length) =>
     ),
   );
 
-test('a long list draws a screenful, and keeps its place behind Vehicle detail', async ({
+test('a long list renders a screenful, and keeps its place behind Vehicle detail', async ({
   stand,
   phoneOf,
 }) => {

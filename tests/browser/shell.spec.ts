@@ -87,8 +87,8 @@ for (const wayOut of ['Retry', 'Restart the app']) {
     await page.getByRole('dialog').getByText('Dev Patel').click();
     await page.getByRole('button', { name: 'Back' }).click();
 
-    const undrawable = { success: true, data: { items: [{ handedOverAt: 'never' }], nextCursor: null } };
-    await page.route('**/vehicles/history?*', (route) => route.fulfill({ json: undrawable }), { times: 1 });
+    const unrenderable = { success: true, data: { items: [{ handedOverAt: 'never' }], nextCursor: null } };
+    await page.route('**/vehicles/history?*', (route) => route.fulfill({ json: unrenderable }), { times: 1 });
     const crash = takeNextConsoleError(page);
     await page.getByRole('button', { name: 'History' }).click();
     expect(await crash).toBe('RangeError: Invalid time value');

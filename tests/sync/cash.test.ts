@@ -45,7 +45,7 @@ test('cash whose reply is lost is sent again: one payment and no conflict messag
   expect([phone.entries(), phone.told]).toEqual([[], []]);
 });
 
-test('cash is not drawn twice when its result arrives before its reply', async () => {
+test('cash is not shown twice when its result arrives before its reply', async () => {
   const { car, phone } = await deskWithCar();
   phone.network = losingFirstReplyTo('/payments');
   await phone.takeCash(car);

@@ -7,7 +7,7 @@ import { createServerClock } from '@/lib/api/server-clock';
 import { createTransport } from '@/lib/api/transport';
 import { createEngine } from '@/lib/engine';
 import { followSite } from '@/lib/live/follow-site';
-import { heldChain } from '@/lib/queue/order';
+import { blockedChain } from '@/lib/queue/order';
 import { makePhoto } from '../support/photos';
 
 const jpeg = makePhoto({ width: 16, height: 12 });
@@ -115,7 +115,7 @@ export async function startPhone(
         .map(({ key, refusal }) => ({
           key,
           code: refusal.code,
-          steps: heldChain(phone.entries(), key).map(({ step }) => step.action),
+          steps: blockedChain(phone.entries(), key).map(({ step }) => step.action),
         })),
 
     async takePhoto() {
@@ -183,7 +183,7 @@ export async function startPhone(
       now: clock.now,
       newId: randomUUID,
       onRefused: ({ message }) => phone.told.push(message),
-      patienceMs,
+      answerTimeoutMs: patienceMs,
       saveDelayMs: 5,
     });
     return { api, engine, now: clock.now };

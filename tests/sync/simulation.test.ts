@@ -1,5 +1,5 @@
 import { isCash, isClaim, photosOf } from '@/lib/queue/entry';
-import { heldSteps, sendable } from '@/lib/queue/order';
+import { blockedSteps, sendable } from '@/lib/queue/order';
 import { serverForFile } from '../support/jest-server';
 import { eventually } from './phone';
 import { simulateShift } from './simulated-shift';
@@ -18,7 +18,7 @@ const STORED = `
 
 /** The names of what a phone shows under "Needs attention". Cash may wait there only for its own claim. */
 function needingAttention(phone) {
-  const held = heldSteps(phone.entries());
+  const held = blockedSteps(phone.entries());
   return phone
     .entries()
     .filter(({ key }) => held.has(key))

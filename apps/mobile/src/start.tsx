@@ -9,7 +9,7 @@ import { startSync } from '@/lib/start-sync';
 interface Ports {
   apiUrl: string;
   notifier?: Notifier;
-  /** Drawn above every screen, for a notifier that shows its messages inside the app. */
+  /** Shown above every screen, for a notifier that shows its messages inside the app. */
   Overlay?: ComponentType;
 }
 

@@ -24,6 +24,6 @@ export const engine = createEngine({
     toast(error.message, 'error');
     haptics.alert();
   },
-  patienceMs: 4000,
+  answerTimeoutMs: 4000,
   saveDelayMs: 500,
 });

@@ -6,19 +6,19 @@ import { createJournal, type KeyValueStore } from './queue/journal';
 import type { QueuePorts } from './queue/parts';
 import { createRepairs } from './queue/repair';
 import { createSubmitter } from './queue/submit';
-import { createWatches } from './queue/watches';
+import { createWaiters } from './queue/waiters';
 
 interface EnginePorts extends QueuePorts, BoardPorts {
   storage: KeyValueStore;
   /** How long the desk waits for the server before it carries on as if offline. */
-  patienceMs: number;
+  answerTimeoutMs: number;
 }
 
 /** The queue and the board. All that they need of the phone is handed in, so they also run in Node. */
 export function createEngine(ports: EnginePorts) {
   const board = createServerBoard(ports);
   const journal = createJournal(ports.storage);
-  const parts = { ...ports, board, journal, watches: createWatches(ports.patienceMs) };
+  const parts = { ...ports, board, journal, waiters: createWaiters(ports.answerTimeoutMs) };
   const delivery = createDelivery(parts);
 
   return {

@@ -4,13 +4,13 @@ import { createContext, use, useLayoutEffect, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { usePreferences } from './preferences';
 
-const speaking = (language: Language, region: string | null) => ({
+const translationFor = (language: Language, region: string | null) => ({
   t: translator(language),
   language,
   locale: region ? `${language}-${region}` : language,
 });
 
-const LanguageContext = createContext(speaking('en', null));
+const LanguageContext = createContext(translationFor('en', null));
 
 /** The words and language being shown, and the locale for dates and money: that language as the phone's region writes it. */
 export const useTranslation = () => use(LanguageContext);
@@ -19,12 +19,12 @@ export const useTranslation = () => use(LanguageContext);
 export function LanguageProvider({ children }: { children: ReactNode }) {
   const chosen = usePreferences((preferences) => preferences.language);
   const deviceLocales = useLocales();
-  const spoken = deviceLocales.flatMap(({ languageCode }) =>
+  const supported = deviceLocales.flatMap(({ languageCode }) =>
     languages.filter((ours) => ours === languageCode),
   );
-  const language = chosen === 'system' ? (spoken[0] ?? 'en') : chosen;
+  const language = chosen === 'system' ? (supported[0] ?? 'en') : chosen;
   const region = deviceLocales[0].regionCode;
-  const value = speaking(language, region);
+  const value = translationFor(language, region);
 
   useLayoutEffect(() => {
     void i18n.changeLanguage(language);

@@ -4,7 +4,7 @@ import { sessionEnded, useConnection } from './api/connection';
 import { engine } from './app-engine';
 import { clearDrivers, refreshDrivers, restoreDrivers } from './board/drivers';
 import { jobMessage } from './live/job-message';
-import { goLive } from './live/live-site';
+import { startLiveSync } from './live/live-site';
 import { watchReachability } from './live/reachability';
 import type { Notifier } from './notifier';
 import { keepThumbnails } from './photos/keep-thumbnails';
@@ -16,7 +16,7 @@ import { restoreSession } from './session/persistence';
 import { type Session, useSession } from './session/store';
 import { onOtherTabWrite } from './storage/other-tabs';
 
-let live: ReturnType<typeof goLive> | undefined;
+let live: ReturnType<typeof startLiveSync> | undefined;
 
 function catchUp() {
   void engine.drain.now();
@@ -33,9 +33,9 @@ function followSession(session: Session, before: Session, notifier: Notifier | u
 
   // The copies that we hold were shaped for the old role.
   if (isNewRole) engine.board.clear();
-  engine.view.redraw();
+  engine.view.derive();
   live?.stop();
-  live = user && session.siteId ? goLive(session.siteId) : undefined;
+  live = user && session.siteId ? startLiveSync(session.siteId) : undefined;
   if (!user || !isNewUser) return;
   void Promise.all([refreshProfile(), refreshSites(), engine.drain.now(), notifier?.register(user.id)]);
 }
@@ -54,7 +54,7 @@ async function wipe() {
   engine.accepted.setState({ accepted: [] });
   clearDrivers();
   await wipePhotoCache();
-  if (engine.journal.isWhole()) await dropPhotosExcept(engine.journal.entries().flatMap(photosOf));
+  if (engine.journal.isFullyLoaded()) await dropPhotosExcept(engine.journal.entries().flatMap(photosOf));
 }
 
 /** Opens what the phone has stored, then keeps it in step with the server. Called once, as the app starts. */
@@ -68,7 +68,7 @@ export async function startSync({ apiUrl, notifier }: { apiUrl: string; notifier
   onChanged('profile', refreshSites);
   onChanged('sites', refreshSites);
   onChanged('drivers', refreshDrivers);
-  onOtherTabWrite((key) => engine.journal.reread(key, engine.drain.leave));
+  onOtherTabWrite((key) => engine.journal.reread(key, engine.drain.leaveToOtherTab));
   useSession.subscribe((session, before) => followSession(session, before, notifier));
   engine.view.store.subscribe(({ board }, before) => board !== before.board && keepThumbnails());
   engine.board.store.subscribe(({ error }) => isRefusal(error) && changes.emit('profile'));

@@ -8,7 +8,7 @@ import { useZodForm } from '@/lib/form';
 import { useTranslation } from '@/lib/i18n';
 import { useProfile } from '@/lib/session';
 import { EditorScreen } from './records/editor-screen';
-import { useBound } from './records/use-bound';
+import { useFieldProps } from './records/use-field-props';
 
 const currencyOptions = currencies.map(({ code, name, countries }) => ({
   value: code,
@@ -25,8 +25,8 @@ export function OrganisationScreen() {
     currency: saved.currency,
     language: saved.language,
   });
-  const currency = useBound(form.control, 'currency');
-  const language = useBound(form.control, 'language');
+  const currency = useFieldProps(form.control, 'currency');
+  const language = useFieldProps(form.control, 'language');
 
   return (
     <EditorScreen

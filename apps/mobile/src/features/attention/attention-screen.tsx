@@ -6,7 +6,7 @@ import { goBack } from '@/lib/go-back';
 import { useTranslation } from '@/lib/i18n';
 import { useQueueEntries } from '@/lib/queue';
 import { isSentBy } from '@/lib/queue/entry';
-import { heldChain, heldSteps } from '@/lib/queue/order';
+import { blockedChain, blockedSteps } from '@/lib/queue/order';
 import { useUser } from '@/lib/session';
 import { EntryList } from './entry-list';
 import { LeftByAuthor } from './left-by-author';
@@ -18,7 +18,7 @@ export function AttentionScreen() {
   const entries = useQueueEntries();
 
   const mine = entries.filter(isMine);
-  const held = heldSteps(mine);
+  const held = blockedSteps(mine);
   const pending = mine.filter(({ key }) => !held.has(key));
   const others = entries.filter((entry) => !isMine(entry));
   const authors = new Map(others.map(({ author }) => [author.id, author.name]));
@@ -35,7 +35,7 @@ export function AttentionScreen() {
         />
       )}
       {[...new Set(held.values())].map((refused) => (
-        <RefusedCard key={refused.key} refused={refused} chain={heldChain(mine, refused.key)} />
+        <RefusedCard key={refused.key} refused={refused} chain={blockedChain(mine, refused.key)} />
       ))}
       {[...authors].map(([id, name]) => (
         <LeftByAuthor key={id} name={name} entries={others.filter(({ author }) => author.id === id)} />

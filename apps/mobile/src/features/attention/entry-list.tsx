@@ -2,13 +2,13 @@ import { Card } from '@/components/card';
 import { ListRow } from '@/components/list-row';
 import { useTranslation } from '@/lib/i18n';
 import { joined } from '@/lib/joined';
-import type { Entry } from '@/lib/queue/entry';
+import type { QueueEntry } from '@/lib/queue/entry';
 import { useFormat } from '@/lib/use-format';
 import { useStepText } from './use-step-text';
 
 const MOST_SHOWN = 30;
 
-export function EntryList({ entries }: { entries: Entry[] }) {
+export function EntryList({ entries }: { entries: QueueEntry[] }) {
   const { t } = useTranslation();
   const { time } = useFormat();
   const stepText = useStepText();

@@ -5,13 +5,13 @@ import { Section } from '@/components/section';
 import { confirm } from '@/lib/confirm';
 import { useTranslation } from '@/lib/i18n';
 import { sendForAuthor } from '@/lib/queue';
-import type { Entry } from '@/lib/queue/entry';
+import type { QueueEntry } from '@/lib/queue/entry';
 import { useSession, useUser } from '@/lib/session';
-import { attempt } from './attempt';
 import { EntryList } from './entry-list';
+import { toastOnFailure } from './toast-on-failure';
 
 /** What another user left on this phone. Only the desk of its site may read it or send it. */
-export function LeftByAuthor({ name, entries }: { name: string; entries: Entry[] }) {
+export function LeftByAuthor({ name, entries }: { name: string; entries: QueueEntry[] }) {
   const { t } = useTranslation();
   const isDesk = hasAccess(useUser().role, 'desk');
   const sites = useSession((session) => session.sites);
@@ -24,7 +24,7 @@ export function LeftByAuthor({ name, entries }: { name: string; entries: Entry[]
       message: t('sync.left.sendMessage', { name }),
       confirmLabel: t('sync.left.sendConfirm'),
     });
-    if (confirmed) await attempt(sendForAuthor(sendable));
+    if (confirmed) await toastOnFailure(sendForAuthor(sendable));
   }
 
   return (

@@ -10,10 +10,10 @@ import { type ApiErrorCode, codeText } from '@/lib/api/api-error';
 import { confirm } from '@/lib/confirm';
 import { useTranslation } from '@/lib/i18n';
 import { discard } from '@/lib/queue';
-import { type Entry, isCash, isClaim, photosOf } from '@/lib/queue/entry';
+import { type QueueEntry, isCash, isClaim, photosOf } from '@/lib/queue/entry';
 import { makeStyles } from '@/theme';
-import { attempt } from './attempt';
-import { HeldStep } from './held-step';
+import { BlockedStep } from './blocked-step';
+import { toastOnFailure } from './toast-on-failure';
 import { usePlan } from './use-plan';
 import { WayForward, type Way } from './way-forward';
 
@@ -27,13 +27,13 @@ const wayByCode: Partial<Record<ApiErrorCode, Way>> = {
   illegal_move: 'again',
 };
 
-function wayFor({ key, refusal }: Entry, possible: Set<string>): Way | undefined {
+function wayFor({ key, refusal }: QueueEntry, possible: Set<string>): Way | undefined {
   if (possible.size === 0 || !refusal || refusal.code === 'photo_lost') return undefined;
   return possible.has(key) ? (wayByCode[refusal.code] ?? 'retry') : 'rest';
 }
 
-/** A refused step, with its cause, the later steps that it holds and the ways forward. */
-export function RefusedCard({ refused, chain }: { refused: Entry; chain: Entry[] }) {
+/** A refused step, with its cause, the later steps that it blocks and the ways forward. */
+export function RefusedCard({ refused, chain }: { refused: QueueEntry; chain: QueueEntry[] }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { confirmed, possible } = usePlan(refused, chain);
@@ -49,7 +49,7 @@ export function RefusedCard({ refused, chain }: { refused: Entry; chain: Entry[]
       confirmLabel: t('sync.discard.confirm'),
       danger: true,
     });
-    if (confirmedByUser) await attempt(discard(refused.key));
+    if (confirmedByUser) await toastOnFailure(discard(refused.key));
   }
 
   return (
@@ -75,7 +75,7 @@ export function RefusedCard({ refused, chain }: { refused: Entry; chain: Entry[]
         message={t(`sync.hint.${way ?? (possible ? 'none' : 'unknown')}`)}
       />
       {chain.map((entry) => (
-        <HeldStep key={entry.key} entry={entry} isMoot={possible?.has(entry.key) === false} />
+        <BlockedStep key={entry.key} entry={entry} isMoot={possible?.has(entry.key) === false} />
       ))}
 
       {way && <WayForward way={way} refused={refused} />}

@@ -8,12 +8,12 @@ import { useBoard } from '@/lib/board';
 import { showRefusal, useZodForm } from '@/lib/form';
 import { useTranslation } from '@/lib/i18n';
 import { applyAgain } from '@/lib/queue';
-import type { Entry } from '@/lib/queue/entry';
+import type { QueueEntry } from '@/lib/queue/entry';
 
 const tokenInput = z.object({ token });
 
 interface TokenSheetProps {
-  refused: Entry;
+  refused: QueueEntry;
   title: string;
   onClose: () => void;
 }

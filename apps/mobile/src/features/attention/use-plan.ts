@@ -3,12 +3,12 @@ import { useStore } from 'zustand';
 import { newId } from '@/lib/api';
 import { isRefusal } from '@/lib/api/api-error';
 import { engine } from '@/lib/app-engine';
-import { type Entry, isClaim, isPhotos } from '@/lib/queue/entry';
+import { type QueueEntry, isClaim, isPhotos } from '@/lib/queue/entry';
 import { replan } from '@/lib/queue/replan';
 import { useUser } from '@/lib/session';
 
 /** Which steps of a refused chain could be sent again. That is not known until the server's vehicle is. */
-export function usePlan(refused: Entry, chain: Entry[]) {
+export function usePlan(refused: QueueEntry, chain: QueueEntry[]) {
   const { id } = refused.vehicle;
   const sender = useUser();
   const confirmed = useStore(engine.board.store, ({ vehicles }) => vehicles.get(id));

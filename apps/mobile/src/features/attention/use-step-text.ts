@@ -2,7 +2,7 @@ import { placeText } from '@/features/vehicle/place-text';
 import { useDrivers } from '@/lib/board';
 import { useTranslation } from '@/lib/i18n';
 import { joined } from '@/lib/joined';
-import type { Step } from '@/lib/queue/entry';
+import type { QueuedStep } from '@/lib/queue/entry';
 import { useFormat } from '@/lib/use-format';
 
 /** A queued step in words, with what was entered for it. */
@@ -11,7 +11,7 @@ export function useStepText() {
   const { money } = useFormat();
   const { drivers } = useDrivers();
 
-  function particulars(step: Step) {
+  function particulars(step: QueuedStep) {
     if (step.action === 'claim' || step.action === 'correct') {
       const details = step.action === 'claim' ? step.claim : step.details;
       const customer = details.customerType === 'visitor' ? details.visitorName : details.employee?.name;
@@ -23,5 +23,5 @@ export function useStepText() {
     return 'driverId' in step && drivers.find(({ id }) => id === step.driverId)?.name;
   }
 
-  return (step: Step) => joined([t(`sync.step.${step.action}`), particulars(step)], ': ');
+  return (step: QueuedStep) => joined([t(`sync.step.${step.action}`), particulars(step)], ': ');
 }

@@ -5,16 +5,16 @@ import { Sheet } from '@/components/sheet';
 import { DriverList } from '@/features/vehicle/driver-list';
 import { useTranslation } from '@/lib/i18n';
 import { applyAgain } from '@/lib/queue';
-import type { Entry } from '@/lib/queue/entry';
-import type { Fix } from '@/lib/queue/replan';
+import type { QueueEntry } from '@/lib/queue/entry';
+import type { StepFix } from '@/lib/queue/replan';
 import { selectService, useSession, useUser } from '@/lib/session';
-import { attempt } from './attempt';
+import { toastOnFailure } from './toast-on-failure';
 import { TokenSheet } from './token-sheet';
 
 export type Way = 'token' | 'driver' | 'zone' | 'service' | 'again' | 'rest' | 'retry';
 
 /** The button that sends a refused step again, and the sheet that first asks what to change. */
-export function WayForward({ way: offered, refused }: { way: Way; refused: Entry }) {
+export function WayForward({ way: offered, refused }: { way: Way; refused: QueueEntry }) {
   const { t } = useTranslation();
   const { role } = useUser();
   const site = useSession(({ sites }) => sites?.find(({ id }) => id === refused.siteId));
@@ -27,9 +27,9 @@ export function WayForward({ way: offered, refused }: { way: Way; refused: Entry
   const sheet = { open, title, onClose: () => setOpen(false) };
   const services = site?.services ?? [];
 
-  function apply(fix?: Fix) {
+  function apply(fix?: StepFix) {
     setOpen(false);
-    return attempt(applyAgain(refused.key, fix));
+    return toastOnFailure(applyAgain(refused.key, fix));
   }
 
   if (way === 'again' || way === 'rest' || way === 'retry') return <Button label={title} onPress={apply} />;

@@ -72,13 +72,13 @@ export function ClaimEditor({ draft, onSaved, onDiscarded, children }: ClaimEdit
 
   function enterEmployee() {
     form.setValue('customerType', 'employee');
-    // The field exists once the form has been drawn for an employee.
+    // The field exists once the form has rendered for an employee.
     requestAnimationFrame(() => form.setFocus('employee.employeeCode'));
   }
 
   const footer = (
     <>
-      <Hindrance form={form} isDraftLost={isDraftLost} />
+      <SaveError form={form} isDraftLost={isDraftLost} />
       <View style={styles.actions}>
         <Button
           variant="secondary"
@@ -125,8 +125,8 @@ export function ClaimEditor({ draft, onSaved, onDiscarded, children }: ClaimEdit
   );
 }
 
-/** What stands in the way of saving and has no field that could scroll into view. */
-function Hindrance({ form, isDraftLost }: { form: ClaimForm; isDraftLost: boolean }) {
+/** Why the claim cannot be saved, where the cause has no field to show it. */
+function SaveError({ form, isDraftLost }: { form: ClaimForm; isDraftLost: boolean }) {
   const { t } = useTranslation();
   const { errors } = useFormState({ control: form.control });
   if (errors.root) return <Notice kind="error" message={errors.root.message} />;

@@ -8,7 +8,7 @@ import { TextField } from '@/components/text-field';
 import { Touchable } from '@/components/touchable';
 import { useTranslation } from '@/lib/i18n';
 import { makeStyles } from '@/theme';
-import { paints } from '@/theme/paints';
+import { carPaints } from '@/theme/car-paints';
 
 interface ColourPickerProps {
   value: string;
@@ -38,7 +38,7 @@ export function ColourPicker({ value, onChange, onPicked, error }: ColourPickerP
           <Swatch
             key={colour}
             name={t(`claim.colours.${colour}`)}
-            paint={paints[colour]}
+            paint={carPaints[colour]}
             selected={colour === chosen}
             onPress={() => pick(colour === chosen ? '' : colour)}
           />

@@ -15,7 +15,7 @@ import { api, serverNow } from '@/lib/api';
 import { useSession, useStand } from '@/lib/session';
 import { storedQuery } from '@/lib/storage';
 
-/** A whole load picks up what a top-up misses: corrections, purges and handovers that synced late. */
+/** A full load picks up what loading only the recent cars misses: corrections, purges and handovers that synced late. */
 const RELOAD_MS = 6 * 60 * MINUTE_MS;
 
 interface KnownCars {

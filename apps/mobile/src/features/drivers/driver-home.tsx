@@ -12,7 +12,7 @@ import { Notice } from '@/components/notice';
 import { Pill } from '@/components/pill';
 import { Screen } from '@/components/screen';
 import { Text } from '@/components/text';
-import type { Step } from '@/features/vehicle-steps/steps';
+import type { VehicleStep } from '@/features/vehicle-steps/steps';
 import { useSteps } from '@/features/vehicle-steps/use-steps';
 import { VehicleCard } from '@/features/vehicle/vehicle-card';
 import { byUrgency } from '@/features/vehicle/waiting';
@@ -25,9 +25,9 @@ import { JobCard } from './job-card';
 import { useNewJobs } from './use-new-jobs';
 
 type Group = 'myJobs' | 'unassigned' | 'parkedByMe';
-type Row = { kind: 'heading'; group: Group; count: number } | { kind: Group; vehicle: Vehicle };
+type JobListRow = { kind: 'heading'; group: Group; count: number } | { kind: Group; vehicle: Vehicle };
 
-const rowsOf = (group: Group, vehicles: Vehicle[]): Row[] =>
+const rowsOf = (group: Group, vehicles: Vehicle[]): JobListRow[] =>
   vehicles.length === 0 && group !== 'myJobs'
     ? []
     : [
@@ -35,8 +35,8 @@ const rowsOf = (group: Group, vehicles: Vehicle[]): Row[] =>
         ...vehicles.map((vehicle) => ({ kind: group, vehicle })),
       ];
 
-const keyOf = (row: Row) => (row.kind === 'heading' ? row.group : `${row.kind} ${row.vehicle.id}`);
-const kindOf = (row: Row) => row.kind;
+const keyOf = (row: JobListRow) => (row.kind === 'heading' ? row.group : `${row.kind} ${row.vehicle.id}`);
+const kindOf = (row: JobListRow) => row.kind;
 const isDelivered = ({ fetchStatus }: Vehicle) => Number(fetchStatus === 'at_desk');
 const openVehicle = ({ id }: Vehicle) => router.navigate(`/vehicle/${id}`);
 
@@ -73,12 +73,12 @@ function JobList({ vehicles }: { vehicles: Vehicle[] }) {
     openVehicle(job);
   }
 
-  function takeStep(step: Step, job: Vehicle) {
+  function takeStep(step: VehicleStep, job: Vehicle) {
     markSeen(job);
     return start(step, job);
   }
 
-  function renderRow(row: Row) {
+  function renderRow(row: JobListRow) {
     if (row.kind === 'parkedByMe') return <VehicleCard vehicle={row.vehicle} onPress={openVehicle} />;
     if (row.kind === 'heading') {
       return (

@@ -3,7 +3,7 @@ import { Card } from '@/components/card';
 import { Pill } from '@/components/pill';
 import { Touchable } from '@/components/touchable';
 import { StepButton } from '@/features/vehicle-steps/step-button';
-import { stepsFor, type Step } from '@/features/vehicle-steps/steps';
+import { stepsFor, type VehicleStep } from '@/features/vehicle-steps/steps';
 import { Facts } from '@/features/vehicle/facts';
 import { Identity } from '@/features/vehicle/identity';
 import { type Mark, Marks, useMarks } from '@/features/vehicle/marks';
@@ -21,7 +21,7 @@ interface JobCardProps {
   isNew: boolean;
   disabled: boolean;
   onOpen: (vehicle: Vehicle) => void;
-  onStep: (step: Step, vehicle: Vehicle) => unknown;
+  onStep: (step: VehicleStep, vehicle: Vehicle) => unknown;
 }
 
 /** One car, what a driver needs to find it, and the one thing to do next. */

@@ -4,7 +4,7 @@ import { FormField } from '@/components/form-field';
 import { Notice } from '@/components/notice';
 import { EditorScreen } from '@/features/admin/records/editor-screen';
 import { RecordScreen, useRecordId } from '@/features/admin/records/loaded-screen';
-import { useBound } from '@/features/admin/records/use-bound';
+import { useFieldProps } from '@/features/admin/records/use-field-props';
 import { api, hasCode } from '@/lib/api';
 import { useZodForm } from '@/lib/form';
 import { useTranslation } from '@/lib/i18n';
@@ -40,7 +40,7 @@ function EmployeeEditor({ employee }: { employee?: Employee }) {
   const { name = '', employeeCode = '', company = '', verified = true } = employee ?? {};
   const form = useZodForm(employeeInput, { name, employeeCode, company, qrPayload: '' });
   const { control } = form;
-  const badge = useBound(control, 'qrPayload');
+  const badge = useFieldProps(control, 'qrPayload');
 
   return (
     <EditorScreen

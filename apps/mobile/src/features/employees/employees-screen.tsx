@@ -142,7 +142,7 @@ export function EmployeesScreen() {
   );
 }
 
-/** Holds what is being typed itself, so that a letter does not draw the list again. */
+/** Reports the search once the typing pauses. */
 function EmployeeSearch({ onSettled }: { onSettled: (search: string) => void }) {
   const { t } = useTranslation();
   const [typed, setTyped] = useState('');

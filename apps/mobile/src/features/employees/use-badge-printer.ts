@@ -1,5 +1,5 @@
 import { type Employee, Html, html, paperPage } from '@keystand/shared';
-import { toString as drawCode } from 'qrcode';
+import { toString as renderQrCode } from 'qrcode';
 import { useTranslation } from '@/lib/i18n';
 import { printHtml } from '@/lib/print';
 import { useProfile } from '@/lib/session';
@@ -23,7 +23,7 @@ export function useBadgePrinter() {
 
   const badge = async ({ name, company, employeeCode, qrPayload }: Employee) =>
     html`<article>
-      ${new Html(await drawCode(qrPayload, { type: 'svg' }))}
+      ${new Html(await renderQrCode(qrPayload, { type: 'svg' }))}
       <div>
         <p class="issuer">${organisation.name}</p>
         <h2 dir="auto">${name}</h2>

@@ -7,7 +7,7 @@ import {
   type ReceiptFacts,
   translator,
 } from '@keystand/shared';
-import { toString as drawCode } from 'qrcode';
+import { toString as renderQrCode } from 'qrcode';
 
 const css = `
 .token{font-size:48px;font-weight:700;line-height:1.1}
@@ -19,7 +19,7 @@ export async function ticketSlipHtml(
   { vehicle, organisation, site, language, locale }: Omit<ReceiptFacts, 'payments'>,
 ) {
   const t = translator(language);
-  const code = new Html(await drawCode(url, { type: 'svg', margin: 2 }));
+  const code = new Html(await renderQrCode(url, { type: 'svg', margin: 2 }));
   const body = html`
     <header>
       <h1>${organisation.name}</h1>

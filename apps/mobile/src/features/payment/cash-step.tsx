@@ -41,7 +41,7 @@ export function CashStep({ onBack, ...step }: FrozenStepProps) {
   if (owedMinor === 0) return <HandOverStep {...step} pricing={pricing} />;
 
   const submit = form.handleSubmit(async ({ received }) => {
-    // The fee may have thawed and risen since the screen last drew it.
+    // The freeze may have run out, and the fee risen, since the screen last showed it.
     const now = serverNow();
     if (!isFrozen(vehicle, pricing.pricedAt, now) && billAt(vehicle, now).owedMinor !== owedMinor)
       return setStartedAt(now);

@@ -6,11 +6,11 @@ import { useTranslation } from '@/lib/i18n';
 import { toast } from '@/lib/toast';
 import { useFormat } from '@/lib/use-format';
 import { PaymentPage } from './payment-page';
-import type { StepProps } from './step';
+import type { PaymentStepProps } from './step';
 import type { Pricing } from './use-bill';
 
 /** Nothing is owed: the stay is free, or a credit covers it. */
-export function HandOverStep({ vehicle, settle, pricing }: StepProps & { pricing: Pricing }) {
+export function HandOverStep({ vehicle, settle, pricing }: PaymentStepProps & { pricing: Pricing }) {
   const { t } = useTranslation();
   const { money } = useFormat();
   const surplusMinor = pricing.bill.paidMinor - pricing.bill.totalMinor;

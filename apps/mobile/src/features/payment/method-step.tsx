@@ -9,12 +9,15 @@ import { makeStyles } from '@/theme';
 import { HandOverStep } from './hand-over-step';
 import { PaymentPage } from './payment-page';
 import { SkipSheet } from './skip-sheet';
-import type { StepProps } from './step';
+import type { PaymentStepProps } from './step';
 import { useBill } from './use-bill';
 
 const icons = { cash: 'cash-outline', qr: 'qr-code-outline' } as const;
 
-export function MethodStep({ onChoose, ...step }: StepProps & { onChoose: (method: PaymentMethod) => void }) {
+export function MethodStep({
+  onChoose,
+  ...step
+}: PaymentStepProps & { onChoose: (method: PaymentMethod) => void }) {
   const { vehicle } = step;
   const { t } = useTranslation();
   const { money } = useFormat();

@@ -12,9 +12,9 @@ import { CashStep } from './cash-step';
 import { MethodStep } from './method-step';
 import { NotReleasedStep } from './not-released-step';
 import { QrStep } from './qr-step';
-import type { StepProps } from './step';
+import type { PaymentStepProps } from './step';
 
-function Collection(step: StepProps) {
+function Collection(step: PaymentStepProps) {
   const [method, setMethod] = useState<PaymentMethod>();
   const backOut = () => setMethod(undefined);
   if (method === 'cash') return <CashStep {...step} onBack={backOut} />;
@@ -42,7 +42,7 @@ export function PaymentScreen() {
   if (vehicle.state === 'handed_over') return <Redirect href={`/vehicle/${id}/receipt?after=payment`} />;
   if (vehicle.state !== 'release_requested') return <NotReleasedStep vehicle={vehicle} />;
 
-  const settle: StepProps['settle'] = async (command) => {
+  const settle: PaymentStepProps['settle'] = async (command) => {
     setAwaitingAnswer(vehicle);
     await submitCommand(vehicle, command).finally(() => setAwaitingAnswer(undefined));
   };

@@ -1,13 +1,13 @@
 import type { Vehicle } from '@keystand/shared';
 import type { Command } from '@/lib/queue';
 
-export interface StepProps {
+export interface PaymentStepProps {
   vehicle: Vehicle;
   /** Gives the command that ends the stay. It throws if that is refused. */
   settle: (command: Command) => Promise<void>;
 }
 
 /** A step in which the fee is frozen. */
-export interface FrozenStepProps extends StepProps {
+export interface FrozenStepProps extends PaymentStepProps {
   onBack: () => void;
 }

@@ -3,7 +3,7 @@ import { useNow } from '@/lib/api';
 
 const LIVE_FEE_MS = 30_000;
 
-/** A vehicle's bill: as it stood when payment started or, before that and once it has thawed, live. */
+/** A vehicle's bill: frozen as it stood when payment started, and live before that or once the freeze runs out. */
 export function useBill(vehicle: Vehicle, startedAt?: string) {
   const lastTick = latest(useNow(LIVE_FEE_MS), vehicle.lastEventAt);
   const now = latest(lastTick, startedAt ?? lastTick);

@@ -10,7 +10,7 @@ import { useTheme } from '@/theme';
 import { Providers } from './providers';
 import { ScreenStack } from './screen-stack';
 
-/** What the entry point wants drawn above every screen. */
+/** What the entry point wants shown above every screen. */
 export const OverlayContext = createContext<ReactNode>(null);
 
 export function RootLayout() {

@@ -26,7 +26,7 @@ export function SignedInLayout() {
   );
 }
 
-/** A component of its own, so that its updates do not draw the stack again. */
+/** A component of its own, so that its updates do not render the stack again. */
 function CheckInReadiness() {
   useCheckInReadiness();
   return null;

@@ -2,9 +2,9 @@ import { useState, type ComponentProps } from 'react';
 import { Button } from '@/components/button';
 import type { IconName } from '@/components/icon';
 import { useTranslation } from '@/lib/i18n';
-import type { Step } from './steps';
+import type { VehicleStep } from './steps';
 
-const icons: Record<Step, IconName> = {
+const icons: Record<VehicleStep, IconName> = {
   take: 'hand-right-outline',
   assign: 'person-add-outline',
   reassign: 'swap-horizontal-outline',
@@ -24,11 +24,11 @@ const icons: Record<Step, IconName> = {
 };
 
 /** These act at once, and the next step or job takes their place under the thumb. */
-const oneTapSteps: Step[] = ['take', 'start_fetch', 'arrive', 'hand_over'];
+const oneTapSteps: VehicleStep[] = ['take', 'start_fetch', 'arrive', 'hand_over'];
 const DOUBLE_TAP_MS = 500;
 
 interface StepButtonProps extends Omit<ComponentProps<typeof Button>, 'label' | 'icon' | 'busy'> {
-  step: Step;
+  step: VehicleStep;
 }
 
 export function StepButton({ step, onPress, ...button }: StepButtonProps) {
@@ -37,7 +37,7 @@ export function StepButton({ step, onPress, ...button }: StepButtonProps) {
 
   async function pressOnce() {
     setBusy(true);
-    await Promise.all([onPress(), new Promise((rested) => setTimeout(rested, DOUBLE_TAP_MS))]);
+    await Promise.all([onPress(), new Promise((resolve) => setTimeout(resolve, DOUBLE_TAP_MS))]);
     setBusy(false);
   }
 

@@ -1,19 +1,19 @@
 import { canDo, type Action, type Actor, type Standing } from '@keystand/shared';
 
 /** What a button on a vehicle does. One step may stand for several of the rule book's actions. */
-export type Step =
+export type VehicleStep =
   Exclude<Action, 'assign_fetcher' | 'take_cash'> | 'take' | 'reassign' | 'collect' | 'ticket' | 'receipt';
 
 export const assignAction = ({ state }: Standing) =>
   state === 'release_requested' ? 'assign_fetcher' : 'assign';
 
 /** The steps open to this user, the one that moves the vehicle on first. */
-export function stepsFor(user: Actor, vehicle: Standing, owesMoney: boolean): Step[] {
+export function stepsFor(user: Actor, vehicle: Standing, owesMoney: boolean): VehicleStep[] {
   const can = (action: Action) => canDo(user, action, vehicle);
   const atDesk = user.role !== 'driver';
   const isOver = vehicle.state === 'handed_over';
   const assignable = can(assignAction(vehicle));
-  const offered: Record<Step, boolean> = {
+  const offered: Record<VehicleStep, boolean> = {
     take: assignable && !atDesk,
     collect: can('take_cash') && owesMoney,
     hand_over: can('hand_over') && !owesMoney,
@@ -31,5 +31,5 @@ export function stepsFor(user: Actor, vehicle: Standing, owesMoney: boolean): St
     early_return: can('early_return'),
     cancel_release: can('cancel_release'),
   };
-  return (Object.keys(offered) as Step[]).filter((step) => offered[step]);
+  return (Object.keys(offered) as VehicleStep[]).filter((step) => offered[step]);
 }

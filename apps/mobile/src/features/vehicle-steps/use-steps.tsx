@@ -8,11 +8,11 @@ import { joined } from '@/lib/joined';
 import { useUser } from '@/lib/session';
 import { toast } from '@/lib/toast';
 import { StepSheet, type OpenedStep } from './sheets/step-sheet';
-import { assignAction, type Step } from './steps';
+import { assignAction, type VehicleStep } from './steps';
 import { useCommand } from './use-command';
 
 /** `pricedAt` is the moment whose fee the user was looking at. */
-type StartStep = (step: Step, vehicle: Vehicle, pricedAt?: string) => unknown;
+type StartStep = (step: VehicleStep, vehicle: Vehicle, pricedAt?: string) => unknown;
 
 /**
  * Carries out the steps of any vehicle on a screen. Render `sheet` once, outside any list, so that it

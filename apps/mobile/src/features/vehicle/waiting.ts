@@ -1,6 +1,6 @@
 import { isStillToArrive, MINUTE_MS, msBetween, type Vehicle } from '@keystand/shared';
 
-/** How often elapsed times are redrawn. */
+/** How often elapsed times are updated. */
 export const TICK_MS = 30_000;
 
 const OVERDUE_MS = 10 * MINUTE_MS;

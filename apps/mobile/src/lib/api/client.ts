@@ -50,7 +50,7 @@ export function createClient({ transport, credentials, onSessionEnded }: ClientP
     if (!caller) throw new ApiError('unauthenticated');
 
     // A request belongs to whoever made it: the next user neither repeats it nor sees its reply.
-    const ofCaller = (current: Credentials | null) => {
+    const requireSameUser = (current: Credentials | null) => {
       if (current?.userId !== caller.userId) throw new ApiError('unauthenticated');
       return current;
     };
@@ -59,9 +59,9 @@ export function createClient({ transport, credentials, onSessionEnded }: ClientP
     const reply = await send(caller).catch(async (error: unknown) => {
       if (!hasCode(error, 'unauthenticated')) throw error;
       renewal ??= renew(caller).finally(() => (renewal = undefined));
-      return send(ofCaller(await renewal));
+      return send(requireSameUser(await renewal));
     });
-    ofCaller(await credentials.read());
+    requireSameUser(await credentials.read());
     return reply;
   };
 }

@@ -6,13 +6,13 @@ const KEY = 'keystand.credentials';
 // The queue goes on draining for a moment after the screen locks, and may refresh its tokens then.
 const options = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
-let held: Promise<Credentials | null> | undefined;
+let cached: Promise<Credentials | null> | undefined;
 
 export const credentials: CredentialStore = {
-  read: () => (held ??= SecureStore.getItemAsync(KEY, options).then((json) => JSON.parse(json ?? 'null'))),
+  read: () => (cached ??= SecureStore.getItemAsync(KEY, options).then((json) => JSON.parse(json ?? 'null'))),
 
   async write(next) {
-    held = Promise.resolve(next);
+    cached = Promise.resolve(next);
     if (next) await SecureStore.setItemAsync(KEY, JSON.stringify(next), options);
     else await SecureStore.deleteItemAsync(KEY, options);
   },

@@ -9,11 +9,11 @@ export function createServerClock(phoneNow: () => number = () => Date.now()) {
     phoneNow,
     now: () => new Date(phoneNow() + store.getState().offsetMs).toISOString(),
 
-    /** The server read its clock between `sentAt` and now. The offset moves only as far as that proves it wrong. */
+    /** The server read its clock between `sentAt` and now, so the offset is clamped to the range that this allows. */
     observe(serverMs: number, sentAt: number) {
-      const held = store.getState().offsetMs;
-      const offsetMs = Math.max(Math.min(held, serverMs - sentAt), serverMs - phoneNow());
-      if (offsetMs !== held) store.setState({ offsetMs });
+      const previous = store.getState().offsetMs;
+      const offsetMs = Math.max(Math.min(previous, serverMs - sentAt), serverMs - phoneNow());
+      if (offsetMs !== previous) store.setState({ offsetMs });
     },
   };
 }

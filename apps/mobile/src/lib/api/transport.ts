@@ -38,9 +38,9 @@ interface TransportPorts {
   onReachable(reachable: boolean): void;
 }
 
-type Parts = Partial<Record<'params' | 'query' | 'body', Record<string, unknown>>>;
+type RequestParts = Partial<Record<'params' | 'query' | 'body', Record<string, unknown>>>;
 
-function multipart(field: string, file: UploadFile, fields: Parts['body'] = {}) {
+function multipart(field: string, file: UploadFile, fields: RequestParts['body'] = {}) {
   const form = new FormData();
   for (const [name, value] of Object.entries(fields)) {
     if (value !== undefined) form.append(name, typeof value === 'string' ? value : JSON.stringify(value));
@@ -61,7 +61,7 @@ function envelopeOf(response: AxiosResponse<string | ArrayBuffer>): Envelope<unk
 
 /** One HTTP exchange: it gives the reply's data or throws an `ApiError`. */
 export function createTransport({ apiUrl, clock, onReachable }: TransportPorts): Transport {
-  async function exchange(endpoint: Endpoint, parts: Parts, options: Parameters<Transport>[2]) {
+  async function exchange(endpoint: Endpoint, parts: RequestParts, options: Parameters<Transport>[2]) {
     const { signal, file, timeoutMs = TIMEOUT_MS } = options;
     const controller = new AbortController();
     const abort = () => controller.abort();
@@ -132,7 +132,7 @@ export function createTransport({ apiUrl, clock, onReachable }: TransportPorts):
   ) => {
     const sentAt = clock.phoneNow();
     try {
-      const data = dataOf(endpoint, await exchange(endpoint, input as Parts, options), sentAt);
+      const data = dataOf(endpoint, await exchange(endpoint, input as RequestParts, options), sentAt);
       onReachable(true);
       return data as Reply<E>;
     } catch (error) {

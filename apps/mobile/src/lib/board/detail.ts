@@ -1,12 +1,12 @@
 import { type Photo, photoUrl, ticketUrl, type Vehicle, type VehicleDetail } from '@keystand/shared';
-import { type Entry, photosOf } from '../queue/entry';
+import { type QueueEntry, photosOf } from '../queue/entry';
 
 interface DetailParts {
   vehicle: Vehicle;
   /** The server's detail when it was last loaded. */
   loaded: VehicleDetail | undefined;
   /** This phone's steps for the vehicle, both pending and lately accepted. */
-  entries: Entry[];
+  entries: QueueEntry[];
   people: { id: string; name: string }[];
   publicUrl: string;
 }
@@ -14,13 +14,13 @@ interface DetailParts {
 const uniqueById = <T extends { id: string }>(items: T[]) =>
   items.filter((item, index) => items.findIndex(({ id }) => id === item.id) === index);
 
-function isIn(loaded: VehicleDetail | undefined, { step, expectedVersion }: Entry) {
+function isIncludedIn(loaded: VehicleDetail | undefined, { step, expectedVersion }: QueueEntry) {
   if (!loaded) return false;
   if (step.action === 'take_cash') return loaded.payments.some(({ id }) => id === step.id);
   return loaded.version > expectedVersion;
 }
 
-const photoRecords = (entry: Entry): Photo[] =>
+const photoRecords = (entry: QueueEntry): Photo[] =>
   photosOf(entry).map(({ id, takenAt }) => ({
     id,
     url: photoUrl(entry.vehicle.id, id),
@@ -31,7 +31,7 @@ const photoRecords = (entry: Entry): Photo[] =>
 
 /** A vehicle's detail, with whatever this phone has done that the loaded one does not hold yet. */
 export function composeDetail({ vehicle, loaded, entries, people, publicUrl }: DetailParts): VehicleDetail {
-  const unseen = entries.filter((entry) => !isIn(loaded, entry));
+  const unseen = entries.filter((entry) => !isIncludedIn(loaded, entry));
   const events = unseen.flatMap(({ commandId, preview }) =>
     preview.events.map((event, index) => ({ ...event, id: `${commandId}.${index}`, recordedAt: event.at })),
   );

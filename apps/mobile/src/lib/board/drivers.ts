@@ -9,7 +9,7 @@ import { loadStatus } from './load-status';
 type Duty = Partial<Pick<Driver, 'onDuty' | 'available'>>;
 type BySite = Record<string, Driver[]>;
 
-interface Team {
+interface DriversState {
   bySite: BySite;
   /** Toggles that are shown while they are on their way to the server. */
   toggles: { driverId: string; duty: Duty }[];
@@ -17,56 +17,56 @@ interface Team {
 }
 
 const cache = createCache<BySite>('drivers');
-const useTeam = create<Team>(() => ({ bySite: {}, toggles: [], error: null }));
+const useDriversStore = create<DriversState>(() => ({ bySite: {}, toggles: [], error: null }));
 const inTurn = serial();
-const heardDuringLoad = new Map<string, Driver>();
+const receivedDuringLoad = new Map<string, Driver>();
 
-function keep(loaded: BySite) {
-  const before = useTeam.getState().bySite;
+function storeDrivers(loaded: BySite) {
+  const before = useDriversStore.getState().bySite;
   const bySite = replaceEqualDeep(before, { ...before, ...loaded });
-  useTeam.setState({ bySite, error: null });
+  useDriversStore.setState({ bySite, error: null });
   if (bySite !== before) cache.write(bySite).catch(() => undefined);
 }
 
-export const restoreDrivers = async () => useTeam.setState({ bySite: (await cache.read()) ?? {} });
-export const clearDrivers = () => useTeam.setState(useTeam.getInitialState());
+export const restoreDrivers = async () => useDriversStore.setState({ bySite: (await cache.read()) ?? {} });
+export const clearDrivers = () => useDriversStore.setState(useDriversStore.getInitialState());
 
 export const refreshDrivers = coalesced(async () => {
   const { siteId } = useSession.getState();
   if (!siteId) return;
-  heardDuringLoad.clear();
+  receivedDuringLoad.clear();
   try {
     const loaded = await api(driverEndpoints.list, { query: { siteId } });
-    keep({ [siteId]: loaded.map((driver) => heardDuringLoad.get(driver.id) ?? driver) });
+    storeDrivers({ [siteId]: loaded.map((driver) => receivedDuringLoad.get(driver.id) ?? driver) });
   } catch (error) {
-    if (siteId === useSession.getState().siteId) useTeam.setState({ error });
+    if (siteId === useSession.getState().siteId) useDriversStore.setState({ error });
   }
 });
 
 export function receiveDriver(driver: Driver) {
-  heardDuringLoad.set(driver.id, driver);
-  const replace = (drivers: Driver[]) => drivers.map((held) => (held.id === driver.id ? driver : held));
-  const sites = Object.entries(useTeam.getState().bySite);
-  keep(Object.fromEntries(sites.map(([siteId, drivers]) => [siteId, replace(drivers)])));
+  receivedDuringLoad.set(driver.id, driver);
+  const replace = (drivers: Driver[]) => drivers.map((known) => (known.id === driver.id ? driver : known));
+  const sites = Object.entries(useDriversStore.getState().bySite);
+  storeDrivers(Object.fromEntries(sites.map(([siteId, drivers]) => [siteId, replace(drivers)])));
 }
 
 /** Shows at once. It needs a connection, and a failure puts the toggle back and throws. */
 export async function setDuty(driverId: string, duty: Duty) {
   const toggle = { driverId, duty };
-  useTeam.setState(({ toggles }) => ({ toggles: [...toggles, toggle] }));
+  useDriversStore.setState(({ toggles }) => ({ toggles: [...toggles, toggle] }));
   try {
     receiveDriver(await inTurn(() => api(driverEndpoints.update, { params: { id: driverId }, body: duty })));
   } finally {
-    useTeam.setState(({ toggles }) => ({ toggles: toggles.filter((other) => other !== toggle) }));
+    useDriversStore.setState(({ toggles }) => ({ toggles: toggles.filter((other) => other !== toggle) }));
   }
 }
 
 /** The active site's drivers. A driver gets only themself. */
 export function useDrivers() {
   const siteId = useSession((session) => session.siteId);
-  const loaded = useTeam(({ bySite }) => (siteId ? bySite[siteId] : undefined));
-  const toggles = useTeam((team) => team.toggles);
-  const error = useTeam((team) => (loaded ? null : team.error));
+  const loaded = useDriversStore(({ bySite }) => (siteId ? bySite[siteId] : undefined));
+  const toggles = useDriversStore((team) => team.toggles);
+  const error = useDriversStore((team) => (loaded ? null : team.error));
 
   const drivers = (loaded ?? []).map((driver) =>
     toggles.reduce(
@@ -79,7 +79,9 @@ export function useDrivers() {
 
 /** The name of a vehicle's driver, `null` if no driver at its site is the one, or `undefined` until those are known. */
 export const useDriverName = ({ siteId, driverId }: Vehicle) =>
-  useTeam(({ bySite }) => bySite[siteId] && (bySite[siteId].find(({ id }) => id === driverId)?.name ?? null));
+  useDriversStore(
+    ({ bySite }) => bySite[siteId] && (bySite[siteId].find(({ id }) => id === driverId)?.name ?? null),
+  );
 
 /** The signed-in user as a driver. The site's list is live, so it has the desk's changes before the profile. */
 export function useOwnDuty(): Driver {

@@ -13,7 +13,7 @@ export function useBoard() {
   return { vehicles, status, error, retry: engine.board.refresh };
 }
 
-/** The board at this moment, for a screen that need not be drawn again whenever it moves. */
+/** The board at this moment, for a screen that need not render again whenever it changes. */
 export const currentBoard = () => engine.view.store.getState().board;
 
 export const useIsOnBoard = (id: string | undefined) =>

@@ -1,22 +1,22 @@
 import { applyClaim, applyCommand, latest, photoUrl, stateAfter, type Vehicle } from '@keystand/shared';
-import { type Entry, isCash, isClaim, isSentBy, isUnversioned, photosOf } from '../queue/entry';
-import { heldSteps } from '../queue/order';
+import { type QueueEntry, isCash, isClaim, isSentBy, isUnversioned, photosOf } from '../queue/entry';
+import { blockedSteps } from '../queue/order';
 
 /**
- * The entries that a user sees as done. Refused steps and those that they hold are not, except for cash, which
+ * The entries that a user sees as done. Refused steps and those that they block are not, except for cash, which
  * is sent regardless, and for a refused claim, whose car exists nowhere else.
  */
-export function drawnEntries(entries: readonly Entry[], userId: string | undefined) {
+export function shownEntries(entries: readonly QueueEntry[], userId: string | undefined) {
   const mine = entries.filter(isSentBy(userId));
-  const held = heldSteps(mine);
+  const blocked = blockedSteps(mine);
   return mine.filter((entry) => {
-    const holder = held.get(entry.key);
-    return !holder || isClaim(holder) || isCash(entry);
+    const blocker = blocked.get(entry.key);
+    return !blocker || isClaim(blocker) || isCash(entry);
   });
 }
 
 /** The vehicle after a step, or undefined where it already holds the step's result or has moved on without it. */
-function afterStep(vehicle: Vehicle | undefined, entry: Entry, followsOn: boolean) {
+function afterStep(vehicle: Vehicle | undefined, entry: QueueEntry, followsLastApplied: boolean) {
   const { step, author, occurredAt } = entry;
   if (step.action === 'add_photos') return undefined;
   if (step.action === 'claim') {
@@ -25,20 +25,21 @@ function afterStep(vehicle: Vehicle | undefined, entry: Entry, followsOn: boolea
   }
   if (!vehicle) return undefined;
 
-  const isInStep = followsOn || isUnversioned(entry) || vehicle.version === entry.expectedVersion;
+  const isExpectedVersion =
+    followsLastApplied || isUnversioned(entry) || vehicle.version === entry.expectedVersion;
   const applies =
     step.action === 'take_cash'
       ? vehicle.state !== 'handed_over' && vehicle.paymentId !== step.id
-      : isInStep && stateAfter(step.action, vehicle);
+      : isExpectedVersion && stateAfter(step.action, vehicle);
   const stamp = { byUserId: author.id, at: latest(occurredAt, vehicle.lastEventAt) };
   return applies ? applyCommand(vehicle, step, stamp).vehicle : undefined;
 }
 
 /** The server's copy of a vehicle with its pending entries applied on top. */
-export function drawVehicle(confirmed: Vehicle | undefined, lane: Entry[]) {
+export function applyPending(confirmed: Vehicle | undefined, pending: QueueEntry[]) {
   let vehicle = confirmed;
   let lastApplied: string | undefined;
-  for (const entry of lane) {
+  for (const entry of pending) {
     const next = afterStep(vehicle, entry, entry.after === lastApplied);
     if (!next) continue;
     vehicle = next;
@@ -47,7 +48,7 @@ export function drawVehicle(confirmed: Vehicle | undefined, lane: Entry[]) {
   if (!vehicle) return undefined;
 
   const { id, photoUrls } = vehicle;
-  const unsent = lane
+  const unsent = pending
     .flatMap(photosOf)
     .map((photo) => photoUrl(id, photo.id))
     .filter((url) => !photoUrls.includes(url));

@@ -8,7 +8,7 @@ const SITES_KEPT = 3;
 const DEPARTED_KEPT = 50;
 
 /** The version of a vehicle that a load found missing: it left at some version that we never saw. */
-const UNSEEN = Infinity;
+const UNKNOWN_VERSION = Infinity;
 
 export interface StoredBoard {
   vehicles: Vehicle[];
@@ -35,8 +35,8 @@ const byId = (vehicles: Vehicle[]) => new Map(vehicles.map((vehicle) => [vehicle
 export function createServerBoard({ api, cache, siteId, saveDelayMs }: BoardPorts) {
   const store = createStore<BoardState>(() => ({ vehicles: new Map(), siteIds: [], error: null }));
   const changes = createSignal<[vehicle: Vehicle, before: Vehicle | undefined]>();
-  const goneAt = new Map<string, number>();
-  const heardDuringLoad = new Set<string>();
+  const leftAtVersion = new Map<string, number>();
+  const receivedDuringLoad = new Set<string>();
   let saving: Promise<void> | undefined;
   let saved = Promise.resolve();
 
@@ -53,17 +53,17 @@ export function createServerBoard({ api, cache, siteId, saveDelayMs }: BoardPort
   }
 
   function receive(vehicle: Vehicle) {
-    const held = get(vehicle.id);
-    if (held && !isNewer(vehicle, held)) return;
-    const leftAt = goneAt.get(vehicle.id) ?? 0;
+    const known = get(vehicle.id);
+    if (known && !isNewer(vehicle, known)) return;
+    const leftAt = leftAtVersion.get(vehicle.id) ?? 0;
     if (isOnBoard(vehicle) && vehicle.version <= leftAt) {
-      // This is either late news or a job that came back to a driver, and only a load can tell which.
-      if (leftAt === UNSEEN) void refresh();
+      // This is either a delayed event or a job that came back to a driver, and only a load can tell which.
+      if (leftAt === UNKNOWN_VERSION) void refresh();
       return;
     }
-    heardDuringLoad.add(vehicle.id);
+    receivedDuringLoad.add(vehicle.id);
     publish({ vehicles: new Map(store.getState().vehicles).set(vehicle.id, vehicle) });
-    changes.emit(vehicle, held);
+    changes.emit(vehicle, known);
   }
 
   /** A load is the truth, except for the vehicles that we heard of while it was on its way. */
@@ -75,36 +75,37 @@ export function createServerBoard({ api, cache, siteId, saveDelayMs }: BoardPort
     const departed = [...vehicles.values()].filter((vehicle) => !isOnBoard(vehicle));
     departed.slice(0, -DEPARTED_KEPT).forEach(({ id }) => vehicles.delete(id));
 
-    for (const held of vehicles.values()) {
-      if (before.siteIds.includes(held.siteId) && !siteIds.includes(held.siteId)) vehicles.delete(held.id);
-      if (held.siteId !== loadedSiteId || listed.has(held.id) || heardDuringLoad.has(held.id)) continue;
-      goneAt.set(held.id, UNSEEN);
-      if (isOnBoard(held)) vehicles.delete(held.id);
+    for (const known of vehicles.values()) {
+      if (before.siteIds.includes(known.siteId) && !siteIds.includes(known.siteId)) vehicles.delete(known.id);
+      if (known.siteId !== loadedSiteId || listed.has(known.id) || receivedDuringLoad.has(known.id)) continue;
+      leftAtVersion.set(known.id, UNKNOWN_VERSION);
+      if (isOnBoard(known)) vehicles.delete(known.id);
     }
 
-    const news = loaded.filter((vehicle) => {
-      const held = before.vehicles.get(vehicle.id);
-      if (!heardDuringLoad.has(vehicle.id)) return !held || isNewer(vehicle, held) || isNewer(held, vehicle);
-      return held ? isNewer(vehicle, held) : vehicle.version > (goneAt.get(vehicle.id) ?? 0);
+    const changed = loaded.filter((vehicle) => {
+      const known = before.vehicles.get(vehicle.id);
+      if (!receivedDuringLoad.has(vehicle.id))
+        return !known || isNewer(vehicle, known) || isNewer(known, vehicle);
+      return known ? isNewer(vehicle, known) : vehicle.version > (leftAtVersion.get(vehicle.id) ?? 0);
     });
-    for (const vehicle of news) {
+    for (const vehicle of changed) {
       vehicles.set(vehicle.id, vehicle);
-      goneAt.delete(vehicle.id);
+      leftAtVersion.delete(vehicle.id);
     }
 
-    const isSame = news.length === 0 && vehicles.size === before.vehicles.size;
+    const isSame = changed.length === 0 && vehicles.size === before.vehicles.size;
     if (!isSame || before.error || before.siteIds[0] !== loadedSiteId) {
       publish({ vehicles, siteIds, error: null });
     }
     if (!before.siteIds.includes(loadedSiteId)) return;
-    news.forEach((vehicle) => changes.emit(vehicle, before.vehicles.get(vehicle.id)));
+    changed.forEach((vehicle) => changes.emit(vehicle, before.vehicles.get(vehicle.id)));
   }
 
   /** Loads the active site's board. A failure keeps the last one and sets `error`. */
   const refresh = coalesced(async () => {
     const site = siteId();
     if (!site) return;
-    heardDuringLoad.clear();
+    receivedDuringLoad.clear();
     try {
       receiveLoad(site, await api(vehicleEndpoints.board, { query: { siteId: site } }));
     } catch (error) {
@@ -118,7 +119,7 @@ export function createServerBoard({ api, cache, siteId, saveDelayMs }: BoardPort
     receive,
     refresh,
     onChange: changes.on,
-    knows: (id: string) => get(id) !== undefined || goneAt.has(id),
+    knows: (id: string) => get(id) !== undefined || leftAtVersion.has(id),
     /** Resolves once all that has been received so far is in the cache. */
     saved: () => saved,
 
@@ -131,15 +132,15 @@ export function createServerBoard({ api, cache, siteId, saveDelayMs }: BoardPort
     },
 
     receivePhotos(id: string, photoUrls: string[]) {
-      const held = get(id);
-      if (!held || photoUrls.length <= held.photoUrls.length) return;
-      publish({ vehicles: new Map(store.getState().vehicles).set(id, { ...held, photoUrls }) });
+      const known = get(id);
+      if (!known || photoUrls.length <= known.photoUrls.length) return;
+      publish({ vehicles: new Map(store.getState().vehicles).set(id, { ...known, photoUrls }) });
     },
 
     receiveGone({ id, version }: Pick<Vehicle, 'id' | 'version'>) {
       if (version < (get(id)?.version ?? 0)) return;
-      goneAt.set(id, version);
-      heardDuringLoad.add(id);
+      leftAtVersion.set(id, version);
+      receivedDuringLoad.add(id);
       const vehicles = new Map(store.getState().vehicles);
       if (vehicles.delete(id)) publish({ vehicles });
     },
@@ -150,7 +151,7 @@ export function createServerBoard({ api, cache, siteId, saveDelayMs }: BoardPort
     },
 
     clear() {
-      goneAt.clear();
+      leftAtVersion.clear();
       store.setState(store.getInitialState());
     },
   };

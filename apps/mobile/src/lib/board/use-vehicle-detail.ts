@@ -17,7 +17,7 @@ export function useVehicleDetail(id: string) {
   const { drivers } = useDrivers();
   const shown = useVehicle(id);
   const confirmed = useStore(engine.board.store, ({ vehicles }) => vehicles.get(id));
-  const pending = useStore(engine.view.store, ({ lanes }) => lanes.get(id));
+  const pending = useStore(engine.view.store, ({ pendingByVehicle }) => pendingByVehicle.get(id));
   const accepted = useStore(
     engine.accepted,
     useShallow((sent) => sent.accepted.filter(({ vehicle }) => vehicle.id === id)),

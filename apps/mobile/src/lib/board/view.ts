@@ -2,98 +2,91 @@ import { canSee, isOnBoard, type Vehicle } from '@keystand/shared';
 import { createStore } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 import { countQueue } from '../queue/counts';
-import { awaitsAnswer, type Entry, isClaim } from '../queue/entry';
+import { needsAnswerFirst, type QueueEntry, isClaim } from '../queue/entry';
 import type { QueueParts } from '../queue/parts';
-import { drawnEntries, drawVehicle } from './overlay';
+import { shownEntries, applyPending } from './overlay';
 
-interface View {
+interface BoardView {
   /** The active site's board, the oldest claim first. */
   board: Vehicle[];
   /** Also those that have left lately, and those whose claim was refused. */
   vehicles: ReadonlyMap<string, Vehicle>;
-  /** The pending entries that are drawn, by vehicle. */
-  lanes: ReadonlyMap<string, Entry[]>;
+  /** The pending entries that are shown as done, by vehicle id. */
+  pendingByVehicle: ReadonlyMap<string, QueueEntry[]>;
   unsynced: ReadonlySet<string>;
   counts: ReturnType<typeof countQueue>;
 }
 
-/** What the vehicles are drawn from, besides the queue. */
-interface Sources {
-  confirmed: ReadonlyMap<string, Vehicle>;
-  viewer: ReturnType<QueueParts['user']>;
-  site: string | null;
-}
-
 const byClaim = (a: Vehicle, b: Vehicle) =>
   (a.claimedAt === b.claimedAt ? a.id < b.id : a.claimedAt < b.claimedAt) ? -1 : 1;
-const keepSame = <T>(before: T[], next: T[]) =>
-  before.length === next.length && before.every((item, index) => item === next[index]) ? before : next;
+const reuseIfEqual = <T>(before: T | undefined, next: T) => (before && shallow(before, next) ? before : next);
 
 /** What the screens show: the server's state with the queue on top. Whatever has not changed stays the same object. */
-export function createView({ board, journal, watches, user }: QueueParts, siteId: () => string | null) {
-  const store = createStore<View>(() => ({
+export function createView({ board, journal, waiters, user }: QueueParts, siteId: () => string | null) {
+  const store = createStore<BoardView>(() => ({
     board: [],
     vehicles: new Map(),
-    lanes: new Map(),
+    pendingByVehicle: new Map(),
     unsynced: new Set(),
     counts: countQueue([], undefined),
   }));
-  let drawnFrom: Sources | undefined;
+  let lastConfirmed = board.store.getState().vehicles;
 
-  function drawLanes(before: View, entries: Entry[], watched: ReadonlySet<string>) {
-    const lanes = new Map<string, Entry[]>();
-    for (const entry of entries) {
-      if (watched.has(entry.key) && awaitsAnswer(entry)) continue;
-      lanes.set(entry.vehicle.id, [...(lanes.get(entry.vehicle.id) ?? []), entry]);
+  function derivePending(before: BoardView) {
+    const byVehicle = new Map<string, QueueEntry[]>();
+    for (const entry of shownEntries(journal.entries(), user()?.id)) {
+      if (waiters.has(entry.key) && needsAnswerFirst(entry)) continue;
+      byVehicle.set(entry.vehicle.id, [...(byVehicle.get(entry.vehicle.id) ?? []), entry]);
     }
-    for (const [id, steps] of lanes) lanes.set(id, keepSame(before.lanes.get(id) ?? [], steps));
-    return lanes;
+    for (const [id, pending] of byVehicle)
+      byVehicle.set(id, reuseIfEqual(before.pendingByVehicle.get(id), pending));
+    return byVehicle;
   }
 
-  function drawVehicles(before: View, lanes: View['lanes'], { confirmed, viewer, site }: Sources) {
+  function deriveVehicles(before: BoardView, pendingByVehicle: BoardView['pendingByVehicle']) {
+    const confirmed = board.store.getState().vehicles;
     const vehicles = new Map(confirmed);
-    for (const [id, lane] of lanes) {
+    for (const [id, pending] of pendingByVehicle) {
       if (!confirmed.has(id) && board.knows(id)) continue;
-      const isSame = lane === before.lanes.get(id) && confirmed.get(id) === drawnFrom?.confirmed.get(id);
-      const vehicle = isSame ? before.vehicles.get(id) : drawVehicle(confirmed.get(id), lane);
+      const isUnchanged =
+        pending === before.pendingByVehicle.get(id) && confirmed.get(id) === lastConfirmed.get(id);
+      const vehicle = isUnchanged ? before.vehicles.get(id) : applyPending(confirmed.get(id), pending);
       if (vehicle) vehicles.set(id, vehicle);
     }
+    lastConfirmed = confirmed;
+    return vehicles;
+  }
 
-    const isRefused = ({ id }: Vehicle) =>
-      !confirmed.has(id) && lanes.get(id)?.some((entry) => isClaim(entry) && entry.refusal);
+  function derive() {
+    const before = store.getState();
+    const viewer = user();
+    const site = siteId();
+    const pendingByVehicle = derivePending(before);
+    const vehicles = deriveVehicles(before, pendingByVehicle);
+
+    const isRefusedClaim = ({ id }: Vehicle) =>
+      !board.get(id) && pendingByVehicle.get(id)?.some((entry) => isClaim(entry) && entry.refusal);
     const listed = [...vehicles.values()].filter(
       (vehicle) =>
         viewer &&
         vehicle.siteId === site &&
         isOnBoard(vehicle) &&
         canSee(viewer, vehicle) &&
-        !isRefused(vehicle),
+        !isRefusedClaim(vehicle),
     );
-    return { board: keepSame(before.board, listed.sort(byClaim)), vehicles, lanes };
-  }
+    const unawaited = journal.entries().filter(({ key }) => !waiters.has(key));
 
-  function redraw() {
-    const before = store.getState();
-    const entries = journal.entries();
-    const { watched } = watches.store.getState();
-    const viewer = user();
-    const sources = { confirmed: board.store.getState().vehicles, viewer, site: siteId() };
-    const lanes = drawLanes(before, drawnEntries(entries, viewer?.id), watched);
-    const isUnmoved = shallow(lanes, before.lanes) && shallow(sources, drawnFrom);
-    const drawn = isUnmoved ? before : drawVehicles(before, lanes, sources);
-    drawnFrom = sources;
-
-    const counts = countQueue(entries, viewer?.id);
-    const waiting = entries.filter(({ key }) => !watched.has(key));
     store.setState({
-      ...drawn,
-      unsynced: new Set(waiting.map(({ vehicle }) => vehicle.id)),
-      counts: shallow(before.counts, counts) ? before.counts : counts,
+      board: reuseIfEqual(before.board, listed.sort(byClaim)),
+      vehicles,
+      pendingByVehicle,
+      unsynced: new Set(unawaited.map(({ vehicle }) => vehicle.id)),
+      counts: reuseIfEqual(before.counts, countQueue(journal.entries(), viewer?.id)),
     });
   }
 
-  board.store.subscribe(redraw);
-  journal.store.subscribe(redraw);
-  watches.store.subscribe(redraw);
-  return { store, redraw };
+  board.store.subscribe(derive);
+  journal.store.subscribe(derive);
+  waiters.store.subscribe(derive);
+  return { store, derive };
 }

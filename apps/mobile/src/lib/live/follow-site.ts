@@ -30,14 +30,14 @@ export function followSite({ open, handlers, poll, isBehind }: LivePorts) {
     timer = setTimeout(action, ms);
   }
 
-  function hangUp() {
+  function disconnect() {
     clearTimeout(timer);
     connection?.abort();
     isLive = false;
   }
 
   function connectLater() {
-    hangUp();
+    disconnect();
     const wait = Math.min(FIRST_RECONNECT_MS * 2 ** failures++, LAST_RECONNECT_MS);
     // Spread out, so that a restarted server does not get every phone at once.
     after(wait * (1 + Math.random()), connect);
@@ -62,7 +62,7 @@ export function followSite({ open, handlers, poll, isBehind }: LivePorts) {
   }
 
   function connect() {
-    hangUp();
+    disconnect();
     connection = new AbortController();
     const { signal } = connection;
     after(SILENCE_MS, connectLater);
@@ -82,7 +82,7 @@ export function followSite({ open, handlers, poll, isBehind }: LivePorts) {
     },
     stop() {
       clearInterval(polling);
-      hangUp();
+      disconnect();
     },
   };
 }

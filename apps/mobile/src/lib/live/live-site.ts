@@ -7,13 +7,13 @@ import { receiveDriver, refreshDrivers } from '../board/drivers';
 import { changes } from '../session/actions';
 import { followSite } from './follow-site';
 
-const slowTopics: ChangedTopic[] = ['profile', 'sites', 'employees'];
-const POLLS_PER_SLOW_LOAD = 20;
+const rarelyChangedTopics: ChangedTopic[] = ['profile', 'sites', 'employees'];
+const POLLS_PER_FULL_LOAD = 20;
 
 /** Keeps the board, the drivers and the session in step with one site. */
-export function goLive(siteId: string) {
+export function startLiveSync(siteId: string) {
   const loadBoard = () => Promise.all([engine.board.refresh(), refreshDrivers()]);
-  const loadSlowTopics = () => slowTopics.forEach((topic) => changes.emit(topic));
+  const loadRarelyChanged = () => rarelyChangedTopics.forEach((topic) => changes.emit(topic));
   let polls = 0;
 
   return followSite({
@@ -28,7 +28,7 @@ export function goLive(siteId: string) {
     },
     handlers: {
       ready() {
-        loadSlowTopics();
+        loadRarelyChanged();
         return loadBoard();
       },
       vehicle: engine.board.receive,
@@ -37,7 +37,7 @@ export function goLive(siteId: string) {
       changed: ({ topic }) => changes.emit(topic),
     },
     poll() {
-      if (++polls % POLLS_PER_SLOW_LOAD === 0) loadSlowTopics();
+      if (++polls % POLLS_PER_FULL_LOAD === 0) loadRarelyChanged();
       return loadBoard();
     },
     isBehind: () => !useConnection.getState().online || engine.board.store.getState().error !== null,

@@ -6,7 +6,7 @@ import { setOnline, useConnection } from '../api/connection';
 const CATCH_UP_GAP_MS = 3000;
 
 /** Calls back whenever the server may have come within reach: on a new network, and back from the background. */
-export function watchReachability(apiUrl: string, onChance: () => void) {
+export function watchReachability(apiUrl: string, onMaybeReachable: () => void) {
   NetInfo.configure({
     reachabilityUrl: `${apiUrl}/health`,
     reachabilityMethod: 'GET',
@@ -18,10 +18,10 @@ export function watchReachability(apiUrl: string, onChance: () => void) {
   let last: NetInfoState | undefined;
   NetInfo.addEventListener((network) => {
     const isBack = network.isInternetReachable && !useConnection.getState().online;
-    const isAnother = last?.isConnected === false || (last !== undefined && last.type !== network.type);
+    const isNewNetwork = last?.isConnected === false || (last !== undefined && last.type !== network.type);
     last = network;
     if (network.isConnected === false) setOnline(false);
-    else if (isBack || isAnother) onChance();
+    else if (isBack || isNewNetwork) onMaybeReachable();
   });
 
   // Catching up makes requests, which on a poor line flip the state again, so it is spaced out.
@@ -34,7 +34,7 @@ export function watchReachability(apiUrl: string, onChance: () => void) {
       () => {
         lastCatchUp = performance.now();
         onlineManager.setOnline(true);
-        onChance();
+        onMaybeReachable();
       },
       Math.max(0, lastCatchUp + CATCH_UP_GAP_MS - performance.now()),
     );
@@ -42,6 +42,6 @@ export function watchReachability(apiUrl: string, onChance: () => void) {
 
   AppState.addEventListener('change', (state) => {
     focusManager.setFocused(state === 'active');
-    if (state === 'active') onChance();
+    if (state === 'active') onMaybeReachable();
   });
 }

@@ -24,7 +24,7 @@ export function usePhoto(url: string | undefined, size: PhotoSize) {
     return () => {
       isWanted = false;
       clearTimeout(retry);
-      // The image may be reading it still, until it has drawn with its next address.
+      // The image may be reading it still, until it has rendered with its next address.
       const shown = link;
       if (shown) setTimeout(shown.release, RETRY_MS);
     };

@@ -2,15 +2,15 @@ import { photoEndpoints, photoUrl, stateAfter, vehicleEndpoints } from '@keystan
 import { createStore } from 'zustand/vanilla';
 import { ApiError, isRefusal } from '../api/api-error';
 import {
-  awaitsAnswer,
+  needsAnswerFirst,
   type ClaimStep,
-  type Entry,
+  type QueueEntry,
   isCash,
   type PhotoStep,
   type QueuedCommand,
 } from './entry';
 import { followUp } from './follow-up';
-import { heldChain, heldSteps } from './order';
+import { blockedChain, blockedSteps } from './order';
 import type { QueueParts } from './parts';
 import { replan } from './replan';
 import { sendStep } from './requests';
@@ -18,27 +18,27 @@ import { sendStep } from './requests';
 const ACCEPTED_KEPT = 100;
 
 /** Sends one entry and acts on the answer. */
-export function createDelivery({ api, journal, watches, board, photos, user, newId, onRefused }: QueueParts) {
+export function createDelivery({ api, journal, waiters, board, photos, user, newId, onRefused }: QueueParts) {
   /** The latest accepted steps, which keep a timeline whole until it has been loaded again. */
-  const store = createStore<{ accepted: Entry[] }>(() => ({ accepted: [] }));
+  const store = createStore<{ accepted: QueueEntry[] }>(() => ({ accepted: [] }));
 
   /** Meanwhile the user may have discarded it, or another tab may have finished it. */
-  const stillQueued = (sent: Entry) =>
+  const stillQueued = (sent: QueueEntry) =>
     journal.entries().find(({ key, commandId }) => key === sent.key && commandId === sent.commandId);
 
   /** A transition names only a state, so at another stage the server would read it as another move. */
-  function checkMeaning(entry: Entry, { action }: QueuedCommand) {
+  function checkMeaning(entry: QueueEntry, { action }: QueuedCommand) {
     const confirmed = board.get(entry.vehicle.id);
     if (isCash(entry) || confirmed?.version !== entry.expectedVersion) return;
     if (!stateAfter(action, confirmed)) throw new ApiError('stale_version');
   }
 
-  async function deliverStep(sent: Entry, step: ClaimStep | QueuedCommand) {
+  async function deliverStep(sent: QueueEntry, step: ClaimStep | QueuedCommand) {
     if (step.action !== 'claim') checkMeaning(sent, step);
     const { vehicle, payment } = await sendStep(api, sent, step);
 
     // A repeated claim gets its first answer again, though the car may have left since.
-    if (step.action === 'claim' && !watches.has(sent.key) && !board.knows(vehicle.id)) {
+    if (step.action === 'claim' && !waiters.has(sent.key) && !board.knows(vehicle.id)) {
       await board.read(vehicle.id).catch((error) => isRefusal(error) || Promise.reject(error));
     }
     board.receive(vehicle);
@@ -47,13 +47,17 @@ export function createDelivery({ api, journal, watches, board, photos, user, new
     if (entry) {
       const done = { ...entry, preview: { ...entry.preview, payment: payment ?? entry.preview.payment } };
       store.setState(({ accepted }) => ({ accepted: [...accepted, done].slice(-ACCEPTED_KEPT) }));
-      const change = followUp(journal.entries(), { entry, vehicle, watched: watches.has(entry.key) }, newId);
-      void journal.advance(change, board.saved());
+      const change = followUp(
+        journal.entries(),
+        { entry, vehicle, isAwaited: waiters.has(entry.key) },
+        newId,
+      );
+      void journal.applyAnswer(change, board.saved());
     }
-    watches.answer(sent.key, 'accepted');
+    waiters.answer(sent.key, 'accepted');
   }
 
-  async function deliverPhoto(sent: Entry, { stage, photos: [photo, ...rest] }: PhotoStep) {
+  async function deliverPhoto(sent: QueueEntry, { stage, photos: [photo, ...rest] }: PhotoStep) {
     if (!photo) return;
     const params = { id: sent.vehicle.id };
     const file = await photos.open(photo.id);
@@ -76,12 +80,12 @@ export function createDelivery({ api, journal, watches, board, photos, user, new
         ? { put: [{ ...entry, step: { action: 'add_photos' as const, stage, photos: rest } }], remove: [] }
         : { put: [], remove: [entry] };
     void journal
-      .advance(change, board.saved())
+      .applyAnswer(change, board.saved())
       .then((stored) => (stored ? photos.sent(photo.id) : undefined));
   }
 
   /** One bad photo holds up none of the others. */
-  function setApart(refused: Entry): Entry[] {
+  function splitOffRefusedPhoto(refused: QueueEntry): QueueEntry[] {
     const { step } = refused;
     if (step.action !== 'add_photos') return [refused];
     const [photo, ...rest] = step.photos;
@@ -92,45 +96,47 @@ export function createDelivery({ api, journal, watches, board, photos, user, new
     ];
   }
 
-  /** A move is shown before it is sent, so its user may already have put the phone away. */
-  function isWorthOffering(move: Entry) {
+  /** A move shows as done before it is sent, so its user may miss a refusal. One that still applies is kept for them. */
+  function canApplyAgain(move: QueueEntry) {
     const sender = user();
-    if (!sender || awaitsAnswer(move)) return false;
+    if (!sender || needsAnswerFirst(move)) return false;
     return replan([move], { confirmed: board.get(move.vehicle.id), sender, fix: {}, newId }).length > 0;
   }
 
-  async function refuse(sent: Entry, error: ApiError) {
+  async function refuse(sent: QueueEntry, error: ApiError) {
     const lostRace = error.code === 'stale_version' || error.code === 'illegal_move';
     const refreshed = lostRace && board.refresh();
-    if (!awaitsAnswer(sent)) await refreshed;
+    if (!needsAnswerFirst(sent)) await refreshed;
     const entry = stillQueued(sent);
     if (!entry) return;
 
     const refused = { ...entry, refusal: { code: error.code, errors: error.errors } };
-    const chain = heldChain(
+    const chain = blockedChain(
       journal.entries().map((other) => (other === entry ? refused : other)),
       entry.key,
     );
     // A user who is still looking sees the steps undone, and carries on from the vehicle as it stands.
-    const isWatched = chain.length > 0 && chain.every(({ key }) => watches.has(key));
-    const isUndone = isWatched && !chain.slice(1).some(isCash) && !(lostRace && isWorthOffering(entry));
-    void journal.advance(isUndone ? { put: [], remove: chain } : { put: setApart(refused), remove: [] });
-    chain.forEach(({ key }) => watches.answer(key, isUndone ? error : 'pending'));
-    if (!isUndone || !chain.some(awaitsAnswer)) onRefused(error);
+    const isAwaited = chain.length > 0 && chain.every(({ key }) => waiters.has(key));
+    const isUndone = isAwaited && !chain.slice(1).some(isCash) && !(lostRace && canApplyAgain(entry));
+    void journal.applyAnswer(
+      isUndone ? { put: [], remove: chain } : { put: splitOffRefusedPhoto(refused), remove: [] },
+    );
+    chain.forEach(({ key }) => waiters.answer(key, isUndone ? error : 'pending'));
+    if (!isUndone || !chain.some(needsAnswerFirst)) onRefused(error);
   }
 
   /** It throws where the entry should be sent again later. */
-  async function deliver(entry: Entry) {
+  async function deliver(entry: QueueEntry) {
     const { key, step } = entry;
-    const isAtDesk =
-      step.action === 'take_cash' && watches.has(key) && !heldSteps(journal.entries()).has(key);
+    const isDeskWaiting =
+      step.action === 'take_cash' && waiters.has(key) && !blockedSteps(journal.entries()).has(key);
     try {
       if (step.action === 'add_photos') await deliverPhoto(entry, step);
-      else await deliverStep(entry, isAtDesk ? { ...step, offline: false } : step);
+      else await deliverStep(entry, isDeskWaiting ? { ...step, offline: false } : step);
     } catch (error) {
       if (!isRefusal(error)) throw error;
       // The desk stopped waiting and let the car go, so this cash is sent again as taken offline.
-      if (isAtDesk && !watches.has(key)) return;
+      if (isDeskWaiting && !waiters.has(key)) return;
       await refuse(entry, error);
     }
   }

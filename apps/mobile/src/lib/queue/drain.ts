@@ -1,5 +1,5 @@
 import { isUnreachable } from '../api/api-error';
-import { type Entry, isPhotos, isSentBy } from './entry';
+import { type QueueEntry, isPhotos, isSentBy } from './entry';
 import { sendable } from './order';
 import type { QueueParts } from './parts';
 
@@ -12,80 +12,80 @@ const WHOLE_QUEUE = '*';
 
 /** Decides when each entry is sent, and sends it again until the server has answered. */
 export function createDrain(
-  { journal, watches, user }: QueueParts,
-  deliver: (entry: Entry) => Promise<void>,
+  { journal, waiters, user }: QueueParts,
+  deliver: (entry: QueueEntry) => Promise<void>,
 ) {
   const inFlight = { steps: new Map<string, Promise<void>>(), photos: new Map<string, Promise<void>>() };
-  const rests = new Map<string, ReturnType<typeof setTimeout>>();
+  const retryTimers = new Map<string, ReturnType<typeof setTimeout>>();
   const failures = new Map<string, number>();
 
-  function rest(key: string, ms: number) {
-    clearTimeout(rests.get(key));
+  function retryAfter(key: string, ms: number) {
+    clearTimeout(retryTimers.get(key));
     const timer = setTimeout(() => {
-      rests.delete(key);
-      pump();
+      retryTimers.delete(key);
+      sendReady();
     }, ms);
-    rests.set(key, timer);
+    retryTimers.set(key, timer);
   }
 
-  async function attempt(entry: Entry) {
+  async function attempt(entry: QueueEntry) {
     const { key } = entry;
     try {
       await deliver(entry);
       failures.delete(key);
     } catch (error) {
       if (isUnreachable(error) && !isPhotos(entry)) {
-        watches.giveUpAll();
-        return rest(WHOLE_QUEUE, UNREACHABLE_RETRY_MS);
+        waiters.stopWaiting();
+        return retryAfter(WHOLE_QUEUE, UNREACHABLE_RETRY_MS);
       }
       const failed = failures.get(key) ?? 0;
       failures.set(key, failed + 1);
-      watches.answer(key, 'pending');
-      rest(key, Math.min(FIRST_RETRY_MS * 2 ** failed, LAST_RETRY_MS));
+      waiters.answer(key, 'pending');
+      retryAfter(key, Math.min(FIRST_RETRY_MS * 2 ** failed, LAST_RETRY_MS));
     }
   }
 
-  function pump() {
+  function sendReady() {
     const ready = sendable(journal.entries().filter(isSentBy(user()?.id)));
-    const watched = ready.filter(({ key }) => watches.has(key));
+    const awaited = ready.filter(({ key }) => waiters.has(key));
 
-    for (const entry of rests.has(WHOLE_QUEUE) ? watched : [...watched, ...ready]) {
-      const [lane, limit] = isPhotos(entry)
+    for (const entry of retryTimers.has(WHOLE_QUEUE) ? awaited : [...awaited, ...ready]) {
+      const [requests, limit] = isPhotos(entry)
         ? [inFlight.photos, PHOTOS_AT_ONCE]
         : [inFlight.steps, STEPS_AT_ONCE];
-      if (lane.size >= limit || lane.has(entry.key) || rests.has(entry.key)) continue;
-      // Started a tick later, so that the lane is marked before any listener can pump again.
-      const flight = Promise.resolve(entry)
+      if (requests.size >= limit || requests.has(entry.key) || retryTimers.has(entry.key)) continue;
+      // Started a tick later, so that it counts as in flight before a listener can call `sendReady` again.
+      const request = Promise.resolve(entry)
         .then(attempt)
         .then(() => {
-          lane.delete(entry.key);
-          pump();
+          requests.delete(entry.key);
+          sendReady();
         });
-      lane.set(entry.key, flight);
+      requests.set(entry.key, request);
     }
   }
 
-  const flights = () => [...inFlight.steps.values(), ...inFlight.photos.values()];
+  const openRequests = () => [...inFlight.steps.values(), ...inFlight.photos.values()];
 
-  function endRests() {
-    rests.forEach((timer) => clearTimeout(timer));
-    rests.clear();
-    pump();
+  function retryNow() {
+    retryTimers.forEach((timer) => clearTimeout(timer));
+    retryTimers.clear();
+    sendReady();
   }
 
-  journal.store.subscribe(pump);
+  journal.store.subscribe(sendReady);
 
   return {
     /** Leaves an entry for a while to the tab that made it. */
-    leave: ({ key }: Entry) => rest(key, LAST_RETRY_MS),
+    leaveToOtherTab: ({ key }: QueueEntry) => retryAfter(key, LAST_RETRY_MS),
 
     /** Sends at once all that was waiting for a retry, and resolves when nothing is in flight. */
     async now() {
-      // These may have gone out while there was no signal, so their failure is no reason to rest.
-      const earlier = flights();
-      endRests();
-      if (earlier.length > 0) await Promise.all(earlier).then(endRests);
-      while (flights().length > 0) await Promise.all(flights());
+      // These may have gone out while there was no signal, so their failure is no reason to wait.
+      const earlier = openRequests();
+      retryNow();
+      if (earlier.length > 0) await Promise.all(earlier).then(retryNow);
+      while (openRequests().length > 0) await Promise.all(openRequests());
     },
   };
 }

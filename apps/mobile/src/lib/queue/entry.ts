@@ -21,10 +21,10 @@ export interface LocalPhoto {
 export type QueuedCommand = Exclude<VehicleCommand, { action: 'skip' }>;
 export type ClaimStep = { action: 'claim'; claim: Claim; tariff: Tariff; photos: LocalPhoto[] };
 export type PhotoStep = { action: 'add_photos'; stage: PhotoStage; photos: LocalPhoto[] };
-export type Step = ClaimStep | PhotoStep | QueuedCommand;
+export type QueuedStep = ClaimStep | PhotoStep | QueuedCommand;
 
 /** One thing that a user did, as it is stored until the server has it. */
-export interface Entry {
+export interface QueueEntry {
   format: typeof QUEUE_FORMAT;
   /** Names its place in the queue, which a follow-up step may take over. */
   key: string;
@@ -40,33 +40,33 @@ export interface Entry {
   vehicle: { id: string; token: string; plate: string };
   expectedVersion: number;
   occurredAt: string;
-  step: Step;
+  step: QueuedStep;
   /** What the timeline and the receipt show for it meanwhile. */
   preview: Pick<Outcome, 'events' | 'payment'>;
   refusal?: { code: ApiErrorCode; errors?: ErrorDetails };
 }
 
 export interface QueueChange {
-  put: Entry[];
-  remove: Entry[];
+  put: QueueEntry[];
+  remove: QueueEntry[];
 }
 
-const among =
+const hasAction =
   (...actions: (Action | 'claim' | 'add_photos')[]) =>
-  ({ step }: Pick<Entry, 'step'>) =>
+  ({ step }: Pick<QueueEntry, 'step'>) =>
     actions.includes(step.action);
 
-export const isClaim = among('claim');
-export const isCash = among('take_cash');
-export const isPhotos = among('add_photos');
+export const isClaim = hasAction('claim');
+export const isCash = hasAction('take_cash');
+export const isPhotos = hasAction('add_photos');
 
 /** True whatever else has happened to the vehicle, so they are sent with no version. */
-export const isUnversioned = among('take_cash', 'start_fetch', 'arrive');
+export const isUnversioned = hasAction('take_cash', 'start_fetch', 'arrive');
 
 /** The user can still put these right if the server refuses, so online they are not shown until it answers. */
-export const awaitsAnswer = among('claim', 'correct', 'take_cash', 'hand_over');
+export const needsAnswerFirst = hasAction('claim', 'correct', 'take_cash', 'hand_over');
 
-export const photosOf = ({ step }: Entry) => ('photos' in step ? step.photos : []);
+export const photosOf = ({ step }: QueueEntry) => ('photos' in step ? step.photos : []);
 
-export const isSentBy = (userId: string | undefined) => (entry: Entry) =>
+export const isSentBy = (userId: string | undefined) => (entry: QueueEntry) =>
   userId !== undefined && (entry.author.id === userId || entry.sentBy === userId);

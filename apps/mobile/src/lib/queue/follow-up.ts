@@ -1,9 +1,12 @@
 import type { Vehicle } from '@keystand/shared';
-import type { Entry, QueueChange } from './entry';
-import { heldSteps } from './order';
+import type { QueueEntry, QueueChange } from './entry';
+import { blockedSteps } from './order';
 
 /** The part of an accepted step that the server left undone. */
-function remainder({ step, preview }: Entry, vehicle: Vehicle): Pick<Entry, 'step' | 'refusal'> | undefined {
+function unfinishedPart(
+  { step, preview }: QueueEntry,
+  vehicle: Vehicle,
+): Pick<QueueEntry, 'step' | 'refusal'> | undefined {
   if (step.action === 'claim' && step.claim.driverId && vehicle.state === 'claimed') {
     const { driverId } = step.claim;
     return { step: { action: 'assign', driverId }, refusal: { code: 'driver_unavailable' } };
@@ -17,37 +20,38 @@ function remainder({ step, preview }: Entry, vehicle: Vehicle): Pick<Entry, 'ste
 }
 
 interface Acceptance {
-  entry: Entry;
+  entry: QueueEntry;
   vehicle: Vehicle;
   /** The user is shown the result, so what was left undone needs no entry. */
-  watched: boolean;
+  isAwaited: boolean;
 }
 
 /** What the server's acceptance of a step does to the queue. */
 export function followUp(
-  entries: readonly Entry[],
-  { entry, vehicle, watched }: Acceptance,
+  entries: readonly QueueEntry[],
+  { entry, vehicle, isAwaited }: Acceptance,
   newId: () => string,
 ): QueueChange {
   const { step } = entry;
-  const sequel = { ...entry, expectedVersion: vehicle.version, preview: { events: [] } };
-  const put: Entry[] = [];
+  const followUpEntry = { ...entry, expectedVersion: vehicle.version, preview: { events: [] } };
+  const put: QueueEntry[] = [];
 
   if (step.action === 'claim' && step.photos.length > 0) {
     const photos = { action: 'add_photos', stage: 'claim', photos: step.photos } as const;
-    put.push({ ...sequel, key: `${entry.key}.photos`, step: photos });
+    put.push({ ...followUpEntry, key: `${entry.key}.photos`, step: photos });
   }
 
-  const undone = watched ? undefined : remainder(entry, vehicle);
+  const unfinished = isAwaited ? undefined : unfinishedPart(entry, vehicle);
   const next = entries.filter(({ after }) => after === entry.key);
-  if (undone) {
+  if (unfinished) {
     const photos = next.filter((later) => later.step.action === 'add_photos');
     put.push(...photos.map((later) => ({ ...later, after: null })));
-    return { put: [...put, { ...sequel, ...undone, commandId: newId() }], remove: [] };
+    return { put: [...put, { ...followUpEntry, ...unfinished, commandId: newId() }], remove: [] };
   }
 
-  // Each step expects the version that the one before it returned. Cash that overtook a refused step vouches for none.
-  if (!heldSteps(entries).has(entry.key)) {
+  // Each step expects the version that the one before it returned. Cash that was sent ahead of a refused
+  // step passes on no version.
+  if (!blockedSteps(entries).has(entry.key)) {
     const outdated = next.filter(({ expectedVersion }) => expectedVersion < vehicle.version);
     put.push(...outdated.map((later) => ({ ...later, expectedVersion: vehicle.version })));
   }

@@ -1,7 +1,7 @@
 import { serial } from '@keystand/shared';
 import { createStore } from 'zustand/vanilla';
 import { ApiError } from '../api/api-error';
-import { type Entry, QUEUE_FORMAT, type QueueChange } from './entry';
+import { type QueueEntry, QUEUE_FORMAT, type QueueChange } from './entry';
 
 const PREFIX = 'keystand.queue.';
 
@@ -13,10 +13,10 @@ export interface KeyValueStore {
   multiRemove(keys: string[]): Promise<void>;
 }
 
-const storageKey = ({ key }: Entry) => PREFIX + key;
+const storageKey = ({ key }: QueueEntry) => PREFIX + key;
 
 /** An entry that this release cannot read is left in storage, untouched. */
-function parse(json: string | null): Entry[] {
+function parse(json: string | null): QueueEntry[] {
   try {
     const entry = JSON.parse(json ?? 'null');
     return entry?.format === QUEUE_FORMAT ? [entry] : [];
@@ -27,14 +27,14 @@ function parse(json: string | null): Entry[] {
 
 /** The queue's entries, in order, each under a storage key of its own. */
 export function createJournal(storage: KeyValueStore) {
-  const store = createStore<{ entries: readonly Entry[] }>(() => ({ entries: [] }));
+  const store = createStore<{ entries: readonly QueueEntry[] }>(() => ({ entries: [] }));
   const entries = () => store.getState().entries;
   const inTurn = serial();
-  const unsaved = new Set<Entry>();
+  const unsaved = new Set<QueueEntry>();
   let lastOrder = 0;
-  let isWhole = false;
+  let isFullyLoaded = false;
 
-  function show({ put, remove }: QueueChange) {
+  function publish({ put, remove }: QueueChange) {
     lastOrder = Math.max(lastOrder, ...put.map(({ order }) => order));
     const replaced = new Set([...put, ...remove].map(({ key }) => key));
     const kept = entries().filter(({ key }) => !replaced.has(key));
@@ -43,11 +43,11 @@ export function createJournal(storage: KeyValueStore) {
 
   /** Writes come before removals, so a killed app may repeat a step but never loses what follows it. */
   async function save({ put, remove }: QueueChange) {
-    const behind = [...unsaved];
-    const written = [...behind.filter((entry) => entries().includes(entry)), ...put];
+    const unsavedBefore = [...unsaved];
+    const written = [...unsavedBefore.filter((entry) => entries().includes(entry)), ...put];
     const pairs = new Map(written.map((entry) => [storageKey(entry), JSON.stringify(entry)]));
     if (pairs.size > 0) await storage.multiSet([...pairs]);
-    behind.forEach((entry) => unsaved.delete(entry));
+    unsavedBefore.forEach((entry) => unsaved.delete(entry));
     if (remove.length > 0) await storage.multiRemove(remove.map(storageKey));
   }
 
@@ -58,7 +58,7 @@ export function createJournal(storage: KeyValueStore) {
     store,
     entries,
     /** False while storage may hold entries that are not listed. */
-    isWhole: () => isWhole,
+    isFullyLoaded: () => isFullyLoaded,
     nextOrder: () => lastOrder + 1,
     /** Resolves once the writes begun so far have ended. */
     settled: () => inTurn(async () => undefined),
@@ -67,33 +67,33 @@ export function createJournal(storage: KeyValueStore) {
       inTurn(async () => {
         const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(PREFIX));
         const put = await read(keys);
-        isWhole = put.length === keys.length;
-        show({ put, remove: [] });
+        isFullyLoaded = put.length === keys.length;
+        publish({ put, remove: [] });
       }),
 
     /** Takes over what another tab did to one storage key, calling back first with an entry that it put there. */
-    reread: (key: string, onPut: (entry: Entry) => void) =>
+    reread: (key: string, onPut: (entry: QueueEntry) => void) =>
       inTurn(async () => {
         if (!key.startsWith(PREFIX)) return;
         const put = await read([key]);
         put.forEach(onPut);
-        show({ put, remove: entries().filter((entry) => storageKey(entry) === key) });
+        publish({ put, remove: entries().filter((entry) => storageKey(entry) === key) });
       }),
 
     /** For what the user does: stored first, and only then shown or sent. */
     commit: (change: QueueChange) =>
       inTurn(async () => {
         await save(change).catch(() => Promise.reject(new ApiError('storage_full')));
-        show(change);
+        publish(change);
       }),
 
     /**
      * For what the server answered: shown at once, and stored once `ready` has settled. Until then a restart
      * sends the step again and gets the same answer. It resolves to whether the change was stored.
      */
-    async advance(change: QueueChange, ready?: Promise<unknown>) {
+    async applyAnswer(change: QueueChange, ready?: Promise<unknown>) {
       change.put.forEach((entry) => unsaved.add(entry));
-      show(change);
+      publish(change);
       if (ready) await ready;
       return inTurn(() => save({ put: [], remove: change.remove })).then(
         () => true,

@@ -4,7 +4,7 @@ import type { Api } from '../api/client';
 import type { UploadFile } from '../api/transport';
 import type { ServerBoard } from '../board/server-board';
 import type { Journal } from './journal';
-import type { Watches } from './watches';
+import type { Waiters } from './waiters';
 
 export interface QueuePorts {
   api: Api;
@@ -25,6 +25,6 @@ export interface QueuePorts {
 
 export interface QueueParts extends QueuePorts {
   journal: Journal;
-  watches: Watches;
+  waiters: Waiters;
   board: ServerBoard;
 }

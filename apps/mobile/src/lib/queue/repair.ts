@@ -1,15 +1,15 @@
 import { ApiError } from '../api/api-error';
-import { type Entry, isCash, photosOf } from './entry';
-import { heldChain } from './order';
+import { type QueueEntry, isCash, photosOf } from './entry';
+import { blockedChain } from './order';
 import type { QueueParts } from './parts';
-import { type Fix, replan } from './replan';
+import { type StepFix, replan } from './replan';
 
 /** The ways forward from "Needs attention". */
 export function createRepairs({ journal, board, photos, user, newId }: QueueParts) {
   return {
     /** Sends a refused step and its later ones again, less those that no longer apply. */
-    async applyAgain(refusedKey: string, fix: Fix = {}) {
-      const chain = heldChain(journal.entries(), refusedKey);
+    async applyAgain(refusedKey: string, fix: StepFix = {}) {
+      const chain = blockedChain(journal.entries(), refusedKey);
       const sender = user();
       if (!chain[0] || !sender) return;
       const put = replan(chain, { confirmed: board.get(chain[0].vehicle.id), sender, fix, newId });
@@ -19,14 +19,14 @@ export function createRepairs({ journal, board, photos, user, newId }: QueuePart
 
     /** Throws away a refused step and its later ones. Cash cannot be thrown away, nor the steps that it needs. */
     async discard(refusedKey: string) {
-      const chain = heldChain(journal.entries(), refusedKey);
+      const chain = blockedChain(journal.entries(), refusedKey);
       if (chain.some(isCash)) throw new ApiError('forbidden');
       await journal.commit({ put: [], remove: chain });
       await Promise.all(chain.flatMap(photosOf).map(({ id }) => photos.drop(id)));
     },
 
     /** Sends what another user left on this phone, in their name. */
-    sendForAuthor: (entries: Entry[]) =>
+    sendForAuthor: (entries: QueueEntry[]) =>
       journal.commit({ put: entries.map((entry) => ({ ...entry, sentBy: user()?.id })), remove: [] }),
   };
 }

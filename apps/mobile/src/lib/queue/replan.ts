@@ -1,10 +1,10 @@
 import { type Actor, applyClaim, latest, type PricedService, type Vehicle } from '@keystand/shared';
 import { ApiError } from '../api/api-error';
-import { type Entry, isCash, type QueuedCommand, type Step } from './entry';
-import { foresee } from './foresee';
+import { type QueueEntry, isCash, type QueuedCommand, type QueuedStep } from './entry';
+import { previewOutcome } from './preview-outcome';
 
 /** What the user changes in a refused step before it is sent again. */
-export interface Fix {
+export interface StepFix {
   token?: string;
   /** Null asks for a release with no driver. */
   driverId?: string | null;
@@ -12,7 +12,7 @@ export interface Fix {
   service?: Pick<PricedService, 'id' | 'tariff'>;
 }
 
-function fixed({ step, refusal }: Entry, { token, driverId, location, service }: Fix): Step {
+function withFix({ step, refusal }: QueueEntry, { token, driverId, location, service }: StepFix): QueuedStep {
   if (step.action === 'claim') {
     // An employee who has since been deleted goes in as if typed at the desk.
     const unlisted = refusal?.code === 'employee_not_found' && step.claim.employee && { employeeId: null };
@@ -26,8 +26,8 @@ function fixed({ step, refusal }: Entry, { token, driverId, location, service }:
   return step;
 }
 
-/** The commands that now lead to what a step meant. */
-function adapted(step: QueuedCommand, entry: Entry, vehicle: Vehicle): QueuedCommand[] {
+/** The commands that reach a step's goal from the vehicle's present state. */
+function equivalentCommands(step: QueuedCommand, entry: QueueEntry, vehicle: Vehicle): QueuedCommand[] {
   if (step.action === 'park' && vehicle.state === 'parked') return [{ ...step, action: 'move' }];
   if (step.action === 'correct' && step.details.token === entry.vehicle.token) {
     return [{ ...step, details: { ...step.details, token: vehicle.token } }];
@@ -38,23 +38,23 @@ function adapted(step: QueuedCommand, entry: Entry, vehicle: Vehicle): QueuedCom
   return isUnparked ? [{ action: 'early_return', reason: 'guest_returned' }, step] : [step];
 }
 
-interface Situation {
+interface ReplanContext {
   /** The server's copy of the vehicle. */
   confirmed: Vehicle | undefined;
   sender: Actor;
-  fix: Fix;
+  fix: StepFix;
   newId(): string;
 }
 
-/** A refused step and its later ones, drawn up again on the vehicle as it now stands, less those that no longer apply. */
-export function replan(chain: Entry[], { confirmed, sender, fix, newId }: Situation): Entry[] {
-  const plan: Entry[] = [];
+/** A refused step and its later ones, rebuilt on the vehicle as it now stands, less those that no longer apply. */
+export function replan(chain: QueueEntry[], { confirmed, sender, fix, newId }: ReplanContext): QueueEntry[] {
+  const plan: QueueEntry[] = [];
   let vehicle = confirmed;
   let after: string | null = null;
 
-  for (const [index, held] of chain.entries()) {
-    const step = index === 0 ? fixed(held, fix) : held.step;
-    const entry = { ...held, step, refusal: undefined };
+  for (const [index, original] of chain.entries()) {
+    const step = index === 0 ? withFix(original, fix) : original.step;
+    const entry = { ...original, step, refusal: undefined };
 
     if (step.action === 'add_photos') {
       plan.push(entry);
@@ -69,12 +69,17 @@ export function replan(chain: Entry[], { confirmed, sender, fix, newId }: Situat
     } else if (!vehicle) {
       if (isCash(entry)) plan.push({ ...entry, after });
     } else {
-      const commands = adapted(step, entry, vehicle);
+      const commands = equivalentCommands(step, entry, vehicle);
       for (const command of commands) {
         const before: Vehicle = vehicle;
         // Money keeps the time at which it changed hands.
         const occurredAt = isCash(entry) ? entry.occurredAt : latest(entry.occurredAt, before.lastEventAt);
-        const outcome = foresee(before, command, { id: entry.author.id, role: sender.role }, occurredAt);
+        const outcome = previewOutcome(
+          before,
+          command,
+          { id: entry.author.id, role: sender.role },
+          occurredAt,
+        );
         if (outcome instanceof ApiError) {
           if (isCash(entry)) plan.push({ ...entry, after });
           continue;

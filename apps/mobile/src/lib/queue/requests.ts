@@ -6,7 +6,7 @@ import {
   vehicleEndpoints,
 } from '@keystand/shared';
 import type { Api } from '../api/client';
-import type { ClaimStep, Entry, QueuedCommand } from './entry';
+import type { ClaimStep, QueueEntry, QueuedCommand } from './entry';
 
 interface Accepted {
   vehicle: Vehicle;
@@ -14,7 +14,11 @@ interface Accepted {
 }
 
 /** Sends a step by the route that takes it. */
-export async function sendStep(api: Api, entry: Entry, step: ClaimStep | QueuedCommand): Promise<Accepted> {
+export async function sendStep(
+  api: Api,
+  entry: QueueEntry,
+  step: ClaimStep | QueuedCommand,
+): Promise<Accepted> {
   const { occurredAt, expectedVersion } = entry;
   const options = { commandId: entry.commandId, authorId: entry.author.id };
   const params = { id: entry.vehicle.id };

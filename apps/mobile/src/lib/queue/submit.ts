@@ -7,10 +7,10 @@ import {
   serial,
 } from '@keystand/shared';
 import { ApiError } from '../api/api-error';
-import { drawnEntries, drawVehicle } from '../board/overlay';
+import { shownEntries, applyPending } from '../board/overlay';
 import {
-  awaitsAnswer,
-  type Entry,
+  needsAnswerFirst,
+  type QueueEntry,
   isCash,
   isClaim,
   isPhotos,
@@ -18,11 +18,11 @@ import {
   type LocalPhoto,
   QUEUE_FORMAT,
   type QueuedCommand,
-  type Step,
+  type QueuedStep,
 } from './entry';
-import { foresee } from './foresee';
-import { heldSteps } from './order';
+import { blockedSteps } from './order';
 import type { QueueParts } from './parts';
+import { previewOutcome } from './preview-outcome';
 
 export type Command =
   | Exclude<QueuedCommand, { action: 'take_cash' }>
@@ -35,8 +35,8 @@ interface Submitted {
 }
 
 /** The one way in for every claim, move, cash payment and photo. */
-export function createSubmitter({ journal, watches, board, user, isOnline, now, newId }: QueueParts) {
-  // Each step builds on the one before, so the next is not drawn up until that one is stored.
+export function createSubmitter({ journal, waiters, board, user, isOnline, now, newId }: QueueParts) {
+  // Each step builds on the one before, so the next is not built until that one is stored.
   const inTurn = serial();
 
   function author() {
@@ -45,12 +45,16 @@ export function createSubmitter({ journal, watches, board, user, isOnline, now, 
     return signedIn;
   }
 
-  const laneOf = (id: string) =>
-    drawnEntries(journal.entries(), user()?.id).filter(({ vehicle }) => vehicle.id === id);
+  const pendingFor = (id: string) =>
+    shownEntries(journal.entries(), user()?.id).filter(({ vehicle }) => vehicle.id === id);
 
-  const shown = (vehicle: Vehicle) => drawVehicle(board.get(vehicle.id), laneOf(vehicle.id)) ?? vehicle;
+  const shown = (vehicle: Vehicle) => applyPending(board.get(vehicle.id), pendingFor(vehicle.id)) ?? vehicle;
 
-  function entryFor({ id, token, plate, siteId, version }: Vehicle, step: Step, occurredAt: string): Entry {
+  function entryFor(
+    { id, token, plate, siteId, version }: Vehicle,
+    step: QueuedStep,
+    occurredAt: string,
+  ): QueueEntry {
     const key = newId();
     return {
       format: QUEUE_FORMAT,
@@ -69,8 +73,8 @@ export function createSubmitter({ journal, watches, board, user, isOnline, now, 
   }
 
   /** A refused move that its author makes afresh has nothing left to offer, unless other steps built on it. */
-  function redoneBy(entry: Entry) {
-    if (awaitsAnswer(entry)) return [];
+  function supersededBy(entry: QueueEntry) {
+    if (needsAnswerFirst(entry)) return [];
     const entries = [...journal.entries(), entry];
     return entries.filter(
       (old) =>
@@ -82,25 +86,27 @@ export function createSubmitter({ journal, watches, board, user, isOnline, now, 
     );
   }
 
-  async function submit(drawUp: () => { entry: Entry; foreseen: Vehicle }): Promise<Submitted> {
-    const { entry, foreseen, answer } = await inTurn(async () => {
-      const drawn = drawUp();
-      const { key, after } = drawn.entry;
-      const isHeld = after !== null && heldSteps(journal.entries()).has(after);
-      const answer = isOnline() && !isHeld ? watches.start(key) : undefined;
-      await journal.commit({ put: [drawn.entry], remove: redoneBy(drawn.entry) }).catch((error: ApiError) => {
-        watches.answer(key, error);
-        throw error;
-      });
-      return { ...drawn, answer };
+  async function submit(build: () => { entry: QueueEntry; previewed: Vehicle }): Promise<Submitted> {
+    const { entry, previewed, answer } = await inTurn(async () => {
+      const built = build();
+      const { key, after } = built.entry;
+      const isBlocked = after !== null && blockedSteps(journal.entries()).has(after);
+      const answer = isOnline() && !isBlocked ? waiters.start(key) : undefined;
+      await journal
+        .commit({ put: [built.entry], remove: supersededBy(built.entry) })
+        .catch((error: ApiError) => {
+          waiters.answer(key, error);
+          throw error;
+        });
+      return { ...built, answer };
     });
 
-    const result = awaitsAnswer(entry) ? await answer : 'pending';
+    const result = needsAnswerFirst(entry) ? await answer : 'pending';
     if (result instanceof ApiError) {
       await journal.settled();
       throw result;
     }
-    return { vehicle: shown(foreseen), pending: result !== 'accepted' };
+    return { vehicle: shown(previewed), pending: result !== 'accepted' };
   }
 
   return {
@@ -110,32 +116,32 @@ export function createSubmitter({ journal, watches, board, user, isOnline, now, 
         const at = now();
         const { vehicle, events } = applyClaim(claim, tariff, { byUserId: author().id, at });
         const entry = entryFor(vehicle, { action: 'claim', claim, tariff, photos }, at);
-        return { entry: { ...entry, expectedVersion: 0, preview: { events } }, foreseen: vehicle };
+        return { entry: { ...entry, expectedVersion: 0, preview: { events } }, previewed: vehicle };
       }),
 
     submitCommand: (seen: Vehicle, command: Command) =>
       submit(() => {
         const step = command.action === 'take_cash' ? { ...command, id: newId(), offline: true } : command;
         const vehicle = shown(seen);
-        const earlier = laneOf(seen.id).filter((entry) => !isPhotos(entry));
+        const earlier = pendingFor(seen.id).filter((entry) => !isPhotos(entry));
         const isSecondTap = isCash({ step }) && vehicle.state === 'handed_over' && earlier.some(isCash);
         if (isSecondTap || (!isUnversioned({ step }) && seen.version < vehicle.version)) {
           throw new ApiError('stale_version');
         }
 
         const at = now();
-        const outcome = foresee(vehicle, step, author(), at);
+        const outcome = previewOutcome(vehicle, step, author(), at);
         if (outcome instanceof ApiError) throw outcome;
         const preview = { events: outcome.events, payment: outcome.payment };
         const entry = { ...entryFor(vehicle, step, at), after: earlier.at(-1)?.key ?? null, preview };
-        return { entry, foreseen: outcome.vehicle };
+        return { entry, previewed: outcome.vehicle };
       }),
 
     submitPhotos: (vehicle: Vehicle, stage: PhotoStage, photos: LocalPhoto[]) =>
       inTurn(async () => {
         if (photos.length === 0) return;
         const entry = entryFor(vehicle, { action: 'add_photos', stage, photos }, now());
-        const after = laneOf(vehicle.id).find(isClaim)?.key ?? null;
+        const after = pendingFor(vehicle.id).find(isClaim)?.key ?? null;
         await journal.commit({ put: [{ ...entry, after }], remove: [] });
       }),
   };

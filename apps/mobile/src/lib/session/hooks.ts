@@ -1,18 +1,18 @@
 import { useState } from 'react';
 import { activeService, activeSite, useSession } from './store';
 
-/** A screen draws once more on its way out, after what it needs has gone, so it keeps the last value. */
-function useGuarded<T>(value: T | null | undefined, name: string): T {
+/** A closing screen renders once more after its user or site has been cleared, so it keeps the last value. */
+function useLastDefined<T>(value: T | null | undefined, name: string): T {
   const [last, setLast] = useState(value);
   if (value && value !== last) setLast(value);
-  const held = value ?? last;
-  if (!held) throw new Error(`This screen was opened without ${name}`);
-  return held;
+  const latest = value ?? last;
+  if (!latest) throw new Error(`This screen was opened without ${name}`);
+  return latest;
 }
 
 export function useProfile() {
   const profile = useSession((session) => session.profile);
-  return useGuarded(profile, 'a signed-in user');
+  return useLastDefined(profile, 'a signed-in user');
 }
 
 export const useUser = () => useProfile().user;
@@ -21,6 +21,6 @@ export const useActiveService = () => useSession(activeService);
 
 /** The active site and service, for the screens that open only once they are chosen. */
 export const useStand = () => ({
-  site: useGuarded(useActiveSite(), 'a site'),
-  service: useGuarded(useActiveService(), 'a service'),
+  site: useLastDefined(useActiveSite(), 'a site'),
+  service: useLastDefined(useActiveService(), 'a service'),
 });

@@ -15,11 +15,11 @@ import { toast } from '@/lib/toast';
 import { useLeaveGuard } from '@/lib/use-leave-guard';
 import { refreshAdmin } from '../queries';
 
-/** Makes an editor one step of a longer job, which takes over after a save. */
-export interface Step<Saved> {
+/** Makes an editor one step of the setup wizard, which decides what follows a save. */
+export interface WizardStep<Saved> {
   intro: ReactNode;
   onSaved: (saved: Saved) => void;
-  /** A way on without saving, offered while nothing is typed. */
+  /** A button that skips this step, offered while nothing is typed. */
   skip?: ReactNode;
 }
 
@@ -38,7 +38,7 @@ interface EditorScreenProps<Input extends FieldValues, Output, Saved> {
   savedMessage?: string;
   fieldByCode?: Parameters<typeof showRefusal<Input>>[2];
   removal?: Removal;
-  step?: Step<Saved>;
+  step?: WizardStep<Saved>;
   children: ReactNode;
 }
 

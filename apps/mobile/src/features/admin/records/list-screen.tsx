@@ -10,7 +10,7 @@ import { SearchField } from '@/components/search-field';
 import { useTranslation } from '@/lib/i18n';
 import { makeStyles } from '@/theme';
 import { sections } from '../sections';
-import type { Row } from './row-card';
+import type { RecordRow } from './row-card';
 import { RowList } from './row-list';
 
 const SEARCH_FROM = 8;
@@ -18,7 +18,7 @@ const SEARCH_FROM = 8;
 interface ListScreenProps<Item> {
   section: 'sites' | 'services' | 'tariffs' | 'users';
   query: UseQueryResult<Item[]>;
-  toRow: (item: Item) => Row;
+  toRow: (item: Item) => RecordRow;
 }
 
 /** An Admin section's records. Each opens its editor, and the footer adds another. */
@@ -27,7 +27,8 @@ export function ListScreen<Item>({ section, query, toRow }: ListScreenProps<Item
   const styles = useStyles();
   const [search, setSearch] = useState('');
   const open = (id: string) => router.push(`/admin/${section}/${id}`);
-  const matches = ({ title, subtitle = '' }: Row) => searchKey(title + subtitle).includes(searchKey(search));
+  const matches = ({ title, subtitle = '' }: RecordRow) =>
+    searchKey(title + subtitle).includes(searchKey(search));
 
   return (
     <Screen

@@ -32,11 +32,11 @@ export function useRecordId() {
 }
 
 /** Hands an editor the record that the address names, and keeps it there while it is being deleted. */
-export function RecordScreen<Row extends { id: string }>({
+export function RecordScreen<RecordRow extends { id: string }>({
   title,
   query,
   children,
-}: LoadedScreenProps<Row[], Row | undefined>) {
+}: LoadedScreenProps<RecordRow[], RecordRow | undefined>) {
   const { t } = useTranslation();
   const id = useRecordId();
   const found = query.data?.find((row) => row.id === id);

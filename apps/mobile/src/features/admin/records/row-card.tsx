@@ -6,13 +6,13 @@ import { Pill } from '@/components/pill';
 import { joined } from '@/lib/joined';
 import { makeStyles, useWidth } from '@/theme';
 
-export type Row = ComponentProps<typeof ListRow> & {
+export type RecordRow = ComponentProps<typeof ListRow> & {
   id: string;
   /** Something about the record that needs the manager's eye. */
   warning?: string | false;
 };
 
-export function RowCard({ id, warning, ...row }: Row) {
+export function RowCard({ id, warning, ...row }: RecordRow) {
   const styles = useStyles();
   const { medium } = useWidth();
 

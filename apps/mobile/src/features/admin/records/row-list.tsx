@@ -2,13 +2,13 @@ import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import { Platform } from 'react-native';
 import { ListCell } from '@/components/list-cell';
 import { makeStyles } from '@/theme';
-import { type Row, RowCard } from './row-card';
+import { type RecordRow, RowCard } from './row-card';
 
 interface RowListProps<Item> extends Omit<
   FlashListProps<Item>,
   'renderItem' | 'keyExtractor' | 'contentContainerStyle'
 > {
-  toRow: (item: Item) => Row;
+  toRow: (item: Item) => RecordRow;
 }
 
 /** A list of any length, each row on a card. */

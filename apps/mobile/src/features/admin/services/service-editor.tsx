@@ -16,9 +16,9 @@ import { Text } from '@/components/text';
 import { api } from '@/lib/api';
 import { useZodForm } from '@/lib/form';
 import { useTranslation } from '@/lib/i18n';
-import { EditorScreen, type Step } from '../records/editor-screen';
+import { EditorScreen, type WizardStep } from '../records/editor-screen';
 import { onlyId } from '../records/only-id';
-import { useBound } from '../records/use-bound';
+import { useFieldProps } from '../records/use-field-props';
 import { useTariffSummary } from '../tariffs/use-tariff-summary';
 
 interface ServiceEditorProps {
@@ -27,7 +27,7 @@ interface ServiceEditorProps {
   siteId?: string;
   sites: Site[];
   tariffs: Tariff[];
-  step?: Step<Service>;
+  step?: WizardStep<Service>;
 }
 
 export function ServiceEditor({ service, siteId, sites, tariffs, step }: ServiceEditorProps) {
@@ -39,9 +39,9 @@ export function ServiceEditor({ service, siteId, sites, tariffs, step }: Service
     tariffId: service?.tariffId ?? onlyId(tariffs) ?? '',
     customerTypes: service?.customerTypes ?? [...customerTypes],
   });
-  const site = useBound(form.control, 'siteId');
-  const tariff = useBound(form.control, 'tariffId');
-  const customers = useBound(form.control, 'customerTypes');
+  const site = useFieldProps(form.control, 'siteId');
+  const tariff = useFieldProps(form.control, 'tariffId');
+  const customers = useFieldProps(form.control, 'customerTypes');
 
   return (
     <EditorScreen

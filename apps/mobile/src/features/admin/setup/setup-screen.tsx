@@ -22,7 +22,7 @@ interface Progress {
   isStaffed: boolean;
 }
 
-/** Each step is saved as it is taken, so what exists says where to go on from, on any phone. */
+/** Each step is saved as it is taken, so the records that exist decide the next step, on any phone. */
 async function loadProgress(): Promise<Progress> {
   const [sites, tariffs, users] = await Promise.all([
     queryClient.query(sitesQuery),

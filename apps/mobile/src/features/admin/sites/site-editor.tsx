@@ -6,17 +6,17 @@ import { ToggleRow } from '@/components/toggle-row';
 import { api, ApiError } from '@/lib/api';
 import { useZodForm } from '@/lib/form';
 import { useTranslation } from '@/lib/i18n';
-import { EditorScreen, type Step } from '../records/editor-screen';
-import { useBound } from '../records/use-bound';
+import { EditorScreen, type WizardStep } from '../records/editor-screen';
+import { useFieldProps } from '../records/use-field-props';
 import { siteForm, siteValues, timeZoneOptions } from './site-form';
 import { SiteLinks } from './site-links';
 import { ZoneFields } from './zone-fields';
 
-export function SiteEditor({ site, step }: { site?: SiteWithServices; step?: Step<Site> }) {
+export function SiteEditor({ site, step }: { site?: SiteWithServices; step?: WizardStep<Site> }) {
   const { t } = useTranslation();
   const form = useZodForm(siteForm, siteValues(site));
-  const timezone = useBound(form.control, 'timezone');
-  const active = useBound(form.control, 'active');
+  const timezone = useFieldProps(form.control, 'timezone');
+  const active = useFieldProps(form.control, 'active');
 
   function blameZone(error: unknown): never {
     if (!(error instanceof ApiError) || error.code !== 'has_open_vehicles') throw error;

@@ -8,18 +8,18 @@ import { api } from '@/lib/api';
 import { useZodForm } from '@/lib/form';
 import { useTranslation } from '@/lib/i18n';
 import { useFormat } from '@/lib/use-format';
-import { EditorScreen, type Step } from '../records/editor-screen';
+import { EditorScreen, type WizardStep } from '../records/editor-screen';
 import { FieldGrid } from '../records/field-grid';
-import { useBound } from '../records/use-bound';
+import { useFieldProps } from '../records/use-field-props';
 import { SampleStays } from './sample-stays';
 import { tariffForm, tariffValues } from './tariff-form';
 
-export function TariffEditor({ tariff, step }: { tariff?: Tariff; step?: Step<Tariff> }) {
+export function TariffEditor({ tariff, step }: { tariff?: Tariff; step?: WizardStep<Tariff> }) {
   const { t } = useTranslation();
   const { currency } = useFormat();
   const schema = tariffForm(currency);
   const form = useZodForm(schema, tariffValues(currency, tariff));
-  const taxInclusive = useBound(form.control, 'taxInclusive');
+  const taxInclusive = useFieldProps(form.control, 'taxInclusive');
 
   const figures = [
     ['firstHourMinor', currency],

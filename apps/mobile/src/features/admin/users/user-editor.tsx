@@ -7,9 +7,9 @@ import { api } from '@/lib/api';
 import { useZodForm } from '@/lib/form';
 import { useTranslation } from '@/lib/i18n';
 import { useUser } from '@/lib/session';
-import { EditorScreen, type Step } from '../records/editor-screen';
+import { EditorScreen, type WizardStep } from '../records/editor-screen';
 import { onlyId } from '../records/only-id';
-import { useBound } from '../records/use-bound';
+import { useFieldProps } from '../records/use-field-props';
 
 const userForm = userInput.required({ siteIds: true, onDuty: true });
 
@@ -18,7 +18,7 @@ interface UserEditorProps {
   /** The site that a new user starts at. */
   siteId?: string;
   sites: Site[];
-  step?: Step<User>;
+  step?: WizardStep<User>;
 }
 
 export function UserEditor({ user, sites, siteId = onlyId(sites), step }: UserEditorProps) {
@@ -33,9 +33,9 @@ export function UserEditor({ user, sites, siteId = onlyId(sites), step }: UserEd
     // The first car needs someone to park it.
     onDuty: step !== undefined,
   });
-  const role = useBound(form.control, 'role');
-  const siteIds = useBound(form.control, 'siteIds');
-  const duty = useBound(form.control, 'onDuty');
+  const role = useFieldProps(form.control, 'role');
+  const siteIds = useFieldProps(form.control, 'siteIds');
+  const duty = useFieldProps(form.control, 'onDuty');
 
   return (
     <EditorScreen

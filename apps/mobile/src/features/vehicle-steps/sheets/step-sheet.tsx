@@ -3,7 +3,7 @@ import type { ComponentType } from 'react';
 import { TicketSheet } from '@/features/guest-ticket/ticket-sheet';
 import { SkipSheet } from '@/features/payment/skip-sheet';
 import { useVehicle } from '@/lib/board';
-import type { Step } from '../steps';
+import type { VehicleStep } from '../steps';
 import { AssignSheet } from './assign-sheet';
 import { CorrectSheet } from './correct-sheet';
 import { EarlyReturnSheet } from './early-return-sheet';
@@ -21,7 +21,7 @@ const sheets = {
   correct: CorrectSheet,
   skip: SkipSheet,
   ticket: TicketSheet,
-} satisfies Partial<Record<Step, ComponentType<VehicleSheetProps & { open: boolean }>>>;
+} satisfies Partial<Record<VehicleStep, ComponentType<VehicleSheetProps & { open: boolean }>>>;
 
 export interface OpenedStep {
   step: keyof typeof sheets;

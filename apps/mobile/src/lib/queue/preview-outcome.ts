@@ -10,7 +10,7 @@ import { ApiError } from '../api/api-error';
 import type { QueuedCommand } from './entry';
 
 /** What the server will make of a command, as far as the vehicle alone can tell. */
-export function foresee(
+export function previewOutcome(
   vehicle: Vehicle,
   command: QueuedCommand,
   author: Actor,

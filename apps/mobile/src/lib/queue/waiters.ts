@@ -3,11 +3,11 @@ import type { ApiError } from '../api/api-error';
 
 type Answer = 'accepted' | 'pending' | ApiError;
 
-/** The steps that were only just made online, whose user is still looking and can be told the server's answer. */
-export function createWatches(patienceMs: number) {
-  const store = createStore<{ watched: ReadonlySet<string> }>(() => ({ watched: new Set() }));
+/** One waiter for each step that was just made online. It resolves with the server's answer, or as pending once the time is up. */
+export function createWaiters(answerTimeoutMs: number) {
+  const store = createStore<{ awaited: ReadonlySet<string> }>(() => ({ awaited: new Set() }));
   const listeners = new Map<string, (answer: Answer) => void>();
-  const publish = () => store.setState({ watched: new Set(listeners.keys()) });
+  const publish = () => store.setState({ awaited: new Set(listeners.keys()) });
 
   const answer = (key: string, result: Answer) => listeners.get(key)?.(result);
 
@@ -15,11 +15,11 @@ export function createWatches(patienceMs: number) {
     store,
     answer,
     has: (key: string) => listeners.has(key),
-    giveUpAll: () => [...listeners.keys()].forEach((key) => answer(key, 'pending')),
+    stopWaiting: () => [...listeners.keys()].forEach((key) => answer(key, 'pending')),
 
     start: (key: string) =>
       new Promise<Answer>((resolve) => {
-        const timer = setTimeout(() => answer(key, 'pending'), patienceMs);
+        const timer = setTimeout(() => answer(key, 'pending'), answerTimeoutMs);
         listeners.set(key, (result) => {
           clearTimeout(timer);
           listeners.delete(key);
@@ -31,4 +31,4 @@ export function createWatches(patienceMs: number) {
   };
 }
 
-export type Watches = ReturnType<typeof createWatches>;
+export type Waiters = ReturnType<typeof createWaiters>;

@@ -1,7 +1,7 @@
 import { type Control, type FieldPath, type FieldValues, useController } from 'react-hook-form';
 
 /** The props that tie a picker, a set of choices or a switch to a field of a form. */
-export function useBound<Values extends FieldValues, Name extends FieldPath<Values>, Output>(
+export function useFieldProps<Values extends FieldValues, Name extends FieldPath<Values>, Output>(
   control: Control<Values, unknown, Output>,
   name: Name,
 ) {

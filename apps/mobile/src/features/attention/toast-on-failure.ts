@@ -2,5 +2,5 @@ import { errorText } from '@/lib/api';
 import { toast } from '@/lib/toast';
 
 /** Shows why an action failed, if it does. */
-export const attempt = (action: Promise<unknown>) =>
+export const toastOnFailure = (action: Promise<unknown>) =>
   action.catch((error) => toast(errorText(error), 'error'));

@@ -3,7 +3,7 @@ import { Icon } from '@/components/icon';
 import { Text } from '@/components/text';
 import { useTranslation } from '@/lib/i18n';
 import { joined } from '@/lib/joined';
-import type { Entry } from '@/lib/queue/entry';
+import type { QueueEntry } from '@/lib/queue/entry';
 import { useFormat } from '@/lib/use-format';
 import { makeStyles } from '@/theme';
 import { useStepText } from './use-step-text';
@@ -14,7 +14,7 @@ const looks = {
   moot: { icon: 'remove-circle-outline', colour: 'muted' },
 } as const;
 
-export function HeldStep({ entry, isMoot }: { entry: Entry; isMoot: boolean }) {
+export function BlockedStep({ entry, isMoot }: { entry: QueueEntry; isMoot: boolean }) {
   const { t } = useTranslation();
   const { time } = useFormat();
   const stepText = useStepText();

@@ -1,7 +1,7 @@
 import type { CarColour } from '@keystand/shared';
 
 /** Car paint looks the same in both themes. */
-export const paints: Record<CarColour, string> = {
+export const carPaints: Record<CarColour, string> = {
   White: '#FFFFFF',
   Black: '#0B0F19',
   Silver: '#C5CBD3',
