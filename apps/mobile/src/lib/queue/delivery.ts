@@ -1,4 +1,4 @@
-import { photoEndpoints, photoUrl, stateAfter, vehicleEndpoints } from '@keystand/shared';
+import { photoEndpoints, photoUrl, vehicleEndpoints } from '@keystand/shared';
 import { createStore } from 'zustand/vanilla';
 import { ApiError, isRefusal } from '../api/api-error';
 import {
@@ -26,15 +26,7 @@ export function createDelivery({ api, journal, waiters, board, photos, user, new
   const stillQueued = (sent: QueueEntry) =>
     journal.entries().find(({ key, commandId }) => key === sent.key && commandId === sent.commandId);
 
-  /** A transition names only a state, so at another stage the server would read it as another move. */
-  function checkMeaning(entry: QueueEntry, { action }: QueuedCommand) {
-    const confirmed = board.get(entry.vehicle.id);
-    if (isCash(entry) || confirmed?.version !== entry.expectedVersion) return;
-    if (!stateAfter(action, confirmed)) throw new ApiError('stale_version');
-  }
-
   async function deliverStep(sent: QueueEntry, step: ClaimStep | QueuedCommand) {
-    if (step.action !== 'claim') checkMeaning(sent, step);
     const { vehicle, payment } = await sendStep(api, sent, step);
 
     // A repeated claim gets its first answer again, though the car may have left since.

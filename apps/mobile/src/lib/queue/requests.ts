@@ -1,10 +1,4 @@
-import {
-  type Payment,
-  paymentEndpoints,
-  transitionTargets,
-  type Vehicle,
-  vehicleEndpoints,
-} from '@keystand/shared';
+import { type Payment, paymentEndpoints, type Vehicle, vehicleEndpoints } from '@keystand/shared';
 import type { Api } from '../api/client';
 import type { ClaimStep, QueueEntry, QueuedCommand } from './entry';
 
@@ -47,8 +41,7 @@ export async function sendStep(
       return { vehicle: await api(vehicleEndpoints.returnEarly, { params, body }, options) };
     }
     default: {
-      const { action, ...fields } = step;
-      const body = { ...fields, ...versioned, to: transitionTargets[action] };
+      const body = { ...step, ...versioned, action: step.action };
       return { vehicle: await api(vehicleEndpoints.transition, { params, body }, options) };
     }
   }
