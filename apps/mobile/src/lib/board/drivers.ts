@@ -65,8 +65,8 @@ export async function setDuty(driverId: string, duty: Duty) {
 export function useDrivers() {
   const siteId = useSession((session) => session.siteId);
   const loaded = useDriversStore(({ bySite }) => (siteId ? bySite[siteId] : undefined));
-  const toggles = useDriversStore((team) => team.toggles);
-  const error = useDriversStore((team) => (loaded ? null : team.error));
+  const toggles = useDriversStore((state) => state.toggles);
+  const error = useDriversStore((state) => (loaded ? null : state.error));
 
   const drivers = (loaded ?? []).map((driver) =>
     toggles.reduce(

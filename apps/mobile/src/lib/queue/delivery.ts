@@ -2,12 +2,14 @@ import { photoEndpoints, photoUrl, vehicleEndpoints } from '@keystand/shared';
 import { createStore } from 'zustand/vanilla';
 import { ApiError, isRefusal } from '../api/api-error';
 import {
+  isCash,
+  isPhotos,
+  isUnversioned,
   needsAnswerFirst,
   type ClaimStep,
-  type QueueEntry,
-  isCash,
   type PhotoStep,
   type QueuedCommand,
+  type QueueEntry,
 } from './entry';
 import { followUp } from './follow-up';
 import { blockedChain, blockedSteps } from './order';
@@ -16,6 +18,12 @@ import { replan } from './replan';
 import { sendStep } from './requests';
 
 const ACCEPTED_KEPT = 100;
+
+/** A move was legal when it was queued, so the user is told why it no longer is: the vehicle changed. */
+function explainRefusal(entry: QueueEntry, error: ApiError) {
+  const isOutdatedMove = error.code === 'illegal_move' && !isUnversioned(entry) && !isPhotos(entry);
+  return isOutdatedMove ? new ApiError('stale_version') : error;
+}
 
 /** Sends one entry and acts on the answer. */
 export function createDelivery({ api, journal, waiters, board, photos, user, newId, onRefused }: QueueParts) {
@@ -129,7 +137,7 @@ export function createDelivery({ api, journal, waiters, board, photos, user, new
       if (!isRefusal(error)) throw error;
       // The desk stopped waiting and let the car go, so this cash is sent again as taken offline.
       if (isDeskWaiting && !waiters.has(key)) return;
-      await refuse(entry, error);
+      await refuse(entry, explainRefusal(entry, error));
     }
   }
 
