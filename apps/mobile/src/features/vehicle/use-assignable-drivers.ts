@@ -1,5 +1,4 @@
 import { isActiveJob, isAssignable, type Driver } from '@keystand/shared';
-import { useMemo } from 'react';
 import { useBoard, useDrivers } from '@/lib/board';
 
 const collator = new Intl.Collator();
@@ -9,11 +8,9 @@ export const byName = (a: Driver, b: Driver) => collator.compare(a.name, b.name)
 export function useAssignableDrivers() {
   const { drivers } = useDrivers();
   const { vehicles } = useBoard();
-  return useMemo(() => {
-    const active = vehicles.filter(isActiveJob);
-    return drivers
-      .filter(isAssignable)
-      .map((driver) => ({ ...driver, jobs: active.filter((job) => job.driverId === driver.id).length }))
-      .sort((a, b) => a.jobs - b.jobs || byName(a, b));
-  }, [drivers, vehicles]);
+  const active = vehicles.filter(isActiveJob);
+  return drivers
+    .filter(isAssignable)
+    .map((driver) => ({ ...driver, jobs: active.filter((job) => job.driverId === driver.id).length }))
+    .sort((a, b) => a.jobs - b.jobs || byName(a, b));
 }
