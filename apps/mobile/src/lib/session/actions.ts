@@ -15,7 +15,7 @@ import { activeService, signedOut, useSession } from './store';
 const signOuts = createSignal();
 export const changes = createSignal<[topic: ChangedTopic]>();
 
-/** For a feature that holds a user's data in memory. Stored caches are wiped without it. */
+/** For code that holds a user's data in memory. Stored caches are wiped without it. */
 export const onSignOut = signOuts.on;
 
 /** Calls back when the server's copy has changed, or may have while the phone was out of touch. */

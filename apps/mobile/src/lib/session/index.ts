@@ -1,6 +1,5 @@
 export {
   onChanged,
-  onSignOut,
   refreshProfile,
   refreshSites,
   requestCode,
