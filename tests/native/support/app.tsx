@@ -25,7 +25,8 @@ axios.defaults.adapter = async (config) => {
   if (isForm) config.headers.delete('Content-Type');
   const response = await globalThis.outside.fetch(axios.getUri(config), {
     method: config.method.toUpperCase(),
-    headers: config.headers.toJSON(),
+    // The server would drop an idle connection unnoticed while Jest compiles the next screen.
+    headers: { ...config.headers.toJSON(), Connection: 'close' },
     body: isForm ? withFiles(config.data) : config.data,
   });
   const data = await (config.responseType === 'arraybuffer' ? response.arrayBuffer() : response.text());
