@@ -172,11 +172,31 @@ components:
             - 'null'
           minimum: 0
           maximum: 1000000000000
-        paidMinor:
+          description: The stay’s price, less any goodwill that a refund gave
+        chargedMinor:
           type: integer
           minimum: 0
           maximum: 1000000000000
-          description: All the money received for this stay
+          description: 'The guest’s lines: the total after any waiver, undercharge and rounding'
+        paidMinor:
+          type: integer
+          description: Money received, net of refunds and corrections, without tips
+        paidBy:
+          type: object
+          properties:
+            cash:
+              type: integer
+              minimum: 0
+              maximum: 1000000000000
+            qr:
+              type: integer
+              minimum: 0
+              maximum: 1000000000000
+            card:
+              type: integer
+              minimum: 0
+              maximum: 1000000000000
+          description: Received by each method, before refunds
         settlement:
           type:
             - string
@@ -184,6 +204,7 @@ components:
           enum:
             - cash
             - qr
+            - card
             - skipped
             - free
             - null
@@ -264,7 +285,9 @@ components:
         - feeMinor
         - taxMinor
         - totalMinor
+        - chargedMinor
         - paidMinor
+        - paidBy
         - settlement
         - paymentId
         - skip
@@ -342,6 +365,12 @@ components:
             - payment_due
             - nothing_owed
             - quote_changed
+            - already_paid
+            - reference_used
+            - refund_too_high
+            - bank_confirmed
+            - already_corrected
+            - already_closed
             - already_exists
             - key_reused
             - too_many_photos
@@ -535,11 +564,31 @@ components:
             - 'null'
           minimum: 0
           maximum: 1000000000000
-        paidMinor:
+          description: The stay’s price, less any goodwill that a refund gave
+        chargedMinor:
           type: integer
           minimum: 0
           maximum: 1000000000000
-          description: All the money received for this stay
+          description: 'The guest’s lines: the total after any waiver, undercharge and rounding'
+        paidMinor:
+          type: integer
+          description: Money received, net of refunds and corrections, without tips
+        paidBy:
+          type: object
+          properties:
+            cash:
+              type: integer
+              minimum: 0
+              maximum: 1000000000000
+            qr:
+              type: integer
+              minimum: 0
+              maximum: 1000000000000
+            card:
+              type: integer
+              minimum: 0
+              maximum: 1000000000000
+          description: Received by each method, before refunds
         settlement:
           type:
             - string
@@ -547,6 +596,7 @@ components:
           enum:
             - cash
             - qr
+            - card
             - skipped
             - free
             - null
@@ -596,7 +646,27 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Payment'
-          description: Empty for drivers
+          description: Payments and QR codes, without refunds. Empty for drivers
+        ledger:
+          type: object
+          properties:
+            lines:
+              type: array
+              items:
+                $ref: '#/components/schemas/BillLine'
+            movements:
+              type: array
+              items:
+                $ref: '#/components/schemas/Movement'
+          required:
+            - lines
+            - movements
+          description: Every line and movement of the stay. Empty for drivers
+        receiptNumber:
+          type:
+            - string
+            - 'null'
+          description: Null until the handover
         photos:
           type: array
           items:
@@ -649,13 +719,17 @@ components:
         - feeMinor
         - taxMinor
         - totalMinor
+        - chargedMinor
         - paidMinor
+        - paidBy
         - settlement
         - paymentId
         - skip
         - createdBy
         - events
         - payments
+        - ledger
+        - receiptNumber
         - photos
         - people
         - ticketUrl
@@ -684,6 +758,10 @@ components:
             - payment
             - skip
             - hand_over
+            - refund
+            - change_method
+            - tip
+            - bank_correction
         from:
           type:
             - string
@@ -734,12 +812,31 @@ components:
               enum:
                 - cash
                 - qr
+                - card
             amountMinor:
+              type: integer
+              minimum: 0
+              maximum: 1000000000000
+            tipMinor:
               type: integer
               minimum: 0
               maximum: 1000000000000
             offline:
               type: boolean
+            previousMethod:
+              type: string
+              enum:
+                - cash
+                - qr
+                - card
+            previousMinor:
+              type: integer
+              minimum: 0
+              maximum: 1000000000000
+              description: What the desk had confirmed, before the bank corrected it
+            approvedBy:
+              type: string
+              format: uuid
             reason:
               type: string
               enum:
@@ -782,6 +879,7 @@ components:
           enum:
             - cash
             - qr
+            - card
         status:
           type: string
           enum:
@@ -793,19 +891,25 @@ components:
           type: integer
           minimum: 0
           maximum: 1000000000000
+        tipMinor:
+          type: integer
+          minimum: 0
+          maximum: 1000000000000
         receivedMinor:
           type:
             - integer
             - 'null'
           minimum: 0
           maximum: 1000000000000
-          description: Cash handed in; the change is this less the amount
+          description: Cash handed in; the change is this less the amount and the tip
         offline:
           type: boolean
         takenBy:
-          type: string
+          type:
+            - string
+            - 'null'
           format: uuid
-          description: Who took the cash or started the QR payment
+          description: Who took the money or started the QR payment
         reference:
           type:
             - string
@@ -843,6 +947,7 @@ components:
         - method
         - status
         - amountMinor
+        - tipMinor
         - receivedMinor
         - offline
         - takenBy
@@ -852,6 +957,177 @@ components:
         - startedAt
         - createdAt
         - expiresAt
+        - paidAt
+    BillLine:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        vehicleId:
+          type: string
+          format: uuid
+        siteId:
+          type: string
+          format: uuid
+        kind:
+          type: string
+          enum:
+            - parking
+            - waiver
+            - rounding
+            - undercharge
+            - goodwill
+        payer:
+          type: string
+          enum:
+            - guest
+            - tenant
+        feeMinor:
+          type: integer
+          description: Negative where it is taken off, as is the tax
+        taxMinor:
+          type: integer
+        reason:
+          type:
+            - string
+            - 'null'
+          enum:
+            - Management guest
+            - Tenant agreement
+            - Service failure
+            - Other
+            - null
+        enteredBy:
+          type:
+            - string
+            - 'null'
+          format: uuid
+        approvedBy:
+          type:
+            - string
+            - 'null'
+          format: uuid
+        at:
+          type: string
+          format: date-time
+      required:
+        - id
+        - vehicleId
+        - siteId
+        - kind
+        - payer
+        - feeMinor
+        - taxMinor
+        - reason
+        - enteredBy
+        - approvedBy
+        - at
+    Movement:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        vehicleId:
+          type:
+            - string
+            - 'null'
+          format: uuid
+          description: Null for a payout
+        siteId:
+          type: string
+          format: uuid
+        kind:
+          type: string
+          enum:
+            - payment
+            - refund
+            - payout
+        method:
+          type: string
+          enum:
+            - cash
+            - qr
+            - card
+        amountMinor:
+          type: integer
+          description: Negative for money that went out. It leaves out the tip
+        tipMinor:
+          type: integer
+        receivedMinor:
+          type:
+            - integer
+            - 'null'
+          minimum: 0
+          maximum: 1000000000000
+        offline:
+          type: boolean
+        takenBy:
+          type:
+            - string
+            - 'null'
+          format: uuid
+          description: Whose drawer it counts in
+        approvedBy:
+          type:
+            - string
+            - 'null'
+          format: uuid
+        note:
+          type:
+            - string
+            - 'null'
+        reverses:
+          type:
+            - string
+            - 'null'
+          format: uuid
+        replaces:
+          type:
+            - string
+            - 'null'
+          format: uuid
+        reference:
+          type:
+            - string
+            - 'null'
+          description: That of the payment code
+        providerRef:
+          type:
+            - string
+            - 'null'
+          description: The card slip’s number or the bank’s reference, perhaps typed
+        reportedRef:
+          type:
+            - string
+            - 'null'
+          description: The reference as the bank itself sent it
+        startedAt:
+          type: string
+          format: date-time
+        paidAt:
+          type: string
+          format: date-time
+      required:
+        - id
+        - vehicleId
+        - siteId
+        - kind
+        - method
+        - amountMinor
+        - tipMinor
+        - receivedMinor
+        - offline
+        - takenBy
+        - approvedBy
+        - note
+        - reverses
+        - replaces
+        - reference
+        - providerRef
+        - reportedRef
+        - startedAt
         - paidAt
     Photo:
       type: object
@@ -896,6 +1172,7 @@ components:
           enum:
             - cash
             - qr
+            - card
         status:
           type: string
           enum:
@@ -907,19 +1184,25 @@ components:
           type: integer
           minimum: 0
           maximum: 1000000000000
+        tipMinor:
+          type: integer
+          minimum: 0
+          maximum: 1000000000000
         receivedMinor:
           type:
             - integer
             - 'null'
           minimum: 0
           maximum: 1000000000000
-          description: Cash handed in; the change is this less the amount
+          description: Cash handed in; the change is this less the amount and the tip
         offline:
           type: boolean
         takenBy:
-          type: string
+          type:
+            - string
+            - 'null'
           format: uuid
-          description: Who took the cash or started the QR payment
+          description: Who took the money or started the QR payment
         reference:
           type:
             - string
@@ -959,6 +1242,7 @@ components:
         - method
         - status
         - amountMinor
+        - tipMinor
         - receivedMinor
         - offline
         - takenBy
@@ -1324,6 +1608,15 @@ components:
           type: boolean
         payee:
           $ref: '#/components/schemas/Payee'
+        cardsEnabled:
+          type: boolean
+        tipsEnabled:
+          type: boolean
+        cashRoundingMinor:
+          type: integer
+          minimum: 0
+          maximum: 100000
+          description: Cash is rounded to the nearest multiple; 0 for none
         services:
           type: array
           items:
@@ -1364,6 +1657,9 @@ components:
         - timezone
         - active
         - payee
+        - cardsEnabled
+        - tipsEnabled
+        - cashRoundingMinor
         - services
     Tariff:
       type: object
@@ -1431,6 +1727,15 @@ components:
           type: boolean
         payee:
           $ref: '#/components/schemas/Payee'
+        cardsEnabled:
+          type: boolean
+        tipsEnabled:
+          type: boolean
+        cashRoundingMinor:
+          type: integer
+          minimum: 0
+          maximum: 100000
+          description: Cash is rounded to the nearest multiple; 0 for none
       required:
         - id
         - orgId
@@ -1439,6 +1744,9 @@ components:
         - timezone
         - active
         - payee
+        - cardsEnabled
+        - tipsEnabled
+        - cashRoundingMinor
     Profile:
       type: object
       properties:
@@ -2169,7 +2477,7 @@ paths:
     post:
       tags:
         - payments
-      summary: Record cash, or start a QR payment
+      summary: Record cash or a card, or start a QR payment
       description: 'Roles: supervisor, manager'
       parameters:
         - schema:
@@ -2204,6 +2512,26 @@ paths:
                     vehicleId:
                       type: string
                       format: uuid
+                    tipMinor:
+                      type: integer
+                      minimum: 0
+                      maximum: 1000000000000
+                      description: On top of the amount
+                    startedAt:
+                      type: string
+                      format: date-time
+                      description: When the fee was frozen
+                    quotedMinor:
+                      type: integer
+                      minimum: 0
+                      maximum: 1000000000000
+                      description: What the customer was told that they owe
+                    offline:
+                      type: boolean
+                      description: The money was taken without the server’s answer
+                    onlyIfOwed:
+                      type: boolean
+                      description: Online, refuse with `already_paid` where the stay is settled, in place of recording a refund due
                     method:
                       type: string
                       enum:
@@ -2212,18 +2540,6 @@ paths:
                       type: integer
                       minimum: 0
                       maximum: 1000000000000
-                    quotedMinor:
-                      type: integer
-                      minimum: 0
-                      maximum: 1000000000000
-                      description: What the customer was asked for
-                    startedAt:
-                      type: string
-                      format: date-time
-                      description: When the fee was frozen
-                    offline:
-                      type: boolean
-                      description: The money was taken without the server’s answer
                   required:
                     - vehicleId
                     - method
@@ -2239,10 +2555,73 @@ paths:
                     vehicleId:
                       type: string
                       format: uuid
+                    tipMinor:
+                      type: integer
+                      minimum: 0
+                      maximum: 1000000000000
+                      description: On top of the amount
+                    startedAt:
+                      type: string
+                      format: date-time
+                      description: When the fee was frozen
+                    quotedMinor:
+                      type: integer
+                      minimum: 0
+                      maximum: 1000000000000
+                      description: What the customer was told that they owe
+                    offline:
+                      type: boolean
+                      description: The money was taken without the server’s answer
+                    onlyIfOwed:
+                      type: boolean
+                      description: Online, refuse with `already_paid` where the stay is settled, in place of recording a refund due
+                    method:
+                      type: string
+                      enum:
+                        - card
+                    amountMinor:
+                      type: integer
+                      minimum: 1
+                      maximum: 1000000000000
+                      description: Left out for all that is owed
+                    providerRef:
+                      type:
+                        - string
+                        - 'null'
+                      maxLength: 100
+                      description: The number on the terminal’s slip
+                  required:
+                    - vehicleId
+                    - method
+                - type: object
+                  properties:
+                    occurredAt:
+                      type: string
+                      format: date-time
+                    id:
+                      type: string
+                      format: uuid
+                    vehicleId:
+                      type: string
+                      format: uuid
+                    tipMinor:
+                      type: integer
+                      minimum: 0
+                      maximum: 1000000000000
+                      description: On top of the amount
+                    startedAt:
+                      type: string
+                      format: date-time
+                      description: When the fee was frozen
                     method:
                       type: string
                       enum:
                         - qr
+                    amountMinor:
+                      type: integer
+                      minimum: 1
+                      maximum: 1000000000000
+                      description: Left out for all that is owed
                   required:
                     - vehicleId
                     - method
@@ -2348,6 +2727,16 @@ paths:
                   minLength: 1
                   maxLength: 100
                   description: The bank’s own reference for the transfer
+                amountMinor:
+                  type: integer
+                  minimum: 1
+                  maximum: 1000000000000
+                  description: Left out for all that the code still asks
+                tipMinor:
+                  type: integer
+                  minimum: 0
+                  maximum: 1000000000000
+                  description: What the guest sent on top, and meant to
               required:
                 - providerRef
       responses:
@@ -2400,6 +2789,299 @@ paths:
                       - true
                   data:
                     $ref: '#/components/schemas/PaymentReply'
+                required:
+                  - success
+                  - data
+        default:
+          description: Failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Failure'
+  /payments/{id}/refund:
+    post:
+      tags:
+        - payments
+      summary: Pay back some or all that this payment’s stay has paid, with a manager’s PIN
+      description: 'Roles: supervisor, manager'
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+        - schema:
+            type: string
+            description: A repeat gets the first answer
+          required: false
+          description: A repeat gets the first answer
+          name: Idempotency-Key
+          in: header
+        - schema:
+            type: string
+            format: uuid
+            description: The colleague whose queued command this is
+          required: false
+          description: The colleague whose queued command this is
+          name: On-Behalf-Of
+          in: header
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                amountMinor:
+                  type: integer
+                  minimum: 1
+                  maximum: 1000000000000
+                method:
+                  type: string
+                  enum:
+                    - cash
+                    - qr
+                    - card
+                  description: How the money went back; `qr` is a bank transfer
+                expectedVersion:
+                  type: number
+                  minimum: 0
+                id:
+                  type: string
+                  format: uuid
+                  description: Made by the caller, so that a repeat changes nothing
+                note:
+                  type: string
+                  maxLength: 300
+                pin:
+                  type: string
+                approverId:
+                  type:
+                    - string
+                    - 'null'
+                  format: uuid
+              required:
+                - amountMinor
+                - method
+                - note
+                - pin
+      responses:
+        '201':
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  success:
+                    type: boolean
+                    enum:
+                      - true
+                  data:
+                    $ref: '#/components/schemas/PaymentReply'
+                required:
+                  - success
+                  - data
+        default:
+          description: Failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Failure'
+  /payments/{id}/method:
+    post:
+      tags:
+        - payments
+      summary: Replace a payment or a refund with one by the right method, with a manager’s PIN
+      description: 'Roles: supervisor, manager'
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+        - schema:
+            type: string
+            description: A repeat gets the first answer
+          required: false
+          description: A repeat gets the first answer
+          name: Idempotency-Key
+          in: header
+        - schema:
+            type: string
+            format: uuid
+            description: The colleague whose queued command this is
+          required: false
+          description: The colleague whose queued command this is
+          name: On-Behalf-Of
+          in: header
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                method:
+                  type: string
+                  enum:
+                    - cash
+                    - qr
+                    - card
+                providerRef:
+                  type:
+                    - string
+                    - 'null'
+                  maxLength: 100
+                  description: The bank’s reference, which a QR payment needs, or a card’s slip number
+                id:
+                  type: string
+                  format: uuid
+                  description: Made by the caller, so that a repeat changes nothing
+                note:
+                  type: string
+                  maxLength: 300
+                pin:
+                  type: string
+                approverId:
+                  type:
+                    - string
+                    - 'null'
+                  format: uuid
+              required:
+                - method
+                - note
+                - pin
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  success:
+                    type: boolean
+                    enum:
+                      - true
+                  data:
+                    $ref: '#/components/schemas/PaymentReply'
+                required:
+                  - success
+                  - data
+        default:
+          description: Failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Failure'
+  /payments/{id}/tip:
+    post:
+      tags:
+        - payments
+      summary: Keep what a transfer paid beyond its QR code as a tip
+      description: 'Roles: supervisor, manager'
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+        - schema:
+            type: string
+            description: A repeat gets the first answer
+          required: false
+          description: A repeat gets the first answer
+          name: Idempotency-Key
+          in: header
+        - schema:
+            type: string
+            format: uuid
+            description: The colleague whose queued command this is
+          required: false
+          description: The colleague whose queued command this is
+          name: On-Behalf-Of
+          in: header
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  success:
+                    type: boolean
+                    enum:
+                      - true
+                  data:
+                    $ref: '#/components/schemas/PaymentReply'
+                required:
+                  - success
+                  - data
+        default:
+          description: Failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Failure'
+  /payouts:
+    post:
+      tags:
+        - payouts
+      summary: Record cash paid out of your drawer, with a manager’s PIN
+      description: 'Roles: supervisor, manager'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                siteId:
+                  type: string
+                  format: uuid
+                amountMinor:
+                  type: integer
+                  minimum: 1
+                  maximum: 1000000000000
+                id:
+                  type: string
+                  format: uuid
+                  description: Made by the caller, so that a repeat changes nothing
+                note:
+                  type: string
+                  maxLength: 300
+                pin:
+                  type: string
+                approverId:
+                  type:
+                    - string
+                    - 'null'
+                  format: uuid
+              required:
+                - siteId
+                - amountMinor
+                - id
+                - note
+                - pin
+      responses:
+        '201':
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  success:
+                    type: boolean
+                    enum:
+                      - true
+                  data:
+                    $ref: '#/components/schemas/Movement'
                 required:
                   - success
                   - data
@@ -2506,6 +3188,137 @@ paths:
             text/event-stream:
               schema:
                 type: string
+        default:
+          description: Failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Failure'
+  /approvers:
+    get:
+      tags:
+        - approvers
+      summary: The managers who have set a PIN, and so can approve a skip, a refund or a payout
+      description: 'Roles: supervisor, manager'
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  success:
+                    type: boolean
+                    enum:
+                      - true
+                  data:
+                    type: array
+                    items:
+                      type: object
+                      properties:
+                        id:
+                          type: string
+                          format: uuid
+                        name:
+                          type: string
+                      required:
+                        - id
+                        - name
+                required:
+                  - success
+                  - data
+        default:
+          description: Failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Failure'
+  /vehicles/{id}/skip:
+    post:
+      tags:
+        - vehicles
+      summary: Waive what is owed and hand the vehicle over, with a manager’s PIN
+      description: 'Roles: supervisor, manager'
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+        - schema:
+            type: string
+            description: A repeat gets the first answer
+          required: false
+          description: A repeat gets the first answer
+          name: Idempotency-Key
+          in: header
+        - schema:
+            type: string
+            format: uuid
+            description: The colleague whose queued command this is
+          required: false
+          description: The colleague whose queued command this is
+          name: On-Behalf-Of
+          in: header
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                occurredAt:
+                  type: string
+                  format: date-time
+                expectedVersion:
+                  type: number
+                  minimum: 0
+                reason:
+                  type: string
+                  enum:
+                    - Management guest
+                    - Tenant agreement
+                    - Service failure
+                    - Other
+                note:
+                  type:
+                    - string
+                    - 'null'
+                  maxLength: 300
+                startedAt:
+                  type: string
+                  format: date-time
+                  description: When the fee was frozen
+                pin:
+                  type: string
+                approverId:
+                  type:
+                    - string
+                    - 'null'
+                  format: uuid
+              required:
+                - expectedVersion
+                - reason
+                - pin
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  success:
+                    type: boolean
+                    enum:
+                      - true
+                  data:
+                    $ref: '#/components/schemas/Vehicle'
+                required:
+                  - success
+                  - data
         default:
           description: Failure
           content:
@@ -2903,7 +3716,7 @@ paths:
                 id:
                   type: string
                   format: uuid
-                  description: Made by the caller. A repeat gets the cash-up that the first request closed
+                  description: Made by the caller. A repeat gets the same cash-up, or `already_closed` if its count differs
                 siteId:
                   type: string
                   format: uuid
@@ -2920,6 +3733,19 @@ paths:
                   minimum: 0
                   maximum: 1000000000000
                   description: All the cash in the drawer, the float included
+                terminalMinor:
+                  type:
+                    - integer
+                    - 'null'
+                  minimum: -1000000000000
+                  maximum: 1000000000000
+                  description: The card terminal’s total, net of its refunds
+                previousId:
+                  type:
+                    - string
+                    - 'null'
+                  format: uuid
+                  description: The drawer’s last cash-up as the caller knows it, or null for none. A later one gets `already_closed`
                 note:
                   type:
                     - string
@@ -2983,9 +3809,7 @@ paths:
                         maximum: 1000000000000
                       cashMinor:
                         type: integer
-                        minimum: 0
-                        maximum: 1000000000000
-                        description: Late cash included
+                        description: Taken, with late cash and corrections, without tips and before refunds
                       cashCount:
                         type: integer
                       lateMinor:
@@ -2995,11 +3819,20 @@ paths:
                         description: Cash taken before the previous cash-up that reached the server after it
                       lateCount:
                         type: integer
-                      expectedMinor:
+                      cashTipMinor:
+                        type: integer
+                      cashRefundMinor:
+                        type: integer
+                      paidOutMinor:
                         type: integer
                         minimum: 0
                         maximum: 1000000000000
-                        description: The float plus the cash
+                      earlierCashMinor:
+                        type: integer
+                        description: The part of the cash figures that corrects earlier cash-ups. No cash moved, so none is expected
+                      expectedMinor:
+                        type: integer
+                        description: Float + cash + cash tips − cash refunds − paid out, less `earlierCashMinor`
                       countedMinor:
                         type: integer
                         minimum: 0
@@ -3009,10 +3842,31 @@ paths:
                         description: Counted less expected
                       qrMinor:
                         type: integer
-                        minimum: 0
-                        maximum: 1000000000000
                       qrCount:
                         type: integer
+                      cardMinor:
+                        type: integer
+                      cardCount:
+                        type: integer
+                      expectedCardMinor:
+                        type: integer
+                        description: 'What the terminal should show: cards and their tips, less card refunds'
+                      terminalMinor:
+                        type:
+                          - integer
+                          - 'null'
+                        description: What the terminal showed
+                      tipMinor:
+                        type: integer
+                        description: Tips by every method
+                      refundedMinor:
+                        type: integer
+                        description: Refunds by every method
+                      correctedMinor:
+                        type: integer
+                        minimum: 0
+                        maximum: 1000000000000
+                        description: Money whose method a manager put right
                       waivedMinor:
                         type: integer
                         minimum: 0
@@ -3039,11 +3893,22 @@ paths:
                       - cashCount
                       - lateMinor
                       - lateCount
+                      - cashTipMinor
+                      - cashRefundMinor
+                      - paidOutMinor
+                      - earlierCashMinor
                       - expectedMinor
                       - countedMinor
                       - differenceMinor
                       - qrMinor
                       - qrCount
+                      - cardMinor
+                      - cardCount
+                      - expectedCardMinor
+                      - terminalMinor
+                      - tipMinor
+                      - refundedMinor
+                      - correctedMinor
                       - waivedMinor
                       - skipCount
                       - note
@@ -3134,9 +3999,7 @@ paths:
                               maximum: 1000000000000
                             cashMinor:
                               type: integer
-                              minimum: 0
-                              maximum: 1000000000000
-                              description: Late cash included
+                              description: Taken, with late cash and corrections, without tips and before refunds
                             cashCount:
                               type: integer
                             lateMinor:
@@ -3146,11 +4009,20 @@ paths:
                               description: Cash taken before the previous cash-up that reached the server after it
                             lateCount:
                               type: integer
-                            expectedMinor:
+                            cashTipMinor:
+                              type: integer
+                            cashRefundMinor:
+                              type: integer
+                            paidOutMinor:
                               type: integer
                               minimum: 0
                               maximum: 1000000000000
-                              description: The float plus the cash
+                            earlierCashMinor:
+                              type: integer
+                              description: The part of the cash figures that corrects earlier cash-ups. No cash moved, so none is expected
+                            expectedMinor:
+                              type: integer
+                              description: Float + cash + cash tips − cash refunds − paid out, less `earlierCashMinor`
                             countedMinor:
                               type: integer
                               minimum: 0
@@ -3160,10 +4032,31 @@ paths:
                               description: Counted less expected
                             qrMinor:
                               type: integer
-                              minimum: 0
-                              maximum: 1000000000000
                             qrCount:
                               type: integer
+                            cardMinor:
+                              type: integer
+                            cardCount:
+                              type: integer
+                            expectedCardMinor:
+                              type: integer
+                              description: 'What the terminal should show: cards and their tips, less card refunds'
+                            terminalMinor:
+                              type:
+                                - integer
+                                - 'null'
+                              description: What the terminal showed
+                            tipMinor:
+                              type: integer
+                              description: Tips by every method
+                            refundedMinor:
+                              type: integer
+                              description: Refunds by every method
+                            correctedMinor:
+                              type: integer
+                              minimum: 0
+                              maximum: 1000000000000
+                              description: Money whose method a manager put right
                             waivedMinor:
                               type: integer
                               minimum: 0
@@ -3190,11 +4083,22 @@ paths:
                             - cashCount
                             - lateMinor
                             - lateCount
+                            - cashTipMinor
+                            - cashRefundMinor
+                            - paidOutMinor
+                            - earlierCashMinor
                             - expectedMinor
                             - countedMinor
                             - differenceMinor
                             - qrMinor
                             - qrCount
+                            - cardMinor
+                            - cardCount
+                            - expectedCardMinor
+                            - terminalMinor
+                            - tipMinor
+                            - refundedMinor
+                            - correctedMinor
                             - waivedMinor
                             - skipCount
                             - note
@@ -3254,17 +4158,22 @@ paths:
                           type: string
                           format: date-time
                           description: The oldest payment or skip in it
+                        previousId:
+                          type:
+                            - string
+                            - 'null'
+                          format: uuid
+                          description: The drawer’s last cash-up
                         cashMinor:
                           type:
                             - integer
                             - 'null'
-                          minimum: 0
-                          maximum: 1000000000000
                           description: Null for the asker’s own drawer, which they count blind
                       required:
                         - userId
                         - userName
                         - since
+                        - previousId
                         - cashMinor
                 required:
                   - success
@@ -3341,9 +4250,7 @@ paths:
                         maximum: 1000000000000
                       cashMinor:
                         type: integer
-                        minimum: 0
-                        maximum: 1000000000000
-                        description: Late cash included
+                        description: Taken, with late cash and corrections, without tips and before refunds
                       cashCount:
                         type: integer
                       lateMinor:
@@ -3353,11 +4260,20 @@ paths:
                         description: Cash taken before the previous cash-up that reached the server after it
                       lateCount:
                         type: integer
-                      expectedMinor:
+                      cashTipMinor:
+                        type: integer
+                      cashRefundMinor:
+                        type: integer
+                      paidOutMinor:
                         type: integer
                         minimum: 0
                         maximum: 1000000000000
-                        description: The float plus the cash
+                      earlierCashMinor:
+                        type: integer
+                        description: The part of the cash figures that corrects earlier cash-ups. No cash moved, so none is expected
+                      expectedMinor:
+                        type: integer
+                        description: Float + cash + cash tips − cash refunds − paid out, less `earlierCashMinor`
                       countedMinor:
                         type: integer
                         minimum: 0
@@ -3367,10 +4283,31 @@ paths:
                         description: Counted less expected
                       qrMinor:
                         type: integer
-                        minimum: 0
-                        maximum: 1000000000000
                       qrCount:
                         type: integer
+                      cardMinor:
+                        type: integer
+                      cardCount:
+                        type: integer
+                      expectedCardMinor:
+                        type: integer
+                        description: 'What the terminal should show: cards and their tips, less card refunds'
+                      terminalMinor:
+                        type:
+                          - integer
+                          - 'null'
+                        description: What the terminal showed
+                      tipMinor:
+                        type: integer
+                        description: Tips by every method
+                      refundedMinor:
+                        type: integer
+                        description: Refunds by every method
+                      correctedMinor:
+                        type: integer
+                        minimum: 0
+                        maximum: 1000000000000
+                        description: Money whose method a manager put right
                       waivedMinor:
                         type: integer
                         minimum: 0
@@ -3397,11 +4334,22 @@ paths:
                       - cashCount
                       - lateMinor
                       - lateCount
+                      - cashTipMinor
+                      - cashRefundMinor
+                      - paidOutMinor
+                      - earlierCashMinor
                       - expectedMinor
                       - countedMinor
                       - differenceMinor
                       - qrMinor
                       - qrCount
+                      - cardMinor
+                      - cardCount
+                      - expectedCardMinor
+                      - terminalMinor
+                      - tipMinor
+                      - refundedMinor
+                      - correctedMinor
                       - waivedMinor
                       - skipCount
                       - note
@@ -3463,19 +4411,46 @@ paths:
                               enum:
                                 - cash
                                 - qr
+                                - card
                                 - skipped
                                 - free
+                                - refund
+                                - payout
+                            method:
+                              type:
+                                - string
+                                - 'null'
+                              enum:
+                                - cash
+                                - qr
+                                - card
+                                - null
                             vehicleId:
-                              type: string
+                              type:
+                                - string
+                                - 'null'
                               format: uuid
+                              description: Null for a payout, as are the token and the plate
                             token:
-                              type: string
+                              type:
+                                - string
+                                - 'null'
                             plate:
-                              type: string
+                              type:
+                                - string
+                                - 'null'
                             amountMinor:
                               type: integer
-                              minimum: 0
-                              maximum: 1000000000000
+                              description: Negative for money that went out, or a payment that was reversed
+                            tipMinor:
+                              type: integer
+                            correction:
+                              type: boolean
+                              description: It reverses or replaces another entry
+                            note:
+                              type:
+                                - string
+                                - 'null'
                             at:
                               type: string
                               format: date-time
@@ -3484,10 +4459,14 @@ paths:
                           required:
                             - id
                             - kind
+                            - method
                             - vehicleId
                             - token
                             - plate
                             - amountMinor
+                            - tipMinor
+                            - correction
+                            - note
                             - at
                             - late
                       nextCursor:
@@ -4525,6 +5504,7 @@ paths:
             enum:
               - cash
               - qr
+              - card
               - skipped
               - free
           required: false
@@ -4623,6 +5603,7 @@ paths:
             enum:
               - cash
               - qr
+              - card
               - skipped
               - free
           required: false
@@ -4741,24 +5722,49 @@ paths:
                     properties:
                       cashMinor:
                         type: integer
-                        description: Cash taken on these days
+                        description: Cash taken, without tips and before refunds; QR and card likewise
                       qrMinor:
                         type: integer
-                        description: QR payments confirmed on these days
-                      stays:
+                      cardMinor:
                         type: integer
-                        description: Stays handed over on these days; the figures that follow are theirs
+                      tipMinor:
+                        type: integer
+                      refundedMinor:
+                        type: integer
+                      paidOutMinor:
+                        type: integer
+                        description: Cash paid out of drawers
+                      correctedMinor:
+                        type: integer
+                        description: Money whose method a manager put right
                       feeMinor:
                         type: integer
-                        description: Charged before tax, less what was waived
+                        description: Charged before tax, less all that was taken off
                       taxMinor:
                         type: integer
-                        description: Tax charged, less what was waived
+                        description: Tax charged, less all that was taken off
                       waivedMinor:
                         type: integer
+                      underchargedMinor:
+                        type: integer
+                      goodwillMinor:
+                        type: integer
+                        description: Taken off charges by refunds
+                      roundingMinor:
+                        type: integer
+                        description: Gained, or lost if negative, by rounding cash
+                      tenantMinor:
+                        type: integer
+                        description: Charged to tenants
+                      stays:
+                        type: integer
+                        description: Stays handed over on these days
                       refundDueMinor:
                         type: integer
-                        description: Paid beyond what was charged
+                        description: What is still to be paid back on those stays
+                      unpaidMinor:
+                        type: integer
+                        description: What those stays still owe
                       from:
                         type: string
                         format: date
@@ -4774,35 +5780,70 @@ paths:
                           properties:
                             cashMinor:
                               type: integer
-                              description: Cash taken on these days
+                              description: Cash taken, without tips and before refunds; QR and card likewise
                             qrMinor:
                               type: integer
-                              description: QR payments confirmed on these days
-                            stays:
+                            cardMinor:
                               type: integer
-                              description: Stays handed over on these days; the figures that follow are theirs
+                            tipMinor:
+                              type: integer
+                            refundedMinor:
+                              type: integer
+                            paidOutMinor:
+                              type: integer
+                              description: Cash paid out of drawers
+                            correctedMinor:
+                              type: integer
+                              description: Money whose method a manager put right
                             feeMinor:
                               type: integer
-                              description: Charged before tax, less what was waived
+                              description: Charged before tax, less all that was taken off
                             taxMinor:
                               type: integer
-                              description: Tax charged, less what was waived
+                              description: Tax charged, less all that was taken off
                             waivedMinor:
                               type: integer
+                            underchargedMinor:
+                              type: integer
+                            goodwillMinor:
+                              type: integer
+                              description: Taken off charges by refunds
+                            roundingMinor:
+                              type: integer
+                              description: Gained, or lost if negative, by rounding cash
+                            tenantMinor:
+                              type: integer
+                              description: Charged to tenants
+                            stays:
+                              type: integer
+                              description: Stays handed over on these days
                             refundDueMinor:
                               type: integer
-                              description: Paid beyond what was charged
+                              description: What is still to be paid back on those stays
+                            unpaidMinor:
+                              type: integer
+                              description: What those stays still owe
                             day:
                               type: string
                               format: date
                           required:
                             - cashMinor
                             - qrMinor
-                            - stays
+                            - cardMinor
+                            - tipMinor
+                            - refundedMinor
+                            - paidOutMinor
+                            - correctedMinor
                             - feeMinor
                             - taxMinor
                             - waivedMinor
+                            - underchargedMinor
+                            - goodwillMinor
+                            - roundingMinor
+                            - tenantMinor
+                            - stays
                             - refundDueMinor
+                            - unpaidMinor
                             - day
                         description: Days with no payment and no handover are left out
                       sites:
@@ -4812,24 +5853,49 @@ paths:
                           properties:
                             cashMinor:
                               type: integer
-                              description: Cash taken on these days
+                              description: Cash taken, without tips and before refunds; QR and card likewise
                             qrMinor:
                               type: integer
-                              description: QR payments confirmed on these days
-                            stays:
+                            cardMinor:
                               type: integer
-                              description: Stays handed over on these days; the figures that follow are theirs
+                            tipMinor:
+                              type: integer
+                            refundedMinor:
+                              type: integer
+                            paidOutMinor:
+                              type: integer
+                              description: Cash paid out of drawers
+                            correctedMinor:
+                              type: integer
+                              description: Money whose method a manager put right
                             feeMinor:
                               type: integer
-                              description: Charged before tax, less what was waived
+                              description: Charged before tax, less all that was taken off
                             taxMinor:
                               type: integer
-                              description: Tax charged, less what was waived
+                              description: Tax charged, less all that was taken off
                             waivedMinor:
                               type: integer
+                            underchargedMinor:
+                              type: integer
+                            goodwillMinor:
+                              type: integer
+                              description: Taken off charges by refunds
+                            roundingMinor:
+                              type: integer
+                              description: Gained, or lost if negative, by rounding cash
+                            tenantMinor:
+                              type: integer
+                              description: Charged to tenants
+                            stays:
+                              type: integer
+                              description: Stays handed over on these days
                             refundDueMinor:
                               type: integer
-                              description: Paid beyond what was charged
+                              description: What is still to be paid back on those stays
+                            unpaidMinor:
+                              type: integer
+                              description: What those stays still owe
                             siteId:
                               type: string
                               format: uuid
@@ -4838,11 +5904,21 @@ paths:
                           required:
                             - cashMinor
                             - qrMinor
-                            - stays
+                            - cardMinor
+                            - tipMinor
+                            - refundedMinor
+                            - paidOutMinor
+                            - correctedMinor
                             - feeMinor
                             - taxMinor
                             - waivedMinor
+                            - underchargedMinor
+                            - goodwillMinor
+                            - roundingMinor
+                            - tenantMinor
+                            - stays
                             - refundDueMinor
+                            - unpaidMinor
                             - siteId
                             - name
                       waivedByReason:
@@ -4948,11 +6024,21 @@ paths:
                     required:
                       - cashMinor
                       - qrMinor
-                      - stays
+                      - cardMinor
+                      - tipMinor
+                      - refundedMinor
+                      - paidOutMinor
+                      - correctedMinor
                       - feeMinor
                       - taxMinor
                       - waivedMinor
+                      - underchargedMinor
+                      - goodwillMinor
+                      - roundingMinor
+                      - tenantMinor
+                      - stays
                       - refundDueMinor
+                      - unpaidMinor
                       - from
                       - to
                       - currency
@@ -5038,13 +6124,18 @@ paths:
             enum:
               - skip
               - refund_due
+              - unpaid
               - manual_qr
               - wrong_amount
+              - late_qr
               - offline_cash_differs
+              - card_not_enabled
+              - tip_not_enabled
               - price_changed
               - unverified_employee
               - photo_missing
               - drawer_difference
+              - terminal_difference
               - clock_jump
               - old_claim
               - sent_for_author
@@ -5090,13 +6181,18 @@ paths:
                               enum:
                                 - skip
                                 - refund_due
+                                - unpaid
                                 - manual_qr
                                 - wrong_amount
+                                - late_qr
                                 - offline_cash_differs
+                                - card_not_enabled
+                                - tip_not_enabled
                                 - price_changed
                                 - unverified_employee
                                 - photo_missing
                                 - drawer_difference
+                                - terminal_difference
                                 - clock_jump
                                 - old_claim
                                 - sent_for_author
@@ -5110,6 +6206,12 @@ paths:
                                 - string
                                 - 'null'
                               format: uuid
+                            paymentId:
+                              type:
+                                - string
+                                - 'null'
+                              format: uuid
+                              description: The payment or QR code that was confirmed by hand
                             byUserId:
                               type:
                                 - string
@@ -5138,6 +6240,7 @@ paths:
                                 - string
                                 - 'null'
                               format: uuid
+                              description: Null on a closed flag where the bank’s money settled it
                             closingNote:
                               type:
                                 - string
@@ -5218,6 +6321,22 @@ paths:
                                   type:
                                     - string
                                     - 'null'
+                                state:
+                                  type: string
+                                  enum:
+                                    - claimed
+                                    - in_route
+                                    - parked
+                                    - release_requested
+                                    - handed_over
+                                chargedMinor:
+                                  type: integer
+                                  minimum: 0
+                                  maximum: 1000000000000
+                                  description: 'The guest’s lines: the total after any waiver, undercharge and rounding'
+                                paidMinor:
+                                  type: integer
+                                  description: Money received, net of refunds and corrections, without tips
                               required:
                                 - token
                                 - plate
@@ -5225,12 +6344,16 @@ paths:
                                 - employeeId
                                 - employeeCode
                                 - employeeName
+                                - state
+                                - chargedMinor
+                                - paidMinor
                           required:
                             - id
                             - siteId
                             - kind
                             - vehicleId
                             - cashUpId
+                            - paymentId
                             - byUserId
                             - amountMinor
                             - expectedMinor
@@ -5294,13 +6417,18 @@ paths:
                               enum:
                                 - skip
                                 - refund_due
+                                - unpaid
                                 - manual_qr
                                 - wrong_amount
+                                - late_qr
                                 - offline_cash_differs
+                                - card_not_enabled
+                                - tip_not_enabled
                                 - price_changed
                                 - unverified_employee
                                 - photo_missing
                                 - drawer_difference
+                                - terminal_difference
                                 - clock_jump
                                 - old_claim
                                 - sent_for_author
@@ -5372,13 +6500,18 @@ paths:
                         enum:
                           - skip
                           - refund_due
+                          - unpaid
                           - manual_qr
                           - wrong_amount
+                          - late_qr
                           - offline_cash_differs
+                          - card_not_enabled
+                          - tip_not_enabled
                           - price_changed
                           - unverified_employee
                           - photo_missing
                           - drawer_difference
+                          - terminal_difference
                           - clock_jump
                           - old_claim
                           - sent_for_author
@@ -5392,6 +6525,12 @@ paths:
                           - string
                           - 'null'
                         format: uuid
+                      paymentId:
+                        type:
+                          - string
+                          - 'null'
+                        format: uuid
+                        description: The payment or QR code that was confirmed by hand
                       byUserId:
                         type:
                           - string
@@ -5420,6 +6559,7 @@ paths:
                           - string
                           - 'null'
                         format: uuid
+                        description: Null on a closed flag where the bank’s money settled it
                       closingNote:
                         type:
                           - string
@@ -5500,6 +6640,22 @@ paths:
                             type:
                               - string
                               - 'null'
+                          state:
+                            type: string
+                            enum:
+                              - claimed
+                              - in_route
+                              - parked
+                              - release_requested
+                              - handed_over
+                          chargedMinor:
+                            type: integer
+                            minimum: 0
+                            maximum: 1000000000000
+                            description: 'The guest’s lines: the total after any waiver, undercharge and rounding'
+                          paidMinor:
+                            type: integer
+                            description: Money received, net of refunds and corrections, without tips
                         required:
                           - token
                           - plate
@@ -5507,12 +6663,16 @@ paths:
                           - employeeId
                           - employeeCode
                           - employeeName
+                          - state
+                          - chargedMinor
+                          - paidMinor
                     required:
                       - id
                       - siteId
                       - kind
                       - vehicleId
                       - cashUpId
+                      - paymentId
                       - byUserId
                       - amountMinor
                       - expectedMinor
@@ -5749,6 +6909,15 @@ paths:
                   type: string
                 active:
                   type: boolean
+                cardsEnabled:
+                  type: boolean
+                tipsEnabled:
+                  type: boolean
+                cashRoundingMinor:
+                  type: integer
+                  minimum: 0
+                  maximum: 100000
+                  description: Cash is rounded to the nearest multiple; 0 for none
               required:
                 - name
                 - zones
@@ -5812,6 +6981,15 @@ paths:
                   type: string
                 active:
                   type: boolean
+                cardsEnabled:
+                  type: boolean
+                tipsEnabled:
+                  type: boolean
+                cashRoundingMinor:
+                  type: integer
+                  minimum: 0
+                  maximum: 100000
+                  description: Cash is rounded to the nearest multiple; 0 for none
       responses:
         '200':
           description: Success
@@ -5861,133 +7039,6 @@ paths:
                       - true
                   data:
                     type: 'null'
-                required:
-                  - success
-                  - data
-        default:
-          description: Failure
-          content:
-            application/json:
-              schema:
-                $ref: '#/components/schemas/Failure'
-  /approvers:
-    get:
-      tags:
-        - approvers
-      summary: The managers who have set a PIN, and so can approve a skip
-      description: 'Roles: supervisor, manager'
-      responses:
-        '200':
-          description: Success
-          content:
-            application/json:
-              schema:
-                type: object
-                properties:
-                  success:
-                    type: boolean
-                    enum:
-                      - true
-                  data:
-                    type: array
-                    items:
-                      type: object
-                      properties:
-                        id:
-                          type: string
-                          format: uuid
-                        name:
-                          type: string
-                      required:
-                        - id
-                        - name
-                required:
-                  - success
-                  - data
-        default:
-          description: Failure
-          content:
-            application/json:
-              schema:
-                $ref: '#/components/schemas/Failure'
-  /vehicles/{id}/skip:
-    post:
-      tags:
-        - vehicles
-      summary: Waive what is owed and hand the vehicle over, with a manager’s PIN
-      description: 'Roles: supervisor, manager'
-      parameters:
-        - schema:
-            type: string
-            format: uuid
-          required: true
-          name: id
-          in: path
-        - schema:
-            type: string
-            description: A repeat gets the first answer
-          required: false
-          description: A repeat gets the first answer
-          name: Idempotency-Key
-          in: header
-        - schema:
-            type: string
-            format: uuid
-            description: The colleague whose queued command this is
-          required: false
-          description: The colleague whose queued command this is
-          name: On-Behalf-Of
-          in: header
-      requestBody:
-        required: true
-        content:
-          application/json:
-            schema:
-              type: object
-              properties:
-                occurredAt:
-                  type: string
-                  format: date-time
-                expectedVersion:
-                  type: number
-                  minimum: 0
-                reason:
-                  type: string
-                  enum:
-                    - Management guest
-                    - Tenant agreement
-                    - Service failure
-                    - Other
-                note:
-                  type:
-                    - string
-                    - 'null'
-                  maxLength: 300
-                pin:
-                  type: string
-                approverId:
-                  type:
-                    - string
-                    - 'null'
-                  format: uuid
-              required:
-                - expectedVersion
-                - reason
-                - pin
-      responses:
-        '200':
-          description: Success
-          content:
-            application/json:
-              schema:
-                type: object
-                properties:
-                  success:
-                    type: boolean
-                    enum:
-                      - true
-                  data:
-                    $ref: '#/components/schemas/Vehicle'
                 required:
                   - success
                   - data

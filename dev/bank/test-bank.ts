@@ -7,17 +7,17 @@ import { sendNotice } from './notices';
 import { bankPage, type Code } from './page';
 
 const CODES = `
-  SELECT payments.*, vehicles.token, sites.name AS site, sites."orgId", organisations.currency
-  FROM payments
-    JOIN vehicles ON vehicles.id = payments."vehicleId"
-    JOIN sites ON sites.id = payments."siteId"
-    JOIN organisations ON organisations.id = sites."orgId"
-  WHERE payload IS NOT NULL`;
+  SELECT codes.*, vehicles.token, sites.name AS site, sites."orgId", organisations.currency,
+    CASE WHEN EXISTS (SELECT FROM payments WHERE id = codes.id) THEN 'paid' ELSE status END AS status
+  FROM payment_codes codes
+    JOIN vehicles ON vehicles.id = codes."vehicleId"
+    JOIN sites ON sites.id = codes."siteId"
+    JOIN organisations ON organisations.id = sites."orgId"`;
 
 /** A page that plays the bank for the API at `apiUrl`. It can be mounted at any path. */
 export function testBank(context: Context, apiUrl: string) {
   async function report({ reference, amount, outcome }: Record<string, string | undefined>) {
-    const [code] = await context.db.query<Code[]>(`${CODES} AND reference = $1`, [reference]);
+    const [code] = await context.db.query<Code[]>(`${CODES} WHERE reference = $1`, [reference]);
     if (!code) return 'There is no such code.';
     const amountMinor = typedAmount(code.currency).safeParse(amount).data;
     if (amountMinor === undefined) return 'That is not an amount.';
@@ -37,7 +37,7 @@ export function testBank(context: Context, apiUrl: string) {
 
   return Router()
     .get('/', async (req, res) => {
-      const rows = await context.db.query<Code[]>(`${CODES} ORDER BY payments."createdAt" DESC LIMIT 10`);
+      const rows = await context.db.query<Code[]>(`${CODES} ORDER BY codes."createdAt" DESC LIMIT 10`);
       const codes = rows.map((code) => ({ ...code, status: paymentStatusAt(code, context.clock.now()) }));
       res.send(bankPage(codes, String(req.query.result ?? '')));
     })

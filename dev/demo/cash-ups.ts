@@ -2,12 +2,10 @@ import type { Faker } from '@faker-js/faker';
 import { addMs, applyCommand, DAY_MS, type FlagKind, MINUTE_MS } from '@keystand/shared';
 import { type EntityManager, LessThan } from 'typeorm';
 import { FlagEntity } from '../../apps/api/src/database/entities/flags.entity';
-import { PaymentEntity } from '../../apps/api/src/database/entities/payments.entity';
-import { StateEventEntity } from '../../apps/api/src/database/entities/state-events.entity';
 import { UserEntity } from '../../apps/api/src/database/entities/users.entity';
 import { VehicleEntity } from '../../apps/api/src/database/entities/vehicles.entity';
-import { storeCashUp } from '../../apps/api/src/modules/cash-ups/drawers.repository';
-import { outcomeRows } from '../../apps/api/src/modules/vehicles/outcomes.repository';
+import { storeCashUp } from '../../apps/api/src/modules/cash-ups/drawers.service';
+import { saveOutcome } from '../../apps/api/src/modules/vehicles/outcomes.repository';
 
 const FLOAT_MINOR = 200_000;
 const MISCOUNTS_MINOR = [-10_000, -5000, -2000, -1000, 1000, 2000];
@@ -25,7 +23,7 @@ const SHIFTS = `
   FROM payments JOIN sites ON sites.id = "siteId",
     -- A shift runs into the small hours, so its day turns at five.
     LATERAL (SELECT ("recordedAt" AT TIME ZONE timezone - interval '5 hours')::date AS day) shift
-  WHERE status = 'paid' AND day < ($1::timestamptz AT TIME ZONE timezone - interval '6 hours')::date
+  WHERE day < ($1::timestamptz AT TIME ZONE timezone - interval '6 hours')::date
   GROUP BY 1, 2, day ORDER BY "endedAt"`;
 
 /** A guest who paid by QR had also paid cash to a phone that synced the next day: late cash, and a refund due. */
@@ -40,11 +38,7 @@ async function payTwice(db: EntityManager, id: string, now: string) {
     { action: 'take_cash', id, receivedMinor: paidMinor, offline: true },
     { byUserId: createdBy, at: lastEventAt },
   );
-  const { events, flags, payment } = outcomeRows(outcome, addMs(lastEventAt, DAY_MS));
-  await db.save(VehicleEntity, outcome.vehicle);
-  await db.insert(StateEventEntity, events);
-  await db.insert(FlagEntity, flags);
-  await db.insert(PaymentEntity, payment ?? []);
+  await saveOutcome(db, outcome, { before: stay, origin: null, now: addMs(lastEventAt, DAY_MS) });
 }
 
 /** Closes the drawer of each finished shift, now and then a little out, and has the manager deal with older flags. */

@@ -9,7 +9,6 @@ import {
   flagIf,
   MINUTE_MS,
   type Outcome,
-  paidCash,
   type PricedService,
   receiveMoney,
   type ResolvedDetails,
@@ -53,21 +52,19 @@ function settle(faker: Faker, { supervisor, manager }: DemoStand, vehicle: Vehic
     );
   }
   const byHand = chance > 0.99;
-  const paid = receiveMoney(begin(vehicle, byHand ? stamp : { byUserId: null, at }), {
-    ...paidCash(vehicle, {
-      id,
-      amountMinor: owedMinor,
-      receivedMinor: null,
-      offline: false,
-      takenBy: supervisor.id,
-      startedAt: at,
-      createdAt: at,
-    }),
+  const providerRef = faker.string.numeric(12);
+  const transfer = {
+    id,
     method: 'qr',
+    amountMinor: owedMinor,
+    takenBy: supervisor.id,
+    startedAt: at,
     reference: faker.string.alphanumeric({ length: 12, casing: 'upper' }),
-    providerRef: faker.string.numeric(12),
-  });
-  return flagIf(byHand, paid, { kind: 'manual_qr', amountMinor: owedMinor });
+    providerRef,
+    reportedRef: byHand ? null : providerRef,
+  } as const;
+  const paid = receiveMoney(begin(vehicle, byHand ? stamp : { byUserId: null, at }), transfer, true);
+  return flagIf(byHand, paid, { kind: 'manual_qr', amountMinor: owedMinor, paymentId: id });
 }
 
 /** A whole stay played through the rule book: one outcome for each command, from the claim to the payment. */

@@ -1,5 +1,6 @@
 import { type Outcome, photoUrl } from '@keystand/shared';
 import type { EntityManager, EntitySchema } from 'typeorm';
+import { BillLineEntity } from '../../apps/api/src/database/entities/bill-lines.entity';
 import { FlagEntity } from '../../apps/api/src/database/entities/flags.entity';
 import { PaymentEntity } from '../../apps/api/src/database/entities/payments.entity';
 import { PhotoEntity } from '../../apps/api/src/database/entities/photos.entity';
@@ -39,7 +40,11 @@ export async function storeStays(db: EntityManager, stays: Outcome[][]) {
   );
   await insert(
     PaymentEntity,
-    steps.flatMap(({ payment }) => payment ?? []),
+    steps.flatMap(({ movements }) => movements),
+  );
+  await insert(
+    BillLineEntity,
+    steps.flatMap(({ lines }) => lines),
   );
   await insert(
     FlagEntity,

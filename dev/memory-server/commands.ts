@@ -22,9 +22,9 @@ export function runCommand(
   const vehicle = found(memory.vehicles.get(vehicleId));
   const site = memory.siteFor(user, vehicle.siteId);
   const outcome = decideCommand(vehicle, request, {
+    ...site,
     author: { id: authorId, role: user.role },
     now: memory.now(),
-    zones: site.zones,
     customerTypes: found(site.services.find(({ id }) => id === vehicle.serviceId)).customerTypes,
     driverAssignable: memory.canTakeJob(driverNamedBy(request), site.id),
   });

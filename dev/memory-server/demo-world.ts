@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { customerTypes, type Role } from '@keystand/shared';
+import { customerTypes, NO_PAYMENT_OPTIONS, type Role } from '@keystand/shared';
 import bcrypt from 'bcryptjs';
 import { DEMO_PIN, demoLogins } from '../demo/organisation';
 import { standardTariff } from '../demo/tariff';
@@ -41,6 +41,7 @@ export function demoWorld(): World {
         zones: ['A', 'B'],
         timezone: 'Asia/Kolkata',
         active: true,
+        ...NO_PAYMENT_OPTIONS,
         payee: { scheme: 'upi', name: 'Meridian Estates', address: 'meridian@demobank' },
         services: [
           {

@@ -2,10 +2,13 @@ import { EventEmitter } from 'node:events';
 import {
   canSee,
   type Employee,
+  EMPTY_LEDGER,
   isAssignable,
+  type Ledger,
   type Organisation,
   type Outcome,
-  type Payment,
+  type PaymentCode,
+  paymentsOf,
   type Photo,
   Refusal,
   type SiteWithServices,
@@ -35,7 +38,8 @@ export const worksAt = (user: User, siteId: string) =>
 /** What the real server keeps in PostgreSQL. */
 export function createMemory(world: World) {
   const vehicles = new Map<string, Vehicle>();
-  const payments = new Map<string, Payment>();
+  const codes = new Map<string, PaymentCode>();
+  const ledgers = new Map<string, Ledger>();
   const photos = new Map<string, Photo & { vehicleId: string; bytes: Buffer }>();
   const events: StateEvent[] = [];
   const changes = new EventEmitter<{
@@ -57,7 +61,18 @@ export function createMemory(world: World) {
     return vehicle;
   }
 
-  function save({ vehicle, events: drafts, payment }: Pick<Outcome, 'vehicle' | 'events' | 'payment'>) {
+  function moneyOf(vehicleId: string) {
+    const ledger = ledgers.get(vehicleId) ?? EMPTY_LEDGER;
+    const shown = [...codes.values()].filter((code) => code.vehicleId === vehicleId);
+    return { ledger, payments: paymentsOf(vehicleId, ledger, shown, now()) };
+  }
+
+  function save({
+    vehicle,
+    events: drafts,
+    lines = [],
+    movements = [],
+  }: Pick<Outcome, 'vehicle' | 'events'> & Partial<Ledger>) {
     const holdsToken = (other: Vehicle) =>
       other.state !== 'handed_over' && other.siteId === vehicle.siteId && other.token === vehicle.token;
     if (
@@ -69,7 +84,11 @@ export function createMemory(world: World) {
     const before = vehicles.get(vehicle.id);
     vehicles.set(vehicle.id, vehicle);
     for (const draft of drafts) events.push({ ...draft, id: String(events.length + 1), recordedAt: now() });
-    if (payment) payments.set(payment.id, payment);
+    const { ledger } = moneyOf(vehicle.id);
+    ledgers.set(vehicle.id, {
+      lines: [...ledger.lines, ...lines],
+      movements: [...ledger.movements, ...movements],
+    });
     changes.emit('vehicle', vehicle, before);
   }
 
@@ -81,7 +100,8 @@ export function createMemory(world: World) {
   return {
     ...world,
     vehicles,
-    payments,
+    codes,
+    moneyOf,
     photos,
     events,
     changes,

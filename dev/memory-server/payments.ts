@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import {
   begin,
-  confirmQrByHand,
-  issueQr,
+  confirmByHand,
+  deskPaymentOf,
+  issueCode,
   paymentEndpoints,
-  paymentStatusAt,
   Refusal,
   skipEndpoints,
   type User,
@@ -16,31 +16,34 @@ import type { Serve } from './serve';
 
 /** Cash, QR payments and skips. */
 export function servePayments(serve: Serve, memory: Memory) {
-  const { payments, now } = memory;
+  const { codes, now } = memory;
   const approvers = memory.users.flatMap(({ id, name, pinHash }) => (pinHash ? { id, name, pinHash } : []));
 
+  const find = (id: string) =>
+    [...memory.vehicles.keys()]
+      .flatMap((vehicleId) => memory.moneyOf(vehicleId).payments)
+      .find((payment) => payment.id === id);
+
   function read(user: User, id: string) {
-    const payment = found(payments.get(id));
-    const vehicle = memory.visibleVehicle(user, payment.vehicleId);
-    return { ...payment, status: paymentStatusAt(payment, now()), vehicle };
+    const payment = found(find(id));
+    return { ...payment, vehicle: memory.visibleVehicle(user, payment.vehicleId) };
   }
 
   serve(paymentEndpoints.create, (call) => {
     const { user, body } = call;
     const { id = randomUUID(), vehicleId, occurredAt } = body;
-    if (payments.has(id)) return read(user, id);
-
-    if (body.method === 'cash') {
-      runCommand(memory, call, vehicleId, { command: { ...body, id, action: 'take_cash' }, occurredAt });
-    } else {
+    if (find(id)) return read(user, id);
+    if (body.method === 'qr') {
       const vehicle = memory.visibleVehicle(user, vehicleId);
       const { payee } = memory.siteFor(user, vehicle.siteId);
       const { currency } = memory.organisation;
-      const reference = `KS${String(payments.size + 1).padStart(10, '0')}`;
-      payments.set(
+      const reference = `KS${String(codes.size + 1).padStart(10, '0')}`;
+      codes.set(
         id,
-        issueQr(vehicle, { id, takenBy: user.id, startedAt: now(), reference, payee, currency }),
+        issueCode(vehicle, body, { id, takenBy: user.id, now: now(), reference, payee, currency }),
       );
+    } else {
+      runCommand(memory, call, vehicleId, { command: deskPaymentOf(body, id), occurredAt });
     }
     return read(user, id);
   });
@@ -48,17 +51,19 @@ export function servePayments(serve: Serve, memory: Memory) {
   serve(paymentEndpoints.read, ({ user, params }) => read(user, params.id));
 
   serve(paymentEndpoints.confirm, ({ user, authorId, params, body }) => {
-    const { vehicle, ...code } = read(user, params.id);
-    if (code.method !== 'qr') throw new Refusal('illegal_move');
-    if (code.status !== 'paid') {
-      memory.save(confirmQrByHand(begin(vehicle, { byUserId: authorId, at: now() }), code, body.providerRef));
+    const { vehicle, status } = read(user, params.id);
+    const code = codes.get(params.id);
+    if (!code) throw new Refusal('illegal_move');
+    if (status !== 'paid') {
+      const outcome = begin(vehicle, { byUserId: authorId, at: now() });
+      memory.save(confirmByHand(outcome, code, memory.moneyOf(vehicle.id).ledger, body));
     }
     return read(user, params.id);
   });
 
   serve(paymentEndpoints.cancel, ({ user, params }) => {
-    const { vehicle, ...code } = read(user, params.id);
-    if (code.status === 'pending') payments.set(code.id, { ...code, status: 'expired' });
+    const code = codes.get(read(user, params.id).id);
+    if (code?.status === 'pending') codes.set(code.id, { ...code, status: 'expired' });
     return read(user, params.id);
   });
 

@@ -6,6 +6,7 @@ import {
   HEARTBEAT_MS,
   historyEndpoints,
   isOnBoard,
+  receiptNumber,
   searchKey,
   streamEndpoints,
   ticketUrl,
@@ -14,6 +15,7 @@ import {
   vehicleEndpoints,
   vehicleFor,
 } from '@keystand/shared';
+import { NO_MONEY } from '../../apps/api/src/modules/ledger/ledger.repository';
 import { frame, frameFor } from '../../apps/api/src/modules/stream/stream.service';
 import { type Memory, worksAt } from './memory';
 import type { Serve } from './serve';
@@ -57,7 +59,8 @@ export function serveReads(serve: Serve, memory: Memory, publicUrl: string) {
     return {
       ...vehicle,
       events: its(memory.events),
-      payments: user.role === 'driver' ? [] : its(memory.payments.values()),
+      ...(user.role === 'driver' ? NO_MONEY : memory.moneyOf(vehicle.id)),
+      receiptNumber: vehicle.handedOverAt && receiptNumber(vehicle.id),
       photos: its(memory.photos.values()).map(({ vehicleId, bytes, ...photo }) => photo),
       people: Object.fromEntries(memory.users.map(({ id, name }) => [id, name])),
       ticketUrl: vehicle.ticketSecret && ticketUrl(publicUrl, vehicle.ticketSecret),

@@ -123,14 +123,16 @@ describe('cash taken offline', () => {
     expect(await flagsOn(stand, vehicle)).toEqual([]);
   });
 
-  test('is recorded at a quote that differs, and flagged', async () => {
+  test('is recorded at a quote that is too low, with the rest as an undercharge, and flagged', async () => {
     const vehicle = await owing1210(stand);
     const payment = await dataOf(stand.payCash(vehicle, offline({ quotedMinor: 880 })));
     expect(payment.vehicle).toMatchObject({
       state: 'handed_over',
-      feeMinor: 800,
-      taxMinor: 80,
-      totalMinor: 880,
+      feeMinor: 1100,
+      taxMinor: 110,
+      totalMinor: 1210,
+      chargedMinor: 880,
+      paidMinor: 880,
     });
     expect(await flagsOn(stand, vehicle)).toEqual(['offline_cash_differs 880 for 1210']);
   });

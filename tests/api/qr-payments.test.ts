@@ -9,7 +9,7 @@ import { openStream } from '../support/stream';
 
 const JWT_SECRET = randomUUID();
 const server = serverForFile({ environment: { JWT_SECRET } });
-let stand, vehicle;
+let stand, bank, vehicle;
 
 const read = ({ id }) => dataOf(stand.supervisor.get(`/payments/${id}`));
 const confirm = ({ id }, providerRef = 'UTR 4471') =>
@@ -18,7 +18,7 @@ const cancel = ({ id }) => dataOf(stand.supervisor.post(`/payments/${id}/cancel`
 
 beforeEach(async () => {
   stand = await createStand(server);
-  await connectBank(stand);
+  bank = await connectBank(stand);
   vehicle = await owing1210(stand);
 });
 
@@ -120,10 +120,16 @@ describe('confirming by the bank’s reference', () => {
     expect((await dataOf(confirm(code))).vehicle).toMatchObject({ state: 'handed_over', totalMinor: 1210 });
   });
 
-  test('after cash is a refund due', async () => {
+  test('after cash is a refund due only once the bank has reported it', async () => {
     const code = await dataOf(startQr(stand, vehicle));
     await dataOf(stand.payCash(vehicle));
-    await dataOf(confirm(code));
+    for (let tries = 0; tries < 2; tries++) await dataOf(confirm(code));
+    expect(moneyIn(await stand.read(vehicle))).toEqual(['cash 1210']);
+    expect((await dataOf(stand.manager.get('/flags'))).items).toMatchObject([
+      { kind: 'manual_qr', providerRef: 'UTR 4471' },
+    ]);
+
+    await bank.pay(code, { providerRef: 'utr4471' });
     expect(moneyIn(await stand.read(vehicle))).toEqual(['cash 1210', 'qr 1210']);
     expect(await flagsOn(stand, vehicle)).toEqual(['manual_qr 1210', 'refund_due 1210']);
   });

@@ -1,3 +1,4 @@
+import { approvalsRoutes } from './modules/approvals/approvals.routes';
 import { authRoutes } from './modules/auth/auth.routes';
 import { bankRoutes } from './modules/bank/bank.routes';
 import { cashUpsRoutes } from './modules/cash-ups/cash-ups.routes';
@@ -14,7 +15,6 @@ import { reportsRoutes } from './modules/reports/reports.routes';
 import { reviewRoutes } from './modules/review/review.routes';
 import { servicesRoutes } from './modules/services/services.routes';
 import { sitesRoutes } from './modules/sites/sites.routes';
-import { skipsRoutes } from './modules/skips/skips.routes';
 import { streamRoutes } from './modules/stream/stream.routes';
 import { tariffsRoutes } from './modules/tariffs/tariffs.routes';
 import { usersRoutes } from './modules/users/users.routes';
@@ -26,6 +26,7 @@ export const routes = [
   ...photosRoutes,
   ...paymentsRoutes,
   ...streamRoutes,
+  ...approvalsRoutes,
   ...authRoutes,
   ...bankRoutes,
   ...cashUpsRoutes,
@@ -40,7 +41,6 @@ export const routes = [
   ...reviewRoutes,
   ...servicesRoutes,
   ...sitesRoutes,
-  ...skipsRoutes,
   ...tariffsRoutes,
   ...usersRoutes,
 ];

@@ -4,13 +4,18 @@ import { id, instant } from './fields';
 export const flagKinds = [
   'skip',
   'refund_due',
+  'unpaid',
   'manual_qr',
   'wrong_amount',
+  'late_qr',
   'offline_cash_differs',
+  'card_not_enabled',
+  'tip_not_enabled',
   'price_changed',
   'unverified_employee',
   'photo_missing',
   'drawer_difference',
+  'terminal_difference',
   'clock_jump',
   'old_claim',
   'sent_for_author',
@@ -24,15 +29,16 @@ export const flagSchema = z.object({
   kind: z.enum(flagKinds),
   vehicleId: id.nullable(),
   cashUpId: id.nullable(),
+  paymentId: id.nullable().describe('The payment or QR code that was confirmed by hand'),
   byUserId: id.nullable(),
   amountMinor: z.int().nullable().describe('The amount taken, waived, counted or to be refunded'),
   expectedMinor: z.int().nullable().describe('What it should have been, where the two differ'),
   at: instant,
   closedAt: instant.nullable(),
-  closedBy: id.nullable(),
+  closedBy: id.nullable().describe('Null on a closed flag where the bank’s money settled it'),
   closingNote: z.string().nullable(),
 });
 export type Flag = z.output<typeof flagSchema>;
 
 export type FlagDraft = Pick<Flag, 'kind'> &
-  Partial<Pick<Flag, 'amountMinor' | 'expectedMinor' | 'byUserId'>>;
+  Partial<Pick<Flag, 'amountMinor' | 'expectedMinor' | 'byUserId' | 'paymentId'>>;

@@ -12,6 +12,7 @@ export * from './guest';
 export * from './history';
 export * from './html';
 export * from './i18n';
+export * from './ledger';
 export * from './money';
 export * from './payments';
 export * from './serial';

@@ -20,3 +20,7 @@ export const searchKey = (text: string) =>
     .normalize('NFC');
 
 export const sha256Hex = (text: string) => bytesToHex(sha256(utf8ToBytes(text)));
+
+/** The id that a text always gives, so that a phone and the server can make the same one. */
+export const idFrom = (text: string) =>
+  sha256Hex(text).replace(/(.{8})(.{4})(.{4})(.{4})(.{12}).*/, '$1-$2-$3-$4-$5');

@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { hashSync } from 'bcryptjs';
 import { Webhook } from 'standardwebhooks';
-import { dataOf } from '../../support/client';
-import { makePhoto } from '../../support/photos';
 import { standardTariff } from '../../../dev/demo/tariff';
+import { dataOf } from '../../support/client';
+import { connectBank } from '../../support/payments';
+import { makePhoto } from '../../support/photos';
 
 const PIN = '4711';
 const payee = { scheme: 'upi', name: 'Harbour Estates', address: 'harbour@bank' };
@@ -23,6 +24,19 @@ const cashUp = (stand) => dataOf(stand.supervisor.post('/cash-ups', count(stand)
 async function qrPayment(stand) {
   await dataOf(stand.manager.put(`/sites/${stand.site.id}/payee`, payee));
   return dataOf(stand.supervisor.post('/payments', { vehicleId: (await owing(stand)).id, method: 'qr' }));
+}
+
+const approved = (stand, fields) =>
+  stand.setPinHash(hashSync(PIN, 4)).then(() => ({ body: { note: 'Agreed', pin: PIN, ...fields } }));
+const ofPayment = (fields) => async (stand) => {
+  const { paymentId } = await stand.vehicleIn('handed_over', { minutesAgo: 40 });
+  return byId({ id: paymentId }, await approved(stand, fields));
+};
+
+async function overpayment(stand) {
+  const code = await qrPayment(stand);
+  await (await connectBank(stand)).pay(code, { amountMinor: 600 });
+  return byId({ id: (await stand.read(code.vehicle)).paymentId });
 }
 
 const command = (state, fields) => async (stand) => {
@@ -202,9 +216,17 @@ export const routeTable = {
   'POST /payments/:id/confirm': [
     'supervisor',
     'site',
-    async (stand) => byId(await qrPayment(stand), { body: { providerRef: 'BANK-1' } }),
+    async (stand) => byId(await qrPayment(stand), { body: { providerRef: randomUUID() } }),
   ],
   'POST /payments/:id/cancel': ['supervisor', 'site', (stand) => qrPayment(stand).then(byId)],
+  'POST /payments/:id/refund': ['supervisor', 'site', ofPayment({ amountMinor: 1, method: 'cash' })],
+  'POST /payments/:id/method': ['supervisor', 'site', ofPayment({ method: 'card' })],
+  'POST /payments/:id/tip': ['supervisor', 'site', overpayment],
+  'POST /payouts': [
+    'supervisor',
+    'site',
+    (stand) => approved(stand, { id: randomUUID(), siteId: stand.site.id, amountMinor: 100 }),
+  ],
   'GET /approvers': ['supervisor', 'own', (stand) => stand.setPinHash(hashSync(PIN, 4)).then(nothing)],
   'POST /vehicles/:id/skip': [
     'supervisor',

@@ -16,3 +16,6 @@ export const moment: Column = {
 
 export const nullable = (column: Column): Column => ({ ...column, nullable: true });
 export const listOf = (column: Column): Column => ({ ...column, array: true });
+
+/** For the database's own use: records are read without it. */
+export const unread = (column: Column): Column => ({ ...column, select: false });

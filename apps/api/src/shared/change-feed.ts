@@ -17,7 +17,7 @@ type VehicleNotice = { kind: 'vehicle'; siteId: string; before: Standing | null 
 
 type SmallChange =
   | { kind: 'driver'; siteId: string; driver: Driver }
-  | { kind: 'changed'; orgId: string; topic: ChangedTopic }
+  | ({ kind: 'changed'; topic: ChangedTopic } & ({ orgId: string } | { siteId: string }))
   /** The user's role, sites or account changed: their streams end, and must be opened afresh. */
   | { kind: 'access'; orgId: string; userId: string };
 

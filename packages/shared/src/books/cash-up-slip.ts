@@ -23,7 +23,10 @@ export function cashUpRows(cashUp: CashUp, t: Translate, currency: string, local
     label,
     value: formatMoment(at, cashUp.timezone, locale),
   });
+  const ifAny = (label: string, amountMinor: number) => amountMinor !== 0 && amount(label, amountMinor);
   const shown = (...rows: (PaperRow | false)[]) => rows.filter((row) => row !== false);
+  const { expectedCardMinor, terminalMinor } = cashUp;
+  const usedCards = cashUp.cardMinor !== 0 || expectedCardMinor !== 0 || terminalMinor !== null;
   return {
     drawer: shown(
       amount(t('cashUp.float'), cashUp.floatMinor),
@@ -32,6 +35,10 @@ export function cashUpRows(cashUp: CashUp, t: Translate, currency: string, local
         cashUp.cashMinor - cashUp.lateMinor,
       ),
       cashUp.lateCount > 0 && amount(t('cashUp.lateCash', { number: cashUp.lateCount }), cashUp.lateMinor),
+      ifAny(t('cashUp.cashTips'), cashUp.cashTipMinor),
+      ifAny(t('cashUp.cashRefunds'), -cashUp.cashRefundMinor),
+      ifAny(t('cashUp.paidOut'), -cashUp.paidOutMinor),
+      ifAny(t('cashUp.earlier'), -cashUp.earlierCashMinor),
       amount(t('cashUp.expected'), cashUp.expectedMinor),
       amount(t('cashUp.counted'), cashUp.countedMinor),
       {
@@ -40,10 +47,28 @@ export function cashUpRows(cashUp: CashUp, t: Translate, currency: string, local
         strong: true,
       },
     ),
-    elsewhere: [
+    cards: usedCards
+      ? shown(
+          amount(t('cashUp.cardPayments', { number: cashUp.cardCount }), cashUp.cardMinor),
+          ifAny(t('cashUp.cardAdjustments'), expectedCardMinor - cashUp.cardMinor),
+          amount(t('cashUp.expectedOnTerminal'), expectedCardMinor),
+          terminalMinor !== null && amount(t('cashUp.terminal'), terminalMinor),
+          terminalMinor !== null && {
+            label: t('cashUp.terminalDifference'),
+            value: formatDifference(terminalMinor - expectedCardMinor, currency, locale),
+            strong: true,
+          },
+        )
+      : [],
+    elsewhere: shown(
       amount(t('cashUp.qrPayments', { number: cashUp.qrCount }), cashUp.qrMinor),
       amount(t('cashUp.skipped', { number: cashUp.skipCount }), cashUp.waivedMinor),
-    ],
+    ),
+    allMethods: shown(
+      ifAny(t('cashUp.allTips'), cashUp.tipMinor),
+      ifAny(t('cashUp.allRefunds'), cashUp.refundedMinor),
+      ifAny(t('cashUp.corrected'), cashUp.correctedMinor),
+    ),
     shift: shown(
       { label: t('cashUp.site'), value: cashUp.siteName },
       { label: t('cashUp.holder'), value: nameOrDeleted(cashUp.userName, t) },
@@ -64,12 +89,13 @@ export function cashUpSlipHtml(
   locale: string,
 ) {
   const t = translator(language);
-  const { shift, drawer, elsewhere } = cashUpRows(cashUp, t, organisation.currency, locale);
+  const { shift, ...money } = cashUpRows(cashUp, t, organisation.currency, locale);
+  const groups = [shift, ...Object.values(money)].filter((rows) => rows.length > 0);
   const body = html`<header>
       <h1>${organisation.name}</h1>
       <p>${t('cashUp.title')} · ${t(`cashUp.verdict.${drawerVerdict(cashUp.differenceMinor)}`)}</p>
     </header>
-    ${[shift, drawer, elsewhere].map(paperRows)}
+    ${groups.map(paperRows)}
     <footer>
       <p dir="auto">${cashUp.note}</p>
       <p class="signature">${t('cashUp.countedBy')}</p>

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { endpoint, idParams } from '../endpoint';
-import { id, instant, minor, optionalText } from '../fields';
+import { id, instant, MAX_AMOUNT_MINOR, minor, optionalText } from '../fields';
 import { typedAmount } from '../money';
-import { paymentMethods } from '../payments/records';
+import { paymentMethods, settlements } from '../payments/records';
 import { cursor, pageOf } from './paging';
 import { staffName } from './staff-name';
 
@@ -18,15 +18,34 @@ const cashUpSchema = z.object({
   previousClosedAt: instant.nullable(),
   closedAt: instant,
   floatMinor: minor,
-  cashMinor: minor.describe('Late cash included'),
+  cashMinor: z.int().describe('Taken, with late cash and corrections, without tips and before refunds'),
   cashCount: z.int(),
   lateMinor: minor.describe('Cash taken before the previous cash-up that reached the server after it'),
   lateCount: z.int(),
-  expectedMinor: minor.describe('The float plus the cash'),
+  cashTipMinor: z.int(),
+  cashRefundMinor: z.int(),
+  paidOutMinor: minor,
+  earlierCashMinor: z
+    .int()
+    .describe(
+      'The part of the cash figures that corrects earlier cash-ups. No cash moved, so none is expected',
+    ),
+  expectedMinor: z
+    .int()
+    .describe('Float + cash + cash tips − cash refunds − paid out, less `earlierCashMinor`'),
   countedMinor: minor,
   differenceMinor: z.int().describe('Counted less expected'),
-  qrMinor: minor,
+  qrMinor: z.int(),
   qrCount: z.int(),
+  cardMinor: z.int(),
+  cardCount: z.int(),
+  expectedCardMinor: z
+    .int()
+    .describe('What the terminal should show: cards and their tips, less card refunds'),
+  terminalMinor: z.int().nullable().describe('What the terminal showed'),
+  tipMinor: z.int().describe('Tips by every method'),
+  refundedMinor: z.int().describe('Refunds by every method'),
+  correctedMinor: minor.describe('Money whose method a manager put right'),
   waivedMinor: minor,
   skipCount: z.int(),
   note: z.string().nullable(),
@@ -35,11 +54,15 @@ export type CashUp = z.output<typeof cashUpSchema>;
 
 const cashUpEntrySchema = z.object({
   id,
-  kind: z.enum([...paymentMethods, 'skipped', 'free']),
-  vehicleId: id,
-  token: z.string(),
-  plate: z.string(),
-  amountMinor: minor,
+  kind: z.enum([...settlements, 'refund', 'payout']),
+  method: z.enum(paymentMethods).nullable(),
+  vehicleId: id.nullable().describe('Null for a payout, as are the token and the plate'),
+  token: z.string().nullable(),
+  plate: z.string().nullable(),
+  amountMinor: z.int().describe('Negative for money that went out, or a payment that was reversed'),
+  tipMinor: z.int(),
+  correction: z.boolean().describe('It reverses or replaces another entry'),
+  note: z.string().nullable(),
   at: instant,
   late: z.boolean(),
 });
@@ -49,16 +72,30 @@ const openDrawerSchema = z.object({
   userId: id,
   userName: staffName,
   since: instant.describe('The oldest payment or skip in it'),
-  cashMinor: minor.nullable().describe('Null for the asker’s own drawer, which they count blind'),
+  previousId: id.nullable().describe('The drawer’s last cash-up'),
+  cashMinor: z.int().nullable().describe('Null for the asker’s own drawer, which they count blind'),
 });
 export type OpenDrawer = z.output<typeof openDrawerSchema>;
 
 const cashUpInput = z.object({
-  id: id.describe('Made by the caller. A repeat gets the cash-up that the first request closed'),
+  id: id.describe(
+    'Made by the caller. A repeat gets the same cash-up, or `already_closed` if its count differs',
+  ),
   siteId: id,
   userId: id.optional().describe('A manager may count someone else’s drawer'),
   floatMinor: minor,
   countedMinor: minor.describe('All the cash in the drawer, the float included'),
+  terminalMinor: z
+    .int()
+    .min(-MAX_AMOUNT_MINOR)
+    .max(MAX_AMOUNT_MINOR)
+    .nullish()
+    .describe('The card terminal’s total, net of its refunds'),
+  previousId: id
+    .nullish()
+    .describe(
+      'The drawer’s last cash-up as the caller knows it, or null for none. A later one gets `already_closed`',
+    ),
   note: optionalText(300),
 });
 export type CashUpInput = z.output<typeof cashUpInput>;

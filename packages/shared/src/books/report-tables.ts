@@ -1,4 +1,5 @@
 import type { Translate } from '../i18n';
+import { sumBy } from '../ledger/figures';
 import { formatMoney } from '../money';
 import { formatMinutes, formatMoment } from '../time';
 import { type Report, type ReportFigures, takingsMinor } from './reports';
@@ -40,17 +41,44 @@ export const hourLabel = (hour: number) => `${String(hour).padStart(2, '0')}:00`
 
 /** What the takings are made of. The parts always add up to them. */
 export function takingsParts(figures: ReportFigures) {
-  const { feeMinor, taxMinor, refundDueMinor } = figures;
-  return [
-    { part: 'fees', amountMinor: feeMinor },
-    { part: 'tax', amountMinor: taxMinor },
-    { part: 'refundsDue', amountMinor: refundDueMinor },
-    { part: 'otherDays', amountMinor: takingsMinor(figures) - feeMinor - taxMinor - refundDueMinor },
+  const always = [
+    { part: 'fees', amountMinor: figures.feeMinor },
+    { part: 'tax', amountMinor: figures.taxMinor },
+    { part: 'refundsDue', amountMinor: figures.refundDueMinor },
   ] as const;
+  const whereAny = [
+    { part: 'refunded', amountMinor: figures.refundedMinor },
+    { part: 'unpaid', amountMinor: -figures.unpaidMinor },
+  ] as const;
+  const parts = [...always, ...whereAny.filter(({ amountMinor }) => amountMinor !== 0)];
+  const restMinor = takingsMinor(figures) - sumBy(parts, ({ amountMinor }) => amountMinor);
+  return [...parts, { part: 'otherDays', amountMinor: restMinor } as const];
+}
+
+/** Figures beside the takings, which most sites never have. Those at zero are left out. */
+export function otherFigures(figures: ReportFigures) {
+  const all = [
+    { figure: 'afterRefunds', amountMinor: takingsMinor(figures) - figures.refundedMinor },
+    { figure: 'tips', amountMinor: figures.tipMinor },
+    { figure: 'paidOut', amountMinor: figures.paidOutMinor },
+    { figure: 'goodwill', amountMinor: figures.goodwillMinor },
+    { figure: 'undercharged', amountMinor: figures.underchargedMinor },
+    { figure: 'rounding', amountMinor: figures.roundingMinor },
+    { figure: 'corrected', amountMinor: figures.correctedMinor },
+  ] as const;
+  return all.filter(
+    ({ figure, amountMinor }) => (figure === 'afterRefunds' ? figures.refundedMinor : amountMinor) !== 0,
+  );
 }
 
 /** The report as tables, which the screen, the printed page and the CSV file share. */
 export function reportTables(report: Report, t: Translate, { money, count, day, duration }: ReportNotation) {
+  const extraColumns = (
+    [
+      ['cardMinor', t('terms.settlement.card')],
+      ['refundedMinor', t('reports.parts.refunded')],
+    ] as const
+  ).filter(([figure]) => report.days.some((row) => row[figure] !== 0));
   const figuresTable = <Row extends ReportFigures>(
     title: string,
     by: string,
@@ -66,11 +94,13 @@ export function reportTables(report: Report, t: Translate, { money, count, day, 
       t('reports.parts.tax'),
       t('reports.waived'),
       t('reports.stays'),
+      ...extraColumns.map(([, heading]) => heading),
     ],
     rows: rows.map((row) => [
       name(row),
       ...[takingsMinor(row), row.cashMinor, row.qrMinor, row.taxMinor, row.waivedMinor].map(money),
       count(row.stays),
+      ...extraColumns.map(([figure]) => money(row[figure])),
     ]),
   });
   const { fetches, medianSeconds, p90Seconds } = report.fetchTime;
@@ -84,12 +114,17 @@ export function reportTables(report: Report, t: Translate, { money, count, day, 
         [t('reports.takings'), money(takingsMinor(report))],
         [t('terms.settlement.cash'), money(report.cashMinor)],
         [t('terms.settlement.qr'), money(report.qrMinor)],
+        ...(report.cardMinor ? [[t('terms.settlement.card'), money(report.cardMinor)]] : []),
         ...takingsParts(report).map(({ part, amountMinor }) => [
           t(`reports.parts.${part}`),
           money(amountMinor),
         ]),
         [t('reports.waived'), money(report.waivedMinor)],
         [t('reports.stays'), count(report.stays)],
+        ...otherFigures(report).map(({ figure, amountMinor }) => [
+          t(`reports.other.${figure}`),
+          money(amountMinor),
+        ]),
       ],
     },
     fetchTime: {

@@ -1,20 +1,18 @@
 import { z } from 'zod';
 import { endpoint } from '../endpoint';
 import { day, id } from '../fields';
-import { skipReasons } from '../payments/records';
+import { ledgerFiguresSchema } from '../ledger/figures';
+import { type PaymentMethod, skipReasons } from '../payments/records';
 import { problem } from '../validation';
 import { staffName } from './staff-name';
 
 const sum = z.int();
 
-const figuresSchema = z.object({
-  cashMinor: sum.describe('Cash taken on these days'),
-  qrMinor: sum.describe('QR payments confirmed on these days'),
-  stays: sum.describe('Stays handed over on these days; the figures that follow are theirs'),
-  feeMinor: sum.describe('Charged before tax, less what was waived'),
-  taxMinor: sum.describe('Tax charged, less what was waived'),
-  waivedMinor: sum,
-  refundDueMinor: sum.describe('Paid beyond what was charged'),
+/** Money and charges count on the day of their row in the ledger, and the figures here on the day of the handover. */
+const figuresSchema = ledgerFiguresSchema.extend({
+  stays: sum.describe('Stays handed over on these days'),
+  refundDueMinor: sum.describe('What is still to be paid back on those stays'),
+  unpaidMinor: sum.describe('What those stays still owe'),
 });
 export type ReportFigures = z.output<typeof figuresSchema>;
 const figureNames = figuresSchema.keyof().options;
@@ -36,8 +34,11 @@ const reportSchema = figuresSchema.extend({
 });
 export type Report = z.output<typeof reportSchema>;
 
-export const takingsMinor = ({ cashMinor, qrMinor }: Pick<ReportFigures, 'cashMinor' | 'qrMinor'>) =>
-  cashMinor + qrMinor;
+export const takingsMinor = ({
+  cashMinor,
+  qrMinor,
+  cardMinor,
+}: Pick<ReportFigures, `${PaymentMethod}Minor`>) => cashMinor + qrMinor + cardMinor;
 
 export function addFigures(parts: Partial<ReportFigures>[]) {
   const total = (name: keyof ReportFigures) => parts.reduce((sofar, part) => sofar + (part[name] ?? 0), 0);

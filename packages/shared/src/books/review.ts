@@ -18,7 +18,17 @@ const reviewItemSchema = flagSchema.extend({
   approverName: staffName.nullable(),
   providerRef: z.string().nullable().describe('The bank’s reference, for a QR payment confirmed by hand'),
   vehicle: vehicleSchema
-    .pick({ token: true, plate: true, skip: true, employeeId: true, employeeCode: true, employeeName: true })
+    .pick({
+      token: true,
+      plate: true,
+      skip: true,
+      employeeId: true,
+      employeeCode: true,
+      employeeName: true,
+      state: true,
+      chargedMinor: true,
+      paidMinor: true,
+    })
     .nullable(),
 });
 export type ReviewItem = z.output<typeof reviewItemSchema>;

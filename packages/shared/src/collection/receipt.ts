@@ -1,9 +1,12 @@
 import type { Organisation } from '../accounts/records';
 import { html } from '../html';
 import { type Language, translator } from '../i18n';
+import { refundDueMinor, unpaidMinor } from '../ledger/balance';
+import { ledgerFigures, sumBy } from '../ledger/figures';
+import { isReversed, type Ledger, type Movement, standingMovements } from '../ledger/records';
 import { formatMoney } from '../money';
-import { billAt, receiptNumber, refundDueMinor } from '../payments/bill';
-import type { Payment } from '../payments/records';
+import { billAt, receiptNumber } from '../payments/bill';
+import { settlementText } from '../payments/payment-view';
 import type { Site } from '../sites/records';
 import { formatMinutes, formatMoment } from '../time';
 import { customerName, type Vehicle } from '../vehicles/records';
@@ -12,7 +15,7 @@ import { paperPage, type PaperRow, paperRows } from './paper';
 export interface ReceiptFacts {
   /** A vehicle that has been handed over. */
   vehicle: Vehicle;
-  payments: Payment[];
+  ledger: Ledger;
   organisation: Pick<Organisation, 'name' | 'taxId' | 'currency'>;
   site: Pick<Site, 'name' | 'timezone'>;
   language: Language;
@@ -25,10 +28,15 @@ export interface ReceiptFacts {
 export const unfetchedPlace = ({ driverId, fetchStatus, location, bay }: Vehicle) =>
   driverId === null && fetchStatus === null && location !== null ? `${location}/${bay}` : null;
 
-/** The change from the cash that settled a stay, or null where no cash did. */
-export function changeMinor({ settlement, paymentId }: Vehicle, payments: Payment[]) {
-  const cash = settlement === 'cash' && payments.find(({ id }) => id === paymentId);
-  return cash && cash.receivedMinor !== null ? cash.receivedMinor - cash.amountMinor : null;
+const changeFrom = ({ receivedMinor, amountMinor, tipMinor }: Movement) =>
+  receivedMinor === null ? null : receivedMinor - amountMinor - tipMinor;
+
+/** The change from the last cash that a stay was paid, or null where there was none. */
+export function changeMinor({ movements }: Ledger) {
+  const cash = standingMovements(movements)
+    .filter(({ receivedMinor }) => receivedMinor)
+    .at(-1);
+  return cash ? changeFrom(cash) : null;
 }
 
 const row = (label: string, value: string | false | null, strong?: boolean): PaperRow[] =>
@@ -36,17 +44,42 @@ const row = (label: string, value: string | false | null, strong?: boolean): Pap
 
 /** A receipt's lines, from stored figures alone. The screen and the paper both show these. */
 export function receiptRows(facts: ReceiptFacts) {
-  const { vehicle, organisation, site, locale, forGuest } = facts;
-  const { skip, settlement, handedOverAt } = vehicle;
+  const { vehicle, ledger, organisation, site, locale, forGuest } = facts;
+  const { skip, handedOverAt } = vehicle;
   const t = translator(facts.language);
   const money = (amountMinor: number) => formatMoney(amountMinor, organisation.currency, locale);
-  const moneyIfAny = (amountMinor: number) => amountMinor > 0 && money(amountMinor);
+  const moneyIfAny = (amountMinor: number) => amountMinor !== 0 && money(amountMinor);
   const moment = (at: string) => formatMoment(at, site.timezone, locale);
 
   const bill = billAt(vehicle, vehicle.lastEventAt);
-  const paid = facts.payments.filter(({ status, amountMinor }) => status === 'paid' && amountMinor > 0);
+  const figures = ledgerFigures(ledger);
+  const standing = standingMovements(ledger.movements);
+  const paid = standing.filter(
+    ({ kind, amountMinor, tipMinor }) => kind === 'payment' && amountMinor + tipMinor > 0,
+  );
   // With no signal, a phone knows of earlier payments only by their sum.
-  const unlistedMinor = paid.reduce((rest, { amountMinor }) => rest - amountMinor, vehicle.paidMinor);
+  const unlistedMinor = Math.max(0, vehicle.paidMinor - sumBy(standing, ({ amountMinor }) => amountMinor));
+
+  function paymentRows(payment: Movement) {
+    const change = changeFrom(payment);
+    return [
+      ...row(t(`receipt.paidBy.${payment.method}`), money(payment.amountMinor)),
+      ...row(t('receipt.reference'), payment.reference),
+      ...row(t('receipt.slip'), payment.method === 'card' && payment.providerRef),
+      ...row(t('receipt.tip'), moneyIfAny(payment.tipMinor)),
+      ...row(t('receipt.received'), payment.receivedMinor !== null && money(payment.receivedMinor)),
+      ...row(t('receipt.change'), change !== null && money(change)),
+    ];
+  }
+  const correctionRows = (wrong: Movement) =>
+    row(
+      t(`receipt.corrected.${wrong.method}`),
+      isReversed(wrong, ledger.movements) && !becameTip(wrong) && money(Math.abs(wrong.amountMinor)),
+    );
+  const becameTip = ({ id, tipMinor }: Movement) =>
+    standing.some((right) => right.replaces === id && right.tipMinor > tipMinor);
+  const refundRows = ({ kind, method, amountMinor }: Movement) =>
+    row(t(`receipt.refunded.${method}`), kind === 'refund' && money(-amountMinor), true);
 
   return {
     stay: [
@@ -60,6 +93,11 @@ export function receiptRows(facts: ReceiptFacts) {
     ],
     charge: [
       ...row(t('terms.charge.duration'), formatMinutes(bill.minutes)),
+      ...row(
+        t('receipt.tariffPrice'),
+        figures.goodwillMinor > 0 && money(bill.totalMinor + figures.goodwillMinor),
+      ),
+      ...row(t('receipt.goodwill'), moneyIfAny(-figures.goodwillMinor)),
       ...row(t('terms.charge.fee'), money(bill.feeMinor)),
       ...row(
         t('receipt.tax', { rate: vehicle.tariff.taxRatePct.toLocaleString(locale) }),
@@ -68,16 +106,16 @@ export function receiptRows(facts: ReceiptFacts) {
       ...row(t('terms.charge.total'), money(bill.totalMinor), true),
     ],
     payment: [
-      ...row(t('receipt.method'), settlement && t(`terms.settlement.${settlement}`)),
+      ...row(t('receipt.method'), settlementText(vehicle, t)),
+      ...row(t('receipt.rounding'), moneyIfAny(figures.roundingMinor)),
+      ...row(t('receipt.undercharge'), moneyIfAny(figures.underchargedMinor)),
       ...row(t(paid.length > 0 ? 'receipt.paidEarlier' : 'terms.charge.paid'), moneyIfAny(unlistedMinor)),
-      ...paid.flatMap(({ method, amountMinor, receivedMinor, reference }) => [
-        ...row(t(`receipt.paidBy.${method}`), money(amountMinor)),
-        ...row(t('receipt.reference'), reference),
-        ...row(t('receipt.received'), receivedMinor !== null && money(receivedMinor)),
-        ...row(t('receipt.change'), receivedMinor !== null && money(receivedMinor - amountMinor)),
-      ]),
+      ...paid.flatMap(paymentRows),
+      ...ledger.movements.flatMap(correctionRows),
       ...row(t('receipt.waived'), skip && money(skip.waivedMinor)),
       ...row(t('receipt.reason'), !forGuest && skip && t(`terms.skipReason.${skip.reason}`)),
+      ...standing.flatMap(refundRows),
+      ...row(t('receipt.unpaid'), moneyIfAny(unpaidMinor(vehicle)), true),
       ...row(t('receipt.refundDue'), moneyIfAny(refundDueMinor(vehicle)), true),
     ],
   };

@@ -1,8 +1,16 @@
 import { z } from 'zod';
 import { userSchema } from '../accounts/records';
 import { endpoint, idParams } from '../endpoint';
+import { movementSchema } from '../ledger/records';
 import { vehicleSchema } from '../vehicles/records';
-import { confirmationInput, paymentInput, skipInput } from './inputs';
+import {
+  confirmationInput,
+  methodChangeInput,
+  paymentInput,
+  payoutInput,
+  refundInput,
+  skipInput,
+} from './inputs';
 import { paymentSchema } from './records';
 
 /** A payment, and its vehicle as the payment left it. */
@@ -16,7 +24,7 @@ export const paymentEndpoints = {
     method: 'post',
     path: '/payments',
     access: 'desk',
-    summary: 'Record cash, or start a QR payment',
+    summary: 'Record cash or a card, or start a QR payment',
     status: 201,
     idempotent: true,
     body: paymentInput,
@@ -42,6 +50,39 @@ export const paymentEndpoints = {
     path: '/payments/:id/cancel',
     summary: 'Expire a pending QR payment; any other payment is left as it is',
   }),
+  refund: endpoint({
+    ...onePayment,
+    method: 'post',
+    path: '/payments/:id/refund',
+    summary: 'Pay back some or all that this payment’s stay has paid, with a manager’s PIN',
+    status: 201,
+    idempotent: true,
+    body: refundInput,
+  }),
+  changeMethod: endpoint({
+    ...onePayment,
+    method: 'post',
+    path: '/payments/:id/method',
+    summary: 'Replace a payment or a refund with one by the right method, with a manager’s PIN',
+    idempotent: true,
+    body: methodChangeInput,
+  }),
+  keepExcess: endpoint({
+    ...onePayment,
+    method: 'post',
+    path: '/payments/:id/tip',
+    summary: 'Keep what a transfer paid beyond its QR code as a tip',
+    idempotent: true,
+  }),
+  payOut: endpoint({
+    method: 'post',
+    path: '/payouts',
+    access: 'desk',
+    summary: 'Record cash paid out of your drawer, with a manager’s PIN',
+    status: 201,
+    body: payoutInput,
+    reply: movementSchema,
+  }),
 };
 
 export const skipEndpoints = {
@@ -49,7 +90,7 @@ export const skipEndpoints = {
     method: 'get',
     path: '/approvers',
     access: 'desk',
-    summary: 'The managers who have set a PIN, and so can approve a skip',
+    summary: 'The managers who have set a PIN, and so can approve a skip, a refund or a payout',
     reply: z.array(userSchema.pick({ id: true, name: true })),
   }),
   skip: endpoint({

@@ -1,107 +1,87 @@
-import { splitTotal } from '../fees';
+import { reduction, stayMinutes } from '../fees/price';
+import { addLine, addMovement, type MovementDraft } from '../ledger/entries';
+import { ledgerFigures } from '../ledger/figures';
+import type { PaymentOptions } from '../sites/records';
 import { flagIf, type Outcome, record } from '../vehicles/outcome';
 import type { Vehicle } from '../vehicles/records';
-import { billAt, pricingMoment, refundDueMinor, wasCancelledSince } from './bill';
-import type { Payment, SkipReason } from './records';
+import { billAt, pricingMoment, quoteLines } from './bill';
+import type { SkipReason } from './records';
 
-const handedOver = (
-  { vehicle, stamp }: Outcome,
-  bill: { minutes: number; totalMinor: number },
-): Partial<Vehicle> => ({
-  state: 'handed_over',
-  handedOverAt: stamp.at,
-  billedMinutes: bill.minutes,
-  ...splitTotal(bill.totalMinor, vehicle.tariff),
-});
-
-const flagRefund = (outcome: Outcome, amountMinor = refundDueMinor(outcome.vehicle)) =>
-  flagIf(amountMinor > 0, outcome, { kind: 'refund_due', amountMinor });
-
-/**
- * Records money that has arrived. It hands a release-requested vehicle over when it covers the fee as it was
- * frozen; for a settled vehicle it is a refund due, and otherwise a credit.
- *
- * `inFull` overrides that test: true for a quote that the customer has paid and driven away on, false for
- * money that must hand nothing over.
- */
-export function receiveMoney(outcome: Outcome, payment: Payment, inFull?: boolean): Outcome {
-  const { vehicle, stamp } = outcome;
-  const { method, amountMinor, offline } = payment;
-  const paidMinor = vehicle.paidMinor + amountMinor;
-  const receive = (changes: Partial<Vehicle>) =>
-    record({ ...outcome, payment }, 'payment', { paidMinor, ...changes }, { method, amountMinor, offline });
-
-  if (vehicle.state === 'handed_over') return flagRefund(receive({}), amountMinor);
-
-  const coveredByCredit = amountMinor === 0 && paidMinor > 0;
-  const paidBy: Partial<Vehicle> = coveredByCredit
-    ? {}
-    : { paymentId: payment.id, settlement: paidMinor === 0 ? 'free' : method };
-  const bill = billAt(vehicle, wasCancelledSince(vehicle, payment.startedAt) ? stamp.at : payment.startedAt);
-  if (vehicle.state !== 'release_requested' || !(inFull ?? paidMinor >= bill.totalMinor))
-    return receive(paidBy);
-
-  const totalMinor = inFull ? paidMinor : bill.totalMinor;
-  return flagRefund(receive({ ...paidBy, ...handedOver(outcome, { minutes: bill.minutes, totalMinor }) }));
+/** Charges a stay as it stood at a moment. The event that follows must hand it over. */
+function closeBill(outcome: Outcome, pricedAt: string): Outcome {
+  const billedMinutes = stayMinutes(outcome.vehicle.claimedAt, pricedAt);
+  const vehicle = { ...outcome.vehicle, billedMinutes };
+  return quoteLines(vehicle, pricedAt).reduce<Outcome>(addLine, { ...outcome, vehicle });
 }
 
-export const paidCash = (
-  vehicle: Vehicle,
-  cash: Pick<
-    Payment,
-    'id' | 'amountMinor' | 'receivedMinor' | 'offline' | 'takenBy' | 'startedAt' | 'createdAt'
-  >,
-): Payment => ({
-  ...cash,
-  vehicleId: vehicle.id,
-  siteId: vehicle.siteId,
-  method: 'cash',
-  status: 'paid',
-  reference: null,
-  payload: null,
-  providerRef: null,
-  expiresAt: null,
-  paidAt: cash.createdAt,
+const handedOver = ({ stamp }: Outcome): Partial<Vehicle> => ({
+  state: 'handed_over',
+  handedOverAt: stamp.at,
 });
 
-/** Hands over a vehicle that owes nothing. A free stay gets a paid payment of 0, under the vehicle's own id. */
-export function handOver(outcome: Outcome, takenBy: string, frozenAt: string | undefined): Outcome {
+/** Puts money on the ledger and the timeline. Where it `endsStay`, it also charges the frozen fee and hands over. */
+export function receiveMoney(
+  outcome: Outcome,
+  payment: MovementDraft & { startedAt: string },
+  endsStay: boolean,
+) {
+  const { method, amountMinor, tipMinor, offline = false } = payment;
+  const detail = { method, amountMinor, offline, ...(tipMinor ? { tipMinor } : {}) };
+  const paid = addMovement(outcome, payment);
+  return endsStay
+    ? record(closeBill(paid, payment.startedAt), 'payment', handedOver(outcome), detail)
+    : record(paid, 'payment', {}, detail);
+}
+
+/** Hands over a vehicle that owes nothing. A free stay gets a payment of 0, which puts it in its cashier's cash-up. */
+export function handOver(outcome: Outcome, frozenAt: string | undefined): Outcome {
   const { vehicle, stamp } = outcome;
   const startedAt = pricingMoment(vehicle, frozenAt, stamp.at);
-  const changes = handedOver(outcome, billAt(vehicle, startedAt));
-  if (vehicle.paymentId) return flagRefund(record(outcome, 'hand_over', changes));
-
-  const payment = paidCash(vehicle, {
-    id: vehicle.id,
-    amountMinor: 0,
-    receivedMinor: 0,
-    offline: false,
-    takenBy,
-    startedAt,
-    createdAt: stamp.at,
-  });
-  return record({ ...outcome, payment }, 'hand_over', {
-    ...changes,
-    paymentId: payment.id,
-    settlement: 'free',
-  });
+  const paid =
+    vehicle.paidMinor > 0
+      ? outcome
+      : addMovement(outcome, { method: 'cash', amountMinor: 0, receivedMinor: 0, startedAt });
+  return record(closeBill(paid, startedAt), 'hand_over', handedOver(outcome));
 }
 
 export interface ApprovedSkip {
   reason: SkipReason;
   note: string | null;
   approvedBy: string;
+  startedAt?: string;
 }
 
-export function skipPayment(outcome: Outcome, { reason, note, approvedBy }: ApprovedSkip): Outcome {
+export function skipPayment(
+  outcome: Outcome,
+  { reason, note, approvedBy, startedAt }: ApprovedSkip,
+): Outcome {
   const { at } = outcome.stamp;
-  const bill = billAt(outcome.vehicle, at);
-  const skip = { reason, note: note ?? '', approvedBy, at, waivedMinor: bill.owedMinor };
-  const skipped = record(
-    outcome,
-    'skip',
-    { ...handedOver(outcome, bill), skip, settlement: 'skipped' },
-    { amountMinor: skip.waivedMinor },
+  const pricedAt = pricingMoment(outcome.vehicle, startedAt, at);
+  const bill = billAt(outcome.vehicle, pricedAt);
+  const amountMinor = bill.owedMinor;
+  const skip = { reason, note: note ?? '', approvedBy, at, waivedMinor: amountMinor };
+  const waived = addLine(closeBill(outcome, pricedAt), {
+    kind: 'waiver',
+    ...reduction(bill, amountMinor),
+    reason,
+    approvedBy,
+  });
+  return flagIf(
+    true,
+    record(waived, 'skip', { ...handedOver(outcome), skip, settlement: 'skipped' }, { amountMinor }),
+    {
+      kind: 'skip',
+      amountMinor,
+    },
   );
-  return flagRefund(flagIf(true, skipped, { kind: 'skip', amountMinor: skip.waivedMinor }));
+}
+
+/** A card or a tip that the site has switched off was still taken, so it is recorded and flagged. */
+export function flagSwitchedOff(outcome: Outcome, { cardsEnabled, tipsEnabled }: PaymentOptions): Outcome {
+  const { cardMinor, tipMinor } = ledgerFigures(outcome);
+  const checked = flagIf(!cardsEnabled && cardMinor > 0, outcome, {
+    kind: 'card_not_enabled',
+    amountMinor: cardMinor,
+  });
+  return flagIf(!tipsEnabled && tipMinor > 0, checked, { kind: 'tip_not_enabled', amountMinor: tipMinor });
 }

@@ -3,6 +3,7 @@ import { customerTypes, tariffTermsSchema } from '../fees';
 import { id, requiredText } from '../fields';
 import { timeZoneName } from '../time';
 import { problem } from '../validation';
+import { paymentOptionsSchema } from './records';
 
 export const zoneName = requiredText(30);
 
@@ -18,6 +19,7 @@ export const siteInput = z.object({
     ),
   timezone: timeZoneName,
   active: z.boolean().optional(),
+  ...paymentOptionsSchema.partial().shape,
 });
 export type SiteInput = z.output<typeof siteInput>;
 

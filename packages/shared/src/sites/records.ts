@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { payeeSchema } from '../collection/payee';
 import { customerTypes, tariffTermsSchema } from '../fees';
-import { id } from '../fields';
+import { id, minor } from '../fields';
 
 export const tariffSchema = tariffTermsSchema.extend({ id, name: z.string() });
 export type Tariff = z.output<typeof tariffSchema>;
@@ -15,6 +15,20 @@ export const serviceSchema = z.object({
 });
 export type Service = z.output<typeof serviceSchema>;
 
+/** What a site's desk may do beyond cash and QR. All are off until a manager sets them. */
+export const paymentOptionsSchema = z.object({
+  cardsEnabled: z.boolean(),
+  tipsEnabled: z.boolean(),
+  cashRoundingMinor: minor.max(100_000).describe('Cash is rounded to the nearest multiple; 0 for none'),
+});
+export type PaymentOptions = z.output<typeof paymentOptionsSchema>;
+
+export const NO_PAYMENT_OPTIONS: PaymentOptions = {
+  cardsEnabled: false,
+  tipsEnabled: false,
+  cashRoundingMinor: 0,
+};
+
 export const siteSchema = z.object({
   id,
   orgId: id,
@@ -23,6 +37,7 @@ export const siteSchema = z.object({
   timezone: z.string(),
   active: z.boolean(),
   payee: payeeSchema.nullable(),
+  ...paymentOptionsSchema.shape,
 });
 export type Site = z.output<typeof siteSchema>;
 

@@ -11,29 +11,6 @@ const OLD_CLAIM_MS = 7 * DAY_MS;
 
 export type Claim = ClaimInput & ResolvedDetails & { id: string; ticketSecret: string };
 
-/** The fields that moves and payments fill in, as a claim leaves them. */
-export const NEW_STAY = {
-  state: 'claimed',
-  driverId: null,
-  location: null,
-  bay: null,
-  fetchStatus: null,
-  requestedByGuest: false,
-  parkedAt: null,
-  releaseRequestedAt: null,
-  releaseCancelledAt: null,
-  atDeskAt: null,
-  handedOverAt: null,
-  billedMinutes: null,
-  feeMinor: null,
-  taxMinor: null,
-  totalMinor: null,
-  paidMinor: 0,
-  settlement: null,
-  paymentId: null,
-  skip: null,
-} satisfies Partial<Vehicle>;
-
 /** The vehicle that a claim makes, with no checks: the phone previews its pending claims with this. */
 export function applyClaim(claim: Claim, tariff: Tariff, stamp: { byUserId: string; at: string }): Outcome {
   const vehicle: Vehicle = {
@@ -45,7 +22,27 @@ export function applyClaim(claim: Claim, tariff: Tariff, stamp: { byUserId: stri
     conditionNote: claim.conditionNote,
     photoUrls: [],
     ticketSecret: claim.ticketSecret,
-    ...NEW_STAY,
+    state: 'claimed',
+    driverId: null,
+    location: null,
+    bay: null,
+    fetchStatus: null,
+    requestedByGuest: false,
+    parkedAt: null,
+    releaseRequestedAt: null,
+    releaseCancelledAt: null,
+    atDeskAt: null,
+    handedOverAt: null,
+    billedMinutes: null,
+    feeMinor: null,
+    taxMinor: null,
+    totalMinor: null,
+    chargedMinor: 0,
+    paidMinor: 0,
+    paidBy: {},
+    settlement: null,
+    paymentId: null,
+    skip: null,
     claimedAt: stamp.at,
     lastEventAt: stamp.at,
     tariffId: tariff.id,

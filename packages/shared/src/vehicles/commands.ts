@@ -1,4 +1,4 @@
-import { type Cash, takeCash } from '../payments/cash';
+import { type DeskPayment, takeAtDesk } from '../payments/desk-payments';
 import { type ApprovedSkip, handOver, skipPayment } from '../payments/settle';
 import { correct, type ResolvedDetails } from './details';
 import { stateAfter } from './lifecycle';
@@ -13,8 +13,11 @@ export type VehicleCommand =
   | { action: 'early_return'; reason: EarlyReturnReason }
   | { action: 'correct'; details: ResolvedDetails }
   | { action: 'hand_over'; startedAt?: string }
-  | ({ action: 'take_cash' } & Cash)
+  | DeskPayment
   | ({ action: 'skip' } & ApprovedSkip);
+
+export const isDeskPayment = (command: { action: string }): command is DeskPayment =>
+  command.action === 'take_cash' || command.action === 'take_card';
 
 /** Walks forward through each state up to the release, so that no stage is missing from the timeline. */
 function returnEarly(outcome: Outcome, reason: EarlyReturnReason): Outcome {
@@ -72,9 +75,10 @@ export function applyCommand(vehicle: Vehicle, command: VehicleCommand, stamp: S
     case 'correct':
       return correct(outcome, command.details);
     case 'hand_over':
-      return handOver(outcome, byUserId ?? vehicle.createdBy, command.startedAt);
+      return handOver(outcome, command.startedAt);
     case 'take_cash':
-      return takeCash(outcome, byUserId ?? vehicle.createdBy, command);
+    case 'take_card':
+      return takeAtDesk(outcome, command);
     case 'skip':
       return skipPayment(outcome, command);
   }

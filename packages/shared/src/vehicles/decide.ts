@@ -1,9 +1,10 @@
 import { Refusal } from '../errors';
 import type { CustomerType } from '../fees';
 import { billAt, pricingMoment } from '../payments/bill';
-import { checkCash } from '../payments/cash';
+import { checkDeskPayment } from '../payments/desk-payments';
+import type { PaymentOptions } from '../sites/records';
 import { earliest, latest, MINUTE_MS, msBetween } from '../time';
-import { applyCommand, type VehicleCommand } from './commands';
+import { applyCommand, isDeskPayment, type VehicleCommand } from './commands';
 import { checkCustomerType } from './details';
 import { type Actor, isPermitted, stateAfter } from './lifecycle';
 import { flagIf, type Outcome } from './outcome';
@@ -13,7 +14,7 @@ import { commandForTransition, type Transition } from './transition';
 /** Corrected clocks still differ a little, so only a larger step back counts as a jump. */
 const CLOCK_TOLERANCE_MS = 2 * MINUTE_MS;
 
-export interface CommandFacts {
+export interface CommandFacts extends PaymentOptions {
   /** Null for the guest. */
   author: Actor | null;
   now: string;
@@ -25,7 +26,7 @@ export interface CommandFacts {
 
 export interface CommandRequest {
   command: VehicleCommand | { transition: Transition };
-  /** Left out for cash and for a fetch's progress, which are true whatever else has happened. */
+  /** Left out for money and for a fetch's progress, which are true whatever else has happened. */
   expectedVersion?: number;
   occurredAt?: string;
 }
@@ -39,10 +40,14 @@ export function driverNamedBy({ command }: CommandRequest) {
 export const eventTime = (vehicle: Vehicle, occurredAt: string | undefined, now: string) =>
   latest(earliest(occurredAt ?? now, now), vehicle.lastEventAt);
 
+export function requireVersion({ version }: Vehicle, expectedVersion = version) {
+  if (expectedVersion !== version) throw new Refusal('stale_version');
+}
+
 function checkCommand(vehicle: Vehicle, command: VehicleCommand, facts: CommandFacts, at: string) {
   const { author } = facts;
   if (author && !isPermitted(author, command.action, vehicle)) throw new Refusal('forbidden');
-  if (command.action === 'take_cash') return checkCash(vehicle, command, at);
+  if (isDeskPayment(command)) return checkDeskPayment(vehicle, command, at);
   if (!stateAfter(command.action, vehicle)) throw new Refusal('illegal_move');
 
   if ('driverId' in command && command.driverId) {
@@ -62,14 +67,15 @@ function checkCommand(vehicle: Vehicle, command: VehicleCommand, facts: CommandF
 /** The whole decision on a command: it throws a `Refusal`, or returns what to store. */
 export function decideCommand(vehicle: Vehicle, request: CommandRequest, facts: CommandFacts): Outcome {
   const { expectedVersion, occurredAt } = request;
-  if (expectedVersion !== undefined && expectedVersion !== vehicle.version)
-    throw new Refusal('stale_version');
+  requireVersion(vehicle, expectedVersion);
 
   const named =
     'transition' in request.command
       ? commandForTransition(vehicle, request.command.transition)
       : request.command;
-  const command = named.action === 'take_cash' ? { ...named, occurredAt } : named;
+  const command = isDeskPayment(named)
+    ? { ...named, occurredAt, cashRoundingMinor: facts.cashRoundingMinor }
+    : named;
   const at = eventTime(vehicle, occurredAt, facts.now);
   checkCommand(vehicle, command, facts, at);
 

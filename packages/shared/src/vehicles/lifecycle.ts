@@ -51,6 +51,7 @@ const lifecycle = {
     },
   },
   take_cash: { moves: { release_requested: 'handed_over' } },
+  take_card: { moves: { release_requested: 'handed_over' } },
   skip: { moves: { release_requested: 'handed_over' } },
   hand_over: { moves: { release_requested: 'handed_over' } },
 } satisfies Record<string, Rule>;

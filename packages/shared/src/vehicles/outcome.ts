@@ -1,5 +1,5 @@
 import type { FlagDraft } from '../flags';
-import type { Payment } from '../payments/records';
+import { EMPTY_LEDGER, type Ledger } from '../ledger/records';
 import type { StateEvent, Vehicle } from './records';
 
 /** Who did something, and when. The guest and the bank are nobody's user. */
@@ -8,12 +8,11 @@ export type Stamp = Pick<StateEvent, 'byUserId' | 'at'>;
 export type EventDraft = Omit<StateEvent, 'id' | 'recordedAt'>;
 
 /** All that one command changes. The server stores it whole or not at all. */
-export interface Outcome {
+export interface Outcome extends Ledger {
   stamp: Stamp;
   vehicle: Vehicle;
   events: EventDraft[];
   flags: FlagDraft[];
-  payment?: Payment;
 }
 
 /** Starts the outcome of a command. However many events it makes, a command is one version. */
@@ -22,6 +21,7 @@ export const begin = (vehicle: Vehicle, stamp: Stamp): Outcome => ({
   vehicle: { ...vehicle, version: vehicle.version + 1, lastEventAt: stamp.at },
   events: [],
   flags: [],
+  ...EMPTY_LEDGER,
 });
 
 /** Changes the vehicle and puts the change on its timeline. */

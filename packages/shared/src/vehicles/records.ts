@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { customerTypes, tariffTermsSchema } from '../fees';
 import { id, instant, minor } from '../fields';
+import { ledgerSchema } from '../ledger/records';
 import { paymentMethods, paymentSchema, settlements, skipReasons } from '../payments/records';
 
 export const openStates = ['claimed', 'in_route', 'parked', 'release_requested'] as const;
@@ -52,8 +53,10 @@ export const vehicleSchema = z.object({
   billedMinutes: z.int().nullable(),
   feeMinor: minor.nullable(),
   taxMinor: minor.nullable(),
-  totalMinor: minor.nullable(),
-  paidMinor: minor.describe('All the money received for this stay'),
+  totalMinor: minor.nullable().describe('The stay’s price, less any goodwill that a refund gave'),
+  chargedMinor: minor.describe('The guest’s lines: the total after any waiver, undercharge and rounding'),
+  paidMinor: z.int().describe('Money received, net of refunds and corrections, without tips'),
+  paidBy: z.partialRecord(z.enum(paymentMethods), minor).describe('Received by each method, before refunds'),
   settlement: z.enum(settlements).nullable(),
   paymentId: id.nullable(),
   skip: z
@@ -84,6 +87,10 @@ const eventKinds = [
   'payment',
   'skip',
   'hand_over',
+  'refund',
+  'change_method',
+  'tip',
+  'bank_correction',
 ] as const;
 
 export const stateEventSchema = z.object({
@@ -102,7 +109,11 @@ export const stateEventSchema = z.object({
       bay: z.string(),
       method: z.enum(paymentMethods),
       amountMinor: minor,
+      tipMinor: minor,
       offline: z.boolean(),
+      previousMethod: z.enum(paymentMethods),
+      previousMinor: minor.describe('What the desk had confirmed, before the bank corrected it'),
+      approvedBy: id,
       reason: z.enum(earlyReturnReasons),
       changed: z.array(z.string()).describe('The corrected fields'),
       previousToken: z.string(),
@@ -130,7 +141,9 @@ export const ticketUrl = (publicUrl: string, ticketSecret: string) => `${publicU
 
 export const vehicleDetailSchema = vehicleSchema.extend({
   events: z.array(stateEventSchema),
-  payments: z.array(paymentSchema).describe('Empty for drivers'),
+  payments: z.array(paymentSchema).describe('Payments and QR codes, without refunds. Empty for drivers'),
+  ledger: ledgerSchema.describe('Every line and movement of the stay. Empty for drivers'),
+  receiptNumber: text.describe('Null until the handover'),
   photos: z.array(photoSchema),
   people: z
     .record(z.string(), z.string())

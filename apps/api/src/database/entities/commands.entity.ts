@@ -1,18 +1,15 @@
-import type { Vehicle } from '@keystand/shared';
 import { EntitySchema } from 'typeorm';
-import { json, nullable, text, uuid } from '../columns';
+import { nullable, text, uuid } from '../columns';
 import { relationsFrom } from '../constraints';
-import type { VehicleRow } from './vehicles.entity';
+import { type Progress, progressColumns, type VehicleRow } from './vehicles.entity';
 
-export interface CommandRow {
+export interface CommandRow extends Progress {
   authorId: string;
   key: string;
   /** The method and path that it was sent to, with `:id` for the vehicle's. */
   target: string;
   vehicleId: string;
-  /** How far the stay had come once the command was done. It says nothing of the car or its customer. */
-  progress: Partial<Vehicle>;
-  paymentId: string | null;
+  madePaymentId: string | null;
   vehicle?: VehicleRow;
 }
 
@@ -25,8 +22,8 @@ export const CommandEntity = new EntitySchema<CommandRow>({
     key: { ...text, primary: true, collation: 'C' },
     target: text,
     vehicleId: uuid,
-    progress: json,
-    paymentId: nullable(uuid),
+    madePaymentId: nullable(uuid),
+    ...progressColumns,
   },
   relations: { vehicle: relationsFrom('commands')('Vehicle', 'vehicleId', 'CASCADE') },
   indices: [{ name: 'commands_vehicle', columns: ['vehicleId'] }],

@@ -26,6 +26,7 @@ export const FlagEntity = new EntitySchema<FlagRow>({
     kind: text,
     vehicleId: nullable(uuid),
     cashUpId: nullable(uuid),
+    paymentId: nullable(uuid),
     byUserId: nullable(uuid),
     amountMinor: nullable(amount),
     expectedMinor: nullable(amount),
@@ -44,9 +45,8 @@ export const FlagEntity = new EntitySchema<FlagRow>({
   indices: [
     { name: 'flags_vehicle', columns: ['vehicleId'] },
     { name: 'flags_closed', columns: ['siteId', 'closedAt', 'id'], where: '"closedAt" IS NOT NULL' },
-    { name: 'flags_skip', columns: ['cashUpId', 'siteId'], where: "kind = 'skip'" },
     { name: 'flags_photo_missing', columns: ['vehicleId'], unique: true, where: "kind = 'photo_missing'" },
     ...migrationIndexes('flags_open'),
   ],
-  checks: checks({ flags_closing: 'num_nonnulls("closedAt", "closedBy", "closingNote") IN (0, 3)' }),
+  checks: checks({ flags_closing: 'num_nonnulls("closedAt", "closingNote") IN (0, 2)' }),
 });

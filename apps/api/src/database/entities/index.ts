@@ -1,10 +1,12 @@
 import { SessionEntity, SignInCodeEntity } from './auth.entity';
 import { BankConnectionEntity } from './bank.entity';
+import { BillLineEntity } from './bill-lines.entity';
 import { CashUpEntity } from './cash-ups.entity';
 import { CommandEntity } from './commands.entity';
 import { EmployeeEntity } from './employees.entity';
 import { FlagEntity } from './flags.entity';
 import { OrganisationEntity } from './organisations.entity';
+import { PaymentCodeEntity } from './payment-codes.entity';
 import { PaymentEntity } from './payments.entity';
 import { PhotoEntity } from './photos.entity';
 import { ServiceEntity } from './services.entity';
@@ -16,11 +18,13 @@ import { VehicleEntity } from './vehicles.entity';
 
 export const entities = [
   BankConnectionEntity,
+  BillLineEntity,
   CashUpEntity,
   CommandEntity,
   EmployeeEntity,
   FlagEntity,
   OrganisationEntity,
+  PaymentCodeEntity,
   PaymentEntity,
   PhotoEntity,
   ServiceEntity,

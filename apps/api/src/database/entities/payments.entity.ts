@@ -1,6 +1,6 @@
-import type { Payment } from '@keystand/shared';
+import type { Movement } from '@keystand/shared';
 import { EntitySchema } from 'typeorm';
-import { amount, boolean, moment, nullable, text, uuid } from '../columns';
+import { amount, boolean, moment, nullable, text, unread, uuid } from '../columns';
 import { checks, migrationIndexes, relationsFrom } from '../constraints';
 import type { CashUpRow } from './cash-ups.entity';
 import type { SiteRow } from './sites.entity';
@@ -9,68 +9,73 @@ import type { VehicleRow } from './vehicles.entity';
 
 const belongsTo = relationsFrom('payments');
 
-export interface PaymentRow extends Payment {
-  /** When the server heard that it was paid. */
-  recordedAt: string | null;
-  /** The transfer's reference as the bank itself sent it. `providerRef` may have been typed at the desk. */
-  reportedRef?: string | null;
+export interface MovementRow extends Movement {
+  /** When the server heard of it. */
+  recordedAt: string;
+  /** The bank's reference, as it is compared. */
+  transferKey: string | null;
+  cashUpId: string | null;
   vehicle?: VehicleRow;
   site?: SiteRow;
   taker?: UserRow;
+  approver?: UserRow;
   cashUp?: CashUpRow;
+  reversed?: Movement;
+  replaced?: Movement;
 }
 
-export const PaymentEntity = new EntitySchema<PaymentRow>({
+/** The ledger's money. A trigger refuses any change to a row's amounts. */
+export const PaymentEntity = new EntitySchema<MovementRow>({
   name: 'Payment',
   tableName: 'payments',
   columns: {
     id: { ...uuid, primary: true },
-    vehicleId: uuid,
+    vehicleId: nullable(uuid),
     siteId: uuid,
+    kind: text,
     method: text,
-    status: text,
     amountMinor: amount,
+    tipMinor: amount,
     receivedMinor: nullable(amount),
     offline: boolean,
-    takenBy: uuid,
+    takenBy: nullable(uuid),
+    approvedBy: nullable(uuid),
+    note: nullable(text),
+    reverses: nullable(uuid),
+    replaces: nullable(uuid),
     reference: nullable(text),
-    payload: nullable(text),
     providerRef: nullable(text),
     reportedRef: nullable(text),
     startedAt: moment,
-    createdAt: moment,
-    expiresAt: nullable(moment),
-    paidAt: nullable(moment),
-    recordedAt: nullable(moment),
+    paidAt: moment,
+    recordedAt: unread(moment),
+    transferKey: unread(nullable(text)),
+    cashUpId: unread(nullable(uuid)),
   },
   relations: {
     vehicle: belongsTo('Vehicle', 'vehicleId', 'CASCADE'),
     site: belongsTo('Site', 'siteId'),
     taker: belongsTo('User', 'takenBy'),
+    approver: belongsTo('User', 'approvedBy'),
     cashUp: belongsTo('CashUp', 'cashUpId'),
+    reversed: belongsTo('Payment', 'reverses'),
+    replaced: belongsTo('Payment', 'replaces'),
   },
   indices: [
     { name: 'payments_vehicle', columns: ['vehicleId'] },
-    { name: 'payments_code', columns: ['reference'], unique: true, where: 'payload IS NOT NULL' },
-    {
-      name: 'payments_transfer',
-      columns: ['reference', 'reportedRef'],
-      unique: true,
-      where: '"reportedRef" IS NOT NULL',
-    },
-    {
-      name: 'payments_uncounted',
-      columns: ['siteId', 'takenBy'],
-      where: `status = 'paid' AND "cashUpId" IS NULL`,
-    },
-    { name: 'payments_cash_up', columns: ['cashUp', 'paidAt', 'id'], where: '"cashUpId" IS NOT NULL' },
+    { name: 'payments_transfer', columns: ['transferKey'], where: '"transferKey" IS NOT NULL' },
+    { name: 'payments_reversal', columns: ['reverses'], unique: true, where: 'reverses IS NOT NULL' },
+    { name: 'payments_replacement', columns: ['replaces'], unique: true, where: 'replaces IS NOT NULL' },
+    { name: 'payments_uncounted', columns: ['siteId', 'takenBy'], where: '"cashUpId" IS NULL' },
+    { name: 'payments_cash_up', columns: ['cashUpId', 'paidAt', 'id'], where: '"cashUpId" IS NOT NULL' },
+    { name: 'payments_out', columns: ['siteId', 'paidAt'], where: "kind <> 'payment'" },
     ...migrationIndexes('payments_takings'),
   ],
   checks: checks({
-    payments_method_check: "method IN ('cash', 'qr')",
-    payments_status_check: "status IN ('pending', 'paid', 'failed', 'expired')",
-    payments_amountMinor_check: '"amountMinor" >= 0',
-    payments_check: '"receivedMinor" >= "amountMinor"',
-    payments_check1: `(status = 'paid') = ("paidAt" IS NOT NULL)`,
+    payments_kind_check: "kind IN ('payment', 'refund', 'payout')",
+    payments_method_check: "method IN ('cash', 'qr', 'card')",
+    payments_direction: `"amountMinor" = 0 OR ("amountMinor" > 0) = ((kind = 'payment') = (reverses IS NULL))`,
+    payments_received: '"receivedMinor" >= "amountMinor" + "tipMinor"',
+    payments_stay: `("vehicleId" IS NULL) = (kind = 'payout')`,
   }),
 });

@@ -1,6 +1,6 @@
 import type { Organisation, Site } from '@keystand/shared';
 import { EntitySchema } from 'typeorm';
-import { boolean, json, listOf, moment, nullable, primaryId, text, uuid } from '../columns';
+import { amount, boolean, json, listOf, moment, nullable, primaryId, text, uuid } from '../columns';
 import { relationsFrom } from '../constraints';
 
 const belongsTo = relationsFrom('sites');
@@ -21,6 +21,9 @@ export const SiteEntity = new EntitySchema<SiteRow>({
     timezone: text,
     active: boolean,
     payee: nullable(json),
+    cardsEnabled: { ...boolean, default: false },
+    tipsEnabled: { ...boolean, default: false },
+    cashRoundingMinor: { ...amount, default: 0 },
     archivedAt: nullable(moment),
   },
   relations: { organisation: belongsTo('Organisation', 'orgId') },

@@ -1,6 +1,6 @@
-import type { Vehicle } from '@keystand/shared';
+import { settlements, type Vehicle } from '@keystand/shared';
 import { EntitySchema } from 'typeorm';
-import { amount, boolean, integer, json, moment, nullable, text, uuid } from '../columns';
+import { amount, boolean, integer, json, listOf, moment, nullable, text, unread, uuid } from '../columns';
 import { checks, migrationIndexes, relationsFrom } from '../constraints';
 import type { EmployeeRow } from './employees.entity';
 import type { ServiceRow } from './services.entity';
@@ -11,9 +11,10 @@ import type { UserRow } from './users.entity';
 const belongsTo = relationsFrom('vehicles');
 
 export interface VehicleRow extends Vehicle {
-  /** What History's plate and name filters match. */
+  /** What History's plate, name and method filters match. */
   plateKey: string;
   nameKey: string;
+  methodKeys: string[];
   site?: SiteRow;
   service?: ServiceRow;
   employee?: EmployeeRow;
@@ -21,6 +22,33 @@ export interface VehicleRow extends Vehicle {
   sourceTariff?: TariffRow;
   creator?: UserRow;
 }
+
+/** How far a stay has come. They say nothing of the car or its customer, and each command keeps a copy of them. */
+export const progressColumns = {
+  version: integer,
+  state: text,
+  driverId: nullable(uuid),
+  location: nullable(text),
+  bay: nullable(text),
+  fetchStatus: nullable(text),
+  requestedByGuest: boolean,
+  parkedAt: nullable(moment),
+  releaseRequestedAt: nullable(moment),
+  releaseCancelledAt: nullable(moment),
+  atDeskAt: nullable(moment),
+  handedOverAt: nullable(moment),
+  lastEventAt: moment,
+  billedMinutes: nullable(integer),
+  feeMinor: nullable(amount),
+  taxMinor: nullable(amount),
+  totalMinor: nullable(amount),
+  chargedMinor: amount,
+  paidMinor: amount,
+  paidBy: json,
+  settlement: nullable(text),
+  paymentId: nullable(uuid),
+};
+export type Progress = Pick<Vehicle, keyof typeof progressColumns>;
 
 const IS_FINISHED = '"handedOverAt" IS NOT NULL';
 export const IS_ON_BOARD = '"handedOverAt" IS NULL OR ("driverId" IS NOT NULL AND "atDeskAt" IS NULL)';
@@ -32,7 +60,6 @@ export const VehicleEntity = new EntitySchema<VehicleRow>({
     id: { ...uuid, primary: true },
     siteId: uuid,
     serviceId: uuid,
-    version: integer,
     token: { ...text, collation: 'C' },
     plate: text,
     make: text,
@@ -48,32 +75,15 @@ export const VehicleEntity = new EntitySchema<VehicleRow>({
     employeeCompany: nullable(text),
     photoUrls: json,
     ticketSecret: { ...text, collation: 'C' },
-    state: text,
-    driverId: nullable(uuid),
-    location: nullable(text),
-    bay: nullable(text),
-    fetchStatus: nullable(text),
-    requestedByGuest: boolean,
     claimedAt: moment,
-    parkedAt: nullable(moment),
-    releaseRequestedAt: nullable(moment),
-    releaseCancelledAt: nullable(moment),
-    atDeskAt: nullable(moment),
-    handedOverAt: nullable(moment),
-    lastEventAt: moment,
     tariffId: uuid,
     tariff: json,
-    billedMinutes: nullable(integer),
-    feeMinor: nullable(amount),
-    taxMinor: nullable(amount),
-    totalMinor: nullable(amount),
-    paidMinor: amount,
-    settlement: nullable(text),
-    paymentId: nullable(uuid),
     skip: nullable(json),
     createdBy: uuid,
-    plateKey: { ...text, select: false },
-    nameKey: { ...text, select: false },
+    ...progressColumns,
+    plateKey: unread(text),
+    nameKey: unread(text),
+    methodKeys: unread(listOf(text)),
   },
   relations: {
     site: belongsTo('Site', 'siteId'),
@@ -93,18 +103,18 @@ export const VehicleEntity = new EntitySchema<VehicleRow>({
     },
     { name: 'vehicles_board', columns: ['siteId', 'claimedAt'], where: IS_ON_BOARD },
     { name: 'vehicles_history', columns: ['siteId', 'handedOverAt', 'id'], where: IS_FINISHED },
-    {
-      name: 'vehicles_history_method',
-      columns: ['siteId', 'settlement', 'handedOverAt', 'id'],
-      where: IS_FINISHED,
-    },
+    ...settlements.map((method) => ({
+      name: `vehicles_history_${method}`,
+      columns: ['siteId', 'handedOverAt', 'id'],
+      where: `'${method}' = ANY("methodKeys")`,
+    })),
     { name: 'vehicles_arrivals', columns: ['siteId', 'claimedAt'], where: IS_FINISHED },
     ...migrationIndexes('vehicles_search'),
   ],
   checks: checks({
     vehicles_state_check: "state IN ('claimed', 'in_route', 'parked', 'release_requested', 'handed_over')",
     vehicles_amounts:
-      'least("feeMinor", "taxMinor", "paidMinor") >= 0 AND "feeMinor" + "taxMinor" = "totalMinor"',
+      'least("feeMinor", "taxMinor", "chargedMinor") >= 0 AND "feeMinor" + "taxMinor" = "totalMinor"',
     vehicles_handover: `num_nonnulls("handedOverAt", "totalMinor") = CASE state WHEN 'handed_over' THEN 2 ELSE 0 END`,
   }),
 });

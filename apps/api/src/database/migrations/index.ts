@@ -6,6 +6,8 @@ import { Books } from './1799280004000-books';
 import { HistorySearch } from './1799280005000-history-search';
 import { ZoneNames } from './1799280006000-zone-names';
 import { SlimCommands } from './1799280007000-slim-commands';
+import { Ledger } from './1799280008000-ledger';
+import { LedgerSums } from './1799280009000-ledger-sums';
 
 export const migrations = [
   Accounts,
@@ -16,4 +18,6 @@ export const migrations = [
   HistorySearch,
   ZoneNames,
   SlimCommands,
+  Ledger,
+  LedgerSums,
 ];

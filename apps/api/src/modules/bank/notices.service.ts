@@ -1,82 +1,83 @@
-import { randomUUID } from 'node:crypto';
 import {
   type BankNotice,
-  begin,
-  eventTime,
-  isSameTransfer,
+  isForAmount,
+  matchTransfer,
+  type Movement,
+  overruleAmount,
+  type PaymentCode,
   receiveTransfer,
   Refusal,
   type Transfer,
-  type Vehicle,
+  transferKey,
+  unreportedTransfers,
+  withdrawTransfer,
 } from '@keystand/shared';
-import { IsNull, Not } from 'typeorm';
-import { FlagEntity } from '../../database/entities/flags.entity';
-import { PaymentEntity, type PaymentRow } from '../../database/entities/payments.entity';
-import { SiteEntity } from '../../database/entities/sites.entity';
+import type { EntityManager } from 'typeorm';
+import { PaymentCodeEntity } from '../../database/entities/payment-codes.entity';
+import { PaymentEntity } from '../../database/entities/payments.entity';
 import type { Context } from '../../shared/context';
-import { paymentOf } from '../payments/payments.service';
-import { changeVehicle } from '../vehicles/commands.service';
-import type { Decision } from '../vehicles/outcomes.repository';
+import { findTransferRows, withTransfersLocked } from '../ledger/transfers.repository';
+import { changeLedger } from '../payments/payments.service';
+import { announceCode } from '../payments/qr.service';
 
-/** A typed reference may be misspelt, so the right amount is enough to show that it is the same money. */
-const wasConfirmedByHand = (code: PaymentRow, transfer: Transfer) =>
-  code.status === 'paid' &&
-  !code.reportedRef &&
-  (code.amountMinor === transfer.amountMinor || isSameTransfer(code, transfer));
-
-/**
- * Notes that the bank has reported money which the desk already counted. That payment may be in a closed cash-up,
- * so a different amount goes on a flag. False if another transfer was matched to it first.
- */
-function matchTransfer({ db, clock }: Context, code: PaymentRow, { providerRef, amountMinor }: Transfer) {
-  const { id, siteId, vehicleId, takenBy: byUserId, amountMinor: expectedMinor } = code;
-  return db.transaction(async (manager) => {
-    const { affected } = await manager.update(
-      PaymentEntity,
-      { id, reportedRef: IsNull() },
-      { reportedRef: providerRef },
-    );
-    if (affected && amountMinor !== expectedMinor) {
-      const flag = { siteId, vehicleId, byUserId, amountMinor, expectedMinor, at: clock.now() };
-      await manager.insert(FlagEntity, { ...flag, kind: 'wrong_amount' });
-    }
-    return Boolean(affected);
-  });
-}
-
-async function decideTransfer(
+/** Takes a hand-confirmed payment back off its stay, where the bank has shown that it was not made. */
+const withdraw = (
   context: Context,
-  vehicle: Vehicle,
-  transfer: Transfer & { reference: string },
-): Promise<Decision | null> {
-  const { reference, providerRef } = transfer;
-  const rows = await context.db.manager.findBy(PaymentEntity, { vehicleId: vehicle.id, reference });
-  const code = rows.find(({ payload }) => payload !== null);
-  if (!code || rows.some(({ reportedRef }) => reportedRef === providerRef)) return null;
-  if (wasConfirmedByHand(code, transfer)) {
-    return (await matchTransfer(context, code, transfer)) ? null : decideTransfer(context, vehicle, transfer);
-  }
-
-  const stamp = { byUserId: null, at: eventTime(vehicle, undefined, context.clock.now()) };
-  const outcome = receiveTransfer(begin(vehicle, stamp), paymentOf(context, code), transfer, randomUUID());
-  const payment = outcome.payment && { ...outcome.payment, reportedRef: providerRef };
-  return { ...outcome, payment, paymentExists: payment?.id === code.id || undefined };
-}
-
-export async function applyNotice(context: Context, orgId: string, notice: BankNotice) {
-  const { manager } = context.db;
-  const code = await manager.findOneBy(PaymentEntity, {
-    reference: notice.data.reference,
-    payload: Not(IsNull()),
+  manager: EntityManager,
+  vehicleId: string,
+  isWrong: (typed: Movement) => boolean,
+) =>
+  changeLedger(context, { vehicleId, origin: null, manager }, (outcome, ledger) => {
+    const wrong = unreportedTransfers(ledger).filter(isWrong);
+    return wrong.length > 0 ? wrong.reduce(withdrawTransfer, outcome) : null;
   });
-  if (!code || !(await manager.existsBy(SiteEntity, { id: code.siteId, orgId })))
-    throw new Refusal('not_found');
 
-  if (notice.type === 'payment.failed') {
-    await manager.update(PaymentEntity, { id: code.id, status: 'pending' }, { status: 'failed' });
-  } else {
-    await changeVehicle(context, { vehicleId: code.vehicleId, origin: null }, (vehicle) =>
-      decideTransfer(context, vehicle, notice.data),
-    );
+async function applyTransfer(
+  context: Context,
+  manager: EntityManager,
+  orgId: string,
+  code: PaymentCode,
+  transfer: Transfer,
+) {
+  const { providerRef } = transfer;
+  const recorded = await findTransferRows(manager, orgId, providerRef);
+  if (recorded.some(({ reportedRef }) => reportedRef)) return;
+  for (const { id, vehicleId } of recorded) {
+    if (vehicleId && vehicleId !== code.vehicleId)
+      await withdraw(context, manager, vehicleId, (typed) => typed.id === id);
   }
+
+  await changeLedger(
+    context,
+    { vehicleId: code.vehicleId, origin: null, manager },
+    async (outcome, ledger) => {
+      const typed = matchTransfer(outcome.vehicle, code, ledger, transfer);
+      if (!typed) return receiveTransfer(outcome, code, ledger, transfer);
+      if (!isForAmount(typed, transfer)) return overruleAmount(outcome, typed, transfer);
+      await manager.update(PaymentEntity, typed.id, {
+        reportedRef: providerRef,
+        transferKey: transferKey(providerRef),
+      });
+      return null;
+    },
+  );
 }
+
+/** Only a code's first failure counts: the guest may since have tried again, and the notice be a repeat. */
+async function applyFailure(context: Context, manager: EntityManager, code: PaymentCode) {
+  if (code.status === 'failed') return;
+  await manager.update(PaymentCodeEntity, code.id, { status: 'failed' });
+  await withdraw(context, manager, code.vehicleId, ({ reference }) => reference === code.reference);
+  await announceCode(manager, code);
+}
+
+export const applyNotice = (context: Context, orgId: string, notice: BankNotice) =>
+  withTransfersLocked(context.db, orgId, async (manager) => {
+    const [code] = await manager.findBy(PaymentCodeEntity, {
+      reference: notice.data.reference,
+      site: { orgId },
+    });
+    if (!code) throw new Refusal('not_found');
+    if (notice.type === 'payment.failed') await applyFailure(context, manager, code);
+    else await applyTransfer(context, manager, orgId, code, notice.data);
+  });

@@ -1,15 +1,17 @@
-import type { CashUp, CashUpEntry } from '@keystand/shared';
-import type { EntityManager } from 'typeorm';
+import type { CashUp } from '@keystand/shared';
+import { type EntityManager, EntitySchema } from 'typeorm';
+import { BillLineEntity } from '../../database/entities/bill-lines.entity';
 import { CashUpEntity } from '../../database/entities/cash-ups.entity';
+import { PaymentEntity } from '../../database/entities/payments.entity';
 import { selectList } from '../../database/sql';
 import { readCursor } from '../../shared/paging';
+
+export type NamedCashUp = Omit<CashUp, 'expectedMinor' | 'differenceMinor'>;
 
 const cashUps = (manager: EntityManager) =>
   manager
     .createQueryBuilder(CashUpEntity, 'cash_up')
     .select(selectList(CashUpEntity, 'cash_up'))
-    .addSelect('"floatMinor" + "cashMinor"', 'expectedMinor')
-    .addSelect('"countedMinor" - "floatMinor" - "cashMinor"', 'differenceMinor')
     .addSelect('site.name', 'siteName')
     .addSelect('site.timezone', 'timezone')
     .addSelect('holder.name', 'userName')
@@ -19,7 +21,7 @@ const cashUps = (manager: EntityManager) =>
     .innerJoin('users', 'counter', 'counter.id = cash_up.closedBy');
 
 export const findCashUp = (manager: EntityManager, id: string) =>
-  cashUps(manager).where({ id }).getRawOne<CashUp>();
+  cashUps(manager).where({ id }).getRawOne<NamedCashUp>();
 
 export const findCashUps = (
   manager: EntityManager,
@@ -32,27 +34,27 @@ export const findCashUps = (
     .andWhere('("closedAt", cash_up.id) < (:cursorAt, :cursorId)', readCursor(cursor))
     .orderBy({ 'cash_up.closedAt': 'DESC', 'cash_up.id': 'DESC' })
     .limit(limit)
-    .getRawMany<CashUp>();
+    .getRawMany<NamedCashUp>();
 
-const ENTRIES = `
-  SELECT entry.*, token, plate, coalesce(kind = 'cash' AND at < $2, false) AS late
-  FROM (
-    SELECT id, "vehicleId", CASE "amountMinor" WHEN 0 THEN 'free' ELSE method END AS kind, "amountMinor", "paidAt" AS at
-    FROM payments WHERE "cashUpId" = $1 AND ("paidAt", id) < ($3, $4)
-    UNION ALL
-    SELECT id, "vehicleId", 'skipped', "amountMinor", at
-    FROM flags WHERE "cashUpId" = $1 AND kind = 'skip' AND (at, id) < ($3, $4)
-    ORDER BY at DESC, id DESC LIMIT $5
-  ) entry
-  JOIN vehicles ON vehicles.id = entry."vehicleId"
-  ORDER BY at DESC, entry.id DESC`;
-
-export function findEntries(
+/** The newest of a cash-up's movements and, apart, of its waivers, each with its vehicle. */
+export async function findCountedRows(
   manager: EntityManager,
-  { id, previousClosedAt }: CashUp,
+  cashUpId: string,
   cursor: string | undefined,
   limit: number,
 ) {
-  const { cursorAt, cursorId } = readCursor(cursor);
-  return manager.query<CashUpEntry[]>(ENTRIES, [id, previousClosedAt, cursorAt, cursorId, limit]);
+  const newest = <Row extends object>(entity: EntitySchema<Row>, moment: string, condition = 'true') =>
+    manager
+      .createQueryBuilder(entity, 'entry')
+      .leftJoin('entry.vehicle', 'vehicle')
+      .addSelect(['vehicle.token', 'vehicle.plate'])
+      .where(`entry.cashUpId = :cashUpId AND ${condition}`, { cashUpId })
+      .andWhere(`(entry.${moment}, entry.id) < (:cursorAt, :cursorId)`, readCursor(cursor))
+      .orderBy({ [`entry.${moment}`]: 'DESC', 'entry.id': 'DESC' })
+      .limit(limit)
+      .getMany();
+  return [
+    ...(await newest(PaymentEntity, 'paidAt')),
+    ...(await newest(BillLineEntity, 'at', "kind = 'waiver'")),
+  ];
 }

@@ -1,8 +1,8 @@
-import { type CashUp, Refusal } from '@keystand/shared';
+import { type CashUp, cashUpEntry, judgeCount, Refusal } from '@keystand/shared';
 import { type Requester, requireSite } from '../../shared/access';
 import type { Context } from '../../shared/context';
 import { toPage } from '../../shared/paging';
-import { findCashUp, findCashUps, findEntries } from './cash-ups.repository';
+import { findCashUp, findCashUps, findCountedRows, type NamedCashUp } from './cash-ups.repository';
 
 const PAGE_SIZE = 30;
 
@@ -12,21 +12,30 @@ export function requireDrawer(user: Requester, { siteId, userId }: Pick<CashUp, 
   if (user.role !== 'manager' && user.id !== userId) throw new Refusal('forbidden');
 }
 
+const judged = (cashUp: NamedCashUp): CashUp => ({ ...cashUp, ...judgeCount(cashUp) });
+
 export async function readCashUp(context: Context, user: Requester, id: string) {
   const cashUp = await findCashUp(context.db.manager, id);
   if (!cashUp) throw new Refusal('not_found');
   requireDrawer(user, cashUp);
-  return cashUp;
+  return judged(cashUp);
 }
 
 export async function listCashUps(context: Context, user: Requester, siteId: string, cursor?: string) {
   requireSite(user, siteId);
   const whose = user.role === 'manager' ? { siteId } : { siteId, userId: user.id };
   const rows = await findCashUps(context.db.manager, whose, cursor, PAGE_SIZE + 1);
-  return toPage(rows, PAGE_SIZE, ({ closedAt }) => closedAt);
+  return toPage(rows.map(judged), PAGE_SIZE, ({ closedAt }) => closedAt);
 }
 
 export async function listEntries({ db }: Context, cashUp: CashUp, cursor?: string) {
-  const rows = await findEntries(db.manager, cashUp, cursor, PAGE_SIZE + 1);
-  return toPage(rows, PAGE_SIZE, ({ at }) => at);
+  const rows = await findCountedRows(db.manager, cashUp.id, cursor, PAGE_SIZE + 1);
+  const entries = rows
+    .map((row) => ({
+      ...cashUpEntry(row, cashUp.previousClosedAt),
+      token: row.vehicle?.token ?? null,
+      plate: row.vehicle?.plate ?? null,
+    }))
+    .sort((a, b) => (a.at + a.id < b.at + b.id ? 1 : -1));
+  return toPage(entries, PAGE_SIZE, ({ at }) => at);
 }

@@ -1,60 +1,51 @@
-import type { CashUp, CashUpInput, OpenDrawer } from '@keystand/shared';
-import type { EntityManager } from 'typeorm';
+import type { CashUp, Ledger, Movement, OpenDrawer } from '@keystand/shared';
+import { Any, type EntityManager, IsNull, LessThanOrEqual } from 'typeorm';
+import { BillLineEntity } from '../../database/entities/bill-lines.entity';
+import { CashUpEntity } from '../../database/entities/cash-ups.entity';
+import { PaymentEntity } from '../../database/entities/payments.entity';
+import { selectList } from '../../database/sql';
 
-// A drawer is one user's paid payments and skips at one site that name no cash-up yet. Each skip has exactly
-// one flag, which stands for it here.
-//
-// The totals are those of the very rows that this statement marks. A payment that commits while it runs is
-// neither marked nor added, and so waits for the next cash-up.
-const CLOSE = `
-  WITH previous AS (
-    SELECT max("closedAt") AS at FROM cash_ups WHERE "siteId" = $2 AND "userId" = $3
-  ), paid AS (
-    UPDATE payments SET "cashUpId" = $1
-    WHERE "siteId" = $2 AND "takenBy" = $3 AND status = 'paid' AND "cashUpId" IS NULL AND "recordedAt" <= $5
-    RETURNING method, "amountMinor", "paidAt"
-  ), skipped AS (
-    UPDATE flags SET "cashUpId" = $1
-    WHERE "siteId" = $2 AND "byUserId" = $3 AND kind = 'skip' AND "cashUpId" IS NULL AND at <= $5
-    RETURNING "amountMinor"
-  ), cash AS (
-    SELECT * FROM paid WHERE method = 'cash' AND "amountMinor" > 0
-  ), closed AS (
-    INSERT INTO cash_ups (
-      id, "siteId", "userId", "closedBy", "closedAt", "floatMinor", "countedMinor", note, "previousClosedAt",
-      "cashMinor", "cashCount", "lateMinor", "lateCount", "qrMinor", "qrCount", "waivedMinor", "skipCount")
-    SELECT $1, $2, $3, $4, $5, $6, $7, $8, previous.at, taken.*, late.*, qr.*, waived.*
-    FROM previous,
-      (SELECT coalesce(sum("amountMinor"), 0), count(*) FROM cash) taken,
-      LATERAL (SELECT coalesce(sum("amountMinor"), 0), count(*) FROM cash WHERE "paidAt" < previous.at) late,
-      (SELECT coalesce(sum("amountMinor"), 0), count(*) FROM paid WHERE method = 'qr') qr,
-      (SELECT coalesce(sum("amountMinor"), 0), count(*) FROM skipped) waived
-    RETURNING *
-  )
-  INSERT INTO flags ("siteId", kind, "cashUpId", "byUserId", "amountMinor", "expectedMinor", at)
-  SELECT "siteId", 'drawer_difference', id, "userId", "countedMinor", "floatMinor" + "cashMinor", "closedAt"
-  FROM closed WHERE "countedMinor" <> "floatMinor" + "cashMinor"`;
+// A drawer is one user's movements and waivers at one site that name no cash-up yet.
 
-type Count = CashUpInput & Pick<CashUp, 'userId' | 'closedBy' | 'closedAt'>;
+export type Drawer = Pick<CashUp, 'siteId' | 'userId'>;
 
-/** Puts all that a drawer held at `closedAt` into a new cash-up, and flags a count that differs. */
-export async function storeCashUp(manager: EntityManager, count: Count) {
-  const { id, siteId, userId, closedBy, closedAt, floatMinor, countedMinor, note } = count;
-  await manager.query(CLOSE, [id, siteId, userId, closedBy, closedAt, floatMinor, countedMinor, note]);
+/** What a drawer held at a moment. */
+export const readDrawer = async (
+  manager: EntityManager,
+  { siteId, userId }: Drawer,
+  until: string,
+): Promise<Ledger> => ({
+  movements: await manager
+    .createQueryBuilder(PaymentEntity, 'payment')
+    .select(selectList(PaymentEntity, 'payment'))
+    .where({ siteId, takenBy: userId, cashUpId: IsNull(), recordedAt: LessThanOrEqual(until) })
+    .getRawMany<Movement>(),
+  lines: await manager.findBy(BillLineEntity, {
+    siteId,
+    enteredBy: userId,
+    kind: 'waiver',
+    cashUpId: IsNull(),
+    at: LessThanOrEqual(until),
+  }),
+});
+
+export async function markCounted(manager: EntityManager, cashUpId: string, { lines, movements }: Ledger) {
+  await manager.update(PaymentEntity, { id: Any(movements.map(({ id }) => id)) }, { cashUpId });
+  await manager.update(BillLineEntity, { id: Any(lines.map(({ id }) => id)) }, { cashUpId });
 }
 
-const OPEN_DRAWERS = `
-  SELECT "userId", users.name AS "userName", min(since) AS since,
-    CASE WHEN "userId" <> $2 THEN coalesce(sum(cash), 0) END AS "cashMinor"
+export const findLastCashUp = (manager: EntityManager, { siteId, userId }: Drawer) =>
+  manager.findOne(CashUpEntity, { where: { siteId, userId }, order: { closedAt: 'DESC', id: 'DESC' } });
+
+const HOLDERS = `
+  SELECT "userId", users.name AS "userName", min(since) AS since
   FROM (
-    SELECT "takenBy", min("paidAt"), sum("amountMinor") FILTER (WHERE method = 'cash')
-    FROM payments WHERE "siteId" = $1 AND status = 'paid' AND "cashUpId" IS NULL GROUP BY 1
+    SELECT "takenBy", "paidAt" FROM payments WHERE "siteId" = $1 AND "cashUpId" IS NULL
     UNION ALL
-    SELECT "byUserId", min(at), 0
-    FROM flags WHERE "siteId" = $1 AND kind = 'skip' AND "cashUpId" IS NULL GROUP BY 1
-  ) held ("userId", since, cash)
+    SELECT "enteredBy", at FROM bill_lines WHERE "siteId" = $1 AND kind = 'waiver' AND "cashUpId" IS NULL
+  ) held ("userId", since)
   JOIN users ON users.id = "userId"
   GROUP BY "userId", users.name ORDER BY since, "userId"`;
 
-export const findOpenDrawers = (manager: EntityManager, siteId: string, askerId: string) =>
-  manager.query<OpenDrawer[]>(OPEN_DRAWERS, [siteId, askerId]);
+export const findDrawerHolders = (manager: EntityManager, siteId: string) =>
+  manager.query<Pick<OpenDrawer, 'userId' | 'userName' | 'since'>[]>(HOLDERS, [siteId]);

@@ -1,6 +1,7 @@
 import {
   DAY_MS,
   decideCommand,
+  type Ledger,
   msBetween,
   type Organisation,
   type Payment,
@@ -11,7 +12,7 @@ import {
 } from '@keystand/shared';
 import type { Context } from '../../shared/context';
 import { rateLimit } from '../../shared/rate-limit';
-import { listPayments } from '../payments/payments.service';
+import { NO_MONEY, readMoney } from '../ledger/ledger.repository';
 import { changeVehicle } from '../vehicles/commands.service';
 import { findTicketHolder, usualWaitMs } from './guest.repository';
 
@@ -25,6 +26,7 @@ export interface Ticket {
   vehicle: Vehicle;
   site: Pick<Site, 'name' | 'timezone'>;
   organisation: Omit<Organisation, 'createdAt'>;
+  ledger: Ledger;
   payments: Payment[];
   /** Null where the site has no recent fetches to go by. */
   usualWaitMs: number | null;
@@ -56,13 +58,18 @@ export async function openTicket(
   const found = await findTicketHolder(context.db.manager, secret);
   if (!found) return 'inactive';
   const { vehicle } = found;
-  const ticket = { ...found, payments: [], usualWaitMs: null, now: context.clock.now() };
-
-  if (!vehicle.handedOverAt) {
-    return { ...ticket, usualWaitMs: await usualWaitMs(context.db.manager, vehicle.siteId) };
-  }
-  if (msBetween(vehicle.handedOverAt, ticket.now) >= KEPT_AFTER_HANDOVER_MS) return 'expired';
-  return { ...ticket, payments: await listPayments(context, vehicle.id) };
+  const { manager } = context.db;
+  const now = context.clock.now();
+  if (vehicle.handedOverAt && msBetween(vehicle.handedOverAt, now) >= KEPT_AFTER_HANDOVER_MS)
+    return 'expired';
+  // Before the release, the page needs only the vehicle's own sums.
+  const money = vehicle.releaseRequestedAt ? await readMoney(manager, vehicle.id, now) : NO_MONEY;
+  return {
+    ...found,
+    ...money,
+    now,
+    usualWaitMs: vehicle.handedOverAt ? null : await usualWaitMs(manager, vehicle.siteId),
+  };
 }
 
 /** An ordinary release request, by nobody's user. At any stage but Parked it changes nothing. */

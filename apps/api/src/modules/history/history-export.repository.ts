@@ -1,6 +1,7 @@
-import type { Vehicle } from '@keystand/shared';
+import type { LineSum, MovementSum, Vehicle } from '@keystand/shared';
 import type { EntityManager } from 'typeorm';
 import type { SiteRow } from '../../database/entities/sites.entity';
+import { onDays } from '../../database/on-days';
 import type { PagedFilter } from './history-period';
 import { findHistoryPage } from './history.repository';
 
@@ -17,23 +18,30 @@ const fields = [
   'handedOverAt',
   'billedMinutes',
   'settlement',
-  'feeMinor',
-  'taxMinor',
-  'totalMinor',
+  'state',
+  'chargedMinor',
   'paidMinor',
+  'paidBy',
   'skip',
 ] as const;
+
+/** The row's day by the site's clocks. */
+type Dated = { day: string };
 
 export interface ExportedStay extends Pick<Vehicle, (typeof fields)[number]> {
   claimed: string;
   handedOver: string;
-  takings: Record<'cash' | 'qr', number | null>;
+  lines: (LineSum & Dated)[];
+  movements: (MovementSum & Dated)[];
 }
 
-const TAKINGS = `(
-  SELECT json_build_object(
-    'cash', sum("amountMinor") FILTER (WHERE method = 'cash'), 'qr', sum("amountMinor") FILTER (WHERE method = 'qr'))
-  FROM payments WHERE "vehicleId" = vehicle.id AND status = 'paid') AS takings`;
+const rowsOf = (table: string, columns: string, moment: string) => `(
+  SELECT coalesce(json_agg(entry), '[]') FROM (
+    SELECT ${columns}, CAST(${moment} AT TIME ZONE :zone AS date) AS day FROM ${table} WHERE "vehicleId" = vehicle.id
+  ) entry)`;
+
+const LEDGER = `${rowsOf('bill_lines', 'kind, payer, "feeMinor", "taxMinor"', 'at')} AS lines,
+  ${rowsOf('payments', 'kind, method, "amountMinor", "tipMinor", replaces, "approvedBy"', '"paidAt"')} AS movements`;
 
 /** A moment by the site's clocks, as `2027-03-28 02:20`, which every spreadsheet reads as a date. */
 const local = (moment: string) =>
@@ -41,8 +49,34 @@ const local = (moment: string) =>
 
 const BATCH = {
   size: 500,
-  columns: [...fields.map((name) => `"${name}"`), local('claimed'), local('handedOver'), TAKINGS].join(', '),
+  columns: [...fields.map((name) => `"${name}"`), local('claimed'), local('handedOver'), LEDGER].join(', '),
 };
 
-export const findExportBatch = (manager: EntityManager, site: SiteRow, filter: PagedFilter) =>
-  findHistoryPage<ExportedStay>(manager, site, filter, BATCH);
+export async function* exportBatches(manager: EntityManager, site: SiteRow, filter: PagedFilter) {
+  let cursor: string | undefined;
+  do {
+    const { items, nextCursor } = await findHistoryPage<ExportedStay>(
+      manager,
+      site,
+      { ...filter, cursor },
+      BATCH,
+    );
+    yield items;
+    cursor = nextCursor ?? undefined;
+  } while (cursor);
+}
+
+const CHANGED_LATER = `
+  SELECT "vehicleId" FROM (${onDays('payments', 'paidAt', ['"vehicleId"'], "kind = 'refund'")}) refund
+  UNION SELECT "vehicleId" FROM (${onDays('bill_lines', 'at', ['"vehicleId"'], "kind <> 'parking'")}) line`;
+
+/** The stays that had a refund, or a line that can follow the handover, on these days. */
+export async function findChangedLater(
+  manager: EntityManager,
+  site: SiteRow,
+  from: string,
+  to = '2100-01-01',
+) {
+  const rows = await manager.query<{ vehicleId: string }[]>(CHANGED_LATER, [[site.id], from, to]);
+  return rows.map(({ vehicleId }) => vehicleId);
+}

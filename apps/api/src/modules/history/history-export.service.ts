@@ -2,18 +2,43 @@ import {
   customerName,
   decimalAmount,
   type HistoryFilter,
+  ledgerFigures,
+  type LedgerFigures,
   receiptNumber,
   refundDueMinor,
+  settlementsOf,
+  shiftDay,
+  sumCharges,
   type Translate,
+  unpaidMinor,
 } from '@keystand/shared';
 import type { SiteRow } from '../../database/entities/sites.entity';
 import type { Context } from '../../shared/context';
 import { BYTE_ORDER_MARK, csvLines } from '../../shared/csv';
 import { currencyOf } from '../organisations/organisations.service';
-import { type ExportedStay, findExportBatch } from './history-export.repository';
+import { exportBatches, type ExportedStay, findChangedLater } from './history-export.repository';
 
-function columnsFor(currency: string, t: Translate): [string, (stay: ExportedStay) => unknown][] {
-  const money = (amountMinor: number | null | undefined) => decimalAmount(amountMinor ?? 0, currency);
+type ExportRow = ExportedStay &
+  LedgerFigures &
+  Record<'priceMinor' | 'refundDueMinor' | 'unpaidMinor', number>;
+
+/** Refunds and the lines of a bill count on their own days, as in the report, so a period has only those made in it. */
+function rowFor(stay: ExportedStay, { from = '', to = '9999' }: HistoryFilter): ExportRow {
+  const isInPeriod = ({ day }: { day: string }) => day >= from && day <= to;
+  const endedEarlier = stay.handedOver < from;
+  const lines = stay.lines.filter(isInPeriod);
+  const movements = stay.movements.filter((row) => (row.kind === 'refund' ? isInPeriod(row) : !endedEarlier));
+  return {
+    ...stay,
+    ...ledgerFigures({ lines, movements }),
+    priceMinor: sumCharges(lines.filter(({ kind }) => kind === 'parking')).totalMinor,
+    refundDueMinor: endedEarlier ? 0 : refundDueMinor(stay),
+    unpaidMinor: endedEarlier ? 0 : unpaidMinor(stay),
+  };
+}
+
+function columnsFor(currency: string, t: Translate): [string, (stay: ExportRow) => unknown][] {
+  const money = (amountMinor: number) => decimalAmount(amountMinor, currency);
   const terms = t('terms', { returnObjects: true });
   return [
     [t('historyExport.receipt'), ({ id }) => receiptNumber(id)],
@@ -27,29 +52,55 @@ function columnsFor(currency: string, t: Translate): [string, (stay: ExportedSta
     [terms.state.claimed, ({ claimed }) => claimed],
     [terms.state.handed_over, ({ handedOver }) => handedOver],
     [t('historyExport.minutes'), ({ billedMinutes }) => billedMinutes],
-    [t('historyExport.method'), ({ settlement }) => settlement && terms.settlement[settlement]],
+    [
+      t('historyExport.method'),
+      (stay) =>
+        settlementsOf(stay)
+          .map((way) => terms.settlement[way])
+          .join(' + '),
+    ],
     [t('historyExport.currency'), () => currency],
     [terms.charge.fee, ({ feeMinor }) => money(feeMinor)],
     [terms.charge.tax, ({ taxMinor }) => money(taxMinor)],
-    [terms.charge.total, ({ totalMinor }) => money(totalMinor)],
-    [terms.settlement.cash, ({ takings }) => money(takings.cash)],
-    [terms.settlement.qr, ({ takings }) => money(takings.qr)],
-    [t('historyExport.waived'), ({ skip }) => money(skip?.waivedMinor)],
-    [t('historyExport.refundDue'), (stay) => money(refundDueMinor(stay))],
+    [terms.charge.total, ({ feeMinor, taxMinor }) => money(feeMinor + taxMinor)],
+    [terms.settlement.cash, (stay) => money(stay.cashMinor)],
+    [terms.settlement.qr, (stay) => money(stay.qrMinor)],
+    [t('historyExport.waived'), (stay) => money(stay.waivedMinor)],
+    [t('historyExport.refundDue'), (stay) => money(stay.refundDueMinor)],
     [t('historyExport.skipReason'), ({ skip }) => skip && terms.skipReason[skip.reason]],
     [t('historyExport.skipNote'), ({ skip }) => skip?.note],
+    [terms.settlement.card, (stay) => money(stay.cardMinor)],
+    [t('receipt.tip'), (stay) => money(stay.tipMinor)],
+    [t('historyExport.refunded'), (stay) => money(stay.refundedMinor)],
+    [t('receipt.unpaid'), (stay) => money(stay.unpaidMinor)],
+    [t('receipt.tariffPrice'), (stay) => money(stay.priceMinor)],
+    [t('receipt.undercharge'), (stay) => money(stay.underchargedMinor)],
+    [t('receipt.goodwill'), (stay) => money(stay.goodwillMinor)],
+    [t('receipt.rounding'), (stay) => money(stay.roundingMinor)],
   ];
 }
 
-/** The filtered History as CSV, a batch at a time, so that any length of it fits in memory. */
+/**
+ * The filtered History as CSV, a batch at a time, so that any length of it fits in memory.
+ * Earlier stays that had a refund or a line in the period follow it.
+ */
 export async function* historyCsv(context: Context, site: SiteRow, filter: HistoryFilter, t: Translate) {
   const columns = columnsFor(await currencyOf(context, site.orgId), t);
   yield BYTE_ORDER_MARK + csvLines([columns.map(([heading]) => heading)]);
 
-  let cursor: string | undefined;
-  do {
-    const { items, nextCursor } = await findExportBatch(context.db.manager, site, { ...filter, cursor });
-    yield csvLines(items.map((stay) => columns.map(([, cell]) => cell(stay))));
-    cursor = nextCursor ?? undefined;
-  } while (cursor);
+  const toCsv = (rows: ExportRow[]) => csvLines(rows.map((row) => columns.map(([, cell]) => cell(row))));
+  const { manager } = context.db;
+  for await (const stays of exportBatches(manager, site, filter))
+    yield toCsv(stays.map((stay) => rowFor(stay, filter)));
+
+  if (!filter.from) return;
+  const ids = await findChangedLater(manager, site, filter.from, filter.to);
+  for await (const stays of exportBatches(manager, site, {
+    ...filter,
+    from: undefined,
+    to: shiftDay(filter.from, -1),
+    ids,
+  })) {
+    yield toCsv(stays.map((stay) => rowFor(stay, filter)));
+  }
 }

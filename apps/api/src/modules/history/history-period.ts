@@ -4,7 +4,7 @@ import type { SiteRow } from '../../database/entities/sites.entity';
 import { readCursor } from '../../shared/paging';
 
 export type Stays = SelectQueryBuilder<ObjectLiteral>;
-export type PagedFilter = HistoryFilter & { cursor?: string };
+export type PagedFilter = HistoryFilter & { cursor?: string; ids?: string[] };
 
 /** Where the clocks go back over midnight it happens twice, and PostgreSQL alone would take the second. */
 const startOf = (day: string) => `least(CAST(${day} AS timestamp) AT TIME ZONE :zone,
@@ -14,7 +14,7 @@ const startOf = (day: string) => `least(CAST(${day} AS timestamp) AT TIME ZONE :
 export function staysInPeriod(
   manager: EntityManager,
   site: SiteRow,
-  { from, to, cursor }: PagedFilter,
+  { from, to, cursor, ids }: PagedFilter,
   source = 'vehicles',
 ) {
   const query = manager
@@ -23,6 +23,7 @@ export function staysInPeriod(
     .where('"siteId" = :siteId AND "handedOverAt" IS NOT NULL', { siteId: site.id, zone: site.timezone });
   if (from) query.andWhere(`"handedOverAt" >= ${startOf(':from')}`, { from });
   if (to) query.andWhere(`"handedOverAt" < ${startOf(':dayAfter')}`, { dayAfter: shiftDay(to, 1) });
+  if (ids) query.andWhere('id = ANY(:ids)', { ids });
   if (cursor) query.andWhere('("handedOverAt", id) < (:cursorAt, :cursorId)', readCursor(cursor));
   return query;
 }

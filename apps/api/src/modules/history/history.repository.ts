@@ -20,7 +20,7 @@ export async function findHistoryPage<Row extends Pick<Vehicle, 'id' | 'handedOv
     const query = staysInPeriod(manager, site, filter, source)
       .select(columns)
       .orderBy({ '"handedOverAt"': 'DESC', 'vehicle.id': 'DESC' });
-    return filter.method ? query.andWhere('settlement = :method', { method: filter.method }) : query;
+    return filter.method ? query.andWhere(':method = ANY("methodKeys")', { method: filter.method }) : query;
   };
   const wanted = size + 1;
   const rows = hasTerms(filter)

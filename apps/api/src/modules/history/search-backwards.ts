@@ -12,7 +12,7 @@ const LONGEST_WINDOW_MS = 120 * DAY_MS;
 export const CANDIDATES = `(
   SELECT * FROM vehicles
   WHERE "handedOverAt" IS NOT NULL
-    AND search_fragments("siteId", settlement, token, "plateKey", "nameKey") @> :fragments
+    AND search_fragments("siteId", "methodKeys", token, "plateKey", "nameKey") @> :fragments
     AND (:isAllTheRest OR ARRAY[week_of("handedOverAt")] && ARRAY(SELECT generate_series(week_of(:start), week_of(:end))))
   OFFSET 0
 )`;

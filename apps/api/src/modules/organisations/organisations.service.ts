@@ -34,8 +34,8 @@ export const updateOrganisation = (context: Context, user: Requester, changes: P
     const organisation = await manager.findOneByOrFail(OrganisationEntity, { id: user.orgId });
     if (changes.currency && changes.currency !== organisation.currency) {
       if (await hasClaims(manager, user.orgSiteIds)) throw new Refusal('currency_fixed');
-      // A payee was checked against the old currency, and would collect the new one's figures in it.
-      await manager.update(SiteEntity, { orgId: user.orgId }, { payee: null });
+      // A payee and a rounding unit were chosen for the old currency, and would be wrong for the new one.
+      await manager.update(SiteEntity, { orgId: user.orgId }, { payee: null, cashRoundingMinor: 0 });
     }
     return manager.save(OrganisationEntity, { ...organisation, ...changes });
   });

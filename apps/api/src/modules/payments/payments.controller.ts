@@ -8,8 +8,10 @@ import {
 import type { Handler } from '../../shared/http/route';
 import { currencyOf } from '../organisations/organisations.service';
 import { originOf } from '../vehicles/origin';
+import { correctMethod, keepExcess, refundPayment } from './corrections.service';
 import { savePayee } from './payees.service';
-import { readPayment, recordCash } from './payments.service';
+import { readPayment, recordDeskPayment } from './payments.service';
+import { recordPayout } from './payouts.service';
 import { cancelQr, confirmQr, startQr } from './qr.service';
 
 type Endpoints = typeof paymentEndpoints & typeof payeeEndpoints;
@@ -17,7 +19,7 @@ type Endpoints = typeof paymentEndpoints & typeof payeeEndpoints;
 export const create: Handler<Endpoints['create']> = async (request, context) => {
   const { body } = request;
   const origin = await originOf(request, context, body.id);
-  return body.method === 'qr' ? startQr(context, origin, body) : recordCash(context, origin, body);
+  return body.method === 'qr' ? startQr(context, origin, body) : recordDeskPayment(context, origin, body);
 };
 
 export const read: Handler<Endpoints['read']> = ({ user, params }, context) =>
@@ -28,6 +30,18 @@ export const confirm: Handler<Endpoints['confirm']> = async (request, context) =
 
 export const cancel: Handler<Endpoints['cancel']> = ({ user, params }, context) =>
   cancelQr(context, user, params.id);
+
+export const payBack: Handler<Endpoints['refund']> = async (request, context) =>
+  refundPayment(context, await originOf(request, context, request.body.id), request.params.id, request.body);
+
+export const setMethod: Handler<Endpoints['changeMethod']> = async (request, context) =>
+  correctMethod(context, await originOf(request, context, request.body.id), request.params.id, request.body);
+
+export const tip: Handler<Endpoints['keepExcess']> = async (request, context) =>
+  keepExcess(context, await originOf(request, context), request.params.id);
+
+export const payOut: Handler<Endpoints['payOut']> = ({ user, body }, context) =>
+  recordPayout(context, user, body);
 
 export const setPayee: Handler<Endpoints['set']> = async ({ user, params, body, language }, context) => {
   const payee = parseInput(payeeIn(await currencyOf(context, user.orgId)), body, translator(language));

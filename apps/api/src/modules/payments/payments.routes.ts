@@ -7,6 +7,10 @@ export const paymentsRoutes = [
   route(paymentEndpoints.read, controller.read),
   route(paymentEndpoints.confirm, controller.confirm),
   route(paymentEndpoints.cancel, controller.cancel),
+  route(paymentEndpoints.refund, controller.payBack),
+  route(paymentEndpoints.changeMethod, controller.setMethod),
+  route(paymentEndpoints.keepExcess, controller.tip),
+  route(paymentEndpoints.payOut, controller.payOut),
   route(payeeEndpoints.set, controller.setPayee),
   route(payeeEndpoints.remove, controller.removePayee),
 ];

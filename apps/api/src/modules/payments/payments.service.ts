@@ -1,50 +1,79 @@
 import { randomUUID } from 'node:crypto';
-import { type CashInput, type Payment, type PaymentReply, paymentStatusAt, Refusal } from '@keystand/shared';
-import { PaymentEntity, type PaymentRow } from '../../database/entities/payments.entity';
+import {
+  begin,
+  type CardInput,
+  type CashInput,
+  type CommandRequest,
+  deskPaymentOf,
+  eventTime,
+  type Ledger,
+  type Outcome,
+  paymentOf,
+  type PaymentReply,
+  Refusal,
+  requireVersion,
+} from '@keystand/shared';
+import { PaymentCodeEntity } from '../../database/entities/payment-codes.entity';
+import { PaymentEntity } from '../../database/entities/payments.entity';
 import { VehicleEntity } from '../../database/entities/vehicles.entity';
 import { type Requester, requireSite } from '../../shared/access';
 import type { Context } from '../../shared/context';
-import { runCommand } from '../vehicles/commands.service';
+import { readLedger, readMoney } from '../ledger/ledger.repository';
+import { changeVehicle, runCommand, type Subject } from '../vehicles/commands.service';
 import type { Origin } from '../vehicles/origin';
+import type { CommandResult } from '../vehicles/repeats';
 
-/** Every payment that is read passes through here, so none shows as pending past its time. */
-export const paymentOf = (
-  { clock }: Context,
-  { recordedAt, reportedRef, ...payment }: PaymentRow,
-): Payment => ({
-  ...payment,
-  status: paymentStatusAt(payment, clock.now()),
+/** The stay that a payment, a refund or a QR code belongs to. */
+export async function vehicleIdOf({ db: { manager } }: Context, user: Requester, id: string) {
+  const found =
+    (await manager.findOneBy(PaymentEntity, { id })) ?? (await manager.findOneBy(PaymentCodeEntity, { id }));
+  if (!found?.vehicleId) throw new Refusal('not_found');
+  requireSite(user, found.siteId);
+  return found.vehicleId;
+}
+
+async function findPayment({ db, clock }: Context, vehicleId: string, paymentId: string | null) {
+  const { ledger, payments } = await readMoney(db.manager, vehicleId, clock.now());
+  const refunds = ledger.movements
+    .filter(({ kind }) => kind === 'refund')
+    .map((row) => paymentOf(vehicleId, row, ledger));
+  const payment = [...payments, ...refunds].find(({ id }) => id === paymentId);
+  if (!payment) throw new Refusal('not_found');
+  return payment;
+}
+
+/** The payment or refund that a command made, with the vehicle as it left it. */
+export const paymentReply = async (
+  context: Context,
+  { vehicle, paymentId }: CommandResult,
+): Promise<PaymentReply> => ({
+  ...(await findPayment(context, vehicle.id, paymentId)),
+  vehicle,
 });
-
-export async function listPayments(context: Context, vehicleId: string) {
-  const rows = await context.db.manager.find(PaymentEntity, {
-    where: { vehicleId },
-    order: { createdAt: 'ASC' },
-  });
-  return rows.map((row) => paymentOf(context, row));
-}
-
-export async function findPayment(context: Context, user: Requester, id: string) {
-  const row = await context.db.manager.findOneBy(PaymentEntity, { id });
-  if (!row) throw new Refusal('not_found');
-  requireSite(user, row.siteId);
-  return paymentOf(context, row);
-}
 
 /** The vehicle is read second, so a paid payment never comes with a vehicle that has not heard of it. */
 export async function readPayment(context: Context, user: Requester, id: string): Promise<PaymentReply> {
-  const payment = await findPayment(context, user, id);
-  return {
-    ...payment,
-    vehicle: await context.db.manager.findOneByOrFail(VehicleEntity, { id: payment.vehicleId }),
-  };
+  const vehicleId = await vehicleIdOf(context, user, id);
+  const payment = await findPayment(context, vehicleId, id);
+  return { ...payment, vehicle: await context.db.manager.findOneByOrFail(VehicleEntity, { id: vehicleId }) };
 }
 
-export async function recordCash(context: Context, origin: Origin, input: CashInput): Promise<PaymentReply> {
-  const { vehicle, paymentId } = await runCommand(context, origin, input.vehicleId, {
-    command: { ...input, action: 'take_cash', id: input.id ?? randomUUID() },
-    occurredAt: input.occurredAt,
-  });
-  if (!paymentId) throw new Refusal('key_reused');
-  return { ...(await findPayment(context, origin.sender, paymentId)), vehicle };
+export async function recordDeskPayment(context: Context, origin: Origin, input: CashInput | CardInput) {
+  const { id = randomUUID(), vehicleId, occurredAt } = input;
+  // A code's payment takes the code's id.
+  if (await context.db.manager.existsBy(PaymentCodeEntity, { id })) throw new Refusal('key_reused');
+  const command = deskPaymentOf(input, id);
+  return paymentReply(context, await runCommand(context, origin, vehicleId, { command, occurredAt }));
 }
+
+/** Changes a stay's money, deciding on its whole ledger. Each such change is a new version, so none is missed. */
+export const changeLedger = (
+  context: Context,
+  subject: Subject & Omit<CommandRequest, 'command'>,
+  decide: (outcome: Outcome, ledger: Ledger) => Outcome | null | Promise<Outcome | null>,
+) =>
+  changeVehicle(context, subject, async (vehicle, { author, now }) => {
+    requireVersion(vehicle, subject.expectedVersion);
+    const stamp = { byUserId: author?.id ?? null, at: eventTime(vehicle, subject.occurredAt, now) };
+    return decide(begin(vehicle, stamp), await readLedger(subject.manager ?? context.db.manager, vehicle.id));
+  });

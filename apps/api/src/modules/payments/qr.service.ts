@@ -1,25 +1,28 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import {
-  begin,
+  confirmableMinor,
   type ConfirmationInput,
-  confirmQrByHand,
-  eventTime,
-  isSameTransfer,
-  issueQr,
+  confirmByHand,
+  idFrom,
+  issueCode,
+  leftOnCode,
+  type PaymentCode,
   type PaymentReply,
   type QrInput,
   Refusal,
-  sha256Hex,
 } from '@keystand/shared';
+import type { EntityManager } from 'typeorm';
+import { PaymentCodeEntity } from '../../database/entities/payment-codes.entity';
 import { PaymentEntity } from '../../database/entities/payments.entity';
 import type { Requester } from '../../shared/access';
+import { publish } from '../../shared/change-feed';
 import type { Context } from '../../shared/context';
+import { findTransferRows, withTransfersLocked } from '../ledger/transfers.repository';
 import { currencyOf } from '../organisations/organisations.service';
-import { changeVehicle } from '../vehicles/commands.service';
 import type { Origin } from '../vehicles/origin';
 import { findVisibleVehicle } from '../vehicles/vehicles.service';
 import { payeeOf } from './payees.service';
-import { findPayment, listPayments, readPayment } from './payments.service';
+import { changeLedger, readPayment, vehicleIdOf } from './payments.service';
 
 /** Thirty-two characters, so each is equally likely, and none that is misread as another. */
 const REFERENCE_ALPHABET = '23456789ABCDEFGHJKLMNPQRSTUVWXYZ';
@@ -28,64 +31,85 @@ const newReference = () =>
   `KS${Array.from(randomBytes(10), (byte) => REFERENCE_ALPHABET[byte % REFERENCE_ALPHABET.length]).join('')}`;
 
 /** One key always gives one id, so the primary key stops a repeated command from issuing a second code. */
-const paymentIdFor = ({ sender, key }: Origin) =>
-  key
-    ? sha256Hex(`${sender.id} ${key}`).replace(/(.{8})(.{4})(.{4})(.{4})(.{12}).*/, '$1-$2-$3-$4-$5')
-    : randomUUID();
+const codeIdFor = ({ sender, key }: Origin) => (key ? idFrom(`${sender.id} ${key}`) : randomUUID());
+
+/** A code changes no vehicle, so the site's phones are told of it apart. */
+export const announceCode = (manager: EntityManager, { siteId }: Pick<PaymentCode, 'siteId'>) =>
+  publish(manager, { kind: 'changed', siteId, topic: 'payments' });
 
 export async function startQr(context: Context, origin: Origin, input: QrInput): Promise<PaymentReply> {
   const { manager } = context.db;
   const { sender } = origin;
-  const id = input.id ?? paymentIdFor(origin);
+  const id = input.id ?? codeIdFor(origin);
   const vehicle = await findVisibleVehicle(context, sender, input.vehicleId);
 
-  if (!(await manager.existsBy(PaymentEntity, { id }))) {
+  const isRepeat =
+    (await manager.existsBy(PaymentCodeEntity, { id })) || (await manager.existsBy(PaymentEntity, { id }));
+  if (!isRepeat) {
     const [payee, currency] = await Promise.all([
       payeeOf(context, vehicle.siteId),
       currencyOf(context, sender.orgId),
     ]);
-    const startedAt = eventTime(vehicle, input.occurredAt, context.clock.now());
-    const payment = issueQr(vehicle, {
+    const now = context.clock.now();
+    const code = issueCode(vehicle, input, {
       id,
       takenBy: sender.id,
-      startedAt,
       reference: newReference(),
       payee,
       currency,
+      now,
     });
-    const { raw: inserted } = await manager
-      .createQueryBuilder()
-      .insert()
-      .into(PaymentEntity)
-      .values(payment)
-      .orIgnore()
-      .returning('id')
-      .execute();
-    if (inserted.length > 0) return { ...payment, vehicle };
+    await manager.createQueryBuilder().insert().into(PaymentCodeEntity).values(code).orIgnore().execute();
+    await announceCode(manager, code);
   }
-
-  const earlier = await readPayment(context, sender, id);
-  if (earlier.method !== 'qr' || earlier.vehicleId !== vehicle.id) throw new Refusal('key_reused');
-  return earlier;
+  const started = await readPayment(context, sender, id);
+  if (started.method !== 'qr' || started.vehicleId !== vehicle.id) throw new Refusal('key_reused');
+  return started;
 }
 
 export async function cancelQr(context: Context, user: Requester, id: string) {
-  await findPayment(context, user, id);
-  await context.db.manager.update(PaymentEntity, { id, status: 'pending' }, { status: 'expired' });
-  return readPayment(context, user, id);
+  const { manager } = context.db;
+  await vehicleIdOf(context, user, id);
+  const { affected } = await manager.update(
+    PaymentCodeEntity,
+    { id, status: 'pending' },
+    { status: 'expired' },
+  );
+  const cancelled = await readPayment(context, user, id);
+  if (affected) await announceCode(manager, cancelled);
+  return cancelled;
+}
+
+/** A transfer is counted once. This gives whether the stay has it already, and refuses where another stay does. */
+export async function hasTransfer(
+  manager: EntityManager,
+  orgId: string,
+  vehicleId: string,
+  providerRef: string,
+) {
+  const rows = await findTransferRows(manager, orgId, providerRef);
+  if (rows.some((row) => row.vehicleId === vehicleId)) return true;
+  if (rows.length > 0) throw new Refusal('reference_used');
+  return false;
 }
 
 export async function confirmQr(context: Context, origin: Origin, id: string, input: ConfirmationInput) {
-  const { vehicleId, method } = await findPayment(context, origin.sender, id);
-  if (method !== 'qr') throw new Refusal('illegal_move');
+  const { sender } = origin;
+  const { providerRef, occurredAt } = input;
+  const vehicleId = await vehicleIdOf(context, sender, id);
 
-  await changeVehicle(context, { vehicleId, origin }, async (vehicle, { now }) => {
-    const payments = await listPayments(context, vehicleId);
-    const code = payments.find((payment) => payment.id === id && payment.status !== 'paid');
-    if (!code) return null;
-    if (payments.some((payment) => isSameTransfer(payment, input))) throw new Refusal('already_exists');
-    const stamp = { byUserId: origin.authorId, at: eventTime(vehicle, input.occurredAt, now) };
-    return { ...confirmQrByHand(begin(vehicle, stamp), code, input.providerRef), paymentExists: true };
+  const { paymentId } = await withTransfersLocked(context.db, sender.orgId, async (manager) => {
+    const code = await manager.findOneBy(PaymentCodeEntity, { id });
+    if (!code) throw new Refusal('illegal_move');
+    return changeLedger(context, { vehicleId, origin, manager, occurredAt }, async (outcome, ledger) => {
+      if (leftOnCode(code, ledger) === 0) return null;
+      const isOwed = confirmableMinor(outcome.vehicle, code, ledger, outcome.stamp.at) > 0;
+      const isCounted = await hasTransfer(manager, sender.orgId, vehicleId, providerRef);
+      if (isOwed && isCounted) throw new Refusal('already_exists');
+      if (!isOwed && (isCounted || code.providerRef === providerRef)) return null;
+      if (!isOwed) await manager.update(PaymentCodeEntity, id, { providerRef });
+      return confirmByHand(outcome, code, ledger, input);
+    });
   });
-  return readPayment(context, origin.sender, id);
+  return readPayment(context, sender, paymentId ?? id);
 }

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import {
   canSee,
   earliest,
+  EMPTY_LEDGER,
   MAX_PHOTOS_PER_STAGE,
   type PhotoStage,
   photoUrl,
@@ -70,6 +71,7 @@ export async function addPhoto(context: Context, origin: Origin, upload: Upload)
       photo: { id, vehicleId, fileId, stage, takenBy: origin.authorId, takenAt },
       events: [],
       flags: [],
+      ...EMPTY_LEDGER,
     };
   });
   if (fileId) await removeIfUnused(context, vehicleId, fileId);

@@ -1,30 +1,36 @@
-import type { Report, ReportFigures } from '@keystand/shared';
+import type { LineSum, MovementSum, Report, Vehicle } from '@keystand/shared';
 import type { DataSource, EntityManager } from 'typeorm';
+import { onDays } from '../../database/on-days';
 
 // Every query takes the same values: $1 the sites, $2 the first day and $3 the last.
 
-/**
- * A table's rows on those days, each site by its own clocks, with `local` as the time that they showed. The
- * first bounds hold for every time zone: they are constants, so the planner can size an index scan by them.
- */
-const onDays = (table: string, moment: string, columns: string[], condition = 'true') => `
-  SELECT * FROM (
-    SELECT ${['"siteId"', ...columns].join(', ')}, "${moment}" AT TIME ZONE sites.timezone AS local
-    FROM ${table} JOIN sites ON sites.id = "siteId"
-    WHERE "siteId" = ANY($1) AND ${condition}
-      AND "${moment}" >= ($2::date - interval '14 hours') AT TIME ZONE 'UTC'
-      AND "${moment}" < ($3::date + interval '36 hours') AT TIME ZONE 'UTC'
-    OFFSET 0
-  ) near WHERE local::date BETWEEN $2 AND $3`;
-
 const asList = (query: string) => `(SELECT coalesce(json_agg(item), '[]') FROM (${query}) item)`;
 
-const TAKINGS = `
-  SELECT "siteId", local::date AS day,
-    coalesce(sum("amountMinor") FILTER (WHERE method = 'cash'), 0) AS "cashMinor",
-    coalesce(sum("amountMinor") FILTER (WHERE method = 'qr'), 0) AS "qrMinor"
-  FROM (${onDays('payments', 'paidAt', ['method', '"amountMinor"'])}) payment
-  GROUP BY 1, 2`;
+/** A ledger table's amounts for each site and day, summed over the rows that are alike in these columns. */
+const dailySums = (table: string, moment: string, alike: string[], amounts: string[]) => `
+  SELECT "siteId", local::date AS day, ${alike.join()}, ${amounts.map((name) => `sum(${name}) AS ${name}`).join()}
+  FROM (${onDays(table, moment, [...alike, ...amounts])}) entry
+  GROUP BY 1, 2, ${alike.join()}`;
+
+const MOVEMENTS = dailySums(
+  'payments',
+  'paidAt',
+  ['kind', 'method', 'replaces', '"approvedBy"'],
+  ['"amountMinor"', '"tipMinor"'],
+);
+const LINES = dailySums('bill_lines', 'at', ['kind', 'payer'], ['"feeMinor"', '"taxMinor"']);
+
+const WAIVERS = `
+  WITH waiver AS MATERIALIZED (
+    ${onDays('bill_lines', 'at', ['reason', '"approvedBy"', '-"feeMinor" - "taxMinor" AS waived'], "kind = 'waiver'")})
+  SELECT
+    ${asList(`
+      SELECT reason, count(*) AS skips, sum(waived) AS "waivedMinor"
+      FROM waiver GROUP BY reason ORDER BY "waivedMinor" DESC, reason`)} AS "waivedByReason",
+    ${asList(`
+      SELECT users.id AS "userId", name, count(*) AS skips, sum(waived) AS "waivedMinor"
+      FROM waiver JOIN users ON users.id = "approvedBy"
+      GROUP BY users.id ORDER BY "waivedMinor" DESC, name`)} AS "waivedByApprover"`;
 
 // Open and finished stays have an index each.
 const ARRIVALS = `
@@ -37,13 +43,10 @@ const ARRIVALS = `
   GROUP BY 1`;
 
 const stayColumns = [
-  '"totalMinor"',
-  '"taxMinor"',
+  '"chargedMinor"',
   '"paidMinor"',
   '"employeeCompany"',
   `coalesce((skip ->> 'waivedMinor')::bigint, 0) AS waived`,
-  `skip ->> 'reason' AS reason`,
-  `(skip ->> 'approvedBy')::uuid AS approver`,
   // A guest who came back before the car was parked made no fetch.
   `CASE WHEN "parkedAt" IS NOT NULL THEN date_part('epoch', "atDeskAt" - "releaseRequestedAt") END AS wait`,
 ];
@@ -52,28 +55,15 @@ const HANDOVERS = `
   WITH stay AS MATERIALIZED (${onDays('vehicles', 'handedOverAt', stayColumns)})
   SELECT
     ${asList(`
-      SELECT "siteId", day, stays, charged - tax AS "feeMinor", tax AS "taxMinor", waived AS "waivedMinor",
-        paid - charged AS "refundDueMinor"
-      FROM (
-        SELECT "siteId", local::date AS day, count(*) AS stays, sum("totalMinor" - waived) AS charged,
-          sum(waived) AS waived, sum("paidMinor") AS paid,
-          -- What is waived takes its share of the tax with it.
-          sum("taxMinor") - coalesce(sum(round("taxMinor"::numeric * waived / "totalMinor")) FILTER (WHERE waived > 0), 0) AS tax
-        FROM stay GROUP BY 1, 2
-      ) daily`)} AS charges,
-    ${asList(`
-      SELECT reason, count(*) AS skips, sum(waived) AS "waivedMinor"
-      FROM stay WHERE reason IS NOT NULL GROUP BY reason ORDER BY "waivedMinor" DESC, reason`)} AS "waivedByReason",
-    ${asList(`
-      SELECT users.id AS "userId", name, count(*) AS skips, sum(waived) AS "waivedMinor"
-      FROM stay JOIN users ON users.id = approver WHERE approver IS NOT NULL
-      GROUP BY users.id ORDER BY "waivedMinor" DESC, name`)} AS "waivedByApprover",
+      SELECT "siteId", local::date AS day, count(*) AS stays, sum("chargedMinor") AS "chargedMinor",
+        sum("paidMinor") AS "paidMinor"
+      FROM stay GROUP BY 1, 2, "chargedMinor" > "paidMinor"`)} AS balances,
     ${asList(`
       -- A company typed in two cases is one company, under its commonest spelling.
       SELECT (array_agg(spelling ORDER BY stays DESC, spelling))[1] AS company, sum(stays) AS stays,
         sum(charged) AS "chargedMinor", sum(waived) AS "waivedMinor"
       FROM (
-        SELECT "employeeCompany", count(*), sum("totalMinor" - waived), sum(waived)
+        SELECT "employeeCompany", count(*), sum("chargedMinor"), sum(waived)
         FROM stay WHERE "employeeCompany" IS NOT NULL GROUP BY 1
       ) spelt (spelling, stays, charged, waived)
       GROUP BY lower(spelling) ORDER BY stays DESC, company`)} AS companies,
@@ -97,10 +87,11 @@ const DRIVER_JOBS = `
   JOIN users USING (id)
   ORDER BY coalesce(parks, 0) + coalesce(fetches, 0) DESC, name`;
 
-export type SiteDay = Partial<ReportFigures> & { siteId: string; day: string };
+export type SiteDay = { siteId: string; day: string };
 
-interface Handovers extends Pick<Report, 'waivedByReason' | 'waivedByApprover' | 'companies' | 'fetchTime'> {
-  charges: SiteDay[];
+interface Handovers extends Pick<Report, 'companies' | 'fetchTime'> {
+  /** Stays that still owe are summed apart from the rest, so that no debt hides a refund due. */
+  balances: (SiteDay & Pick<Vehicle, 'chargedMinor' | 'paidMinor'> & { stays: number })[];
 }
 
 /** Queries that see the same moment, so that a payment made meanwhile is in all of them or in none. */
@@ -115,7 +106,9 @@ export async function readReportRows(db: DataSource, siteIds: string[], from: st
   const values = [siteIds, from, to];
   const [money, work] = await Promise.all([
     inSnapshot(db, async (manager) => ({
-      takings: await manager.query<SiteDay[]>(TAKINGS, values),
+      movements: await manager.query<(SiteDay & MovementSum)[]>(MOVEMENTS, values),
+      lines: await manager.query<(SiteDay & LineSum)[]>(LINES, values),
+      ...(await manager.query<[Pick<Report, 'waivedByReason' | 'waivedByApprover'>]>(WAIVERS, values))[0],
       ...(await manager.query<[Handovers]>(HANDOVERS, values))[0],
     })),
     inSnapshot(db, async (manager) => ({

@@ -1,4 +1,12 @@
-import { addFigures, type Report, type ReportFigures, type ReportFilter } from '@keystand/shared';
+import {
+  addFigures,
+  ledgerFigures,
+  refundDueMinor,
+  type Report,
+  type ReportFigures,
+  type ReportFilter,
+  unpaidMinor,
+} from '@keystand/shared';
 import { In } from 'typeorm';
 import { SiteEntity } from '../../database/entities/sites.entity';
 import { type Requester, requireSite } from '../../shared/access';
@@ -6,7 +14,7 @@ import type { Context } from '../../shared/context';
 import { currencyOf } from '../organisations/organisations.service';
 import { readReportRows, type SiteDay } from './reports.repository';
 
-function totalsBy(key: 'siteId' | 'day', rows: SiteDay[]) {
+function totalsBy(key: 'siteId' | 'day', rows: (SiteDay & Partial<ReportFigures>)[]) {
   const totals = new Map<string, ReportFigures>();
   for (const row of rows) totals.set(row[key], addFigures([totals.get(row[key]) ?? {}, row]));
   return totals;
@@ -21,9 +29,21 @@ export async function buildReport(context: Context, user: Requester, filter: Rep
 
   const currency = await currencyOf(context, user.orgId);
   const sites = await db.manager.find(SiteEntity, { where: { id: In(siteIds) }, order: { name: 'ASC' } });
-  const { takings, charges, arrivals, drivers, ...handovers } = await readReportRows(db, siteIds, from, to);
+  const { movements, lines, balances, arrivals, drivers, ...handovers } = await readReportRows(
+    db,
+    siteIds,
+    from,
+    to,
+  );
 
-  const rows = [...takings, ...charges].sort((a, b) => a.day.localeCompare(b.day));
+  const rows = [
+    ...movements.map((sum) => ({ ...sum, ...ledgerFigures({ lines: [], movements: [sum] }) })),
+    ...lines.map((sum) => ({ ...sum, ...ledgerFigures({ lines: [sum], movements: [] }) })),
+    ...balances.map((sum) => {
+      const account = { ...sum, state: 'handed_over' } as const;
+      return { ...sum, refundDueMinor: refundDueMinor(account), unpaidMinor: unpaidMinor(account) };
+    }),
+  ].sort((a, b) => a.day.localeCompare(b.day));
   const bySite = totalsBy('siteId', rows);
   return {
     from,

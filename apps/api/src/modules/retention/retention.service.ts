@@ -1,5 +1,6 @@
 import { In, LessThan, Not } from 'typeorm';
 import { EmployeeEntity } from '../../database/entities/employees.entity';
+import { PaymentEntity } from '../../database/entities/payments.entity';
 import { PhotoEntity, photoKeys } from '../../database/entities/photos.entity';
 import { SiteEntity } from '../../database/entities/sites.entity';
 import { VehicleEntity } from '../../database/entities/vehicles.entity';
@@ -35,6 +36,7 @@ export async function purgeOldHistory(context: Context) {
 
   for (const { id } of await manager.find(SiteEntity, { select: { id: true } })) {
     await purgeSite(context, id, cutOff);
+    await manager.delete(PaymentEntity, { siteId: id, kind: 'payout', paidAt: LessThan(cutOff) });
   }
   await manager.update(
     EmployeeEntity,

@@ -7,10 +7,11 @@ import { readCursor } from '../../shared/paging';
 const asReviewItems = (flags: string) => `
   SELECT flag.*, site.name AS "siteName", site.timezone,
     author.name AS "byName", closer.name AS "closedByName", approver.name AS "approverName",
-    (SELECT "providerRef" FROM payments
-     WHERE flag.kind = 'manual_qr' AND "vehicleId" = flag."vehicleId" AND method = 'qr' AND "paidAt" <= flag.at
-     ORDER BY "paidAt" DESC LIMIT 1),
-    (SELECT to_json(shown) FROM (SELECT token, plate, skip, "employeeId", "employeeCode", "employeeName") shown
+    coalesce(
+      (SELECT "providerRef" FROM payments WHERE id = flag."paymentId"),
+      (SELECT "providerRef" FROM payment_codes WHERE id = flag."paymentId")) AS "providerRef",
+    (SELECT to_json(shown) FROM (
+       SELECT token, plate, skip, "employeeId", "employeeCode", "employeeName", state, "chargedMinor", "paidMinor") shown
      WHERE vehicles.id IS NOT NULL) AS vehicle
   FROM (${flags}) flag
   JOIN sites site ON site.id = flag."siteId"

@@ -7,7 +7,7 @@ const isListed = (table: 'site' | 'service') =>
     SELECT FROM vehicles WHERE "siteId" = site.id AND "${table}Id" = ${table}.id AND state <> 'handed_over'))`;
 
 const SITES = `
-  SELECT id, "orgId", name, zones, timezone, active, payee, ARRAY(
+  SELECT id, "orgId", name, zones, timezone, active, payee, "cardsEnabled", "tipsEnabled", "cashRoundingMinor", ARRAY(
     SELECT to_jsonb(service) - 'archivedAt' || jsonb_build_object('tariff', to_jsonb(tariff) - 'archivedAt' - 'orgId')
     FROM services service JOIN tariffs tariff ON tariff.id = service."tariffId"
     WHERE service."siteId" = site.id AND ${isListed('service')} ORDER BY service.name) AS services

@@ -2,11 +2,13 @@ import {
   type CommandFacts,
   type CustomerType,
   type Driver,
+  type PaymentOptions,
   Refusal,
   type Tariff,
   type Vehicle,
 } from '@keystand/shared';
 import type { EntityManager } from 'typeorm';
+import { CommandEntity } from '../../database/entities/commands.entity';
 import { VehicleEntity } from '../../database/entities/vehicles.entity';
 import { queryPrepared } from '../../database/prepared';
 import { jsonSelectList } from '../../database/sql';
@@ -33,7 +35,8 @@ const COMMON_FACTS = `
   (SELECT json_build_object('onDuty', "onDuty", 'available', available,
      'worksHere', role = 'driver' AND "deletedAt" IS NULL AND site.id = ANY("siteIds"))
    FROM users WHERE id = $1 AND "orgId" = site."orgId") AS driver,
-  (SELECT to_json(commands) FROM commands WHERE "authorId" = $2 AND key = $3) AS earlier`;
+  (SELECT to_json(command)
+   FROM (SELECT ${jsonSelectList(CommandEntity)} FROM commands WHERE "authorId" = $2 AND key = $3) command) AS earlier`;
 
 const commonValues = ({ driverId, origin }: CommandSubject) => [driverId, origin?.authorId, origin?.key];
 
@@ -60,13 +63,13 @@ export async function loadForClaim(
   return loaded;
 }
 
-interface LoadedVehicle extends CommonFacts, Pick<CommandFacts, 'zones' | 'customerTypes'> {
+interface LoadedVehicle extends CommonFacts, PaymentOptions, Pick<CommandFacts, 'zones' | 'customerTypes'> {
   vehicle: Vehicle;
 }
 
 // pg reads one JSON value faster than the vehicle's many columns.
 const FOR_CHANGE = `
-  SELECT to_json(vehicle) AS vehicle, site.zones,
+  SELECT to_json(vehicle) AS vehicle, site.zones, "cardsEnabled", "tipsEnabled", "cashRoundingMinor",
     (SELECT "customerTypes" FROM services WHERE id = vehicle."serviceId") AS "customerTypes", ${COMMON_FACTS}
   FROM (SELECT ${jsonSelectList(VehicleEntity)} FROM vehicles WHERE id = $4) vehicle
   JOIN sites site ON site.id = vehicle."siteId"`;

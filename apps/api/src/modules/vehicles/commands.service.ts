@@ -3,6 +3,7 @@ import {
   type CommandRequest,
   decideCommand,
   driverNamedBy,
+  flagSwitchedOff,
   isAssignable,
   Refusal,
   type Vehicle,
@@ -20,7 +21,7 @@ export function canTakeJob(driverId: string | null | undefined, driver: NamedDri
   return driver !== null && driver.worksHere && isAssignable(driver);
 }
 
-interface Subject {
+export interface Subject {
   vehicleId: string;
   /** Null for the guest and the bank, whose right to act the caller has checked. */
   origin: Origin | null;
@@ -55,7 +56,11 @@ export async function changeVehicle(
       driverAssignable: canTakeJob(driverId, driver),
     });
     if (!decision) return { vehicle, paymentId: null };
-    const saved = await saveOutcome(manager, decision, { before: vehicle, origin, now: context.clock.now() });
+    const saved = await saveOutcome(manager, flagSwitchedOff(decision, setup), {
+      before: vehicle,
+      origin,
+      now: context.clock.now(),
+    });
     if (saved) return saved;
   }
 }

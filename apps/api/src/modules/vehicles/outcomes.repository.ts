@@ -1,5 +1,15 @@
-import { customerName, flagIf, type Outcome, searchKey, type Vehicle } from '@keystand/shared';
+import {
+  balanceFlags,
+  customerName,
+  flagIf,
+  type Outcome,
+  searchKey,
+  settlementsOf,
+  transferKeyOf,
+  type Vehicle,
+} from '@keystand/shared';
 import type { EntityManager, EntitySchema } from 'typeorm';
+import { BillLineEntity } from '../../database/entities/bill-lines.entity';
 import { CommandEntity } from '../../database/entities/commands.entity';
 import { EmployeeEntity, type EmployeeRow } from '../../database/entities/employees.entity';
 import { FlagEntity } from '../../database/entities/flags.entity';
@@ -11,11 +21,9 @@ import { queryPrepared } from '../../database/prepared';
 import { insertFromJson, updateFromJson } from '../../database/sql';
 import { type ChangeNotice, CHANNEL } from '../../shared/change-feed';
 import type { Origin } from './origin';
-import { type CommandResult, rememberCommand } from './repeats';
+import { type CommandResult, commandRow } from './repeats';
 
 export interface Decision extends Outcome {
-  /** The payment is already stored, and this settles it. */
-  paymentExists?: true;
   photo?: PhotoRow;
   /** Someone typed in at the desk, who is added only if the claim is. */
   newEmployee?: EmployeeRow;
@@ -25,16 +33,21 @@ export interface Decision extends Outcome {
 function vehicleRow(vehicle: Vehicle): VehicleRow {
   const name = customerName(vehicle);
   const nameKey = `${searchKey(name)} ${searchKey(name.slice(name.lastIndexOf(' ') + 1))}`;
-  return { ...vehicle, plateKey: searchKey(vehicle.plate), nameKey };
+  const methodKeys = vehicle.state === 'handed_over' ? settlementsOf(vehicle) : [];
+  return { ...vehicle, plateKey: searchKey(vehicle.plate), nameKey, methodKeys };
 }
 
 /** An outcome as the rows of each table. */
-export function outcomeRows({ vehicle, events, flags, payment, stamp }: Outcome, recordedAt: string) {
+export function outcomeRows(
+  { vehicle, events, flags, lines, movements, stamp }: Outcome,
+  recordedAt: string,
+) {
   return {
     vehicle: vehicleRow(vehicle),
     events: events.map((event) => ({ ...event, recordedAt })),
     flags: flags.map((flag) => ({ ...stamp, siteId: vehicle.siteId, vehicleId: vehicle.id, ...flag })),
-    payment: payment && { ...payment, recordedAt },
+    lines,
+    movements: movements.map((row) => ({ ...row, recordedAt, transferKey: transferKeyOf(row) })),
   };
 }
 
@@ -52,13 +65,13 @@ export async function saveOutcome(
   decision: Decision,
   { before, origin, now }: { before: Vehicle | null; origin: Origin | null; now: string },
 ): Promise<CommandResult | null> {
-  const { vehicle, payment, photo, newEmployee } = decision;
+  const { vehicle, stamp, photo, newEmployee } = decision;
+  const payment = decision.movements.at(-1);
   const result = { vehicle, paymentId: payment?.id ?? null };
   const forAuthor = origin !== null && origin.authorId !== origin.sender.id;
-  const rows = outcomeRows(
-    flagIf(forAuthor, decision, { kind: 'sent_for_author', byUserId: origin?.sender.id }),
-    now,
-  );
+  const { raised, settled } = balanceFlags(before ?? vehicle, vehicle);
+  const { flags } = flagIf(forAuthor, decision, { kind: 'sent_for_author', byUserId: origin?.sender.id });
+  const rows = outcomeRows({ ...decision, flags: [...flags, ...raised] }, now);
 
   const values: unknown[] = [];
   const bind = (value: unknown) =>
@@ -79,17 +92,18 @@ export async function saveOutcome(
   insert(FlagEntity, rows.flags);
   if (photo) insert(PhotoEntity, [photo]);
   if (newEmployee) insert(EmployeeEntity, [newEmployee]);
-  if (rows.payment && decision.paymentExists) {
-    const update = updateFromJson(PaymentEntity, bind(rows.payment));
-    writes.push(`${update} WHERE target.id = ${bind(rows.payment.id)} AND ${saved}`);
-  } else if (rows.payment) {
-    insert(PaymentEntity, [rows.payment]);
+  insert(BillLineEntity, rows.lines);
+  insert(PaymentEntity, rows.movements);
+  for (const kind of settled) {
+    const closing = {
+      closedAt: now,
+      closedBy: payment?.approvedBy ?? stamp.byUserId,
+      closingNote: payment?.note ?? '',
+    };
+    writes.push(`${updateFromJson(FlagEntity, bind(closing))}
+      WHERE "vehicleId" = ${bind(vehicle.id)} AND kind = ${bind(kind)} AND "closedAt" IS NULL AND ${saved}`);
   }
-  if (origin?.key) {
-    insert(CommandEntity, [
-      { authorId: origin.authorId, key: origin.key, ...rememberCommand(origin, result) },
-    ]);
-  }
+  if (origin?.key) insert(CommandEntity, [commandRow(origin, result)]);
 
   const standing = before && {
     state: before.state,

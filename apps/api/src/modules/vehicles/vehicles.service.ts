@@ -2,6 +2,7 @@ import {
   canSee,
   hasAccess,
   photoUrl,
+  receiptNumber,
   Refusal,
   ticketUrl,
   type Vehicle,
@@ -16,7 +17,7 @@ import { VehicleEntity } from '../../database/entities/vehicles.entity';
 import { type Requester, requireSite } from '../../shared/access';
 import type { Context } from '../../shared/context';
 import { JsonText } from '../../shared/json-text';
-import { listPayments } from '../payments/payments.service';
+import { NO_MONEY, readMoney } from '../ledger/ledger.repository';
 import { boardJson } from './board.repository';
 
 /** A vehicle as this user may see it. */
@@ -35,13 +36,13 @@ export async function readVehicle(
 ): Promise<VehicleDetail> {
   const { manager } = context.db;
   const vehicle = await findVisibleVehicle(context, user, vehicleId);
-  const [events, photos, payments] = await Promise.all([
+  const [events, photos, { ledger, payments }] = await Promise.all([
     manager.find(StateEventEntity, { where: { vehicleId }, order: { id: 'ASC' } }),
     manager.find(PhotoEntity, { where: { vehicleId }, order: { takenAt: 'ASC' } }),
-    user.role === 'driver' ? [] : listPayments(context, vehicleId),
+    user.role === 'driver' ? NO_MONEY : readMoney(manager, vehicleId, context.clock.now()),
   ]);
   const userIds = new Set([
-    ...events.flatMap(({ byUserId, driverId }) => [byUserId, driverId]),
+    ...events.flatMap(({ byUserId, driverId, detail }) => [byUserId, driverId, detail.approvedBy]),
     ...[...photos, ...payments].map(({ takenBy }) => takenBy),
     vehicle.skip?.approvedBy,
   ]);
@@ -53,6 +54,8 @@ export async function readVehicle(
     ...vehicle,
     events: events.map((event) => ({ ...event, id: String(event.id) })),
     payments,
+    ledger,
+    receiptNumber: vehicle.handedOverAt && receiptNumber(vehicleId),
     photos: photos.map(({ id, stage, takenBy, takenAt }) => ({
       id,
       url: photoUrl(vehicleId, id),

@@ -13,6 +13,11 @@ export const review = defineMessages({
       manual_qr: 'QR confirmed by hand',
       wrong_amount: 'Wrong amount paid',
       offline_cash_differs: 'Offline cash differs',
+      unpaid: 'Unpaid',
+      late_qr: 'QR paid late',
+      card_not_enabled: 'Card taken while off',
+      tip_not_enabled: 'Tip taken while off',
+      terminal_difference: 'Terminal difference',
       price_changed: 'Price changed',
       unverified_employee: 'Unverified employee',
       photo_missing: 'Photo missing',
@@ -29,6 +34,12 @@ export const review = defineMessages({
       offline_cash_differs: '{{name}} took {{amount}} while offline, but the fee was {{expected}}.',
       price_changed:
         '{{name}} changed the customer type, which took the price from {{expected}} to {{amount}}.',
+      unpaid: 'The bank did not confirm all that the desk entered, which left {{amount}} unpaid.',
+      late_qr:
+        'A code for {{amount}} was confirmed over an hour after it expired. By then the fee was {{expected}}.',
+      card_not_enabled: '{{name}} recorded {{amount}} by card at a site that has cards switched off.',
+      tip_not_enabled: 'A tip of {{amount}} was recorded at a site that has tips switched off.',
+      terminal_difference: 'The card terminal of {{name}} showed {{amount}}, and {{expected}} was expected.',
       unverified_employee: '{{name}} typed in an employee who was not in the directory.',
       photo_missing:
         '{{name}} claimed this vehicle, but its photo has not arrived. It may still be on their phone.',
@@ -70,6 +81,11 @@ export const review = defineMessages({
       wrong_amount: 'Importe incorrecto',
       offline_cash_differs: 'Cobro distinto sin conexión',
       price_changed: 'Precio cambiado',
+      unpaid: 'Sin pagar',
+      late_qr: 'QR pagado con retraso',
+      card_not_enabled: 'Tarjeta sin activar',
+      tip_not_enabled: 'Propina sin activar',
+      terminal_difference: 'Diferencia del terminal',
       unverified_employee: 'Empleado sin verificar',
       photo_missing: 'Falta la foto',
       drawer_difference: 'Diferencia de caja',
@@ -84,6 +100,13 @@ export const review = defineMessages({
       wrong_amount: 'El banco notificó {{amount}} y se esperaban {{expected}}.',
       offline_cash_differs: '{{name}} cobró {{amount}} sin conexión, pero la tarifa era {{expected}}.',
       price_changed: '{{name}} cambió el tipo de cliente, y el precio pasó de {{expected}} a {{amount}}.',
+      unpaid: 'El banco no confirmó todo lo que anotó el mostrador, y quedaron {{amount}} sin pagar.',
+      late_qr:
+        'Un código de {{amount}} se confirmó más de una hora después de caducar. Para entonces la tarifa era {{expected}}.',
+      card_not_enabled:
+        '{{name}} anotó {{amount}} con tarjeta en una sede que no tiene las tarjetas activadas.',
+      tip_not_enabled: 'Se anotó una propina de {{amount}} en una sede que no tiene las propinas activadas.',
+      terminal_difference: 'El terminal de {{name}} marcaba {{amount}}, y se esperaban {{expected}}.',
       unverified_employee: '{{name}} escribió un empleado que no estaba en el directorio.',
       photo_missing:
         '{{name}} recibió este vehículo, pero su foto no ha llegado. Puede que siga en su teléfono.',

@@ -5,6 +5,7 @@ import {
   formatMoney,
   html,
   isOnBoard,
+  liveCode,
   MINUTE_MS,
   msBetween,
   type ReceiptFacts,
@@ -71,8 +72,8 @@ function statusCard(ticket: Ticket, stage: Stage, t: Translate) {
   </div>`;
 }
 
-function feeCard({ vehicle, organisation, now }: Ticket, locale: string, t: Translate) {
-  const bill = billAt(vehicle, now);
+function feeCard({ vehicle, payments, organisation, now }: Ticket, locale: string, t: Translate) {
+  const bill = billAt(vehicle, liveCode(vehicle, payments, now)?.startedAt ?? now);
   const money = (amountMinor: number) => formatMoney(amountMinor, organisation.currency, locale);
   const line = (label: string, value: string) =>
     html`<p class="split muted"><span>${label}</span> <span>${value}</span></p>`;

@@ -1,7 +1,8 @@
 import type { skipEndpoints } from '@keystand/shared';
 import type { Handler } from '../../shared/http/route';
 import { originOf } from '../vehicles/origin';
-import { listApprovers, skipWithApproval } from './skips.service';
+import { listApprovers } from './approvals.service';
+import { skipWithApproval } from './skips.service';
 
 type Endpoints = typeof skipEndpoints;
 

@@ -1,8 +1,8 @@
 import { skipEndpoints } from '@keystand/shared';
 import { route } from '../../shared/http/route';
-import * as controller from './skips.controller';
+import * as controller from './approvals.controller';
 
-export const skipsRoutes = [
+export const approvalsRoutes = [
   route(skipEndpoints.approvers, controller.approvers),
   route(skipEndpoints.skip, controller.skip),
 ];

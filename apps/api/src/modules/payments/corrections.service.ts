@@ -1,0 +1,56 @@
+import {
+  changeMethod,
+  findStanding,
+  keepExcessAsTip,
+  type MethodChangeInput,
+  refund,
+  type RefundInput,
+  Refusal,
+} from '@keystand/shared';
+import type { Context } from '../../shared/context';
+import { withApproval } from '../approvals/approvals.service';
+import { readMoney } from '../ledger/ledger.repository';
+import { withTransfersLocked } from '../ledger/transfers.repository';
+import type { Origin } from '../vehicles/origin';
+import { changeLedger, paymentReply, vehicleIdOf } from './payments.service';
+import { hasTransfer } from './qr.service';
+
+export async function refundPayment(context: Context, origin: Origin, id: string, input: RefundInput) {
+  const vehicleId = await vehicleIdOf(context, origin.sender, id);
+  const result = await changeLedger(
+    context,
+    { vehicleId, origin, expectedVersion: input.expectedVersion },
+    (outcome, ledger) =>
+      withApproval(context, origin.sender, input, (approvedBy) => {
+        if (!ledger.movements.some((row) => row.id === id && row.kind === 'payment'))
+          throw new Refusal('illegal_move');
+        return refund(outcome, ledger, input, approvedBy);
+      }),
+  );
+  return paymentReply(context, result);
+}
+
+export async function correctMethod(context: Context, origin: Origin, id: string, input: MethodChangeInput) {
+  const { sender } = origin;
+  const vehicleId = await vehicleIdOf(context, sender, id);
+  const approvedBy = await withApproval(context, sender, input, (approver) => approver);
+  const result = await withTransfersLocked(context.db, sender.orgId, (manager) =>
+    changeLedger(context, { vehicleId, origin, manager }, async (outcome, ledger) => {
+      const changed = changeMethod(outcome, findStanding(ledger, id), input, approvedBy);
+      const reference = input.method === 'qr' && input.providerRef;
+      if (reference && (await hasTransfer(manager, sender.orgId, vehicleId, reference)))
+        throw new Refusal('already_exists');
+      return changed;
+    }),
+  );
+  return paymentReply(context, result);
+}
+
+export async function keepExcess(context: Context, origin: Origin, id: string) {
+  const vehicleId = await vehicleIdOf(context, origin.sender, id);
+  const { payments } = await readMoney(context.db.manager, vehicleId, context.clock.now());
+  const result = await changeLedger(context, { vehicleId, origin }, (outcome, ledger) =>
+    keepExcessAsTip(outcome, findStanding(ledger, id), payments),
+  );
+  return paymentReply(context, result);
+}

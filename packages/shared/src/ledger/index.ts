@@ -1,0 +1,4 @@
+export * from './balance';
+export * from './entries';
+export * from './figures';
+export * from './records';

@@ -1,0 +1,97 @@
+import { Refusal } from '../errors';
+import { reduction, splitTotal } from '../fees/price';
+import { isSettled } from '../ledger/balance';
+import { addLine } from '../ledger/entries';
+import { earliest, latest } from '../time';
+import { flagIf, type Outcome } from '../vehicles/outcome';
+import type { Vehicle } from '../vehicles/records';
+import { billAt, pricingMoment, roundCash } from './bill';
+import type { CardInput, CashInput } from './inputs';
+import { receiveMoney } from './settle';
+
+type Taken<Input> = Omit<Input, 'id' | 'vehicleId' | 'method'> & { id: string; cashRoundingMinor?: number };
+
+/** Money that the desk takes itself, and so can take with no signal. */
+export type DeskPayment =
+  ({ action: 'take_cash' } & Taken<CashInput>) | ({ action: 'take_card' } & Taken<CardInput>);
+
+export const deskPaymentOf = (input: CashInput | CardInput, id: string): DeskPayment =>
+  input.method === 'cash' ? { ...input, id, action: 'take_cash' } : { ...input, id, action: 'take_card' };
+
+function quote(vehicle: Vehicle, payment: DeskPayment, at: string) {
+  const { offline, occurredAt, quotedMinor } = payment;
+  // Offline money may arrive after other people's later events; it still changed hands when it did.
+  const takenAt = offline && occurredAt ? earliest(latest(occurredAt, vehicle.claimedAt), at) : at;
+  const startedAt = pricingMoment(vehicle, payment.startedAt, takenAt);
+  const { totalMinor, owedMinor } = billAt(vehicle, startedAt);
+  const exactMinor = isSettled(vehicle) ? totalMinor : owedMinor;
+  // A desk that has not heard of the rounding asks for the exact amount, which is never wrong.
+  const isRounded = payment.action === 'take_cash' && quotedMinor !== exactMinor;
+  const dueMinor = isRounded ? roundCash(exactMinor, payment.cashRoundingMinor) : exactMinor;
+  const askedMinor = quotedMinor ?? dueMinor;
+  const amountMinor = (payment.action === 'take_card' && payment.amountMinor) || askedMinor;
+  return { takenAt, startedAt, totalMinor, dueMinor, askedMinor, amountMinor };
+}
+
+/** A payment is sent once the money is taken, so only a desk that can still put it right is refused. */
+export function checkDeskPayment(vehicle: Vehicle, payment: DeskPayment, at: string) {
+  const { totalMinor, dueMinor, askedMinor, amountMinor } = quote(vehicle, payment, at);
+  const figures = { totalMinor, owedMinor: dueMinor };
+  if (isSettled(vehicle)) {
+    if (payment.onlyIfOwed && !payment.offline)
+      throw new Refusal('already_paid', { settlement: vehicle.settlement ?? '' });
+  } else if (!payment.offline) {
+    if (!vehicle.releaseRequestedAt && !vehicle.releaseCancelledAt) throw new Refusal('illegal_move');
+    if (askedMinor !== dueMinor) throw new Refusal('quote_changed', figures);
+  }
+  if (payment.action === 'take_cash' && payment.receivedMinor < amountMinor + (payment.tipMinor ?? 0)) {
+    throw new Refusal('cash_short', figures);
+  }
+}
+
+/** The guest paid what they were asked, so what is left of the balance is rounding, or was never asked for. */
+function writeOffRest(outcome: Outcome, wasAskedRightly: boolean): Outcome {
+  const { vehicle } = outcome;
+  const restMinor = vehicle.chargedMinor - vehicle.paidMinor;
+  if (wasAskedRightly && restMinor !== 0)
+    return addLine(outcome, { kind: 'rounding', feeMinor: -restMinor, taxMinor: 0 });
+  if (restMinor <= 0) return outcome;
+  return addLine(outcome, {
+    kind: 'undercharge',
+    ...reduction(splitTotal(restMinor, vehicle.tariff), restMinor),
+  });
+}
+
+export function takeAtDesk(outcome: Outcome, payment: DeskPayment): Outcome {
+  const { vehicle, stamp } = outcome;
+  const { takenAt, startedAt, totalMinor, dueMinor, askedMinor, amountMinor } = quote(
+    vehicle,
+    payment,
+    stamp.at,
+  );
+  const { id, tipMinor = 0, offline = false } = payment;
+  const tender =
+    payment.action === 'take_cash'
+      ? { method: 'cash' as const, receivedMinor: payment.receivedMinor }
+      : { method: 'card' as const, providerRef: payment.providerRef || null };
+  const isInFull = amountMinor >= Math.min(askedMinor, dueMinor);
+  const paid = receiveMoney(
+    outcome,
+    { ...tender, id, amountMinor, tipMinor, offline, startedAt, paidAt: takenAt },
+    isInFull && vehicle.state === 'release_requested',
+  );
+
+  const finishesBill =
+    isInFull && paid.vehicle.state === 'handed_over' && billAt(vehicle, startedAt).owedMinor > 0;
+  // A phone that had not heard of an earlier payment asked for the whole fee, which is a refund due and no more.
+  const rightQuotes = [dueMinor, totalMinor, roundCash(totalMinor, payment.cashRoundingMinor)];
+  return flagIf(
+    offline && !rightQuotes.includes(askedMinor),
+    finishesBill ? writeOffRest(paid, amountMinor === dueMinor) : paid,
+    {
+      kind: 'offline_cash_differs',
+      amountMinor: askedMinor,
+      expectedMinor: dueMinor,
+    },
+  );
+}

@@ -1,0 +1,62 @@
+import type { Translate } from '../i18n';
+import { isReversed, type Ledger, type Movement } from '../ledger/records';
+import type { Vehicle } from '../vehicles/records';
+import { type Payment, type PaymentCode, paymentMethods, paymentStatusAt } from './records';
+
+const unpaidCode = (code: PaymentCode, now: string): Payment => ({
+  ...code,
+  method: 'qr',
+  status: paymentStatusAt(code, now),
+  receivedMinor: null,
+  offline: false,
+  paidAt: null,
+});
+
+/** A row of a stay's ledger as the API gives it, with a refund's amount as a positive one. */
+export function paymentOf(
+  vehicleId: string,
+  row: Movement,
+  { movements }: Ledger,
+  code?: PaymentCode,
+): Payment {
+  const { kind, approvedBy, note, reverses, replaces, reportedRef, paidAt, ...shared } = row;
+  return {
+    ...shared,
+    vehicleId,
+    ...(isReversed(row, movements) ? { status: 'failed', paidAt: null } : { status: 'paid', paidAt }),
+    amountMinor: Math.abs(row.amountMinor),
+    payload: code?.payload ?? null,
+    createdAt: code?.createdAt ?? paidAt,
+    expiresAt: code?.expiresAt ?? null,
+  };
+}
+
+/** A stay's payments and its unpaid codes, oldest first. */
+export function paymentsOf(vehicleId: string, ledger: Ledger, codes: PaymentCode[], now: string): Payment[] {
+  const made = ledger.movements
+    .filter(({ kind, reverses }) => kind === 'payment' && !reverses)
+    .map((row) =>
+      paymentOf(
+        vehicleId,
+        row,
+        ledger,
+        codes.find(({ id }) => id === row.id),
+      ),
+    );
+  const unpaid = codes
+    .filter((code) => !made.some(({ id }) => id === code.id))
+    .map((code) => unpaidCode(code, now));
+  return [...unpaid, ...made].sort((a, b) => a.createdAt.localeCompare(b.createdAt));
+}
+
+/** Every way in which a stay was paid for, with the one that ended it last. */
+export function settlementsOf({ paidBy, settlement }: Pick<Vehicle, 'paidBy' | 'settlement'>) {
+  const others = paymentMethods.filter((method) => paidBy[method] && method !== settlement);
+  return settlement ? [...others, settlement] : others;
+}
+
+/** Such as `QR + Cash`. */
+export const settlementText = (vehicle: Pick<Vehicle, 'paidBy' | 'settlement'>, t: Translate) =>
+  settlementsOf(vehicle)
+    .map((way) => t(`terms.settlement.${way}`))
+    .join(' + ');

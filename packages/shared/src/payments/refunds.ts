@@ -1,0 +1,43 @@
+import { Refusal } from '../errors';
+import { reduction, sumCharges } from '../fees/price';
+import { refundDueMinor } from '../ledger/balance';
+import { addLine, addMovement, type LineDraft } from '../ledger/entries';
+import type { Ledger } from '../ledger/records';
+import { type Outcome, record } from '../vehicles/outcome';
+import type { Approval, RefundInput } from './inputs';
+
+/** Takes an amount off what a finished stay was charged. Rounding has no tax, so it goes last. */
+function lowerCharge(outcome: Outcome, { lines }: Ledger, amountMinor: number, approvedBy: string): Outcome {
+  const taxed = sumCharges(lines.filter(({ kind, payer }) => payer === 'guest' && kind !== 'rounding'));
+  const isWhole = amountMinor === outcome.vehicle.chargedMinor;
+  const goodwillMinor = isWhole ? taxed.totalMinor : Math.min(amountMinor, taxed.totalMinor);
+  const drafts: LineDraft[] = [
+    { kind: 'goodwill', ...reduction(taxed, goodwillMinor), approvedBy },
+    { kind: 'rounding', feeMinor: goodwillMinor - amountMinor, taxMinor: 0, approvedBy },
+  ];
+  return drafts.filter(({ feeMinor, taxMinor }) => feeMinor + taxMinor !== 0).reduce(addLine, outcome);
+}
+
+/** Pays money back from the refunder's drawer. It first clears a refund due or a credit; any more lowers the charge. */
+export function refund(
+  outcome: Outcome,
+  ledger: Ledger,
+  input: Omit<RefundInput, keyof Approval>,
+  approvedBy: string,
+): Outcome {
+  const { vehicle } = outcome;
+  const { id, amountMinor, method, note } = input;
+  if (amountMinor > vehicle.paidMinor) throw new Refusal('refund_too_high', { paidMinor: vehicle.paidMinor });
+
+  const goodwillMinor = vehicle.state === 'handed_over' ? amountMinor - refundDueMinor(vehicle) : 0;
+  const lowered = goodwillMinor > 0 ? lowerCharge(outcome, ledger, goodwillMinor, approvedBy) : outcome;
+  const repaid = addMovement(lowered, {
+    id,
+    kind: 'refund',
+    method,
+    amountMinor: -amountMinor,
+    note,
+    approvedBy,
+  });
+  return record(repaid, 'refund', {}, { method, amountMinor, approvedBy });
+}
