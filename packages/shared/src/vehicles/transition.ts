@@ -1,19 +1,7 @@
 import { Refusal } from '../errors';
 import type { VehicleCommand } from './commands';
 import { transitionActions, type TransitionInput } from './inputs';
-import { type Action, type Standing, stateAfter } from './lifecycle';
-import type { VehicleState } from './records';
-
-/** The actions that travel as `POST /vehicles/:id/transition`, each with the state that the request names. */
-export const transitionTargets = {
-  assign: 'in_route',
-  park: 'parked',
-  move: 'parked',
-  cancel_release: 'parked',
-  request_release: 'release_requested',
-  assign_fetcher: 'release_requested',
-  hand_over: 'handed_over',
-} as const satisfies Partial<Record<Action, VehicleState>>;
+import { type Standing, stateAfter } from './lifecycle';
 
 export type Transition = Omit<TransitionInput, 'expectedVersion' | 'occurredAt'>;
 
