@@ -1,4 +1,4 @@
-import { cashUpEndpoints, type CashUp } from '@keystand/shared';
+import { cashUpEndpoints, type CashUp, type CashUpEntry, type Translate } from '@keystand/shared';
 import { router } from 'expo-router';
 import { View } from 'react-native';
 import { Card } from '@/components/card';
@@ -16,8 +16,6 @@ import { useShortMoment } from './use-short-moment';
 /** What a cash-up counted, for tracing a difference to its vehicle. */
 export function CashUpEntries({ cashUp: { id, timezone } }: { cashUp: CashUp }) {
   const { t } = useTranslation();
-  const { money } = useFormat();
-  const shortMoment = useShortMoment(timezone);
   const pages = usePages(['cash-up', id, 'entries'], (cursor, signal) =>
     api(cashUpEndpoints.entries, { params: { id }, query: { cursor } }, { signal }),
   );
@@ -29,27 +27,45 @@ export function CashUpEntries({ cashUp: { id, timezone } }: { cashUp: CashUp }) 
         {(entries) => (
           <Card divided>
             {entries.map((entry) => (
-              <ListRow
-                key={entry.id}
-                title={entry.plate}
-                subtitle={shortMoment(entry.at)}
-                trailing={
-                  <View>
-                    <Text variant="label" align="right">
-                      {money(entry.amountMinor)}
-                    </Text>
-                    <Text variant="tag" colour={entry.late ? 'warning' : 'muted'} align="right">
-                      {entry.late ? t('cashUp.late') : t(`terms.settlement.${entry.kind}`)}
-                    </Text>
-                  </View>
-                }
-                onPress={() => router.push(`/vehicle/${entry.vehicleId}`)}
-              />
+              <EntryRow key={entry.id} entry={entry} timezone={timezone} />
             ))}
           </Card>
         )}
       </QueryView>
       <ShowMore pages={pages} />
     </Section>
+  );
+}
+
+function kindInWords({ kind, method, correction, late }: CashUpEntry, t: Translate) {
+  const words = { method: t(`terms.settlement.${method ?? 'skipped'}`) };
+  if (late) return t('cashUp.late');
+  if (correction) return t('cashUp.entry.correction', words);
+  if (kind === 'refund') return t('cashUp.entry.refund', words);
+  return kind === 'payout' ? words.method : t(`terms.settlement.${kind}`);
+}
+
+function EntryRow({ entry, timezone }: { entry: CashUpEntry; timezone: string }) {
+  const { t } = useTranslation();
+  const { money } = useFormat();
+  const shortMoment = useShortMoment(timezone);
+  const { vehicleId, tipMinor, note } = entry;
+  const tip = tipMinor !== 0 && t('cashUp.entry.tip', { amount: money(tipMinor) });
+  return (
+    <ListRow
+      title={entry.plate ?? t('cashUp.paidOut')}
+      subtitle={[shortMoment(entry.at), tip, note].filter(Boolean).join(' · ')}
+      trailing={
+        <View>
+          <Text variant="label" align="right">
+            {money(entry.amountMinor)}
+          </Text>
+          <Text variant="tag" colour={entry.late ? 'warning' : 'muted'} align="right">
+            {kindInWords(entry, t)}
+          </Text>
+        </View>
+      }
+      onPress={vehicleId ? () => router.push(`/vehicle/${vehicleId}`) : undefined}
+    />
   );
 }

@@ -14,10 +14,15 @@ import { useFlagWords } from './use-flag-words';
 /** Red where money is wrong, orange where it wants checking, and cool colours where none is at stake. */
 const looks: Record<FlagKind, { name: IconName; tone: Tone }> = {
   refund_due: { name: 'return-down-back-outline', tone: 'danger' },
+  unpaid: { name: 'wallet-outline', tone: 'danger' },
   wrong_amount: { name: 'alert-outline', tone: 'danger' },
   drawer_difference: { name: 'cash-outline', tone: 'danger' },
+  terminal_difference: { name: 'card-outline', tone: 'danger' },
   skip: { name: 'play-skip-forward-outline', tone: 'warning' },
   manual_qr: { name: 'qr-code-outline', tone: 'warning' },
+  late_qr: { name: 'time-outline', tone: 'warning' },
+  card_not_enabled: { name: 'card-outline', tone: 'warning' },
+  tip_not_enabled: { name: 'heart-outline', tone: 'warning' },
   offline_cash_differs: { name: 'cloud-offline-outline', tone: 'warning' },
   price_changed: { name: 'pricetag-outline', tone: 'warning' },
   unverified_employee: { name: 'id-card-outline', tone: 'indigo' },

@@ -65,6 +65,11 @@ export const cashUp = defineMessages({
     closed: 'Closed',
     entries: 'Payments and skips',
     late: 'Late cash',
+    entry: {
+      refund: '{{method}} refund',
+      correction: '{{method}}, corrected',
+      tip: 'Tip {{amount}}',
+    },
     print: 'Print slip',
     printFailed: 'The slip could not be printed',
   },
@@ -132,6 +137,11 @@ export const cashUp = defineMessages({
     closed: 'Cierre',
     entries: 'Pagos y omisiones',
     late: 'Efectivo tardío',
+    entry: {
+      refund: 'Reembolso: {{method}}',
+      correction: '{{method}}, corregido',
+      tip: 'Propina {{amount}}',
+    },
     print: 'Imprimir comprobante',
     printFailed: 'No se pudo imprimir el comprobante',
   },
