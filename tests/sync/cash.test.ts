@@ -206,3 +206,59 @@ test('a 40-minute stay claimed on a phone whose clock is 30 minutes slow costs 5
   );
   expect(await dataOf(stand.payCash(released))).toMatchObject({ amountMinor: 550 });
 });
+
+test('offline, a part by card and the rest in rounded cash show as the server then books them', async () => {
+  const { stand, car, phone } = await deskWithCar();
+  const options = { cardsEnabled: true, tipsEnabled: true, cashRoundingMinor: 100 };
+  await dataOf(stand.manager.patch(`/sites/${stand.site.id}`, options));
+  phone.loseSignal();
+  const card = {
+    startedAt: phone.now(),
+    quotedMinor: 1210,
+    amountMinor: 1000,
+    tipMinor: 50,
+    providerRef: '0042',
+  };
+  await phone.act(car, 'take_card', card);
+  await phone.takeCash(car, { cashRoundingMinor: 100, quotedMinor: 200, receivedMinor: 500, tipMinor: 300 });
+  await phone.restart();
+
+  const booked = {
+    state: 'handed_over',
+    chargedMinor: 1200,
+    paidBy: { card: 1000, cash: 200 },
+    ledger: {
+      lines: [
+        { kind: 'parking', feeMinor: 1100 },
+        { kind: 'rounding', feeMinor: -10 },
+      ],
+      movements: [
+        { method: 'card', tipMinor: 50, providerRef: '0042', offline: true },
+        { method: 'cash', tipMinor: 300, offline: true },
+      ],
+    },
+  };
+  expect(phone.detail(car)).toMatchObject(booked);
+  await phone.sync();
+  expect(await stand.read(car)).toMatchObject(booked);
+  expect([phone.entries(), await stand.flagsOf(car)]).toEqual([[], []]);
+});
+
+test('a waiting desk is told that the stay is already paid, and may keep the cash as a refund due', async () => {
+  const { stand, car, phone } = await deskWithCar();
+  await dataOf(stand.payCash(car));
+  await expect(phone.takeCash(car)).rejects.toMatchObject({
+    code: 'already_paid',
+    errors: { settlement: 'cash' },
+  });
+  expect([phone.entries(), (await stand.read(car)).paidMinor]).toEqual([[], 1210]);
+
+  await phone.engine.board.read(car.id);
+  phone.loseSignal();
+  const cash = { quotedMinor: 1210, receivedMinor: 1210 };
+  await expect(phone.takeCash(car, cash)).rejects.toMatchObject({ code: 'already_paid' });
+  await phone.takeCash(car, { ...cash, onlyIfOwed: false });
+  expect(phone.shown(car).paidMinor).toBe(2420);
+  await phone.sync();
+  expect(await stand.flagsOf(car)).toMatchObject([{ kind: 'refund_due', amountMinor: 1210 }]);
+});

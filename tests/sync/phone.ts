@@ -5,6 +5,7 @@ import { ApiError } from '@/lib/api/api-error';
 import { createClient } from '@/lib/api/client';
 import { createServerClock } from '@/lib/api/server-clock';
 import { createTransport } from '@/lib/api/transport';
+import { composeDetail } from '@/lib/board/detail';
 import { createEngine } from '@/lib/engine';
 import { followSite } from '@/lib/live/follow-site';
 import { blockedChain } from '@/lib/queue/order';
@@ -107,6 +108,15 @@ export async function startPhone(
     board: () => phone.engine.view.store.getState().board,
     counts: () => phone.engine.view.store.getState().counts,
     shown: ({ id }) => phone.engine.view.store.getState().vehicles.get(id),
+    /** The detail as this phone alone knows it. */
+    detail: (vehicle) =>
+      composeDetail({
+        vehicle: phone.shown(vehicle),
+        loaded: undefined,
+        entries: phone.entries().filter((entry) => entry.vehicle.id === vehicle.id),
+        people: [],
+        publicUrl: url,
+      }),
     entries: () => phone.engine.journal.entries(),
     attention: () =>
       phone

@@ -1,4 +1,4 @@
-import { isCash, isClaim, photosOf } from '@/lib/queue/entry';
+import { isMoney, isClaim, photosOf } from '@/lib/queue/entry';
 import { blockedSteps, sendable } from '@/lib/queue/order';
 import { serverForFile } from '../support/jest-server';
 import { eventually } from './phone';
@@ -24,7 +24,7 @@ function needingAttention(phone) {
     .filter(({ key }) => held.has(key))
     .flatMap((entry) => [
       isClaim(entry) && entry.vehicle.plate,
-      isCash(entry) && isClaim(held.get(entry.key)) && String(entry.step.receivedMinor),
+      isMoney(entry) && isClaim(held.get(entry.key)) && String(entry.step.receivedMinor),
       ...photosOf(entry).map(({ id }) => phone.disk.photos.has(id) && id),
     ]);
 }

@@ -1,3 +1,4 @@
+import { changeMinor, movementSchema, receiptNumber } from '@keystand/shared';
 import { eventually, startPhone } from '../sync/phone';
 import { recorded, recordedAt, siteIds, startUpgradedServer, vehicleIds } from './release';
 
@@ -50,6 +51,32 @@ test('with no signal, the phone shows its last board with its queue on top', asy
   expect(shown('LOSTMOVE')).toMatchObject({ state: 'release_requested', bay: '21' });
   expect(shown('LOSTCASH')).toMatchObject({ state: 'handed_over', totalMinor: 1210, paidMinor: 1210 });
   expect(shown('UNSENT')).toMatchObject({ state: 'handed_over', totalMinor: 550, paidMinor: 550 });
+});
+
+test('cached vehicles get the sums that the server’s migration gave them', async () => {
+  const phone = await startUpgradedPhone();
+  for (const token of ['CREDIT', 'PAIDWAIT', 'PARTPAID']) {
+    const { id, chargedMinor, paidBy } = await server.vehicle(token);
+    expect(phone.shown({ id })).toMatchObject({ chargedMinor, paidBy });
+  }
+});
+
+test('unsent cash keeps its receipt and its change', async () => {
+  const phone = await startUpgradedPhone();
+  for (const [key, json] of phone.disk.items)
+    phone.disk.items.set(key, String(json).replaceAll('"receivedMinor":550', '"receivedMinor":1000'));
+  await phone.restart();
+
+  const detail = phone.detail({ id: vehicleIds.UNSENT });
+  expect(detail).toMatchObject({
+    receiptNumber: receiptNumber(detail.id),
+    chargedMinor: 550,
+    paidBy: { cash: 550 },
+  });
+  expect(detail.ledger.movements.map((row) => movementSchema.strict().parse(row))).toMatchObject([
+    { kind: 'payment', method: 'cash', amountMinor: 550, tipMinor: 0 },
+  ]);
+  expect(changeMinor(detail.ledger)).toBe(450);
 });
 
 test('with no signal, cash is taken for what a cached car still owes', async () => {

@@ -10,7 +10,7 @@ import { type ApiErrorCode, codeText } from '@/lib/api/api-error';
 import { confirm } from '@/lib/confirm';
 import { useTranslation } from '@/lib/i18n';
 import { discard } from '@/lib/queue';
-import { type QueueEntry, isCash, isClaim, photosOf } from '@/lib/queue/entry';
+import { type QueueEntry, isMoney, isClaim, photosOf } from '@/lib/queue/entry';
 import { makeStyles } from '@/theme';
 import { BlockedStep } from './blocked-step';
 import { toastOnFailure } from './toast-on-failure';
@@ -40,7 +40,7 @@ export function RefusedCard({ refused, chain }: { refused: QueueEntry; chain: Qu
   const { vehicle, refusal } = refused;
   const title = t('sync.attention.token', vehicle);
   const way = possible && wayFor(refused, possible);
-  const holdsCash = chain.some(isCash);
+  const holdsMoney = chain.some(isMoney);
 
   async function askToDiscard() {
     const confirmedByUser = await confirm({
@@ -89,7 +89,7 @@ export function RefusedCard({ refused, chain }: { refused: QueueEntry; chain: Qu
             style={styles.share}
           />
         )}
-        {!holdsCash && (
+        {!holdsMoney && (
           <Button
             compact
             variant="secondary"
@@ -99,7 +99,7 @@ export function RefusedCard({ refused, chain }: { refused: QueueEntry; chain: Qu
           />
         )}
       </View>
-      {holdsCash && (
+      {holdsMoney && (
         <Text variant="caption" colour="muted">
           {t('sync.discard.cash')}
         </Text>

@@ -18,6 +18,8 @@ export function useStepText() {
       return step.action === 'claim' ? customer : joined([details.token, details.plate, customer], ', ');
     }
     if (step.action === 'take_cash') return money(step.quotedMinor ?? step.receivedMinor);
+    if (step.action === 'take_card')
+      return joined([money(step.amountMinor ?? step.quotedMinor ?? 0), step.providerRef], ', ');
     if (step.action === 'add_photos') return String(step.photos.length);
     if ('location' in step) return placeText(step);
     return 'driverId' in step && drivers.find(({ id }) => id === step.driverId)?.name;

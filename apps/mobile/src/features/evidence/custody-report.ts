@@ -40,7 +40,7 @@ export function custodyReportHtml(facts: CustodyFacts) {
   const t = translator(language);
   const money = (amountMinor: number) => formatMoney(amountMinor, organisation.currency, locale);
   const dateTime = (moment: string) => formatMoment(moment, site.timezone, locale);
-  const { charge, payment } = receiptRows({ ...facts, payments: vehicle.payments });
+  const { charge, payment } = receiptRows({ ...facts, ledger: vehicle.ledger });
   const photos = captionPhotos(vehicle, t, dateTime);
   const identity = [
     { label: t('claim.token'), value: vehicle.token },

@@ -1,4 +1,4 @@
-import { type PaymentMethod, paymentMethods } from '@keystand/shared';
+import type { PaymentMethod } from '@keystand/shared';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/button';
@@ -33,7 +33,7 @@ export function MethodStep({
       footer={
         <>
           <View role="group" aria-label={t('payment.method')} style={styles.methods}>
-            {paymentMethods.map((method) => (
+            {(['cash', 'qr'] as const).map((method) => (
               <Button
                 key={method}
                 label={t(`terms.settlement.${method}`)}

@@ -45,8 +45,8 @@ export function Receipt({ vehicle, site, justPaid }: ReceiptProps) {
     if (justPaid) haptics.light();
   }, [justPaid]);
 
-  const facts: ReceiptFacts = { vehicle, payments: vehicle.payments, organisation, site, language, locale };
-  const change = changeMinor(vehicle, vehicle.payments);
+  const facts: ReceiptFacts = { vehicle, ledger: vehicle.ledger, organisation, site, language, locale };
+  const change = changeMinor(vehicle.ledger);
   const refundMinor = refundDueMinor(vehicle);
   const place = unfetchedPlace(vehicle);
   const print = () => printHtml(receiptHtml(facts)).catch(() => toast(t('receipt.printFailed'), 'error'));

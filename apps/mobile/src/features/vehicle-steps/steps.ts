@@ -2,7 +2,12 @@ import { canDo, type Action, type Actor, type Standing } from '@keystand/shared'
 
 /** What a button on a vehicle does. One step may stand for several of the rule book's actions. */
 export type VehicleStep =
-  Exclude<Action, 'assign_fetcher' | 'take_cash'> | 'take' | 'reassign' | 'collect' | 'ticket' | 'receipt';
+  | Exclude<Action, 'assign_fetcher' | 'take_cash' | 'take_card'>
+  | 'take'
+  | 'reassign'
+  | 'collect'
+  | 'ticket'
+  | 'receipt';
 
 export const assignAction = ({ state }: Standing) =>
   state === 'release_requested' ? 'assign_fetcher' : 'assign';

@@ -1,4 +1,5 @@
 import type { StateEvent, Translate, VehicleDetail } from '@keystand/shared';
+import { joined } from '@/lib/joined';
 import { placeText } from './place-text';
 
 type Stay = Pick<VehicleDetail, 'people' | 'skip'>;
@@ -38,6 +39,9 @@ function whatHappened(event: StateEvent, stay: Stay, t: Translate, money: Money)
   const { kind, detail } = event;
   const driver = nameOf(event.driverId, stay, t);
   const amount = money(detail.amountMinor ?? 0);
+  const tip = money(detail.tipMinor ?? 0);
+  const method = detail.method ?? 'cash';
+  const approver = nameOf(detail.approvedBy ?? stay.skip?.approvedBy, stay, t);
   switch (kind) {
     case 'assign':
       return t(event.from === 'in_route' ? 'vehicle.event.reassign' : 'vehicle.event.assign', { driver });
@@ -58,12 +62,32 @@ function whatHappened(event: StateEvent, stay: Stay, t: Translate, money: Money)
         reason: t(`vehicle.early.reason.${detail.reason ?? 'guest_returned'}`).toLowerCase(),
       });
     case 'payment':
-      return t(`vehicle.event.${detail.offline ? 'cashOffline' : (detail.method ?? 'cash')}`, { amount });
+      return joined(
+        [
+          t(`vehicle.event.${method}`, { amount }),
+          !!detail.tipMinor && t('vehicle.event.withTip', { tip }),
+          detail.offline && t('vehicle.event.offline'),
+        ],
+        ', ',
+      );
+    case 'refund':
+      return t(`vehicle.event.refund.${method}`, { amount, approver });
+    case 'change_method':
+      return t('vehicle.event.change_method', {
+        amount,
+        approver,
+        from: t(`terms.settlement.${detail.previousMethod ?? method}`),
+        to: t(`terms.settlement.${method}`),
+      });
+    case 'tip':
+      return t('vehicle.event.tip', { tip });
+    case 'bank_correction':
+      return t('vehicle.event.bank_correction', { amount, previous: money(detail.previousMinor ?? 0) });
     case 'skip':
       return t('vehicle.event.skip', {
         amount,
         reason: t(`terms.skipReason.${stay.skip?.reason ?? 'Other'}`),
-        approver: nameOf(stay.skip?.approvedBy, stay, t),
+        approver,
       });
     default:
       return t(`vehicle.event.${kind}`);
@@ -77,8 +101,8 @@ export function eventText(event: StateEvent, stay: Stay, t: Translate, money: Mo
   return alsoHandedOver ? t('vehicle.event.andHandedOver', { event: text }) : text;
 }
 
-/** Who did it. Only the bank confirms a payment, and only a guest does anything else, without signing in. */
+/** Who did it. Only the bank confirms or corrects a payment, and only a guest does anything else, without signing in. */
 export function eventAuthor({ byUserId, kind }: StateEvent, stay: Stay, t: Translate): string {
   if (byUserId) return nameOf(byUserId, stay, t);
-  return t(kind === 'payment' ? 'vehicle.by.bank' : 'vehicle.by.guest');
+  return t(kind === 'payment' || kind === 'bank_correction' ? 'vehicle.by.bank' : 'vehicle.by.guest');
 }

@@ -5,6 +5,7 @@ import {
   isUnassignedJob,
   stayMinutes,
   type Vehicle,
+  settlementText,
 } from '@keystand/shared';
 import { View } from 'react-native';
 import { StagePill } from '@/components/stage-pill';
@@ -35,13 +36,7 @@ function useStanding(vehicle: Vehicle, now: string) {
   const driver = useDriverName(vehicle);
   if (vehicle.state === 'handed_over') {
     return {
-      lead: joined(
-        [
-          vehicle.paidMinor > 0 && money(vehicle.paidMinor),
-          vehicle.settlement && t(`terms.settlement.${vehicle.settlement}`),
-        ],
-        ' ',
-      ),
+      lead: joined([vehicle.paidMinor > 0 && money(vehicle.paidMinor), settlementText(vehicle, t)], ' '),
       person: customerName(vehicle),
       when: time(vehicle.handedOverAt ?? vehicle.lastEventAt),
     };

@@ -1,4 +1,16 @@
-import { type Photo, photoUrl, ticketUrl, type Vehicle, type VehicleDetail } from '@keystand/shared';
+import {
+  EMPTY_LEDGER,
+  isDeskPayment,
+  isSettled,
+  type Ledger,
+  paymentsOf,
+  type Photo,
+  photoUrl,
+  receiptNumber,
+  ticketUrl,
+  type Vehicle,
+  type VehicleDetail,
+} from '@keystand/shared';
 import { type QueueEntry, photosOf } from '../queue/entry';
 
 interface DetailParts {
@@ -16,7 +28,7 @@ const uniqueById = <T extends { id: string }>(items: T[]) =>
 
 function isIncludedIn(loaded: VehicleDetail | undefined, { step, expectedVersion }: QueueEntry) {
   if (!loaded) return false;
-  if (step.action === 'take_cash') return loaded.payments.some(({ id }) => id === step.id);
+  if (isDeskPayment(step)) return loaded.ledger.movements.some(({ id }) => id === step.id);
   return loaded.version > expectedVersion;
 }
 
@@ -29,13 +41,24 @@ const photoRecords = (entry: QueueEntry): Photo[] =>
     takenAt,
   }));
 
+function composeLedger(loaded: VehicleDetail | undefined, unseen: QueueEntry[]): Ledger {
+  const { lines, movements } = loaded?.ledger ?? EMPTY_LEDGER;
+  // A stay that was settled elsewhere will get this phone's money, but no second charge.
+  const charging = loaded && isSettled(loaded) ? [] : unseen;
+  return {
+    lines: uniqueById([...lines, ...charging.flatMap(({ preview }) => preview.lines)]),
+    movements: uniqueById([...movements, ...unseen.flatMap(({ preview }) => preview.movements)]),
+  };
+}
+
 /** A vehicle's detail, with whatever this phone has done that the loaded one does not hold yet. */
 export function composeDetail({ vehicle, loaded, entries, people, publicUrl }: DetailParts): VehicleDetail {
   const unseen = entries.filter((entry) => !isIncludedIn(loaded, entry));
   const events = unseen.flatMap(({ commandId, preview }) =>
     preview.events.map((event, index) => ({ ...event, id: `${commandId}.${index}`, recordedAt: event.at })),
   );
-  const payments = unseen.flatMap(({ preview }) => preview.payment ?? []);
+  const ledger = composeLedger(loaded, unseen);
+  const payments = paymentsOf(vehicle.id, ledger, [], vehicle.lastEventAt);
   const known = [...people, ...entries.map(({ author }) => author)];
 
   return {
@@ -43,6 +66,8 @@ export function composeDetail({ vehicle, loaded, entries, people, publicUrl }: D
     ...vehicle,
     events: uniqueById([...(loaded?.events ?? []), ...events]),
     payments: uniqueById([...(loaded?.payments ?? []), ...payments]),
+    ledger,
+    receiptNumber: vehicle.handedOverAt && receiptNumber(vehicle.id),
     photos: uniqueById([...(loaded?.photos ?? []), ...entries.flatMap(photoRecords)]),
     people: { ...Object.fromEntries(known.map(({ id, name }) => [id, name])), ...loaded?.people },
     ticketUrl: vehicle.ticketSecret && ticketUrl(publicUrl, vehicle.ticketSecret),

@@ -1,9 +1,19 @@
-import { applyClaim, applyCommand, latest, photoUrl, stateAfter, type Vehicle } from '@keystand/shared';
-import { type QueueEntry, isCash, isClaim, isSentBy, isUnversioned, photosOf } from '../queue/entry';
+import {
+  applyClaim,
+  applyCommand,
+  type DeskPayment,
+  isDeskPayment,
+  isSettled,
+  latest,
+  photoUrl,
+  stateAfter,
+  type Vehicle,
+} from '@keystand/shared';
+import { type QueueEntry, isMoney, isClaim, isSentBy, isUnversioned, photosOf } from '../queue/entry';
 import { blockedSteps } from '../queue/order';
 
 /**
- * The entries that a user sees as done. Refused steps and those that they block are not, except for cash, which
+ * The entries that a user sees as done. Refused steps and those that they block are not, except for money, which
  * is sent regardless, and for a refused claim, whose car exists nowhere else.
  */
 export function shownEntries(entries: readonly QueueEntry[], userId: string | undefined) {
@@ -11,9 +21,13 @@ export function shownEntries(entries: readonly QueueEntry[], userId: string | un
   const blocked = blockedSteps(mine);
   return mine.filter((entry) => {
     const blocker = blocked.get(entry.key);
-    return !blocker || isClaim(blocker) || isCash(entry);
+    return !blocker || isClaim(blocker) || isMoney(entry);
   });
 }
+
+/** A stay names the last payment that it was owed. Money kept beyond that shows only in its version. */
+const lacksMoney = (vehicle: Vehicle, { id, onlyIfOwed }: DeskPayment, { expectedVersion }: QueueEntry) =>
+  isSettled(vehicle) ? onlyIfOwed === false && vehicle.version === expectedVersion : vehicle.paymentId !== id;
 
 /** The vehicle after a step, or undefined where it already holds the step's result or has moved on without it. */
 function afterStep(vehicle: Vehicle | undefined, entry: QueueEntry, followsLastApplied: boolean) {
@@ -27,10 +41,9 @@ function afterStep(vehicle: Vehicle | undefined, entry: QueueEntry, followsLastA
 
   const isExpectedVersion =
     followsLastApplied || isUnversioned(entry) || vehicle.version === entry.expectedVersion;
-  const applies =
-    step.action === 'take_cash'
-      ? vehicle.state !== 'handed_over' && vehicle.paymentId !== step.id
-      : isExpectedVersion && stateAfter(step.action, vehicle);
+  const applies = isDeskPayment(step)
+    ? lacksMoney(vehicle, step, entry)
+    : isExpectedVersion && stateAfter(step.action, vehicle);
   const stamp = { byUserId: author.id, at: latest(occurredAt, vehicle.lastEventAt) };
   return applies ? applyCommand(vehicle, step, stamp).vehicle : undefined;
 }

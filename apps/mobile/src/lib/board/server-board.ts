@@ -3,6 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import type { Api } from '../api/client';
 import { createSignal } from '../signal';
 import type { Cache } from '../storage/types';
+import { type CachedVehicle, upgradeVehicle } from './upgrade-vehicle';
 
 const SITES_KEPT = 3;
 const DEPARTED_KEPT = 50;
@@ -11,7 +12,7 @@ const DEPARTED_KEPT = 50;
 const UNKNOWN_VERSION = Infinity;
 
 export interface StoredBoard {
-  vehicles: Vehicle[];
+  vehicles: CachedVehicle[];
   /** The sites that have been loaded, the latest first. */
   siteIds: string[];
 }
@@ -126,7 +127,7 @@ export function createServerBoard({ api, cache, siteId, saveDelayMs }: BoardPort
     /** Loads one vehicle with its timeline. */
     async read(id: string) {
       const detail = await api(vehicleEndpoints.read, { params: { id } });
-      const { events, payments, photos, people, ticketUrl, ...vehicle } = detail;
+      const { events, payments, ledger, receiptNumber, photos, people, ticketUrl, ...vehicle } = detail;
       receive(vehicle);
       return detail;
     },
@@ -147,7 +148,8 @@ export function createServerBoard({ api, cache, siteId, saveDelayMs }: BoardPort
 
     async restore() {
       const stored = await cache.read();
-      if (stored) store.setState({ vehicles: byId(stored.vehicles), siteIds: stored.siteIds });
+      if (stored)
+        store.setState({ vehicles: byId(stored.vehicles.map(upgradeVehicle)), siteIds: stored.siteIds });
     },
 
     clear() {

@@ -1,15 +1,24 @@
-import { isNewer } from '@keystand/shared';
+import { coalesced, isNewer } from '@keystand/shared';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { isRefusal } from '../api/api-error';
+import { queryClient } from '../api/query-client';
 import { engine } from '../app-engine';
 import { isClaim } from '../queue/entry';
 import { useProfile } from '../session';
 import { composeDetail } from './detail';
 import { useDrivers } from './drivers';
 import { useVehicle } from './hooks';
+
+/** A QR that is shown, put away or fails changes no vehicle, so the board cannot tell of it. */
+export const reloadOpenDetails = coalesced(() =>
+  queryClient.invalidateQueries({
+    queryKey: ['vehicle'],
+    predicate: ({ state }) => state.data !== undefined,
+  }),
+);
 
 /** A vehicle with its timeline, payments and photos. `complete` is false until the server's have been loaded. */
 export function useVehicleDetail(id: string) {

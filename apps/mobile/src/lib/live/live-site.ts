@@ -4,6 +4,7 @@ import { useConnection } from '../api/connection';
 import { credentials } from '../api/credentials';
 import { engine } from '../app-engine';
 import { receiveDriver, refreshDrivers } from '../board/drivers';
+import { reloadOpenDetails } from '../board/use-vehicle-detail';
 import { changes } from '../session/actions';
 import { followSite } from './follow-site';
 
@@ -12,7 +13,7 @@ const POLLS_PER_FULL_LOAD = 20;
 
 /** Keeps the board, the drivers and the session in step with one site. */
 export function startLiveSync(siteId: string) {
-  const loadBoard = () => Promise.all([engine.board.refresh(), refreshDrivers()]);
+  const loadBoard = () => Promise.all([engine.board.refresh(), refreshDrivers(), reloadOpenDetails()]);
   const loadRarelyChanged = () => rarelyChangedTopics.forEach((topic) => changes.emit(topic));
   let polls = 0;
 
@@ -34,7 +35,7 @@ export function startLiveSync(siteId: string) {
       vehicle: engine.board.receive,
       vehicle_gone: engine.board.receiveGone,
       driver: receiveDriver,
-      changed: ({ topic }) => changes.emit(topic),
+      changed: ({ topic }) => (topic === 'payments' ? reloadOpenDetails() : changes.emit(topic)),
     },
     poll() {
       if (++polls % POLLS_PER_FULL_LOAD === 0) loadRarelyChanged();

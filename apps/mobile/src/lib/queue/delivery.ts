@@ -1,8 +1,8 @@
-import { photoEndpoints, photoUrl, vehicleEndpoints } from '@keystand/shared';
+import { isDeskPayment, photoEndpoints, photoUrl, vehicleEndpoints } from '@keystand/shared';
 import { createStore } from 'zustand/vanilla';
-import { ApiError, isRefusal } from '../api/api-error';
+import { ApiError, hasCode, isRefusal } from '../api/api-error';
 import {
-  isCash,
+  isMoney,
   isPhotos,
   isUnversioned,
   needsAnswerFirst,
@@ -35,7 +35,7 @@ export function createDelivery({ api, journal, waiters, board, photos, user, new
     journal.entries().find(({ key, commandId }) => key === sent.key && commandId === sent.commandId);
 
   async function deliverStep(sent: QueueEntry, step: ClaimStep | QueuedCommand) {
-    const { vehicle, payment } = await sendStep(api, sent, step);
+    const vehicle = await sendStep(api, sent, step);
 
     // A repeated claim gets its first answer again, though the car may have left since.
     if (step.action === 'claim' && !waiters.has(sent.key) && !board.knows(vehicle.id)) {
@@ -45,8 +45,7 @@ export function createDelivery({ api, journal, waiters, board, photos, user, new
 
     const entry = stillQueued(sent);
     if (entry) {
-      const done = { ...entry, preview: { ...entry.preview, payment: payment ?? entry.preview.payment } };
-      store.setState(({ accepted }) => ({ accepted: [...accepted, done].slice(-ACCEPTED_KEPT) }));
+      store.setState(({ accepted }) => ({ accepted: [...accepted, entry].slice(-ACCEPTED_KEPT) }));
       const change = followUp(
         journal.entries(),
         { entry, vehicle, isAwaited: waiters.has(entry.key) },
@@ -104,7 +103,7 @@ export function createDelivery({ api, journal, waiters, board, photos, user, new
   }
 
   async function refuse(sent: QueueEntry, error: ApiError) {
-    const lostRace = error.code === 'stale_version' || error.code === 'illegal_move';
+    const lostRace = hasCode(error, 'stale_version', 'illegal_move', 'already_paid', 'quote_changed');
     const refreshed = lostRace && board.refresh();
     if (!needsAnswerFirst(sent)) await refreshed;
     const entry = stillQueued(sent);
@@ -117,7 +116,7 @@ export function createDelivery({ api, journal, waiters, board, photos, user, new
     );
     // A user who is still looking sees the steps undone, and carries on from the vehicle as it stands.
     const isAwaited = chain.length > 0 && chain.every(({ key }) => waiters.has(key));
-    const isUndone = isAwaited && !chain.slice(1).some(isCash) && !(lostRace && canApplyAgain(entry));
+    const isUndone = isAwaited && !chain.slice(1).some(isMoney) && !(lostRace && canApplyAgain(entry));
     void journal.applyAnswer(
       isUndone ? { put: [], remove: chain } : { put: splitOffRefusedPhoto(refused), remove: [] },
     );
@@ -129,13 +128,13 @@ export function createDelivery({ api, journal, waiters, board, photos, user, new
   async function deliver(entry: QueueEntry) {
     const { key, step } = entry;
     const isDeskWaiting =
-      step.action === 'take_cash' && waiters.has(key) && !blockedSteps(journal.entries()).has(key);
+      isDeskPayment(step) && waiters.has(key) && !blockedSteps(journal.entries()).has(key);
     try {
       if (step.action === 'add_photos') await deliverPhoto(entry, step);
       else await deliverStep(entry, isDeskWaiting ? { ...step, offline: false } : step);
     } catch (error) {
       if (!isRefusal(error)) throw error;
-      // The desk stopped waiting and let the car go, so this cash is sent again as taken offline.
+      // The desk stopped waiting and let the car go, so this money is sent again as taken offline.
       if (isDeskWaiting && !waiters.has(key)) return;
       await refuse(entry, explainRefusal(entry, error));
     }

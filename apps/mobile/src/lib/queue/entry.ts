@@ -9,8 +9,8 @@ import type {
 } from '@keystand/shared';
 import type { ApiErrorCode } from '../api/api-error';
 
-/** Raise this when `Entry` changes shape, and have the journal upgrade the older entries that it reads. */
-export const QUEUE_FORMAT = 1;
+/** Raise this when `QueueEntry` changes shape, and have `upgradeEntry` bring the older ones up to it. */
+export const QUEUE_FORMAT = 2;
 
 export interface LocalPhoto {
   id: string;
@@ -22,6 +22,11 @@ export type QueuedCommand = Exclude<VehicleCommand, { action: 'skip' }>;
 export type ClaimStep = { action: 'claim'; claim: Claim; tariff: Tariff; photos: LocalPhoto[] };
 export type PhotoStep = { action: 'add_photos'; stage: PhotoStage; photos: LocalPhoto[] };
 export type QueuedStep = ClaimStep | PhotoStep | QueuedCommand;
+
+type Preview = Pick<Outcome, 'events' | 'lines' | 'movements'>;
+
+export const NO_PREVIEW: Preview = { events: [], lines: [], movements: [] };
+export const previewOf = ({ events, lines, movements }: Outcome): Preview => ({ events, lines, movements });
 
 /** One thing that a user did, as it is stored until the server has it. */
 export interface QueueEntry {
@@ -42,7 +47,7 @@ export interface QueueEntry {
   occurredAt: string;
   step: QueuedStep;
   /** What the timeline and the receipt show for it meanwhile. */
-  preview: Pick<Outcome, 'events' | 'payment'>;
+  preview: Preview;
   refusal?: { code: ApiErrorCode; errors?: ErrorDetails };
 }
 
@@ -57,14 +62,14 @@ const hasAction =
     actions.includes(step.action);
 
 export const isClaim = hasAction('claim');
-export const isCash = hasAction('take_cash');
+export const isMoney = hasAction('take_cash', 'take_card');
 export const isPhotos = hasAction('add_photos');
 
 /** True whatever else has happened to the vehicle, so they are sent with no version. */
-export const isUnversioned = hasAction('take_cash', 'start_fetch', 'arrive');
+export const isUnversioned = hasAction('take_cash', 'take_card', 'start_fetch', 'arrive');
 
 /** The user can still put these right if the server refuses, so online they are not shown until it answers. */
-export const needsAnswerFirst = hasAction('claim', 'correct', 'take_cash', 'hand_over');
+export const needsAnswerFirst = hasAction('claim', 'correct', 'take_cash', 'take_card', 'hand_over');
 
 export const photosOf = ({ step }: QueueEntry) => ('photos' in step ? step.photos : []);
 

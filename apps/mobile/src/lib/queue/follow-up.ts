@@ -1,5 +1,5 @@
-import type { Vehicle } from '@keystand/shared';
-import type { QueueEntry, QueueChange } from './entry';
+import { isDeskPayment, type Vehicle } from '@keystand/shared';
+import { NO_PREVIEW, type QueueChange, type QueueEntry } from './entry';
 import { blockedSteps } from './order';
 
 /** The part of an accepted step that the server left undone. */
@@ -11,9 +11,9 @@ function unfinishedPart(
     const { driverId } = step.claim;
     return { step: { action: 'assign', driverId }, refusal: { code: 'driver_unavailable' } };
   }
-  // The car drove away, but the server could book its cash only as a credit.
+  // The car drove away, but the server could book its money only as a credit.
   const left = preview.events.some(({ to }) => to === 'handed_over');
-  if (step.action === 'take_cash' && left && vehicle.state !== 'handed_over') {
+  if (isDeskPayment(step) && left && vehicle.state !== 'handed_over') {
     return { step: { action: 'hand_over', startedAt: step.startedAt } };
   }
   return undefined;
@@ -33,7 +33,7 @@ export function followUp(
   newId: () => string,
 ): QueueChange {
   const { step } = entry;
-  const followUpEntry = { ...entry, expectedVersion: vehicle.version, preview: { events: [] } };
+  const followUpEntry = { ...entry, expectedVersion: vehicle.version, preview: NO_PREVIEW };
   const put: QueueEntry[] = [];
 
   if (step.action === 'claim' && step.photos.length > 0) {
@@ -49,7 +49,7 @@ export function followUp(
     return { put: [...put, { ...followUpEntry, ...unfinished, commandId: newId() }], remove: [] };
   }
 
-  // Each step expects the version that the one before it returned. Cash that was sent ahead of a refused
+  // Each step expects the version that the one before it returned. Money that was sent ahead of a refused
   // step passes on no version.
   if (!blockedSteps(entries).has(entry.key)) {
     const outdated = next.filter(({ expectedVersion }) => expectedVersion < vehicle.version);

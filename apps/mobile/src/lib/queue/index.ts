@@ -5,7 +5,7 @@ import { engine } from '../app-engine';
 import { useSession } from '../session';
 import type { LocalPhoto } from './entry';
 
-export type { Command } from './submit';
+export type { Command, MoneyCommand } from './submit';
 
 export const { submitCommand, submitPhotos, applyAgain, discard, sendForAuthor } = engine;
 

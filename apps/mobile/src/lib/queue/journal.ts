@@ -1,7 +1,8 @@
 import { serial } from '@keystand/shared';
 import { createStore } from 'zustand/vanilla';
 import { ApiError } from '../api/api-error';
-import { type QueueEntry, QUEUE_FORMAT, type QueueChange } from './entry';
+import type { QueueChange, QueueEntry } from './entry';
+import { upgradeEntry } from './upgrade-entry';
 
 const PREFIX = 'keystand.queue.';
 
@@ -18,8 +19,8 @@ const storageKey = ({ key }: QueueEntry) => PREFIX + key;
 /** An entry that this release cannot read is left in storage, untouched. */
 function parse(json: string | null): QueueEntry[] {
   try {
-    const entry = JSON.parse(json ?? 'null');
-    return entry?.format === QUEUE_FORMAT ? [entry] : [];
+    const entry = upgradeEntry(JSON.parse(json ?? 'null'));
+    return entry ? [entry] : [];
   } catch {
     return [];
   }

@@ -1,4 +1,4 @@
-import { type QueueEntry, isCash, isClaim, isPhotos } from './entry';
+import { type QueueEntry, isMoney, isClaim, isPhotos } from './entry';
 
 /** Each refused step and every step that builds on one, by key, with the refused step that blocks it. */
 export function blockedSteps(entries: readonly QueueEntry[]) {
@@ -31,7 +31,7 @@ export function sendable(entries: readonly QueueEntry[]) {
   return entries.filter((entry) => {
     const blocker = blocked.get(entry.key);
     // Money is recorded whatever became of the steps before it, as soon as its vehicle exists.
-    if (blocker && (entry.refusal || !isCash(entry) || isClaim(blocker))) return false;
+    if (blocker && (entry.refusal || !isMoney(entry) || isClaim(blocker))) return false;
     if (isPhotos(entry)) return !entry.after || !queued.has(entry.after);
 
     // A token that was used again waits for the handover that freed it.

@@ -2,6 +2,8 @@ import {
   type Actor,
   customerTypes,
   decideCommand,
+  isDeskPayment,
+  NO_PAYMENT_OPTIONS,
   type Outcome,
   Refusal,
   type Vehicle,
@@ -17,6 +19,8 @@ export function previewOutcome(
   at: string,
 ): Outcome | ApiError {
   const facts = {
+    ...NO_PAYMENT_OPTIONS,
+    cashRoundingMinor: (isDeskPayment(command) && command.cashRoundingMinor) || 0,
     author,
     now: at,
     zones: 'location' in command ? [command.location] : [],

@@ -1,5 +1,5 @@
 import { ApiError } from '../api/api-error';
-import { type QueueEntry, isCash, photosOf } from './entry';
+import { type QueueEntry, isMoney, photosOf } from './entry';
 import { blockedChain } from './order';
 import type { QueueParts } from './parts';
 import { type StepFix, replan } from './replan';
@@ -17,10 +17,10 @@ export function createRepairs({ journal, board, photos, user, newId }: QueuePart
       await journal.commit({ put, remove: chain.filter(({ key }) => !put.some((kept) => kept.key === key)) });
     },
 
-    /** Throws away a refused step and its later ones. Cash cannot be thrown away, nor the steps that it needs. */
+    /** Throws away a refused step and its later ones. Money cannot be thrown away, nor the steps that it needs. */
     async discard(refusedKey: string) {
       const chain = blockedChain(journal.entries(), refusedKey);
-      if (chain.some(isCash)) throw new ApiError('forbidden');
+      if (chain.some(isMoney)) throw new ApiError('forbidden');
       await journal.commit({ put: [], remove: chain });
       await Promise.all(chain.flatMap(photosOf).map(({ id }) => photos.drop(id)));
     },

@@ -1,6 +1,6 @@
 import { type Actor, applyClaim, latest, type PricedService, type Vehicle } from '@keystand/shared';
 import { ApiError } from '../api/api-error';
-import { type QueueEntry, isCash, type QueuedCommand, type QueuedStep } from './entry';
+import { type QueueEntry, isMoney, previewOf, type QueuedCommand, type QueuedStep } from './entry';
 import { previewOutcome } from './preview-outcome';
 
 /** What the user changes in a refused step before it is sent again. */
@@ -67,13 +67,13 @@ export function replan(chain: QueueEntry[], { confirmed, sender, fix, newId }: R
       after = entry.key;
       plan.push({ ...entry, vehicle: { ...entry.vehicle, token: vehicle.token } });
     } else if (!vehicle) {
-      if (isCash(entry)) plan.push({ ...entry, after });
+      if (isMoney(entry)) plan.push({ ...entry, after });
     } else {
       const commands = equivalentCommands(step, entry, vehicle);
       for (const command of commands) {
         const before: Vehicle = vehicle;
         // Money keeps the time at which it changed hands.
-        const occurredAt = isCash(entry) ? entry.occurredAt : latest(entry.occurredAt, before.lastEventAt);
+        const occurredAt = isMoney(entry) ? entry.occurredAt : latest(entry.occurredAt, before.lastEventAt);
         const outcome = previewOutcome(
           before,
           command,
@@ -81,7 +81,7 @@ export function replan(chain: QueueEntry[], { confirmed, sender, fix, newId }: R
           occurredAt,
         );
         if (outcome instanceof ApiError) {
-          if (isCash(entry)) plan.push({ ...entry, after });
+          if (isMoney(entry)) plan.push({ ...entry, after });
           continue;
         }
         const key: string = command === commands.at(-1) ? entry.key : newId();
@@ -93,7 +93,7 @@ export function replan(chain: QueueEntry[], { confirmed, sender, fix, newId }: R
           occurredAt,
           vehicle: { id: before.id, token: before.token, plate: before.plate },
           expectedVersion: before.version,
-          preview: { events: outcome.events, payment: outcome.payment },
+          preview: previewOf(outcome),
         });
         vehicle = outcome.vehicle;
         after = key;

@@ -1,6 +1,9 @@
 import {
   applyClaim,
   type ClaimInput,
+  type DeskPayment,
+  isDeskPayment,
+  isSettled,
   type PhotoStage,
   type Tariff,
   type Vehicle,
@@ -11,11 +14,13 @@ import { shownEntries, applyPending } from '../board/overlay';
 import {
   needsAnswerFirst,
   type QueueEntry,
-  isCash,
+  isMoney,
   isClaim,
   isPhotos,
   isUnversioned,
   type LocalPhoto,
+  NO_PREVIEW,
+  previewOf,
   QUEUE_FORMAT,
   type QueuedCommand,
   type QueuedStep,
@@ -24,9 +29,19 @@ import { blockedSteps } from './order';
 import type { QueueParts } from './parts';
 import { previewOutcome } from './preview-outcome';
 
-export type Command =
-  | Exclude<QueuedCommand, { action: 'take_cash' }>
-  | { action: 'take_cash'; receivedMinor: number; quotedMinor: number; startedAt: string };
+type Quoted<Payment> = Payment extends DeskPayment
+  ? Omit<Payment, 'id' | 'offline' | 'occurredAt'> & { quotedMinor: number; startedAt: string }
+  : never;
+
+/** Money for a settled stay is refused as `already_paid`. With `onlyIfOwed: false` it is kept, as a refund due. */
+export type MoneyCommand = Quoted<DeskPayment>;
+export type Command = Exclude<QueuedCommand, DeskPayment> | MoneyCommand;
+
+/** Money is stored as taken offline, and sent as online only while the desk waits for the answer. */
+const stepFor = (command: Command, newId: () => string): QueuedCommand =>
+  command.action === 'take_cash' || command.action === 'take_card'
+    ? { onlyIfOwed: true, ...command, id: newId(), offline: true }
+    : command;
 
 interface Submitted {
   vehicle: Vehicle;
@@ -34,7 +49,7 @@ interface Submitted {
   pending: boolean;
 }
 
-/** The one way in for every claim, move, cash payment and photo. */
+/** The one way in for every claim, move, payment and photo. */
 export function createSubmitter({ journal, waiters, board, user, isOnline, now, newId }: QueueParts) {
   // Each step builds on the one before, so the next is not built until that one is stored.
   const inTurn = serial();
@@ -68,7 +83,7 @@ export function createSubmitter({ journal, waiters, board, user, isOnline, now, 
       expectedVersion: version,
       occurredAt,
       step,
-      preview: { events: [] },
+      preview: NO_PREVIEW,
     };
   }
 
@@ -116,23 +131,29 @@ export function createSubmitter({ journal, waiters, board, user, isOnline, now, 
         const at = now();
         const { vehicle, events } = applyClaim(claim, tariff, { byUserId: author().id, at });
         const entry = entryFor(vehicle, { action: 'claim', claim, tariff, photos }, at);
-        return { entry: { ...entry, expectedVersion: 0, preview: { events } }, previewed: vehicle };
+        return {
+          entry: { ...entry, expectedVersion: 0, preview: { ...NO_PREVIEW, events } },
+          previewed: vehicle,
+        };
       }),
 
     submitCommand: (seen: Vehicle, command: Command) =>
       submit(() => {
-        const step = command.action === 'take_cash' ? { ...command, id: newId(), offline: true } : command;
+        const step = stepFor(command, newId);
         const vehicle = shown(seen);
         const earlier = pendingFor(seen.id).filter((entry) => !isPhotos(entry));
-        const isSecondTap = isCash({ step }) && vehicle.state === 'handed_over' && earlier.some(isCash);
-        if (isSecondTap || (!isUnversioned({ step }) && seen.version < vehicle.version)) {
+        const mayBeSecondTap = isMoney({ step }) && earlier.some(isMoney);
+        if ((mayBeSecondTap || !isUnversioned({ step })) && seen.version < vehicle.version) {
           throw new ApiError('stale_version');
+        }
+        if (isDeskPayment(step) && step.onlyIfOwed && isSettled(vehicle)) {
+          throw new ApiError('already_paid', { settlement: vehicle.settlement ?? '' });
         }
 
         const at = now();
         const outcome = previewOutcome(vehicle, step, author(), at);
         if (outcome instanceof ApiError) throw outcome;
-        const preview = { events: outcome.events, payment: outcome.payment };
+        const preview = previewOf(outcome);
         const entry = { ...entryFor(vehicle, step, at), after: earlier.at(-1)?.key ?? null, preview };
         return { entry, previewed: outcome.vehicle };
       }),

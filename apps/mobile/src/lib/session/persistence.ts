@@ -1,3 +1,4 @@
+import { NO_PAYMENT_OPTIONS } from '@keystand/shared';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { clock } from '../api/connection';
 import { credentials } from '../api/credentials';
@@ -17,12 +18,18 @@ const read = <T>(key: string): Promise<T | null> =>
 const write = (key: string, value: unknown) =>
   AsyncStorage.setItem(key, JSON.stringify(value)).catch(() => undefined);
 
+/** Release 0.1.0 stored its sites without payment options. */
+const upgradeSession = (session: Session): Session => ({
+  ...session,
+  sites: session.sites?.map((site) => ({ ...NO_PAYMENT_OPTIONS, ...site })) ?? null,
+});
+
 async function storedSession(): Promise<Session> {
   const [session, tokens] = await Promise.all([
     read<Session>(SESSION_KEY),
     credentials.read().catch(() => null),
   ]);
-  return tokens && session?.profile?.user.id === tokens.userId ? session : signedOut;
+  return tokens && session?.profile?.user.id === tokens.userId ? upgradeSession(session) : signedOut;
 }
 
 /** Tabs of one browser share their tokens, so they sign in and out together. */

@@ -43,6 +43,7 @@ export const sync = defineMessages({
       arrive: 'At desk',
       correct: 'Correct details',
       take_cash: 'Cash',
+      take_card: 'Card',
       hand_over: 'Hand over',
     },
     status: { refused: 'Refused', held: 'Waits for the step above', moot: 'No longer applies' },
@@ -73,7 +74,7 @@ export const sync = defineMessages({
       title_other: 'Discard {{count}} steps for token {{token}}?',
       message: 'The server will never get this work. This cannot be undone.',
       claim: 'There will be no record of this car, and its photos will be deleted. This cannot be undone.',
-      cash: 'Cash was taken, so this cannot be discarded.',
+      cash: 'Money was taken, so this cannot be discarded.',
     },
     left: {
       title: 'Left by {{name}}',
@@ -133,6 +134,7 @@ export const sync = defineMessages({
       arrive: 'En el mostrador',
       correct: 'Corregir datos',
       take_cash: 'Efectivo',
+      take_card: 'Tarjeta',
       hand_over: 'Entregar',
     },
     status: { refused: 'Rechazado', held: 'Espera al paso anterior', moot: 'Ya no procede' },
@@ -164,7 +166,7 @@ export const sync = defineMessages({
       title_other: '¿Descartar {{count}} pasos de la ficha {{token}}?',
       message: 'El servidor nunca recibirá este trabajo. No se puede deshacer.',
       claim: 'No quedará registro de este vehículo y se borrarán sus fotos. No se puede deshacer.',
-      cash: 'Se cobró en efectivo, así que no se puede descartar.',
+      cash: 'Ya se cobró, así que no se puede descartar.',
     },
     left: {
       title: 'Dejado por {{name}}',
