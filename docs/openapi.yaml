@@ -354,6 +354,10 @@ components:
             - bad_signature
             - forbidden
             - approval_refused
+            - proof_required
+            - wrong_proof
+            - pin_too_new
+            - own_email
             - not_found
             - employee_not_found
             - stale_version
@@ -382,6 +386,7 @@ components:
             - tariff_in_use
             - currency_fixed
             - last_manager
+            - organisation_required
             - too_large
             - too_many_requests
             - pin_locked
@@ -1761,6 +1766,28 @@ components:
         - user
         - organisation
         - publicUrl
+    Device:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        deviceName:
+          type:
+            - string
+            - 'null'
+        lastSeenAt:
+          type: string
+          format: date-time
+          description: Up to 15 minutes behind
+        isCurrent:
+          type: boolean
+          description: This request came from it
+      required:
+        - id
+        - deviceName
+        - lastSeenAt
+        - isCurrent
   parameters: {}
 paths:
   /vehicles:
@@ -3386,6 +3413,22 @@ paths:
                   format: email
                 code:
                   type: string
+                  description: The six digits, or the backup code
+                orgId:
+                  type: string
+                  format: uuid
+                  description: The organisation to enter, which is remembered
+                offerChoice:
+                  type: string
+                  enum:
+                    - once
+                    - always
+                  description: When an address in several organisations gets `organisation_required`
+                deviceName:
+                  type:
+                    - string
+                    - 'null'
+                  maxLength: 60
               required:
                 - email
                 - code
@@ -3415,12 +3458,15 @@ paths:
                       publicUrl:
                         type: string
                         description: Where guests reach this server
+                      hasOtherOrganisations:
+                        type: boolean
                     required:
                       - accessToken
                       - refreshToken
                       - user
                       - organisation
                       - publicUrl
+                      - hasOtherOrganisations
                 required:
                   - success
                   - data
@@ -7367,7 +7413,7 @@ paths:
     put:
       tags:
         - users
-      summary: Set your approval PIN
+      summary: Set your approval PIN; changing it takes currentPin or currentCode
       description: 'Roles: manager'
       requestBody:
         required: true
@@ -7376,10 +7422,223 @@ paths:
             schema:
               type: object
               properties:
+                currentPin:
+                  type: string
+                  description: The manager’s PIN
+                currentCode:
+                  type: string
+                  description: The code from POST /users/{id}/code
                 pin:
                   type: string
               required:
                 - pin
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  success:
+                    type: boolean
+                    enum:
+                      - true
+                  data:
+                    type: 'null'
+                required:
+                  - success
+                  - data
+        default:
+          description: Failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Failure'
+  /users/me/email:
+    post:
+      tags:
+        - users
+      summary: E-mail a code to your new address; takes currentPin or currentCode
+      description: 'Roles: manager'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                currentPin:
+                  type: string
+                  description: The manager’s PIN
+                currentCode:
+                  type: string
+                  description: The code from POST /users/{id}/code
+                email:
+                  type: string
+                  maxLength: 254
+                  format: email
+              required:
+                - email
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  success:
+                    type: boolean
+                    enum:
+                      - true
+                  data:
+                    type: 'null'
+                required:
+                  - success
+                  - data
+        default:
+          description: Failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Failure'
+    put:
+      tags:
+        - users
+      summary: Move to the new address with its code, and sign your other devices out
+      description: 'Roles: manager'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                email:
+                  type: string
+                  maxLength: 254
+                  format: email
+                code:
+                  type: string
+              required:
+                - email
+                - code
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  success:
+                    type: boolean
+                    enum:
+                      - true
+                  data:
+                    $ref: '#/components/schemas/User'
+                required:
+                  - success
+                  - data
+        default:
+          description: Failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Failure'
+  /users/{id}/sessions:
+    get:
+      tags:
+        - users
+      summary: Your signed-in devices; a manager sees anyone’s
+      description: 'Roles: supervisor, driver, manager'
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  success:
+                    type: boolean
+                    enum:
+                      - true
+                  data:
+                    type: array
+                    items:
+                      $ref: '#/components/schemas/Device'
+                required:
+                  - success
+                  - data
+        default:
+          description: Failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Failure'
+    delete:
+      tags:
+        - users
+      summary: End all of your sessions; a manager ends anyone’s
+      description: 'Roles: supervisor, driver, manager'
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  success:
+                    type: boolean
+                    enum:
+                      - true
+                  data:
+                    type: 'null'
+                required:
+                  - success
+                  - data
+        default:
+          description: Failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Failure'
+  /users/{id}/sessions/{sessionId}:
+    delete:
+      tags:
+        - users
+      summary: End one of your sessions; a manager ends anyone’s
+      description: 'Roles: supervisor, driver, manager'
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: sessionId
+          in: path
       responses:
         '200':
           description: Success
@@ -7506,7 +7765,7 @@ paths:
     patch:
       tags:
         - users
-      summary: Change a user
+      summary: Change a user; another manager’s e-mail takes their currentPin or currentCode
       description: 'Roles: manager'
       parameters:
         - schema:
@@ -7551,6 +7810,12 @@ paths:
                     type: string
                     format: uuid
                   maxItems: 200
+                currentPin:
+                  type: string
+                  description: The manager’s PIN
+                currentCode:
+                  type: string
+                  description: The code from POST /users/{id}/code
       responses:
         '200':
           description: Success
@@ -7578,6 +7843,42 @@ paths:
       tags:
         - users
       summary: Remove a user
+      description: 'Roles: manager'
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  success:
+                    type: boolean
+                    enum:
+                      - true
+                  data:
+                    type: 'null'
+                required:
+                  - success
+                  - data
+        default:
+          description: Failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Failure'
+  /users/{id}/code:
+    post:
+      tags:
+        - users
+      summary: E-mail a manager the code that allows a change to their e-mail or PIN
       description: 'Roles: manager'
       parameters:
         - schema:

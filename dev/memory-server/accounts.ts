@@ -22,7 +22,7 @@ export function serveAccounts(
   const profileOf = (user: Member) => ({ user: userSchema.parse(user), organisation, publicUrl });
 
   function tokensFor(user: Member, refreshToken: string = randomUUID()) {
-    const accessToken = randomUUID();
+    const accessToken = `${refreshToken}.${randomUUID()}`;
     bearers.set(accessToken, user);
     sessions.set(refreshToken, user);
     return { accessToken, refreshToken };
@@ -42,7 +42,7 @@ export function serveAccounts(
     const sent = codes.get(email);
     if (sent?.code !== code || sent.expiresAt < Date.now()) throw new Refusal('wrong_code');
     codes.delete(email);
-    return { ...tokensFor(sent.user), ...profileOf(sent.user) };
+    return { ...tokensFor(sent.user), ...profileOf(sent.user), hasOtherOrganisations: false };
   });
 
   serve(authEndpoints.refresh, ({ body: { refreshToken } }) => {
@@ -53,6 +53,7 @@ export function serveAccounts(
 
   serve(authEndpoints.signOut, ({ body }) => {
     sessions.delete(body.refreshToken);
+    for (const token of bearers.keys()) if (token.startsWith(`${body.refreshToken}.`)) bearers.delete(token);
     return null;
   });
 

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { addMs, billAt, MINUTE_MS, vehicleStates } from '@keystand/shared';
+import { addMs, billAt, DAY_MS, MINUTE_MS, vehicleStates } from '@keystand/shared';
+import { SessionEntity } from '../../apps/api/src/database/entities/auth.entity';
 import { OrganisationEntity } from '../../apps/api/src/database/entities/organisations.entity';
 import { ServiceEntity } from '../../apps/api/src/database/entities/services.entity';
 import { SiteEntity } from '../../apps/api/src/database/entities/sites.entity';
@@ -60,7 +61,10 @@ export async function createStand(
       available: true,
       ...fields,
     });
-    const accessToken = () => signAccessToken(server.context, user.id);
+    const lastSeenAt = server.clock.now();
+    const expiresAt = addMs(lastSeenAt, 90 * DAY_MS);
+    const session = await save(SessionEntity, { userId: user.id, generation: 0, lastSeenAt, expiresAt });
+    const accessToken = () => signAccessToken(server.context, session);
     return { ...user, accessToken, ...clientFor(server.url, accessToken) };
   }
   const manager = await addPerson('manager', 'Mara Quinn');

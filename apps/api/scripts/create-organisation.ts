@@ -3,7 +3,7 @@ import { email, organisationInput, parseInput, personName, Refusal, translator }
 import { z } from 'zod';
 import { blameSetting, loadEnvironment, readDatabaseUrl } from '../src/config/settings';
 import { openDatabase } from '../src/database/data-source';
-import { violatedUniqueIndex } from '../src/database/failures';
+import { UserEntity } from '../src/database/entities/users.entity';
 import { createOrganisation } from '../src/modules/organisations/organisations.service';
 import { systemClock } from '../src/shared/ports/clock';
 
@@ -41,6 +41,8 @@ async function main() {
   const { 'manager-name': name, 'manager-email': email, 'tax-id': taxId, ...details } = readArguments();
   const db = await openDatabase(readDatabaseUrl(loadEnvironment())).catch(blameSetting('DATABASE_URL'));
   try {
+    if (await db.manager.existsBy(UserEntity, { email, organisation: { name: details.name } }))
+      throw new Error(`--manager-email: ${t('errors.email_in_use')} at ${details.name}`);
     await createOrganisation({ db, clock: systemClock }, { ...details, taxId }, { name, email });
     console.log(`Created ${details.name}. ${name} can now sign in as ${email}.`);
   } finally {
@@ -49,6 +51,6 @@ async function main() {
 }
 
 main().catch((error: Error) => {
-  console.error(violatedUniqueIndex(error) ? `--manager-email: ${t('errors.email_in_use')}` : error.message);
+  console.error(error.message);
   process.exit(1);
 });

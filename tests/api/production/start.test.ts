@@ -24,7 +24,7 @@ test('create-organisation works on an empty database, and its manager can sign i
 
   expect(await createOrganisation('EUR', email)).toEqual({
     exitCode: 1,
-    output: '--manager-email: That e-mail address already has an account\n',
+    output: '--manager-email: That e-mail address already has an account at Harbour Estates\n',
   });
   expect(await installed.query('SELECT currency FROM organisations')).toEqual([{ currency: 'INR' }]);
 });

@@ -49,8 +49,9 @@ describe.each(Object.entries(routeTable))('%s', (name, rule) => {
       ours ??= await prepare(server, name);
       theirs ??= await prepare(server, name);
       const person = await caller.find(ours.stand, theirs.stand);
+      const own = caller.role === rule[0] && (await ours.request.forCaller?.(person));
       const before = await fingerprint();
-      const { status } = await send(server, name, ours.request, person);
+      const { status } = await send(server, name, own || ours.request, person);
 
       const who = `${caller.role} from ${caller.from}`;
       answers[who] = status < 300 ? 'allowed' : status;

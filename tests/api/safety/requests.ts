@@ -18,6 +18,7 @@ export async function prepare(server, name) {
     setPinHash: (hash) =>
       server.db.query('UPDATE users SET "managerPinHash" = $1 WHERE id = $2', [hash, manager.id]),
     newSession: async () => ({ refreshToken: (await startSession(server.context, manager.id)).refreshToken }),
+    codeSentTo: (email) => server.mailbox.messages.findLast(({ to }) => to === email).code,
     async newCode() {
       await dataOf(manager.post('/auth/code', { email: manager.email }));
       return { email: manager.email, code: server.mailbox.messages.at(-1).code };

@@ -49,6 +49,23 @@ async function finishedDays(stand) {
   return { query: { siteId: stand.site.id, from: day, to: day } };
 }
 
+/** For a request that holds a code mailed to whoever sends it. */
+const ownedBy = (build) => async (stand) => ({
+  ...(await build(stand, stand.manager)),
+  forCaller: (person) => build(stand, person),
+});
+
+async function emailProposal({ codeSentTo }, person) {
+  await dataOf(person.post(`/users/${person.id}/code`));
+  return { body: { email: newAddress(), currentCode: codeSentTo(person.email) } };
+}
+
+async function emailConfirmation(stand, person) {
+  const { body } = await emailProposal(stand, person);
+  await dataOf(person.post('/users/me/email', body));
+  return { body: { email: body.email, code: stand.codeSentTo(body.email) } };
+}
+
 const ticket = async (stand) => ({ params: { secret: (await stand.vehicleIn('parked')).ticketSecret } });
 
 /**
@@ -71,6 +88,24 @@ export const routeTable = {
   'PATCH /users/me': ['driver', 'own', () => ({ body: { name: 'Renamed' } })],
   'DELETE /users/me': ['driver', 'own', (stand) => stand.addPerson('manager', 'Heir').then(nothing)],
   'PUT /users/me/pin': ['manager', 'own', () => ({ body: { pin: PIN } })],
+  'POST /users/me/email': ['manager', 'own', ownedBy(emailProposal)],
+  'PUT /users/me/email': ['manager', 'own', ownedBy(emailConfirmation)],
+  'POST /users/:id/code': ['manager', 'organisation', ({ manager }) => byId(manager)],
+  'GET /users/:id/sessions': ['manager', 'organisation', ({ manager }) => byId(manager)],
+  'DELETE /users/:id/sessions': [
+    'manager',
+    'organisation',
+    (stand) => stand.addPerson('driver', 'Ana Ruiz').then(byId),
+  ],
+  'DELETE /users/:id/sessions/:sessionId': [
+    'manager',
+    'organisation',
+    async ({ addPerson, manager }) => {
+      const { id } = await addPerson('driver', 'Ana Ruiz');
+      const [device] = await dataOf(manager.get(`/users/${id}/sessions`));
+      return { params: { id, sessionId: device.id } };
+    },
+  ],
   'GET /users': ['manager', 'own', nothing],
   'POST /users': [
     'manager',

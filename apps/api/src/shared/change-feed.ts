@@ -19,7 +19,8 @@ type SmallChange =
   | { kind: 'driver'; siteId: string; driver: Driver }
   | ({ kind: 'changed'; topic: ChangedTopic } & ({ orgId: string } | { siteId: string }))
   /** The user's role, sites or account changed: their streams end, and must be opened afresh. */
-  | { kind: 'access'; orgId: string; userId: string };
+  | { kind: 'access'; orgId: string; userId: string }
+  | { kind: 'signed_out'; orgId: string; sessionId: string };
 
 /** Tells every server. Inside a transaction, nothing is sent until it commits. */
 export async function publish(db: Pick<EntityManager, 'query'>, ...changes: ChangeNotice[]) {

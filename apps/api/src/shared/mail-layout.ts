@@ -9,7 +9,7 @@ interface Letter {
   body: string;
   /** What the reader came for. */
   focus: { code: string } | { label: string; url: string };
-  footnote: string;
+  footnotes: string[];
 }
 
 // Mail programs drop style sheets, so every style is inline. The colours are in rgb(), since a phone that
@@ -31,7 +31,7 @@ const styles = {
 };
 
 /** A letter as plain text and as HTML in Keystand's colours. */
-export function composeMail({ to, language, subject, title, body, focus, footnote }: Letter): Mail {
+export function composeMail({ to, language, subject, title, body, focus, footnotes }: Letter): Mail {
   const [focusText, focusHtml] =
     'code' in focus
       ? [focus.code, html`<div style="${styles.code}">${focus.code}</div>`]
@@ -55,12 +55,11 @@ export function composeMail({ to, language, subject, title, body, focus, footnot
             <td style="${styles.content}">
               <h1 style="${styles.title}">${title}</h1>
               <p style="${styles.text}">${body}</p>
-              ${focusHtml}
-              <p style="${styles.footnote}">${footnote}</p>
+              ${focusHtml} ${footnotes.map((footnote) => html`<p style="${styles.footnote}">${footnote}</p>`)}
             </td>
           </tr>
         </table>
       </body>
     </html>`;
-  return { to, subject, text: [title, body, focusText, footnote].join('\n\n'), html: document.markup };
+  return { to, subject, text: [title, body, focusText, ...footnotes].join('\n\n'), html: document.markup };
 }

@@ -35,8 +35,12 @@ export function rateLimit({ name, tries, minutes, refusal = 'too_many_requests' 
         throw new Refusal(refusal, { retryAfterSeconds: Math.ceil(error.msBeforeNext / 1000) });
       }
     },
-    /** Gives one try back. */
-    refund: (store: Store, key: string) => counter(store).reward(sha256Hex(key)),
+    /** Takes tries, and says whether there were that many left. */
+    async allows(store: Store, key: string, count = 1) {
+      return (await counter(store).penalty(sha256Hex(key), count)).consumedPoints <= tries;
+    },
+    /** Gives tries back. */
+    refund: (store: Store, key: string, count = 1) => counter(store).reward(sha256Hex(key), count),
     /** Gives every try back. */
     reset: (store: Store, key: string) => counter(store).delete(sha256Hex(key)),
     /** Refuses the key for the rule's whole period, counted from now. */

@@ -1,8 +1,24 @@
 import { z } from 'zod';
 import { endpoint, idParams } from '../endpoint';
 import { email, id } from '../fields';
-import { dutyInput, organisationInput, pin, profileInput, signInCode, userInput } from './inputs';
-import { driverSchema, organisationSchema, profileSchema, tokensSchema, userSchema } from './records';
+import {
+  dutyInput,
+  organisationInput,
+  pin,
+  profileInput,
+  proofInput,
+  signInCode,
+  signInInput,
+  userInput,
+} from './inputs';
+import {
+  deviceSchema,
+  driverSchema,
+  organisationSchema,
+  profileSchema,
+  tokensSchema,
+  userSchema,
+} from './records';
 
 const refreshBody = z.object({ refreshToken: z.string().min(1).max(1000) });
 
@@ -20,8 +36,8 @@ export const authEndpoints = {
     path: '/auth/verify',
     access: 'public',
     summary: 'Sign in with the code',
-    body: z.object({ email, code: signInCode }),
-    reply: tokensSchema.extend(profileSchema.shape),
+    body: signInInput,
+    reply: tokensSchema.extend({ ...profileSchema.shape, hasOtherOrganisations: z.boolean() }),
   }),
   refresh: endpoint({
     method: 'post',
@@ -79,8 +95,51 @@ export const accountEndpoints = {
     method: 'put',
     path: '/users/me/pin',
     access: 'manager',
-    summary: 'Set your approval PIN',
-    body: z.object({ pin }),
+    summary: 'Set your approval PIN; changing it takes currentPin or currentCode',
+    body: proofInput.extend({ pin }),
+    reply: z.null(),
+  }),
+  proposeEmail: endpoint({
+    method: 'post',
+    path: '/users/me/email',
+    access: 'manager',
+    summary: 'E-mail a code to your new address; takes currentPin or currentCode',
+    body: proofInput.extend({ email }),
+    reply: z.null(),
+  }),
+  confirmEmail: endpoint({
+    method: 'put',
+    path: '/users/me/email',
+    access: 'manager',
+    summary: 'Move to the new address with its code, and sign your other devices out',
+    body: z.object({ email, code: signInCode }),
+    reply: userSchema,
+  }),
+};
+
+export const deviceEndpoints = {
+  list: endpoint({
+    method: 'get',
+    path: '/users/:id/sessions',
+    access: 'staff',
+    summary: 'Your signed-in devices; a manager sees anyone’s',
+    params: idParams,
+    reply: z.array(deviceSchema),
+  }),
+  endAll: endpoint({
+    method: 'delete',
+    path: '/users/:id/sessions',
+    access: 'staff',
+    summary: 'End all of your sessions; a manager ends anyone’s',
+    params: idParams,
+    reply: z.null(),
+  }),
+  end: endpoint({
+    method: 'delete',
+    path: '/users/:id/sessions/:sessionId',
+    access: 'staff',
+    summary: 'End one of your sessions; a manager ends anyone’s',
+    params: idParams.extend({ sessionId: id }),
     reply: z.null(),
   }),
 };
@@ -106,10 +165,18 @@ export const userEndpoints = {
     method: 'patch',
     path: '/users/:id',
     access: 'manager',
-    summary: 'Change a user',
+    summary: 'Change a user; another manager’s e-mail takes their currentPin or currentCode',
     params: idParams,
-    body: userInput.partial(),
+    body: userInput.partial().extend(proofInput.shape),
     reply: userSchema,
+  }),
+  sendCode: endpoint({
+    method: 'post',
+    path: '/users/:id/code',
+    access: 'manager',
+    summary: 'E-mail a manager the code that allows a change to their e-mail or PIN',
+    params: idParams,
+    reply: z.null(),
   }),
   remove: endpoint({
     method: 'delete',

@@ -47,3 +47,11 @@ export type Profile = z.output<typeof profileSchema>;
 
 export const tokensSchema = z.object({ accessToken: z.string(), refreshToken: z.string() });
 export type Tokens = z.output<typeof tokensSchema>;
+
+export const deviceSchema = z.object({
+  id,
+  deviceName: z.string().nullable(),
+  lastSeenAt: instant.describe('Up to 15 minutes behind'),
+  isCurrent: z.boolean().describe('This request came from it'),
+});
+export type Device = z.output<typeof deviceSchema>;

@@ -8,6 +8,7 @@ import { ZoneNames } from './1799280006000-zone-names';
 import { SlimCommands } from './1799280007000-slim-commands';
 import { Ledger } from './1799280008000-ledger';
 import { LedgerSums } from './1799280009000-ledger-sums';
+import { Devices } from './1799280010000-devices';
 
 export const migrations = [
   Accounts,
@@ -20,4 +21,5 @@ export const migrations = [
   SlimCommands,
   Ledger,
   LedgerSums,
+  Devices,
 ];

@@ -15,6 +15,7 @@ const topicsBySubject = {
   bankSecret: [],
   user: ['profile', 'drivers'],
   pin: [],
+  session: [],
   duty: [],
   employee: ['employees'],
 } satisfies Record<string, ChangedTopic[]>;

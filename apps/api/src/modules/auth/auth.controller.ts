@@ -2,9 +2,10 @@ import type { authEndpoints } from '@keystand/shared';
 import { clientAddress } from '../../shared/http/client-address';
 import type { Handler } from '../../shared/http/route';
 import { rateLimit } from '../../shared/rate-limit';
-import { redeemCode, sendCode } from './codes.service';
-import { readProfile } from './profile.service';
-import { endSession, rotateSession, startSession } from './sessions.service';
+import { isBackupCode } from './codes.service';
+import { deviceNameOf } from './device-name';
+import { endSession, rotateSession } from './sessions.service';
+import { sendSignInCode, signIn } from './sign-in.service';
 
 type Endpoints = typeof authEndpoints;
 
@@ -12,14 +13,13 @@ const signInCalls = rateLimit({ name: 'sign-in', tries: 600, minutes: 1 });
 
 export const requestCode: Handler<Endpoints['requestCode']> = async ({ body, language, req }, context) => {
   await signInCalls.spend(context, clientAddress(req));
-  await sendCode(context, body.email, language);
+  await sendSignInCode(context, body.email, language);
   return null;
 };
 
 export const verify: Handler<Endpoints['verify']> = async ({ body, req }, context) => {
-  await signInCalls.spend(context, clientAddress(req));
-  const userId = await redeemCode(context, body.email, body.code);
-  return { ...(await startSession(context, userId)), ...(await readProfile(context, userId)) };
+  if (!isBackupCode(body.code)) await signInCalls.spend(context, clientAddress(req));
+  return signIn(context, { ...body, deviceName: body.deviceName ?? deviceNameOf(req) });
 };
 
 export const refresh: Handler<Endpoints['refresh']> = ({ body }, context) =>

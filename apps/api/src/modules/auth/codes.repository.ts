@@ -1,16 +1,24 @@
 import type { EntityManager } from 'typeorm';
 
-// One statement counts the try and uses the code up, so that simultaneous guesses gain nothing.
-const TRY_CODE = `
-  WITH tried AS (
-    UPDATE sign_in_codes SET "triesLeft" = CASE hash WHEN $2 THEN 0 ELSE "triesLeft" - 1 END
-    WHERE "userId" = (SELECT id FROM users WHERE email = $1 AND "deletedAt" IS NULL)
-      AND "triesLeft" > 0 AND "expiresAt" > $3
-    RETURNING "userId", hash)
-  SELECT "userId" FROM tried WHERE hash = $2`;
+// The try is taken before any code is compared, so that simultaneous guesses gain nothing.
+const SPEND_TRY = `
+  WITH live AS (
+    SELECT id, hash, "issuedAt" FROM sign_in_codes WHERE subject = $1 AND "triesLeft" > 0 AND "expiresAt" > $2
+    ORDER BY id FOR UPDATE),
+  spent AS (
+    UPDATE sign_in_codes SET "triesLeft" = "triesLeft" - 1
+    WHERE id = (SELECT id FROM live ORDER BY "issuedAt" DESC LIMIT 1))
+  SELECT id, hash FROM live`;
 
-/** Spends one try of an address's code, and gives its user's id if the hash is right. */
-export async function tryCode(manager: EntityManager, email: string, hash: string, now: string) {
-  const [match] = await manager.query<{ userId: string }[]>(TRY_CODE, [email, hash, now]);
-  return match?.userId;
-}
+const DELETE_CODES = `
+  WITH deleted AS (
+    DELETE FROM sign_in_codes WHERE id IN (SELECT id FROM sign_in_codes WHERE subject = $1 ORDER BY id FOR UPDATE)
+    RETURNING id)
+  SELECT id FROM deleted`;
+
+/** Takes a try from the newest code that has one, and gives every code that had one. */
+export const spendTry = (manager: EntityManager, subject: string, now: string) =>
+  manager.query<{ id: string; hash: string }[]>(SPEND_TRY, [subject, now]);
+
+export const deleteCodes = (manager: EntityManager, subject: string) =>
+  manager.query<{ id: string }[]>(DELETE_CODES, [subject]);

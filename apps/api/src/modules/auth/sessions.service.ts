@@ -1,20 +1,26 @@
 import { addMs, DAY_MS, Refusal, type Tokens } from '@keystand/shared';
 import jwt from 'jsonwebtoken';
-import { type EntityManager, In, LessThan, MoreThan } from 'typeorm';
+import { type EntityManager, type FindOptionsWhere, In, IsNull, LessThan, MoreThan } from 'typeorm';
 import { SessionEntity, type SessionRow, SignInCodeEntity } from '../../database/entities/auth.entity';
 import { signAccessToken } from '../../shared/access';
+import { publish } from '../../shared/change-feed';
 import type { Context } from '../../shared/context';
 
 const IDLE_DAYS = 90;
 const AUDIENCE = 'keystand-refresh';
 
-type RefreshClaims = Omit<SessionRow, 'expiresAt'>;
+type RefreshClaims = Pick<SessionRow, 'id' | 'userId' | 'generation'>;
 
-const idleLimit = ({ clock }: Context) => addMs(clock.now(), IDLE_DAYS * DAY_MS);
+const seenNow = ({ clock }: Context) => ({
+  lastSeenAt: clock.now(),
+  expiresAt: addMs(clock.now(), IDLE_DAYS * DAY_MS),
+});
+
+const live = ({ clock }: Context) => ({ endedAt: IsNull(), expiresAt: MoreThan(clock.now()) });
 
 /** A refresh token holds no time, so signing one generation again gives the same token, and none is stored. */
 const tokensFor = (context: Context, { id, userId, generation }: RefreshClaims): Tokens => ({
-  accessToken: signAccessToken(context, userId),
+  accessToken: signAccessToken(context, { id, userId }),
   refreshToken: jwt.sign({ id, userId, generation }, context.settings.JWT_SECRET, {
     audience: AUDIENCE,
     noTimestamp: true,
@@ -32,11 +38,12 @@ function claimsOf({ settings }: Context, refreshToken: string) {
   }
 }
 
-export async function startSession(context: Context, userId: string) {
+export async function startSession(context: Context, userId: string, deviceName: string | null = null) {
   const session = await context.db.manager.save(SessionEntity, {
     userId,
     generation: 0,
-    expiresAt: idleLimit(context),
+    deviceName,
+    ...seenNow(context),
   });
   return tokensFor(context, session);
 }
@@ -50,22 +57,51 @@ export async function rotateSession(context: Context, refreshToken: string) {
   const next = generation + 1;
   const { affected } = await context.db.manager.update(
     SessionEntity,
-    { id, generation: In([generation, next]), expiresAt: MoreThan(context.clock.now()) },
-    { generation: next, expiresAt: idleLimit(context) },
+    { id, generation: In([generation, next]), ...live(context) },
+    { generation: next, ...seenNow(context) },
   );
   if (affected) return tokensFor(context, { id, userId, generation: next });
+
+  const known = await context.db.manager.findOneBy(SessionEntity, { id });
   await endSession(context, refreshToken);
-  throw new Refusal('unauthenticated');
+  // The database is older than this token, so the phone may hold the only copy of some work.
+  const isForgotten = !known || known.generation < generation;
+  throw new Refusal('unauthenticated', isForgotten ? { reason: 'forgotten' } : undefined);
+}
+
+/** Their tokens are refused, and their streams end on every server, as the transaction commits. */
+export async function endSessions(
+  { clock }: Context,
+  manager: EntityManager,
+  which: FindOptionsWhere<SessionRow>,
+) {
+  const sessions = await manager.find(SessionEntity, {
+    where: { ...which, endedAt: IsNull() },
+    relations: { user: true },
+  });
+  await manager.update(
+    SessionEntity,
+    { id: In(sessions.map(({ id }) => id)) },
+    { endedAt: clock.now(), deviceName: null },
+  );
+  await publish(
+    manager,
+    ...sessions.flatMap(({ id, user }) =>
+      user ? { kind: 'signed_out' as const, orgId: user.orgId, sessionId: id } : [],
+    ),
+  );
 }
 
 export async function endSession(context: Context, refreshToken: string) {
-  await context.db.manager.delete(SessionEntity, { id: claimsOf(context, refreshToken).id });
+  const { id } = claimsOf(context, refreshToken);
+  await context.db.transaction((manager) => endSessions(context, manager, { id }));
 }
 
-export async function signOutEverywhere(manager: EntityManager, userId: string) {
-  await manager.delete(SessionEntity, { userId });
-  await manager.delete(SignInCodeEntity, { userId });
-}
+export const liveSessions = (context: Context, userId: string) =>
+  context.db.manager.find(SessionEntity, {
+    where: { userId, ...live(context) },
+    order: { lastSeenAt: 'DESC' },
+  });
 
 export async function forgetExpiredSignIns({ db, clock }: Context) {
   const expired = { expiresAt: LessThan(clock.now()) };

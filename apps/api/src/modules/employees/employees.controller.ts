@@ -1,4 +1,5 @@
 import type { employeeEndpoints, rosterEndpoints } from '@keystand/shared';
+import { requireAnySite } from '../../shared/access';
 import type { Handler } from '../../shared/http/route';
 import { directorySince } from './directory.service';
 import * as employees from './employees.service';
@@ -7,11 +8,15 @@ import { applyRoster } from './roster.service';
 
 type Endpoints = typeof employeeEndpoints;
 
-export const byBadge: Handler<Endpoints['byBadge']> = ({ user, query }, context) =>
-  employees.findByBadge(context, user.orgId, query.payload);
+export const byBadge: Handler<Endpoints['byBadge']> = ({ user, query }, context) => {
+  requireAnySite(user);
+  return employees.findByBadge(context, user.orgId, query.payload);
+};
 
-export const directory: Handler<Endpoints['directory']> = ({ user, query }, context) =>
-  directorySince(context, user.orgId, query.since);
+export const directory: Handler<Endpoints['directory']> = ({ user, query }, context) => {
+  requireAnySite(user);
+  return directorySince(context, user.orgId, query.since);
+};
 
 export const list: Handler<Endpoints['list']> = ({ user, query }, context) =>
   employees.listEmployees(context, user.orgId, query);

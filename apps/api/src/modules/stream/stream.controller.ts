@@ -34,6 +34,7 @@ export const open: Handler<typeof streamEndpoints.site> = async ({ user, params,
     onChange(change) {
       if (viewer) send(frameFor(viewer, change));
       if (change.kind === 'access' && change.userId === user.id) end();
+      if (change.kind === 'signed_out' && change.sessionId === user.sessionId) end();
     },
   });
   res.on('close', end);

@@ -22,7 +22,7 @@ function vehicleFrame(viewer: Actor, change: VehicleChange) {
 }
 
 /** What this user's stream says about a change, if anything. */
-export function frameFor(viewer: Actor, change: Change) {
+export function frameFor(viewer: Actor & { sessionId?: string }, change: Change) {
   switch (change.kind) {
     case 'vehicle':
       return vehicleFrame(viewer, change);
@@ -34,5 +34,7 @@ export function frameFor(viewer: Actor, change: Change) {
       return frame('changed', { topic: change.topic });
     case 'access':
       return change.userId === viewer.id ? frame('changed', { topic: 'profile' }) : undefined;
+    case 'signed_out':
+      return change.sessionId === viewer.sessionId ? frame('changed', { topic: 'profile' }) : undefined;
   }
 }

@@ -1,6 +1,7 @@
 import type { userEndpoints } from '@keystand/shared';
 import type { Handler } from '../../shared/http/route';
-import { createUser, eraseUser, listUsers, updateUser } from './users.service';
+import { sendProofCode } from './proof.service';
+import { createUser, eraseUser, findUser, listUsers, updateUser } from './users.service';
 
 type Endpoints = typeof userEndpoints;
 
@@ -11,6 +12,9 @@ export const create: Handler<Endpoints['create']> = ({ user, body, language }, c
 
 export const update: Handler<Endpoints['update']> = ({ user, params, body, language }, context) =>
   updateUser(context, user, params.id, body, language);
+
+export const sendCode: Handler<Endpoints['sendCode']> = async ({ user, params, language }, context) =>
+  sendProofCode(context, await findUser(context.db.manager, user.orgId, params.id), language);
 
 export const remove: Handler<Endpoints['remove']> = ({ user, params }, context) =>
   eraseUser(context, user, params.id);

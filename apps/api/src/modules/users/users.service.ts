@@ -1,18 +1,17 @@
 import { isDeepStrictEqual } from 'node:util';
-import { type Language, Refusal, type User, type UserInput } from '@keystand/shared';
+import { type Language, type Proof, Refusal, type UserInput } from '@keystand/shared';
 import { type EntityManager, In, IsNull, Not } from 'typeorm';
 import { UserEntity, type UserRow } from '../../database/entities/users.entity';
 import { type Requester, requireSite } from '../../shared/access';
 import { publish } from '../../shared/change-feed';
 import type { Context } from '../../shared/context';
 import { adminWrite } from '../admin/admin.service';
-import { signOutEverywhere } from '../auth/sessions.service';
+import { userRecord } from '../auth/profile.service';
+import { endSessions } from '../auth/sessions.service';
 import { requireNoOpenVehicle } from '../vehicles/open-vehicles';
-import { invite } from './invitation.service';
-
-export function userRecord({ managerPinHash, deletedAt, ...user }: UserRow): User {
-  return { ...user, hasPin: managerPinHash !== null };
-}
+import { atNewAddress, invite } from './invitation.service';
+import { announceManager, sendNotice } from './notices.service';
+import { isGuarded, requireProofForEmail } from './proof.service';
 
 export async function findUser(manager: EntityManager, orgId: string, id: string) {
   const user = await manager.findOneBy(UserEntity, { id, orgId, deletedAt: IsNull() });
@@ -40,38 +39,53 @@ export const insertUser = (manager: EntityManager, orgId: string, input: UserInp
 export async function createUser(context: Context, user: Requester, input: UserInput, language: Language) {
   input.siteIds?.forEach((siteId) => requireSite(user, siteId));
   await invite(context, { ...input, orgId: user.orgId }, language);
-  return adminWrite(context, user, { subject: 'user', verb: 'create' }, async (manager) =>
+  const created = await adminWrite(context, user, { subject: 'user', verb: 'create' }, async (manager) =>
     userRecord(await insertUser(manager, user.orgId, input)),
   );
+  if (created.role === 'manager') await announceManager(context, created);
+  return created;
 }
 
 export async function updateUser(
   context: Context,
   user: Requester,
   id: string,
-  changes: Partial<UserInput>,
+  { currentPin, currentCode, ...changes }: Partial<UserInput> & Proof,
   language: Language,
 ) {
   const { orgId } = user;
   const known = await findUser(context.db.manager, orgId, id);
   changes.siteIds?.forEach((siteId) => requireSite(user, siteId));
-  const isNewAddress = changes.email !== undefined && changes.email !== known.email;
-  if (isNewAddress) await invite(context, { ...known, ...changes }, language);
+  const { email = known.email, ...details } = changes;
+  const isNewAddress = email !== known.email;
+  if (isNewAddress) {
+    if (known.id === user.id) throw new Refusal('own_email');
+    if (isGuarded(known)) await requireProofForEmail(context, user, known, { currentPin, currentCode });
+    await invite(context, { ...known, ...changes }, language);
+  }
 
-  return adminWrite(context, user, { subject: 'user', verb: 'update' }, async (manager) => {
+  const updated = await adminWrite(context, user, { subject: 'user', verb: 'update' }, async (manager) => {
     const before = await findUser(manager, orgId, id);
     const isDemoted = before.role === 'manager' && (changes.role ?? before.role) !== 'manager';
     if (isDemoted) await requireAnotherManager(manager, before);
-    await manager.save(UserEntity, { id, ...changes, ...(isDemoted && { managerPinHash: null }) });
+    await manager.save(UserEntity, {
+      id,
+      ...details,
+      ...(isNewAddress && { email, ...atNewAddress(context) }),
+      ...(isDemoted && { demotedAt: context.clock.now() }),
+    });
 
     const after = await findUser(manager, orgId, id);
     // Whoever read the old mailbox may be signed in.
-    if (isNewAddress && id !== user.id) await signOutEverywhere(manager, id);
+    if (isNewAddress) await endSessions(context, manager, { userId: id });
     if (after.role !== before.role || !isDeepStrictEqual(after.siteIds, before.siteIds)) {
       await publish(manager, { kind: 'access', orgId, userId: id });
     }
     return userRecord(after);
   });
+  if (isNewAddress) await sendNotice(context, 'emailChanged', updated, [known.email]);
+  if (updated.role === 'manager' && known.role !== 'manager') await announceManager(context, updated);
+  return updated;
 }
 
 /** Events, payments and approvals hold only the user's id, so blanking this row erases them everywhere. */
@@ -88,7 +102,7 @@ export const eraseUser = (context: Context, user: Requester, id: string) =>
       onDuty: false,
       deletedAt: context.clock.now(),
     });
-    await signOutEverywhere(manager, id);
+    await endSessions(context, manager, { userId: id });
     await publish(manager, { kind: 'access', orgId: user.orgId, userId: id });
     return null;
   });

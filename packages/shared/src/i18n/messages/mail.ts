@@ -7,6 +7,29 @@ export const mail = defineMessages({
       title: 'Your sign-in code',
       body: 'Enter this code in Keystand. It works once, for {{minutes}} minutes.',
       footnote: 'If you did not ask for it, ignore this e-mail. Never share the code with anyone.',
+      backup: 'If the code is refused, pick “Use the backup code” and enter {{backupCode}}',
+    },
+    proof: {
+      subject: 'Confirm a change to your Keystand account',
+      title: 'Your code to change your e-mail or PIN',
+    },
+    newAddress: { subject: 'Confirm your new Keystand address', title: 'Your code to confirm this address' },
+    notice: {
+      emailChanged: {
+        subject: 'Your Keystand e-mail was changed',
+        body: 'Your account at {{organisation}} now signs in as {{email}}.',
+        footnote: 'If you were not expecting this, tell a manager at {{organisation}} at once.',
+      },
+      pinSet: {
+        subject: 'Your Keystand PIN was set',
+        body: 'Your account at {{organisation}} has a new approval PIN.',
+        footnote: 'If this was not you, sign your devices out in Settings, then change the PIN.',
+      },
+      newManager: {
+        subject: '{{organisation}} has a new manager on Keystand',
+        body: '{{name}} ({{email}}) is now a manager at {{organisation}}.',
+        footnote: 'If nobody meant this, remove them in Admin and sign out any lost device.',
+      },
     },
     invitation: {
       subject: 'Join {{organisation}} on Keystand',
@@ -23,6 +46,33 @@ export const mail = defineMessages({
       title: 'Tu código de acceso',
       body: 'Escribe este código en Keystand. Sirve una sola vez, durante {{minutes}} minutos.',
       footnote: 'Si no lo has pedido, ignora este correo. No compartas el código con nadie.',
+      backup: 'Si el código se rechaza, elige «Usar el código de respaldo» y escribe {{backupCode}}',
+    },
+    proof: {
+      subject: 'Confirma un cambio en tu cuenta de Keystand',
+      title: 'Tu código para cambiar tu correo o tu PIN',
+    },
+    newAddress: {
+      subject: 'Confirma tu nueva dirección de Keystand',
+      title: 'Tu código para confirmar esta dirección',
+    },
+    notice: {
+      emailChanged: {
+        subject: 'Tu correo de Keystand ha cambiado',
+        body: 'Tu cuenta de {{organisation}} ahora inicia sesión con {{email}}.',
+        footnote: 'Si no lo esperabas, avisa cuanto antes a un gerente de {{organisation}}.',
+      },
+      pinSet: {
+        subject: 'Se ha guardado tu PIN de Keystand',
+        body: 'Tu cuenta de {{organisation}} tiene un nuevo PIN de aprobación.',
+        footnote: 'Si no has sido tú, cierra la sesión de tus dispositivos en Ajustes y cambia el PIN.',
+      },
+      newManager: {
+        subject: '{{organisation}} tiene un nuevo gerente en Keystand',
+        body: '{{name}} ({{email}}) ya es gerente de {{organisation}}.',
+        footnote:
+          'Si nadie lo ha decidido, elimina su cuenta y cierra la sesión de cualquier dispositivo perdido.',
+      },
     },
     invitation: {
       subject: 'Únete a {{organisation}} en Keystand',

@@ -1,0 +1,48 @@
+import { DAY_MS, type Language, msBetween, type Proof, Refusal } from '@keystand/shared';
+import type { UserRow } from '../../database/entities/users.entity';
+import type { Requester } from '../../shared/access';
+import type { Context } from '../../shared/context';
+import { withApproval } from '../approvals/approvals.service';
+import { redeemCode, sendCode } from '../auth/codes.service';
+
+const purposeOf = ({ id, email }: UserRow) => `proof ${id} ${email}`;
+
+/** A former manager counts, or demoting someone for a minute would get round the proof. */
+export const isGuarded = ({ role, demotedAt }: UserRow) => role === 'manager' || demotedAt !== null;
+
+export async function sendProofCode(context: Context, owner: UserRow, language: Language) {
+  if (!isGuarded(owner)) throw new Refusal('forbidden');
+  await sendCode(context, purposeOf(owner), { to: owner.email, language, wording: 'proof' });
+  return null;
+}
+
+/** Refuses unless the account's owner agrees. Wrong PINs count with the requester's wrong approvals. */
+export async function requireProof(
+  context: Context,
+  requester: Requester,
+  owner: UserRow,
+  { currentPin, currentCode }: Proof,
+) {
+  if (currentCode) {
+    if (!(await redeemCode(context, purposeOf(owner), currentCode))) throw new Refusal('wrong_proof');
+    return;
+  }
+  if (!currentPin) throw new Refusal('proof_required');
+  try {
+    await withApproval(context, requester, { pin: currentPin, approverId: owner.id }, () => null);
+  } catch (error) {
+    throw error instanceof Refusal && error.code === 'approval_refused' ? new Refusal('wrong_proof') : error;
+  }
+}
+
+/** Whoever finds a phone can set a first PIN, so that cannot move the address until its owner has had a day to object. */
+export async function requireProofForEmail(
+  context: Context,
+  requester: Requester,
+  owner: UserRow,
+  proof: Proof,
+) {
+  const isPinNew = owner.unprovenPinAt && msBetween(owner.unprovenPinAt, context.clock.now()) < DAY_MS;
+  if (isPinNew && proof.currentPin && !proof.currentCode) throw new Refusal('pin_too_new');
+  await requireProof(context, requester, owner, proof);
+}
