@@ -76,6 +76,18 @@ describe('a refund', () => {
     expect((await stand.read(vehicle)).paidMinor).toBe(1110);
   });
 
+  test('of a credit is exported with its stay, whenever that ends', async () => {
+    server.clock.stopAt('2027-02-01T12:00+05:30');
+    const open = await books.due();
+    const part = await dataOf(books.card(open, { amountMinor: 200 }));
+    await dataOf(books.refund(part, { amountMinor: 200 }));
+    server.clock.stopAt('2027-02-02T12:00+05:30');
+    await dataOf(stand.payCash(open));
+    expect(await books.exported({ from: '2027-02-02', to: '2027-02-02' })).toMatchObject([
+      { Card: '2.00', Refunded: '2.00' },
+    ]);
+  });
+
   test('counts on its own day, in the report and the export alike', async () => {
     const payment = await payCash();
     const today = () => {
@@ -150,6 +162,22 @@ describe('a wrong method', () => {
       expectedCardMinor: 0,
       differenceMinor: 0,
     });
+  });
+
+  test('frees a reference that was typed on the wrong car', async () => {
+    const typed = await dataOf(books.confirm(await books.startQr(await books.due()), 'UTR 5'));
+    await dataOf(books.changeMethod(typed, { method: 'cash' }));
+    await dataOf(books.confirm(await books.startQr(await books.due()), 'UTR 5'));
+    expect(await books.report()).toMatchObject({ cashMinor: 1210, qrMinor: 1210 });
+  });
+
+  test('leaves no late cash in a drawer that never had it', async () => {
+    const late = await books.due();
+    server.clock.advanceMinutes(1);
+    await dataOf(books.close());
+    const payment = await dataOf(stand.payCash(late, { offline: true, occurredAt: late.lastEventAt }));
+    await dataOf(books.changeMethod(payment, { method: 'card' }));
+    expect(await dataOf(books.close())).toMatchObject({ cashCount: 0, lateCount: 0, lateMinor: 0 });
   });
 
   test('cannot unmake what the bank confirmed, or reuse its reference', async () => {

@@ -1,7 +1,7 @@
 import { booksOf } from '../support/books';
 import { clientFor, dataOf, refusalOf } from '../support/client';
 import { serverForFile } from '../support/jest-server';
-import { flagsOn } from '../support/payments';
+import { flagsOn, startQr } from '../support/payments';
 import { createStand } from '../support/stand';
 
 const server = serverForFile();
@@ -81,6 +81,13 @@ describe('a transfer is counted once', () => {
   });
 });
 
+test('a code’s tip is counted once when the code is confirmed in parts', async () => {
+  const code = await dataOf(startQr(stand, vehicle, { tipMinor: 100 }));
+  await dataOf(books.confirm(code, 'UTR 1', { amountMinor: 600 }));
+  await dataOf(books.confirm(code, 'UTR 2'));
+  expect(await books.report()).toMatchObject({ qrMinor: 1210, tipMinor: 100 });
+});
+
 test('a reference with no letter or digit is refused', async () => {
   const { status, body } = await books.confirm(await books.startQr(vehicle), ' - ');
   expect([status, body.message]).toEqual([400, 'Enter the letters or digits of the bank’s reference']);
@@ -114,6 +121,14 @@ describe('after a confirmation by hand', () => {
     expect(await books.report()).toMatchObject({ cashMinor: 1210, unpaidMinor: 0, refundDueMinor: 0 });
     expect(await stand.read(vehicle)).toMatchObject({ settlement: 'cash' });
     expect(await books.openFlags()).toEqual(['manual_qr 1210']);
+  });
+
+  test('a failure after a whole refund is a debt, which rounded cash can pay', async () => {
+    await books.setUp({ cashRoundingMinor: 50 });
+    await dataOf(books.refund(code, { amountMinor: 1210 }));
+    await books.bankFails(code);
+    expect(await dataOf(stand.payCash(vehicle))).toMatchObject({ amountMinor: 1200 });
+    expect(await books.report()).toMatchObject({ feeMinor: 0, taxMinor: 0, unpaidMinor: 10 });
   });
 
   test('a cash-up that counted it never changes, and the next has the correction', async () => {

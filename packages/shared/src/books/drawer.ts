@@ -27,7 +27,7 @@ export function drawerTotals(drawer: Ledger, previousClosedAt: string | null) {
       .length;
   const earlier = (method: PaymentMethod) =>
     netOf(by(method).filter((row) => correctsEarlier(row, movements)));
-  const late = movements.filter((row) => isLate(row, previousClosedAt));
+  const late = standingMovements(movements).filter((row) => isLate(row, previousClosedAt));
   const all = ledgerFigures(drawer);
   const cash = ledgerFigures({ lines: [], movements: by('cash') });
   return {

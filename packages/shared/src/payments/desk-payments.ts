@@ -52,7 +52,8 @@ export function checkDeskPayment(vehicle: Vehicle, payment: DeskPayment, at: str
 /** The guest paid what they were asked, so what is left of the balance is rounding, or was never asked for. */
 function writeOffRest(outcome: Outcome, wasAskedRightly: boolean): Outcome {
   const { vehicle } = outcome;
-  const restMinor = vehicle.chargedMinor - vehicle.paidMinor;
+  // A transfer that fails after it was refunded leaves a debt beyond the charge, which no line can take off.
+  const restMinor = vehicle.chargedMinor - Math.max(0, vehicle.paidMinor);
   if (wasAskedRightly && restMinor !== 0)
     return addLine(outcome, { kind: 'rounding', feeMinor: -restMinor, taxMinor: 0 });
   if (restMinor <= 0) return outcome;

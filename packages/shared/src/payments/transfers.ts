@@ -79,7 +79,8 @@ export function confirmByHand(
       paymentId: code.id,
     });
   }
-  const { providerRef, amountMinor = owedMinor, tipMinor = code.tipMinor } = input;
+  const { providerRef, amountMinor = owedMinor } = input;
+  const tipMinor = input.tipMinor ?? (amountMinor < owedMinor ? 0 : code.tipMinor);
   if (amountMinor > owedMinor) throw new Refusal('quote_changed', { owedMinor });
   const paid = payCode(outcome, code, ledger, { amountMinor, tipMinor, providerRef });
   return flagIf(true, paid, { kind: 'manual_qr', amountMinor, paymentId: paid.movements.at(-1)?.id });

@@ -1,5 +1,4 @@
 import { decideCommand, type SkipInput } from '@keystand/shared';
-import bcrypt from 'bcryptjs';
 import type { Context } from '../../shared/context';
 import { changeVehicle } from '../vehicles/commands.service';
 import type { Origin } from '../vehicles/origin';

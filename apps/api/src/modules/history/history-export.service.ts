@@ -22,12 +22,14 @@ type ExportRow = ExportedStay &
   LedgerFigures &
   Record<'priceMinor' | 'refundDueMinor' | 'unpaidMinor', number>;
 
-/** Refunds and the lines of a bill count on their own days, as in the report, so a period has only those made in it. */
+/** A bill's lines, and refunds after the handover, count on their own days, as in the report. */
 function rowFor(stay: ExportedStay, { from = '', to = '9999' }: HistoryFilter): ExportRow {
   const isInPeriod = ({ day }: { day: string }) => day >= from && day <= to;
   const endedEarlier = stay.handedOver < from;
   const lines = stay.lines.filter(isInPeriod);
-  const movements = stay.movements.filter((row) => (row.kind === 'refund' ? isInPeriod(row) : !endedEarlier));
+  const movements = stay.movements.filter((row) =>
+    row.kind === 'refund' && row.day > stay.handedOver ? isInPeriod(row) : !endedEarlier,
+  );
   return {
     ...stay,
     ...ledgerFigures({ lines, movements }),

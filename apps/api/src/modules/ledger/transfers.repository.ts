@@ -16,6 +16,11 @@ export const withTransfersLocked = <T>(
     return work(manager);
   });
 
-/** The rows, on any of an organisation's stays, that were recorded under a bank reference. */
+/** The rows, on any of an organisation's stays, that hold a bank reference. One that was replaced has given it up. */
 export const findTransferRows = (manager: EntityManager, orgId: string, providerRef: string) =>
-  manager.find(PaymentEntity, { where: { transferKey: transferKey(providerRef), site: { orgId } } });
+  manager
+    .createQueryBuilder(PaymentEntity, 'payment')
+    .innerJoin('payment.site', 'site', 'site.orgId = :orgId', { orgId })
+    .where({ transferKey: transferKey(providerRef) })
+    .andWhere('NOT EXISTS (SELECT FROM payments later WHERE later.replaces = payment.id)')
+    .getMany();
