@@ -1,0 +1,114 @@
+import { dayInZone } from '@keystand/shared';
+import { allPages, sumOf } from '../../support/books';
+import { serverForFile } from '../../support/jest-server';
+import { playNight, totalsOf } from './night';
+
+const server = serverForFile();
+
+const [first, last = first] = (process.env.BOOKS_SEEDS ?? '1-15').split('-').map(Number);
+const seeds = Array.from({ length: last - first + 1 }, (_, index) => first + index);
+
+const HEADINGS = {
+  cash: 'Cash',
+  qr: 'QR',
+  card: 'Card',
+  tip: 'Tip',
+  fee: 'Base fee',
+  tax: 'Tax',
+  waived: 'Waived',
+  undercharged: 'Undercharge',
+  goodwill: 'Goodwill',
+  rounding: 'Rounding',
+  refunded: 'Refunded',
+  refundDue: 'Refund due',
+  unpaid: 'Unpaid',
+};
+const IN_BOTH = Object.keys(HEADINGS);
+/** The export lists a stay's payments under the day of its handover, and the report under the day that each was made. */
+const IN_BOTH_BY_DAY = IN_BOTH.filter((name) => !['cash', 'qr', 'card', 'tip'].includes(name));
+
+async function exportedBy(books, days = {}) {
+  const columns = Object.entries({ ...HEADINGS, total: 'Total', price: 'Tariff price' });
+  return (await books.exported(days)).map((row) => ({
+    token: row.Token,
+    day: row['Handed over'].slice(0, 10),
+    ...Object.fromEntries(
+      columns.map(([name, heading]) => [`${name}Minor`, Number(row[heading].replace('.', ''))]),
+    ),
+  }));
+}
+
+const netOf = ({ cashMinor, qrMinor, cardMinor, tipMinor, refundedMinor }) =>
+  cashMinor + qrMinor + cardMinor + tipMinor - refundedMinor;
+
+async function checkStay({ stand, money }, { vehicle, purse, account, charge, owed }, row) {
+  expect(netOf(row) + money.heldIn(purse)).toBe(0);
+  expect(await stand.read(vehicle)).toMatchObject({
+    chargedMinor: charge(),
+    paidMinor: 0 - money.heldIn(purse) - account.tips,
+  });
+  expect(row).toMatchObject({
+    priceMinor: account.price,
+    totalMinor: charge(),
+    tipMinor: account.tips,
+    waivedMinor: account.waived,
+    underchargedMinor: account.undercharged,
+    roundingMinor: account.rounding - account.goodwill + row.goodwillMinor,
+    refundDueMinor: Math.max(0, -owed()),
+    unpaidMinor: Math.max(0, owed()),
+  });
+  // Each of a stay's lines, of which four at most are taxed, rounds its tax by up to a half.
+  const { taxRatePct } = stand.tariff;
+  const exactTax = ((row.totalMinor - row.roundingMinor) * taxRatePct) / (100 + taxRatePct);
+  expect(Math.abs(row.taxMinor - exactTax)).toBeLessThanOrEqual(row.totalMinor === 0 ? 0 : 2);
+}
+
+async function checkDays({ stand, books, diary }, report) {
+  const everyRow = [];
+  for (const { day, ...figures } of report.days) {
+    const rows = await exportedBy(books, { from: day, to: day });
+    expect(await books.report({ from: day, to: day })).toMatchObject(figures);
+    expect(figures).toMatchObject(
+      totalsOf(diary.filter(({ at }) => dayInZone(at, stand.site.timezone) === day)),
+    );
+    expect(figures).toMatchObject(totalsOf(rows, IN_BOTH_BY_DAY));
+    expect(rows.filter((row) => row.day === day)).toHaveLength(figures.stays);
+    everyRow.push(...rows);
+  }
+  for (const rows of [report.days, everyRow]) expect(report).toMatchObject(totalsOf(rows, IN_BOTH));
+}
+
+test.each(seeds)('seed %i: the books agree with the real money, and with each other', async (seed) => {
+  const night = await playNight(server, seed);
+  const { stand, books, money, diary, stays, cashUps } = night;
+  const [report, rows] = [await books.report(), await exportedBy(books)];
+
+  const kept = money.heldIn('safe') + money.heldIn('card account') + money.heldIn('bank');
+  expect(report.paidOutMinor).toBe(money.heldIn('shop'));
+  expect(netOf(report) - report.paidOutMinor).toBe(kept);
+  expect(
+    report.feeMinor + report.taxMinor + report.tipMinor + report.refundDueMinor - report.unpaidMinor,
+  ).toBe(kept + money.heldIn('shop'));
+  const drawers = totalsOf(cashUps, ['cash', 'cashTip', 'cashRefund', 'paidOut']);
+  expect(drawers.cashMinor + drawers.cashTipMinor - drawers.cashRefundMinor - drawers.paidOutMinor).toBe(
+    money.heldIn('safe'),
+  );
+
+  const entries = [];
+  for (const { id } of cashUps) entries.push(...(await allPages(stand.manager, `/cash-ups/${id}/entries`)));
+  for (const [method, place] of Object.entries({ cash: 'safe', card: 'card account', qr: 'bank' })) {
+    const listed = entries.filter((entry) => entry.method === method);
+    expect(sumOf(listed, 'amountMinor') + sumOf(listed, 'tipMinor')).toBe(money.heldIn(place));
+  }
+  for (const stay of stays)
+    await checkStay(
+      night,
+      stay,
+      rows.find(({ token }) => token === stay.vehicle.token),
+    );
+
+  expect(await allPages(stand.manager, '/cash-ups', { siteId: stand.site.id })).toEqual(cashUps.toReversed());
+  for (const counted of [diary, cashUps]) expect(report).toMatchObject(totalsOf(counted));
+  expect(report).toMatchObject(totalsOf(rows, IN_BOTH));
+  await checkDays(night, report);
+});

@@ -1,0 +1,163 @@
+import { randomUUID } from 'node:crypto';
+import { priceStay, stayMinutes } from '@keystand/shared';
+import { dataOf } from '../../support/client';
+import { placeOf } from './real-money';
+
+/**
+ * One stay's steps. Each moves the real money, tells the API, and writes in the night's diary what it told. The stay's
+ * account is kept here and never read from the server, which refuses a quote that differs from its own.
+ */
+export function deskFor(night, vehicle, [person, colleague]) {
+  const { server, stand, books, money, diary, random, unit } = night;
+  const { id: vehicleId } = vehicle;
+  const purse = `purse of ${vehicle.token}`;
+  const account = { price: null, waived: 0, undercharged: 0, goodwill: 0, rounding: 0, paid: 0, tips: 0 };
+
+  const priceNow = () =>
+    priceStay(stand.tariff, 'visitor', stayMinutes(vehicle.claimedAt, server.clock.now())).totalMinor;
+  const charge = ({ price, waived, undercharged, goodwill, rounding } = account) =>
+    (price ?? priceNow()) - waived - undercharged - goodwill + rounding;
+  const owed = () => charge() - account.paid;
+  const dueBy = (method) => (method === 'cash' && unit ? Math.round(owed() / unit) * unit : owed());
+  const anyTip = () => random.pick(0, 0, 7, 150);
+
+  function write(figures, by = person, at = server.clock.now()) {
+    const { cashMinor = 0, qrMinor = 0, cardMinor = 0, tipMinor = 0, refundedMinor = 0 } = figures;
+    account.paid += cashMinor + qrMinor + cardMinor - refundedMinor;
+    account.tips += tipMinor;
+    diary.push({ ...figures, userId: by.id, at });
+    return diary.at(-1);
+  }
+
+  /** Half of the commands go twice, as after a lost reply. */
+  async function send(by, path, body) {
+    const key = randomUUID();
+    const post = () => dataOf(by.post(path, body).set('Idempotency-Key', key));
+    if (random.pick(true, false)) await post();
+    return post();
+  }
+
+  /** Money that went by one method was entered under another. This gives the step that puts it right. */
+  function mistake({ id }, by, { entered, really, signedMinor }, corrected = {}) {
+    const slip = { cash: 0, card: 0, [entered]: -signedMinor, [really]: signedMinor };
+    by.slips.add(slip);
+    return async () => {
+      await dataOf(books.changeMethod({ id }, { method: really, providerRef: randomUUID() }, colleague));
+      by.slips.delete(slip);
+      write(corrected, by);
+    };
+  }
+
+  async function take(method, { by = person, partMinor = undefined, really = method } = {}) {
+    const [quotedMinor, tipMinor] = [dueBy(method), anyTip()];
+    const amount = partMinor ?? quotedMinor;
+    const tender = { method, quotedMinor, tipMinor, amountMinor: partMinor, receivedMinor: amount + 500 };
+    const payment = await send(by, '/payments', { vehicleId, onlyIfOwed: true, ...tender });
+    money.move(amount + tipMinor, purse, placeOf(really, by));
+    if (!partMinor) {
+      account.price ??= priceNow();
+      account.rounding += amount - owed();
+    }
+    write({ [`${method}Minor`]: amount, tipMinor }, by);
+    if (really === method) return undefined;
+    const corrected = { [`${method}Minor`]: -amount, [`${really}Minor`]: amount, correctedMinor: amount };
+    return mistake(payment, by, { entered: method, really, signedMinor: amount + tipMinor }, corrected);
+  }
+
+  /** Money on a phone with no signal stays with that phone. This gives the step that syncs it and hands it in. */
+  function takeOffline(method, errorMinor) {
+    const [occurredAt, price, quotedMinor] = [server.clock.now(), priceNow(), dueBy(method) + errorMinor];
+    const tender = { method, quotedMinor, tipMinor: anyTip(), receivedMinor: quotedMinor + 500 };
+    return async () => {
+      await send(person, '/payments', { vehicleId, offline: true, occurredAt, ...tender });
+      money.move(quotedMinor + tender.tipMinor, purse, placeOf(method, person));
+      if (account.price === null && errorMinor === 0) account.rounding = quotedMinor - price;
+      else if (account.price === null) account.undercharged = Math.max(0, price - quotedMinor);
+      account.price ??= price;
+      write({ [`${method}Minor`]: quotedMinor, tipMinor: tender.tipMinor }, person, occurredAt);
+    };
+  }
+
+  async function refund(amountMinor, entered, really = entered) {
+    const by = random.pick(person, colleague);
+    const [payment] = (await stand.read(vehicle)).payments.filter(({ status }) => status === 'paid');
+    const repaid = await dataOf(books.refund(payment, { amountMinor, method: entered }, by));
+    money.move(amountMinor, placeOf(really, by), purse);
+    account.goodwill += Math.max(0, amountMinor - Math.max(0, -owed()));
+    write({ refundedMinor: amountMinor }, by);
+    if (really === entered) return undefined;
+    return mistake(
+      repaid,
+      by,
+      { entered, really, signedMinor: -amountMinor },
+      { correctedMinor: amountMinor },
+    );
+  }
+
+  async function skip() {
+    await books.skip(await stand.read(vehicle), {}, person);
+    account.price = priceNow();
+    account.waived = owed();
+    write({ waivedMinor: account.waived });
+  }
+
+  async function showCode(fields = {}) {
+    const code = await send(person, '/payments', { vehicleId, method: 'qr', tipMinor: anyTip(), ...fields });
+    return { ...code, price: priceNow() };
+  }
+
+  /** Writes money on a code. What covers the fee that the code froze ends the stay. */
+  function writeTransfer({ price }, { amountMinor, tipMinor }) {
+    const line = write({ qrMinor: amountMinor, tipMinor });
+    if (account.paid >= price) account.price ??= price;
+    return line;
+  }
+
+  /** The guest's transfer. Nobody knows of it until the bank or the desk says so. */
+  function guestPays(code, { amountMinor, tipMinor = 0 } = code) {
+    money.move(amountMinor + tipMinor, purse, 'bank');
+    return { code, amountMinor, tipMinor, providerRef: `UTR ${randomUUID()}` };
+  }
+
+  /** The bank's word takes the place of any line that the desk has `typed` for the transfer. */
+  async function bankReports(transfer, typed = undefined) {
+    const { code, amountMinor, tipMinor, providerRef } = transfer;
+    for (let notices = random.pick(1, 2); notices > 0; notices--)
+      expect(await books.bankPays(code, { amountMinor: amountMinor + tipMinor, providerRef })).toBe(200);
+    if (typed) write({ qrMinor: -typed.qrMinor, tipMinor: -typed.tipMinor });
+    writeTransfer(code, transfer);
+  }
+
+  async function bankFails(code, typed) {
+    expect(await books.bankFails(code)).toBe(200);
+    write({ qrMinor: -typed.qrMinor, tipMinor: -typed.tipMinor });
+  }
+
+  async function confirmByHand(code, providerRef) {
+    await send(colleague, `/payments/${code.id}/confirm`, { providerRef });
+    if (account.price !== null) return undefined;
+    return writeTransfer(code, { amountMinor: code.price - account.paid, tipMinor: code.tipMinor });
+  }
+
+  async function keepAsTip(tipMinor) {
+    await send(person, `/payments/${(await stand.read(vehicle)).paymentId}/tip`);
+    write({ qrMinor: -tipMinor, tipMinor });
+  }
+
+  return {
+    stay: { vehicle, purse, account, charge, owed },
+    steps: {
+      take,
+      takeOffline,
+      refund,
+      skip,
+      showCode,
+      guestPays,
+      bankReports,
+      bankFails,
+      confirmByHand,
+      keepAsTip,
+    },
+    colleague,
+  };
+}
