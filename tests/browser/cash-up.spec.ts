@@ -37,6 +37,7 @@ test('a supervisor counts blind, then sees the difference and prints the slip', 
   await typeCount(page, '50', 'sixty');
   await button(page, 'Close drawer').click();
   await expect(page.getByText('Enter an amount, such as 15.00')).toBeVisible();
+  await expect(fieldOf(page, 'Terminal total')).toHaveCount(0);
   await expect(page.getByText(/12\.10|62\.10/)).toHaveCount(0);
   await expectAccessible(page);
 
@@ -146,4 +147,88 @@ test('a manager sees who holds uncounted cash, and counts a drawer with late cas
   await expect(page.getByRole('heading', { name: '₹0.90 over' })).toBeVisible();
   await expect(figure(page, 'Late cash (1)')).toContainText('₹12.10');
   await expect(figure(page, 'Counted by')).toContainText('Mara Quinn');
+});
+
+test('cards are held against the terminal, and refunds, payouts, tips and corrections are listed', async ({
+  server,
+  stand,
+  phoneOf,
+}) => {
+  const books = await booksOf(server, stand);
+  await books.setUp({ cardsEnabled: true, tipsEnabled: true });
+  const tipped = { receivedMinor: 1500, tipMinor: 290 };
+  await dataOf(books.refund(await dataOf(stand.payCash(await books.due(), tipped)), { amountMinor: 200 }));
+  await dataOf(books.changeMethod(await dataOf(stand.payCash(await books.due())), { method: 'card' }));
+  await dataOf(books.payOut({ amountMinor: 300, note: 'Receipt rolls' }));
+  const page = await phoneOf(stand.supervisor);
+  await openCashUp(page);
+  await button(page, 'Count drawer').click();
+  await typeCount(page, '50', '60');
+  await fieldOf(page, 'Terminal total').fill('12');
+  await expectAccessible(page);
+  await closeDrawer(page);
+
+  await expect(page.getByRole('heading', { name: 'Balanced' })).toBeVisible();
+  await expect(noticeOf(page, 'Card terminal: ₹0.10 short')).toBeVisible();
+  const figures = {
+    'Cash tips': '₹2.90',
+    'Cash refunds': '-₹2.00',
+    'Paid out': '-₹3.00',
+    'Expected on terminal': '₹12.10',
+    'Terminal difference': '-₹0.10',
+    'Method corrected': '₹12.10',
+  };
+  for (const [name, amount] of Object.entries(figures))
+    await expect(figure(page, name)).toContainText(amount);
+  for (const name of [
+    /Tip ₹2\.90/,
+    /-₹2\.00 Cash refund/,
+    /-₹12\.10 Cash, corrected/,
+    /₹12\.10 Card, corrected/,
+  ])
+    await expect(page.getByRole('button', { name })).toBeVisible();
+  await expect(page.getByText('Receipt rolls')).toBeVisible();
+  await expectAccessible(page);
+});
+
+test('a drawer counted from a stale list is “Already closed”, and the count is kept', async ({
+  server,
+  stand,
+  phoneOf,
+}) => {
+  const books = await booksOf(server, stand);
+  await dataOf(stand.payCash(await books.due()));
+  const page = await phoneOf(stand.manager);
+  await openCashUp(page);
+  await page.getByRole('button', { name: /Sam Okafor.*Since/ }).click();
+  await dataOf(books.close({ countedMinor: 1210 }));
+  await dataOf(stand.payCash(await books.due({ minutesAgo: 40 })));
+  await typeCount(page, '0', '17.60');
+  await closeDrawer(page);
+  await expect(noticeOf(page, 'Your count of ₹17.60 was not saved')).toContainText('Already closed');
+  await expect(figure(page, 'Counted')).toContainText('₹12.10');
+  await expectAccessible(page);
+
+  await button(page, 'Back').click();
+  await expect(fieldOf(page, 'Cash counted')).toHaveValue('17.60');
+  await typeCount(page, '0', '5.50');
+  await closeDrawer(page);
+  await expect(figure(page, 'Counted')).toContainText('₹5.50');
+  expect(await books.openFlags()).toEqual([]);
+});
+
+test('another count after a lost reply is “Already closed”, with the first', async ({ stand, phoneOf }) => {
+  await stand.vehicleIn('handed_over', { minutesAgo: 130 });
+  const page = await phoneOf(stand.supervisor);
+  await openCashUp(page);
+  await page.route('**/cash-ups', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await button(page, 'Count drawer').click();
+  await typeCount(page, '0', '12');
+  await closeDrawer(page);
+  await expect(page.getByRole('dialog').getByRole('alert')).toContainText('No connection');
+
+  await typeCount(page, '0', '12.10');
+  await closeDrawer(page);
+  await expect(noticeOf(page, 'Your count of ₹12.10 was not saved')).toContainText('Already closed');
+  await expect(figure(page, 'Counted')).toContainText('₹12.00');
 });

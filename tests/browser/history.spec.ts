@@ -1,5 +1,7 @@
 import { readFile } from 'node:fs/promises';
+import { booksOf } from '../support/books';
 import { expect, expectAccessible, test } from '../support/browser';
+import { dataOf } from '../support/client';
 
 const button = (page, name) => page.getByRole('button', { name, exact: true });
 const rows = (page) => page.getByRole('button', { name: /^Token / });
@@ -116,4 +118,24 @@ test('scrolling History loads the older pages', async ({ phoneOf, stand }) => {
     await expect(page.getByRole('button', { name: /OLDEST/ })).toBeInViewport({ timeout: 500 });
   }).toPass();
   await olderPage;
+});
+
+test('a stay paid in two ways shows both, and Card is a filter once the site takes cards', async ({
+  phoneOf,
+  server,
+  stand,
+}) => {
+  const books = await booksOf(server, stand);
+  const vehicle = await books.due();
+  await dataOf(books.card(vehicle, { amountMinor: 1200 }));
+  await dataOf(stand.payCash(vehicle));
+  await stand.vehicleIn('handed_over', { minutesAgo: 40 });
+  const page = await openHistory(phoneOf(stand.supervisor));
+  await filterBy(page, async (sheet) => {
+    const card = sheet.getByRole('radio', { name: 'Card' });
+    await expect(card).toHaveCount(0);
+    await books.setUp({ cardsEnabled: true });
+    await card.click();
+  });
+  await expect(rows(page)).toHaveText([/₹12\.10 Card \+ Cash/]);
 });

@@ -32,6 +32,8 @@ test('a manager reads, prints and exports a report, for one site and for all', a
   await expect(figure(panel(page, 'Tenant companies'), employee.company)).toContainText('₹2.20');
   await expect(figure(page, 'Median')).toContainText('4 min');
 
+  await expect(figure(page, 'Card').or(panel(page, 'Beside the takings'))).toHaveCount(0);
+
   const takings = panel(page, 'Takings by day');
   await expect(takings).toContainText('QR ₹12.10');
   await takings.getByRole('img', { name: /highest.*₹14\.30/ }).click();
@@ -78,4 +80,36 @@ test('any range of days can be chosen, and an empty, backward or failed one says
   await expect(page.getByText('Nothing on these days')).toBeVisible();
   await page.getByLabel('To', { exact: true }).fill('2019-12-31');
   await expect(page.getByText('The last day is before the first')).toBeVisible();
+});
+
+test('cards, tips and refunds show once there are any, and a day below zero hangs under the axis', async ({
+  server,
+  stand,
+  phoneOf,
+}) => {
+  const books = await booksOf(server, stand);
+  await books.setUp({ cardsEnabled: true, tipsEnabled: true });
+  server.clock.advanceMinutes(-2 * 1440);
+  const mistaken = await dataOf(stand.payCash(await books.due()));
+  server.clock.reset();
+  await dataOf(books.changeMethod(mistaken, { method: 'card' }));
+  const card = await dataOf(books.card(await books.due({ minutesAgo: 40 }), { tipMinor: 100 }));
+  await dataOf(books.refund(card, { amountMinor: 220, method: 'card' }));
+
+  const page = await phoneOf(stand.manager);
+  await page.goto('/app/reports');
+  const figures = { Card: '₹17.60', Refunded: '₹2.20', Tips: '₹1.00', 'Takings after refunds': '₹15.40' };
+  for (const [name, amount] of Object.entries(figures))
+    await expect(figure(page, name)).toContainText(amount);
+  await expect(figure(page, 'Cash rounding')).toHaveCount(0);
+
+  const chart = panel(page, 'Takings by day').getByRole('img', { name: /bar chart/ });
+  await expect(chart).toContainText('-20');
+  const [cash, reversed, byCard] = await chart
+    .locator('rect:not([height="0"])')
+    .evaluateAll((parts) => parts.map((part) => part.getBoundingClientRect().toJSON()));
+  expect(reversed.top).toBeCloseTo(cash.bottom);
+  expect(reversed.height).toBeCloseTo(cash.height);
+  expect(byCard.top).toBeGreaterThan((await chart.boundingBox()).y);
+  await expectAccessible(page);
 });

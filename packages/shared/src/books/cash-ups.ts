@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { endpoint, idParams } from '../endpoint';
-import { id, instant, MAX_AMOUNT_MINOR, minor, optionalText } from '../fields';
+import { id, instant, line, MAX_AMOUNT_MINOR, minor, optionalText } from '../fields';
 import { typedAmount } from '../money';
 import { paymentMethods, settlements } from '../payments/records';
 import { cursor, pageOf } from './paging';
@@ -102,9 +102,11 @@ export type CashUpInput = z.output<typeof cashUpInput>;
 
 /** The count as a person types it. */
 export const drawerCountForm = (currency: string) =>
-  cashUpInput
-    .pick({ note: true })
-    .extend({ floatMinor: typedAmount(currency), countedMinor: typedAmount(currency) });
+  cashUpInput.pick({ note: true }).extend({
+    floatMinor: typedAmount(currency),
+    countedMinor: typedAmount(currency),
+    terminalMinor: line.transform((typed) => typed || null).pipe(typedAmount(currency).nullable()),
+  });
 
 export const cashUpEndpoints = {
   close: endpoint({

@@ -1,5 +1,5 @@
 import { useIsFocused } from 'expo-router';
-import { useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
@@ -12,13 +12,19 @@ import { makeStyles } from '@/theme';
 import { CountSheet, type Holder } from './count-sheet';
 import { OpenDrawers } from './open-drawers';
 import { PastCashUps } from './past-cash-ups';
+import { usePastCashUps } from './use-past-cash-ups';
 
-export function CashUpsScreen() {
+/** `drawerActions` go under the button that counts the user's own drawer. */
+export function CashUpsScreen({ drawerActions }: { drawerActions?: ReactNode }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const user = useUser();
   const focused = useIsFocused();
   const [counting, setCounting] = useState<Holder>();
+  const past = usePastCashUps();
+  const isAllListed = past.isSuccess && !past.hasNextPage;
+  const previousId =
+    past.data?.find(({ userId }) => userId === user.id)?.id ?? (isAllListed ? null : undefined);
 
   return (
     <Screen title={t('cashUp.title')}>
@@ -35,8 +41,9 @@ export function CashUpsScreen() {
         <Button
           label={t('cashUp.countDrawer')}
           icon="calculator-outline"
-          onPress={() => setCounting({ userId: user.id, userName: user.name })}
+          onPress={() => setCounting({ userId: user.id, userName: user.name, previousId })}
         />
+        {drawerActions}
       </Card>
       {user.role === 'manager' && <OpenDrawers onCount={setCounting} />}
       <PastCashUps />

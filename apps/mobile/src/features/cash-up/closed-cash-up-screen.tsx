@@ -20,10 +20,16 @@ import { makeStyles } from '@/theme';
 import { CashUpEntries } from './cash-up-entries';
 import { useVerdict } from './use-verdict';
 
-export function ClosedCashUpScreen({ id }: { id: string }) {
+interface ClosedCashUpProps {
+  id: string;
+  /** A count that came after this cash-up had closed the drawer. */
+  unsavedMinor?: number;
+}
+
+export function ClosedCashUpScreen({ id, unsavedMinor }: ClosedCashUpProps) {
   const { t } = useTranslation();
   const { organisation } = useProfile();
-  const { language, locale } = useFormat();
+  const { language, locale, money } = useFormat();
   const query = useQuery({
     queryKey: ['cash-up', id],
     queryFn: ({ signal }) => api(cashUpEndpoints.read, { params: { id } }, { signal }),
@@ -39,6 +45,13 @@ export function ClosedCashUpScreen({ id }: { id: string }) {
       title={t('cashUp.title')}
       footer={data && <Button label={t('cashUp.print')} icon="print-outline" onPress={() => print(data)} />}
     >
+      {unsavedMinor !== undefined && (
+        <Notice
+          kind="warning"
+          title={t('errors.already_closed')}
+          message={t('cashUp.unsaved', { amount: money(unsavedMinor) })}
+        />
+      )}
       <QueryView query={query}>{(cashUp) => <Figures cashUp={cashUp} />}</QueryView>
     </Screen>
   );
@@ -48,8 +61,12 @@ function Figures({ cashUp }: { cashUp: CashUp }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { currency, locale, money } = useFormat();
-  const { label, tone, icon } = useVerdict()(cashUp.differenceMinor);
+  const verdictOn = useVerdict();
+  const { label, tone, icon } = verdictOn(cashUp.differenceMinor);
+  const { terminalMinor, expectedCardMinor } = cashUp;
+  const terminal = verdictOn((terminalMinor ?? expectedCardMinor) - expectedCardMinor);
   const rows = cashUpRows(cashUp, t, currency, locale);
+  const groups = (Object.keys(rows) as (keyof typeof rows)[]).filter((group) => rows[group].length > 0);
 
   return (
     <>
@@ -62,6 +79,13 @@ function Figures({ cashUp }: { cashUp: CashUp }) {
           {t(cashUp.differenceMinor === 0 ? 'cashUp.balancedHint' : 'cashUp.differenceHint')}
         </Text>
       </View>
+      {terminal.tone !== 'success' && (
+        <Notice
+          kind="warning"
+          icon="card-outline"
+          message={t('cashUp.terminalNotice', { result: terminal.label })}
+        />
+      )}
       {cashUp.lateCount > 0 && (
         <Notice
           kind="warning"
@@ -70,11 +94,15 @@ function Figures({ cashUp }: { cashUp: CashUp }) {
         />
       )}
       <Notice icon="chatbubble-outline" message={cashUp.note} />
-      {(['drawer', 'elsewhere', 'shift'] as const).map((group) => (
+      {groups.map((group) => (
         <Section key={group} title={t(`cashUp.${group}`)}>
           <Card>
             {rows[group].map((row) => (
-              <ValueRow key={row.label} {...row} colour={row.strong ? tone : undefined} />
+              <ValueRow
+                key={row.label}
+                {...row}
+                colour={row.strong ? (group === 'cards' ? terminal.tone : tone) : undefined}
+              />
             ))}
           </Card>
         </Section>

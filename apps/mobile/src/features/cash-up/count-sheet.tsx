@@ -6,7 +6,7 @@ import { FormField } from '@/components/form-field';
 import { Notice } from '@/components/notice';
 import { Sheet } from '@/components/sheet';
 import { Text } from '@/components/text';
-import { api, newId, queryClient, useIsOnline } from '@/lib/api';
+import { api, ApiError, newId, queryClient, useIsOnline } from '@/lib/api';
 import { confirm } from '@/lib/confirm';
 import { showRefusal, useZodForm } from '@/lib/form';
 import { haptics } from '@/lib/haptics';
@@ -15,7 +15,8 @@ import { useQueueCounts } from '@/lib/queue';
 import { useStand, useUser } from '@/lib/session';
 import { useFormat } from '@/lib/use-format';
 
-export type Holder = Pick<OpenDrawer, 'userId' | 'userName'>;
+/** `previousId` is left out where the screen has not seen the drawer's last cash-up. */
+export type Holder = Pick<OpenDrawer, 'userId' | 'userName'> & Partial<Pick<OpenDrawer, 'previousId'>>;
 
 interface CountSheetProps {
   holder: Holder;
@@ -24,17 +25,24 @@ interface CountSheetProps {
   onClose: () => void;
 }
 
-export function CountSheet({ holder: { userId, userName }, open, onClose }: CountSheetProps) {
+export function CountSheet({ holder, open, onClose }: CountSheetProps) {
+  const { userId, userName } = holder;
   const { t } = useTranslation();
   const { currency, money } = useFormat();
-  const siteId = useStand().site.id;
+  const { id: siteId, cardsEnabled } = useStand().site;
   const isOwn = useUser().id === userId;
   const online = useIsOnline();
   const queue = useQueueCounts();
   const unsent = isOwn ? queue.mine : queue.total;
   // One id for every try, so that a retry after a lost reply cannot close the drawer twice.
-  const [id] = useState(newId);
-  const form = useZodForm(drawerCountForm(currency), { floatMinor: '', countedMinor: '', note: '' });
+  const [attempt, setAttempt] = useState(() => ({ id: newId(), previousId: holder.previousId }));
+  const [wasClosed, setWasClosed] = useState(false);
+  const form = useZodForm(drawerCountForm(currency), {
+    floatMinor: '',
+    countedMinor: '',
+    terminalMinor: '',
+    note: '',
+  });
   const { errors, isDirty, isSubmitting } = form.formState;
 
   const close = form.handleSubmit(async (count) => {
@@ -46,15 +54,19 @@ export function CountSheet({ holder: { userId, userName }, open, onClose }: Coun
     });
     if (!confirmed) return;
     try {
-      const cashUp = await api(cashUpEndpoints.close, { body: { id, siteId, userId, ...count } });
-      queryClient.setQueryData(['cash-up', id], cashUp);
-      void queryClient.invalidateQueries({ queryKey: ['cash-ups'] });
+      const cashUp = await api(cashUpEndpoints.close, { body: { ...attempt, siteId, userId, ...count } });
+      queryClient.setQueryData(['cash-up', cashUp.id], cashUp);
       haptics.light();
       onClose();
-      router.push(`/cash-up/${id}`);
+      router.push(`/cash-up/${cashUp.id}`);
     } catch (error) {
-      showRefusal(form, error);
+      if (!(error instanceof ApiError && error.code === 'already_closed')) return showRefusal(form, error);
+      const previousId = String(error.errors?.cashUpId);
+      setAttempt({ id: newId(), previousId });
+      setWasClosed(true);
+      router.push(`/cash-up/${previousId}?unsavedMinor=${count.countedMinor}`);
     }
+    void queryClient.invalidateQueries({ queryKey: ['cash-ups'] });
   });
 
   const amountField = {
@@ -87,6 +99,9 @@ export function CountSheet({ holder: { userId, userName }, open, onClose }: Coun
         </>
       }
     >
+      {wasClosed && (
+        <Notice kind="warning" title={t('errors.already_closed')} message={t('cashUp.closeAgain')} />
+      )}
       {!online && <Notice kind="warning" icon="cloud-offline-outline" message={t('cashUp.offline')} />}
       {unsent > 0 && (
         <Notice
@@ -111,6 +126,14 @@ export function CountSheet({ holder: { userId, userName }, open, onClose }: Coun
         label={t('cashUp.cashCounted')}
         hint={t('cashUp.countedHint')}
       />
+      {cardsEnabled && (
+        <FormField
+          {...amountField}
+          name="terminalMinor"
+          label={t('cashUp.terminal')}
+          hint={t('cashUp.terminalHint')}
+        />
+      )}
       <FormField
         control={form.control}
         name="note"

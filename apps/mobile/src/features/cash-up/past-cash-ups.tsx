@@ -1,4 +1,4 @@
-import { cashUpEndpoints, nameOrDeleted, type CashUp } from '@keystand/shared';
+import { nameOrDeleted, type CashUp } from '@keystand/shared';
 import { router } from 'expo-router';
 import { Card } from '@/components/card';
 import { EmptyState } from '@/components/empty-state';
@@ -7,20 +7,16 @@ import { Pill } from '@/components/pill';
 import { QueryView } from '@/components/query-view';
 import { Section } from '@/components/section';
 import { ShowMore } from '@/components/show-more';
-import { api } from '@/lib/api';
 import { useTranslation } from '@/lib/i18n';
-import { useStand, useUser } from '@/lib/session';
+import { useUser } from '@/lib/session';
 import { useFormat } from '@/lib/use-format';
-import { usePages } from '@/lib/use-pages';
+import { usePastCashUps } from './use-past-cash-ups';
 import { useShortMoment } from './use-short-moment';
 import { useVerdict } from './use-verdict';
 
 export function PastCashUps() {
   const { t } = useTranslation();
-  const siteId = useStand().site.id;
-  const pages = usePages(['cash-ups', 'past', siteId], (cursor, signal) =>
-    api(cashUpEndpoints.list, { query: { siteId, cursor } }, { signal }),
-  );
+  const pages = usePastCashUps();
 
   return (
     <QueryView query={pages}>

@@ -13,7 +13,7 @@ interface Bar {
   label: string;
   /** The label as the axis has room for it. */
   tick: string;
-  /** One value for each series, stacked from the bottom. */
+  /** One value for each series, stacked away from zero. */
   values: number[];
 }
 
@@ -26,6 +26,14 @@ interface BarChartProps {
 }
 
 const totalOf = ({ values }: Bar) => values.reduce((sum, value) => sum + value, 0);
+
+/** How far a stack reaches above zero, for a sign of 1, or below it. */
+const reachOf = (values: number[], sign: number) =>
+  values.reduce((sum, value) => sum + Math.max(0, sign * value), 0);
+
+/** Where the upper edge of a stack's part is on the axis. */
+const edgeOf = (values: number[], index: number) =>
+  (values[index] ?? 0) < 0 ? -reachOf(values.slice(0, index), -1) : reachOf(values.slice(0, index + 1), 1);
 
 /** A round number at or above the highest bar, whose half is round too. */
 function axisTop(highest: number) {
@@ -45,13 +53,14 @@ export function BarChart({ title, series, bars, format, formatAxis }: BarChartPr
   const highest = bars.reduce((best, bar) => (totalOf(bar) > totalOf(best) ? bar : best));
   const touched = bars.find(({ label }) => label === touchedLabel);
   const shown = touched ?? highest;
-  const top = axisTop(totalOf(highest));
-  const levels = [top, top / 2, 0];
+  const furthest = (sign: number) => Math.max(...bars.map(({ values }) => reachOf(values, sign)));
+  const top = axisTop(Math.max(furthest(1), furthest(-1)));
+  const levels = [top, top / 2, 0, -top / 2, -top].slice(0, 3 + Math.ceil((2 * furthest(-1)) / top));
   const slot = width / bars.length;
   const barWidth = Math.min(WIDEST_BAR, slot * 0.68);
   const tickWidth = TICK_WIDTH * textScale;
   const tickEvery = Math.ceil((tickWidth * 0.9) / slot);
-  const heightOf = (value: number) => (value / top) * (HEIGHT - 1);
+  const heightOf = (value: number) => (value / (top - Math.min(...levels))) * (HEIGHT - 1);
   const touch = ({ nativeEvent }: GestureResponderEvent) => {
     setTouchedLabel(bars[Math.floor(nativeEvent.locationX / slot)]?.label);
   };
@@ -109,7 +118,7 @@ export function BarChart({ title, series, bars, format, formatAxis }: BarChartPr
               />
             )}
             {levels.map((level) => {
-              const y = HEIGHT - 0.5 - heightOf(level);
+              const y = heightOf(top - level) + 0.5;
               return <Line key={level} x1={0} x2={width} y1={y} y2={y} stroke={colours.divider} />;
             })}
             {bars.map(({ label, values }, position) => (
@@ -118,10 +127,10 @@ export function BarChart({ title, series, bars, format, formatAxis }: BarChartPr
                   <Rect
                     key={index}
                     x={position * slot + (slot - barWidth) / 2}
-                    y={HEIGHT - 1 - heightOf(values.slice(0, index + 1).reduce((sum, part) => sum + part))}
+                    y={heightOf(top - edgeOf(values, index))}
                     width={barWidth}
                     // A hairline between stacked parts tells them apart without their colours.
-                    height={Math.max(0, heightOf(value) - Math.sign(index) * 1.5)}
+                    height={Math.max(0, heightOf(Math.abs(value)) - Math.sign(index) * 1.5)}
                     rx={Math.min(3, barWidth / 4)}
                     fill={series[index]?.colour}
                   />

@@ -1,8 +1,9 @@
-import { decimalAmount, hourLabel, takingsMinor, type Report, type ReportTable } from '@keystand/shared';
+import { decimalAmount, hourLabel, type Report, type ReportTable } from '@keystand/shared';
 import { useTranslation } from '@/lib/i18n';
 import { useTheme } from '@/theme';
 import { BarChart } from './bar-chart';
 import { FiguresTable } from './figures-table';
+import { methodsIn } from './methods';
 import { Panel } from './panel';
 import { figuresOverTime } from './periods';
 import { useNotation } from './use-notation';
@@ -28,24 +29,24 @@ export function TakingsPanel({ report, table }: ChartPanelProps) {
   const title = t(`reports.takingsBy.${step}`);
   const ticks = new Intl.DateTimeFormat(locale, { ...dateStyles[step].tick, timeZone: 'UTC' });
   const labels = new Intl.DateTimeFormat(locale, { ...dateStyles[step].label, timeZone: 'UTC' });
-  const bars = steps.map(({ start, cashMinor, qrMinor }) => {
+  const methods = methodsIn(report);
+  const colours = { cash: chart.blue, qr: chart.green, card: chart.orange };
+  const bars = steps.map(({ start, ...figures }) => {
     const day = labels.format(new Date(start));
     return {
       label: step === 'week' ? t('reports.weekOf', { day }) : day,
       tick: ticks.format(new Date(start)),
-      values: [cashMinor, qrMinor],
+      values: methods.map((method) => figures[`${method}Minor`]),
     };
   });
 
-  if (takingsMinor(report) === 0) return <Panel title={title} span={2} hint={t('reports.none')} />;
+  if (!bars.some(({ values }) => values.some(Boolean)))
+    return <Panel title={title} span={2} hint={t('reports.none')} />;
   return (
     <Panel title={title} span={2}>
       <BarChart
         title={title}
-        series={[
-          { name: t('terms.settlement.cash'), colour: chart.blue },
-          { name: t('terms.settlement.qr'), colour: chart.green },
-        ]}
+        series={methods.map((method) => ({ name: t(`terms.settlement.${method}`), colour: colours[method] }))}
         bars={bars}
         format={money}
         formatAxis={(amountMinor) => count(Number(decimalAmount(amountMinor, report.currency)))}

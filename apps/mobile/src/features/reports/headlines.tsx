@@ -15,6 +15,7 @@ export function Headlines({ report }: { report: Report }) {
   const { medium, wide } = useWidth();
   const { money, count, plural } = useNotation();
   const takings = takingsMinor(report);
+  const cashShare = report.cashMinor / (takings || 1);
   const pairs = [
     [
       {
@@ -22,7 +23,11 @@ export function Headlines({ report }: { report: Report }) {
         icon: 'wallet-outline',
         tone: 'success',
         value: money(takings),
-        note: t('reports.cashShare', { percent: Math.round((100 * report.cashMinor) / (takings || 1)) }),
+        // Corrections of earlier days can leave a method below zero, which no percentage describes.
+        note:
+          cashShare >= 0 && cashShare <= 1
+            ? t('reports.cashShare', { percent: Math.round(100 * cashShare) })
+            : `${t('terms.settlement.cash')} ${money(report.cashMinor)}`,
       },
       {
         label: t('reports.stays'),

@@ -21,7 +21,7 @@ export function Ranking({ title, colour, rows }: RankingProps) {
   const backgroundColor = useTheme().chart[colour];
   const [all, setAll] = useState(false);
   const ranked = [...rows].sort((a, b) => b.size - a.size);
-  const largest = ranked[0]?.size || 1;
+  const largest = Math.max(1, ranked[0]?.size ?? 0);
 
   return (
     <Panel title={title} hint={rows.length === 0 ? t('reports.none') : undefined}>
@@ -34,7 +34,9 @@ export function Ranking({ title, colour, rows }: RankingProps) {
             <Text variant="label">{value}</Text>
           </View>
           <View style={styles.track}>
-            <View style={[styles.bar, { width: `${(100 * size) / largest}%`, backgroundColor }]} />
+            <View
+              style={[styles.bar, { width: `${(100 * Math.max(0, size)) / largest}%`, backgroundColor }]}
+            />
           </View>
           <Text variant="caption" colour="muted">
             {detail}

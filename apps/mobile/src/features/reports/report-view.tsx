@@ -1,4 +1,11 @@
-import { nameOrDeleted, reportTables, takingsMinor, takingsParts, type Report } from '@keystand/shared';
+import {
+  nameOrDeleted,
+  otherFigures,
+  reportTables,
+  takingsMinor,
+  takingsParts,
+  type Report,
+} from '@keystand/shared';
 import { View } from 'react-native';
 import { Text } from '@/components/text';
 import { ValueRow } from '@/components/value-row';
@@ -6,6 +13,7 @@ import { useTranslation } from '@/lib/i18n';
 import { makeStyles } from '@/theme';
 import { ArrivalsPanel, TakingsPanel } from './chart-panels';
 import { Headlines } from './headlines';
+import { methodsIn } from './methods';
 import { Panel, PanelRow } from './panel';
 import { Ranking } from './ranking';
 import { useNotation } from './use-notation';
@@ -46,6 +54,7 @@ function Panels({ report }: { report: Report }) {
         <Breakdown report={report} />
       </PanelRow>
       <PanelRow>
+        <OtherFigures report={report} />
         {report.sites.length > 1 && (
           <Ranking
             title={tables.sites.title}
@@ -108,13 +117,32 @@ function Breakdown({ report }: { report: Report }) {
   const isCarried = parts.some(({ part }) => part === 'otherDays');
   return (
     <Panel title={t('reports.madeOf')} hint={isCarried ? t('reports.otherDaysHint') : undefined}>
-      <ValueRow label={t('terms.settlement.cash')} value={money(report.cashMinor)} />
-      <ValueRow label={t('terms.settlement.qr')} value={money(report.qrMinor)} />
+      {methodsIn(report).map((method) => (
+        <ValueRow
+          key={method}
+          label={t(`terms.settlement.${method}`)}
+          value={money(report[`${method}Minor`])}
+        />
+      ))}
       <View style={styles.total}>
         <ValueRow strong label={t('terms.charge.total')} value={money(takingsMinor(report))} />
       </View>
       {parts.map(({ part, amountMinor }) => (
         <ValueRow key={part} label={t(`reports.parts.${part}`)} value={money(amountMinor)} />
+      ))}
+    </Panel>
+  );
+}
+
+function OtherFigures({ report }: { report: Report }) {
+  const { t } = useTranslation();
+  const { money } = useNotation();
+  const figures = otherFigures(report);
+  if (figures.length === 0) return null;
+  return (
+    <Panel title={t('reports.beside')}>
+      {figures.map(({ figure, amountMinor }) => (
+        <ValueRow key={figure} label={t(`reports.other.${figure}`)} value={money(amountMinor)} />
       ))}
     </Panel>
   );

@@ -19,13 +19,10 @@ export function CloseSheet({ item, onClose }: { item: ReviewItem; onClose: () =>
   const { t } = useTranslation();
   const styles = useStyles();
   const user = useUser();
-  const { title, what } = useFlagWords(item);
+  const { title, what, balance } = useFlagWords(item);
   const form = useZodForm(closeFlagInput, { note: '' });
   const { errors, isDirty, isSubmitting } = form.formState;
-  const suggestions = [
-    t(item.kind === 'refund_due' ? 'review.suggestion.refunded' : 'review.suggestion.checked'),
-    t('review.suggestion.raised'),
-  ];
+  const suggestions = [t('review.suggestion.checked'), t('review.suggestion.raised')];
 
   const save = form.handleSubmit(async (body) => {
     try {
@@ -52,6 +49,7 @@ export function CloseSheet({ item, onClose }: { item: ReviewItem; onClose: () =>
     >
       <Notice kind="error" message={errors.root?.message} />
       <Text variant="secondary">{what}</Text>
+      <Notice kind="warning" title={balance} message={balance && t('review.balanceStays')} />
       <FormField
         multiline
         control={form.control}

@@ -9,7 +9,7 @@ import { Text } from '@/components/text';
 import { useTranslation } from '@/lib/i18n';
 import { useFormat } from '@/lib/use-format';
 import { makeStyles, useWidth, type Tone } from '@/theme';
-import { useFlagWords } from './use-flag-words';
+import { isAboutBalance, useFlagWords } from './use-flag-words';
 
 /** Red where money is wrong, orange where it wants checking, and cool colours where none is at stake. */
 const looks: Record<FlagKind, { name: IconName; tone: Tone }> = {
@@ -32,6 +32,13 @@ const looks: Record<FlagKind, { name: IconName; tone: Tone }> = {
   sent_for_author: { name: 'people-outline', tone: 'neutral' },
 };
 
+function subjectOf({ kind, vehicleId, cashUpId }: ReviewItem) {
+  if (!vehicleId) return { label: 'review.openCashUp', href: `/cash-up/${cashUpId}` } as const;
+  if (isAboutBalance(kind))
+    return { label: 'review.openReceipt', href: `/vehicle/${vehicleId}/receipt` } as const;
+  return { label: 'review.openVehicle', href: `/vehicle/${vehicleId}` } as const;
+}
+
 interface FlagCardProps {
   item: ReviewItem;
   onClose: (item: ReviewItem) => void;
@@ -41,8 +48,9 @@ export function FlagCard({ item, onClose }: FlagCardProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { dateTime } = useFormat(item.timezone);
-  const { title, sum, what, evidence } = useFlagWords(item);
+  const { title, sum, what, balance, evidence } = useFlagWords(item);
   const { vehicle, closedAt } = item;
+  const subject = subjectOf(item);
   const action = {
     compact: true,
     variant: 'secondary',
@@ -70,6 +78,11 @@ export function FlagCard({ item, onClose }: FlagCardProps) {
           <Text variant="label">{t('review.vehicle', { token: vehicle.token, plate: vehicle.plate })}</Text>
         )}
         <Text variant="secondary">{what}</Text>
+        {!!balance && (
+          <Text variant="label" colour="danger">
+            {balance}
+          </Text>
+        )}
         {!!evidence && (
           <Text variant="secondary" colour="muted">
             {evidence}
@@ -78,18 +91,17 @@ export function FlagCard({ item, onClose }: FlagCardProps) {
       </View>
       {!!closedAt && (
         <View style={styles.closing}>
-          <Text variant="secondary">{item.closingNote}</Text>
+          {!!item.closingNote && <Text variant="secondary">{item.closingNote}</Text>}
           <Text variant="caption" colour="muted">
-            {t('review.closedBy', { name: nameOrDeleted(item.closedByName, t), moment: dateTime(closedAt) })}
+            {t(item.closedBy ? 'review.closedBy' : 'review.settledByBank', {
+              name: nameOrDeleted(item.closedByName, t),
+              moment: dateTime(closedAt),
+            })}
           </Text>
         </View>
       )}
       <View style={styles.actions}>
-        <Button
-          {...action}
-          label={t(vehicle ? 'review.openVehicle' : 'review.openCashUp')}
-          onPress={() => router.push(vehicle ? `/vehicle/${item.vehicleId}` : `/cash-up/${item.cashUpId}`)}
-        />
+        <Button {...action} label={t(subject.label)} onPress={() => router.push(subject.href)} />
         {!closedAt && item.kind === 'unverified_employee' && !!vehicle?.employeeId && (
           <Button
             {...action}

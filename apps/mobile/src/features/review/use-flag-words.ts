@@ -1,6 +1,18 @@
-import { formatDifference, nameOrDeleted, type ReviewItem, type Translate } from '@keystand/shared';
+import {
+  formatDifference,
+  nameOrDeleted,
+  refundDueMinor,
+  type ReviewItem,
+  type Translate,
+  unpaidMinor,
+} from '@keystand/shared';
 import { useTranslation } from '@/lib/i18n';
 import { useFormat } from '@/lib/use-format';
+
+const balances = { refund_due: refundDueMinor, unpaid: unpaidMinor };
+
+/** Such a flag points at a stay's balance, which only money settles. */
+export const isAboutBalance = (kind: ReviewItem['kind']): kind is keyof typeof balances => kind in balances;
 
 function evidenceOf({ kind, vehicle, providerRef }: ReviewItem, t: Translate) {
   if (kind === 'skip' && vehicle?.skip)
@@ -14,7 +26,12 @@ function evidenceOf({ kind, vehicle, providerRef }: ReviewItem, t: Translate) {
 export function useFlagWords(item: ReviewItem) {
   const { t } = useTranslation();
   const { money, currency, locale } = useFormat();
-  const { kind, amountMinor, expectedMinor } = item;
+  const { kind, amountMinor, expectedMinor, vehicle } = item;
+  function presentBalance() {
+    if (!vehicle || !isAboutBalance(kind)) return undefined;
+    const leftMinor = balances[kind](vehicle);
+    return leftMinor > 0 ? t(`review.balance.${kind}`, { amount: money(leftMinor) }) : undefined;
+  }
   const atStake = (amount: number) =>
     expectedMinor === null ? money(amount) : formatDifference(amount - expectedMinor, currency, locale);
   return {
@@ -26,6 +43,7 @@ export function useFlagWords(item: ReviewItem) {
       amount: money(amountMinor ?? 0),
       expected: money(expectedMinor ?? 0),
     }),
+    balance: presentBalance(),
     evidence: evidenceOf(item, t).filter(Boolean).join(' · '),
   };
 }

@@ -42,6 +42,7 @@ export const reports = defineMessages({
       unpaid: 'Unpaid',
       otherDays: 'Carried between days',
     },
+    beside: 'Beside the takings',
     other: {
       afterRefunds: 'Takings after refunds',
       tips: 'Tips',
@@ -138,6 +139,7 @@ export const reports = defineMessages({
       unpaid: 'Sin pagar',
       otherDays: 'Arrastre entre días',
     },
+    beside: 'Otras cifras',
     other: {
       afterRefunds: 'Recaudación tras reembolsos',
       tips: 'Propinas',

@@ -4,6 +4,7 @@ import { sitesQuery } from '../queries';
 import { ListScreen } from '../records/list-screen';
 import { RecordScreen } from '../records/loaded-screen';
 import { sections } from '../sections';
+import { PaymentOptionsEditor } from './payment-options-editor';
 import { SiteEditor } from './site-editor';
 
 export function SitesScreen() {
@@ -28,6 +29,15 @@ export function SiteScreen() {
   return (
     <RecordScreen title={t('admin.sites.edit')} query={useQuery(sitesQuery)}>
       {(site) => <SiteEditor site={site} />}
+    </RecordScreen>
+  );
+}
+
+export function PaymentOptionsScreen() {
+  const { t } = useTranslation();
+  return (
+    <RecordScreen title={t('admin.paymentOptions.title')} query={useQuery(sitesQuery)}>
+      {(site) => site && <PaymentOptionsEditor site={site} />}
     </RecordScreen>
   );
 }

@@ -4,11 +4,17 @@ import { Card } from '@/components/card';
 import { ListRow } from '@/components/list-row';
 import { Section } from '@/components/section';
 import { useTranslation } from '@/lib/i18n';
+import { joined } from '@/lib/joined';
 import { sections } from '../sections';
 
 /** What belongs to a site and has an editor of its own. */
 export function SiteLinks({ site }: { site: SiteWithServices }) {
   const { t } = useTranslation();
+  const switchedOn = [
+    site.cardsEnabled && t('admin.paymentOptions.cards'),
+    site.tipsEnabled && t('admin.paymentOptions.tips'),
+    site.cashRoundingMinor > 0 && t('admin.paymentOptions.rounded'),
+  ];
   return (
     <Section title={t('admin.sites.links')}>
       <Card divided>
@@ -32,6 +38,13 @@ export function SiteLinks({ site }: { site: SiteWithServices }) {
           title={t('payment.payee.title')}
           subtitle={t(site.payee ? `payment.payee.schemes.${site.payee.scheme}` : 'admin.sites.noPayee')}
           onPress={() => router.push(`/admin/payee/${site.id}`)}
+        />
+        <ListRow
+          icon="card-outline"
+          tone="warning"
+          title={t('admin.paymentOptions.link')}
+          subtitle={joined(switchedOn, ' · ') || t('admin.paymentOptions.off')}
+          onPress={() => router.push(`/admin/payment-options/${site.id}`)}
         />
       </Card>
     </Section>

@@ -1,0 +1,1 @@
+export { PaymentOptionsScreen as default } from '@/features/admin/sites/screens';
