@@ -9,15 +9,19 @@ export interface Code extends Payment {
   currency: string;
 }
 
-const card = ({ reference, token, site, status, amountMinor, currency, payload }: Code) =>
+const card = ({ reference, token, site, status, amountMinor, tipMinor, currency, payload }: Code) =>
   html`<form class="card" method="post" aria-label="${reference}">
     <small>${site} · token ${token} · ${reference} · ${status}</small>
-    <h2>${formatMoney(amountMinor, currency, 'en')}</h2>
+    <h2>${formatMoney(amountMinor + tipMinor, currency, 'en')}</h2>
     <pre>${payload}</pre>
     <input type="hidden" name="reference" value="${reference}" />
     <label
       >Amount
-      <input name="amount" value="${decimalAmount(amountMinor, currency)}" inputmode="decimal" size="9"
+      <input
+        name="amount"
+        value="${decimalAmount(amountMinor + tipMinor, currency)}"
+        inputmode="decimal"
+        size="9"
     /></label>
     <button name="outcome" value="paid">Pay</button>
     <button name="outcome" value="failed">Fail</button>

@@ -1,7 +1,16 @@
 import type { Faker } from '@faker-js/faker';
-import { addMs, applyCommand, DAY_MS, type FlagKind, MINUTE_MS } from '@keystand/shared';
+import {
+  addMs,
+  applyCommand,
+  type CashUp,
+  DAY_MS,
+  type FlagKind,
+  MINUTE_MS,
+  newMovement,
+} from '@keystand/shared';
 import { type EntityManager, LessThan } from 'typeorm';
 import { FlagEntity } from '../../apps/api/src/database/entities/flags.entity';
+import { PaymentEntity } from '../../apps/api/src/database/entities/payments.entity';
 import { UserEntity } from '../../apps/api/src/database/entities/users.entity';
 import { VehicleEntity } from '../../apps/api/src/database/entities/vehicles.entity';
 import { storeCashUp } from '../../apps/api/src/modules/cash-ups/drawers.service';
@@ -12,14 +21,18 @@ const MISCOUNTS_MINOR = [-10_000, -5000, -2000, -1000, 1000, 2000];
 
 const closingNotes: Partial<Record<FlagKind, string[]>> = {
   skip: ['Agreed with building management', 'Checked, all in order'],
-  refund_due: ['Refunded by UPI the next morning'],
   manual_qr: ['Found on the bank statement'],
   drawer_difference: ['Wrong change given in the evening rush', 'Recounted together, same result'],
 };
 
+interface Shift extends Pick<CashUp, 'siteId' | 'userId' | 'cashMinor' | 'terminalMinor'> {
+  endedAt: string;
+}
+
 const SHIFTS = `
   SELECT "siteId", "takenBy" AS "userId", max("recordedAt") + interval '10 minutes' AS "endedAt",
-    coalesce(sum("amountMinor") FILTER (WHERE method = 'cash'), 0) AS "cashMinor"
+    coalesce(sum("amountMinor" + "tipMinor") FILTER (WHERE method = 'cash'), 0) AS "cashMinor",
+    sum("amountMinor" + "tipMinor") FILTER (WHERE method = 'card') AS "terminalMinor"
   FROM payments JOIN sites ON sites.id = "siteId",
     -- A shift runs into the small hours, so its day turns at five.
     LATERAL (SELECT ("recordedAt" AT TIME ZONE timezone - interval '5 hours')::date AS day) shift
@@ -41,14 +54,26 @@ async function payTwice(db: EntityManager, id: string, now: string) {
   await saveOutcome(db, outcome, { before: stay, origin: null, now: addMs(lastEventAt, DAY_MS) });
 }
 
+/** Cash for supplies, out of yesterday's drawer at the site that takes cards. */
+async function payOut(db: EntityManager, id: string, now: string) {
+  const { siteId, takenBy, paidAt } = await db.findOneOrFail(PaymentEntity, {
+    where: { method: 'card', paidAt: LessThan(addMs(now, -DAY_MS)) },
+    order: { paidAt: 'DESC' },
+  });
+  const { id: approvedBy } = await db.findOneByOrFail(UserEntity, { role: 'manager' });
+  const payout = newMovement(
+    { byUserId: takenBy, at: paidAt },
+    { id, siteId, kind: 'payout', method: 'cash', amountMinor: -45_000, note: 'Receipt rolls', approvedBy },
+  );
+  await db.insert(PaymentEntity, { ...payout, recordedAt: paidAt });
+}
+
 /** Closes the drawer of each finished shift, now and then a little out, and has the manager deal with older flags. */
 export async function closeDemoBooks(db: EntityManager, faker: Faker, now: string) {
   await payTwice(db, faker.string.uuid(), now);
-  const shifts = await db.query<{ siteId: string; userId: string; endedAt: string; cashMinor: number }[]>(
-    SHIFTS,
-    [now],
-  );
-  for (const [index, { siteId, userId, endedAt, cashMinor }] of shifts.entries()) {
+  await payOut(db, faker.string.uuid(), now);
+  const shifts = await db.query<Shift[]>(SHIFTS, [now]);
+  for (const [index, { siteId, userId, endedAt, cashMinor, terminalMinor }] of shifts.entries()) {
     const miscount = (shifts.length - index) % 7 === 2 ? faker.helpers.arrayElement(MISCOUNTS_MINOR) : 0;
     await storeCashUp(db, {
       id: faker.string.uuid(),
@@ -58,6 +83,7 @@ export async function closeDemoBooks(db: EntityManager, faker: Faker, now: strin
       closedAt: endedAt,
       floatMinor: FLOAT_MINOR,
       countedMinor: FLOAT_MINOR + cashMinor + miscount,
+      terminalMinor,
       note: null,
     });
   }

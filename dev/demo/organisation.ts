@@ -1,5 +1,5 @@
 import type { Faker } from '@faker-js/faker';
-import type { CustomerType, Role } from '@keystand/shared';
+import { type CustomerType, NO_PAYMENT_OPTIONS, type Role } from '@keystand/shared';
 import bcrypt from 'bcryptjs';
 import type { EntityManager } from 'typeorm';
 import { EmployeeEntity } from '../../apps/api/src/database/entities/employees.entity';
@@ -51,9 +51,9 @@ export async function createDemoOrganisation(db: EntityManager, faker: Faker, cr
       taxInclusive,
     });
   const office = await tariff('Office', 10_000, false);
-  const retail = await tariff('Retail', 15_000, true);
+  const retail = await tariff('Retail', 14_900, true);
 
-  const site = (name: string, zones: string[]) =>
+  const site = (name: string, zones: string[], options = NO_PAYMENT_OPTIONS) =>
     db.save(SiteEntity, {
       orgId,
       name,
@@ -61,9 +61,14 @@ export async function createDemoOrganisation(db: EntityManager, faker: Faker, cr
       timezone: 'Asia/Kolkata',
       active: true,
       payee: { scheme: 'upi' as const, name: 'Meridian Estates', address: 'meridian@demobank' },
+      ...options,
     });
   const tower = await site('Tower A', ['A', 'B', 'C']);
-  const mall = await site('Lakeside Galleria', ['P1', 'P2', 'Roof']);
+  const mall = await site('Lakeside Galleria', ['P1', 'P2', 'Roof'], {
+    cardsEnabled: true,
+    tipsEnabled: true,
+    cashRoundingMinor: 1000,
+  });
 
   const service = async (
     { id }: SiteRow,
