@@ -1,0 +1,97 @@
+import { execFile } from 'node:child_process';
+import { existsSync } from 'node:fs';
+import { mkdir, mkdtemp, rename, rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join, resolve } from 'node:path';
+import { promisify } from 'node:util';
+import { loadEnvironment, readDatabaseUrl } from '../src/config/settings';
+
+const SIGN_IN_TABLES = ['sessions', 'sign_in_codes'];
+
+const environment = loadEnvironment();
+const photoDirectory = environment.S3_BUCKET ? undefined : environment.PHOTO_DIR;
+const [action = '', folder = '.'] = process.argv.slice(2);
+const dump = resolve(folder, 'keystand.dump');
+const photos = resolve(folder, 'photos.tar');
+
+/** A failure gives the program's own words, and never its arguments, which hold the database's password. */
+async function run(program: string, ...args: string[]): Promise<string> {
+  try {
+    return (await promisify(execFile)(program, args)).stdout;
+  } catch (cause) {
+    const { code, stderr } = cause as { code: string | number; stderr: string };
+    // GNU tar's way to say that a photo came or went while it read the folder.
+    if (
+      program === 'tar' &&
+      code === 1 &&
+      args.includes('-cf') &&
+      (await run('tar', '--version')).includes('GNU')
+    )
+      return '';
+    throw new Error(code === 'ENOENT' ? `${program} is not installed` : stderr.trim(), { cause });
+  }
+}
+
+const onDatabase = (program: string, ...args: string[]) =>
+  run(program, `--dbname=${readDatabaseUrl(environment)}`, ...args);
+const query = (sql: string) => onDatabase('psql', '--no-psqlrc', '--tuples-only', `--command=${sql}`);
+
+function requirePhotoStore() {
+  if (!photoDirectory && !environment.S3_BUCKET) throw new Error('PHOTO_DIR is missing');
+}
+
+/** The database goes first: a photo is stored before the row that names it. A failure leaves the last backup whole. */
+async function backUp() {
+  requirePhotoStore();
+  process.umask(0o077);
+  await mkdir(folder, { recursive: true });
+  await onDatabase('pg_dump', '--format=custom', '--exclude-schema=pgboss', `--file=${dump}.part`);
+  if (photoDirectory) {
+    await run('tar', '-C', photoDirectory, '-cf', `${photos}.part`, '.');
+    await rename(`${photos}.part`, photos);
+  }
+  await rename(`${dump}.part`, dump);
+  return photoDirectory ? `Wrote ${dump} and ${photos}.` : `Wrote ${dump}. Now copy the bucket.`;
+}
+
+/** Sign-ins are left out, since the backup holds some that have been ended since. */
+async function restore() {
+  requirePhotoStore();
+  const contents = (await run('pg_restore', '--list', dump)).split('\n');
+  if ((await query('SELECT 1 FROM pg_tables WHERE schemaname = current_schema()')).trim())
+    throw new Error('DATABASE_URL must name an empty database');
+  if (photoDirectory) {
+    if (!existsSync(photos)) throw new Error(`${photos} is missing`);
+    await mkdir(photoDirectory, { recursive: true });
+    await run('tar', '-C', photoDirectory, '-xf', photos);
+  }
+
+  const signIns = new RegExp(` TABLE DATA \\S+ (${SIGN_IN_TABLES.join('|')}) `);
+  const scratch = await mkdtemp(join(tmpdir(), 'keystand-'));
+  const list = join(scratch, 'contents');
+  try {
+    await writeFile(list, contents.filter((line) => !signIns.test(line)).join('\n'));
+    await onDatabase('pg_restore', '--no-owner', '--single-transaction', `--use-list=${list}`, dump);
+  } finally {
+    await rm(scratch, { recursive: true });
+  }
+  return 'Restored. Everyone must sign in again.';
+}
+
+async function endSignIns() {
+  await query(`TRUNCATE ${SIGN_IN_TABLES.join()}`);
+  return 'Everyone must sign in again.';
+}
+
+const actions: Record<string, () => Promise<string>> = {
+  backup: backUp,
+  restore,
+  'end-sign-ins': endSignIns,
+};
+
+const unknown = () => Promise.reject(new Error(`Name one of: ${Object.keys(actions).join(', ')}`));
+
+(actions[action] ?? unknown)().then(console.log, (error: Error) => {
+  console.error(error.message);
+  process.exit(1);
+});
