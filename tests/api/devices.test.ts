@@ -125,7 +125,7 @@ describe('a manager’s PIN and e-mail', () => {
       '401 wrong_code',
     );
 
-    await dataOf(manager.put('/users/me/email', { email, code }));
+    for (let sent = 0; sent < 2; sent++) await dataOf(manager.put('/users/me/email', { email, code }));
     expect(mailTo(manager.email).text).toContain(`now signs in as ${email}`);
     expect((await dataOf(manager.get('/users/me'))).user.email).toBe(email);
     expect((await other.get('/users/me')).status).toBe(401);

@@ -49,7 +49,8 @@ test('expired codes, sessions and rate counts are forgotten, and live ones kept'
     await Promise.all([forgetExpiredSignIns(server.context), forgetLapsedLimits(server.context)]);
     const rows = await server.db.query(
       `SELECT 'code' AS kind FROM sign_in_codes UNION SELECT 'count' FROM rate_limits
-       UNION SELECT 'session' FROM sessions ORDER BY kind`,
+       UNION SELECT 'session' FROM sessions WHERE "userId" = $1 ORDER BY kind`,
+      [manager.id],
     );
     return rows.map(({ kind }) => kind);
   };

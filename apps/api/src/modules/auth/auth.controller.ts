@@ -22,8 +22,8 @@ export const verify: Handler<Endpoints['verify']> = async ({ body, req }, contex
   return signIn(context, { ...body, deviceName: body.deviceName ?? deviceNameOf(req) });
 };
 
-export const refresh: Handler<Endpoints['refresh']> = ({ body }, context) =>
-  rotateSession(context, body.refreshToken);
+export const refresh: Handler<Endpoints['refresh']> = ({ body, req }, context) =>
+  rotateSession(context, body.refreshToken, deviceNameOf(req));
 
 export const signOut: Handler<Endpoints['signOut']> = async ({ body }, context) => {
   await endSession(context, body.refreshToken);

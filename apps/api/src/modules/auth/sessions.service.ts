@@ -52,17 +52,17 @@ export async function startSession(context: Context, userId: string, deviceName:
  * A token works until its successor is used, so a refresh whose reply was lost can be repeated at any time.
  * An older token can only be a copy, and ends the session for both holders.
  */
-export async function rotateSession(context: Context, refreshToken: string) {
+export async function rotateSession(context: Context, refreshToken: string, nameIfNone: string | null) {
   const { id, userId, generation } = claimsOf(context, refreshToken);
+  const known = await context.db.manager.findOneBy(SessionEntity, { id });
   const next = generation + 1;
   const { affected } = await context.db.manager.update(
     SessionEntity,
     { id, generation: In([generation, next]), ...live(context) },
-    { generation: next, ...seenNow(context) },
+    { generation: next, deviceName: known?.deviceName ?? nameIfNone, ...seenNow(context) },
   );
   if (affected) return tokensFor(context, { id, userId, generation: next });
 
-  const known = await context.db.manager.findOneBy(SessionEntity, { id });
   await endSession(context, refreshToken);
   // The database is older than this token, so the phone may hold the only copy of some work.
   const isForgotten = !known || known.generation < generation;

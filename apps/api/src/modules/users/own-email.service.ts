@@ -29,12 +29,13 @@ export async function proposeEmail(
 }
 
 export async function confirmEmail(context: Context, user: Requester, email: string, code: string) {
+  const before = await findUser(context.db.manager, user.orgId, user.id);
+  // The reply to the first try may have been lost.
+  if (before.email === email) return userRecord(before);
   if (!(await redeemCode(context, purposeOf(user, email), code))) throw new Refusal('wrong_code');
-  const before = await adminWrite(context, user, { subject: 'user', verb: 'update' }, async (manager) => {
-    const owner = await findUser(manager, user.orgId, user.id);
+  await adminWrite(context, user, { subject: 'user', verb: 'update' }, async (manager) => {
     await manager.update(UserEntity, user.id, { email, ...atNewAddress(context) });
     await endSessions(context, manager, { userId: user.id, id: Not(user.sessionId) });
-    return owner;
   });
   const after = userRecord({ ...before, email });
   await sendNotice(context, 'emailChanged', after, [before.email]);

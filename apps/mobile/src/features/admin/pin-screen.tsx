@@ -2,6 +2,7 @@ import { accountEndpoints, pin, problem } from '@keystand/shared';
 import { z } from 'zod';
 import { FormField } from '@/components/form-field';
 import { Text } from '@/components/text';
+import { ProofField, proofRefusals, typedProof } from '@/features/security/proof-field';
 import { api } from '@/lib/api';
 import { useZodForm } from '@/lib/form';
 import { useTranslation } from '@/lib/i18n';
@@ -9,26 +10,30 @@ import { useUser } from '@/lib/session';
 import { EditorScreen } from './records/editor-screen';
 
 const pinForm = z
-  .object({ pin, again: pin })
+  .object({ pin, again: pin, proof: typedProof })
   .refine((typed) => typed.pin === typed.again, { path: ['again'], ...problem('admin.pin.differs') });
 
 const secretDigits = { secureTextEntry: true, inputMode: 'numeric', autoComplete: 'off' } as const;
 
 export function PinScreen() {
   const { t } = useTranslation();
-  const { hasPin } = useUser();
-  const form = useZodForm(pinForm, { pin: '', again: '' });
+  const user = useUser();
+  const form = useZodForm(pinForm, { pin: '', again: '', proof: {} });
 
   return (
     <EditorScreen
       title={t('admin.pin.title')}
       form={form}
-      save={(typed) => api(accountEndpoints.setPin, { body: { pin: typed.pin } })}
-      saveLabel={t(hasPin ? 'admin.pin.change' : 'admin.pin.set')}
+      save={(typed) => api(accountEndpoints.setPin, { body: { pin: typed.pin, ...typed.proof } })}
+      fieldByCode={user.hasPin ? proofRefusals : undefined}
+      saveLabel={t(user.hasPin ? 'admin.pin.change' : 'admin.pin.set')}
     >
       <Text variant="secondary" colour="muted">
         {t('admin.pin.about')}
       </Text>
+      {user.hasPin && (
+        <ProofField control={form.control} owner={user} pinLabel={t('security.proof.ownPin')} />
+      )}
       <FormField
         {...secretDigits}
         control={form.control}

@@ -2,39 +2,67 @@ import { useState } from 'react';
 import { Card } from '@/components/card';
 import { ListRow } from '@/components/list-row';
 import { Section } from '@/components/section';
+import { DevicesSheet } from '@/features/security/devices-sheet';
 import { confirm } from '@/lib/confirm';
 import { useTranslation } from '@/lib/i18n';
 import { useQueueCounts } from '@/lib/queue';
-import { signOut } from '@/lib/session';
+import { signOut, switchOrganisation, useSession, useUser } from '@/lib/session';
 import { DeleteAccountSheet } from './delete-account-sheet';
+import { EmailSheet } from './email-sheet';
 
 export function AccountSection() {
   const { t } = useTranslation();
   const { mine } = useQueueCounts();
-  const [deleting, setDeleting] = useState(false);
+  const user = useUser();
+  const canSwitch = useSession((session) => session.hasOtherOrganisations);
+  const [sheet, setSheet] = useState<'devices' | 'email' | 'delete'>();
+  const close = () => setSheet(undefined);
 
-  async function leave() {
+  async function leave(how: () => Promise<void>) {
     const warning = {
       title: t('settings.unsent', { count: mine }),
       message: t('settings.unsentHint'),
       confirmLabel: t('settings.signOutAnyway'),
       danger: true,
     };
-    if (mine === 0 || (await confirm(warning))) await signOut();
+    if (mine === 0 || (await confirm(warning))) await how();
   }
 
   return (
     <Section title={t('settings.account')}>
       <Card divided>
-        <ListRow icon="log-out-outline" tone="neutral" title={t('settings.signOut')} onPress={leave} />
+        <ListRow
+          icon="phone-portrait-outline"
+          title={t('security.devices.title')}
+          onPress={() => setSheet('devices')}
+        />
+        {user.role === 'manager' && (
+          <ListRow icon="mail-outline" title={t('security.email.change')} onPress={() => setSheet('email')} />
+        )}
+        {canSwitch && (
+          <ListRow
+            icon="swap-horizontal-outline"
+            title={t('settings.switchOrganisation')}
+            subtitle={t('settings.switchHint')}
+            onPress={() => leave(switchOrganisation)}
+          />
+        )}
+        <ListRow
+          icon="log-out-outline"
+          tone="neutral"
+          title={t('settings.signOut')}
+          onPress={() => leave(signOut)}
+        />
         <ListRow
           icon="trash-outline"
           tone="danger"
           title={t('settings.deleteAccount')}
-          onPress={() => setDeleting(true)}
+          onPress={() => setSheet('delete')}
         />
       </Card>
-      {deleting && <DeleteAccountSheet onClose={() => setDeleting(false)} />}
+      {sheet === 'devices' && <DevicesSheet userId={user.id} onClose={close} />}
+      {sheet === 'email' && <EmailSheet onClose={close} />}
+      {sheet === 'delete' && <DeleteAccountSheet onClose={close} />}
     </Section>
   );
 }

@@ -1,33 +1,54 @@
-import { authEndpoints, signInCode } from '@keystand/shared';
+import { backupCode, eitherCode, type ErrorDetails } from '@keystand/shared';
 import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { z } from 'zod';
 import { Button } from '@/components/button';
 import { FormField } from '@/components/form-field';
 import { Notice } from '@/components/notice';
-import { errorText } from '@/lib/api';
+import { ApiError, errorText } from '@/lib/api';
 import { showRefusal, useZodForm } from '@/lib/form';
 import { useTranslation } from '@/lib/i18n';
 import { requestCode, signIn } from '@/lib/session';
 import { toast } from '@/lib/toast';
+import { OrganisationChoice } from './organisation-choice';
 import { StepHeading } from './step-heading';
+
+const digitsForm = z.object({ code: eitherCode });
+const backupForm = z.object({ code: backupCode });
 
 export function CodeForm({ email, onChangeEmail }: { email: string; onChangeEmail: () => void }) {
   const { t } = useTranslation();
-  const form = useZodForm(authEndpoints.verify.body, { email, code: '' });
-  const { errors, isSubmitting } = form.formState;
+  const [isBackup, setIsBackup] = useState(false);
+  const [choices, setChoices] = useState<ErrorDetails>();
+  const form = useZodForm(isBackup ? backupForm : digitsForm, { code: '' });
+  const { errors, isSubmitting, submitCount } = form.formState;
 
-  const verify = form.handleSubmit(({ code }) =>
-    signIn(email, code).catch((error: unknown) => showRefusal(form, error, { wrong_code: 'code' })),
-  );
+  function explain(error: unknown) {
+    const offered =
+      error instanceof ApiError && error.code === 'organisation_required' ? error.errors : undefined;
+    setChoices(offered);
+    if (!offered) showRefusal(form, error, { wrong_code: 'code' });
+  }
+  const enter = (orgId?: string) =>
+    form.handleSubmit(({ code }) => signIn(email, code, orgId).catch(explain))();
+  const verify = () => enter();
+
+  function startOver(withBackup: boolean) {
+    form.reset();
+    setIsBackup(withBackup);
+  }
 
   const resend = useMutation({
     mutationFn: () => requestCode(email),
     onSuccess() {
-      form.reset();
+      startOver(false);
       toast(t('signIn.resent'));
     },
     onError: (error) => toast(errorText(error), 'error'),
   });
+
+  if (choices) return <OrganisationChoice namesById={choices} busy={isSubmitting} onPick={enter} />;
 
   return (
     <>
@@ -35,18 +56,29 @@ export function CodeForm({ email, onChangeEmail }: { email: string; onChangeEmai
       <FormField
         control={form.control}
         name="code"
-        label={t('signIn.code')}
+        key={String(isBackup)}
+        label={t(isBackup ? 'signIn.backupCode' : 'signIn.code')}
+        hint={isBackup ? t('signIn.backupHint') : undefined}
         icon="keypad-outline"
-        display
+        display={!isBackup}
         autoFocus
-        inputMode="numeric"
+        inputMode={isBackup ? 'text' : 'numeric'}
+        autoCapitalize="characters"
         autoComplete="one-time-code"
         enterKeyHint="go"
-        onChangeText={(code) => !isSubmitting && signInCode.safeParse(code).success && verify()}
+        onChangeText={(code) => !isSubmitting && eitherCode.safeParse(code).success && verify()}
         onSubmitEditing={() => !isSubmitting && verify()}
       />
       <Notice kind="error" message={errors.root?.message} />
       <Button label={t(errors.root ? 'common.retry' : 'signIn.title')} busy={isSubmitting} onPress={verify} />
+      {(isBackup || submitCount > 0) && (
+        <Button
+          compact
+          variant="quiet"
+          label={t(isBackup ? 'signIn.useDigits' : 'signIn.useBackup')}
+          onPress={() => startOver(!isBackup)}
+        />
+      )}
       <View style={styles.others}>
         <Button compact variant="quiet" label={t('signIn.changeEmail')} onPress={onChangeEmail} />
         <Button

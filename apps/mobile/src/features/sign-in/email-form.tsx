@@ -42,6 +42,14 @@ export function EmailForm({ email, onSent }: { email: string; onSent: (email: st
         busy={isSubmitting}
         onPress={send}
       />
+      {errors.root && (
+        <Button
+          compact
+          variant="quiet"
+          label={t('signIn.haveCode')}
+          onPress={form.handleSubmit((values) => onSent(values.email))}
+        />
+      )}
     </>
   );
 }

@@ -6,6 +6,7 @@ import { PageTitle } from '@/components/page-title';
 import { Text } from '@/components/text';
 import { Wordmark } from '@/components/wordmark';
 import { useTranslation } from '@/lib/i18n';
+import { useSwitching } from '@/lib/session';
 import { makeStyles, useTheme, useWidth } from '@/theme';
 import { Backdrop } from './backdrop';
 import { CodeForm } from './code-form';
@@ -20,7 +21,8 @@ export function SignInScreen() {
   const styles = useStyles();
   const { medium } = useWidth();
   const { top, bottom } = useSafeAreaInsets();
-  const [{ email, sent }, setStep] = useState({ email: '', sent: false });
+  const switching = useSwitching();
+  const [{ email, sent }, setStep] = useState({ email: switching.email ?? '', sent: false });
 
   return (
     <View role="main" style={styles.page}>

@@ -2,15 +2,18 @@ import {
   accountEndpoints,
   authEndpoints,
   type ChangedTopic,
+  DEVICE_NAME_LENGTH,
   siteEndpoints,
   coalesced,
 } from '@keystand/shared';
 import { replaceEqualDeep } from '@tanstack/react-query';
+import Constants from 'expo-constants';
+import { Platform } from 'react-native';
 import { api, queryClient } from '../api';
 import { credentials } from '../api/credentials';
 import { createSignal } from '../signal';
 import { wipeCaches } from '../storage/cache';
-import { activeService, signedOut, useSession } from './store';
+import { activeService, signedOut, useSession, useSwitching } from './store';
 
 const signOuts = createSignal();
 export const changes = createSignal<[topic: ChangedTopic]>();
@@ -24,14 +27,19 @@ export const onChanged = (topic: ChangedTopic, listener: () => unknown) =>
 
 export const requestCode = (email: string) => api(authEndpoints.requestCode, { body: { email } });
 
-export async function signIn(email: string, code: string) {
-  const { accessToken, refreshToken, ...profile } = await api(authEndpoints.verify, {
-    body: { email, code },
+/** Refuses with `organisation_required` where the user has a choice to make. */
+export async function signIn(email: string, code: string, orgId?: string) {
+  const offerChoice = useSwitching.getState().email === email ? 'always' : 'once';
+  // The server names a browser better than the browser does.
+  const deviceName = Platform.OS === 'web' ? null : Constants.deviceName?.slice(0, DEVICE_NAME_LENGTH);
+  const { accessToken, refreshToken, hasOtherOrganisations, ...profile } = await api(authEndpoints.verify, {
+    body: { email, code, orgId, offerChoice, deviceName },
   });
+  useSwitching.setState({}, true);
   // The app may have been killed half way through the last sign-out.
   await forgetUser();
   await credentials.write({ accessToken, refreshToken, userId: profile.user.id });
-  useSession.setState({ ...signedOut, status: 'signed_in', profile });
+  useSession.setState({ ...signedOut, status: 'signed_in', profile, hasOtherOrganisations });
 }
 
 /** Forgets the user and all that was cached for them. Their queue stays. */
@@ -49,6 +57,11 @@ export async function signOut() {
   if (!ending) return;
   // With no signal the token is only forgotten here, and expires on the server in its own time.
   api(authEndpoints.signOut, { body: { refreshToken: ending.refreshToken } }).catch(() => undefined);
+}
+
+export function switchOrganisation() {
+  useSwitching.setState({ email: useSession.getState().profile?.user.email });
+  return signOut();
 }
 
 export const selectService = (siteId: string, serviceId: string) =>

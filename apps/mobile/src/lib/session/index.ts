@@ -6,6 +6,7 @@ export {
   selectService,
   signIn,
   signOut,
+  switchOrganisation,
 } from './actions';
 export { useActiveService, useActiveSite, useProfile, useStand, useUser } from './hooks';
-export { useSession } from './store';
+export { useSession, useSwitching } from './store';

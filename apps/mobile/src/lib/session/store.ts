@@ -4,6 +4,7 @@ import { create } from 'zustand';
 export interface Session {
   status: 'loading' | 'signed_out' | 'signed_in';
   profile: Profile | null;
+  hasOtherOrganisations?: boolean;
   /** Null until they have been loaded once. */
   sites: SiteWithServices[] | null;
   sitesError: unknown;
@@ -21,6 +22,9 @@ export const signedOut: Session = {
 };
 
 export const useSession = create<Session>(() => ({ ...signedOut, status: 'loading' }));
+
+/** The address of a user who signed out in order to pick another of their organisations. */
+export const useSwitching = create<{ email?: string }>(() => ({}));
 
 export const activeSite = ({ sites, siteId }: Session) => sites?.find(({ id }) => id === siteId);
 

@@ -17,6 +17,7 @@ export { receipt } from './receipt';
 export { reports } from './reports';
 export { review } from './review';
 export { roster } from './roster';
+export { security } from './security';
 export { settings } from './settings';
 export { signIn } from './sign-in';
 export { sites } from './sites';

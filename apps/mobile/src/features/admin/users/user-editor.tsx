@@ -1,9 +1,21 @@
-import { roles, type Site, type User, userEndpoints, userInput } from '@keystand/shared';
+import {
+  type Proof,
+  roles,
+  type Site,
+  type User,
+  userEndpoints,
+  type UserInput,
+  userInput,
+} from '@keystand/shared';
+import { useState } from 'react';
 import { Card } from '@/components/card';
 import { Choices, MultiChoices } from '@/components/choices';
 import { FormField } from '@/components/form-field';
+import { ListRow } from '@/components/list-row';
 import { ToggleRow } from '@/components/toggle-row';
-import { api } from '@/lib/api';
+import { DevicesSheet } from '@/features/security/devices-sheet';
+import { ProofField, proofRefusals, typedProof } from '@/features/security/proof-field';
+import { api, hasCode } from '@/lib/api';
 import { useZodForm } from '@/lib/form';
 import { useTranslation } from '@/lib/i18n';
 import { useUser } from '@/lib/session';
@@ -11,7 +23,7 @@ import { EditorScreen, type WizardStep } from '../records/editor-screen';
 import { onlyId } from '../records/only-id';
 import { useFieldProps } from '../records/use-field-props';
 
-const userForm = userInput.required({ siteIds: true, onDuty: true });
+const userForm = userInput.required({ siteIds: true, onDuty: true }).extend({ proof: typedProof });
 
 interface UserEditorProps {
   user?: User;
@@ -32,23 +44,38 @@ export function UserEditor({ user, sites, siteId = onlyId(sites), step }: UserEd
     siteIds: user?.siteIds ?? (siteId ? [siteId] : []),
     // The first car needs someone to park it.
     onDuty: step !== undefined,
+    proof: {},
   });
   const role = useFieldProps(form.control, 'role');
   const siteIds = useFieldProps(form.control, 'siteIds');
   const duty = useFieldProps(form.control, 'onDuty');
+  const typedEmail = useFieldProps(form.control, 'email').value;
+  const [firstEmail] = useState(user?.email);
+  const isNewEmail = typedEmail.trim().toLowerCase() !== firstEmail;
+  const [needsProof, setNeedsProof] = useState(user?.role === 'manager');
+  const [showsDevices, setShowsDevices] = useState(false);
+
+  function update({ id }: User, { email, ...fields }: UserInput & Proof) {
+    const body = isNewEmail ? { ...fields, email } : fields;
+    return api(userEndpoints.update, { params: { id }, body }).catch((error: unknown) => {
+      // A former manager's address is guarded too.
+      if (hasCode(error, 'proof_required')) setNeedsProof(true);
+      throw error;
+    });
+  }
 
   return (
     <EditorScreen
       title={t(user ? 'admin.users.edit' : 'admin.users.add')}
       form={form}
       step={step}
-      save={({ onDuty, ...body }) =>
+      save={({ onDuty, proof, ...body }) =>
         user
-          ? api(userEndpoints.update, { params: { id: user.id }, body })
+          ? update(user, { ...body, ...proof })
           : api(userEndpoints.create, { body: { ...body, onDuty: onDuty && body.role === 'driver' } })
       }
       {...(!user && { saveLabel: t('admin.users.invite'), savedMessage: t('admin.users.invited') })}
-      fieldByCode={{ email_in_use: 'email' }}
+      fieldByCode={{ ...proofRefusals, email_in_use: 'email' }}
       removal={
         // Your own account is deleted in Settings, which first checks this phone's queue.
         user && !isSelf
@@ -72,11 +99,19 @@ export function UserEditor({ user, sites, siteId = onlyId(sites), step }: UserEd
         control={form.control}
         name="email"
         label={t('admin.users.email')}
-        hint={t('admin.users.emailHint')}
+        hint={t(isSelf ? 'security.email.inSettings' : 'admin.users.emailHint')}
+        readOnly={isSelf}
         inputMode="email"
         autoCapitalize="none"
         autoComplete="off"
       />
+      {user && isNewEmail && needsProof && (
+        <ProofField
+          control={form.control}
+          owner={user}
+          pinLabel={t('security.proof.theirPin', { name: user.name })}
+        />
+      )}
       <FormField
         control={form.control}
         name="phone"
@@ -105,6 +140,16 @@ export function UserEditor({ user, sites, siteId = onlyId(sites), step }: UserEd
           <ToggleRow {...duty} label={t('admin.users.onDuty')} hint={t('admin.users.onDutyHint')} />
         </Card>
       )}
+      {user && (
+        <Card divided>
+          <ListRow
+            icon="phone-portrait-outline"
+            title={t('security.devices.title')}
+            onPress={() => setShowsDevices(true)}
+          />
+        </Card>
+      )}
+      {user && showsDevices && <DevicesSheet userId={user.id} onClose={() => setShowsDevices(false)} />}
     </EditorScreen>
   );
 }

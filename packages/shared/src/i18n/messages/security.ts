@@ -1,0 +1,68 @@
+import { defineMessages } from '../define-messages';
+
+export const security = defineMessages({
+  en: {
+    devices: {
+      title: 'Signed-in devices',
+      hint: 'A device that is signed out stops working at once. Its unsent work stays on it.',
+      none: 'No device is signed in.',
+      unnamed: 'Unnamed device',
+      current: 'This device',
+      lastSeen: 'Last seen {{when}}',
+      endOne: 'Sign out {{name}}',
+      endOthers: 'Sign out all other devices',
+      endAll: 'Sign out all devices',
+      ended: 'Signed out',
+    },
+    proof: {
+      ownPin: 'Current PIN',
+      theirPin: '{{name}}’s PIN',
+      code: 'Code sent to {{email}}',
+      needed: 'A code sent to {{email}} confirms this change.',
+      sendCode: 'E-mail a code',
+      useCode: 'E-mail a code instead',
+      usePin: 'Use the PIN',
+    },
+    email: {
+      change: 'Change e-mail',
+      inSettings: 'Change your own e-mail in Settings',
+      address: 'New e-mail',
+      addressHint: 'Nothing changes until you enter the code that we send there',
+      codeHint: 'Your old address is told, and your other devices are signed out.',
+      other: 'Use another address',
+      changed: 'Your e-mail was changed',
+    },
+  },
+  es: {
+    devices: {
+      title: 'Dispositivos con sesión',
+      hint: 'Al cerrar su sesión, un dispositivo deja de funcionar al instante. Lo que no ha enviado se queda en él.',
+      none: 'Ningún dispositivo tiene la sesión abierta.',
+      unnamed: 'Dispositivo sin nombre',
+      current: 'Este dispositivo',
+      lastSeen: 'Visto el {{when}}',
+      endOne: 'Cerrar sesión en {{name}}',
+      endOthers: 'Cerrar las demás sesiones',
+      endAll: 'Cerrar todas las sesiones',
+      ended: 'Sesión cerrada',
+    },
+    proof: {
+      ownPin: 'PIN actual',
+      theirPin: 'PIN de {{name}}',
+      code: 'Código enviado a {{email}}',
+      needed: 'Un código enviado a {{email}} confirma este cambio.',
+      sendCode: 'Enviar un código',
+      useCode: 'Recibir un código por correo',
+      usePin: 'Usar el PIN',
+    },
+    email: {
+      change: 'Cambiar correo',
+      inSettings: 'Cambia tu propio correo en Ajustes',
+      address: 'Nuevo correo',
+      addressHint: 'Nada cambia hasta que escribas el código que enviaremos allí',
+      codeHint: 'Avisaremos a tu dirección anterior y cerraremos tus demás sesiones.',
+      other: 'Usar otra dirección',
+      changed: 'Tu correo ha cambiado',
+    },
+  },
+});
