@@ -1,5 +1,6 @@
 import PgBoss from 'pg-boss';
 import { whileMigrationLocked } from './database/data-source';
+import { watchedPool } from './database/watched-client';
 import { forgetExpiredSignIns } from './modules/auth/sessions.service';
 import { purgeOldHistory } from './modules/retention/retention.service';
 import { flagMissingPhotos } from './modules/review/missing-photos.service';
@@ -22,6 +23,7 @@ export async function startJobs(context: Context) {
     connectionString: settings.DATABASE_URL,
     application_name: 'keystand-jobs',
     max: 2,
+    ...watchedPool,
   });
   boss.on('error', (error) => log.warn({ err: error }, 'The job queue failed; trying again'));
 

@@ -1,5 +1,6 @@
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { createApp } from './app';
 import { blameSetting, loadEnvironment, readSettings } from './config/settings';
 import { startJobs } from './jobs';
@@ -32,14 +33,15 @@ async function main() {
 
   const signal = await new Promise((stop) => process.on('SIGTERM', stop).on('SIGINT', stop));
   log.info({ signal }, 'Stopping');
-  await Promise.all([
+  const stopped = Promise.all([
     drain(server, GRACE_MS),
     metrics && drain(metrics, GRACE_MS),
     // This ends the streams, whose phones reconnect to another server.
     context.feed.close(),
     jobs.stop({ timeout: GRACE_MS }),
-  ]);
-  await closeContext(context);
+  ]).then(() => closeContext(context));
+  // A connection that has gone silent never confirms that it is closed.
+  await Promise.race([stopped, sleep(GRACE_MS + 1000)]);
 }
 
 main().then(

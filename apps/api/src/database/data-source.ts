@@ -2,6 +2,7 @@ import pg from 'pg';
 import { DataSource } from 'typeorm';
 import { entities } from './entities';
 import { migrations } from './migrations';
+import { watchedPool } from './watched-client';
 
 const MIGRATION_LOCK = 5_397_826;
 
@@ -15,6 +16,7 @@ types.setTypeParser(pg.types.builtins.TIMESTAMPTZ, (moment) => new Date(moment).
 /** Servers that start together take turns, so each migration runs once. */
 export const whileMigrationLocked = (db: DataSource, migrate: () => Promise<unknown>) =>
   db.transaction(async (lockHolder) => {
+    await lockHolder.query('SET LOCAL idle_in_transaction_session_timeout = 0');
     await lockHolder.query('SELECT pg_advisory_xact_lock($1)', [MIGRATION_LOCK]);
     await migrate();
   });
@@ -26,10 +28,10 @@ export async function openDatabase(url: string) {
     driver: pg,
     url,
     applicationName: 'keystand',
-    connectTimeoutMS: 5000,
+    poolSize: 14,
     installExtensions: false,
     uuidExtension: 'pgcrypto',
-    extra: { types, keepAlive: true, keepAliveInitialDelayMillis: 10_000 },
+    extra: { types, ...watchedPool },
     entities,
     migrations,
   }).initialize();
