@@ -1,6 +1,7 @@
 import { pipeline } from 'node:stream/promises';
 import { type historyEndpoints, translator } from '@keystand/shared';
 import type { Handler } from '../../shared/http/route';
+import { inReportTurns } from '../../shared/http/turns';
 import { historyCsv } from './history-export.service';
 import { findHistorySite, listHistory } from './history.service';
 
@@ -12,5 +13,6 @@ export const exportCsv: Handler<typeof historyEndpoints.export> = async (
   context,
 ) => {
   const site = await findHistorySite(context, user, query.siteId);
-  await pipeline(historyCsv(context, site, query, translator(language)), res.attachment('history.csv'));
+  const batches = historyCsv(context, site, query, translator(language));
+  await pipeline(inReportTurns(user.orgId, batches), res.attachment('history.csv'));
 };

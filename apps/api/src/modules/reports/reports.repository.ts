@@ -1,5 +1,6 @@
-import type { LineSum, MovementSum, Report, Vehicle } from '@keystand/shared';
-import type { DataSource, EntityManager } from 'typeorm';
+import type { LineSum, MovementSum, Report, ReportFilter, Vehicle } from '@keystand/shared';
+import type { DataSource } from 'typeorm';
+import { longRead } from '../../database/long-read';
 import { onDays } from '../../database/on-days';
 
 // Every query takes the same values: $1 the sites, $2 the first day and $3 the last.
@@ -94,24 +95,22 @@ interface Handovers extends Pick<Report, 'companies' | 'fetchTime'> {
   balances: (SiteDay & Pick<Vehicle, 'chargedMinor' | 'paidMinor'> & { stays: number })[];
 }
 
-/** Queries that see the same moment, so that a payment made meanwhile is in all of them or in none. */
-const inSnapshot = <Result>(db: DataSource, read: (manager: EntityManager) => Promise<Result>) =>
-  db.transaction('REPEATABLE READ', async (manager) => {
-    // Compiling these queries takes longer than running them.
-    await manager.query('SET LOCAL jit = off');
-    return read(manager);
-  });
-
-export async function readReportRows(db: DataSource, siteIds: string[], from: string, to: string) {
+/** The money is read at one moment, so that a payment made meanwhile is in all of its figures or in none. */
+export async function readReportRows(
+  db: DataSource,
+  siteIds: string[],
+  { from, to }: ReportFilter,
+  signal: AbortSignal,
+) {
   const values = [siteIds, from, to];
   const [money, work] = await Promise.all([
-    inSnapshot(db, async (manager) => ({
+    longRead(db, signal, async (manager) => ({
       movements: await manager.query<(SiteDay & MovementSum)[]>(MOVEMENTS, values),
       lines: await manager.query<(SiteDay & LineSum)[]>(LINES, values),
       ...(await manager.query<[Pick<Report, 'waivedByReason' | 'waivedByApprover'>]>(WAIVERS, values))[0],
       ...(await manager.query<[Handovers]>(HANDOVERS, values))[0],
     })),
-    inSnapshot(db, async (manager) => ({
+    longRead(db, signal, async (manager) => ({
       arrivals: await manager.query<{ hour: number; arrivals: number }[]>(ARRIVALS, values),
       drivers: await manager.query<Report['drivers']>(DRIVER_JOBS, values),
     })),

@@ -11,6 +11,7 @@ import { In } from 'typeorm';
 import { SiteEntity } from '../../database/entities/sites.entity';
 import { type Requester, requireSite } from '../../shared/access';
 import type { Context } from '../../shared/context';
+import { reportTurn } from '../../shared/http/turns';
 import { currencyOf } from '../organisations/organisations.service';
 import { readReportRows, type SiteDay } from './reports.repository';
 
@@ -21,7 +22,12 @@ function totalsBy(key: 'siteId' | 'day', rows: (SiteDay & Partial<ReportFigures>
 }
 
 /** Money counts on the day that it was paid, and everything about a stay on the day of its handover. */
-export async function buildReport(context: Context, user: Requester, filter: ReportFilter): Promise<Report> {
+export async function buildReport(
+  context: Context,
+  user: Requester,
+  filter: ReportFilter,
+  signal: AbortSignal,
+): Promise<Report> {
   const { db } = context;
   const { siteId, from, to } = filter;
   if (siteId) requireSite(user, siteId);
@@ -29,11 +35,8 @@ export async function buildReport(context: Context, user: Requester, filter: Rep
 
   const currency = await currencyOf(context, user.orgId);
   const sites = await db.manager.find(SiteEntity, { where: { id: In(siteIds) }, order: { name: 'ASC' } });
-  const { movements, lines, balances, arrivals, drivers, ...handovers } = await readReportRows(
-    db,
-    siteIds,
-    from,
-    to,
+  const { movements, lines, balances, arrivals, drivers, ...handovers } = await reportTurn(user.orgId, () =>
+    readReportRows(db, siteIds, filter, signal),
   );
 
   const rows = [
