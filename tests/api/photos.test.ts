@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { request } from 'node:http';
 import sharp from 'sharp';
 import { dataOf, refusalOf } from '../support/client';
 import { serverForFile } from '../support/jest-server';
@@ -44,6 +45,49 @@ test('what is not a whole photo, or is too large, is refused', async () => {
   expect(await refusalOf(upload(await makePhoto({ width: 9000, height: 8000 })))).toBe('413 too_large');
   expect(await refusalOf(upload(Buffer.alloc(11 * 1024 * 1024)))).toBe('413 too_large');
   expect((await stand.read(vehicle)).photoUrls).toEqual([]);
+});
+
+test.each(['png', 'jpeg'])('a large interlaced %s is refused from its header alone', async (format) => {
+  const picture = sharp({ create: { width: 5000, height: 4000, channels: 3, background: 'grey' } });
+  const header = (await picture.toFormat(format, { progressive: true }).toBuffer()).subarray(0, 2000);
+  expect((await upload(header)).body).toMatchObject({
+    code: 'too_large',
+    errors: { width: 5000, height: 4000, maxPixels: 13_000_000 },
+  });
+});
+
+test('thirty photos of 12 MP and one of 64 MP, sent at once, are all taken, two at a time', async () => {
+  const ordinary = await makePhoto({ width: 4032, height: 3024 });
+  const photos = [...Array(30).fill(ordinary), await makePhoto({ width: 9280, height: 6944 })];
+  const cars = await Promise.all(photos.map(() => stand.vehicleIn('claimed')));
+  const decoding = [];
+  const sampler = setInterval(() => decoding.push(sharp.counters().process), 5);
+  const replies = await Promise.all(
+    cars.map(({ id }, at) =>
+      stand.supervisor.post(`/vehicles/${id}/photos`).attach('photo', photos[at], 'car.jpg'),
+    ),
+  ).finally(() => clearInterval(sampler));
+  expect(replies.map(({ body }) => body.data?.photoUrls.length)).toEqual(Array(31).fill(1));
+  expect(Math.max(...decoding)).toBe(2);
+});
+
+test('uploads that trickle in hold up no other', async () => {
+  const headers = {
+    Authorization: `Bearer ${stand.supervisor.accessToken()}`,
+    'Content-Type': 'multipart/form-data; boundary=end',
+  };
+  const trickles = Array.from({ length: 12 }, () =>
+    request(`${server.url}/vehicles/${vehicle.id}/photos`, { method: 'POST', headers }).on(
+      'error',
+      () => undefined,
+    ),
+  );
+  for (const trickle of trickles)
+    trickle.write('--end\r\nContent-Disposition: form-data; name="photo"; filename="car.jpg"\r\n\r\nstart');
+  await stand.read(vehicle);
+  expect((await stand.addPhoto(vehicle)).photoUrls).toHaveLength(1);
+  trickles.forEach((trickle) => trickle.destroy());
+  expect((await stand.addPhoto(vehicle)).photoUrls).toHaveLength(2);
 });
 
 test('a photo cannot be replaced by sending its id again', async () => {

@@ -1,7 +1,13 @@
 import { Refusal } from '@keystand/shared';
 import sharp from 'sharp';
+import { turns } from '../../shared/http/turns';
 
-const MAX_PIXELS = 64_000_000;
+/** A baseline JPEG is shrunk as it is read. Cameras sold as 64 MP have a little more. */
+const BASELINE_JPEG_PIXELS = 65_000_000;
+/** Any other picture is read at full size, and most are held whole. */
+const OTHER_PIXELS = 13_000_000;
+/** Rows are held some hundreds at a time. */
+const MAX_SIDE = 20_000;
 const FULL_SIDE = 2048;
 const THUMB_SIDE = 320;
 
@@ -10,19 +16,39 @@ sharp.block({ operation: ['VipsForeignLoad'] });
 sharp.unblock({ operation: ['VipsForeignLoadJpeg', 'VipsForeignLoadPng', 'VipsForeignLoadWebp'] });
 sharp.cache(false);
 
+// Two of Node's four worker threads stay free for compressed replies and for files.
+sharp.concurrency(1);
+const decodingTurn = turns(2);
+
+/** Reads the header alone. */
+async function requireFit(upload: Buffer) {
+  const { format, isProgressive, width, height } = await sharp(upload, {
+    limitInputPixels: false,
+  }).metadata();
+  const maxPixels = format === 'jpeg' && !isProgressive ? BASELINE_JPEG_PIXELS : OTHER_PIXELS;
+  if (width * height > maxPixels || Math.max(width, height) > MAX_SIDE) {
+    throw new Refusal('too_large', { width, height, maxPixels, maxSide: MAX_SIDE });
+  }
+}
+
+async function redraw(upload: Buffer) {
+  const full = await sharp(upload, { autoOrient: true, failOn: 'error' })
+    .resize(FULL_SIDE, FULL_SIDE, { fit: 'inside', withoutEnlargement: true })
+    .jpeg({ quality: 82 })
+    .toBuffer();
+  const thumb = await sharp(full)
+    .resize(THUMB_SIDE, THUMB_SIDE, { fit: 'inside', withoutEnlargement: true })
+    .jpeg({ quality: 72 })
+    .toBuffer();
+  return { full, thumb };
+}
+
 /** Decodes an upload and writes it afresh: upright, bounded in size and with no metadata, beside a thumbnail. */
 export async function developPhoto(upload: Buffer) {
   try {
-    const full = await sharp(upload, { limitInputPixels: MAX_PIXELS, autoOrient: true, failOn: 'error' })
-      .resize(FULL_SIDE, FULL_SIDE, { fit: 'inside', withoutEnlargement: true })
-      .jpeg({ quality: 82 })
-      .toBuffer();
-    const thumb = await sharp(full)
-      .resize(THUMB_SIDE, THUMB_SIDE, { fit: 'inside', withoutEnlargement: true })
-      .jpeg({ quality: 72 })
-      .toBuffer();
-    return { full, thumb };
+    await requireFit(upload);
+    return await decodingTurn(() => redraw(upload));
   } catch (error) {
-    throw new Refusal(/pixel limit/.test(String(error)) ? 'too_large' : 'not_an_image');
+    throw error instanceof Refusal ? error : new Refusal('not_an_image');
   }
 }

@@ -1,6 +1,6 @@
 import { type Endpoint, Refusal } from '@keystand/shared';
 import express, { type Request, type RequestHandler, type Response } from 'express';
-import multer from 'multer';
+import multer, { type StorageEngine } from 'multer';
 
 const MAX_LIST_ITEMS = 2000;
 
@@ -12,18 +12,23 @@ const hasHugeList = (body: unknown) =>
   !Buffer.isBuffer(body) &&
   Object.values(body ?? {}).some((field) => Array.isArray(field) && field.length > MAX_LIST_ITEMS);
 
-export function bodyParserFor({ upload, body }: Endpoint): RequestHandler | undefined {
+export function bodyParserFor(
+  { upload, body }: Endpoint,
+  storage?: StorageEngine,
+): RequestHandler | undefined {
   if (!upload) return body && json;
   const limits = { fileSize: upload.maxBytes, files: 1, fields: 10, fieldSize: 4096 };
-  return multer({ limits }).single(upload.field);
+  return multer({ limits, storage }).single(upload.field);
 }
 
-/** Runs a body parser. Whatever it cannot read is the sender's fault. */
-export const readBody = (parser: RequestHandler, req: Request, res: Response) =>
+/** Runs a body parser. Whatever it cannot read is the sender's fault, unless a system call failed. */
+export const readBody = (parser: RequestHandler | undefined, req: Request, res: Response) =>
   new Promise<void>((resolve, reject) => {
+    if (!parser) return resolve();
     parser(req, res, (error?: unknown) => {
       if (!error) return hasHugeList(req.body) ? reject(new Refusal('too_large')) : resolve();
-      const { status, code } = error as { status?: number; code?: string };
+      const { status, code, syscall } = error as NodeJS.ErrnoException & { status?: number };
+      if (syscall) return reject(error);
       reject(new Refusal(status === 413 || code === 'LIMIT_FILE_SIZE' ? 'too_large' : 'unreadable'));
     });
   });

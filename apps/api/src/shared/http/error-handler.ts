@@ -14,11 +14,11 @@ const codeByUniqueIndex: Record<string, ErrorCode> = {
 function refusalFor(error: unknown) {
   if (error instanceof Refusal) return error;
   // Express and its file server mark what is the sender's fault with a status.
-  const { status = 500 } = error as { status?: number };
+  const { status = 500, code } = error as { status?: number; code?: string };
   if (status < 500) return new Refusal(status === 404 ? 'not_found' : 'unreadable');
   const index = violatedUniqueIndex(error);
   if (index) return new Refusal(codeByUniqueIndex[index] ?? 'already_exists');
-  return new Refusal(isConnectionLoss(error) ? 'unavailable' : 'internal');
+  return new Refusal(isConnectionLoss(error) || code === 'ENOSPC' ? 'unavailable' : 'internal');
 }
 
 /** The one place where errors become replies. */

@@ -4,6 +4,8 @@ import type { Express } from 'express';
 
 /** Longer than a proxy keeps an idle connection, so that the proxy is always the one to close it. */
 const KEEP_ALIVE_MS = 130_000;
+/** Long enough for the largest upload at 100 kbit/s. */
+const REQUEST_MS = 15 * 60_000;
 
 /**
  * Express gives each request and response the app's prototypes. Changing an object's prototype makes V8 slow at
@@ -18,10 +20,8 @@ function messageClasses(app: Express) {
 }
 
 export async function listen(app: Express, port: number, host?: string) {
-  const server = createServer({ keepAliveTimeout: KEEP_ALIVE_MS, ...messageClasses(app) }, app).listen(
-    port,
-    host,
-  );
+  const options = { keepAliveTimeout: KEEP_ALIVE_MS, requestTimeout: REQUEST_MS, ...messageClasses(app) };
+  const server = createServer(options, app).listen(port, host);
   await once(server, 'listening');
   return server;
 }

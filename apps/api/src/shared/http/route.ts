@@ -16,6 +16,7 @@ import { JsonText } from '../json-text';
 import { rateLimit } from '../rate-limit';
 import { bodyParserFor, readBody } from './body';
 import { languageOf } from './language';
+import { withUpload } from './upload';
 
 export type ApiRequest<E extends Endpoint> = ParsedInput<E> & {
   user: E['access'] extends 'public' ? undefined : Requester;
@@ -38,10 +39,33 @@ interface Route {
 
 const uploads = rateLimit({ name: 'uploads', tries: 600, minutes: 1 });
 
+function checkedRequest<E extends Endpoint>(
+  endpoint: E,
+  user: Requester | undefined,
+  req: Request,
+  res: Response,
+) {
+  const { upload } = endpoint;
+  const language = languageOf(req);
+  const t = translator(language);
+  if (upload && !req.file) throw new Refusal('invalid', { [upload.field]: t('invalid.required') });
+  const request = {
+    params: endpoint.params && parseInput(endpoint.params, req.params, t),
+    query: endpoint.query && parseInput(endpoint.query, withoutBlanks(req.query), t),
+    body: endpoint.body && parseInput(endpoint.body, req.body ?? {}, t),
+    file: req.file,
+    user,
+    language,
+    req,
+    res,
+  };
+  res.locals.id = request.params?.id;
+  return request as ApiRequest<E>;
+}
+
 /** Puts a controller behind its endpoint's sign-in, role check, validation and envelope. */
 export function route<E extends Endpoint>(endpoint: E, handler: Handler<NoInfer<E>>): Route {
   const { access, upload, media, status = 200 } = endpoint;
-  const bodyParser = bodyParserFor(endpoint);
   return {
     endpoint,
     serve: (context) => async (req, res) => {
@@ -50,23 +74,11 @@ export function route<E extends Endpoint>(endpoint: E, handler: Handler<NoInfer<
       res.locals.userId = user?.id;
       if (user && !hasAccess(user.role, access)) throw new Refusal('forbidden');
       if (user && upload) await uploads.spend(context, user.id);
-      if (bodyParser) await readBody(bodyParser, req, res);
 
-      const language = languageOf(req);
-      const t = translator(language);
-      if (upload && !req.file) throw new Refusal('invalid', { [upload.field]: t('invalid.required') });
-      const request = {
-        params: endpoint.params && parseInput(endpoint.params, req.params, t),
-        query: endpoint.query && parseInput(endpoint.query, withoutBlanks(req.query), t),
-        body: endpoint.body && parseInput(endpoint.body, req.body ?? {}, t),
-        file: req.file,
-        user,
-        language,
-        req,
-        res,
-      };
-      res.locals.id = request.params?.id;
-      const data = await handler(request as ApiRequest<E>, context);
+      const handle = () => handler(checkedRequest(endpoint, user, req, res), context);
+      const data = await (upload
+        ? withUpload(endpoint, { req, res, orgId: user?.orgId }, handle)
+        : readBody(bodyParserFor(endpoint), req, res).then(handle));
       if (media) return;
       const json = data instanceof JsonText ? data.text : JSON.stringify(data ?? null);
       res.status(status).setHeader('Content-Type', 'application/json; charset=utf-8');

@@ -1,0 +1,47 @@
+import { randomUUID } from 'node:crypto';
+import { type FileHandle, open, unlink, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { type Endpoint, Refusal } from '@keystand/shared';
+import type { Request, Response } from 'express';
+import type { StorageEngine } from 'multer';
+import { bodyParserFor, readBody } from './body';
+import { fairTurns } from './turns';
+
+const memoryTurn = fairTurns({ inAll: 8, each: 4 });
+
+const storageIn = (spool: FileHandle): StorageEngine => ({
+  _handleFile: (_req, { stream }, done) =>
+    void writeFile(spool, stream.iterator({ destroyOnReturn: false })).then(() => done(), done),
+  _removeFile: (_req, _file, done) => done(null),
+});
+
+async function contentsOf(spool: FileHandle) {
+  const { size } = await spool.stat();
+  return (await spool.read(Buffer.alloc(size), 0, size, 0)).buffer;
+}
+
+/**
+ * Receives an upload on disk, and puts it in `req.file` only when its turn comes, so that slow and waiting uploads
+ * take no memory. The file on disk has no name, so not even a killed server leaves it behind.
+ */
+export async function withUpload<T>(
+  endpoint: Endpoint,
+  { req, res, orgId }: { req: Request; res: Response; orgId?: string },
+  handle: () => Promise<T>,
+) {
+  const path = join(tmpdir(), `keystand-upload-${randomUUID()}`);
+  const spool = await open(path, 'wx+', 0o600);
+  try {
+    await unlink(path);
+    // The parser would wait for ever on a caller who has gone.
+    if (req.destroyed) throw new Refusal('unreadable');
+    await readBody(bodyParserFor(endpoint, storageIn(spool)), req, res);
+    return await memoryTurn(orgId, async () => {
+      if (req.file) req.file.buffer = await contentsOf(spool);
+      return handle();
+    });
+  } finally {
+    await spool.close();
+  }
+}
