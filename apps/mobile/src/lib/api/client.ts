@@ -1,4 +1,13 @@
-import { authEndpoints, type Endpoint, type EndpointInput, type Reply, type Tokens } from '@keystand/shared';
+import {
+  authEndpoints,
+  checkInEndpoints,
+  employeeEndpoints,
+  type Endpoint,
+  type EndpointInput,
+  type Reply,
+  serial,
+  type Tokens,
+} from '@keystand/shared';
 import { ApiError, hasCode } from './api-error';
 import type { RequestOptions, Transport } from './transport';
 
@@ -22,9 +31,13 @@ interface ClientPorts {
   onSessionEnded(): void;
 }
 
+/** These load one at a time, which leaves a weak signal room for a move. */
+const longLists: Endpoint[] = [employeeEndpoints.directory, checkInEndpoints.knownCars];
+
 /** Calls endpoints as the signed-in user, refreshing the access token when it has expired. */
 export function createClient({ transport, credentials, onSessionEnded }: ClientPorts): Api {
   let renewal: Promise<Credentials | null> | undefined;
+  const inTurn = serial();
 
   async function renew(expired: Credentials) {
     const isReplaced = async () => (await credentials.read())?.refreshToken !== expired.refreshToken;
@@ -54,7 +67,10 @@ export function createClient({ transport, credentials, onSessionEnded }: ClientP
       if (current?.userId !== caller.userId) throw new ApiError('unauthenticated');
       return current;
     };
-    const send = ({ accessToken }: Credentials) => transport(endpoint, input, { ...options, accessToken });
+    const send = ({ accessToken }: Credentials) => {
+      const request = () => transport(endpoint, input, { ...options, accessToken });
+      return longLists.includes(endpoint) ? inTurn(request) : request();
+    };
 
     const reply = await send(caller).catch(async (error: unknown) => {
       if (!hasCode(error, 'unauthenticated')) throw error;

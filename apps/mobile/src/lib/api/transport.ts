@@ -9,9 +9,15 @@ import {
 } from '@keystand/shared';
 import axios, { type AxiosResponse, isAxiosError } from 'axios';
 import { ApiError, isUnreachable } from './api-error';
+import { startDeadline, TIMEOUT_MS } from './deadline';
 import type { ServerClock } from './server-clock';
 
-const TIMEOUT_MS = 10_000;
+/**
+ * A socket takes a whole photo at once and shows no progress while it drains, so a large body gets this much longer:
+ * enough for 2 MB at 100 kbit/s.
+ */
+const DRAIN_MS = 170_000;
+const LARGE_BODY_CHARACTERS = 16_000;
 
 /** A browser uploads a blob; a phone names a file. */
 export type UploadFile = Blob | { uri: string; name: string; type: string };
@@ -20,7 +26,7 @@ export interface RequestOptions {
   signal?: AbortSignal;
   commandId?: string;
   authorId?: string;
-  /** How long the request may go without progress. */
+  /** How long the request may go without progress while the server answers others. */
   timeoutMs?: number;
   file?: UploadFile;
   onProgress?: (fraction: number) => void;
@@ -61,18 +67,23 @@ function envelopeOf(response: AxiosResponse<string | ArrayBuffer>): Envelope<unk
 
 /** One HTTP exchange: it gives the reply's data or throws an `ApiError`. */
 export function createTransport({ apiUrl, clock, onReachable }: TransportPorts): Transport {
+  const ping = (signal: AbortSignal) =>
+    axios.get(`${apiUrl()}/health`, { signal }).then(
+      ({ data }) => data?.success === true,
+      () => false,
+    );
+
   async function exchange(endpoint: Endpoint, parts: RequestParts, options: Parameters<Transport>[2]) {
     const { signal, file, timeoutMs = TIMEOUT_MS } = options;
     const controller = new AbortController();
     const abort = () => controller.abort();
 
-    // axios's own timeout may not fire on Android, and would cut off a slow transfer that is getting through.
-    let deadline = setTimeout(abort, timeoutMs);
-    let finished = false;
-    const extendDeadline = () => {
-      clearTimeout(deadline);
-      if (!finished) deadline = setTimeout(abort, timeoutMs);
-    };
+    const isLarge = file !== undefined || JSON.stringify(parts.body ?? null).length > LARGE_BODY_CHARACTERS;
+    const deadline = startDeadline({
+      patienceMs: timeoutMs + (isLarge ? DRAIN_MS : 0),
+      ping: () => ping(controller.signal),
+      expire: abort,
+    });
     signal?.addEventListener('abort', abort);
     if (signal?.aborted) abort();
 
@@ -92,11 +103,11 @@ export function createTransport({ apiUrl, clock, onReachable }: TransportPorts):
         responseType: endpoint.media?.startsWith('image/') ? 'arraybuffer' : 'text',
         validateStatus: null,
         signal: controller.signal,
-        onDownloadProgress: endpoint.media ? extendDeadline : undefined,
+        onDownloadProgress: deadline.restart,
         onUploadProgress:
           file &&
           (({ progress = 0 }) => {
-            extendDeadline();
+            deadline.restart();
             options.onProgress?.(progress);
           }),
       });
@@ -104,8 +115,7 @@ export function createTransport({ apiUrl, clock, onReachable }: TransportPorts):
       if (signal?.aborted || !isAxiosError(error)) throw error;
       throw new ApiError(controller.signal.aborted ? 'timeout' : 'no_connection');
     } finally {
-      finished = true;
-      clearTimeout(deadline);
+      deadline.stop();
       signal?.removeEventListener('abort', abort);
     }
   }

@@ -1,4 +1,4 @@
-import { photoEndpoints } from '@keystand/shared';
+import { photoEndpoints, serial } from '@keystand/shared';
 import { api } from '../api';
 import { useSession } from '../session';
 import { openFolder } from '../storage/folder';
@@ -7,10 +7,9 @@ import { dropPhoto, linkKeptPhoto } from './kept-photos';
 export type PhotoSize = 'thumb' | 'full';
 
 const caches = {
-  thumb: { folder: openFolder('thumbnails', 'disposable'), kept: 1000, added: 0 },
-  full: { folder: openFolder('viewed-photos', 'disposable'), kept: 50, added: 0 },
+  thumb: { folder: openFolder('thumbnails', 'disposable'), kept: 1000, added: 0, inTurn: serial() },
+  full: { folder: openFolder('viewed-photos', 'disposable'), kept: 50, added: 0, inTurn: serial() },
 };
-const downloads = new Map<string, Promise<void>>();
 
 /** A photo's address is `/vehicles/<id>/photos/<id>`; a draft's is its id alone. */
 function parse(url: string) {
@@ -25,35 +24,30 @@ async function trim(size: PhotoSize) {
   if (cache.added++ % (cache.kept / 10) === 0) await cache.folder.keepNewest(cache.kept);
 }
 
-function download(url: string, size: PhotoSize) {
-  const { vehicleId, photoId, fileName } = parse(url);
-  if (!vehicleId) return undefined;
-  const key = size + photoId;
-  const running =
-    downloads.get(key) ??
-    api(photoEndpoints.read, { params: { id: vehicleId, photoId }, query: { size } })
-      .then((bytes) => caches[size].folder.write(fileName, bytes as ArrayBuffer))
-      .then(() => trim(size))
-      .finally(() => downloads.delete(key));
-  downloads.set(key, running);
-  return running;
-}
+/** Photos of a size come one at a time, which leaves a weak signal room for a move. */
+const download = (url: string, size: PhotoSize, signal?: AbortSignal) =>
+  caches[size].inTurn(async () => {
+    const { folder } = caches[size];
+    const { vehicleId, photoId, fileName } = parse(url);
+    if (!vehicleId || signal?.aborted) return;
+    const cached = await folder.link(fileName);
+    if (cached) return cached.release();
+    const bytes = await api(photoEndpoints.read, { params: { id: vehicleId, photoId }, query: { size } });
+    await folder.write(fileName, bytes as ArrayBuffer);
+    await trim(size);
+  });
 
-/** A photo from this phone if it is here, else from the server, else at the other size. */
-export async function linkPhoto(url: string, size: PhotoSize) {
+/** A photo from this phone if it is here, else from the server, else at the other size. `signal` gives up its turn. */
+export async function linkPhoto(url: string, size: PhotoSize, signal?: AbortSignal) {
   const { photoId, fileName } = parse(url);
   const cached = (cachedSize: PhotoSize) => caches[cachedSize].folder.link(fileName);
   const local = (await cached(size)) ?? (await linkKeptPhoto(photoId));
   if (local) return local;
-  await download(url, size)?.catch(() => undefined);
+  await download(url, size, signal).catch(() => undefined);
   return (await cached(size)) ?? cached(size === 'thumb' ? 'full' : 'thumb');
 }
 
-export async function cacheThumbnail(url: string) {
-  const link = await caches.thumb.folder.link(parse(url).fileName);
-  if (link) link.release();
-  else await download(url, 'thumb');
-}
+export const cacheThumbnail = (url: string) => download(url, 'thumb');
 
 /** Moves a photo that the server now has into the cache, so that it still shows with no signal. */
 export async function cacheSentPhoto(id: string) {

@@ -9,20 +9,20 @@ export function usePhoto(url: string | undefined, size: PhotoSize) {
 
   useEffect(() => {
     if (!url) return;
-    let isWanted = true;
+    const interest = new AbortController();
     let retry: ReturnType<typeof setTimeout> | undefined;
     let link: Awaited<ReturnType<typeof linkPhoto>>;
 
     const find = async () => {
-      link = await linkPhoto(url, size).catch(() => undefined);
-      if (!isWanted) return link?.release();
+      link = await linkPhoto(url, size, interest.signal).catch(() => undefined);
+      if (interest.signal.aborted) return link?.release();
       setFound({ url, size, uri: link?.uri });
       if (!link) retry = setTimeout(find, RETRY_MS);
     };
     void find();
 
     return () => {
-      isWanted = false;
+      interest.abort();
       clearTimeout(retry);
       // The image may be reading it still, until it has rendered with its next address.
       const shown = link;

@@ -4,7 +4,8 @@ import { sendable } from './order';
 import type { QueueParts } from './parts';
 
 const STEPS_AT_ONCE = 4;
-const PHOTOS_AT_ONCE = 2;
+/** A second would arrive no sooner on a weak signal, and would take the room that a move needs. */
+const PHOTOS_AT_ONCE = 1;
 const FIRST_RETRY_MS = 1000;
 const LAST_RETRY_MS = 15_000;
 const UNREACHABLE_RETRY_MS = 3000;
