@@ -2,6 +2,7 @@ import { readdir } from 'node:fs/promises';
 import { forgetExpiredSignIns, startSession } from '../../apps/api/src/modules/auth/sessions.service';
 import { purgeOldHistory } from '../../apps/api/src/modules/retention/retention.service';
 import { forgetLapsedLimits } from '../../apps/api/src/shared/rate-limit';
+import { allPages, booksOf } from '../support/books';
 import { dataOf, refusalOf } from '../support/client';
 import { serverForFile } from '../support/jest-server';
 import { createStand } from '../support/stand';
@@ -38,6 +39,48 @@ test('the purge takes stays that ended over 24 months ago, with photos and conta
   for (const kept of [open, recent]) {
     expect((await stand.manager.get((await stand.read(kept)).photoUrls[0])).status).toBe(200);
   }
+});
+
+test('the purge leaves no name in a note, nor that of a typed-in employee who has not been back', async () => {
+  const stand = await createStand(server);
+  const books = await booksOf(server, stand);
+  const typed = (name) => ({
+    customerType: 'employee',
+    employee: { employeeCode: name, name, company: 'Acme' },
+  });
+  const visit = (name, state = 'handed_over') => stand.vehicleIn(state, { minutesAgo: 40, ...typed(name) });
+  const namesLeftAfter = async (days) => {
+    server.clock.advanceMinutes(days * 24 * 60);
+    await purgeOldHistory(server.context);
+    return [...new Set((await everythingStored(server)).toLowerCase().match(/(?<=quux)[a-z]+/g))]
+      .sort()
+      .join(' ');
+  };
+
+  const payment = await dataOf(stand.payCash(await books.due()));
+  await dataOf(books.refund(payment, { amountMinor: 100, note: 'QuuxRefund' }));
+  await dataOf(books.payOut({ amountMinor: 100, note: 'QuuxPayout' }));
+  await books.skip(await books.due(), { note: 'QuuxSkip' });
+  await visit('QuuxOnce');
+  await visit('QuuxRegular');
+  await visit('QuuxParked');
+  await visit('QuuxParked', 'parked');
+  const { employeeId } = await visit('QuuxVerified');
+  await server.db.query('UPDATE employees SET verified = true WHERE id = $1', [employeeId]);
+  const mistyped = await visit('QuuxMistyped', 'release_requested');
+  const corrected = { ...stand.claimBody(), expectedVersion: mistyped.version };
+  await dataOf(
+    stand.payCash(await dataOf(stand.supervisor.put(`/vehicles/${mistyped.id}/details`, corrected))),
+  );
+  await dataOf(books.close({ note: 'QuuxDrawer' }));
+  for (const { id } of await allPages(stand.manager, '/flags'))
+    await dataOf(stand.manager.post(`/flags/${id}/close`, { note: 'QuuxFlag' }));
+
+  expect(await namesLeftAfter(700)).toBe(
+    'drawer flag mistyped once parked payout refund regular skip verified',
+  );
+  await visit('QuuxRegular');
+  expect(await namesLeftAfter(35)).toBe('parked regular verified');
 });
 
 test('expired codes, sessions and rate counts are forgotten, and live ones kept', async () => {

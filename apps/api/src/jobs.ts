@@ -2,6 +2,7 @@ import PgBoss from 'pg-boss';
 import { whileMigrationLocked } from './database/data-source';
 import { watchedPool } from './database/watched-client';
 import { forgetExpiredSignIns } from './modules/auth/sessions.service';
+import { clearAbandonedUploads } from './modules/photos/photo-files.service';
 import { purgeOldHistory } from './modules/retention/retention.service';
 import { flagMissingPhotos } from './modules/review/missing-photos.service';
 import type { Context } from './shared/context';
@@ -12,6 +13,7 @@ import { forgetLapsedLimits } from './shared/rate-limit';
 const jobs = [
   { name: 'flag-missing-photos', cron: '*/5 * * * *', run: flagMissingPhotos },
   { name: 'purge-old-history', cron: '17 * * * *', run: purgeOldHistory },
+  { name: 'clear-abandoned-uploads', cron: '27 * * * *', run: clearAbandonedUploads },
   { name: 'forget-expired-sign-ins', cron: '37 * * * *', run: forgetExpiredSignIns },
   { name: 'forget-lapsed-limits', cron: '47 * * * *', run: forgetLapsedLimits },
 ];

@@ -7,6 +7,7 @@ import { join } from 'node:path';
 import { S3 } from '@aws-sdk/client-s3';
 import { addMs, DAY_MS } from '@keystand/shared';
 import sharp from 'sharp';
+import { clearAbandonedUploads } from '../../../apps/api/src/modules/photos/photo-files.service';
 import { purgeOldHistory } from '../../../apps/api/src/modules/retention/retention.service';
 import { openBucket } from '../../../apps/api/src/shared/ports/s3-photo-store';
 import { freePorts, installationForEachTest, statusAt, until } from './installed';
@@ -90,6 +91,26 @@ async function startSeaweed() {
       S3_SECRET_ACCESS_KEY: 'wrong',
     });
     expect([exitCode, output]).toEqual([1, expect.stringContaining('S3_BUCKET')]);
+  });
+
+  test('a server killed in mid-upload leaves no object for good', async () => {
+    const server = await installed.start(store.settings);
+    const stand = await installed.standOn(server);
+    const vehicle = await stand.vehicleIn('claimed');
+    const db = await installed.connect();
+    const saving = `FROM pg_stat_activity WHERE datname = current_database() AND wait_event = 'transactionid'`;
+    await db.transaction(async (lockHolder) => {
+      await lockHolder.query('SELECT FROM vehicles FOR UPDATE');
+      stand.addPhoto(vehicle).catch(() => undefined);
+      await until(async () => (await db.query(`SELECT ${saving}`)).length > 0);
+      await server.stop('SIGKILL');
+      await db.query(`SELECT pg_terminate_backend(pid, 10000) ${saving}`);
+    });
+    expect(await store.objects()).toHaveLength(2);
+
+    await db.query(`UPDATE open_uploads SET "startedAt" = now() - interval '61 minutes'`);
+    await clearAbandonedUploads({ db, photos: await openBucket(store.settings) });
+    expect(await store.objects()).toEqual([]);
   });
 
   test('they are stored, read through another server and purged; a stopped store gets a clear error', async () => {

@@ -9,6 +9,7 @@ import { SlimCommands } from './1799280007000-slim-commands';
 import { Ledger } from './1799280008000-ledger';
 import { LedgerSums } from './1799280009000-ledger-sums';
 import { Devices } from './1799280010000-devices';
+import { Leftovers } from './1799280012000-leftovers';
 
 export const migrations = [
   Accounts,
@@ -22,4 +23,5 @@ export const migrations = [
   Ledger,
   LedgerSums,
   Devices,
+  Leftovers,
 ];

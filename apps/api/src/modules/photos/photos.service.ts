@@ -9,7 +9,7 @@ import {
   Refusal,
   type Vehicle,
 } from '@keystand/shared';
-import { PhotoEntity, photoKeys } from '../../database/entities/photos.entity';
+import { PhotoEntity } from '../../database/entities/photos.entity';
 import { StateEventEntity } from '../../database/entities/state-events.entity';
 import type { Requester } from '../../shared/access';
 import type { Context } from '../../shared/context';
@@ -17,6 +17,8 @@ import { changeVehicle } from '../vehicles/commands.service';
 import type { Origin } from '../vehicles/origin';
 import { findVisibleVehicle } from '../vehicles/vehicles.service';
 import { developPhoto } from './develop-photo';
+import type { OpenUpload } from './open-uploads.repository';
+import { readFile, settleUpload, storeFiles } from './photo-files.service';
 
 interface Upload {
   vehicleId: string;
@@ -24,23 +26,6 @@ interface Upload {
   stage: PhotoStage;
   id?: string;
   occurredAt?: string;
-}
-
-const storeFailed =
-  ({ log }: Context) =>
-  (error: unknown): never => {
-    log.error({ err: error }, 'The photo store failed');
-    throw new Refusal('photos_unavailable');
-  };
-
-async function storeFiles(context: Context, bytes: Buffer) {
-  const { full, thumb } = await developPhoto(bytes);
-  const fileId = randomUUID();
-  const keys = photoKeys(fileId);
-  await Promise.all([context.photos.put(keys.full, full), context.photos.put(keys.thumb, thumb)]).catch(
-    storeFailed(context),
-  );
-  return fileId;
 }
 
 /** A driver's photo may sync after the car has passed to someone else, so having driven it is enough. */
@@ -55,15 +40,16 @@ async function mayPhotograph({ db }: Context, user: Requester, vehicle: Vehicle)
 export async function addPhoto(context: Context, origin: Origin, upload: Upload) {
   const { vehicleId, stage, id = randomUUID() } = upload;
   const url = photoUrl(vehicleId, id);
-  let fileId: string | undefined;
+  const fileId = randomUUID();
+  let stored: OpenUpload | undefined;
 
-  const result = await changeVehicle(context, { vehicleId, origin }, async (vehicle, { now }) => {
+  const saving = changeVehicle(context, { vehicleId, origin }, async (vehicle, { now }) => {
     if (!(await mayPhotograph(context, origin.sender, vehicle))) throw new Refusal('forbidden');
     if (vehicle.photoUrls.includes(url)) return null;
     const taken = await context.db.manager.countBy(PhotoEntity, { vehicleId, stage });
     if (taken >= MAX_PHOTOS_PER_STAGE) throw new Refusal('too_many_photos');
 
-    fileId ??= await storeFiles(context, upload.bytes);
+    stored ??= await storeFiles(context, { fileId, vehicleId }, await developPhoto(upload.bytes));
     const takenAt = earliest(upload.occurredAt ?? now, now);
     return {
       stamp: { byUserId: origin.authorId, at: takenAt },
@@ -74,14 +60,13 @@ export async function addPhoto(context: Context, origin: Origin, upload: Upload)
       ...EMPTY_LEDGER,
     };
   });
-  if (fileId) await removeIfUnused(context, vehicleId, fileId);
-  return { photoUrls: result.vehicle.photoUrls };
-}
-
-/** An upload that was overtaken by its own repeat leaves files that no purge would ever find. */
-async function removeIfUnused({ db, photos }: Context, vehicleId: string, fileId: string) {
-  if (await db.manager.existsBy(PhotoEntity, { vehicleId, fileId })) return;
-  await Promise.allSettled(Object.values(photoKeys(fileId)).map((key) => photos.remove(key)));
+  // After any failure but a refusal the row may yet be committed, so its files are left for the scheduled job.
+  const isFinal = await saving.then(
+    () => true,
+    (error) => error instanceof Refusal,
+  );
+  if (stored && isFinal) await settleUpload(context, stored);
+  return { photoUrls: (await saving).vehicle.photoUrls };
 }
 
 export async function readPhoto(
@@ -94,5 +79,5 @@ export async function readPhoto(
   await findVisibleVehicle(context, user, vehicleId);
   const photo = await context.db.manager.findOneBy(PhotoEntity, { id, vehicleId });
   if (!photo) throw new Refusal('not_found');
-  return context.photos.get(photoKeys(photo.fileId)[size]).catch(storeFailed(context));
+  return readFile(context, photo.fileId, size);
 }

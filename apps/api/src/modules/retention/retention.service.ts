@@ -1,16 +1,21 @@
-import { In, LessThan, Not } from 'typeorm';
+import { In, IsNull, LessThan, Not } from 'typeorm';
+import { CashUpEntity } from '../../database/entities/cash-ups.entity';
 import { EmployeeEntity } from '../../database/entities/employees.entity';
+import { FlagEntity } from '../../database/entities/flags.entity';
 import { PaymentEntity } from '../../database/entities/payments.entity';
-import { PhotoEntity, photoKeys } from '../../database/entities/photos.entity';
+import { PhotoEntity } from '../../database/entities/photos.entity';
 import { SiteEntity } from '../../database/entities/sites.entity';
 import { VehicleEntity } from '../../database/entities/vehicles.entity';
 import type { Context } from '../../shared/context';
+import { removeFiles } from '../photos/photo-files.service';
+import { archiveTypedEmployees } from './retention.repository';
 
 const KEPT_MONTHS = 24;
 const BATCH = 200;
 
 /** Files go before the rows that name them, so that a purge which is cut short leaves no photo behind for good. */
-async function purgeSite({ db: { manager }, photos }: Context, siteId: string, cutOff: string) {
+async function purgeStays(context: Context, siteId: string, cutOff: string) {
+  const { manager } = context.db;
   for (;;) {
     const stays = await manager.find(VehicleEntity, {
       select: { id: true },
@@ -21,22 +26,32 @@ async function purgeSite({ db: { manager }, photos }: Context, siteId: string, c
     if (stays.length === 0) return;
     const ids = stays.map(({ id }) => id);
     for (const { fileId } of await manager.findBy(PhotoEntity, { vehicleId: In(ids) })) {
-      await Promise.all(Object.values(photoKeys(fileId)).map((key) => photos.remove(key)));
+      await removeFiles(context, fileId);
     }
     await manager.delete(VehicleEntity, ids);
   }
 }
 
-/** Removes stays handed over more than 24 months ago with all that hangs on them, and long-deleted employees' details. */
+/** What hangs on no stay: payouts go, and cash-ups and flags keep their figures and lose their notes. */
+async function purgeNotes({ db: { manager } }: Context, siteId: string, cutOff: string) {
+  const old = LessThan(cutOff);
+  await manager.delete(PaymentEntity, { siteId, kind: 'payout', paidAt: old });
+  await manager.update(CashUpEntity, { siteId, closedAt: old, note: Not(IsNull()) }, { note: null });
+  await manager.update(FlagEntity, { siteId, at: old, closingNote: Not('') }, { closingNote: '' });
+}
+
+/** Removes stays handed over more than 24 months ago with all that hangs on them, and every name or note as old. */
 export async function purgeOldHistory(context: Context) {
   const { manager } = context.db;
   const date = new Date(context.clock.now());
   date.setUTCMonth(date.getUTCMonth() - KEPT_MONTHS);
   const cutOff = date.toISOString();
 
+  // First, while their stays still say when they were last seen.
+  await archiveTypedEmployees(manager, cutOff);
   for (const { id } of await manager.find(SiteEntity, { select: { id: true } })) {
-    await purgeSite(context, id, cutOff);
-    await manager.delete(PaymentEntity, { siteId: id, kind: 'payout', paidAt: LessThan(cutOff) });
+    await purgeStays(context, id, cutOff);
+    await purgeNotes(context, id, cutOff);
   }
   await manager.update(
     EmployeeEntity,

@@ -1,0 +1,22 @@
+import type { EntityManager } from 'typeorm';
+
+export interface OpenUpload {
+  fileId: string;
+  vehicleId: string;
+}
+
+export const openUpload = (manager: EntityManager, { fileId, vehicleId }: OpenUpload) =>
+  manager.query('INSERT INTO open_uploads ("fileId", "vehicleId") VALUES ($1, $2)', [fileId, vehicleId]);
+
+export const closeUpload = (manager: EntityManager, fileId: string) =>
+  manager.query('DELETE FROM open_uploads WHERE "fileId" = $1', [fileId]);
+
+/**
+ * Uploads that no server can still be working on. A restored table has a new oid, and the rows that it came with are
+ * passed over: those uploads may have finished after the dump, and the original database or a later dump name them.
+ */
+export const findAbandonedUploads = (manager: EntityManager) =>
+  manager.query<OpenUpload[]>(
+    `SELECT "fileId", "vehicleId" FROM open_uploads
+     WHERE "startedAt" < now() - interval '1 hour' AND "writtenIn" = tableoid`,
+  );

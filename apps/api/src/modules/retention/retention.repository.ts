@@ -1,0 +1,16 @@
+import type { EntityManager } from 'typeorm';
+
+// Each is deleted as of their last visit, or of being typed if no stay names them. An open stay keeps them.
+const ARCHIVE_TYPED_EMPLOYEES = `
+  UPDATE employees SET "archivedAt" = typed."seenAt"
+  FROM (
+    SELECT employee.id, coalesce(max("handedOverAt"), employee."createdAt") AS "seenAt"
+    FROM employees employee LEFT JOIN vehicles stay ON stay."employeeId" = employee.id
+    WHERE NOT employee.verified AND employee."archivedAt" IS NULL
+    GROUP BY employee.id HAVING count(stay.id) = count("handedOverAt")
+  ) typed
+  WHERE employees.id = typed.id AND typed."seenAt" < $1 AND NOT verified`;
+
+/** Deletes those whom a desk typed in, no manager has verified, and nobody has seen since a moment. */
+export const archiveTypedEmployees = (manager: EntityManager, unseenSince: string) =>
+  manager.query(ARCHIVE_TYPED_EMPLOYEES, [unseenSince]);
