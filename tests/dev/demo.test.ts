@@ -5,6 +5,7 @@ import { listen } from '../../dev/listen';
 import { prepareDevDatabase } from '../../dev/server/dev-database';
 import { clientFor, dataOf } from '../support/client';
 import { serverForFile } from '../support/jest-server';
+import { signInByMail } from '../support/sign-in';
 import { createStand } from '../support/stand';
 
 describe('on an empty database', () => {
@@ -34,6 +35,16 @@ describe('on an empty database', () => {
     const { id, version } = board.find(({ state }) => state === 'release_requested');
     const skip = { reason: 'Service failure', pin: DEMO_PIN, expectedVersion: version };
     expect((await dataOf(desk.post(`/vehicles/${id}/skip`, skip))).state).toBe('handed_over');
+  });
+
+  test('one demo site shows every kind of money, and its terminal always agrees', async () => {
+    await seedDemo(server.context);
+    const { accessToken } = await signInByMail(server, demoLogins.manager);
+    const manager = clientFor(server.url, () => accessToken);
+    const { sites } = await dataOf(manager.get('/reports/summary', { from: '2020-01-01', to: '2099-01-01' }));
+    const extras = ['card', 'tip', 'rounding', 'refunded', 'paidOut', 'corrected'];
+    expect(sites.map((site) => extras.filter((name) => site[`${name}Minor`] > 0))).toEqual([extras, []]);
+    expect(await server.db.query(`SELECT FROM flags WHERE kind = 'terminal_difference'`)).toEqual([]);
   });
 });
 
