@@ -123,6 +123,15 @@ describe('after a confirmation by hand', () => {
     expect(await books.openFlags()).toEqual(['manual_qr 1210']);
   });
 
+  test('a second try that also fails leaves nothing in takings, until the bank reports one as paid', async () => {
+    await books.bankFails(code);
+    await dataOf(books.confirm(code, 'UTR 2'));
+    await books.bankFails(code);
+    expect(await takings()).toEqual({ qrMinor: 0, refundDueMinor: 0, unpaidMinor: 1210 });
+    await books.bankPays(code, { providerRef: 'UTR 2' });
+    expect(await takings()).toEqual(countedOnce);
+  });
+
   test('a failure after a whole refund is a debt, which rounded cash can pay', async () => {
     await books.setUp({ cashRoundingMinor: 50 });
     await dataOf(books.refund(code, { amountMinor: 1210 }));

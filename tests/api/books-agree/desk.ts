@@ -135,7 +135,7 @@ export function deskFor(night, vehicle, [person, colleague]) {
 
   async function confirmByHand(code, providerRef) {
     await send(colleague, `/payments/${code.id}/confirm`, { providerRef });
-    if (account.price !== null) return undefined;
+    if (owed() <= 0) return undefined;
     return writeTransfer(code, { amountMinor: code.price - account.paid, tipMinor: code.tipMinor });
   }
 

@@ -92,11 +92,13 @@ export const stories = {
     yield;
     await bankReports(transfer, typed);
   },
-  async *confirmedThenFailed({ showCode, confirmByHand, bankFails }) {
+  async *confirmedThenFailed({ showCode, confirmByHand, bankFails }, random) {
     const code = await showCode();
-    const typed = await confirmByHand(code, randomUUID());
-    yield;
-    await bankFails(code, typed);
+    for (let tries = random.pick(1, 2); tries > 0; tries--) {
+      const typed = await confirmByHand(code, randomUUID());
+      yield;
+      await bankFails(code, typed);
+    }
   },
 };
 

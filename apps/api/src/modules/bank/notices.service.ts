@@ -63,9 +63,8 @@ async function applyTransfer(
   );
 }
 
-/** Only a code's first failure counts: the guest may since have tried again, and the notice be a repeat. */
+/** A failure names no transfer. Should a repeated one take a good transfer off, that transfer's own notice puts it back. */
 async function applyFailure(context: Context, manager: EntityManager, code: PaymentCode) {
-  if (code.status === 'failed') return;
   await manager.update(PaymentCodeEntity, code.id, { status: 'failed' });
   await withdraw(context, manager, code.vehicleId, ({ reference }) => reference === code.reference);
   await announceCode(manager, code);
