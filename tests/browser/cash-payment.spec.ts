@@ -1,8 +1,17 @@
 import { receiptNumber } from '@keystand/shared';
 import { expect, expectAccessible, test } from '../support/browser';
 import { dataOf } from '../support/client';
-import { button, stageTab } from '../support/desk';
-import { figure, noticeOf, openPayment, printedPage } from '../support/payment-screen';
+import { button, cardOf, sheetOf, stageTab } from '../support/desk';
+import {
+  doubleTap,
+  figure,
+  noticeOf,
+  openPayment,
+  printedPage,
+  qrOn,
+  tapAll,
+  typeIn,
+} from '../support/payment-screen';
 import { connectBank, moneyIn, owing1210, startQr } from '../support/payments';
 
 test('acceptance check 7: a stay of 130 minutes shows fee 1100, tax 110 and total 1210', async ({
@@ -90,6 +99,8 @@ test('a quote that the server refuses gives way to the right total, and keeps wh
   const code = await dataOf(startQr(stand, vehicle));
   const page = await phoneOf(stand.supervisor);
   await openPayment(page, vehicle);
+  await expect(qrOn(page)).toBeVisible();
+  await button(page, 'Pay another way').click();
   const payPartFirst = (route) => bank.pay(code, { amountMinor: 1000 }).then(() => route.continue());
   await page.route('**/payments', payPartFirst, { times: 1 });
   for (const name of ['Cash', '₹20.00', 'Confirm cash']) await button(page, name).click();
@@ -141,4 +152,66 @@ test('a release cancelled at another desk stops the payment', async ({ stand, ph
   await expect(noticeOf(page, 'The release was cancelled')).toBeVisible();
   await button(page, 'Open vehicle').click();
   await expect(button(page, 'Request release')).toBeVisible();
+});
+
+test('exact cash is one tap away, which a double tap on Collect payment does not make', async ({
+  stand,
+  phoneOf,
+}) => {
+  const vehicle = await owing1210(stand);
+  const page = await phoneOf(stand.supervisor);
+  await stageTab(page, 'Release requested').click();
+  await cardOf(page, vehicle.token).click();
+  await doubleTap(page, 'Collect payment', 'Exact cash');
+  await button(page, 'Exact cash').click({ trial: true });
+  expect(await stand.read(vehicle)).toMatchObject({ state: 'release_requested', payments: [] });
+  await expect(button(page, 'Card')).toBeHidden();
+
+  await button(page, 'Exact cash').click();
+  await expect(noticeOf(page, 'Handed over')).toBeVisible();
+  expect(moneyIn(await stand.read(vehicle))).toEqual(['cash 1210']);
+});
+
+test('a double tap on Confirm cash leaves the change in view', async ({ stand, phoneOf }) => {
+  const page = await phoneOf(stand.supervisor);
+  await openPayment(page, await owing1210(stand));
+  await tapAll(page, 'Cash', '₹20.00');
+  await expect(page.getByRole('switch')).toBeHidden();
+  await doubleTap(page, 'Confirm cash', 'Done');
+  await button(page, 'Done').click({ trial: true });
+  await expect(figure(page, 'Change due')).toContainText('₹7.90');
+});
+
+test('a barcode’s digits in Amount received are asked about before they are taken', async ({
+  stand,
+  phoneOf,
+}) => {
+  const vehicle = await owing1210(stand);
+  const page = await phoneOf(stand.supervisor);
+  await openPayment(page, vehicle);
+  await button(page, 'Cash').click();
+  await typeIn(page, 'Amount received', '89012345');
+  await button(page, 'Confirm cash').click();
+  await expect(sheetOf(page, 'Is ₹89,012,345.00 right?')).toContainText('many times the bill of ₹12.10');
+  await button(page, 'Change amount').click();
+  expect((await stand.read(vehicle)).payments).toEqual([]);
+
+  await typeIn(page, 'Amount received', '2000');
+  await tapAll(page, 'Confirm cash', 'Yes, take it');
+  await expect(figure(page, 'Change')).toContainText('₹1,987.90');
+});
+
+test('offline cash of 550 leaves the charge at 1210, with an undercharge of 660', async ({
+  stand,
+  phoneOf,
+}) => {
+  const vehicle = await owing1210(stand);
+  await dataOf(stand.payCash(vehicle, { offline: true, quotedMinor: 550, receivedMinor: 550 }));
+  const page = await phoneOf(stand.supervisor);
+  await page.goto(`/app/vehicle/${vehicle.id}`);
+  await expect(figure(page, 'Undercharge')).toContainText('₹6.60');
+  await button(page, 'Receipt').click();
+  await expect(figure(page, 'Paid in cash')).toContainText('₹5.50');
+  await expect(figure(page, 'Total')).toContainText('₹12.10');
+  await expect(figure(page, 'Undercharge')).toContainText('₹6.60');
 });

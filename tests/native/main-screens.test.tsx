@@ -79,6 +79,21 @@ test('Payment takes cash, shows the change and hands the car over', async () => 
   await expectOnServer(vehicle, { state: 'handed_over', paidMinor: 1210 });
 });
 
+test('exact cash is refunded in part from its receipt, with a manager’s PIN', async () => {
+  await stand.manager.put('/users/me/pin', { pin: '4821' });
+  const vehicle = await stand.vehicleIn('release_requested', { token: '12', minutesAgo: 130 });
+  await openAppAs(stand.supervisor);
+
+  await press(/^Release requested/, 'tab');
+  for (const name of [/^Token 12,/, /^Collect payment/, 'Exact cash', 'Refund']) await press(name);
+  await type('Amount', '3.30');
+  await type('Note', 'A long wait');
+  await type('Manager PIN', '4821');
+  await press('Approve refund');
+  await expectText('Refunded in cash');
+  await expectOnServer(vehicle, { paidMinor: 880 });
+});
+
 test('History lists a handover, and signing out leads back to Sign-in', async () => {
   await stand.vehicleIn('handed_over', { token: '12', minutesAgo: 130 });
   await openAppAs(stand.supervisor);

@@ -35,6 +35,6 @@ export async function untilAppIsStored(page, files) {
 
 /** From the detail of a vehicle whose release is requested, to its receipt. */
 export async function payExactCash(page) {
-  for (const name of ['Collect payment', 'Cash', 'Exact', 'Confirm cash']) await button(page, name).click();
+  for (const name of ['Collect payment', 'Exact cash']) await button(page, name).click();
   await page.waitForURL('**/receipt*');
 }

@@ -13,7 +13,7 @@ interface Choice<Value> {
   disabled?: boolean;
 }
 
-interface ChoicesProps<Value> extends FieldProps {
+export interface ChoicesProps<Value> extends FieldProps {
   options: readonly Choice<Value>[];
   value: Value | null | undefined;
   onChange: (value: Value) => void;

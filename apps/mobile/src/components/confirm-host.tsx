@@ -2,6 +2,7 @@ import { answerQuestion, useQuestion } from '@/lib/confirm';
 import { useTranslation } from '@/lib/i18n';
 import { Button } from './button';
 import { SheetFrame } from './sheet-frame';
+import { TapShield } from './tap-shield';
 import { Text } from './text';
 
 export function ConfirmHost() {
@@ -24,6 +25,7 @@ export function ConfirmHost() {
             variant="secondary"
             onPress={() => answerQuestion(false)}
           />
+          <TapShield />
         </>
       }
     >

@@ -7,6 +7,7 @@ import { keyboardScrollable } from './keyboard-scrollable';
 import { PageTitle } from './page-title';
 import { PendingBanner } from './pending-banner';
 import { ScreenHeader, type ScreenHeaderProps } from './screen-header';
+import { TapShield } from './tap-shield';
 
 interface ScreenProps extends ScreenHeaderProps {
   /** Replaces the inner header, as `HomeHeader` does. */
@@ -16,10 +17,20 @@ interface ScreenProps extends ScreenHeaderProps {
   width?: 'form' | 'wide' | 'full';
   /** Stays at the bottom, above the keyboard. */
   footer?: ReactNode;
+  /** Its footer ignores taps for a moment, since it appears where a button has just been pressed. */
+  shielded?: boolean;
   children: ReactNode;
 }
 
-export function Screen({ header, scroll = true, width = 'form', footer, children, ...heading }: ScreenProps) {
+export function Screen({
+  header,
+  scroll = true,
+  width = 'form',
+  footer,
+  shielded,
+  children,
+  ...heading
+}: ScreenProps) {
   const { space } = useTheme();
   const styles = useStyles();
   const { bottom, left, right } = useSafeAreaInsets();
@@ -55,6 +66,7 @@ export function Screen({ header, scroll = true, width = 'form', footer, children
           style={[styles.footer, { paddingBottom: bottom }]}
         >
           <View style={[styles.column, styles.form, styles.actions]}>{footer}</View>
+          {shielded && <TapShield />}
         </KeyboardStickyView>
       )}
     </View>

@@ -84,6 +84,7 @@ export function custodyReportHtml(facts: CustodyFacts) {
     </table>
     <h2>${t('evidence.report.payment')}</h2>
     ${vehicle.handedOverAt ? paperRows([...charge, ...payment]) : html`<p>${t('evidence.report.unsettled')}</p>`}
+    ${!vehicle.handedOverAt && payment.length > 0 && paperRows(payment)}
     <h2>${t('evidence.title')}</h2>
     ${photos.length === 0 && html`<p>${t('evidence.none')}</p>`}
     ${photos.map(

@@ -22,6 +22,8 @@ const topics: Record<Role, Topic[]> = {
     ['release', 'key-outline', 'warning'],
     ['collect', 'cash-outline', 'success'],
     ['skip', 'shield-checkmark-outline', 'indigo'],
+    ['alreadyPaid', 'hand-left-outline', 'warning'],
+    ['refund', 'return-down-back-outline', 'indigo'],
     ['cashUp', 'calculator-outline', 'accent'],
     offline,
   ],

@@ -1,4 +1,4 @@
-import { billAt, decimalAmount, isFrozen, problem, roundAmounts, typedAmount } from '@keystand/shared';
+import { decimalAmount, problem, roundAmounts, typedAmount } from '@keystand/shared';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Keyboard, View } from 'react-native';
@@ -7,56 +7,47 @@ import { Button } from '@/components/button';
 import { Chip } from '@/components/chip';
 import { FormField } from '@/components/form-field';
 import { Notice } from '@/components/notice';
-import { hasCode, serverNow } from '@/lib/api';
+import { ToggleRow } from '@/components/toggle-row';
 import { showRefusal, useZodForm } from '@/lib/form';
 import { useTranslation } from '@/lib/i18n';
 import { useFormat } from '@/lib/use-format';
 import { makeStyles } from '@/theme';
-import { HandOverStep } from './hand-over-step';
+import { AlreadyPaid } from './already-paid';
 import { LargeAmount } from './large-amount';
+import { NewTotal } from './new-total';
 import { PaymentPage } from './payment-page';
-import type { FrozenStepProps } from './step';
-import { useBill } from './use-bill';
+import { type DeskStepProps, exactCash } from './step';
+import { usePaymentOptions } from './use-payment-options';
 
-const cashForm = (typed: ReturnType<typeof typedAmount>, owedMinor: number) =>
-  z.object({
-    received: typed.refine((amount) => amount >= owedMinor, problem('errors.cash_short')),
-  });
-
-export function CashStep({ onBack, ...step }: FrozenStepProps) {
-  const { vehicle, settle } = step;
+export function CashStep({ till, pricing, take, onBack }: DeskStepProps & { onBack: () => void }) {
+  const { vehicle, settledElsewhere } = till;
   const { t } = useTranslation();
   const { money, currency } = useFormat();
   const styles = useStyles();
-  const [startedAt, setStartedAt] = useState(serverNow);
-  const pricing = useBill(vehicle, startedAt);
-  const { owedMinor } = pricing.bill;
-  const [firstQuoteMinor] = useState(owedMinor);
+  const { tipsEnabled, cashRoundingMinor } = usePaymentOptions(vehicle);
+  const [keepsChange, setKeepsChange] = useState(false);
+  const isTip = tipsEnabled && keepsChange;
+  const exact = exactCash(pricing, cashRoundingMinor);
+  const dueMinor = exact.quotedMinor;
+  const cashOf = (receivedMinor: number) => ({
+    ...exact,
+    receivedMinor,
+    tipMinor: isTip ? receivedMinor - dueMinor : 0,
+  });
 
   const typed = typedAmount(currency);
-  const schema = cashForm(typed, owedMinor);
-  const form = useZodForm(schema, { received: '' });
+  const enough = typed.refine((amountMinor) => amountMinor >= dueMinor, problem('errors.cash_short'));
+  const form = useZodForm(z.object({ received: enough }), { received: '' });
   const { control, formState } = form;
   const receivedMinor = typed.safeParse(useWatch({ control, name: 'received' })).data;
-  if (owedMinor === 0) return <HandOverStep {...step} pricing={pricing} />;
+  if (settledElsewhere) {
+    const taking = cashOf(Math.max(receivedMinor ?? 0, dueMinor));
+    return <AlreadyPaid vehicle={settledElsewhere} pricing={pricing} taking={taking} />;
+  }
 
-  const submit = form.handleSubmit(async ({ received }) => {
-    // The freeze may have run out, and the fee risen, since the screen last showed it.
-    const now = serverNow();
-    if (!isFrozen(vehicle, pricing.pricedAt, now) && billAt(vehicle, now).owedMinor !== owedMinor)
-      return setStartedAt(now);
-    try {
-      await settle({
-        action: 'take_cash',
-        receivedMinor: received,
-        quotedMinor: owedMinor,
-        startedAt: pricing.pricedAt,
-      });
-    } catch (error) {
-      if (hasCode(error, 'quote_changed')) setStartedAt(serverNow());
-      showRefusal(form, error);
-    }
-  });
+  const submit = form.handleSubmit(({ received }) =>
+    take(cashOf(received)).catch((error) => showRefusal(form, error)),
+  );
 
   function pick(amountMinor: number) {
     Keyboard.dismiss();
@@ -67,21 +58,22 @@ export function CashStep({ onBack, ...step }: FrozenStepProps) {
     <PaymentPage
       vehicle={vehicle}
       pricing={pricing}
+      dueMinor={dueMinor}
       onBack={onBack}
       footer={
         <>
           <Notice kind="error" message={formState.errors.root?.message} />
           {receivedMinor !== undefined &&
-            (receivedMinor >= owedMinor ? (
+            (receivedMinor >= dueMinor ? (
               <LargeAmount
-                label={t('payment.cash.change')}
-                amount={money(receivedMinor - owedMinor)}
+                label={t(isTip ? 'receipt.tip' : 'payment.cash.change')}
+                amount={money(receivedMinor - dueMinor)}
                 colour="success"
               />
             ) : (
               <LargeAmount
                 label={t('payment.cash.missing')}
-                amount={money(owedMinor - receivedMinor)}
+                amount={money(dueMinor - receivedMinor)}
                 colour="warning"
               />
             ))}
@@ -94,14 +86,12 @@ export function CashStep({ onBack, ...step }: FrozenStepProps) {
         </>
       }
     >
-      {owedMinor !== firstQuoteMinor && (
-        <Notice kind="warning" message={t('payment.newTotal', { amount: money(owedMinor) })} />
-      )}
+      <NewTotal dueMinor={dueMinor} />
       <View style={styles.amounts}>
-        {[owedMinor, ...roundAmounts(owedMinor, currency)].map((amountMinor) => (
+        {[dueMinor, ...roundAmounts(dueMinor, currency)].map((amountMinor) => (
           <Chip
             key={amountMinor}
-            label={amountMinor === owedMinor ? t('payment.cash.exact') : money(amountMinor)}
+            label={amountMinor === dueMinor ? t('payment.cash.exact') : money(amountMinor)}
             selected={amountMinor === receivedMinor}
             onPress={() => pick(amountMinor)}
             style={styles.amount}
@@ -116,6 +106,14 @@ export function CashStep({ onBack, ...step }: FrozenStepProps) {
         selectTextOnFocus
         display
       />
+      {tipsEnabled && (
+        <ToggleRow
+          label={t('payment.cash.keep')}
+          hint={t('payment.cash.keepHint')}
+          value={keepsChange}
+          onChange={setKeepsChange}
+        />
+      )}
     </PaymentPage>
   );
 }

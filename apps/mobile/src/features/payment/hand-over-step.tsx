@@ -7,17 +7,19 @@ import { toast } from '@/lib/toast';
 import { useFormat } from '@/lib/use-format';
 import { PaymentPage } from './payment-page';
 import type { PaymentStepProps } from './step';
-import type { Pricing } from './use-bill';
+import { ToReceipt } from './to-receipt';
 
 /** Nothing is owed: the stay is free, or a credit covers it. */
-export function HandOverStep({ vehicle, settle, pricing }: PaymentStepProps & { pricing: Pricing }) {
+export function HandOverStep({ till, pricing }: PaymentStepProps) {
+  const { vehicle } = till;
   const { t } = useTranslation();
   const { money } = useFormat();
   const surplusMinor = pricing.bill.paidMinor - pricing.bill.totalMinor;
   const handOver = useMutation({
-    mutationFn: () => settle({ action: 'hand_over', startedAt: pricing.pricedAt }),
+    mutationFn: () => till.submit({ action: 'hand_over', startedAt: pricing.pricedAt }),
     onError: (error) => toast(errorText(error), 'error'),
   });
+  if (till.settledElsewhere) return <ToReceipt vehicle={vehicle} />;
 
   return (
     <PaymentPage

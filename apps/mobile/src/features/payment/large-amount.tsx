@@ -8,17 +8,19 @@ const GIANT_CHARACTERS = 9;
 interface LargeAmountProps {
   label: string;
   amount: string;
-  colour: 'success' | 'warning';
+  colour?: 'success' | 'warning';
+  /** It is what the screen is about, and so its largest figure. */
+  giant?: boolean;
 }
 
 /** An amount to count out by hand, readable at arm's length. */
-export function LargeAmount({ label, amount, colour }: LargeAmountProps) {
+export function LargeAmount({ label, amount, colour, giant }: LargeAmountProps) {
   const styles = useStyles();
   return (
     <View role="group" aria-label={label} aria-live="polite" style={styles.row}>
       <Text variant="strong">{label}</Text>
       <Text
-        variant={amount.length > GIANT_CHARACTERS ? 'hero' : 'giant'}
+        variant={giant && amount.length <= GIANT_CHARACTERS ? 'giant' : 'hero'}
         colour={colour}
         align="right"
         style={styles.amount}

@@ -1,13 +1,14 @@
-import type { Vehicle } from '@keystand/shared';
+import type { VehicleDetail } from '@keystand/shared';
 import { router } from 'expo-router';
 import { Button } from '@/components/button';
 import { Notice } from '@/components/notice';
 import { useTranslation } from '@/lib/i18n';
 import { useFormat } from '@/lib/use-format';
+import { EarlierCodes } from './earlier-codes';
 import { PaymentPage } from './payment-page';
 import { useBill } from './use-bill';
 
-export function NotReleasedStep({ vehicle }: { vehicle: Vehicle }) {
+export function NotReleasedStep({ vehicle }: { vehicle: VehicleDetail }) {
   const { t } = useTranslation();
   const { money } = useFormat();
   return (
@@ -25,6 +26,7 @@ export function NotReleasedStep({ vehicle }: { vehicle: Vehicle }) {
       {vehicle.paidMinor > 0 && (
         <Notice message={t('payment.credit', { amount: money(vehicle.paidMinor) })} />
       )}
+      <EarlierCodes vehicle={vehicle} />
     </PaymentPage>
   );
 }

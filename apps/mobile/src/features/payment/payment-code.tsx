@@ -20,11 +20,13 @@ function countdown(ms: number) {
 interface PaymentCodeProps {
   payment: Payment;
   owedMinor: number;
+  /** What has yet to arrive of the code's amount. */
+  leftMinor: number;
   onRenew: () => void;
 }
 
 /** The code for the guest to scan or, once it should not be paid, the reason and a way to a new one. */
-export function PaymentCode({ payment, owedMinor, onRenew }: PaymentCodeProps) {
+export function PaymentCode({ payment, owedMinor, leftMinor, onRenew }: PaymentCodeProps) {
   const { t } = useTranslation();
   const { money } = useFormat();
   const { colours, reducedMotion } = useTheme();
@@ -45,7 +47,7 @@ export function PaymentCode({ payment, owedMinor, onRenew }: PaymentCodeProps) {
       />
     );
   }
-  if (status === 'paid' || amountMinor !== owedMinor || !payload || !expiresAt) {
+  if (status === 'paid' || amountMinor > Math.min(owedMinor, leftMinor) || !payload || !expiresAt) {
     return (
       <Notice kind="warning" message={t('payment.newTotal', { amount: money(owedMinor) })} action={renew} />
     );
@@ -53,6 +55,11 @@ export function PaymentCode({ payment, owedMinor, onRenew }: PaymentCodeProps) {
 
   return (
     <Card style={styles.card}>
+      {amountMinor < owedMinor && (
+        <Text variant="heading" align="center">
+          {t('payment.part.code', { amount: money(amountMinor) })}
+        </Text>
+      )}
       <QrCode
         value={payload}
         label={t('payment.qr.code', { amount: money(amountMinor) })}

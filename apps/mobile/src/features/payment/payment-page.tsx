@@ -4,56 +4,58 @@ import { View } from 'react-native';
 import { Notice } from '@/components/notice';
 import { Screen } from '@/components/screen';
 import { Text } from '@/components/text';
+import { ValueRow } from '@/components/value-row';
 import { FeeBreakdown } from '@/features/vehicle/fee-breakdown';
 import { useTranslation } from '@/lib/i18n';
+import { joined } from '@/lib/joined';
 import { useFormat } from '@/lib/use-format';
-import { makeStyles } from '@/theme';
 import type { Pricing } from './use-bill';
 
 interface PaymentPageProps {
   vehicle: Vehicle;
   pricing: Pricing;
+  /** What the guest is asked for, where cash rounds it. */
+  dueMinor?: number;
   footer: ReactNode;
+  action?: ReactNode;
   onBack?: () => void;
   children?: ReactNode;
 }
 
+/** As many as fit across a small phone. */
+const GIANT_CHARACTERS = 12;
+
 /** What every step of Payment shows: the car and what it owes, then the step's own part, then the breakdown. */
-export function PaymentPage({
-  vehicle,
-  pricing: { bill, frozenUntil },
-  children,
-  ...screen
-}: PaymentPageProps) {
+export function PaymentPage({ vehicle, pricing, dueMinor, children, ...screen }: PaymentPageProps) {
   const { t } = useTranslation();
   const { money, time } = useFormat();
-  const styles = useStyles();
+  const { bill, frozenUntil } = pricing;
+  const askedMinor = dueMinor ?? bill.owedMinor;
+  const amount = money(askedMinor);
   const place = vehicle.state === 'release_requested' ? unfetchedPlace(vehicle) : null;
 
   return (
-    <Screen title={t('payment.title')} {...screen}>
-      <View style={styles.summary}>
-        <View>
-          <Text variant="title">{t('payment.token', { token: vehicle.token })}</Text>
-          <Text variant="secondary" colour="muted">
-            {vehicle.plate}
+    <Screen title={t('payment.title')} shielded {...screen}>
+      <View>
+        <Text variant="heading" align="center">
+          {joined([t('payment.token', { token: vehicle.token }), vehicle.plate])}
+        </Text>
+        <View role="group" aria-label={t('payment.toPay')}>
+          <Text variant={amount.length > GIANT_CHARACTERS ? 'hero' : 'giant'} align="center">
+            {amount}
           </Text>
-        </View>
-        <View role="group" aria-label={t('payment.toPay')} style={styles.owed}>
-          <Text variant="title">{money(bill.owedMinor)}</Text>
-          <Text variant="secondary" colour="muted">
+          <Text variant="secondary" colour="muted" align="center">
             {frozenUntil ? t('payment.frozenUntil', { time: time(frozenUntil) }) : t('payment.toPay')}
           </Text>
         </View>
       </View>
       {children}
       <Notice icon="location-outline" message={place && t('payment.unfetched', { place })} />
-      <FeeBreakdown bill={bill} tariff={vehicle.tariff} />
+      <FeeBreakdown bill={bill} tariff={vehicle.tariff}>
+        {askedMinor !== bill.owedMinor && (
+          <ValueRow label={t('receipt.rounding')} value={money(askedMinor - bill.owedMinor)} />
+        )}
+      </FeeBreakdown>
     </Screen>
   );
 }
-
-const useStyles = makeStyles(({ space }) => ({
-  summary: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md, rowGap: space.xs },
-  owed: { flexGrow: 1, alignItems: 'flex-end' },
-}));

@@ -1,35 +1,75 @@
-import { usablePayee } from '@keystand/shared';
+import { leftOnCode } from '@keystand/shared';
 import { router } from 'expo-router';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { Button } from '@/components/button';
 import { Loading } from '@/components/loading';
 import { Notice } from '@/components/notice';
-import { errorText, hasCode, newId, useIsOnline } from '@/lib/api';
+import { Screen } from '@/components/screen';
+import { errorText, hasCode, useIsOnline } from '@/lib/api';
 import { useTranslation } from '@/lib/i18n';
-import { useIsPending } from '@/lib/queue';
-import { useProfile, useSession } from '@/lib/session';
+import { useHasUnsentMoney, useIsPending } from '@/lib/queue';
+import { useUser } from '@/lib/session';
+import { AlreadyPaid } from './already-paid';
 import { BankReferenceSheet } from './bank-reference-sheet';
-import { HandOverStep } from './hand-over-step';
 import { PaymentCode } from './payment-code';
 import { PaymentPage } from './payment-page';
-import type { FrozenStepProps } from './step';
+import { ToReceipt } from './to-receipt';
 import { useBill } from './use-bill';
-import { useQrPayment } from './use-qr-payment';
+import { usePaymentOptions } from './use-payment-options';
+import { cancelCode, type CodeRequest, useQrPayment } from './use-qr-payment';
+import type { Till } from './use-till';
 
-export function QrStep({ onBack, ...step }: FrozenStepProps) {
-  const { vehicle } = step;
+interface QrStepProps {
+  till: Till;
+  request: CodeRequest;
+  onRenew: () => void;
+  onBack: () => void;
+}
+
+export function QrStep({ till, request, onRenew, onBack }: QrStepProps) {
+  const { vehicle: stay, settledElsewhere: settled } = till;
   const { t } = useTranslation();
-  const { user, organisation } = useProfile();
-  const site = useSession(({ sites }) => sites?.find(({ id }) => id === vehicle.siteId));
-  const hasPayee = usablePayee(site?.payee ?? null, organisation.currency) !== null;
+  const user = useUser();
+  const { hasPayee } = usePaymentOptions(stay);
   const online = useIsOnline();
-  const unsent = useIsPending(vehicle.id);
-  const [paymentId, setPaymentId] = useState(newId);
+  const unsent = useIsPending(stay.id);
+  // Until the server has a card's part, its code would ask for that part again.
+  const hasUnsentMoney = useHasUnsentMoney(stay.id);
   const [confirming, setConfirming] = useState(false);
 
-  const { data: payment, error, refetch } = useQrPayment(vehicle.id, paymentId, online && hasPayee);
-  const pricing = useBill(vehicle, payment?.status === 'pending' ? payment.startedAt : undefined);
-  if (pricing.bill.owedMinor === 0) return <HandOverStep {...step} pricing={pricing} />;
+  const {
+    data: payment,
+    error,
+    refetch,
+  } = useQrPayment(stay.id, request, online && hasPayee && !hasUnsentMoney);
+  const others = stay.payments.filter(({ id }) => id !== request.id);
+  const vehicle = payment ? { ...stay, payments: [...others, payment] } : stay;
+  const pricing = useBill(vehicle);
+
+  const isPartPaid = !!payment && leftOnCode(payment, stay.ledger) === 0;
+  useEffect(() => {
+    if (isPartPaid) onBack();
+  }, [isPartPaid, onBack]);
+
+  if (settled) {
+    const paid = settled.ledger.movements.find(({ id }) => id === settled.paymentId);
+    const isByQr = settled.settlement === 'qr';
+    const isByThisCode = settled.paymentId === request.id || (paid && paid.reference === payment?.reference);
+    if (isByQr && isByThisCode) return <ToReceipt vehicle={settled} />;
+    // The ledger, which tells which code was paid, loads a moment after the vehicle.
+    if (isByQr && !paid && online)
+      return (
+        <Screen title={t('payment.title')}>
+          <Loading />
+        </Screen>
+      );
+    return <AlreadyPaid vehicle={settled} pricing={pricing} />;
+  }
+
+  const afterCancelling = (next: () => void) => () => {
+    if (payment) void cancelCode(payment.id);
+    next();
+  };
 
   function beforeCode() {
     if (!online)
@@ -41,7 +81,7 @@ export function QrStep({ onBack, ...step }: FrozenStepProps) {
       );
       return <Notice kind="warning" message={t('errors.no_payee')} action={action} />;
     }
-    if (unsent && hasCode(error, 'illegal_move'))
+    if (hasUnsentMoney || (unsent && hasCode(error, 'illegal_move')))
       return <Notice icon="cloud-upload-outline" message={t('payment.syncing')} />;
     if (!error) return <Loading />;
     const retry = <Button label={t('common.retry')} variant="secondary" compact onPress={refetch} />;
@@ -52,15 +92,23 @@ export function QrStep({ onBack, ...step }: FrozenStepProps) {
     <PaymentPage
       vehicle={vehicle}
       pricing={pricing}
-      onBack={onBack}
-      footer={<Button label={t('payment.anotherWay')} variant="secondary" compact onPress={onBack} />}
+      onBack={afterCancelling(onBack)}
+      footer={
+        <Button
+          label={t('payment.anotherWay')}
+          variant="secondary"
+          compact
+          onPress={afterCancelling(onBack)}
+        />
+      }
     >
       {payment ? (
         <>
           <PaymentCode
             payment={payment}
             owedMinor={pricing.bill.owedMinor}
-            onRenew={() => setPaymentId(newId())}
+            leftMinor={leftOnCode(payment, vehicle.ledger)}
+            onRenew={afterCancelling(onRenew)}
           />
           {online ? (
             <Button
@@ -73,7 +121,9 @@ export function QrStep({ onBack, ...step }: FrozenStepProps) {
           ) : (
             <Notice kind="warning" icon="cloud-offline-outline" message={t('payment.qr.offlineWaiting')} />
           )}
-          {confirming && <BankReferenceSheet payment={payment} onClose={() => setConfirming(false)} />}
+          {confirming && (
+            <BankReferenceSheet vehicle={vehicle} follow={till.follow} onClose={() => setConfirming(false)} />
+          )}
         </>
       ) : (
         beforeCode()

@@ -1,151 +1,76 @@
-import { skipEndpoints, skipInput, skipReasons, type Vehicle } from '@keystand/shared';
-import { useQuery } from '@tanstack/react-query';
+import {
+  type Approval,
+  problem,
+  skipEndpoints,
+  skipInput,
+  skipReasons,
+  type Vehicle,
+} from '@keystand/shared';
 import { useState } from 'react';
-import { Controller, useWatch } from 'react-hook-form';
-import { Button } from '@/components/button';
-import { Choices } from '@/components/choices';
+import { z } from 'zod';
+import { FormChoices } from '@/components/form-choices';
 import { FormField } from '@/components/form-field';
-import { Notice } from '@/components/notice';
-import { Sheet } from '@/components/sheet';
 import { Text } from '@/components/text';
-import { api, hasCode, newId, useIsOnline } from '@/lib/api';
-import { receiveVehicle } from '@/lib/board';
-import { showRefusal, useZodForm } from '@/lib/form';
-import { haptics } from '@/lib/haptics';
+import { ApprovalSheet } from '@/features/approval/approval-sheet';
+import { api, newId } from '@/lib/api';
+import { useVehicleDetail } from '@/lib/board';
+import { useZodForm } from '@/lib/form';
 import { useTranslation } from '@/lib/i18n';
-import { useUser } from '@/lib/session';
 import { useFormat } from '@/lib/use-format';
 import { useBill } from './use-bill';
+import { type Follow, receiveReply } from './use-till';
+
+const skipForm = z
+  .object({ reason: skipInput.shape.reason, note: skipInput.shape.note })
+  .refine(({ reason, note }) => reason !== 'Other' || note, {
+    path: ['note'],
+    ...problem('invalid.noteRequired'),
+  });
 
 interface SkipSheetProps {
   vehicle: Vehicle;
-  open: boolean;
+  follow?: Follow;
   onClose: () => void;
 }
 
-/** Closing the sheet unmounts its form, so no PIN outlives it. */
-export const SkipSheet = ({ open, ...props }: SkipSheetProps) => (open ? <OpenSkipSheet {...props} /> : null);
-
-function OpenSkipSheet({ vehicle, onClose }: Omit<SkipSheetProps, 'open'>) {
+export function SkipSheet({ vehicle, follow = receiveReply, onClose }: SkipSheetProps) {
   const { t } = useTranslation();
   const { money } = useFormat();
-  const user = useUser();
-  const online = useIsOnline();
-  const { bill } = useBill(vehicle);
+  const { bill, pricedAt } = useBill({ ...useVehicleDetail(vehicle.id).vehicle, ...vehicle });
   const [commandId] = useState(newId);
-  const { data: approvers, refetch } = useQuery({
-    queryKey: ['approvers'],
-    queryFn: () => api(skipEndpoints.approvers, {}),
-    enabled: online,
-  });
+  const form = useZodForm(skipForm, { note: '' });
 
-  const form = useZodForm(skipInput, {
-    expectedVersion: vehicle.version,
-    note: '',
-    pin: '',
-    approverId: null,
-  });
-  const { control, formState } = form;
-  const approverId = useWatch({ control, name: 'approverId' });
-  const approver = approvers?.find(({ id }) => approvers.length === 1 || id === approverId);
-
-  const submit = form.handleSubmit(async (input) => {
-    try {
-      const body = { ...input, expectedVersion: vehicle.version };
-      const skipped = await api(skipEndpoints.skip, { params: { id: vehicle.id }, body }, { commandId });
-      haptics.light();
-      onClose();
-      receiveVehicle(skipped);
-    } catch (error) {
-      if (hasCode(error, 'approval_refused', 'pin_locked')) form.setValue('pin', '');
-      if (hasCode(error, 'approver_required')) await refetch();
-      showRefusal(form, error, {
-        approval_refused: 'pin',
-        pin_locked: 'pin',
-        approver_required: 'approverId',
-      });
-    }
-  });
-
-  const obstacle =
-    (!online && t('payment.skip.offline')) ||
-    (approvers?.length === 0 && t('payment.skip.noApprover')) ||
-    null;
+  function skip(input: z.output<typeof skipForm>, approval: Approval) {
+    const body = { ...input, ...approval, expectedVersion: vehicle.version, startedAt: pricedAt };
+    return follow(api(skipEndpoints.skip, { params: { id: vehicle.id }, body }, { commandId }));
+  }
 
   return (
-    <Sheet
-      open
-      onClose={onClose}
-      dirty={formState.dirtyFields.note}
+    <ApprovalSheet
       title={t('payment.skip.title')}
-      footer={
-        <>
-          <Notice kind="warning" message={obstacle} />
-          {!obstacle && <Notice kind="error" message={formState.errors.root?.message} />}
-          <Button
-            label={t('payment.skip.confirm')}
-            icon="shield-checkmark-outline"
-            busy={formState.isSubmitting}
-            disabled={!!obstacle}
-            onPress={submit}
-          />
-        </>
-      }
+      confirmLabel={t('payment.skip.confirm')}
+      offlineMessage={t('payment.skip.offline')}
+      form={form}
+      onApprove={skip}
+      onClose={onClose}
     >
       <Text variant="secondary" colour="muted">
         {t('payment.skip.waives', { amount: money(bill.owedMinor), token: vehicle.token })}
       </Text>
-      <Controller
-        control={control}
+      <FormChoices
+        control={form.control}
         name="reason"
-        render={({ field, fieldState }) => (
-          <Choices
-            label={t('payment.skip.reason')}
-            options={skipReasons.map((value) => ({ value, label: t(`terms.skipReason.${value}`) }))}
-            value={field.value}
-            onChange={field.onChange}
-            error={fieldState.error?.message}
-            segmented
-          />
-        )}
+        label={t('payment.skip.reason')}
+        options={skipReasons.map((value) => ({ value, label: t(`terms.skipReason.${value}`) }))}
+        segmented
       />
       <FormField
-        control={control}
+        control={form.control}
         name="note"
-        label={t('payment.skip.note')}
+        label={t('payment.approval.note')}
         hint={t('payment.skip.noteHint')}
         autoCorrect
       />
-      {approvers && approvers.length > 1 && (
-        <Controller
-          control={control}
-          name="approverId"
-          render={({ field, fieldState }) => (
-            <Choices
-              label={t('payment.skip.approver')}
-              options={approvers.map(({ id, name }) => ({ value: id, label: name }))}
-              value={field.value}
-              onChange={field.onChange}
-              error={fieldState.error?.message}
-            />
-          )}
-        />
-      )}
-      <FormField
-        control={control}
-        name="pin"
-        label={t('payment.skip.pin')}
-        hint={
-          approver && approver.id !== user.id ? t('payment.skip.pinHint', { name: approver.name }) : undefined
-        }
-        icon="keypad-outline"
-        secureTextEntry
-        inputMode="numeric"
-        // Stops a browser or the phone from offering to save the PIN.
-        autoComplete="one-time-code"
-        importantForAutofill="no"
-        onSubmitEditing={() => !obstacle && submit()}
-      />
-    </Sheet>
+    </ApprovalSheet>
   );
 }

@@ -1,16 +1,42 @@
-import { addMs, billAt, FREEZE_MS, isFrozen, latest, pricingMoment, type Vehicle } from '@keystand/shared';
+import {
+  addMs,
+  billAt,
+  FREEZE_MS,
+  isFrozen,
+  latest,
+  liveCode,
+  pricingMoment,
+  standingMovements,
+  type Vehicle,
+  type VehicleDetail,
+} from '@keystand/shared';
 import { useNow } from '@/lib/api';
 
 const LIVE_FEE_MS = 30_000;
 
+type Stay = Vehicle & Partial<Pick<VehicleDetail, 'payments' | 'ledger'>>;
+
+/** What holds the fee: a live QR, else a part that has just been paid, else this desk's choice of how to pay. */
+function holdOn(stay: Stay, startedAt: string | undefined, now: string) {
+  if (stay.state !== 'release_requested') return undefined;
+  const code = liveCode(stay, stay.payments ?? [], now);
+  const part = standingMovements(stay.ledger?.movements ?? [])
+    .filter(({ kind }) => kind === 'payment')
+    .at(-1);
+  const start = [code?.startedAt, part?.startedAt, startedAt].find((at) => at && isFrozen(stay, at, now));
+  if (start) return { pricedAt: pricingMoment(stay, start, now), frozenUntil: addMs(start, FREEZE_MS) };
+  return code && { pricedAt: code.startedAt, frozenUntil: code.expiresAt };
+}
+
 /** A vehicle's bill: frozen as it stood when payment started, and live before that or once the freeze runs out. */
-export function useBill(vehicle: Vehicle, startedAt?: string) {
-  const lastTick = latest(useNow(LIVE_FEE_MS), vehicle.lastEventAt);
-  const now = latest(lastTick, startedAt ?? lastTick);
-  const pricedAt = pricingMoment(vehicle, startedAt, now);
-  const frozenUntil = startedAt && isFrozen(vehicle, startedAt, now) ? addMs(startedAt, FREEZE_MS) : null;
-  const bill = billAt(vehicle, pricedAt);
-  return { bill, pricedAt, frozenUntil };
+export function useBill(stay: Stay, startedAt?: string) {
+  const lastTick = useNow(LIVE_FEE_MS);
+  const now = [stay.lastEventAt, stay.payments?.at(-1)?.createdAt, startedAt].reduce<string>(
+    (soFar, at) => latest(soFar, at ?? soFar),
+    lastTick,
+  );
+  const { pricedAt, frozenUntil } = holdOn(stay, startedAt, now) ?? { pricedAt: now, frozenUntil: null };
+  return { bill: billAt(stay, pricedAt), now, pricedAt, frozenUntil };
 }
 
 export type Pricing = ReturnType<typeof useBill>;

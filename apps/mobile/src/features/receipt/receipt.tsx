@@ -16,6 +16,7 @@ import { Card } from '@/components/card';
 import { IconCircle } from '@/components/icon-circle';
 import { Notice } from '@/components/notice';
 import { Screen } from '@/components/screen';
+import { TapShield } from '@/components/tap-shield';
 import { Text } from '@/components/text';
 import { LargeAmount } from '@/features/payment/large-amount';
 import { haptics } from '@/lib/haptics';
@@ -26,7 +27,9 @@ import { useProfile } from '@/lib/session';
 import { toast } from '@/lib/toast';
 import { useFormat } from '@/lib/use-format';
 import { makeStyles } from '@/theme';
+import { BalanceNotice } from './balance-notice';
 import { ReceiptCard } from './receipt-card';
+import { useCorrections } from './use-corrections';
 
 interface ReceiptProps {
   vehicle: VehicleDetail;
@@ -38,16 +41,18 @@ interface ReceiptProps {
 export function Receipt({ vehicle, site, justPaid }: ReceiptProps) {
   const { t } = useTranslation();
   const { money, language, locale } = useFormat();
-  const { organisation } = useProfile();
+  const { organisation, user } = useProfile();
   const styles = useStyles();
   const unsent = useIsPending(vehicle.id);
+  const { refund, changeMethod, sheet } = useCorrections(vehicle);
   useEffect(() => {
     if (justPaid) haptics.light();
   }, [justPaid]);
 
   const facts: ReceiptFacts = { vehicle, ledger: vehicle.ledger, organisation, site, language, locale };
-  const change = changeMinor(vehicle.ledger);
-  const refundMinor = refundDueMinor(vehicle);
+  // Change from another desk's cash, or from an earlier payment, has been given already.
+  const justTaken = vehicle.ledger.movements.slice(-1).filter(({ takenBy }) => takenBy === user.id);
+  const change = changeMinor({ lines: [], movements: justTaken });
   const place = unfetchedPlace(vehicle);
   const print = () => printHtml(receiptHtml(facts)).catch(() => toast(t('receipt.printFailed'), 'error'));
   const share = () =>
@@ -55,9 +60,36 @@ export function Receipt({ vehicle, site, justPaid }: ReceiptProps) {
       toast(t('receipt.shareFailed'), 'error'),
     );
 
+  const corrections = (refund || changeMethod) && (
+    <View style={styles.corrections}>
+      {refund && refundDueMinor(vehicle) === 0 && (
+        <Button
+          label={t('receipt.refund.title')}
+          icon="return-down-back-outline"
+          variant="secondary"
+          style={styles.correction}
+          compact
+          onPress={refund}
+        />
+      )}
+      {changeMethod && (
+        <Button
+          label={t('receipt.changeMethod.title')}
+          icon="swap-horizontal-outline"
+          variant="secondary"
+          style={styles.correction}
+          compact
+          onPress={changeMethod}
+        />
+      )}
+      <TapShield />
+    </View>
+  );
+
   return (
     <Screen
       title={t('receipt.title')}
+      shielded
       footer={
         <>
           <View style={styles.row}>
@@ -95,24 +127,23 @@ export function Receipt({ vehicle, site, justPaid }: ReceiptProps) {
             </View>
           </View>
           {!!change && (
-            <LargeAmount label={t('payment.cash.change')} amount={money(change)} colour="success" />
+            <LargeAmount label={t('payment.cash.change')} amount={money(change)} colour="success" giant />
           )}
         </Card>
       )}
-      {refundMinor > 0 && (
-        <Notice
-          kind="warning"
-          title={t('receipt.refundDue')}
-          message={t('receipt.refundHint', { amount: money(refundMinor) })}
-        />
-      )}
+      <BalanceNotice vehicle={vehicle} onRefund={refund} />
       {unsent && <Notice icon="cloud-upload-outline" message={t('receipt.unsent')} />}
+      {!justPaid && corrections}
       <ReceiptCard facts={facts} />
+      {justPaid && corrections}
+      {sheet}
     </Screen>
   );
 }
 
 const useStyles = makeStyles(({ space }) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  corrections: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs },
+  correction: { flexGrow: 1 },
   fill: { flex: 1 },
 }));

@@ -1,24 +1,50 @@
-import { refundDueMinor, type Bill, type Vehicle } from '@keystand/shared';
+import {
+  ledgerFigures,
+  paymentMethods,
+  refundDueMinor,
+  settlementText,
+  unpaidMinor,
+  type VehicleDetail,
+} from '@keystand/shared';
 import { Section } from '@/components/section';
 import { Text } from '@/components/text';
 import { ValueRow } from '@/components/value-row';
+import { EarlierCodes } from '@/features/payment/earlier-codes';
+import type { Pricing } from '@/features/payment/use-bill';
 import { FeeBreakdown } from '@/features/vehicle/fee-breakdown';
 import { useTranslation } from '@/lib/i18n';
 import { joined } from '@/lib/joined';
 import { useFormat } from '@/lib/use-format';
+import type { Colour } from '@/theme';
 
 /** What a stay costs and, once it is over, how it was settled. */
-export function FeeSection({ vehicle, bill }: { vehicle: Vehicle; bill: Bill }) {
+export function FeeSection({
+  vehicle,
+  pricing: { bill, frozenUntil },
+}: {
+  vehicle: VehicleDetail;
+  pricing: Pricing;
+}) {
   const { t } = useTranslation();
-  const { money } = useFormat();
-  const { settlement, skip } = vehicle;
-  const refund = refundDueMinor(vehicle);
+  const { money, time } = useFormat();
+  const { settlement, skip, paidBy } = vehicle;
+  const figures = ledgerFigures(vehicle.ledger);
+  const methods = paymentMethods.filter((method) => paidBy[method]);
+  const rowIfAny = (label: string, amountMinor: number | undefined, colour?: Colour) =>
+    !!amountMinor && <ValueRow key={label} label={label} value={money(amountMinor)} colour={colour} />;
+
   return (
-    <Section title={t('vehicle.section.fee')}>
+    <Section
+      title={t('vehicle.section.fee')}
+      hint={frozenUntil ? t('payment.frozenUntil', { time: time(frozenUntil) }) : undefined}
+    >
       <FeeBreakdown bill={bill} tariff={vehicle.tariff}>
-        {settlement && (
-          <ValueRow label={t('vehicle.fee.method')} value={t(`terms.settlement.${settlement}`)} />
-        )}
+        {settlement && <ValueRow label={t('vehicle.fee.method')} value={settlementText(vehicle, t)} />}
+        {(methods.length > 1 || figures.refundedMinor > 0) &&
+          methods.map((method) => rowIfAny(t(`receipt.paidBy.${method}`), paidBy[method]))}
+        {rowIfAny(t('receipt.rounding'), figures.roundingMinor)}
+        {rowIfAny(t('receipt.undercharge'), figures.underchargedMinor)}
+        {rowIfAny(t('receipt.tip'), figures.tipMinor)}
         {skip && (
           <>
             <ValueRow label={t('vehicle.fee.waived')} value={money(skip.waivedMinor)} />
@@ -27,8 +53,11 @@ export function FeeSection({ vehicle, bill }: { vehicle: Vehicle; bill: Bill }) 
             </Text>
           </>
         )}
-        {refund > 0 && <ValueRow label={t('vehicle.fee.refundDue')} value={money(refund)} colour="danger" />}
+        {rowIfAny(t('vehicle.fee.refunded'), figures.refundedMinor)}
+        {bill.paidMinor <= 0 && rowIfAny(t('receipt.unpaid'), unpaidMinor(vehicle), 'danger')}
+        {rowIfAny(t('vehicle.fee.refundDue'), refundDueMinor(vehicle), 'danger')}
       </FeeBreakdown>
+      <EarlierCodes vehicle={vehicle} />
     </Section>
   );
 }

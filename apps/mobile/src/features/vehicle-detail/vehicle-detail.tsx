@@ -59,7 +59,8 @@ function LoadedDetail({ vehicle, Frame, ...load }: TimelineProps & { Frame: Fram
   const user = useUser();
   const duty = useOwnDuty();
   const { start, sheet } = useSteps();
-  const { bill, pricedAt } = useBill(vehicle);
+  const pricing = useBill(vehicle);
+  const { bill, pricedAt, now } = pricing;
   // The drivers and zones at hand are the active site's, so another site's open vehicle is only shown.
   const elsewhere = useActiveSite()?.id !== vehicle.siteId && vehicle.state !== 'handed_over';
   const [main, ...others] = elsewhere ? [] : stepsFor(user, vehicle, bill.owedMinor > 0);
@@ -80,7 +81,7 @@ function LoadedDetail({ vehicle, Frame, ...load }: TimelineProps & { Frame: Fram
               vehicle={vehicle}
               driver={vehicle.people[vehicle.driverId ?? '']}
               bill={bill}
-              now={pricedAt}
+              now={now}
             />
             {elsewhere && <Notice message={t('vehicle.elsewhere')} />}
             {others.length > 0 && (
@@ -97,7 +98,7 @@ function LoadedDetail({ vehicle, Frame, ...load }: TimelineProps & { Frame: Fram
                 ))}
               </View>
             )}
-            <FeeSection vehicle={vehicle} bill={bill} />
+            <FeeSection vehicle={vehicle} pricing={pricing} />
           </View>
           <View style={styles.column}>
             <DetailsSection vehicle={vehicle} />

@@ -1,6 +1,7 @@
 import { useState, type ComponentProps } from 'react';
 import { Button } from '@/components/button';
 import type { IconName } from '@/components/icon';
+import { DOUBLE_TAP_MS } from '@/components/tap-shield';
 import { useTranslation } from '@/lib/i18n';
 import type { VehicleStep } from './steps';
 
@@ -25,7 +26,6 @@ const icons: Record<VehicleStep, IconName> = {
 
 /** These act at once, and the next step or job takes their place under the thumb. */
 const oneTapSteps: VehicleStep[] = ['take', 'start_fetch', 'arrive', 'hand_over'];
-const DOUBLE_TAP_MS = 500;
 
 interface StepButtonProps extends Omit<ComponentProps<typeof Button>, 'label' | 'icon' | 'busy'> {
   step: VehicleStep;

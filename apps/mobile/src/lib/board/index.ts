@@ -1,3 +1,3 @@
 export { setDuty, useDriverName, useDrivers, useOwnDuty } from './drivers';
 export { currentBoard, receiveVehicle, useBoard, useIsOnBoard, useVehicle } from './hooks';
-export { useVehicleDetail } from './use-vehicle-detail';
+export { reloadOpenDetails, useVehicleDetail } from './use-vehicle-detail';

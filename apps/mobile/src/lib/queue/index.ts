@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 import { ApiError } from '../api';
 import { engine } from '../app-engine';
 import { useSession } from '../session';
-import type { LocalPhoto } from './entry';
+import { isMoney, type LocalPhoto } from './entry';
 
 export type { Command, MoneyCommand } from './submit';
 
@@ -19,6 +19,11 @@ export async function submitClaim(claim: ClaimInput, photos: LocalPhoto[]) {
 /** Whether this phone holds something for the vehicle that the server does not have. */
 export const useIsPending = (vehicleId: string) =>
   useStore(engine.view.store, ({ unsynced }) => unsynced.has(vehicleId));
+
+export const useHasUnsentMoney = (vehicleId: string) =>
+  useStore(engine.journal.store, ({ entries }) =>
+    entries.some((entry) => entry.vehicle.id === vehicleId && isMoney(entry)),
+  );
 
 export const useQueueCounts = () => useStore(engine.view.store, ({ counts }) => counts);
 

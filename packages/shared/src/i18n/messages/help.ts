@@ -19,11 +19,19 @@ export const help = defineMessages({
       },
       collect: {
         title: 'Collect and hand over',
-        text: 'Tap Collect payment and choose Cash or QR, which holds the fee for 15 minutes. Once it is paid, the car is handed over and you can print or share the receipt.',
+        text: 'Tap Collect payment, then Exact cash. Or choose Cash to see the change, QR, or Card if your site takes them; each holds the fee for 15 minutes. Once it is paid, the car is handed over and you can print or share the receipt.',
       },
       skip: {
         title: 'Skip a fee',
         text: 'Tap Skip payment, pick the reason and pass the phone to a manager for their PIN. It needs a connection, and the approver is recorded.',
+      },
+      alreadyPaid: {
+        title: 'If it was already paid',
+        text: 'When the bank or another desk settles a stay first, Payment stops you. Give the money back, or tap Kept as a refund due if the guest has gone.',
+      },
+      refund: {
+        title: 'Refund or correct a payment',
+        text: 'Find the stay in History and open its Receipt. Tap Refund or Change method, write a note and pass the phone to a manager for their PIN.',
       },
       cashUp: {
         title: 'End your shift',
@@ -31,7 +39,7 @@ export const help = defineMessages({
       },
       offline: {
         title: 'With no signal',
-        text: 'Keep working. Claims, moves and cash are stored on this phone and sent when the signal returns; the banner counts them. If one is refused, it waits under Needs attention with a way to put it right.',
+        text: 'Keep working. Claims, moves, cash and cards are stored on this phone and sent when the signal returns; the banner counts them. If one is refused, it waits under Needs attention with a way to put it right.',
       },
       duty: {
         title: 'Start your shift',
@@ -93,11 +101,19 @@ export const help = defineMessages({
       },
       collect: {
         title: 'Cobrar y entregar',
-        text: 'Toca Cobrar y elige Efectivo o QR: el importe se mantiene 15 minutos. Al pagar, el vehículo queda entregado y puedes imprimir o compartir el recibo.',
+        text: 'Toca Cobrar y luego Efectivo exacto. O elige Efectivo para ver el cambio, QR, o Tarjeta si tu sede las acepta: el importe se mantiene 15 minutos. Al pagar, el vehículo queda entregado y puedes imprimir o compartir el recibo.',
       },
       skip: {
         title: 'Omitir un cobro',
         text: 'Toca Omitir cobro, indica el motivo y pasa el teléfono a un gerente para que escriba su PIN. Necesita conexión y queda registrado quién lo autorizó.',
+      },
+      alreadyPaid: {
+        title: 'Si ya estaba pagado',
+        text: 'Si el banco u otro mostrador cobra antes la estancia, Pago te detiene. Devuelve el dinero, o toca Queda por reembolsar si el cliente ya se fue.',
+      },
+      refund: {
+        title: 'Reembolsar o corregir un pago',
+        text: 'Busca la estancia en Historial y abre su Recibo. Toca Reembolsar o Cambiar forma de pago, escribe una nota y pasa el teléfono a un gerente para que escriba su PIN.',
       },
       cashUp: {
         title: 'Terminar el turno',
@@ -105,7 +121,7 @@ export const help = defineMessages({
       },
       offline: {
         title: 'Sin señal',
-        text: 'Sigue trabajando. Las recepciones, los movimientos y el efectivo se guardan en este teléfono y se envían al volver la señal; el aviso los cuenta. Si se rechaza alguno, espera en Requiere atención con una forma de resolverlo.',
+        text: 'Sigue trabajando. Las recepciones, los movimientos y los cobros en efectivo o con tarjeta se guardan en este teléfono y se envían al volver la señal; el aviso los cuenta. Si se rechaza alguno, espera en Requiere atención con una forma de resolverlo.',
       },
       duty: {
         title: 'Empezar el turno',

@@ -1,0 +1,55 @@
+import { isSettled, type Vehicle, type VehicleDetail } from '@keystand/shared';
+import { useState } from 'react';
+import { hasCode } from '@/lib/api';
+import { receiveVehicle, reloadOpenDetails } from '@/lib/board';
+import { type Command, submitCommand } from '@/lib/queue';
+
+/** Waits for a request that does not go through the queue, and puts the vehicle in its reply on the board. */
+export async function receiveReply(reply: Promise<Vehicle>) {
+  const vehicle = await reply;
+  receiveVehicle(vehicle);
+  return vehicle;
+}
+export type Follow = typeof receiveReply;
+
+async function submitAndCatchUp(vehicle: Vehicle, command: Command) {
+  try {
+    return (await submitCommand(vehicle, command)).vehicle;
+  } catch (error) {
+    if (hasCode(error, 'already_paid', 'quote_changed')) await reloadOpenDetails();
+    throw error;
+  }
+}
+
+/** Sends what the Payment screen does, and so can tell a stay that it settled from one settled elsewhere. */
+export function useTill(latest: VehicleDetail) {
+  const [requests, setRequests] = useState(0);
+  const [settledHere, setSettledHere] = useState(false);
+  const [owing, setOwing] = useState(latest);
+  // The stream may bring this desk's own payment before its reply does.
+  const busy = requests > 0;
+  if (!busy && !isSettled(latest) && latest !== owing) setOwing(latest);
+
+  function track(request: Promise<Vehicle>) {
+    setRequests((count) => count + 1);
+    return request
+      .then((vehicle) => {
+        setSettledHere(isSettled(vehicle));
+        return vehicle;
+      })
+      .finally(() => setRequests((count) => count - 1));
+  }
+
+  return {
+    /** The stay as it last stood unsettled, which is what the desk has been asking the guest for. */
+    vehicle: owing,
+    busy,
+    isDone: settledHere || (isSettled(owing) && isSettled(latest)),
+    settledElsewhere: !busy && isSettled(latest) ? latest : undefined,
+    /** It throws if the command is refused. */
+    submit: (command: Command) => track(submitAndCatchUp(latest, command)),
+    follow: (reply: Promise<Vehicle>) => track(receiveReply(reply)),
+  };
+}
+
+export type Till = ReturnType<typeof useTill>;
