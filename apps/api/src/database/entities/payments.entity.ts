@@ -9,7 +9,7 @@ import type { VehicleRow } from './vehicles.entity';
 
 const belongsTo = relationsFrom('payments');
 
-export interface MovementRow extends Movement {
+interface MovementRow extends Movement {
   /** When the server heard of it. */
   recordedAt: string;
   /** The bank's reference, as it is compared. */
