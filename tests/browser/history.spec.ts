@@ -139,3 +139,19 @@ test('a stay paid in two ways shows both, and Card is a filter once the site tak
   });
   await expect(rows(page)).toHaveText([/₹12\.10 Card \+ Cash/]);
 });
+
+test('a stay is marked where it was refunded, is due a refund or is unpaid', async ({
+  phoneOf,
+  server,
+  stand,
+}) => {
+  const books = await booksOf(server, stand);
+  const twice = await dataOf(stand.payCash(await stand.vehicleIn('handed_over', { minutesAgo: 130 })));
+  await dataOf(books.refund(twice, { amountMinor: 1000 }));
+  const code = await books.startQr(await books.due());
+  await dataOf(books.confirm(code, 'UTR 1'));
+  await books.bankFails(code);
+  const page = await openHistory(phoneOf(stand.supervisor));
+  await expect(rows(page)).toHaveText([/Unpaid$/, /Refunded.*Refund due$/]);
+  await expectAccessible(page);
+});

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { expect, expectAccessible, test } from '../support/browser';
 import { dataOf } from '../support/client';
 import { button, timelineOf } from '../support/desk';
@@ -125,4 +126,23 @@ test('what the bank left unpaid after a confirmation by hand is collected from t
   await expect(timelineOf(page).filter({ hasText: 'The bank reported ₹1.21, not ₹12.10' })).toContainText(
     'Bank ·',
   );
+});
+
+test('cash paid out of the drawer is expected to be gone at the cash-up', async ({ stand, phoneOf }) => {
+  await paid1210(stand);
+  await dataOf(stand.manager.put('/users/me/pin', { pin }));
+  const page = await phoneOf(stand.supervisor);
+  await page.goto('/app/cash-up');
+  await button(page, 'Pay out cash').click();
+  await typeIn(page, 'Amount', '2');
+  await fillApproval(page);
+  await expectAccessible(page);
+  await button(page, 'Approve payout').click();
+  await expect(page.getByText('₹2.00 paid out')).toBeVisible();
+
+  const count = { id: randomUUID(), siteId: stand.site.id, floatMinor: 0, countedMinor: 1010 };
+  expect(await dataOf(stand.supervisor.post('/cash-ups', count))).toMatchObject({
+    paidOutMinor: 200,
+    differenceMinor: 0,
+  });
 });

@@ -1,11 +1,12 @@
 import { useIsFocused } from 'expo-router';
-import { type ReactNode, useState } from 'react';
+import { useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
 import { IconCircle } from '@/components/icon-circle';
 import { Screen } from '@/components/screen';
 import { Text } from '@/components/text';
+import { PayoutButton } from '@/features/payout/payout-button';
 import { useTranslation } from '@/lib/i18n';
 import { useUser } from '@/lib/session';
 import { makeStyles } from '@/theme';
@@ -14,8 +15,7 @@ import { OpenDrawers } from './open-drawers';
 import { PastCashUps } from './past-cash-ups';
 import { usePastCashUps } from './use-past-cash-ups';
 
-/** `drawerActions` go under the button that counts the user's own drawer. */
-export function CashUpsScreen({ drawerActions }: { drawerActions?: ReactNode }) {
+export function CashUpsScreen() {
   const { t } = useTranslation();
   const styles = useStyles();
   const user = useUser();
@@ -43,7 +43,7 @@ export function CashUpsScreen({ drawerActions }: { drawerActions?: ReactNode }) 
           icon="calculator-outline"
           onPress={() => setCounting({ userId: user.id, userName: user.name, previousId })}
         />
-        {drawerActions}
+        <PayoutButton />
       </Card>
       {user.role === 'manager' && <OpenDrawers onCount={setCounting} />}
       <PastCashUps />

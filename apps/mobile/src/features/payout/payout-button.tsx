@@ -1,19 +1,21 @@
 import { useState } from 'react';
 import { Button } from '@/components/button';
-import { newId } from '@/lib/api';
+import { newId, queryClient } from '@/lib/api';
 import { useTranslation } from '@/lib/i18n';
+import { useStand } from '@/lib/session';
 import { PayoutSheet } from './payout-sheet';
 
-/** Records cash taken out of the user's own drawer at a site. */
-export function PayoutButton({ siteId, onRecorded }: { siteId: string; onRecorded: () => unknown }) {
+/** Records cash taken out of the user's own drawer at the active site. */
+export function PayoutButton() {
   const { t } = useTranslation();
+  const siteId = useStand().site.id;
   const [open, setOpen] = useState(false);
   // The id outlives the sheet, so a payout entered again after a lost reply is recorded once.
   const [id, setId] = useState(newId);
 
   function recorded() {
     setId(newId());
-    onRecorded();
+    void queryClient.invalidateQueries({ queryKey: ['cash-ups'] });
   }
 
   return (

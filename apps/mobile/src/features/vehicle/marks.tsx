@@ -1,4 +1,4 @@
-import { isActiveJob, isOnBoard, type Vehicle } from '@keystand/shared';
+import { isActiveJob, isOnBoard, refundDueMinor, unpaidMinor, type Vehicle } from '@keystand/shared';
 import { View } from 'react-native';
 import type { IconName } from '@/components/icon';
 import { Pill } from '@/components/pill';
@@ -23,6 +23,9 @@ function useIsStranded(vehicle: Vehicle) {
     isActiveJob(vehicle) && vehicle.state !== 'handed_over' && vehicle.fetchStatus !== 'at_desk';
   return needsDriver && isHere && isDriverUnknown;
 }
+
+const wasRefunded = ({ paidBy: { cash = 0, qr = 0, card = 0 }, paidMinor }: Vehicle) =>
+  paidMinor < cash + qr + card;
 
 /** What staff should notice about a vehicle besides its stage, as the props of pills. */
 export function useMarks(vehicle: Vehicle, now: string) {
@@ -57,6 +60,13 @@ export function useMarks(vehicle: Vehicle, now: string) {
         icon: 'phone-portrait-outline',
         tone: 'indigo',
       },
+    wasRefunded(vehicle) && {
+      label: t('historyExport.refunded'),
+      icon: 'return-down-back-outline',
+      tone: 'indigo',
+    },
+    refundDueMinor(vehicle) > 0 && { label: t('receipt.refundDue'), icon: 'alert-outline', tone: 'warning' },
+    unpaidMinor(vehicle) > 0 && { label: t('receipt.unpaid'), icon: 'wallet-outline', tone: 'danger' },
     pending && { label: t('board.unsynced'), icon: 'cloud-upload-outline', tone: 'neutral' },
   ];
   return marks.filter((mark) => mark !== false);
