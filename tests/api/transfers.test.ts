@@ -175,6 +175,10 @@ test('the guest’s page shows a held QR’s amount while the hour turns, until 
   const code = await books.startQr(vehicle);
   server.clock.advanceMinutes(10);
   expect(await shown()).toBe('12.10');
+  expect(await dataOf(stand.driver.get(`/vehicles/${vehicle.id}`))).toMatchObject({
+    feeHeldAt: code.startedAt,
+    payments: [],
+  });
   await dataOf(stand.supervisor.post(`/payments/${code.id}/cancel`));
   expect(await shown()).toBe('15.40');
 });

@@ -71,6 +71,16 @@ export const liveCode = (vehicle: Vehicle, payments: Payment[], now: string) =>
     )
     .at(-1);
 
+/** When the fee was frozen by a live QR or else by a part that has just been paid, if either still holds it. */
+export function feeHeldAt(vehicle: Vehicle, payments: Payment[], now: string) {
+  if (vehicle.state !== 'release_requested') return null;
+  const holder =
+    liveCode(vehicle, payments, now) ?? payments.filter(({ status }) => status === 'paid').at(-1);
+  return holder && isFrozen(vehicle, holder.startedAt, now)
+    ? pricingMoment(vehicle, holder.startedAt, now)
+    : null;
+}
+
 /** Derived from the vehicle's random id, so a phone with no signal prints the same number as the server. */
 export const receiptNumber = (vehicleId: string) =>
   sha256Hex(vehicleId)

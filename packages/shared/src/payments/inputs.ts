@@ -61,18 +61,18 @@ export type ConfirmationInput = z.output<typeof confirmationInput>;
 const approval = { pin, approverId: id.nullish() };
 export type Approval = z.output<z.ZodObject<typeof approval>>;
 
-export const skipInput = z
-  .object({
-    ...versioned,
-    reason: z.enum(skipReasons),
-    note: optionalText(300),
-    startedAt: forVehicle.startedAt,
-    ...approval,
-  })
+export const skipReasonInput = z
+  .object({ reason: z.enum(skipReasons), note: optionalText(300) })
   .refine(({ reason, note }) => reason !== 'Other' || note, {
     path: ['note'],
     ...problem('invalid.noteRequired'),
   });
+
+export const skipInput = skipReasonInput.safeExtend({
+  ...versioned,
+  startedAt: forVehicle.startedAt,
+  ...approval,
+});
 export type SkipInput = z.output<typeof skipInput>;
 
 const approvedWithNote = {

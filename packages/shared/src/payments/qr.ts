@@ -51,7 +51,7 @@ export function issueCode(
     providerRef: null,
     startedAt,
     createdAt,
-    expiresAt: addMs(createdAt, FREEZE_MS),
+    expiresAt: addMs(startedAt, FREEZE_MS),
   };
 }
 

@@ -143,6 +143,7 @@ export const vehicleDetailSchema = vehicleSchema.extend({
   events: z.array(stateEventSchema),
   payments: z.array(paymentSchema).describe('Payments and QR codes, without refunds. Empty for drivers'),
   ledger: ledgerSchema.describe('Every line and movement of the stay. Empty for drivers'),
+  feeHeldAt: instant.nullable().describe('When a live QR or a part payment froze the fee'),
   receiptNumber: text.describe('Null until the handover'),
   photos: z.array(photoSchema),
   people: z

@@ -1,5 +1,6 @@
 import {
   canSee,
+  feeHeldAt,
   hasAccess,
   photoUrl,
   receiptNumber,
@@ -36,11 +37,13 @@ export async function readVehicle(
 ): Promise<VehicleDetail> {
   const { manager } = context.db;
   const vehicle = await findVisibleVehicle(context, user, vehicleId);
-  const [events, photos, { ledger, payments }] = await Promise.all([
+  const now = context.clock.now();
+  const [events, photos, money] = await Promise.all([
     manager.find(StateEventEntity, { where: { vehicleId }, order: { id: 'ASC' } }),
     manager.find(PhotoEntity, { where: { vehicleId }, order: { takenAt: 'ASC' } }),
-    user.role === 'driver' ? NO_MONEY : readMoney(manager, vehicleId, context.clock.now()),
+    readMoney(manager, vehicleId, now),
   ]);
+  const { ledger, payments } = user.role === 'driver' ? NO_MONEY : money;
   const userIds = new Set([
     ...events.flatMap(({ byUserId, driverId, detail }) => [byUserId, driverId, detail.approvedBy]),
     ...[...photos, ...payments].map(({ takenBy }) => takenBy),
@@ -55,6 +58,7 @@ export async function readVehicle(
     events: events.map((event) => ({ ...event, id: String(event.id) })),
     payments,
     ledger,
+    feeHeldAt: feeHeldAt(vehicle, money.payments, now),
     receiptNumber: vehicle.handedOverAt && receiptNumber(vehicleId),
     photos: photos.map(({ id, stage, takenBy, takenAt }) => ({
       id,

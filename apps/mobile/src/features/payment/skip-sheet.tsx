@@ -1,11 +1,4 @@
-import {
-  type Approval,
-  problem,
-  skipEndpoints,
-  skipInput,
-  skipReasons,
-  type Vehicle,
-} from '@keystand/shared';
+import { type Approval, skipEndpoints, skipReasonInput, skipReasons, type Vehicle } from '@keystand/shared';
 import { useState } from 'react';
 import { z } from 'zod';
 import { FormChoices } from '@/components/form-choices';
@@ -20,13 +13,6 @@ import { useFormat } from '@/lib/use-format';
 import { useBill } from './use-bill';
 import { type Follow, receiveReply } from './use-till';
 
-const skipForm = z
-  .object({ reason: skipInput.shape.reason, note: skipInput.shape.note })
-  .refine(({ reason, note }) => reason !== 'Other' || note, {
-    path: ['note'],
-    ...problem('invalid.noteRequired'),
-  });
-
 interface SkipSheetProps {
   vehicle: Vehicle;
   follow?: Follow;
@@ -38,9 +24,9 @@ export function SkipSheet({ vehicle, follow = receiveReply, onClose }: SkipSheet
   const { money } = useFormat();
   const { bill, pricedAt } = useBill({ ...useVehicleDetail(vehicle.id).vehicle, ...vehicle });
   const [commandId] = useState(newId);
-  const form = useZodForm(skipForm, { note: '' });
+  const form = useZodForm(skipReasonInput, { note: '' });
 
-  function skip(input: z.output<typeof skipForm>, approval: Approval) {
+  function skip(input: z.output<typeof skipReasonInput>, approval: Approval) {
     const body = { ...input, ...approval, expectedVersion: vehicle.version, startedAt: pricedAt };
     return follow(api(skipEndpoints.skip, { params: { id: vehicle.id }, body }, { commandId }));
   }

@@ -1,12 +1,11 @@
 import {
   addMs,
   billAt,
+  feeHeldAt,
   FREEZE_MS,
   isFrozen,
   latest,
-  liveCode,
   pricingMoment,
-  standingMovements,
   type Vehicle,
   type VehicleDetail,
 } from '@keystand/shared';
@@ -14,18 +13,17 @@ import { useNow } from '@/lib/api';
 
 const LIVE_FEE_MS = 30_000;
 
-type Stay = Vehicle & Partial<Pick<VehicleDetail, 'payments' | 'ledger'>>;
+type Stay = Vehicle & Partial<Pick<VehicleDetail, 'payments' | 'feeHeldAt'>>;
 
 /** What holds the fee: a live QR, else a part that has just been paid, else this desk's choice of how to pay. */
 function holdOn(stay: Stay, startedAt: string | undefined, now: string) {
   if (stay.state !== 'release_requested') return undefined;
-  const code = liveCode(stay, stay.payments ?? [], now);
-  const part = standingMovements(stay.ledger?.movements ?? [])
-    .filter(({ kind }) => kind === 'payment')
-    .at(-1);
-  const start = [code?.startedAt, part?.startedAt, startedAt].find((at) => at && isFrozen(stay, at, now));
-  if (start) return { pricedAt: pricingMoment(stay, start, now), frozenUntil: addMs(start, FREEZE_MS) };
-  return code && { pricedAt: code.startedAt, frozenUntil: code.expiresAt };
+  // A driver is shown no payments, and goes by the server's word.
+  const heldAt = stay.payments?.length ? feeHeldAt(stay, stay.payments, now) : stay.feeHeldAt;
+  const start = [heldAt, startedAt].find((at) => at && isFrozen(stay, at, now));
+  return start
+    ? { pricedAt: pricingMoment(stay, start, now), frozenUntil: addMs(start, FREEZE_MS) }
+    : undefined;
 }
 
 /** A vehicle's bill: frozen as it stood when payment started, and live before that or once the freeze runs out. */

@@ -11,7 +11,7 @@ import {
   type Vehicle,
   type VehicleDetail,
 } from '@keystand/shared';
-import { type QueueEntry, photosOf } from '../queue/entry';
+import { photosOf, type QueueEntry } from '../queue/entry';
 
 interface DetailParts {
   vehicle: Vehicle;
@@ -62,6 +62,7 @@ export function composeDetail({ vehicle, loaded, entries, people, publicUrl }: D
   const known = [...people, ...entries.map(({ author }) => author)];
 
   return {
+    feeHeldAt: null,
     ...loaded,
     ...vehicle,
     events: uniqueById([...(loaded?.events ?? []), ...events]),

@@ -1,11 +1,11 @@
 import {
   billAt,
   describeCar,
+  feeHeldAt,
   formatMinutes,
   formatMoney,
   html,
   isOnBoard,
-  liveCode,
   MINUTE_MS,
   msBetween,
   type ReceiptFacts,
@@ -73,7 +73,7 @@ function statusCard(ticket: Ticket, stage: Stage, t: Translate) {
 }
 
 function feeCard({ vehicle, payments, organisation, now }: Ticket, locale: string, t: Translate) {
-  const bill = billAt(vehicle, liveCode(vehicle, payments, now)?.startedAt ?? now);
+  const bill = billAt(vehicle, feeHeldAt(vehicle, payments, now) ?? now);
   const money = (amountMinor: number) => formatMoney(amountMinor, organisation.currency, locale);
   const line = (label: string, value: string) =>
     html`<p class="split muted"><span>${label}</span> <span>${value}</span></p>`;
