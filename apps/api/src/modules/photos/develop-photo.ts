@@ -3,9 +3,9 @@ import sharp from 'sharp';
 import { turns } from '../../shared/http/turns';
 
 /** A baseline JPEG is shrunk as it is read. Cameras sold as 64 MP have a little more. */
-const BASELINE_JPEG_PIXELS = 65_000_000;
+const baselineJpegs = { maxPixels: 65_000_000, inTurn: turns(2) };
 /** Any other picture is read at full size, and most are held whole. */
-const OTHER_PIXELS = 13_000_000;
+const otherPictures = { maxPixels: 13_000_000, inTurn: turns(1) };
 /** Rows are held some hundreds at a time. */
 const MAX_SIDE = 20_000;
 const FULL_SIDE = 2048;
@@ -20,15 +20,17 @@ sharp.cache(false);
 sharp.concurrency(1);
 const decodingTurn = turns(2);
 
-/** Reads the header alone. */
-async function requireFit(upload: Buffer) {
+/** Sorts a picture, or refuses it, by its header alone. */
+async function kindOf(upload: Buffer) {
   const { format, isProgressive, width, height } = await sharp(upload, {
     limitInputPixels: false,
   }).metadata();
-  const maxPixels = format === 'jpeg' && !isProgressive ? BASELINE_JPEG_PIXELS : OTHER_PIXELS;
+  const kind = format === 'jpeg' && !isProgressive ? baselineJpegs : otherPictures;
+  const { maxPixels } = kind;
   if (width * height > maxPixels || Math.max(width, height) > MAX_SIDE) {
     throw new Refusal('too_large', { width, height, maxPixels, maxSide: MAX_SIDE });
   }
+  return kind;
 }
 
 async function redraw(upload: Buffer) {
@@ -46,8 +48,8 @@ async function redraw(upload: Buffer) {
 /** Decodes an upload and writes it afresh: upright, bounded in size and with no metadata, beside a thumbnail. */
 export async function developPhoto(upload: Buffer) {
   try {
-    await requireFit(upload);
-    return await decodingTurn(() => redraw(upload));
+    const { inTurn } = await kindOf(upload);
+    return await inTurn(() => decodingTurn(() => redraw(upload)));
   } catch (error) {
     throw error instanceof Refusal ? error : new Refusal('not_an_image');
   }

@@ -1,18 +1,25 @@
 import { randomUUID } from 'node:crypto';
-import { type FileHandle, open, unlink, writeFile } from 'node:fs/promises';
+import { type FileHandle, open, unlink } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import type { Readable } from 'node:stream';
 import { type Endpoint, Refusal } from '@keystand/shared';
 import type { Request, Response } from 'express';
 import type { StorageEngine } from 'multer';
 import { bodyParserFor, readBody } from './body';
-import { fairTurns } from './turns';
+import { fairTurns, turns } from './turns';
 
 const memoryTurn = fairTurns({ inAll: 8, each: 4 });
+/** All uploads together are taken in a chunk at a time, so that other requests get in between. */
+const chunkTurn = turns(1);
+
+async function fill(spool: FileHandle, upload: Readable) {
+  for await (const chunk of upload.iterator({ destroyOnReturn: false }))
+    await chunkTurn(() => spool.appendFile(chunk));
+}
 
 const storageIn = (spool: FileHandle): StorageEngine => ({
-  _handleFile: (_req, { stream }, done) =>
-    void writeFile(spool, stream.iterator({ destroyOnReturn: false })).then(() => done(), done),
+  _handleFile: (_req, { stream }, done) => void fill(spool, stream).then(() => done(), done),
   _removeFile: (_req, _file, done) => done(null),
 });
 
