@@ -1,4 +1,5 @@
-import { useInfiniteQuery, type QueryKey } from '@tanstack/react-query';
+import { useInfiniteQuery, type QueryKey, type UseInfiniteQueryResult } from '@tanstack/react-query';
+import { useTransition } from 'react';
 
 interface Page<Item> {
   items: Item[];
@@ -19,4 +20,16 @@ export function usePages<Item>(
     gcTime: 0,
     select: ({ pages }) => pages.flatMap(({ items }) => items),
   });
+}
+
+/** A paged list's props for loading more and pulling to refresh. A reload that nobody asked for shows no spinner. */
+export function usePaging(pages: UseInfiniteQueryResult, refresh: () => Promise<unknown> = pages.refetch) {
+  const [refreshing, startRefreshing] = useTransition();
+  const canLoadMore = pages.hasNextPage && !pages.isFetchingNextPage && !pages.isFetchNextPageError;
+  return {
+    refreshing,
+    onRefresh: () => startRefreshing(async () => void (await refresh())),
+    onEndReached: () => void (canLoadMore && pages.fetchNextPage()),
+    onEndReachedThreshold: 1,
+  };
 }

@@ -6,12 +6,11 @@ import { View } from 'react-native';
 import { Button } from '@/components/button';
 import { Chip } from '@/components/chip';
 import { EmptyState } from '@/components/empty-state';
-import { ErrorState } from '@/components/error-state';
 import { IconButton } from '@/components/icon-button';
-import { Loading } from '@/components/loading';
 import { QueryView } from '@/components/query-view';
 import { Screen } from '@/components/screen';
 import { SearchField } from '@/components/search-field';
+import { ShowMore } from '@/components/show-more';
 import { Text } from '@/components/text';
 import { RowList } from '@/features/admin/records/row-list';
 import { sections } from '@/features/admin/sections';
@@ -19,6 +18,7 @@ import { api } from '@/lib/api';
 import { useTranslation } from '@/lib/i18n';
 import { joined } from '@/lib/joined';
 import { useDebounced } from '@/lib/use-debounced';
+import { usePaging } from '@/lib/use-pages';
 import { makeStyles } from '@/theme';
 import { type EmployeeFilter, PrintBadgesSheet } from './print-badges-sheet';
 
@@ -44,6 +44,7 @@ export function EmployeesScreen() {
     placeholderData: keepPreviousData,
     gcTime: 0,
   });
+  const paging = usePaging(list);
   const total = list.data?.pages[0]?.total ?? 0;
   const isFiltered = search !== '' || onlyUnverified || list.isPlaceholderData;
 
@@ -54,11 +55,6 @@ export function EmployeesScreen() {
     warning: !employee.verified && t('admin.employees.unverified'),
     onPress: () => open(employee.id),
   });
-  const nextPage = list.isFetchNextPageError ? (
-    <ErrorState error={list.error} onRetry={list.fetchNextPage} />
-  ) : (
-    <Loading />
-  );
   const nobody = isFiltered ? (
     <EmptyState icon="search-outline" tone="neutral" title={t('common.noMatches')} />
   ) : (
@@ -128,11 +124,8 @@ export function EmployeesScreen() {
               key={JSON.stringify(filter)}
               data={pages.flatMap(({ items }) => items)}
               toRow={toRow}
-              onEndReached={() =>
-                list.hasNextPage && !list.isFetching && !list.isError && list.fetchNextPage()
-              }
-              onEndReachedThreshold={1}
-              ListFooterComponent={list.hasNextPage ? nextPage : null}
+              {...paging}
+              ListFooterComponent={<ShowMore pages={list} />}
             />
           )
         }

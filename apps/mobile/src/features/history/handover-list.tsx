@@ -1,20 +1,18 @@
 import { historyEndpoints, type Vehicle } from '@keystand/shared';
-import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import { Platform, View } from 'react-native';
 import { Button } from '@/components/button';
 import { EmptyState } from '@/components/empty-state';
-import { ErrorState } from '@/components/error-state';
-import { ListCell } from '@/components/list-cell';
-import { Loading } from '@/components/loading';
 import { QueryView } from '@/components/query-view';
+import { ShowMore } from '@/components/show-more';
+import { SteadyList } from '@/components/steady-list';
 import { Text } from '@/components/text';
 import { VehicleCard } from '@/features/vehicle/vehicle-card';
 import { api } from '@/lib/api';
 import { useTranslation } from '@/lib/i18n';
 import { useStand } from '@/lib/session';
 import { useFormat } from '@/lib/use-format';
-import { usePages } from '@/lib/use-pages';
+import { usePages, usePaging } from '@/lib/use-pages';
 import { makeStyles } from '@/theme';
 import { applied, type Filters } from './filters';
 
@@ -41,12 +39,7 @@ export function HandoverList({ filters, onClear }: HandoverListProps) {
   const history = usePages(['history', query], (cursor, signal) =>
     api(historyEndpoints.list, { query: { ...query, cursor } }, { signal }),
   );
-
-  const nextPage = history.isFetchNextPageError ? (
-    <ErrorState error={history.error} onRetry={history.fetchNextPage} />
-  ) : (
-    <Loading />
-  );
+  const paging = usePaging(history);
 
   return (
     <QueryView query={history}>
@@ -54,10 +47,10 @@ export function HandoverList({ filters, onClear }: HandoverListProps) {
         vehicles.length === 0 ? (
           <NoHandovers filters={filters} onClear={onClear} />
         ) : (
-          <FlashList
+          <SteadyList
+            {...paging}
             data={underDays(vehicles, format.date)}
             keyExtractor={(row) => (typeof row === 'string' ? row : row.id)}
-            CellRendererComponent={ListCell}
             getItemType={(row) => typeof row}
             renderItem={({ item }) =>
               typeof item === 'string' ? (
@@ -70,16 +63,9 @@ export function HandoverList({ filters, onClear }: HandoverListProps) {
                 </View>
               )
             }
-            onEndReached={() =>
-              history.hasNextPage && !history.isFetching && !history.isError && history.fetchNextPage()
-            }
-            onEndReachedThreshold={1}
-            refreshing={history.isRefetching}
-            onRefresh={history.refetch}
-            maintainVisibleContentPosition={{ disabled: true }}
             keyboardShouldPersistTaps="handled"
             keyboardDismissMode={Platform.select({ native: 'on-drag' })}
-            ListFooterComponent={history.hasNextPage ? nextPage : null}
+            ListFooterComponent={<ShowMore pages={history} />}
             contentContainerStyle={styles.list}
           />
         )

@@ -1,12 +1,11 @@
 import { reviewEndpoints, type ReviewFilter, type ReviewItem } from '@keystand/shared';
-import { FlashList } from '@shopify/flash-list';
 import { EmptyState } from '@/components/empty-state';
-import { ListCell } from '@/components/list-cell';
 import { QueryView } from '@/components/query-view';
 import { ShowMore } from '@/components/show-more';
+import { SteadyList } from '@/components/steady-list';
 import { api, queryClient } from '@/lib/api';
 import { useTranslation } from '@/lib/i18n';
-import { usePages } from '@/lib/use-pages';
+import { usePages, usePaging } from '@/lib/use-pages';
 import { makeStyles } from '@/theme';
 import { FlagCard } from './flag-card';
 
@@ -20,6 +19,7 @@ export function FlagList({ status, kind, onClose }: FlagListProps) {
   const pages = usePages(['flags', status, kind], (cursor, signal) =>
     api(reviewEndpoints.list, { query: { status, kind, cursor } }, { signal }),
   );
+  const paging = usePaging(pages, () => queryClient.invalidateQueries({ queryKey: ['flags'] }));
 
   return (
     <QueryView query={pages}>
@@ -32,17 +32,11 @@ export function FlagList({ status, kind, onClose }: FlagListProps) {
             hint={t(`review.emptyHint.${status}`)}
           />
         ) : (
-          <FlashList
+          <SteadyList
+            {...paging}
             data={items}
-            CellRendererComponent={ListCell}
             keyExtractor={({ id }) => id}
             renderItem={({ item }) => <FlagCard item={item} onClose={onClose} />}
-            onEndReached={() =>
-              pages.hasNextPage && !pages.isFetching && !pages.isError && pages.fetchNextPage()
-            }
-            refreshing={pages.isRefetching}
-            onRefresh={() => queryClient.invalidateQueries({ queryKey: ['flags'] })}
-            maintainVisibleContentPosition={{ disabled: true }}
             ListFooterComponent={<ShowMore pages={pages} />}
             style={styles.list}
             contentContainerStyle={styles.items}

@@ -2,6 +2,7 @@ import { hasAccess, type Access } from '@keystand/shared';
 import { Redirect } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useCheckInReadiness } from '@/features/claim/use-check-in-readiness';
+import { ScreenQueries, useCurrentScreens, useCurrentSession } from '@/lib/current';
 import { useActiveService, useUser } from '@/lib/session';
 import { ScreenStack } from './screen-stack';
 
@@ -18,6 +19,7 @@ const accessBySection: Record<string, Access> = {
 };
 
 export function SignedInLayout() {
+  useCurrentScreens();
   return (
     <>
       <ScreenStack screenLayout={({ route, children }) => <Guard routeName={route.name}>{children}</Guard>} />
@@ -37,7 +39,8 @@ function Guard({ routeName, children }: { routeName: string; children: ReactNode
   const { role } = useUser();
   const service = useActiveService();
   const [section = ''] = routeName.split('/');
+  useCurrentSession(needNoSite.includes(section));
   if (!hasAccess(role, accessBySection[section] ?? 'staff')) return <Redirect href="/" />;
   if (!service && !needNoSite.includes(section)) return <Redirect href="/sites" />;
-  return children;
+  return <ScreenQueries>{children}</ScreenQueries>;
 }

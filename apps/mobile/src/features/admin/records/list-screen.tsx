@@ -54,6 +54,7 @@ export function ListScreen<Item>({ section, query, toRow }: ListScreenProps<Item
                 />
               )}
               <RowList
+                key={search}
                 data={rows.filter(matches)}
                 toRow={(row) => row}
                 ListEmptyComponent={

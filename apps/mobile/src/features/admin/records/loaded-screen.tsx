@@ -48,7 +48,7 @@ export function RecordScreen<RecordRow extends { id: string }>({
     <Screen title={title}>
       <QueryView query={query}>
         {() =>
-          query.isFetching ? (
+          query.isFetching && !query.isFetchedAfterMount ? (
             <Loading />
           ) : (
             <EmptyState
