@@ -53,7 +53,8 @@ export function ApprovalSheet<Input extends FieldValues, Output>({
 
   async function send(input: Output, approved: Approval) {
     try {
-      await onApprove(input, approved);
+      // The manager who was picked may have left the list since.
+      await onApprove(input, { ...approved, approverId: approverId && (approver?.id ?? null) });
       haptics.light();
       onClose();
     } catch (error) {
