@@ -9,6 +9,7 @@ import { composeDetail } from '@/lib/board/detail';
 import { createEngine } from '@/lib/engine';
 import { followSite } from '@/lib/live/follow-site';
 import { blockedChain } from '@/lib/queue/order';
+import { createRecovery } from '@/lib/restore/recovery';
 import { makePhoto } from '../support/photos';
 
 const jpeg = makePhoto({ width: 16, height: 12 });
@@ -53,6 +54,7 @@ export async function startPhone(
     disk,
     user: undefined,
     engine: undefined,
+    recovery: undefined,
     api: undefined,
     now: undefined,
     /** What the user was told of steps that had been shown as done. */
@@ -171,9 +173,15 @@ export async function startPhone(
         read: whileAlive(() => disk.credentials),
         write: whileAlive((credentials) => (disk.credentials = credentials)),
       },
+      onSessionForgotten: () => recovery.setAside(),
       onSessionEnded: () => (phone.user = undefined),
     });
     const dropPhoto = whileAlive((id) => disk.photos.delete(id));
+    const cacheOf = (name) => ({
+      read: whileAlive(() => disk[name]),
+      write: whileAlive((value) => (disk[name] = value)),
+    });
+    const user = () => (app.isAlive ? phone.user : undefined);
     const engine = createEngine({
       api,
       storage: {
@@ -185,9 +193,9 @@ export async function startPhone(
         }),
         multiRemove: whileAlive((keys) => keys.forEach((key) => disk.items.delete(key))),
       },
-      cache: { read: whileAlive(() => disk.board), write: whileAlive((board) => (disk.board = board)) },
+      cache: cacheOf('board'),
       photos: { open: whileAlive((id) => disk.photos.get(id)), sent: dropPhoto, drop: dropPhoto },
-      user: () => (app.isAlive ? phone.user : undefined),
+      user,
       siteId: () => stand.site.id,
       isOnline: () => phone.hasSignal,
       now: clock.now,
@@ -196,7 +204,16 @@ export async function startPhone(
       answerTimeoutMs: patienceMs,
       saveDelayMs: 5,
     });
-    return { api, engine, now: clock.now };
+    const recovery = createRecovery(engine, {
+      api,
+      paidCars: cacheOf('paidCars'),
+      setAside: cacheOf('setAside'),
+      user,
+      services: () => [{ ...stand.service, tariff: stand.tariff }],
+      recoverPhoto: async () => false,
+      newId: randomUUID,
+    });
+    return { api, engine, recovery, now: clock.now };
   }
 
   phone.signIn(person);

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { useIsOnline } from '@/lib/api';
 import { useTranslation } from '@/lib/i18n';
 import { useQueueCounts } from '@/lib/queue';
+import { useUnqueuedLostCount } from '@/lib/restore';
 import { useSession } from '@/lib/session';
 import { makeStyles, useTheme, type Tone } from '@/theme';
 import { Icon, type IconName } from './icon';
@@ -49,8 +50,9 @@ function useBanner({ pending = 0, attention = 0, others = 0 }): { tone: Tone; ic
 /** Says that the phone is offline or holds work that the server lacks, and leads to that work. */
 export function PendingBanner() {
   const counts = useQueueCounts();
-  const leadsOn = useRoute().name !== 'attention' && counts.total > 0;
-  const { tone, icon, text } = useBanner(leadsOn ? counts : {});
+  const lost = useUnqueuedLostCount();
+  const leadsOn = useRoute().name !== 'attention' && counts.total + lost > 0;
+  const { tone, icon, text } = useBanner(leadsOn ? { ...counts, attention: counts.attention + lost } : {});
   const isSignedIn = useSession(({ status }) => status === 'signed_in');
   const { tints } = useTheme();
   const styles = useStyles();

@@ -4,9 +4,11 @@ import { useConnection } from './api/connection';
 import { createEngine } from './engine';
 import { haptics } from './haptics';
 import { dropPhoto, openPhoto } from './photos/kept-photos';
-import { cacheSentPhoto } from './photos/photo-cache';
+import { cacheSentPhoto, recoverPhoto } from './photos/photo-cache';
+import { createRecovery } from './restore/recovery';
 import { useSession } from './session';
 import { createCache } from './storage';
+import { openFolder } from './storage/folder';
 import { toast } from './toast';
 
 /** The engine, on this phone's storage, network and clock. */
@@ -26,4 +28,18 @@ export const engine = createEngine({
   },
   answerTimeoutMs: 4000,
   saveDelayMs: 500,
+});
+
+export const recovery = createRecovery(engine, {
+  api,
+  paidCars: createCache('paid-cars'),
+  setAside: createCache('cars', openFolder('set-aside', 'durable')),
+  user: () => useSession.getState().profile?.user,
+  services() {
+    const { sites, serviceId } = useSession.getState();
+    const services = (sites ?? []).flatMap((site) => site.services);
+    return services.sort((a, b) => Number(b.id === serviceId) - Number(a.id === serviceId));
+  },
+  recoverPhoto,
+  newId,
 });

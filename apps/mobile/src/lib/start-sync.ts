@@ -1,7 +1,7 @@
 import type { Vehicle } from '@keystand/shared';
 import { isRefusal } from './api/api-error';
-import { sessionEnded, useConnection } from './api/connection';
-import { engine } from './app-engine';
+import { sessionEnded, sessionForgotten, useConnection } from './api/connection';
+import { engine, recovery } from './app-engine';
 import { clearDrivers, refreshDrivers, restoreDrivers } from './board/drivers';
 import { jobMessage } from './live/job-message';
 import { startLiveSync } from './live/live-site';
@@ -21,6 +21,7 @@ let live: ReturnType<typeof startLiveSync> | undefined;
 function catchUp() {
   void engine.drain.now();
   void keepThumbnails();
+  void recovery.check();
   if (live) live.reconnect();
   else if (useSession.getState().profile) void refreshSites();
 }
@@ -53,7 +54,8 @@ async function wipe() {
   engine.board.clear();
   engine.accepted.setState({ accepted: [] });
   clearDrivers();
-  await wipePhotoCache();
+  recovery.store.setState({ lost: [] });
+  if (await recovery.holdsNothing()) await wipePhotoCache();
   if (engine.journal.isFullyLoaded()) await dropPhotosExcept(engine.journal.entries().flatMap(photosOf));
 }
 
@@ -62,14 +64,17 @@ export async function startSync({ apiUrl, notifier }: { apiUrl: string; notifier
   useConnection.setState({ apiUrl });
   watchReachability(apiUrl, catchUp);
 
+  sessionForgotten.on(recovery.setAside);
   sessionEnded.on(forgetUser);
   onSignOut(wipe);
   onChanged('profile', refreshProfile);
   onChanged('profile', refreshSites);
+  onChanged('profile', recovery.check);
   onChanged('sites', refreshSites);
   onChanged('drivers', refreshDrivers);
   onOtherTabWrite((key) => engine.journal.reread(key, engine.drain.leaveToOtherTab));
   useSession.subscribe((session, before) => followSession(session, before, notifier));
+  useSession.subscribe(({ sites }, before) => sites !== before.sites && recovery.check());
   engine.view.store.subscribe(({ board }, before) => board !== before.board && keepThumbnails());
   engine.board.store.subscribe(({ error }) => isRefusal(error) && changes.emit('profile'));
   if (notifier) engine.board.onChange((vehicle, before) => announce(notifier, vehicle, before));

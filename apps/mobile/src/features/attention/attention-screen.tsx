@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { Button } from '@/components/button';
 import { EmptyState } from '@/components/empty-state';
 import { Screen } from '@/components/screen';
@@ -7,17 +8,23 @@ import { useTranslation } from '@/lib/i18n';
 import { useQueueEntries } from '@/lib/queue';
 import { isSentBy } from '@/lib/queue/entry';
 import { blockedChain, blockedSteps } from '@/lib/queue/order';
+import { checkForLostCars, useLostCars } from '@/lib/restore';
 import { useUser } from '@/lib/session';
 import { EntryList } from './entry-list';
 import { LeftByAuthor } from './left-by-author';
+import { LostCars } from './lost-cars';
 import { RefusedCard } from './refused-card';
 
 export function AttentionScreen() {
   const { t } = useTranslation();
   const isMine = isSentBy(useUser().id);
+  const lost = useLostCars();
   const entries = useQueueEntries();
+  useEffect(() => void checkForLostCars(), []);
 
-  const mine = entries.filter(isMine);
+  const mine = entries
+    .filter(isMine)
+    .filter(({ vehicle }) => !lost.some((car) => car.vehicle.id === vehicle.id));
   const held = blockedSteps(mine);
   const pending = mine.filter(({ key }) => !held.has(key));
   const others = entries.filter((entry) => !isMine(entry));
@@ -25,7 +32,8 @@ export function AttentionScreen() {
 
   return (
     <Screen title={t('sync.attention.title')}>
-      {entries.length === 0 && (
+      {lost.length > 0 && <LostCars cars={lost} />}
+      {entries.length + lost.length === 0 && (
         <EmptyState
           icon="cloud-done-outline"
           tone="success"

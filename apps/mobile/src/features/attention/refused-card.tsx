@@ -3,9 +3,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
 import { Notice } from '@/components/notice';
-import { StagePill } from '@/components/stage-pill';
 import { Text } from '@/components/text';
-import { VehiclePhoto } from '@/components/vehicle-photo';
 import { type ApiErrorCode, codeText } from '@/lib/api/api-error';
 import { confirm } from '@/lib/confirm';
 import { useTranslation } from '@/lib/i18n';
@@ -13,6 +11,7 @@ import { discard } from '@/lib/queue';
 import { type QueueEntry, isMoney, isClaim, photosOf } from '@/lib/queue/entry';
 import { makeStyles } from '@/theme';
 import { BlockedStep } from './blocked-step';
+import { CarHeading } from './car-heading';
 import { toastOnFailure } from './toast-on-failure';
 import { usePlan } from './use-plan';
 import { WayForward, type Way } from './way-forward';
@@ -54,20 +53,12 @@ export function RefusedCard({ refused, chain }: { refused: QueueEntry; chain: Qu
 
   return (
     <Card role="group" aria-label={`${title}, ${vehicle.plate}`}>
-      <View style={styles.head}>
-        <VehiclePhoto url={chain.flatMap(photosOf)[0]?.id ?? confirmed?.photoUrls[0]} style={styles.photo} />
-        <View style={styles.names}>
-          <Text role="heading" aria-level={2} variant="heading">
-            {title}
-          </Text>
-          <View style={styles.wrap}>
-            <Text variant="secondary" colour="muted">
-              {vehicle.plate}
-            </Text>
-            {confirmed && <StagePill state={confirmed.state} />}
-          </View>
-        </View>
-      </View>
+      <CarHeading
+        token={vehicle.token}
+        plate={vehicle.plate}
+        photoUrl={chain.flatMap(photosOf)[0]?.id ?? confirmed?.photoUrls[0]}
+        state={confirmed?.state}
+      />
 
       <Notice
         kind="warning"
@@ -109,9 +100,6 @@ export function RefusedCard({ refused, chain }: { refused: QueueEntry; chain: Qu
 }
 
 const useStyles = makeStyles(({ space }) => ({
-  head: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  photo: { width: 64, height: 64 },
-  names: { flex: 1, gap: space.xxs },
   wrap: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.xs },
   share: { flexGrow: 1 },
 }));

@@ -29,13 +29,20 @@ interface ClientPorts {
   credentials: CredentialStore;
   /** The server refused the refresh token. */
   onSessionEnded(): void;
+  /** Comes first where nobody ended the session: the server has lost it, and perhaps other things. */
+  onSessionForgotten?(): Promise<unknown>;
 }
 
 /** These load one at a time, which leaves a weak signal room for a move. */
 const longLists: Endpoint[] = [employeeEndpoints.directory, checkInEndpoints.knownCars];
 
 /** Calls endpoints as the signed-in user, refreshing the access token when it has expired. */
-export function createClient({ transport, credentials, onSessionEnded }: ClientPorts): Api {
+export function createClient({
+  transport,
+  credentials,
+  onSessionEnded,
+  onSessionForgotten,
+}: ClientPorts): Api {
   let renewal: Promise<Credentials | null> | undefined;
   const inTurn = serial();
 
@@ -49,6 +56,7 @@ export function createClient({ transport, credentials, onSessionEnded }: ClientP
     } catch (error) {
       if (!hasCode(error, 'unauthenticated')) throw error;
       if (!(await isReplaced())) {
+        if ((error as ApiError).errors?.reason === 'forgotten') await onSessionForgotten?.();
         await credentials.write(null);
         onSessionEnded();
       }

@@ -18,6 +18,7 @@ export const clock = createServerClock();
 export const serverNow = clock.now;
 
 export const sessionEnded = createSignal();
+export const sessionForgotten = createSignal();
 
 export const api = createClient({
   transport: createTransport({
@@ -27,4 +28,5 @@ export const api = createClient({
   }),
   credentials,
   onSessionEnded: sessionEnded.emit,
+  onSessionForgotten: sessionForgotten.emitAndWait,
 });

@@ -86,7 +86,12 @@ export function createServerBoard({ api, cache, siteId, saveDelayMs }: BoardPort
     const changed = loaded.filter((vehicle) => {
       const known = before.vehicles.get(vehicle.id);
       if (!receivedDuringLoad.has(vehicle.id))
-        return !known || isNewer(vehicle, known) || isNewer(known, vehicle);
+        return (
+          !known ||
+          isNewer(vehicle, known) ||
+          isNewer(known, vehicle) ||
+          known.lastEventAt !== vehicle.lastEventAt
+        );
       return known ? isNewer(vehicle, known) : vehicle.version > (leftAtVersion.get(vehicle.id) ?? 0);
     });
     for (const vehicle of changed) {

@@ -7,8 +7,8 @@ const folder = openFolder('photos', 'durable');
 const fileName = (id: string) => `${id}.jpg`;
 
 /** Copies a JPEG out of the camera's cache, which the system may empty. */
-export async function keepPhoto(uri: string): Promise<LocalPhoto> {
-  const photo = { id: newId(), takenAt: serverNow() };
+export async function keepPhoto(uri: string, id = newId()): Promise<LocalPhoto> {
+  const photo = { id, takenAt: serverNow() };
   await folder.copyFrom(uri, fileName(photo.id)).catch(() => Promise.reject(new ApiError('storage_full')));
   return photo;
 }

@@ -2,7 +2,7 @@ import { photoEndpoints, serial } from '@keystand/shared';
 import { api } from '../api';
 import { useSession } from '../session';
 import { openFolder } from '../storage/folder';
-import { dropPhoto, linkKeptPhoto } from './kept-photos';
+import { dropPhoto, keepPhoto, linkKeptPhoto } from './kept-photos';
 
 export type PhotoSize = 'thumb' | 'full';
 
@@ -61,6 +61,16 @@ export async function cacheSentPhoto(id: string) {
   }
   kept.release();
   await dropPhoto(id);
+}
+
+/** Keeps the best cached copy of a photo that the server has lost, and says whether there was one. */
+export async function recoverPhoto(id: string) {
+  const link = await linkPhoto(id, 'full');
+  if (!link) return false;
+  const kept = await linkKeptPhoto(id);
+  if (!kept) await keepPhoto(link.uri, id);
+  [link, kept].forEach((open) => open?.release());
+  return true;
 }
 
 export const wipePhotoCache = () =>

@@ -35,7 +35,14 @@ export function createDelivery({ api, journal, waiters, board, photos, user, new
     journal.entries().find(({ key, commandId }) => key === sent.key && commandId === sent.commandId);
 
   async function deliverStep(sent: QueueEntry, step: ClaimStep | QueuedCommand) {
-    const vehicle = await sendStep(api, sent, step);
+    const vehicle = await sendStep(api, sent, step).catch(async (error: unknown) => {
+      if (step.action !== 'claim' || waiters.has(sent.key) || !hasCode(error, 'already_exists')) throw error;
+      // After a restore, another phone may have sent the same car again first.
+      await board
+        .read(step.claim.id)
+        .catch((failure) => Promise.reject(isRefusal(failure) ? error : failure));
+      return board.get(step.claim.id) ?? Promise.reject(error);
+    });
 
     // A repeated claim gets its first answer again, though the car may have left since.
     if (step.action === 'claim' && !waiters.has(sent.key) && !board.knows(vehicle.id)) {

@@ -5,6 +5,7 @@ import type {
   Outcome,
   PhotoStage,
   Tariff,
+  Vehicle,
   VehicleCommand,
 } from '@keystand/shared';
 import type { ApiErrorCode } from '../api/api-error';
@@ -43,6 +44,8 @@ export interface QueueEntry {
   siteId: string;
   /** As it was before this step. */
   vehicle: { id: string; token: string; plate: string };
+  /** For money, all of it: should the server lose the car, there is then still one to book the money to. */
+  paidFor?: Vehicle;
   expectedVersion: number;
   occurredAt: string;
   step: QueuedStep;

@@ -155,7 +155,7 @@ export function createSubmitter({ journal, waiters, board, user, isOnline, now, 
         if (outcome instanceof ApiError) throw outcome;
         const preview = previewOf(outcome);
         const entry = { ...entryFor(vehicle, step, at), after: earlier.at(-1)?.key ?? null, preview };
-        return { entry, previewed: outcome.vehicle };
+        return { entry: isMoney(entry) ? { ...entry, paidFor: vehicle } : entry, previewed: outcome.vehicle };
       }),
 
     submitPhotos: (vehicle: Vehicle, stage: PhotoStage, photos: LocalPhoto[]) =>

@@ -2,10 +2,10 @@ import { ApiError } from '../api/api-error';
 import { openFolder } from './folder';
 import type { Cache } from './types';
 
-const folder = openFolder('caches', 'durable');
+const wipedAtSignOut = openFolder('caches', 'durable');
 
 /** JSON of any size. One that cannot be read counts as empty; one that cannot be written throws `storage_full`. */
-export function createCache<T>(name: string): Cache<T> {
+export function createCache<T>(name: string, folder = wipedAtSignOut): Cache<T> {
   const fileName = `${name.replace(/[^\w-]/g, '_')}.json`;
   return {
     read: () =>
@@ -19,4 +19,4 @@ export function createCache<T>(name: string): Cache<T> {
   };
 }
 
-export const wipeCaches = () => folder.keepNewest(0);
+export const wipeCaches = () => wipedAtSignOut.keepNewest(0);

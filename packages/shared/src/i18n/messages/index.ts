@@ -15,6 +15,7 @@ export { mail } from './mail';
 export { payment } from './payment';
 export { receipt } from './receipt';
 export { reports } from './reports';
+export { restore } from './restore';
 export { review } from './review';
 export { roster } from './roster';
 export { security } from './security';

@@ -1,0 +1,17 @@
+import { useStore } from 'zustand';
+import { engine, recovery } from '../app-engine';
+
+export type { LostCar } from './plan';
+
+export const { sendAgain, dismiss, check: checkForLostCars } = recovery;
+
+export const useLostCars = () => useStore(recovery.store, ({ lost }) => lost);
+
+/** The lost cars that the queue's own counts leave out. */
+export function useUnqueuedLostCount() {
+  const lost = useLostCars();
+  return useStore(
+    engine.view.store,
+    ({ unsynced }) => lost.filter(({ vehicle }) => !unsynced.has(vehicle.id)).length,
+  );
+}

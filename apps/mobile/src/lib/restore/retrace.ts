@@ -1,0 +1,116 @@
+import {
+  applyClaim,
+  detailFields,
+  i18n,
+  type PricedService,
+  type ResolvedDetails,
+  type Vehicle,
+} from '@keystand/shared';
+import { type ClaimStep, isMoney, type QueuedStep, type QueueEntry } from '../queue/entry';
+
+export interface TimedStep {
+  step: QueuedStep;
+  occurredAt: string;
+}
+
+function detailsOf(vehicle: Vehicle): ResolvedDetails {
+  const {
+    token,
+    plate,
+    make,
+    colour,
+    keyHook,
+    customerType,
+    visitorName,
+    visitorPhone,
+    employeeId,
+    employeeCode,
+  } = vehicle;
+  const employee = employeeCode
+    ? { employeeCode, name: vehicle.employeeName ?? '', company: vehicle.employeeCompany ?? '' }
+    : null;
+  return {
+    token,
+    plate,
+    make,
+    colour,
+    keyHook,
+    customerType,
+    visitorName,
+    visitorPhone,
+    employeeId,
+    employee,
+  };
+}
+
+export function claimOf(vehicle: Vehicle, service: PricedService, newSecret: string): ClaimStep {
+  const { id, siteId, serviceId, conditionNote } = vehicle;
+  const claim = {
+    ...detailsOf(vehicle),
+    id,
+    siteId,
+    serviceId,
+    conditionNote,
+    ticketSecret: vehicle.ticketSecret || newSecret,
+  };
+  return { action: 'claim', claim, tariff: service.tariff, photos: [] };
+}
+
+/** The car that queued steps are about, where they hold its claim or its money. */
+export function carBehind(queued: QueueEntry[], service: PricedService): Vehicle | undefined {
+  const entry = queued.find(({ step }) => step.action === 'claim' || isMoney({ step }));
+  if (!entry || entry.paidFor) return entry?.paidFor;
+  const stamp = { byUserId: entry.author.id, at: entry.occurredAt };
+  if (entry.step.action === 'claim') return applyClaim(entry.step.claim, entry.step.tariff, stamp).vehicle;
+
+  const unknown = {
+    make: '',
+    colour: '',
+    keyHook: null,
+    conditionNote: null,
+    visitorPhone: null,
+    ticketSecret: '',
+  };
+  const guest = { customerType: 'visitor', visitorName: i18n.t('restore.unknownGuest') } as const;
+  return applyClaim(
+    { ...entry.vehicle, ...unknown, ...guest, siteId: entry.siteId, serviceId: service.id },
+    service.tariff,
+    stamp,
+  ).vehicle;
+}
+
+interface Route {
+  /** The server's copy, if it has one. */
+  from: Vehicle | undefined;
+  to: Vehicle;
+  /** The car's driver, if they can still be given a job. */
+  driverId: string | undefined;
+  hasLeft: boolean;
+}
+
+export const NO_DRIVER = '';
+
+/** The moves, short of its handover, that may bring a car to where this phone knew it. Some will be needless. */
+export function movesBetween({ from, to, driverId, hasLeft }: Route): TimedStep[] {
+  const moves: TimedStep[] = [];
+  const add = (step: QueuedStep, at: string | null) => moves.push({ step, occurredAt: at ?? to.lastEventAt });
+  const { location, bay, releaseRequestedAt } = to;
+  const spelt = (vehicle: Vehicle) => JSON.stringify(detailFields(detailsOf(vehicle)));
+  const needsDriver = !from || from.state === 'claimed';
+  // Nobody is asked to pick a driver for a car that has gone.
+  const skipsParking = location !== null && needsDriver && !driverId && hasLeft;
+
+  if (from && spelt(from) !== spelt(to)) add({ action: 'correct', details: detailsOf(to) }, to.claimedAt);
+  if (driverId ? driverId !== from?.driverId : location && needsDriver && !hasLeft)
+    add({ action: 'assign', driverId: driverId ?? NO_DRIVER }, to.claimedAt);
+  if (!releaseRequestedAt && to.releaseCancelledAt) add({ action: 'cancel_release' }, to.releaseCancelledAt);
+  if (location && bay && (location !== from?.location || bay !== from.bay))
+    add({ action: 'park', location, bay }, to.parkedAt);
+  if (releaseRequestedAt || skipsParking) {
+    add({ action: 'request_release', driverId }, releaseRequestedAt);
+    add({ action: 'early_return', reason: 'guest_returned' }, releaseRequestedAt);
+  }
+  if (to.fetchStatus === 'on_its_way') add({ action: 'start_fetch' }, releaseRequestedAt);
+  if (to.atDeskAt && to.atDeskAt <= (to.handedOverAt ?? to.atDeskAt)) add({ action: 'arrive' }, to.atDeskAt);
+  return moves;
+}
