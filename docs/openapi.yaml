@@ -667,6 +667,12 @@ components:
             - lines
             - movements
           description: Every line and movement of the stay. Empty for drivers
+        feeHeldAt:
+          type:
+            - string
+            - 'null'
+          format: date-time
+          description: When a live QR or a part payment froze the fee
         receiptNumber:
           type:
             - string
@@ -734,6 +740,7 @@ components:
         - events
         - payments
         - ledger
+        - feeHeldAt
         - receiptNumber
         - photos
         - people
@@ -3296,12 +3303,6 @@ paths:
             schema:
               type: object
               properties:
-                occurredAt:
-                  type: string
-                  format: date-time
-                expectedVersion:
-                  type: number
-                  minimum: 0
                 reason:
                   type: string
                   enum:
@@ -3314,6 +3315,12 @@ paths:
                     - string
                     - 'null'
                   maxLength: 300
+                occurredAt:
+                  type: string
+                  format: date-time
+                expectedVersion:
+                  type: number
+                  minimum: 0
                 startedAt:
                   type: string
                   format: date-time
@@ -3326,8 +3333,8 @@ paths:
                     - 'null'
                   format: uuid
               required:
-                - expectedVersion
                 - reason
+                - expectedVersion
                 - pin
       responses:
         '200':
