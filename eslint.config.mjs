@@ -73,4 +73,17 @@ export default defineConfig(
     [...tooling, ...api, '@/app/**', '**/features/**', '**/components/**'],
   ),
   noCyclesAmong('apps/mobile/src/features'),
+  noCyclesAmong('apps/api/src/modules'),
+  {
+    files: ['apps/api/src/**/*.{service,controller}.ts'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: "CallExpression:matches([callee.property.name='query'], [callee.name='queryPrepared'])",
+          message: 'SQL belongs in a named repository function.',
+        },
+      ],
+    },
+  },
 );
