@@ -2,6 +2,7 @@ export * from './accounts';
 export * from './books';
 export * from './check-in';
 export * from './collection';
+export * from './edits';
 export * from './employees';
 export * from './endpoint';
 export * from './errors';

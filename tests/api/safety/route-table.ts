@@ -128,6 +128,7 @@ export const routeTable = {
   'GET /sites/:id/events': ['driver', 'site', ({ site }) => byId(site)],
   'GET /sites/:id/known-cars': ['supervisor', 'site', ({ site }) => byId(site)],
   'PUT /sites/:id/payee': ['manager', 'site', ({ site }) => byId(site, { body: payee })],
+  'PATCH /sites/:id/payee': ['manager', 'site', ({ site }) => byId(site, { body: payee })],
   'DELETE /sites/:id/payee': ['manager', 'site', ({ site }) => byId(site)],
   'GET /tariffs': ['manager', 'own', nothing],
   'POST /tariffs': ['manager', 'own', () => ({ body: standardTariff })],

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { creationOf, editOf } from '../edits';
 import { endpoint, idParams } from '../endpoint';
 import { email, id } from '../fields';
 import {
@@ -63,7 +64,7 @@ export const organisationEndpoints = {
     path: '/organisation',
     access: 'manager',
     summary: 'Change the organisation’s details',
-    body: organisationInput.partial(),
+    body: editOf(organisationInput.partial()),
     reply: organisationSchema,
   }),
 };
@@ -81,7 +82,7 @@ export const accountEndpoints = {
     path: '/users/me',
     access: 'staff',
     summary: 'Change your name or phone',
-    body: profileInput.partial(),
+    body: editOf(profileInput.partial()),
     reply: userSchema,
   }),
   remove: endpoint({
@@ -158,7 +159,7 @@ export const userEndpoints = {
     access: 'manager',
     summary: 'Add a user and e-mail an invitation',
     status: 201,
-    body: userInput,
+    body: creationOf(userInput),
     reply: userSchema,
   }),
   update: endpoint({
@@ -167,7 +168,7 @@ export const userEndpoints = {
     access: 'manager',
     summary: 'Change a user; another manager’s e-mail takes their currentPin or currentCode',
     params: idParams,
-    body: userInput.partial().extend(proofInput.shape),
+    body: editOf(userInput.partial().extend(proofInput.shape)),
     reply: userSchema,
   }),
   sendCode: endpoint({

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { creationOf, editOf } from '../edits';
 import { endpoint, idParams } from '../endpoint';
 import { id, line } from '../fields';
 import { badgePayload } from './badges';
@@ -53,7 +54,7 @@ export const employeeEndpoints = {
     access: 'manager',
     summary: 'Add an employee',
     status: 201,
-    body: employeeInput,
+    body: creationOf(employeeInput),
     reply: employeeSchema,
   }),
   update: endpoint({
@@ -62,7 +63,7 @@ export const employeeEndpoints = {
     access: 'manager',
     summary: 'Change or verify an employee',
     params: idParams,
-    body: employeeChanges,
+    body: editOf(employeeChanges),
     reply: employeeSchema,
   }),
   reissueBadge: endpoint({

@@ -1,6 +1,8 @@
 import { z } from 'zod';
+import { payeeSchema } from '../collection/payee';
+import { creationOf, editOf } from '../edits';
 import { endpoint, idParams } from '../endpoint';
-import { serviceInput, siteInput, tariffInput } from './inputs';
+import { payeeChanges, serviceInput, siteInput, tariffInput } from './inputs';
 import { serviceSchema, siteSchema, siteWithServicesSchema, tariffSchema } from './records';
 
 export const siteEndpoints = {
@@ -17,7 +19,7 @@ export const siteEndpoints = {
     access: 'manager',
     summary: 'Add a site',
     status: 201,
-    body: siteInput,
+    body: creationOf(siteInput),
     reply: siteSchema,
   }),
   update: endpoint({
@@ -26,8 +28,17 @@ export const siteEndpoints = {
     access: 'manager',
     summary: 'Change a site or its zones',
     params: idParams,
-    body: siteInput.partial(),
+    body: editOf(siteInput.partial()),
     reply: siteSchema,
+  }),
+  editPayee: endpoint({
+    method: 'patch',
+    path: '/sites/:id/payee',
+    access: 'manager',
+    summary: 'Change some details of who a site’s QR payments go to',
+    params: idParams,
+    body: editOf(payeeChanges),
+    reply: payeeSchema,
   }),
   remove: endpoint({
     method: 'delete',
@@ -53,7 +64,7 @@ export const tariffEndpoints = {
     access: 'manager',
     summary: 'Add a tariff',
     status: 201,
-    body: tariffInput,
+    body: creationOf(tariffInput),
     reply: tariffSchema,
   }),
   update: endpoint({
@@ -62,7 +73,7 @@ export const tariffEndpoints = {
     access: 'manager',
     summary: 'Change a tariff, for vehicles claimed from now on',
     params: idParams,
-    body: tariffInput.partial(),
+    body: editOf(tariffInput.partial()),
     reply: tariffSchema,
   }),
   remove: endpoint({
@@ -82,16 +93,16 @@ export const serviceEndpoints = {
     access: 'manager',
     summary: 'Add a service',
     status: 201,
-    body: serviceInput,
+    body: creationOf(serviceInput),
     reply: serviceSchema,
   }),
   update: endpoint({
     method: 'patch',
     path: '/services/:id',
     access: 'manager',
-    summary: 'Change a service',
+    summary: 'Change a service; its site only before its first claim',
     params: idParams,
-    body: serviceInput.omit({ siteId: true }).partial(),
+    body: editOf(serviceInput.partial()),
     reply: serviceSchema,
   }),
   remove: endpoint({

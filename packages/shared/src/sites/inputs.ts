@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { payeeSchemes } from '../collection/payee';
 import { customerTypes, tariffTermsSchema } from '../fees';
 import { id, requiredText } from '../fields';
 import { timeZoneName } from '../time';
@@ -22,6 +23,20 @@ export const siteInput = z.object({
   ...paymentOptionsSchema.partial().shape,
 });
 export type SiteInput = z.output<typeof siteInput>;
+
+const detail = z.string().optional();
+
+/** The payee that results is what gets checked, since the rules for a detail depend on the scheme. */
+export const payeeChanges = z.object({
+  scheme: z.enum(payeeSchemes).optional(),
+  name: detail,
+  address: detail,
+  key: detail,
+  city: detail,
+  iban: detail,
+  template: detail,
+});
+export type PayeeChanges = z.output<typeof payeeChanges>;
 
 export const tariffInput = tariffTermsSchema.extend({ name: requiredText(80).optional() });
 export type TariffInput = z.output<typeof tariffInput>;

@@ -1,14 +1,19 @@
 import {
+  type Creation,
+  type Edit,
   type Employee,
   type EmployeeChanges,
+  employeeChanges,
   type EmployeeInput,
   type EmployeeSearch,
+  mergeEdit,
   Refusal,
 } from '@keystand/shared';
 import { type EntityManager, IsNull } from 'typeorm';
 import { EmployeeEntity, type EmployeeRow } from '../../database/entities/employees.entity';
 import type { Requester } from '../../shared/access';
 import type { Context } from '../../shared/context';
+import { newRecordId } from '../../shared/new-record-id';
 import { adminWrite } from '../admin/admin.service';
 import { draftEmployee, randomBadge } from './draft-employee';
 import { findBadgeHolder, searchEmployees } from './employees.repository';
@@ -34,16 +39,23 @@ export async function listEmployees({ db }: Context, orgId: string, search: Empl
   return { items, nextCursor: (rows.length > limit && items.at(-1)?.id) || null, total };
 }
 
-export const createEmployee = (context: Context, user: Requester, input: EmployeeInput) =>
+export const createEmployee = (
+  context: Context,
+  user: Requester,
+  { requestId, ...input }: Creation<EmployeeInput>,
+) =>
   adminWrite(context, user, { subject: 'employee', verb: 'create' }, async (manager) => {
-    const employee = draftEmployee(user.orgId, input);
-    await manager.insert(EmployeeEntity, employee);
-    return toEmployee(employee);
+    const id = newRecordId(user, requestId);
+    if (!(await manager.existsBy(EmployeeEntity, { id }))) {
+      await manager.insert(EmployeeEntity, { ...draftEmployee(user.orgId, input), id });
+    }
+    return readEmployee(manager, user.orgId, id);
   });
 
-export const updateEmployee = (context: Context, user: Requester, id: string, changes: EmployeeChanges) =>
+export const updateEmployee = (context: Context, user: Requester, id: string, edit: Edit<EmployeeChanges>) =>
   adminWrite(context, user, { subject: 'employee', verb: 'update' }, async (manager) => {
     const before = await readEmployee(manager, user.orgId, id);
+    const changes = mergeEdit(employeeChanges, before, edit);
     const employee = { ...before, ...changes, qrPayload: changes.qrPayload ?? before.qrPayload };
     await manager.update(EmployeeEntity, id, employee);
     return employee;

@@ -1,4 +1,11 @@
-import { type OrganisationInput, Refusal, type UserInput } from '@keystand/shared';
+import {
+  type Edit,
+  mergeEdit,
+  type OrganisationInput,
+  organisationInput,
+  Refusal,
+  type UserInput,
+} from '@keystand/shared';
 import { type EntityManager, In, IsNull, Not } from 'typeorm';
 import { OrganisationEntity } from '../../database/entities/organisations.entity';
 import { SiteEntity } from '../../database/entities/sites.entity';
@@ -29,9 +36,14 @@ async function hasClaims(manager: EntityManager, siteIds: string[]) {
   return (await exists(IsNull())) || exists(Not(IsNull()));
 }
 
-export const updateOrganisation = (context: Context, user: Requester, changes: Partial<OrganisationInput>) =>
+export const updateOrganisation = (
+  context: Context,
+  user: Requester,
+  edit: Edit<Partial<OrganisationInput>>,
+) =>
   adminWrite(context, user, { subject: 'organisation', verb: 'update' }, async (manager) => {
     const organisation = await manager.findOneByOrFail(OrganisationEntity, { id: user.orgId });
+    const changes = mergeEdit(organisationInput, organisation, edit);
     if (changes.currency && changes.currency !== organisation.currency) {
       if (await hasClaims(manager, user.orgSiteIds)) throw new Refusal('currency_fixed');
       // A payee and a rounding unit were chosen for the old currency, and would be wrong for the new one.

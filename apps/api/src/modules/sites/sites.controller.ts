@@ -1,5 +1,6 @@
-import type { siteEndpoints } from '@keystand/shared';
+import { type siteEndpoints, translator } from '@keystand/shared';
 import type { Handler } from '../../shared/http/route';
+import { updatePayee } from './payee.service';
 import { archiveSite, createSite, listSites, updateSite } from './sites.service';
 
 type Endpoints = typeof siteEndpoints;
@@ -11,6 +12,9 @@ export const create: Handler<Endpoints['create']> = ({ user, body }, context) =>
 
 export const update: Handler<Endpoints['update']> = ({ user, params, body }, context) =>
   updateSite(context, user, params.id, body);
+
+export const editPayee: Handler<Endpoints['editPayee']> = ({ user, params, body, language }, context) =>
+  updatePayee(context, user, params.id, body, translator(language));
 
 export const remove: Handler<Endpoints['remove']> = ({ user, params }, context) =>
   archiveSite(context, user, params.id);

@@ -6,5 +6,6 @@ export const sitesRoutes = [
   route(siteEndpoints.list, controller.list),
   route(siteEndpoints.create, controller.create),
   route(siteEndpoints.update, controller.update),
+  route(siteEndpoints.editPayee, controller.editPayee),
   route(siteEndpoints.remove, controller.remove),
 ];

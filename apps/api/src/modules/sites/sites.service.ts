@@ -1,4 +1,12 @@
-import { Refusal, type Site, type SiteInput } from '@keystand/shared';
+import {
+  type Creation,
+  type Edit,
+  mergeEdit,
+  Refusal,
+  type Site,
+  type SiteInput,
+  siteInput,
+} from '@keystand/shared';
 import { ArrayContains, type EntityManager, In, IsNull } from 'typeorm';
 import { ServiceEntity } from '../../database/entities/services.entity';
 import { SiteEntity, type SiteRow } from '../../database/entities/sites.entity';
@@ -6,6 +14,7 @@ import { UserEntity } from '../../database/entities/users.entity';
 import type { Requester } from '../../shared/access';
 import { publish } from '../../shared/change-feed';
 import type { Context } from '../../shared/context';
+import { newRecordId } from '../../shared/new-record-id';
 import { adminWrite } from '../admin/admin.service';
 import { requireNoOpenVehicle } from '../vehicles/open-vehicles';
 import { findSitesWithServices } from './sites.repository';
@@ -21,14 +30,19 @@ export async function findSite(manager: EntityManager, orgId: string, id: string
   return site;
 }
 
-export const createSite = (context: Context, user: Requester, input: SiteInput) =>
-  adminWrite(context, user, { subject: 'site', verb: 'create' }, async (manager) =>
-    siteRecord(await manager.save(SiteEntity, { orgId: user.orgId, active: true, ...input })),
-  );
+export const createSite = (context: Context, user: Requester, { requestId, ...input }: Creation<SiteInput>) =>
+  adminWrite(context, user, { subject: 'site', verb: 'create' }, async (manager) => {
+    const id = newRecordId(user, requestId);
+    if (!(await manager.existsBy(SiteEntity, { id }))) {
+      await manager.insert(SiteEntity, { id, orgId: user.orgId, active: true, ...input });
+    }
+    return siteRecord(await findSite(manager, user.orgId, id));
+  });
 
-export const updateSite = (context: Context, user: Requester, id: string, changes: Partial<SiteInput>) =>
+export const updateSite = (context: Context, user: Requester, id: string, edit: Edit<Partial<SiteInput>>) =>
   adminWrite(context, user, { subject: 'site', verb: 'update' }, async (manager) => {
     const before = await findSite(manager, user.orgId, id);
+    const changes = mergeEdit(siteInput, before, edit);
     const after = { ...before, ...changes };
     const droppedZones = before.zones.filter((zone) => !after.zones.includes(zone));
     await requireNoOpenVehicle(manager, { siteId: id, location: In(droppedZones) });

@@ -1,9 +1,18 @@
-import { Refusal, type Tariff, type TariffInput } from '@keystand/shared';
+import {
+  type Creation,
+  type Edit,
+  mergeEdit,
+  Refusal,
+  type Tariff,
+  type TariffInput,
+  tariffInput,
+} from '@keystand/shared';
 import { type EntityManager, In, IsNull } from 'typeorm';
 import { ServiceEntity } from '../../database/entities/services.entity';
 import { TariffEntity, type TariffRow } from '../../database/entities/tariffs.entity';
 import type { Requester } from '../../shared/access';
 import type { Context } from '../../shared/context';
+import { newRecordId } from '../../shared/new-record-id';
 import { adminWrite } from '../admin/admin.service';
 import { requireNoOpenVehicle } from '../vehicles/open-vehicles';
 
@@ -24,15 +33,29 @@ export async function findTariff(manager: EntityManager, orgId: string, id: stri
 }
 
 /** A tariff sent with no name is numbered. */
-export const createTariff = (context: Context, user: Requester, input: TariffInput) =>
+export const createTariff = (
+  context: Context,
+  user: Requester,
+  { requestId, ...input }: Creation<TariffInput>,
+) =>
   adminWrite(context, user, { subject: 'tariff', verb: 'create' }, async (manager) => {
-    const name = input.name ?? `#${(await manager.countBy(TariffEntity, { orgId: user.orgId })) + 1}`;
-    return tariffRecord(await manager.save(TariffEntity, { ...input, orgId: user.orgId, name }));
+    const id = newRecordId(user, requestId);
+    if (!(await manager.existsBy(TariffEntity, { id }))) {
+      const name = input.name ?? `#${(await manager.countBy(TariffEntity, { orgId: user.orgId })) + 1}`;
+      await manager.insert(TariffEntity, { ...input, id, orgId: user.orgId, name });
+    }
+    return tariffRecord(await findTariff(manager, user.orgId, id));
   });
 
-export const updateTariff = (context: Context, user: Requester, id: string, changes: Partial<TariffInput>) =>
+export const updateTariff = (
+  context: Context,
+  user: Requester,
+  id: string,
+  edit: Edit<Partial<TariffInput>>,
+) =>
   adminWrite(context, user, { subject: 'tariff', verb: 'update' }, async (manager) => {
     const tariff = await findTariff(manager, user.orgId, id);
+    const changes = mergeEdit(tariffInput, tariff, edit);
     return tariffRecord(await manager.save(TariffEntity, { ...tariff, ...changes }));
   });
 
@@ -40,8 +63,12 @@ export const archiveTariff = (context: Context, user: Requester, id: string) =>
   adminWrite(context, user, { subject: 'tariff', verb: 'delete' }, async (manager) => {
     await findTariff(manager, user.orgId, id);
     await requireNoOpenVehicle(manager, { siteId: In(user.orgSiteIds), tariffId: id });
-    const isInUse = await manager.existsBy(ServiceEntity, { tariffId: id, archivedAt: IsNull() });
-    if (isInUse) throw new Refusal('tariff_in_use');
+    const priced = await manager.find(ServiceEntity, {
+      where: { tariffId: id, archivedAt: IsNull() },
+      relations: { site: true },
+    });
+    const services = priced.map(({ site, name }) => `${site?.name} – ${name}`).sort();
+    if (services.length > 0) throw new Refusal('tariff_in_use', { services: services.join(', ') });
     await manager.update(TariffEntity, id, { archivedAt: context.clock.now() });
     return null;
   });

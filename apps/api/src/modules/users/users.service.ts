@@ -1,10 +1,20 @@
 import { isDeepStrictEqual } from 'node:util';
-import { type Language, type Proof, Refusal, type UserInput } from '@keystand/shared';
+import {
+  type Creation,
+  type Edit,
+  type Language,
+  mergeEdit,
+  type Proof,
+  Refusal,
+  type UserInput,
+  userInput,
+} from '@keystand/shared';
 import { type EntityManager, In, IsNull, Not } from 'typeorm';
 import { UserEntity, type UserRow } from '../../database/entities/users.entity';
 import { type Requester, requireSite } from '../../shared/access';
 import { publish } from '../../shared/change-feed';
 import type { Context } from '../../shared/context';
+import { newRecordId } from '../../shared/new-record-id';
 import { adminWrite } from '../admin/admin.service';
 import { userRecord } from '../auth/profile.service';
 import { endSessions } from '../auth/sessions.service';
@@ -33,44 +43,58 @@ export async function listUsers({ db }: Context, orgId: string) {
   return users.map(userRecord);
 }
 
-export const insertUser = (manager: EntityManager, orgId: string, input: UserInput): Promise<UserRow> =>
+export const insertUser = (
+  manager: EntityManager,
+  orgId: string,
+  input: UserInput & { id?: string },
+): Promise<UserRow> =>
   manager.save(UserEntity, { orgId, siteIds: [], onDuty: false, available: true, ...input });
 
-export async function createUser(context: Context, user: Requester, input: UserInput, language: Language) {
+export async function createUser(
+  context: Context,
+  user: Requester,
+  { requestId, ...input }: Creation<UserInput>,
+  language: Language,
+) {
+  const id = newRecordId(user, requestId);
+  const isMade = (manager: EntityManager) => manager.existsBy(UserEntity, { id });
   input.siteIds?.forEach((siteId) => requireSite(user, siteId));
-  await invite(context, { ...input, orgId: user.orgId }, language);
+  if (!(await isMade(context.db.manager))) await invite(context, { ...input, orgId: user.orgId }, language);
   const created = await adminWrite(context, user, { subject: 'user', verb: 'create' }, async (manager) =>
-    userRecord(await insertUser(manager, user.orgId, input)),
+    (await isMade(manager)) ? null : userRecord(await insertUser(manager, user.orgId, { ...input, id })),
   );
-  if (created.role === 'manager') await announceManager(context, created);
-  return created;
+  if (created?.role === 'manager') await announceManager(context, created);
+  return created ?? userRecord(await findUser(context.db.manager, user.orgId, id));
 }
 
 export async function updateUser(
   context: Context,
   user: Requester,
   id: string,
-  { currentPin, currentCode, ...changes }: Partial<UserInput> & Proof,
+  { currentPin, currentCode, ...edit }: Edit<Partial<UserInput>> & Proof,
   language: Language,
 ) {
   const { orgId } = user;
   const known = await findUser(context.db.manager, orgId, id);
-  changes.siteIds?.forEach((siteId) => requireSite(user, siteId));
-  const { email = known.email, ...details } = changes;
+  edit.siteIds?.forEach((siteId) => requireSite(user, siteId));
+  // Merged here too, so that an edit which clashes sends no invitation.
+  const wanted = { ...known, ...mergeEdit(userInput, known, edit) };
+  const { email } = wanted;
   const isNewAddress = email !== known.email;
   if (isNewAddress) {
     if (known.id === user.id) throw new Refusal('own_email');
     if (isGuarded(known)) await requireProofForEmail(context, user, known, { currentPin, currentCode });
-    await invite(context, { ...known, ...changes }, language);
+    await invite(context, wanted, language);
   }
 
   const updated = await adminWrite(context, user, { subject: 'user', verb: 'update' }, async (manager) => {
     const before = await findUser(manager, orgId, id);
+    const { email: _email, ...changes } = mergeEdit(userInput, before, edit);
     const isDemoted = before.role === 'manager' && (changes.role ?? before.role) !== 'manager';
     if (isDemoted) await requireAnotherManager(manager, before);
     await manager.save(UserEntity, {
       id,
-      ...details,
+      ...changes,
       ...(isNewAddress && { email, ...atNewAddress(context) }),
       ...(isDemoted && { demotedAt: context.clock.now() }),
     });

@@ -4,9 +4,9 @@ import { FormField } from '@/components/form-field';
 import { Notice } from '@/components/notice';
 import { PickerField } from '@/components/picker-field';
 import { api } from '@/lib/api';
-import { useZodForm } from '@/lib/form';
 import { useTranslation } from '@/lib/i18n';
 import { useProfile } from '@/lib/session';
+import { useRecordForm } from '@/lib/use-record-form';
 import { EditorScreen } from './records/editor-screen';
 import { useFieldProps } from './records/use-field-props';
 
@@ -18,12 +18,19 @@ const currencyOptions = currencies.map(({ code, name, countries }) => ({
 
 export function OrganisationScreen() {
   const { t } = useTranslation();
-  const { name, taxId, ...saved } = useProfile().organisation;
-  const form = useZodForm(organisationInput, {
-    name,
-    taxId: taxId ?? '',
-    currency: saved.currency,
-    language: saved.language,
+  const saved = useProfile().organisation;
+  const languageName = (lng: string) => t('admin.organisation.languageName', { lng });
+  const { form, save } = useRecordForm({
+    schema: organisationInput,
+    record: saved,
+    valuesOf: ({ name, taxId, currency, language } = saved) => ({
+      name,
+      taxId: taxId ?? '',
+      currency,
+      language,
+    }),
+    update: (body) => api(organisationEndpoints.update, { body }),
+    labels: { language: languageName },
   });
   const currency = useFieldProps(form.control, 'currency');
   const language = useFieldProps(form.control, 'language');
@@ -32,7 +39,7 @@ export function OrganisationScreen() {
     <EditorScreen
       title={t('admin.organisation.title')}
       form={form}
-      save={(body) => api(organisationEndpoints.update, { body })}
+      save={save}
       fieldByCode={{ currency_fixed: 'currency' }}
     >
       <FormField
@@ -61,10 +68,7 @@ export function OrganisationScreen() {
         {...language}
         label={t('admin.organisation.language')}
         hint={t('admin.organisation.languageHint')}
-        options={languages.map((value) => ({
-          value,
-          label: t('admin.organisation.languageName', { lng: value }),
-        }))}
+        options={languages.map((value) => ({ value, label: languageName(value) }))}
         segmented
       />
     </EditorScreen>

@@ -6,8 +6,8 @@ import { EditorScreen } from '@/features/admin/records/editor-screen';
 import { RecordScreen, useRecordId } from '@/features/admin/records/loaded-screen';
 import { useFieldProps } from '@/features/admin/records/use-field-props';
 import { api, hasCode } from '@/lib/api';
-import { useZodForm } from '@/lib/form';
 import { useTranslation } from '@/lib/i18n';
+import { useRecordForm } from '@/lib/use-record-form';
 import { BadgeCard } from './badge-card';
 import { ExistingBadgeField } from './existing-badge-field';
 
@@ -37,8 +37,20 @@ export function EmployeeScreen() {
 
 function EmployeeEditor({ employee }: { employee?: Employee }) {
   const { t } = useTranslation();
-  const { name = '', employeeCode = '', company = '', verified = true } = employee ?? {};
-  const form = useZodForm(employeeInput, { name, employeeCode, company, qrPayload: '' });
+  const verified = employee?.verified ?? true;
+  const { form, save } = useRecordForm({
+    schema: employeeInput,
+    record: employee,
+    valuesOf: (saved) => ({
+      name: saved?.name ?? '',
+      employeeCode: saved?.employeeCode ?? '',
+      company: saved?.company ?? '',
+      qrPayload: '',
+    }),
+    create: (body) => api(employeeEndpoints.create, { body }),
+    update: (body, { id }) =>
+      api(employeeEndpoints.update, { params: { id }, body: { ...body, verified: true } }),
+  });
   const { control } = form;
   const badge = useFieldProps(control, 'qrPayload');
 
@@ -46,17 +58,13 @@ function EmployeeEditor({ employee }: { employee?: Employee }) {
     <EditorScreen
       title={t(employee ? 'admin.employees.edit' : 'admin.employees.add')}
       form={form}
-      save={(body) =>
-        employee
-          ? api(employeeEndpoints.update, { params: { id: employee.id }, body: { ...body, verified: true } })
-          : api(employeeEndpoints.create, { body })
-      }
+      save={save}
       saveLabel={verified ? undefined : t('admin.employees.verify')}
       fieldByCode={{ employee_code_in_use: 'employeeCode', badge_in_use: 'qrPayload' }}
       removal={
         employee && {
           label: t('admin.employees.delete'),
-          name,
+          name: employee.name,
           consequence: t('admin.employees.deleteHint'),
           run: () => api(employeeEndpoints.remove, { params: { id: employee.id } }),
         }

@@ -1,8 +1,10 @@
 import {
+  type Payee,
   payeeEndpoints,
   payeeIn,
   payeeSchemes,
   type Site,
+  siteEndpoints,
   suitsCurrency,
   usablePayee,
 } from '@keystand/shared';
@@ -13,13 +15,15 @@ import { FormField } from '@/components/form-field';
 import { Notice } from '@/components/notice';
 import { Screen } from '@/components/screen';
 import { Text } from '@/components/text';
+import { refreshAdmin } from '@/features/admin/queries';
 import { api, useIsOnline } from '@/lib/api';
 import { confirm } from '@/lib/confirm';
-import { showRefusal, useZodForm } from '@/lib/form';
+import { showRefusal } from '@/lib/form';
 import { useTranslation } from '@/lib/i18n';
-import { refreshSites, useProfile } from '@/lib/session';
+import { useProfile } from '@/lib/session';
 import { toast } from '@/lib/toast';
 import { useLeaveGuard } from '@/lib/use-leave-guard';
+import { useRecordForm } from '@/lib/use-record-form';
 import { PayeePreview } from './payee-preview';
 
 const fieldsOf = {
@@ -44,17 +48,31 @@ export function PayeeForm({ site }: { site: Site }) {
   const online = useIsOnline();
   const schemes = payeeSchemes.filter((scheme) => suitsCurrency(scheme, currency));
   const schema = payeeIn(currency);
-  const blank = { scheme: schemes[0], name, address: '', key: '', city: '', iban: '', template: '' };
-  const form = useZodForm(schema, { ...blank, ...usablePayee(site.payee, currency) });
+  const blank = {
+    scheme: schemes[0] ?? 'link',
+    name,
+    address: '',
+    key: '',
+    city: '',
+    iban: '',
+    template: '',
+  };
+  const params = { id: site.id };
+  const { form, save } = useRecordForm({
+    schema,
+    record: usablePayee(site.payee, currency) ?? {},
+    valuesOf: (saved) => ({ ...blank, ...saved }),
+    update: (body) => api(siteEndpoints.editPayee, { params, body }),
+    labels: { scheme: (scheme: Payee['scheme']) => t(`payment.payee.schemes.${scheme}`) },
+  });
   const { control, formState } = form;
   const typed = useWatch({ control });
   const leave = useLeaveGuard(formState.isDirty);
-  const params = { id: site.id };
 
   async function finish(request: Promise<unknown>, message: string) {
     try {
       await request;
-      await refreshSites();
+      await refreshAdmin();
       toast(message);
       leave();
     } catch (error) {
@@ -62,9 +80,7 @@ export function PayeeForm({ site }: { site: Site }) {
     }
   }
 
-  const save = form.handleSubmit((body) =>
-    finish(api(payeeEndpoints.set, { params, body }), t('payment.payee.saved')),
-  );
+  const submit = form.handleSubmit((payee) => finish(save(payee), t('payment.payee.saved')));
 
   async function remove() {
     const confirmed = await confirm({
@@ -86,7 +102,7 @@ export function PayeeForm({ site }: { site: Site }) {
           ) : (
             <Notice kind="warning" icon="cloud-offline-outline" message={t('payment.payee.offline')} />
           )}
-          <Button label={t('common.save')} busy={formState.isSubmitting} onPress={save} />
+          <Button label={t('common.save')} busy={formState.isSubmitting} onPress={submit} />
         </>
       }
     >

@@ -4,20 +4,26 @@ import { FormField } from '@/components/form-field';
 import { Notice } from '@/components/notice';
 import { Sheet } from '@/components/sheet';
 import { api } from '@/lib/api';
-import { showRefusal, useZodForm } from '@/lib/form';
+import { showRefusal } from '@/lib/form';
 import { useTranslation } from '@/lib/i18n';
 import { refreshProfile, useUser } from '@/lib/session';
 import { toast } from '@/lib/toast';
+import { useRecordForm } from '@/lib/use-record-form';
 
 export function ProfileSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation();
-  const { name, phone } = useUser();
-  const form = useZodForm(profileInput, { name, phone: phone ?? '' });
+  const user = useUser();
+  const { form, save } = useRecordForm({
+    schema: profileInput,
+    record: user,
+    valuesOf: ({ name, phone } = user) => ({ name, phone: phone ?? '' }),
+    update: (body) => api(accountEndpoints.update, { body }),
+  });
   const { errors, isDirty, isSubmitting } = form.formState;
 
-  const save = form.handleSubmit(async (body) => {
+  const submit = form.handleSubmit(async (profile) => {
     try {
-      await api(accountEndpoints.update, { body });
+      await save(profile);
       await refreshProfile();
       toast(t('common.saved'));
       onClose();
@@ -32,7 +38,7 @@ export function ProfileSheet({ onClose }: { onClose: () => void }) {
       dirty={isDirty}
       title={t('settings.editProfile')}
       onClose={onClose}
-      footer={<Button label={t('common.save')} busy={isSubmitting} onPress={save} />}
+      footer={<Button label={t('common.save')} busy={isSubmitting} onPress={submit} />}
     >
       <FormField
         control={form.control}

@@ -10,6 +10,10 @@ export const admin = defineMessages({
     deleted: 'Deleted {{name}}',
     inUse_one: '{{reason}} (token {{tokens}})',
     inUse_other: '{{reason}} ({{count}} in all, with tokens such as {{tokens}})',
+    usedBy: '{{reason}}: {{services}}',
+    changed: 'Meanwhile, this was changed',
+    changedTo: 'Meanwhile, this was changed to “{{value}}”',
+    partGone: 'This, or something chosen in it, has been deleted',
     gone: 'This has been deleted',
     sites: {
       title: 'Sites',
@@ -222,6 +226,10 @@ export const admin = defineMessages({
     deleted: 'Se eliminó «{{name}}»',
     inUse_one: '{{reason}} (ficha {{tokens}})',
     inUse_other: '{{reason}} ({{count}} en total, con fichas como {{tokens}})',
+    usedBy: '{{reason}}: {{services}}',
+    changed: 'Entretanto, esto se ha cambiado',
+    changedTo: 'Entretanto, esto se ha cambiado a «{{value}}»',
+    partGone: 'Esto, o algo que has elegido aquí, se ha eliminado',
     gone: 'Esto se ha eliminado',
     sites: {
       title: 'Sedes',

@@ -41,8 +41,11 @@ export const errors = defineMessages({
     email_in_use: 'That e-mail address already has an account',
     employee_code_in_use: 'Another employee has that id',
     badge_in_use: 'Another employee has that badge',
+    edit_clash:
+      'Not saved: this changed while you were editing. Save again to replace that change, or go back to keep it',
     has_open_vehicles: 'It is in use by a vehicle that is still on site',
     tariff_in_use: 'A service still uses this tariff',
+    site_fixed: 'A service cannot move to another site after its first claim',
     currency_fixed: 'The currency cannot change after the first claim',
     last_manager: 'Appoint another manager first',
     organisation_required: 'Pick an organisation',
@@ -98,8 +101,11 @@ export const errors = defineMessages({
     email_in_use: 'Ese correo ya tiene una cuenta',
     employee_code_in_use: 'Otro empleado tiene ese código',
     badge_in_use: 'Otro empleado tiene esa credencial',
+    edit_clash:
+      'No se guardó: esto cambió mientras editabas. Guarda de nuevo para sustituir ese cambio, o vuelve atrás para conservarlo',
     has_open_vehicles: 'Lo usa un vehículo que sigue en la sede',
     tariff_in_use: 'Un servicio aún usa esta tarifa',
+    site_fixed: 'Un servicio no puede cambiar de sede después de su primera recepción',
     currency_fixed: 'La moneda no se puede cambiar después de la primera recepción',
     last_manager: 'Nombra antes a otro gerente',
     organisation_required: 'Elige una organización',

@@ -6,7 +6,7 @@ import { ListRow } from '@/components/list-row';
 import { Notice } from '@/components/notice';
 import { Screen } from '@/components/screen';
 import { Text } from '@/components/text';
-import { ApiError, useIsOnline } from '@/lib/api';
+import { ApiError, hasCode, useIsOnline } from '@/lib/api';
 import { confirm } from '@/lib/confirm';
 import { showRefusal } from '@/lib/form';
 import { haptics } from '@/lib/haptics';
@@ -61,12 +61,16 @@ export function EditorScreen<Input extends FieldValues, Output, Saved>({
   const leave = useLeaveGuard(isDirty);
   const { root: refusal, ...fieldErrors } = errors;
 
+  function reasonFor({ code, message: reason, errors: { tokens, count, services } = {} }: ApiError) {
+    if (tokens) return t('admin.inUse', { reason, tokens, count: Number(count) });
+    if (services) return t('admin.usedBy', { reason, services });
+    return code === 'not_found' && t('admin.partGone');
+  }
+
   function explain(error: unknown) {
-    if (!(error instanceof ApiError && error.errors?.tokens)) return showRefusal(form, error, fieldByCode);
-    const { tokens, count } = error.errors;
-    form.setError('root', {
-      message: t('admin.inUse', { reason: error.message, tokens, count: Number(count) }),
-    });
+    const message = error instanceof ApiError && reasonFor(error);
+    if (message) form.setError('root', { message });
+    else showRefusal(form, error, fieldByCode);
   }
 
   const submit = form.handleSubmit(async (values) => {
@@ -87,7 +91,8 @@ export function EditorScreen<Input extends FieldValues, Output, Saved>({
     if (!(await confirm({ ...question, confirmLabel: t('common.delete'), danger: true }))) return;
     startRemoving(async () => {
       try {
-        await run();
+        // It may have gone already: by someone else's hand, or by a try whose reply was lost.
+        await run().catch((error: unknown) => hasCode(error, 'not_found') || Promise.reject(error));
         await refreshAdmin();
         toast(t('admin.deleted', { name }));
         leave();

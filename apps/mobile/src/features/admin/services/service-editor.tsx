@@ -14,8 +14,8 @@ import { Notice } from '@/components/notice';
 import { PickerField } from '@/components/picker-field';
 import { Text } from '@/components/text';
 import { api } from '@/lib/api';
-import { useZodForm } from '@/lib/form';
 import { useTranslation } from '@/lib/i18n';
+import { useRecordForm } from '@/lib/use-record-form';
 import { EditorScreen, type WizardStep } from '../records/editor-screen';
 import { onlyId } from '../records/only-id';
 import { useFieldProps } from '../records/use-field-props';
@@ -33,11 +33,18 @@ interface ServiceEditorProps {
 export function ServiceEditor({ service, siteId, sites, tariffs, step }: ServiceEditorProps) {
   const { t } = useTranslation();
   const summarise = useTariffSummary();
-  const form = useZodForm(serviceInput, {
-    name: service?.name ?? '',
-    siteId: service?.siteId ?? siteId ?? onlyId(sites) ?? '',
-    tariffId: service?.tariffId ?? onlyId(tariffs) ?? '',
-    customerTypes: service?.customerTypes ?? [...customerTypes],
+  const { form, save } = useRecordForm({
+    schema: serviceInput,
+    record: service,
+    valuesOf: (saved) => ({
+      name: saved?.name ?? '',
+      siteId: saved?.siteId ?? siteId ?? onlyId(sites) ?? '',
+      tariffId: saved?.tariffId ?? onlyId(tariffs) ?? '',
+      customerTypes: saved?.customerTypes ?? [...customerTypes],
+    }),
+    create: (body) => api(serviceEndpoints.create, { body }),
+    update: (body, { id }) => api(serviceEndpoints.update, { params: { id }, body }),
+    labels: { tariffId: (chosen) => tariffs.find(({ id }) => id === chosen)?.name },
   });
   const site = useFieldProps(form.control, 'siteId');
   const tariff = useFieldProps(form.control, 'tariffId');
@@ -48,11 +55,7 @@ export function ServiceEditor({ service, siteId, sites, tariffs, step }: Service
       title={t(service ? 'admin.services.edit' : 'admin.services.add')}
       form={form}
       step={step}
-      save={(body) =>
-        service
-          ? api(serviceEndpoints.update, { params: { id: service.id }, body })
-          : api(serviceEndpoints.create, { body })
-      }
+      save={save}
       removal={
         service && {
           label: t('admin.services.delete'),

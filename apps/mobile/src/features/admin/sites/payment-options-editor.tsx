@@ -6,15 +6,14 @@ import {
   siteEndpoints,
   typedAmount,
 } from '@keystand/shared';
-import { get, useFormState } from 'react-hook-form';
 import { Card } from '@/components/card';
 import { FormField } from '@/components/form-field';
 import { Text } from '@/components/text';
 import { ToggleRow } from '@/components/toggle-row';
 import { api } from '@/lib/api';
-import { useZodForm } from '@/lib/form';
 import { useTranslation } from '@/lib/i18n';
 import { useProfile } from '@/lib/session';
+import { useRecordForm } from '@/lib/use-record-form';
 import { EditorScreen } from '../records/editor-screen';
 import { useFieldProps } from '../records/use-field-props';
 
@@ -28,27 +27,21 @@ const optionsForm = (currency: string) =>
 export function PaymentOptionsEditor({ site }: { site: Site }) {
   const { t } = useTranslation();
   const { currency } = useProfile().organisation;
-  const { cardsEnabled, tipsEnabled, cashRoundingMinor } = site;
-  const form = useZodForm(optionsForm(currency), {
-    cardsEnabled,
-    tipsEnabled,
-    cashRoundingMinor: cashRoundingMinor ? decimalAmount(cashRoundingMinor, currency) : '',
+  const { form, save } = useRecordForm({
+    schema: optionsForm(currency),
+    record: site,
+    valuesOf: ({ cardsEnabled, tipsEnabled, cashRoundingMinor } = site) => ({
+      cardsEnabled,
+      tipsEnabled,
+      cashRoundingMinor: cashRoundingMinor ? decimalAmount(cashRoundingMinor, currency) : '',
+    }),
+    update: (body, { id }) => api(siteEndpoints.update, { params: { id }, body }),
   });
-  const { dirtyFields } = useFormState({ control: form.control });
   const cards = useFieldProps(form.control, 'cardsEnabled');
   const tips = useFieldProps(form.control, 'tipsEnabled');
 
   return (
-    <EditorScreen
-      title={t('admin.paymentOptions.title')}
-      form={form}
-      save={(options) =>
-        api(siteEndpoints.update, {
-          params: { id: site.id },
-          body: Object.fromEntries(Object.entries(options).filter(([name]) => get(dirtyFields, name))),
-        })
-      }
-    >
+    <EditorScreen title={t('admin.paymentOptions.title')} form={form} save={save}>
       <Text variant="overline" colour="muted">
         {site.name}
       </Text>

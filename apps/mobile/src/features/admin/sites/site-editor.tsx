@@ -4,8 +4,8 @@ import { FormField } from '@/components/form-field';
 import { PickerField } from '@/components/picker-field';
 import { ToggleRow } from '@/components/toggle-row';
 import { api, ApiError } from '@/lib/api';
-import { useZodForm } from '@/lib/form';
 import { useTranslation } from '@/lib/i18n';
+import { useRecordForm } from '@/lib/use-record-form';
 import { EditorScreen, type WizardStep } from '../records/editor-screen';
 import { useFieldProps } from '../records/use-field-props';
 import { siteForm, siteValues, timeZoneOptions } from './site-form';
@@ -14,7 +14,13 @@ import { ZoneFields } from './zone-fields';
 
 export function SiteEditor({ site, step }: { site?: SiteWithServices; step?: WizardStep<Site> }) {
   const { t } = useTranslation();
-  const form = useZodForm(siteForm, siteValues(site));
+  const { form, save } = useRecordForm({
+    schema: siteForm,
+    record: site as Site | undefined,
+    valuesOf: siteValues,
+    create: (body) => api(siteEndpoints.create, { body }),
+    update: (body, { id }) => api(siteEndpoints.update, { params: { id }, body }).catch(blameZone),
+  });
   const timezone = useFieldProps(form.control, 'timezone');
   const active = useFieldProps(form.control, 'active');
 
@@ -28,11 +34,7 @@ export function SiteEditor({ site, step }: { site?: SiteWithServices; step?: Wiz
       title={t(site ? 'admin.sites.edit' : 'admin.sites.add')}
       form={form}
       step={step}
-      save={(body) =>
-        site
-          ? api(siteEndpoints.update, { params: { id: site.id }, body }).catch(blameZone)
-          : api(siteEndpoints.create, { body })
-      }
+      save={save}
       removal={
         site && {
           label: t('admin.sites.delete'),

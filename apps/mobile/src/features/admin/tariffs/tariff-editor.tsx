@@ -5,9 +5,9 @@ import { Notice } from '@/components/notice';
 import { Text } from '@/components/text';
 import { ToggleRow } from '@/components/toggle-row';
 import { api } from '@/lib/api';
-import { useZodForm } from '@/lib/form';
 import { useTranslation } from '@/lib/i18n';
 import { useFormat } from '@/lib/use-format';
+import { useRecordForm } from '@/lib/use-record-form';
 import { EditorScreen, type WizardStep } from '../records/editor-screen';
 import { FieldGrid } from '../records/field-grid';
 import { useFieldProps } from '../records/use-field-props';
@@ -17,8 +17,13 @@ import { tariffForm, tariffValues } from './tariff-form';
 export function TariffEditor({ tariff, step }: { tariff?: Tariff; step?: WizardStep<Tariff> }) {
   const { t } = useTranslation();
   const { currency } = useFormat();
-  const schema = tariffForm(currency);
-  const form = useZodForm(schema, tariffValues(currency, tariff));
+  const { form, save } = useRecordForm({
+    schema: tariffForm(currency),
+    record: tariff,
+    valuesOf: (saved) => tariffValues(currency, saved),
+    create: (body) => api(tariffEndpoints.create, { body }),
+    update: (body, { id }) => api(tariffEndpoints.update, { params: { id }, body }),
+  });
   const taxInclusive = useFieldProps(form.control, 'taxInclusive');
 
   const figures = [
@@ -35,11 +40,7 @@ export function TariffEditor({ tariff, step }: { tariff?: Tariff; step?: WizardS
       title={t(tariff ? 'admin.tariffs.edit' : 'admin.tariffs.add')}
       form={form}
       step={step}
-      save={(body) =>
-        tariff
-          ? api(tariffEndpoints.update, { params: { id: tariff.id }, body })
-          : api(tariffEndpoints.create, { body })
-      }
+      save={save}
       removal={
         tariff && {
           label: t('admin.tariffs.delete'),

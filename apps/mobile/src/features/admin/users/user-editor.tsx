@@ -1,12 +1,4 @@
-import {
-  type Proof,
-  roles,
-  type Site,
-  type User,
-  userEndpoints,
-  type UserInput,
-  userInput,
-} from '@keystand/shared';
+import { roles, type Site, type User, userEndpoints, userInput } from '@keystand/shared';
 import { useState } from 'react';
 import { Card } from '@/components/card';
 import { Choices, MultiChoices } from '@/components/choices';
@@ -16,9 +8,9 @@ import { ToggleRow } from '@/components/toggle-row';
 import { DevicesSheet } from '@/features/security/devices-sheet';
 import { ProofField, proofRefusals, typedProof } from '@/features/security/proof-field';
 import { api, hasCode } from '@/lib/api';
-import { useZodForm } from '@/lib/form';
 import { useTranslation } from '@/lib/i18n';
 import { useUser } from '@/lib/session';
+import { useRecordForm } from '@/lib/use-record-form';
 import { EditorScreen, type WizardStep } from '../records/editor-screen';
 import { onlyId } from '../records/only-id';
 import { useFieldProps } from '../records/use-field-props';
@@ -36,44 +28,45 @@ interface UserEditorProps {
 export function UserEditor({ user, sites, siteId = onlyId(sites), step }: UserEditorProps) {
   const { t } = useTranslation();
   const isSelf = useUser().id === user?.id;
-  const form = useZodForm(userForm, {
-    name: user?.name ?? '',
-    email: user?.email ?? '',
-    phone: user?.phone ?? '',
-    role: user?.role ?? 'driver',
-    siteIds: user?.siteIds ?? (siteId ? [siteId] : []),
-    // The first car needs someone to park it.
-    onDuty: step !== undefined,
-    proof: {},
+  const [needsProof, setNeedsProof] = useState(user?.role === 'manager');
+  const { form, save } = useRecordForm({
+    schema: userForm,
+    record: user,
+    valuesOf: (saved) => ({
+      name: saved?.name ?? '',
+      email: saved?.email ?? '',
+      phone: saved?.phone ?? '',
+      role: saved?.role ?? 'driver',
+      siteIds: saved?.siteIds ?? (siteId ? [siteId] : []),
+      // The first car needs someone to park it.
+      onDuty: step !== undefined,
+      proof: {},
+    }),
+    create: ({ onDuty, proof, ...body }) =>
+      api(userEndpoints.create, { body: { ...body, onDuty: onDuty && body.role === 'driver' } }),
+    update: ({ proof, ...changes }, { id }) =>
+      api(userEndpoints.update, { params: { id }, body: { ...changes, ...proof } }).catch(
+        (error: unknown) => {
+          // A former manager's address is guarded too.
+          if (hasCode(error, 'proof_required')) setNeedsProof(true);
+          throw error;
+        },
+      ),
+    labels: { role: (value) => t(`terms.role.${value}`) },
   });
   const role = useFieldProps(form.control, 'role');
   const siteIds = useFieldProps(form.control, 'siteIds');
   const duty = useFieldProps(form.control, 'onDuty');
   const typedEmail = useFieldProps(form.control, 'email').value;
-  const [firstEmail] = useState(user?.email);
-  const isNewEmail = typedEmail.trim().toLowerCase() !== firstEmail;
-  const [needsProof, setNeedsProof] = useState(user?.role === 'manager');
+  const isNewEmail = typedEmail.trim().toLowerCase() !== user?.email;
   const [showsDevices, setShowsDevices] = useState(false);
-
-  function update({ id }: User, { email, ...fields }: UserInput & Proof) {
-    const body = isNewEmail ? { ...fields, email } : fields;
-    return api(userEndpoints.update, { params: { id }, body }).catch((error: unknown) => {
-      // A former manager's address is guarded too.
-      if (hasCode(error, 'proof_required')) setNeedsProof(true);
-      throw error;
-    });
-  }
 
   return (
     <EditorScreen
       title={t(user ? 'admin.users.edit' : 'admin.users.add')}
       form={form}
       step={step}
-      save={({ onDuty, proof, ...body }) =>
-        user
-          ? update(user, { ...body, ...proof })
-          : api(userEndpoints.create, { body: { ...body, onDuty: onDuty && body.role === 'driver' } })
-      }
+      save={save}
       {...(!user && { saveLabel: t('admin.users.invite'), savedMessage: t('admin.users.invited') })}
       fieldByCode={{ ...proofRefusals, email_in_use: 'email' }}
       removal={
