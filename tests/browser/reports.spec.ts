@@ -113,3 +113,21 @@ test('cards, tips and refunds show once there are any, and a day below zero hang
   expect(byCard.top).toBeGreaterThan((await chart.boundingBox()).y);
   await expectAccessible(page);
 });
+
+test('a print has the figures of its CSV though the screen is behind, and both are dated', async ({
+  stand,
+  phoneOf,
+}) => {
+  await stand.vehicleIn('handed_over', { minutesAgo: 130 });
+  const page = await phoneOf(stand.manager);
+  await page.route('**/events', (route) => route.abort());
+  await page.goto('/app/reports');
+  await expect(figure(page, 'Takings')).toContainText('₹12.10');
+  await stand.vehicleIn('handed_over', { minutesAgo: 130 });
+
+  await button(page, 'Print').click();
+  await expect(printedPage(page)).toContainText(/As of .*\d:\d\d.*\(Asia\/Kolkata\).*Takings\s*₹24\.20/s);
+  const download = page.waitForEvent('download');
+  await button(page, 'Export CSV').click();
+  expect(await readFile(await (await download).path(), 'utf8')).toMatch(/,INR,As of 20.*Takings,24\.20/s);
+});

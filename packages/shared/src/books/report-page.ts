@@ -2,6 +2,7 @@ import type { Organisation } from '../accounts/records';
 import { paperPage } from '../collection/paper';
 import { html } from '../html';
 import { type Language, translator } from '../i18n';
+import { formatMoment } from '../time';
 import { readableNotation, reportScope, type ReportTable, reportTables } from './report-tables';
 import type { Report } from './reports';
 
@@ -38,7 +39,7 @@ const tableHtml = ({ title, headings, rows }: ReportTable) =>
   </section>`;
 
 export function reportPageHtml(
-  report: Report,
+  report: Report & { asOf: string; timeZone: string },
   organisation: Organisation,
   language: Language,
   locale: string,
@@ -46,10 +47,12 @@ export function reportPageHtml(
   const t = translator(language);
   const notation = readableNotation(report.currency, locale);
   const days = [...new Set([report.from, report.to])].map(notation.day).join(' – ');
+  const moment = `${formatMoment(report.asOf, report.timeZone, locale)} (${report.timeZone})`;
   const body = html`<header>
       <h1>${t('reports.document')}</h1>
       <p>${organisation.name} · ${reportScope(report, t)}</p>
       <p>${days}</p>
+      <p>${t('reports.asOf', { moment })}</p>
     </header>
     <main>${Object.values(reportTables(report, t, notation)).map(tableHtml)}</main>`;
   return paperPage({ title: `${t('reports.document')} ${days}`, language, size: 'sheet', body, css });

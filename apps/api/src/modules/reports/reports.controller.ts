@@ -11,6 +11,7 @@ export const exportCsv: Handler<typeof reportEndpoints.export> = async (
   { user, query, language, res },
   context,
 ) => {
-  const csv = reportCsv(await buildReport(context, user, query, hangUpSignal(res)), translator(language));
+  const report = await buildReport(context, user, query, hangUpSignal(res));
+  const csv = reportCsv(report, context.clock.now(), translator(language));
   res.attachment(`report-${query.from}-${query.to}.csv`).send(csv);
 };

@@ -1,12 +1,13 @@
-import { historyEndpoints } from '@keystand/shared';
+import { dayInZone, historyEndpoints } from '@keystand/shared';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { IconButton } from '@/components/icon-button';
 import { Screen } from '@/components/screen';
-import { api, errorText } from '@/lib/api';
+import { api, errorText, serverNow } from '@/lib/api';
 import { useTranslation } from '@/lib/i18n';
-import { shareTextFile } from '@/lib/print';
+import { joined } from '@/lib/joined';
 import { useStand } from '@/lib/session';
+import { shareCsv } from '@/lib/share-csv';
 import { toast } from '@/lib/toast';
 import { useDebounced } from '@/lib/use-debounced';
 import { FilterBar } from './filter-bar';
@@ -26,9 +27,8 @@ export function HistoryScreen() {
     async mutationFn() {
       const query = { siteId: site.id, ...applied(filters) };
       const csv = await api(historyEndpoints.export, { query }, { timeoutMs: EXPORT_TIMEOUT_MS });
-      const name = [t('history.title'), site.name, filters.from, filters.to].filter(Boolean).join(' ');
-      // Reading a reply as text drops its byte-order mark, without which Excel garbles accents.
-      await shareTextFile(`${name}.csv`, csv.replace(/^\uFEFF?/, '\uFEFF'), 'text/csv');
+      const asOf = t('reports.asOf', { moment: dayInZone(serverNow(), site.timezone) });
+      await shareCsv(joined([t('history.title'), site.name, filters.from, filters.to, asOf], ' '), csv);
     },
     onError: (error) => toast(errorText(error), 'error'),
   });

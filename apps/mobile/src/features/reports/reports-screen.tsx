@@ -4,7 +4,7 @@ import { EmptyState } from '@/components/empty-state';
 import { IconButton } from '@/components/icon-button';
 import { QueryView } from '@/components/query-view';
 import { Screen } from '@/components/screen';
-import { api, errorText } from '@/lib/api';
+import { api, errorText, serverNow } from '@/lib/api';
 import { useTranslation } from '@/lib/i18n';
 import { printHtml } from '@/lib/print';
 import { useProfile } from '@/lib/session';
@@ -22,14 +22,17 @@ const isEmpty = ({ days, arrivalsByHour }: Report) => days.length === 0 && !arri
 export function ReportsScreen() {
   const { t } = useTranslation();
   const { organisation } = useProfile();
-  const { language, locale } = useFormat();
+  const { language, locale, timeZone } = useFormat();
   const filter = useReportFilter();
   const { query } = filter;
   const daysInOrder = query.from <= query.to;
 
   const summary = useQuery({
     queryKey: ['report', query],
-    queryFn: ({ signal }) => api(reportEndpoints.summary, { query }, { signal, timeoutMs }),
+    queryFn: async ({ signal }) => ({
+      asOf: serverNow(),
+      ...(await api(reportEndpoints.summary, { query }, { signal, timeoutMs })),
+    }),
     enabled: daysInOrder,
     // Figures from an earlier visit would pass for current ones.
     gcTime: 0,
@@ -42,12 +45,17 @@ export function ReportsScreen() {
         [t('reports.document'), reportScope(shown, t), shown.from, shown.to].join(' '),
         await api(reportEndpoints.export, { query }, { timeoutMs }),
       ),
+    onSuccess: () => void summary.refetch(),
     onError: (error) => toast(errorText(error), 'error'),
   });
-  const print = (shown: Report) =>
-    printHtml(reportPageHtml(shown, organisation, language, locale)).catch(() =>
-      toast(t('reports.printFailed'), 'error'),
-    );
+  const printing = useMutation({
+    // The paper gets the figures that an export would get now. With no connection, it gets the last ones and their date.
+    async mutationFn() {
+      const { data } = await summary.refetch();
+      if (data) await printHtml(reportPageHtml({ ...data, timeZone }, organisation, language, locale));
+    },
+    onError: () => toast(t('reports.printFailed'), 'error'),
+  });
 
   return (
     <Screen
@@ -56,10 +64,10 @@ export function ReportsScreen() {
       action={
         <>
           <IconButton
-            icon="print-outline"
+            icon={printing.isPending ? 'hourglass-outline' : 'print-outline'}
             label={t('common.print')}
-            disabled={!report}
-            onPress={() => report && print(report)}
+            disabled={!report || printing.isPending}
+            onPress={() => printing.mutate()}
           />
           <IconButton
             icon={exporting.isPending ? 'hourglass-outline' : 'download-outline'}

@@ -4,6 +4,7 @@ export const reports = defineMessages({
   en: {
     title: 'Reports',
     document: 'Valet report',
+    asOf: 'As of {{moment}}',
     period: 'Period',
     periods: {
       today: 'Today',
@@ -101,6 +102,7 @@ export const reports = defineMessages({
   es: {
     title: 'Informes',
     document: 'Informe de valet',
+    asOf: 'Datos a {{moment}}',
     period: 'Periodo',
     periods: {
       today: 'Hoy',
