@@ -35,7 +35,11 @@ export interface Endpoint {
 export const endpoint = <const E extends Endpoint>(definition: E) => definition;
 
 type Part = 'params' | 'query' | 'body';
-export type EndpointInput<E extends Endpoint> = { [P in Part & keyof E]: z.input<E[P]> };
+/** A query whose every value is optional may be left out. */
+type OptionalPart<E extends Endpoint> = object extends z.input<E['query']> ? 'query' : never;
+type Inputs<E, Parts> = { [P in Parts & keyof E]: z.input<E[P]> };
+export type EndpointInput<E extends Endpoint> = Inputs<E, Exclude<Part, OptionalPart<E>>> &
+  Partial<Inputs<E, OptionalPart<E>>>;
 export type ParsedInput<E extends Endpoint> = { [P in Part & keyof E]: z.output<E[P]> };
 export type Reply<E extends Endpoint> = z.output<E['reply']>;
 

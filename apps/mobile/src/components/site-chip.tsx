@@ -13,7 +13,7 @@ export function SiteChip() {
   const styles = useStyles();
   const site = useActiveSite();
   const service = useActiveService();
-  const name = site && service && t('sites.stand', { site: site.name, service: service.name });
+  const name = service ? t('sites.stand', { site: site?.name, service: service.name }) : site?.name;
   return (
     <Touchable
       aria-label={name ? t('sites.switch', { name }) : t('sites.title')}
@@ -23,9 +23,9 @@ export function SiteChip() {
       <View style={styles.chip}>
         <Icon name="location" tone="accent" size={15} />
         <Text variant="caption" tone="accent" numberOfLines={1} style={[styles.name, styles.site]}>
-          {name ? site.name : t('sites.title')}
+          {site?.name ?? t('sites.title')}
         </Text>
-        {!!name && (
+        {service && (
           <Text variant="caption" tone="accent" numberOfLines={1} style={styles.name}>
             {t('sites.stand', { site: '', service: service.name })}
           </Text>

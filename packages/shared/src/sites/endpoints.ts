@@ -11,6 +11,9 @@ export const siteEndpoints = {
     path: '/sites',
     access: 'staff',
     summary: 'Your sites, with their services and tariffs',
+    query: z.object({
+      past: z.literal('true').optional().describe('For a manager, also the deleted sites that have records'),
+    }),
     reply: z.array(siteWithServicesSchema),
   }),
   create: endpoint({

@@ -43,6 +43,10 @@ export type Site = z.output<typeof siteSchema>;
 
 export const siteWithServicesSchema = siteSchema.extend({
   services: z.array(serviceSchema.extend({ tariff: tariffSchema })),
+  past: z
+    .enum(['deleted', 'no_services'])
+    .optional()
+    .describe('With `past=true`: why a site that has records has no service'),
 });
 export type SiteWithServices = z.output<typeof siteWithServicesSchema>;
 export type PricedService = SiteWithServices['services'][number];

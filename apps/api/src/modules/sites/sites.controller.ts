@@ -5,7 +5,8 @@ import { archiveSite, createSite, listSites, updateSite } from './sites.service'
 
 type Endpoints = typeof siteEndpoints;
 
-export const list: Handler<Endpoints['list']> = ({ user }, context) => listSites(context, user);
+export const list: Handler<Endpoints['list']> = ({ user, query }, context) =>
+  listSites(context, user, query.past === 'true');
 
 export const create: Handler<Endpoints['create']> = ({ user, body }, context) =>
   createSite(context, user, body);

@@ -6,12 +6,23 @@ const isListed = (table: 'site' | 'service') =>
   `(${table}."archivedAt" IS NULL OR EXISTS (
     SELECT FROM vehicles WHERE "siteId" = site.id AND "${table}Id" = ${table}.id AND state <> 'handed_over'))`;
 
-const SITES = `
+const HAS_RECORDS = `(
+  EXISTS (SELECT FROM vehicles WHERE "siteId" = $1 AND "handedOverAt" IS NOT NULL)
+  OR EXISTS (SELECT FROM cash_ups WHERE "siteId" = $1)
+  OR EXISTS (SELECT FROM payments WHERE "siteId" = $1 AND "cashUpId" IS NULL))`;
+
+const sitesWhere = (condition: string) => `
   SELECT id, "orgId", name, zones, timezone, active, payee, "cardsEnabled", "tipsEnabled", "cashRoundingMinor", ARRAY(
     SELECT to_jsonb(service) - 'archivedAt' || jsonb_build_object('tariff', to_jsonb(tariff) - 'archivedAt' - 'orgId')
     FROM services service JOIN tariffs tariff ON tariff.id = service."tariffId"
     WHERE service."siteId" = site.id AND ${isListed('service')} ORDER BY service.name) AS services
-  FROM sites site WHERE id = ANY($1) AND ${isListed('site')} ORDER BY name`;
+  FROM sites site WHERE id = ANY($1) AND ${condition} ORDER BY name`;
 
 export const findSitesWithServices = (manager: EntityManager, siteIds: string[]) =>
-  manager.query<SiteWithServices[]>(SITES, [siteIds]);
+  manager.query<SiteWithServices[]>(sitesWhere(isListed('site')), [siteIds]);
+
+export const findDeletedSites = (manager: EntityManager, siteIds: string[]) =>
+  manager.query<SiteWithServices[]>(sitesWhere(`NOT ${isListed('site')}`), [siteIds]);
+
+export const hasRecords = async (manager: EntityManager, siteId: string) =>
+  (await manager.query<object[]>(`SELECT WHERE ${HAS_RECORDS}`, [siteId])).length > 0;

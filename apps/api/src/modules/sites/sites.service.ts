@@ -17,12 +17,23 @@ import type { Context } from '../../shared/context';
 import { newRecordId } from '../../shared/new-record-id';
 import { adminWrite } from '../admin/admin.service';
 import { requireNoOpenVehicle } from '../vehicles/open-vehicles';
-import { findSitesWithServices } from './sites.repository';
+import { findDeletedSites, findSitesWithServices, hasRecords } from './sites.repository';
 
 const siteRecord = ({ archivedAt, ...site }: SiteRow): Site => site;
 
-export const listSites = ({ db }: Context, user: Requester) =>
-  findSitesWithServices(db.manager, user.role === 'manager' ? user.orgSiteIds : user.siteIds);
+/** With `withPast`, a manager also learns which sites have only their records left. */
+export async function listSites({ db: { manager } }: Context, user: Requester, withPast: boolean) {
+  if (user.role !== 'manager') return findSitesWithServices(manager, user.siteIds);
+  const sites = await findSitesWithServices(manager, user.orgSiteIds);
+  if (!withPast) return sites;
+  for (const site of sites) {
+    if (site.services.length === 0 && (await hasRecords(manager, site.id))) site.past = 'no_services';
+  }
+  for (const site of await findDeletedSites(manager, user.orgSiteIds)) {
+    if (await hasRecords(manager, site.id)) sites.push({ ...site, past: 'deleted' });
+  }
+  return sites;
+}
 
 export async function findSite(manager: EntityManager, orgId: string, id: string) {
   const site = await manager.findOneBy(SiteEntity, { id, orgId, archivedAt: IsNull() });

@@ -14,7 +14,7 @@ const names = Object.keys(sections) as (keyof typeof sections)[];
 export function AdminScreen() {
   const { t } = useTranslation();
   const { user, organisation } = useProfile();
-  const sites = useSession((session) => session.sites);
+  const sites = useSession((session) => session.sites)?.filter(({ past }) => past !== 'deleted');
   const isOnline = useIsOnline();
 
   return (

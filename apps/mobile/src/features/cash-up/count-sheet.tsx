@@ -12,7 +12,7 @@ import { showRefusal, useZodForm } from '@/lib/form';
 import { haptics } from '@/lib/haptics';
 import { useTranslation } from '@/lib/i18n';
 import { useQueueCounts } from '@/lib/queue';
-import { useStand, useUser } from '@/lib/session';
+import { useSite, useUser } from '@/lib/session';
 import { useFormat } from '@/lib/use-format';
 
 /** `previousId` is left out where the screen has not seen the drawer's last cash-up. */
@@ -29,7 +29,7 @@ export function CountSheet({ holder, open, onClose }: CountSheetProps) {
   const { userId, userName } = holder;
   const { t } = useTranslation();
   const { currency, money } = useFormat();
-  const { id: siteId, cardsEnabled } = useStand().site;
+  const { id: siteId, cardsEnabled } = useSite();
   const isOwn = useUser().id === userId;
   const online = useIsOnline();
   const queue = useQueueCounts();

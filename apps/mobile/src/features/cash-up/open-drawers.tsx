@@ -6,7 +6,7 @@ import { QueryView } from '@/components/query-view';
 import { Section } from '@/components/section';
 import { api, isUnreachable } from '@/lib/api';
 import { useTranslation } from '@/lib/i18n';
-import { useStand } from '@/lib/session';
+import { useSite } from '@/lib/session';
 import { useFormat } from '@/lib/use-format';
 import { useShortMoment } from './use-short-moment';
 
@@ -15,7 +15,7 @@ export function OpenDrawers({ onCount }: { onCount: (drawer: OpenDrawer) => void
   const { t } = useTranslation();
   const { money } = useFormat();
   const shortMoment = useShortMoment();
-  const query = { siteId: useStand().site.id };
+  const query = { siteId: useSite().id };
   const drawers = useQuery({
     queryKey: ['cash-ups', 'open', query],
     queryFn: ({ signal }) => api(cashUpEndpoints.openDrawers, { query }, { signal }),

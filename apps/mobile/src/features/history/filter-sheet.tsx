@@ -6,7 +6,7 @@ import { DateField } from '@/components/date-field';
 import { Sheet } from '@/components/sheet';
 import { TextField } from '@/components/text-field';
 import { useTranslation } from '@/lib/i18n';
-import { useStand } from '@/lib/session';
+import { useSite } from '@/lib/session';
 import { makeStyles } from '@/theme';
 import type { FilterProps, Filters } from './filters';
 
@@ -15,7 +15,7 @@ export function FilterSheet({ filters, onChange, onClose }: FilterProps & { onCl
   const { t } = useTranslation();
   const styles = useStyles();
   const set = (changes: Filters) => onChange({ ...filters, ...changes });
-  const { cardsEnabled } = useStand().site;
+  const { cardsEnabled } = useSite();
   const methods = settlements
     .filter((value) => value !== 'card' || cardsEnabled)
     .map((value) => ({ value, label: t(`terms.settlement.${value}`) }));

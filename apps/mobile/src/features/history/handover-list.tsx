@@ -10,7 +10,7 @@ import { Text } from '@/components/text';
 import { VehicleCard } from '@/features/vehicle/vehicle-card';
 import { api } from '@/lib/api';
 import { useTranslation } from '@/lib/i18n';
-import { useStand } from '@/lib/session';
+import { useSite } from '@/lib/session';
 import { useFormat } from '@/lib/use-format';
 import { usePages, usePaging } from '@/lib/use-pages';
 import { makeStyles } from '@/theme';
@@ -35,7 +35,7 @@ interface HandoverListProps {
 export function HandoverList({ filters, onClear }: HandoverListProps) {
   const styles = useStyles();
   const format = useFormat();
-  const query = { siteId: useStand().site.id, ...applied(filters) };
+  const query = { siteId: useSite().id, ...applied(filters) };
   const history = usePages(['history', query], (cursor, signal) =>
     api(historyEndpoints.list, { query: { ...query, cursor } }, { signal }),
   );

@@ -6,7 +6,7 @@ import { Screen } from '@/components/screen';
 import { api, errorText, serverNow } from '@/lib/api';
 import { useTranslation } from '@/lib/i18n';
 import { joined } from '@/lib/joined';
-import { useStand } from '@/lib/session';
+import { useSite } from '@/lib/session';
 import { shareCsv } from '@/lib/share-csv';
 import { toast } from '@/lib/toast';
 import { useDebounced } from '@/lib/use-debounced';
@@ -18,7 +18,7 @@ const EXPORT_TIMEOUT_MS = 120_000;
 
 export function HistoryScreen() {
   const { t } = useTranslation();
-  const { site } = useStand();
+  const site = useSite();
   const [filters, setFilters] = useState<Filters>({});
   const clear = () => setFilters({});
   const settled = useDebounced(filters);

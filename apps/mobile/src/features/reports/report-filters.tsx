@@ -5,7 +5,7 @@ import { Choices } from '@/components/choices';
 import { DateField } from '@/components/date-field';
 import { useNow } from '@/lib/api';
 import { useTranslation } from '@/lib/i18n';
-import { useSession, useStand } from '@/lib/session';
+import { useSession, useSite } from '@/lib/session';
 import { makeStyles, useWidth } from '@/theme';
 import { periodNames, presetDays, type Days, type PeriodName } from './periods';
 
@@ -13,7 +13,7 @@ const scopes = ['thisSite', 'allSites'] as const;
 
 /** "This site" is the one in the header's chip, as on every other screen. */
 export function useReportFilter() {
-  const { site } = useStand();
+  const site = useSite();
   const today = dayInZone(useNow(MINUTE_MS), site.timezone);
   const [scope, setScope] = useState<(typeof scopes)[number]>('thisSite');
   const [chosen, choose] = useState<Exclude<PeriodName, 'custom'> | Days>('week');

@@ -3,11 +3,12 @@ import { Redirect } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useCheckInReadiness } from '@/features/claim/use-check-in-readiness';
 import { ScreenQueries, useCurrentScreens, useCurrentSession } from '@/lib/current';
-import { useActiveService, useUser } from '@/lib/session';
+import { useActiveService, useActiveSite, useUser } from '@/lib/session';
 import { ScreenStack } from './screen-stack';
 
-/** Both lists go by a route's first segment. The server enforces access; this only spares a dead end. */
+/** These lists go by a route's first segment. The server enforces access; this only spares a dead end. */
 const needNoSite = ['sites', 'settings', 'help', 'attention', 'admin'];
+const needNoService = ['history', 'cash-up', 'reports', 'review', 'vehicle'];
 const accessBySection: Record<string, Access> = {
   admin: 'manager',
   review: 'manager',
@@ -37,10 +38,12 @@ function CheckInReadiness() {
 /** Wraps each screen, so one further down the stack also stops when its site or role is taken away. */
 function Guard({ routeName, children }: { routeName: string; children: ReactNode }) {
   const { role } = useUser();
+  const site = useActiveSite();
   const service = useActiveService();
   const [section = ''] = routeName.split('/');
   useCurrentSession(needNoSite.includes(section));
   if (!hasAccess(role, accessBySection[section] ?? 'staff')) return <Redirect href="/" />;
-  if (!service && !needNoSite.includes(section)) return <Redirect href="/sites" />;
+  const chosen = needNoService.includes(section) ? site : service;
+  if (!chosen && !needNoSite.includes(section)) return <Redirect href="/sites" />;
   return <ScreenQueries>{children}</ScreenQueries>;
 }

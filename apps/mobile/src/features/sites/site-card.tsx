@@ -10,11 +10,13 @@ import { Touchable } from '@/components/touchable';
 import { useTranslation } from '@/lib/i18n';
 import { selectService, useSession } from '@/lib/session';
 import { makeStyles } from '@/theme';
+import { SiteRecords } from './site-records';
 
 export function SiteCard({ site }: { site: SiteWithServices }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const activeId = useSession(({ serviceId }) => serviceId);
+  const isDeleted = site.past === 'deleted';
 
   function open(serviceId: string) {
     selectService(site.id, serviceId);
@@ -24,12 +26,15 @@ export function SiteCard({ site }: { site: SiteWithServices }) {
   return (
     <Card>
       <View style={styles.row}>
-        <IconCircle name="business-outline" tone={site.active ? 'accent' : 'neutral'} />
+        <IconCircle
+          name={isDeleted ? 'archive-outline' : 'business-outline'}
+          tone={site.active ? 'accent' : 'neutral'}
+        />
         <View style={styles.words}>
           <Text role="heading" aria-level={2} variant="heading">
             {site.name}
           </Text>
-          {!site.active && <Pill tone="warning" label={t('sites.inactive')} />}
+          {!site.active && !isDeleted && <Pill tone="warning" label={t('sites.inactive')} />}
         </View>
       </View>
       {site.services.map(({ id, name, customerTypes }) => (
@@ -54,11 +59,12 @@ export function SiteCard({ site }: { site: SiteWithServices }) {
           )}
         </Touchable>
       ))}
-      {site.services.length === 0 && (
+      {site.services.length === 0 && !isDeleted && (
         <Text variant="secondary" colour="muted">
           {t('sites.noServices')}
         </Text>
       )}
+      {site.past && <SiteRecords site={site} />}
     </Card>
   );
 }

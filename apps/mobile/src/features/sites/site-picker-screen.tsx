@@ -1,4 +1,4 @@
-import { searchKey } from '@keystand/shared';
+import { searchKey, type SiteWithServices } from '@keystand/shared';
 import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { AccountButton } from '@/components/account-button';
@@ -7,6 +7,7 @@ import { ErrorState } from '@/components/error-state';
 import { Loading } from '@/components/loading';
 import { Screen } from '@/components/screen';
 import { SearchField } from '@/components/search-field';
+import { Section } from '@/components/section';
 import { Text } from '@/components/text';
 import { useTranslation } from '@/lib/i18n';
 import { refreshSites, useActiveService, useProfile, useSession } from '@/lib/session';
@@ -14,6 +15,8 @@ import { NoSites } from './no-sites';
 import { SiteCard } from './site-card';
 
 const SEARCH_FROM = 6;
+
+const isDeleted = ({ past }: SiteWithServices) => past === 'deleted';
 
 export function SitePickerScreen() {
   const { t } = useTranslation();
@@ -39,9 +42,18 @@ function Sites() {
   const [search, setSearch] = useState('');
 
   if (!sites) return error ? <ErrorState error={error} onRetry={refreshSites} /> : <Loading />;
-  if (sites.length === 0) return <NoSites />;
 
   const matches = sites.filter(({ name }) => searchKey(name).includes(searchKey(search)));
+  const deleted = <DeletedSites sites={matches.filter(isDeleted)} />;
+  if (sites.every(isDeleted)) {
+    return (
+      <>
+        <NoSites />
+        {deleted}
+      </>
+    );
+  }
+
   return (
     <>
       <Text variant="overline" colour="muted">
@@ -50,9 +62,11 @@ function Sites() {
       {sites.length >= SEARCH_FROM && (
         <SearchField label={t('sites.search')} value={search} onChangeText={setSearch} />
       )}
-      {matches.map((site) => (
-        <SiteCard key={site.id} site={site} />
-      ))}
+      {matches
+        .filter((site) => !isDeleted(site))
+        .map((site) => (
+          <SiteCard key={site.id} site={site} />
+        ))}
       {matches.length === 0 && (
         <Text colour="muted" align="center">
           {t('common.noMatches')}
@@ -66,6 +80,19 @@ function Sites() {
           onPress={() => router.push('/admin')}
         />
       )}
+      {deleted}
     </>
+  );
+}
+
+function DeletedSites({ sites }: { sites: SiteWithServices[] }) {
+  const { t } = useTranslation();
+  if (sites.length === 0) return null;
+  return (
+    <Section title={t('sites.deleted')}>
+      {sites.map((site) => (
+        <SiteCard key={site.id} site={site} />
+      ))}
+    </Section>
   );
 }

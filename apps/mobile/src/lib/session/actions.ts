@@ -13,7 +13,7 @@ import { api, queryClient } from '../api';
 import { credentials } from '../api/credentials';
 import { createSignal } from '../signal';
 import { wipeCaches } from '../storage/cache';
-import { activeService, signedOut, useSession, useSwitching } from './store';
+import { activeService, activeSite, signedOut, useSession, useSwitching } from './store';
 
 const signOuts = createSignal();
 export const changes = createSignal<[topic: ChangedTopic]>();
@@ -67,13 +67,17 @@ export function switchOrganisation() {
 export const selectService = (siteId: string, serviceId: string) =>
   useSession.setState({ siteId, serviceId });
 
+/** Opens a site that has no service to work in, for its records alone. */
+export const selectPastSite = (siteId: string) => useSession.setState({ siteId, serviceId: null });
+
 /** Loads the sites again. A failure keeps the last ones and sets `sitesError`. */
 export const refreshSites = coalesced(async () => {
   try {
-    const loaded = await api(siteEndpoints.list, {});
+    const loaded = await api(siteEndpoints.list, { query: { past: 'true' } });
     useSession.setState((session) => {
       const next = { ...session, sites: replaceEqualDeep(session.sites, loaded), sitesError: null };
-      return activeService(next) ? next : { ...next, siteId: null, serviceId: null };
+      if (activeService(next)) return next;
+      return { ...next, siteId: activeSite(next)?.past ? next.siteId : null, serviceId: null };
     });
   } catch (sitesError) {
     if (useSession.getState().profile) useSession.setState({ sitesError });

@@ -19,8 +19,11 @@ export const useUser = () => useProfile().user;
 export const useActiveSite = () => useSession(activeSite);
 export const useActiveService = () => useSession(activeService);
 
+/** The active site, for screens of its records, which need no service. */
+export const useSite = () => useLastDefined(useActiveSite(), 'a site');
+
 /** The active site and service, for the screens that open only once they are chosen. */
 export const useStand = () => ({
-  site: useLastDefined(useActiveSite(), 'a site'),
+  site: useSite(),
   service: useLastDefined(useActiveService(), 'a service'),
 });

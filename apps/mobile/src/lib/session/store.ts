@@ -5,7 +5,7 @@ export interface Session {
   status: 'loading' | 'signed_out' | 'signed_in';
   profile: Profile | null;
   hasOtherOrganisations?: boolean;
-  /** Null until they have been loaded once. */
+  /** Null until they have been loaded once. A manager's include deleted ones, marked `past`. */
   sites: SiteWithServices[] | null;
   sitesError: unknown;
   siteId: string | null;

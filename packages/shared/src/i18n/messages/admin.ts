@@ -23,7 +23,8 @@ export const admin = defineMessages({
       add: 'Add site',
       edit: 'Edit site',
       delete: 'Delete site',
-      deleteHint: 'Its services are deleted too, and its staff lose access to it. Its past stays are kept.',
+      deleteHint:
+        'Its services are deleted too, and its staff lose access to it. Its History, cash-ups and reports stay in the Site picker.',
       name: 'Site name',
       timezone: 'Time zone',
       zones: 'Parking zones',
@@ -240,7 +241,7 @@ export const admin = defineMessages({
       edit: 'Editar sede',
       delete: 'Eliminar sede',
       deleteHint:
-        'También se eliminan sus servicios y su personal pierde el acceso. Sus estancias pasadas se conservan.',
+        'También se eliminan sus servicios y su personal pierde el acceso. Su Historial, sus cierres de caja y sus informes siguen en la lista de sedes.',
       name: 'Nombre de la sede',
       timezone: 'Zona horaria',
       zones: 'Zonas de estacionamiento',

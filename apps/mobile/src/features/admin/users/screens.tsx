@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { Avatar } from '@/components/avatar';
 import { useTranslation } from '@/lib/i18n';
-import { useActiveSite } from '@/lib/session';
+import { useActiveService } from '@/lib/session';
 import { sitesQuery, usersQuery } from '../queries';
 import { ListScreen } from '../records/list-screen';
 import { LoadedScreen, RecordScreen } from '../records/loaded-screen';
@@ -31,7 +31,7 @@ export function UsersScreen() {
 export function UserScreen() {
   const title = useTranslation().t('admin.users.title');
   const users = useQuery(usersQuery);
-  const siteId = useActiveSite()?.id;
+  const siteId = useActiveService()?.siteId;
   return (
     <LoadedScreen title={title} query={useQuery(sitesQuery)}>
       {(sites) => (
