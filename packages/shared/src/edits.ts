@@ -7,11 +7,14 @@ type Fields = Record<string, unknown>;
 export type Edit<Changes> = Changes & { was?: Fields };
 export type Creation<Input> = Input & { requestId?: string };
 
+/** Looser than the fields' own rules, which a value stored long ago may not meet. */
+const fieldValue = z.union([z.string(), z.number(), z.boolean(), z.null(), z.array(z.string())]);
+
 /** The body of a PATCH. */
 export const editOf = <Shape extends z.ZodRawShape>(changes: z.ZodObject<Shape>) =>
   changes.extend({
     was: z
-      .record(z.string(), z.unknown())
+      .record(z.string(), fieldValue)
       .optional()
       .describe('Each changed field as the sender saw it, so that nobody else’s change is undone'),
   });

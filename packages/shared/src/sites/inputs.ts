@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { payeeSchemes } from '../collection/payee';
 import { customerTypes, tariffTermsSchema } from '../fees';
-import { id, requiredText } from '../fields';
+import { id, line, requiredText } from '../fields';
 import { timeZoneName } from '../time';
 import { problem } from '../validation';
 import { paymentOptionsSchema } from './records';
@@ -24,7 +24,7 @@ export const siteInput = z.object({
 });
 export type SiteInput = z.output<typeof siteInput>;
 
-const detail = z.string().optional();
+const detail = line.max(300).optional();
 
 /** The payee that results is what gets checked, since the rules for a detail depend on the scheme. */
 export const payeeChanges = z.object({
