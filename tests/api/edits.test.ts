@@ -38,6 +38,12 @@ describe.each(Object.keys(newRecords))('adding %s', (kind) => {
     expect(await refusalOf(manager.post(`/${kind}`, body))).toBe('404 not_found');
   });
 
+  test('is made once for an Idempotency-Key', async () => {
+    const body = { ...newRecords[kind](stand), name: randomUUID() };
+    const send = () => dataOf(stand.manager.post(`/${kind}`, body).set('Idempotency-Key', `add-${kind}`));
+    expect(await send()).toEqual(await send());
+  });
+
   test('with another organisation’s request id or record id neither shows nor changes its record', async () => {
     const requestId = randomUUID();
     const theirs = await create(kind, { name: 'Theirs', requestId });

@@ -1,11 +1,12 @@
 import type { serviceEndpoints } from '@keystand/shared';
 import type { Handler } from '../../shared/http/route';
+import { creationOf } from '../../shared/new-record-id';
 import { archiveService, createService, updateService } from './services.service';
 
 type Endpoints = typeof serviceEndpoints;
 
-export const create: Handler<Endpoints['create']> = ({ user, body }, context) =>
-  createService(context, user, body);
+export const create: Handler<Endpoints['create']> = (request, context) =>
+  createService(context, request.user, creationOf(request));
 
 export const update: Handler<Endpoints['update']> = ({ user, params, body }, context) =>
   updateService(context, user, params.id, body);

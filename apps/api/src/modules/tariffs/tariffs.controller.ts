@@ -1,13 +1,14 @@
 import type { tariffEndpoints } from '@keystand/shared';
 import type { Handler } from '../../shared/http/route';
+import { creationOf } from '../../shared/new-record-id';
 import { archiveTariff, createTariff, listTariffs, updateTariff } from './tariffs.service';
 
 type Endpoints = typeof tariffEndpoints;
 
 export const list: Handler<Endpoints['list']> = ({ user }, context) => listTariffs(context, user);
 
-export const create: Handler<Endpoints['create']> = ({ user, body }, context) =>
-  createTariff(context, user, body);
+export const create: Handler<Endpoints['create']> = (request, context) =>
+  createTariff(context, request.user, creationOf(request));
 
 export const update: Handler<Endpoints['update']> = ({ user, params, body }, context) =>
   updateTariff(context, user, params.id, body);

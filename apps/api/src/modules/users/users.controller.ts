@@ -1,5 +1,6 @@
 import type { userEndpoints } from '@keystand/shared';
 import type { Handler } from '../../shared/http/route';
+import { creationOf } from '../../shared/new-record-id';
 import { sendProofCode } from './proof.service';
 import { createUser, eraseUser, findUser, listUsers, updateUser } from './users.service';
 
@@ -7,8 +8,8 @@ type Endpoints = typeof userEndpoints;
 
 export const list: Handler<Endpoints['list']> = ({ user }, context) => listUsers(context, user.orgId);
 
-export const create: Handler<Endpoints['create']> = ({ user, body, language }, context) =>
-  createUser(context, user, body, language);
+export const create: Handler<Endpoints['create']> = (request, context) =>
+  createUser(context, request.user, creationOf(request), request.language);
 
 export const update: Handler<Endpoints['update']> = ({ user, params, body, language }, context) =>
   updateUser(context, user, params.id, body, language);
