@@ -5,7 +5,7 @@ import {
   applyCommand,
   begin,
   billAt,
-  changeMethod,
+  correctMovement,
   flagIf,
   MINUTE_MS,
   type Outcome,
@@ -77,11 +77,12 @@ export function sometimesAmend(
     return [refund(next, paid, { method, amountMinor, note: 'Kept waiting for the car' }, manager.id)];
   if (chance > 0.03 || method !== 'cash') return [];
   return [
-    changeMethod(
-      next,
-      payment,
-      { method: 'card', note: 'Tapped Cash by mistake', pin: DEMO_PIN },
-      manager.id,
-    ),
+    correctMovement(next, paid, payment, {
+      method: 'card',
+      note: 'Tapped Cash by mistake',
+      pin: DEMO_PIN,
+      approvedBy: manager.id,
+      cashRoundingMinor: site.cashRoundingMinor,
+    }),
   ];
 }

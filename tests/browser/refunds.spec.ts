@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { expect, expectAccessible, test } from '../support/browser';
 import { dataOf } from '../support/client';
-import { button, timelineOf } from '../support/desk';
+import { button, sheetOf, timelineOf } from '../support/desk';
 import { figure, noticeOf, printedPage, switchOn, tapAll, typeIn } from '../support/payment-screen';
 import { connectBank, owing1210, startQr } from '../support/payments';
 
@@ -42,7 +42,10 @@ test('a part refund needs a note, a PIN and a connection, and then shows everywh
   await page.context().setOffline(false);
   await button(page, 'Approve refund').click();
   await expect(figure(page, 'Refunded in cash')).toContainText('₹3.30');
-  await expect(figure(page, 'Total')).toContainText('₹8.80');
+  await expect(figure(page, 'Total')).toContainText('₹12.10');
+  await expect(figure(page, 'Goodwill')).toContainText('-₹3.30');
+  await expect(figure(page, 'Charged')).toContainText('₹8.80');
+  await expect(figure(page, 'Of which tax')).toContainText('₹0.80');
   await expectAccessible(page);
 
   await button(page, 'Print').click();
@@ -145,4 +148,82 @@ test('cash paid out of the drawer is expected to be gone at the cash-up', async 
     paidOutMinor: 200,
     differenceMinor: 0,
   });
+});
+
+const loseReply = (page, url) =>
+  page.route(url, (route) => route.fetch().then(() => route.abort()), { times: 1 });
+
+test('a payout whose reply was lost is listed, and a barcode is asked about and can be cancelled', async ({
+  stand,
+  phoneOf,
+}) => {
+  await dataOf(stand.manager.put('/users/me/pin', { pin }));
+  const page = await phoneOf(stand.supervisor);
+  await page.goto('/app/cash-up');
+  await button(page, 'Pay out cash').click();
+  await typeIn(page, 'Amount', '8901234');
+  await fillApproval(page);
+  await loseReply(page, '**/payouts');
+  await tapAll(page, 'Approve payout', 'Yes, pay it out');
+  await expect(figure(page, 'Already paid out')).toContainText('₹8,901,234.00');
+  await expectAccessible(page);
+
+  await button(page, 'Cancel payout, Agreed with the guest').click();
+  await fillApproval(page);
+  await button(page, 'Approve cancellation').click();
+  await expect(button(page, 'Approve payout')).toBeVisible();
+  await expect(figure(page, 'Already paid out')).toBeHidden();
+});
+
+test('a refund edited after a lost reply stops, and tells of the earlier try', async ({ stand, phoneOf }) => {
+  const vehicle = await paid1210(stand);
+  const page = await openReceipt(stand, phoneOf, vehicle);
+  await button(page, 'Refund').click();
+  await typeIn(page, 'Amount', '3');
+  await fillApproval(page);
+  await page.route(`**/vehicles/${vehicle.id}`, (route) => route.fulfill({ status: 500 }));
+  await loseReply(page, '**/refund');
+  await button(page, 'Approve refund').click();
+  await expect.poll(async () => (await stand.read(vehicle)).paidMinor).toBe(910);
+  await typeIn(page, 'Amount', '4');
+  await button(page, 'Approve refund').click();
+  await expect(sheetOf(page, 'Your earlier try was recorded')).toContainText('₹3.00');
+  expect((await stand.read(vehicle)).paidMinor).toBe(910);
+});
+
+test('a mistyped tip is put right, and the timeline says so', async ({ stand, phoneOf }) => {
+  await switchOn(stand, { cardsEnabled: true, tipsEnabled: true });
+  const vehicle = await owing1210(stand);
+  await dataOf(stand.supervisor.post('/payments', { vehicleId: vehicle.id, method: 'card', tipMinor: 5000 }));
+  const page = await openReceipt(stand, phoneOf, vehicle);
+  await button(page, 'Change method').click();
+  await page.getByRole('radio', { name: 'Card', exact: true }).click();
+  await typeIn(page, 'Tip', '5');
+  await fillApproval(page);
+  await button(page, 'Approve change').click();
+  await expect(figure(page, 'Tip')).toContainText('₹5.00');
+});
+
+test('a transfer that fails after its refund is collected, with the debt explained', async ({
+  stand,
+  phoneOf,
+}) => {
+  const bank = await connectBank(stand);
+  const vehicle = await owing1210(stand);
+  const code = await dataOf(startQr(stand, vehicle));
+  await dataOf(stand.supervisor.post(`/payments/${code.id}/confirm`, { providerRef: 'UTR1' }));
+  const page = await openReceipt(stand, phoneOf, vehicle);
+  await dataOf(
+    stand.manager.post(`/payments/${code.id}/refund`, {
+      amountMinor: 1210,
+      method: 'cash',
+      note: 'Late',
+      pin,
+    }),
+  );
+  await bank.fail(code);
+  await button(page, 'Collect').click();
+  await expect(figure(page, 'Refunded but never paid')).toContainText('₹12.10');
+  await button(page, 'Exact cash').click();
+  await expect(figure(page, 'Paid in cash')).toContainText('₹12.10');
 });

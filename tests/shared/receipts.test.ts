@@ -130,10 +130,19 @@ test('a receipt shows the stored figures, never recomputed ones', () => {
   expect(lines({ ...facts, vehicle }, 'charge').at(-1)).toBe('Total: £12.10');
 });
 
-test('offline cash under the fee leaves the fee and tax as they were, and shows the undercharge', () => {
-  const facts = stay(130, { ...cash(550), quotedMinor: 550, offline: true });
-  expect(lines(facts, 'charge').slice(1)).toEqual(['Base fee: £11.00', 'Tax (10%): £1.10', 'Total: £12.10']);
-  expect(lines(facts, 'payment').slice(1, 3)).toEqual(['Undercharge: £6.60', 'Paid in cash: £5.50']);
+test.each([
+  ['Undercharge: -£6.60', { ...cash(550), quotedMinor: 550, offline: true }, '£5.50', '£0.50'],
+  ['Rounding: -£0.10', { ...cash(1200), cashRoundingMinor: 100 }, '£12.00', '£1.10'],
+  ['Waiver: -£12.10', skip, '£0.00', '£0.00'],
+])('a receipt with “%s” adds up to what was charged', (adjustment, step, charged, tax) => {
+  expect(lines(stay(130, step), 'charge').slice(1)).toEqual([
+    'Base fee: £11.00',
+    'Tax (10%): £1.10',
+    'Total: £12.10',
+    adjustment,
+    `Charged: ${charged}`,
+    `Of which tax: ${tax}`,
+  ]);
 });
 
 test.each([

@@ -33,6 +33,8 @@ export async function booksOf(server, stand) {
       person.post(`/payments/${id}/method`, { ...approval, ...fields }),
     payOut: (fields, person = supervisor) =>
       person.post('/payouts', { id: randomUUID(), siteId: site.id, ...approval, ...fields }),
+    cancelPayout: ({ id }, fields = {}, person = supervisor) =>
+      person.post(`/payouts/${id}/cancel`, { ...approval, ...fields }),
     setUp: (options) => dataOf(manager.patch(`/sites/${site.id}`, options)),
     report: (days = ALL_DAYS) => dataOf(manager.get('/reports/summary', { siteId: site.id, ...days })),
     exported: async (days = {}) =>

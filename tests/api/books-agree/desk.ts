@@ -37,12 +37,13 @@ export function deskFor(night, vehicle, [person, colleague]) {
     return post();
   }
 
-  /** Money that went by one method was entered under another. This gives the step that puts it right. */
-  function mistake({ id }, by, { entered, really, signedMinor }, corrected = {}) {
-    const slip = { cash: 0, card: 0, [entered]: -signedMinor, [really]: signedMinor };
+  /** What was `entered` is not what `really` moved, each by method. This gives the step that puts it right. */
+  function mistake({ id }, by, { entered, really }, right, corrected) {
+    const slipIn = (method) => (really[method] ?? 0) - (entered[method] ?? 0);
+    const slip = { cash: slipIn('cash'), card: slipIn('card') };
     by.slips.add(slip);
     return async () => {
-      await dataOf(books.changeMethod({ id }, { method: really, providerRef: randomUUID() }, colleague));
+      await dataOf(books.changeMethod({ id }, { ...right, providerRef: randomUUID() }, colleague));
       by.slips.delete(slip);
       write(corrected, by);
     };
@@ -50,18 +51,48 @@ export function deskFor(night, vehicle, [person, colleague]) {
 
   async function take(method, { by = person, partMinor = undefined, really = method } = {}) {
     const [quotedMinor, tipMinor] = [dueBy(method), anyTip()];
-    const amount = partMinor ?? quotedMinor;
+    const [amount, real] = [partMinor ?? quotedMinor, partMinor ?? dueBy(really)];
     const tender = { method, quotedMinor, tipMinor, amountMinor: partMinor, receivedMinor: amount + 500 };
     const payment = await send(by, '/payments', { vehicleId, onlyIfOwed: true, ...tender });
-    money.move(amount + tipMinor, purse, placeOf(really, by));
+    money.move(real + tipMinor, purse, placeOf(really, by));
     if (!partMinor) {
       account.price ??= priceNow();
       account.rounding += amount - owed();
     }
     write({ [`${method}Minor`]: amount, tipMinor }, by);
     if (really === method) return undefined;
-    const corrected = { [`${method}Minor`]: -amount, [`${really}Minor`]: amount, correctedMinor: amount };
-    return mistake(payment, by, { entered: method, really, signedMinor: amount + tipMinor }, corrected);
+    const moved = { entered: { [method]: amount + tipMinor }, really: { [really]: real + tipMinor } };
+    const putRight = mistake(
+      payment,
+      by,
+      moved,
+      { method: really },
+      { [`${method}Minor`]: -amount, [`${really}Minor`]: real, correctedMinor: real },
+    );
+    return async () => {
+      await putRight();
+      account.rounding += real - amount;
+    };
+  }
+
+  /** The terminal took the bill and a tip, and the desk typed each of them some way off. */
+  async function mistypeCard(amountError, tipError) {
+    const right = { method: 'card', amountMinor: owed(), tipMinor: anyTip() };
+    const typed = {
+      ...right,
+      amountMinor: right.amountMinor + amountError,
+      tipMinor: right.tipMinor + tipError,
+    };
+    const payment = await send(person, '/payments', { vehicleId, ...typed });
+    const [really, entered] = [right, typed].map((card) => ({ card: card.amountMinor + card.tipMinor }));
+    money.move(really.card, purse, placeOf('card', person));
+    account.price = priceNow();
+    write({ cardMinor: typed.amountMinor, tipMinor: typed.tipMinor });
+    return mistake(payment, person, { entered, really }, right, {
+      cardMinor: -amountError,
+      tipMinor: -tipError,
+      correctedMinor: right.amountMinor,
+    });
   }
 
   /** Money on a phone with no signal stays with that phone. This gives the step that syncs it and hands it in. */
@@ -86,12 +117,8 @@ export function deskFor(night, vehicle, [person, colleague]) {
     account.goodwill += Math.max(0, amountMinor - Math.max(0, -owed()));
     write({ refundedMinor: amountMinor }, by);
     if (really === entered) return undefined;
-    return mistake(
-      repaid,
-      by,
-      { entered, really, signedMinor: -amountMinor },
-      { correctedMinor: amountMinor },
-    );
+    const moved = { entered: { [entered]: -amountMinor }, really: { [really]: -amountMinor } };
+    return mistake(repaid, by, moved, { method: really }, { correctedMinor: amountMinor });
   }
 
   async function skip() {
@@ -148,6 +175,7 @@ export function deskFor(night, vehicle, [person, colleague]) {
     stay: { vehicle, purse, account, charge, owed },
     steps: {
       take,
+      mistypeCard,
       takeOffline,
       refund,
       skip,

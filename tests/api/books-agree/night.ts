@@ -34,7 +34,7 @@ function randomFrom(seed) {
   };
 }
 
-/** Counts a real drawer and terminal. They may differ only by this shift's wrong methods that are not yet put right. */
+/** Counts a real drawer and terminal. They may differ only by this shift's wrong entries that are not yet put right. */
 async function cashUp({ server, books, money, diary }, person) {
   const [cash, card] = ['cash', 'card'].map((method) => money.heldIn(placeOf(method, person)));
   const count = { floatMinor: FLOAT, countedMinor: FLOAT + cash, terminalMinor: card };
@@ -65,6 +65,18 @@ async function payOut({ server, books, money, diary, random }, person) {
   diary.push({ paidOutMinor: amountMinor, userId: person.id, at: server.clock.now() });
 }
 
+/** A payout is entered though no cash left the drawer, and is cancelled later, perhaps after a cash-up. */
+async function* wrongPayout({ server, books, diary, random }, person) {
+  const slip = { cash: random.int(1, 900), card: 0 };
+  const write = (paidOutMinor) => diary.push({ paidOutMinor, userId: person.id, at: server.clock.now() });
+  const payout = await dataOf(books.payOut({ amountMinor: slip.cash }, person));
+  person.slips.add(slip);
+  yield write(slip.cash);
+  await dataOf(books.cancelPayout(payout));
+  person.slips.delete(slip);
+  write(-slip.cash);
+}
+
 /** Plays one seed's stays, payouts and cash-ups at two desks. Any three seeds in a row tell every story. */
 export async function playNight(server, seed) {
   const random = randomFrom(seed);
@@ -93,6 +105,7 @@ export async function playNight(server, seed) {
     stays.push(desk.stay);
     unfinished.push(tell(allStories[(seed * STAYS + index) % allStories.length], desk));
   }
+  unfinished.push(wrongPayout(night, random.pick(...people)));
 
   while (unfinished.length > 0) {
     const index = random.int(0, unfinished.length - 1);

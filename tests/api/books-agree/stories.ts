@@ -29,6 +29,11 @@ export const stories = {
     yield;
     await putRight();
   },
+  async *wrongCardAmounts({ mistypeCard }, random) {
+    const putRight = await mistypeCard(...random.pick([0, 4500], [900, 0], [900, 4500]));
+    yield;
+    await putRight();
+  },
   async *offline({ takeOffline }, random) {
     const sync = takeOffline(random.pick('cash', 'cash', 'card'), random.pick(0, -133, 133));
     yield;

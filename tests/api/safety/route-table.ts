@@ -263,6 +263,15 @@ export const routeTable = {
     'site',
     (stand) => approved(stand, { id: randomUUID(), siteId: stand.site.id, amountMinor: 100 }),
   ],
+  'GET /payouts': ['supervisor', 'site', atSite],
+  'POST /payouts/:id/cancel': [
+    'supervisor',
+    'site',
+    async (stand) => {
+      const { body } = await approved(stand, { id: randomUUID(), siteId: stand.site.id, amountMinor: 100 });
+      return byId(await dataOf(stand.supervisor.post('/payouts', body)), await approved(stand, {}));
+    },
+  ],
   'GET /approvers': ['supervisor', 'own', (stand) => stand.setPinHash(hashSync(PIN, 4)).then(nothing)],
   'POST /vehicles/:id/skip': [
     'supervisor',

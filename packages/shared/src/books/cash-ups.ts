@@ -24,7 +24,7 @@ const cashUpSchema = z.object({
   lateCount: z.int(),
   cashTipMinor: z.int(),
   cashRefundMinor: z.int(),
-  paidOutMinor: minor,
+  paidOutMinor: z.int().describe('Less the payouts that were cancelled'),
   earlierCashMinor: z
     .int()
     .describe(
@@ -45,7 +45,7 @@ const cashUpSchema = z.object({
   terminalMinor: z.int().nullable().describe('What the terminal showed'),
   tipMinor: z.int().describe('Tips by every method'),
   refundedMinor: z.int().describe('Refunds by every method'),
-  correctedMinor: minor.describe('Money whose method a manager put right'),
+  correctedMinor: minor.describe('Entries that a manager put right'),
   waivedMinor: minor,
   skipCount: z.int(),
   note: z.string().nullable(),

@@ -1,8 +1,9 @@
 import type { Organisation } from '../accounts/records';
+import { sumCharges } from '../fees/price';
 import { html } from '../html';
 import { type Language, translator } from '../i18n';
 import { refundDueMinor, unpaidMinor } from '../ledger/balance';
-import { ledgerFigures, sumBy } from '../ledger/figures';
+import { sumBy } from '../ledger/figures';
 import { isReversed, type Ledger, type Movement, standingMovements } from '../ledger/records';
 import { formatMoney } from '../money';
 import { billAt, receiptNumber } from '../payments/bill';
@@ -39,6 +40,8 @@ export function changeMinor({ movements }: Ledger) {
   return cash ? changeFrom(cash) : null;
 }
 
+const ADJUSTMENTS = ['waiver', 'undercharge', 'goodwill', 'rounding'] as const;
+
 const row = (label: string, value: string | false | null, strong?: boolean): PaperRow[] =>
   value ? [{ label, value, strong }] : [];
 
@@ -52,7 +55,15 @@ export function receiptRows(facts: ReceiptFacts) {
   const moment = (at: string) => formatMoment(at, site.timezone, locale);
 
   const bill = billAt(vehicle, vehicle.lastEventAt);
-  const figures = ledgerFigures(ledger);
+  const linesOf = (wanted: string) => sumCharges(ledger.lines.filter(({ kind }) => kind === wanted));
+  // The vehicle's own figures have goodwill taken off already.
+  const goodwill = linesOf('goodwill');
+  const price = sumCharges([bill, { feeMinor: -goodwill.feeMinor, taxMinor: -goodwill.taxMinor }]);
+  const charged = sumCharges([price, ...ADJUSTMENTS.map(linesOf)]);
+  const adjustments = ADJUSTMENTS.flatMap((kind) =>
+    row(t(`payment.sum.${kind}`), moneyIfAny(linesOf(kind).totalMinor)),
+  );
+  const isAdjusted = adjustments.length > 0;
   const standing = standingMovements(ledger.movements);
   const paid = standing.filter(
     ({ kind, amountMinor, tipMinor }) => kind === 'payment' && amountMinor + tipMinor > 0,
@@ -77,7 +88,7 @@ export function receiptRows(facts: ReceiptFacts) {
       isReversed(wrong, ledger.movements) && !becameTip(wrong) && money(Math.abs(wrong.amountMinor)),
     );
   const becameTip = ({ id, tipMinor }: Movement) =>
-    standing.some((right) => right.replaces === id && right.tipMinor > tipMinor);
+    standing.some((right) => right.replaces === id && !right.approvedBy && right.tipMinor > tipMinor);
   const refundRows = ({ kind, method, amountMinor }: Movement) =>
     row(t(`receipt.refunded.${method}`), kind === 'refund' && money(-amountMinor), true);
 
@@ -93,22 +104,18 @@ export function receiptRows(facts: ReceiptFacts) {
     ],
     charge: [
       ...row(t('terms.charge.duration'), formatMinutes(bill.minutes)),
-      ...row(
-        t('receipt.tariffPrice'),
-        figures.goodwillMinor > 0 && money(bill.totalMinor + figures.goodwillMinor),
-      ),
-      ...row(t('receipt.goodwill'), moneyIfAny(-figures.goodwillMinor)),
-      ...row(t('terms.charge.fee'), money(bill.feeMinor)),
+      ...row(t('terms.charge.fee'), money(price.feeMinor)),
       ...row(
         t('receipt.tax', { rate: vehicle.tariff.taxRatePct.toLocaleString(locale) }),
-        money(bill.taxMinor),
+        money(price.taxMinor),
       ),
-      ...row(t('terms.charge.total'), money(bill.totalMinor), true),
+      ...row(t('terms.charge.total'), money(price.totalMinor), !isAdjusted),
+      ...adjustments,
+      ...row(t('payment.sum.charged'), isAdjusted && money(charged.totalMinor), true),
+      ...row(t('payment.sum.taxCharged'), isAdjusted && money(charged.taxMinor)),
     ],
     payment: [
       ...row(t('receipt.method'), settlementText(vehicle, t)),
-      ...row(t('receipt.rounding'), moneyIfAny(figures.roundingMinor)),
-      ...row(t('receipt.undercharge'), moneyIfAny(figures.underchargedMinor)),
       ...row(t(paid.length > 0 ? 'receipt.paidEarlier' : 'terms.charge.paid'), moneyIfAny(unlistedMinor)),
       ...paid.flatMap(paymentRows),
       ...ledger.movements.flatMap(correctionRows),

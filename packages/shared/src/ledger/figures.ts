@@ -12,7 +12,7 @@ export const ledgerFiguresSchema = z.object({
   tipMinor: sum,
   refundedMinor: sum,
   paidOutMinor: sum.describe('Cash paid out of drawers'),
-  correctedMinor: sum.describe('Money whose method a manager put right'),
+  correctedMinor: sum.describe('Entries that a manager put right'),
   feeMinor: sum.describe('Charged before tax, less all that was taken off'),
   taxMinor: sum.describe('Tax charged, less all that was taken off'),
   waivedMinor: sum,

@@ -1,25 +1,21 @@
 import { Refusal } from '../errors';
 import { refundDueMinor } from '../ledger/balance';
-import { addMovement } from '../ledger/entries';
+import { addLine, addMovement } from '../ledger/entries';
+import { sumBy } from '../ledger/figures';
 import { type Ledger, type Movement, standingMovements } from '../ledger/records';
 import { flagIf, type Outcome, record } from '../vehicles/outcome';
 import type { Vehicle } from '../vehicles/records';
-import type { MethodChangeInput } from './inputs';
-import type { Payment } from './records';
+import { roundCash } from './bill';
+import type { PaymentCorrectionInput } from './correction-inputs';
+import type { Payment, PaymentMethod } from './records';
 
 /** The reversal counts on its own day, in the drawer that had the mistake. */
-export function reverseMovement(outcome: Outcome, wrong: Movement): Outcome {
+export function reversalOf(wrong: Movement) {
   const { id: reverses, kind, method, amountMinor, tipMinor, takenBy, reference } = wrong;
-  return addMovement(outcome, {
-    reverses,
-    kind,
-    method,
-    takenBy,
-    reference,
-    amountMinor: 0 - amountMinor,
-    tipMinor: 0 - tipMinor,
-  });
+  return { reverses, kind, method, takenBy, reference, amountMinor: 0 - amountMinor, tipMinor: 0 - tipMinor };
 }
+
+export const reverseMovement = (outcome: Outcome, wrong: Movement) => addMovement(outcome, reversalOf(wrong));
 
 export const replaceMovement = (outcome: Outcome, wrong: Movement, changes: Partial<Movement>) =>
   addMovement(reverseMovement(outcome, wrong), {
@@ -41,25 +37,64 @@ export function findStanding({ movements }: Ledger, id: string) {
   throw new Refusal(movements.some((row) => row.id === id) ? 'already_corrected' : 'illegal_move');
 }
 
-export function changeMethod(
+/** What an entry comes to by another method. Only cash that finishes a bill is rounded. */
+export function amountBy(
+  method: PaymentMethod,
+  { id, method: entered, amountMinor, startedAt }: Movement,
+  stay: Vehicle & { ledger: Ledger },
+  cashRoundingMinor: number,
+) {
+  if (stay.state !== 'handed_over' || id !== stay.paymentId || method === entered) return amountMinor;
+  if (entered === 'cash') {
+    const roundings = stay.ledger.lines.filter(({ kind, at }) => kind === 'rounding' && at >= startedAt);
+    return amountMinor - sumBy(roundings, ({ feeMinor }) => feeMinor);
+  }
+  if (method !== 'cash' || stay.paidMinor !== stay.chargedMinor) return amountMinor;
+  const roundedMinor = roundCash(amountMinor, cashRoundingMinor);
+  // A refund may have left less of the charge than rounding would take off.
+  return roundedMinor > 0 && amountMinor - roundedMinor <= stay.chargedMinor ? roundedMinor : amountMinor;
+}
+
+/** Puts right an entry's method, a payment's tip or a card's amount. */
+export function correctMovement(
   outcome: Outcome,
+  ledger: Ledger,
   wrong: Movement,
-  input: MethodChangeInput,
-  approvedBy: string,
+  input: PaymentCorrectionInput & { approvedBy: string; cashRoundingMinor: number },
 ): Outcome {
-  const { id, method, note } = input;
+  const { id, method, note, approvedBy } = input;
+  const billedMinor = amountBy(method, wrong, { ...outcome.vehicle, ledger }, input.cashRoundingMinor);
+  const { amountMinor = billedMinor, tipMinor = wrong.tipMinor } = input;
+  const isPayment = wrong.kind === 'payment';
+  const sameMethod = method === wrong.method;
+  const sameMoney = amountMinor === wrong.amountMinor && tipMinor === wrong.tipMinor;
+  const mayHaveMoney = isPayment ? method === 'card' || amountMinor === billedMinor : sameMoney;
   if (wrong.reportedRef) throw new Refusal('bank_confirmed');
-  if (!canChangeMethod(wrong) || method === wrong.method) throw new Refusal('illegal_move');
-  const providerRef = (method !== 'cash' && input.providerRef) || null;
-  const changes = { id, method, providerRef, note, approvedBy, receivedMinor: null, reference: null };
-  const amountMinor = Math.abs(wrong.amountMinor);
+  if (!canChangeMethod(wrong) || !mayHaveMoney || (sameMethod && sameMoney))
+    throw new Refusal('illegal_move');
+
+  const kept = sameMethod ? wrong : { providerRef: null, reference: null };
+  const providerRef = (method !== 'cash' && input.providerRef) || kept.providerRef;
+  const right = { id, method, amountMinor, tipMinor, providerRef, note, approvedBy };
+  const replaced = replaceMovement(outcome, wrong, {
+    ...right,
+    receivedMinor: null,
+    reference: kept.reference,
+  });
+  const feeMinor = billedMinor - wrong.amountMinor;
   const changed = record(
-    replaceMovement(outcome, wrong, changes),
+    feeMinor === 0 ? replaced : addLine(replaced, { kind: 'rounding', feeMinor, taxMinor: 0, approvedBy }),
     'change_method',
     {},
-    { method, previousMethod: wrong.method, amountMinor, approvedBy },
+    {
+      method,
+      previousMethod: wrong.method,
+      amountMinor: Math.abs(amountMinor),
+      approvedBy,
+      ...(sameMoney ? {} : { tipMinor, previousMinor: wrong.amountMinor + wrong.tipMinor }),
+    },
   );
-  return flagIf(method === 'qr' && wrong.kind === 'payment', changed, {
+  return flagIf(method === 'qr' && isPayment, changed, {
     kind: 'manual_qr',
     amountMinor,
     paymentId: changed.movements.at(-1)?.id,

@@ -1,16 +1,11 @@
 import { z } from 'zod';
 import { userSchema } from '../accounts/records';
 import { endpoint, idParams } from '../endpoint';
+import { id } from '../fields';
 import { movementSchema } from '../ledger/records';
 import { vehicleSchema } from '../vehicles/records';
-import {
-  confirmationInput,
-  methodChangeInput,
-  paymentInput,
-  payoutInput,
-  refundInput,
-  skipInput,
-} from './inputs';
+import { paymentCorrectionInput, payoutCancellationInput } from './correction-inputs';
+import { confirmationInput, paymentInput, payoutInput, refundInput, skipInput } from './inputs';
 import { paymentSchema } from './records';
 
 /** A payment, and its vehicle as the payment left it. */
@@ -63,9 +58,10 @@ export const paymentEndpoints = {
     ...onePayment,
     method: 'post',
     path: '/payments/:id/method',
-    summary: 'Replace a payment or a refund with one by the right method, with a manager’s PIN',
+    summary:
+      'Replace a payment or a refund with one of the right method, tip or card amount, with a manager’s PIN',
     idempotent: true,
-    body: methodChangeInput,
+    body: paymentCorrectionInput,
   }),
   keepExcess: endpoint({
     ...onePayment,
@@ -81,6 +77,24 @@ export const paymentEndpoints = {
     summary: 'Record cash paid out of your drawer, with a manager’s PIN',
     status: 201,
     body: payoutInput,
+    reply: movementSchema,
+  }),
+  payouts: endpoint({
+    method: 'get',
+    path: '/payouts',
+    access: 'desk',
+    summary:
+      'Your payouts at a site that are uncounted or under a week old, newest first, bar cancelled ones',
+    query: z.object({ siteId: id }),
+    reply: z.array(movementSchema.extend({ counted: z.boolean().describe('It is in a cash-up') })),
+  }),
+  cancelPayout: endpoint({
+    method: 'post',
+    path: '/payouts/:id/cancel',
+    access: 'desk',
+    summary: 'Reverse a payout, with a manager’s PIN. A repeat gets the same reversal',
+    params: idParams,
+    body: payoutCancellationInput,
     reply: movementSchema,
   }),
 };

@@ -1,4 +1,5 @@
 export * from './bill';
+export * from './correction-inputs';
 export * from './corrections';
 export * from './desk-payments';
 export * from './endpoints';

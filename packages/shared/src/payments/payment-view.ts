@@ -52,7 +52,8 @@ export function paymentsOf(vehicleId: string, ledger: Ledger, codes: PaymentCode
 /** Every way in which a stay was paid for, with the one that ended it last. */
 export function settlementsOf({ paidBy, settlement }: Pick<Vehicle, 'paidBy' | 'settlement'>) {
   const others = paymentMethods.filter((method) => paidBy[method] && method !== settlement);
-  return settlement ? [...others, settlement] : others;
+  const wasReversed = paymentMethods.some((method) => method === settlement && !paidBy[method]);
+  return settlement && !wasReversed ? [...others, settlement] : others;
 }
 
 /** Such as `QR + Cash`. */

@@ -2,8 +2,9 @@ import { Refusal } from '../errors';
 import { reduction, sumCharges } from '../fees/price';
 import { refundDueMinor } from '../ledger/balance';
 import { addLine, addMovement, type LineDraft } from '../ledger/entries';
-import type { Ledger } from '../ledger/records';
+import { type Ledger, standingMovements } from '../ledger/records';
 import { type Outcome, record } from '../vehicles/outcome';
+import type { Vehicle } from '../vehicles/records';
 import type { Approval, RefundInput } from './inputs';
 
 /** Takes an amount off what a finished stay was charged. Rounding has no tax, so it goes last. */
@@ -40,4 +41,20 @@ export function refund(
     approvedBy,
   });
   return record(repaid, 'refund', {}, { method, amountMinor, approvedBy });
+}
+
+/** The method of the payment that made a refund due, or else the stay's only one. A split has none. */
+export function refundMethod(vehicle: Vehicle, { movements }: Ledger) {
+  const dueMinor = refundDueMinor(vehicle);
+  const paid = standingMovements(movements).filter(
+    ({ kind, amountMinor }) => kind === 'payment' && amountMinor > 0,
+  );
+  const last = paid.at(-1);
+  // Offline money is listed when it was taken, which may be before the payment that it doubled.
+  const doubled = paid
+    .filter(({ id, amountMinor }) => id !== vehicle.paymentId && amountMinor === dueMinor)
+    .at(-1);
+  if (doubled) return doubled.method;
+  const isTooLarge = last && dueMinor > 0 && last.amountMinor >= dueMinor;
+  return isTooLarge || paid.every(({ method }) => method === last?.method) ? last?.method : undefined;
 }

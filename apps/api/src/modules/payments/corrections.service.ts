@@ -1,22 +1,26 @@
 import {
-  changeMethod,
+  correctMovement,
   findStanding,
   keepExcessAsTip,
-  type MethodChangeInput,
+  type PaymentCorrectionInput,
   refund,
   type RefundInput,
   Refusal,
+  transferKey,
+  transferKeyOf,
 } from '@keystand/shared';
+import { SiteEntity } from '../../database/entities/sites.entity';
 import type { Context } from '../../shared/context';
 import { withApproval } from '../approvals/approvals.service';
 import { readMoney } from '../ledger/ledger.repository';
 import { withTransfersLocked } from '../ledger/transfers.repository';
 import type { Origin } from '../vehicles/origin';
-import { changeLedger, paymentReply, vehicleIdOf } from './payments.service';
+import { changeLedger, paymentReply, refuseCodeId, vehicleIdOf } from './payments.service';
 import { hasTransfer } from './qr.service';
 
 export async function refundPayment(context: Context, origin: Origin, id: string, input: RefundInput) {
   const vehicleId = await vehicleIdOf(context, origin.sender, id);
+  await refuseCodeId(context, input.id);
   const result = await changeLedger(
     context,
     { vehicleId, origin, expectedVersion: input.expectedVersion },
@@ -30,15 +34,27 @@ export async function refundPayment(context: Context, origin: Origin, id: string
   return paymentReply(context, result);
 }
 
-export async function correctMethod(context: Context, origin: Origin, id: string, input: MethodChangeInput) {
+export async function correctMethod(
+  context: Context,
+  origin: Origin,
+  id: string,
+  input: PaymentCorrectionInput,
+) {
   const { sender } = origin;
   const vehicleId = await vehicleIdOf(context, sender, id);
+  await refuseCodeId(context, input.id);
   const approvedBy = await withApproval(context, sender, input, (approver) => approver);
   const result = await withTransfersLocked(context.db, sender.orgId, (manager) =>
     changeLedger(context, { vehicleId, origin, manager }, async (outcome, ledger) => {
-      const changed = changeMethod(outcome, findStanding(ledger, id), input, approvedBy);
+      const wrong = findStanding(ledger, id);
+      const { cashRoundingMinor } = await manager.findOneOrFail(SiteEntity, {
+        where: { id: wrong.siteId },
+        withDeleted: true,
+      });
+      const changed = correctMovement(outcome, ledger, wrong, { ...input, approvedBy, cashRoundingMinor });
       const reference = input.method === 'qr' && input.providerRef;
-      if (reference && (await hasTransfer(manager, sender.orgId, vehicleId, reference)))
+      const isNew = reference && transferKey(reference) !== transferKeyOf(wrong);
+      if (isNew && (await hasTransfer(manager, sender.orgId, vehicleId, reference)))
         throw new Refusal('already_exists');
       return changed;
     }),

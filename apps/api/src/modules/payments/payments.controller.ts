@@ -11,7 +11,7 @@ import { originOf } from '../vehicles/origin';
 import { correctMethod, keepExcess, refundPayment } from './corrections.service';
 import { savePayee } from './payees.service';
 import { readPayment, recordDeskPayment } from './payments.service';
-import { recordPayout } from './payouts.service';
+import { listPayouts, recordPayout, reversePayout } from './payouts.service';
 import { cancelQr, confirmQr, startQr } from './qr.service';
 
 type Endpoints = typeof paymentEndpoints & typeof payeeEndpoints;
@@ -42,6 +42,12 @@ export const tip: Handler<Endpoints['keepExcess']> = async (request, context) =>
 
 export const payOut: Handler<Endpoints['payOut']> = ({ user, body }, context) =>
   recordPayout(context, user, body);
+
+export const payouts: Handler<Endpoints['payouts']> = ({ user, query }, context) =>
+  listPayouts(context, user, query.siteId);
+
+export const cancelPayout: Handler<Endpoints['cancelPayout']> = ({ user, params, body }, context) =>
+  reversePayout(context, user, params.id, body);
 
 export const setPayee: Handler<Endpoints['set']> = async ({ user, params, body, language }, context) => {
   const payee = parseInput(payeeIn(await currencyOf(context, user.orgId)), body, translator(language));

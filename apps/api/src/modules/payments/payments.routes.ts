@@ -11,6 +11,8 @@ export const paymentsRoutes = [
   route(paymentEndpoints.changeMethod, controller.setMethod),
   route(paymentEndpoints.keepExcess, controller.tip),
   route(paymentEndpoints.payOut, controller.payOut),
+  route(paymentEndpoints.payouts, controller.payouts),
+  route(paymentEndpoints.cancelPayout, controller.cancelPayout),
   route(payeeEndpoints.set, controller.setPayee),
   route(payeeEndpoints.remove, controller.removePayee),
 ];

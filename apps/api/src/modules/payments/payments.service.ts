@@ -58,10 +58,14 @@ export async function readPayment(context: Context, user: Requester, id: string)
   return { ...payment, vehicle: await context.db.manager.findOneByOrFail(VehicleEntity, { id: vehicleId }) };
 }
 
+/** A code's payment takes the code's id, so no caller may give that id to another row. */
+export async function refuseCodeId({ db }: Context, id: string | undefined) {
+  if (id && (await db.manager.existsBy(PaymentCodeEntity, { id }))) throw new Refusal('key_reused');
+}
+
 export async function recordDeskPayment(context: Context, origin: Origin, input: CashInput | CardInput) {
   const { id = randomUUID(), vehicleId, occurredAt } = input;
-  // A code's payment takes the code's id.
-  if (await context.db.manager.existsBy(PaymentCodeEntity, { id })) throw new Refusal('key_reused');
+  await refuseCodeId(context, id);
   const command = deskPaymentOf(input, id);
   return paymentReply(context, await runCommand(context, origin, vehicleId, { command, occurredAt }));
 }

@@ -24,6 +24,10 @@ interface ApprovalSheetProps<Input extends FieldValues, Output> {
   /** What is to be approved. Its fields are the children. */
   form: UseFormReturn<Input, unknown, Output>;
   fieldByCode?: Partial<Record<ApiError['code'], Path<NoInfer<Input>>>>;
+  /** Asks about a doubtful amount before it is sent. */
+  isMeant?: (input: NoInfer<Output>) => Promise<boolean>;
+  /** What follows the PIN. */
+  after?: ReactNode;
   /** Sends it, and throws if it is refused. */
   onApprove: (input: Output, approval: Approval) => Promise<unknown>;
   onClose: () => void;
@@ -52,6 +56,7 @@ export function ApprovalSheet<Input extends FieldValues, Output>({
   const approver = approvers?.find(({ id }) => approvers.length === 1 || id === approverId);
 
   async function send(input: Output, approved: Approval) {
+    if (props.isMeant && !(await props.isMeant(input))) return;
     try {
       // The manager who was picked may have left the list since.
       await onApprove(input, { ...approved, approverId: approverId && (approver?.id ?? null) });
@@ -124,6 +129,7 @@ export function ApprovalSheet<Input extends FieldValues, Output>({
         importantForAutofill="no"
         onSubmitEditing={() => !obstacle && !isSubmitting && submit()}
       />
+      {props.after}
     </Sheet>
   );
 }

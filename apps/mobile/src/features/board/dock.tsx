@@ -27,6 +27,8 @@ const places = [
 
 const ALWAYS_DOCKED = 2;
 const PLACE_WIDTH = 80;
+/** Below this, New claim has room for its longest word and no icon. */
+const NARROW_WIDTH = 360;
 
 /** New claim under the thumb, beside the other places. Those that do not fit are behind "More". */
 export function Dock({ listWidth }: { listWidth: number }) {
@@ -41,6 +43,7 @@ export function Dock({ listWidth }: { listWidth: number }) {
 
   const offered = places.filter(({ managers }) => !managers || role === 'manager');
   const allFit = wide && width - listWidth >= offered.length * PLACE_WIDTH * textScale;
+  const isNarrow = width < NARROW_WIDTH;
   const docked = allFit ? offered : offered.slice(0, ALWAYS_DOCKED);
   const more = offered.slice(docked.length);
 
@@ -74,8 +77,8 @@ export function Dock({ listWidth }: { listWidth: number }) {
         </View>
         <View style={wide ? [styles.padded, { width: listWidth }] : [styles.rest, styles.end]}>
           <Button
-            compact={textScale > 1 && !medium}
-            icon="add"
+            compact={isNarrow || (textScale > 1 && !medium)}
+            icon={isNarrow ? undefined : 'add'}
             label={t('board.newClaim')}
             onPress={() => router.navigate('/claim')}
             style={styles.claim}

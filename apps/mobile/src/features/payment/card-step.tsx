@@ -7,8 +7,8 @@ import { Notice } from '@/components/notice';
 import { showRefusal, useZodForm } from '@/lib/form';
 import { useTranslation } from '@/lib/i18n';
 import { useFormat } from '@/lib/use-format';
-import { AlreadyPaid } from './already-paid';
 import { optionalAmount, positiveAmount } from './amounts';
+import { Interruption } from './interruption';
 import { LargeAmount } from './large-amount';
 import { NewTotal } from './new-total';
 import { PaymentPage } from './payment-page';
@@ -24,7 +24,7 @@ const cardForm = (currency: string) =>
 
 /** Records what the site's own terminal took. The amount stays as it is if the fee changes, as the terminal's does. */
 export function CardStep({ till, pricing, take, onBack }: DeskStepProps & { onBack: () => void }) {
-  const { vehicle, settledElsewhere } = till;
+  const { vehicle, isInterrupted } = till;
   const { t } = useTranslation();
   const { money, currency } = useFormat();
   const { tipsEnabled } = usePaymentOptions(vehicle);
@@ -38,14 +38,50 @@ export function CardStep({ till, pricing, take, onBack }: DeskStepProps & { onBa
     providerRef: '',
   });
   const { control, formState } = form;
-  const typed = schema.safeParse(useWatch({ control })).data;
-  if (settledElsewhere)
-    return <AlreadyPaid vehicle={settledElsewhere} pricing={pricing} taking={{ ...quote, ...typed }} />;
+  const values = useWatch({ control });
+  const typed = schema.safeParse(values).data;
+  const amountMinor = schema.shape.amountMinor.safeParse(values.amountMinor).data ?? owedMinor;
+  const restMinor = owedMinor - amountMinor;
+  const hint =
+    restMinor > 0 ? t('payment.part.rest', { amount: money(restMinor) }) : t('payment.card.amountHint');
+  const fields = (
+    <>
+      <FormField
+        control={control}
+        name="amountMinor"
+        label={t('payment.card.amount')}
+        hint={isInterrupted ? undefined : hint}
+        inputMode="decimal"
+        selectTextOnFocus
+        display
+      />
+      {tipsEnabled && (
+        <FormField control={control} name="tipMinor" label={t('payment.tip')} inputMode="decimal" />
+      )}
+      <FormField
+        control={control}
+        name="providerRef"
+        label={t('payment.card.slip')}
+        autoCapitalize="characters"
+      />
+    </>
+  );
+  if (isInterrupted)
+    return (
+      <Interruption
+        till={till}
+        pricing={pricing}
+        taking={{ ...quote, ...typed, amountMinor }}
+        validate={() => form.trigger(undefined, { shouldFocus: true })}
+        onBack={onBack}
+      >
+        {fields}
+      </Interruption>
+    );
 
   const submit = form.handleSubmit((card) =>
     take({ ...quote, ...card }).catch((error) => showRefusal(form, error)),
   );
-  const restMinor = owedMinor - (typed?.amountMinor ?? owedMinor);
 
   return (
     <PaymentPage
@@ -71,26 +107,7 @@ export function CardStep({ till, pricing, take, onBack }: DeskStepProps & { onBa
       }
     >
       <NewTotal dueMinor={owedMinor} />
-      <FormField
-        control={control}
-        name="amountMinor"
-        label={t('payment.card.amount')}
-        hint={
-          restMinor > 0 ? t('payment.part.rest', { amount: money(restMinor) }) : t('payment.card.amountHint')
-        }
-        inputMode="decimal"
-        selectTextOnFocus
-        display
-      />
-      {tipsEnabled && (
-        <FormField control={control} name="tipMinor" label={t('payment.tip')} inputMode="decimal" />
-      )}
-      <FormField
-        control={control}
-        name="providerRef"
-        label={t('payment.card.slip')}
-        autoCapitalize="characters"
-      />
+      {fields}
     </PaymentPage>
   );
 }

@@ -12,7 +12,7 @@ import { showRefusal, useZodForm } from '@/lib/form';
 import { useTranslation } from '@/lib/i18n';
 import { useFormat } from '@/lib/use-format';
 import { makeStyles } from '@/theme';
-import { AlreadyPaid } from './already-paid';
+import { Interruption } from './interruption';
 import { LargeAmount } from './large-amount';
 import { NewTotal } from './new-total';
 import { PaymentPage } from './payment-page';
@@ -20,7 +20,7 @@ import { type DeskStepProps, exactCash } from './step';
 import { usePaymentOptions } from './use-payment-options';
 
 export function CashStep({ till, pricing, take, onBack }: DeskStepProps & { onBack: () => void }) {
-  const { vehicle, settledElsewhere } = till;
+  const { vehicle, isInterrupted } = till;
   const { t } = useTranslation();
   const { money, currency } = useFormat();
   const styles = useStyles();
@@ -40,9 +40,9 @@ export function CashStep({ till, pricing, take, onBack }: DeskStepProps & { onBa
   const form = useZodForm(z.object({ received: enough }), { received: '' });
   const { control, formState } = form;
   const receivedMinor = typed.safeParse(useWatch({ control, name: 'received' })).data;
-  if (settledElsewhere) {
+  if (isInterrupted) {
     const taking = cashOf(Math.max(receivedMinor ?? 0, dueMinor));
-    return <AlreadyPaid vehicle={settledElsewhere} pricing={pricing} taking={taking} />;
+    return <Interruption till={till} onBack={onBack} pricing={pricing} taking={taking} />;
   }
 
   const submit = form.handleSubmit(({ received }) =>

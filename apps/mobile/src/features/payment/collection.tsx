@@ -7,7 +7,9 @@ import { CardStep } from './card-step';
 import { CashStep } from './cash-step';
 import { HandOverStep } from './hand-over-step';
 import { MethodStep } from './method-step';
+import { NotReleasedStep } from './not-released-step';
 import { QrStep } from './qr-step';
+import { ToReceipt } from './to-receipt';
 import { useAmountCheck } from './use-amount-check';
 import { useBill } from './use-bill';
 import type { CodeRequest } from './use-qr-payment';
@@ -21,7 +23,10 @@ export function Collection({ till }: { till: Till }) {
   const user = useUser();
   const [choice, setChoice] = useState<Choice>();
   const [startedAt, setStartedAt] = useState<string>();
-  const pricing = useBill(vehicle, startedAt);
+  // Money in hand when a release is cancelled is still the amount that the guest was asked for.
+  const [asked, setAsked] = useState(vehicle);
+  if (till.isPayable && asked !== vehicle) setAsked(vehicle);
+  const pricing = useBill(asked, startedAt);
   const isMeant = useAmountCheck(pricing.bill);
   const live = liveCode(vehicle, vehicle.payments, pricing.now);
   if (!choice && live?.takenBy === user.id) setChoice({ method: 'qr', request: { id: live.id } });
@@ -53,6 +58,11 @@ export function Collection({ till }: { till: Till }) {
       if (hasCode(error, 'quote_changed')) setStartedAt(serverNow());
       throw error;
     });
+  }
+
+  if (!till.isPayable && choice?.method !== 'cash' && choice?.method !== 'card') {
+    if (choice) setChoice(undefined);
+    return till.settledElsewhere ? <ToReceipt vehicle={vehicle} /> : <NotReleasedStep vehicle={vehicle} />;
   }
 
   const step = { till, pricing };

@@ -9,8 +9,8 @@ import { errorText } from '@/lib/api';
 import { useTranslation } from '@/lib/i18n';
 import { useFormat } from '@/lib/use-format';
 import { makeStyles } from '@/theme';
-import { AlreadyPaid } from './already-paid';
 import { EarlierCodes } from './earlier-codes';
+import { Interruption } from './interruption';
 import { PartSheet } from './part-sheet';
 import { PaymentPage } from './payment-page';
 import { SkipSheet } from './skip-sheet';
@@ -36,9 +36,7 @@ export function MethodStep({ till, pricing, take, onChoose, onPartByQr }: Method
   const cash = exactCash(pricing, cashRoundingMinor);
   const roundsAway = cash.quotedMinor === 0;
   if (settledElsewhere)
-    return (
-      <AlreadyPaid vehicle={settledElsewhere} pricing={pricing} taking={roundsAway ? undefined : cash} />
-    );
+    return <Interruption till={till} pricing={pricing} taking={roundsAway ? undefined : cash} />;
 
   const offered = { cash: !roundsAway, qr: true, card: cardsEnabled };
   const exactLabel = t(

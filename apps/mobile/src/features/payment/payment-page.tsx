@@ -32,6 +32,7 @@ export function PaymentPage({ vehicle, pricing, dueMinor, children, ...screen }:
   const { bill, frozenUntil } = pricing;
   const askedMinor = dueMinor ?? bill.owedMinor;
   const amount = money(askedMinor);
+  const adjustedMinor = vehicle.state === 'handed_over' ? vehicle.chargedMinor - bill.totalMinor : 0;
   const place = vehicle.state === 'release_requested' ? unfetchedPlace(vehicle) : null;
 
   return (
@@ -52,6 +53,13 @@ export function PaymentPage({ vehicle, pricing, dueMinor, children, ...screen }:
       {children}
       <Notice icon="location-outline" message={place && t('payment.unfetched', { place })} />
       <FeeBreakdown bill={bill} tariff={vehicle.tariff}>
+        {adjustedMinor !== 0 && <ValueRow label={t('payment.sum.adjusted')} value={money(adjustedMinor)} />}
+        {bill.paidMinor < 0 && (
+          <>
+            <ValueRow label={t('payment.sum.overRefunded')} value={money(-bill.paidMinor)} />
+            <ValueRow strong label={t('terms.charge.owed')} value={money(bill.owedMinor)} />
+          </>
+        )}
         {askedMinor !== bill.owedMinor && (
           <ValueRow label={t('receipt.rounding')} value={money(askedMinor - bill.owedMinor)} />
         )}

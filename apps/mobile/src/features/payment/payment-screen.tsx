@@ -7,16 +7,12 @@ import { useVehicleDetail } from '@/lib/board';
 import { useTranslation } from '@/lib/i18n';
 import { useUser } from '@/lib/session';
 import { Collection } from './collection';
-import { NotReleasedStep } from './not-released-step';
 import { ToReceipt } from './to-receipt';
 import { useTill } from './use-till';
 
 function Payment({ vehicle }: { vehicle: VehicleDetail }) {
   const till = useTill(vehicle);
-  const { state } = till.vehicle;
-  if (till.isDone) return <ToReceipt vehicle={vehicle} />;
-  if (state === 'release_requested' || state === 'handed_over') return <Collection till={till} />;
-  return till.settledElsewhere ? <ToReceipt vehicle={vehicle} /> : <NotReleasedStep vehicle={vehicle} />;
+  return till.isDone ? <ToReceipt vehicle={vehicle} /> : <Collection till={till} />;
 }
 
 export function PaymentScreen() {

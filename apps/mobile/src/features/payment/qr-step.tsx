@@ -9,8 +9,8 @@ import { errorText, hasCode, useIsOnline } from '@/lib/api';
 import { useTranslation } from '@/lib/i18n';
 import { useHasUnsentMoney, useIsPending } from '@/lib/queue';
 import { useUser } from '@/lib/session';
-import { AlreadyPaid } from './already-paid';
 import { BankReferenceSheet } from './bank-reference-sheet';
+import { Interruption } from './interruption';
 import { PaymentCode } from './payment-code';
 import { PaymentPage } from './payment-page';
 import { ToReceipt } from './to-receipt';
@@ -63,7 +63,7 @@ export function QrStep({ till, request, onRenew, onBack }: QrStepProps) {
           <Loading />
         </Screen>
       );
-    return <AlreadyPaid vehicle={settled} pricing={pricing} />;
+    return <Interruption till={till} pricing={pricing} />;
   }
 
   const afterCancelling = (next: () => void) => () => {

@@ -40,10 +40,14 @@ export function useTill(latest: VehicleDetail) {
       .finally(() => setRequests((count) => count - 1));
   }
 
+  const isPayable = owing.state === 'release_requested' || owing.state === 'handed_over';
   return {
     /** The stay as it last stood unsettled, which is what the desk has been asking the guest for. */
     vehicle: owing,
     busy,
+    isPayable,
+    /** The stay was settled elsewhere, or its release is no longer requested. */
+    isInterrupted: !busy && (isSettled(latest) || !isPayable),
     isDone: settledHere || (isSettled(owing) && isSettled(latest)),
     settledElsewhere: !busy && isSettled(latest) ? latest : undefined,
     /** It throws if the command is refused. */

@@ -5,6 +5,8 @@ export interface CorrectionProps {
   id: string;
   vehicle: VehicleDetail;
   obstacle: string | false;
+  /** An earlier try, whose reply was lost, was recorded and differs from this one. */
+  onEarlierTry: (recorded: string) => void;
   onClose: () => void;
 }
 

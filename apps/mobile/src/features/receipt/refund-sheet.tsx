@@ -8,6 +8,7 @@ import {
   refundDueMinor,
   refundInput,
   type RefundInput,
+  refundMethod,
 } from '@keystand/shared';
 import { useState } from 'react';
 import { FormChoices } from '@/components/form-choices';
@@ -20,15 +21,22 @@ import { api, hasCode } from '@/lib/api';
 import { receiveVehicle, reloadOpenDetails } from '@/lib/board';
 import { useZodForm } from '@/lib/form';
 import { useTranslation } from '@/lib/i18n';
+import { joined } from '@/lib/joined';
 import { toast } from '@/lib/toast';
 import { useFormat } from '@/lib/use-format';
 import type { CorrectionProps } from './correction';
 
-export function RefundSheet({ id, vehicle, paymentId, ...sheet }: CorrectionProps & { paymentId: string }) {
+export function RefundSheet({
+  id,
+  vehicle,
+  paymentId,
+  onEarlierTry,
+  ...sheet
+}: CorrectionProps & { paymentId: string }) {
   const { t } = useTranslation();
   const { money, currency } = useFormat();
   const { cardsEnabled } = usePaymentOptions(vehicle);
-  const { paidMinor, paidBy, settlement } = vehicle;
+  const { paidMinor, paidBy } = vehicle;
   const dueMinor = refundDueMinor(vehicle);
   const { refundedMinor } = ledgerFigures(vehicle.ledger);
   // A colleague may refund the stay while this sheet is open. That stops this refund once, to be looked at again.
@@ -40,10 +48,13 @@ export function RefundSheet({ id, vehicle, paymentId, ...sheet }: CorrectionProp
   );
   const form = useZodForm(refundInput.pick({ method: true, note: true }).extend({ amountMinor: amount }), {
     amountMinor: decimalAmount(dueMinor || paidMinor, currency),
-    method: paymentMethods.find((method) => method === settlement),
+    method: refundMethod(vehicle, vehicle.ledger),
     note: '',
   });
   const methods = paymentMethods.filter((method) => method !== 'card' || cardsEnabled || paidBy.card);
+  const parts = paymentMethods.flatMap((method) =>
+    paidBy[method] ? `${t(`receipt.paidBy.${method}`)} ${money(paidBy[method])}` : [],
+  );
 
   async function refund(input: Pick<RefundInput, 'amountMinor' | 'method' | 'note'>, approval: Approval) {
     const body = { ...input, ...approval, id, expectedVersion: openedVersion ?? vehicle.version };
@@ -59,7 +70,10 @@ export function RefundSheet({ id, vehicle, paymentId, ...sheet }: CorrectionProp
       throw error;
     });
     receiveVehicle(reply.vehicle);
-    toast(t('receipt.refund.done', { amount: money(reply.amountMinor) }));
+    const amount = money(reply.amountMinor);
+    if (reply.amountMinor === input.amountMinor && reply.method === input.method)
+      toast(t('receipt.refund.done', { amount }));
+    else onEarlierTry(joined([t(`receipt.refunded.${reply.method}`), amount]));
   }
 
   return (
@@ -87,6 +101,7 @@ export function RefundSheet({ id, vehicle, paymentId, ...sheet }: CorrectionProp
         selectTextOnFocus
         display
       />
+      {parts.length > 1 && <Notice message={joined(parts)} />}
       <FormChoices
         control={form.control}
         name="method"

@@ -27,7 +27,8 @@ export function FeeSection({
 }) {
   const { t } = useTranslation();
   const { money, time } = useFormat();
-  const { settlement, skip, paidBy } = vehicle;
+  const { skip, paidBy } = vehicle;
+  const settled = settlementText(vehicle, t);
   const figures = ledgerFigures(vehicle.ledger);
   const methods = paymentMethods.filter((method) => paidBy[method]);
   const rowIfAny = (label: string, amountMinor: number | undefined, colour?: Colour) =>
@@ -39,7 +40,7 @@ export function FeeSection({
       hint={frozenUntil ? t('payment.frozenUntil', { time: time(frozenUntil) }) : undefined}
     >
       <FeeBreakdown bill={bill} tariff={vehicle.tariff}>
-        {settlement && <ValueRow label={t('vehicle.fee.method')} value={settlementText(vehicle, t)} />}
+        {settled !== '' && <ValueRow label={t('vehicle.fee.method')} value={settled} />}
         {(methods.length > 1 || figures.refundedMinor > 0) &&
           methods.map((method) => rowIfAny(t(`receipt.paidBy.${method}`), paidBy[method]))}
         {rowIfAny(t('receipt.rounding'), figures.roundingMinor)}

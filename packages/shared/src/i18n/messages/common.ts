@@ -37,7 +37,7 @@ export const common = defineMessages({
     notFound: { title: 'There is no such page', hint: 'The link may be old or mistyped.' },
     discard: {
       title: 'Discard changes?',
-      message: 'What you typed has not been saved.',
+      message: 'What you typed here will be cleared.',
       confirm: 'Discard',
       cancel: 'Keep editing',
     },
@@ -77,7 +77,7 @@ export const common = defineMessages({
     notFound: { title: 'Esta página no existe', hint: 'Puede que el enlace sea antiguo o esté mal escrito.' },
     discard: {
       title: '¿Descartar los cambios?',
-      message: 'Lo que escribiste no se ha guardado.',
+      message: 'Se borrará lo que escribiste aquí.',
       confirm: 'Descartar',
       cancel: 'Seguir editando',
     },

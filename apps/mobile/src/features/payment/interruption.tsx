@@ -1,6 +1,5 @@
-import type { Vehicle } from '@keystand/shared';
 import { useMutation } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
@@ -17,30 +16,41 @@ import { joined } from '@/lib/joined';
 import { type MoneyCommand, submitCommand } from '@/lib/queue';
 import { useFormat } from '@/lib/use-format';
 import { makeStyles } from '@/theme';
+import type { PaymentStepProps } from './step';
 import { ToReceipt } from './to-receipt';
 import { useAmountCheck } from './use-amount-check';
-import type { Pricing } from './use-bill';
 
-interface AlreadyPaidProps {
-  vehicle: Vehicle;
-  pricing: Pricing;
+interface InterruptionProps extends PaymentStepProps {
   /** What the desk was about to take. There is none while it shows a QR. */
   taking?: MoneyCommand;
+  /** The fields that `taking` was typed in, which must pass `validate` before it is kept. */
+  children?: ReactNode;
+  validate?: () => Promise<boolean>;
+  /** Leaves the step, where the release was cancelled. */
+  onBack?: () => void;
 }
 
-/** Stops a desk whose stay was settled elsewhere. The answers stand well clear of the button it was about to press. */
-export function AlreadyPaid({ vehicle, pricing, taking }: AlreadyPaidProps) {
+/**
+ * Stops a desk whose stay was settled elsewhere, or whose release was cancelled. The answers stand well clear of the
+ * button it was about to press.
+ */
+export function Interruption({ till, pricing, taking, children, validate, onBack }: InterruptionProps) {
+  const { settledElsewhere } = till;
+  const vehicle = settledElsewhere ?? till.vehicle;
+  const cause = settledElsewhere ? 'paid' : 'cancelled';
   const { t } = useTranslation();
   const { money } = useFormat();
   const styles = useStyles();
   const isMeant = useAmountCheck(pricing.bill);
-  const [inHand] = useState(taking);
+  const [whenStopped] = useState(taking);
+  const inHand = children ? taking : whenStopped;
   const [answered, setAnswered] = useState(false);
+  const finish = () => (settledElsewhere ? setAnswered(true) : onBack?.());
   const keep = useMutation({
     async mutationFn(command: MoneyCommand) {
-      if (!(await isMeant(command))) return;
+      if ((validate && !(await validate())) || !(await isMeant(command))) return;
       await submitCommand(vehicle, { ...command, onlyIfOwed: false });
-      setAnswered(true);
+      finish();
     },
   });
   useEffect(() => {
@@ -52,8 +62,8 @@ export function AlreadyPaid({ vehicle, pricing, taking }: AlreadyPaidProps) {
   function question() {
     if (!inHand) return t('payment.paid.dropCode');
     return inHand.action === 'take_card'
-      ? t('payment.paid.cardInHand', { amount: money(inHand.amountMinor ?? inHand.quotedMinor) })
-      : t('payment.paid.cashInHand', { amount: money(inHand.quotedMinor) });
+      ? t(`payment.${cause}.cardInHand`, { amount: money(inHand.amountMinor ?? inHand.quotedMinor) })
+      : t(`payment.${cause}.cashInHand`, { amount: money(inHand.quotedMinor) });
   }
 
   return (
@@ -61,7 +71,7 @@ export function AlreadyPaid({ vehicle, pricing, taking }: AlreadyPaidProps) {
       <Card role="alert" style={styles.card}>
         <IconCircle name="hand-left-outline" tone="warning" size={64} />
         <Text variant="hero" align="center">
-          {t(`payment.paid.${vehicle.settlement ?? 'free'}`)}
+          {t(settledElsewhere ? `payment.paid.${vehicle.settlement ?? 'free'}` : 'payment.cancelled.title')}
         </Text>
         <Text variant="label" colour="muted" align="center">
           {joined([t('payment.token', { token: vehicle.token }), vehicle.plate])}
@@ -72,11 +82,11 @@ export function AlreadyPaid({ vehicle, pricing, taking }: AlreadyPaidProps) {
         <Button
           label={t(inHand ? 'payment.paid.givenBack' : 'payment.paid.receipt')}
           disabled={keep.isPending}
-          onPress={() => setAnswered(true)}
+          onPress={finish}
         />
         {inHand && (
           <Button
-            label={t('payment.paid.kept')}
+            label={t(`payment.${cause}.kept`)}
             variant="secondary"
             busy={keep.isPending}
             onPress={() => keep.mutate(inHand)}
@@ -85,6 +95,7 @@ export function AlreadyPaid({ vehicle, pricing, taking }: AlreadyPaidProps) {
         <TapShield />
       </View>
       <Notice kind="error" message={keep.error && errorText(keep.error)} />
+      {children}
     </Screen>
   );
 }

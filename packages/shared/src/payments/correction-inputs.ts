@@ -1,0 +1,12 @@
+import type { z } from 'zod';
+import { minor } from '../fields';
+import { methodChangeInput, payoutInput } from './inputs';
+
+export const paymentCorrectionInput = methodChangeInput.safeExtend({
+  amountMinor: minor.min(1).optional().describe('What a card really paid, without its tip'),
+  tipMinor: minor.optional().describe('A payment’s real tip'),
+});
+export type PaymentCorrectionInput = z.output<typeof paymentCorrectionInput>;
+
+export const payoutCancellationInput = payoutInput.pick({ note: true, pin: true, approverId: true });
+export type PayoutCancellationInput = z.output<typeof payoutCancellationInput>;
