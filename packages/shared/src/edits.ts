@@ -4,7 +4,7 @@ import { id } from './fields';
 
 type Fields = Record<string, unknown>;
 
-export type Edit<Changes> = Changes & { was?: Fields };
+export type Edit<Changes> = Changes & { was?: Record<string, z.output<typeof fieldValue>> };
 export type Creation<Input> = Input & { requestId?: string };
 
 /** Looser than the fields' own rules, which a value stored long ago may not meet. */

@@ -8,7 +8,7 @@ export const newRecordId = (user: Requester, requestId: string = randomUUID()) =
   sha256Hex(`${user.id} ${requestId}`).replace(/^(.{8})(.{4})(.{3})(.{3})(.{12}).*/, '$1-$2-4$3-8$4-$5');
 
 /** As on every other write, an `Idempotency-Key` names the request, and without one the body does. */
-export const creationOf = <Input>({
+export const keyedCreation = <Input>({
   req,
   body,
 }: {

@@ -1,7 +1,7 @@
 import type { employeeEndpoints, rosterEndpoints } from '@keystand/shared';
 import { requireAnySite } from '../../shared/access';
 import type { Handler } from '../../shared/http/route';
-import { creationOf } from '../../shared/new-record-id';
+import { keyedCreation } from '../../shared/new-record-id';
 import { directorySince } from './directory.service';
 import * as employees from './employees.service';
 import { previewRoster } from './roster-process';
@@ -26,7 +26,7 @@ export const read: Handler<Endpoints['read']> = ({ user, params }, { db }) =>
   employees.readEmployee(db.manager, user.orgId, params.id);
 
 export const create: Handler<Endpoints['create']> = (request, context) =>
-  employees.createEmployee(context, request.user, creationOf(request));
+  employees.createEmployee(context, request.user, keyedCreation(request));
 
 export const update: Handler<Endpoints['update']> = ({ user, params, body }, context) =>
   employees.updateEmployee(context, user, params.id, body);

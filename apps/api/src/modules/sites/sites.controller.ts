@@ -1,6 +1,6 @@
 import { type siteEndpoints, translator } from '@keystand/shared';
 import type { Handler } from '../../shared/http/route';
-import { creationOf } from '../../shared/new-record-id';
+import { keyedCreation } from '../../shared/new-record-id';
 import { updatePayee } from './payee.service';
 import { archiveSite, createSite, listSites, updateSite } from './sites.service';
 
@@ -10,7 +10,7 @@ export const list: Handler<Endpoints['list']> = ({ user, query }, context) =>
   listSites(context, user, query.past === 'true');
 
 export const create: Handler<Endpoints['create']> = (request, context) =>
-  createSite(context, request.user, creationOf(request));
+  createSite(context, request.user, keyedCreation(request));
 
 export const update: Handler<Endpoints['update']> = ({ user, params, body }, context) =>
   updateSite(context, user, params.id, body);

@@ -1,6 +1,6 @@
 import type { userEndpoints } from '@keystand/shared';
 import type { Handler } from '../../shared/http/route';
-import { creationOf } from '../../shared/new-record-id';
+import { keyedCreation } from '../../shared/new-record-id';
 import { sendProofCode } from './proof.service';
 import { createUser, eraseUser, findUser, listUsers, updateUser } from './users.service';
 
@@ -9,7 +9,7 @@ type Endpoints = typeof userEndpoints;
 export const list: Handler<Endpoints['list']> = ({ user }, context) => listUsers(context, user.orgId);
 
 export const create: Handler<Endpoints['create']> = (request, context) =>
-  createUser(context, request.user, creationOf(request), request.language);
+  createUser(context, request.user, keyedCreation(request), request.language);
 
 export const update: Handler<Endpoints['update']> = ({ user, params, body, language }, context) =>
   updateUser(context, user, params.id, body, language);

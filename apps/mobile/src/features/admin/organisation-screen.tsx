@@ -1,4 +1,10 @@
-import { currencies, languages, organisationEndpoints, organisationInput } from '@keystand/shared';
+import {
+  currencies,
+  languages,
+  type Organisation,
+  organisationEndpoints,
+  organisationInput,
+} from '@keystand/shared';
 import { Choices } from '@/components/choices';
 import { FormField } from '@/components/form-field';
 import { Notice } from '@/components/notice';
@@ -23,7 +29,7 @@ export function OrganisationScreen() {
   const { form, save } = useRecordForm({
     schema: organisationInput,
     record: saved,
-    valuesOf: ({ name, taxId, currency, language } = saved) => ({
+    valuesOf: ({ name, taxId, currency, language }: Organisation = saved) => ({
       name,
       taxId: taxId ?? '',
       currency,

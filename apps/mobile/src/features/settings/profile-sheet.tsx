@@ -1,4 +1,4 @@
-import { accountEndpoints, profileInput } from '@keystand/shared';
+import { accountEndpoints, profileInput, type User } from '@keystand/shared';
 import { Button } from '@/components/button';
 import { FormField } from '@/components/form-field';
 import { Notice } from '@/components/notice';
@@ -16,7 +16,7 @@ export function ProfileSheet({ onClose }: { onClose: () => void }) {
   const { form, save } = useRecordForm({
     schema: profileInput,
     record: user,
-    valuesOf: ({ name, phone } = user) => ({ name, phone: phone ?? '' }),
+    valuesOf: ({ name, phone }: User = user) => ({ name, phone: phone ?? '' }),
     update: (body) => api(accountEndpoints.update, { body }),
   });
   const { errors, isDirty, isSubmitting } = form.formState;

@@ -30,7 +30,7 @@ export function PaymentOptionsEditor({ site }: { site: Site }) {
   const { form, save } = useRecordForm({
     schema: optionsForm(currency),
     record: site,
-    valuesOf: ({ cardsEnabled, tipsEnabled, cashRoundingMinor } = site) => ({
+    valuesOf: ({ cardsEnabled, tipsEnabled, cashRoundingMinor }: Site = site) => ({
       cardsEnabled,
       tipsEnabled,
       cashRoundingMinor: cashRoundingMinor ? decimalAmount(cashRoundingMinor, currency) : '',
