@@ -53,3 +53,16 @@ test('an abandoned report stops in PostgreSQL, and one that was waiting never st
   });
   expect((await manager.get(REPORT)).status).toBe(200);
 });
+
+test('twenty phones that load the directory at once leave the connections to the desk', async () => {
+  const { supervisor } = await createStand(server);
+  const loads = [];
+  await server.db.transaction(async (manager) => {
+    await manager.query('LOCK employees');
+    loads.push(...Array.from({ length: 20 }, () => dataOf(supervisor.get('/employees/directory'))));
+    await until(reportsUnderWay);
+    await dataOf(supervisor.get('/sites'));
+    expect(await reportsUnderWay()).toBe(1);
+  });
+  expect(await Promise.all(loads)).toMatchObject(Array(20).fill({ entries: [] }));
+});

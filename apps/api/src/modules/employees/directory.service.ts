@@ -1,13 +1,13 @@
 import { hash } from 'node:crypto';
 import { badgeHash, type DirectoryEntry } from '@keystand/shared';
 import type { Context } from '../../shared/context';
+import { listTurn } from '../../shared/http/turns';
 import { JsonText } from '../../shared/json-text';
 import { employeeBatches, latestRevision } from './employees.repository';
 
 const sha256 = (text: string) => hash('sha256', text);
 
-/** What a phone that holds revision `since` lacks. One that is ahead of a restored database starts again. */
-export const directorySince = ({ db }: Context, orgId: string, since: number) =>
+const readDirectory = ({ db }: Context, orgId: string, since: number) =>
   db.transaction('REPEATABLE READ', async (snapshot) => {
     const revision = await latestRevision(snapshot, orgId);
     const whole = since > revision || (since === 0 && revision > 0);
@@ -26,3 +26,7 @@ export const directorySince = ({ db }: Context, orgId: string, since: number) =>
       `{"revision":${revision},"whole":${whole},"entries":[${written.join()}],"removedIds":${JSON.stringify(removedIds)}}`,
     );
   });
+
+/** What a phone that holds revision `since` lacks. One that is ahead of a restored database starts again. */
+export const directorySince = (context: Context, orgId: string, since: number) =>
+  listTurn(orgId, () => readDirectory(context, orgId, since));
