@@ -42,13 +42,21 @@ export function parseInput<S extends z.ZodType>(schema: S, input: unknown, t: Tr
 export const withoutBlanks = (query: object) =>
   Object.fromEntries(Object.entries(query).filter(([, value]) => value !== ''));
 
+/** A refusal in words, with the limit where an upload passed one. */
+export function refusalText({ code, errors }: Pick<Refusal, 'code' | 'errors'>, t: Translate): string {
+  const { maxBytes, maxPixels, maxSide } = (code === 'too_large' && errors) || {};
+  if (maxBytes) return t('invalid.fileTooLarge', { megabytes: Number(maxBytes) / 2 ** 20 });
+  if (maxPixels) return t('invalid.pictureTooLarge', { megapixels: Number(maxPixels) / 1e6, maxSide });
+  return t(`errors.${code}`);
+}
+
 /** A refusal as the API sends it. Where one field is at fault, its message is the reply's too. */
 export function failureOf({ code, errors }: Refusal, t: Translate): Failure {
   const causes = code === 'invalid' ? Object.values(errors ?? {}) : [];
   return {
     success: false,
     code,
-    message: causes.length === 1 ? String(causes[0]) : t(`errors.${code}`),
+    message: causes.length === 1 ? String(causes[0]) : refusalText({ code, errors }, t),
     errors,
   };
 }

@@ -1,6 +1,6 @@
 import { type Endpoint, Refusal } from '@keystand/shared';
 import express, { type Request, type RequestHandler, type Response } from 'express';
-import multer, { type StorageEngine } from 'multer';
+import multer, { MulterError, type StorageEngine } from 'multer';
 
 const MAX_LIST_ITEMS = 2000;
 
@@ -18,7 +18,12 @@ export function bodyParserFor(
 ): RequestHandler | undefined {
   if (!upload) return body && json;
   const limits = { fileSize: upload.maxBytes, files: 1, fields: 10, fieldSize: 4096 };
-  return multer({ limits, storage }).single(upload.field);
+  const parse = multer({ limits, storage }).single(upload.field);
+  return (req, res, next) =>
+    parse(req, res, (error?: unknown) => {
+      const isTooLarge = error instanceof MulterError && error.code === 'LIMIT_FILE_SIZE';
+      next(isTooLarge ? new Refusal('too_large', { maxBytes: upload.maxBytes }) : error);
+    });
 }
 
 /** Runs a body parser. Whatever it cannot read is the sender's fault, unless a system call failed. */
@@ -27,8 +32,8 @@ export const readBody = (parser: RequestHandler | undefined, req: Request, res: 
     if (!parser) return resolve();
     parser(req, res, (error?: unknown) => {
       if (!error) return hasHugeList(req.body) ? reject(new Refusal('too_large')) : resolve();
-      const { status, code, syscall } = error as NodeJS.ErrnoException & { status?: number };
-      if (syscall) return reject(error);
-      reject(new Refusal(status === 413 || code === 'LIMIT_FILE_SIZE' ? 'too_large' : 'unreadable'));
+      const { status, syscall } = error as NodeJS.ErrnoException & { status?: number };
+      if (syscall || error instanceof Refusal) return reject(error);
+      reject(new Refusal(status === 413 ? 'too_large' : 'unreadable'));
     });
   });

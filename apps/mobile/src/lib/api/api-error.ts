@@ -1,4 +1,4 @@
-import { type ErrorCode, type ErrorDetails, errorStatus, i18n, Refusal } from '@keystand/shared';
+import { type ErrorCode, type ErrorDetails, errorStatus, i18n, Refusal, refusalText } from '@keystand/shared';
 
 const phoneErrorCodes = ['no_connection', 'timeout', 'storage_full', 'photo_lost'] as const;
 type PhoneErrorCode = (typeof phoneErrorCodes)[number];
@@ -7,15 +7,15 @@ export type ApiErrorCode = ErrorCode | PhoneErrorCode;
 const isPhoneCode = (code: ApiErrorCode): code is PhoneErrorCode =>
   phoneErrorCodes.some((own) => own === code);
 
-export const codeText = (code: ApiErrorCode): string =>
-  isPhoneCode(code) ? i18n.t(`sync.error.${code}`) : i18n.t(`errors.${code}`);
+export const codeText = (code: ApiErrorCode, errors?: ErrorDetails): string =>
+  isPhoneCode(code) ? i18n.t(`sync.error.${code}`) : refusalText({ code, errors }, i18n.t);
 
 /** The server said no, could not be reached, or the phone could not store what it was about to send. */
 export class ApiError extends Error {
   readonly code: ApiErrorCode;
   readonly errors?: ErrorDetails;
 
-  constructor(code: ApiErrorCode, errors?: ErrorDetails, message = codeText(code)) {
+  constructor(code: ApiErrorCode, errors?: ErrorDetails, message = codeText(code, errors)) {
     super(message);
     this.code = code;
     this.errors = errors;

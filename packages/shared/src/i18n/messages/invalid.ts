@@ -33,6 +33,9 @@ export const invalid = defineMessages({
     amountAmbiguous: '“{{text}}” could mean {{large}} or {{small}}. Type one of those',
     amountDecimals: '{{currency}} has {{digits}} decimals',
     amountTooHigh: 'That amount is too large',
+    fileTooLarge: 'That file is too large: the limit is {{megabytes}} MB',
+    pictureTooLarge:
+      'That picture is too large: the limit for its format is {{megapixels}} megapixels, and {{maxSide}} pixels a side',
   },
   es: {
     required: 'Obligatorio',
@@ -65,5 +68,8 @@ export const invalid = defineMessages({
     amountAmbiguous: '«{{text}}» puede ser {{large}} o {{small}}. Escribe uno de los dos',
     amountDecimals: '{{currency}} tiene {{digits}} decimales',
     amountTooHigh: 'El importe es demasiado alto',
+    fileTooLarge: 'El archivo es demasiado grande: el límite es de {{megabytes}} MB',
+    pictureTooLarge:
+      'La imagen es demasiado grande: el límite para su formato es de {{megapixels}} megapíxeles y {{maxSide}} píxeles por lado',
   },
 });
