@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { DAY_MINUTES } from '@keystand/shared';
 import { clientFor, dataOf, refusalOf } from '../support/client';
 import { serverForFile } from '../support/jest-server';
@@ -235,5 +236,37 @@ describe('sessions', () => {
     await dataOf(change(`/users/${stand.supervisor.id}`));
     expect(await refusalOf(refresh(session))).toBe('401 unauthenticated');
     expect(await refusalOf(verify(code))).toBe('401 wrong_code');
+  });
+});
+
+describe('a sign-in whose reply was lost', () => {
+  let attempt, first;
+  const repeat = (fields = {}) => visitor.post('/auth/verify', { ...attempt, ...fields });
+
+  beforeEach(async () => {
+    attempt = { email, code: await newCode(), attemptId: randomUUID() };
+    first = await dataOf(repeat());
+  });
+
+  test('gives the same session again, to that attempt alone', async () => {
+    expect(await dataOf(repeat())).toEqual({ ...first, accessToken: expect.any(String) });
+    for (const other of [
+      { attemptId: randomUUID() },
+      { attemptId: undefined },
+      { code: otherThan(attempt.code) },
+    ])
+      expect(await refusalOf(repeat(other))).toBe('401 wrong_code');
+  });
+
+  test('does not bring back a session that a manager has ended', async () => {
+    const devices = `/users/${stand.supervisor.id}/sessions`;
+    for (const { id } of await dataOf(stand.manager.get(devices)))
+      await dataOf(stand.manager.delete(`${devices}/${id}`));
+    expect(await refusalOf(repeat())).toBe('401 wrong_code');
+  });
+
+  test('cannot be repeated after ten minutes', async () => {
+    server.clock.advanceMinutes(11);
+    expect(await refusalOf(repeat())).toBe('401 wrong_code');
   });
 });

@@ -47,6 +47,9 @@ export const signInInput = z.object({
     .optional()
     .describe('When an address in several organisations gets `organisation_required`'),
   deviceName: optionalText(DEVICE_NAME_LENGTH),
+  attemptId: id
+    .optional()
+    .describe('Random and secret. With it, a sign-in whose reply was lost can be repeated'),
 });
 export type SignInInput = z.output<typeof signInInput>;
 

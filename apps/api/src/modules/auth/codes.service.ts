@@ -15,7 +15,7 @@ import { inTime } from '../../shared/ports/mailer';
 import { rateLimit } from '../../shared/rate-limit';
 import { deleteCodes, spendTry } from './codes.repository';
 
-const CODE_MINUTES = 10;
+export const CODE_MINUTES = 10;
 const CODE_TRIES = 5;
 const CONSONANTS = 'BCDFGHJKLMNPQRSTVWXZ';
 
@@ -28,7 +28,7 @@ const spareMail = rateLimit({ name: 'spare-code', tries: 1, minutes: CODE_MINUTE
 const chances = rateLimit({ name: 'guesses', tries: 200, minutes: 24 * 60 });
 
 /** Keyed, since a million plain hashes are tried in a moment. */
-const hashOf = ({ settings }: Context, purpose: string, code: string) =>
+export const hashOf = ({ settings }: Context, purpose: string, code: string) =>
   createHmac('sha256', settings.JWT_SECRET).update(`${purpose} ${code}`).digest('hex');
 
 /** Too long to guess, so it needs no limit that a stranger could use up. */

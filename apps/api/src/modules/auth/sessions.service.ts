@@ -38,14 +38,31 @@ function claimsOf({ settings }: Context, refreshToken: string) {
   }
 }
 
-export async function startSession(context: Context, userId: string, deviceName: string | null = null) {
+export async function startSession(
+  context: Context,
+  userId: string,
+  deviceName: string | null = null,
+  id?: string,
+) {
   const session = await context.db.manager.save(SessionEntity, {
+    id,
     userId,
     generation: 0,
     deviceName,
     ...seenNow(context),
   });
   return tokensFor(context, session);
+}
+
+/** The first tokens of a session that began after `since`, until it is refreshed or ended. */
+export async function resumeNewSession(context: Context, id: string, since: string) {
+  const session = await context.db.manager.findOneBy(SessionEntity, {
+    id,
+    generation: 0,
+    lastSeenAt: MoreThan(since),
+    ...live(context),
+  });
+  return session && { userId: session.userId, tokens: tokensFor(context, session) };
 }
 
 /**

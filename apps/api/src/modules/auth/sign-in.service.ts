@@ -1,10 +1,10 @@
-import { type Language, Refusal, type SignInInput } from '@keystand/shared';
+import { addMs, idFrom, type Language, MINUTE_MS, Refusal, type SignInInput } from '@keystand/shared';
 import { In, IsNull } from 'typeorm';
 import { UserEntity, type UserRow } from '../../database/entities/users.entity';
 import type { Context } from '../../shared/context';
-import { findCode, sendCode } from './codes.service';
+import { CODE_MINUTES, findCode, hashOf, sendCode } from './codes.service';
 import { readProfile } from './profile.service';
-import { startSession } from './sessions.service';
+import { resumeNewSession, startSession } from './sessions.service';
 
 const purposeOf = (email: string) => `sign-in ${email}`;
 
@@ -31,7 +31,11 @@ const rememberChoice = ({ db }: Context, accounts: UserRow[], id: string) =>
   });
 
 /** Organisations are named only once the code has shown that the caller reads the address's mail. */
-export async function signIn(context: Context, { email, code, orgId, offerChoice, deviceName }: SignInInput) {
+async function enter(
+  context: Context,
+  { email, code, orgId, offerChoice, deviceName }: SignInInput,
+  sessionId?: string,
+) {
   const found = await findCode(context, purposeOf(email), code);
   if (!found) throw new Refusal('wrong_code');
   const accounts = await accountsOf(context, email);
@@ -47,6 +51,16 @@ export async function signIn(context: Context, { email, code, orgId, offerChoice
   const user = accounts.find((account) => !orgId || account.orgId === orgId);
   if (!user || !(await found.use())) throw new Refusal('wrong_code');
   if (hasOtherOrganisations ? orgId : !user.chosen) await rememberChoice(context, accounts, user.id);
-  const tokens = await startSession(context, user.id, deviceName);
-  return { ...tokens, ...(await readProfile(context, user.id)), hasOtherOrganisations };
+  return { userId: user.id, tokens: await startSession(context, user.id, deviceName, sessionId) };
+}
+
+/** A session's id follows from the attempt that made it, so only that attempt finds it again. */
+export async function signIn(context: Context, input: SignInInput) {
+  const { email, code, attemptId } = input;
+  const sessionId = attemptId && idFrom(hashOf(context, `attempt ${attemptId} ${email}`, code));
+  const since = addMs(context.clock.now(), -CODE_MINUTES * MINUTE_MS);
+  const repeated = sessionId ? await resumeNewSession(context, sessionId, since) : null;
+  const { userId, tokens } = repeated ?? (await enter(context, input, sessionId));
+  const hasOtherOrganisations = (await accountsOf(context, email)).length > 1;
+  return { ...tokens, ...(await readProfile(context, userId)), hasOtherOrganisations };
 }
