@@ -5,6 +5,7 @@ import { createEngine } from './engine';
 import { haptics } from './haptics';
 import { dropPhoto, openPhoto } from './photos/kept-photos';
 import { cacheSentPhoto, recoverPhoto } from './photos/photo-cache';
+import { isNotFound } from './restore/plan';
 import { createRecovery } from './restore/recovery';
 import { useSession } from './session';
 import { createCache } from './storage';
@@ -23,6 +24,8 @@ export const engine = createEngine({
   now: serverNow,
   newId,
   onRefused(error) {
+    // The banner leads to the offer to send a lost car again.
+    if (error.code === 'not_found' && engine.journal.entries().some(isNotFound)) return;
     toast(error.message, 'error');
     haptics.alert();
   },

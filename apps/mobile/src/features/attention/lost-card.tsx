@@ -8,20 +8,20 @@ import { confirm } from '@/lib/confirm';
 import { useTranslation } from '@/lib/i18n';
 import { useQueueEntries } from '@/lib/queue';
 import { isMoney, photosOf } from '@/lib/queue/entry';
-import { dismiss, type LostCar, sendAgain } from '@/lib/restore';
+import { dismiss, type Offer, sendAgain } from '@/lib/restore';
 import { useFormat } from '@/lib/use-format';
 import { makeStyles } from '@/theme';
 import { CarHeading } from './car-heading';
 import { toastOnFailure } from './toast-on-failure';
 import { useStepText } from './use-step-text';
 
-export function LostCard({ car, isOnlyOne }: { car: LostCar; isOnlyOne: boolean }) {
+export function LostCard({ car, isOnlyOne }: { car: Offer; isOnlyOne: boolean }) {
   const { t } = useTranslation();
   const { time } = useFormat();
   const stepText = useStepText();
   const styles = useStyles();
   const sending = useMutation({ mutationFn: () => toastOnFailure(sendAgain(car)) });
-  const { vehicle, entries, caveat } = car;
+  const { vehicle, entries, caveat, waitsFor } = car;
   const { token, plate } = vehicle;
   const isQueued = useQueueEntries().some((entry) => entry.vehicle.id === vehicle.id && isMoney(entry));
   const maybeTwice = caveat === 'settled_since';
@@ -42,6 +42,7 @@ export function LostCard({ car, isOnlyOne }: { car: LostCar; isOnlyOne: boolean 
         state={vehicle.state}
       />
       <Notice kind="warning" message={caveat && t(`restore.caveat.${caveat}`)} />
+      <Notice message={waitsFor && t(`restore.waitsFor.${waitsFor}`)} />
       <View style={styles.steps}>
         {entries.map((entry) => (
           <View key={entry.key} style={styles.row}>
@@ -55,10 +56,10 @@ export function LostCard({ car, isOnlyOne }: { car: LostCar; isOnlyOne: boolean 
         ))}
       </View>
       <View style={styles.row}>
-        {entries.length > 0 && (
+        {entries.length > 0 && waitsFor !== 'desk' && (
           <Button
             compact
-            variant={isOnlyOne && !maybeTwice ? 'primary' : 'secondary'}
+            variant={isOnlyOne && !maybeTwice && !waitsFor ? 'primary' : 'secondary'}
             label={t(maybeTwice ? 'restore.sendAnyway' : 'restore.send')}
             busy={sending.isPending}
             onPress={sending.mutate}

@@ -2,14 +2,14 @@ import { useMutation } from '@tanstack/react-query';
 import { Button } from '@/components/button';
 import { Notice } from '@/components/notice';
 import { useTranslation } from '@/lib/i18n';
-import { type LostCar, sendAgain } from '@/lib/restore';
+import { isCertain, type Offer, sendAgain } from '@/lib/restore';
 import { LostCard } from './lost-card';
 import { toastOnFailure } from './toast-on-failure';
 
 /** Offers to send again what a restored server has lost. */
-export function LostCars({ cars }: { cars: LostCar[] }) {
+export function LostCars({ cars }: { cars: Offer[] }) {
   const { t } = useTranslation();
-  const certain = cars.filter(({ caveat }) => !caveat);
+  const certain = cars.filter(isCertain);
   const sending = useMutation({ mutationFn: () => toastOnFailure(Promise.all(certain.map(sendAgain))) });
   return (
     <>

@@ -1,7 +1,7 @@
 import { useStore } from 'zustand';
 import { engine, recovery } from '../app-engine';
 
-export type { LostCar } from './plan';
+export { isCertain, type Offer } from './offers';
 
 export const { sendAgain, dismiss, check: checkForLostCars } = recovery;
 

@@ -6,15 +6,17 @@ import {
   type PricedService,
   serial,
   type User,
+  type Vehicle,
   vehicleEndpoints,
 } from '@keystand/shared';
 import { createStore } from 'zustand/vanilla';
 import { hasCode } from '../api/api-error';
 import type { Api } from '../api/client';
 import type { createEngine } from '../engine';
-import { isMoney, isSentBy, type LocalPhoto, photosOf } from '../queue/entry';
+import { isClaim, isMoney, isSentBy, type LocalPhoto, photosOf } from '../queue/entry';
 import { createHeldCars, type HeldCar, type HeldPorts } from './held-cars';
-import { isNotFound, type LostCar, planResend } from './plan';
+import { markTakenTokens, type Offer } from './offers';
+import { isNotFound, planResend } from './plan';
 import { carBehind } from './retrace';
 
 const READS_AT_ONCE = 6;
@@ -42,7 +44,7 @@ export function createRecovery(
 ) {
   const { api, user, services, recoverPhoto, newId } = ports;
   const held = createHeldCars(ports);
-  const store = createStore<{ lost: LostCar[] }>(() => ({ lost: [] }));
+  const store = createStore<{ lost: Offer[] }>(() => ({ lost: [] }));
   const inTurn = serial();
 
   const mine = () => journal.entries().filter(isSentBy(user()?.id));
@@ -77,11 +79,15 @@ export function createRecovery(
     return photos;
   }
 
-  async function compare(car: HeldCar, sender: User, withPhotos = false) {
+  async function compare(car: HeldCar, sender: User, withPhotos = false): Promise<Offer | undefined> {
     const { id, siteId, serviceId } = car.vehicle;
     const service = serviceFor(siteId, serviceId);
     const confirmed = await api(vehicleEndpoints.read, { params: { id } }).catch(undefinedIf('not_found'));
-    if (!service || (!confirmed && sender.role === 'driver')) return undefined;
+    if (!service) return undefined;
+    if (!confirmed && sender.role === 'driver') {
+      const entries = queuedFor(id);
+      return entries.length > 0 ? { vehicle: car.vehicle, entries, waitsFor: 'desk' } : undefined;
+    }
     const drivers = await api(driverEndpoints.list, { query: { siteId: service.siteId } });
     const assignableIds = drivers.filter(isAssignable).map((driver) => driver.id);
     const photos = withPhotos && !confirmed ? await recoverPhotos(car) : [];
@@ -96,11 +102,19 @@ export function createRecovery(
     });
   }
 
+  async function boardsClaimedOn(offers: Offer[]) {
+    const claims = offers.flatMap(({ entries }) => entries.filter(isClaim));
+    const siteIds = [...new Set(claims.map(({ siteId }) => siteId))];
+    return (
+      await Promise.all(siteIds.map((siteId) => api(vehicleEndpoints.board, { query: { siteId } })))
+    ).flat();
+  }
+
   async function findLost() {
     const sender = user();
     if (!sender || services().length === 0) return;
     const waiting = await candidates(sender);
-    const lost: LostCar[] = [];
+    const found: Offer[] = [];
     const agreed: string[] = [];
     const judge = async (car: HeldCar) => (await compare(car, sender)) ?? void agreed.push(car.vehicle.id);
     while (waiting.length > 0) {
@@ -108,8 +122,9 @@ export function createRecovery(
       const judged = waiting
         .splice(0, READS_AT_ONCE)
         .map((car) => judge(car).catch(undefinedIf('forbidden')));
-      lost.push(...(await Promise.all(judged)).filter((car) => car !== undefined));
+      found.push(...(await Promise.all(judged)).filter((car) => car !== undefined));
     }
+    const lost = markTakenTokens(found, await boardsClaimedOn(found));
     if (user()?.id !== sender.id || services().length === 0) return;
     if (agreed.length > 0) await held.release(ownerOf(sender), agreed);
     if (lost.length + store.getState().lost.length > 0) store.setState({ lost });
@@ -136,6 +151,13 @@ export function createRecovery(
   journal.store.subscribe(({ entries }, before) => {
     if (entries.filter(isNotFound).length !== before.entries.filter(isNotFound).length) void check();
   });
+  // A colleague may send the same car, or settle the one that has its token.
+  board.store.subscribe(({ vehicles }, before) => {
+    const tokens = new Set(store.getState().lost.map(({ vehicle }) => vehicle.token));
+    const hasChanged = ({ id, token }: Vehicle) =>
+      tokens.has(token) && vehicles.get(id) !== before.vehicles.get(id);
+    if (tokens.size > 0 && [...vehicles.values(), ...before.vehicles.values()].some(hasChanged)) void check();
+  });
 
   return {
     store,
@@ -149,7 +171,7 @@ export function createRecovery(
     },
 
     /** Asks the server afresh, since a colleague may have sent or settled the car meanwhile. */
-    sendAgain: (offered: LostCar) =>
+    sendAgain: (offered: Offer) =>
       settle(offered.vehicle.id, async (car, sender) => {
         const current = await compare(car, sender, true);
         if (!current) return true;
@@ -166,6 +188,6 @@ export function createRecovery(
       }),
 
     /** Lets go of the phone's copy. What is in the queue stays there. */
-    dismiss: ({ vehicle }: LostCar) => settle(vehicle.id, async () => true),
+    dismiss: ({ vehicle }: Offer) => settle(vehicle.id, async () => true),
   };
 }

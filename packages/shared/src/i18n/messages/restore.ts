@@ -12,6 +12,11 @@ export const restore = defineMessages({
     dismissHint: 'The server stays as it is. This cannot be undone.',
     dismissConfirm: 'Forget it',
     unknownGuest: 'Unknown guest',
+    waitsFor: {
+      desk: 'The desk has to send this car again first. Your steps wait here until it has.',
+      token:
+        'On the server another car has this token. If that one has left, have it sent or settled first. Otherwise this one will need a new token.',
+    },
     caveat: {
       settled_since:
         'This car has been settled since. If someone entered this same money again, don’t send it.',
@@ -30,6 +35,11 @@ export const restore = defineMessages({
     dismissHint: 'El servidor se queda como está. No se puede deshacer.',
     dismissConfirm: 'Olvidarla',
     unknownGuest: 'Cliente desconocido',
+    waitsFor: {
+      desk: 'Antes tienen que reenviar este vehículo desde el mostrador. Tus pasos esperan aquí hasta entonces.',
+      token:
+        'En el servidor otro vehículo tiene esta ficha. Si ya salió, hay que reenviarlo o saldarlo antes. Si no, este necesitará otra ficha.',
+    },
     caveat: {
       settled_since:
         'Este vehículo se ha saldado después. Si alguien volvió a registrar este mismo dinero, no lo envíes.',
