@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { Card } from '@/components/card';
 import { ListRow } from '@/components/list-row';
 import { Section } from '@/components/section';
+import { hasDraft } from '@/features/claim/draft';
 import { DevicesSheet } from '@/features/security/devices-sheet';
 import { confirm } from '@/lib/confirm';
 import { useTranslation } from '@/lib/i18n';
@@ -19,13 +20,11 @@ export function AccountSection() {
   const close = () => setSheet(undefined);
 
   async function leave(how: () => Promise<void>) {
-    const warning = {
-      title: t('settings.unsent', { count: mine }),
-      message: t('settings.unsentHint'),
-      confirmLabel: t('settings.signOutAnyway'),
-      danger: true,
-    };
-    if (mine === 0 || (await confirm(warning))) await how();
+    const goesOn = (title: string, message: string) =>
+      confirm({ title, message, confirmLabel: t('settings.signOutAnyway'), danger: true });
+    if (mine > 0 && !(await goesOn(t('settings.unsent', { count: mine }), t('settings.unsentHint')))) return;
+    if ((await hasDraft(user.id)) && !(await goesOn(t('settings.draft'), t('settings.draftHint')))) return;
+    await how();
   }
 
   return (

@@ -21,6 +21,8 @@ export const settings = defineMessages({
     switchHint: 'Signs you out, and takes a new code',
     signOut: 'Sign out',
     signOutAnyway: 'Sign out anyway',
+    draft: 'A claim is not saved yet',
+    draftHint: 'Signing out discards it, with its photos. Open New claim to finish it.',
     unsent_one: '{{count}} change is not sent yet',
     unsent_other: '{{count}} changes are not sent yet',
     unsentHint:
@@ -53,6 +55,8 @@ export const settings = defineMessages({
     switchHint: 'Cierra la sesión y pide un código nuevo',
     signOut: 'Cerrar sesión',
     signOutAnyway: 'Cerrar sesión igualmente',
+    draft: 'Hay una recepción sin guardar',
+    draftHint: 'Al cerrar sesión se descarta, con sus fotos. Abre Nueva recepción para terminarla.',
     unsent_one: 'Queda {{count}} cambio sin enviar',
     unsent_other: 'Quedan {{count}} cambios sin enviar',
     unsentHint:
