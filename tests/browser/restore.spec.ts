@@ -28,6 +28,7 @@ test('after a restore a phone takes the server’s directory, and sends its cars
   await addEmployee('Eva Stone');
   await goOnline(page);
   await expect(page).toHaveURL('/app/sign-in');
+  await expect(page.getByText('The server has lost this sign-in')).toBeVisible();
   const directory = page.waitForResponse('**/employees/directory*');
   const knownCars = page.waitForRequest('**/known-cars*');
   await signIn(page, server, stand.supervisor.email);
@@ -40,6 +41,7 @@ test('after a restore a phone takes the server’s directory, and sends its cars
   await expect(page.getByText('No vehicles on site')).toBeVisible();
 
   await expect(banner(page)).toHaveAccessibleName('2 need attention');
+  expect(await page.getByText('Not found').count()).toBe(0);
   await banner(page).click();
   await expect(page.getByRole('group', { name: /^Token 7,/ })).toContainText('₹12.10');
   await expectAccessible(page);

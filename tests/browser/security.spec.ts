@@ -1,7 +1,9 @@
 import { entry, fillIn, openAdmin } from '../support/admin';
-import { expect, expectAccessible, signIn, test } from '../support/browser';
+import { expect, expectAccessible, pickSite, signIn, test } from '../support/browser';
+import { claimCar, fillClaim } from '../support/claim';
 import { dataOf } from '../support/client';
 import { button, sheetOf } from '../support/desk';
+import { goOffline, goOnline } from '../support/offline';
 import { signInByMail } from '../support/sign-in';
 import { createStand } from '../support/stand';
 
@@ -9,6 +11,9 @@ async function mailAfter(server, email, press) {
   const [mail] = await Promise.all([server.mailbox.next(email), press.click()]);
   return mail;
 }
+
+const loseNextReply = (page, url) =>
+  page.route(url, (route) => route.fetch().then(() => route.abort()), { times: 1 });
 
 test('a manager signs a lost phone out, and it is at Sign in at once', async ({
   server,
@@ -30,6 +35,50 @@ test('a manager signs a lost phone out, and it is at Sign in at once', async ({
   await expect(sheet).toContainText('Galaxy A15');
   await button(page, 'Sign out all devices').click();
   await expect(sheet).toContainText('No device is signed in');
+});
+
+test('a phone that was signed out with a queue says so, and sends it once its user is back', async ({
+  server,
+  phoneOf,
+  stand,
+}) => {
+  const page = await phoneOf(stand.supervisor);
+  await expect(page.getByText('No vehicles on site')).toBeVisible();
+  await goOffline(page);
+  await claimCar(page);
+  await dataOf(stand.manager.delete(`/users/${stand.supervisor.id}/sessions`));
+  await goOnline(page);
+  await expect(
+    page.getByText('This device was signed out. Unsent work is kept on this phone.'),
+  ).toBeVisible();
+
+  await signIn(page, server, stand.supervisor.email);
+  await pickSite(page);
+  await expect.poll(() => stand.board(stand.manager)).toMatchObject([{ token: '12' }]);
+});
+
+test('signing out with a half-made claim asks first', async ({ phoneOf, stand }) => {
+  const page = await phoneOf(stand.supervisor);
+  await button(page, 'New claim').click();
+  await fillClaim(page);
+  await page.goto('/app/settings');
+  await button(page, 'Sign out').click();
+  await button(sheetOf(page, 'A claim is not saved yet'), 'Sign out anyway').click();
+  await expect(page).toHaveURL('/app/sign-in');
+});
+
+test('a change of PIN whose reply was lost can be saved again', async ({ server, newPhone, stand }) => {
+  await dataOf(stand.manager.put('/users/me/pin', { pin: '4711' }));
+  const page = await openAdmin({ server, newPhone }, stand.manager, 'My PIN');
+  await fillIn(page, { 'Current PIN': '4711', 'New PIN': '2468', 'Repeat the PIN': '2468' });
+  await loseNextReply(page, '**/users/me/pin');
+  await button(page, 'Change PIN').click();
+  const offline = page.getByText('Admin needs a connection').filter({ visible: true });
+  await expect(offline).toBeVisible();
+  await expect(offline).toBeHidden();
+  await button(page, 'Change PIN').click();
+  await expect(entry(page, 'My PIN')).toBeVisible();
+  await dataOf(stand.manager.put('/users/me/pin', { pin: '1357', currentPin: '2468' }));
 });
 
 test('a user signs their other devices out in Settings, and stays signed in', async ({ phoneOf, stand }) => {

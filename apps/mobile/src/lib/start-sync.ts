@@ -1,6 +1,6 @@
 import type { Vehicle } from '@keystand/shared';
 import { isRefusal } from './api/api-error';
-import { sessionEnded, sessionForgotten, useConnection } from './api/connection';
+import { sessionEnded, sessionForgotten, useConnection, useSessionEnd } from './api/connection';
 import { engine, recovery } from './app-engine';
 import { clearDrivers, refreshDrivers, restoreDrivers } from './board/drivers';
 import { jobMessage } from './live/job-message';
@@ -38,6 +38,7 @@ function followSession(session: Session, before: Session, notifier: Notifier | u
   live?.stop();
   live = user && session.siteId ? startLiveSync(session.siteId) : undefined;
   if (!user || !isNewUser) return;
+  useSessionEnd.setState({}, true);
   void Promise.all([refreshProfile(), refreshSites(), engine.drain.now(), notifier?.register(user.id)]);
 }
 

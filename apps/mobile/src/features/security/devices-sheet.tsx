@@ -2,6 +2,7 @@ import { type Device, deviceEndpoints } from '@keystand/shared';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { View } from 'react-native';
 import { Button } from '@/components/button';
+import { IconButton } from '@/components/icon-button';
 import { ListRow } from '@/components/list-row';
 import { Notice } from '@/components/notice';
 import { QueryView } from '@/components/query-view';
@@ -50,11 +51,10 @@ export function DevicesSheet({ userId: id, onClose }: { userId: string; onClose:
         subtitle={device.isCurrent ? t('security.devices.current') : lastSeen}
         trailing={
           !device.isCurrent && (
-            <Button
-              compact
-              variant="secondary"
-              label={t('settings.signOut')}
-              aria-label={t('security.devices.endOne', { name })}
+            <IconButton
+              icon="log-out-outline"
+              colour="danger"
+              label={t('security.devices.endOne', { name })}
               disabled={ending.isPending}
               onPress={() => ending.mutate(device)}
             />

@@ -2,8 +2,10 @@ import { authEndpoints } from '@keystand/shared';
 import { Button } from '@/components/button';
 import { FormField } from '@/components/form-field';
 import { Notice } from '@/components/notice';
+import { useSessionEnd } from '@/lib/api/connection';
 import { showRefusal, useZodForm } from '@/lib/form';
 import { useTranslation } from '@/lib/i18n';
+import { useQueueEntries } from '@/lib/queue';
 import { requestCode } from '@/lib/session';
 import { StepHeading } from './step-heading';
 
@@ -11,6 +13,9 @@ export function EmailForm({ email, onSent }: { email: string; onSent: (email: st
   const { t } = useTranslation();
   const form = useZodForm(authEndpoints.requestCode.body, { email });
   const { errors, isSubmitting } = form.formState;
+  const { cause } = useSessionEnd();
+  const hasUnsent = useQueueEntries().length > 0;
+  const news = [cause && t(`signIn.${cause}`), hasUnsent && t('signIn.unsent')].filter(Boolean).join(' ');
 
   const send = form.handleSubmit(async (values) => {
     try {
@@ -24,6 +29,7 @@ export function EmailForm({ email, onSent }: { email: string; onSent: (email: st
   return (
     <>
       <StepHeading title={t('signIn.title')} hint={t('signIn.emailHint')} />
+      <Notice kind="warning" message={news} />
       <FormField
         control={form.control}
         name="email"

@@ -20,6 +20,11 @@ export const serverNow = clock.now;
 export const sessionEnded = createSignal();
 export const sessionForgotten = createSignal();
 
+/** Why the server ended the last session, until someone signs in. */
+export const useSessionEnd = create<{ cause?: 'ended' | 'forgotten' }>(() => ({}));
+sessionForgotten.on(() => useSessionEnd.setState({ cause: 'forgotten' }));
+sessionEnded.on(() => useSessionEnd.setState(({ cause = 'ended' }) => ({ cause })));
+
 export const api = createClient({
   transport: createTransport({
     apiUrl: () => useConnection.getState().apiUrl,
