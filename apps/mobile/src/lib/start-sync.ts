@@ -16,6 +16,8 @@ import { restoreSession } from './session/persistence';
 import { type Session, useSession } from './session/store';
 import { onOtherTabWrite } from './storage/other-tabs';
 
+const PROBE_MS = 3000;
+
 let live: ReturnType<typeof startLiveSync> | undefined;
 
 function catchUp() {
@@ -24,6 +26,15 @@ function catchUp() {
   void recovery.check();
   if (live) live.reconnect();
   else if (useSession.getState().profile) void refreshSites();
+}
+
+/** With no site there is no stream or poll to find out that the server is back. */
+function probeWhileOffline() {
+  let probing: ReturnType<typeof setInterval> | undefined;
+  useConnection.subscribe(({ online }) => {
+    clearInterval(probing);
+    if (!online) probing = setInterval(() => live || catchUp(), PROBE_MS);
+  });
 }
 
 function followSession(session: Session, before: Session, notifier: Notifier | undefined) {
@@ -63,6 +74,7 @@ async function wipe() {
 /** Opens what the phone has stored, then keeps it in step with the server. Called once, as the app starts. */
 export async function startSync({ apiUrl, notifier }: { apiUrl: string; notifier?: Notifier }) {
   useConnection.setState({ apiUrl });
+  probeWhileOffline();
   watchReachability(apiUrl, catchUp);
 
   sessionForgotten.on(recovery.setAside);
