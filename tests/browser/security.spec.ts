@@ -67,6 +67,24 @@ test('signing out with a half-made claim asks first', async ({ phoneOf, stand })
   await expect(page).toHaveURL('/app/sign-in');
 });
 
+test('a sign-in whose reply was lost works on a retry, and makes one device', async ({
+  server,
+  newPhone,
+  stand,
+}) => {
+  const { id, email } = stand.driver;
+  await dataOf(stand.manager.delete(`/users/${id}/sessions`));
+  const page = await newPhone();
+  await page.goto('/app/');
+  await fillIn(page, { 'E-mail': email });
+  const { code } = await mailAfter(server, email, button(page, 'Send code'));
+  await loseNextReply(page, '**/auth/verify');
+  await fillIn(page, { Code: code });
+  await button(page, 'Retry').click();
+  await expect(page).toHaveURL('/app/sites');
+  expect(await dataOf(stand.manager.get(`/users/${id}/sessions`))).toHaveLength(1);
+});
+
 test('a change of PIN whose reply was lost can be saved again', async ({ server, newPhone, stand }) => {
   await dataOf(stand.manager.put('/users/me/pin', { pin: '4711' }));
   const page = await openAdmin({ server, newPhone }, stand.manager, 'My PIN');

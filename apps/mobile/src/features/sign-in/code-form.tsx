@@ -6,7 +6,7 @@ import { z } from 'zod';
 import { Button } from '@/components/button';
 import { FormField } from '@/components/form-field';
 import { Notice } from '@/components/notice';
-import { ApiError, errorText } from '@/lib/api';
+import { ApiError, errorText, newId } from '@/lib/api';
 import { showRefusal, useZodForm } from '@/lib/form';
 import { useTranslation } from '@/lib/i18n';
 import { requestCode, signIn } from '@/lib/session';
@@ -21,6 +21,7 @@ export function CodeForm({ email, onChangeEmail }: { email: string; onChangeEmai
   const { t } = useTranslation();
   const [isBackup, setIsBackup] = useState(false);
   const [choices, setChoices] = useState<ErrorDetails>();
+  const [attemptId] = useState(newId);
   const form = useZodForm(isBackup ? backupForm : digitsForm, { code: '' });
   const { errors, isSubmitting, submitCount } = form.formState;
 
@@ -31,7 +32,7 @@ export function CodeForm({ email, onChangeEmail }: { email: string; onChangeEmai
     if (!offered) showRefusal(form, error, { wrong_code: 'code' });
   }
   const enter = (orgId?: string) =>
-    form.handleSubmit(({ code }) => signIn(email, code, orgId).catch(explain))();
+    form.handleSubmit(({ code }) => signIn({ email, code, orgId, attemptId }).catch(explain))();
   const verify = () => enter();
 
   function startOver(withBackup: boolean) {

@@ -3,6 +3,7 @@ import {
   authEndpoints,
   type ChangedTopic,
   DEVICE_NAME_LENGTH,
+  type SignInInput,
   siteEndpoints,
   coalesced,
 } from '@keystand/shared';
@@ -28,12 +29,12 @@ export const onChanged = (topic: ChangedTopic, listener: () => unknown) =>
 export const requestCode = (email: string) => api(authEndpoints.requestCode, { body: { email } });
 
 /** Refuses with `organisation_required` where the user has a choice to make. */
-export async function signIn(email: string, code: string, orgId?: string) {
-  const offerChoice = useSwitching.getState().email === email ? 'always' : 'once';
+export async function signIn(attempt: Pick<SignInInput, 'email' | 'code' | 'orgId' | 'attemptId'>) {
+  const offerChoice = useSwitching.getState().email === attempt.email ? 'always' : 'once';
   // The server names a browser better than the browser does.
   const deviceName = Platform.OS === 'web' ? null : Constants.deviceName?.slice(0, DEVICE_NAME_LENGTH);
   const { accessToken, refreshToken, hasOtherOrganisations, ...profile } = await api(authEndpoints.verify, {
-    body: { email, code, orgId, offerChoice, deviceName },
+    body: { ...attempt, offerChoice, deviceName },
   });
   useSwitching.setState({}, true);
   // The app may have been killed half way through the last sign-out.
