@@ -112,6 +112,52 @@ components:
             - on_its_way
             - at_desk
             - null
+        sighting:
+          type:
+            - object
+            - 'null'
+          properties:
+            location:
+              type:
+                - string
+                - 'null'
+            bay:
+              type:
+                - string
+                - 'null'
+            fetchStatus:
+              type:
+                - string
+                - 'null'
+              enum:
+                - on_its_way
+                - at_desk
+                - null
+            driverId:
+              type:
+                - string
+                - 'null'
+              format: uuid
+              description: Who drove it there
+            at:
+              type: string
+              format: date-time
+          required:
+            - location
+            - bay
+            - fetchStatus
+            - driverId
+            - at
+          description: Disagrees with the record, until it is accepted or dismissed
+        stillToArrive:
+          type: boolean
+          description: Handed over, and still a job because it has not reached the desk
+        continuedAs:
+          type:
+            - string
+            - 'null'
+          format: uuid
+          description: The stay that took over when the car stayed on
         requestedByGuest:
           type: boolean
         claimedAt:
@@ -271,6 +317,9 @@ components:
         - location
         - bay
         - fetchStatus
+        - sighting
+        - stillToArrive
+        - continuedAs
         - requestedByGuest
         - claimedAt
         - parkedAt
@@ -382,8 +431,10 @@ components:
             - email_in_use
             - employee_code_in_use
             - badge_in_use
+            - edit_clash
             - has_open_vehicles
             - tariff_in_use
+            - site_fixed
             - currency_fixed
             - last_manager
             - organisation_required
@@ -509,6 +560,52 @@ components:
             - on_its_way
             - at_desk
             - null
+        sighting:
+          type:
+            - object
+            - 'null'
+          properties:
+            location:
+              type:
+                - string
+                - 'null'
+            bay:
+              type:
+                - string
+                - 'null'
+            fetchStatus:
+              type:
+                - string
+                - 'null'
+              enum:
+                - on_its_way
+                - at_desk
+                - null
+            driverId:
+              type:
+                - string
+                - 'null'
+              format: uuid
+              description: Who drove it there
+            at:
+              type: string
+              format: date-time
+          required:
+            - location
+            - bay
+            - fetchStatus
+            - driverId
+            - at
+          description: Disagrees with the record, until it is accepted or dismissed
+        stillToArrive:
+          type: boolean
+          description: Handed over, and still a job because it has not reached the desk
+        continuedAs:
+          type:
+            - string
+            - 'null'
+          format: uuid
+          description: The stay that took over when the car stayed on
         requestedByGuest:
           type: boolean
         claimedAt:
@@ -716,6 +813,9 @@ components:
         - location
         - bay
         - fetchStatus
+        - sighting
+        - stillToArrive
+        - continuedAs
         - requestedByGuest
         - claimedAt
         - parkedAt
@@ -774,6 +874,11 @@ components:
             - change_method
             - tip
             - bank_correction
+            - report_sighting
+            - accept_sighting
+            - dismiss_sighting
+            - complain
+            - continue_stay
         from:
           type:
             - string
@@ -804,7 +909,7 @@ components:
             - string
             - 'null'
           format: uuid
-          description: The driver that this event gave the vehicle to
+          description: The driver that this event gave the vehicle to, or who drove it
         at:
           type: string
           format: date-time
@@ -863,6 +968,17 @@ components:
               type: string
             previousPlate:
               type: string
+            fetchStatus:
+              type: string
+              enum:
+                - on_its_way
+                - at_desk
+            note:
+              type: string
+            stayId:
+              type: string
+              format: uuid
+              description: The linked stay
       required:
         - id
         - vehicleId
@@ -1155,6 +1271,7 @@ components:
             - claim
             - parking
             - handover
+            - after_handover
         takenBy:
           type: string
           format: uuid
@@ -1661,6 +1778,12 @@ components:
               - tariffId
               - customerTypes
               - tariff
+        past:
+          type: string
+          enum:
+            - deleted
+            - no_services
+          description: 'With `past=true`: why a site that has records has no service'
       required:
         - id
         - orgId
@@ -2049,6 +2172,7 @@ paths:
                     - string
                     - 'null'
                   format: uuid
+                  description: Who gets the job or, for a move, who drove
                 startedAt:
                   type: string
                   format: date-time
@@ -2186,7 +2310,7 @@ paths:
     put:
       tags:
         - vehicles
-      summary: Correct the car’s and the customer’s details
+      summary: Replace the car’s and the customer’s details
       description: 'Roles: supervisor, manager'
       parameters:
         - schema:
@@ -2309,6 +2433,129 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Failure'
+    patch:
+      tags:
+        - vehicles
+      summary: Correct only the details that are sent
+      description: 'Roles: supervisor, manager'
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+        - schema:
+            type: string
+            description: A repeat gets the first answer
+          required: false
+          description: A repeat gets the first answer
+          name: Idempotency-Key
+          in: header
+        - schema:
+            type: string
+            format: uuid
+            description: The colleague whose queued command this is
+          required: false
+          description: The colleague whose queued command this is
+          name: On-Behalf-Of
+          in: header
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                token:
+                  type: string
+                plate:
+                  type: string
+                make:
+                  type: string
+                  maxLength: 40
+                  default: ''
+                colour:
+                  type: string
+                  maxLength: 30
+                  default: ''
+                keyHook:
+                  type:
+                    - string
+                    - 'null'
+                  maxLength: 8
+                customerType:
+                  type: string
+                  enum:
+                    - visitor
+                    - employee
+                visitorName:
+                  type:
+                    - string
+                    - 'null'
+                  maxLength: 100
+                visitorPhone:
+                  type:
+                    - string
+                    - 'null'
+                  maxLength: 30
+                employeeId:
+                  type:
+                    - string
+                    - 'null'
+                  format: uuid
+                employee:
+                  type:
+                    - object
+                    - 'null'
+                  properties:
+                    employeeCode:
+                      type: string
+                      minLength: 1
+                      maxLength: 64
+                    name:
+                      type: string
+                      minLength: 1
+                      maxLength: 100
+                    company:
+                      type: string
+                      maxLength: 100
+                      default: ''
+                  required:
+                    - employeeCode
+                    - name
+                  description: Manual entry, in place of `employeeId`
+                occurredAt:
+                  type: string
+                  format: date-time
+                expectedVersion:
+                  type: number
+                  minimum: 0
+              required:
+                - expectedVersion
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  success:
+                    type: boolean
+                    enum:
+                      - true
+                  data:
+                    $ref: '#/components/schemas/Vehicle'
+                required:
+                  - success
+                  - data
+        default:
+          description: Failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Failure'
   /vehicles/{id}/early-return:
     post:
       tags:
@@ -2381,6 +2628,622 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Failure'
+  /vehicles/{id}/sighting:
+    post:
+      tags:
+        - vehicles
+      summary: Say where a car was left, after the move itself lost a race
+      description: 'Roles: supervisor, driver, manager'
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+        - schema:
+            type: string
+            description: A repeat gets the first answer
+          required: false
+          description: A repeat gets the first answer
+          name: Idempotency-Key
+          in: header
+        - schema:
+            type: string
+            format: uuid
+            description: The colleague whose queued command this is
+          required: false
+          description: The colleague whose queued command this is
+          name: On-Behalf-Of
+          in: header
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                occurredAt:
+                  type: string
+                  format: date-time
+                location:
+                  type: string
+                  minLength: 1
+                  maxLength: 30
+                bay:
+                  type: string
+                  minLength: 1
+                  maxLength: 10
+                fetchStatus:
+                  type: string
+                  enum:
+                    - on_its_way
+                    - at_desk
+                  description: For a car that has left its bay
+                driverId:
+                  type:
+                    - string
+                    - 'null'
+                  format: uuid
+                  description: Who drove it there. A driver can name only themself
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  success:
+                    type: boolean
+                    enum:
+                      - true
+                  data:
+                    type:
+                      - object
+                      - 'null'
+                    properties:
+                      id:
+                        type: string
+                        format: uuid
+                      siteId:
+                        type: string
+                        format: uuid
+                      serviceId:
+                        type: string
+                        format: uuid
+                      version:
+                        type: integer
+                      token:
+                        type: string
+                      plate:
+                        type: string
+                      make:
+                        type: string
+                      colour:
+                        type: string
+                      keyHook:
+                        type:
+                          - string
+                          - 'null'
+                      conditionNote:
+                        type:
+                          - string
+                          - 'null'
+                      customerType:
+                        type: string
+                        enum:
+                          - visitor
+                          - employee
+                      visitorName:
+                        type:
+                          - string
+                          - 'null'
+                      visitorPhone:
+                        type:
+                          - string
+                          - 'null'
+                        description: Null for drivers
+                      employeeId:
+                        type:
+                          - string
+                          - 'null'
+                        format: uuid
+                      employeeCode:
+                        type:
+                          - string
+                          - 'null'
+                      employeeName:
+                        type:
+                          - string
+                          - 'null'
+                      employeeCompany:
+                        type:
+                          - string
+                          - 'null'
+                      photoUrls:
+                        type: array
+                        items:
+                          type: string
+                        description: Paths on this server; add `?size=thumb` for a thumbnail
+                      ticketSecret:
+                        type:
+                          - string
+                          - 'null'
+                        description: The last part of the guest’s link; null for drivers
+                      state:
+                        type: string
+                        enum:
+                          - claimed
+                          - in_route
+                          - parked
+                          - release_requested
+                          - handed_over
+                      driverId:
+                        type:
+                          - string
+                          - 'null'
+                        format: uuid
+                        description: Who parks it or, once its release is requested, who fetches it
+                      location:
+                        type:
+                          - string
+                          - 'null'
+                      bay:
+                        type:
+                          - string
+                          - 'null'
+                      fetchStatus:
+                        type:
+                          - string
+                          - 'null'
+                        enum:
+                          - on_its_way
+                          - at_desk
+                          - null
+                      sighting:
+                        type:
+                          - object
+                          - 'null'
+                        properties:
+                          location:
+                            type:
+                              - string
+                              - 'null'
+                          bay:
+                            type:
+                              - string
+                              - 'null'
+                          fetchStatus:
+                            type:
+                              - string
+                              - 'null'
+                            enum:
+                              - on_its_way
+                              - at_desk
+                              - null
+                          driverId:
+                            type:
+                              - string
+                              - 'null'
+                            format: uuid
+                            description: Who drove it there
+                          at:
+                            type: string
+                            format: date-time
+                        required:
+                          - location
+                          - bay
+                          - fetchStatus
+                          - driverId
+                          - at
+                        description: Disagrees with the record, until it is accepted or dismissed
+                      stillToArrive:
+                        type: boolean
+                        description: Handed over, and still a job because it has not reached the desk
+                      continuedAs:
+                        type:
+                          - string
+                          - 'null'
+                        format: uuid
+                        description: The stay that took over when the car stayed on
+                      requestedByGuest:
+                        type: boolean
+                      claimedAt:
+                        type: string
+                        format: date-time
+                      parkedAt:
+                        type:
+                          - string
+                          - 'null'
+                        format: date-time
+                      releaseRequestedAt:
+                        type:
+                          - string
+                          - 'null'
+                        format: date-time
+                      releaseCancelledAt:
+                        type:
+                          - string
+                          - 'null'
+                        format: date-time
+                      atDeskAt:
+                        type:
+                          - string
+                          - 'null'
+                        format: date-time
+                      handedOverAt:
+                        type:
+                          - string
+                          - 'null'
+                        format: date-time
+                      lastEventAt:
+                        type: string
+                        format: date-time
+                      tariffId:
+                        type: string
+                        format: uuid
+                      tariff:
+                        $ref: '#/components/schemas/TariffTerms'
+                      billedMinutes:
+                        type:
+                          - integer
+                          - 'null'
+                      feeMinor:
+                        type:
+                          - integer
+                          - 'null'
+                        minimum: 0
+                        maximum: 1000000000000
+                      taxMinor:
+                        type:
+                          - integer
+                          - 'null'
+                        minimum: 0
+                        maximum: 1000000000000
+                      totalMinor:
+                        type:
+                          - integer
+                          - 'null'
+                        minimum: 0
+                        maximum: 1000000000000
+                        description: The stay’s price, less any goodwill that a refund gave
+                      chargedMinor:
+                        type: integer
+                        minimum: 0
+                        maximum: 1000000000000
+                        description: 'The guest’s lines: the total after any waiver, undercharge and rounding'
+                      paidMinor:
+                        type: integer
+                        description: Money received, net of refunds and corrections, without tips
+                      paidBy:
+                        type: object
+                        properties:
+                          cash:
+                            type: integer
+                            minimum: 0
+                            maximum: 1000000000000
+                          qr:
+                            type: integer
+                            minimum: 0
+                            maximum: 1000000000000
+                          card:
+                            type: integer
+                            minimum: 0
+                            maximum: 1000000000000
+                        description: Received by each method, before refunds
+                      settlement:
+                        type:
+                          - string
+                          - 'null'
+                        enum:
+                          - cash
+                          - qr
+                          - card
+                          - skipped
+                          - free
+                          - null
+                      paymentId:
+                        type:
+                          - string
+                          - 'null'
+                        format: uuid
+                      skip:
+                        type:
+                          - object
+                          - 'null'
+                        properties:
+                          reason:
+                            type: string
+                            enum:
+                              - Management guest
+                              - Tenant agreement
+                              - Service failure
+                              - Other
+                          note:
+                            type: string
+                          approvedBy:
+                            type: string
+                            format: uuid
+                          at:
+                            type: string
+                            format: date-time
+                          waivedMinor:
+                            type: integer
+                            minimum: 0
+                            maximum: 1000000000000
+                        required:
+                          - reason
+                          - note
+                          - approvedBy
+                          - at
+                          - waivedMinor
+                      createdBy:
+                        type: string
+                        format: uuid
+                    required:
+                      - id
+                      - siteId
+                      - serviceId
+                      - version
+                      - token
+                      - plate
+                      - make
+                      - colour
+                      - keyHook
+                      - conditionNote
+                      - customerType
+                      - visitorName
+                      - visitorPhone
+                      - employeeId
+                      - employeeCode
+                      - employeeName
+                      - employeeCompany
+                      - photoUrls
+                      - ticketSecret
+                      - state
+                      - driverId
+                      - location
+                      - bay
+                      - fetchStatus
+                      - sighting
+                      - stillToArrive
+                      - continuedAs
+                      - requestedByGuest
+                      - claimedAt
+                      - parkedAt
+                      - releaseRequestedAt
+                      - releaseCancelledAt
+                      - atDeskAt
+                      - handedOverAt
+                      - lastEventAt
+                      - tariffId
+                      - tariff
+                      - billedMinutes
+                      - feeMinor
+                      - taxMinor
+                      - totalMinor
+                      - chargedMinor
+                      - paidMinor
+                      - paidBy
+                      - settlement
+                      - paymentId
+                      - skip
+                      - createdBy
+                    description: Null for a driver who may not see the vehicle
+                required:
+                  - success
+                  - data
+        default:
+          description: Failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Failure'
+  /vehicles/{id}/sighting/answer:
+    post:
+      tags:
+        - vehicles
+      summary: Put a car where it was seen, or keep the record as it is
+      description: 'Roles: supervisor, driver, manager'
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+        - schema:
+            type: string
+            description: A repeat gets the first answer
+          required: false
+          description: A repeat gets the first answer
+          name: Idempotency-Key
+          in: header
+        - schema:
+            type: string
+            format: uuid
+            description: The colleague whose queued command this is
+          required: false
+          description: The colleague whose queued command this is
+          name: On-Behalf-Of
+          in: header
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                occurredAt:
+                  type: string
+                  format: date-time
+                expectedVersion:
+                  type: number
+                  minimum: 0
+                accept:
+                  type: boolean
+              required:
+                - expectedVersion
+                - accept
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  success:
+                    type: boolean
+                    enum:
+                      - true
+                  data:
+                    $ref: '#/components/schemas/Vehicle'
+                required:
+                  - success
+                  - data
+        default:
+          description: Failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Failure'
+  /vehicles/{id}/complaints:
+    post:
+      tags:
+        - vehicles
+      summary: Record a guest’s complaint for Review, up to 7 days after the handover
+      description: 'Roles: supervisor, manager'
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+        - schema:
+            type: string
+            description: A repeat gets the first answer
+          required: false
+          description: A repeat gets the first answer
+          name: Idempotency-Key
+          in: header
+        - schema:
+            type: string
+            format: uuid
+            description: The colleague whose queued command this is
+          required: false
+          description: The colleague whose queued command this is
+          name: On-Behalf-Of
+          in: header
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                occurredAt:
+                  type: string
+                  format: date-time
+                note:
+                  type: string
+                  minLength: 1
+                  maxLength: 500
+              required:
+                - note
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  success:
+                    type: boolean
+                    enum:
+                      - true
+                  data:
+                    $ref: '#/components/schemas/Vehicle'
+                required:
+                  - success
+                  - data
+        default:
+          description: Failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Failure'
+  /vehicles/{id}/continue:
+    post:
+      tags:
+        - vehicles
+      summary: Continue a handed-over stay as a linked one, with its bay, photos and ticket link
+      description: 'Roles: supervisor, manager'
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+        - schema:
+            type: string
+            description: A repeat gets the first answer
+          required: false
+          description: A repeat gets the first answer
+          name: Idempotency-Key
+          in: header
+        - schema:
+            type: string
+            format: uuid
+            description: The colleague whose queued command this is
+          required: false
+          description: The colleague whose queued command this is
+          name: On-Behalf-Of
+          in: header
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                id:
+                  type: string
+                  format: uuid
+                  description: The new stay’s, made by the caller so that a repeat changes nothing
+                token:
+                  type: string
+                  description: Where another car has taken its token since
+                inBay:
+                  type: boolean
+                  description: Whether it stands in its bay; left out, as the record has it
+      responses:
+        '201':
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  success:
+                    type: boolean
+                    enum:
+                      - true
+                  data:
+                    $ref: '#/components/schemas/Vehicle'
+                required:
+                  - success
+                  - data
+        default:
+          description: Failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Failure'
   /vehicles/{id}/photos:
     post:
       tags:
@@ -2432,6 +3295,7 @@ paths:
                     - claim
                     - parking
                     - handover
+                    - after_handover
                   default: claim
               required:
                 - photo
@@ -2563,6 +3427,9 @@ paths:
                     offline:
                       type: boolean
                       description: The money was taken without the server’s answer
+                    handedOver:
+                      type: boolean
+                      description: Offline, this money ended the stay, so it does here too, whatever stage the vehicle is at
                     onlyIfOwed:
                       type: boolean
                       description: Online, refuse with `already_paid` where the stay is settled, in place of recording a refund due
@@ -2606,6 +3473,9 @@ paths:
                     offline:
                       type: boolean
                       description: The money was taken without the server’s answer
+                    handedOver:
+                      type: boolean
+                      description: Offline, this money ended the stay, so it does here too, whatever stage the vehicle is at
                     onlyIfOwed:
                       type: boolean
                       description: Online, refuse with `already_paid` where the stay is settled, in place of recording a refund due
@@ -2927,7 +3797,7 @@ paths:
     post:
       tags:
         - payments
-      summary: Replace a payment or a refund with one by the right method, with a manager’s PIN
+      summary: Replace a payment or a refund with one of the right method, tip or card amount, with a manager’s PIN
       description: 'Roles: supervisor, manager'
       parameters:
         - schema:
@@ -2984,6 +3854,16 @@ paths:
                     - string
                     - 'null'
                   format: uuid
+                amountMinor:
+                  type: integer
+                  minimum: 1
+                  maximum: 1000000000000
+                  description: What a card really paid, without its tip
+                tipMinor:
+                  type: integer
+                  minimum: 0
+                  maximum: 1000000000000
+                  description: A payment’s real tip
               required:
                 - method
                 - note
@@ -3125,6 +4005,207 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Failure'
+    get:
+      tags:
+        - payouts
+      summary: Your payouts at a site that are uncounted or under a week old, newest first, bar cancelled ones
+      description: 'Roles: supervisor, manager'
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: siteId
+          in: query
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  success:
+                    type: boolean
+                    enum:
+                      - true
+                  data:
+                    type: array
+                    items:
+                      type: object
+                      properties:
+                        id:
+                          type: string
+                          format: uuid
+                        vehicleId:
+                          type:
+                            - string
+                            - 'null'
+                          format: uuid
+                          description: Null for a payout
+                        siteId:
+                          type: string
+                          format: uuid
+                        kind:
+                          type: string
+                          enum:
+                            - payment
+                            - refund
+                            - payout
+                        method:
+                          type: string
+                          enum:
+                            - cash
+                            - qr
+                            - card
+                        amountMinor:
+                          type: integer
+                          description: Negative for money that went out. It leaves out the tip
+                        tipMinor:
+                          type: integer
+                        receivedMinor:
+                          type:
+                            - integer
+                            - 'null'
+                          minimum: 0
+                          maximum: 1000000000000
+                        offline:
+                          type: boolean
+                        takenBy:
+                          type:
+                            - string
+                            - 'null'
+                          format: uuid
+                          description: Whose drawer it counts in
+                        approvedBy:
+                          type:
+                            - string
+                            - 'null'
+                          format: uuid
+                        note:
+                          type:
+                            - string
+                            - 'null'
+                        reverses:
+                          type:
+                            - string
+                            - 'null'
+                          format: uuid
+                        replaces:
+                          type:
+                            - string
+                            - 'null'
+                          format: uuid
+                        reference:
+                          type:
+                            - string
+                            - 'null'
+                          description: That of the payment code
+                        providerRef:
+                          type:
+                            - string
+                            - 'null'
+                          description: The card slip’s number or the bank’s reference, perhaps typed
+                        reportedRef:
+                          type:
+                            - string
+                            - 'null'
+                          description: The reference as the bank itself sent it
+                        startedAt:
+                          type: string
+                          format: date-time
+                        paidAt:
+                          type: string
+                          format: date-time
+                        counted:
+                          type: boolean
+                          description: It is in a cash-up
+                      required:
+                        - id
+                        - vehicleId
+                        - siteId
+                        - kind
+                        - method
+                        - amountMinor
+                        - tipMinor
+                        - receivedMinor
+                        - offline
+                        - takenBy
+                        - approvedBy
+                        - note
+                        - reverses
+                        - replaces
+                        - reference
+                        - providerRef
+                        - reportedRef
+                        - startedAt
+                        - paidAt
+                        - counted
+                required:
+                  - success
+                  - data
+        default:
+          description: Failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Failure'
+  /payouts/{id}/cancel:
+    post:
+      tags:
+        - payouts
+      summary: Reverse a payout, with a manager’s PIN. A repeat gets the same reversal
+      description: 'Roles: supervisor, manager'
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                note:
+                  type: string
+                  maxLength: 300
+                pin:
+                  type: string
+                approverId:
+                  type:
+                    - string
+                    - 'null'
+                  format: uuid
+              required:
+                - note
+                - pin
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  success:
+                    type: boolean
+                    enum:
+                      - true
+                  data:
+                    $ref: '#/components/schemas/Movement'
+                required:
+                  - success
+                  - data
+        default:
+          description: Failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Failure'
   /sites/{id}/payee:
     put:
       tags:
@@ -3193,6 +4274,85 @@ paths:
                       - true
                   data:
                     type: 'null'
+                required:
+                  - success
+                  - data
+        default:
+          description: Failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Failure'
+    patch:
+      tags:
+        - sites
+      summary: Change some details of who a site’s QR payments go to
+      description: 'Roles: manager'
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                scheme:
+                  type: string
+                  enum:
+                    - upi
+                    - pix
+                    - sepa
+                    - link
+                name:
+                  type: string
+                  maxLength: 300
+                address:
+                  type: string
+                  maxLength: 300
+                key:
+                  type: string
+                  maxLength: 300
+                city:
+                  type: string
+                  maxLength: 300
+                iban:
+                  type: string
+                  maxLength: 300
+                template:
+                  type: string
+                  maxLength: 300
+                was:
+                  type: object
+                  additionalProperties:
+                    anyOf:
+                      - type: string
+                      - type: number
+                      - type: boolean
+                      - type: 'null'
+                      - type: array
+                        items:
+                          type: string
+                  description: Each changed field as the sender saw it, so that nobody else’s change is undone
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  success:
+                    type: boolean
+                    enum:
+                      - true
+                  data:
+                    $ref: '#/components/schemas/Payee'
                 required:
                   - success
                   - data
@@ -3436,6 +4596,10 @@ paths:
                     - string
                     - 'null'
                   maxLength: 60
+                attemptId:
+                  type: string
+                  format: uuid
+                  description: Random and secret. With it, a sign-in whose reply was lost can be repeated
               required:
                 - email
                 - code
@@ -3878,8 +5042,7 @@ paths:
                         type: integer
                       paidOutMinor:
                         type: integer
-                        minimum: 0
-                        maximum: 1000000000000
+                        description: Less the payouts that were cancelled
                       earlierCashMinor:
                         type: integer
                         description: The part of the cash figures that corrects earlier cash-ups. No cash moved, so none is expected
@@ -3919,7 +5082,7 @@ paths:
                         type: integer
                         minimum: 0
                         maximum: 1000000000000
-                        description: Money whose method a manager put right
+                        description: Entries that a manager put right
                       waivedMinor:
                         type: integer
                         minimum: 0
@@ -4068,8 +5231,7 @@ paths:
                               type: integer
                             paidOutMinor:
                               type: integer
-                              minimum: 0
-                              maximum: 1000000000000
+                              description: Less the payouts that were cancelled
                             earlierCashMinor:
                               type: integer
                               description: The part of the cash figures that corrects earlier cash-ups. No cash moved, so none is expected
@@ -4109,7 +5271,7 @@ paths:
                               type: integer
                               minimum: 0
                               maximum: 1000000000000
-                              description: Money whose method a manager put right
+                              description: Entries that a manager put right
                             waivedMinor:
                               type: integer
                               minimum: 0
@@ -4319,8 +5481,7 @@ paths:
                         type: integer
                       paidOutMinor:
                         type: integer
-                        minimum: 0
-                        maximum: 1000000000000
+                        description: Less the payouts that were cancelled
                       earlierCashMinor:
                         type: integer
                         description: The part of the cash figures that corrects earlier cash-ups. No cash moved, so none is expected
@@ -4360,7 +5521,7 @@ paths:
                         type: integer
                         minimum: 0
                         maximum: 1000000000000
-                        description: Money whose method a manager put right
+                        description: Entries that a manager put right
                       waivedMinor:
                         type: integer
                         minimum: 0
@@ -4669,6 +5830,65 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Failure'
+  /drivers/{id}/jobs:
+    get:
+      tags:
+        - drivers
+      summary: What one site’s board does not show of a driver’s work; a driver gets only their own
+      description: 'Roles: supervisor, driver, manager'
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  success:
+                    type: boolean
+                    enum:
+                      - true
+                  data:
+                    type: object
+                    properties:
+                      sites:
+                        type: array
+                        items:
+                          type: object
+                          properties:
+                            siteId:
+                              type: string
+                              format: uuid
+                            jobs:
+                              type: integer
+                          required:
+                            - siteId
+                            - jobs
+                        description: Their active jobs at each site
+                      leftByOthers:
+                        type: array
+                        items:
+                          $ref: '#/components/schemas/Vehicle'
+                        description: Paid cars that they may take because the fetcher is off duty, shown as unassigned
+                    required:
+                      - sites
+                      - leftByOthers
+                required:
+                  - success
+                  - data
+        default:
+          description: Failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Failure'
   /employees/by-qr:
     get:
       tags:
@@ -4848,6 +6068,10 @@ paths:
                     - string
                     - 'null'
                   description: An existing badge’s text. Without it, a random badge is issued
+                requestId:
+                  type: string
+                  format: uuid
+                  description: A repeat gets the record that the first request made
               required:
                 - employeeCode
                 - name
@@ -4949,6 +6173,18 @@ paths:
                   type: boolean
                   enum:
                     - true
+                was:
+                  type: object
+                  additionalProperties:
+                    anyOf:
+                      - type: string
+                      - type: number
+                      - type: boolean
+                      - type: 'null'
+                      - type: array
+                        items:
+                          type: string
+                  description: Each changed field as the sender saw it, so that nobody else’s change is undone
       responses:
         '200':
           description: Success
@@ -5704,6 +6940,18 @@ paths:
                   enum:
                     - en
                     - es
+                was:
+                  type: object
+                  additionalProperties:
+                    anyOf:
+                      - type: string
+                      - type: number
+                      - type: boolean
+                      - type: 'null'
+                      - type: array
+                        items:
+                          type: string
+                  description: Each changed field as the sender saw it, so that nobody else’s change is undone
       responses:
         '200':
           description: Success
@@ -5789,7 +7037,7 @@ paths:
                         description: Cash paid out of drawers
                       correctedMinor:
                         type: integer
-                        description: Money whose method a manager put right
+                        description: Entries that a manager put right
                       feeMinor:
                         type: integer
                         description: Charged before tax, less all that was taken off
@@ -5847,7 +7095,7 @@ paths:
                               description: Cash paid out of drawers
                             correctedMinor:
                               type: integer
-                              description: Money whose method a manager put right
+                              description: Entries that a manager put right
                             feeMinor:
                               type: integer
                               description: Charged before tax, less all that was taken off
@@ -5920,7 +7168,7 @@ paths:
                               description: Cash paid out of drawers
                             correctedMinor:
                               type: integer
-                              description: Money whose method a manager put right
+                              description: Entries that a manager put right
                             feeMinor:
                               type: integer
                               description: Charged before tax, less all that was taken off
@@ -6192,6 +7440,8 @@ paths:
               - clock_jump
               - old_claim
               - sent_for_author
+              - left_site
+              - complaint
           required: false
           name: kind
           in: query
@@ -6249,6 +7499,8 @@ paths:
                                 - clock_jump
                                 - old_claim
                                 - sent_for_author
+                                - left_site
+                                - complaint
                             vehicleId:
                               type:
                                 - string
@@ -6485,6 +7737,8 @@ paths:
                                 - clock_jump
                                 - old_claim
                                 - sent_for_author
+                                - left_site
+                                - complaint
                             open:
                               type: integer
                           required:
@@ -6568,6 +7822,8 @@ paths:
                           - clock_jump
                           - old_claim
                           - sent_for_author
+                          - left_site
+                          - complaint
                       vehicleId:
                         type:
                           - string
@@ -6781,6 +8037,10 @@ paths:
                       - employee
                   minItems: 1
                   maxItems: 2
+                requestId:
+                  type: string
+                  format: uuid
+                  description: A repeat gets the record that the first request made
               required:
                 - siteId
                 - name
@@ -6813,7 +8073,7 @@ paths:
     patch:
       tags:
         - services
-      summary: Change a service
+      summary: Change a service; its site only before its first claim
       description: 'Roles: manager'
       parameters:
         - schema:
@@ -6829,6 +8089,9 @@ paths:
             schema:
               type: object
               properties:
+                siteId:
+                  type: string
+                  format: uuid
                 name:
                   type: string
                   minLength: 1
@@ -6845,6 +8108,18 @@ paths:
                       - employee
                   minItems: 1
                   maxItems: 2
+                was:
+                  type: object
+                  additionalProperties:
+                    anyOf:
+                      - type: string
+                      - type: number
+                      - type: boolean
+                      - type: 'null'
+                      - type: array
+                        items:
+                          type: string
+                  description: Each changed field as the sender saw it, so that nobody else’s change is undone
       responses:
         '200':
           description: Success
@@ -6909,6 +8184,16 @@ paths:
         - sites
       summary: Your sites, with their services and tariffs
       description: 'Roles: supervisor, driver, manager'
+      parameters:
+        - schema:
+            type: string
+            enum:
+              - 'true'
+            description: For a manager, also the deleted sites that have records
+          required: false
+          description: For a manager, also the deleted sites that have records
+          name: past
+          in: query
       responses:
         '200':
           description: Success
@@ -6971,6 +8256,10 @@ paths:
                   minimum: 0
                   maximum: 100000
                   description: Cash is rounded to the nearest multiple; 0 for none
+                requestId:
+                  type: string
+                  format: uuid
+                  description: A repeat gets the record that the first request made
               required:
                 - name
                 - zones
@@ -7043,6 +8332,18 @@ paths:
                   minimum: 0
                   maximum: 100000
                   description: Cash is rounded to the nearest multiple; 0 for none
+                was:
+                  type: object
+                  additionalProperties:
+                    anyOf:
+                      - type: string
+                      - type: number
+                      - type: boolean
+                      - type: 'null'
+                      - type: array
+                        items:
+                          type: string
+                  description: Each changed field as the sender saw it, so that nobody else’s change is undone
       responses:
         '200':
           description: Success
@@ -7175,6 +8476,10 @@ paths:
                   type: string
                   minLength: 1
                   maxLength: 80
+                requestId:
+                  type: string
+                  format: uuid
+                  description: A repeat gets the record that the first request made
               required:
                 - graceMinutes
                 - firstHourMinor
@@ -7257,6 +8562,18 @@ paths:
                   type: string
                   minLength: 1
                   maxLength: 80
+                was:
+                  type: object
+                  additionalProperties:
+                    anyOf:
+                      - type: string
+                      - type: number
+                      - type: boolean
+                      - type: 'null'
+                      - type: array
+                        items:
+                          type: string
+                  description: Each changed field as the sender saw it, so that nobody else’s change is undone
       responses:
         '200':
           description: Success
@@ -7365,6 +8682,18 @@ paths:
                     - string
                     - 'null'
                   maxLength: 30
+                was:
+                  type: object
+                  additionalProperties:
+                    anyOf:
+                      - type: string
+                      - type: number
+                      - type: boolean
+                      - type: 'null'
+                      - type: array
+                        items:
+                          type: string
+                  description: Each changed field as the sender saw it, so that nobody else’s change is undone
       responses:
         '200':
           description: Success
@@ -7741,6 +9070,10 @@ paths:
                     type: string
                     format: uuid
                   maxItems: 200
+                requestId:
+                  type: string
+                  format: uuid
+                  description: A repeat gets the record that the first request made
               required:
                 - name
                 - email
@@ -7823,6 +9156,18 @@ paths:
                 currentCode:
                   type: string
                   description: The code from POST /users/{id}/code
+                was:
+                  type: object
+                  additionalProperties:
+                    anyOf:
+                      - type: string
+                      - type: number
+                      - type: boolean
+                      - type: 'null'
+                      - type: array
+                        items:
+                          type: string
+                  description: Each changed field as the sender saw it, so that nobody else’s change is undone
       responses:
         '200':
           description: Success

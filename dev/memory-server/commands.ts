@@ -1,11 +1,17 @@
 import { randomUUID } from 'node:crypto';
 import {
+  canSee,
   type CommandRequest,
+  continueStay,
   decideClaim,
   decideCommand,
+  detailsOf,
   driverNamedBy,
+  onlySent,
+  photoUrl,
   Refusal,
   type ResolvedDetails,
+  sightingOf,
   type VehicleDetails,
   vehicleEndpoints,
   vehicleFor,
@@ -27,6 +33,7 @@ export function runCommand(
     now: memory.now(),
     customerTypes: found(site.services.find(({ id }) => id === vehicle.serviceId)).customerTypes,
     driverAssignable: memory.canTakeJob(driverNamedBy(request), site.id),
+    fetcherOffDuty: memory.isLeftByFetcher(vehicle),
   });
   memory.save(outcome);
   return vehicleFor(user, outcome.vehicle);
@@ -80,4 +87,34 @@ export function serveCommands(serve: Serve, memory: Memory) {
   serve(vehicleEndpoints.correct, (call) =>
     run(call, { action: 'correct', details: withEmployee(memory, call.body) }),
   );
+  serve(vehicleEndpoints.correctFields, (call) => {
+    const before = detailsOf(found(memory.vehicles.get(call.params.id)));
+    const details = withEmployee(memory, { ...before, ...onlySent(call.body, call.res.req.body) });
+    return run(call, { action: 'correct', details });
+  });
+  serve(vehicleEndpoints.reportSighting, (call) => {
+    const vehicle = run(call, { action: 'report_sighting', sighting: sightingOf(call.body, memory.now()) });
+    return canSee(call.user, vehicle) ? vehicle : null;
+  });
+  serve(vehicleEndpoints.answerSighting, (call) =>
+    run(call, { action: call.body.accept ? 'accept_sighting' : 'dismiss_sighting' }),
+  );
+  serve(vehicleEndpoints.complain, (call) => run(call, { action: 'complain', note: call.body.note }));
+
+  serve(vehicleEndpoints.continueStay, ({ user, authorId, params, body }) => {
+    const { id = randomUUID() } = body;
+    const { ended, begun } = continueStay(
+      memory.visibleVehicle(user, params.id),
+      { ...body, id, spareSecret: randomUUID() },
+      { byUserId: authorId, at: memory.now() },
+    );
+    const photos = [...memory.photos.values()]
+      .filter(({ vehicleId }) => vehicleId === params.id)
+      .map((photo) => ({ ...photo, vehicleId: id, url: photoUrl(id, photo.id) }));
+    const vehicle = { ...begun.vehicle, photoUrls: photos.map(({ url }) => url) };
+    memory.save({ ...begun, vehicle });
+    memory.save(ended);
+    photos.forEach((photo) => memory.photos.set(photo.url, photo));
+    return vehicle;
+  });
 }

@@ -54,10 +54,13 @@ export function createMemory(world: World) {
     return site;
   }
 
+  const isLeftByFetcher = ({ stillToArrive, driverId }: Vehicle) =>
+    stillToArrive && world.users.some(({ id, onDuty }) => id === driverId && !onDuty);
+
   function visibleVehicle(user: User, id: string) {
     const vehicle = found(vehicles.get(id));
     siteFor(user, vehicle.siteId);
-    if (!canSee(user, vehicle)) throw new Refusal('forbidden');
+    if (!canSee(user, vehicle) && !isLeftByFetcher(vehicle)) throw new Refusal('forbidden');
     return vehicle;
   }
 
@@ -110,6 +113,7 @@ export function createMemory(world: World) {
     visibleVehicle,
     save,
     canTakeJob,
+    isLeftByFetcher,
   };
 }
 

@@ -13,7 +13,7 @@ test('a board that was loaded before shows each later change, and the other cars
   expect(await stand.board()).toEqual([leaving, still, claimed]);
 
   const moved = await dataOf(stand.move(claimed, 'in_route', { driverId: stand.driver.id }));
-  await dataOf(stand.payCash(leaving));
+  await dataOf(stand.payCash(await stand.arrive(leaving)));
   const arrived = await stand.vehicleIn('claimed');
   expect(await stand.board()).toEqual([still, moved, arrived]);
 });

@@ -25,7 +25,7 @@ test('a deleted site’s money can be refunded and counted, and stays in the rep
   const stand = await createStand(server);
   const { manager, supervisor, site } = stand;
   const books = await booksOf(server, stand);
-  const payment = await dataOf(stand.payCash(await books.due()));
+  const payment = await dataOf(stand.payCash(await stand.arrive(await books.due())));
   await dataOf(manager.delete(`/sites/${site.id}`));
 
   await dataOf(books.refund(payment, { amountMinor: 110 }, manager));

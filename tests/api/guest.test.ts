@@ -49,6 +49,7 @@ test('no stage shows a bay, key hook, phone number, name or the vehicle’s id',
     () => dataOf(stand.move(vehicle, 'parked', { location: 'B', bay: 'BAY-914' })),
     () => dataOf(stand.move(vehicle, 'release_requested')),
     () => dataOf(stand.payCash(vehicle)),
+    () => stand.arrive(claimed),
   ]) {
     vehicle = await step();
     pages.push((await open(claimed)).text);

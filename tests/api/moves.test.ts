@@ -17,7 +17,7 @@ beforeEach(async () => {
 test('a stay goes through each stage, one version at a time', async () => {
   const vehicle = await stand.vehicleIn('handed_over', { minutesAgo: 130 });
   expect(vehicle).toMatchObject({
-    version: 5,
+    version: 6,
     feeMinor: 1100,
     taxMinor: 110,
     totalMinor: 1210,
@@ -28,6 +28,7 @@ test('a stay goes through each stage, one version at a time', async () => {
     'assign in_route',
     'park parked',
     'request_release release_requested',
+    'arrive release_requested',
     'payment handed_over',
   ]);
   expect(await stand.board()).toEqual([]);
@@ -151,6 +152,59 @@ test('cancelling a release frees its fetcher and keeps the bay', async () => {
     bay: '7',
     releaseRequestedAt: null,
   });
+});
+
+test.each(['on_its_way', 'at_desk'])(
+  'a release cancelled while the car is %s leaves it with its driver to park',
+  async (status) => {
+    const driverId = stand.driver.id;
+    const requested = await dataOf(
+      stand.move(await stand.vehicleIn('parked'), 'release_requested', { driverId }),
+    );
+    const cancelled = await dataOf(stand.move(await dataOf(report(requested, status)), 'parked'));
+    expect(await stand.board(stand.driver)).toMatchObject([
+      { state: 'in_route', driverId, bay: null, fetchStatus: null },
+    ]);
+    expect(await dataOf(stand.move(cancelled, 'parked', place, stand.driver))).toMatchObject(place);
+  },
+);
+
+test.each(['claimed', 'in_route'])(
+  'an early return that is cancelled leaves the car %s, as it was',
+  async (state) => {
+    const { id, version, driverId } = await stand.vehicleIn(state);
+    const returned = await dataOf(
+      stand.supervisor.post(`/vehicles/${id}/early-return`, {
+        reason: 'guest_returned',
+        expectedVersion: version,
+      }),
+    );
+    expect(await dataOf(stand.move(returned, 'parked'))).toMatchObject({ state, driverId, bay: null });
+  },
+);
+
+test('a correction of some fields leaves the others, and must still make sense with them', async () => {
+  const car = await stand.vehicleIn('parked', { keyHook: 'H1', visitorPhone: '+91 98450 12345' });
+  const correct = (changes) =>
+    stand.supervisor.patch(`/vehicles/${car.id}/details`, { ...changes, expectedVersion: car.version });
+  expect(await refusalOf(correct({ customerType: 'employee' }))).toBe('400 invalid');
+  expect(await refusalOf(correct({ visitorName: '' }))).toBe('400 invalid');
+  const { version, lastEventAt, ...rest } = car;
+  expect(await dataOf(correct({ plate: 'zz 9' }))).toMatchObject({ ...rest, plate: 'ZZ 9' });
+});
+
+test('a driver’s sighting names them, shows them nothing of another’s car, and can be dismissed', async () => {
+  const car = await stand.vehicleIn('parked');
+  const other = await stand.addPerson('driver', 'Rita Moss');
+  expect(
+    await dataOf(other.post(`/vehicles/${car.id}/sighting`, { ...place, driverId: stand.driver.id })),
+  ).toBeNull();
+  expect(await stand.board()).toMatchObject([{ bay: '7', sighting: { ...place, driverId: other.id } }]);
+
+  const answer = (person, accept) =>
+    person.post(`/vehicles/${car.id}/sighting/answer`, { accept, expectedVersion: car.version + 1 });
+  expect(await refusalOf(answer(other, true))).toBe('403 forbidden');
+  expect(await dataOf(answer(stand.supervisor, false))).toMatchObject({ bay: '7', sighting: null });
 });
 
 test('an early return goes forward through every state', async () => {

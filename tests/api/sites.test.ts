@@ -64,7 +64,7 @@ test.each([
     code: 'has_open_vehicles',
     errors: { count: 1, tokens: '12' },
   });
-  await dataOf(stand.payCash(vehicle));
+  await dataOf(stand.payCash(await stand.arrive(vehicle)));
   await dataOf(remove());
   const history = await dataOf(manager.get('/vehicles/history', { siteId: stand.site.id }));
   expect(history.items).toMatchObject([{ id: vehicle.id, location: 'A', totalMinor: 550 }]);
@@ -83,7 +83,7 @@ test('a tariff goes only once no open vehicle and no service uses it', async () 
   const remove = () => manager.delete(`/tariffs/${stand.tariff.id}`);
   const vehicle = await stand.vehicleIn('release_requested', { minutesAgo: 40 });
   expect(await refusalOf(remove())).toBe('409 has_open_vehicles');
-  await dataOf(stand.payCash(vehicle));
+  await dataOf(stand.payCash(await stand.arrive(vehicle)));
   expect(await refusalOf(remove())).toBe('409 tariff_in_use');
   await dataOf(manager.delete(`/services/${stand.service.id}`));
   await dataOf(remove());
@@ -99,7 +99,7 @@ test('a site deleted in the moment of a claim stays listed until that car has go
   await server.db.query('UPDATE sites SET "archivedAt" = now() WHERE id = $1', [stand.site.id]);
   await server.db.query('UPDATE services SET "archivedAt" = now() WHERE id = $1', [stand.service.id]);
   expect(await sitesOf(manager)).toMatchObject([{ services: [{ id: stand.service.id }] }]);
-  await dataOf(stand.payCash(vehicle));
+  await dataOf(stand.payCash(await stand.arrive(vehicle)));
   expect(await sitesOf(manager)).toEqual([]);
 });
 

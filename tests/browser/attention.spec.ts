@@ -1,7 +1,7 @@
 import { expect, expectAccessible, pickSite, signIn, test } from '../support/browser';
 import { claimCar, fieldOf } from '../support/claim';
 import { dataOf } from '../support/client';
-import { button, cardOf, jobOf, saveBay, sheetOf } from '../support/desk';
+import { button, cardOf, jobOf, saveBay, sheetOf, timelineOf } from '../support/desk';
 import { banner, goOffline, goOnline, payExactCash, storedFiles } from '../support/offline';
 
 const refusedCard = (page, token) => page.getByRole('group', { name: new RegExp(`^Token ${token},`) });
@@ -20,6 +20,9 @@ test('a claim whose token was taken meanwhile asks for another, and keeps its ph
   await goOffline(page);
   await claimCar(page, { token: '12', plate: 'KA 05 MX 42' });
   await stand.vehicleIn('claimed', { token: '12' });
+  await goOnline(page);
+  await page.getByRole('searchbox').or(page.getByRole('textbox')).fill('MX 42');
+  await expect(cardOf(page, '12')).toContainText('Needs a new token');
   await openAttention(page, '1 needs attention');
 
   await expect(refusedCard(page, '12')).toContainText('Token already in use');
@@ -38,39 +41,63 @@ test('a claim whose token was taken meanwhile asks for another, and keeps its ph
   );
 });
 
-test('a lost race can be applied again where that is legal, and is otherwise discarded on purpose', async ({
+test('a bay parked in with no signal reaches the desk and the driver who was given the car', async ({
   stand,
   phoneOf,
 }) => {
-  const cars = [
-    await stand.vehicleIn('in_route', { token: '1' }),
-    await stand.vehicleIn('in_route', { token: '2' }),
+  const car = await stand.vehicleIn('in_route', { token: '2' });
+  const eli = await stand.addPerson('driver', 'Eli Stone');
+  const [dev, other, desk] = [
+    await phoneOf(stand.driver),
+    await phoneOf(eli),
+    await phoneOf(stand.supervisor),
   ];
-  const page = await phoneOf(stand.driver);
-  await expect(jobOf(page, '1')).toBeVisible();
-  await goOffline(page);
-  for (const { token } of cars) {
-    await jobOf(page, token).getByRole('button', { name: 'Mark parked' }).click();
-    await saveBay(page, 'B', `1${token}`);
-    await expect(jobOf(page, token)).toBeHidden();
-  }
-  await dataOf(stand.move(cars[0], 'parked', { location: 'A', bay: '1' }));
-  await dataOf(
-    stand.move(cars[1], 'in_route', { driverId: (await stand.addPerson('driver', 'Eli Stone')).id }),
-  );
-  await openAttention(page, '2 need attention');
+  await expect(jobOf(dev, '2')).toBeVisible();
+  await goOffline(dev);
+  await dataOf(stand.move(car, 'in_route', { driverId: eli.id }));
+  await expect(jobOf(other, '2')).toBeVisible();
+  await button(dev, 'Mark parked').click();
+  await saveBay(dev, 'B', '12');
+  await goOnline(dev);
 
-  await expect(refusedCard(page, '1')).toContainText('Vehicle was updated');
-  await expect(refusedCard(page, '2')).toContainText(/Mark parked: B\/12.*No longer applies/);
-  await button(page, 'Apply again').click();
-  await expect.poll(() => stand.read(cars[0])).toMatchObject({ location: 'B', bay: '11' });
-
-  await button(page, 'Discard').click();
-  await button(sheetOf(page, 'Discard this step for token 2?'), 'Discard').click();
-  await expect(page.getByText('Everything is synced')).toBeVisible();
+  await expect(jobOf(other, '2')).toContainText('Left at B/12');
+  await expectAccessible(other);
+  await cardOf(desk.getByRole('group', { name: 'Place to confirm' }), '2').click();
+  await expect(desk.getByText(/^By Dev Patel at/)).toBeVisible();
+  await expectAccessible(desk);
+  await button(other, 'Accept').click();
+  await expect(timelineOf(desk).last()).toContainText('Confirmed: Left at B/12, driven by Dev Patel');
+  expect(await stand.read(car)).toMatchObject({ state: 'parked', bay: '12', driverId: stand.driver.id });
+  await expect(banner(dev)).toBeHidden();
 });
 
-test('an assignment to a driver who has gone off duty takes another driver and replays the park', async ({
+test('a correction that lost a race shows who changed what, and is applied again beside it', async ({
+  stand,
+  phoneOf,
+}) => {
+  const car = await stand.vehicleIn('parked', { token: '5', plate: 'AB 12' });
+  const page = await phoneOf(stand.supervisor);
+  await cardOf(page, '5').click();
+  await button(page, 'Correct details').click();
+  await fieldOf(page, 'Key hook').fill('H4');
+  await goOffline(page);
+  const theirs = { plate: 'AB 21', visitorName: 'Ann Leigh' };
+  await dataOf(
+    stand.manager.patch(`/vehicles/${car.id}/details`, { ...theirs, expectedVersion: car.version }),
+  );
+  await button(page, 'Save details').click();
+  await openAttention(page, '1 needs attention');
+
+  await expect(refusedCard(page, '5')).toContainText(
+    /Vehicle was updated.*Corrected: plate \(was AB 12\), name.*Mara Quinn.*Correct details: H4/,
+  );
+  await expectAccessible(page);
+  await button(page, 'Apply again').click();
+  await expect.poll(() => stand.read(car)).toMatchObject({ ...theirs, keyHook: 'H4' });
+});
+
+test('an assignment to a driver who had gone off duty takes another driver', async ({
+  server,
   stand,
   phoneOf,
 }) => {
@@ -78,19 +105,18 @@ test('an assignment to a driver who has gone off duty takes another driver and r
   const eli = await stand.addPerson('driver', 'Eli Stone');
   const page = await phoneOf(stand.supervisor);
   await cardOf(page, '5').click();
-  await button(page, 'Assign driver').click();
-  const dev = page.getByRole('radio', { name: /Dev Patel/ });
-  await expect(dev).toBeVisible();
-  await page.context().setOffline(true);
-  await dev.click();
-  await button(page, 'Mark parked').click();
-  await saveBay(page, 'B', '14');
+  await expect(timelineOf(page)).toHaveCount(1);
+  await goOffline(page);
+  server.clock.advanceMinutes(-1);
   await dataOf(stand.manager.patch(`/drivers/${stand.driver.id}`, { onDuty: false }));
+  server.clock.advanceMinutes(1);
+  await button(page, 'Assign driver').click();
+  await page.getByRole('radio', { name: /Dev Patel/ }).click();
   await openAttention(page, '1 needs attention');
 
   await button(page, 'Pick a driver').click();
   await page.getByRole('radio', { name: /Eli Stone/ }).click();
-  await expect.poll(() => stand.read(car)).toMatchObject({ state: 'parked', driverId: eli.id, bay: '14' });
+  await expect.poll(() => stand.read(car)).toMatchObject({ state: 'in_route', driverId: eli.id });
 });
 
 test('signing out wipes the caches and keeps the queue, which a supervisor sends in its author’s name', async ({

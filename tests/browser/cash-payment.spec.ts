@@ -59,7 +59,7 @@ test('acceptance check 8: cash of 1500 for 1210 shows change of 290 and hands ov
   await expect(printedPage(page)).toContainText(
     /Harbour Estates.*TAX-4471.*<b>Ann<\/b> & Co.*Change\s+₹2\.90/s,
   );
-  await button(page, 'Done').click();
+  await button(page, 'Car is here').click();
   await expect(stageTab(page, 'Release requested', '0')).toBeVisible();
 });
 
@@ -177,8 +177,8 @@ test('a double tap on Confirm cash leaves the change in view', async ({ stand, p
   await openPayment(page, await owing1210(stand));
   await tapAll(page, 'Cash', '₹20.00');
   await expect(page.getByRole('switch')).toBeHidden();
-  await doubleTap(page, 'Confirm cash', 'Done');
-  await button(page, 'Done').click({ trial: true });
+  await doubleTap(page, 'Confirm cash', 'Car is here');
+  await button(page, 'Car is here').click({ trial: true });
   await expect(figure(page, 'Change due')).toContainText('₹7.90');
 });
 

@@ -13,7 +13,9 @@ test('after a restore a phone takes the server’s directory, and sends its cars
   const addEmployee = (name) => dataOf(stand.manager.post('/employees', { employeeCode: 'E1', name }));
   const restore = await backUp(server);
   await addEmployee('Lost Person');
-  const owing = await stand.vehicleIn('release_requested', { token: '7', minutesAgo: 130 });
+  const owing = await stand.arrive(
+    await stand.vehicleIn('release_requested', { token: '7', minutesAgo: 130 }),
+  );
   const page = await phoneOf(stand.supervisor);
   await claimCar(page, { token: '12', plate: 'KA 05 MX 42' });
   const withPhoto = expect.objectContaining({ token: '12', photoUrls: [expect.any(String)] });

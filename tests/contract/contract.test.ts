@@ -170,7 +170,7 @@ describe.each(Object.entries(servers))('the %s server', (_name, start) => {
   test('streams vehicles and drivers, and keeps a claim whose driver is unavailable as Claimed', async () => {
     const stream = await openStream(server.url, desk, site.id);
     await dataOf(driver.patch(`/drivers/${driver.id}`, { available: false }));
-    const vehicle = await claim({ driverId: driver.id });
+    const vehicle = await claim({ driverId: driver.id, occurredAt: undefined });
     await dataOf(driver.patch(`/drivers/${driver.id}`, { available: true }));
     expect(await stream.next('driver')).toMatchObject({ id: driver.id, available: false });
     expect(await stream.next('vehicle', ({ id }) => id === vehicle.id)).toEqual({

@@ -10,6 +10,8 @@ const named = {
     'payment.cash.takeExact',
     'terms.settlement.cash',
     'terms.settlement.qr',
+    'receipt.carIsHere',
+    'receipt.stillToFetch',
   ],
   skip: ['vehicle.action.skip'],
   alreadyPaid: ['payment.paid.kept'],

@@ -6,6 +6,8 @@ export const banner = (page) =>
 
 export async function goOffline(page) {
   await page.context().setOffline(true);
+  // That stops only new requests, and an open event stream would go on arriving.
+  await page.evaluate(() => window.stop());
   await expect(page.getByRole('status').filter({ hasText: 'Offline' })).toBeVisible();
 }
 

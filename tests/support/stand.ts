@@ -93,11 +93,14 @@ export async function createStand(
       ...fields,
     });
 
+  const arrive = (vehicle, person = supervisor) =>
+    dataOf(person.post(`/vehicles/${vehicle.id}/fetch`, { status: 'at_desk' }));
+
   const steps = [
     (vehicle) => dataOf(move(vehicle, 'in_route', { driverId: driver.id })),
     (vehicle) => dataOf(move(vehicle, 'parked', { location: 'A', bay: '7' })),
     (vehicle) => dataOf(move(vehicle, 'release_requested')),
-    async (vehicle) => (await dataOf(payCash(vehicle))).vehicle,
+    async (vehicle) => (await dataOf(payCash(await arrive(vehicle)))).vehicle,
   ];
 
   return {
@@ -113,6 +116,7 @@ export async function createStand(
     claimBody,
     move,
     payCash,
+    arrive,
     /** A vehicle taken through the API to a state. Other fields go on the claim. */
     async vehicleIn(state, { minutesAgo = 0, ...fields } = {}) {
       const occurredAt = addMs(server.clock.now(), -minutesAgo * MINUTE_MS);

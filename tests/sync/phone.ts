@@ -38,7 +38,7 @@ export async function startPhone(
   url,
   stand,
   person,
-  { clockErrorMs = 0, patienceMs = 30_000, items = [] } = {},
+  { clockErrorMs = 0, patienceMs = 30_000, items = [], exactClock = undefined } = {},
 ) {
   const disk = {
     items: new Map(items),
@@ -160,6 +160,7 @@ export async function startPhone(
       async (...args) =>
         app.isAlive ? work(...args) : never();
     const clock = createServerClock(() => Date.now() + clockErrorMs);
+    const { now } = exactClock ?? clock;
     clock.store.setState({ offsetMs: disk.offsetMs });
     clock.store.subscribe(({ offsetMs }) => (disk.offsetMs = offsetMs));
     const http = createTransport({ apiUrl: () => url, clock, onReachable: () => undefined });
@@ -198,7 +199,7 @@ export async function startPhone(
       user,
       siteId: () => stand.site.id,
       isOnline: () => phone.hasSignal,
-      now: clock.now,
+      now,
       newId: randomUUID,
       onRefused: ({ message }) => phone.told.push(message),
       answerTimeoutMs: patienceMs,
@@ -213,7 +214,7 @@ export async function startPhone(
       recoverPhoto: async () => false,
       newId: randomUUID,
     });
-    return { api, engine, recovery, now: clock.now };
+    return { api, engine, recovery, now };
   }
 
   phone.signIn(person);

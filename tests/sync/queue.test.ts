@@ -19,6 +19,13 @@ async function carOnBoard(state) {
   return car;
 }
 
+/** A change in Admin that comes before whatever the phone does next. */
+async function changeEarlier(request) {
+  server.clock.advanceMinutes(-1);
+  await dataOf(request);
+  server.clock.advanceMinutes(1);
+}
+
 describe('claims', () => {
   test('online, a taken token is refused to the form, with nothing queued and the photo kept', async () => {
     await stand.vehicleIn('claimed', { token: '12' });
@@ -63,27 +70,32 @@ describe('claims', () => {
     expect(phone.entries()).toEqual([]);
   });
 
-  test('a claim whose driver has gone off duty stays Claimed, and replays its park with another driver', async () => {
+  test('a claim whose driver was already off duty stays Claimed, and asks for another unless they parked it', async () => {
     phone.loseSignal();
+    await changeEarlier(stand.manager.patch(`/drivers/${stand.driver.id}`, { onDuty: false }));
+    const { vehicle: parked } = await phone.claim({ driverId: stand.driver.id });
+    await phone.act(parked, 'park', bay);
     const { vehicle } = await phone.claim({ driverId: stand.driver.id });
-    await phone.act(vehicle, 'park', bay);
-    await dataOf(stand.manager.patch(`/drivers/${stand.driver.id}`, { onDuty: false }));
     await phone.sync();
 
+    expect(await stand.read(parked)).toMatchObject({
+      state: 'claimed',
+      sighting: { ...bay, driverId: stand.driver.id },
+    });
     expect(await stand.read(vehicle)).toMatchObject({ state: 'claimed', photoUrls: vehicle.photoUrls });
-    expect(phone.attention()).toMatchObject([{ code: 'driver_unavailable', steps: ['assign', 'park'] }]);
+    expect(phone.attention()).toMatchObject([{ code: 'driver_unavailable', steps: ['assign'] }]);
 
     const { id: driverId } = await stand.addPerson('driver', 'Eli Stone');
     await phone.engine.applyAgain(phone.attention()[0].key, { driverId });
     await phone.sync();
-    expect(await stand.read(vehicle)).toMatchObject({ state: 'parked', driverId, ...bay });
+    expect(await stand.read(vehicle)).toMatchObject({ state: 'in_route', driverId });
   });
 
   test('a claim whose service has been deleted takes another service', async () => {
     phone.loseSignal();
     const { vehicle } = await phone.claim();
     const { id } = await dataOf(stand.manager.post('/services', { ...stand.service, name: 'Evening' }));
-    await dataOf(stand.manager.delete(`/services/${stand.service.id}`));
+    await changeEarlier(stand.manager.delete(`/services/${stand.service.id}`));
     await phone.sync();
     expect(phone.attention()).toMatchObject([{ code: 'service_closed' }]);
 
@@ -97,6 +109,7 @@ describe('claims', () => {
     phone.loseSignal();
     await phone.act(car, 'request_release');
     await phone.takeCash(car);
+    await phone.act(car, 'arrive');
     const { vehicle } = await phone.claim({ token: car.token });
     await phone.sync();
     expect([await stand.board(), phone.entries()]).toEqual([[vehicle], []]);
@@ -121,16 +134,16 @@ describe('claims', () => {
 });
 
 describe('moves', () => {
-  test('a move shows at once, and a lost race shows the winner and can be applied again', async () => {
+  test('a move shows at once, and a lost race shows the winner beside the loser’s bay', async () => {
     const car = await carOnBoard('in_route');
     await dataOf(stand.move(car, 'parked', { location: 'A', bay: '1' }));
     expect((await phone.act(car, 'park', bay)).vehicle).toMatchObject(bay);
     await phone.engine.drain.now();
 
     expect(phone.told).toEqual(['Vehicle was updated']);
-    expect(phone.shown(car)).toMatchObject({ location: 'A', bay: '1' });
+    expect(phone.shown(car)).toMatchObject({ location: 'A', bay: '1', sighting: bay });
 
-    await phone.engine.applyAgain(phone.attention()[0].key);
+    await phone.act(car, 'accept_sighting');
     await phone.sync();
     expect(await stand.read(car)).toMatchObject(bay);
   });
@@ -143,22 +156,22 @@ describe('moves', () => {
     expect([phone.told, phone.entries()]).toEqual([['Vehicle was updated'], []]);
   });
 
-  test('a driver who loses the race for a release is told, and is left with nothing to tidy up', async () => {
+  test('a driver who loses the race for a release is never told that it is theirs, and is left with nothing to tidy up', async () => {
     const car = await carOnBoard('release_requested');
     const floor = await startPhone(server.url, stand, stand.driver);
     const { id: driverId } = await stand.addPerson('driver', 'Eli Stone');
     await dataOf(stand.move(car, 'release_requested', { driverId }));
-    await floor.act(car, 'assign_fetcher', { driverId: stand.driver.id });
-    await floor.act(car, 'start_fetch');
+    const taking = floor.act(car, 'assign_fetcher', { driverId: stand.driver.id });
+    await expect(taking).rejects.toThrow('Vehicle was updated');
     await floor.sync();
-    expect([floor.told, floor.entries(), floor.board()]).toEqual([['Vehicle was updated'], [], []]);
+    expect([floor.told, floor.entries(), floor.board()]).toEqual([[], [], []]);
   });
 
   test('a park in a zone that has been removed takes another zone', async () => {
     const car = await carOnBoard('in_route');
     phone.loseSignal();
     await phone.act(car, 'park', bay);
-    await dataOf(stand.manager.patch(`/sites/${stand.site.id}`, { zones: ['A', 'C'] }));
+    await changeEarlier(stand.manager.patch(`/sites/${stand.site.id}`, { zones: ['A', 'C'] }));
     await phone.sync();
     expect(phone.attention()).toMatchObject([{ code: 'unknown_zone' }]);
 
@@ -167,34 +180,33 @@ describe('moves', () => {
     expect(await stand.read(car)).toMatchObject({ location: 'C', bay: '14' });
   });
 
-  test('a park that lost a race offline waits, and is applied again as a move, with no clock flag', async () => {
-    const car = await carOnBoard('in_route');
+  test('a release that lost a race offline waits, and is applied again with no clock flag', async () => {
+    const car = await carOnBoard('parked');
     phone.loseSignal();
-    await phone.act(car, 'park', bay);
+    await phone.act(car, 'request_release');
     server.clock.advanceMinutes(5);
-    await dataOf(stand.move(car, 'parked', { location: 'A', bay: '1' }));
+    await dataOf(stand.move(car, 'parked', bay));
     await phone.sync();
-    expect(phone.attention()).toMatchObject([{ code: 'stale_version', steps: ['park'] }]);
+    expect(phone.attention()).toMatchObject([{ code: 'stale_version', steps: ['request_release'] }]);
 
     await phone.engine.applyAgain(phone.attention()[0].key);
     await phone.sync();
-    expect(await stand.read(car)).toMatchObject(bay);
+    expect(await stand.read(car)).toMatchObject({ state: 'release_requested', ...bay });
     expect(await stand.flagsOf(car)).toEqual([]);
   });
 
-  test('a refused step does not stop the desk from releasing the car as the server has it', async () => {
+  test('a refused step does not stop the desk from releasing the car, and still reports where it is', async () => {
     const car = await carOnBoard('parked');
     phone.loseSignal();
-    await phone.act(car, 'move', bay);
-    await dataOf(stand.move(car, 'parked', { location: 'A', bay: '1' }));
+    await phone.act(car, 'move', { location: 'Z', bay: '1' });
     await phone.sync();
     await phone.act(car, 'request_release');
     await phone.sync();
+    await phone.engine.applyAgain(phone.attention()[0].key);
+    await phone.sync();
 
-    expect((await stand.read(car)).state).toBe('release_requested');
-    await expect(phone.engine.applyAgain(phone.attention()[0].key)).rejects.toMatchObject({
-      code: 'illegal_move',
-    });
+    expect(await stand.read(car)).toMatchObject({ state: 'release_requested', sighting: { location: 'Z' } });
+    expect(phone.entries()).toEqual([]);
   });
 
   test('a step expects the version that the step before it returned', async () => {
@@ -204,7 +216,7 @@ describe('moves', () => {
     await phone.act(car, 'arrive');
     await phone.act(car, 'cancel_release');
     await phone.sync();
-    expect(await stand.read(car)).toMatchObject({ state: 'parked', version: car.version + 3 });
+    expect(await stand.read(car)).toMatchObject({ state: 'in_route', version: car.version + 3 });
   });
 
   test.each(['internal', 'unavailable', 'too_many_requests'])(
@@ -250,7 +262,7 @@ describe('photos', () => {
 
 describe('a handed-over car stays off the board', () => {
   test('when a load that began earlier arrives', async () => {
-    const car = await carOnBoard('release_requested');
+    const car = await stand.arrive(await carOnBoard('release_requested'));
     phone.network = delayingReplyTo('get /vehicles');
     const loading = phone.engine.board.refresh();
     await phone.network.answered;
@@ -266,7 +278,7 @@ describe('a handed-over car stays off the board', () => {
     phone.network = delayingReplyTo('post /vehicles/:id/transition');
     await phone.act(car, 'request_release');
     await phone.network.answered;
-    await dataOf(stand.payCash(await stand.read(car)));
+    await dataOf(stand.payCash(await stand.arrive(car)));
     await phone.engine.board.refresh();
     phone.network.release();
     await phone.engine.drain.now();
@@ -277,7 +289,9 @@ describe('a handed-over car stays off the board', () => {
     phone.network = losingFirstReplyTo('/vehicles');
     const { vehicle } = await phone.claim({ driverId: stand.driver.id });
     const parked = await dataOf(stand.move(vehicle, 'parked', bay));
-    await dataOf(stand.move(await dataOf(stand.move(parked, 'release_requested')), 'handed_over'));
+    await dataOf(
+      stand.move(await stand.arrive(await dataOf(stand.move(parked, 'release_requested'))), 'handed_over'),
+    );
     await phone.engine.drain.now();
     expect([phone.board(), phone.entries()]).toEqual([[], []]);
   });

@@ -65,13 +65,11 @@ test.each(['claimed', 'in_route', 'parked'])(
   },
 );
 
-test('a waiting guest’s car keeps its bay, once a driver is picked for it', async () => {
+test('a waiting guest’s car keeps its bay, though nobody knows who parked it', async () => {
   const car = await owing();
   const phone = await phoneOf(stand.supervisor);
   await restore(phone);
   await sendAll(phone);
-  await phone.engine.applyAgain(phone.attention()[0].key, { driverId: stand.driver.id });
-  await phone.sync();
   expect(await stand.read(car)).toMatchObject({ state: 'release_requested', location: 'A', bay: '7' });
 });
 
@@ -82,6 +80,7 @@ test('cash taken online and offline, on one token, is counted once each and leav
     cars.push(await owing({ token: '12' }));
     await phone.sync();
     if (isOffline) phone.loseSignal();
+    await phone.act(cars.at(-1), 'arrive');
     await phone.takeCash(cars.at(-1));
   }
   for (let restores = 0; restores < 2; restores++) {

@@ -19,6 +19,8 @@ export const flagKinds = [
   'clock_jump',
   'old_claim',
   'sent_for_author',
+  'left_site',
+  'complaint',
 ] as const;
 export type FlagKind = (typeof flagKinds)[number];
 

@@ -44,6 +44,10 @@ const command = (state, fields) => async (stand) => {
   return byId(vehicle, { body: { expectedVersion: vehicle.version, ...(await fields(stand)) } });
 };
 
+const elsewhere = { location: 'B', bay: '14' };
+const afterHandover = (body) => async (stand) =>
+  byId(await stand.vehicleIn('handed_over', { minutesAgo: 40 }), { body });
+
 async function finishedDays(stand) {
   const day = (await stand.vehicleIn('handed_over', { minutesAgo: 40 })).handedOverAt.slice(0, 10);
   return { query: { siteId: stand.site.id, from: day, to: day } };
@@ -119,6 +123,7 @@ export const routeTable = {
   ],
   'DELETE /users/:id': ['manager', 'organisation', ({ driver }) => byId(driver)],
   'GET /drivers': ['driver', 'site', atSite],
+  'GET /drivers/:id/jobs': ['driver', 'site', ({ driver }) => byId(driver)],
   'PATCH /drivers/:id': ['driver', 'site', ({ driver }) => byId(driver, { body: { available: false } })],
 
   'GET /sites': ['driver', 'own', nothing],
@@ -215,6 +220,23 @@ export const routeTable = {
       employeeId: (await employee(stand)).id,
     })),
   ],
+  'PATCH /vehicles/:id/details': ['supervisor', 'site', command('in_route', () => ({ plate: 'AB 12' }))],
+  'POST /vehicles/:id/sighting': [
+    'driver',
+    'site',
+    async (stand) => byId(await stand.vehicleIn('parked'), { body: elsewhere }),
+  ],
+  'POST /vehicles/:id/sighting/answer': [
+    'driver',
+    'site',
+    async (stand) => {
+      const { id } = await stand.vehicleIn('parked');
+      const { version } = await dataOf(stand.supervisor.post(`/vehicles/${id}/sighting`, elsewhere));
+      return byId({ id }, { body: { accept: true, expectedVersion: version } });
+    },
+  ],
+  'POST /vehicles/:id/complaints': ['supervisor', 'site', afterHandover({ note: 'Scratched' })],
+  'POST /vehicles/:id/continue': ['supervisor', 'site', afterHandover({ inBay: true })],
   'POST /vehicles/:id/early-return': [
     'supervisor',
     'site',

@@ -5,6 +5,8 @@ import { addLine } from '../ledger/entries';
 import { earliest, latest } from '../time';
 import { flagIf, type Outcome } from '../vehicles/outcome';
 import type { Vehicle } from '../vehicles/records';
+import { requestRelease, returnEarly } from '../vehicles/release';
+import { acceptSighting } from '../vehicles/sightings';
 import { billAt, pricingMoment, roundCash } from './bill';
 import type { CardInput, CashInput } from './inputs';
 import { receiveMoney } from './settle';
@@ -63,6 +65,13 @@ function writeOffRest(outcome: Outcome, wasAskedRightly: boolean): Outcome {
   });
 }
 
+/** The desk's own release lost a race, or was cancelled, while it had no signal. The guest has paid all the same. */
+function releaseAnyway(outcome: Outcome): Outcome {
+  if (outcome.vehicle.releaseRequestedAt) return outcome;
+  const placed = outcome.vehicle.state === 'parked' ? outcome : acceptSighting(outcome);
+  return placed.vehicle.state === 'parked' ? requestRelease(placed) : returnEarly(placed, 'guest_returned');
+}
+
 export function takeAtDesk(outcome: Outcome, payment: DeskPayment): Outcome {
   const { vehicle, stamp } = outcome;
   const { takenAt, startedAt, totalMinor, dueMinor, askedMinor, amountMinor } = quote(
@@ -76,10 +85,11 @@ export function takeAtDesk(outcome: Outcome, payment: DeskPayment): Outcome {
       ? { method: 'cash' as const, receivedMinor: payment.receivedMinor }
       : { method: 'card' as const, providerRef: payment.providerRef || null };
   const isInFull = amountMinor >= Math.min(askedMinor, dueMinor);
+  const released = isInFull && offline && payment.handedOver ? releaseAnyway(outcome) : outcome;
   const paid = receiveMoney(
-    outcome,
+    released,
     { ...tender, id, amountMinor, tipMinor, offline, startedAt, paidAt: takenAt },
-    isInFull && vehicle.state === 'release_requested',
+    isInFull && released.vehicle.state === 'release_requested',
   );
 
   const finishesBill =

@@ -18,6 +18,10 @@ const atDesk = {
   ...forVehicle,
   quotedMinor: minor.optional().describe('What the customer was told that they owe'),
   offline: z.boolean().optional().describe('The money was taken without the server’s answer'),
+  handedOver: z
+    .boolean()
+    .optional()
+    .describe('Offline, this money ended the stay, so it does here too, whatever stage the vehicle is at'),
   onlyIfOwed: z
     .boolean()
     .optional()
@@ -101,7 +105,6 @@ export const methodChangeInput = z
     path: ['providerRef'],
     ...problem('invalid.bankReference'),
   });
-export type MethodChangeInput = z.output<typeof methodChangeInput>;
 
 export const payoutInput = z
   .object({ siteId: id, amountMinor: minor.min(1), ...approvedWithNote })

@@ -14,9 +14,10 @@ function closeBill(outcome: Outcome, pricedAt: string): Outcome {
   return quoteLines(vehicle, pricedAt).reduce<Outcome>(addLine, { ...outcome, vehicle });
 }
 
-const handedOver = ({ stamp }: Outcome): Partial<Vehicle> => ({
+const handedOver = ({ stamp, vehicle }: Outcome): Partial<Vehicle> => ({
   state: 'handed_over',
   handedOverAt: stamp.at,
+  ...(vehicle.fetchStatus === 'at_desk' ? { sighting: null } : { stillToArrive: true }),
 });
 
 /** Puts money on the ledger and the timeline. Where it `endsStay`, it also charges the frozen fee and hands over. */

@@ -12,7 +12,11 @@ const OLD_CLAIM_MS = 7 * DAY_MS;
 export type Claim = ClaimInput & ResolvedDetails & { id: string; ticketSecret: string };
 
 /** The vehicle that a claim makes, with no checks: the phone previews its pending claims with this. */
-export function applyClaim(claim: Claim, tariff: Tariff, stamp: { byUserId: string; at: string }): Outcome {
+export function applyClaim(
+  claim: Claim,
+  tariff: Omit<Tariff, 'name'>,
+  stamp: { byUserId: string; at: string },
+): Outcome {
   const vehicle: Vehicle = {
     id: claim.id,
     siteId: claim.siteId,
@@ -27,6 +31,9 @@ export function applyClaim(claim: Claim, tariff: Tariff, stamp: { byUserId: stri
     location: null,
     bay: null,
     fetchStatus: null,
+    sighting: null,
+    stillToArrive: false,
+    continuedAs: null,
     requestedByGuest: false,
     parkedAt: null,
     releaseRequestedAt: null,

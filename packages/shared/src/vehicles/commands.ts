@@ -2,16 +2,21 @@ import { type DeskPayment, takeAtDesk } from '../payments/desk-payments';
 import { type ApprovedSkip, handOver, skipPayment } from '../payments/settle';
 import { correct, type ResolvedDetails } from './details';
 import { stateAfter } from './lifecycle';
-import { begin, type Outcome, record, type Stamp } from './outcome';
-import { type EarlyReturnReason, openStates, type StateEvent, type Vehicle } from './records';
+import { begin, flagIf, type Outcome, record, type Stamp } from './outcome';
+import type { EarlyReturnReason, Sighting, StateEvent, Vehicle } from './records';
+import { cancelRelease, requestRelease, returnEarly } from './release';
+import { acceptSighting, reportSighting } from './sightings';
 
 export type VehicleCommand =
   | { action: 'assign' | 'assign_fetcher'; driverId: string }
-  | { action: 'park' | 'move'; location: string; bay: string }
+  | { action: 'park' | 'move'; location: string; bay: string; driverId?: string | null }
   | { action: 'request_release'; driverId?: string | null }
   | { action: 'cancel_release' | 'start_fetch' | 'arrive' }
   | { action: 'early_return'; reason: EarlyReturnReason }
-  | { action: 'correct'; details: ResolvedDetails }
+  | { action: 'correct'; details: Partial<ResolvedDetails> }
+  | { action: 'report_sighting'; sighting: Sighting }
+  | { action: 'accept_sighting' | 'dismiss_sighting' }
+  | { action: 'complain'; note: string }
   | { action: 'hand_over'; startedAt?: string }
   | DeskPayment
   | ({ action: 'skip' } & ApprovedSkip);
@@ -19,25 +24,10 @@ export type VehicleCommand =
 export const isDeskPayment = (command: { action: string }): command is DeskPayment =>
   command.action === 'take_cash' || command.action === 'take_card';
 
-/** Walks forward through each state up to the release, so that no stage is missing from the timeline. */
-function returnEarly(outcome: Outcome, reason: EarlyReturnReason): Outcome {
-  const { vehicle, stamp } = outcome;
-  const whereabouts: Partial<Vehicle> = vehicle.driverId
-    ? { fetchStatus: 'on_its_way' }
-    : { fetchStatus: 'at_desk', atDeskAt: stamp.at };
-  return openStates
-    .slice(openStates.findIndex((state) => state === vehicle.state) + 1)
-    .reduce(
-      (sofar, state) =>
-        record(sofar, 'early_return', { state, releaseRequestedAt: stamp.at, ...whereabouts }, { reason }),
-      outcome,
-    );
-}
-
 /** What a command does to a vehicle, with no checks: the phone previews its pending commands with this. */
 export function applyCommand(vehicle: Vehicle, command: VehicleCommand, stamp: Stamp): Outcome {
   const outcome = begin(vehicle, stamp);
-  const { at, byUserId } = stamp;
+  const { at } = stamp;
   const state = stateAfter(command.action, vehicle) ?? vehicle.state;
   const step = (kind: StateEvent['kind'], changes: Partial<Vehicle>, detail?: StateEvent['detail']) =>
     record(outcome, kind, { state, ...changes }, detail);
@@ -45,31 +35,35 @@ export function applyCommand(vehicle: Vehicle, command: VehicleCommand, stamp: S
   switch (command.action) {
     case 'assign':
     case 'assign_fetcher':
-      return step(command.action, { driverId: command.driverId, fetchStatus: null });
+      return step(command.action, { driverId: command.driverId });
     case 'park':
     case 'move': {
       const place = { location: command.location, bay: command.bay };
-      return step(command.action, { ...place, parkedAt: vehicle.parkedAt ?? at }, place);
+      const driverId = command.action === 'park' ? vehicle.driverId : command.driverId;
+      const parked = { ...place, parkedAt: vehicle.parkedAt ?? at, sighting: null };
+      return step(command.action, driverId ? { ...parked, driverId } : parked, place);
     }
     case 'request_release':
-      return step(command.action, {
-        driverId: command.driverId ?? null,
-        releaseRequestedAt: at,
-        requestedByGuest: byUserId === null,
-      });
+      return requestRelease(outcome, command.driverId);
     case 'cancel_release':
-      return step(command.action, {
-        driverId: null,
-        fetchStatus: null,
-        atDeskAt: null,
-        requestedByGuest: false,
-        releaseRequestedAt: null,
-        releaseCancelledAt: at,
-      });
+      return cancelRelease(outcome);
     case 'start_fetch':
       return step(command.action, { fetchStatus: 'on_its_way' });
     case 'arrive':
-      return step(command.action, { fetchStatus: 'at_desk', atDeskAt: at });
+      return step(command.action, {
+        fetchStatus: 'at_desk',
+        atDeskAt: at,
+        stillToArrive: false,
+        sighting: null,
+      });
+    case 'report_sighting':
+      return reportSighting(outcome, command.sighting);
+    case 'accept_sighting':
+      return acceptSighting(outcome);
+    case 'dismiss_sighting':
+      return step(command.action, { sighting: null });
+    case 'complain':
+      return flagIf(true, step(command.action, {}, { note: command.note }), { kind: 'complaint' });
     case 'early_return':
       return returnEarly(outcome, command.reason);
     case 'correct':

@@ -6,7 +6,7 @@ import type { PaymentOptions } from '../sites/records';
 import { earliest, latest, MINUTE_MS, msBetween } from '../time';
 import { applyCommand, isDeskPayment, type VehicleCommand } from './commands';
 import { checkCustomerType } from './details';
-import { type Actor, isPermitted, stateAfter } from './lifecycle';
+import { type Actor, isPermitted, isRecent, stateAfter } from './lifecycle';
 import { flagIf, type Outcome } from './outcome';
 import type { Vehicle } from './records';
 import { commandForTransition, type Transition } from './transition';
@@ -22,6 +22,8 @@ export interface CommandFacts extends PaymentOptions {
   customerTypes: CustomerType[];
   /** The driver that the command names works at this site, and is on duty and available. */
   driverAssignable: boolean;
+  /** The car is paid for and its fetcher has gone off duty, so another driver may take it. */
+  fetcherOffDuty: boolean;
 }
 
 export interface CommandRequest {
@@ -33,6 +35,7 @@ export interface CommandRequest {
 
 export function driverNamedBy({ command }: CommandRequest) {
   const fields = 'transition' in command ? command.transition : command;
+  if ('sighting' in fields) return fields.sighting.driverId;
   return 'driverId' in fields ? fields.driverId : null;
 }
 
@@ -40,13 +43,19 @@ export function driverNamedBy({ command }: CommandRequest) {
 export const eventTime = (vehicle: Vehicle, occurredAt: string | undefined, now: string) =>
   latest(earliest(occurredAt ?? now, now), vehicle.lastEventAt);
 
+/** When a step really happened, which may be before events that reached the server ahead of it. */
+export const happenedAt = (vehicle: Vehicle, occurredAt: string | undefined, now: string) =>
+  earliest(latest(occurredAt ?? now, vehicle.claimedAt), now);
+
 export function requireVersion({ version }: Vehicle, expectedVersion = version) {
   if (expectedVersion !== version) throw new Refusal('stale_version');
 }
 
 function checkCommand(vehicle: Vehicle, command: VehicleCommand, facts: CommandFacts, at: string) {
   const { author } = facts;
-  if (author && !isPermitted(author, command.action, vehicle)) throw new Refusal('forbidden');
+  const isFreeToTake = facts.fetcherOffDuty && command.action === 'assign_fetcher';
+  if (author && !isFreeToTake && !isPermitted(author, command.action, vehicle))
+    throw new Refusal('forbidden');
   if (isDeskPayment(command)) return checkDeskPayment(vehicle, command, at);
   if (!stateAfter(command.action, vehicle)) throw new Refusal('illegal_move');
 
@@ -58,11 +67,37 @@ function checkCommand(vehicle: Vehicle, command: VehicleCommand, facts: CommandF
   if (command.action === 'correct' && command.details.customerType !== vehicle.customerType) {
     checkCustomerType(command.details, facts.customerTypes);
   }
+  if (command.action === 'complain' && !isRecent(vehicle, at)) throw new Refusal('illegal_move');
   if (command.action === 'hand_over') {
     const { totalMinor, owedMinor } = billAt(vehicle, pricingMoment(vehicle, command.startedAt, at));
     if (owedMinor > 0) throw new Refusal('payment_due', { totalMinor, owedMinor });
   }
 }
+
+/** Adds what only the server can say. */
+function completed(
+  command: VehicleCommand,
+  vehicle: Vehicle,
+  occurredAt: string | undefined,
+  { author, now, cashRoundingMinor }: CommandFacts,
+): VehicleCommand {
+  if (isDeskPayment(command)) return { ...command, occurredAt, cashRoundingMinor };
+  if (command.action !== 'report_sighting') return command;
+  const driverId = author?.role === 'driver' ? author.id : command.sighting.driverId;
+  return {
+    ...command,
+    sighting: { ...command.sighting, driverId, at: happenedAt(vehicle, command.sighting.at, now) },
+  };
+}
+
+/** A fetch's progress names no version, but says nothing of a later release, nor against a later sighting. */
+const isOvertaken = (
+  { releaseCancelledAt, sighting }: Vehicle,
+  { action }: VehicleCommand,
+  occurredAt: string,
+) =>
+  (action === 'start_fetch' || action === 'arrive') &&
+  [releaseCancelledAt, sighting?.at].some((later) => later && later > occurredAt);
 
 /** The whole decision on a command: it throws a `Refusal`, or returns what to store. */
 export function decideCommand(vehicle: Vehicle, request: CommandRequest, facts: CommandFacts): Outcome {
@@ -73,11 +108,11 @@ export function decideCommand(vehicle: Vehicle, request: CommandRequest, facts: 
     'transition' in request.command
       ? commandForTransition(vehicle, request.command.transition)
       : request.command;
-  const command = isDeskPayment(named)
-    ? { ...named, occurredAt, cashRoundingMinor: facts.cashRoundingMinor }
-    : named;
+  const command = completed(named, vehicle, occurredAt, facts);
   const at = eventTime(vehicle, occurredAt, facts.now);
   checkCommand(vehicle, command, facts, at);
+  if (occurredAt && occurredAt < facts.now && isOvertaken(vehicle, command, occurredAt))
+    throw new Refusal('stale_version');
 
   // A phone that names the current version has seen the last event; any other has at least seen the claim.
   const lastSeenAt = expectedVersion === undefined ? vehicle.claimedAt : vehicle.lastEventAt;

@@ -4,6 +4,7 @@ import type { CustomerType } from '../fees';
 import { billAt } from '../payments/bill';
 import type { VehicleDetails } from './inputs';
 import { flagIf, type Outcome, record } from './outcome';
+import type { Vehicle } from './records';
 
 /**
  * Details whose employee has been looked up: `employee` holds the name and company that go on the vehicle.
@@ -31,19 +32,54 @@ export function detailFields(details: ResolvedDetails) {
   };
 }
 
-export function checkCustomerType({ customerType }: VehicleDetails, taken: CustomerType[]) {
-  if (!taken.includes(customerType)) throw new Refusal('customer_type_not_taken');
+export function detailsOf(vehicle: Vehicle): ResolvedDetails {
+  const { token, plate, make, colour, keyHook, customerType } = vehicle;
+  const { visitorName, visitorPhone, employeeId, employeeCode } = vehicle;
+  const employee = employeeCode
+    ? { employeeCode, name: vehicle.employeeName ?? '', company: vehicle.employeeCompany ?? '' }
+    : null;
+  return {
+    token,
+    plate,
+    make,
+    colour,
+    keyHook,
+    customerType,
+    visitorName,
+    visitorPhone,
+    employeeId,
+    employee,
+  };
 }
 
-export const flagNewEmployee = (outcome: Outcome, details: ResolvedDetails) =>
+function fieldsAfter(vehicle: Vehicle, changes: Partial<ResolvedDetails>) {
+  const fields = detailFields({ ...detailsOf(vehicle), ...changes });
+  const names = Object.keys(fields) as (keyof typeof fields)[];
+  return { fields, changed: names.filter((name) => fields[name] !== vehicle[name]) };
+}
+
+/** The part of a correction that differs from the vehicle. An employee's id and name go together. */
+export function changedDetails(
+  vehicle: Vehicle,
+  details: Partial<ResolvedDetails>,
+): Partial<ResolvedDetails> {
+  const { changed } = fieldsAfter(vehicle, details);
+  const isOfEmployee = (name: string) => name.startsWith('employee');
+  const differs = (name: string) =>
+    changed.some((field) => field === name || (isOfEmployee(field) && isOfEmployee(name)));
+  return Object.fromEntries(Object.entries(details).filter(([name]) => differs(name)));
+}
+
+export function checkCustomerType({ customerType }: Partial<VehicleDetails>, taken: CustomerType[]) {
+  if (customerType && !taken.includes(customerType)) throw new Refusal('customer_type_not_taken');
+}
+
+export const flagNewEmployee = (outcome: Outcome, details: Partial<ResolvedDetails>) =>
   flagIf(details.newEmployee === true, outcome, { kind: 'unverified_employee' });
 
-export function correct(outcome: Outcome, details: ResolvedDetails): Outcome {
+export function correct(outcome: Outcome, details: Partial<ResolvedDetails>): Outcome {
   const before = outcome.vehicle;
-  const fields = detailFields(details);
-  const changed = (Object.keys(fields) as (keyof typeof fields)[]).filter(
-    (name) => fields[name] !== before[name],
-  );
+  const { fields, changed } = fieldsAfter(before, details);
   const corrected = record(outcome, 'correct', fields, {
     changed,
     ...(changed.includes('token') && { previousToken: before.token }),

@@ -1,7 +1,16 @@
 import { z } from 'zod';
 import { endpoint, idParams } from '../endpoint';
-import { id } from '../fields';
-import { claimInput, timed, transitionInput, vehicleDetailsInput, versioned } from './inputs';
+import { id, requiredText } from '../fields';
+import {
+  claimInput,
+  continuationInput,
+  detailChangesInput,
+  sightingInput,
+  timed,
+  transitionInput,
+  vehicleDetailsInput,
+  versioned,
+} from './inputs';
 import {
   earlyReturnReasons,
   fetchStatuses,
@@ -60,8 +69,50 @@ export const vehicleEndpoints = {
     method: 'put',
     path: '/vehicles/:id/details',
     access: 'desk',
-    summary: 'Correct the car’s and the customer’s details',
+    summary: 'Replace the car’s and the customer’s details',
     body: vehicleDetailsInput.safeExtend(versioned),
+  }),
+  correctFields: endpoint({
+    ...command,
+    method: 'patch',
+    path: '/vehicles/:id/details',
+    access: 'desk',
+    summary: 'Correct only the details that are sent',
+    body: detailChangesInput,
+  }),
+  reportSighting: endpoint({
+    ...command,
+    method: 'post',
+    path: '/vehicles/:id/sighting',
+    access: 'staff',
+    summary: 'Say where a car was left, after the move itself lost a race',
+    body: sightingInput,
+    reply: vehicleSchema.nullable().describe('Null for a driver who may not see the vehicle'),
+  }),
+  answerSighting: endpoint({
+    ...command,
+    method: 'post',
+    path: '/vehicles/:id/sighting/answer',
+    access: 'staff',
+    summary: 'Put a car where it was seen, or keep the record as it is',
+    body: z.object({ ...versioned, accept: z.boolean() }),
+  }),
+  complain: endpoint({
+    ...command,
+    method: 'post',
+    path: '/vehicles/:id/complaints',
+    access: 'desk',
+    summary: 'Record a guest’s complaint for Review, up to 7 days after the handover',
+    body: z.object({ ...timed, note: requiredText(500) }),
+  }),
+  continueStay: endpoint({
+    ...command,
+    method: 'post',
+    path: '/vehicles/:id/continue',
+    access: 'desk',
+    summary: 'Continue a handed-over stay as a linked one, with its bay, photos and ticket link',
+    status: 201,
+    body: continuationInput,
   }),
   returnEarly: endpoint({
     ...command,
@@ -70,6 +121,22 @@ export const vehicleEndpoints = {
     access: 'desk',
     summary: 'Take a vehicle that is not parked yet straight to its release',
     body: z.object({ ...versioned, reason: z.enum(earlyReturnReasons) }),
+  }),
+};
+
+export const jobEndpoints = {
+  ofDriver: endpoint({
+    method: 'get',
+    path: '/drivers/:id/jobs',
+    access: 'staff',
+    summary: 'What one site’s board does not show of a driver’s work; a driver gets only their own',
+    params: idParams,
+    reply: z.object({
+      sites: z.array(z.object({ siteId: id, jobs: z.int() })).describe('Their active jobs at each site'),
+      leftByOthers: z
+        .array(vehicleSchema)
+        .describe('Paid cars that they may take because the fetcher is off duty, shown as unassigned'),
+    }),
   }),
 };
 

@@ -1,5 +1,6 @@
 export * from './claim';
 export * from './commands';
+export * from './continuation';
 export * from './decide';
 export * from './details';
 export * from './endpoints';
@@ -7,5 +8,7 @@ export * from './inputs';
 export * from './lifecycle';
 export * from './outcome';
 export * from './records';
+export { isInBay } from './release';
+export { agreesWith } from './sightings';
 export * from './transition';
 export * from './views';

@@ -5,7 +5,7 @@ import { id, instant, line, optionalPhone, optionalText, requiredText } from '..
 import { zoneName } from '../sites/inputs';
 import { asciiDigits, searchKey } from '../text';
 import { problem } from '../validation';
-import { vehicleStates } from './records';
+import { fetchStatuses, type Sighting, vehicleStates } from './records';
 
 const MAX_PLATE_LENGTH = 12;
 const lengthOf = (text: string) => [...text].length;
@@ -27,20 +27,21 @@ export const plate = line
 
 export const placeInput = z.object({ location: zoneName, bay: requiredText(10) });
 
+const detailInputs = z.object({
+  token,
+  plate,
+  make: line.max(40).default(''),
+  colour: line.max(30).default(''),
+  keyHook: optionalText(8),
+  customerType: z.enum(customerTypes),
+  visitorName: optionalText(100),
+  visitorPhone: optionalPhone,
+  employeeId: id.nullish(),
+  employee: employeeDetails.nullish().describe('Manual entry, in place of `employeeId`'),
+});
+
 /** The car and its customer: what a claim takes and a correction replaces. Extend it with `safeExtend`. */
-export const vehicleDetailsInput = z
-  .object({
-    token,
-    plate,
-    make: line.max(40).default(''),
-    colour: line.max(30).default(''),
-    keyHook: optionalText(8),
-    customerType: z.enum(customerTypes),
-    visitorName: optionalText(100),
-    visitorPhone: optionalPhone,
-    employeeId: id.nullish(),
-    employee: employeeDetails.nullish().describe('Manual entry, in place of `employeeId`'),
-  })
+export const vehicleDetailsInput = detailInputs
   .refine((details) => details.customerType !== 'visitor' || details.visitorName, {
     path: ['visitorName'],
     ...problem('invalid.nameRequired'),
@@ -67,6 +68,36 @@ export const claimInput = vehicleDetailsInput.safeExtend({
 });
 export type ClaimInput = z.output<typeof claimInput>;
 
+export const detailChangesInput = detailInputs.partial().extend(versioned);
+
+/** Parsing fills in defaults, which must not overwrite the fields that a correction left out. */
+export const onlySent = <Parsed extends object>(parsed: Parsed, sent: object) =>
+  Object.fromEntries(Object.entries(parsed).filter(([name]) => name in sent)) as Parsed;
+
+export const sightingInput = z
+  .object({
+    ...timed,
+    ...placeInput.partial().shape,
+    fetchStatus: z.enum(fetchStatuses).optional().describe('For a car that has left its bay'),
+    driverId: id.nullish().describe('Who drove it there. A driver can name only themself'),
+  })
+  .refine(({ location, bay, fetchStatus }) => fetchStatus ?? (location && bay), {
+    path: ['bay'],
+    ...problem('invalid.required'),
+  });
+
+export function sightingOf(input: z.output<typeof sightingInput>, now: string): Sighting {
+  const { location = null, bay = null, fetchStatus = null, driverId = null, occurredAt: at = now } = input;
+  return { location, bay, fetchStatus, driverId, at };
+}
+
+export const continuationInput = z.object({
+  id: id.optional().describe('The new stay’s, made by the caller so that a repeat changes nothing'),
+  token: token.optional().describe('Where another car has taken its token since'),
+  inBay: z.boolean().optional().describe('Whether it stands in its bay; left out, as the record has it'),
+});
+export type ContinuationInput = z.output<typeof continuationInput>;
+
 /** The actions that travel as `POST /vehicles/:id/transition`. */
 export const transitionActions = [
   'assign',
@@ -84,7 +115,7 @@ export const transitionInput = z
     ...placeInput.partial().shape,
     action: z.enum(transitionActions).optional(),
     to: z.enum(vehicleStates).optional().describe('Without `action`: whichever action leads to this state'),
-    driverId: id.nullish(),
+    driverId: id.nullish().describe('Who gets the job or, for a move, who drove'),
     startedAt: instant.optional().describe('For a handover: when the fee was frozen'),
   })
   .refine(({ action, to }) => action ?? to, { path: ['to'], ...problem('invalid.required') });

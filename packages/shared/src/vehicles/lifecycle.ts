@@ -1,24 +1,39 @@
 import type { User } from '../accounts/records';
-import type { Vehicle, VehicleState } from './records';
+import { DAY_MS, msBetween } from '../time';
+import { openStates, type Vehicle, type VehicleState, vehicleStates } from './records';
 
 export type Actor = Pick<User, 'id' | 'role'>;
 
 /** The part of a vehicle that says where it stands and who has it. */
-export type Standing = Pick<Vehicle, 'state' | 'driverId' | 'fetchStatus'>;
+export type Standing = Pick<Vehicle, 'state' | 'driverId' | 'fetchStatus' | 'stillToArrive'> &
+  Partial<Pick<Vehicle, 'sighting' | 'continuedAs'>>;
 
-/** Paid for and handed over while its driver is still bringing it. */
-export const isStillToArrive = ({ state, driverId, fetchStatus }: Standing) =>
-  state === 'handed_over' && driverId !== null && fetchStatus !== 'at_desk';
+export const isStillToArrive = ({ stillToArrive }: Standing) => stillToArrive;
 
-export const isOnBoard = (vehicle: Standing) => vehicle.state !== 'handed_over' || isStillToArrive(vehicle);
+export const isOnBoard = (vehicle: Standing) => vehicle.state !== 'handed_over' || vehicle.stillToArrive;
+
+const AFTERCARE_MS = 7 * DAY_MS;
+
+/** Until a week after the car has left, its stay takes photos and a complaint, and can be continued. */
+export const isRecent = (vehicle: Vehicle, now: string) =>
+  isOnBoard(vehicle) || msBetween(vehicle.handedOverAt ?? now, now) < AFTERCARE_MS;
 
 interface Rule {
   /** The states that the action starts from, each with the state that it leads to. */
   moves: Partial<Record<VehicleState, VehicleState>>;
   when?: (vehicle: Standing) => boolean;
-  /** The desk may do everything. A driver may do this to their own vehicle, or to one that nobody has. */
-  driver?: 'own' | 'unassigned';
+  /** The desk may do everything. A driver may do this to their own vehicle, to one that nobody has, or to any. */
+  driver?: 'own' | 'unassigned' | 'any';
 }
+
+const keeping = (...states: VehicleState[]) => Object.fromEntries(states.map((state) => [state, state]));
+const whileReleased = keeping('release_requested', 'handed_over');
+const isAwaitedAtDesk = (vehicle: Standing) => isOnBoard(vehicle) && vehicle.fetchStatus !== 'at_desk';
+const answerSighting: Rule = {
+  moves: keeping(...vehicleStates),
+  when: ({ sighting }) => Boolean(sighting),
+  driver: 'own',
+};
 
 const lifecycle = {
   assign: { moves: { claimed: 'in_route', in_route: 'in_route' }, driver: 'unassigned' },
@@ -26,30 +41,21 @@ const lifecycle = {
   move: { moves: { parked: 'parked' }, driver: 'own' },
   request_release: { moves: { parked: 'release_requested' } },
   early_return: { moves: { claimed: 'release_requested', in_route: 'release_requested' } },
+  // A car that has left its bay goes further back, to be parked again.
   cancel_release: { moves: { release_requested: 'parked' } },
-  assign_fetcher: {
-    moves: { release_requested: 'release_requested' },
-    when: ({ fetchStatus }) => fetchStatus !== 'at_desk',
-    driver: 'unassigned',
-  },
+  assign_fetcher: { moves: whileReleased, when: isAwaitedAtDesk, driver: 'unassigned' },
   start_fetch: {
-    moves: { release_requested: 'release_requested', handed_over: 'handed_over' },
-    when: ({ driverId, fetchStatus }) => driverId !== null && fetchStatus === null,
+    moves: whileReleased,
+    when: (vehicle) => isOnBoard(vehicle) && vehicle.driverId !== null && vehicle.fetchStatus === null,
     driver: 'own',
   },
-  arrive: {
-    moves: { release_requested: 'release_requested', handed_over: 'handed_over' },
-    when: (vehicle) => isOnBoard(vehicle) && vehicle.fetchStatus !== 'at_desk',
-    driver: 'own',
-  },
-  correct: {
-    moves: {
-      claimed: 'claimed',
-      in_route: 'in_route',
-      parked: 'parked',
-      release_requested: 'release_requested',
-    },
-  },
+  arrive: { moves: whileReleased, when: isAwaitedAtDesk, driver: 'own' },
+  correct: { moves: keeping(...openStates) },
+  report_sighting: { moves: keeping(...vehicleStates), driver: 'any' },
+  accept_sighting: answerSighting,
+  dismiss_sighting: answerSighting,
+  complain: { moves: keeping('handed_over') },
+  continue_stay: { moves: keeping('handed_over'), when: ({ continuedAs }) => !continuedAs },
   take_cash: { moves: { release_requested: 'handed_over' } },
   take_card: { moves: { release_requested: 'handed_over' } },
   skip: { moves: { release_requested: 'handed_over' } },
@@ -67,6 +73,7 @@ export function stateAfter(action: Action, vehicle: Standing) {
 export function isPermitted(actor: Actor, action: Action, vehicle: Standing) {
   if (actor.role !== 'driver') return true;
   const { driver }: Rule = lifecycle[action];
+  if (driver === 'any') return true;
   return driver !== undefined && vehicle.driverId === (driver === 'own' ? actor.id : null);
 }
 

@@ -30,6 +30,7 @@ export function record(
   kind: StateEvent['kind'],
   changes: Partial<Vehicle>,
   detail: StateEvent['detail'] = {},
+  driverId = changes.driverId ?? null,
 ): Outcome {
   const vehicle = { ...outcome.vehicle, ...changes };
   const event: EventDraft = {
@@ -38,7 +39,7 @@ export function record(
     kind,
     from: kind === 'claim' ? null : outcome.vehicle.state,
     to: vehicle.state,
-    driverId: changes.driverId ?? null,
+    driverId,
     detail,
   };
   return { ...outcome, vehicle, events: [...outcome.events, event] };

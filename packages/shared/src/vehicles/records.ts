@@ -15,6 +15,17 @@ export type EarlyReturnReason = (typeof earlyReturnReasons)[number];
 
 const text = z.string().nullable();
 
+/** Where someone left a car, told after their step had lost a race. It is in a bay, or has a `fetchStatus`. */
+const sightingSchema = z.object({
+  location: text,
+  bay: text,
+  fetchStatus: z.enum(fetchStatuses).nullable(),
+  driverId: id.nullable().describe('Who drove it there'),
+  at: instant,
+});
+export type Sighting = z.output<typeof sightingSchema>;
+export type Whereabouts = Pick<Sighting, 'location' | 'bay' | 'fetchStatus'>;
+
 export const vehicleSchema = z.object({
   id,
   siteId: id,
@@ -40,6 +51,11 @@ export const vehicleSchema = z.object({
   location: text,
   bay: text,
   fetchStatus: z.enum(fetchStatuses).nullable(),
+  sighting: sightingSchema
+    .nullable()
+    .describe('Disagrees with the record, until it is accepted or dismissed'),
+  stillToArrive: z.boolean().describe('Handed over, and still a job because it has not reached the desk'),
+  continuedAs: id.nullable().describe('The stay that took over when the car stayed on'),
   requestedByGuest: z.boolean(),
   claimedAt: instant,
   parkedAt: instant.nullable(),
@@ -91,6 +107,11 @@ const eventKinds = [
   'change_method',
   'tip',
   'bank_correction',
+  'report_sighting',
+  'accept_sighting',
+  'dismiss_sighting',
+  'complain',
+  'continue_stay',
 ] as const;
 
 export const stateEventSchema = z.object({
@@ -100,7 +121,7 @@ export const stateEventSchema = z.object({
   from: z.enum(vehicleStates).nullable(),
   to: z.enum(vehicleStates),
   byUserId: id.nullable().describe('Null for the guest’s request and the bank’s confirmation'),
-  driverId: id.nullable().describe('The driver that this event gave the vehicle to'),
+  driverId: id.nullable().describe('The driver that this event gave the vehicle to, or who drove it'),
   at: instant,
   recordedAt: instant.describe('When the server heard of it'),
   detail: z
@@ -118,12 +139,15 @@ export const stateEventSchema = z.object({
       changed: z.array(z.string()).describe('The corrected fields'),
       previousToken: z.string(),
       previousPlate: z.string(),
+      fetchStatus: z.enum(fetchStatuses),
+      note: z.string(),
+      stayId: id.describe('The linked stay'),
     })
     .partial(),
 });
 export type StateEvent = z.output<typeof stateEventSchema>;
 
-export const photoStages = ['claim', 'parking', 'handover'] as const;
+export const photoStages = ['claim', 'parking', 'handover', 'after_handover'] as const;
 export type PhotoStage = (typeof photoStages)[number];
 export const MAX_PHOTOS_PER_STAGE = 8;
 

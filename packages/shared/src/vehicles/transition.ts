@@ -8,6 +8,7 @@ export type Transition = Omit<TransitionInput, 'expectedVersion' | 'occurredAt'>
 /** A request names its action, the state to go to from where the vehicle stands, or both. */
 function actionOf(vehicle: Standing, { action, to }: Transition) {
   if (!to) return action;
+  if (!action && vehicle.state === 'handed_over') return undefined;
   return (action ? [action] : transitionActions).find((candidate) => stateAfter(candidate, vehicle) === to);
 }
 
@@ -24,7 +25,7 @@ export function commandForTransition(vehicle: Standing, transition: Transition):
     case 'park':
     case 'move':
       if (!location || !bay) throw new Refusal('place_required');
-      return { action, location, bay };
+      return { action, location, bay, ...(action === 'move' && { driverId }) };
     case 'request_release':
       return { action, driverId };
     case 'cancel_release':

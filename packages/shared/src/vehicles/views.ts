@@ -6,8 +6,9 @@ import { customerName, type Vehicle } from './records';
 export const isActiveJob = (vehicle: Standing) =>
   vehicle.driverId !== null && vehicle.state !== 'parked' && isOnBoard(vehicle);
 
-export const isUnassignedJob = ({ state, driverId, fetchStatus }: Standing) =>
-  driverId === null && (state === 'claimed' || (state === 'release_requested' && fetchStatus === null));
+export const isUnassignedJob = ({ state, driverId, fetchStatus, stillToArrive }: Standing) =>
+  driverId === null &&
+  (state === 'claimed' || stillToArrive || (state === 'release_requested' && fetchStatus !== 'at_desk'));
 
 /** Within a site, the desk sees every vehicle, and a driver their own and those that nobody has. */
 export const canSee = (viewer: Actor, vehicle: Standing) =>

@@ -6,6 +6,7 @@ import { CommandEntity } from './commands.entity';
 import { EmployeeEntity } from './employees.entity';
 import { FlagEntity } from './flags.entity';
 import { OrganisationEntity } from './organisations.entity';
+import { PastSetupEntity } from './past-setups.entity';
 import { PaymentCodeEntity } from './payment-codes.entity';
 import { PaymentEntity } from './payments.entity';
 import { PhotoEntity } from './photos.entity';
@@ -24,6 +25,7 @@ export const entities = [
   EmployeeEntity,
   FlagEntity,
   OrganisationEntity,
+  PastSetupEntity,
   PaymentCodeEntity,
   PaymentEntity,
   PhotoEntity,

@@ -31,6 +31,9 @@ export const progressColumns = {
   location: nullable(text),
   bay: nullable(text),
   fetchStatus: nullable(text),
+  sighting: nullable(json),
+  stillToArrive: { ...boolean, default: false },
+  continuedAs: nullable(uuid),
   requestedByGuest: boolean,
   parkedAt: nullable(moment),
   releaseRequestedAt: nullable(moment),
@@ -51,7 +54,7 @@ export const progressColumns = {
 export type Progress = Pick<Vehicle, keyof typeof progressColumns>;
 
 const IS_FINISHED = '"handedOverAt" IS NOT NULL';
-export const IS_ON_BOARD = '"handedOverAt" IS NULL OR ("driverId" IS NOT NULL AND "atDeskAt" IS NULL)';
+export const IS_ON_BOARD = '"handedOverAt" IS NULL OR "stillToArrive"';
 
 export const VehicleEntity = new EntitySchema<VehicleRow>({
   name: 'Vehicle',

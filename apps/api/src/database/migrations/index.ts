@@ -10,6 +10,7 @@ import { Ledger } from './1799280008000-ledger';
 import { LedgerSums } from './1799280009000-ledger-sums';
 import { Devices } from './1799280010000-devices';
 import { Leftovers } from './1799280012000-leftovers';
+import { Whereabouts } from './1799280014000-whereabouts';
 
 export const migrations = [
   Accounts,
@@ -24,4 +25,5 @@ export const migrations = [
   LedgerSums,
   Devices,
   Leftovers,
+  Whereabouts,
 ];

@@ -3,6 +3,7 @@ import type { EntityManager } from 'typeorm';
 import type { Requester } from '../../shared/access';
 import { publish } from '../../shared/change-feed';
 import type { Context } from '../../shared/context';
+import { keepingPastSetups } from '../past-setups/past-setups.repository';
 import { lockEmployees, lockOrganisation } from './admin.repository';
 
 /** What Admin changes, each with what phones must then load again. */
@@ -26,11 +27,12 @@ interface AdminAction {
 }
 
 /**
- * The one way to change what an organisation has set up. It runs the change in a transaction, tells the phones and
- * logs who made it. Changes take turns, so a check such as "another manager remains" still holds at the commit.
+ * The one way to change what an organisation has set up. It runs the change in a transaction, keeps what it
+ * replaced, tells the phones and logs who made it. Changes take turns,
+ * so a check such as "another manager remains" still holds at the commit.
  */
 export async function adminWrite<T>(
-  { db, log }: Context,
+  { db, log, clock }: Context,
   { id: userId, orgId }: Requester,
   { subject, verb }: AdminAction,
   change: (manager: EntityManager) => Promise<T>,
@@ -42,7 +44,8 @@ export async function adminWrite<T>(
       manager,
       ...topicsBySubject[subject].map((topic) => ({ kind: 'changed' as const, orgId, topic })),
     );
-    return change(manager);
+    if (subject === 'employee') return change(manager);
+    return keepingPastSetups(manager, { orgId, now: clock.now() }, () => change(manager));
   });
   log.info({ userId, subject, verb }, 'Admin change');
   return result;

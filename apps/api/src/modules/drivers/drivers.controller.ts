@@ -1,6 +1,6 @@
-import type { driverEndpoints } from '@keystand/shared';
+import type { driverEndpoints, jobEndpoints } from '@keystand/shared';
 import type { Handler } from '../../shared/http/route';
-import { listDrivers, setDuty } from './drivers.service';
+import { listDrivers, readJobs, setDuty } from './drivers.service';
 
 type Endpoints = typeof driverEndpoints;
 
@@ -9,3 +9,6 @@ export const list: Handler<Endpoints['list']> = ({ user, query }, context) =>
 
 export const update: Handler<Endpoints['update']> = ({ user, params, body }, context) =>
   setDuty(context, user, params.id, body);
+
+export const jobs: Handler<typeof jobEndpoints.ofDriver> = ({ user, params }, context) =>
+  readJobs(context, user, params.id);

@@ -1,8 +1,7 @@
 import {
-  DAY_MS,
   decideCommand,
+  isRecent,
   type Ledger,
-  msBetween,
   type Organisation,
   type Payment,
   Refusal,
@@ -15,8 +14,6 @@ import { rateLimit } from '../../shared/rate-limit';
 import { NO_MONEY, readMoney } from '../ledger/ledger.repository';
 import { changeVehicle } from '../vehicles/commands.service';
 import { findTicketHolder, usualWaitMs } from './guest.repository';
-
-const KEPT_AFTER_HANDOVER_MS = 7 * DAY_MS;
 
 // An open page asks 12 times a minute, and a building's guests may all share one address.
 const ticketLimit = rateLimit({ name: 'ticket', tries: 120, minutes: 1 });
@@ -60,8 +57,7 @@ export async function openTicket(
   const { vehicle } = found;
   const { manager } = context.db;
   const now = context.clock.now();
-  if (vehicle.handedOverAt && msBetween(vehicle.handedOverAt, now) >= KEPT_AFTER_HANDOVER_MS)
-    return 'expired';
+  if (!isRecent(vehicle, now)) return 'expired';
   // Before the release, the page needs only the vehicle's own sums.
   const money = vehicle.releaseRequestedAt ? await readMoney(manager, vehicle.id, now) : NO_MONEY;
   return {

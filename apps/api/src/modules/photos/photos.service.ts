@@ -3,6 +3,7 @@ import {
   canSee,
   earliest,
   EMPTY_LEDGER,
+  isRecent,
   MAX_PHOTOS_PER_STAGE,
   type PhotoStage,
   photoUrl,
@@ -38,19 +39,22 @@ async function mayPhotograph({ db }: Context, user: Requester, vehicle: Vehicle)
 
 /** The files are stored before the row that names them, so an acknowledged photo can always be read. */
 export async function addPhoto(context: Context, origin: Origin, upload: Upload) {
-  const { vehicleId, stage, id = randomUUID() } = upload;
+  const { vehicleId, stage, occurredAt, id = randomUUID() } = upload;
   const url = photoUrl(vehicleId, id);
   const fileId = randomUUID();
   let stored: OpenUpload | undefined;
 
-  const saving = changeVehicle(context, { vehicleId, origin }, async (vehicle, { now }) => {
-    if (!(await mayPhotograph(context, origin.sender, vehicle))) throw new Refusal('forbidden');
+  const saving = changeVehicle(context, { vehicleId, origin, occurredAt }, async (vehicle, { now }) => {
+    // A phone with no signal may show a car that is another's by then. What it photographed is kept, under its user's name.
+    if (!occurredAt && !(await mayPhotograph(context, origin.sender, vehicle)))
+      throw new Refusal('forbidden');
     if (vehicle.photoUrls.includes(url)) return null;
+    const takenAt = earliest(occurredAt ?? now, now);
+    if (stage === 'after_handover' && !isRecent(vehicle, takenAt)) throw new Refusal('illegal_move');
     const taken = await context.db.manager.countBy(PhotoEntity, { vehicleId, stage });
     if (taken >= MAX_PHOTOS_PER_STAGE) throw new Refusal('too_many_photos');
 
     stored ??= await storeFiles(context, { fileId, vehicleId }, await developPhoto(upload.bytes));
-    const takenAt = earliest(upload.occurredAt ?? now, now);
     return {
       stamp: { byUserId: origin.authorId, at: takenAt },
       vehicle: { ...vehicle, photoUrls: [...vehicle.photoUrls, url] },

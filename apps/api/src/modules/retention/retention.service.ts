@@ -2,6 +2,7 @@ import { In, IsNull, LessThan, Not } from 'typeorm';
 import { CashUpEntity } from '../../database/entities/cash-ups.entity';
 import { EmployeeEntity } from '../../database/entities/employees.entity';
 import { FlagEntity } from '../../database/entities/flags.entity';
+import { PastSetupEntity } from '../../database/entities/past-setups.entity';
 import { PaymentEntity } from '../../database/entities/payments.entity';
 import { PhotoEntity } from '../../database/entities/photos.entity';
 import { SiteEntity } from '../../database/entities/sites.entity';
@@ -18,16 +19,20 @@ async function purgeStays(context: Context, siteId: string, cutOff: string) {
   const { manager } = context.db;
   for (;;) {
     const stays = await manager.find(VehicleEntity, {
-      select: { id: true },
+      select: { id: true, continuedAs: true },
       where: { siteId, handedOverAt: LessThan(cutOff) },
       order: { handedOverAt: 'ASC' },
       take: BATCH,
     });
     if (stays.length === 0) return;
     const ids = stays.map(({ id }) => id);
-    for (const { fileId } of await manager.findBy(PhotoEntity, { vehicleId: In(ids) })) {
-      await removeFiles(context, fileId);
-    }
+    const filesOf = async (vehicleIds: string[]) =>
+      new Set((await manager.findBy(PhotoEntity, { vehicleId: In(vehicleIds) })).map(({ fileId }) => fileId));
+    // A stay that continues one of these shares its files.
+    const shared = await filesOf(
+      stays.flatMap(({ continuedAs }) => continuedAs ?? []).filter((id) => !ids.includes(id)),
+    );
+    for (const fileId of await filesOf(ids)) if (!shared.has(fileId)) await removeFiles(context, fileId);
     await manager.delete(VehicleEntity, ids);
   }
 }
@@ -53,6 +58,7 @@ export async function purgeOldHistory(context: Context) {
     await purgeStays(context, id, cutOff);
     await purgeNotes(context, id, cutOff);
   }
+  await manager.delete(PastSetupEntity, { until: LessThan(cutOff) });
   await manager.update(
     EmployeeEntity,
     { archivedAt: LessThan(cutOff), employeeCode: Not('') },

@@ -1,10 +1,11 @@
 import type { SiteWithServices } from '@keystand/shared';
 import type { EntityManager } from 'typeorm';
+import { IS_ON_BOARD } from '../../database/entities/vehicles.entity';
 
 /** A claim can land in the very moment that its site or service is deleted. That car must stay in reach. */
 const isListed = (table: 'site' | 'service') =>
   `(${table}."archivedAt" IS NULL OR EXISTS (
-    SELECT FROM vehicles WHERE "siteId" = site.id AND "${table}Id" = ${table}.id AND state <> 'handed_over'))`;
+    SELECT FROM vehicles WHERE "siteId" = site.id AND "${table}Id" = ${table}.id AND (${IS_ON_BOARD})))`;
 
 const HAS_RECORDS = `(
   EXISTS (SELECT FROM vehicles WHERE "siteId" = $1 AND "handedOverAt" IS NOT NULL)

@@ -4,42 +4,51 @@ import {
   type CommandRequest,
   decideClaim,
   decideCommand,
+  detailsOf,
+  type Language,
+  parseInput,
   Refusal,
+  requireVersion,
+  translator,
   type Vehicle,
   type VehicleDetails,
+  vehicleDetailsInput,
 } from '@keystand/shared';
 import { VehicleEntity } from '../../database/entities/vehicles.entity';
 import { violatedUniqueIndex } from '../../database/failures';
-import { requireSite } from '../../shared/access';
 import type { Context } from '../../shared/context';
 import { resolveEmployee } from '../employees/resolve-employee';
 import { loadForClaim } from './commands.repository';
 import { canTakeJob, changeVehicle } from './commands.service';
+import { admitSender, claimFactsThen } from './late-steps';
 import type { Origin } from './origin';
 import { saveOutcome } from './outcomes.repository';
 import { type EarlierCommand, repeatAnswer } from './repeats';
 
+export const newTicketSecret = () => randomBytes(16).toString('base64url');
+
 export async function claimVehicle(context: Context, origin: Origin, input: ClaimInput): Promise<Vehicle> {
-  const { siteId, serviceId, driverId } = input;
-  requireSite(origin.sender, siteId);
+  const { siteId, serviceId, driverId, occurredAt, id = randomUUID() } = input;
   const { manager } = context.db;
-  const load = () => loadForClaim(manager, { siteId, serviceId, driverId, origin });
+  const now = context.clock.now();
+  const step = { manager, origin, siteId, serviceId, driverId, at: occurredAt ?? now };
+  const lateFlags = await admitSender(step, id, now);
+  const load = () => loadForClaim(manager, { ...step, occurredAt });
   async function repeat(earlier: EarlierCommand) {
     const vehicle = await manager.findOneBy(VehicleEntity, { id: input.id ?? earlier.vehicleId });
     if (!vehicle) throw new Refusal('key_reused');
     return repeatAnswer(origin, earlier, vehicle).vehicle;
   }
-  const { siteActive, serviceOpen, driver, earlier, ...service } = await load();
+  const { siteActive, serviceOpen, driver, earlier, ...service } = await claimFactsThen(step, await load());
   if (earlier) return repeat(earlier);
 
   const { details, newEmployee } = await resolveEmployee(context, origin.sender.orgId, input);
-  const id = input.id ?? randomUUID();
-  const ticketSecret = input.ticketSecret ?? randomBytes(16).toString('base64url');
+  const ticketSecret = input.ticketSecret ?? newTicketSecret();
   const outcome = decideClaim(
     { ...input, ...details, id, ticketSecret },
     {
       authorId: origin.authorId,
-      now: context.clock.now(),
+      now,
       siteActive,
       service: serviceOpen ? service : undefined,
       driverAssignable: canTakeJob(driverId, driver),
@@ -48,7 +57,7 @@ export async function claimVehicle(context: Context, origin: Origin, input: Clai
   try {
     await saveOutcome(
       manager,
-      { ...outcome, newEmployee },
+      { ...outcome, flags: [...outcome.flags, ...lateFlags], newEmployee },
       { before: null, origin, now: context.clock.now() },
     );
     return outcome.vehicle;
@@ -63,17 +72,27 @@ export async function claimVehicle(context: Context, origin: Origin, input: Clai
   }
 }
 
+/** Fields that are left out stay as they are. */
 export function correctClaim(
   context: Context,
   origin: Origin,
   vehicleId: string,
-  input: VehicleDetails & Omit<CommandRequest, 'command'>,
+  { expectedVersion, occurredAt, ...changes }: Partial<VehicleDetails> & Omit<CommandRequest, 'command'>,
+  language: Language,
 ) {
-  return changeVehicle(context, { vehicleId, origin }, async (vehicle, facts) => {
-    const { details, newEmployee } = await resolveEmployee(context, origin.sender.orgId, input);
-    return {
-      ...decideCommand(vehicle, { ...input, command: { action: 'correct', details } }, facts),
-      newEmployee,
+  const namesEmployee = Boolean(changes.employeeId ?? changes.employee);
+  return changeVehicle(context, { vehicleId, origin, occurredAt }, async (vehicle, facts) => {
+    requireVersion(vehicle, expectedVersion);
+    const merged = {
+      ...detailsOf(vehicle),
+      ...(namesEmployee && { employeeId: null, employee: null }),
+      ...changes,
     };
+    parseInput(vehicleDetailsInput, merged, translator(language));
+    const { details, newEmployee } = namesEmployee
+      ? await resolveEmployee(context, origin.sender.orgId, merged)
+      : { details: merged, newEmployee: undefined };
+    const command = { action: 'correct', details } as const;
+    return { ...decideCommand(vehicle, { expectedVersion, occurredAt, command }, facts), newEmployee };
   });
 }

@@ -12,6 +12,8 @@ import { CommandEntity } from '../../database/entities/commands.entity';
 import { VehicleEntity } from '../../database/entities/vehicles.entity';
 import { queryPrepared } from '../../database/prepared';
 import { jsonSelectList } from '../../database/sql';
+import { hasChangedSince } from '../past-setups/past-setups.repository';
+import { FETCHER_OFF_DUTY } from './jobs.repository';
 import type { Origin } from './origin';
 import type { EarlierCommand } from './repeats';
 
@@ -24,11 +26,14 @@ export interface NamedDriver extends Pick<Driver, 'onDuty' | 'available'> {
 interface CommandSubject {
   origin: Origin | null;
   driverId?: string | null;
+  occurredAt?: string;
 }
 
 interface CommonFacts {
   driver: NamedDriver | null;
   earlier: EarlierCommand | null;
+  /** Admin has changed something since the step happened. */
+  setupChanged: boolean;
 }
 
 const COMMON_FACTS = `
@@ -36,11 +41,17 @@ const COMMON_FACTS = `
      'worksHere', role = 'driver' AND "deletedAt" IS NULL AND site.id = ANY("siteIds"))
    FROM users WHERE id = $1 AND "orgId" = site."orgId") AS driver,
   (SELECT to_json(command)
-   FROM (SELECT ${jsonSelectList(CommandEntity)} FROM commands WHERE "authorId" = $2 AND key = $3) command) AS earlier`;
+   FROM (SELECT ${jsonSelectList(CommandEntity)} FROM commands WHERE "authorId" = $2 AND key = $3) command) AS earlier,
+  ${hasChangedSince('site."orgId"', '$4')} AS "setupChanged"`;
 
-const commonValues = ({ driverId, origin }: CommandSubject) => [driverId, origin?.authorId, origin?.key];
+const commonValues = ({ driverId, origin, occurredAt }: CommandSubject) => [
+  driverId,
+  origin?.authorId,
+  origin?.key,
+  occurredAt,
+];
 
-interface LoadedService extends CommonFacts {
+export interface LoadedService extends CommonFacts {
   siteActive: boolean;
   serviceOpen: boolean;
   customerTypes: CustomerType[];
@@ -51,7 +62,7 @@ const FOR_CLAIM = `
   SELECT site.active AND site."archivedAt" IS NULL AS "siteActive", service."archivedAt" IS NULL AS "serviceOpen",
     service."customerTypes", (SELECT to_json(tariffs) FROM tariffs WHERE id = service."tariffId") AS tariff,
     ${COMMON_FACTS}
-  FROM sites site, services service WHERE site.id = $4 AND service.id = $5 AND service."siteId" = $4`;
+  FROM sites site, services service WHERE site.id = $5 AND service.id = $6 AND service."siteId" = $5`;
 
 export async function loadForClaim(
   manager: EntityManager,
@@ -63,15 +74,17 @@ export async function loadForClaim(
   return loaded;
 }
 
-interface LoadedVehicle extends CommonFacts, PaymentOptions, Pick<CommandFacts, 'zones' | 'customerTypes'> {
+export interface LoadedVehicle
+  extends CommonFacts, PaymentOptions, Pick<CommandFacts, 'zones' | 'customerTypes' | 'fetcherOffDuty'> {
   vehicle: Vehicle;
 }
 
 // pg reads one JSON value faster than the vehicle's many columns.
 const FOR_CHANGE = `
   SELECT to_json(vehicle) AS vehicle, site.zones, "cardsEnabled", "tipsEnabled", "cashRoundingMinor",
+    ${FETCHER_OFF_DUTY} AS "fetcherOffDuty",
     (SELECT "customerTypes" FROM services WHERE id = vehicle."serviceId") AS "customerTypes", ${COMMON_FACTS}
-  FROM (SELECT ${jsonSelectList(VehicleEntity)} FROM vehicles WHERE id = $4) vehicle
+  FROM (SELECT ${jsonSelectList(VehicleEntity)} FROM vehicles WHERE id = $5) vehicle
   JOIN sites site ON site.id = vehicle."siteId"`;
 
 export async function loadForChange(manager: EntityManager, subject: CommandSubject & { vehicleId: string }) {

@@ -4,14 +4,15 @@ import {
   decideCommand,
   driverNamedBy,
   flagSwitchedOff,
+  happenedAt,
   isAssignable,
   Refusal,
   type Vehicle,
 } from '@keystand/shared';
 import type { EntityManager } from 'typeorm';
-import { requireSite } from '../../shared/access';
 import type { Context } from '../../shared/context';
 import { loadForChange, type NamedDriver } from './commands.repository';
+import { admitSender, commandFactsThen } from './late-steps';
 import type { Origin } from './origin';
 import { type Decision, saveOutcome } from './outcomes.repository';
 import { type CommandResult, repeatAnswer } from './repeats';
@@ -27,6 +28,8 @@ export interface Subject {
   origin: Origin | null;
   /** The driver that the change names, if any. */
   driverId?: string | null;
+  /** When a phone says that it happened, for a step that can wait in its queue. */
+  occurredAt?: string;
   /** A transaction to make the change in. `decide` must then query through it alone. */
   manager?: EntityManager;
 }
@@ -37,26 +40,35 @@ export interface Subject {
  */
 export async function changeVehicle(
   context: Context,
-  { vehicleId, origin, driverId, manager = context.db.manager }: Subject,
+  { vehicleId, origin, driverId, occurredAt, manager = context.db.manager }: Subject,
   decide: (vehicle: Vehicle, facts: CommandFacts) => Decision | null | Promise<Decision | null>,
 ): Promise<CommandResult> {
   for (;;) {
-    const { driver, earlier, vehicle, ...setup } = await loadForChange(manager, {
-      vehicleId,
+    const today = await loadForChange(manager, { vehicleId, origin, driverId, occurredAt });
+    const { vehicle, earlier } = today;
+    const { siteId, serviceId } = vehicle;
+    const now = context.clock.now();
+    const step = origin && {
+      manager,
       origin,
+      siteId,
+      serviceId,
       driverId,
-    });
-    if (origin) requireSite(origin.sender, vehicle.siteId);
+      at: happenedAt(vehicle, occurredAt, now),
+    };
+    const lateFlags = step ? await admitSender(step, vehicleId, now) : [];
     if (origin && earlier) return repeatAnswer(origin, earlier, vehicle);
 
+    const setup = step ? await commandFactsThen(step, today) : today;
     const decision = await decide(vehicle, {
-      author: origin && { id: origin.authorId, role: origin.sender.role },
-      now: context.clock.now(),
       ...setup,
-      driverAssignable: canTakeJob(driverId, driver),
+      author: origin && { id: origin.authorId, role: origin.sender.role },
+      now,
+      driverAssignable: canTakeJob(driverId, setup.driver),
     });
     if (!decision) return { vehicle, paymentId: null };
-    const saved = await saveOutcome(manager, flagSwitchedOff(decision, setup), {
+    const flagged = flagSwitchedOff({ ...decision, flags: [...decision.flags, ...lateFlags] }, setup);
+    const saved = await saveOutcome(manager, flagged, {
       before: vehicle,
       origin,
       now: context.clock.now(),
@@ -73,7 +85,9 @@ export function runCommand(
   request: CommandRequest,
 ) {
   const driverId = driverNamedBy(request);
-  return changeVehicle(context, { vehicleId, origin, driverId }, (vehicle, facts) =>
-    decideCommand(vehicle, request, facts),
+  return changeVehicle(
+    context,
+    { vehicleId, origin, driverId, occurredAt: request.occurredAt },
+    (vehicle, facts) => decideCommand(vehicle, request, facts),
   );
 }

@@ -109,6 +109,7 @@ export async function saveOutcome(
     state: before.state,
     driverId: before.driverId,
     fetchStatus: before.fetchStatus,
+    stillToArrive: before.stillToArrive,
   };
   const changes: ChangeNotice[] = [
     { kind: 'vehicle', siteId: vehicle.siteId, vehicleId: vehicle.id, before: standing },

@@ -1,8 +1,16 @@
-import { type CommandRequest, type vehicleEndpoints, vehicleFor } from '@keystand/shared';
+import {
+  canSee,
+  type CommandRequest,
+  onlySent,
+  sightingOf,
+  type vehicleEndpoints,
+  vehicleFor,
+} from '@keystand/shared';
 import type { Context } from '../../shared/context';
 import type { ApiRequest, Handler } from '../../shared/http/route';
 import { claimVehicle, correctClaim } from './claims.service';
 import { runCommand } from './commands.service';
+import { continueVehicle } from './continuations.service';
 import { originOf } from './origin';
 import { listBoard, readVehicle } from './vehicles.service';
 
@@ -20,12 +28,29 @@ export const claim: Handler<Endpoints['claim']> = async (request, context) => {
 };
 
 export const correct: Handler<Endpoints['correct']> = async (request, context) => {
-  const origin = await originOf(request, context);
-  return (await correctClaim(context, origin, request.params.id, request.body)).vehicle;
+  const { params, body, language } = request;
+  return (await correctClaim(context, await originOf(request, context), params.id, body, language)).vehicle;
 };
 
+export const correctFields: Handler<Endpoints['correctFields']> = async (request, context) => {
+  const { params, body, req, language } = request;
+  const changes = onlySent(body, req.body);
+  return (await correctClaim(context, await originOf(request, context), params.id, changes, language))
+    .vehicle;
+};
+
+export const continueStay: Handler<Endpoints['continueStay']> = async (request, context) =>
+  continueVehicle(
+    context,
+    await originOf(request, context, request.body.id),
+    request.params.id,
+    request.body,
+  );
+
 async function run(
-  request: ApiRequest<Endpoints['transition' | 'fetch' | 'returnEarly']>,
+  request: ApiRequest<
+    Endpoints['transition' | 'fetch' | 'returnEarly' | 'reportSighting' | 'answerSighting' | 'complain']
+  >,
   context: Context,
   command: CommandRequest['command'],
 ) {
@@ -42,3 +67,15 @@ export const reportFetch: Handler<Endpoints['fetch']> = (request, context) =>
 
 export const returnEarly: Handler<Endpoints['returnEarly']> = (request, context) =>
   run(request, context, { action: 'early_return', reason: request.body.reason });
+
+export const reportSighting: Handler<Endpoints['reportSighting']> = async (request, context) => {
+  const sighting = sightingOf(request.body, context.clock.now());
+  const vehicle = await run(request, context, { action: 'report_sighting', sighting });
+  return canSee(request.user, vehicle) ? vehicle : null;
+};
+
+export const answerSighting: Handler<Endpoints['answerSighting']> = (request, context) =>
+  run(request, context, { action: request.body.accept ? 'accept_sighting' : 'dismiss_sighting' });
+
+export const complain: Handler<Endpoints['complain']> = (request, context) =>
+  run(request, context, { action: 'complain', note: request.body.note });

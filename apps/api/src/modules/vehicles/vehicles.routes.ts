@@ -10,4 +10,9 @@ export const vehiclesRoutes = [
   route(vehicleEndpoints.fetch, controller.reportFetch),
   route(vehicleEndpoints.correct, controller.correct),
   route(vehicleEndpoints.returnEarly, controller.returnEarly),
+  route(vehicleEndpoints.correctFields, controller.correctFields),
+  route(vehicleEndpoints.reportSighting, controller.reportSighting),
+  route(vehicleEndpoints.answerSighting, controller.answerSighting),
+  route(vehicleEndpoints.complain, controller.complain),
+  route(vehicleEndpoints.continueStay, controller.continueStay),
 ];

@@ -20,13 +20,17 @@ import type { Context } from '../../shared/context';
 import { JsonText } from '../../shared/json-text';
 import { NO_MONEY, readMoney } from '../ledger/ledger.repository';
 import { boardJson } from './board.repository';
+import { findLeftByFetchers } from './jobs.repository';
 
 /** A vehicle as this user may see it. */
 export async function findVisibleVehicle({ db }: Context, user: Requester, id: string) {
   const vehicle = await db.manager.findOneBy(VehicleEntity, { id });
   if (!vehicle) throw new Refusal('not_found');
   requireSite(user, vehicle.siteId);
-  if (!canSee(user, vehicle)) throw new Refusal('forbidden');
+  const isFreeToTake = async () =>
+    vehicle.stillToArrive &&
+    (await findLeftByFetchers(db.manager, [vehicle.siteId])).some((left) => left.id === id);
+  if (!canSee(user, vehicle) && !(await isFreeToTake())) throw new Refusal('forbidden');
   return vehicleFor(user, vehicle);
 }
 

@@ -12,6 +12,7 @@ import { type QueueEntry, isMoney, isClaim, photosOf } from '@/lib/queue/entry';
 import { makeStyles } from '@/theme';
 import { BlockedStep } from './blocked-step';
 import { CarHeading } from './car-heading';
+import { RivalChanges } from './rival-changes';
 import { toastOnFailure } from './toast-on-failure';
 import { usePlan } from './use-plan';
 import { WayForward, type Way } from './way-forward';
@@ -27,7 +28,8 @@ const wayByCode: Partial<Record<ApiErrorCode, Way>> = {
 };
 
 function wayFor({ key, refusal }: QueueEntry, possible: Set<string>): Way | undefined {
-  if (possible.size === 0 || !refusal || refusal.code === 'photo_lost') return undefined;
+  if (!refusal || refusal.code === 'photo_lost') return undefined;
+  if (possible.size === 0) return 'settle';
   return possible.has(key) ? (wayByCode[refusal.code] ?? 'retry') : 'rest';
 }
 
@@ -65,6 +67,7 @@ export function RefusedCard({ refused, chain }: { refused: QueueEntry; chain: Qu
         title={refusal && codeText(refusal.code)}
         message={t(`sync.hint.${way ?? (possible ? 'none' : 'unknown')}`)}
       />
+      {refusal?.code === 'stale_version' && <RivalChanges refused={refused} />}
       {chain.map((entry) => (
         <BlockedStep key={entry.key} entry={entry} isMoot={possible?.has(entry.key) === false} />
       ))}

@@ -1,4 +1,4 @@
-import { placeText } from '@/features/vehicle/place-text';
+import { placeText, sightingText } from '@/features/vehicle/place-text';
 import { useDrivers } from '@/lib/board';
 import { useTranslation } from '@/lib/i18n';
 import { joined } from '@/lib/joined';
@@ -12,11 +12,12 @@ export function useStepText() {
   const { drivers } = useDrivers();
 
   function particulars(step: QueuedStep) {
-    if (step.action === 'claim' || step.action === 'correct') {
-      const details = step.action === 'claim' ? step.claim : step.details;
-      const customer = details.customerType === 'visitor' ? details.visitorName : details.employee?.name;
-      return step.action === 'claim' ? customer : joined([details.token, details.plate, customer], ', ');
+    if (step.action === 'claim') return step.claim.visitorName ?? step.claim.employee?.name;
+    if (step.action === 'correct') {
+      const { token, plate, make, colour, keyHook, visitorName, visitorPhone, employee } = step.details;
+      return joined([token, plate, make, colour, keyHook, visitorName, visitorPhone, employee?.name], ', ');
     }
+    if (step.action === 'report_sighting') return sightingText(step.sighting, t);
     if (step.action === 'take_cash') return money(step.quotedMinor ?? step.receivedMinor);
     if (step.action === 'take_card')
       return joined([money(step.amountMinor ?? step.quotedMinor ?? 0), step.providerRef], ', ');

@@ -11,7 +11,7 @@ import { selectService, useSession, useUser } from '@/lib/session';
 import { toastOnFailure } from './toast-on-failure';
 import { TokenSheet } from './token-sheet';
 
-export type Way = 'token' | 'driver' | 'zone' | 'service' | 'again' | 'rest' | 'retry';
+export type Way = 'token' | 'driver' | 'zone' | 'service' | 'again' | 'rest' | 'retry' | 'settle';
 
 /** The button that sends a refused step again, and the sheet that first asks what to change. */
 export function WayForward({ way: offered, refused }: { way: Way; refused: QueueEntry }) {
@@ -32,7 +32,7 @@ export function WayForward({ way: offered, refused }: { way: Way; refused: Queue
     return toastOnFailure(applyAgain(refused.key, fix));
   }
 
-  if (way === 'again' || way === 'rest' || way === 'retry') return <Button label={title} onPress={apply} />;
+  if (['again', 'rest', 'retry', 'settle'].includes(way)) return <Button label={title} onPress={apply} />;
 
   // The drivers that this phone knows are the active site's.
   if (way === 'driver' && !isAtSite && services[0]) {

@@ -3,14 +3,15 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { SearchField } from '@/components/search-field';
 import { Text } from '@/components/text';
+import { useIsStranded } from '@/features/vehicle/use-is-stranded';
 import { useTranslation } from '@/lib/i18n';
 import { useStand } from '@/lib/session';
 import { makeStyles } from '@/theme';
 import { findVehicles, groupByStage, mostUrgentStage } from './arrange';
+import { CarStrip } from './car-strip';
 import { CardList } from './card-list';
 import { StageTabs } from './stage-tabs';
-import { StillToArrive } from './still-to-arrive';
-import { useGuestCalls } from './use-guest-calls';
+import { useAnnouncement } from './use-announcement';
 import { useOwnClaims } from './use-own-claims';
 
 interface BoardProps {
@@ -19,6 +20,9 @@ interface BoardProps {
   selectedId: string | undefined;
   onOpen: (vehicle: Vehicle) => unknown;
 }
+
+const isGuestCall = ({ state, requestedByGuest }: Vehicle) =>
+  state === 'release_requested' && requestedByGuest;
 
 /** The active service's vehicles by stage, under a search of the whole site. */
 export function Board({ vehicles, selectedId, onOpen }: BoardProps) {
@@ -29,7 +33,10 @@ export function Board({ vehicles, selectedId, onOpen }: BoardProps) {
   const [stage, setStage] = useState(() => mostUrgentStage(stages));
   const [search, setSearch] = useState('');
 
-  useGuestCalls(vehicles);
+  const stranded = vehicles.filter(useIsStranded());
+  const sighted = vehicles.filter(({ sighting }) => sighting);
+  useAnnouncement(vehicles.filter(isGuestCall), 'guestCalled');
+  useAnnouncement(stranded, 'driverLeft');
   useOwnClaims(vehicles, ({ state }) => {
     setSearch('');
     if (state !== 'handed_over') setStage(state);
@@ -63,7 +70,13 @@ export function Board({ vehicles, selectedId, onOpen }: BoardProps) {
       {!found ? (
         <>
           <StageTabs stages={stages} value={stage} onChange={setStage} />
-          <StillToArrive vehicles={vehicles.filter(isStillToArrive)} onOpen={onOpen} />
+          <CarStrip
+            title={t('board.stillToArrive')}
+            vehicles={vehicles.filter(isStillToArrive)}
+            onOpen={onOpen}
+          />
+          <CarStrip title={t('board.toReassign')} vehicles={stranded} onOpen={onOpen} />
+          <CarStrip title={t('board.toCheck')} vehicles={sighted} onOpen={onOpen} />
         </>
       ) : (
         <Text role="status" variant="caption" colour="muted" style={styles.inset}>

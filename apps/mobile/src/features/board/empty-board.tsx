@@ -24,7 +24,7 @@ interface EmptyBoardProps {
 export function EmptyBoard({ stage }: EmptyBoardProps) {
   const { t } = useTranslation();
   const { service } = useStand();
-  const open = useBoard().vehicles.filter(({ state }) => state !== 'handed_over');
+  const open = useBoard().vehicles;
 
   if (!stage) {
     return (

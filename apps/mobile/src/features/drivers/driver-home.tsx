@@ -22,6 +22,7 @@ import { makeStyles } from '@/theme';
 import { dutyStatus, dutyTones, jobsOf } from './duty';
 import { DutyToggles } from './duty-toggles';
 import { JobCard } from './job-card';
+import { JobsElsewhere, useOtherJobs } from './other-jobs';
 import { useNewJobs } from './use-new-jobs';
 
 type Group = 'myJobs' | 'unassigned' | 'parkedByMe';
@@ -59,9 +60,11 @@ function JobList({ vehicles }: { vehicles: Vehicle[] }) {
   const jobs = jobsOf(me.id, vehicles).sort((a, b) => isDelivered(a) - isDelivered(b));
   const { isNew, markSeen } = useNewJobs(jobs);
   const newJobs = jobs.filter(isNew).length;
+  const { elsewhere, leftByOthers } = useOtherJobs(me.id);
+  const left = leftByOthers.filter((job) => !vehicles.some(({ id }) => id === job.id));
   const rows = [
     ...rowsOf('myJobs', jobs),
-    ...rowsOf('unassigned', vehicles.filter(isUnassignedJob).sort(byUrgency)),
+    ...rowsOf('unassigned', [...vehicles.filter(isUnassignedJob), ...left].sort(byUrgency)),
     ...rowsOf(
       'parkedByMe',
       vehicles.filter(({ state, driverId }) => state === 'parked' && driverId === me.id).reverse(),
@@ -93,7 +96,8 @@ function JobList({ vehicles }: { vehicles: Vehicle[] }) {
             )}
           </View>
           {row.group === 'unassigned' && !isAssignable(me) && <Notice message={t('drivers.cannotTake')} />}
-          {row.count === 0 && (
+          {row.group === 'myJobs' && elsewhere.map((site) => <JobsElsewhere key={site.siteId} {...site} />)}
+          {row.count === 0 && elsewhere.length === 0 && (
             <EmptyState
               icon={status === 'available' ? 'checkmark-done-outline' : 'cafe-outline'}
               tone={dutyTones[status]}

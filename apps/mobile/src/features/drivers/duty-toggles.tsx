@@ -8,6 +8,7 @@ import { useTranslation } from '@/lib/i18n';
 import { useUser } from '@/lib/session';
 import { toast } from '@/lib/toast';
 import { makeStyles } from '@/theme';
+import { countJobsElsewhere } from './other-jobs';
 
 const toggles = ['onDuty', 'available'] as const;
 
@@ -17,17 +18,25 @@ export function DutyToggles({ driver, openJobs }: { driver: Driver; openJobs: nu
   const own = useUser().id === driver.id;
   const { name } = driver;
 
-  const confirmOffDuty = () =>
-    confirm({
-      title: own ? t('drivers.offDuty.titleOwn') : t('drivers.offDuty.title', { name }),
-      message: t('drivers.offDuty.body', { count: openJobs }),
-      confirmLabel: t(own ? 'drivers.offDuty.confirmOwn' : 'drivers.offDuty.confirm'),
-    });
+  async function mayGoOffDuty() {
+    const count = openJobs + (await countJobsElsewhere(driver.id));
+    return (
+      count === 0 ||
+      confirm({
+        title: own ? t('drivers.offDuty.titleOwn') : t('drivers.offDuty.title', { name }),
+        message: t('drivers.offDuty.body', { count }),
+        confirmLabel: t(own ? 'drivers.offDuty.confirmOwn' : 'drivers.offDuty.confirm'),
+      })
+    );
+  }
 
   async function change(toggle: (typeof toggles)[number], value: boolean) {
-    const leavesJobs = toggle === 'onDuty' && !value && openJobs > 0;
-    if (leavesJobs && !(await confirmOffDuty())) return;
-    await setDuty(driver.id, { [toggle]: value }).catch((error: unknown) => toast(errorText(error), 'error'));
+    try {
+      if (toggle !== 'onDuty' || value || (await mayGoOffDuty()))
+        await setDuty(driver.id, { [toggle]: value });
+    } catch (error) {
+      toast(errorText(error), 'error');
+    }
   }
 
   return (

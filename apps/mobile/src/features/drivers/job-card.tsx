@@ -2,6 +2,7 @@ import { formatMinutes, isStillToArrive, stayMinutes, type Vehicle } from '@keys
 import { Card } from '@/components/card';
 import { Pill } from '@/components/pill';
 import { Touchable } from '@/components/touchable';
+import { SightingNotice } from '@/features/vehicle-steps/sighting-notice';
 import { StepButton } from '@/features/vehicle-steps/step-button';
 import { stepsFor, type VehicleStep } from '@/features/vehicle-steps/steps';
 import { Facts } from '@/features/vehicle/facts';
@@ -61,6 +62,7 @@ export function JobCard({ vehicle, isNew, disabled, onOpen, onStep }: JobCardPro
           { label: t('drivers.waiting'), value: since && formatMinutes(stayMinutes(since, now)) },
         ]}
       />
+      <SightingNotice vehicle={vehicle} />
       {step && (
         <StepButton
           step={step}

@@ -2,8 +2,9 @@ import type { Vehicle } from '@keystand/shared';
 import { useEffect, useRef, useState } from 'react';
 import { haptics } from '@/lib/haptics';
 
-/** Parking a car and fetching it later are two jobs. */
-const jobKey = ({ id, releaseRequestedAt }: Vehicle) => `${id} ${releaseRequestedAt}`;
+/** Parking a car, fetching it and parking it again are each a job. */
+const jobKey = ({ id, releaseRequestedAt, releaseCancelledAt }: Vehicle) =>
+  `${id} ${releaseRequestedAt} ${releaseCancelledAt}`;
 
 /** A job that arrives while the list is up vibrates once, and counts as new until the driver touches it. */
 export function useNewJobs(jobs: Vehicle[]) {

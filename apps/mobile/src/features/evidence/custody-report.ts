@@ -11,7 +11,7 @@ import {
   translator,
   type VehicleDetail,
 } from '@keystand/shared';
-import { eventAuthor, eventText } from '@/features/vehicle/event-text';
+import { eventAuthor, eventText, timelineOf } from '@/features/vehicle/event-text';
 import { joined } from '@/lib/joined';
 import { captionPhotos } from './captions';
 
@@ -73,7 +73,7 @@ export function custodyReportHtml(facts: CustodyFacts) {
           <th>${t('evidence.report.by')}</th>
         </tr>
       </thead>
-      ${vehicle.events.map(
+      ${timelineOf(vehicle).map(
         (event) =>
           html`<tr>
             <td>${dateTime(event.at)}</td>

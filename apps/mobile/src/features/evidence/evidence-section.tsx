@@ -12,6 +12,7 @@ import { useUser } from '@/lib/session';
 import { useFormat } from '@/lib/use-format';
 import { makeStyles } from '@/theme';
 import { AddPhotoButton } from './add-photo-button';
+import { Aftercare } from './aftercare';
 import { captionPhotos } from './captions';
 import { CustodyReportButton } from './custody-report-button';
 import { PhotoGrid } from './photo-grid';
@@ -63,7 +64,11 @@ export function EvidenceSection({ vehicle }: { vehicle: VehicleDetail }) {
             <Text>{vehicle.conditionNote}</Text>
           </View>
         )}
-        {isOnBoard(vehicle) && <AddPhotoButton vehicle={vehicle} stage={stageNow(vehicle, role)} />}
+        {vehicle.state === 'handed_over' && hasAccess(role, 'desk') ? (
+          <Aftercare vehicle={vehicle} />
+        ) : (
+          isOnBoard(vehicle) && <AddPhotoButton vehicle={vehicle} stage={stageNow(vehicle, role)} />
+        )}
         {site && hasAccess(role, 'desk') && <CustodyReportButton vehicleId={vehicle.id} site={site} />}
       </Card>
       <PhotoViewer photos={photos} index={viewed} onChange={setViewed} />

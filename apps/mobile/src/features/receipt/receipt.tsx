@@ -18,6 +18,7 @@ import { Notice } from '@/components/notice';
 import { Screen } from '@/components/screen';
 import { TapShield } from '@/components/tap-shield';
 import { Text } from '@/components/text';
+import { Aftercare } from '@/features/evidence/aftercare';
 import { LargeAmount } from '@/features/payment/large-amount';
 import { haptics } from '@/lib/haptics';
 import { useTranslation } from '@/lib/i18n';
@@ -28,6 +29,7 @@ import { toast } from '@/lib/toast';
 import { useFormat } from '@/lib/use-format';
 import { makeStyles } from '@/theme';
 import { BalanceNotice } from './balance-notice';
+import { Exits } from './exits';
 import { ReceiptCard } from './receipt-card';
 import { useCorrections } from './use-corrections';
 
@@ -110,7 +112,9 @@ export function Receipt({ vehicle, site, justPaid }: ReceiptProps) {
               style={styles.fill}
             />
           </View>
-          {justPaid && <Button label={t('common.done')} onPress={() => router.dismissTo('/')} />}
+          {justPaid && !vehicle.stillToArrive && (
+            <Button label={t('common.done')} onPress={() => router.dismissTo('/')} />
+          )}
         </>
       }
     >
@@ -129,6 +133,7 @@ export function Receipt({ vehicle, site, justPaid }: ReceiptProps) {
           {!!change && (
             <LargeAmount label={t('payment.cash.change')} amount={money(change)} colour="success" giant />
           )}
+          {vehicle.stillToArrive && <Exits vehicle={vehicle} />}
         </Card>
       )}
       <BalanceNotice vehicle={vehicle} onRefund={refund} />
@@ -136,6 +141,10 @@ export function Receipt({ vehicle, site, justPaid }: ReceiptProps) {
       {!justPaid && corrections}
       <ReceiptCard facts={facts} />
       {justPaid && corrections}
+      <View style={styles.aftercare}>
+        <Aftercare vehicle={vehicle} />
+        <TapShield />
+      </View>
       {sheet}
     </Screen>
   );
@@ -145,5 +154,6 @@ const useStyles = makeStyles(({ space }) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   corrections: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs },
   correction: { flexGrow: 1 },
+  aftercare: { gap: space.xs },
   fill: { flex: 1 },
 }));

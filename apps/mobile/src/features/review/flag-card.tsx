@@ -6,6 +6,7 @@ import { Card } from '@/components/card';
 import type { IconName } from '@/components/icon';
 import { IconCircle } from '@/components/icon-circle';
 import { Text } from '@/components/text';
+import { useVehicleDetail } from '@/lib/board';
 import { useTranslation } from '@/lib/i18n';
 import { useFormat } from '@/lib/use-format';
 import { makeStyles, useWidth, type Tone } from '@/theme';
@@ -29,6 +30,8 @@ const looks: Record<FlagKind, { name: IconName; tone: Tone }> = {
   photo_missing: { name: 'camera-outline', tone: 'indigo' },
   clock_jump: { name: 'time-outline', tone: 'neutral' },
   old_claim: { name: 'hourglass-outline', tone: 'neutral' },
+  left_site: { name: 'business-outline', tone: 'neutral' },
+  complaint: { name: 'chatbox-ellipses-outline', tone: 'warning' },
   sent_for_author: { name: 'people-outline', tone: 'neutral' },
 };
 
@@ -78,6 +81,9 @@ export function FlagCard({ item, onClose }: FlagCardProps) {
           <Text variant="label">{t('review.vehicle', { token: vehicle.token, plate: vehicle.plate })}</Text>
         )}
         <Text variant="secondary">{what}</Text>
+        {item.kind === 'complaint' && !!item.vehicleId && (
+          <ComplaintText vehicleId={item.vehicleId} at={item.at} />
+        )}
         {!!balance && (
           <Text variant="label" colour="danger">
             {balance}
@@ -115,6 +121,18 @@ export function FlagCard({ item, onClose }: FlagCardProps) {
       </View>
     </Card>
   );
+}
+
+/** A flag holds no words: those of a complaint are on the stay's timeline. */
+function ComplaintText({ vehicleId, at }: { vehicleId: string; at: string }) {
+  const events = useVehicleDetail(vehicleId).vehicle?.events ?? [];
+  return events
+    .filter((event) => event.kind === 'complain' && event.at === at)
+    .map(({ id, detail }) => (
+      <Text key={id} variant="secondary" colour="muted">
+        {detail.note}
+      </Text>
+    ));
 }
 
 const useStyles = makeStyles(({ colours, radius, space }) => ({

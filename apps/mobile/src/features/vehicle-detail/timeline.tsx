@@ -6,7 +6,7 @@ import { Loading } from '@/components/loading';
 import { Notice } from '@/components/notice';
 import { Section } from '@/components/section';
 import { Text } from '@/components/text';
-import { eventAuthor, eventText } from '@/features/vehicle/event-text';
+import { eventAuthor, eventText, timelineOf } from '@/features/vehicle/event-text';
 import { useSiteOf } from '@/features/vehicle/use-site-of';
 import { errorText, useIsOnline } from '@/lib/api';
 import { useTranslation } from '@/lib/i18n';
@@ -27,7 +27,7 @@ export function Timeline({ vehicle, complete, ...load }: TimelineProps) {
   const { money, timeZone, locale } = useFormat(useSiteOf(vehicle)?.timezone);
   const { tints } = useTheme();
   const styles = useStyles();
-  const { events } = vehicle;
+  const events = timelineOf(vehicle);
   return (
     <Section title={t('vehicle.section.timeline')}>
       {!complete && <MissingEvents {...load} />}

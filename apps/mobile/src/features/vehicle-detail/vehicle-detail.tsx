@@ -1,4 +1,4 @@
-import { isAssignable } from '@keystand/shared';
+import { isAssignable, isOnBoard } from '@keystand/shared';
 import { router } from 'expo-router';
 import type { ComponentType, ReactNode } from 'react';
 import { View } from 'react-native';
@@ -9,6 +9,7 @@ import { Loading } from '@/components/loading';
 import { Notice } from '@/components/notice';
 import { EvidenceSection } from '@/features/evidence/evidence-section';
 import { useBill } from '@/features/payment/use-bill';
+import { SightingNotice } from '@/features/vehicle-steps/sighting-notice';
 import { StepButton } from '@/features/vehicle-steps/step-button';
 import { stepsFor } from '@/features/vehicle-steps/steps';
 import { useSteps } from '@/features/vehicle-steps/use-steps';
@@ -19,6 +20,7 @@ import { useActiveSite, useUser } from '@/lib/session';
 import { makeStyles } from '@/theme';
 import { DetailsSection } from './details-section';
 import { FeeSection } from './fee-section';
+import { LinkedStays } from './linked-stays';
 import { SummaryCard } from './summary-card';
 import { Timeline, type TimelineProps } from './timeline';
 
@@ -62,8 +64,10 @@ function LoadedDetail({ vehicle, Frame, ...load }: TimelineProps & { Frame: Fram
   const pricing = useBill(vehicle);
   const { bill, pricedAt, now } = pricing;
   // The drivers and zones at hand are the active site's, so another site's open vehicle is only shown.
-  const elsewhere = useActiveSite()?.id !== vehicle.siteId && vehicle.state !== 'handed_over';
-  const [main, ...others] = elsewhere ? [] : stepsFor(user, vehicle, bill.owedMinor > 0);
+  const elsewhere = useActiveSite()?.id !== vehicle.siteId && isOnBoard(vehicle);
+  const [main, ...others] = stepsFor(user, vehicle, bill.owedMinor > 0).filter(
+    (step) => !elsewhere || step === 'receipt',
+  );
 
   const footer = main && (
     <StepButton
@@ -83,6 +87,8 @@ function LoadedDetail({ vehicle, Frame, ...load }: TimelineProps & { Frame: Fram
               bill={bill}
               now={now}
             />
+            <SightingNotice vehicle={vehicle} />
+            {user.role !== 'driver' && <LinkedStays vehicle={vehicle} />}
             {elsewhere && <Notice message={t('vehicle.elsewhere')} />}
             {others.length > 0 && (
               <View style={styles.steps}>

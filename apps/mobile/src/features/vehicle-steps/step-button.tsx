@@ -20,6 +20,7 @@ const icons: Record<VehicleStep, IconName> = {
   collect: 'cash-outline',
   skip: 'shield-checkmark-outline',
   hand_over: 'key-outline',
+  continue_stay: 'play-forward-outline',
   ticket: 'qr-code-outline',
   receipt: 'receipt-outline',
 };

@@ -1,19 +1,20 @@
-import { canDo, type Action, type Actor, type Standing } from '@keystand/shared';
+import { type Action, type Actor, canDo, isOnBoard, isRecent, type Vehicle } from '@keystand/shared';
+import { serverNow } from '@/lib/api';
 
 /** What a button on a vehicle does. One step may stand for several of the rule book's actions. */
 export type VehicleStep =
-  | Exclude<Action, 'assign_fetcher' | 'take_cash' | 'take_card'>
+  | Exclude<Action, 'assign_fetcher' | 'take_cash' | 'take_card' | 'complain' | `${string}_sighting`>
   | 'take'
   | 'reassign'
   | 'collect'
   | 'ticket'
   | 'receipt';
 
-export const assignAction = ({ state }: Standing) =>
-  state === 'release_requested' ? 'assign_fetcher' : 'assign';
+export const assignAction = ({ releaseRequestedAt }: Vehicle) =>
+  releaseRequestedAt ? 'assign_fetcher' : 'assign';
 
 /** The steps open to this user, the one that moves the vehicle on first. */
-export function stepsFor(user: Actor, vehicle: Standing, owesMoney: boolean): VehicleStep[] {
+export function stepsFor(user: Actor, vehicle: Vehicle, owesMoney: boolean): VehicleStep[] {
   const can = (action: Action) => canDo(user, action, vehicle);
   const atDesk = user.role !== 'driver';
   const isOver = vehicle.state === 'handed_over';
@@ -31,10 +32,11 @@ export function stepsFor(user: Actor, vehicle: Standing, owesMoney: boolean): Ve
     reassign: assignable && atDesk && vehicle.driverId !== null,
     skip: can('skip') && owesMoney,
     move: can('move'),
-    ticket: atDesk && !isOver,
+    ticket: atDesk && isOnBoard(vehicle),
     correct: can('correct'),
     early_return: can('early_return'),
     cancel_release: can('cancel_release'),
+    continue_stay: can('continue_stay') && isRecent(vehicle, serverNow()),
   };
   return (Object.keys(offered) as VehicleStep[]).filter((step) => offered[step]);
 }

@@ -12,14 +12,20 @@ export function useCommand(onError: (error: unknown) => void) {
   const [busy, setBusy] = useState(false);
   const [sending] = useState(() => new Set<string>());
 
-  async function send(vehicle: Vehicle, command: Command, doneMessage?: string) {
+  async function send(
+    vehicle: Vehicle,
+    command: Command,
+    doneMessage?: string,
+    pendingMessage = doneMessage,
+  ) {
     if (sending.has(vehicle.id)) return undefined;
     sending.add(vehicle.id);
     setBusy(true);
     try {
       const result = await submitCommand(vehicle, command);
       haptics.light();
-      if (doneMessage) toast(doneMessage);
+      const message = result.pending ? pendingMessage : doneMessage;
+      if (message) toast(message);
       return result.vehicle;
     } catch (error) {
       onError(error);

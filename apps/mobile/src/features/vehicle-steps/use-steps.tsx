@@ -1,10 +1,9 @@
-import type { Vehicle } from '@keystand/shared';
+import { isInBay, type Vehicle } from '@keystand/shared';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { errorText } from '@/lib/api';
 import { confirm } from '@/lib/confirm';
 import { useTranslation } from '@/lib/i18n';
-import { joined } from '@/lib/joined';
 import { useUser } from '@/lib/session';
 import { toast } from '@/lib/toast';
 import { StepSheet, type OpenedStep } from './sheets/step-sheet';
@@ -36,6 +35,7 @@ export function useSteps() {
           vehicle,
           { action: assignAction(vehicle), driverId: user.id },
           t('vehicle.done.take', { token }),
+          t('vehicle.done.askedFor', { token }),
         );
       case 'start_fetch':
         return send(vehicle, { action: step });
@@ -46,14 +46,12 @@ export function useSteps() {
       case 'cancel_release': {
         const confirmed = await confirm({
           title: t('vehicle.cancel.title'),
-          message: joined(
-            [t('vehicle.cancel.body', { token }), vehicle.fetchStatus && t('vehicle.cancel.moving')],
-            ' ',
-          ),
+          message: t(isInBay(vehicle) ? 'vehicle.cancel.body' : 'vehicle.cancel.moving', { token }),
           confirmLabel: t('vehicle.action.cancel_release'),
           cancelLabel: t('vehicle.cancel.keep'),
         });
-        return confirmed && send(vehicle, { action: step }, t('vehicle.done.cancel_release', { token }));
+        const done = t(isInBay(vehicle) ? 'vehicle.done.cancel_release' : 'vehicle.done.toPark', { token });
+        return confirmed && send(vehicle, { action: step }, done);
       }
       default:
         return setOpened({ step, vehicle });

@@ -1,6 +1,6 @@
 import type { StateEvent, Translate, VehicleDetail } from '@keystand/shared';
 import { joined } from '@/lib/joined';
-import { placeText } from './place-text';
+import { placeText, sightingText } from './place-text';
 
 type Stay = Pick<VehicleDetail, 'people' | 'skip'>;
 type Money = (amountMinor: number) => string;
@@ -42,7 +42,20 @@ function whatHappened(event: StateEvent, stay: Stay, t: Translate, money: Money)
   const tip = money(detail.tipMinor ?? 0);
   const method = detail.method ?? 'cash';
   const approver = nameOf(detail.approvedBy ?? stay.skip?.approvedBy, stay, t);
+  const driven = (what: string) =>
+    event.driverId && event.driverId !== event.byUserId
+      ? t('vehicle.event.drivenBy', { event: what, driver })
+      : what;
   switch (kind) {
+    case 'claim':
+      return t(detail.stayId ? 'vehicle.event.continued' : 'vehicle.event.claim');
+    case 'cancel_release':
+      return t(event.to === 'parked' ? 'vehicle.event.cancel_release' : 'vehicle.event.cancelledOutOfBay');
+    case 'report_sighting':
+    case 'accept_sighting':
+      return driven(t(`vehicle.event.${kind}`, { sighting: sightingText(detail, t) }));
+    case 'complain':
+      return t('vehicle.event.complain', { note: detail.note });
     case 'assign':
       return t(event.from === 'in_route' ? 'vehicle.event.reassign' : 'vehicle.event.assign', { driver });
     case 'assign_fetcher':
@@ -53,12 +66,11 @@ function whatHappened(event: StateEvent, stay: Stay, t: Translate, money: Money)
         : t('vehicle.event.request_release');
     case 'park':
     case 'move':
-      return t(`vehicle.event.${kind}`, { place: placeText(detail) });
+      return driven(t(`vehicle.event.${kind}`, { place: placeText(detail) }));
     case 'correct':
       return correctionText(detail, t);
     case 'early_return':
       return t('vehicle.event.early_return', {
-        state: t(`terms.state.${event.to}`),
         reason: t(`vehicle.early.reason.${detail.reason ?? 'guest_returned'}`).toLowerCase(),
       });
     case 'payment':
@@ -93,6 +105,10 @@ function whatHappened(event: StateEvent, stay: Stay, t: Translate, money: Money)
       return t(`vehicle.event.${kind}`);
   }
 }
+
+/** An early return passes through each stage on record, but is one thing that happened. */
+export const timelineOf = ({ events }: Pick<VehicleDetail, 'events'>) =>
+  events.filter(({ kind, to }) => kind !== 'early_return' || to === 'release_requested');
 
 /** A timeline event in words. */
 export function eventText(event: StateEvent, stay: Stay, t: Translate, money: Money): string {

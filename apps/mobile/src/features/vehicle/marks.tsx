@@ -1,27 +1,18 @@
-import { isActiveJob, isOnBoard, refundDueMinor, unpaidMinor, type Vehicle } from '@keystand/shared';
+import { isOnBoard, refundDueMinor, unpaidMinor, type Vehicle } from '@keystand/shared';
 import { View } from 'react-native';
 import type { IconName } from '@/components/icon';
 import { Pill } from '@/components/pill';
-import { useDriverName } from '@/lib/board';
 import { useTranslation } from '@/lib/i18n';
-import { useIsPending } from '@/lib/queue';
-import { useSession } from '@/lib/session';
+import { useClaimRefusal, useIsPending } from '@/lib/queue';
 import { makeStyles, type Tone } from '@/theme';
+import { sightingText } from './place-text';
+import { useIsStranded } from './use-is-stranded';
 import { isOverdue } from './waiting';
 
 export interface Mark {
   label: string;
   icon: IconName;
   tone: Tone;
-}
-
-/** Its driver no longer works at this site, so nobody will do the job until the desk gives it to another. */
-function useIsStranded(vehicle: Vehicle) {
-  const isDriverUnknown = useDriverName(vehicle) === null;
-  const isHere = useSession(({ siteId }) => siteId === vehicle.siteId);
-  const needsDriver =
-    isActiveJob(vehicle) && vehicle.state !== 'handed_over' && vehicle.fetchStatus !== 'at_desk';
-  return needsDriver && isHere && isDriverUnknown;
 }
 
 const wasRefunded = ({ paidBy: { cash = 0, qr = 0, card = 0 }, paidMinor }: Vehicle) =>
@@ -31,11 +22,29 @@ const wasRefunded = ({ paidBy: { cash = 0, qr = 0, card = 0 }, paidMinor }: Vehi
 export function useMarks(vehicle: Vehicle, now: string) {
   const { t } = useTranslation();
   const pending = useIsPending(vehicle.id);
-  const stranded = useIsStranded(vehicle);
+  const isStranded = useIsStranded();
+  const refusal = useClaimRefusal(vehicle.id);
   const open = isOnBoard(vehicle);
   const marks: (Mark | false)[] = [
     isOverdue(vehicle, now) && { label: t('board.overdue'), icon: 'alarm-outline', tone: 'danger' },
-    stranded && { label: t('board.driverGone'), icon: 'person-remove-outline', tone: 'danger' },
+    !!refusal && {
+      label: t(refusal === 'token_in_use' ? 'board.needsToken' : 'sync.attention.title'),
+      icon: 'alert-circle-outline',
+      tone: 'danger',
+    },
+    !!vehicle.sighting && {
+      label: sightingText(vehicle.sighting, t),
+      icon: 'location-outline',
+      tone: 'warning',
+    },
+    vehicle.releaseCancelledAt !== null &&
+      !vehicle.releaseRequestedAt &&
+      vehicle.bay === null && {
+        label: t('board.parkAgain'),
+        icon: 'return-down-back-outline',
+        tone: 'warning',
+      },
+    isStranded(vehicle) && { label: t('board.driverGone'), icon: 'person-remove-outline', tone: 'danger' },
     open &&
       vehicle.state === 'handed_over' && {
         label: t('board.stillToArrive'),
@@ -67,7 +76,7 @@ export function useMarks(vehicle: Vehicle, now: string) {
     },
     refundDueMinor(vehicle) > 0 && { label: t('receipt.refundDue'), icon: 'alert-outline', tone: 'warning' },
     unpaidMinor(vehicle) > 0 && { label: t('receipt.unpaid'), icon: 'wallet-outline', tone: 'danger' },
-    pending && { label: t('board.unsynced'), icon: 'cloud-upload-outline', tone: 'neutral' },
+    pending && !refusal && { label: t('board.unsynced'), icon: 'cloud-upload-outline', tone: 'neutral' },
   ];
   return marks.filter((mark) => mark !== false);
 }

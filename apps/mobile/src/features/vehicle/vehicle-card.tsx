@@ -37,7 +37,7 @@ function useStanding(vehicle: Vehicle, now: string) {
   if (vehicle.state === 'handed_over') {
     return {
       lead: joined([vehicle.paidMinor > 0 && money(vehicle.paidMinor), settlementText(vehicle, t)], ' '),
-      person: customerName(vehicle),
+      person: joined([vehicle.stillToArrive && placeText(vehicle), customerName(vehicle)]),
       when: time(vehicle.handedOverAt ?? vehicle.lastEventAt),
     };
   }

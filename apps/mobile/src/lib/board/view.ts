@@ -2,14 +2,14 @@ import { canSee, isOnBoard, type Vehicle } from '@keystand/shared';
 import { createStore } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 import { countQueue } from '../queue/counts';
-import { needsAnswerFirst, type QueueEntry, isClaim } from '../queue/entry';
+import { needsAnswerFirst, type QueueEntry } from '../queue/entry';
 import type { QueueParts } from '../queue/parts';
 import { shownEntries, applyPending } from './overlay';
 
 interface BoardView {
   /** The active site's board, the oldest claim first. */
   board: Vehicle[];
-  /** Also those that have left lately, and those whose claim was refused. */
+  /** Also those that have left lately. */
   vehicles: ReadonlyMap<string, Vehicle>;
   /** The pending entries that are shown as done, by vehicle id. */
   pendingByVehicle: ReadonlyMap<string, QueueEntry[]>;
@@ -64,15 +64,8 @@ export function createView({ board, journal, waiters, user }: QueueParts, siteId
     const pendingByVehicle = derivePending(before);
     const vehicles = deriveVehicles(before, pendingByVehicle);
 
-    const isRefusedClaim = ({ id }: Vehicle) =>
-      !board.get(id) && pendingByVehicle.get(id)?.some((entry) => isClaim(entry) && entry.refusal);
     const listed = [...vehicles.values()].filter(
-      (vehicle) =>
-        viewer &&
-        vehicle.siteId === site &&
-        isOnBoard(vehicle) &&
-        canSee(viewer, vehicle) &&
-        !isRefusedClaim(vehicle),
+      (vehicle) => viewer && vehicle.siteId === site && isOnBoard(vehicle) && canSee(viewer, vehicle),
     );
     const unawaited = journal.entries().filter(({ key }) => !waiters.has(key));
 

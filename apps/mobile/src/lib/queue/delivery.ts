@@ -2,27 +2,33 @@ import { isDeskPayment, photoEndpoints, photoUrl, vehicleEndpoints } from '@keys
 import { createStore } from 'zustand/vanilla';
 import { ApiError, hasCode, isRefusal } from '../api/api-error';
 import {
+  handsOver,
   isMoney,
   isPhotos,
   isUnversioned,
   needsAnswerFirst,
   type ClaimStep,
   type PhotoStep,
+  type QueueChange,
   type QueuedCommand,
   type QueueEntry,
+  replacing,
+  tellsWhereabouts,
 } from './entry';
 import { followUp } from './follow-up';
+import { isNeedless } from './needless';
 import { blockedChain, blockedSteps } from './order';
 import type { QueueParts } from './parts';
-import { replan } from './replan';
 import { sendStep } from './requests';
+import { canSalvage, salvage } from './salvage';
 
 const ACCEPTED_KEPT = 100;
 
 /** A move was legal when it was queued, so the user is told why it no longer is: the vehicle changed. */
 function explainRefusal(entry: QueueEntry, error: ApiError) {
   const isOutdatedMove = error.code === 'illegal_move' && !isUnversioned(entry) && !isPhotos(entry);
-  return isOutdatedMove ? new ApiError('stale_version') : error;
+  const isAnothersFetch = error.code === 'forbidden' && isUnversioned(entry) && tellsWhereabouts(entry);
+  return isOutdatedMove || isAnothersFetch ? new ApiError('stale_version') : error;
 }
 
 /** Sends one entry and acts on the answer. */
@@ -45,19 +51,17 @@ export function createDelivery({ api, journal, waiters, board, photos, user, new
     });
 
     // A repeated claim gets its first answer again, though the car may have left since.
-    if (step.action === 'claim' && !waiters.has(sent.key) && !board.knows(vehicle.id)) {
+    if (vehicle && step.action === 'claim' && !waiters.has(sent.key) && !board.knows(vehicle.id)) {
       await board.read(vehicle.id).catch((error) => isRefusal(error) || Promise.reject(error));
     }
-    board.receive(vehicle);
+    if (vehicle) board.receive(vehicle);
 
     const entry = stillQueued(sent);
     if (entry) {
       store.setState(({ accepted }) => ({ accepted: [...accepted, entry].slice(-ACCEPTED_KEPT) }));
-      const change = followUp(
-        journal.entries(),
-        { entry, vehicle, isAwaited: waiters.has(entry.key) },
-        newId,
-      );
+      const change = vehicle
+        ? followUp(journal.entries(), { entry, vehicle, isAwaited: waiters.has(entry.key) }, newId)
+        : replacing([entry], []);
       void journal.applyAnswer(change, board.saved());
     }
     waiters.answer(sent.key, 'accepted');
@@ -102,33 +106,48 @@ export function createDelivery({ api, journal, waiters, board, photos, user, new
     ];
   }
 
-  /** A move shows as done before it is sent, so its user may miss a refusal. One that still applies is kept for them. */
-  function canApplyAgain(move: QueueEntry) {
-    const sender = user();
-    if (!sender || needsAnswerFirst(move)) return false;
-    return replan([move], { confirmed: board.get(move.vehicle.id), sender, fix: {}, newId }).length > 0;
-  }
+  /** Undefined where this user may no longer see it. */
+  const readConfirmed = (id: string) =>
+    board.read(id).catch((error) => (isRefusal(error) ? undefined : Promise.reject(error)));
 
   async function refuse(sent: QueueEntry, error: ApiError) {
     const lostRace = hasCode(error, 'stale_version', 'illegal_move', 'already_paid', 'quote_changed');
     const refreshed = lostRace && board.refresh();
-    if (!needsAnswerFirst(sent)) await refreshed;
-    const entry = stillQueued(sent);
-    if (!entry) return;
+    const isFormWaiting = needsAnswerFirst(sent) && waiters.has(sent.key);
+    if (!isFormWaiting) await refreshed;
+    const { id } = sent.vehicle;
+    const confirmed = isFormWaiting || !canSalvage(sent) ? board.get(id) : await readConfirmed(id);
+    const [entry, sender] = [stillQueued(sent), user()];
+    if (!entry || !sender) return;
 
     const refused = { ...entry, refusal: { code: error.code, errors: error.errors } };
     const chain = blockedChain(
       journal.entries().map((other) => (other === entry ? refused : other)),
       entry.key,
     );
-    // A user who is still looking sees the steps undone, and carries on from the vehicle as it stands.
     const isAwaited = chain.length > 0 && chain.every(({ key }) => waiters.has(key));
-    const isUndone = isAwaited && !chain.slice(1).some(isMoney) && !(lostRace && canApplyAgain(entry));
-    void journal.applyAnswer(
-      isUndone ? { put: [], remove: chain } : { put: splitOffRefusedPhoto(refused), remove: [] },
-    );
-    chain.forEach(({ key }) => waiters.answer(key, isUndone ? error : 'pending'));
-    if (!isUndone || !chain.some(needsAnswerFirst)) onRefused(error);
+    const finish = (change: QueueChange, answer: ApiError | 'pending', isTold: boolean) => {
+      void journal.applyAnswer(change);
+      chain.forEach(({ key }) => waiters.answer(key, answer));
+      if (isTold) onRefused(error);
+    };
+
+    // A user who is still looking sees their wish undone. One that lost a race has shown as done, and is kept below.
+    const holdsFacts = chain.slice(1).some(isMoney) || chain.some(tellsWhereabouts);
+    if (isAwaited && !holdsFacts && (!lostRace || chain.some(needsAnswerFirst)))
+      return finish(replacing(chain, []), error, !chain.some(needsAnswerFirst));
+
+    const isOvertaken = lostRace || hasCode(error, 'driver_unavailable');
+    const hasLeft = chain.some(handsOver) && !hasCode(error, 'not_found', 'forbidden');
+    if (!canSalvage(entry) || !(isOvertaken || hasLeft))
+      return finish({ put: splitOffRefusedPhoto(refused), remove: [] }, 'pending', true);
+
+    // A driver's own fetch is refused as illegal once the desk has seen the car off.
+    const isHarmless = confirmed
+      ? chain.every(({ step }) => isNeedless(step, confirmed))
+      : hasCode(error, 'illegal_move');
+    const kept = isHarmless && confirmed ? [] : salvage(chain, { confirmed, sender, fix: {}, newId });
+    finish(replacing(chain, kept), 'pending', !isHarmless || (isAwaited && hasCode(error, 'stale_version')));
   }
 
   /** It throws where the entry should be sent again later. */

@@ -1,12 +1,13 @@
-import type {
-  Action,
-  Claim,
-  ErrorDetails,
-  Outcome,
-  PhotoStage,
-  Tariff,
-  Vehicle,
-  VehicleCommand,
+import {
+  type Action,
+  type Claim,
+  type ErrorDetails,
+  isDeskPayment,
+  type Outcome,
+  type PhotoStage,
+  type Tariff,
+  type Vehicle,
+  type VehicleCommand,
 } from '@keystand/shared';
 import type { ApiErrorCode } from '../api/api-error';
 
@@ -47,6 +48,8 @@ export interface QueueEntry {
   /** For money, all of it: should the server lose the car, there is then still one to book the money to. */
   paidFor?: Vehicle;
   expectedVersion: number;
+  /** The last event that its author knew of. */
+  seenUntil?: string;
   occurredAt: string;
   step: QueuedStep;
   /** What the timeline and the receipt show for it meanwhile. */
@@ -59,6 +62,11 @@ export interface QueueChange {
   remove: QueueEntry[];
 }
 
+export const replacing = (chain: QueueEntry[], put: QueueEntry[]): QueueChange => ({
+  put,
+  remove: chain.filter(({ key }) => !put.some((kept) => kept.key === key)),
+});
+
 const hasAction =
   (...actions: (Action | 'claim' | 'add_photos')[]) =>
   ({ step }: Pick<QueueEntry, 'step'>) =>
@@ -69,10 +77,35 @@ export const isMoney = hasAction('take_cash', 'take_card');
 export const isPhotos = hasAction('add_photos');
 
 /** True whatever else has happened to the vehicle, so they are sent with no version. */
-export const isUnversioned = hasAction('take_cash', 'take_card', 'start_fetch', 'arrive');
+export const isUnversioned = hasAction(
+  'take_cash',
+  'take_card',
+  'start_fetch',
+  'arrive',
+  'report_sighting',
+  'complain',
+);
+
+/** These say where someone left the car, which stays true though the step is refused. */
+export const tellsWhereabouts = hasAction('park', 'move', 'start_fetch', 'arrive');
 
 /** The user can still put these right if the server refuses, so online they are not shown until it answers. */
-export const needsAnswerFirst = hasAction('claim', 'correct', 'take_cash', 'take_card', 'hand_over');
+export const needsAnswerFirst = (entry: QueueEntry) =>
+  hasAction('claim', 'correct', 'take_cash', 'take_card', 'hand_over')(entry) || isTakingJob(entry);
+
+export const givesJob = hasAction('assign', 'assign_fetcher');
+
+const isTakingJob = (entry: QueueEntry) =>
+  givesJob(entry) && 'driverId' in entry.step && entry.step.driverId === entry.author.id;
+
+export const handsOver = ({ step, preview }: QueueEntry) =>
+  step.action === 'hand_over' || preview.events.some(({ from, to }) => to === 'handed_over' && from !== to);
+
+/** Money that ended the stay on this phone says so, and then ends it on the server too. */
+export function markHandover(entry: QueueEntry): QueueEntry {
+  const { step } = entry;
+  return isDeskPayment(step) && handsOver(entry) ? { ...entry, step: { ...step, handedOver: true } } : entry;
+}
 
 export const photosOf = ({ step }: QueueEntry) => ('photos' in step ? step.photos : []);
 

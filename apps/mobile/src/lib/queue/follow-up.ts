@@ -1,20 +1,15 @@
 import { isDeskPayment, type Vehicle } from '@keystand/shared';
-import { NO_PREVIEW, type QueueChange, type QueueEntry } from './entry';
+import { NO_PREVIEW, type QueueChange, type QueuedCommand, type QueueEntry } from './entry';
 import { blockedSteps } from './order';
 
 /** The part of an accepted step that the server left undone. */
-function unfinishedPart(
-  { step, preview }: QueueEntry,
-  vehicle: Vehicle,
-): Pick<QueueEntry, 'step' | 'refusal'> | undefined {
+function unfinishedPart({ step }: QueueEntry, vehicle: Vehicle): QueuedCommand | undefined {
   if (step.action === 'claim' && step.claim.driverId && vehicle.state === 'claimed') {
-    const { driverId } = step.claim;
-    return { step: { action: 'assign', driverId }, refusal: { code: 'driver_unavailable' } };
+    return { action: 'assign', driverId: step.claim.driverId };
   }
-  // The car drove away, but the server could book its money only as a credit.
-  const left = preview.events.some(({ to }) => to === 'handed_over');
-  if (isDeskPayment(step) && left && vehicle.state !== 'handed_over') {
-    return { step: { action: 'hand_over', startedAt: step.startedAt } };
+  // The reply was lost while the desk waited, so the car drove away though its money was booked as a credit.
+  if (isDeskPayment(step) && step.handedOver && vehicle.state !== 'handed_over') {
+    return { action: 'hand_over', startedAt: step.startedAt };
   }
   return undefined;
 }
@@ -46,7 +41,7 @@ export function followUp(
   if (unfinished) {
     const photos = next.filter((later) => later.step.action === 'add_photos');
     put.push(...photos.map((later) => ({ ...later, after: null })));
-    return { put: [...put, { ...followUpEntry, ...unfinished, commandId: newId() }], remove: [] };
+    return { put: [...put, { ...followUpEntry, step: unfinished, commandId: newId() }], remove: [] };
   }
 
   // Each step expects the version that the one before it returned. Money that was sent ahead of a refused

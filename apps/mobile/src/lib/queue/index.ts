@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 import { ApiError } from '../api';
 import { engine } from '../app-engine';
 import { useSession } from '../session';
-import { isMoney, type LocalPhoto } from './entry';
+import { isClaim, isMoney, type LocalPhoto } from './entry';
 
 export type { Command, MoneyCommand } from './submit';
 
@@ -19,6 +19,13 @@ export async function submitClaim(claim: ClaimInput, photos: LocalPhoto[]) {
 /** Whether this phone holds something for the vehicle that the server does not have. */
 export const useIsPending = (vehicleId: string) =>
   useStore(engine.view.store, ({ unsynced }) => unsynced.has(vehicleId));
+
+/** Why the server refused this vehicle's claim, if it did. The car is then on this phone alone. */
+export const useClaimRefusal = (vehicleId: string) =>
+  useStore(
+    engine.view.store,
+    ({ pendingByVehicle }) => pendingByVehicle.get(vehicleId)?.find(isClaim)?.refusal?.code,
+  );
 
 export const useHasUnsentMoney = (vehicleId: string) =>
   useStore(engine.journal.store, ({ entries }) =>

@@ -26,6 +26,7 @@ export function previewOutcome(
     zones: 'location' in command ? [command.location] : [],
     customerTypes: [...customerTypes],
     driverAssignable: true,
+    fetcherOffDuty: vehicle.stillToArrive,
   };
   try {
     return decideCommand(vehicle, { command, occurredAt: at }, facts);

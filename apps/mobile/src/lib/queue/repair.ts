@@ -1,20 +1,24 @@
 import { ApiError } from '../api/api-error';
-import { type QueueEntry, isMoney, photosOf } from './entry';
+import { handsOver, isMoney, photosOf, type QueueEntry, replacing, tellsWhereabouts } from './entry';
 import { blockedChain } from './order';
 import type { QueueParts } from './parts';
 import { type StepFix, replan } from './replan';
+import { canSalvage, salvage } from './salvage';
 
 /** The ways forward from "Needs attention". */
 export function createRepairs({ journal, board, photos, user, newId }: QueueParts) {
   return {
-    /** Sends a refused step and its later ones again, less those that no longer apply. */
+    /** Sends a refused step and its later ones again. Of those that no longer apply, what happened is still reported. */
     async applyAgain(refusedKey: string, fix: StepFix = {}) {
       const chain = blockedChain(journal.entries(), refusedKey);
       const sender = user();
       if (!chain[0] || !sender) return;
-      const put = replan(chain, { confirmed: board.get(chain[0].vehicle.id), sender, fix, newId });
-      if (put.length === 0) throw new ApiError('illegal_move');
-      await journal.commit({ put, remove: chain.filter(({ key }) => !put.some((kept) => kept.key === key)) });
+      const context = { confirmed: board.get(chain[0].vehicle.id), sender, fix, newId };
+      const again = replacing(chain, replan(chain, context));
+      const dropsFacts = again.remove.some((entry) => tellsWhereabouts(entry) || handsOver(entry));
+      await journal.commit(
+        dropsFacts && canSalvage(chain[0]) ? replacing(chain, salvage(chain, context)) : again,
+      );
     },
 
     /** Throws away a refused step and its later ones. Money cannot be thrown away, nor the steps that it needs. */

@@ -1,6 +1,14 @@
 import { type Actor, applyClaim, latest, type PricedService, type Vehicle } from '@keystand/shared';
 import { ApiError } from '../api/api-error';
-import { type QueueEntry, isMoney, previewOf, type QueuedCommand, type QueuedStep } from './entry';
+import {
+  type QueueEntry,
+  isMoney,
+  isUnversioned,
+  previewOf,
+  type QueuedCommand,
+  type QueuedStep,
+} from './entry';
+import { isNeedless } from './needless';
 import { previewOutcome } from './preview-outcome';
 
 /** What the user changes in a refused step before it is sent again. */
@@ -28,6 +36,10 @@ function withFix({ step, refusal }: QueueEntry, { token, driverId, location, ser
 
 /** The commands that reach a step's goal from the vehicle's present state. */
 function equivalentCommands(step: QueuedCommand, entry: QueueEntry, vehicle: Vehicle): QueuedCommand[] {
+  if (isNeedless(step, vehicle)) return [];
+  if (step.action === 'early_return' && vehicle.state === 'parked') return [{ action: 'request_release' }];
+  if (step.action === 'request_release' && vehicle.state !== 'parked' && vehicle.sighting?.bay)
+    return [{ action: 'accept_sighting' }, step];
   if (step.action === 'park' && vehicle.state === 'parked') return [{ ...step, action: 'move' }];
   if (step.action === 'correct' && step.details.token === entry.vehicle.token) {
     return [{ ...step, details: { ...step.details, token: vehicle.token } }];
@@ -38,7 +50,7 @@ function equivalentCommands(step: QueuedCommand, entry: QueueEntry, vehicle: Veh
   return isUnparked ? [{ action: 'early_return', reason: 'guest_returned' }, step] : [step];
 }
 
-interface ReplanContext {
+export interface ReplanContext {
   /** The server's copy of the vehicle. */
   confirmed: Vehicle | undefined;
   sender: Actor;
@@ -67,7 +79,7 @@ export function replan(chain: QueueEntry[], { confirmed, sender, fix, newId }: R
       after = entry.key;
       plan.push({ ...entry, vehicle: { ...entry.vehicle, token: vehicle.token } });
     } else if (!vehicle) {
-      if (isMoney(entry)) plan.push({ ...entry, after });
+      if (isUnversioned(entry)) plan.push({ ...entry, after });
     } else {
       const commands = equivalentCommands(step, entry, vehicle);
       for (const command of commands) {

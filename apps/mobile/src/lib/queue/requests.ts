@@ -11,12 +11,12 @@ function paymentBody({ cashRoundingMinor, ...payment }: DeskPayment) {
   return { ...cash, method: 'cash' } as const;
 }
 
-/** Sends a step by the route that takes it. */
+/** Sends a step by the route that takes it. A driver who reports on another's car is not shown it. */
 export async function sendStep(
   api: Api,
   entry: QueueEntry,
   step: ClaimStep | QueuedCommand,
-): Promise<Vehicle> {
+): Promise<Vehicle | null> {
   const { occurredAt, expectedVersion } = entry;
   const options = { commandId: entry.commandId, authorId: entry.author.id };
   const params = { id: entry.vehicle.id };
@@ -37,8 +37,24 @@ export async function sendStep(
     }
     case 'correct': {
       const body = { ...step.details, ...versioned };
-      return api(vehicleEndpoints.correct, { params, body }, options);
+      return api(vehicleEndpoints.correctFields, { params, body }, options);
     }
+    case 'report_sighting': {
+      const { location, bay, fetchStatus, driverId, at } = step.sighting;
+      const place = fetchStatus ? { fetchStatus } : { location: location ?? '', bay: bay ?? '' };
+      return api(
+        vehicleEndpoints.reportSighting,
+        { params, body: { ...place, driverId, occurredAt: at } },
+        options,
+      );
+    }
+    case 'accept_sighting':
+    case 'dismiss_sighting': {
+      const body = { accept: step.action === 'accept_sighting', ...versioned };
+      return api(vehicleEndpoints.answerSighting, { params, body }, options);
+    }
+    case 'complain':
+      return api(vehicleEndpoints.complain, { params, body: { note: step.note, occurredAt } }, options);
     case 'early_return': {
       const body = { reason: step.reason, ...versioned };
       return api(vehicleEndpoints.returnEarly, { params, body }, options);

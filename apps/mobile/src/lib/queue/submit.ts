@@ -1,5 +1,6 @@
 import {
   applyClaim,
+  changedDetails,
   type ClaimInput,
   type DeskPayment,
   isDeskPayment,
@@ -19,6 +20,7 @@ import {
   isPhotos,
   isUnversioned,
   type LocalPhoto,
+  markHandover,
   NO_PREVIEW,
   previewOf,
   QUEUE_FORMAT,
@@ -37,11 +39,13 @@ type Quoted<Payment> = Payment extends DeskPayment
 export type MoneyCommand = Quoted<DeskPayment>;
 export type Command = Exclude<QueuedCommand, DeskPayment> | MoneyCommand;
 
-/** Money is stored as taken offline, and sent as online only while the desk waits for the answer. */
-const stepFor = (command: Command, newId: () => string): QueuedCommand =>
-  command.action === 'take_cash' || command.action === 'take_card'
+function stepFor(command: Command, seen: Vehicle, newId: () => string): QueuedCommand {
+  if (command.action === 'correct') return { ...command, details: changedDetails(seen, command.details) };
+  // Money is stored as taken offline, and sent as online only while the desk waits for the answer.
+  return command.action === 'take_cash' || command.action === 'take_card'
     ? { onlyIfOwed: true, ...command, id: newId(), offline: true }
     : command;
+}
 
 interface Submitted {
   vehicle: Vehicle;
@@ -66,7 +70,7 @@ export function createSubmitter({ journal, waiters, board, user, isOnline, now, 
   const shown = (vehicle: Vehicle) => applyPending(board.get(vehicle.id), pendingFor(vehicle.id)) ?? vehicle;
 
   function entryFor(
-    { id, token, plate, siteId, version }: Vehicle,
+    { id, token, plate, siteId, version, lastEventAt }: Vehicle,
     step: QueuedStep,
     occurredAt: string,
   ): QueueEntry {
@@ -81,6 +85,7 @@ export function createSubmitter({ journal, waiters, board, user, isOnline, now, 
       siteId,
       vehicle: { id, token, plate },
       expectedVersion: version,
+      seenUntil: lastEventAt,
       occurredAt,
       step,
       preview: NO_PREVIEW,
@@ -139,7 +144,7 @@ export function createSubmitter({ journal, waiters, board, user, isOnline, now, 
 
     submitCommand: (seen: Vehicle, command: Command) =>
       submit(() => {
-        const step = stepFor(command, newId);
+        const step = stepFor(command, seen, newId);
         const vehicle = shown(seen);
         const earlier = pendingFor(seen.id).filter((entry) => !isPhotos(entry));
         const mayBeSecondTap = isMoney({ step }) && earlier.some(isMoney);
@@ -154,7 +159,11 @@ export function createSubmitter({ journal, waiters, board, user, isOnline, now, 
         const outcome = previewOutcome(vehicle, step, author(), at);
         if (outcome instanceof ApiError) throw outcome;
         const preview = previewOf(outcome);
-        const entry = { ...entryFor(vehicle, step, at), after: earlier.at(-1)?.key ?? null, preview };
+        const entry = markHandover({
+          ...entryFor(vehicle, step, at),
+          after: earlier.at(-1)?.key ?? null,
+          preview,
+        });
         return { entry: isMoney(entry) ? { ...entry, paidFor: vehicle } : entry, previewed: outcome.vehicle };
       }),
 

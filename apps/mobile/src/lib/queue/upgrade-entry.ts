@@ -1,5 +1,5 @@
 import { newMovement, type Payment } from '@keystand/shared';
-import { QUEUE_FORMAT, type QueueEntry } from './entry';
+import { markHandover, QUEUE_FORMAT, type QueueEntry } from './entry';
 
 /** Its preview held the one payment that a step made, in place of ledger rows. */
 interface FormatOneEntry extends Omit<QueueEntry, 'format' | 'preview'> {
@@ -21,5 +21,5 @@ function fromFormatOne({ preview: { events, payment }, ...entry }: FormatOneEntr
 /** A stored entry in today's format, or undefined where this release cannot read it. */
 export function upgradeEntry(stored: QueueEntry | FormatOneEntry | null) {
   const entry = stored?.format === 1 ? fromFormatOne(stored) : stored;
-  return entry?.format === QUEUE_FORMAT ? entry : undefined;
+  return entry?.format === QUEUE_FORMAT ? markHandover(entry) : undefined;
 }

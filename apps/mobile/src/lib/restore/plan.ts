@@ -18,7 +18,7 @@ import {
 } from '../queue/entry';
 import { replan } from '../queue/replan';
 import type { HeldCar } from './held-cars';
-import { claimOf, movesBetween, NO_DRIVER, type TimedStep } from './retrace';
+import { claimOf, movesBetween, type TimedStep } from './retrace';
 
 /** A car of which this phone knows more than the server. */
 export interface LostCar {
@@ -78,7 +78,6 @@ export function planResend({ vehicle, money }: HeldCar, situation: Situation): L
 
   const isAhead = !confirmed || lastEventAt > confirmed.lastEventAt;
   const handover = queued.find(({ preview }) => preview.events.some(({ to }) => to === 'handed_over'));
-  const hasLeft = !isOnBoard(vehicle) || handover !== undefined;
   const leftAt = handedOverAt ?? handover?.occurredAt;
   const lostMoney = money.filter(
     ({ key, step }) =>
@@ -93,9 +92,7 @@ export function planResend({ vehicle, money }: HeldCar, situation: Situation): L
         step: { ...claimOf(vehicle, service, newId()), photos },
         occurredAt: vehicle.claimedAt,
       });
-    opening.push(
-      ...movesBetween({ from: confirmed, to: vehicle, driverId: assignable(vehicle.driverId), hasLeft }),
-    );
+    opening.push(...movesBetween({ from: confirmed, to: vehicle, driverId: assignable(vehicle.driverId) }));
   }
   const closing: TimedStep[] = [];
   if (leftAt) closing.push({ step: { action: 'hand_over' }, occurredAt: leftAt });
@@ -119,16 +116,11 @@ export function planResend({ vehicle, money }: HeldCar, situation: Situation): L
     step: rehomed(entry.step),
     after: isClaim(entry) ? null : claimKey,
   }));
-  const planned = replan(chain, { confirmed, sender, fix: {}, newId });
-  const entries = planned.map((entry): QueueEntry =>
-    entry.step.action === 'assign' && entry.step.driverId === NO_DRIVER
-      ? { ...entry, refusal: { code: 'driver_unavailable' } }
-      : entry,
-  );
+  const entries = replan(chain, { confirmed, sender, fix: {}, newId });
 
   if (confirmed && isSettled(confirmed) && lostMoney.length > 0)
     return { vehicle, entries, caveat: 'settled_since' };
-  const result = applyPending(confirmed, planned) ?? vehicle;
+  const result = applyPending(confirmed, entries) ?? vehicle;
   const fallsShort = result.paidMinor < vehicle.paidMinor || (isSettled(vehicle) && !isSettled(result));
   if (fallsShort && sender.role !== 'driver') return { vehicle, entries, caveat: 'paid_elsewhere' };
   return entries.length > 0 ? { vehicle, entries } : undefined;

@@ -1,9 +1,9 @@
 import {
   applyClaim,
   detailFields,
+  detailsOf,
   i18n,
   type PricedService,
-  type ResolvedDetails,
   type Vehicle,
 } from '@keystand/shared';
 import { type ClaimStep, isMoney, type QueuedStep, type QueueEntry } from '../queue/entry';
@@ -11,36 +11,6 @@ import { type ClaimStep, isMoney, type QueuedStep, type QueueEntry } from '../qu
 export interface TimedStep {
   step: QueuedStep;
   occurredAt: string;
-}
-
-function detailsOf(vehicle: Vehicle): ResolvedDetails {
-  const {
-    token,
-    plate,
-    make,
-    colour,
-    keyHook,
-    customerType,
-    visitorName,
-    visitorPhone,
-    employeeId,
-    employeeCode,
-  } = vehicle;
-  const employee = employeeCode
-    ? { employeeCode, name: vehicle.employeeName ?? '', company: vehicle.employeeCompany ?? '' }
-    : null;
-  return {
-    token,
-    plate,
-    make,
-    colour,
-    keyHook,
-    customerType,
-    visitorName,
-    visitorPhone,
-    employeeId,
-    employee,
-  };
 }
 
 export function claimOf(vehicle: Vehicle, service: PricedService, newSecret: string): ClaimStep {
@@ -85,28 +55,28 @@ interface Route {
   to: Vehicle;
   /** The car's driver, if they can still be given a job. */
   driverId: string | undefined;
-  hasLeft: boolean;
 }
 
-export const NO_DRIVER = '';
-
 /** The moves, short of its handover, that may bring a car to where this phone knew it. Some will be needless. */
-export function movesBetween({ from, to, driverId, hasLeft }: Route): TimedStep[] {
+export function movesBetween({ from, to, driverId }: Route): TimedStep[] {
   const moves: TimedStep[] = [];
   const add = (step: QueuedStep, at: string | null) => moves.push({ step, occurredAt: at ?? to.lastEventAt });
   const { location, bay, releaseRequestedAt } = to;
   const spelt = (vehicle: Vehicle) => JSON.stringify(detailFields(detailsOf(vehicle)));
-  const needsDriver = !from || from.state === 'claimed';
-  // Nobody is asked to pick a driver for a car that has gone.
-  const skipsParking = location !== null && needsDriver && !driverId && hasLeft;
+  const isDriverUnknown = !driverId && (!from || from.state === 'claimed');
 
   if (from && spelt(from) !== spelt(to)) add({ action: 'correct', details: detailsOf(to) }, to.claimedAt);
-  if (driverId ? driverId !== from?.driverId : location && needsDriver && !hasLeft)
-    add({ action: 'assign', driverId: driverId ?? NO_DRIVER }, to.claimedAt);
+  if (driverId && driverId !== from?.driverId) add({ action: 'assign', driverId }, to.claimedAt);
   if (!releaseRequestedAt && to.releaseCancelledAt) add({ action: 'cancel_release' }, to.releaseCancelledAt);
-  if (location && bay && (location !== from?.location || bay !== from.bay))
-    add({ action: 'park', location, bay }, to.parkedAt);
-  if (releaseRequestedAt || skipsParking) {
+  if (location && bay && (location !== from?.location || bay !== from.bay)) {
+    const sighting = { location, bay, fetchStatus: null, driverId: null, at: to.parkedAt ?? to.claimedAt };
+    add(
+      isDriverUnknown ? { action: 'report_sighting', sighting } : { action: 'park', location, bay },
+      to.parkedAt,
+    );
+    add({ action: 'accept_sighting' }, to.parkedAt);
+  }
+  if (releaseRequestedAt) {
     add({ action: 'request_release', driverId }, releaseRequestedAt);
     add({ action: 'early_return', reason: 'guest_returned' }, releaseRequestedAt);
   }

@@ -17,6 +17,8 @@ export const drivers = defineMessages({
     jobs_zero: 'No jobs',
     jobs_one: '{{count}} job',
     jobs_other: '{{count}} jobs',
+    jobsAt_one: 'You have {{count}} job at {{site}}',
+    jobsAt_other: 'You have {{count}} jobs at {{site}}',
     reassign: 'Reassign',
     reassignToken: 'Reassign token {{token}}',
     offDuty: {
@@ -59,6 +61,8 @@ export const drivers = defineMessages({
     jobs_zero: 'Sin tareas',
     jobs_one: '{{count}} tarea',
     jobs_other: '{{count}} tareas',
+    jobsAt_one: 'Tienes {{count}} tarea en {{site}}',
+    jobsAt_other: 'Tienes {{count}} tareas en {{site}}',
     reassign: 'Reasignar',
     reassignToken: 'Reasignar la ficha {{token}}',
     offDuty: {

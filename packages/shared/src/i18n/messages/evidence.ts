@@ -18,6 +18,14 @@ export const evidence = defineMessages({
     cameraDeniedBrowserHint:
       'Every claim needs a photo. Open settings for this site, beside the address bar, and allow the camera.',
     openSettings: 'Open settings',
+    duringStay: 'During the stay',
+    afterHandover: 'After handover',
+    complaint: {
+      title: 'Record a complaint',
+      note: 'What does the guest say?',
+      hint: 'It goes to the manager’s Review and on the custody report.',
+      saved: 'Complaint recorded',
+    },
     report: {
       title: 'Custody report',
       vehicle: 'Vehicle',
@@ -50,6 +58,14 @@ export const evidence = defineMessages({
     cameraDeniedBrowserHint:
       'Cada recepción necesita una foto. Abre los ajustes de este sitio, junto a la barra de direcciones, y permite la cámara.',
     openSettings: 'Abrir ajustes',
+    duringStay: 'Durante la estancia',
+    afterHandover: 'Tras la entrega',
+    complaint: {
+      title: 'Registrar reclamación',
+      note: '¿Qué dice el cliente?',
+      hint: 'Pasa a la Revisión del gerente y al informe de custodia.',
+      saved: 'Reclamación registrada',
+    },
     report: {
       title: 'Informe de custodia',
       vehicle: 'Vehículo',

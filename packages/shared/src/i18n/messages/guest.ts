@@ -26,6 +26,7 @@ export const guest = defineMessages({
       requested: 'The valet team has your request.',
       on_its_way: 'A driver is bringing your car to the desk.',
       at_desk: 'Your car is waiting. Show this token at the desk.',
+      paid: 'Your car is paid and coming to the desk.',
       done: 'Thank you, and drive safely. Your receipt stays here for 7 days.',
     },
     closed: {
@@ -82,6 +83,7 @@ export const guest = defineMessages({
       requested: 'El equipo de valet ya tiene tu solicitud.',
       on_its_way: 'Un conductor está llevando tu vehículo al mostrador.',
       at_desk: 'Tu vehículo te espera. Muestra esta ficha en el mostrador.',
+      paid: 'Tu vehículo está pagado y viene al mostrador.',
       done: 'Gracias y buen viaje. Tu recibo estará aquí durante 7 días.',
     },
     closed: {

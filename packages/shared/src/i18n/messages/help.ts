@@ -19,7 +19,7 @@ export const help = defineMessages({
       },
       collect: {
         title: 'Collect and hand over',
-        text: 'Tap Collect payment, then Exact cash. Or choose Cash to see the change, QR, or Card if your site takes them; each holds the fee for 15 minutes. Once it is paid, the car is handed over and you can print or share the receipt.',
+        text: 'Tap Collect payment, then Exact cash. Or choose Cash to see the change, QR, or Card if your site takes them; each holds the fee for 15 minutes. Once it is paid, the car is handed over and you can print or share the receipt. If it has not reached the desk, tap Car is here or Still to fetch: a paid car stays a job until it arrives.',
       },
       skip: {
         title: 'Skip a fee',
@@ -39,7 +39,7 @@ export const help = defineMessages({
       },
       offline: {
         title: 'With no signal',
-        text: 'Keep working. Claims, moves, cash and cards are stored on this phone and sent when the signal returns; the banner counts them. If one is refused, it waits under Needs attention with a way to put it right.',
+        text: 'Keep working. Claims, moves, cash and cards are stored on this phone and sent when the signal returns; the banner counts them. If one is refused, it waits under Needs attention with a way to put it right. Where you left a car always reaches the desk.',
       },
       duty: {
         title: 'Start your shift',
@@ -55,7 +55,7 @@ export const help = defineMessages({
       },
       takeJob: {
         title: 'Take a waiting job',
-        text: 'While you are available, tap Take job on a car under Waiting for a driver, and it becomes yours.',
+        text: 'While you are available, tap Take job on a car under Waiting for a driver, and it becomes yours once the server confirms it.',
       },
       setUp: {
         title: 'Set up a site',
@@ -101,7 +101,7 @@ export const help = defineMessages({
       },
       collect: {
         title: 'Cobrar y entregar',
-        text: 'Toca Cobrar y luego Efectivo exacto. O elige Efectivo para ver el cambio, QR, o Tarjeta si tu sede las acepta: el importe se mantiene 15 minutos. Al pagar, el vehículo queda entregado y puedes imprimir o compartir el recibo.',
+        text: 'Toca Cobrar y luego Efectivo exacto. O elige Efectivo para ver el cambio, QR, o Tarjeta si tu sede las acepta: el importe se mantiene 15 minutos. Al pagar, el vehículo queda entregado y puedes imprimir o compartir el recibo. Si no ha llegado al mostrador, toca Ya está aquí o Falta traerlo: un vehículo pagado sigue siendo una tarea hasta que llega.',
       },
       skip: {
         title: 'Omitir un cobro',
@@ -121,7 +121,7 @@ export const help = defineMessages({
       },
       offline: {
         title: 'Sin señal',
-        text: 'Sigue trabajando. Las recepciones, los movimientos y los cobros en efectivo o con tarjeta se guardan en este teléfono y se envían al volver la señal; el aviso los cuenta. Si se rechaza alguno, espera en Requiere atención con una forma de resolverlo.',
+        text: 'Sigue trabajando. Las recepciones, los movimientos y los cobros en efectivo o con tarjeta se guardan en este teléfono y se envían al volver la señal; el aviso los cuenta. Si se rechaza alguno, espera en Requiere atención con una forma de resolverlo. El mostrador siempre se entera de dónde dejaste un vehículo.',
       },
       duty: {
         title: 'Empezar el turno',
@@ -137,7 +137,7 @@ export const help = defineMessages({
       },
       takeJob: {
         title: 'Tomar una tarea libre',
-        text: 'Mientras estés disponible, toca Tomar tarea en un vehículo de la lista Esperan conductor y pasa a ser tuyo.',
+        text: 'Mientras estés disponible, toca Tomar tarea en un vehículo de la lista Esperan conductor y pasa a ser tuyo cuando el servidor lo confirma.',
       },
       setUp: {
         title: 'Preparar una sede',

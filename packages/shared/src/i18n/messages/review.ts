@@ -25,6 +25,8 @@ export const review = defineMessages({
       clock_jump: 'Clock jumped back',
       old_claim: 'Claim synced late',
       sent_for_author: 'Sent for a colleague',
+      left_site: 'Sent after leaving the site',
+      complaint: 'Complaint',
     },
     what: {
       skip: '{{name}} skipped {{amount}}, approved by {{approver}}.',
@@ -48,6 +50,8 @@ export const review = defineMessages({
         'The phone of {{name}} dated a step earlier than the one before it. The later time was kept.',
       old_claim: '{{name}} claimed this vehicle more than 7 days before the claim reached the server.',
       sent_for_author: '{{name}} sent a step that a colleague had left waiting on the phone.',
+      left_site: '{{name}} did this with no signal, and no longer worked at the site when it arrived.',
+      complaint: '{{name}} recorded a complaint after the handover.',
     },
     bankReference: 'Bank reference: {{reference}}',
     vehicle: 'Token {{token}} · {{plate}}',
@@ -96,6 +100,8 @@ export const review = defineMessages({
       clock_jump: 'El reloj retrocedió',
       old_claim: 'Recepción sincronizada tarde',
       sent_for_author: 'Enviado en nombre de otro',
+      left_site: 'Enviado tras dejar la sede',
+      complaint: 'Reclamación',
     },
     what: {
       skip: '{{name}} omitió {{amount}}, con la aprobación de {{approver}}.',
@@ -120,6 +126,8 @@ export const review = defineMessages({
       old_claim:
         '{{name}} recibió este vehículo más de 7 días antes de que la recepción llegara al servidor.',
       sent_for_author: '{{name}} envió un paso que otra persona había dejado pendiente en el teléfono.',
+      left_site: '{{name}} hizo esto sin conexión y ya no trabajaba en la sede cuando llegó.',
+      complaint: '{{name}} registró una reclamación después de la entrega.',
     },
     bankReference: 'Referencia del banco: {{reference}}',
     vehicle: 'Ficha {{token}} · {{plate}}',

@@ -45,6 +45,10 @@ export const sync = defineMessages({
       take_cash: 'Cash',
       take_card: 'Card',
       hand_over: 'Hand over',
+      report_sighting: 'Report',
+      accept_sighting: 'Accept the reported place',
+      dismiss_sighting: 'Dismiss the reported place',
+      complain: 'Complaint',
     },
     status: { refused: 'Refused', held: 'Waits for the step above', moot: 'No longer applies' },
     way: {
@@ -55,6 +59,7 @@ export const sync = defineMessages({
       again: 'Apply again',
       rest: 'Apply the rest',
       retry: 'Try again',
+      settle: 'Report and clear',
       site: 'Switch to {{site}}',
     },
     hint: {
@@ -65,7 +70,8 @@ export const sync = defineMessages({
       again: 'Someone else changed it first. If your step is still right, apply it again.',
       rest: 'The vehicle has moved on. The steps that still apply can be sent.',
       retry: 'Try again once the cause is put right. A manager may need to help.',
-      none: 'Nothing here can be sent any more. Tell the desk if the record is wrong, then discard it.',
+      settle: 'The vehicle has moved on. If you left it somewhere, the desk will be told where.',
+      none: 'Open the vehicle and take the photo again.',
       unknown: 'What can be done shows once this vehicle has loaded from the server.',
     },
     discard: {
@@ -136,6 +142,10 @@ export const sync = defineMessages({
       take_cash: 'Efectivo',
       take_card: 'Tarjeta',
       hand_over: 'Entregar',
+      report_sighting: 'Aviso',
+      accept_sighting: 'Aceptar el lugar indicado',
+      dismiss_sighting: 'Descartar el lugar indicado',
+      complain: 'Reclamación',
     },
     status: { refused: 'Rechazado', held: 'Espera al paso anterior', moot: 'Ya no procede' },
     way: {
@@ -146,6 +156,7 @@ export const sync = defineMessages({
       again: 'Aplicar de nuevo',
       rest: 'Aplicar el resto',
       retry: 'Reintentar',
+      settle: 'Avisar y quitar',
       site: 'Cambiar a {{site}}',
     },
     hint: {
@@ -157,7 +168,8 @@ export const sync = defineMessages({
       again: 'Otra persona lo cambió antes. Si tu paso sigue siendo correcto, aplícalo de nuevo.',
       rest: 'El vehículo ha avanzado. Se pueden enviar los pasos que aún proceden.',
       retry: 'Reinténtalo cuando se corrija la causa. Puede hacer falta un gerente.',
-      none: 'Ya no se puede enviar nada de esto. Avisa al mostrador si el registro está mal y descártalo.',
+      settle: 'El vehículo ha avanzado. Si lo dejaste en algún lugar, se avisará al mostrador.',
+      none: 'Abre el vehículo y vuelve a hacer la foto.',
       unknown: 'Verás qué se puede hacer cuando este vehículo se cargue del servidor.',
     },
     discard: {

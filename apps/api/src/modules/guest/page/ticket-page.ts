@@ -22,7 +22,7 @@ export type Reader = Pick<ReceiptFacts, 'language' | 'locale'>;
 const fetchSteps = ['requested', 'on_its_way', 'at_desk'] as const;
 type Stage = 'parking' | 'parked' | (typeof fetchSteps)[number] | 'done';
 
-/** A car that was paid for while a driver is still bringing it is not done yet. */
+/** A car that was paid for is not done until it has reached the desk. */
 function stageOf(vehicle: Vehicle): Stage {
   if (!isOnBoard(vehicle)) return 'done';
   if (vehicle.releaseRequestedAt) return vehicle.fetchStatus ?? 'requested';
@@ -65,7 +65,7 @@ function statusCard(ticket: Ticket, stage: Stage, t: Translate) {
     ${progress(stage)}
     <div>
       <h2 class="title ${stage === 'at_desk' && 'good'}">${t(`guest.stages.${stage}`)}</h2>
-      <p class="muted">${t(`guest.hints.${stage}`)}</p>
+      <p class="muted">${t(`guest.hints.${ticket.vehicle.stillToArrive ? 'paid' : stage}`)}</p>
     </div>
     ${wait && html`<p class="wait">${wait}</p>`}
     ${isBeforeRequest && html`<form method="post"><button ${stage === 'parking' && 'disabled'}>${t('guest.bring')}</button></form>`}

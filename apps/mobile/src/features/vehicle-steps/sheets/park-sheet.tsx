@@ -7,10 +7,11 @@ import { FormField } from '@/components/form-field';
 import { Notice } from '@/components/notice';
 import { AddPhotoButton } from '@/features/evidence/add-photo-button';
 import { placeText } from '@/features/vehicle/place-text';
+import { useAssignableDrivers } from '@/features/vehicle/use-assignable-drivers';
 import { useBoard } from '@/lib/board';
 import { useZodForm } from '@/lib/form';
 import { useTranslation } from '@/lib/i18n';
-import { useStand } from '@/lib/session';
+import { useStand, useUser } from '@/lib/session';
 import { CommandSheet } from './command-sheet';
 import { useSheetCommand, type VehicleSheetProps } from './use-sheet-command';
 
@@ -28,6 +29,10 @@ export function ParkSheet(props: VehicleSheetProps) {
   const { vehicles } = useBoard();
   const [action] = useState<'move' | 'park'>(vehicle.state === 'parked' ? 'move' : 'park');
   const command = useSheetCommand(props, action);
+  const user = useUser();
+  const drivers = useAssignableDrivers();
+  const [driverId, setDriverId] = useState(user.id);
+  const asksWhoDrove = action === 'move' && user.role !== 'driver' && drivers.length > 0;
 
   const form = useZodForm(placeInput, {
     location: zones.find((zone) => zones.length === 1 || zone === vehicle.location) ?? '',
@@ -41,7 +46,7 @@ export function ParkSheet(props: VehicleSheetProps) {
     if (command.blocked) return;
     if (action === 'move' && placeText(place) === placeText(vehicle)) return onClose();
     const done = t('vehicle.done.park', { token: vehicle.token, place: placeText(place) });
-    return command.finish(vehicle, { action, ...place }, done);
+    return command.finish(vehicle, { action, ...place, ...(driverId !== user.id && { driverId }) }, done);
   });
 
   function pickZone(zone: string) {
@@ -87,6 +92,17 @@ export function ParkSheet(props: VehicleSheetProps) {
         kind="warning"
         message={occupant && t('vehicle.park.taken', { token: occupant.token, plate: occupant.plate })}
       />
+      {asksWhoDrove && (
+        <Choices
+          label={t('vehicle.park.who')}
+          options={[{ id: user.id, name: t('vehicle.park.me') }, ...drivers].map(({ id, name }) => ({
+            value: id,
+            label: name,
+          }))}
+          value={driverId}
+          onChange={setDriverId}
+        />
+      )}
       <AddPhotoButton vehicle={vehicle} stage="parking" />
     </CommandSheet>
   );

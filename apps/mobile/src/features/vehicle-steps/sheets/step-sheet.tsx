@@ -5,6 +5,7 @@ import { SkipSheet } from '@/features/payment/skip-sheet';
 import { useVehicle } from '@/lib/board';
 import type { VehicleStep } from '../steps';
 import { AssignSheet } from './assign-sheet';
+import { ContinueSheet } from './continue-sheet';
 import { CorrectSheet } from './correct-sheet';
 import { EarlyReturnSheet } from './early-return-sheet';
 import { ParkSheet } from './park-sheet';
@@ -19,6 +20,7 @@ const sheets = {
   request_release: ReleaseSheet,
   early_return: EarlyReturnSheet,
   correct: CorrectSheet,
+  continue_stay: ContinueSheet,
   skip: SkipSheet,
   ticket: TicketSheet,
 } satisfies Partial<Record<VehicleStep, ComponentType<VehicleSheetProps & { open: boolean }>>>;

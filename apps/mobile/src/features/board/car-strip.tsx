@@ -7,31 +7,31 @@ import { useTranslation } from '@/lib/i18n';
 import { joined } from '@/lib/joined';
 import { makeStyles } from '@/theme';
 
-interface StillToArriveProps {
+interface CarStripProps {
+  title: string;
   vehicles: Vehicle[];
   onOpen: (vehicle: Vehicle) => unknown;
 }
 
-/** Cars that are paid for while their driver is still bringing them. */
-export function StillToArrive({ vehicles, onOpen }: StillToArriveProps) {
-  const { t } = useTranslation();
+/** A few cars that the desk should see whichever tab is open. */
+export function CarStrip({ title, vehicles, onOpen }: CarStripProps) {
   const styles = useStyles();
   if (vehicles.length === 0) return null;
   return (
-    <View role="group" aria-label={t('board.stillToArrive')} style={styles.strip}>
+    <View role="group" aria-label={title} style={styles.strip}>
       <Text variant="tag" tone="warning">
-        {t('board.stillToArrive')}
+        {title}
       </Text>
       <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.cars}>
         {vehicles.map((vehicle) => (
-          <ArrivingCar key={vehicle.id} vehicle={vehicle} onPress={() => onOpen(vehicle)} />
+          <CarChip key={vehicle.id} vehicle={vehicle} onPress={() => onOpen(vehicle)} />
         ))}
       </ScrollView>
     </View>
   );
 }
 
-function ArrivingCar({ vehicle, onPress }: { vehicle: Vehicle; onPress: () => unknown }) {
+function CarChip({ vehicle, onPress }: { vehicle: Vehicle; onPress: () => unknown }) {
   const { t } = useTranslation();
   const driver = useDriverName(vehicle);
   const { token, plate, fetchStatus } = vehicle;

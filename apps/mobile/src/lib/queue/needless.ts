@@ -1,0 +1,36 @@
+import { agreesWith, changedDetails, type Vehicle, type Whereabouts } from '@keystand/shared';
+import type { QueuedStep } from './entry';
+
+/** Where a park, a move or a fetch's progress leaves the car. */
+export const whereaboutsAfter = (step: QueuedStep): Whereabouts =>
+  'location' in step
+    ? { location: step.location, bay: step.bay, fetchStatus: null }
+    : { location: null, bay: null, fetchStatus: step.action === 'arrive' ? 'at_desk' : 'on_its_way' };
+
+/** Whether the vehicle is already as a step would have left it. */
+export function isNeedless(step: QueuedStep, vehicle: Vehicle) {
+  switch (step.action) {
+    case 'assign':
+    case 'assign_fetcher':
+      return vehicle.driverId === step.driverId;
+    case 'park':
+    case 'move':
+    case 'start_fetch':
+    case 'arrive':
+      return !vehicle.sighting && agreesWith(vehicle, whereaboutsAfter(step));
+    case 'request_release':
+    case 'early_return':
+      return vehicle.releaseRequestedAt !== null;
+    case 'cancel_release':
+      return vehicle.releaseRequestedAt === null;
+    case 'correct':
+      return Object.keys(changedDetails(vehicle, step.details)).length === 0;
+    case 'accept_sighting':
+    case 'dismiss_sighting':
+      return !vehicle.sighting;
+    case 'hand_over':
+      return vehicle.state === 'handed_over';
+    default:
+      return false;
+  }
+}

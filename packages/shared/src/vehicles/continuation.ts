@@ -1,0 +1,45 @@
+import { Refusal } from '../errors';
+import { latest } from '../time';
+import { applyClaim } from './claim';
+import { detailsOf } from './details';
+import { isRecent, stateAfter } from './lifecycle';
+import { begin, record } from './outcome';
+import type { Vehicle } from './records';
+import { isInBay, toParkAgain } from './release';
+
+interface Continuation {
+  id: string;
+  /** Left with the stay that ended, since the guest's link goes to the new one. */
+  spareSecret: string;
+  token?: string;
+  inBay?: boolean;
+}
+
+/** Time that was paid for or waived is not charged again. Any other, as after a full refund, still counts. */
+export const continuesFrom = ({ chargedMinor, skip, claimedAt, handedOverAt }: Vehicle) =>
+  chargedMinor === 0 && !skip ? claimedAt : (handedOverAt ?? claimedAt);
+
+/** A car that stays after its handover: that stay keeps its money, and a linked one takes the car over. */
+export function continueStay(
+  vehicle: Vehicle,
+  { id, spareSecret, token = vehicle.token, inBay = isInBay(vehicle) }: Continuation,
+  stamp: { byUserId: string; at: string },
+) {
+  if (!stateAfter('continue_stay', vehicle) || !isRecent(vehicle, stamp.at))
+    throw new Refusal('illegal_move');
+  const { siteId, serviceId, conditionNote, location, bay, parkedAt } = vehicle;
+  const ticketSecret = vehicle.ticketSecret ?? spareSecret;
+  const claim = { ...detailsOf(vehicle), id, siteId, serviceId, conditionNote, ticketSecret, token };
+  const blank = applyClaim(claim, { ...vehicle.tariff, id: vehicle.tariffId }, stamp);
+  const claimedAt = continuesFrom(vehicle);
+  const whereabouts: Partial<Vehicle> =
+    inBay && bay !== null
+      ? { state: 'parked', location, bay, parkedAt: latest(parkedAt ?? claimedAt, claimedAt) }
+      : toParkAgain(vehicle.stillToArrive ? vehicle.driverId : null);
+
+  const ending = { continuedAs: id, stillToArrive: false, sighting: null, ticketSecret: spareSecret };
+  return {
+    ended: record(begin(vehicle, stamp), 'continue_stay', ending, { stayId: id }),
+    begun: record({ ...blank, events: [] }, 'claim', { ...whereabouts, claimedAt }, { stayId: vehicle.id }),
+  };
+}

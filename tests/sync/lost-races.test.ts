@@ -1,0 +1,176 @@
+import { detailsOf } from '@keystand/shared';
+import { dataOf } from '../support/client';
+import { serverForFile } from '../support/jest-server';
+import { createStand } from '../support/stand';
+import { startPhone } from './phone';
+
+const server = serverForFile();
+const bay = { location: 'B', bay: '14' };
+let stand;
+
+beforeEach(async () => {
+  stand = await createStand(server);
+});
+
+async function offlinePhone(person = stand.supervisor) {
+  const phone = await startPhone(server.url, stand, person, { exactClock: server.clock });
+  phone.loseSignal();
+  return phone;
+}
+
+/** Someone else acts a little later, and then the phone's signal returns. */
+async function meanwhile(phone, request) {
+  server.clock.advanceMinutes(3);
+  await dataOf(request);
+  await phone.sync();
+}
+
+const sendOnBreak = () => stand.manager.patch(`/drivers/${stand.driver.id}`, { available: false });
+const correct = (car, changes) =>
+  stand.manager.patch(`/vehicles/${car.id}/details`, { ...changes, expectedVersion: car.version });
+
+describe('a driver with no signal leaves a car', () => {
+  test.each([
+    ['in_route', 'park', 'in_route', 'parked'],
+    ['parked', 'move', 'release_requested', 'release_requested'],
+  ])(
+    'that was %s, and the driver who now has the job accepts the bay',
+    async (from, action, to, accepted) => {
+      const car = await stand.vehicleIn(from);
+      const eli = await stand.addPerson('driver', 'Eli Stone');
+      const phone = await offlinePhone(stand.driver);
+      await phone.act(car, action, bay);
+      await meanwhile(phone, stand.move(car, to, { driverId: eli.id }));
+      expect([phone.told, phone.entries()]).toEqual([['Vehicle was updated'], []]);
+
+      const other = await startPhone(server.url, stand, eli);
+      const seen = [{ sighting: { ...bay, driverId: stand.driver.id } }];
+      expect([await stand.board(), other.board()]).toMatchObject([seen, seen]);
+      await other.act(car, 'accept_sighting');
+      await other.sync();
+      const { events, ...vehicle } = await stand.read(car);
+      expect(vehicle).toMatchObject({ ...bay, state: accepted, sighting: null });
+      expect([events.at(-1).driverId, await stand.flagsOf(car)]).toEqual([stand.driver.id, []]);
+    },
+  );
+
+  test('at the desk after its release was cancelled, and it becomes theirs to park', async () => {
+    const driverId = stand.driver.id;
+    const car = await dataOf(stand.move(await stand.vehicleIn('parked'), 'release_requested', { driverId }));
+    const phone = await offlinePhone(stand.driver);
+    await phone.act(car, 'start_fetch');
+    await phone.act(car, 'arrive');
+    await meanwhile(phone, stand.move(car, 'parked'));
+
+    const desk = await offlinePhone();
+    expect(desk.board()).toMatchObject([{ sighting: { fetchStatus: 'at_desk' } }]);
+    await desk.act(car, 'accept_sighting');
+    await desk.sync();
+    expect(await stand.board()).toMatchObject([{ state: 'in_route', driverId, bay: null }]);
+  });
+});
+
+describe('a claim made with no signal', () => {
+  test('is parked by its driver, who has since gone on a break', async () => {
+    const phone = await offlinePhone();
+    const { vehicle } = await phone.claim();
+    await phone.act(vehicle, 'assign', { driverId: stand.driver.id });
+    await phone.act(vehicle, 'park', bay);
+    await meanwhile(phone, sendOnBreak());
+    expect(await stand.board()).toMatchObject([{ state: 'parked', driverId: stand.driver.id, ...bay }]);
+    expect([phone.told, phone.entries()]).toEqual([[], []]);
+  });
+
+  test('keeps its prices when the tariff rises', async () => {
+    const phone = await offlinePhone();
+    await phone.claim();
+    await meanwhile(phone, stand.manager.patch(`/tariffs/${stand.tariff.id}`, { firstHourMinor: 900 }));
+    expect(await stand.board()).toMatchObject([{ tariff: { firstHourMinor: 500 } }]);
+  });
+
+  test('reaches its board, flagged, with its author’s other work, after they are moved to another site', async () => {
+    const paid = await stand.vehicleIn('release_requested', { minutesAgo: 40 });
+    const { site } = await stand.addSite('Tower B');
+    const phone = await offlinePhone();
+    const { vehicle } = await phone.claim({ driverId: stand.driver.id });
+    await phone.act(vehicle, 'park', bay);
+    await phone.takeCash(paid);
+    await meanwhile(phone, stand.manager.patch(`/users/${stand.supervisor.id}`, { siteIds: [site.id] }));
+
+    expect(await stand.board(stand.manager)).toMatchObject([
+      { paidMinor: 550 },
+      { ...bay, photoUrls: vehicle.photoUrls },
+    ]);
+    for (const car of [paid, vehicle])
+      expect(await stand.flagsOf(car)).toMatchObject([{ kind: 'left_site' }]);
+    expect(phone.entries()).toEqual([]);
+  });
+});
+
+describe('a handover made with no signal', () => {
+  test.each([
+    [58, 550, 'cash'],
+    [8, 0, 'free'],
+  ])(
+    'after %i minutes stays at %i, though the car is corrected once the fee has risen',
+    async (minutesAgo, totalMinor, settlement) => {
+      const car = await stand.vehicleIn('parked', { minutesAgo });
+      const phone = await offlinePhone();
+      await phone.act(car, 'correct', { details: { keyHook: 'H4' } });
+      await phone.act(car, 'request_release');
+      await (totalMinor ? phone.takeCash(car) : phone.act(car, 'hand_over'));
+      await phone.act(car, 'arrive');
+      await meanwhile(phone, correct(car, { plate: 'ZZ 9' }));
+
+      expect(await stand.read(car)).toMatchObject({
+        plate: 'ZZ 9',
+        keyHook: 'H4',
+        totalMinor,
+        paidMinor: totalMinor,
+        settlement,
+      });
+      expect([await stand.board(), await stand.flagsOf(car), phone.entries()]).toEqual([[], [], []]);
+    },
+  );
+
+  test('stands though its fetcher has since gone on a break', async () => {
+    const car = await stand.vehicleIn('parked', { minutesAgo: 40 });
+    const phone = await offlinePhone();
+    await phone.act(car, 'request_release', { driverId: stand.driver.id });
+    await phone.act(car, 'arrive');
+    await phone.takeCash(car);
+    await meanwhile(phone, sendOnBreak());
+    expect(await stand.read(car)).toMatchObject({
+      state: 'handed_over',
+      driverId: stand.driver.id,
+      paidMinor: 550,
+    });
+    expect([await stand.board(), phone.told, phone.entries()]).toEqual([[], [], []]);
+  });
+});
+
+test('a correction that is applied again changes only what its author changed', async () => {
+  const car = await stand.vehicleIn('parked');
+  const phone = await offlinePhone();
+  await phone.act(car, 'correct', { details: { ...detailsOf(car), keyHook: 'H4' } });
+  const theirs = { plate: 'ZZ 9', visitorName: 'Ann Leigh' };
+  await meanwhile(phone, correct(car, theirs));
+  await phone.engine.applyAgain(phone.attention()[0].key);
+  await phone.sync();
+  expect(await stand.read(car)).toMatchObject({ ...theirs, keyHook: 'H4' });
+});
+
+test('a step that someone else has already done goes quietly', async () => {
+  const car = await stand.vehicleIn('parked');
+  const phone = await offlinePhone();
+  await phone.act(car, 'request_release');
+  await meanwhile(phone, stand.move(car, 'release_requested'));
+  expect([phone.told, phone.entries()]).toEqual([[], []]);
+});
+
+test('a claim that waits for a new token stays on its phone’s board', async () => {
+  const phone = await offlinePhone();
+  const { vehicle } = await phone.claim({ token: '12' });
+  await meanwhile(phone, stand.manager.post('/vehicles', stand.claimBody({ token: '12' })));
+  expect(phone.board()).toMatchObject([{ id: vehicle.id }, { token: '12' }]);
+});
