@@ -4,28 +4,36 @@ import { canDo } from '@keystand/shared';
 import { ApiError } from '@/lib/api/api-error';
 import { dataOf } from '../support/client';
 import { createStand } from '../support/stand';
+import { createCarPark } from './car-park';
 import { startPhone } from './phone';
 
 const TURNS = 70;
+/** The whole shift is shorter than an access token's life. */
+const TURN_MINUTES = 0.1;
 /** Few enough for two desks to pick the same one. */
 const TOKENS = 10;
 
 /**
- * Three desks and two drivers work one site over a bad network. It returns the phones, and a ledger of each
- * claim, photo and cash payment with what its user was told: `saved`, `refused`, or nothing if the app was killed.
+ * Three desks and two drivers work one site over a bad network. It returns the phones, the car park as it truly
+ * is, and a ledger of each claim, photo and cash payment with what its user was told: `saved`, `refused`, or nothing if the app was killed.
  * The seed fixes every choice; how requests overlap is up to the real network and database.
  */
 export async function simulateShift(server, seed) {
   const { number, helpers, datatype } = new SimpleFaker({ seed });
   const pick = (options) => helpers.arrayElement(options);
-  const stand = await createStand(server);
+  server.clock.stopAt(server.clock.now());
+  const stand = await createStand(server, { tariff: { graceMinutes: 2 } });
+  const carPark = createCarPark();
+  let { firstHourMinor } = stand.tariff;
   const drivers = [stand.driver, await stand.addPerson('driver', 'Eli Stone')];
   const desks = [stand.supervisor, stand.manager, await stand.addPerson('supervisor', 'Bea Ortiz')];
   for (const state of ['in_route', 'parked', 'release_requested'])
-    await stand.vehicleIn(state, { minutesAgo: 130 });
+    carPark.admit(await stand.vehicleIn(state, { minutesAgo: 130 }), firstHourMinor);
 
   const phones = await Promise.all(
-    [...desks, ...drivers].map((person) => startPhone(server.url, stand, person, { patienceMs: 40 })),
+    [...desks, ...drivers].map((person) =>
+      startPhone(server.url, stand, person, { patienceMs: 40, exactClock: server.clock }),
+    ),
   );
   const ledger = [];
   const faults = [];
@@ -50,14 +58,14 @@ export async function simulateShift(server, seed) {
   function attempt(work, ...records) {
     ledger.push(...records);
     const tell = (told) => records.forEach((record) => (record.told = told));
-    work.then(
+    return work.then(
       () => tell('saved'),
       (error) => (error instanceof ApiError ? tell('refused') : faults.push(error)),
     );
   }
 
   const anyToken = () => String(number.int({ min: 1, max: TOKENS }));
-  const anyPlace = () => ({ location: pick(['A', 'B']), bay: String(number.int(99)) });
+  const anyPlace = () => ({ location: pick(['A', 'A', 'B']), bay: String(number.int(99)) });
   const driverFor = ({ user }) => ({ driverId: user.role === 'driver' ? user.id : pick(drivers).id });
 
   async function claim(phone) {
@@ -66,6 +74,7 @@ export async function simulateShift(server, seed) {
     const photo = await phone.takePhoto();
     const fields = { plate, token: anyToken(), ...(datatype.boolean(0.6) && driverFor(phone)) };
     const by = phone.user.id;
+    carPark.admit(fields, firstHourMinor);
     attempt(
       phone.claim(fields, [photo]),
       { kind: 'claim', name: plate, by },
@@ -77,31 +86,42 @@ export async function simulateShift(server, seed) {
     assign: driverFor,
     assign_fetcher: driverFor,
     park: anyPlace,
-    move: anyPlace,
+    move: (phone) => ({ ...anyPlace(), ...(phone.user.role !== 'driver' && driverFor(phone)) }),
     request_release: (phone) => (datatype.boolean() ? driverFor(phone) : {}),
     early_return: () => ({ reason: 'guest_returned' }),
     cancel_release: () => ({}),
     start_fetch: () => ({}),
     arrive: () => ({}),
     hand_over: () => ({}),
+    accept_sighting: () => ({}),
+    dismiss_sighting: () => ({}),
+    correct: () => ({ details: { keyHook: String(number.int(99)) } }),
   };
 
   async function work(phone) {
     if (phone.board().length === 0) return;
     const vehicle = pick(phone.board());
     const by = phone.user.id;
-    const allowed = Object.keys(moves).filter((action) => canDo(phone.user, action, vehicle));
+    const can = (action) => canDo(phone.user, action, vehicle) && carPark.allows(action, vehicle);
+    const allowed = Object.keys(moves).filter(can);
+    const doer = { user: phone.user, at: phone.now() };
+    const happened = (action, fields) => () => carPark.record(action, vehicle, { ...doer, ...fields });
 
-    if (canDo(phone.user, 'take_cash', vehicle) && datatype.boolean(0.6)) {
+    if (can('take_cash') && datatype.boolean(0.6)) {
       // No two payments are handed the same amount, which tells them apart afterwards.
       const receivedMinor = 10_000 + ledger.length;
-      attempt(phone.takeCash(vehicle, { receivedMinor }), { kind: 'cash', name: String(receivedMinor), by });
+      attempt(phone.takeCash(vehicle, { receivedMinor }).then(happened('take_cash', {})), {
+        kind: 'cash',
+        name: String(receivedMinor),
+        by,
+      });
     } else if (allowed.length === 0 || datatype.boolean(0.1)) {
       const photo = await phone.takePhoto();
       attempt(phone.engine.submitPhotos(vehicle, 'parking', [photo]), { kind: 'photo', name: photo.id, by });
     } else {
       const action = pick(allowed);
-      attempt(phone.act(vehicle, action, moves[action](phone)));
+      const fields = moves[action](phone);
+      attempt(phone.act(vehicle, action, fields).then(happened(action, fields)));
     }
   }
 
@@ -116,14 +136,28 @@ export async function simulateShift(server, seed) {
     if (phone.hasSignal) phone.followStream();
   }
 
-  function repair(phone) {
-    for (const { key } of phone.attention()) {
-      attempt(phone.engine.applyAgain(key, { token: anyToken(), ...driverFor(phone) }));
-    }
-  }
+  const repair = (phone, newToken = anyToken) =>
+    phone.attention().map(({ key }) => attempt(phone.engine.applyAgain(key, { token: newToken() })));
 
   const toggleDriver = () =>
-    dataOf(stand.manager.patch(`/drivers/${pick(drivers).id}`, { available: datatype.boolean(0.6) }));
+    dataOf(
+      stand.manager.patch(`/drivers/${pick(drivers).id}`, {
+        [pick(['onDuty', 'available'])]: datatype.boolean(),
+      }),
+    );
+
+  function reprice() {
+    firstHourMinor += 100;
+    return dataOf(stand.manager.patch(`/tariffs/${stand.tariff.id}`, { firstHourMinor }));
+  }
+
+  /** A zone with a car on record cannot be removed, which changes nothing. */
+  const changeSite = () =>
+    pick([
+      () => stand.manager.patch(`/sites/${stand.site.id}`, { zones: pick([['A'], ['A', 'B']]) }),
+      () => stand.manager.patch(`/sites/${stand.site.id}`, { active: datatype.boolean(0.7) }),
+      () => stand.manager.patch(`/users/${desks[2].id}`, { siteIds: pick([[], [stand.site.id]]) }),
+    ])();
 
   const turns = [
     { weight: 40, value: work },
@@ -132,9 +166,12 @@ export async function simulateShift(server, seed) {
     { weight: 8, value: (phone) => phone.loseSignal() },
     { weight: 6, value: restart },
     { weight: 10, value: repair },
-    { weight: 2, value: toggleDriver },
+    { weight: 3, value: toggleDriver },
+    { weight: 2, value: reprice },
+    { weight: 3, value: changeSite },
   ];
   for (let turn = 0; turn < TURNS; turn++) {
+    server.clock.advanceMinutes(TURN_MINUTES);
     await helpers.weightedArrayElement(turns)(pick(phones));
     await pause(number.int(4));
   }
@@ -143,5 +180,16 @@ export async function simulateShift(server, seed) {
   isCalm = true;
   await Promise.allSettled(requests);
   phones.forEach(regainSignal);
-  return { stand, phones, ledger, faults };
+
+  /** The manager puts the site back as it was. */
+  async function putRight() {
+    await dataOf(stand.manager.patch(`/sites/${stand.site.id}`, { active: true, zones: ['A', 'B'] }));
+    await dataOf(stand.manager.patch(`/users/${desks[2].id}`, { siteIds: [stand.site.id] }));
+    for (const { id } of drivers)
+      await dataOf(stand.manager.patch(`/drivers/${id}`, { onDuty: true, available: true }));
+    phones.forEach(regainSignal);
+  }
+  let spareTokens = 0;
+  const repairAll = () => Promise.all(phones.flatMap((phone) => repair(phone, () => `X${++spareTokens}`)));
+  return { stand, phones, carPark, ledger, faults, putRight, repairAll };
 }
