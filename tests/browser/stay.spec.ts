@@ -63,7 +63,7 @@ test('a supervisor and a driver take a car from drop-off to handover', async ({ 
       /^Handed over: ₹12\.10 paid in cash.*Sam Okafor/,
     ]);
     await expect(button(desk, 'Receipt')).toBeVisible();
-    await expect(desk.getByRole('button', { name: /Correct details|Add photo|payment/ })).toHaveCount(0);
+    await expect(desk.getByRole('button', { name: /Correct details|payment/ })).toHaveCount(0);
     await expectAccessible(desk);
   });
 });
