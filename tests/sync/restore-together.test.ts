@@ -61,7 +61,7 @@ test('a reused token waits for the desk that holds the earlier car’s cash, and
 test('the bay that a driver gave offline waits for the desk to send its lost car', async () => {
   const stand = await createStand(server);
   const restore = await backUp(server);
-  const car = await stand.vehicleIn('in_route', { minutesAgo: 5 });
+  const car = await stand.vehicleIn('in_route', { minutesAgo: 5, driverId: stand.driver.id });
   const [desk, driver] = await phonesOf(stand, stand.supervisor, stand.driver);
   driver.loseSignal();
   await driver.act(car, 'park', { location: 'B', bay: '88' });

@@ -64,7 +64,7 @@ export function RefusedCard({ refused, chain }: { refused: QueueEntry; chain: Qu
 
       <Notice
         kind="warning"
-        title={refusal && codeText(refusal.code)}
+        title={refusal && codeText(refusal.code, refusal.errors)}
         message={t(`sync.hint.${way ?? (possible ? 'none' : 'unknown')}`)}
       />
       {refusal?.code === 'stale_version' && <RivalChanges refused={refused} />}

@@ -9,7 +9,6 @@ import {
 import { applyPending } from '../board/overlay';
 import {
   isClaim,
-  isMoney,
   type LocalPhoto,
   NO_PREVIEW,
   QUEUE_FORMAT,
@@ -103,8 +102,7 @@ export function planResend({ vehicle, money }: HeldCar, situation: Situation): L
   const lostAuthors = queued
     .filter((entry) => isNotFound(entry) && entry.author.id !== sender.id && (confirmed || isClaim(entry)))
     .map((entry) => entry.author.id);
-  const isMoneyStuck = queued.some(isNotFound) && queued.some(isMoney);
-  if (!isAhead && !isBackOnBoard && lostMoney.length === 0 && !isMoneyStuck) return undefined;
+  if (!isAhead && !isBackOnBoard && lostMoney.length === 0 && !queued.some(isNotFound)) return undefined;
 
   const steps = [...opening.map(entryFor), ...lostMoney, ...queued, ...closing.map(entryFor)];
   const claimKey = steps.find(isClaim)?.key ?? null;
