@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { refundMethod, settlementsOf } from '@keystand/shared';
 import { booksOf } from '../support/books';
-import { dataOf, refusalOf } from '../support/client';
+import { clientFor, dataOf, refusalOf } from '../support/client';
 import { serverForFile } from '../support/jest-server';
 import { createStand } from '../support/stand';
 
@@ -117,4 +117,19 @@ test('no refund, correction or payout takes the id of a QR code', async () => {
   expect(await refusalOf(books.changeMethod(payment, { id, method: 'card' }))).toBe('409 key_reused');
   expect(await refusalOf(books.payOut({ id, amountMinor: 1 }))).toBe('409 key_reused');
   expect(await books.bankPays(code)).toBe(200);
+});
+
+test('the guest’s page shows the amount of a live QR for a part', async () => {
+  await pay('qr', { amountMinor: 500 });
+  const { text } = await clientFor(server.url).get(`/t/${vehicle.ticketSecret}`);
+  expect(text).toMatch(/QR at the desk\D+5\.00/);
+});
+
+test('cash that was in hand when the release was cancelled is a credit, though the fee has risen', async () => {
+  const startedAt = server.clock.now();
+  server.clock.advanceMinutes(60);
+  await dataOf(stand.move(vehicle, 'parked'));
+  expect(await pay('cash', { quotedMinor: 1200, startedAt })).toMatchObject({
+    vehicle: { state: 'parked', paidMinor: 1200 },
+  });
 });

@@ -101,3 +101,16 @@ test('expired codes, sessions and rate counts are forgotten, and live ones kept'
   expect(await keptAfter(120)).toEqual(['session']);
   expect(await keptAfter(91 * 24 * 60)).toEqual([]);
 });
+
+test('a purged payout takes with it the later row that cancelled it', async () => {
+  const stand = await createStand(server);
+  const books = await booksOf(server, stand);
+  const payout = await dataOf(books.payOut({ amountMinor: 100 }));
+  server.clock.advanceMinutes(10);
+  await dataOf(books.cancelPayout(payout));
+  const between = new Date(Date.parse(payout.paidAt) + 5 * 60_000);
+  between.setUTCFullYear(between.getUTCFullYear() + 2);
+  server.clock.stopAt(between.toISOString());
+  await purgeOldHistory(server.context);
+  expect(await server.db.query('SELECT id FROM payments WHERE "siteId" = $1', [stand.site.id])).toEqual([]);
+});

@@ -150,6 +150,7 @@ test('a release cancelled at another desk stops the payment', async ({ stand, ph
   await button(page, 'Cash').click();
   await dataOf(stand.move(vehicle, 'parked', {}, stand.manager));
   await expect(noticeOf(page, 'The release was cancelled')).toBeVisible();
+  await button(page, 'Given back, or not taken').click();
   await button(page, 'Open vehicle').click();
   await expect(button(page, 'Request release')).toBeVisible();
 });

@@ -202,6 +202,10 @@ test('a mistyped tip is put right, and the timeline says so', async ({ stand, ph
   await fillApproval(page);
   await button(page, 'Approve change').click();
   await expect(figure(page, 'Tip')).toContainText('₹5.00');
+  await button(page, 'Back').click();
+  await expect(timelineOf(page).last()).toContainText(
+    '₹62.10 (Card) corrected to ₹12.10 (Card), with a tip of ₹5.00',
+  );
 });
 
 test('a transfer that fails after its refund is collected, with the debt explained', async ({

@@ -7,7 +7,7 @@ import { flagIf, type Outcome } from '../vehicles/outcome';
 import type { Vehicle } from '../vehicles/records';
 import { requestRelease, returnEarly } from '../vehicles/release';
 import { acceptSighting } from '../vehicles/sightings';
-import { billAt, pricingMoment, roundCash } from './bill';
+import { billAt, pricingMoment, roundCash, wasCancelledSince } from './bill';
 import type { CardInput, CashInput } from './inputs';
 import { receiveMoney } from './settle';
 
@@ -44,7 +44,12 @@ export function checkDeskPayment(vehicle: Vehicle, payment: DeskPayment, at: str
       throw new Refusal('already_paid', { settlement: vehicle.settlement ?? '' });
   } else if (!payment.offline) {
     if (!vehicle.releaseRequestedAt && !vehicle.releaseCancelledAt) throw new Refusal('illegal_move');
-    if (askedMinor !== dueMinor) throw new Refusal('quote_changed', figures);
+    // Cancelling a release thaws the fee, but money that the desk had taken by then is a credit all the same.
+    const isCredit =
+      !vehicle.releaseRequestedAt &&
+      !payment.onlyIfOwed &&
+      wasCancelledSince(vehicle, payment.startedAt ?? at);
+    if (askedMinor !== dueMinor && !isCredit) throw new Refusal('quote_changed', figures);
   }
   if (payment.action === 'take_cash' && payment.receivedMinor < amountMinor + (payment.tipMinor ?? 0)) {
     throw new Refusal('cash_short', figures);

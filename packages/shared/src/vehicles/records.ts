@@ -133,7 +133,7 @@ export const stateEventSchema = z.object({
       tipMinor: minor,
       offline: z.boolean(),
       previousMethod: z.enum(paymentMethods),
-      previousMinor: minor.describe('What the desk had confirmed, before the bank corrected it'),
+      previousMinor: minor.describe('What the desk had entered, with its tip, before a correction'),
       approvedBy: id,
       reason: z.enum(earlyReturnReasons),
       changed: z.array(z.string()).describe('The corrected fields'),

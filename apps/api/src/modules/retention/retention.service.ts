@@ -40,7 +40,10 @@ async function purgeStays(context: Context, siteId: string, cutOff: string) {
 /** What hangs on no stay: payouts go, and cash-ups and flags keep their figures and lose their notes. */
 async function purgeNotes({ db: { manager } }: Context, siteId: string, cutOff: string) {
   const old = LessThan(cutOff);
-  await manager.delete(PaymentEntity, { siteId, kind: 'payout', paidAt: old });
+  const payouts = { siteId, kind: 'payout', paidAt: old } as const;
+  for (const { id } of await manager.findBy(PaymentEntity, { reversed: payouts }))
+    await manager.delete(PaymentEntity, id);
+  await manager.delete(PaymentEntity, payouts);
   await manager.update(CashUpEntity, { siteId, closedAt: old, note: Not(IsNull()) }, { note: null });
   await manager.update(FlagEntity, { siteId, at: old, closingNote: Not('') }, { closingNote: '' });
 }

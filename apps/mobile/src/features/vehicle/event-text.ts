@@ -84,13 +84,19 @@ function whatHappened(event: StateEvent, stay: Stay, t: Translate, money: Money)
       );
     case 'refund':
       return t(`vehicle.event.refund.${method}`, { amount, approver });
-    case 'change_method':
-      return t('vehicle.event.change_method', {
-        amount,
-        approver,
-        from: t(`terms.settlement.${detail.previousMethod ?? method}`),
-        to: t(`terms.settlement.${method}`),
-      });
+    case 'change_method': {
+      const from = t(`terms.settlement.${detail.previousMethod ?? method}`);
+      const change = { amount, approver, from, to: t(`terms.settlement.${method}`) };
+      if (detail.previousMinor === undefined) return t('vehicle.event.change_method', change);
+      return joined(
+        [
+          t('payment.correction.event', { ...change, previous: money(detail.previousMinor) }),
+          !!detail.tipMinor && t('vehicle.event.withTip', { tip }),
+          t('payment.correction.approved', { approver }),
+        ],
+        ', ',
+      );
+    }
     case 'tip':
       return t('vehicle.event.tip', { tip });
     case 'bank_correction':

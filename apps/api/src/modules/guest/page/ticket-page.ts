@@ -6,6 +6,7 @@ import {
   formatMoney,
   html,
   isOnBoard,
+  liveCode,
   MINUTE_MS,
   msBetween,
   type ReceiptFacts,
@@ -74,6 +75,8 @@ function statusCard(ticket: Ticket, stage: Stage, t: Translate) {
 
 function feeCard({ vehicle, payments, organisation, now }: Ticket, locale: string, t: Translate) {
   const bill = billAt(vehicle, feeHeldAt(vehicle, payments, now) ?? now);
+  const code = liveCode(vehicle, payments, now);
+  const codeMinor = code ? code.amountMinor + code.tipMinor : bill.owedMinor;
   const money = (amountMinor: number) => formatMoney(amountMinor, organisation.currency, locale);
   const line = (label: string, value: string) =>
     html`<p class="split muted"><span>${label}</span> <span>${value}</span></p>`;
@@ -88,6 +91,7 @@ function feeCard({ vehicle, payments, organisation, now }: Ticket, locale: strin
           line(t('terms.charge.paid'), money(bill.paidMinor)),
           line(t('terms.charge.owed'), money(bill.owedMinor)),
         ],
+        codeMinor !== bill.owedMinor && line(t('payment.part.onCode'), money(codeMinor)),
       ]}
     </div>
     ${bill.owedMinor > 0 && html`<p class="muted stub">${t('guest.payAtDesk')}</p>`}
