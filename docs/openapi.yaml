@@ -950,7 +950,7 @@ components:
               type: integer
               minimum: 0
               maximum: 1000000000000
-              description: What the desk had confirmed, before the bank corrected it
+              description: What the desk had entered, with its tip, before a correction
             approvedBy:
               type: string
               format: uuid
