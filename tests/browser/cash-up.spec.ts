@@ -176,7 +176,7 @@ test('cards are held against the terminal, and refunds, payouts, tips and correc
     'Paid out': '-₹3.00',
     'Expected on terminal': '₹12.10',
     'Terminal difference': '-₹0.10',
-    'Method corrected': '₹12.10',
+    Corrected: '₹12.10',
   };
   for (const [name, amount] of Object.entries(figures))
     await expect(figure(page, name)).toContainText(amount);

@@ -94,7 +94,7 @@ test('a card that was recorded as cash is put right', async ({ stand, phoneOf })
   await switchOn(stand, { cardsEnabled: true });
   const vehicle = await paid1210(stand);
   const page = await openReceipt(stand, phoneOf, vehicle);
-  await button(page, 'Change method').click();
+  await button(page, 'Correct payment').click();
   await fillApproval(page);
   await page.getByRole('radio', { name: 'QR' }).click();
   await button(page, 'Approve change').click();
@@ -196,7 +196,7 @@ test('a mistyped tip is put right, and the timeline says so', async ({ stand, ph
   const vehicle = await owing1210(stand);
   await dataOf(stand.supervisor.post('/payments', { vehicleId: vehicle.id, method: 'card', tipMinor: 5000 }));
   const page = await openReceipt(stand, phoneOf, vehicle);
-  await button(page, 'Change method').click();
+  await button(page, 'Correct payment').click();
   await page.getByRole('radio', { name: 'Card', exact: true }).click();
   await typeIn(page, 'Tip', '5');
   await fillApproval(page);

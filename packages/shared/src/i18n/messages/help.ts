@@ -31,7 +31,7 @@ export const help = defineMessages({
       },
       refund: {
         title: 'Refund or correct a payment',
-        text: 'Find the stay in History and open its Receipt. Tap Refund or Change method, write a note and pass the phone to a manager for their PIN.',
+        text: 'Find the stay in History and open its Receipt. Tap Refund or Correct payment, write a note and pass the phone to a manager for their PIN.',
       },
       cashUp: {
         title: 'End your shift',
@@ -113,7 +113,7 @@ export const help = defineMessages({
       },
       refund: {
         title: 'Reembolsar o corregir un pago',
-        text: 'Busca la estancia en Historial y abre su Recibo. Toca Reembolsar o Cambiar forma de pago, escribe una nota y pasa el teléfono a un gerente para que escriba su PIN.',
+        text: 'Busca la estancia en Historial y abre su Recibo. Toca Reembolsar o Corregir pago, escribe una nota y pasa el teléfono a un gerente para que escriba su PIN.',
       },
       cashUp: {
         title: 'Terminar el turno',
