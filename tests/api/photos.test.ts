@@ -123,3 +123,14 @@ test('a driver’s late photo is kept, though only those who may see the vehicle
   expect((await fetcher.get(photoUrls[0])).status).toBe(200);
   expect(await refusalOf(stand.driver.get(photoUrls[0]))).toBe('403 forbidden');
 });
+
+test('a driver’s dated photo is kept of a car that was anyone’s job, and not of one that was always another’s', async () => {
+  const other = await stand.addPerson('driver', 'Rita Moss');
+  const send = async ({ id }) =>
+    other
+      .post(`/vehicles/${id}/photos`)
+      .field({ stage: 'parking', occurredAt: server.clock.now() })
+      .attach('photo', await makePhoto(), 'car.jpg');
+  expect((await send(await stand.vehicleIn('parked'))).status).toBe(201);
+  expect((await send(await stand.vehicleIn('parked', { driverId: stand.driver.id }))).status).toBe(403);
+});

@@ -8,6 +8,7 @@ import {
   type PhotoStage,
   photoUrl,
   Refusal,
+  type StateEvent,
   type Vehicle,
 } from '@keystand/shared';
 import { PhotoEntity } from '../../database/entities/photos.entity';
@@ -29,12 +30,24 @@ interface Upload {
   occurredAt?: string;
 }
 
-/** A driver's photo may sync after the car has passed to someone else, so having driven it is enough. */
-async function mayPhotograph({ db }: Context, user: Requester, vehicle: Vehicle) {
-  return (
-    canSee(user, vehicle) ||
-    db.manager.existsBy(StateEventEntity, { vehicleId: vehicle.id, driverId: user.id })
-  );
+/** The event left the car as a job for anyone: no driver was named by it, or by the same command. */
+const offeredToAll = ({ from, to, driverId, recordedAt }: StateEvent, index: number, events: StateEvent[]) =>
+  from !== to &&
+  (to === 'claimed' || to === 'release_requested') &&
+  !driverId &&
+  events[index + 1]?.recordedAt !== recordedAt;
+
+/**
+ * A driver's photo may sync after the car has passed to someone else, so having driven it is enough. So is a dated
+ * photo of a car that was once anyone's job, which they may have taken with no signal.
+ */
+async function mayPhotograph({ db }: Context, user: Requester, vehicle: Vehicle, isDated: boolean) {
+  if (canSee(user, vehicle)) return true;
+  const events = await db.manager.find(StateEventEntity, {
+    where: { vehicleId: vehicle.id },
+    order: { id: 'ASC' },
+  });
+  return events.some(({ driverId }) => driverId === user.id) || (isDated && events.some(offeredToAll));
 }
 
 /** The files are stored before the row that names them, so an acknowledged photo can always be read. */
@@ -45,8 +58,7 @@ export async function addPhoto(context: Context, origin: Origin, upload: Upload)
   let stored: OpenUpload | undefined;
 
   const saving = changeVehicle(context, { vehicleId, origin, occurredAt }, async (vehicle, { now }) => {
-    // A phone with no signal may show a car that is another's by then. What it photographed is kept, under its user's name.
-    if (!occurredAt && !(await mayPhotograph(context, origin.sender, vehicle)))
+    if (!(await mayPhotograph(context, origin.sender, vehicle, Boolean(occurredAt))))
       throw new Refusal('forbidden');
     if (vehicle.photoUrls.includes(url)) return null;
     const takenAt = earliest(occurredAt ?? now, now);
