@@ -43,6 +43,9 @@ test('a form takes in another manager’s price, and tells of the one that both 
   expect(await dataOf(other.get('/tariffs'))).toMatchObject([{ name: 'Standard', firstHourMinor: 900 }]);
   await expectAccessible(page);
   await button(page, 'Save').click();
+  await expect(page.getByRole('dialog')).toContainText('Replace the other change with yours?');
+  expect(await dataOf(other.get('/tariffs'))).toMatchObject([{ firstHourMinor: 900 }]);
+  await button(page, 'Replace it').click();
   await expect(entry(page, 'Day rate')).toContainText('₹6.00, then ₹4.00 an hour');
 });
 

@@ -3,6 +3,7 @@ import { useEffect, useRef } from 'react';
 import { type DefaultValues, type FieldValues, type Path, useFormState } from 'react-hook-form';
 import type { z } from 'zod';
 import { ApiError, hasCode, isUnreachable, newId } from './api';
+import { confirm } from './confirm';
 import { useZodForm } from './form';
 import { useTranslation } from './i18n';
 
@@ -39,6 +40,8 @@ export function useRecordForm<
   const seen = useRef(record);
   /** Changes that were sent with no answer, and so may or may not have been saved. */
   const unanswered = useRef<FieldValues>({});
+  /** The refusal that the user is looking at, where someone else changed the same fields. */
+  const clash = useRef<ApiError>(undefined);
   const creation = useRef<{ requestId: string; sent: Output[] }>(undefined);
 
   useEffect(() => {
@@ -55,8 +58,10 @@ export function useRecordForm<
   const change = (from: Saved, output: Output, names: string[]) =>
     update({ ...(pick(output, names) as Partial<Output>), was: pick(from, names) }, from);
 
-  /** The user has now been shown the other value, so saving again replaces it. */
-  function showClashes(from: Saved, { errors = {} }: ApiError) {
+  /** The user has now been shown the other value, so saving again offers to replace it. */
+  function showClashes(from: Saved, error: ApiError) {
+    const { errors = {} } = error;
+    clash.current = error;
     const theirs = Object.entries(errors).map(([name, json]) => [name, JSON.parse(String(json))]);
     seen.current = { ...from, ...Object.fromEntries(theirs) };
     const values = valuesOf(seen.current);
@@ -68,6 +73,14 @@ export function useRecordForm<
     }
   }
 
+  /** Asks first, since the second tap of a double tap saves again too. */
+  async function confirmReplacing(names: string[]) {
+    const shown = clash.current;
+    const question = { title: t('admin.replaceQuestion'), confirmLabel: t('admin.replace'), danger: true };
+    if (shown && names.some((name) => shown.errors?.[name]) && !(await confirm(question))) throw shown;
+    clash.current = undefined;
+  }
+
   async function saveChanges(known: Saved, output: Output) {
     const takenBack = Object.keys(unanswered.current).filter((name) =>
       isSameValue(output[name], known[name]),
@@ -76,6 +89,7 @@ export function useRecordForm<
     const touched = differing(form.getValues(), valuesOf(from));
     const names = differing(output, from).filter((name) => touched.includes(name) || !(name in from));
     try {
+      await confirmReplacing(names);
       return await change(from, output, names);
     } catch (error) {
       if (isUnreachable(error))
