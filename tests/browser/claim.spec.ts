@@ -55,6 +55,22 @@ test('a token that another desk takes first is refused by the server, and the dr
   await photosOnServer(stand).toHaveLength(1);
 });
 
+test('the token of a paid car that is still to fetch is used only after a question', async ({
+  stand,
+  phoneOf,
+}) => {
+  await dataOf(stand.payCash(await stand.vehicleIn('release_requested', { token: '12', plate: 'OLD 1' })));
+  const page = await phoneOf(stand.supervisor);
+  await button(page, 'New claim').click();
+  await fillClaim(page, { token: '12' });
+  await button(page, 'Save').click();
+
+  await expect(page.getByRole('dialog')).toContainText('OLD 1 is still to fetch under token 12');
+  expect(await stand.board()).toHaveLength(1);
+  await button(page, 'Use it anyway').click();
+  await expect(stageTab(page, 'Claimed', '1')).toBeVisible();
+});
+
 test('bad input gets a message at its field and keeps what was typed', async ({ stand, phoneOf }) => {
   const page = await phoneOf(stand.supervisor);
   await button(page, 'New claim').click();

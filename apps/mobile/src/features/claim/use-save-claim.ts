@@ -4,6 +4,7 @@ import { usePreventRemove } from 'expo-router/react-navigation';
 import { useRef, useState } from 'react';
 import { errorText, hasCode, newId } from '@/lib/api';
 import { currentBoard } from '@/lib/board';
+import { confirm } from '@/lib/confirm';
 import { showRefusal } from '@/lib/form';
 import { haptics } from '@/lib/haptics';
 import { useTranslation } from '@/lib/i18n';
@@ -31,9 +32,18 @@ export function useSaveClaim(form: ClaimForm, onSaved: (vehicle: Vehicle, then: 
   const refuseToken = () =>
     form.setError('token', { message: t('errors.token_in_use') }, { shouldFocus: true });
 
+  /** A handover frees a token, though its car may still be in its bay. */
+  async function isTokenMeant(token: string) {
+    const paid = currentBoard().find((vehicle) => vehicle.token === token);
+    if (!paid) return true;
+    const title = t('claim.tokenStillOut', { token, plate: paid.plate });
+    return confirm({ title, confirmLabel: t('claim.useToken') });
+  }
+
   async function submit({ photos, ...claim }: CompleteClaim, then: AfterSave) {
     if (isWaiting.current) return;
     if (isTokenInUse(currentBoard(), claim.token)) return refuseToken();
+    if (!(await isTokenMeant(claim.token)) || isWaiting.current) return;
     const id = newId();
     const typed = form.getValues();
     isWaiting.current = true;
