@@ -70,3 +70,21 @@ test('the sheet asks which of several managers approves, and keeps its input whi
     approvedBy: second.id,
   });
 });
+
+test('a Skip sheet left open on Vehicle detail says that the stay has been paid', async ({
+  stand,
+  phoneOf,
+}) => {
+  await dataOf(stand.manager.put('/users/me/pin', { pin: '4821' }));
+  const vehicle = await owing1210(stand);
+  const page = await phoneOf(stand.supervisor);
+  await page.goto(`/app/vehicle/${vehicle.id}`);
+  await button(page, 'Skip payment').click();
+  const sheet = sheetOf(page, 'Skip payment');
+  await expect(sheet).toContainText('Waives ₹12.10');
+
+  await dataOf(stand.payCash(vehicle, {}, stand.manager));
+  await expect(sheet).toContainText('Already paid in cash');
+  await expect(sheet).not.toContainText('Waives');
+  await expect(button(sheet, 'Approve skip')).toBeDisabled();
+});

@@ -1,5 +1,5 @@
 import type { CashUp } from '@keystand/shared';
-import { type EntityManager, EntitySchema } from 'typeorm';
+import type { EntityManager, EntitySchema } from 'typeorm';
 import { BillLineEntity } from '../../database/entities/bill-lines.entity';
 import { CashUpEntity } from '../../database/entities/cash-ups.entity';
 import { PaymentEntity } from '../../database/entities/payments.entity';

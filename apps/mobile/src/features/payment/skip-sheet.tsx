@@ -1,6 +1,6 @@
 import { type Approval, skipEndpoints, skipReasonInput, skipReasons, type Vehicle } from '@keystand/shared';
 import { useState } from 'react';
-import { z } from 'zod';
+import type { z } from 'zod';
 import { FormChoices } from '@/components/form-choices';
 import { FormField } from '@/components/form-field';
 import { Text } from '@/components/text';
@@ -26,6 +26,11 @@ export function SkipSheet({ vehicle, follow = receiveReply, onClose }: SkipSheet
   const [commandId] = useState(newId);
   const form = useZodForm(skipReasonInput, { note: '' });
 
+  const { state, settlement } = vehicle;
+  const obstacle =
+    state !== 'release_requested' &&
+    t(state === 'handed_over' && settlement ? `payment.paid.${settlement}` : 'payment.releaseCancelled');
+
   function skip(input: z.output<typeof skipReasonInput>, approval: Approval) {
     const body = { ...input, ...approval, expectedVersion: vehicle.version, startedAt: pricedAt };
     return follow(api(skipEndpoints.skip, { params: { id: vehicle.id }, body }, { commandId }));
@@ -36,13 +41,16 @@ export function SkipSheet({ vehicle, follow = receiveReply, onClose }: SkipSheet
       title={t('payment.skip.title')}
       confirmLabel={t('payment.skip.confirm')}
       offlineMessage={t('payment.skip.offline')}
+      obstacle={obstacle}
       form={form}
       onApprove={skip}
       onClose={onClose}
     >
-      <Text variant="secondary" colour="muted">
-        {t('payment.skip.waives', { amount: money(bill.owedMinor), token: vehicle.token })}
-      </Text>
+      {!obstacle && (
+        <Text variant="secondary" colour="muted">
+          {t('payment.skip.waives', { amount: money(bill.owedMinor), token: vehicle.token })}
+        </Text>
+      )}
       <FormChoices
         control={form.control}
         name="reason"
