@@ -2,7 +2,7 @@ import { allPages, booksOf } from '../support/books';
 import { expect, expectAccessible, test } from '../support/browser';
 import { fieldOf } from '../support/claim';
 import { dataOf } from '../support/client';
-import { button, saveBay } from '../support/desk';
+import { button } from '../support/desk';
 import { figure, noticeOf, openPayment, printedPage } from '../support/payment-screen';
 
 async function openCashUp(page) {
@@ -91,14 +91,15 @@ test('a refused change holds the drawer open, and the count survives a look at i
   stand,
   phoneOf,
 }) => {
-  const vehicle = await stand.vehicleIn('in_route');
+  const vehicle = await stand.vehicleIn('claimed');
   const page = await phoneOf(stand.supervisor);
   await page.route('**/transition', (route) => route.abort());
   await page.goto(`/app/vehicle/${vehicle.id}`);
-  await button(page, 'Mark parked').click();
-  await saveBay(page, 'A', '1');
-  await expect(button(page, 'Request release')).toBeVisible();
-  await dataOf(stand.move(vehicle, 'parked', { location: 'B', bay: '2' }, stand.driver));
+  await button(page, 'Assign driver').click();
+  await page.getByRole('radio', { name: /Dev Patel/ }).click();
+  await expect(button(page, 'Mark parked')).toBeVisible();
+  const eli = await stand.addPerson('driver', 'Eli Stone');
+  await dataOf(stand.move(vehicle, 'in_route', { driverId: eli.id }, stand.manager));
   await page.unroute('**/transition');
 
   await page.goto('/app/cash-up');
