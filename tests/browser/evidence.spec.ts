@@ -31,7 +31,7 @@ test('the custody report prints the photos, every hand that the car passed throu
 }) => {
   const fetcher = await stand.addPerson('driver', 'Fay Dunn');
   const parked = await stand.vehicleIn('parked', { minutesAgo: 130, conditionNote: '<b>Dent</b> & scratch' });
-  await stand.addPhoto(parked);
+  await stand.addPhoto(parked, { occurredAt: parked.claimedAt });
   await dataOf(stand.move(parked, 'release_requested', { driverId: fetcher.id }));
   await stand.addPhoto(parked, { person: fetcher, stage: 'handover' });
   await dataOf(stand.payCash(parked));

@@ -124,11 +124,11 @@ export async function createStand(
       while (vehicle.state !== state) vehicle = await steps[vehicleStates.indexOf(vehicle.state)](vehicle);
       return vehicle;
     },
-    addPhoto: async (vehicle, { person = supervisor, stage = 'claim' } = {}) =>
+    addPhoto: async (vehicle, { person = supervisor, stage = 'claim', ...fields } = {}) =>
       dataOf(
         person
           .post(`/vehicles/${vehicle.id}/photos`)
-          .field({ stage })
+          .field({ stage, ...fields })
           .attach('photo', await makePhoto(), 'car.jpg'),
       ),
     read: (vehicle) => dataOf(manager.get(`/vehicles/${vehicle.id}`)),
