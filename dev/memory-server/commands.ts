@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import {
+  applyCommand,
   canSee,
   type CommandRequest,
   continueStay,
@@ -7,6 +8,7 @@ import {
   decideCommand,
   detailsOf,
   driverNamedBy,
+  eventTime,
   onlySent,
   photoUrl,
   Refusal,
@@ -15,6 +17,7 @@ import {
   type VehicleDetails,
   vehicleEndpoints,
   vehicleFor,
+  witnessed,
 } from '@keystand/shared';
 import { found, type Memory } from './memory';
 import type { Caller, Serve } from './serve';
@@ -93,7 +96,14 @@ export function serveCommands(serve: Serve, memory: Memory) {
     return run(call, { action: 'correct', details });
   });
   serve(vehicleEndpoints.reportSighting, (call) => {
-    const vehicle = run(call, { action: 'report_sighting', sighting: sightingOf(call.body, memory.now()) });
+    const now = memory.now();
+    const seen = sightingOf(call.body, now);
+    const vehicle = run(call, { action: 'report_sighting', sighting: seen });
+    const sighting = witnessed(vehicle, seen, { author: call.user, now });
+    for (const stay of memory.staysAfter(vehicle)) {
+      const stamp = { byUserId: call.authorId, at: eventTime(stay, seen.at, now) };
+      memory.save(applyCommand(stay, { action: 'report_sighting', sighting }, stamp));
+    }
     return canSee(call.user, vehicle) ? vehicle : null;
   });
   serve(vehicleEndpoints.answerSighting, (call) =>
@@ -103,9 +113,12 @@ export function serveCommands(serve: Serve, memory: Memory) {
 
   serve(vehicleEndpoints.continueStay, ({ user, authorId, params, body }) => {
     const { id = randomUUID() } = body;
+    const earlier = memory.visibleVehicle(user, params.id);
+    const site = memory.siteFor(user, earlier.siteId);
+    const serviceOpen = site.services.some((service) => service.id === earlier.serviceId);
     const { ended, begun } = continueStay(
-      memory.visibleVehicle(user, params.id),
-      { ...body, id, spareSecret: randomUUID() },
+      earlier,
+      { ...body, id, spareSecret: randomUUID(), siteActive: site.active, serviceOpen },
       { byUserId: authorId, at: memory.now() },
     );
     const photos = [...memory.photos.values()]

@@ -64,6 +64,11 @@ export function createMemory(world: World) {
     return vehicle;
   }
 
+  function staysAfter({ continuedAs }: Vehicle): Vehicle[] {
+    const next = continuedAs && vehicles.get(continuedAs);
+    return next ? [next, ...staysAfter(next)] : [];
+  }
+
   function moneyOf(vehicleId: string) {
     const ledger = ledgers.get(vehicleId) ?? EMPTY_LEDGER;
     const shown = [...codes.values()].filter((code) => code.vehicleId === vehicleId);
@@ -111,6 +116,7 @@ export function createMemory(world: World) {
     now,
     siteFor,
     visibleVehicle,
+    staysAfter,
     save,
     canTakeJob,
     isLeftByFetcher,

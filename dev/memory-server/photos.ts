@@ -4,19 +4,19 @@ import { developPhoto } from '../../apps/api/src/modules/photos/develop-photo';
 import { found, type Memory } from './memory';
 import type { Serve } from './serve';
 
-export function servePhotos(serve: Serve, { photos, visibleVehicle, save, now }: Memory) {
+export function servePhotos(serve: Serve, { photos, visibleVehicle, staysAfter, save, now }: Memory) {
   serve(photoEndpoints.add, async ({ user, authorId, params, body, file }) => {
     if (!file) throw new Refusal('invalid');
     const { full: bytes } = await developPhoto(file);
     const vehicle = visibleVehicle(user, params.id);
     const { id = randomUUID(), stage, occurredAt: takenAt = now() } = body;
-    const url = photoUrl(vehicle.id, id);
-    if (photos.has(url)) return { photoUrls: vehicle.photoUrls };
-
-    const photoUrls = [...vehicle.photoUrls, url];
-    photos.set(url, { id, url, stage, takenBy: authorId, takenAt, vehicleId: vehicle.id, bytes });
-    save({ vehicle: { ...vehicle, photoUrls }, events: [] });
-    return { photoUrls };
+    for (const stay of [vehicle, ...staysAfter(vehicle)]) {
+      const url = photoUrl(stay.id, id);
+      if (photos.has(url)) continue;
+      photos.set(url, { id, url, stage, takenBy: authorId, takenAt, vehicleId: stay.id, bytes });
+      save({ vehicle: { ...stay, photoUrls: [...stay.photoUrls, url] }, events: [] });
+    }
+    return { photoUrls: visibleVehicle(user, params.id).photoUrls };
   });
 
   serve(photoEndpoints.read, ({ user, params, res }) => {

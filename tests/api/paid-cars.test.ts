@@ -99,7 +99,42 @@ describe('a stay that is continued', () => {
     expect((await stand.read(next)).events).toMatchObject([{ kind: 'claim', detail: { stayId: car.id } }]);
 
     expect(await dataOf(goOn(car, { id }))).toEqual(next);
-    expect(await refusalOf(goOn(car))).toBe('409 illegal_move');
+  });
+
+  test('by two desks at once tells the second which stay took over', async () => {
+    const car = await paidInItsBay();
+    const [won, lost] = (await Promise.all([goOn(car), goOn(car)])).sort((a, b) => a.status - b.status);
+    expect(lost.body).toMatchObject({ code: 'already_continued', errors: { stayId: won.body.data.id } });
+  });
+
+  test('needs a service that exists, at an active site', async () => {
+    const car = await stand.arrive(await paidInItsBay());
+    const refusal = () => refusalOf(stand.manager.post(`/vehicles/${car.id}/continue`, {}));
+    const setActive = (active) => dataOf(stand.manager.patch(`/sites/${stand.site.id}`, { active }));
+    await setActive(false);
+    expect(await refusal()).toBe('409 site_inactive');
+    await setActive(true);
+    await dataOf(stand.manager.delete(`/services/${stand.service.id}`));
+    expect(await refusal()).toBe('409 service_closed');
+    await dataOf(stand.manager.delete(`/sites/${stand.site.id}`));
+    expect(await refusal()).toBe('409 site_inactive');
+  });
+
+  test('keeps a place that is still to confirm', async () => {
+    const car = await paidInItsBay();
+    await dataOf(stand.driver.post(`/vehicles/${car.id}/sighting`, { location: 'B', bay: '12' }));
+    expect(await dataOf(goOn(car))).toMatchObject({ bay: '7', sighting: { bay: '12' } });
+  });
+
+  test('takes the first arrival time once the earlier stay is refunded in full', async () => {
+    const car = await paidInItsBay();
+    const next = await dataOf(goOn(car));
+    const books = await booksOf(server, stand);
+    await dataOf(books.refund({ id: car.paymentId }, { amountMinor: 210 }));
+    expect(await stand.board()).toEqual([next]);
+    const { vehicle } = await dataOf(books.refund({ id: car.paymentId }, { amountMinor: 1000 }));
+    expect(vehicle.id).toBe(car.id);
+    expect(await stand.board()).toEqual([{ ...next, claimedAt: car.claimedAt, version: next.version + 1 }]);
   });
 
   test('keeps its arrival time after a full refund', async () => {

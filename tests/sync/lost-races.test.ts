@@ -1,5 +1,5 @@
 import { detailsOf } from '@keystand/shared';
-import { dataOf } from '../support/client';
+import { dataOf, refusalOf } from '../support/client';
 import { serverForFile } from '../support/jest-server';
 import { createStand } from '../support/stand';
 import { startPhone } from './phone';
@@ -61,12 +61,40 @@ describe('a driver with no signal leaves a car', () => {
     await phone.act(car, 'start_fetch');
     await phone.act(car, 'arrive');
     await meanwhile(phone, stand.move(car, 'parked'));
+    const job = [{ state: 'in_route', driverId, bay: null, sighting: null }];
+    expect([await stand.board(), phone.board()]).toMatchObject([job, job]);
+    expect([phone.told, phone.entries()]).toEqual([['Vehicle was updated'], []]);
+  });
 
-    const desk = await offlinePhone();
-    expect(desk.board()).toMatchObject([{ sighting: { fetchStatus: 'at_desk' } }]);
-    await desk.act(car, 'accept_sighting');
-    await desk.sync();
+  test('out of its bay, and is asked to confirm it where the desk has placed the car since', async () => {
+    const driverId = stand.driver.id;
+    const car = await dataOf(stand.move(await stand.vehicleIn('parked'), 'release_requested', { driverId }));
+    const phone = await offlinePhone(stand.driver);
+    await phone.act(car, 'start_fetch');
+    const cancelled = await dataOf(stand.move(car, 'parked'));
+    server.clock.advanceMinutes(1);
+    await meanwhile(phone, stand.move(cancelled, 'parked', bay));
+    expect(phone.board()).toMatchObject([{ ...bay, driverId: null, sighting: { driverId } }]);
+
+    await phone.act(car, 'accept_sighting');
+    await phone.sync();
     expect(await stand.board()).toMatchObject([{ state: 'in_route', driverId, bay: null }]);
+  });
+
+  test.each(['before', 'after'])('in a bay, and news of it %s a later fetch undoes nothing', async (when) => {
+    const car = await stand.vehicleIn('parked');
+    const eli = await stand.addPerson('driver', 'Eli Stone');
+    const phone = await offlinePhone(stand.driver);
+    await phone.act(car, 'move', bay);
+    server.clock.advanceMinutes(3);
+    await dataOf(stand.move(car, 'release_requested', { driverId: eli.id }));
+    if (when === 'before') await phone.sync();
+    await meanwhile(phone, eli.post(`/vehicles/${car.id}/fetch`, { status: 'on_its_way' }));
+    if (when === 'after') {
+      const { version: expectedVersion } = await stand.read(car);
+      await dataOf(eli.post(`/vehicles/${car.id}/sighting/answer`, { accept: true, expectedVersion }));
+    }
+    expect(await stand.board()).toMatchObject([{ ...bay, fetchStatus: 'on_its_way', sighting: null }]);
   });
 });
 
@@ -133,6 +161,18 @@ describe('a handover made with no signal', () => {
     },
   );
 
+  test('is still its fetcher’s job, though the release lost a race', async () => {
+    const car = await stand.vehicleIn('parked', { minutesAgo: 40 });
+    const phone = await offlinePhone();
+    await phone.act(car, 'request_release', { driverId: stand.driver.id });
+    await phone.takeCash(car);
+    await meanwhile(phone, correct(car, { plate: 'ZZ 9' }));
+    expect(await stand.board()).toMatchObject([
+      { paidMinor: 550, stillToArrive: true, driverId: stand.driver.id },
+    ]);
+    expect([await stand.flagsOf(car), phone.entries()]).toEqual([[], []]);
+  });
+
   test('stands though its fetcher has since gone on a break', async () => {
     const car = await stand.vehicleIn('parked', { minutesAgo: 40 });
     const phone = await offlinePhone();
@@ -158,6 +198,19 @@ test('a correction that is applied again changes only what its author changed', 
   await phone.engine.applyAgain(phone.attention()[0].key);
   await phone.sync();
   expect(await stand.read(car)).toMatchObject({ ...theirs, keyHook: 'H4' });
+});
+
+test('a paid car takes a key hook until it arrives, but no other customer', async () => {
+  const car = await stand.vehicleIn('release_requested', { minutesAgo: 40 });
+  const phone = await offlinePhone();
+  await phone.act(car, 'correct', { details: { keyHook: 'H4', visitorName: 'Ann Leigh' } });
+  await meanwhile(phone, stand.payCash(car));
+  await phone.engine.applyAgain(phone.attention()[0].key);
+  await phone.sync();
+  const paid = await stand.read(car);
+  expect(paid).toMatchObject({ keyHook: 'H4', visitorName: car.visitorName, totalMinor: 550 });
+  expect(await refusalOf(correct(paid, { visitorName: 'Ann Leigh' }))).toBe('409 illegal_move');
+  expect(await refusalOf(correct(await stand.arrive(paid), { keyHook: 'H5' }))).toBe('409 illegal_move');
 });
 
 test('a step that someone else has already done goes quietly', async () => {

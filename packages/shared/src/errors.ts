@@ -38,6 +38,7 @@ export const errorStatus: Record<ErrorCode, number> = {
   bank_confirmed: 409,
   already_corrected: 409,
   already_closed: 409,
+  already_continued: 409,
   already_exists: 409,
   key_reused: 409,
   too_many_photos: 409,

@@ -5,7 +5,7 @@ import { stateAfter } from './lifecycle';
 import { begin, flagIf, type Outcome, record, type Stamp } from './outcome';
 import type { EarlyReturnReason, Sighting, StateEvent, Vehicle } from './records';
 import { cancelRelease, requestRelease, returnEarly } from './release';
-import { acceptSighting, reportSighting } from './sightings';
+import { acceptSighting, fetchedFrom, reportSighting } from './sightings';
 
 export type VehicleCommand =
   | { action: 'assign' | 'assign_fetcher'; driverId: string }
@@ -48,7 +48,7 @@ export function applyCommand(vehicle: Vehicle, command: VehicleCommand, stamp: S
     case 'cancel_release':
       return cancelRelease(outcome);
     case 'start_fetch':
-      return step(command.action, { fetchStatus: 'on_its_way' });
+      return step(command.action, { ...fetchedFrom(vehicle), fetchStatus: 'on_its_way' });
     case 'arrive':
       return step(command.action, {
         fetchStatus: 'at_desk',

@@ -6,6 +6,7 @@ import { isRecent, stateAfter } from './lifecycle';
 import { begin, record } from './outcome';
 import type { Vehicle } from './records';
 import { isInBay, toParkAgain } from './release';
+import { openSighting } from './sightings';
 
 interface Continuation {
   id: string;
@@ -13,6 +14,8 @@ interface Continuation {
   spareSecret: string;
   token?: string;
   inBay?: boolean;
+  siteActive: boolean;
+  serviceOpen: boolean;
 }
 
 /** Time that was paid for or waived is not charged again. Any other, as after a full refund, still counts. */
@@ -22,11 +25,15 @@ export const continuesFrom = ({ chargedMinor, skip, claimedAt, handedOverAt }: V
 /** A car that stays after its handover: that stay keeps its money, and a linked one takes the car over. */
 export function continueStay(
   vehicle: Vehicle,
-  { id, spareSecret, token = vehicle.token, inBay = isInBay(vehicle) }: Continuation,
+  { id, spareSecret, token = vehicle.token, inBay = isInBay(vehicle), siteActive, serviceOpen }: Continuation,
   stamp: { byUserId: string; at: string },
 ) {
+  if (vehicle.continuedAs) throw new Refusal('already_continued', { stayId: vehicle.continuedAs });
   if (!stateAfter('continue_stay', vehicle) || !isRecent(vehicle, stamp.at))
     throw new Refusal('illegal_move');
+  if (!siteActive) throw new Refusal('site_inactive');
+  if (!serviceOpen) throw new Refusal('service_closed');
+
   const { siteId, serviceId, conditionNote, location, bay, parkedAt } = vehicle;
   const ticketSecret = vehicle.ticketSecret ?? spareSecret;
   const claim = { ...detailsOf(vehicle), id, siteId, serviceId, conditionNote, ticketSecret, token };
@@ -36,10 +43,23 @@ export function continueStay(
     inBay && bay !== null
       ? { state: 'parked', location, bay, parkedAt: latest(parkedAt ?? claimedAt, claimedAt) }
       : toParkAgain(vehicle.stillToArrive ? vehicle.driverId : null);
+  const sighting = openSighting({ ...blank.vehicle, ...whereabouts }, vehicle.sighting);
 
   const ending = { continuedAs: id, stillToArrive: false, sighting: null, ticketSecret: spareSecret };
   return {
     ended: record(begin(vehicle, stamp), 'continue_stay', ending, { stayId: id }),
-    begun: record({ ...blank, events: [] }, 'claim', { ...whereabouts, claimedAt }, { stayId: vehicle.id }),
+    begun: record(
+      { ...blank, events: [] },
+      'claim',
+      { ...whereabouts, claimedAt, sighting },
+      { stayId: vehicle.id },
+    ),
   };
+}
+
+/** An open stay takes over the time that the stay before it no longer charges. Null where there is none. */
+export function backdateStay(stay: Vehicle, earlier: Vehicle) {
+  const claimedAt = continuesFrom(earlier);
+  if (stay.state === 'handed_over' || stay.claimedAt <= claimedAt) return null;
+  return begin({ ...stay, claimedAt }, { byUserId: null, at: stay.lastEventAt });
 }

@@ -5,10 +5,10 @@ import { checkDeskPayment } from '../payments/desk-payments';
 import type { PaymentOptions } from '../sites/records';
 import { earliest, latest, MINUTE_MS, msBetween } from '../time';
 import { applyCommand, isDeskPayment, type VehicleCommand } from './commands';
-import { checkCustomerType } from './details';
+import { changedDetails, checkCustomerType, isCorrectable } from './details';
 import { type Actor, isPermitted, isRecent, stateAfter } from './lifecycle';
 import { flagIf, type Outcome } from './outcome';
-import type { Vehicle } from './records';
+import type { Sighting, Vehicle } from './records';
 import { commandForTransition, type Transition } from './transition';
 
 /** Corrected clocks still differ a little, so only a larger step back counts as a jump. */
@@ -64,8 +64,11 @@ function checkCommand(vehicle: Vehicle, command: VehicleCommand, facts: CommandF
     if (!facts.driverAssignable) throw new Refusal('driver_unavailable');
   }
   if ('location' in command && !facts.zones.includes(command.location)) throw new Refusal('unknown_zone');
-  if (command.action === 'correct' && command.details.customerType !== vehicle.customerType) {
-    checkCustomerType(command.details, facts.customerTypes);
+  if (command.action === 'correct') {
+    const changes = changedDetails(vehicle, command.details);
+    if (!Object.keys(changes).every((field) => isCorrectable(vehicle, field)))
+      throw new Refusal('illegal_move');
+    checkCustomerType(changes, facts.customerTypes);
   }
   if (command.action === 'complain' && !isRecent(vehicle, at)) throw new Refusal('illegal_move');
   if (command.action === 'hand_over') {
@@ -74,20 +77,27 @@ function checkCommand(vehicle: Vehicle, command: VehicleCommand, facts: CommandF
   }
 }
 
+/** A sighting as it is kept: dated within the stay, and from a driver only in their own name. */
+export const witnessed = (
+  vehicle: Vehicle,
+  seen: Sighting,
+  { author, now }: Pick<CommandFacts, 'author' | 'now'>,
+): Sighting => ({
+  ...seen,
+  driverId: author?.role === 'driver' ? author.id : seen.driverId,
+  at: happenedAt(vehicle, seen.at, now),
+});
+
 /** Adds what only the server can say. */
 function completed(
   command: VehicleCommand,
   vehicle: Vehicle,
   occurredAt: string | undefined,
-  { author, now, cashRoundingMinor }: CommandFacts,
+  facts: CommandFacts,
 ): VehicleCommand {
-  if (isDeskPayment(command)) return { ...command, occurredAt, cashRoundingMinor };
+  if (isDeskPayment(command)) return { ...command, occurredAt, cashRoundingMinor: facts.cashRoundingMinor };
   if (command.action !== 'report_sighting') return command;
-  const driverId = author?.role === 'driver' ? author.id : command.sighting.driverId;
-  return {
-    ...command,
-    sighting: { ...command.sighting, driverId, at: happenedAt(vehicle, command.sighting.at, now) },
-  };
+  return { ...command, sighting: witnessed(vehicle, command.sighting, facts) };
 }
 
 /** A fetch's progress names no version, but says nothing of a later release, nor against a later sighting. */

@@ -70,6 +70,12 @@ export function changedDetails(
   return Object.fromEntries(Object.entries(details).filter(([name]) => differs(name)));
 }
 
+const FINDS_THE_CAR = ['plate', 'make', 'colour', 'keyHook'];
+
+/** The handover fixes the token and the customer. What a driver finds the car by can be corrected until it arrives. */
+export const isCorrectable = ({ state }: Vehicle, field: string) =>
+  state !== 'handed_over' || FINDS_THE_CAR.includes(field);
+
 export function checkCustomerType({ customerType }: Partial<VehicleDetails>, taken: CustomerType[]) {
   if (customerType && !taken.includes(customerType)) throw new Refusal('customer_type_not_taken');
 }

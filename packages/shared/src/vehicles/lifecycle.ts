@@ -1,6 +1,6 @@
 import type { User } from '../accounts/records';
 import { DAY_MS, msBetween } from '../time';
-import { openStates, type Vehicle, type VehicleState, vehicleStates } from './records';
+import { type Vehicle, type VehicleState, vehicleStates } from './records';
 
 export type Actor = Pick<User, 'id' | 'role'>;
 
@@ -12,6 +12,9 @@ export const isStillToArrive = ({ stillToArrive }: Standing) => stillToArrive;
 
 export const isOnBoard = (vehicle: Standing) => vehicle.state !== 'handed_over' || vehicle.stillToArrive;
 
+/** The driver who answers for a car: whoever has the job or, where nobody has, whoever was last seen with it. */
+export const keeperOf = ({ driverId, sighting }: Standing) => driverId ?? sighting?.driverId;
+
 const AFTERCARE_MS = 7 * DAY_MS;
 
 /** Until a week after the car has left, its stay takes photos and a complaint, and can be continued. */
@@ -22,8 +25,8 @@ interface Rule {
   /** The states that the action starts from, each with the state that it leads to. */
   moves: Partial<Record<VehicleState, VehicleState>>;
   when?: (vehicle: Standing) => boolean;
-  /** The desk may do everything. A driver may do this to their own vehicle, to one that nobody has, or to any. */
-  driver?: 'own' | 'unassigned' | 'any';
+  /** The desk may do everything. A driver may do this to their own vehicle, one that they keep, one that nobody has, or any. */
+  driver?: 'own' | 'kept' | 'unassigned' | 'any';
 }
 
 const keeping = (...states: VehicleState[]) => Object.fromEntries(states.map((state) => [state, state]));
@@ -32,7 +35,7 @@ const isAwaitedAtDesk = (vehicle: Standing) => isOnBoard(vehicle) && vehicle.fet
 const answerSighting: Rule = {
   moves: keeping(...vehicleStates),
   when: ({ sighting }) => Boolean(sighting),
-  driver: 'own',
+  driver: 'kept',
 };
 
 const lifecycle = {
@@ -50,7 +53,7 @@ const lifecycle = {
     driver: 'own',
   },
   arrive: { moves: whileReleased, when: isAwaitedAtDesk, driver: 'own' },
-  correct: { moves: keeping(...openStates) },
+  correct: { moves: keeping(...vehicleStates), when: isOnBoard },
   report_sighting: { moves: keeping(...vehicleStates), driver: 'any' },
   accept_sighting: answerSighting,
   dismiss_sighting: answerSighting,
@@ -74,6 +77,7 @@ export function isPermitted(actor: Actor, action: Action, vehicle: Standing) {
   if (actor.role !== 'driver') return true;
   const { driver }: Rule = lifecycle[action];
   if (driver === 'any') return true;
+  if (driver === 'kept') return keeperOf(vehicle) === actor.id;
   return driver !== undefined && vehicle.driverId === (driver === 'own' ? actor.id : null);
 }
 

@@ -22,12 +22,35 @@ function recordSighting(
   return record(outcome, kind, changes, detail, driverId);
 }
 
-/** Every sighting goes on the timeline. The latest also stays on a car that is on site, while the two disagree. */
+/** A sighting stays on a car that is on site, while the two disagree. */
+export const openSighting = (vehicle: Vehicle, seen: Sighting | null) =>
+  seen && isOnBoard(vehicle) && !agreesWith(vehicle, seen) ? seen : null;
+
+/** Its driver had set off with it when the release was cancelled, and nobody has touched it since. */
+const isLeftWithFetcher = ({ vehicle, stamp }: Outcome, seen: Sighting) =>
+  !isInBay(seen) &&
+  seen.driverId === stamp.byUserId &&
+  vehicle.driverId === null &&
+  vehicle.releaseRequestedAt === null &&
+  vehicle.lastEventAt === vehicle.releaseCancelledAt;
+
+/** Every sighting goes on the timeline, and the latest may stay open. One that leaves no doubt is accepted at once. */
 export function reportSighting(outcome: Outcome, seen: Sighting): Outcome {
   const { vehicle } = outcome;
   const latest = vehicle.sighting && vehicle.sighting.at > seen.at ? vehicle.sighting : seen;
-  const sighting = isOnBoard(vehicle) && !agreesWith(vehicle, latest) ? latest : null;
-  return recordSighting(outcome, 'report_sighting', seen, { sighting });
+  const sighting = openSighting(vehicle, latest);
+  const reported = recordSighting(outcome, 'report_sighting', seen, { sighting });
+  return sighting && isLeftWithFetcher(outcome, sighting) ? acceptSighting(reported) : reported;
+}
+
+/** A fetch starts from the bay where the car was last seen, which answers that sighting. */
+export const fetchedFrom = ({ sighting }: Vehicle): Partial<Vehicle> =>
+  sighting && isInBay(sighting) ? { location: sighting.location, bay: sighting.bay, sighting: null } : {};
+
+/** An early return has no bay, and only presumes that the car is on its way. */
+function wasFetchedSince({ bay, fetchStatus, atDeskAt, releaseRequestedAt }: Vehicle, seen: Sighting) {
+  const fetchedAt = atDeskAt ?? releaseRequestedAt;
+  return bay !== null && fetchStatus !== null && fetchedAt !== null && fetchedAt > seen.at;
 }
 
 function placedAsSeen(vehicle: Vehicle, seen: Sighting, at: string): Partial<Vehicle> {
@@ -35,6 +58,7 @@ function placedAsSeen(vehicle: Vehicle, seen: Sighting, at: string): Partial<Veh
   const inBay = isInBay(seen) && { location, bay, parkedAt: vehicle.parkedAt ?? seen.at };
   if (!vehicle.releaseRequestedAt)
     return inBay ? { ...inBay, state: 'parked', driverId } : toParkAgain(driverId);
+  if (inBay && wasFetchedSince(vehicle, seen)) return inBay;
   const isAtDesk = fetchStatus === 'at_desk';
   return {
     ...(inBay || { driverId: driverId ?? vehicle.driverId }),

@@ -1,5 +1,5 @@
 import { searchKey } from '../text';
-import { type Actor, isOnBoard, type Standing } from './lifecycle';
+import { type Actor, isOnBoard, keeperOf, type Standing } from './lifecycle';
 import { customerName, type Vehicle } from './records';
 
 /** Work that a driver has in hand: a car on its way to a bay or back to the desk. */
@@ -14,7 +14,7 @@ export const isUnassignedJob = ({ state, driverId, fetchStatus, stillToArrive }:
 export const canSee = (viewer: Actor, vehicle: Standing) =>
   viewer.role !== 'driver' ||
   isUnassignedJob(vehicle) ||
-  (vehicle.driverId === viewer.id && isOnBoard(vehicle));
+  (keeperOf(vehicle) === viewer.id && isOnBoard(vehicle));
 
 /** The one view per role that shapes replies and streams alike. */
 export const vehicleFor = ({ role }: Pick<Actor, 'role'>, vehicle: Vehicle): Vehicle =>

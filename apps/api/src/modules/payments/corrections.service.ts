@@ -2,6 +2,8 @@ import {
   correctMovement,
   findStanding,
   keepExcessAsTip,
+  type Ledger,
+  type Outcome,
   type PaymentCorrectionInput,
   refund,
   type RefundInput,
@@ -14,6 +16,7 @@ import type { Context } from '../../shared/context';
 import { withApproval } from '../approvals/approvals.service';
 import { readMoney } from '../ledger/ledger.repository';
 import { withTransfersLocked } from '../ledger/transfers.repository';
+import { backdateNextStay } from '../vehicles/linked-stays.service';
 import type { Origin } from '../vehicles/origin';
 import { changeLedger, paymentReply, refuseCodeId, vehicleIdOf } from './payments.service';
 import { hasTransfer } from './qr.service';
@@ -21,16 +24,26 @@ import { hasTransfer } from './qr.service';
 export async function refundPayment(context: Context, origin: Origin, id: string, input: RefundInput) {
   const vehicleId = await vehicleIdOf(context, origin.sender, id);
   await refuseCodeId(context, input.id);
-  const result = await changeLedger(
-    context,
-    { vehicleId, origin, expectedVersion: input.expectedVersion },
-    (outcome, ledger) =>
-      withApproval(context, origin.sender, input, (approvedBy) => {
-        if (!ledger.movements.some((row) => row.id === id && row.kind === 'payment'))
-          throw new Refusal('illegal_move');
-        return refund(outcome, ledger, input, approvedBy);
-      }),
+  const subject = { vehicleId, origin, expectedVersion: input.expectedVersion };
+  let approvedBy = '';
+  function decide(outcome: Outcome, ledger: Ledger) {
+    if (!ledger.movements.some((row) => row.id === id && row.kind === 'payment'))
+      throw new Refusal('illegal_move');
+    return refund(outcome, ledger, input, approvedBy);
+  }
+  // The PIN is checked on a trial run: counting its tries takes a connection, which a transaction must not wait for.
+  await changeLedger(context, subject, (outcome, ledger) =>
+    withApproval(context, origin.sender, input, (approver) => {
+      approvedBy = approver;
+      decide(outcome, ledger);
+      return null;
+    }),
   );
+  const result = await context.db.transaction(async (manager) => {
+    const refunded = await changeLedger(context, { ...subject, manager }, decide);
+    await backdateNextStay(context, manager, refunded.vehicle);
+    return refunded;
+  });
   return paymentReply(context, result);
 }
 

@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 import {
   canSee,
   earliest,
-  EMPTY_LEDGER,
   isRecent,
   MAX_PHOTOS_PER_STAGE,
   type PhotoStage,
@@ -16,6 +15,7 @@ import { StateEventEntity } from '../../database/entities/state-events.entity';
 import type { Requester } from '../../shared/access';
 import type { Context } from '../../shared/context';
 import { changeVehicle } from '../vehicles/commands.service';
+import { sharePhoto, withPhoto } from '../vehicles/linked-stays.service';
 import type { Origin } from '../vehicles/origin';
 import { findVisibleVehicle } from '../vehicles/vehicles.service';
 import { developPhoto } from './develop-photo';
@@ -67,14 +67,7 @@ export async function addPhoto(context: Context, origin: Origin, upload: Upload)
     if (taken >= MAX_PHOTOS_PER_STAGE) throw new Refusal('too_many_photos');
 
     stored ??= await storeFiles(context, { fileId, vehicleId }, await developPhoto(upload.bytes));
-    return {
-      stamp: { byUserId: origin.authorId, at: takenAt },
-      vehicle: { ...vehicle, photoUrls: [...vehicle.photoUrls, url] },
-      photo: { id, vehicleId, fileId, stage, takenBy: origin.authorId, takenAt },
-      events: [],
-      flags: [],
-      ...EMPTY_LEDGER,
-    };
+    return withPhoto(vehicle, { id, fileId, stage, takenBy: origin.authorId, takenAt });
   });
   // After any failure but a refusal the row may yet be committed, so its files are left for the scheduled job.
   const isFinal = await saving.then(
@@ -82,7 +75,9 @@ export async function addPhoto(context: Context, origin: Origin, upload: Upload)
     (error) => error instanceof Refusal,
   );
   if (stored && isFinal) await settleUpload(context, stored);
-  return { photoUrls: (await saving).vehicle.photoUrls };
+  const { vehicle } = await saving;
+  await sharePhoto(context, vehicle, id);
+  return { photoUrls: vehicle.photoUrls };
 }
 
 export async function readPhoto(

@@ -4,6 +4,7 @@ import { PhotoEntity } from '../../database/entities/photos.entity';
 import { VehicleEntity } from '../../database/entities/vehicles.entity';
 import type { Context } from '../../shared/context';
 import { newTicketSecret } from './claims.service';
+import { loadForClaim } from './commands.repository';
 import { changeVehicle } from './commands.service';
 import type { Origin } from './origin';
 import { saveOutcome } from './outcomes.repository';
@@ -21,9 +22,15 @@ export const continueVehicle = (
     const { vehicle: ended } = await changeVehicle(
       context,
       { vehicleId, origin, manager },
-      (vehicle, { now }) => {
+      async (vehicle, { now }) => {
+        const { siteId, serviceId } = vehicle;
+        const { siteActive, serviceOpen } = await loadForClaim(manager, { origin: null, siteId, serviceId });
         const stamp = { byUserId: origin.authorId, at: eventTime(vehicle, undefined, now) };
-        stays = continueStay(vehicle, { ...input, id, spareSecret: newTicketSecret() }, stamp);
+        stays = continueStay(
+          vehicle,
+          { ...input, id, spareSecret: newTicketSecret(), siteActive, serviceOpen },
+          stamp,
+        );
         return stays.ended;
       },
     );

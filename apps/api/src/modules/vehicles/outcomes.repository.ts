@@ -110,6 +110,7 @@ export async function saveOutcome(
     driverId: before.driverId,
     fetchStatus: before.fetchStatus,
     stillToArrive: before.stillToArrive,
+    sighting: before.sighting,
   };
   const changes: ChangeNotice[] = [
     { kind: 'vehicle', siteId: vehicle.siteId, vehicleId: vehicle.id, before: standing },

@@ -11,6 +11,7 @@ import type { ApiRequest, Handler } from '../../shared/http/route';
 import { claimVehicle, correctClaim } from './claims.service';
 import { runCommand } from './commands.service';
 import { continueVehicle } from './continuations.service';
+import { recordSighting } from './linked-stays.service';
 import { originOf } from './origin';
 import { listBoard, readVehicle } from './vehicles.service';
 
@@ -70,8 +71,13 @@ export const returnEarly: Handler<Endpoints['returnEarly']> = (request, context)
 
 export const reportSighting: Handler<Endpoints['reportSighting']> = async (request, context) => {
   const sighting = sightingOf(request.body, context.clock.now());
-  const vehicle = await run(request, context, { action: 'report_sighting', sighting });
-  return canSee(request.user, vehicle) ? vehicle : null;
+  const vehicle = await recordSighting(
+    context,
+    await originOf(request, context),
+    request.params.id,
+    sighting,
+  );
+  return canSee(request.user, vehicle) ? vehicleFor(request.user, vehicle) : null;
 };
 
 export const answerSighting: Handler<Endpoints['answerSighting']> = (request, context) =>

@@ -1,4 +1,4 @@
-import { isAssignable, isUnassignedJob, type Vehicle } from '@keystand/shared';
+import { isAssignable, isUnassignedJob, keeperOf, type Vehicle } from '@keystand/shared';
 import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import { View } from 'react-native';
@@ -57,7 +57,10 @@ function JobList({ vehicles }: { vehicles: Vehicle[] }) {
   const status = dutyStatus(me);
   const { start, sheet } = useSteps();
 
-  const jobs = jobsOf(me.id, vehicles).sort((a, b) => isDelivered(a) - isDelivered(b));
+  const toConfirm = vehicles.filter(
+    (car) => car.driverId === null && keeperOf(car) === me.id && !isUnassignedJob(car),
+  );
+  const jobs = [...toConfirm, ...jobsOf(me.id, vehicles)].sort((a, b) => isDelivered(a) - isDelivered(b));
   const { isNew, markSeen } = useNewJobs(jobs);
   const newJobs = jobs.filter(isNew).length;
   const { elsewhere, leftByOthers } = useOtherJobs(me.id);

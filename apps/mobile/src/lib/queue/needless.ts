@@ -17,7 +17,7 @@ export function isNeedless(step: QueuedStep, vehicle: Vehicle) {
     case 'move':
     case 'start_fetch':
     case 'arrive':
-      return !vehicle.sighting && agreesWith(vehicle, whereaboutsAfter(step));
+      return !vehicle.sighting && !vehicle.continuedAs && agreesWith(vehicle, whereaboutsAfter(step));
     case 'request_release':
     case 'early_return':
       return vehicle.releaseRequestedAt !== null;

@@ -1,4 +1,11 @@
-import { type Actor, applyClaim, latest, type PricedService, type Vehicle } from '@keystand/shared';
+import {
+  type Actor,
+  applyClaim,
+  isCorrectable,
+  latest,
+  type PricedService,
+  type Vehicle,
+} from '@keystand/shared';
 import { ApiError } from '../api/api-error';
 import {
   type QueueEntry,
@@ -32,6 +39,13 @@ function withFix({ step, refusal }: QueueEntry, { token, driverId, location, ser
   if ('driverId' in step && driverId) return { ...step, driverId };
   if ('location' in step && location) return { ...step, location };
   return step;
+}
+
+/** A correction, less the fields that a handover has fixed since. */
+function stillOpen(step: QueuedCommand, vehicle: Vehicle): QueuedCommand {
+  if (step.action !== 'correct') return step;
+  const fields = Object.entries(step.details).filter(([field]) => isCorrectable(vehicle, field));
+  return { ...step, details: Object.fromEntries(fields) };
 }
 
 /** The commands that reach a step's goal from the vehicle's present state. */
@@ -81,7 +95,7 @@ export function replan(chain: QueueEntry[], { confirmed, sender, fix, newId }: R
     } else if (!vehicle) {
       if (isUnversioned(entry)) plan.push({ ...entry, after });
     } else {
-      const commands = equivalentCommands(step, entry, vehicle);
+      const commands = equivalentCommands(stillOpen(step, vehicle), entry, vehicle);
       for (const command of commands) {
         const before: Vehicle = vehicle;
         // Money keeps the time at which it changed hands.

@@ -1,4 +1,4 @@
-import { idFrom, latest } from '@keystand/shared';
+import { idFrom } from '@keystand/shared';
 import { applyPending } from '../board/overlay';
 import {
   givesJob,
@@ -69,15 +69,15 @@ function whatHappened(chain: QueueEntry[], { confirmed }: ReplanContext) {
   );
 }
 
-/** They cannot wait for their author, since a stay's details are fixed at its handover. */
-const correctionsAhead = (chain: QueueEntry[], { confirmed }: ReplanContext) =>
-  confirmed && confirmed.state !== 'handed_over'
-    ? linked(chain.filter(({ step }) => step.action === 'correct')).map((entry) => ({
-        ...entry,
-        expectedVersion: confirmed.version,
-        occurredAt: latest(entry.occurredAt, confirmed.lastEventAt),
-      }))
-    : [];
+const CHOOSE_THE_FETCHER = ['request_release', 'assign_fetcher', 'cancel_release'];
+
+/** The money releases the car to nobody, so the driver whom the desk chose is given the job after it. */
+function chosenFetcher(chain: QueueEntry[], context: ReplanContext) {
+  const choice = chain.findLast(({ step }) => CHOOSE_THE_FETCHER.includes(step.action));
+  const driverId = choice && 'driverId' in choice.step && choice.step.driverId;
+  if (!driverId || context.confirmed?.driverId) return [];
+  return replan([restated(choice, { action: 'assign_fetcher', driverId })], context);
+}
 
 function openWishes(chain: QueueEntry[], context: ReplanContext): QueueEntry[] {
   const lastMove = chain.findLastIndex(tellsWhereabouts);
@@ -99,9 +99,12 @@ function openWishes(chain: QueueEntry[], context: ReplanContext): QueueEntry[] {
 /** What takes the place of a refused step and its later ones: the facts, to send, and the wishes that still apply. */
 export function salvage(chain: QueueEntry[], context: ReplanContext): QueueEntry[] {
   const facts = whatHappened(chain, context);
-  const kept = chain.some(handsOver)
-    ? [...correctionsAhead(chain, context), ...facts]
-    : [...facts, ...openWishes(chain, { ...context, confirmed: applyPending(context.confirmed, facts) })];
+  const isHandedOver = chain.some(handsOver);
+  // Corrections cannot wait for their author, since the handover fixes a stay's details.
+  const corrections = chain.filter(({ step }) => isHandedOver && step.action === 'correct');
+  const sent = [...replan(corrections, context), ...facts];
+  const afterwards = { ...context, confirmed: applyPending(context.confirmed, sent) };
+  const kept = [...sent, ...(isHandedOver ? chosenFetcher : openWishes)(chain, afterwards)];
   const { order = 0 } = chain[0] ?? {};
   return kept.map((entry, index) => ({ ...entry, order: order + index / (2 * kept.length) }));
 }

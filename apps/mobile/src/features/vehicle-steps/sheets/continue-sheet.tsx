@@ -8,7 +8,7 @@ import { Notice } from '@/components/notice';
 import { Sheet } from '@/components/sheet';
 import { placeText } from '@/features/vehicle/place-text';
 import { useSiteOf } from '@/features/vehicle/use-site-of';
-import { api, newId, useIsOnline } from '@/lib/api';
+import { api, ApiError, errorText, newId, useIsOnline } from '@/lib/api';
 import { receiveVehicle } from '@/lib/board';
 import { showRefusal, useZodForm } from '@/lib/form';
 import { useTranslation } from '@/lib/i18n';
@@ -32,7 +32,11 @@ export function ContinueSheet({ vehicle, onClose }: VehicleSheetProps) {
       const body = { id, token, inBay: place === 'bay' };
       receiveVehicle(await api(vehicleEndpoints.continueStay, { params: { id: vehicle.id }, body }));
     } catch (error) {
-      return showRefusal(form, error, { token_in_use: 'token' });
+      const stayId = error instanceof ApiError && error.code === 'already_continued' && error.errors?.stayId;
+      if (!stayId) return showRefusal(form, error, { token_in_use: 'token' });
+      toast(errorText(error), 'error');
+      onClose();
+      return router.push(`/vehicle/${stayId}`);
     }
     toast(t('vehicle.done.continue_stay', { token }));
     onClose();

@@ -1,5 +1,5 @@
-import { customerTypes, type Vehicle } from '@keystand/shared';
-import { useEffect, useRef } from 'react';
+import { customerTypes, isCorrectable, type Vehicle } from '@keystand/shared';
+import { useEffect, useRef, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { shallow } from 'zustand/shallow';
@@ -49,6 +49,8 @@ export function CorrectSheet(props: VehicleSheetProps) {
     (type) => type === vehicle.customerType || service?.customerTypes.includes(type),
   );
 
+  // A payment meanwhile takes no field away from under whoever is typing in it.
+  const [opened] = useState(vehicle);
   const form = useZodForm(correctionSchema, valuesOf(vehicle));
   const { control, getValues, setValue } = form;
   const typed = useWatch({ control });
@@ -93,12 +95,12 @@ export function CorrectSheet(props: VehicleSheetProps) {
       }
     >
       <View style={styles.pair}>
-        <FormField {...code('token')} style={styles.half} />
+        {isCorrectable(opened, 'token') && <FormField {...code('token')} style={styles.half} />}
         <FormField {...code('keyHook')} style={styles.half} />
       </View>
       <FormField {...code('plate')} />
       <MakeAndColour form={form} />
-      <CustomerFields form={form} types={types} />
+      {isCorrectable(opened, 'customerType') && <CustomerFields form={form} types={types} />}
       {typed.customerType !== vehicle.customerType && (
         <Notice kind="warning" message={t('vehicle.correct.priceFlag')} />
       )}
