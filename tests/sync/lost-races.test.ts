@@ -213,6 +213,18 @@ test('a paid car takes a key hook until it arrives, but no other customer', asyn
   expect(await refusalOf(correct(await stand.arrive(paid), { keyHook: 'H5' }))).toBe('409 illegal_move');
 });
 
+test('a refused move that is sent again does not erase a later one', async () => {
+  const car = await stand.vehicleIn('parked');
+  const phone = await offlinePhone();
+  await phone.act(car, 'move', { location: 'Z', bay: '1' });
+  await phone.sync();
+  server.clock.advanceMinutes(1);
+  await meanwhile(phone, stand.move(car, 'parked', bay));
+  await phone.engine.applyAgain(phone.attention()[0].key, { location: 'A' });
+  await phone.sync();
+  expect(await stand.board()).toMatchObject([{ ...bay, sighting: { location: 'A', bay: '1' } }]);
+});
+
 test('a step that someone else has already done goes quietly', async () => {
   const car = await stand.vehicleIn('parked');
   const phone = await offlinePhone();

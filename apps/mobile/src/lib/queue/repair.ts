@@ -1,9 +1,16 @@
+import type { Vehicle } from '@keystand/shared';
 import { ApiError } from '../api/api-error';
 import { handsOver, isMoney, photosOf, type QueueEntry, replacing, tellsWhereabouts } from './entry';
 import { blockedChain } from './order';
 import type { QueueParts } from './parts';
-import { type StepFix, replan } from './replan';
+import { type StepFix, replan, withFix } from './replan';
 import { canSalvage, salvage } from './salvage';
+
+/** More has happened to the car since these steps placed it, so making them again could erase where it is now. */
+function isOldNews(chain: QueueEntry[], confirmed: Vehicle | undefined) {
+  const placed = chain.findLast(({ step }) => 'location' in step);
+  return placed && confirmed && confirmed.lastEventAt > placed.occurredAt;
+}
 
 /** The ways forward from "Needs attention". */
 export function createRepairs({ journal, board, photos, user, newId }: QueueParts) {
@@ -12,13 +19,14 @@ export function createRepairs({ journal, board, photos, user, newId }: QueuePart
     async applyAgain(refusedKey: string, fix: StepFix = {}) {
       const chain = blockedChain(journal.entries(), refusedKey);
       const sender = user();
-      if (!chain[0] || !sender) return;
-      const context = { confirmed: board.get(chain[0].vehicle.id), sender, fix, newId };
+      const [refused, ...later] = chain;
+      if (!refused || !sender) return;
+      const context = { confirmed: board.get(refused.vehicle.id), sender, fix, newId };
       const again = replacing(chain, replan(chain, context));
       const dropsFacts = again.remove.some((entry) => tellsWhereabouts(entry) || handsOver(entry));
-      await journal.commit(
-        dropsFacts && canSalvage(chain[0]) ? replacing(chain, salvage(chain, context)) : again,
-      );
+      const isReported = (dropsFacts || isOldNews(chain, context.confirmed)) && canSalvage(refused);
+      const fixed = [{ ...refused, step: withFix(refused, fix) }, ...later];
+      await journal.commit(isReported ? replacing(chain, salvage(fixed, context)) : again);
     },
 
     /** Throws away a refused step and its later ones. Money cannot be thrown away, nor the steps that it needs. */

@@ -27,7 +27,10 @@ export interface StepFix {
   service?: Pick<PricedService, 'id' | 'tariff'>;
 }
 
-function withFix({ step, refusal }: QueueEntry, { token, driverId, location, service }: StepFix): QueuedStep {
+export function withFix(
+  { step, refusal }: QueueEntry,
+  { token, driverId, location, service }: StepFix,
+): QueuedStep {
   if (step.action === 'claim') {
     // An employee who has since been deleted goes in as if typed at the desk.
     const unlisted = refusal?.code === 'employee_not_found' && step.claim.employee && { employeeId: null };
