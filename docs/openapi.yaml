@@ -424,6 +424,7 @@ components:
             - bank_confirmed
             - already_corrected
             - already_closed
+            - already_continued
             - already_exists
             - key_reused
             - too_many_photos
