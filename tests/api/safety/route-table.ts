@@ -274,7 +274,7 @@ export const routeTable = {
   'POST /payments/:id/confirm': [
     'supervisor',
     'site',
-    async (stand) => byId(await qrPayment(stand), { body: { providerRef: randomUUID() } }),
+    async (stand) => byId(await qrPayment(stand), { body: { providerRef: `BANK-${Date.now()}` } }),
   ],
   'POST /payments/:id/cancel': ['supervisor', 'site', (stand) => qrPayment(stand).then(byId)],
   'POST /payments/:id/refund': ['supervisor', 'site', ofPayment({ amountMinor: 1, method: 'cash' })],
