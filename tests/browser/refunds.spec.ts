@@ -50,6 +50,7 @@ test('a part refund needs a note, a PIN and a connection, and then shows everywh
 
   await button(page, 'Print').click();
   await expect(printedPage(page)).toContainText('Refunded in cash ₹3.30');
+  await expect(printedPage(page)).toContainText(/Printed \w{3} \d+, 20\d\d/);
   await button(page, 'Back').click();
   await expect(figure(page, 'Refunded')).toContainText('₹3.30');
   const line = '₹3.30 refunded in cash, approved by Mara Quinn';

@@ -23,6 +23,8 @@ export interface ReceiptFacts {
   locale: string;
   /** A ticket's link can be passed on, so its receipt names no person, no place and no reason for a skip. */
   forGuest?: boolean;
+  /** A refund or a correction changes a receipt, so a copy on paper says when it was made. */
+  printedAt?: string;
 }
 
 /** Where to find a car that nobody is fetching, such as `B/14`. */
@@ -130,7 +132,7 @@ export function receiptRows(facts: ReceiptFacts) {
 
 /** The receipt as part of a page that includes `paperCss`. */
 export function receiptFragment(facts: ReceiptFacts) {
-  const { organisation, site } = facts;
+  const { organisation, site, printedAt } = facts;
   const t = translator(facts.language);
   return html`<article class="paper">
     <header>
@@ -139,7 +141,10 @@ export function receiptFragment(facts: ReceiptFacts) {
       ${organisation.taxId && html`<p>${t('receipt.taxId', { taxId: organisation.taxId })}</p>`}
     </header>
     ${Object.values(receiptRows(facts)).map(paperRows)}
-    <footer>${t('receipt.thanks')}</footer>
+    <footer>
+      <p>${t('receipt.thanks')}</p>
+      ${printedAt && html`<p>${t('receipt.printedAt', { moment: formatMoment(printedAt, site.timezone, facts.locale) })}</p>`}
+    </footer>
   </article>`;
 }
 

@@ -20,6 +20,7 @@ import { TapShield } from '@/components/tap-shield';
 import { Text } from '@/components/text';
 import { Aftercare } from '@/features/evidence/aftercare';
 import { LargeAmount } from '@/features/payment/large-amount';
+import { serverNow } from '@/lib/api';
 import { haptics } from '@/lib/haptics';
 import { useTranslation } from '@/lib/i18n';
 import { printHtml, shareHtmlAsPdf } from '@/lib/print';
@@ -56,11 +57,10 @@ export function Receipt({ vehicle, site, justPaid }: ReceiptProps) {
   const justTaken = vehicle.ledger.movements.slice(-1).filter(({ takenBy }) => takenBy === user.id);
   const change = changeMinor({ lines: [], movements: justTaken });
   const place = unfetchedPlace(vehicle);
-  const print = () => printHtml(receiptHtml(facts)).catch(() => toast(t('receipt.printFailed'), 'error'));
+  const paperCopy = () => receiptHtml({ ...facts, printedAt: serverNow() });
+  const print = () => printHtml(paperCopy()).catch(() => toast(t('receipt.printFailed'), 'error'));
   const share = () =>
-    shareHtmlAsPdf(receiptHtml(facts), receiptTitle(facts)).catch(() =>
-      toast(t('receipt.shareFailed'), 'error'),
-    );
+    shareHtmlAsPdf(paperCopy(), receiptTitle(facts)).catch(() => toast(t('receipt.shareFailed'), 'error'));
 
   const corrections = (refund || changeMethod) && (
     <View style={styles.corrections}>
