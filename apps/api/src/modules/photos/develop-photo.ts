@@ -33,7 +33,7 @@ async function kindOf(upload: Buffer) {
   return kind;
 }
 
-async function redraw(upload: Buffer) {
+async function reencode(upload: Buffer) {
   const full = await sharp(upload, { autoOrient: true, failOn: 'error' })
     .resize(FULL_SIDE, FULL_SIDE, { fit: 'inside', withoutEnlargement: true })
     .jpeg({ quality: 82 })
@@ -49,7 +49,7 @@ async function redraw(upload: Buffer) {
 export async function developPhoto(upload: Buffer) {
   try {
     const { inTurn } = await kindOf(upload);
-    return await inTurn(() => decodingTurn(() => redraw(upload)));
+    return await inTurn(() => decodingTurn(() => reencode(upload)));
   } catch (error) {
     throw error instanceof Refusal ? error : new Refusal('not_an_image');
   }

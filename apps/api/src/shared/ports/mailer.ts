@@ -61,7 +61,7 @@ export function smtpMailer(url: string, from: string, log: Logger): Mailer {
     );
   const transport = connect();
   // Names the sender and the recipient, and hangs up when the server asks for the message.
-  const rehearsal = connect().use('stream', ({ message }, done) => {
+  const dryRun = connect().use('stream', ({ message }, done) => {
     message.processFunc(
       () =>
         new Readable({
@@ -76,7 +76,7 @@ export function smtpMailer(url: string, from: string, log: Logger): Mailer {
     log.error({ err: error }, 'The mail server failed');
     throw new Refusal('mail_unavailable');
   };
-  /** What a rehearsal cannot find out: how the server took the last message itself. */
+  /** What a dry run cannot find out: how the server took the last message itself. */
   let lastSend: { ms: number; refusal?: SmtpError } = { ms: 0 };
 
   return {
@@ -96,10 +96,10 @@ export function smtpMailer(url: string, from: string, log: Logger): Mailer {
     },
     async imitateSend(to) {
       const { ms, refusal } = lastSend;
-      const rehearsed = rehearsal
+      const tried = dryRun
         .sendMail({ to })
         .catch((error: SmtpError) => error.code === 'ESTREAM' || isBadRecipient(error) || failed(error));
-      await Promise.all([rehearsed, wait(ms)]);
+      await Promise.all([tried, wait(ms)]);
       if (refusal) failed(refusal);
     },
   };
