@@ -134,3 +134,9 @@ test('a driver’s dated photo is kept of a car that was anyone’s job, and not
   expect((await send(await stand.vehicleIn('parked'))).status).toBe(201);
   expect((await send(await stand.vehicleIn('parked', { driverId: stand.driver.id }))).status).toBe(403);
 });
+
+test('a photo taken with no signal is kept though colleagues have filled its stage', async () => {
+  for (let count = 0; count < 8; count++) await stand.addPhoto(vehicle);
+  const late = { person: stand.driver, occurredAt: server.clock.now() };
+  expect((await stand.addPhoto(vehicle, late)).photoUrls).toHaveLength(9);
+});

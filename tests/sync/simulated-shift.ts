@@ -65,7 +65,9 @@ export async function simulateShift(server, seed) {
   }
 
   const anyToken = () => String(number.int({ min: 1, max: TOKENS }));
-  const anyPlace = () => ({ location: pick(['A', 'A', 'B']), bay: String(number.int(99)) });
+  // Each bay is new, since nobody moves a car to the one that it is in.
+  let bays = 0;
+  const anyPlace = () => ({ location: pick(['A', 'A', 'B']), bay: `${number.int(99)}-${++bays}` });
   const driverFor = ({ user }) => ({ driverId: user.role === 'driver' ? user.id : pick(drivers).id });
 
   async function claim(phone) {

@@ -72,8 +72,13 @@ function writeOffRest(outcome: Outcome, wasAskedRightly: boolean): Outcome {
 
 /** The desk's own release lost a race, or was cancelled, while it had no signal. The guest has paid all the same. */
 function releaseAnyway(outcome: Outcome): Outcome {
-  if (outcome.vehicle.releaseRequestedAt) return outcome;
-  const placed = outcome.vehicle.state === 'parked' ? outcome : acceptSighting(outcome);
+  const { state, releaseRequestedAt, releaseCancelledAt, sighting } = outcome.vehicle;
+  if (releaseRequestedAt) return outcome;
+  if (state === 'parked') return requestRelease(outcome);
+  // A bay from before a cancelled fetch may have been left since, so the car stays a job until someone has looked.
+  if (sighting && releaseCancelledAt && sighting.at < releaseCancelledAt)
+    return returnEarly(outcome, 'guest_returned', false);
+  const placed = acceptSighting(outcome);
   return placed.vehicle.state === 'parked' ? requestRelease(placed) : returnEarly(placed, 'guest_returned');
 }
 

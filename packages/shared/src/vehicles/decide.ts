@@ -100,14 +100,24 @@ function completed(
   return { ...command, sighting: witnessed(vehicle, command.sighting, facts) };
 }
 
-/** A fetch's progress names no version, but says nothing of a later release, nor against a later sighting. */
-const isOvertaken = (
-  { releaseCancelledAt, sighting }: Vehicle,
+/** How far behind the server's a phone's corrected clock may be on a weak signal. */
+const CLOCK_LAG_MS = 2000;
+
+/**
+ * A fetch's progress names no version, but says nothing of a later release, nor against a later sighting. Nor does
+ * a sighting that was accepted with no signal stand against what has happened since.
+ */
+function isOvertaken(
+  { releaseCancelledAt, sighting, lastEventAt }: Vehicle,
   { action }: VehicleCommand,
   occurredAt: string,
-) =>
-  (action === 'start_fetch' || action === 'arrive') &&
-  [releaseCancelledAt, sighting?.at].some((later) => later && later > occurredAt);
+) {
+  if (action === 'accept_sighting') return msBetween(occurredAt, lastEventAt) > CLOCK_LAG_MS;
+  return (
+    (action === 'start_fetch' || action === 'arrive') &&
+    [releaseCancelledAt, sighting?.at].some((later) => later && later > occurredAt)
+  );
+}
 
 /** The whole decision on a command: it throws a `Refusal`, or returns what to store. */
 export function decideCommand(vehicle: Vehicle, request: CommandRequest, facts: CommandFacts): Outcome {

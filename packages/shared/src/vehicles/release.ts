@@ -13,11 +13,15 @@ export const requestRelease = (outcome: Outcome, driverId: string | null = null)
   });
 
 /** Walks forward through each state up to the release, since a stay skips none. */
-export function returnEarly(outcome: Outcome, reason: EarlyReturnReason): Outcome {
+export function returnEarly(
+  outcome: Outcome,
+  reason: EarlyReturnReason,
+  isAtDesk = !outcome.vehicle.driverId,
+): Outcome {
   const { vehicle, stamp } = outcome;
-  const whereabouts: Partial<Vehicle> = vehicle.driverId
-    ? { fetchStatus: 'on_its_way' }
-    : { fetchStatus: 'at_desk', atDeskAt: stamp.at };
+  const whereabouts: Partial<Vehicle> = isAtDesk
+    ? { fetchStatus: 'at_desk', atDeskAt: stamp.at }
+    : { fetchStatus: 'on_its_way' };
   return openStates
     .slice(openStates.findIndex((state) => state === vehicle.state) + 1)
     .reduce(

@@ -63,7 +63,9 @@ export async function addPhoto(context: Context, origin: Origin, upload: Upload)
     if (vehicle.photoUrls.includes(url)) return null;
     const takenAt = earliest(occurredAt ?? now, now);
     if (stage === 'after_handover' && !isRecent(vehicle, takenAt)) throw new Refusal('illegal_move');
-    const taken = await context.db.manager.countBy(PhotoEntity, { vehicleId, stage });
+    // A phone with no signal cannot know how many its colleagues have taken.
+    const counted = { vehicleId, stage, ...(occurredAt && { takenBy: origin.authorId }) };
+    const taken = await context.db.manager.countBy(PhotoEntity, counted);
     if (taken >= MAX_PHOTOS_PER_STAGE) throw new Refusal('too_many_photos');
 
     stored ??= await storeFiles(context, { fileId, vehicleId }, await developPhoto(upload.bytes));
