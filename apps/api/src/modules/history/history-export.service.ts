@@ -18,28 +18,28 @@ import { BYTE_ORDER_MARK, csvLines } from '../../shared/csv';
 import { currencyOf } from '../organisations/organisations.service';
 import { exportBatches, type ExportedStay, findChangedLater } from './history-export.repository';
 
-type ExportRow = ExportedStay &
-  LedgerFigures &
-  Record<'priceMinor' | 'refundDueMinor' | 'unpaidMinor', number>;
+type StaySums = LedgerFigures & Record<'priceMinor' | 'refundDueMinor' | 'unpaidMinor', number>;
 
 /** A bill's lines, and refunds after the handover, count on their own days, as in the report. */
-function rowFor(stay: ExportedStay, { from = '', to = '9999' }: HistoryFilter): ExportRow {
+function sumsFor(stay: ExportedStay, { from = '', to = '9999' }: HistoryFilter): StaySums {
   const isInPeriod = ({ day }: { day: string }) => day >= from && day <= to;
   const endedEarlier = stay.handedOver < from;
   const lines = stay.lines.filter(isInPeriod);
   const movements = stay.movements.filter((row) =>
     row.kind === 'refund' && row.day > stay.handedOver ? isInPeriod(row) : !endedEarlier,
   );
-  return {
-    ...stay,
-    ...ledgerFigures({ lines, movements }),
+  // Spreading objects this wide would take a third of an export's time.
+  return Object.assign(ledgerFigures({ lines, movements }), {
     priceMinor: sumCharges(lines.filter(({ kind }) => kind === 'parking')).totalMinor,
     refundDueMinor: endedEarlier ? 0 : refundDueMinor(stay),
     unpaidMinor: endedEarlier ? 0 : unpaidMinor(stay),
-  };
+  });
 }
 
-function columnsFor(currency: string, t: Translate): [string, (stay: ExportRow) => unknown][] {
+function columnsFor(
+  currency: string,
+  t: Translate,
+): [string, (stay: ExportedStay, sums: StaySums) => unknown][] {
   const money = (amountMinor: number) => decimalAmount(amountMinor, currency);
   const terms = t('terms', { returnObjects: true });
   return [
@@ -62,23 +62,23 @@ function columnsFor(currency: string, t: Translate): [string, (stay: ExportRow) 
           .join(' + '),
     ],
     [t('historyExport.currency'), () => currency],
-    [terms.charge.fee, ({ feeMinor }) => money(feeMinor)],
-    [terms.charge.tax, ({ taxMinor }) => money(taxMinor)],
-    [terms.charge.total, ({ feeMinor, taxMinor }) => money(feeMinor + taxMinor)],
-    [terms.settlement.cash, (stay) => money(stay.cashMinor)],
-    [terms.settlement.qr, (stay) => money(stay.qrMinor)],
-    [t('historyExport.waived'), (stay) => money(stay.waivedMinor)],
-    [t('historyExport.refundDue'), (stay) => money(stay.refundDueMinor)],
+    [terms.charge.fee, (_, { feeMinor }) => money(feeMinor)],
+    [terms.charge.tax, (_, { taxMinor }) => money(taxMinor)],
+    [terms.charge.total, (_, { feeMinor, taxMinor }) => money(feeMinor + taxMinor)],
+    [terms.settlement.cash, (_, sums) => money(sums.cashMinor)],
+    [terms.settlement.qr, (_, sums) => money(sums.qrMinor)],
+    [t('historyExport.waived'), (_, sums) => money(sums.waivedMinor)],
+    [t('historyExport.refundDue'), (_, sums) => money(sums.refundDueMinor)],
     [t('historyExport.skipReason'), ({ skip }) => skip && terms.skipReason[skip.reason]],
     [t('historyExport.skipNote'), ({ skip }) => skip?.note],
-    [terms.settlement.card, (stay) => money(stay.cardMinor)],
-    [t('receipt.tip'), (stay) => money(stay.tipMinor)],
-    [t('historyExport.refunded'), (stay) => money(stay.refundedMinor)],
-    [t('receipt.unpaid'), (stay) => money(stay.unpaidMinor)],
-    [t('receipt.tariffPrice'), (stay) => money(stay.priceMinor)],
-    [t('receipt.undercharge'), (stay) => money(stay.underchargedMinor)],
-    [t('receipt.goodwill'), (stay) => money(stay.goodwillMinor)],
-    [t('receipt.rounding'), (stay) => money(stay.roundingMinor)],
+    [terms.settlement.card, (_, sums) => money(sums.cardMinor)],
+    [t('receipt.tip'), (_, sums) => money(sums.tipMinor)],
+    [t('historyExport.refunded'), (_, sums) => money(sums.refundedMinor)],
+    [t('receipt.unpaid'), (_, sums) => money(sums.unpaidMinor)],
+    [t('receipt.tariffPrice'), (_, sums) => money(sums.priceMinor)],
+    [t('receipt.undercharge'), (_, sums) => money(sums.underchargedMinor)],
+    [t('receipt.goodwill'), (_, sums) => money(sums.goodwillMinor)],
+    [t('receipt.rounding'), (_, sums) => money(sums.roundingMinor)],
   ];
 }
 
@@ -90,10 +90,13 @@ export async function* historyCsv(context: Context, site: SiteRow, filter: Histo
   const columns = columnsFor(await currencyOf(context, site.orgId), t);
   yield BYTE_ORDER_MARK + csvLines([columns.map(([heading]) => heading)]);
 
-  const toCsv = (rows: ExportRow[]) => csvLines(rows.map((row) => columns.map(([, cell]) => cell(row))));
+  function cellsOf(stay: ExportedStay) {
+    const sums = sumsFor(stay, filter);
+    return columns.map(([, cell]) => cell(stay, sums));
+  }
+  const toCsv = (stays: ExportedStay[]) => csvLines(stays.map(cellsOf));
   const { manager } = context.db;
-  for await (const stays of exportBatches(manager, site, filter))
-    yield toCsv(stays.map((stay) => rowFor(stay, filter)));
+  for await (const stays of exportBatches(manager, site, filter)) yield toCsv(stays);
 
   if (!filter.from) return;
   const ids = await findChangedLater(manager, site, filter.from, filter.to);
@@ -103,6 +106,6 @@ export async function* historyCsv(context: Context, site: SiteRow, filter: Histo
     to: shiftDay(filter.from, -1),
     ids,
   })) {
-    yield toCsv(stays.map((stay) => rowFor(stay, filter)));
+    yield toCsv(stays);
   }
 }
