@@ -1690,6 +1690,20 @@ components:
         - whole
         - entries
         - removedIds
+    FlagDetail:
+      type:
+        - object
+        - 'null'
+      properties:
+        note:
+          type: string
+          description: What the person who raised it wrote
+        vehicleIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          description: The stays of a flag that is about several
     Service:
       type: object
       properties:
@@ -7533,6 +7547,8 @@ paths:
                                 - integer
                                 - 'null'
                               description: What it should have been, where the two differ
+                            detail:
+                              $ref: '#/components/schemas/FlagDetail'
                             at:
                               type: string
                               format: date-time
@@ -7663,6 +7679,7 @@ paths:
                             - byUserId
                             - amountMinor
                             - expectedMinor
+                            - detail
                             - at
                             - closedAt
                             - closedBy
@@ -7856,6 +7873,8 @@ paths:
                           - integer
                           - 'null'
                         description: What it should have been, where the two differ
+                      detail:
+                        $ref: '#/components/schemas/FlagDetail'
                       at:
                         type: string
                         format: date-time
@@ -7986,6 +8005,7 @@ paths:
                       - byUserId
                       - amountMinor
                       - expectedMinor
+                      - detail
                       - at
                       - closedAt
                       - closedBy

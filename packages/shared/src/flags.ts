@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { id, instant } from './fields';
+import { flagDetailSchema } from './flag-detail';
 
 export const flagKinds = [
   'skip',
@@ -35,6 +36,7 @@ export const flagSchema = z.object({
   byUserId: id.nullable(),
   amountMinor: z.int().nullable().describe('The amount taken, waived, counted or to be refunded'),
   expectedMinor: z.int().nullable().describe('What it should have been, where the two differ'),
+  detail: flagDetailSchema.nullable(),
   at: instant,
   closedAt: instant.nullable(),
   closedBy: id.nullable().describe('Null on a closed flag where the bank’s money settled it'),
@@ -43,4 +45,4 @@ export const flagSchema = z.object({
 export type Flag = z.output<typeof flagSchema>;
 
 export type FlagDraft = Pick<Flag, 'kind'> &
-  Partial<Pick<Flag, 'amountMinor' | 'expectedMinor' | 'byUserId' | 'paymentId'>>;
+  Partial<Pick<Flag, 'amountMinor' | 'expectedMinor' | 'byUserId' | 'paymentId' | 'detail'>>;

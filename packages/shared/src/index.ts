@@ -8,6 +8,7 @@ export * from './endpoint';
 export * from './errors';
 export * from './fees';
 export * from './fields';
+export * from './flag-detail';
 export * from './flags';
 export * from './guest';
 export * from './history';

@@ -1,6 +1,6 @@
 import type { Flag } from '@keystand/shared';
 import { EntitySchema } from 'typeorm';
-import { amount, moment, nullable, primaryId, text, uuid } from '../columns';
+import { amount, json, moment, nullable, primaryId, text, uuid } from '../columns';
 import { checks, migrationIndexes, relationsFrom } from '../constraints';
 import type { CashUpRow } from './cash-ups.entity';
 import type { SiteRow } from './sites.entity';
@@ -30,6 +30,7 @@ export const FlagEntity = new EntitySchema<FlagRow>({
     byUserId: nullable(uuid),
     amountMinor: nullable(amount),
     expectedMinor: nullable(amount),
+    detail: nullable(json),
     at: moment,
     closedAt: nullable(moment),
     closedBy: nullable(uuid),

@@ -11,6 +11,7 @@ import { LedgerSums } from './1799280009000-ledger-sums';
 import { Devices } from './1799280010000-devices';
 import { Leftovers } from './1799280012000-leftovers';
 import { Whereabouts } from './1799280014000-whereabouts';
+import { Activity } from './1799280014500-activity';
 
 export const migrations = [
   Accounts,
@@ -26,4 +27,5 @@ export const migrations = [
   Devices,
   Leftovers,
   Whereabouts,
+  Activity,
 ];

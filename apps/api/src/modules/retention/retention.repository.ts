@@ -1,3 +1,4 @@
+import { personalFlagDetails } from '@keystand/shared';
 import type { EntityManager } from 'typeorm';
 
 // Each is deleted as of their last visit, or of being typed if no stay names them. An open stay keeps them.
@@ -14,3 +15,9 @@ const ARCHIVE_TYPED_EMPLOYEES = `
 /** Deletes those whom a desk typed in, no manager has verified, and nobody has seen since a moment. */
 export const archiveTypedEmployees = (manager: EntityManager, unseenSince: string) =>
   manager.query(ARCHIVE_TYPED_EMPLOYEES, [unseenSince]);
+
+const CLEAR_FLAG_DETAILS = `
+  UPDATE flags SET detail = detail - $3::text[] WHERE "siteId" = $1 AND at < $2 AND detail ?| $3::text[]`;
+
+export const clearFlagDetails = (manager: EntityManager, siteId: string, raisedBefore: string) =>
+  manager.query(CLEAR_FLAG_DETAILS, [siteId, raisedBefore, personalFlagDetails]);

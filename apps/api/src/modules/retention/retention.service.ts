@@ -9,7 +9,7 @@ import { SiteEntity } from '../../database/entities/sites.entity';
 import { VehicleEntity } from '../../database/entities/vehicles.entity';
 import type { Context } from '../../shared/context';
 import { removeFiles } from '../photos/photo-files.service';
-import { archiveTypedEmployees } from './retention.repository';
+import { archiveTypedEmployees, clearFlagDetails } from './retention.repository';
 
 const KEPT_MONTHS = 24;
 const BATCH = 200;
@@ -46,6 +46,7 @@ async function purgeNotes({ db: { manager } }: Context, siteId: string, cutOff: 
   await manager.delete(PaymentEntity, payouts);
   await manager.update(CashUpEntity, { siteId, closedAt: old, note: Not(IsNull()) }, { note: null });
   await manager.update(FlagEntity, { siteId, at: old, closingNote: Not('') }, { closingNote: '' });
+  await clearFlagDetails(manager, siteId, cutOff);
 }
 
 /** Removes stays handed over more than 24 months ago with all that hangs on them, and every name or note as old. */

@@ -1,0 +1,17 @@
+import { z } from 'zod';
+import { id } from './fields';
+
+/** Whatever may name a guest or their car. The purge and a guest's erasure remove these fields. */
+const personal = {
+  note: z.string().describe('What the person who raised it wrote'),
+};
+
+/** Ids, amounts and counts, which stay as long as the flag does. */
+const lasting = {
+  vehicleIds: z.array(id).describe('The stays of a flag that is about several'),
+};
+
+/** What a kind of flag has to say beyond its amounts. */
+export const flagDetailSchema = z.object({ ...personal, ...lasting }).partial();
+
+export const personalFlagDetails = Object.keys(personal);
