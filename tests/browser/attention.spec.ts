@@ -1,7 +1,7 @@
 import { expect, expectAccessible, pickSite, signIn, test } from '../support/browser';
 import { claimCar, fieldOf } from '../support/claim';
 import { dataOf } from '../support/client';
-import { button, cardOf, jobOf, saveBay, sheetOf, timelineOf } from '../support/desk';
+import { button, cardOf, jobOf, moreAction, saveBay, sheetOf, timelineOf } from '../support/desk';
 import { banner, goOffline, goOnline, payExactCash, storedFiles } from '../support/offline';
 
 const refusedCard = (page, token) => page.getByRole('group', { name: new RegExp(`^Token ${token},`) });
@@ -78,7 +78,7 @@ test('a correction that lost a race shows who changed what, and is applied again
   const car = await stand.vehicleIn('parked', { token: '5', plate: 'AB 12' });
   const page = await phoneOf(stand.supervisor);
   await cardOf(page, '5').click();
-  await button(page, 'Correct details').click();
+  await moreAction(page, 'Correct details');
   await fieldOf(page, 'Key hook').fill('H4');
   await goOffline(page);
   const theirs = { plate: 'AB 21', visitorName: 'Ann Leigh' };

@@ -1,7 +1,16 @@
 import { randomUUID } from 'node:crypto';
 import { expect, expectAccessible, pickSite, signIn, test } from '../support/browser';
 import { dataOf } from '../support/client';
-import { button, cardOf, saveBay, sheetOf, stageTab, summaryOf, timelineOf } from '../support/desk';
+import {
+  button,
+  cardOf,
+  moreAction,
+  saveBay,
+  sheetOf,
+  stageTab,
+  summaryOf,
+  timelineOf,
+} from '../support/desk';
 import { connectBank, owing1210, startQr } from '../support/payments';
 
 const row = (page, name) => page.getByRole('group', { name, exact: true });
@@ -81,7 +90,7 @@ test('the Park sheet names what is missing, only warns of a taken bay, and moves
   await field(desk, 'Bay').press('Enter');
   await expect(row(desk, 'Zone/bay')).toContainText('A/7');
 
-  await button(desk, 'Move car').click();
+  await moreAction(desk, 'Move car');
   await saveBay(desk, 'B', '2');
   await expect(timelineOf(desk).last()).toContainText('Moved to B/2');
   await expect.poll(() => stand.read(vehicle)).toMatchObject({ state: 'parked', location: 'B', bay: '2' });
@@ -97,7 +106,7 @@ test('a release offers who fetches, and can be cancelled', async ({ stand, phone
   await expect(button(desk, 'Collect payment')).toBeVisible();
   await expect(button(desk, 'Hand over')).toBeHidden();
 
-  await button(desk, 'Cancel release').click();
+  await moreAction(desk, 'Cancel release');
   await button(sheetOf(desk, 'Cancel this release?'), 'Cancel release').click();
   await expect(timelineOf(desk)).toContainText([
     'Release requested, Dev Patel to fetch',
@@ -114,7 +123,7 @@ test('a correction refuses a taken token, keeps what was typed, and joins the ti
   const vehicle = await stand.vehicleIn('parked', { token: '12', plate: 'KA 01' });
   const desk = await openDetail(phoneOf, stand.supervisor, vehicle);
 
-  await button(desk, 'Correct details').click();
+  await moreAction(desk, 'Correct details');
   await field(desk, 'Token').fill('5');
   await field(desk, 'Plate').fill('ka 10');
   await button(desk, 'Save details').click();
@@ -136,7 +145,7 @@ test('correcting a visitor to an employee changes the price, which is flagged', 
   const vehicle = await stand.vehicleIn('parked', { token: '12', minutesAgo: 130 });
   const desk = await openDetail(phoneOf, stand.supervisor, vehicle);
 
-  await button(desk, 'Correct details').click();
+  await moreAction(desk, 'Correct details');
   await desk.getByRole('radio', { name: 'Employee' }).click();
   await expect(desk.getByText('This changes the rate, so a manager will review it.')).toBeVisible();
   await field(desk, 'Employee id').fill('e-7');
@@ -151,7 +160,7 @@ test('an early return within grace hands the car over in one action', async ({ s
   const vehicle = await stand.vehicleIn('claimed', { token: '12' });
   const desk = await openDetail(phoneOf, stand.supervisor, vehicle);
 
-  await button(desk, 'Early return').click();
+  await moreAction(desk, 'Early return');
   await desk.getByRole('radio', { name: 'Claimed by mistake' }).click();
   await expectAccessible(desk);
   await button(desk, 'Return and hand over').click();
@@ -162,7 +171,10 @@ test('an early return within grace hands the car over in one action', async ({ s
     /^Handed over/,
   ]);
   await expect.poll(() => stand.read(vehicle)).toMatchObject({ settlement: 'free', totalMinor: 0 });
+  await button(desk, 'More actions').click();
+  await expect(button(desk, 'Continue stay')).toBeVisible();
   await expect(button(desk, 'Correct details')).toBeHidden();
+  await button(desk, 'Close').click();
   await button(desk, 'Receipt').click();
   await expect(desk).toHaveURL(/receipt$/);
 });
@@ -171,7 +183,7 @@ test('an early return after grace goes on to the payment', async ({ stand, phone
   const vehicle = await stand.vehicleIn('in_route', { token: '12', minutesAgo: 20 });
   const desk = await openDetail(phoneOf, stand.supervisor, vehicle);
 
-  await button(desk, 'Early return').click();
+  await moreAction(desk, 'Early return');
   await expect(desk.getByRole('dialog')).toContainText('5.50 is owed');
   await button(desk, 'Return and collect').click();
 
@@ -247,7 +259,7 @@ test('a link to a vehicle that is not there leads back Home', async ({ stand, ph
 test('a correction keeps what someone else corrected meanwhile', async ({ stand, phoneOf }) => {
   const vehicle = await stand.vehicleIn('parked', { token: '12' });
   const desk = await openDetail(phoneOf, stand.supervisor, vehicle);
-  await button(desk, 'Correct details').click();
+  await moreAction(desk, 'Correct details');
   await field(desk, 'Name').fill('Anne Leigh');
 
   const theirs = { ...vehicle, plate: 'NEW 1', expectedVersion: vehicle.version };

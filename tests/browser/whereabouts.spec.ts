@@ -1,7 +1,7 @@
 import { expect, expectAccessible, test } from '../support/browser';
 import { answerCamera, fieldOf } from '../support/claim';
 import { dataOf } from '../support/client';
-import { button, cardOf, jobOf, saveBay, sheetOf, stageTab, timelineOf } from '../support/desk';
+import { button, cardOf, jobOf, moreAction, saveBay, sheetOf, stageTab, timelineOf } from '../support/desk';
 import { payExactCash } from '../support/offline';
 
 const strip = (page, name) => page.getByRole('group', { name, exact: true });
@@ -94,7 +94,7 @@ test('a guest who has paid stays on, in the same bay', async ({ stand, phoneOf }
   await dataOf(stand.payCash(car));
   const desk = await phoneOf(stand.supervisor);
   await cardOf(desk, '7').click();
-  await button(desk, 'Continue stay').click();
+  await moreAction(desk, 'Continue stay');
   await expectAccessible(desk);
   await button(desk, 'Put back on the board').click();
 
@@ -144,7 +144,7 @@ test('a photo from hours after parking is captioned so, and a move names who dro
   await cardOf(desk, '9').click();
   await expect(desk.getByText('During the stay')).toBeVisible();
 
-  await button(desk, 'Move car').click();
+  await moreAction(desk, 'Move car');
   await desk.getByRole('radio', { name: 'Dev Patel' }).click();
   await expectAccessible(desk);
   await saveBay(desk, 'B', '2');

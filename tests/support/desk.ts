@@ -18,6 +18,12 @@ export const summaryOf = (page, token) => page.getByRole('region', { name: `Toke
 
 export const timelineOf = (page) => page.getByRole('list', { name: 'Timeline' }).getByRole('listitem');
 
+/** Picks one of Vehicle detail's rare actions from their sheet. */
+export async function moreAction(page, name) {
+  await button(page, 'More actions').click();
+  await button(sheetOf(page, 'More actions'), name).click();
+}
+
 /** Fills in the open Park sheet and saves it. */
 export async function saveBay(page, zone, bay) {
   const sheet = page.getByRole('dialog');

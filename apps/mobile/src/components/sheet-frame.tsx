@@ -8,6 +8,7 @@ import { IconButton } from './icon-button';
 import { Layer } from './layer';
 import { SheetBody } from './sheet-body';
 import { SlidingPanel } from './sliding-panel';
+import { TapShield } from './tap-shield';
 import { Text } from './text';
 
 export interface SheetFrameProps {
@@ -16,6 +17,8 @@ export interface SheetFrameProps {
   /** Stays under the title while the rest scrolls. */
   header?: ReactNode;
   footer?: ReactNode;
+  /** It ignores taps for a moment, since its buttons rise under the finger that opened it. */
+  shielded?: boolean;
   children?: ReactNode;
 }
 
@@ -23,7 +26,7 @@ export interface SheetFrameProps {
 const HEADROOM = 48;
 
 /** An open sheet: as tall as its content, up to the room left above the keyboard. */
-export function SheetFrame({ onClose, title, header, footer, children }: SheetFrameProps) {
+export function SheetFrame({ onClose, title, header, footer, shielded, children }: SheetFrameProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -49,6 +52,7 @@ export function SheetFrame({ onClose, title, header, footer, children }: SheetFr
             {!!header && <View style={styles.header}>{header}</View>}
             <SheetBody>{children}</SheetBody>
             {!!footer && <View style={styles.footer}>{footer}</View>}
+            {shielded && <TapShield />}
           </View>
         </SlidingPanel>
       </View>

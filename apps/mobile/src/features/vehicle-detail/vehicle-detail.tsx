@@ -1,17 +1,18 @@
 import { isAssignable, isOnBoard } from '@keystand/shared';
 import { router } from 'expo-router';
-import type { ComponentType, ReactNode } from 'react';
+import { type ComponentType, type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/button';
 import { EmptyState } from '@/components/empty-state';
 import { ErrorState } from '@/components/error-state';
 import { Loading } from '@/components/loading';
 import { Notice } from '@/components/notice';
+import { TapShield } from '@/components/tap-shield';
 import { EvidenceSection } from '@/features/evidence/evidence-section';
 import { useBill } from '@/features/payment/use-bill';
 import { SightingNotice } from '@/features/vehicle-steps/sighting-notice';
 import { StepButton } from '@/features/vehicle-steps/step-button';
-import { stepsFor } from '@/features/vehicle-steps/steps';
+import { rankSteps, stepsFor } from '@/features/vehicle-steps/steps';
 import { useSteps } from '@/features/vehicle-steps/use-steps';
 import { hasCode } from '@/lib/api';
 import { useOwnDuty, useVehicleDetail } from '@/lib/board';
@@ -21,6 +22,7 @@ import { makeStyles } from '@/theme';
 import { DetailsSection } from './details-section';
 import { FeeSection } from './fee-section';
 import { LinkedStays } from './linked-stays';
+import { MoreSteps } from './more-steps';
 import { SummaryCard } from './summary-card';
 import { Timeline, type TimelineProps } from './timeline';
 
@@ -65,16 +67,23 @@ function LoadedDetail({ vehicle, Frame, ...load }: TimelineProps & { Frame: Fram
   const { bill, pricedAt, now } = pricing;
   // The drivers and zones at hand are the active site's, so another site's open vehicle is only shown.
   const elsewhere = useActiveSite()?.id !== vehicle.siteId && isOnBoard(vehicle);
-  const [main, ...others] = stepsFor(user, vehicle, bill.owedMinor > 0).filter(
+  const steps = stepsFor(user, vehicle, bill.owedMinor > 0).filter(
     (step) => !elsewhere || step === 'receipt',
   );
+  const { main, beside, rare } = rankSteps(steps);
+  const [openedAtVersion] = useState(vehicle.version);
 
   const footer = main && (
-    <StepButton
-      step={main}
-      disabled={main === 'take' && !isAssignable(duty)}
-      onPress={() => start(main, vehicle, pricedAt)}
-    />
+    <View style={styles.footer}>
+      {rare.length > 0 && <MoreSteps steps={rare} onPick={(step) => start(step, vehicle)} />}
+      <StepButton
+        step={main}
+        disabled={main === 'take' && !isAssignable(duty)}
+        onPress={() => start(main, vehicle, pricedAt)}
+        style={styles.main}
+      />
+      {vehicle.version !== openedAtVersion && <TapShield key={main} />}
+    </View>
   );
   return (
     <>
@@ -90,9 +99,9 @@ function LoadedDetail({ vehicle, Frame, ...load }: TimelineProps & { Frame: Fram
             <SightingNotice vehicle={vehicle} />
             {user.role !== 'driver' && <LinkedStays vehicle={vehicle} />}
             {elsewhere && <Notice message={t('vehicle.elsewhere')} />}
-            {others.length > 0 && (
+            {beside.length > 0 && (
               <View style={styles.steps}>
-                {others.map((step) => (
+                {beside.map((step) => (
                   <StepButton
                     key={step}
                     compact
@@ -102,6 +111,7 @@ function LoadedDetail({ vehicle, Frame, ...load }: TimelineProps & { Frame: Fram
                     style={styles.step}
                   />
                 ))}
+                <TapShield key={beside.join()} />
               </View>
             )}
             <FeeSection vehicle={vehicle} pricing={pricing} />
@@ -121,6 +131,8 @@ function LoadedDetail({ vehicle, Frame, ...load }: TimelineProps & { Frame: Fram
 const useStyles = makeStyles(({ space, textScale }) => ({
   columns: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
   column: { flexGrow: 1, flexShrink: 1, flexBasis: 360 * textScale, gap: space.md },
+  footer: { flexDirection: 'row', gap: space.xs },
+  main: { flex: 1 },
   steps: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs },
   step: { flexGrow: 1, flexBasis: '45%', minHeight: 48, paddingHorizontal: space.xs },
 }));

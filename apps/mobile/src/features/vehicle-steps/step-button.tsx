@@ -5,7 +5,7 @@ import { DOUBLE_TAP_MS } from '@/components/tap-shield';
 import { useTranslation } from '@/lib/i18n';
 import type { VehicleStep } from './steps';
 
-const icons: Record<VehicleStep, IconName> = {
+export const stepIcons: Record<VehicleStep, IconName> = {
   take: 'hand-right-outline',
   assign: 'person-add-outline',
   reassign: 'swap-horizontal-outline',
@@ -46,7 +46,7 @@ export function StepButton({ step, onPress, ...button }: StepButtonProps) {
     <Button
       {...button}
       label={t(`vehicle.action.${step}`)}
-      icon={icons[step]}
+      icon={stepIcons[step]}
       busy={busy}
       onPress={oneTapSteps.includes(step) ? pressOnce : onPress}
     />

@@ -8,6 +8,7 @@ export const vehicle = defineMessages({
     gone: 'This vehicle is not available',
     goneHint: 'It has left, belongs to another site, or is with another driver.',
     home: 'Go to Home',
+    moreActions: 'More actions',
     action: {
       assign: 'Assign driver',
       reassign: 'Change driver',
@@ -166,6 +167,7 @@ export const vehicle = defineMessages({
     gone: 'Este vehículo no está disponible',
     goneHint: 'Ya salió, es de otra sede o lo tiene otro conductor.',
     home: 'Ir al inicio',
+    moreActions: 'Más acciones',
     action: {
       assign: 'Asignar conductor',
       reassign: 'Cambiar conductor',

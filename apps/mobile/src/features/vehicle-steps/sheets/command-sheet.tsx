@@ -33,7 +33,7 @@ export function CommandSheet({ command: { vehicle, onClose, updated, error }, ..
       <Notice kind="error" message={error} />
     </View>
   );
-  return <Sheet open onClose={onClose} header={header} {...sheet} />;
+  return <Sheet open shielded onClose={onClose} header={header} {...sheet} />;
 }
 
 const useStyles = makeStyles(({ space }) => ({
