@@ -19,6 +19,8 @@ export const guest = defineMessages({
     readyIn: 'Ready in about {{wait}}',
     late: 'This is taking a little longer than usual',
     stale: 'This page cannot update right now. It will keep trying.',
+    unsent: 'Not sent yet: there is no connection. Keep this page open, and it will try again.',
+    dropped: 'Your last tap could not be sent. Try it again, or ask at the desk.',
     hints: {
       parking:
         'We are still parking your car. You can call for it here as soon as it is parked, or ask at the desk if you need it now.',
@@ -76,6 +78,8 @@ export const guest = defineMessages({
     readyIn: 'Listo en alrededor de {{wait}}',
     late: 'Está tardando un poco más de lo habitual',
     stale: 'Esta página no puede actualizarse ahora. Seguirá intentándolo.',
+    unsent: 'Aún no se ha enviado: no hay conexión. Deja esta página abierta y lo intentará de nuevo.',
+    dropped: 'No se pudo enviar tu última solicitud. Inténtalo de nuevo o acude al mostrador.',
     hints: {
       parking:
         'Aún estamos estacionando tu vehículo. Podrás pedirlo aquí en cuanto esté estacionado; si lo necesitas ya, acude al mostrador.',

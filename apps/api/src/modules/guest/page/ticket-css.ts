@@ -1,0 +1,1 @@
+export const ticketCss = `@media print{main>:not(#money){display:none}}`;
