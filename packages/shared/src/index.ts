@@ -24,3 +24,4 @@ export * from './text';
 export * from './time';
 export * from './validation';
 export * from './vehicles';
+export * from './waiting';

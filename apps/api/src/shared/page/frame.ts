@@ -46,10 +46,13 @@ const frame = ({ language, title, live, sections, css = '' }: Page, isWhole: boo
         <main class="${live && 'live'}" data-keystand>
           ${troubles.map(
             (id) =>
-              html`<p id="${id}" class="trouble" role="alert" hidden>${translator(language)(`guest.${id}`)}</p>`,
+              html`<p id="${id}" class="trouble" role="alert" hidden>
+                ${translator(language)(`guest.${id}`)}
+              </p>`,
           )}
           ${Object.entries(sections).map(
-            ([id, part]) => html`<section id="${id}" ${id === 'status' && 'aria-live=polite'}>${part}</section>`,
+            ([id, part]) =>
+              html`<section id="${id}" ${id === 'status' && 'aria-live=polite'}>${part}</section>`,
           )}
           <p class="brand">key<span>stand</span></p>
         </main>

@@ -25,4 +25,3 @@ export function feeCard({ vehicle, payments, organisation, now }: Ticket, { loca
     </div>
   </div>`;
 }
-

@@ -13,4 +13,3 @@ export const identityCard = ({ vehicle, site, organisation }: Ticket, { t }: Rea
       </div>
     </div>
   </div>`;
-

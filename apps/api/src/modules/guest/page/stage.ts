@@ -9,4 +9,3 @@ export function stageOf(vehicle: Vehicle): Stage {
   if (vehicle.releaseRequestedAt) return vehicle.fetchStatus ?? 'requested';
   return vehicle.state === 'parked' ? 'parked' : 'parking';
 }
-

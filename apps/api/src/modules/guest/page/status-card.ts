@@ -34,4 +34,3 @@ export function statusCard(ticket: Ticket, { t }: Reader) {
     ${isBeforeRequest && html`<form method="post"><button ${stage === 'parking' && 'disabled'}>${t('guest.bring')}</button></form>`}
   </div>`;
 }
-

@@ -1,0 +1,36 @@
+import { type Driver, isAssignable } from '../accounts/records';
+import { isOnBoard, type Standing } from '../vehicles/lifecycle';
+import type { Vehicle } from '../vehicles/records';
+import { isActiveJob } from '../vehicles/views';
+
+/** The part of a vehicle that its place in the queue depends on. */
+export type Queued = Standing & Pick<Vehicle, 'id' | 'releaseRequestedAt' | 'lastEventAt'>;
+
+/** Sorts by a moment, the earliest first. */
+export const byMoment =
+  <Item>(momentOf: (item: Item) => string) =>
+  (a: Item, b: Item) =>
+    Number(momentOf(a) > momentOf(b)) - Number(momentOf(a) < momentOf(b));
+
+/** When the guest asked for a car, paid for or not, that has yet to reach the desk. */
+export const waitingSince = (vehicle: Queued) =>
+  isOnBoard(vehicle) && vehicle.fetchStatus !== 'at_desk' ? vehicle.releaseRequestedAt : null;
+
+/** The cars that guests are waiting for, across a site's services: first asked, first fetched. */
+export const fetchQueue = <Car extends Queued>(vehicles: Car[]) =>
+  vehicles.filter(waitingSince).sort(byMoment(({ releaseRequestedAt, id }) => `${releaseRequestedAt} ${id}`));
+
+/**
+ * The drivers who can be given a car, each with their count of active jobs, in the order that they should come free:
+ * the least busy, then whoever has been at a job longest, then by name.
+ */
+export function rankDrivers(vehicles: Queued[], drivers: Driver[]) {
+  const active = vehicles.filter(isActiveJob).sort(byMoment(({ lastEventAt }) => lastEventAt));
+  const oldestJob = ({ id }: Driver) => active.findIndex(({ driverId }) => driverId === id);
+  return drivers
+    .filter(isAssignable)
+    .map((driver) => ({ ...driver, jobs: active.filter(({ driverId }) => driverId === driver.id).length }))
+    .sort((a, b) => a.jobs - b.jobs || oldestJob(a) - oldestJob(b) || a.name.localeCompare(b.name));
+}
+
+export const suggestDriver = (vehicles: Queued[], drivers: Driver[]) => rankDrivers(vehicles, drivers).at(0);
