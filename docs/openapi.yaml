@@ -6859,7 +6859,7 @@ paths:
     get:
       tags:
         - vehicles
-      summary: The filtered History as CSV
+      summary: The filtered History as CSV or xlsx
       description: 'Roles: supervisor, manager'
       parameters:
         - schema:
@@ -6913,11 +6913,23 @@ paths:
           required: false
           name: method
           in: query
+        - schema:
+            type: string
+            enum:
+              - xlsx
+              - csv
+            default: csv
+          required: false
+          name: format
+          in: query
       responses:
         '200':
           description: Success
           content:
             text/csv:
+              schema:
+                type: string
+            application/vnd.openxmlformats-officedocument.spreadsheetml.sheet:
               schema:
                 type: string
         default:
@@ -7379,7 +7391,7 @@ paths:
     get:
       tags:
         - reports
-      summary: The same report as CSV
+      summary: The same report as CSV or xlsx
       description: 'Roles: manager'
       parameters:
         - schema:
@@ -7406,11 +7418,23 @@ paths:
           description: The last day, included
           name: to
           in: query
+        - schema:
+            type: string
+            enum:
+              - xlsx
+              - csv
+            default: csv
+          required: false
+          name: format
+          in: query
       responses:
         '200':
           description: Success
           content:
             text/csv:
+              schema:
+                type: string
+            application/vnd.openxmlformats-officedocument.spreadsheetml.sheet:
               schema:
                 type: string
         default:

@@ -1,7 +1,7 @@
-import { readFile } from 'node:fs/promises';
 import { booksOf } from '../support/books';
 import { expect, expectAccessible, test } from '../support/browser';
 import { dataOf } from '../support/client';
+import { exportFrom, sheetsOf } from '../support/exports';
 
 const button = (page, name) => page.getByRole('button', { name, exact: true });
 const rows = (page) => page.getByRole('button', { name: /^Token / });
@@ -33,11 +33,12 @@ test('acceptance check 12: searching History by plate shows only the matching re
   await page.getByRole('searchbox', { name: 'Search by plate' }).fill('mh12ab');
   await expect(rows(page)).toHaveText([/MH 12 AB 123/]);
 
-  const download = page.waitForEvent('download');
-  await button(page, 'Export CSV').click();
-  const csv = await readFile(await (await download).path(), 'utf8');
+  const csv = (await exportFrom(page)).text;
   expect(csv).toMatch(/^\uFEFF[^\uFEFF].*MH 12 AB 123/s);
   expect(csv).not.toContain('KA 05 ZZ 987');
+  const workbook = await exportFrom(page, 'Excel workbook');
+  expect(workbook.name).toMatch(/^History Tower A .*\.xlsx$/);
+  expect(sheetsOf(workbook.bytes).History[1]).toContain('MH 12 AB 123');
 
   await rows(page).click();
   await expect(page).toHaveURL(`/app/vehicle/${wanted.id}`);

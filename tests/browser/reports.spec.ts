@@ -1,8 +1,8 @@
-import { readFile } from 'node:fs/promises';
 import { booksOf } from '../support/books';
 import { expect, expectAccessible, test } from '../support/browser';
 import { dataOf } from '../support/client';
 import { button } from '../support/desk';
+import { exportFrom } from '../support/exports';
 import { figure, printedPage } from '../support/payment-screen';
 
 const panel = (page, name) => page.getByRole('region', { name, exact: true });
@@ -54,9 +54,7 @@ test('a manager reads, prints and exports a report, for one site and for all', a
   await expect(panel(page, 'By site').getByRole('group')).toHaveText([/Tower A₹14\.30/, /Mall₹0\.00/]);
   await button(page, 'Print').click();
   await expect(printedPage(page)).toContainText(/All sites.*Takings\s*₹14\.30.*=Acme <i>& Söhne<\/i>/s);
-  const download = page.waitForEvent('download');
-  await button(page, 'Export CSV').click();
-  const csv = await readFile(await (await download).path(), 'utf8');
+  const csv = (await exportFrom(page)).text;
   expect(csv).toMatch(/^\ufeffValet report,All sites,/);
   expect(csv).toContain(`"'${employee.company}",1,2.20,0.00`);
 });
@@ -127,7 +125,5 @@ test('a print has the figures of its CSV though the screen is behind, and both a
 
   await button(page, 'Print').click();
   await expect(printedPage(page)).toContainText(/As of .*\d:\d\d.*\(Asia\/Kolkata\).*Takings\s*₹24\.20/s);
-  const download = page.waitForEvent('download');
-  await button(page, 'Export CSV').click();
-  expect(await readFile(await (await download).path(), 'utf8')).toMatch(/,INR,As of 20.*Takings,24\.20/s);
+  expect((await exportFrom(page)).text).toMatch(/,INR,As of 20.*Takings,24\.20/s);
 });

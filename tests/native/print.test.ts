@@ -1,7 +1,7 @@
 import { File, Paths } from 'expo-file-system';
 import { printAsync, printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
-import { printHtml, shareHtmlAsPdf, shareTextFile } from '@/lib/print';
+import { printHtml, shareFile, shareHtmlAsPdf } from '@/lib/print';
 
 jest.mock('expo-print', () => ({ printAsync: jest.fn(), printToFileAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
@@ -9,8 +9,8 @@ jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 const lastShared = () => new File(shareAsync.mock.lastCall[0]);
 
 test('a file is shared under a name that a path can hold, and replaces the one before it', async () => {
-  await shareTextFile('History ../Torre Ñ.csv', 'old', 'text/csv');
-  await shareTextFile('History ../Torre Ñ.csv', 'token,plate', 'text/csv');
+  for (const text of ['old', 'token,plate'])
+    await shareFile('History ../Torre Ñ.csv', new TextEncoder().encode(text).buffer, 'text/csv');
 
   expect(decodeURI(lastShared().uri)).toBe(`${Paths.cache.uri}History-..-Torre-Ñ.csv`);
   expect(await lastShared().text()).toBe('token,plate');

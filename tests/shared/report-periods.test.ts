@@ -7,6 +7,10 @@ test.each([
   expect(presetDays(today).lastMonth).toEqual({ from, to });
 });
 
+test('this month runs from its first day to today', () => {
+  expect(presetDays('2027-01-07').thisMonth).toEqual({ from: '2027-01-01', to: '2027-01-07' });
+});
+
 test.each([
   ['2027-03-29', 'day', 3],
   ['2027-06-30', 'week', 14],

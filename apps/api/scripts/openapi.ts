@@ -60,7 +60,7 @@ function operationOf(endpoint: shared.Endpoint): RouteConfig {
       [status]: {
         description: 'Success',
         content: media
-          ? { [media]: { schema: z.string() } }
+          ? Object.fromEntries(media.split(',').map((type) => [type, { schema: z.string() }]))
           : json(z.object({ success: z.literal(true), data: reply })),
       },
       default: { description: 'Failure', content: json(failure) },

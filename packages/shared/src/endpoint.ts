@@ -27,7 +27,7 @@ export interface Endpoint {
   upload?: { field: string; maxBytes: number };
   /** The route takes the `Idempotency-Key` and `On-Behalf-Of` headers. */
   idempotent?: true;
-  /** The reply is of this media type and has no envelope. */
+  /** The reply is of this media type, or of one of a comma-separated few, and has no envelope. */
   media?: string;
   reply: z.ZodType;
 }

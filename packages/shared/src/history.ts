@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { exportQuery, exportReply } from './books/exports';
 import { endpoint } from './endpoint';
 import { day, id, line } from './fields';
 import { settlements } from './payments/records';
@@ -34,9 +35,8 @@ export const historyEndpoints = {
     method: 'get',
     path: '/vehicles/history/export',
     access: 'desk',
-    summary: 'The filtered History as CSV',
-    query: historyFilter,
-    media: 'text/csv',
-    reply: z.string(),
+    summary: 'The filtered History as CSV or xlsx',
+    query: historyFilter.safeExtend(exportQuery),
+    ...exportReply,
   }),
 };

@@ -30,10 +30,10 @@ export async function shareHtmlAsPdf(html: string, name: string): Promise<void> 
   await shareAsync(file.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
 }
 
-export async function shareTextFile(name: string, text: string, mimeType: string): Promise<void> {
+export async function shareFile(name: string, bytes: ArrayBuffer, mimeType: string): Promise<void> {
   const file = freshCacheFile(name);
   file.create();
-  file.write(text);
+  file.write(new Uint8Array(bytes));
   await shareAsync(file.uri, { mimeType });
 }
 

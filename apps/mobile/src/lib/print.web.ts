@@ -24,9 +24,9 @@ export const printHtml = (html: string) => printInFrame(html);
 /** A browser makes PDFs in its print dialog, and names them after the page's title. */
 export const shareHtmlAsPdf = (html: string, name: string) => printInFrame(html, name);
 
-export async function shareTextFile(name: string, text: string, mimeType: string): Promise<void> {
+export async function shareFile(name: string, bytes: ArrayBuffer, mimeType: string): Promise<void> {
   const link = document.createElement('a');
-  link.href = URL.createObjectURL(new Blob([text], { type: mimeType }));
+  link.href = URL.createObjectURL(new Blob([bytes], { type: mimeType }));
   link.download = name;
   link.click();
   URL.revokeObjectURL(link.href);

@@ -1,6 +1,7 @@
 export * from './cash-up-slip';
 export * from './cash-ups';
 export * from './drawer';
+export * from './exports';
 export * from './report-page';
 export * from './report-tables';
 export * from './reports';

@@ -5,19 +5,19 @@ import { formatMinutes, formatMoment } from '../time';
 import { type Report, type ReportFigures, takingsMinor } from './reports';
 import { nameOrDeleted } from './staff-name';
 
-export interface ReportTable {
+export interface ReportTable<Figure = string> {
   title: string;
   headings: string[];
   /** The first cell names the row. */
-  rows: string[][];
+  rows: (string | Figure)[][];
 }
 
 /** How figures are written: for people, or for a spreadsheet. */
-interface ReportNotation {
-  money(amountMinor: number): string;
-  count(count: number): string;
-  day(day: string): string;
-  duration(seconds: number): string;
+interface ReportNotation<Figure = string> {
+  money(amountMinor: number): Figure;
+  count(count: number): Figure;
+  day(day: string): Figure;
+  duration(seconds: number): Figure;
 }
 
 export function readableNotation(currency: string, locale: string): ReportNotation {
@@ -71,8 +71,12 @@ export function otherFigures(figures: ReportFigures) {
   );
 }
 
-/** The report as tables, which the screen, the printed page and the CSV file share. */
-export function reportTables(report: Report, t: Translate, { money, count, day, duration }: ReportNotation) {
+/** The report as tables, which the screen, the printed page and the export share. */
+export function reportTables<Figure>(
+  report: Report,
+  t: Translate,
+  { money, count, day, duration }: ReportNotation<Figure>,
+) {
   const extraColumns = (
     [
       ['cardMinor', t('terms.settlement.card')],
@@ -83,7 +87,7 @@ export function reportTables(report: Report, t: Translate, { money, count, day, 
     title: string,
     by: string,
     rows: Row[],
-    name: (row: Row) => string,
+    name: (row: Row) => string | Figure,
   ) => ({
     title,
     headings: [
@@ -181,5 +185,5 @@ export function reportTables(report: Report, t: Translate, { money, count, day, 
         arrivals ? [[hourLabel(hour), count(arrivals)]] : [],
       ),
     },
-  } satisfies Record<string, ReportTable>;
+  } satisfies Record<string, ReportTable<Figure>>;
 }

@@ -4,6 +4,7 @@ import { day, id } from '../fields';
 import { ledgerFiguresSchema } from '../ledger/figures';
 import { type PaymentMethod, skipReasons } from '../payments/records';
 import { problem } from '../validation';
+import { exportQuery, exportReply } from './exports';
 import { staffName } from './staff-name';
 
 const sum = z.int();
@@ -67,9 +68,8 @@ export const reportEndpoints = {
     method: 'get',
     path: '/reports/export',
     access: 'manager',
-    summary: 'The same report as CSV',
-    query: reportFilter,
-    media: 'text/csv',
-    reply: z.string(),
+    summary: 'The same report as CSV or xlsx',
+    query: reportFilter.safeExtend(exportQuery),
+    ...exportReply,
   }),
 };

@@ -1,6 +1,5 @@
 import {
   customerName,
-  decimalAmount,
   type HistoryFilter,
   ledgerFigures,
   type LedgerFigures,
@@ -14,7 +13,7 @@ import {
 } from '@keystand/shared';
 import type { SiteRow } from '../../database/entities/sites.entity';
 import type { Context } from '../../shared/context';
-import { BYTE_ORDER_MARK, csvLines } from '../../shared/csv';
+import { type Cell, cells } from '../../shared/exports';
 import { currencyOf } from '../organisations/organisations.service';
 import { exportBatches, type ExportedStay, findChangedLater } from './history-export.repository';
 
@@ -39,8 +38,8 @@ function sumsFor(stay: ExportedStay, { from = '', to = '9999' }: HistoryFilter):
 function columnsFor(
   currency: string,
   t: Translate,
-): [string, (stay: ExportedStay, sums: StaySums) => unknown][] {
-  const money = (amountMinor: number) => decimalAmount(amountMinor, currency);
+): [string, (stay: ExportedStay, sums: StaySums) => Cell][] {
+  const money = (amountMinor: number) => cells.money(amountMinor, currency);
   const terms = t('terms', { returnObjects: true });
   return [
     [t('historyExport.receipt'), ({ id }) => receiptNumber(id)],
@@ -51,8 +50,8 @@ function columnsFor(
     [t('historyExport.customerType'), ({ customerType }) => terms.customerType[customerType]],
     [t('historyExport.name'), customerName],
     [t('historyExport.company'), ({ employeeCompany }) => employeeCompany],
-    [terms.state.claimed, ({ claimed }) => claimed],
-    [terms.state.handed_over, ({ handedOver }) => handedOver],
+    [terms.state.claimed, ({ claimed }) => cells.moment(claimed)],
+    [terms.state.handed_over, ({ handedOver }) => cells.moment(handedOver)],
     [t('historyExport.minutes'), ({ billedMinutes }) => billedMinutes],
     [
       t('historyExport.method'),
@@ -83,20 +82,19 @@ function columnsFor(
 }
 
 /**
- * The filtered History as CSV, a batch at a time, so that any length of it fits in memory.
+ * The filtered History's rows, a batch at a time, so that any length of it fits in memory.
  * Earlier stays that had a refund or a line in the period follow it.
  */
-export async function* historyCsv(context: Context, site: SiteRow, filter: HistoryFilter, t: Translate) {
+export async function* historyRows(context: Context, site: SiteRow, filter: HistoryFilter, t: Translate) {
   const columns = columnsFor(await currencyOf(context, site.orgId), t);
-  yield BYTE_ORDER_MARK + csvLines([columns.map(([heading]) => heading)]);
+  yield [columns.map(([heading]) => cells.heading(heading))];
 
   function cellsOf(stay: ExportedStay) {
     const sums = sumsFor(stay, filter);
     return columns.map(([, cell]) => cell(stay, sums));
   }
-  const toCsv = (stays: ExportedStay[]) => csvLines(stays.map(cellsOf));
   const { manager } = context.db;
-  for await (const stays of exportBatches(manager, site, filter)) yield toCsv(stays);
+  for await (const stays of exportBatches(manager, site, filter)) yield stays.map(cellsOf);
 
   if (!filter.from) return;
   const ids = await findChangedLater(manager, site, filter.from, filter.to);
@@ -106,6 +104,6 @@ export async function* historyCsv(context: Context, site: SiteRow, filter: Histo
     to: shiftDay(filter.from, -1),
     ids,
   })) {
-    yield toCsv(stays);
+    yield stays.map(cellsOf);
   }
 }

@@ -1,18 +1,19 @@
-import { pipeline } from 'node:stream/promises';
 import { type historyEndpoints, translator } from '@keystand/shared';
+import { sendTable } from '../../shared/exports';
 import type { Handler } from '../../shared/http/route';
 import { inReportTurns } from '../../shared/http/turns';
-import { historyCsv } from './history-export.service';
+import { historyRows } from './history-export.service';
 import { findHistorySite, listHistory } from './history.service';
 
 export const list: Handler<typeof historyEndpoints.list> = async ({ user, query }, context) =>
   listHistory(context, user, query);
 
-export const exportCsv: Handler<typeof historyEndpoints.export> = async (
+export const exportFile: Handler<typeof historyEndpoints.export> = async (
   { user, query, language, res },
   context,
 ) => {
   const site = await findHistorySite(context, user, query.siteId);
-  const batches = historyCsv(context, site, query, translator(language));
-  await pipeline(inReportTurns(user.orgId, batches), res.attachment('history.csv'));
+  const t = translator(language);
+  const batches = inReportTurns(user.orgId, historyRows(context, site, query, t));
+  await sendTable(res, 'history', query.format, { title: t('history.title'), batches });
 };

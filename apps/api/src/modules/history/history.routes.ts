@@ -4,5 +4,5 @@ import * as controller from './history.controller';
 
 export const historyRoutes = [
   route(historyEndpoints.list, controller.list),
-  route(historyEndpoints.export, controller.exportCsv),
+  route(historyEndpoints.export, controller.exportFile),
 ];

@@ -4,5 +4,5 @@ import * as controller from './reports.controller';
 
 export const reportsRoutes = [
   route(reportEndpoints.summary, controller.summary),
-  route(reportEndpoints.export, controller.exportCsv),
+  route(reportEndpoints.export, controller.exportFile),
 ];

@@ -2,7 +2,15 @@ import { addFigures, DAY_MS, msBetween, shiftDay, type Report } from '@keystand/
 
 export type Days = Pick<Report, 'from' | 'to'>;
 
-export const periodNames = ['today', 'yesterday', 'week', 'month', 'lastMonth', 'custom'] as const;
+export const periodNames = [
+  'today',
+  'yesterday',
+  'week',
+  'month',
+  'thisMonth',
+  'lastMonth',
+  'custom',
+] as const;
 export type PeriodName = (typeof periodNames)[number];
 
 const firstOfMonth = (day: string) => `${day.slice(0, 7)}-01`;
@@ -16,6 +24,7 @@ export function presetDays(today: string): Record<Exclude<PeriodName, 'custom'>,
     yesterday: { from: yesterday, to: yesterday },
     week: { from: shiftDay(today, -6), to: today },
     month: { from: shiftDay(today, -29), to: today },
+    thisMonth: { from: firstOfMonth(today), to: today },
     lastMonth: { from: firstOfMonth(endOfLastMonth), to: endOfLastMonth },
   };
 }

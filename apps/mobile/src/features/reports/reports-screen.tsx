@@ -1,14 +1,15 @@
 import { reportEndpoints, reportPageHtml, reportScope, type Report } from '@keystand/shared';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { EmptyState } from '@/components/empty-state';
+import { ExportButton } from '@/components/export-button';
 import { IconButton } from '@/components/icon-button';
 import { QueryView } from '@/components/query-view';
 import { Screen } from '@/components/screen';
-import { api, errorText, serverNow } from '@/lib/api';
+import { api, serverNow } from '@/lib/api';
 import { useTranslation } from '@/lib/i18n';
+import { joined } from '@/lib/joined';
 import { printHtml } from '@/lib/print';
 import { useProfile } from '@/lib/session';
-import { shareCsv } from '@/lib/share-csv';
 import { toast } from '@/lib/toast';
 import { useFormat } from '@/lib/use-format';
 import { ReportFilters, useReportFilter } from './report-filters';
@@ -39,15 +40,6 @@ export function ReportsScreen() {
   });
   const report = summary.data;
 
-  const exporting = useMutation({
-    mutationFn: async (shown: Report) =>
-      shareCsv(
-        [t('reports.document'), reportScope(shown, t), shown.from, shown.to].join(' '),
-        await api(reportEndpoints.export, { query }, { timeoutMs }),
-      ),
-    onSuccess: () => void summary.refetch(),
-    onError: (error) => toast(errorText(error), 'error'),
-  });
   const printing = useMutation({
     // The paper gets the figures that an export would get now. With no connection, it gets the last ones and their date.
     async mutationFn() {
@@ -69,11 +61,13 @@ export function ReportsScreen() {
             disabled={!report || printing.isPending}
             onPress={() => printing.mutate()}
           />
-          <IconButton
-            icon={exporting.isPending ? 'hourglass-outline' : 'download-outline'}
-            label={t('reports.exportCsv')}
-            disabled={!report || exporting.isPending}
-            onPress={() => report && exporting.mutate(report)}
+          <ExportButton
+            name={() =>
+              joined([t('reports.document'), report && reportScope(report, t), query.from, query.to], ' ')
+            }
+            load={(format, options) => api(reportEndpoints.export, { query: { ...query, format } }, options)}
+            disabled={!report}
+            onExported={summary.refetch}
           />
         </>
       }

@@ -55,8 +55,8 @@ function multipart(field: string, file: UploadFile, fields: RequestParts['body']
   return form;
 }
 
-const isOfType = ({ headers }: AxiosResponse, mediaType: string) =>
-  String(headers['content-type']).startsWith(mediaType);
+const isOfType = ({ headers }: AxiosResponse, media: string) =>
+  media.split(',').some((type) => String(headers['content-type']).startsWith(type));
 
 function envelopeOf(response: AxiosResponse<string | ArrayBuffer>): Envelope<unknown> | undefined {
   if (!isOfType(response, 'application/json')) return undefined;
@@ -100,7 +100,7 @@ export function createTransport({ apiUrl, clock, onReachable }: TransportPorts):
           [headerNames.author]: options.authorId,
           ...(file && { 'Content-Type': 'multipart/form-data' }),
         },
-        responseType: endpoint.media?.startsWith('image/') ? 'arraybuffer' : 'text',
+        responseType: endpoint.media ? 'arraybuffer' : 'text',
         validateStatus: null,
         signal: controller.signal,
         onDownloadProgress: deadline.restart,

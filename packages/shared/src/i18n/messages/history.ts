@@ -3,7 +3,6 @@ import { defineMessages } from '../define-messages';
 export const history = defineMessages({
   en: {
     title: 'History',
-    export: 'Export CSV',
     searchPlate: 'Search by plate',
     filters: 'Filters',
     removeFilter: 'Remove filter: {{label}}',
@@ -25,7 +24,6 @@ export const history = defineMessages({
   },
   es: {
     title: 'Historial',
-    export: 'Exportar CSV',
     searchPlate: 'Buscar por matrícula',
     filters: 'Filtros',
     removeFilter: 'Quitar filtro: {{label}}',

@@ -6,6 +6,7 @@ export { common } from './common';
 export { drivers } from './drivers';
 export { errors } from './errors';
 export { evidence } from './evidence';
+export { exporting } from './exporting';
 export { guest } from './guest';
 export { help } from './help';
 export { history } from './history';
