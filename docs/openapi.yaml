@@ -1761,6 +1761,39 @@ components:
           minimum: 0
           maximum: 100000
           description: Cash is rounded to the nearest multiple; 0 for none
+        country:
+          type:
+            - string
+            - 'null'
+          description: ISO 3166-1 alpha-2. Null means that of the site’s time zone
+        legalName:
+          type:
+            - string
+            - 'null'
+          description: Null means the organisation’s name
+        address:
+          type:
+            - string
+            - 'null'
+        taxId:
+          type:
+            - string
+            - 'null'
+          description: Null means the organisation’s
+        serviceCode:
+          type:
+            - string
+            - 'null'
+        taxParts:
+          type: array
+          items:
+            $ref: '#/components/schemas/TaxPart'
+          description: The named parts of the tax, such as CGST and SGST
+        financialYearStart:
+          type: integer
+          minimum: 1
+          maximum: 12
+          description: The month, from 1 for January
         services:
           type: array
           items:
@@ -1810,7 +1843,24 @@ components:
         - cardsEnabled
         - tipsEnabled
         - cashRoundingMinor
+        - country
+        - legalName
+        - address
+        - taxId
+        - serviceCode
+        - taxParts
+        - financialYearStart
         - services
+    TaxPart:
+      type: object
+      properties:
+        name:
+          type: string
+        ratePct:
+          type: number
+      required:
+        - name
+        - ratePct
     Tariff:
       type: object
       properties:
@@ -1886,6 +1936,39 @@ components:
           minimum: 0
           maximum: 100000
           description: Cash is rounded to the nearest multiple; 0 for none
+        country:
+          type:
+            - string
+            - 'null'
+          description: ISO 3166-1 alpha-2. Null means that of the site’s time zone
+        legalName:
+          type:
+            - string
+            - 'null'
+          description: Null means the organisation’s name
+        address:
+          type:
+            - string
+            - 'null'
+        taxId:
+          type:
+            - string
+            - 'null'
+          description: Null means the organisation’s
+        serviceCode:
+          type:
+            - string
+            - 'null'
+        taxParts:
+          type: array
+          items:
+            $ref: '#/components/schemas/TaxPart'
+          description: The named parts of the tax, such as CGST and SGST
+        financialYearStart:
+          type: integer
+          minimum: 1
+          maximum: 12
+          description: The month, from 1 for January
       required:
         - id
         - orgId
@@ -1897,6 +1980,13 @@ components:
         - cardsEnabled
         - tipsEnabled
         - cashRoundingMinor
+        - country
+        - legalName
+        - address
+        - taxId
+        - serviceCode
+        - taxParts
+        - financialYearStart
     Profile:
       type: object
       properties:
@@ -8301,6 +8391,52 @@ paths:
                   minimum: 0
                   maximum: 100000
                   description: Cash is rounded to the nearest multiple; 0 for none
+                country:
+                  type:
+                    - string
+                    - 'null'
+                legalName:
+                  type:
+                    - string
+                    - 'null'
+                  maxLength: 120
+                address:
+                  type:
+                    - string
+                    - 'null'
+                  maxLength: 200
+                taxId:
+                  type:
+                    - string
+                    - 'null'
+                  maxLength: 40
+                serviceCode:
+                  type:
+                    - string
+                    - 'null'
+                  maxLength: 20
+                taxParts:
+                  type: array
+                  items:
+                    type: object
+                    properties:
+                      name:
+                        type: string
+                        minLength: 1
+                        maxLength: 20
+                      ratePct:
+                        type: number
+                        minimum: 0
+                        maximum: 30
+                    required:
+                      - name
+                      - ratePct
+                  maxItems: 4
+                financialYearStart:
+                  type: integer
+                  minimum: 1
+                  maximum: 12
+                  description: The month, from 1 for January
                 requestId:
                   type: string
                   format: uuid
@@ -8377,6 +8513,52 @@ paths:
                   minimum: 0
                   maximum: 100000
                   description: Cash is rounded to the nearest multiple; 0 for none
+                country:
+                  type:
+                    - string
+                    - 'null'
+                legalName:
+                  type:
+                    - string
+                    - 'null'
+                  maxLength: 120
+                address:
+                  type:
+                    - string
+                    - 'null'
+                  maxLength: 200
+                taxId:
+                  type:
+                    - string
+                    - 'null'
+                  maxLength: 40
+                serviceCode:
+                  type:
+                    - string
+                    - 'null'
+                  maxLength: 20
+                taxParts:
+                  type: array
+                  items:
+                    type: object
+                    properties:
+                      name:
+                        type: string
+                        minLength: 1
+                        maxLength: 20
+                      ratePct:
+                        type: number
+                        minimum: 0
+                        maximum: 30
+                    required:
+                      - name
+                      - ratePct
+                  maxItems: 4
+                financialYearStart:
+                  type: integer
+                  minimum: 1
+                  maximum: 12
+                  description: The month, from 1 for January
                 was:
                   type: object
                   additionalProperties:

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { customerTypes, NO_PAYMENT_OPTIONS, type Role } from '@keystand/shared';
+import { customerTypes, NO_PAYMENT_OPTIONS, NO_TAX_DETAILS, type Role } from '@keystand/shared';
 import bcrypt from 'bcryptjs';
 import { DEMO_PIN, demoLogins } from '../demo/organisation';
 import { standardTariff } from '../demo/tariff';
@@ -42,6 +42,7 @@ export function demoWorld(): World {
         timezone: 'Asia/Kolkata',
         active: true,
         ...NO_PAYMENT_OPTIONS,
+        ...NO_TAX_DETAILS,
         payee: { scheme: 'upi', name: 'Meridian Estates', address: 'meridian@demobank' },
         services: [
           {

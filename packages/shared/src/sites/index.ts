@@ -1,3 +1,4 @@
 export * from './endpoints';
 export * from './inputs';
 export * from './records';
+export * from './tax-details';

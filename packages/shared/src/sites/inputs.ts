@@ -5,6 +5,7 @@ import { id, line, requiredText } from '../fields';
 import { timeZoneName } from '../time';
 import { problem } from '../validation';
 import { paymentOptionsSchema } from './records';
+import { taxDetailsInput } from './tax-details';
 
 export const zoneName = requiredText(30);
 
@@ -21,6 +22,7 @@ export const siteInput = z.object({
   timezone: timeZoneName,
   active: z.boolean().optional(),
   ...paymentOptionsSchema.partial().shape,
+  ...taxDetailsInput.partial().shape,
 });
 export type SiteInput = z.output<typeof siteInput>;
 

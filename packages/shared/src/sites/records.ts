@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { payeeSchema } from '../collection/payee';
 import { customerTypes, tariffTermsSchema } from '../fees';
 import { id, minor } from '../fields';
+import { taxDetailsSchema } from './tax-details';
 
 export const tariffSchema = tariffTermsSchema.extend({ id, name: z.string() });
 export type Tariff = z.output<typeof tariffSchema>;
@@ -38,6 +39,7 @@ export const siteSchema = z.object({
   active: z.boolean(),
   payee: payeeSchema.nullable(),
   ...paymentOptionsSchema.shape,
+  ...taxDetailsSchema.shape,
 });
 export type Site = z.output<typeof siteSchema>;
 

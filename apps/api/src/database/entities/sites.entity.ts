@@ -1,6 +1,6 @@
 import type { Organisation, Site } from '@keystand/shared';
 import { EntitySchema } from 'typeorm';
-import { amount, boolean, json, listOf, moment, nullable, primaryId, text, uuid } from '../columns';
+import { amount, boolean, integer, json, listOf, moment, nullable, primaryId, text, uuid } from '../columns';
 import { relationsFrom } from '../constraints';
 
 const belongsTo = relationsFrom('sites');
@@ -24,6 +24,13 @@ export const SiteEntity = new EntitySchema<SiteRow>({
     cardsEnabled: { ...boolean, default: false },
     tipsEnabled: { ...boolean, default: false },
     cashRoundingMinor: { ...amount, default: 0 },
+    country: nullable(text),
+    legalName: nullable(text),
+    address: nullable(text),
+    taxId: nullable(text),
+    serviceCode: nullable(text),
+    taxParts: { ...json, default: [] },
+    financialYearStart: { ...integer, default: 1 },
     archivedAt: nullable(moment),
   },
   relations: { organisation: belongsTo('Organisation', 'orgId') },

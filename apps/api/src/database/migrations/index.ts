@@ -12,6 +12,7 @@ import { Devices } from './1799280010000-devices';
 import { Leftovers } from './1799280012000-leftovers';
 import { Whereabouts } from './1799280014000-whereabouts';
 import { Activity } from './1799280014500-activity';
+import { TaxDocuments } from './1799280016000-tax-documents';
 
 export const migrations = [
   Accounts,
@@ -28,4 +29,5 @@ export const migrations = [
   Leftovers,
   Whereabouts,
   Activity,
+  TaxDocuments,
 ];

@@ -13,7 +13,8 @@ const HAS_RECORDS = `(
   OR EXISTS (SELECT FROM payments WHERE "siteId" = $1 AND "cashUpId" IS NULL))`;
 
 const sitesWhere = (condition: string) => `
-  SELECT id, "orgId", name, zones, timezone, active, payee, "cardsEnabled", "tipsEnabled", "cashRoundingMinor", ARRAY(
+  SELECT id, "orgId", name, zones, timezone, active, payee, "cardsEnabled", "tipsEnabled", "cashRoundingMinor",
+    country, "legalName", address, "taxId", "serviceCode", "taxParts", "financialYearStart", ARRAY(
     SELECT to_jsonb(service) - 'archivedAt' || jsonb_build_object('tariff', to_jsonb(tariff) - 'archivedAt' - 'orgId')
     FROM services service JOIN tariffs tariff ON tariff.id = service."tariffId"
     WHERE service."siteId" = site.id AND ${isListed('service')} ORDER BY service.name) AS services

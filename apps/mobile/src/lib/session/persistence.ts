@@ -1,4 +1,4 @@
-import { NO_PAYMENT_OPTIONS } from '@keystand/shared';
+import { NO_PAYMENT_OPTIONS, NO_TAX_DETAILS } from '@keystand/shared';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { clock } from '../api/connection';
 import { credentials } from '../api/credentials';
@@ -18,10 +18,10 @@ const read = <T>(key: string): Promise<T | null> =>
 const write = (key: string, value: unknown) =>
   AsyncStorage.setItem(key, JSON.stringify(value)).catch(() => undefined);
 
-/** Release 0.1.0 stored its sites without payment options. */
+/** Release 0.1.0 stored its sites without payment options or tax details. */
 const upgradeSession = (session: Session): Session => ({
   ...session,
-  sites: session.sites?.map((site) => ({ ...NO_PAYMENT_OPTIONS, ...site })) ?? null,
+  sites: session.sites?.map((site) => ({ ...NO_PAYMENT_OPTIONS, ...NO_TAX_DETAILS, ...site })) ?? null,
 });
 
 async function storedSession(): Promise<Session> {
