@@ -32,7 +32,8 @@ const commandHeaders = z.object({
   [headerNames.author]: id.optional().describe('The colleague whose queued command this is'),
 });
 
-function contentOf({ body, upload }: shared.Endpoint) {
+function contentOf({ body, upload, form }: shared.Endpoint) {
+  if (form) return body && { 'application/x-www-form-urlencoded': { schema: body } };
   if (!upload) return body && json(body);
   const fields = body instanceof z.ZodObject ? body.shape : {};
   const file = z.string().meta({ format: 'binary', description: `At most ${upload.maxBytes} bytes` });

@@ -23,6 +23,8 @@ export interface Endpoint {
   params?: z.ZodObject;
   query?: z.ZodObject;
   body?: z.ZodType;
+  /** `body` comes from a page's form, URL-encoded. */
+  form?: true;
   /** The request is multipart: one file in this field, beside the fields of `body`. */
   upload?: { field: string; maxBytes: number };
   /** The route takes the `Idempotency-Key` and `On-Behalf-Of` headers. */

@@ -1,7 +1,6 @@
 import { type Driver, isAssignable } from '../accounts/records';
 import { latest, MINUTE_MS, msBetween } from '../time';
-import { isActiveJob } from '../vehicles/views';
-import { byMoment, fetchQueue, type Queued } from './order';
+import { byMoment, fetchQueue, isInHand, type Queued } from './order';
 import { type FinishedJob, paceOf } from './pace';
 
 /** All that the estimate knows of a site. */
@@ -50,7 +49,7 @@ export function forecastWaits(
   const promise = (id: string, wait: Partial<Wait>) => Object.assign(waits[id] ?? {}, wait);
 
   const onDuty = drivers.filter((driver) => driver.onDuty);
-  const inHand = vehicles.filter(isActiveJob).sort(byMoment((car) => (car.fetchStatus ? '' : car.givenAt)));
+  const inHand = vehicles.filter(isInHand).sort(byMoment((car) => (car.fetchStatus ? '' : car.givenAt)));
   const freeInMs: number[] = [];
   for (const driver of onDuty) {
     let busyMs = 0;

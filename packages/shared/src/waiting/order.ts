@@ -20,12 +20,15 @@ export const waitingSince = (vehicle: Queued) =>
 export const fetchQueue = <Car extends Queued>(vehicles: Car[]) =>
   vehicles.filter(waitingSince).sort(byMoment(({ releaseRequestedAt, id }) => `${releaseRequestedAt} ${id}`));
 
+/** A driver who has brought a car to the desk is free, though its guest has yet to pay. */
+export const isInHand = (vehicle: Queued) => isActiveJob(vehicle) && vehicle.fetchStatus !== 'at_desk';
+
 /**
- * The drivers who can be given a car, each with their count of active jobs, in the order that they should come free:
+ * The drivers who can be given a car, each with their count of cars in hand, in the order that they should come free:
  * the least busy, then whoever has been at a job longest, then by name.
  */
 export function rankDrivers(vehicles: Queued[], drivers: Driver[]) {
-  const active = vehicles.filter(isActiveJob).sort(byMoment(({ lastEventAt }) => lastEventAt));
+  const active = vehicles.filter(isInHand).sort(byMoment(({ lastEventAt }) => lastEventAt));
   const oldestJob = ({ id }: Driver) => active.findIndex(({ driverId }) => driverId === id);
   return drivers
     .filter(isAssignable)

@@ -6,6 +6,7 @@ const MAX_LIST_ITEMS = 2000;
 
 // Read whatever the stated type: a body that was passed over would look like a change of nothing, and succeed.
 const json = express.json({ limit: '1mb', type: () => true });
+const formFields = express.urlencoded({ limit: '16kb' });
 
 /** A schema checks every item of a list before its length, which for a huge one takes seconds. */
 const hasHugeList = (body: unknown) =>
@@ -13,10 +14,10 @@ const hasHugeList = (body: unknown) =>
   Object.values(body ?? {}).some((field) => Array.isArray(field) && field.length > MAX_LIST_ITEMS);
 
 export function bodyParserFor(
-  { upload, body }: Endpoint,
+  { upload, body, form }: Endpoint,
   storage?: StorageEngine,
 ): RequestHandler | undefined {
-  if (!upload) return body && json;
+  if (!upload) return body && (form ? formFields : json);
   const limits = { fileSize: upload.maxBytes, files: 1, fields: 10, fieldSize: 4096 };
   const parse = multer({ limits, storage }).single(upload.field);
   return (req, res, next) =>
