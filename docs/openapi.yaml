@@ -344,23 +344,59 @@ components:
     TariffTerms:
       type: object
       properties:
-        graceMinutes:
-          type: integer
-          minimum: 0
-          maximum: 1440
         firstHourMinor:
           type: integer
           minimum: 0
           maximum: 1000000000
+          description: The first hour, or other unit. Steps take its place
         perHourMinor:
           type: integer
           minimum: 0
           maximum: 1000000000
+          description: Each hour, or other unit, begun after the first or after the last step
         dailyCapMinor:
           type: integer
           minimum: 0
           maximum: 1000000000
           description: 0 means no cap
+        steps:
+          type:
+            - array
+            - 'null'
+          items:
+            type: object
+            properties:
+              upToMinutes:
+                type: integer
+                minimum: 1
+                maximum: 44640
+              priceMinor:
+                type: integer
+                minimum: 0
+                maximum: 1000000000
+            required:
+              - upToMinutes
+              - priceMinor
+          maxItems: 48
+          description: The whole price of a stay up to each length
+        unitMinutes:
+          type:
+            - integer
+            - 'null'
+          minimum: 1
+          maximum: 44640
+          description: What time is charged by, where that is not the hour
+        flatMinor:
+          type:
+            - integer
+            - 'null'
+          minimum: 0
+          maximum: 1000000000
+          description: One price however long the stay, in place of all the above
+        graceMinutes:
+          type: integer
+          minimum: 0
+          maximum: 1440
         employeeRateMinor:
           type: integer
           minimum: 0
@@ -371,11 +407,19 @@ components:
           maximum: 30
         taxInclusive:
           type: boolean
+        freeWait:
+          type: boolean
+          description: The wait from the request to the desk is not charged
+        cashRoundingMinor:
+          type: integer
+          minimum: 0
+          maximum: 1000000000000
+          description: The unit to which cash paid in advance was rounded
       required:
-        - graceMinutes
         - firstHourMinor
         - perHourMinor
         - dailyCapMinor
+        - graceMinutes
         - employeeRateMinor
         - taxRatePct
         - taxInclusive
@@ -1864,23 +1908,59 @@ components:
     Tariff:
       type: object
       properties:
-        graceMinutes:
-          type: integer
-          minimum: 0
-          maximum: 1440
         firstHourMinor:
           type: integer
           minimum: 0
           maximum: 1000000000
+          description: The first hour, or other unit. Steps take its place
         perHourMinor:
           type: integer
           minimum: 0
           maximum: 1000000000
+          description: Each hour, or other unit, begun after the first or after the last step
         dailyCapMinor:
           type: integer
           minimum: 0
           maximum: 1000000000
           description: 0 means no cap
+        steps:
+          type:
+            - array
+            - 'null'
+          items:
+            type: object
+            properties:
+              upToMinutes:
+                type: integer
+                minimum: 1
+                maximum: 44640
+              priceMinor:
+                type: integer
+                minimum: 0
+                maximum: 1000000000
+            required:
+              - upToMinutes
+              - priceMinor
+          maxItems: 48
+          description: The whole price of a stay up to each length
+        unitMinutes:
+          type:
+            - integer
+            - 'null'
+          minimum: 1
+          maximum: 44640
+          description: What time is charged by, where that is not the hour
+        flatMinor:
+          type:
+            - integer
+            - 'null'
+          minimum: 0
+          maximum: 1000000000
+          description: One price however long the stay, in place of all the above
+        graceMinutes:
+          type: integer
+          minimum: 0
+          maximum: 1440
         employeeRateMinor:
           type: integer
           minimum: 0
@@ -1891,21 +1971,127 @@ components:
           maximum: 30
         taxInclusive:
           type: boolean
+        freeWait:
+          type: boolean
+          description: The wait from the request to the desk is not charged
+        otherPrices:
+          type:
+            - array
+            - 'null'
+          items:
+            $ref: '#/components/schemas/OtherPrice'
+          maxItems: 50
+          description: For visitors who arrive at certain times, by the site’s clocks
         id:
           type: string
           format: uuid
         name:
           type: string
+        timezone:
+          type: string
+          description: 'Under a site’s service: the zone that `otherPrices` go by'
       required:
-        - graceMinutes
         - firstHourMinor
         - perHourMinor
         - dailyCapMinor
+        - graceMinutes
         - employeeRateMinor
         - taxRatePct
         - taxInclusive
         - id
         - name
+    OtherPrice:
+      type: object
+      properties:
+        firstHourMinor:
+          type: integer
+          minimum: 0
+          maximum: 1000000000
+          description: The first hour, or other unit. Steps take its place
+        perHourMinor:
+          type: integer
+          minimum: 0
+          maximum: 1000000000
+          description: Each hour, or other unit, begun after the first or after the last step
+        dailyCapMinor:
+          type: integer
+          minimum: 0
+          maximum: 1000000000
+          description: 0 means no cap
+        steps:
+          type:
+            - array
+            - 'null'
+          items:
+            type: object
+            properties:
+              upToMinutes:
+                type: integer
+                minimum: 1
+                maximum: 44640
+              priceMinor:
+                type: integer
+                minimum: 0
+                maximum: 1000000000
+            required:
+              - upToMinutes
+              - priceMinor
+          maxItems: 48
+          description: The whole price of a stay up to each length
+        unitMinutes:
+          type:
+            - integer
+            - 'null'
+          minimum: 1
+          maximum: 44640
+          description: What time is charged by, where that is not the hour
+        flatMinor:
+          type:
+            - integer
+            - 'null'
+          minimum: 0
+          maximum: 1000000000
+          description: One price however long the stay, in place of all the above
+        weekdays:
+          type:
+            - array
+            - 'null'
+          items:
+            type: string
+            enum:
+              - mon
+              - tue
+              - wed
+              - thu
+              - fri
+              - sat
+              - sun
+          maxItems: 7
+        fromTime:
+          type:
+            - string
+            - 'null'
+          description: '`HH:MM`'
+        untilTime:
+          type:
+            - string
+            - 'null'
+          description: Not included. Before `fromTime`, it is on the next morning
+        firstDay:
+          type:
+            - string
+            - 'null'
+          format: date
+        lastDay:
+          type:
+            - string
+            - 'null'
+          format: date
+          description: Included. Left out, it is the first day
+      required:
+        - firstHourMinor
+        - perHourMinor
+        - dailyCapMinor
     Site:
       type: object
       properties:
@@ -8672,23 +8858,59 @@ paths:
             schema:
               type: object
               properties:
-                graceMinutes:
-                  type: integer
-                  minimum: 0
-                  maximum: 1440
                 firstHourMinor:
                   type: integer
                   minimum: 0
                   maximum: 1000000000
+                  description: The first hour, or other unit. Steps take its place
                 perHourMinor:
                   type: integer
                   minimum: 0
                   maximum: 1000000000
+                  description: Each hour, or other unit, begun after the first or after the last step
                 dailyCapMinor:
                   type: integer
                   minimum: 0
                   maximum: 1000000000
                   description: 0 means no cap
+                steps:
+                  type:
+                    - array
+                    - 'null'
+                  items:
+                    type: object
+                    properties:
+                      upToMinutes:
+                        type: integer
+                        minimum: 1
+                        maximum: 44640
+                      priceMinor:
+                        type: integer
+                        minimum: 0
+                        maximum: 1000000000
+                    required:
+                      - upToMinutes
+                      - priceMinor
+                  maxItems: 48
+                  description: The whole price of a stay up to each length
+                unitMinutes:
+                  type:
+                    - integer
+                    - 'null'
+                  minimum: 1
+                  maximum: 44640
+                  description: What time is charged by, where that is not the hour
+                flatMinor:
+                  type:
+                    - integer
+                    - 'null'
+                  minimum: 0
+                  maximum: 1000000000
+                  description: One price however long the stay, in place of all the above
+                graceMinutes:
+                  type: integer
+                  minimum: 0
+                  maximum: 1440
                 employeeRateMinor:
                   type: integer
                   minimum: 0
@@ -8699,6 +8921,17 @@ paths:
                   maximum: 30
                 taxInclusive:
                   type: boolean
+                freeWait:
+                  type: boolean
+                  description: The wait from the request to the desk is not charged
+                otherPrices:
+                  type:
+                    - array
+                    - 'null'
+                  items:
+                    $ref: '#/components/schemas/OtherPrice'
+                  maxItems: 50
+                  description: For visitors who arrive at certain times, by the site’s clocks
                 name:
                   type: string
                   minLength: 1
@@ -8708,10 +8941,10 @@ paths:
                   format: uuid
                   description: A repeat gets the record that the first request made
               required:
-                - graceMinutes
                 - firstHourMinor
                 - perHourMinor
                 - dailyCapMinor
+                - graceMinutes
                 - employeeRateMinor
                 - taxRatePct
                 - taxInclusive
@@ -8758,23 +8991,59 @@ paths:
             schema:
               type: object
               properties:
-                graceMinutes:
-                  type: integer
-                  minimum: 0
-                  maximum: 1440
                 firstHourMinor:
                   type: integer
                   minimum: 0
                   maximum: 1000000000
+                  description: The first hour, or other unit. Steps take its place
                 perHourMinor:
                   type: integer
                   minimum: 0
                   maximum: 1000000000
+                  description: Each hour, or other unit, begun after the first or after the last step
                 dailyCapMinor:
                   type: integer
                   minimum: 0
                   maximum: 1000000000
                   description: 0 means no cap
+                steps:
+                  type:
+                    - array
+                    - 'null'
+                  items:
+                    type: object
+                    properties:
+                      upToMinutes:
+                        type: integer
+                        minimum: 1
+                        maximum: 44640
+                      priceMinor:
+                        type: integer
+                        minimum: 0
+                        maximum: 1000000000
+                    required:
+                      - upToMinutes
+                      - priceMinor
+                  maxItems: 48
+                  description: The whole price of a stay up to each length
+                unitMinutes:
+                  type:
+                    - integer
+                    - 'null'
+                  minimum: 1
+                  maximum: 44640
+                  description: What time is charged by, where that is not the hour
+                flatMinor:
+                  type:
+                    - integer
+                    - 'null'
+                  minimum: 0
+                  maximum: 1000000000
+                  description: One price however long the stay, in place of all the above
+                graceMinutes:
+                  type: integer
+                  minimum: 0
+                  maximum: 1440
                 employeeRateMinor:
                   type: integer
                   minimum: 0
@@ -8785,6 +9054,17 @@ paths:
                   maximum: 30
                 taxInclusive:
                   type: boolean
+                freeWait:
+                  type: boolean
+                  description: The wait from the request to the desk is not charged
+                otherPrices:
+                  type:
+                    - array
+                    - 'null'
+                  items:
+                    $ref: '#/components/schemas/OtherPrice'
+                  maxItems: 50
+                  description: For visitors who arrive at certain times, by the site’s clocks
                 name:
                   type: string
                   minLength: 1

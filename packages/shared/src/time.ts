@@ -37,12 +37,14 @@ const styles = {
 
 type TimeStyle = keyof typeof styles;
 
+const zoneNamed = (name: string) => rawTimeZones.find(({ group }) => group.includes(name));
+
 /**
  * Phones know some zones only by an older name (Asia/Calcutta, Europe/Kiev), so each name of the zone is
  * tried. A phone that knows none shows UTC and says so.
  */
 function createFormat(zone: string, locale: string, style: TimeStyle) {
-  const otherNames = rawTimeZones.find(({ group }) => group.includes(zone))?.group ?? [];
+  const otherNames = zoneNamed(zone)?.group ?? [];
   for (const timeZone of [zone, ...otherNames]) {
     try {
       return new Intl.DateTimeFormat(locale, { ...styles[style], timeZone });
@@ -66,6 +68,21 @@ export function formatMoment(moment: string, zone: string, locale: string, style
 /** The calendar day, `YYYY-MM-DD`, on which a moment falls in a time zone. */
 export const dayInZone = (moment: string, zone: string) =>
   formatMoment(moment, zone, 'en-US', 'digits').replace(/^(\d\d)\/(\d\d)\/(\d{4}).*/, '$3-$1-$2');
+
+/**
+ * The day and the time, `HH:MM`, on a zone's clocks. A phone may force a 12- or a 24-hour clock, so both are read.
+ * One that does not know the zone goes by its standard time.
+ */
+export function wallClock(moment: string, zone: string) {
+  const shown = formatMoment(moment, zone, 'en-US', 'time');
+  const [, hour, minute, half] = /^(\d+):(\d\d)\s*([AP]M)?$/.exec(shown) ?? [];
+  if (hour) {
+    const hours = half ? (Number(hour) % 12) + (half === 'PM' ? 12 : 0) : Number(hour) % 24;
+    return { day: dayInZone(moment, zone), time: `${String(hours).padStart(2, '0')}:${minute}` };
+  }
+  const standard = addMs(moment, (zoneNamed(zone)?.rawOffsetInMinutes ?? 0) * MINUTE_MS);
+  return { day: standard.slice(0, 10), time: standard.slice(11, 16) };
+}
 
 export const shiftDay = (day: string, days: number) => addMs(day, days * DAY_MS).slice(0, 10);
 

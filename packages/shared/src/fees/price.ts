@@ -1,4 +1,5 @@
 import { DAY_MINUTES, MINUTE_MS, msBetween } from '../time';
+import { ratePrice } from './rate';
 import type { CustomerType, TariffTerms } from './tariff';
 
 export interface Charge {
@@ -32,17 +33,16 @@ export function splitTotal(totalMinor: number, tariff: TariffTerms): Charge {
   return { feeMinor: totalMinor - taxMinor, taxMinor, totalMinor };
 }
 
-function blockPrice(tariff: TariffTerms, minutes: number) {
-  if (minutes === 0) return 0;
-  const price = tariff.firstHourMinor + tariff.perHourMinor * (Math.ceil(minutes / 60) - 1);
-  return tariff.dailyCapMinor > 0 ? Math.min(price, tariff.dailyCapMinor) : price;
-}
-
 function listPrice(tariff: TariffTerms, customerType: CustomerType, minutes: number) {
   if (minutes <= tariff.graceMinutes) return 0;
-  if (customerType === 'employee') return tariff.employeeRateMinor;
-  const fullDays = Math.floor(minutes / DAY_MINUTES);
-  return fullDays * blockPrice(tariff, DAY_MINUTES) + blockPrice(tariff, minutes % DAY_MINUTES);
+  return customerType === 'employee' ? tariff.employeeRateMinor : ratePrice(tariff, minutes);
+}
+
+/** Whether one price holds from the end of the grace period to the end of the 24 hours that a stay is in. */
+export function isPriceFixed(tariff: TariffTerms, customerType: CustomerType, minutes: number) {
+  const first = tariff.graceMinutes + 1;
+  const last = Math.ceil(Math.max(first, minutes) / DAY_MINUTES) * DAY_MINUTES;
+  return listPrice(tariff, customerType, first) === listPrice(tariff, customerType, last);
 }
 
 export function priceStay(tariff: TariffTerms, customerType: CustomerType, minutes: number): Charge {

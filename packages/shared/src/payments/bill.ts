@@ -1,9 +1,9 @@
-import { type Charge, priceStay, stayMinutes } from '../fees';
+import { type Charge, chargedMinutes, isPriceFixed, priceStay, stayMinutes } from '../fees';
 import { sumCharges } from '../fees/price';
-import { unpaidMinor } from '../ledger/balance';
+import { isSettled, unpaidMinor } from '../ledger/balance';
 import type { LineDraft } from '../ledger/entries';
 import { sha256Hex } from '../text';
-import { earliest, latest, MINUTE_MS, msBetween } from '../time';
+import { addMs, earliest, latest, MINUTE_MS, msBetween } from '../time';
 import type { Vehicle } from '../vehicles/records';
 import { type Payment, paymentStatusAt } from './records';
 
@@ -12,13 +12,15 @@ export const FREEZE_MS = 15 * MINUTE_MS;
 
 export interface Bill extends Charge {
   minutes: number;
+  /** The wait for the car that an open stay's `minutes` leave out. */
+  freeMinutes: number;
   paidMinor: number;
   owedMinor: number;
 }
 
 /** The lines that a stay would be charged if it ended at a moment. */
-export function quoteLines({ tariff, customerType, claimedAt }: Vehicle, at: string): LineDraft[] {
-  const { feeMinor, taxMinor } = priceStay(tariff, customerType, stayMinutes(claimedAt, at));
+export function quoteLines(vehicle: Vehicle, at: string): LineDraft[] {
+  const { feeMinor, taxMinor } = priceStay(vehicle.tariff, vehicle.customerType, chargedMinutes(vehicle, at));
   return [{ kind: 'parking', feeMinor, taxMinor }];
 }
 
@@ -28,6 +30,7 @@ export function billAt(vehicle: Vehicle, at: string): Bill {
   if (billedMinutes !== null && feeMinor !== null && taxMinor !== null && totalMinor !== null) {
     return {
       minutes: billedMinutes,
+      freeMinutes: 0,
       feeMinor,
       taxMinor,
       totalMinor,
@@ -36,17 +39,51 @@ export function billAt(vehicle: Vehicle, at: string): Bill {
     };
   }
   const charge = sumCharges(quoteLines(vehicle, at));
+  const minutes = chargedMinutes(vehicle, at);
   return {
-    minutes: stayMinutes(vehicle.claimedAt, at),
+    minutes,
+    freeMinutes: stayMinutes(vehicle.claimedAt, at) - minutes,
     ...charge,
     paidMinor,
-    owedMinor: Math.max(0, charge.totalMinor - paidMinor),
+    owedMinor: Math.max(0, charge.totalMinor + advanceRounding(vehicle, charge) - paidMinor),
   };
 }
+
+/** Until its release is requested, a stay whose price is fixed can be paid. The money is a credit, and the car stays. */
+export const isPayableInAdvance = (
+  { tariff, customerType, claimedAt, releaseRequestedAt }: Vehicle,
+  at: string,
+) =>
+  (!releaseRequestedAt || releaseRequestedAt > at) &&
+  isPriceFixed(tariff, customerType, stayMinutes(claimedAt, at));
+
+/** What the desk asks for at a moment. A guest who pays in advance means to stay past the grace period. */
+export function billToCollect(vehicle: Vehicle, at: string): Bill {
+  const bill = billAt(vehicle, at);
+  if (!isPayableInAdvance(vehicle, at)) return bill;
+  const pastGrace = addMs(vehicle.claimedAt, (vehicle.tariff.graceMinutes + 1) * MINUTE_MS);
+  return {
+    ...billAt({ ...vehicle, releaseRequestedAt: null }, latest(at, pastGrace)),
+    minutes: bill.minutes,
+  };
+}
+
+export const isPaidInAdvance = (vehicle: Vehicle, at: string) =>
+  vehicle.paidMinor > 0 && isPayableInAdvance(vehicle, at) && billToCollect(vehicle, at).owedMinor === 0;
+
+/** There is no more money to take, whether or not the car has left. */
+export const isPaidUp = (vehicle: Vehicle, at: string) => isSettled(vehicle) || isPaidInAdvance(vehicle, at);
 
 /** To the nearest multiple of the site's unit, and a half goes up. */
 export const roundCash = (amountMinor: number, unitMinor = 0) =>
   unitMinor > 0 ? Math.floor((2 * amountMinor + unitMinor) / (2 * unitMinor)) * unitMinor : amountMinor;
+
+/** How far cash paid in advance is from a charge, where rounding is all that parts them. The handover makes it a line. */
+export function advanceRounding({ tariff, paidMinor, paidBy }: Vehicle, { totalMinor }: Charge) {
+  const cashMinor = Math.min(paidMinor, paidBy.cash ?? 0);
+  const dueMinor = roundCash(totalMinor - (paidMinor - cashMinor), tariff.cashRoundingMinor);
+  return cashMinor > 0 && cashMinor === dueMinor ? paidMinor - totalMinor : 0;
+}
 
 export const wasCancelledSince = ({ releaseCancelledAt }: Vehicle, startedAt: string) =>
   releaseCancelledAt !== null && releaseCancelledAt >= startedAt;
@@ -65,7 +102,8 @@ export const liveCode = (vehicle: Vehicle, payments: Payment[], now: string) =>
   payments
     .filter(
       (code) =>
-        vehicle.state === 'release_requested' &&
+        (vehicle.state === 'release_requested' ||
+          (isPayableInAdvance(vehicle, now) && !isPaidUp(vehicle, now))) &&
         paymentStatusAt(code, now) === 'pending' &&
         !wasCancelledSince(vehicle, code.startedAt),
     )

@@ -7,7 +7,15 @@ import { flagIf, type Outcome } from '../vehicles/outcome';
 import type { Vehicle } from '../vehicles/records';
 import { requestRelease, returnEarly } from '../vehicles/release';
 import { acceptSighting } from '../vehicles/sightings';
-import { billAt, pricingMoment, roundCash, wasCancelledSince } from './bill';
+import {
+  billAt,
+  billToCollect,
+  isPaidInAdvance,
+  isPayableInAdvance,
+  pricingMoment,
+  roundCash,
+  wasCancelledSince,
+} from './bill';
 import type { CardInput, CashInput } from './inputs';
 import { receiveMoney } from './settle';
 
@@ -25,25 +33,28 @@ function quote(vehicle: Vehicle, payment: DeskPayment, at: string) {
   // Offline money may arrive after other people's later events; it still changed hands when it did.
   const takenAt = offline && occurredAt ? earliest(latest(occurredAt, vehicle.claimedAt), at) : at;
   const startedAt = pricingMoment(vehicle, payment.startedAt, takenAt);
-  const { totalMinor, owedMinor } = billAt(vehicle, startedAt);
-  const exactMinor = isSettled(vehicle) ? totalMinor : owedMinor;
+  const inAdvance = !(offline && payment.handedOver) && isPayableInAdvance(vehicle, startedAt);
+  const isPaid = isSettled(vehicle) || (inAdvance && isPaidInAdvance(vehicle, startedAt));
+  const { totalMinor, owedMinor } = (inAdvance ? billToCollect : billAt)(vehicle, startedAt);
+  const exactMinor = isPaid ? totalMinor : owedMinor;
   // A desk that has not heard of the rounding asks for the exact amount, which is never wrong.
   const isRounded = payment.action === 'take_cash' && quotedMinor !== exactMinor;
   const dueMinor = isRounded ? roundCash(exactMinor, payment.cashRoundingMinor) : exactMinor;
   const askedMinor = quotedMinor ?? dueMinor;
   const amountMinor = (payment.action === 'take_card' && payment.amountMinor) || askedMinor;
-  return { takenAt, startedAt, totalMinor, dueMinor, askedMinor, amountMinor };
+  return { takenAt, startedAt, inAdvance, isPaid, exactMinor, totalMinor, dueMinor, askedMinor, amountMinor };
 }
 
 /** A payment is sent once the money is taken, so only a desk that can still put it right is refused. */
 export function checkDeskPayment(vehicle: Vehicle, payment: DeskPayment, at: string) {
-  const { totalMinor, dueMinor, askedMinor, amountMinor } = quote(vehicle, payment, at);
+  const { inAdvance, isPaid, totalMinor, dueMinor, askedMinor, amountMinor } = quote(vehicle, payment, at);
   const figures = { totalMinor, owedMinor: dueMinor };
-  if (isSettled(vehicle)) {
+  if (isPaid) {
     if (payment.onlyIfOwed && !payment.offline)
       throw new Refusal('already_paid', { settlement: vehicle.settlement ?? '' });
   } else if (!payment.offline) {
-    if (!vehicle.releaseRequestedAt && !vehicle.releaseCancelledAt) throw new Refusal('illegal_move');
+    const isDue = vehicle.releaseRequestedAt || vehicle.releaseCancelledAt || (inAdvance && totalMinor > 0);
+    if (!isDue) throw new Refusal('illegal_move');
     // Cancelling a release thaws the fee, but money that the desk had taken by then is a credit all the same.
     const isCredit =
       !vehicle.releaseRequestedAt &&
@@ -82,9 +93,15 @@ function releaseAnyway(outcome: Outcome): Outcome {
   return placed.vehicle.state === 'parked' ? requestRelease(placed) : returnEarly(placed, 'guest_returned');
 }
 
+/** No line is written before the handover, so until then the stay remembers how its cash was rounded. */
+const keepRounding = ({ vehicle, ...outcome }: Outcome, { cashRoundingMinor }: DeskPayment): Outcome => ({
+  ...outcome,
+  vehicle: { ...vehicle, tariff: { ...vehicle.tariff, cashRoundingMinor } },
+});
+
 export function takeAtDesk(outcome: Outcome, payment: DeskPayment): Outcome {
   const { vehicle, stamp } = outcome;
-  const { takenAt, startedAt, totalMinor, dueMinor, askedMinor, amountMinor } = quote(
+  const { takenAt, startedAt, inAdvance, exactMinor, totalMinor, dueMinor, askedMinor, amountMinor } = quote(
     vehicle,
     payment,
     stamp.at,
@@ -97,9 +114,9 @@ export function takeAtDesk(outcome: Outcome, payment: DeskPayment): Outcome {
   const isInFull = amountMinor >= Math.min(askedMinor, dueMinor);
   const released = isInFull && offline && payment.handedOver ? releaseAnyway(outcome) : outcome;
   const paid = receiveMoney(
-    released,
+    inAdvance && dueMinor !== exactMinor ? keepRounding(released, payment) : released,
     { ...tender, id, amountMinor, tipMinor, offline, startedAt, paidAt: takenAt },
-    isInFull && released.vehicle.state === 'release_requested',
+    isInFull && !inAdvance && released.vehicle.state === 'release_requested',
   );
 
   const finishesBill =

@@ -1,17 +1,21 @@
-import { reduction, stayMinutes } from '../fees/price';
+import { chargedMinutes, reduction } from '../fees';
 import { addLine, addMovement, type MovementDraft } from '../ledger/entries';
 import { ledgerFigures } from '../ledger/figures';
 import type { PaymentOptions } from '../sites/records';
 import { flagIf, type Outcome, record } from '../vehicles/outcome';
 import type { Vehicle } from '../vehicles/records';
-import { billAt, pricingMoment, quoteLines } from './bill';
+import { advanceRounding, billAt, pricingMoment, quoteLines } from './bill';
 import type { SkipReason } from './records';
 
 /** Charges a stay as it stood at a moment. The event that follows must hand it over. */
 function closeBill(outcome: Outcome, pricedAt: string): Outcome {
-  const billedMinutes = stayMinutes(outcome.vehicle.claimedAt, pricedAt);
+  const roundingMinor = advanceRounding(outcome.vehicle, billAt(outcome.vehicle, pricedAt));
+  const billedMinutes = chargedMinutes(outcome.vehicle, pricedAt);
   const vehicle = { ...outcome.vehicle, billedMinutes };
-  return quoteLines(vehicle, pricedAt).reduce<Outcome>(addLine, { ...outcome, vehicle });
+  const charged = quoteLines(vehicle, pricedAt).reduce<Outcome>(addLine, { ...outcome, vehicle });
+  return roundingMinor === 0
+    ? charged
+    : addLine(charged, { kind: 'rounding', feeMinor: roundingMinor, taxMinor: 0 });
 }
 
 const handedOver = ({ stamp, vehicle }: Outcome): Partial<Vehicle> => ({

@@ -5,7 +5,7 @@ import { searchKey } from '../text';
 import { MINUTE_MS, msBetween } from '../time';
 import { flagIf, type Outcome, record } from '../vehicles/outcome';
 import type { Vehicle } from '../vehicles/records';
-import { billAt, wasCancelledSince } from './bill';
+import { billAt, isPayableInAdvance, wasCancelledSince } from './bill';
 import { replaceMovement, reverseMovement } from './corrections';
 import type { ConfirmationInput } from './inputs';
 import { confirmableMinor, leftOnCode } from './qr';
@@ -41,7 +41,7 @@ function splitTip({ amountMinor }: Transfer, meant: Money): Money {
   return { amountMinor: amountMinor - tipMinor, tipMinor };
 }
 
-/** Money on a code settles the fee as the code froze it, however late, unless its release was cancelled. */
+/** Money on a code settles the fee as the code froze it, however late, if the code is from this release. */
 function payCode(outcome: Outcome, code: PaymentCode, ledger: Ledger, money: Money & Partial<Movement>) {
   const { vehicle, stamp } = outcome;
   const { reference, takenBy, startedAt } = code;
@@ -49,6 +49,7 @@ function payCode(outcome: Outcome, code: PaymentCode, ledger: Ledger, money: Mon
   const endsStay =
     vehicle.state === 'release_requested' &&
     !wasCancelledSince(vehicle, startedAt) &&
+    !isPayableInAdvance(vehicle, startedAt) &&
     money.amountMinor >= frozen.owedMinor;
   // The first payment of a code's whole amount takes its id, and so its status becomes paid.
   const isTheCodes =

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { payeeSchemes } from '../collection/payee';
-import { customerTypes, tariffTermsSchema } from '../fees';
+import { customerTypes, tariffBoardSchema } from '../fees';
 import { id, line, requiredText } from '../fields';
 import { timeZoneName } from '../time';
 import { problem } from '../validation';
@@ -40,7 +40,7 @@ export const payeeChanges = z.object({
 });
 export type PayeeChanges = z.output<typeof payeeChanges>;
 
-export const tariffInput = tariffTermsSchema.extend({ name: requiredText(80).optional() });
+export const tariffInput = tariffBoardSchema.extend({ name: requiredText(80).optional() });
 export type TariffInput = z.output<typeof tariffInput>;
 
 export const serviceInput = z.object({

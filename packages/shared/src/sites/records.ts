@@ -1,10 +1,14 @@
 import { z } from 'zod';
 import { payeeSchema } from '../collection/payee';
-import { customerTypes, tariffTermsSchema } from '../fees';
+import { customerTypes, tariffBoardSchema } from '../fees';
 import { id, minor } from '../fields';
 import { taxDetailsSchema } from './tax-details';
 
-export const tariffSchema = tariffTermsSchema.extend({ id, name: z.string() });
+export const tariffSchema = tariffBoardSchema.extend({
+  id,
+  name: z.string(),
+  timezone: z.string().optional().describe('Under a site’s service: the zone that `otherPrices` go by'),
+});
 export type Tariff = z.output<typeof tariffSchema>;
 
 export const serviceSchema = z.object({

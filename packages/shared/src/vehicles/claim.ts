@@ -1,5 +1,5 @@
 import { Refusal } from '../errors';
-import { tariffTermsSchema } from '../fees';
+import { termsAt } from '../fees';
 import type { PricedService, Tariff } from '../sites/records';
 import { DAY_MS, earliest, msBetween } from '../time';
 import { checkCustomerType, detailFields, flagNewEmployee, type ResolvedDetails } from './details';
@@ -53,7 +53,7 @@ export function applyClaim(
     claimedAt: stamp.at,
     lastEventAt: stamp.at,
     tariffId: tariff.id,
-    tariff: tariffTermsSchema.parse(tariff),
+    tariff: termsAt(tariff, stamp.at),
     createdBy: stamp.byUserId,
   };
   const claimed = flagNewEmployee(record(begin(vehicle, stamp), 'claim', {}), claim);

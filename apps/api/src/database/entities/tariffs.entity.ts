@@ -1,11 +1,11 @@
 import type { Organisation, Tariff } from '@keystand/shared';
 import { EntitySchema } from 'typeorm';
-import { amount, boolean, integer, moment, nullable, primaryId, text, uuid } from '../columns';
+import { amount, boolean, integer, json, moment, nullable, primaryId, text, uuid } from '../columns';
 import { checks, relationsFrom } from '../constraints';
 
 const belongsTo = relationsFrom('tariffs');
 
-export interface TariffRow extends Tariff {
+export interface TariffRow extends Omit<Tariff, 'timezone'> {
   orgId: string;
   archivedAt: string | null;
   organisation?: Organisation;
@@ -25,6 +25,11 @@ export const TariffEntity = new EntitySchema<TariffRow>({
     employeeRateMinor: amount,
     taxRatePct: { type: 'numeric', precision: 5, scale: 3 },
     taxInclusive: boolean,
+    steps: nullable(json),
+    unitMinutes: nullable(integer),
+    flatMinor: nullable(amount),
+    otherPrices: nullable(json),
+    freeWait: { ...boolean, default: false },
     archivedAt: nullable(moment),
   },
   relations: { organisation: belongsTo('Organisation', 'orgId') },
@@ -35,6 +40,8 @@ export const TariffEntity = new EntitySchema<TariffRow>({
     tariffs_perHourMinor_check: '"perHourMinor" >= 0',
     tariffs_dailyCapMinor_check: '"dailyCapMinor" >= 0',
     tariffs_employeeRateMinor_check: '"employeeRateMinor" >= 0',
+    tariffs_unitMinutes_check: '"unitMinutes" > 0',
+    tariffs_flatMinor_check: '"flatMinor" >= 0',
     tariffs_taxRatePct_check: '"taxRatePct" BETWEEN 0 AND 30',
   }),
 });

@@ -11,6 +11,7 @@ import { LedgerSums } from './1799280009000-ledger-sums';
 import { Devices } from './1799280010000-devices';
 import { Leftovers } from './1799280012000-leftovers';
 import { Whereabouts } from './1799280014000-whereabouts';
+import { TariffBoards } from './1799280015000-tariff-boards';
 import { Activity } from './1799280014500-activity';
 import { TaxDocuments } from './1799280016000-tax-documents';
 
@@ -28,6 +29,7 @@ export const migrations = [
   Devices,
   Leftovers,
   Whereabouts,
+  TariffBoards,
   Activity,
   TaxDocuments,
 ];

@@ -15,7 +15,8 @@ const HAS_RECORDS = `(
 const sitesWhere = (condition: string) => `
   SELECT id, "orgId", name, zones, timezone, active, payee, "cardsEnabled", "tipsEnabled", "cashRoundingMinor",
     country, "legalName", address, "taxId", "serviceCode", "taxParts", "financialYearStart", ARRAY(
-    SELECT to_jsonb(service) - 'archivedAt' || jsonb_build_object('tariff', to_jsonb(tariff) - 'archivedAt' - 'orgId')
+    SELECT to_jsonb(service) - 'archivedAt' || jsonb_build_object('tariff',
+      to_jsonb(tariff) - 'archivedAt' - 'orgId' || jsonb_build_object('timezone', site.timezone))
     FROM services service JOIN tariffs tariff ON tariff.id = service."tariffId"
     WHERE service."siteId" = site.id AND ${isListed('service')} ORDER BY service.name) AS services
   FROM sites site WHERE id = ANY($1) AND ${condition} ORDER BY name`;

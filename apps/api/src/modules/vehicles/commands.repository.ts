@@ -60,7 +60,8 @@ export interface LoadedService extends CommonFacts {
 
 const FOR_CLAIM = `
   SELECT site.active AND site."archivedAt" IS NULL AS "siteActive", service."archivedAt" IS NULL AS "serviceOpen",
-    service."customerTypes", (SELECT to_json(tariffs) FROM tariffs WHERE id = service."tariffId") AS tariff,
+    service."customerTypes",
+    (SELECT to_json(tariff) FROM (SELECT *, site.timezone FROM tariffs WHERE id = service."tariffId") tariff) AS tariff,
     ${COMMON_FACTS}
   FROM sites site, services service WHERE site.id = $5 AND service.id = $6 AND service."siteId" = $5`;
 

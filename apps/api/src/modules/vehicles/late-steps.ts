@@ -30,12 +30,13 @@ export async function claimFactsThen(step: LateStep, today: LoadedService): Prom
   const site = await past<'site'>(step.siteId);
   const service = await past<'service'>(step.serviceId);
   const id = service?.tariffId ?? today.tariff.id;
+  const tariff = (await past<'tariff'>(id)) ?? (await step.manager.findOneByOrFail(TariffEntity, { id }));
   return {
     ...today,
     siteActive: today.siteActive || site?.active === true,
     serviceOpen: today.serviceOpen || service?.open === true,
     customerTypes: [...today.customerTypes, ...(service?.customerTypes ?? [])],
-    tariff: (await past<'tariff'>(id)) ?? (await step.manager.findOneByOrFail(TariffEntity, { id })),
+    tariff: { ...tariff, timezone: today.tariff.timezone },
     driver: await driverThen(step, today.driver),
   };
 }

@@ -14,6 +14,7 @@ export { historyExport } from './history-export';
 export { invalid } from './invalid';
 export { mail } from './mail';
 export { payment } from './payment';
+export { prices } from './prices';
 export { receipt } from './receipt';
 export { reports } from './reports';
 export { restore } from './restore';
