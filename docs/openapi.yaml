@@ -6036,6 +6036,134 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Failure'
+  /tickets/look-up:
+    post:
+      tags:
+        - tickets
+      summary: Which stay a guest’s ticket is for, at any site of the organisation. It changes nothing
+      description: 'Roles: supervisor, manager'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                secret:
+                  type: string
+                  pattern: ^[\w-]{22,64}$
+                  description: In the body, which no proxy logs
+              required:
+                - secret
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  success:
+                    type: boolean
+                    enum:
+                      - true
+                  data:
+                    type: object
+                    properties:
+                      id:
+                        type: string
+                        format: uuid
+                      siteId:
+                        type: string
+                        format: uuid
+                      token:
+                        type: string
+                      handedOverAt:
+                        type:
+                          - string
+                          - 'null'
+                        format: date-time
+                      stillToArrive:
+                        type: boolean
+                        description: Handed over, and still a job because it has not reached the desk
+                      siteName:
+                        type: string
+                    required:
+                      - id
+                      - siteId
+                      - token
+                      - handedOverAt
+                      - stillToArrive
+                      - siteName
+                required:
+                  - success
+                  - data
+        default:
+          description: Failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Failure'
+  /queues:
+    get:
+      tags:
+        - queues
+      summary: How busy each site is at this moment
+      description: 'Roles: manager'
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  success:
+                    type: boolean
+                    enum:
+                      - true
+                  data:
+                    type: array
+                    items:
+                      type: object
+                      properties:
+                        siteId:
+                          type: string
+                          format: uuid
+                        cars:
+                          type: integer
+                          description: On its board
+                        waiting:
+                          type: integer
+                          description: Called for, and not at the desk yet
+                        unassigned:
+                          type: integer
+                          description: Those of them with no driver
+                        waitingSince:
+                          type:
+                            - string
+                            - 'null'
+                          format: date-time
+                          description: When the longest wait began
+                        drivers:
+                          type: integer
+                          description: On duty and available
+                      required:
+                        - siteId
+                        - cars
+                        - waiting
+                        - unassigned
+                        - waitingSince
+                        - drivers
+                required:
+                  - success
+                  - data
+        default:
+          description: Failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Failure'
   /drivers:
     get:
       tags:

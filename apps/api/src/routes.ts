@@ -3,6 +3,7 @@ import { authRoutes } from './modules/auth/auth.routes';
 import { bankRoutes } from './modules/bank/bank.routes';
 import { cashUpsRoutes } from './modules/cash-ups/cash-ups.routes';
 import { checkInRoutes } from './modules/check-in/check-in.routes';
+import { checkOutRoutes } from './modules/check-out/check-out.routes';
 import { driversRoutes } from './modules/drivers/drivers.routes';
 import { employeesRoutes } from './modules/employees/employees.routes';
 import { guestRoutes } from './modules/guest/guest.routes';
@@ -31,6 +32,7 @@ export const routes = [
   ...bankRoutes,
   ...cashUpsRoutes,
   ...checkInRoutes,
+  ...checkOutRoutes,
   ...driversRoutes,
   ...employeesRoutes,
   ...guestRoutes,

@@ -1,6 +1,7 @@
 export * from './accounts';
 export * from './books';
 export * from './check-in';
+export * from './check-out';
 export * from './collection';
 export * from './edits';
 export * from './employees';

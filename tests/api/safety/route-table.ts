@@ -5,6 +5,7 @@ import { standardTariff } from '../../../dev/demo/tariff';
 import { dataOf } from '../../support/client';
 import { connectBank } from '../../support/payments';
 import { makePhoto } from '../../support/photos';
+import { checkOutRoutes } from './check-out-routes';
 
 const PIN = '4711';
 const payee = { scheme: 'upi', name: 'Harbour Estates', address: 'harbour@bank' };
@@ -78,6 +79,7 @@ const ticket = async (stand) => ({ params: { secret: (await stand.vehicleIn('par
  * written out, not read from the endpoints, so that loosening one of those fails a test.
  */
 export const routeTable = {
+  ...checkOutRoutes,
   'GET /health': ['anyone', 'own', nothing],
   'GET /health/ready': ['anyone', 'own', nothing],
   'GET /t/:secret': ['anyone', 'own', ticket],

@@ -41,20 +41,20 @@ export function stepsFor(user: Actor, vehicle: Vehicle, owesMoney: boolean): Veh
   return (Object.keys(offered) as VehicleStep[]).filter((step) => offered[step]);
 }
 
-/** Only these may stand beside the main step. */
+/** Only these may stand beside the main step, the most needed first. */
 const everydaySteps: VehicleStep[] = [
   'collect',
   'request_release',
   'assign',
   'reassign',
+  'skip',
   'arrive',
   'receipt',
-  'skip',
   'ticket',
 ];
 
 /** One main step, at most two beside it, and the rest for a sheet. */
 export function rankSteps([main, ...others]: VehicleStep[]) {
-  const beside = others.filter((step) => everydaySteps.includes(step)).slice(0, 2);
+  const beside = everydaySteps.filter((step) => others.includes(step)).slice(0, 2);
   return { main, beside, rare: others.filter((step) => !beside.includes(step)) };
 }

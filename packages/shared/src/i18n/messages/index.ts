@@ -1,6 +1,7 @@
 export { admin } from './admin';
 export { board } from './board';
 export { cashUp } from './cash-up';
+export { checkOut } from './check-out';
 export { claim } from './claim';
 export { common } from './common';
 export { drivers } from './drivers';
