@@ -4679,6 +4679,148 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Failure'
+  /activity:
+    get:
+      tags:
+        - activity
+      summary: Every Admin change, sign-out of a device, export and erasure, newest first
+      description: 'Roles: manager'
+      parameters:
+        - schema:
+            type: string
+            maxLength: 40
+          required: false
+          name: subject
+          in: query
+        - schema:
+            type: string
+            format: uuid
+          required: false
+          name: byUserId
+          in: query
+        - schema:
+            type: string
+            format: date
+          required: false
+          name: from
+          in: query
+        - schema:
+            type: string
+            format: date
+            description: The last day, included
+          required: false
+          description: The last day, included
+          name: to
+          in: query
+        - schema:
+            type: string
+            default: UTC
+            description: Where those days are
+          required: false
+          description: Where those days are
+          name: timezone
+          in: query
+        - schema:
+            type: string
+            pattern: ^\d{1,15}$
+            description: The `nextCursor` of the page before
+          required: false
+          description: The `nextCursor` of the page before
+          name: cursor
+          in: query
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  success:
+                    type: boolean
+                    enum:
+                      - true
+                  data:
+                    type: object
+                    properties:
+                      items:
+                        type: array
+                        items:
+                          type: object
+                          properties:
+                            id:
+                              type: string
+                            at:
+                              type: string
+                              format: date-time
+                            byUserId:
+                              type: string
+                              format: uuid
+                            byName:
+                              type: string
+                              description: Empty for a deleted account
+                            subject:
+                              type: string
+                              description: What it is about, such as tariff, payee, session, export or guest
+                            verb:
+                              type: string
+                              enum:
+                                - create
+                                - update
+                                - delete
+                                - import
+                                - export
+                                - erase
+                            recordId:
+                              type:
+                                - string
+                                - 'null'
+                              format: uuid
+                              description: The record or, where that has no name, the one that it belongs to
+                            before:
+                              type:
+                                - object
+                                - 'null'
+                              additionalProperties: {}
+                              description: The fields that changed, as they were. Null for something new
+                            after:
+                              type:
+                                - object
+                                - 'null'
+                              additionalProperties: {}
+                              description: As they became. Null for something deleted. A secret reads •••
+                            names:
+                              type: object
+                              additionalProperties:
+                                type: string
+                              description: The present name behind each id here
+                          required:
+                            - id
+                            - at
+                            - byUserId
+                            - byName
+                            - subject
+                            - verb
+                            - recordId
+                            - before
+                            - after
+                            - names
+                      nextCursor:
+                        type:
+                          - string
+                          - 'null'
+                    required:
+                      - items
+                      - nextCursor
+                required:
+                  - success
+                  - data
+        default:
+          description: Failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Failure'
   /approvers:
     get:
       tags:

@@ -1,3 +1,4 @@
+import { activityRoutes } from './modules/activity/activity.routes';
 import { approvalsRoutes } from './modules/approvals/approvals.routes';
 import { authRoutes } from './modules/auth/auth.routes';
 import { bankRoutes } from './modules/bank/bank.routes';
@@ -27,6 +28,7 @@ export const routes = [
   ...photosRoutes,
   ...paymentsRoutes,
   ...streamRoutes,
+  ...activityRoutes,
   ...approvalsRoutes,
   ...authRoutes,
   ...bankRoutes,

@@ -1,4 +1,5 @@
 export * from './accounts';
+export * from './activity';
 export * from './books';
 export * from './check-in';
 export * from './check-out';

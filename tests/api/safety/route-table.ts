@@ -5,6 +5,7 @@ import { standardTariff } from '../../../dev/demo/tariff';
 import { dataOf } from '../../support/client';
 import { connectBank } from '../../support/payments';
 import { makePhoto } from '../../support/photos';
+import { activityRoutes } from './activity-routes';
 import { checkOutRoutes } from './check-out-routes';
 
 const PIN = '4711';
@@ -22,8 +23,10 @@ const spareTariff = ({ manager }) => dataOf(manager.post('/tariffs', standardTar
 const count = ({ site }) => ({ id: randomUUID(), siteId: site.id, floatMinor: 0, countedMinor: 1 });
 const cashUp = (stand) => dataOf(stand.supervisor.post('/cash-ups', count(stand)));
 
+const setPayee = ({ manager, site }) => dataOf(manager.put(`/sites/${site.id}/payee`, payee));
+
 async function qrPayment(stand) {
-  await dataOf(stand.manager.put(`/sites/${stand.site.id}/payee`, payee));
+  await setPayee(stand);
   return dataOf(stand.supervisor.post('/payments', { vehicleId: (await owing(stand)).id, method: 'qr' }));
 }
 
@@ -79,6 +82,7 @@ const ticket = async (stand) => ({ params: { secret: (await stand.vehicleIn('par
  * written out, not read from the endpoints, so that loosening one of those fails a test.
  */
 export const routeTable = {
+  ...activityRoutes,
   ...checkOutRoutes,
   'GET /health': ['anyone', 'own', nothing],
   'GET /health/ready': ['anyone', 'own', nothing],
@@ -121,7 +125,7 @@ export const routeTable = {
   'PATCH /users/:id': [
     'manager',
     'organisation',
-    ({ driver, site }) => byId(driver, { body: { siteIds: [site.id] } }),
+    ({ driver, site }) => byId(driver, { body: { name: 'Dev Rao', siteIds: [site.id] } }),
   ],
   'DELETE /users/:id': ['manager', 'organisation', ({ driver }) => byId(driver)],
   'GET /drivers': ['driver', 'site', atSite],
@@ -136,7 +140,7 @@ export const routeTable = {
   'GET /sites/:id/known-cars': ['supervisor', 'site', ({ site }) => byId(site)],
   'PUT /sites/:id/payee': ['manager', 'site', ({ site }) => byId(site, { body: payee })],
   'PATCH /sites/:id/payee': ['manager', 'site', ({ site }) => byId(site, { body: payee })],
-  'DELETE /sites/:id/payee': ['manager', 'site', ({ site }) => byId(site)],
+  'DELETE /sites/:id/payee': ['manager', 'site', (stand) => setPayee(stand).then(() => byId(stand.site))],
   'GET /tariffs': ['manager', 'own', nothing],
   'POST /tariffs': ['manager', 'own', () => ({ body: standardTariff })],
   'PATCH /tariffs/:id': [
@@ -155,7 +159,7 @@ export const routeTable = {
   'PATCH /services/:id': [
     'manager',
     'site',
-    ({ service, tariff }) => byId(service, { body: { tariffId: tariff.id } }),
+    ({ service, tariff }) => byId(service, { body: { name: 'Kerb', tariffId: tariff.id } }),
   ],
   'DELETE /services/:id': ['manager', 'site', ({ service }) => byId(service)],
 

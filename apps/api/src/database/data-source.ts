@@ -2,6 +2,7 @@ import pg from 'pg';
 import { DataSource } from 'typeorm';
 import { entities } from './entities';
 import { migrations } from './migrations';
+import { watchTables } from './row-changes';
 import { watchedPool } from './watched-client';
 
 const MIGRATION_LOCK = 5_397_826;
@@ -35,6 +36,9 @@ export async function openDatabase(url: string) {
     entities,
     migrations,
   }).initialize();
-  await whileMigrationLocked(db, () => db.runMigrations());
+  await whileMigrationLocked(db, async () => {
+    await db.runMigrations();
+    await watchTables(db);
+  });
   return db;
 }

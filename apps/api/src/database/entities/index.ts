@@ -1,3 +1,4 @@
+import { ActivityEntity } from './activity.entity';
 import { SessionEntity, SignInCodeEntity } from './auth.entity';
 import { BankConnectionEntity } from './bank.entity';
 import { BillLineEntity } from './bill-lines.entity';
@@ -18,6 +19,7 @@ import { UserEntity } from './users.entity';
 import { VehicleEntity } from './vehicles.entity';
 
 export const entities = [
+  ActivityEntity,
   BankConnectionEntity,
   BillLineEntity,
   CashUpEntity,

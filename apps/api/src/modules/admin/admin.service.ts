@@ -3,6 +3,7 @@ import type { EntityManager } from 'typeorm';
 import type { Requester } from '../../shared/access';
 import { publish } from '../../shared/change-feed';
 import type { Context } from '../../shared/context';
+import { loggingActivity } from '../activity/activity.service';
 import { keepingPastSetups } from '../past-setups/past-setups.repository';
 import { lockEmployees, lockOrganisation } from './admin.repository';
 
@@ -28,15 +29,17 @@ interface AdminAction {
 
 /**
  * The one way to change what an organisation has set up. It runs the change in a transaction, keeps what it
- * replaced, tells the phones and logs who made it. Changes take turns,
+ * replaced, tells the phones and puts each record that it wrote in the activity log. Changes take turns,
  * so a check such as "another manager remains" still holds at the commit.
  */
 export async function adminWrite<T>(
-  { db, log, clock }: Context,
-  { id: userId, orgId }: Requester,
+  context: Context,
+  user: Requester,
   { subject, verb }: AdminAction,
   change: (manager: EntityManager) => Promise<T>,
 ) {
+  const { db, log, clock } = context;
+  const { id: userId, orgId } = user;
   const result = await db.transaction(async (manager) => {
     // A roster takes seconds to import, so employees take turns of their own.
     await (subject === 'employee' ? lockEmployees : lockOrganisation)(manager, orgId);
@@ -44,8 +47,13 @@ export async function adminWrite<T>(
       manager,
       ...topicsBySubject[subject].map((topic) => ({ kind: 'changed' as const, orgId, topic })),
     );
-    if (subject === 'employee') return change(manager);
-    return keepingPastSetups(manager, { orgId, now: clock.now() }, () => change(manager));
+    // Going on and off duty is the day's work, and would bury all else in the log.
+    const logged = () =>
+      subject === 'duty'
+        ? change(manager)
+        : loggingActivity(context, user, manager, { subject, verb }, () => change(manager));
+    if (subject === 'employee') return logged();
+    return keepingPastSetups(manager, { orgId, now: clock.now() }, logged);
   });
   log.info({ userId, subject, verb }, 'Admin change');
   return result;

@@ -8,6 +8,7 @@ import { PhotoEntity } from '../../database/entities/photos.entity';
 import { SiteEntity } from '../../database/entities/sites.entity';
 import { VehicleEntity } from '../../database/entities/vehicles.entity';
 import type { Context } from '../../shared/context';
+import { purgeActivity } from '../activity/activity.repository';
 import { removeFiles } from '../photos/photo-files.service';
 import { archiveTypedEmployees, clearFlagDetails } from './retention.repository';
 
@@ -62,6 +63,7 @@ export async function purgeOldHistory(context: Context) {
     await purgeStays(context, id, cutOff);
     await purgeNotes(context, id, cutOff);
   }
+  await purgeActivity(manager, cutOff);
   await manager.delete(PastSetupEntity, { until: LessThan(cutOff) });
   await manager.update(
     EmployeeEntity,

@@ -13,6 +13,8 @@ const writers = { csv: csvChunks, xlsx: xlsxChunks };
 export const tableFile = (table: Table, format: ExportFormat): AsyncIterable<Buffer> =>
   writers[format](table);
 
-/** Sends a table as a download. `name` has no extension. */
-export const sendTable = (res: Response, name: string, format: ExportFormat, table: Table) =>
-  pipeline(tableFile(table, format), res.attachment(`${name}.${format}`));
+/** Sends a table as a download, once the activity log has it. `name` has no extension. */
+export async function sendTable(res: Response, name: string, format: ExportFormat, table: Table) {
+  await res.locals.logExport?.();
+  await pipeline(tableFile(table, format), res.attachment(`${name}.${format}`));
+}

@@ -10,6 +10,7 @@ import {
   withoutBlanks,
 } from '@keystand/shared';
 import { type Request, type RequestHandler, type Response, Router } from 'express';
+import { logExport } from '../../modules/activity/activity.service';
 import { authenticate, type Requester } from '../access';
 import type { Context } from '../context';
 import { JsonText } from '../json-text';
@@ -75,7 +76,11 @@ export function route<E extends Endpoint>(endpoint: E, handler: Handler<NoInfer<
       if (user && !hasAccess(user.role, access)) throw new Refusal('forbidden');
       if (user && upload) await uploads.spend(context, user.id);
 
-      const handle = () => handler(checkedRequest(endpoint, user, req, res), context);
+      function handle() {
+        const request = checkedRequest(endpoint, user, req, res);
+        if (user && media) res.locals.logExport = () => logExport(context, user, endpoint.path, request);
+        return handler(request, context);
+      }
       const data = await (upload
         ? withUpload(endpoint, { req, res, orgId: user?.orgId }, handle)
         : readBody(bodyParserFor(endpoint), req, res).then(handle));

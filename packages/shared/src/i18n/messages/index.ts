@@ -1,3 +1,4 @@
+export { activity } from './activity';
 export { admin } from './admin';
 export { board } from './board';
 export { cashUp } from './cash-up';
