@@ -919,6 +919,7 @@ components:
             - change_method
             - tip
             - bank_correction
+            - name_buyer
             - report_sighting
             - accept_sighting
             - dismiss_sighting
@@ -1834,10 +1835,12 @@ components:
             $ref: '#/components/schemas/TaxPart'
           description: The named parts of the tax, such as CGST and SGST
         financialYearStart:
-          type: integer
+          type:
+            - integer
+            - 'null'
           minimum: 1
           maximum: 12
-          description: The month, from 1 for January
+          description: The month, from 1. Null means April in India, and January elsewhere
         services:
           type: array
           items:
@@ -2151,10 +2154,12 @@ components:
             $ref: '#/components/schemas/TaxPart'
           description: The named parts of the tax, such as CGST and SGST
         financialYearStart:
-          type: integer
+          type:
+            - integer
+            - 'null'
           minimum: 1
           maximum: 12
-          description: The month, from 1 for January
+          description: The month, from 1. Null means April in India, and January elsewhere
       required:
         - id
         - orgId
@@ -2173,6 +2178,194 @@ components:
         - serviceCode
         - taxParts
         - financialYearStart
+    TaxDocument:
+      type: object
+      properties:
+        subjectId:
+          type: string
+          format: uuid
+          description: The stay, or whatever else was sold
+        position:
+          type: integer
+          description: Among the documents of its subject, from 0
+        siteId:
+          type: string
+          format: uuid
+        kind:
+          type: string
+          enum:
+            - receipt
+            - invoice
+            - credit_note
+            - debit_note
+            - refund_voucher
+        series:
+          type:
+            - string
+            - 'null'
+          description: Null for a receipt of release 0.1.0, whose number is its stay’s reference
+        number:
+          type: string
+        at:
+          type: string
+          format: date-time
+          description: When the sale or refund happened, which gives its date and its financial year
+        issuedAt:
+          type: string
+          format: date-time
+          description: When the server numbered it
+        seller:
+          type: object
+          properties:
+            name:
+              type: string
+            siteName:
+              type: string
+            address:
+              type:
+                - string
+                - 'null'
+            taxId:
+              type:
+                - string
+                - 'null'
+            serviceCode:
+              type:
+                - string
+                - 'null'
+            country:
+              type:
+                - string
+                - 'null'
+            timezone:
+              type: string
+            currency:
+              type: string
+          required:
+            - name
+            - siteName
+            - address
+            - taxId
+            - serviceCode
+            - country
+            - timezone
+            - currency
+        buyer:
+          type:
+            - object
+            - 'null'
+          properties:
+            name:
+              type: string
+            taxId:
+              type:
+                - string
+                - 'null'
+            address:
+              type:
+                - string
+                - 'null'
+          required:
+            - name
+            - taxId
+            - address
+        original:
+          type:
+            - object
+            - 'null'
+          properties:
+            number:
+              type: string
+            at:
+              type: string
+              format: date-time
+          required:
+            - number
+            - at
+          description: The receipt or invoice that it corrects or replaces
+        lines:
+          type: array
+          items:
+            type: object
+            properties:
+              kind:
+                type: string
+                enum:
+                  - parking
+                  - waiver
+                  - rounding
+                  - undercharge
+                  - goodwill
+              feeMinor:
+                type: integer
+                description: Negative where it is taken off, as is the tax
+              taxMinor:
+                type: integer
+              ratePct:
+                type:
+                  - number
+                  - 'null'
+                description: Null for what is outside tax, such as rounding
+              description:
+                type: string
+                description: Printed in place of the kind’s name
+            required:
+              - kind
+              - feeMinor
+              - taxMinor
+              - ratePct
+        taxes:
+          type: array
+          items:
+            type: object
+            properties:
+              ratePct:
+                type: number
+              feeMinor:
+                type: integer
+                description: The taxable value
+              taxMinor:
+                type: integer
+              parts:
+                type: array
+                items:
+                  type: object
+                  properties:
+                    name:
+                      type: string
+                    ratePct:
+                      type: number
+                    taxMinor:
+                      type: integer
+                  required:
+                    - name
+                    - ratePct
+                    - taxMinor
+                description: None, or they add up to the tax
+            required:
+              - ratePct
+              - feeMinor
+              - taxMinor
+              - parts
+        refundedMinor:
+          type: integer
+          minimum: 0
+          maximum: 1000000000000
+      required:
+        - subjectId
+        - position
+        - siteId
+        - kind
+        - series
+        - number
+        - at
+        - issuedAt
+        - seller
+        - buyer
+        - original
+        - lines
+        - taxes
+        - refundedMinor
     Profile:
       type: object
       properties:
@@ -8889,10 +9082,12 @@ paths:
                       - ratePct
                   maxItems: 4
                 financialYearStart:
-                  type: integer
+                  type:
+                    - integer
+                    - 'null'
                   minimum: 1
                   maximum: 12
-                  description: The month, from 1 for January
+                  description: The month, from 1. Null means April in India, and January elsewhere
                 requestId:
                   type: string
                   format: uuid
@@ -9011,10 +9206,12 @@ paths:
                       - ratePct
                   maxItems: 4
                 financialYearStart:
-                  type: integer
+                  type:
+                    - integer
+                    - 'null'
                   minimum: 1
                   maximum: 12
-                  description: The month, from 1 for January
+                  description: The month, from 1. Null means April in India, and January elsewhere
                 was:
                   type: object
                   additionalProperties:
@@ -9403,6 +9600,123 @@ paths:
                 required:
                   - success
                   - data
+        default:
+          description: Failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Failure'
+  /vehicles/{id}/buyer:
+    put:
+      tags:
+        - vehicles
+      summary: Replace a stay’s receipt with one that names a company. The same details again change nothing
+      description: 'Roles: supervisor, manager'
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                name:
+                  type: string
+                  minLength: 1
+                  maxLength: 120
+                taxId:
+                  type:
+                    - string
+                    - 'null'
+                  maxLength: 40
+                address:
+                  type:
+                    - string
+                    - 'null'
+                  maxLength: 200
+              required:
+                - name
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  success:
+                    type: boolean
+                    enum:
+                      - true
+                  data:
+                    type: array
+                    items:
+                      $ref: '#/components/schemas/TaxDocument'
+                required:
+                  - success
+                  - data
+        default:
+          description: Failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Failure'
+  /reports/tax-register:
+    get:
+      tags:
+        - reports
+      summary: The tax documents of some days, with totals by rate and part
+      description: 'Roles: manager'
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+            description: Left out for every site
+          required: false
+          description: Left out for every site
+          name: siteId
+          in: query
+        - schema:
+            type: string
+            format: date
+            description: The first day, in each site’s own time zone
+          required: true
+          description: The first day, in each site’s own time zone
+          name: from
+          in: query
+        - schema:
+            type: string
+            format: date
+            description: The last day, included
+          required: true
+          description: The last day, included
+          name: to
+          in: query
+        - schema:
+            type: string
+            enum:
+              - xlsx
+              - csv
+            default: csv
+          required: false
+          name: format
+          in: query
+      responses:
+        '200':
+          description: Success
+          content:
+            text/csv:
+              schema:
+                type: string
+            application/vnd.openxmlformats-officedocument.spreadsheetml.sheet:
+              schema:
+                type: string
         default:
           description: Failure
           content:

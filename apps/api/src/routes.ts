@@ -19,6 +19,7 @@ import { servicesRoutes } from './modules/services/services.routes';
 import { sitesRoutes } from './modules/sites/sites.routes';
 import { streamRoutes } from './modules/stream/stream.routes';
 import { tariffsRoutes } from './modules/tariffs/tariffs.routes';
+import { taxRoutes } from './modules/tax/tax.routes';
 import { usersRoutes } from './modules/users/users.routes';
 import { vehiclesRoutes } from './modules/vehicles/vehicles.routes';
 
@@ -46,5 +47,6 @@ export const routes = [
   ...servicesRoutes,
   ...sitesRoutes,
   ...tariffsRoutes,
+  ...taxRoutes,
   ...usersRoutes,
 ];

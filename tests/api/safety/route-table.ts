@@ -7,6 +7,7 @@ import { connectBank } from '../../support/payments';
 import { makePhoto } from '../../support/photos';
 import { activityRoutes } from './activity-routes';
 import { checkOutRoutes } from './check-out-routes';
+import { taxRoutes } from './tax-routes';
 
 const PIN = '4711';
 const payee = { scheme: 'upi', name: 'Harbour Estates', address: 'harbour@bank' };
@@ -84,6 +85,7 @@ const ticket = async (stand) => ({ params: { secret: (await stand.vehicleIn('par
 export const routeTable = {
   ...activityRoutes,
   ...checkOutRoutes,
+  ...taxRoutes,
   'GET /health': ['anyone', 'own', nothing],
   'GET /health/ready': ['anyone', 'own', nothing],
   'GET /t/:secret': ['anyone', 'own', ticket],

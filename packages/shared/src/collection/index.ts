@@ -3,3 +3,4 @@ export * from './paper';
 export * from './payee';
 export * from './payment-code';
 export * from './receipt';
+export * from './sales-paper';

@@ -8,6 +8,13 @@ export interface PaperRow {
   strong?: boolean;
 }
 
+/** A row, or none where it has no value. */
+export const paperRow = (
+  label: string,
+  value: string | false | null | undefined,
+  strong?: boolean,
+): PaperRow[] => (value ? [{ label, value, strong }] : []);
+
 /** Styles for whatever is inside an element of class `paper`. They set no colour, so a web page can embed them. */
 export const paperCss = `
 .paper{font:14px/1.4 system-ui,-apple-system,Roboto,sans-serif;overflow-wrap:anywhere}
@@ -15,6 +22,9 @@ export const paperCss = `
 .paper h1,.paper h2,.paper p{margin:0}
 .paper h1,.paper header h2{font-size:20px;line-height:1.25}
 .paper h2{font-size:15px}
+.paper h3{margin:8px 0 0;font-size:16px;letter-spacing:.06em;text-transform:uppercase}
+.paper .signature{display:none;width:60%;margin:36px auto 10px;border-top:1px solid}
+@media print{.paper .signature{display:block}}
 .paper dl,.paper footer{margin:0;padding:10px 0;border-top:1px dashed;break-inside:avoid}
 .paper dl div{display:flex;flex-wrap:wrap;align-items:baseline;gap:0 12px;padding:1px 0}
 .paper dd{flex:auto;margin:0;text-align:right;font-variant-numeric:tabular-nums}
@@ -25,6 +35,8 @@ const pageCss = {
   slip: '@page{margin:4mm}body{max-width:72mm;margin:0 auto}',
   sheet: '@page{margin:14mm}body{margin:0}',
 };
+
+export type PaperSize = keyof typeof pageCss;
 
 /** One ruled group of labels and values. */
 export const paperRows = (rows: PaperRow[]) =>
@@ -41,7 +53,7 @@ export const paperRows = (rows: PaperRow[]) =>
 interface PaperPage {
   title: string;
   language: Language;
-  size: keyof typeof pageCss;
+  size: PaperSize;
   body: Html;
   /** More styles. They are not escaped, so they must hold no user's text. */
   css?: string;

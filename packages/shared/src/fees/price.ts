@@ -12,7 +12,7 @@ export interface Charge {
 const WHOLE = 100_000n;
 const rateOf = ({ taxRatePct }: TariffTerms) => BigInt(Math.round(taxRatePct * 1000));
 
-const shareHalfUp = (amountMinor: number, part: bigint, whole: bigint) =>
+export const shareHalfUp = (amountMinor: number, part: bigint, whole: bigint) =>
   Number((2n * BigInt(amountMinor) * part + whole) / (2n * whole));
 
 export function sumCharges(charges: Omit<Charge, 'totalMinor'>[]): Charge {

@@ -20,7 +20,12 @@ export const taxDetailsSchema = z.object({
   taxId: text.describe('Null means the organisation’s'),
   serviceCode: text,
   taxParts: z.array(taxPartSchema).describe('The named parts of the tax, such as CGST and SGST'),
-  financialYearStart: z.int().min(1).max(12).describe('The month, from 1 for January'),
+  financialYearStart: z
+    .int()
+    .min(1)
+    .max(12)
+    .nullable()
+    .describe('The month, from 1. Null means April in India, and January elsewhere'),
 });
 type TaxDetails = z.output<typeof taxDetailsSchema>;
 
@@ -31,7 +36,7 @@ export const NO_TAX_DETAILS: TaxDetails = {
   taxId: null,
   serviceCode: null,
   taxParts: [],
-  financialYearStart: 1,
+  financialYearStart: null,
 };
 
 export const MAX_TAX_PARTS = 4;
@@ -49,7 +54,13 @@ export const taxDetailsInput = taxDetailsSchema.extend({
   address: orBlank(line.max(200)),
   taxId: orBlank(line.max(40)),
   serviceCode: orBlank(line.max(20)),
-  taxParts: z.array(taxPartInput).max(MAX_TAX_PARTS),
+  taxParts: z
+    .array(taxPartInput)
+    .max(MAX_TAX_PARTS)
+    .refine(
+      (parts) => new Set(parts.map(({ name }) => name)).size === parts.length,
+      problem('tax.site.partTwice'),
+    ),
 });
 
 /** The country that a manager set for a site, or else that of its time zone. */

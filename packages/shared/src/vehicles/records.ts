@@ -107,6 +107,7 @@ const eventKinds = [
   'change_method',
   'tip',
   'bank_correction',
+  'name_buyer',
   'report_sighting',
   'accept_sighting',
   'dismiss_sighting',

@@ -15,6 +15,7 @@ import { ServiceEntity } from './services.entity';
 import { SiteEntity } from './sites.entity';
 import { StateEventEntity } from './state-events.entity';
 import { TariffEntity } from './tariffs.entity';
+import { TaxDocumentEntity, TaxSeriesEntity } from './tax-documents.entity';
 import { UserEntity } from './users.entity';
 import { VehicleEntity } from './vehicles.entity';
 
@@ -37,6 +38,8 @@ export const entities = [
   SiteEntity,
   StateEventEntity,
   TariffEntity,
+  TaxDocumentEntity,
+  TaxSeriesEntity,
   UserEntity,
   VehicleEntity,
 ];

@@ -1,11 +1,25 @@
 import type { Organisation, Site } from '@keystand/shared';
 import { EntitySchema } from 'typeorm';
-import { amount, boolean, integer, json, listOf, moment, nullable, primaryId, text, uuid } from '../columns';
+import {
+  amount,
+  boolean,
+  integer,
+  json,
+  listOf,
+  moment,
+  nullable,
+  primaryId,
+  text,
+  unread,
+  uuid,
+} from '../columns';
 import { relationsFrom } from '../constraints';
 
 const belongsTo = relationsFrom('sites');
 
 export interface SiteRow extends Site {
+  /** Its place among the organisation's sites, which a trigger gives it. It is in each document's number. */
+  ordinal?: number;
   archivedAt: string | null;
   organisation?: Organisation;
 }
@@ -30,9 +44,13 @@ export const SiteEntity = new EntitySchema<SiteRow>({
     taxId: nullable(text),
     serviceCode: nullable(text),
     taxParts: { ...json, default: [] },
-    financialYearStart: { ...integer, default: 1 },
+    financialYearStart: nullable(integer),
+    ordinal: unread(integer),
     archivedAt: nullable(moment),
   },
   relations: { organisation: belongsTo('Organisation', 'orgId') },
-  indices: [{ name: 'sites_organisation', columns: ['orgId'] }],
+  indices: [
+    { name: 'sites_organisation', columns: ['orgId'] },
+    { name: 'sites_ordinal', columns: ['orgId', 'ordinal'], unique: true },
+  ],
 });

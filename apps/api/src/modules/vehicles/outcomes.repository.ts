@@ -1,10 +1,12 @@
 import {
   balanceFlags,
   customerName,
+  type DocumentDraft,
   flagIf,
   type Outcome,
   searchKey,
   settlementsOf,
+  supplyOf,
   transferKeyOf,
   type Vehicle,
 } from '@keystand/shared';
@@ -16,10 +18,12 @@ import { FlagEntity } from '../../database/entities/flags.entity';
 import { PaymentEntity } from '../../database/entities/payments.entity';
 import { PhotoEntity, type PhotoRow } from '../../database/entities/photos.entity';
 import { StateEventEntity } from '../../database/entities/state-events.entity';
+import { TaxDocumentEntity } from '../../database/entities/tax-documents.entity';
 import { VehicleEntity, type VehicleRow } from '../../database/entities/vehicles.entity';
 import { queryPrepared } from '../../database/prepared';
 import { insertFromJson, updateFromJson } from '../../database/sql';
 import { type ChangeNotice, CHANNEL } from '../../shared/change-feed';
+import { draftDocuments } from '../ledger/documents.repository';
 import type { Origin } from './origin';
 import { type CommandResult, commandRow } from './repeats';
 
@@ -27,6 +31,8 @@ export interface Decision extends Outcome {
   photo?: PhotoRow;
   /** Someone typed in at the desk, who is added only if the claim is. */
   newEmployee?: EmployeeRow;
+  /** For a change that issues documents though it leaves the ledger alone. */
+  documents?: DocumentDraft[];
 }
 
 /** The name's key is followed by that of its last word, so that a short search finds surnames too. */
@@ -72,6 +78,8 @@ export async function saveOutcome(
   const { raised, settled } = balanceFlags(before ?? vehicle, vehicle);
   const { flags } = flagIf(forAuthor, decision, { kind: 'sent_for_author', byUserId: origin?.sender.id });
   const rows = outcomeRows({ ...decision, flags: [...flags, ...raised] }, now);
+  const documents =
+    decision.documents ?? (await draftDocuments(manager, vehicle.siteId, [supplyOf(decision)], now));
 
   const values: unknown[] = [];
   const bind = (value: unknown) =>
@@ -88,6 +96,8 @@ export async function saveOutcome(
     if (records[0]) writes.push(`${insertFromJson(entity, records[0], bind(records))} WHERE ${saved}`);
   };
 
+  // PostgreSQL runs these from the last to the first, so a series is locked only as the statement ends.
+  insert(TaxDocumentEntity, documents);
   insert(StateEventEntity, rows.events);
   insert(FlagEntity, rows.flags);
   if (photo) insert(PhotoEntity, [photo]);

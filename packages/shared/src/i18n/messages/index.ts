@@ -27,5 +27,6 @@ export { settings } from './settings';
 export { signIn } from './sign-in';
 export { sites } from './sites';
 export { sync } from './sync';
+export { tax } from './tax';
 export { terms } from './terms';
 export { vehicle } from './vehicle';
