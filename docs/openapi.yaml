@@ -479,6 +479,8 @@ components:
             - edit_clash
             - has_open_vehicles
             - tariff_in_use
+            - tariff_name_in_use
+            - price_too_high
             - site_fixed
             - currency_fixed
             - last_manager
@@ -3015,6 +3017,10 @@ paths:
                 expectedVersion:
                   type: number
                   minimum: 0
+                serviceId:
+                  type: string
+                  format: uuid
+                  description: Another of the site’s services, whose tariff then prices the whole stay
               required:
                 - expectedVersion
       responses:
@@ -4820,8 +4826,7 @@ paths:
                       - type: boolean
                       - type: 'null'
                       - type: array
-                        items:
-                          type: string
+                        items: {}
                   description: Each changed field as the sender saw it, so that nobody else’s change is undone
       responses:
         '200':
@@ -6936,8 +6941,7 @@ paths:
                       - type: boolean
                       - type: 'null'
                       - type: array
-                        items:
-                          type: string
+                        items: {}
                   description: Each changed field as the sender saw it, so that nobody else’s change is undone
       responses:
         '200':
@@ -7715,8 +7719,7 @@ paths:
                       - type: boolean
                       - type: 'null'
                       - type: array
-                        items:
-                          type: string
+                        items: {}
                   description: Each changed field as the sender saw it, so that nobody else’s change is undone
       responses:
         '200':
@@ -8901,8 +8904,7 @@ paths:
                       - type: boolean
                       - type: 'null'
                       - type: array
-                        items:
-                          type: string
+                        items: {}
                   description: Each changed field as the sender saw it, so that nobody else’s change is undone
       responses:
         '200':
@@ -9221,8 +9223,7 @@ paths:
                       - type: boolean
                       - type: 'null'
                       - type: array
-                        items:
-                          type: string
+                        items: {}
                   description: Each changed field as the sender saw it, so that nobody else’s change is undone
       responses:
         '200':
@@ -9545,8 +9546,7 @@ paths:
                       - type: boolean
                       - type: 'null'
                       - type: array
-                        items:
-                          type: string
+                        items: {}
                   description: Each changed field as the sender saw it, so that nobody else’s change is undone
       responses:
         '200':
@@ -9782,8 +9782,7 @@ paths:
                       - type: boolean
                       - type: 'null'
                       - type: array
-                        items:
-                          type: string
+                        items: {}
                   description: Each changed field as the sender saw it, so that nobody else’s change is undone
       responses:
         '200':
@@ -10256,8 +10255,7 @@ paths:
                       - type: boolean
                       - type: 'null'
                       - type: array
-                        items:
-                          type: string
+                        items: {}
                   description: Each changed field as the sender saw it, so that nobody else’s change is undone
       responses:
         '200':

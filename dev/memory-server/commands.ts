@@ -30,11 +30,15 @@ export function runCommand(
 ) {
   const vehicle = found(memory.vehicles.get(vehicleId));
   const site = memory.siteFor(user, vehicle.siteId);
-  const outcome = decideCommand(vehicle, request, {
+  const correction = 'details' in request.command ? request.command : undefined;
+  const serviceId = correction?.details.serviceId ?? vehicle.serviceId;
+  const { customerTypes, tariff } = found(site.services.find(({ id }) => id === serviceId));
+  const priced = correction ? { ...request, command: { ...correction, tariff } } : request;
+  const outcome = decideCommand(vehicle, priced, {
     ...site,
     author: { id: authorId, role: user.role },
     now: memory.now(),
-    customerTypes: found(site.services.find(({ id }) => id === vehicle.serviceId)).customerTypes,
+    customerTypes,
     driverAssignable: memory.canTakeJob(driverNamedBy(request), site.id),
     fetcherOffDuty: memory.isLeftByFetcher(vehicle),
   });

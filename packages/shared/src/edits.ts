@@ -8,7 +8,7 @@ export type Edit<Changes> = Changes & { was?: Record<string, z.output<typeof fie
 export type Creation<Input> = Input & { requestId?: string };
 
 /** Looser than the fields' own rules, which a value stored long ago may not meet. */
-const fieldValue = z.union([z.string(), z.number(), z.boolean(), z.null(), z.array(z.string())]);
+const fieldValue = z.union([z.string(), z.number(), z.boolean(), z.null(), z.array(z.unknown())]);
 
 /** The body of a PATCH. */
 export const editOf = <Shape extends z.ZodRawShape>(changes: z.ZodObject<Shape>) =>
@@ -29,6 +29,9 @@ export function isSameValue(a: unknown, b: unknown): boolean {
   return Object.keys({ ...a, ...b }).every((key) => isSameValue((a as Fields)[key], (b as Fields)[key]));
 }
 
+const isNameList = (value: unknown): value is string[] =>
+  Array.isArray(value) && value.every((item) => typeof item === 'string');
+
 /** The sender's list in its order, less what others have removed, and then what they have added. */
 const mergeLists = (was: unknown[], mine: unknown[], theirs: unknown[]) => [
   ...mine.filter((item) => theirs.includes(item) || !was.includes(item)),
@@ -37,7 +40,7 @@ const mergeLists = (was: unknown[], mine: unknown[], theirs: unknown[]) => [
 
 /**
  * The changes that an edit makes to a record as it now stands. It refuses with the present value, as JSON, of each
- * field that someone else has set otherwise. Lists merge by item, and clash only if the result breaks the input's rules.
+ * field that someone else has set otherwise. Lists of names merge, and clash only if the result breaks the input's rules.
  */
 export function mergeEdit<Changes extends object>(input: z.ZodObject, record: object, edit: Edit<Changes>) {
   const { was = {}, ...changes } = edit as Edit<Fields>;
@@ -46,7 +49,7 @@ export function mergeEdit<Changes extends object>(input: z.ZodObject, record: ob
     const [seen, theirs] = [was[name], (record as Fields)[name]];
     if (seen === undefined || isSameValue(theirs, seen) || isSameValue(theirs, mine)) continue;
     const merged =
-      Array.isArray(seen) && Array.isArray(mine) && Array.isArray(theirs) && mergeLists(seen, mine, theirs);
+      isNameList(seen) && isNameList(mine) && isNameList(theirs) && mergeLists(seen, mine, theirs);
     if (merged && input.shape[name].safeParse(merged).success) changes[name] = merged;
     else clashes[name] = JSON.stringify(theirs ?? null);
   }

@@ -49,6 +49,8 @@ export const errorStatus: Record<ErrorCode, number> = {
   edit_clash: 409,
   has_open_vehicles: 409,
   tariff_in_use: 409,
+  tariff_name_in_use: 409,
+  price_too_high: 409,
   site_fixed: 409,
   currency_fixed: 409,
   last_manager: 409,

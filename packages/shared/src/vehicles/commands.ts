@@ -1,6 +1,7 @@
 import { type DeskPayment, takeAtDesk } from '../payments/desk-payments';
 import { type ApprovedSkip, handOver, skipPayment } from '../payments/settle';
-import { correct, type ResolvedDetails } from './details';
+import type { Tariff } from '../sites/records';
+import { correct, type Correction } from './details';
 import { stateAfter } from './lifecycle';
 import { begin, flagIf, type Outcome, record, type Stamp } from './outcome';
 import type { EarlyReturnReason, Sighting, StateEvent, Vehicle } from './records';
@@ -13,7 +14,7 @@ export type VehicleCommand =
   | { action: 'request_release'; driverId?: string | null }
   | { action: 'cancel_release' | 'start_fetch' | 'arrive' }
   | { action: 'early_return'; reason: EarlyReturnReason }
-  | { action: 'correct'; details: Partial<ResolvedDetails> }
+  | { action: 'correct'; details: Correction; tariff?: Tariff }
   | { action: 'report_sighting'; sighting: Sighting }
   | { action: 'accept_sighting' | 'dismiss_sighting' }
   | { action: 'complain'; note: string }
@@ -67,7 +68,7 @@ export function applyCommand(vehicle: Vehicle, command: VehicleCommand, stamp: S
     case 'early_return':
       return returnEarly(outcome, command.reason);
     case 'correct':
-      return correct(outcome, command.details);
+      return correct(outcome, command.details, command.tariff);
     case 'hand_over':
       return handOver(outcome, command.startedAt);
     case 'take_cash':

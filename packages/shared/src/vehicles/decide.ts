@@ -19,6 +19,7 @@ export interface CommandFacts extends PaymentOptions {
   author: Actor | null;
   now: string;
   zones: string[];
+  /** Those that the vehicle's service takes, or the service that a correction moves it to. */
   customerTypes: CustomerType[];
   /** The driver that the command names works at this site, and is on duty and available. */
   driverAssignable: boolean;
@@ -68,7 +69,7 @@ function checkCommand(vehicle: Vehicle, command: VehicleCommand, facts: CommandF
     const changes = changedDetails(vehicle, command.details);
     if (!Object.keys(changes).every((field) => isCorrectable(vehicle, field)))
       throw new Refusal('illegal_move');
-    checkCustomerType(changes, facts.customerTypes);
+    checkCustomerType(changes.serviceId ? { ...vehicle, ...changes } : changes, facts.customerTypes);
   }
   if (command.action === 'complain' && !isRecent(vehicle, at)) throw new Refusal('illegal_move');
   if (command.action === 'hand_over') {

@@ -1,7 +1,8 @@
 import type { EmployeeDetails } from '../employees/records';
 import { Refusal } from '../errors';
-import type { CustomerType } from '../fees';
+import { type CustomerType, pricesAlike, termsAt } from '../fees';
 import { billAt } from '../payments/bill';
+import type { Tariff } from '../sites/records';
 import type { VehicleDetails } from './inputs';
 import { flagIf, type Outcome, record } from './outcome';
 import type { Vehicle } from './records';
@@ -11,6 +12,8 @@ import type { Vehicle } from './records';
  * `newEmployee` says that the look-up found nobody, so the person was added unverified.
  */
 export type ResolvedDetails = VehicleDetails & { employee?: EmployeeDetails | null; newEmployee?: boolean };
+
+export type Correction = Partial<ResolvedDetails & Pick<Vehicle, 'serviceId'>>;
 
 export function detailFields(details: ResolvedDetails) {
   const { token, plate, make, colour, keyHook, customerType } = details;
@@ -52,17 +55,14 @@ export function detailsOf(vehicle: Vehicle): ResolvedDetails {
   };
 }
 
-function fieldsAfter(vehicle: Vehicle, changes: Partial<ResolvedDetails>) {
-  const fields = detailFields({ ...detailsOf(vehicle), ...changes });
+function fieldsAfter(vehicle: Vehicle, { serviceId = vehicle.serviceId, ...changes }: Correction) {
+  const fields = { ...detailFields({ ...detailsOf(vehicle), ...changes }), serviceId };
   const names = Object.keys(fields) as (keyof typeof fields)[];
   return { fields, changed: names.filter((name) => fields[name] !== vehicle[name]) };
 }
 
 /** The part of a correction that differs from the vehicle. An employee's id and name go together. */
-export function changedDetails(
-  vehicle: Vehicle,
-  details: Partial<ResolvedDetails>,
-): Partial<ResolvedDetails> {
+export function changedDetails(vehicle: Vehicle, details: Correction): Correction {
   const { changed } = fieldsAfter(vehicle, details);
   const isOfEmployee = (name: string) => name.startsWith('employee');
   const differs = (name: string) =>
@@ -83,16 +83,27 @@ export function checkCustomerType({ customerType }: Partial<VehicleDetails>, tak
 export const flagNewEmployee = (outcome: Outcome, details: Partial<ResolvedDetails>) =>
   flagIf(details.newEmployee === true, outcome, { kind: 'unverified_employee' });
 
-export function correct(outcome: Outcome, details: Partial<ResolvedDetails>): Outcome {
+/** `tariff` is the named service's, as it stood at the claim. */
+export function correct(outcome: Outcome, details: Correction, tariff?: Tariff): Outcome {
   const before = outcome.vehicle;
   const { fields, changed } = fieldsAfter(before, details);
-  const corrected = record(outcome, 'correct', fields, {
+  const prices = changed.includes('serviceId') &&
+    tariff &&
+    tariff.id !== before.tariffId && {
+      tariffId: tariff.id,
+      tariff: { ...termsAt(tariff, before.claimedAt), cashRoundingMinor: before.tariff.cashRoundingMinor },
+    };
+  const changes = { ...fields, ...prices };
+  const corrected = record(outcome, 'correct', changes, {
     changed,
     ...(changed.includes('token') && { previousToken: before.token }),
     ...(changed.includes('plate') && { previousPlate: before.plate }),
   });
-  // The customer type picks the rate, so a change is flagged even while grace makes both prices zero.
-  return flagIf(changed.includes('customerType'), flagNewEmployee(corrected, details), {
+  // Another rate is flagged even while grace makes both prices zero.
+  const isRepriced =
+    changed.includes('customerType') ||
+    !pricesAlike(before.tariff, corrected.vehicle.tariff, before.customerType);
+  return flagIf(isRepriced, flagNewEmployee(corrected, details), {
     kind: 'price_changed',
     amountMinor: billAt(corrected.vehicle, outcome.stamp.at).totalMinor,
     expectedMinor: billAt(before, outcome.stamp.at).totalMinor,

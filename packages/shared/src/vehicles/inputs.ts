@@ -68,7 +68,12 @@ export const claimInput = vehicleDetailsInput.safeExtend({
 });
 export type ClaimInput = z.output<typeof claimInput>;
 
-export const detailChangesInput = detailInputs.partial().extend(versioned);
+export const detailChangesInput = detailInputs.partial().extend({
+  ...versioned,
+  serviceId: id
+    .optional()
+    .describe('Another of the site’s services, whose tariff then prices the whole stay'),
+});
 
 /** Parsing fills in defaults, which must not overwrite the fields that a correction left out. */
 export const onlySent = <Parsed extends object>(parsed: Parsed, sent: object) =>

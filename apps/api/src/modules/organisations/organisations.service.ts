@@ -14,6 +14,7 @@ import type { Requester } from '../../shared/access';
 import type { Context } from '../../shared/context';
 import { adminWrite } from '../admin/admin.service';
 import { insertUser } from '../users/users.service';
+import { keepPricesAsTyped } from './stored-prices';
 
 export const currencyOf = async ({ db }: Context, orgId: string) =>
   (await db.manager.findOneByOrFail(OrganisationEntity, { id: orgId })).currency;
@@ -46,8 +47,9 @@ export const updateOrganisation = (
     const changes = mergeEdit(organisationInput, organisation, edit);
     if (changes.currency && changes.currency !== organisation.currency) {
       if (await hasClaims(manager, user.orgSiteIds)) throw new Refusal('currency_fixed');
-      // A payee and a rounding unit were chosen for the old currency, and would be wrong for the new one.
-      await manager.update(SiteEntity, { orgId: user.orgId }, { payee: null, cashRoundingMinor: 0 });
+      // A payee was chosen for the old currency, and would be wrong for the new one.
+      await manager.update(SiteEntity, { orgId: user.orgId }, { payee: null });
+      await keepPricesAsTyped(manager, user.orgId, organisation.currency, changes.currency);
     }
     return manager.save(OrganisationEntity, { ...organisation, ...changes });
   });

@@ -3,8 +3,10 @@ import {
   confirmableMinor,
   type ConfirmationInput,
   confirmByHand,
+  holdFreeWait,
   idFrom,
   issueCode,
+  isWaitingFree,
   leftOnCode,
   type PaymentCode,
   type PaymentReply,
@@ -19,6 +21,7 @@ import { publish } from '../../shared/change-feed';
 import type { Context } from '../../shared/context';
 import { findTransferRows, withTransfersLocked } from '../ledger/transfers.repository';
 import { currencyOf } from '../organisations/organisations.service';
+import { changeVehicle } from '../vehicles/commands.service';
 import type { Origin } from '../vehicles/origin';
 import { findVisibleVehicle } from '../vehicles/vehicles.service';
 import { payeeOf } from './payees.service';
@@ -60,6 +63,8 @@ export async function startQr(context: Context, origin: Origin, input: QrInput):
       now,
     });
     await manager.createQueryBuilder().insert().into(PaymentCodeEntity).values(code).orIgnore().execute();
+    if (isWaitingFree(vehicle))
+      await changeVehicle(context, { vehicleId: vehicle.id, origin: null }, (car) => holdFreeWait(car, code));
     await announceCode(manager, code);
   }
   const started = await readPayment(context, sender, id);

@@ -2,16 +2,17 @@ import { randomBytes, randomUUID } from 'node:crypto';
 import {
   type ClaimInput,
   type CommandRequest,
+  type Correction,
   decideClaim,
   decideCommand,
   detailsOf,
+  happenedAt,
   type Language,
   parseInput,
   Refusal,
   requireVersion,
   translator,
   type Vehicle,
-  type VehicleDetails,
   vehicleDetailsInput,
 } from '@keystand/shared';
 import { VehicleEntity } from '../../database/entities/vehicles.entity';
@@ -72,12 +73,28 @@ export async function claimVehicle(context: Context, origin: Origin, input: Clai
   }
 }
 
+/** The service that a stay moves to: as it stood at the correction, with its prices as they stood at the claim. */
+async function otherService(
+  { db: { manager } }: Context,
+  origin: Origin,
+  stay: Vehicle,
+  correctedAt: string,
+) {
+  async function asItStood(at: string) {
+    const step = { manager, origin, siteId: stay.siteId, serviceId: stay.serviceId, driverId: null, at };
+    return claimFactsThen(step, await loadForClaim(manager, { ...step, occurredAt: at }));
+  }
+  const { serviceOpen, customerTypes } = await asItStood(correctedAt);
+  if (!serviceOpen) throw new Refusal('service_closed');
+  return { customerTypes, tariff: (await asItStood(stay.claimedAt)).tariff };
+}
+
 /** Fields that are left out stay as they are. */
 export function correctClaim(
   context: Context,
   origin: Origin,
   vehicleId: string,
-  { expectedVersion, occurredAt, ...changes }: Partial<VehicleDetails> & Omit<CommandRequest, 'command'>,
+  { expectedVersion, occurredAt, ...changes }: Correction & Omit<CommandRequest, 'command'>,
   language: Language,
 ) {
   const namesEmployee = Boolean(changes.employeeId ?? changes.employee);
@@ -92,7 +109,20 @@ export function correctClaim(
     const { details, newEmployee } = namesEmployee
       ? await resolveEmployee(context, origin.sender.orgId, merged)
       : { details: merged, newEmployee: undefined };
-    const command = { action: 'correct', details } as const;
-    return { ...decideCommand(vehicle, { expectedVersion, occurredAt, command }, facts), newEmployee };
+    const { serviceId = vehicle.serviceId } = changes;
+    const at = happenedAt(vehicle, occurredAt, facts.now);
+    const service =
+      serviceId === vehicle.serviceId
+        ? null
+        : await otherService(context, origin, { ...vehicle, serviceId }, at);
+    const command = {
+      action: 'correct',
+      details: { ...details, serviceId },
+      tariff: service?.tariff,
+    } as const;
+    return {
+      ...decideCommand(vehicle, { expectedVersion, occurredAt, command }, { ...facts, ...service }),
+      newEmployee,
+    };
   });
 }

@@ -1,4 +1,4 @@
-import { Refusal, type Vehicle } from '@keystand/shared';
+import { type ErrorDetails, Refusal, type Vehicle } from '@keystand/shared';
 import { type EntityManager, type FindOptionsWhere, IsNull } from 'typeorm';
 import { VehicleEntity } from '../../database/entities/vehicles.entity';
 
@@ -15,9 +15,17 @@ export const findOpenVehicles = (manager: EntityManager, where: FindOptionsWhere
   });
 
 /** Refuses, naming their tokens, while there are any. */
-export async function requireNoOpenVehicle(manager: EntityManager, where: FindOptionsWhere<Vehicle>) {
+export async function requireNoOpenVehicle(
+  manager: EntityManager,
+  where: FindOptionsWhere<Vehicle>,
+  otherCauses?: ErrorDetails,
+) {
   const vehicles = await findOpenVehicles(manager, where);
   if (vehicles.length === 0) return;
   const tokens = vehicles.slice(0, TOKENS_NAMED).map(({ token }) => token);
-  throw new Refusal('has_open_vehicles', { count: vehicles.length, tokens: tokens.join(', ') });
+  throw new Refusal('has_open_vehicles', {
+    count: vehicles.length,
+    tokens: tokens.join(', '),
+    ...otherCauses,
+  });
 }

@@ -38,6 +38,8 @@ export function withFix(
     return { ...step, claim: { ...step.claim, ...changes }, tariff: service?.tariff ?? step.tariff };
   }
   if (step.action === 'correct' && token) return { ...step, details: { ...step.details, token } };
+  if (step.action === 'correct' && service)
+    return { ...step, details: { ...step.details, serviceId: service.id }, tariff: service.tariff };
   if (step.action === 'request_release' && driverId === null) return { ...step, driverId };
   if ('driverId' in step && driverId) return { ...step, driverId };
   if ('location' in step && location) return { ...step, location };

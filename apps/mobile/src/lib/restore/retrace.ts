@@ -62,10 +62,11 @@ export function movesBetween({ from, to, driverId }: Route): TimedStep[] {
   const moves: TimedStep[] = [];
   const add = (step: QueuedStep, at: string | null) => moves.push({ step, occurredAt: at ?? to.lastEventAt });
   const { location, bay, releaseRequestedAt } = to;
-  const spelt = (vehicle: Vehicle) => JSON.stringify(detailFields(detailsOf(vehicle)));
+  const spelt = (vehicle: Vehicle) => JSON.stringify([detailFields(detailsOf(vehicle)), vehicle.serviceId]);
   const isDriverUnknown = !driverId && (!from || from.state === 'claimed');
 
-  if (from && spelt(from) !== spelt(to)) add({ action: 'correct', details: detailsOf(to) }, to.claimedAt);
+  if (from && spelt(from) !== spelt(to))
+    add({ action: 'correct', details: { ...detailsOf(to), serviceId: to.serviceId } }, to.claimedAt);
   if (driverId && driverId !== from?.driverId) add({ action: 'assign', driverId }, to.claimedAt);
   if (!releaseRequestedAt && to.releaseCancelledAt) add({ action: 'cancel_release' }, to.releaseCancelledAt);
   if (location && bay && (location !== from?.location || bay !== from.bay)) {

@@ -4,6 +4,7 @@ import type { Ticket } from '../guest.service';
 import { feeCard } from './fee-card';
 import { identityCard } from './identity-card';
 import { payCard } from './pay-card';
+import { pricesCard } from './prices-card';
 import { receiptCard } from './receipt-card';
 import { stageOf } from './stage';
 import { statusCard } from './status-card';
@@ -22,6 +23,7 @@ export function ticketPage(ticket: Ticket, reader: Reader): Page {
       status: statusCard(ticket, reader),
       money: ticket.vehicle.handedOverAt ? receiptCard(ticket, reader) : feeCard(ticket, reader),
       pay: payCard(ticket, reader),
+      prices: !ticket.vehicle.handedOverAt && pricesCard(ticket, reader),
     },
   };
 }
