@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { Refusal } from '@keystand/shared';
 import sharp from 'sharp';
 import { turns } from '../../shared/http/turns';
@@ -16,9 +17,9 @@ sharp.block({ operation: ['VipsForeignLoad'] });
 sharp.unblock({ operation: ['VipsForeignLoadJpeg', 'VipsForeignLoadPng', 'VipsForeignLoadWebp'] });
 sharp.cache(false);
 
-// Two of Node's four worker threads stay free for compressed replies and for files.
+// Half of the cores stay free for requests, and two of Node's four worker threads for compressed replies and files.
 sharp.concurrency(1);
-const decodingTurn = turns(2);
+const decodingTurn = turns(availableParallelism() < 4 ? 1 : 2);
 
 /** Sorts a picture, or refuses it, by its header alone. */
 async function kindOf(upload: Buffer) {

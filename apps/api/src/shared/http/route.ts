@@ -17,6 +17,7 @@ import { JsonText } from '../json-text';
 import { rateLimit } from '../rate-limit';
 import { bodyParserFor, readBody } from './body';
 import { languageOf } from './language';
+import { turns } from './turns';
 import { withUpload } from './upload';
 
 export type ApiRequest<E extends Endpoint> = ParsedInput<E> & {
@@ -39,6 +40,17 @@ interface Route {
 }
 
 const uploads = rateLimit({ name: 'uploads', tries: 600, minutes: 1 });
+/** A burst of uploads would otherwise fill the connection pool, all waiting for their sender's one counter. */
+const admissionTurn = turns(1);
+
+async function admit({ access, upload }: Endpoint, context: Context, req: Request, res: Response) {
+  if (access === 'public') return undefined;
+  const user = await authenticate(context, req.headers.authorization);
+  res.locals.userId = user.id;
+  if (!hasAccess(user.role, access)) throw new Refusal('forbidden');
+  if (upload) await uploads.spend(context, user.id);
+  return user;
+}
 
 function checkedRequest<E extends Endpoint>(
   endpoint: E,
@@ -66,15 +78,13 @@ function checkedRequest<E extends Endpoint>(
 
 /** Puts a controller behind its endpoint's sign-in, role check, validation and envelope. */
 export function route<E extends Endpoint>(endpoint: E, handler: Handler<NoInfer<E>>): Route {
-  const { access, upload, media, status = 200 } = endpoint;
+  const { upload, media, status = 200 } = endpoint;
   return {
     endpoint,
     serve: (context) => async (req, res) => {
       res.locals.route = endpoint.path;
-      const user = access === 'public' ? undefined : await authenticate(context, req.headers.authorization);
-      res.locals.userId = user?.id;
-      if (user && !hasAccess(user.role, access)) throw new Refusal('forbidden');
-      if (user && upload) await uploads.spend(context, user.id);
+      const admitted = () => admit(endpoint, context, req, res);
+      const user = await (upload ? admissionTurn(admitted) : admitted());
 
       function handle() {
         const request = checkedRequest(endpoint, user, req, res);
