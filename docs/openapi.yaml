@@ -160,6 +160,12 @@ components:
           description: The stay that took over when the car stayed on
         requestedByGuest:
           type: boolean
+        requestedFor:
+          type:
+            - string
+            - 'null'
+          format: date-time
+          description: The time that the guest booked, once its release is requested
         claimedAt:
           type: string
           format: date-time
@@ -321,6 +327,7 @@ components:
         - stillToArrive
         - continuedAs
         - requestedByGuest
+        - requestedFor
         - claimedAt
         - parkedAt
         - releaseRequestedAt
@@ -655,6 +662,12 @@ components:
           description: The stay that took over when the car stayed on
         requestedByGuest:
           type: boolean
+        requestedFor:
+          type:
+            - string
+            - 'null'
+          format: date-time
+          description: The time that the guest booked, once its release is requested
         claimedAt:
           type: string
           format: date-time
@@ -864,6 +877,7 @@ components:
         - stillToArrive
         - continuedAs
         - requestedByGuest
+        - requestedFor
         - claimedAt
         - parkedAt
         - releaseRequestedAt
@@ -1797,6 +1811,11 @@ components:
           type: string
         active:
           type: boolean
+        pickupPoint:
+          type:
+            - string
+            - 'null'
+          description: Where guests collect their cars
         payee:
           $ref: '#/components/schemas/Payee'
         cardsEnabled:
@@ -1888,6 +1907,7 @@ components:
         - zones
         - timezone
         - active
+        - pickupPoint
         - payee
         - cardsEnabled
         - tipsEnabled
@@ -2116,6 +2136,11 @@ components:
           type: string
         active:
           type: boolean
+        pickupPoint:
+          type:
+            - string
+            - 'null'
+          description: Where guests collect their cars
         payee:
           $ref: '#/components/schemas/Payee'
         cardsEnabled:
@@ -2169,6 +2194,7 @@ components:
         - zones
         - timezone
         - active
+        - pickupPoint
         - payee
         - cardsEnabled
         - tipsEnabled
@@ -3339,6 +3365,12 @@ paths:
                         description: The stay that took over when the car stayed on
                       requestedByGuest:
                         type: boolean
+                      requestedFor:
+                        type:
+                          - string
+                          - 'null'
+                        format: date-time
+                        description: The time that the guest booked, once its release is requested
                       claimedAt:
                         type: string
                         format: date-time
@@ -3500,6 +3532,7 @@ paths:
                       - stillToArrive
                       - continuedAs
                       - requestedByGuest
+                      - requestedFor
                       - claimedAt
                       - parkedAt
                       - releaseRequestedAt
@@ -9033,6 +9066,11 @@ paths:
                   type: string
                 active:
                   type: boolean
+                pickupPoint:
+                  type:
+                    - string
+                    - 'null'
+                  maxLength: 80
                 cardsEnabled:
                   type: boolean
                 tipsEnabled:
@@ -9157,6 +9195,11 @@ paths:
                   type: string
                 active:
                   type: boolean
+                pickupPoint:
+                  type:
+                    - string
+                    - 'null'
+                  maxLength: 80
                 cardsEnabled:
                   type: boolean
                 tipsEnabled:

@@ -41,6 +41,7 @@ export function demoWorld(): World {
         zones: ['A', 'B'],
         timezone: 'Asia/Kolkata',
         active: true,
+        pickupPoint: null,
         ...NO_PAYMENT_OPTIONS,
         ...NO_TAX_DETAILS,
         payee: { scheme: 'upi', name: 'Meridian Estates', address: 'meridian@demobank' },

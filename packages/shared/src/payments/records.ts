@@ -38,7 +38,8 @@ export interface PaymentCode extends Pick<
   'id' | 'vehicleId' | 'siteId' | 'amountMinor' | 'tipMinor' | 'startedAt' | 'createdAt'
 > {
   status: Exclude<Payment['status'], 'paid'>;
-  takenBy: string;
+  /** Null where the guest asked for it on their ticket page. */
+  takenBy: string | null;
   reference: string;
   payload: string;
   /** A reference typed when nothing was owed, which counts for nothing until the bank reports it. */

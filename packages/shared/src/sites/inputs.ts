@@ -21,6 +21,10 @@ export const siteInput = z.object({
     ),
   timezone: timeZoneName,
   active: z.boolean().optional(),
+  pickupPoint: line
+    .max(80)
+    .transform((typed) => typed || null)
+    .nullish(),
   ...paymentOptionsSchema.partial().shape,
   ...taxDetailsInput.partial().shape,
 });

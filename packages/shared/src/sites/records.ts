@@ -41,6 +41,7 @@ export const siteSchema = z.object({
   zones: z.array(z.string()),
   timezone: z.string(),
   active: z.boolean(),
+  pickupPoint: z.string().nullable().describe('Where guests collect their cars'),
   payee: payeeSchema.nullable(),
   ...paymentOptionsSchema.shape,
   ...taxDetailsSchema.shape,

@@ -35,6 +35,7 @@ export function applyClaim(
     stillToArrive: false,
     continuedAs: null,
     requestedByGuest: false,
+    requestedFor: null,
     parkedAt: null,
     releaseRequestedAt: null,
     releaseCancelledAt: null,

@@ -5,13 +5,13 @@ import { correct, type Correction } from './details';
 import { stateAfter } from './lifecycle';
 import { begin, flagIf, type Outcome, record, type Stamp } from './outcome';
 import type { EarlyReturnReason, Sighting, StateEvent, Vehicle } from './records';
-import { cancelRelease, requestRelease, returnEarly } from './release';
+import { cancelRelease, type ReleaseRequest, requestRelease, returnEarly } from './release';
 import { acceptSighting, fetchedFrom, reportSighting } from './sightings';
 
 export type VehicleCommand =
   | { action: 'assign' | 'assign_fetcher'; driverId: string }
   | { action: 'park' | 'move'; location: string; bay: string; driverId?: string | null }
-  | { action: 'request_release'; driverId?: string | null }
+  | ({ action: 'request_release' } & ReleaseRequest)
   | { action: 'cancel_release' | 'start_fetch' | 'arrive' }
   | { action: 'early_return'; reason: EarlyReturnReason }
   | { action: 'correct'; details: Correction; tariff?: Tariff }
@@ -45,7 +45,7 @@ export function applyCommand(vehicle: Vehicle, command: VehicleCommand, stamp: S
       return step(command.action, driverId ? { ...parked, driverId } : parked, place);
     }
     case 'request_release':
-      return requestRelease(outcome, command.driverId);
+      return requestRelease(outcome, command);
     case 'cancel_release':
       return cancelRelease(outcome);
     case 'start_fetch':

@@ -57,6 +57,7 @@ export const vehicleSchema = z.object({
   stillToArrive: z.boolean().describe('Handed over, and still a job because it has not reached the desk'),
   continuedAs: id.nullable().describe('The stay that took over when the car stayed on'),
   requestedByGuest: z.boolean(),
+  requestedFor: instant.nullable().describe('The time that the guest booked, once its release is requested'),
   claimedAt: instant,
   parkedAt: instant.nullable(),
   releaseRequestedAt: instant.nullable(),

@@ -4,10 +4,16 @@ import { type EarlyReturnReason, openStates, type Vehicle, type Whereabouts } fr
 /** A car keeps its bay on record after a driver has set off with it. */
 export const isInBay = ({ bay, fetchStatus }: Whereabouts) => bay !== null && fetchStatus === null;
 
-export const requestRelease = (outcome: Outcome, driverId: string | null = null) =>
+export type ReleaseRequest = Partial<Pick<Vehicle, 'driverId' | 'requestedFor'>>;
+
+export const requestRelease = (
+  outcome: Outcome,
+  { driverId = null, requestedFor = null }: ReleaseRequest = {},
+) =>
   record(outcome, 'request_release', {
     state: 'release_requested',
     driverId,
+    requestedFor,
     releaseRequestedAt: outcome.stamp.at,
     requestedByGuest: outcome.stamp.byUserId === null,
   });
@@ -46,6 +52,7 @@ export function cancelRelease(outcome: Outcome): Outcome {
     fetchStatus: null,
     atDeskAt: null,
     requestedByGuest: false,
+    requestedFor: null,
     releaseRequestedAt: null,
     releaseCancelledAt: stamp.at,
   });

@@ -1,5 +1,6 @@
 import { type Driver, isAssignable } from '../accounts/records';
 import { latest, MINUTE_MS, msBetween } from '../time';
+import type { Wait } from './endpoints';
 import { byMoment, fetchQueue, isInHand, type Queued } from './order';
 import { type FinishedJob, paceOf } from './pace';
 
@@ -9,15 +10,6 @@ export interface Workload {
   vehicles: (Queued & { givenAt: string })[];
   drivers: Omit<Driver, 'name'>[];
   finished: FinishedJob[];
-}
-
-export interface Wait {
-  /** Cars that were asked for earlier, and have yet to reach the desk. */
-  ahead: number;
-  /** Null where nothing can be promised. */
-  minutes: number | null;
-  /** Its fetch has taken longer than any recent one. */
-  isLate: boolean;
 }
 
 export interface Forecast {

@@ -1,3 +1,5 @@
+export * from './bookings';
+export * from './endpoints';
 export * from './forecast';
 export * from './order';
 export * from './pace';

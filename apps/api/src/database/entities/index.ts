@@ -2,6 +2,7 @@ import { ActivityEntity } from './activity.entity';
 import { SessionEntity, SignInCodeEntity } from './auth.entity';
 import { BankConnectionEntity } from './bank.entity';
 import { BillLineEntity } from './bill-lines.entity';
+import { BookingEntity } from './bookings.entity';
 import { CashUpEntity } from './cash-ups.entity';
 import { CommandEntity } from './commands.entity';
 import { EmployeeEntity } from './employees.entity';
@@ -11,6 +12,7 @@ import { PastSetupEntity } from './past-setups.entity';
 import { PaymentCodeEntity } from './payment-codes.entity';
 import { PaymentEntity } from './payments.entity';
 import { PhotoEntity } from './photos.entity';
+import { PrivateLinkEntity } from './private-links.entity';
 import { ServiceEntity } from './services.entity';
 import { SiteEntity } from './sites.entity';
 import { StateEventEntity } from './state-events.entity';
@@ -23,6 +25,7 @@ export const entities = [
   ActivityEntity,
   BankConnectionEntity,
   BillLineEntity,
+  BookingEntity,
   CashUpEntity,
   CommandEntity,
   EmployeeEntity,
@@ -32,6 +35,7 @@ export const entities = [
   PaymentCodeEntity,
   PaymentEntity,
   PhotoEntity,
+  PrivateLinkEntity,
   ServiceEntity,
   SessionEntity,
   SignInCodeEntity,

@@ -24,7 +24,7 @@ export const PaymentCodeEntity = new EntitySchema<PaymentCodeRow>({
     status: text,
     amountMinor: amount,
     tipMinor: amount,
-    takenBy: uuid,
+    takenBy: nullable(uuid),
     reference: text,
     payload: text,
     providerRef: nullable(text),

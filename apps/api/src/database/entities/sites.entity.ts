@@ -34,6 +34,7 @@ export const SiteEntity = new EntitySchema<SiteRow>({
     zones: listOf(text),
     timezone: text,
     active: boolean,
+    pickupPoint: nullable(text),
     payee: nullable(json),
     cardsEnabled: { ...boolean, default: false },
     tipsEnabled: { ...boolean, default: false },

@@ -14,6 +14,7 @@ import { Whereabouts } from './1799280014000-whereabouts';
 import { TariffBoards } from './1799280015000-tariff-boards';
 import { Activity } from './1799280014500-activity';
 import { TaxDocuments } from './1799280016000-tax-documents';
+import { Guests } from './1799280023000-guests';
 
 export const migrations = [
   Accounts,
@@ -32,4 +33,5 @@ export const migrations = [
   TariffBoards,
   Activity,
   TaxDocuments,
+  Guests,
 ];

@@ -13,7 +13,7 @@ const HAS_RECORDS = `(
   OR EXISTS (SELECT FROM payments WHERE "siteId" = $1 AND "cashUpId" IS NULL))`;
 
 const sitesWhere = (condition: string) => `
-  SELECT id, "orgId", name, zones, timezone, active, payee, "cardsEnabled", "tipsEnabled", "cashRoundingMinor",
+  SELECT id, "orgId", name, zones, timezone, active, "pickupPoint", payee, "cardsEnabled", "tipsEnabled", "cashRoundingMinor",
     country, "legalName", address, "taxId", "serviceCode", "taxParts", "financialYearStart", ARRAY(
     SELECT to_jsonb(service) - 'archivedAt' || jsonb_build_object('tariff',
       to_jsonb(tariff) - 'archivedAt' - 'orgId' || jsonb_build_object('timezone', site.timezone))

@@ -1,6 +1,7 @@
 export { activity } from './activity';
 export { admin } from './admin';
 export { board } from './board';
+export { booking } from './booking';
 export { cashUp } from './cash-up';
 export { checkOut } from './check-out';
 export { claim } from './claim';
@@ -17,6 +18,7 @@ export { invalid } from './invalid';
 export { mail } from './mail';
 export { payment } from './payment';
 export { prices } from './prices';
+export { privateLinks } from './private-links';
 export { receipt } from './receipt';
 export { reports } from './reports';
 export { restore } from './restore';
