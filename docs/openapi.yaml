@@ -7581,6 +7581,14 @@ paths:
           in: query
         - schema:
             type: string
+            maxLength: 100
+            description: The whole number of any of a stay’s tax documents
+          required: false
+          description: The whole number of any of a stay’s tax documents
+          name: receipt
+          in: query
+        - schema:
+            type: string
             enum:
               - cash
               - qr
@@ -7677,6 +7685,14 @@ paths:
             maxLength: 100
           required: false
           name: name
+          in: query
+        - schema:
+            type: string
+            maxLength: 100
+            description: The whole number of any of a stay’s tax documents
+          required: false
+          description: The whole number of any of a stay’s tax documents
+          name: receipt
           in: query
         - schema:
             type: string

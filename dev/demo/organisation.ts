@@ -33,7 +33,7 @@ export async function createDemoOrganisation(db: EntityManager, faker: Faker, cr
     id: orgId,
     name: 'Meridian Estates',
     currency: 'INR',
-    taxId: '29DEMO0000A1Z5',
+    taxId: '29DEMOS0000A1Z5',
     language: 'en',
     createdAt,
   });
@@ -61,6 +61,10 @@ export async function createDemoOrganisation(db: EntityManager, faker: Faker, cr
       timezone: 'Asia/Kolkata',
       active: true,
       payee: { scheme: 'upi' as const, name: 'Meridian Estates', address: 'meridian@demobank' },
+      legalName: 'Meridian Estates Private Limited',
+      address: `${name}, 14 Lake Road, Bengaluru, Karnataka 560001`,
+      serviceCode: '996743',
+      taxParts: ['CGST', 'SGST'].map((part) => ({ name: part, ratePct: 9 })),
       ...options,
     });
   const tower = await site('Tower A', ['A', 'B', 'C']);

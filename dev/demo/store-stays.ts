@@ -1,4 +1,4 @@
-import { type Outcome, photoUrl } from '@keystand/shared';
+import { needsDocument, type Outcome, photoUrl, supplyOf } from '@keystand/shared';
 import type { EntityManager, EntitySchema } from 'typeorm';
 import { BillLineEntity } from '../../apps/api/src/database/entities/bill-lines.entity';
 import { FlagEntity } from '../../apps/api/src/database/entities/flags.entity';
@@ -7,6 +7,7 @@ import { PhotoEntity } from '../../apps/api/src/database/entities/photos.entity'
 import { StateEventEntity } from '../../apps/api/src/database/entities/state-events.entity';
 import { VehicleEntity } from '../../apps/api/src/database/entities/vehicles.entity';
 import { insertFromJson } from '../../apps/api/src/database/sql';
+import { issueDocuments } from '../../apps/api/src/modules/ledger/documents.repository';
 import { outcomeRows } from '../../apps/api/src/modules/vehicles/outcomes.repository';
 import { pictureIdOf } from './car-pictures';
 
@@ -50,4 +51,9 @@ export async function storeStays(db: EntityManager, stays: Outcome[][]) {
     FlagEntity,
     steps.flatMap(({ flags }) => flags),
   );
+
+  const charges = stays.flat().filter((outcome) => needsDocument(supplyOf(outcome)));
+  for (const outcome of charges.sort((a, b) => a.stamp.at.localeCompare(b.stamp.at))) {
+    await issueDocuments(db, outcome.vehicle.siteId, [supplyOf(outcome)], outcome.stamp.at);
+  }
 }

@@ -3,6 +3,7 @@ import { exportQuery, exportReply } from './books/exports';
 import { endpoint } from './endpoint';
 import { day, id, line } from './fields';
 import { settlements } from './payments/records';
+import { tidyDocumentNumber } from './tax/numbers';
 import { problem } from './validation';
 import { vehicleSchema } from './vehicles/records';
 
@@ -16,6 +17,11 @@ const historyFilter = z
     token: term,
     plate: term,
     name: term,
+    receipt: line
+      .max(100)
+      .overwrite(tidyDocumentNumber)
+      .optional()
+      .describe('The whole number of any of a stay’s tax documents'),
     method: z.enum(settlements).optional(),
   })
   .refine(({ from, to }) => !from || !to || from <= to, { path: ['to'], ...problem('invalid.dayOrder') });

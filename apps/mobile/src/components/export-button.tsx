@@ -19,12 +19,14 @@ interface ExportButtonProps {
   /** Gives the file's name, without an extension. */
   name: () => string;
   load: (format: ExportFormat, options: { timeoutMs: number }) => Promise<ArrayBuffer>;
+  /** Where a screen has more than one. */
+  label?: string;
   disabled?: boolean;
   onExported?: () => unknown;
 }
 
 /** Asks for a format, and then shares the file on a phone or saves it in a browser. */
-export function ExportButton({ name, load, disabled, onExported }: ExportButtonProps) {
+export function ExportButton({ name, load, label, disabled, onExported }: ExportButtonProps) {
   const { t } = useTranslation();
   const [choosing, setChoosing] = useState(false);
   const exporting = useMutation({
@@ -38,11 +40,11 @@ export function ExportButton({ name, load, disabled, onExported }: ExportButtonP
     <>
       <IconButton
         icon={exporting.isPending ? 'hourglass-outline' : 'download-outline'}
-        label={t('exporting.title')}
+        label={label ?? t('exporting.title')}
         disabled={disabled || exporting.isPending}
         onPress={() => setChoosing(true)}
       />
-      <Sheet open={choosing} onClose={() => setChoosing(false)} title={t('exporting.title')}>
+      <Sheet open={choosing} onClose={() => setChoosing(false)} title={label ?? t('exporting.title')}>
         <View>
           {exportFormats.map((format) => (
             <ListRow

@@ -10,11 +10,14 @@ export type PagedFilter = HistoryFilter & { cursor?: string; ids?: string[] };
 const startOf = (day: string) => `least(CAST(${day} AS timestamp) AT TIME ZONE :zone,
   (CAST(${day} AS timestamp) - interval '1 ms') AT TIME ZONE :zone + interval '1 ms')`;
 
+const HAS_DOCUMENT = `id = (
+  SELECT "subjectId" FROM tax_documents issued WHERE issued."siteId" = :siteId AND number = :receipt)`;
+
 /** A site's finished stays on the filter's days, from its cursor on. */
 export function staysInPeriod(
   manager: EntityManager,
   site: SiteRow,
-  { from, to, cursor, ids }: PagedFilter,
+  { from, to, cursor, ids, receipt }: PagedFilter,
   source = 'vehicles',
 ) {
   const query = manager
@@ -24,6 +27,7 @@ export function staysInPeriod(
   if (from) query.andWhere(`"handedOverAt" >= ${startOf(':from')}`, { from });
   if (to) query.andWhere(`"handedOverAt" < ${startOf(':dayAfter')}`, { dayAfter: shiftDay(to, 1) });
   if (ids) query.andWhere('id = ANY(:ids)', { ids });
+  if (receipt) query.andWhere(HAS_DOCUMENT, { receipt });
   if (cursor) query.andWhere('("handedOverAt", id) < (:cursorAt, :cursorId)', readCursor(cursor));
   return query;
 }

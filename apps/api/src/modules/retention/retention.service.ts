@@ -6,6 +6,7 @@ import { PastSetupEntity } from '../../database/entities/past-setups.entity';
 import { PaymentEntity } from '../../database/entities/payments.entity';
 import { PhotoEntity } from '../../database/entities/photos.entity';
 import { SiteEntity } from '../../database/entities/sites.entity';
+import { TaxDocumentEntity } from '../../database/entities/tax-documents.entity';
 import { VehicleEntity } from '../../database/entities/vehicles.entity';
 import type { Context } from '../../shared/context';
 import { purgeActivity } from '../activity/activity.repository';
@@ -13,7 +14,14 @@ import { removeFiles } from '../photos/photo-files.service';
 import { archiveTypedEmployees, clearFlagDetails } from './retention.repository';
 
 const KEPT_MONTHS = 24;
+const DOCUMENTS_KEPT_MONTHS = 120;
 const BATCH = 200;
+
+function monthsAgo({ clock }: Context, months: number) {
+  const date = new Date(clock.now());
+  date.setUTCMonth(date.getUTCMonth() - months);
+  return date.toISOString();
+}
 
 /** Files go before the rows that name them, so that a purge which is cut short leaves no photo behind for good. */
 async function purgeStays(context: Context, siteId: string, cutOff: string) {
@@ -53,15 +61,17 @@ async function purgeNotes({ db: { manager } }: Context, siteId: string, cutOff: 
 /** Removes stays handed over more than 24 months ago with all that hangs on them, and every name or note as old. */
 export async function purgeOldHistory(context: Context) {
   const { manager } = context.db;
-  const date = new Date(context.clock.now());
-  date.setUTCMonth(date.getUTCMonth() - KEPT_MONTHS);
-  const cutOff = date.toISOString();
+  const cutOff = monthsAgo(context, KEPT_MONTHS);
 
   // First, while their stays still say when they were last seen.
   await archiveTypedEmployees(manager, cutOff);
   for (const { id } of await manager.find(SiteEntity, { select: { id: true } })) {
     await purgeStays(context, id, cutOff);
     await purgeNotes(context, id, cutOff);
+    await manager.delete(TaxDocumentEntity, {
+      siteId: id,
+      at: LessThan(monthsAgo(context, DOCUMENTS_KEPT_MONTHS)),
+    });
   }
   await purgeActivity(manager, cutOff);
   await manager.delete(PastSetupEntity, { until: LessThan(cutOff) });

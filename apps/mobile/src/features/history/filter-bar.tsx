@@ -17,13 +17,14 @@ export function FilterBar({ filters, onChange }: FilterProps) {
   const format = useFormat();
   const [open, setOpen] = useState(false);
 
-  const { from, to, token, name, method } = filters;
+  const { from, to, token, name, receipt, method } = filters;
   const ranges = quickRanges(dayInZone(useNow(MINUTE_MS), format.timeZone));
   const range = ranges.find((quick) => quick.from === from && quick.to === to);
   const days = [from, to].map((day) => (day ? format.day(day) : '…')).join(' – ');
   const setInSheet = [
     { label: token && `${t('history.token')} ${token}`, without: { token: undefined } },
     { label: name, without: { name: undefined } },
+    { label: receipt, without: { receipt: undefined } },
     { label: method && t(`terms.settlement.${method}`), without: { method: undefined } },
     { label: !range && days, without: { from: undefined, to: undefined } },
   ].flatMap(({ label, without }) => (label ? [{ label, without }] : []));

@@ -19,7 +19,7 @@ export function FilterSheet({ filters, onChange, onClose }: FilterProps & { onCl
   const methods = settlements
     .filter((value) => value !== 'card' || cardsEnabled)
     .map((value) => ({ value, label: t(`terms.settlement.${value}`) }));
-  const term = (name: 'token' | 'plate' | 'name') => ({
+  const term = (name: 'token' | 'plate' | 'name' | 'receipt') => ({
     label: t(`history.${name}`),
     value: filters[name] ?? '',
     maxLength: 100,
@@ -56,7 +56,15 @@ export function FilterSheet({ filters, onChange, onClose }: FilterProps & { onCl
         <TextField {...term('token')} autoCapitalize="characters" style={styles.half} />
         <TextField {...term('plate')} autoCapitalize="characters" style={styles.half} />
       </View>
-      <TextField {...term('name')} autoCapitalize="words" placeholder={t('history.nameHint')} />
+      <View style={styles.row}>
+        <TextField
+          {...term('name')}
+          autoCapitalize="words"
+          placeholder={t('history.nameHint')}
+          style={styles.half}
+        />
+        <TextField {...term('receipt')} autoCapitalize="characters" style={styles.half} />
+      </View>
       <Choices
         segmented
         label={t('history.method')}

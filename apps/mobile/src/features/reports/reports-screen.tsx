@@ -14,6 +14,7 @@ import { toast } from '@/lib/toast';
 import { useFormat } from '@/lib/use-format';
 import { ReportFilters, useReportFilter } from './report-filters';
 import { ReportView } from './report-view';
+import { TaxRegister } from './tax-register';
 
 /** Years of a busy site take longer than an ordinary request may. */
 const timeoutMs = 120_000;
@@ -84,6 +85,7 @@ export function ReportsScreen() {
           }
         </QueryView>
       )}
+      {report && <TaxRegister query={query} />}
     </Screen>
   );
 }

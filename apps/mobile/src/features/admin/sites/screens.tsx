@@ -6,6 +6,7 @@ import { RecordScreen } from '../records/loaded-screen';
 import { sections } from '../sections';
 import { PaymentOptionsEditor } from './payment-options-editor';
 import { SiteEditor } from './site-editor';
+import { TaxDetailsEditor } from './tax-details-editor';
 
 export function SitesScreen() {
   const { t } = useTranslation();
@@ -38,6 +39,15 @@ export function PaymentOptionsScreen() {
   return (
     <RecordScreen title={t('admin.paymentOptions.title')} query={useQuery(sitesQuery)}>
       {(site) => site && <PaymentOptionsEditor site={site} />}
+    </RecordScreen>
+  );
+}
+
+export function TaxDetailsScreen() {
+  const { t } = useTranslation();
+  return (
+    <RecordScreen title={t('tax.site.title')} query={useQuery(sitesQuery)}>
+      {(site) => site && <TaxDetailsEditor site={site} />}
     </RecordScreen>
   );
 }

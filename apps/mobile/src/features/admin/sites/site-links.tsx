@@ -46,6 +46,13 @@ export function SiteLinks({ site }: { site: SiteWithServices }) {
           subtitle={joined(switchedOn, ' · ') || t('admin.paymentOptions.off')}
           onPress={() => router.push(`/admin/payment-options/${site.id}`)}
         />
+        <ListRow
+          icon="receipt-outline"
+          tone="indigo"
+          title={t('tax.site.title')}
+          subtitle={joined([site.legalName, site.taxId], ' · ') || site.address || t('tax.site.off')}
+          onPress={() => router.push(`/admin/tax-details/${site.id}`)}
+        />
       </Card>
     </Section>
   );

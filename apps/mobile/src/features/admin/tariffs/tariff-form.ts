@@ -17,7 +17,7 @@ const typedMinutes = zeroIfBlank
   .refine((typed) => /^\d+$/.test(typed), problem('admin.tariffs.invalidMinutes'))
   .transform(Number);
 
-const typedPercent = zeroIfBlank
+export const typedPercent = zeroIfBlank
   .overwrite((typed) => typed.replace(/[,٫]/, '.').replace(/\s*[%٪]$/, ''))
   .refine((typed) => /^(\d+\.?|\d*\.\d+)$/.test(typed), problem('admin.tariffs.invalidPercent'))
   .transform(Number);

@@ -1,0 +1,1 @@
+export { TaxDetailsScreen as default } from '@/features/admin/sites/screens';
