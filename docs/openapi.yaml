@@ -1445,80 +1445,6 @@ components:
         - expiresAt
         - paidAt
         - vehicle
-    Payee:
-      oneOf:
-        - type: object
-          properties:
-            scheme:
-              type: string
-              enum:
-                - upi
-            name:
-              type: string
-              minLength: 1
-              maxLength: 70
-            address:
-              type: string
-              minLength: 1
-              maxLength: 100
-          required:
-            - scheme
-            - name
-            - address
-        - type: object
-          properties:
-            scheme:
-              type: string
-              enum:
-                - pix
-            name:
-              type: string
-              minLength: 1
-              maxLength: 25
-            key:
-              type: string
-              minLength: 1
-              maxLength: 77
-            city:
-              type: string
-              minLength: 1
-              maxLength: 15
-          required:
-            - scheme
-            - name
-            - key
-            - city
-        - type: object
-          properties:
-            scheme:
-              type: string
-              enum:
-                - sepa
-            name:
-              type: string
-              minLength: 1
-              maxLength: 70
-            iban:
-              type: string
-              minLength: 1
-              maxLength: 60
-          required:
-            - scheme
-            - name
-            - iban
-        - type: object
-          properties:
-            scheme:
-              type: string
-              enum:
-                - link
-            template:
-              type: string
-              minLength: 1
-              maxLength: 300
-          required:
-            - scheme
-            - template
     User:
       type: object
       properties:
@@ -1920,6 +1846,81 @@ components:
         - taxParts
         - financialYearStart
         - services
+    Payee:
+      oneOf:
+        - type: object
+          properties:
+            scheme:
+              type: string
+              enum:
+                - upi
+            name:
+              type: string
+              minLength: 1
+              maxLength: 70
+            address:
+              type: string
+              minLength: 1
+              maxLength: 100
+          required:
+            - scheme
+            - name
+            - address
+        - type: object
+          properties:
+            scheme:
+              type: string
+              enum:
+                - pix
+            name:
+              type: string
+              minLength: 1
+              maxLength: 25
+            key:
+              type: string
+              minLength: 1
+              maxLength: 77
+            city:
+              type: string
+              minLength: 1
+              maxLength: 15
+          required:
+            - scheme
+            - name
+            - key
+            - city
+        - type: object
+          properties:
+            scheme:
+              type: string
+              enum:
+                - sepa
+            name:
+              type: string
+              minLength: 1
+              maxLength: 70
+            iban:
+              type: string
+              minLength: 1
+              maxLength: 60
+          required:
+            - scheme
+            - name
+            - iban
+        - type: object
+          properties:
+            scheme:
+              type: string
+              enum:
+                - link
+            template:
+              type: string
+              minLength: 1
+              maxLength: 300
+          required:
+            - scheme
+            - template
+        - type: 'null'
     TaxPart:
       type: object
       properties:
@@ -4729,161 +4730,6 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Failure'
-  /sites/{id}/payee:
-    put:
-      tags:
-        - sites
-      summary: Set who a site’s QR payments go to
-      description: 'Roles: manager'
-      parameters:
-        - schema:
-            type: string
-            format: uuid
-          required: true
-          name: id
-          in: path
-      requestBody:
-        required: true
-        content:
-          application/json:
-            schema:
-              $ref: '#/components/schemas/Payee'
-      responses:
-        '200':
-          description: Success
-          content:
-            application/json:
-              schema:
-                type: object
-                properties:
-                  success:
-                    type: boolean
-                    enum:
-                      - true
-                  data:
-                    $ref: '#/components/schemas/Payee'
-                required:
-                  - success
-                  - data
-        default:
-          description: Failure
-          content:
-            application/json:
-              schema:
-                $ref: '#/components/schemas/Failure'
-    delete:
-      tags:
-        - sites
-      summary: Stop taking QR payments at a site
-      description: 'Roles: manager'
-      parameters:
-        - schema:
-            type: string
-            format: uuid
-          required: true
-          name: id
-          in: path
-      responses:
-        '200':
-          description: Success
-          content:
-            application/json:
-              schema:
-                type: object
-                properties:
-                  success:
-                    type: boolean
-                    enum:
-                      - true
-                  data:
-                    type: 'null'
-                required:
-                  - success
-                  - data
-        default:
-          description: Failure
-          content:
-            application/json:
-              schema:
-                $ref: '#/components/schemas/Failure'
-    patch:
-      tags:
-        - sites
-      summary: Change some details of who a site’s QR payments go to
-      description: 'Roles: manager'
-      parameters:
-        - schema:
-            type: string
-            format: uuid
-          required: true
-          name: id
-          in: path
-      requestBody:
-        required: true
-        content:
-          application/json:
-            schema:
-              type: object
-              properties:
-                scheme:
-                  type: string
-                  enum:
-                    - upi
-                    - pix
-                    - sepa
-                    - link
-                name:
-                  type: string
-                  maxLength: 300
-                address:
-                  type: string
-                  maxLength: 300
-                key:
-                  type: string
-                  maxLength: 300
-                city:
-                  type: string
-                  maxLength: 300
-                iban:
-                  type: string
-                  maxLength: 300
-                template:
-                  type: string
-                  maxLength: 300
-                was:
-                  type: object
-                  additionalProperties:
-                    anyOf:
-                      - type: string
-                      - type: number
-                      - type: boolean
-                      - type: 'null'
-                      - type: array
-                        items: {}
-                  description: Each changed field as the sender saw it, so that nobody else’s change is undone
-      responses:
-        '200':
-          description: Success
-          content:
-            application/json:
-              schema:
-                type: object
-                properties:
-                  success:
-                    type: boolean
-                    enum:
-                      - true
-                  data:
-                    $ref: '#/components/schemas/Payee'
-                required:
-                  - success
-                  - data
-        default:
-          description: Failure
-          content:
-            application/json:
-              schema:
-                $ref: '#/components/schemas/Failure'
   /sites/{id}/events:
     get:
       tags:
@@ -5445,8 +5291,21 @@ paths:
     post:
       tags:
         - bank
-      summary: Replace the webhook secret; the old one stops working at once
+      summary: Replace the webhook secret, with your PIN or a code; the old one stops working at once
       description: 'Roles: manager'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                currentPin:
+                  type: string
+                  description: The manager’s PIN
+                currentCode:
+                  type: string
+                  description: The code from POST /users/{id}/code
       responses:
         '200':
           description: Success
@@ -9311,6 +9170,176 @@ paths:
       tags:
         - sites
       summary: Delete a site with no open vehicle
+      description: 'Roles: manager'
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  success:
+                    type: boolean
+                    enum:
+                      - true
+                  data:
+                    type: 'null'
+                required:
+                  - success
+                  - data
+        default:
+          description: Failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Failure'
+  /sites/{id}/payee:
+    patch:
+      tags:
+        - sites
+      summary: Change some details of who a site’s QR payments go to, with your PIN or a code
+      description: 'Roles: manager'
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                scheme:
+                  type: string
+                  enum:
+                    - upi
+                    - pix
+                    - sepa
+                    - link
+                name:
+                  type: string
+                  maxLength: 300
+                address:
+                  type: string
+                  maxLength: 300
+                key:
+                  type: string
+                  maxLength: 300
+                city:
+                  type: string
+                  maxLength: 300
+                iban:
+                  type: string
+                  maxLength: 300
+                template:
+                  type: string
+                  maxLength: 300
+                was:
+                  type: object
+                  additionalProperties:
+                    anyOf:
+                      - type: string
+                      - type: number
+                      - type: boolean
+                      - type: 'null'
+                      - type: array
+                        items: {}
+                  description: Each changed field as the sender saw it, so that nobody else’s change is undone
+                currentPin:
+                  type: string
+                  description: The manager’s PIN
+                currentCode:
+                  type: string
+                  description: The code from POST /users/{id}/code
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  success:
+                    type: boolean
+                    enum:
+                      - true
+                  data:
+                    $ref: '#/components/schemas/Payee'
+                required:
+                  - success
+                  - data
+        default:
+          description: Failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Failure'
+    put:
+      tags:
+        - sites
+      summary: Set who a site’s QR payments go to. Replacing a payee takes your PIN or a code
+      description: 'Roles: manager'
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              allOf:
+                - $ref: '#/components/schemas/Payee'
+                - type: object
+                  properties:
+                    currentPin:
+                      type: string
+                      description: The manager’s PIN
+                    currentCode:
+                      type: string
+                      description: The code from POST /users/{id}/code
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  success:
+                    type: boolean
+                    enum:
+                      - true
+                  data:
+                    $ref: '#/components/schemas/Payee'
+                required:
+                  - success
+                  - data
+        default:
+          description: Failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Failure'
+    delete:
+      tags:
+        - sites
+      summary: Stop taking QR payments at a site
       description: 'Roles: manager'
       parameters:
         - schema:

@@ -2,6 +2,7 @@ import { sendNotice } from '../../dev/bank/notices';
 import { dataOf, refusalOf } from '../support/client';
 import { serverForFile } from '../support/jest-server';
 import { connectBank, flagsOn, handoversOf, moneyIn, owing1210, startQr } from '../support/payments';
+import { provenPin } from '../support/proof';
 import { createStand } from '../support/stand';
 
 const server = serverForFile();
@@ -232,7 +233,9 @@ test('a manager sees when the bank last called, and a new secret ends the old on
   expect(await connection()).toEqual({ ...bank.connection, lastNoticeAt: null });
   expect(await refusalOf(stand.supervisor.get('/bank/connection'))).toBe('403 forbidden');
 
-  const rotated = await dataOf(stand.manager.post('/bank/connection/rotate'));
+  const rotated = await dataOf(
+    stand.manager.post('/bank/connection/rotate', await provenPin(server, stand.manager)),
+  );
   expect(await bank.pay(code)).toBe(401);
   server.clock.stopAt(server.clock.now());
   expect((await sendNotice(rotated, bank.paidNotice(code))).status).toBe(200);

@@ -3,6 +3,7 @@ import { standardTariff } from '../../dev/demo/tariff';
 import { dataOf, refusalOf } from '../support/client';
 import { serverForFile } from '../support/jest-server';
 import { payees } from '../support/payments';
+import { provenPin } from '../support/proof';
 import { createStand } from '../support/stand';
 
 const server = serverForFile();
@@ -81,8 +82,9 @@ test.each(Object.keys(paths))(
   '%s: an edit clashes only where the field has become something else',
   async (kind) => {
     const path = await paths[kind]();
-    const rename = (name, was) => manager.patch(path, { name, was: { name: was } });
-    await dataOf(manager.patch(path, { name: 'Old' }));
+    const proof = kind === 'payee' && (await provenPin(server, manager));
+    const rename = (name, was) => manager.patch(path, { name, was: { name: was }, ...proof });
+    await dataOf(manager.patch(path, { name: 'Old', ...proof }));
     await dataOf(rename('Theirs', 'Old'));
     await dataOf(rename('Theirs', 'Old'));
     const { status, body } = await rename('Mine', 'Old');

@@ -3,6 +3,7 @@ import { msBetween } from '@keystand/shared';
 import { clientFor, dataOf, refusalOf } from '../support/client';
 import { serverForFile } from '../support/jest-server';
 import { connectBank, flagsOn, moneyIn, owing1210, payees, startQr } from '../support/payments';
+import { provenPin } from '../support/proof';
 import { startServer } from '../support/server';
 import { createStand } from '../support/stand';
 import { openStream } from '../support/stream';
@@ -167,7 +168,7 @@ describe('a site’s payee', () => {
 
   test('reaches the desk at once', async () => {
     const stream = await openStream(server.url, stand.supervisor, stand.site.id);
-    await dataOf(setPayee(payees.link));
+    await dataOf(setPayee({ ...payees.link, ...(await provenPin(server, stand.manager)) }));
     expect(await stream.next('changed')).toEqual({ topic: 'sites' });
     expect(await dataOf(stand.supervisor.get('/sites'))).toMatchObject([{ payee: payees.link }]);
     stream.close();

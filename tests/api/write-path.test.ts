@@ -4,6 +4,7 @@ import { changeVehicle } from '../../apps/api/src/modules/vehicles/commands.serv
 import { dataOf } from '../support/client';
 import { serverForFile } from '../support/jest-server';
 import { payees } from '../support/payments';
+import { provenPin } from '../support/proof';
 import { createStand } from '../support/stand';
 import { everythingStored } from '../support/stored';
 import { openStream } from '../support/stream';
@@ -64,15 +65,16 @@ test('a corrected name and phone are stored nowhere, and the claim’s repeat ke
 test('every Admin write is logged under its author', async () => {
   const { manager, site, service, tariff, driver } = stand;
   const info = jest.spyOn(server.context.log, 'info');
+  const proof = await provenPin(server, manager);
   const writes = {
     organisation: () => manager.patch('/organisation', { name: 'Quay Estates' }),
     site: () => manager.patch(`/sites/${site.id}`, { name: 'Tower Z' }),
     service: () => manager.patch(`/services/${service.id}`, { name: 'Kerb' }),
     tariff: () => manager.patch(`/tariffs/${tariff.id}`, { graceMinutes: 5 }),
     payee: () => manager.put(`/sites/${site.id}/payee`, payees.upi),
-    bankSecret: () => manager.post('/bank/connection/rotate'),
+    bankSecret: () => manager.post('/bank/connection/rotate', proof),
     user: () => manager.patch(`/users/${driver.id}`, { name: 'Dev Rao' }),
-    pin: () => manager.put('/users/me/pin', { pin: '2468' }),
+    pin: () => manager.put('/users/me/pin', { pin: '2468', ...proof }),
     employee: () => manager.post('/employees', { employeeCode: 'E1', name: 'Ira Sen', company: 'Acme' }),
   };
   for (const write of Object.values(writes)) await dataOf(write());

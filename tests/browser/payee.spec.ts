@@ -3,6 +3,7 @@ import { dataOf } from '../support/client';
 import { button } from '../support/desk';
 import { noticeOf, openPayment } from '../support/payment-screen';
 import { connectBank, owing1210, payees } from '../support/payments';
+import { provenPin } from '../support/proof';
 import { readQr } from '../support/read-qr';
 
 const payeeOf = async (stand) => (await dataOf(stand.manager.get('/sites')))[0].payee;
@@ -32,13 +33,23 @@ test('with no payee QR says who can set one, and a manager sets it and carries o
   await expect(page.getByRole('img', { name: 'Payment QR for ₹12.10' })).toBeVisible();
 });
 
-test('a manager changes the payee to a link, then removes it', async ({ stand, phoneOf }) => {
+test('a manager changes the payee to a link with their PIN, then removes it', async ({
+  server,
+  stand,
+  phoneOf,
+}) => {
+  const { currentPin } = await provenPin(server, stand.manager);
   await connectBank(stand);
   const page = await phoneOf(stand.manager);
   await page.goto(`/app/admin/payee/${stand.site.id}`);
   await page.getByRole('radio', { name: 'Payment link' }).click();
   await page.getByRole('textbox', { name: 'Link' }).fill(payees.link.template);
   await button(page, 'Save').click();
+  await page.getByLabel('Your PIN').fill('0000');
+  await button(page, 'Replace payee').click();
+  await expect(page.getByText('That PIN or code is wrong')).toBeVisible();
+  await page.getByLabel('Your PIN').fill(currentPin);
+  await button(page, 'Replace payee').click();
   await expect.poll(() => payeeOf(stand)).toEqual(payees.link);
 
   await page.goto(`/app/admin/payee/${stand.site.id}`);
@@ -47,7 +58,12 @@ test('a manager changes the payee to a link, then removes it', async ({ stand, p
   await expect.poll(() => payeeOf(stand)).toBeNull();
 });
 
-test('the bank connection hides its secret until asked, and replaces it', async ({ stand, phoneOf }) => {
+test('the bank connection hides its secret until asked, and replaces it', async ({
+  server,
+  stand,
+  phoneOf,
+}) => {
+  const { currentPin } = await provenPin(server, stand.manager);
   const { connection } = await connectBank(stand);
   const page = await phoneOf(stand.manager);
   await page.goto('/app/admin/bank');
@@ -58,6 +74,7 @@ test('the bank connection hides its secret until asked, and replaces it', async 
   await expectAccessible(page);
 
   await button(page, 'Replace secret').click();
+  await page.getByLabel('Your PIN').fill(currentPin);
   await button(page.getByRole('dialog'), 'Replace secret').click();
   await expect(page.getByText(connection.secret)).toBeHidden();
   await expect(page.getByText((await dataOf(stand.manager.get('/bank/connection'))).secret)).toBeVisible();

@@ -6,6 +6,7 @@ import { fieldOf } from '../support/claim';
 import { dataOf } from '../support/client';
 import { button } from '../support/desk';
 import { connectBank } from '../support/payments';
+import { provenPin } from '../support/proof';
 
 /** The phone goes on getting this list as it now is, as if it had heard of no change. */
 async function freeze(page, server, person, path) {
@@ -79,12 +80,15 @@ test('a stale form does not give a driver back a site', async ({ server, newPhon
 test('a stale payee form does not bring back the old account', async ({ server, stand, phoneOf }) => {
   const { manager, site } = stand;
   await connectBank(stand);
+  const { currentPin } = await provenPin(server, manager);
   const page = await phoneOf(manager);
   await freeze(page, server, manager, '/sites?past=true');
   await page.goto(`/app/admin/payee/${site.id}`);
   await page.getByRole('textbox').first().fill('Quay Holdings');
-  await dataOf(manager.patch(`/sites/${site.id}/payee`, { address: 'new@bank' }));
+  await dataOf(manager.patch(`/sites/${site.id}/payee`, { address: 'new@bank', currentPin }));
   await button(page, 'Save').click();
+  await page.getByLabel('Your PIN').fill(currentPin);
+  await button(page, 'Replace payee').click();
   await expect
     .poll(async () => (await dataOf(manager.get('/sites')))[0].payee)
     .toEqual({ scheme: 'upi', name: 'Quay Holdings', address: 'new@bank' });

@@ -64,10 +64,12 @@ const ownedBy = (build) => async (stand) => ({
   forCaller: (person) => build(stand, person),
 });
 
-async function emailProposal({ codeSentTo }, person) {
+async function mailedProof({ codeSentTo }, person, fields = {}) {
   await dataOf(person.post(`/users/${person.id}/code`));
-  return { body: { email: newAddress(), currentCode: codeSentTo(person.email) } };
+  return { body: { ...fields, currentCode: codeSentTo(person.email) } };
 }
+
+const emailProposal = (stand, person) => mailedProof(stand, person, { email: newAddress() });
 
 async function emailConfirmation(stand, person) {
   const { body } = await emailProposal(stand, person);
@@ -312,7 +314,7 @@ export const routeTable = {
     }),
   ],
   'GET /bank/connection': ['manager', 'own', nothing],
-  'POST /bank/connection/rotate': ['manager', 'own', nothing],
+  'POST /bank/connection/rotate': ['manager', 'own', ownedBy(mailedProof)],
   'POST /bank/webhooks/:id': [
     'anyone',
     'own',

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { proofInput } from '../accounts/inputs';
 import { endpoint, idParams } from '../endpoint';
 import { instant, minor, requiredText } from '../fields';
 import { currencyCode } from '../money';
@@ -11,9 +12,9 @@ export const payeeEndpoints = {
     method: 'put',
     path: '/sites/:id/payee',
     access: 'manager',
-    summary: 'Set who a site’s QR payments go to',
+    summary: 'Set who a site’s QR payments go to. Replacing a payee takes your PIN or a code',
     params: idParams,
-    body: payeeSchema,
+    body: payeeSchema.and(proofInput),
     reply: payeeSchema,
   }),
   remove: endpoint({
@@ -56,7 +57,8 @@ export const bankEndpoints = {
     method: 'post',
     path: '/bank/connection/rotate',
     access: 'manager',
-    summary: 'Replace the webhook secret; the old one stops working at once',
+    summary: 'Replace the webhook secret, with your PIN or a code; the old one stops working at once',
+    body: proofInput,
     reply: bankConnectionSchema,
   }),
   notify: endpoint({

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { proofInput } from '../accounts/inputs';
 import { payeeSchema } from '../collection/payee';
 import { creationOf, editOf } from '../edits';
 import { endpoint, idParams } from '../endpoint';
@@ -38,9 +39,9 @@ export const siteEndpoints = {
     method: 'patch',
     path: '/sites/:id/payee',
     access: 'manager',
-    summary: 'Change some details of who a site’s QR payments go to',
+    summary: 'Change some details of who a site’s QR payments go to, with your PIN or a code',
     params: idParams,
-    body: editOf(payeeChanges),
+    body: editOf(payeeChanges).extend(proofInput.shape),
     reply: payeeSchema,
   }),
   remove: endpoint({

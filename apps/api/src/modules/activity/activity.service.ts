@@ -54,7 +54,7 @@ export async function loggingActivity<T>(
     partOf: entry.subject === action.subject ? partOf : null,
   }));
   await insertEntries(manager, entries);
-  return result;
+  return { result, entries };
 }
 
 function idsIn({ recordId, before, after }: EntryDraft) {

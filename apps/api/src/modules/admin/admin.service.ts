@@ -4,6 +4,7 @@ import type { Requester } from '../../shared/access';
 import { publish } from '../../shared/change-feed';
 import type { Context } from '../../shared/context';
 import { loggingActivity } from '../activity/activity.service';
+import { alertManagers } from '../activity/alerts.service';
 import { keepingPastSetups } from '../past-setups/past-setups.repository';
 import { lockEmployees, lockOrganisation } from './admin.repository';
 
@@ -40,7 +41,7 @@ export async function adminWrite<T>(
 ) {
   const { db, log, clock } = context;
   const { id: userId, orgId } = user;
-  const result = await db.transaction(async (manager) => {
+  const { result, entries } = await db.transaction(async (manager) => {
     // A roster takes seconds to import, so employees take turns of their own.
     await (subject === 'employee' ? lockEmployees : lockOrganisation)(manager, orgId);
     await publish(
@@ -48,13 +49,14 @@ export async function adminWrite<T>(
       ...topicsBySubject[subject].map((topic) => ({ kind: 'changed' as const, orgId, topic })),
     );
     // Going on and off duty is the day's work, and would bury all else in the log.
-    const logged = () =>
+    const logged = async () =>
       subject === 'duty'
-        ? change(manager)
+        ? { result: await change(manager), entries: [] }
         : loggingActivity(context, user, manager, { subject, verb }, () => change(manager));
     if (subject === 'employee') return logged();
     return keepingPastSetups(manager, { orgId, now: clock.now() }, logged);
   });
   log.info({ userId, subject, verb }, 'Admin change');
+  await alertManagers(context, user, entries);
   return result;
 }

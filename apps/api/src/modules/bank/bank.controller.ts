@@ -13,7 +13,8 @@ const rawBody = express.raw({ type: () => true, limit: '64kb' });
 export const connection: Handler<Endpoints['connection']> = ({ user }, context) =>
   readConnection(context, user.orgId);
 
-export const rotate: Handler<Endpoints['rotateSecret']> = ({ user }, context) => rotateSecret(context, user);
+export const rotate: Handler<Endpoints['rotateSecret']> = ({ user, body }, context) =>
+  rotateSecret(context, user, body);
 
 export const notify: Handler<Omit<Endpoints['notify'], 'body'>> = async (
   { params, language, req, res },

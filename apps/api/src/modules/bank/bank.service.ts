@@ -1,10 +1,11 @@
 import { randomBytes } from 'node:crypto';
-import { type BankConnection, bankEndpoints, endpointPath, Refusal } from '@keystand/shared';
+import { type BankConnection, bankEndpoints, endpointPath, type Proof, Refusal } from '@keystand/shared';
 import { Webhook, WebhookVerificationError } from 'standardwebhooks';
 import { BankConnectionEntity, type BankConnectionRow } from '../../database/entities/bank.entity';
 import type { Requester } from '../../shared/access';
 import type { Context } from '../../shared/context';
 import { adminWrite } from '../admin/admin.service';
+import { requireOwnProof } from '../users/proof.service';
 
 const newConnection = (orgId: string): BankConnectionRow => ({
   orgId,
@@ -30,12 +31,14 @@ export async function readConnection(context: Context, orgId: string) {
   return describe(context, await manager.findOneByOrFail(BankConnectionEntity, { orgId }));
 }
 
-export const rotateSecret = (context: Context, user: Requester) =>
-  adminWrite(context, user, { subject: 'bankSecret', verb: 'update' }, async (manager) => {
+export async function rotateSecret(context: Context, user: Requester, proof: Proof) {
+  await requireOwnProof(context, user, proof);
+  return adminWrite(context, user, { subject: 'bankSecret', verb: 'update' }, async (manager) => {
     const connection = newConnection(user.orgId);
     await manager.upsert(BankConnectionEntity, connection, ['orgId']);
     return describe(context, connection);
   });
+}
 
 function openSigned(secret: string, body: Buffer | string, headers: Record<string, string>) {
   try {

@@ -1,20 +1,12 @@
-import {
-  parseInput,
-  type payeeEndpoints,
-  payeeIn,
-  type paymentEndpoints,
-  translator,
-} from '@keystand/shared';
+import { type paymentEndpoints } from '@keystand/shared';
 import type { Handler } from '../../shared/http/route';
-import { currencyOf } from '../organisations/organisations.service';
 import { originOf } from '../vehicles/origin';
 import { correctMethod, keepExcess, refundPayment } from './corrections.service';
-import { savePayee } from './payees.service';
 import { readPayment, recordDeskPayment } from './payments.service';
 import { listPayouts, recordPayout, reversePayout } from './payouts.service';
 import { cancelQr, confirmQr, startQr } from './qr.service';
 
-type Endpoints = typeof paymentEndpoints & typeof payeeEndpoints;
+type Endpoints = typeof paymentEndpoints;
 
 export const create: Handler<Endpoints['create']> = async (request, context) => {
   const { body } = request;
@@ -48,14 +40,3 @@ export const payouts: Handler<Endpoints['payouts']> = ({ user, query }, context)
 
 export const cancelPayout: Handler<Endpoints['cancelPayout']> = ({ user, params, body }, context) =>
   reversePayout(context, user, params.id, body);
-
-export const setPayee: Handler<Endpoints['set']> = async ({ user, params, body, language }, context) => {
-  const payee = parseInput(payeeIn(await currencyOf(context, user.orgId)), body, translator(language));
-  await savePayee(context, user, params.id, payee);
-  return payee;
-};
-
-export const removePayee: Handler<Endpoints['remove']> = async ({ user, params }, context) => {
-  await savePayee(context, user, params.id, null);
-  return null;
-};

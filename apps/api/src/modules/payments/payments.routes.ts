@@ -1,4 +1,4 @@
-import { payeeEndpoints, paymentEndpoints } from '@keystand/shared';
+import { paymentEndpoints } from '@keystand/shared';
 import { route } from '../../shared/http/route';
 import * as controller from './payments.controller';
 
@@ -13,6 +13,4 @@ export const paymentsRoutes = [
   route(paymentEndpoints.payOut, controller.payOut),
   route(paymentEndpoints.payouts, controller.payouts),
   route(paymentEndpoints.cancelPayout, controller.cancelPayout),
-  route(payeeEndpoints.set, controller.setPayee),
-  route(payeeEndpoints.remove, controller.removePayee),
 ];

@@ -1,31 +1,84 @@
 import {
   type Edit,
+  isSameValue,
   mergeEdit,
   parseInput,
+  type Payee,
   type PayeeChanges,
   payeeChanges,
   payeeIn,
+  type Proof,
+  Refusal,
   type Translate,
   usablePayee,
 } from '@keystand/shared';
+import { type EntityManager, In, IsNull, Not } from 'typeorm';
+import { ActivityEntity } from '../../database/entities/activity.entity';
 import { OrganisationEntity } from '../../database/entities/organisations.entity';
-import { SiteEntity } from '../../database/entities/sites.entity';
+import { SiteEntity, type SiteRow } from '../../database/entities/sites.entity';
 import type { Requester } from '../../shared/access';
 import type { Context } from '../../shared/context';
 import { adminWrite } from '../admin/admin.service';
+import { requireOwnProof } from '../users/proof.service';
 import { findSite } from './sites.service';
+
+/** A payee that was removed counts, and so does a deleted site's: deleting and adding again is a replacement too. */
+async function hasHadPayee(manager: EntityManager, site: SiteRow) {
+  const sites = [
+    site,
+    ...(await manager.findBy(SiteEntity, { orgId: site.orgId, archivedAt: Not(IsNull()) })),
+  ];
+  if (sites.some(({ payee }) => payee)) return true;
+  return manager.existsBy(ActivityEntity, { subject: 'payee', recordId: In(sites.map(({ id }) => id)) });
+}
+
+/** A site's first payee needs no proof, nor does a save that changes nothing, so a lost reply can be repeated. */
+async function savePayee(
+  context: Context,
+  user: Requester,
+  { siteId, proof, t }: { siteId: string; proof: Proof; t: Translate },
+  typed: (before: Partial<Payee>) => object,
+) {
+  async function decide(manager: EntityManager) {
+    const { currency } = await manager.findOneByOrFail(OrganisationEntity, { id: user.orgId });
+    const site = await findSite(manager, user.orgId, siteId);
+    const payee = parseInput(payeeIn(currency), typed(usablePayee(site.payee, currency) ?? {}), t);
+    return { payee, replaces: !isSameValue(payee, site.payee) && (await hasHadPayee(manager, site)) };
+  }
+
+  const { replaces: isProven } = await decide(context.db.manager);
+  if (isProven) await requireOwnProof(context, user, proof);
+  return adminWrite(context, user, { subject: 'payee', verb: 'update' }, async (manager) => {
+    const { payee, replaces } = await decide(manager);
+    if (replaces && !isProven) throw new Refusal('proof_required');
+    await manager.update(SiteEntity, siteId, { payee });
+    return payee;
+  });
+}
+
+export const setPayee = (
+  context: Context,
+  user: Requester,
+  siteId: string,
+  input: Payee & Proof,
+  t: Translate,
+) => savePayee(context, user, { siteId, proof: input, t }, () => input);
 
 export const updatePayee = (
   context: Context,
   user: Requester,
   siteId: string,
-  edit: Edit<PayeeChanges>,
+  { currentPin, currentCode, ...edit }: Edit<PayeeChanges> & Proof,
   t: Translate,
 ) =>
-  adminWrite(context, user, { subject: 'payee', verb: 'update' }, async (manager) => {
-    const { currency } = await manager.findOneByOrFail(OrganisationEntity, { id: user.orgId });
-    const before = usablePayee((await findSite(manager, user.orgId, siteId)).payee, currency) ?? {};
-    const payee = parseInput(payeeIn(currency), { ...before, ...mergeEdit(payeeChanges, before, edit) }, t);
-    await manager.update(SiteEntity, siteId, { payee });
-    return payee;
+  savePayee(context, user, { siteId, proof: { currentPin, currentCode }, t }, (before) => ({
+    ...before,
+    ...mergeEdit(payeeChanges, before, edit),
+  }));
+
+export const removePayee = (context: Context, user: Requester, siteId: string) =>
+  adminWrite(context, user, { subject: 'payee', verb: 'delete' }, async (manager) => {
+    await findSite(manager, user.orgId, siteId);
+    await manager.update(SiteEntity, siteId, { payee: null });
+    return null;
   });

@@ -1,4 +1,4 @@
-import { siteEndpoints } from '@keystand/shared';
+import { payeeEndpoints, siteEndpoints } from '@keystand/shared';
 import { route } from '../../shared/http/route';
 import * as controller from './sites.controller';
 
@@ -8,4 +8,6 @@ export const sitesRoutes = [
   route(siteEndpoints.update, controller.update),
   route(siteEndpoints.editPayee, controller.editPayee),
   route(siteEndpoints.remove, controller.remove),
+  route(payeeEndpoints.set, controller.setPayee),
+  route(payeeEndpoints.remove, controller.removePayee),
 ];

@@ -3,13 +3,13 @@ import { Not } from 'typeorm';
 import { UserEntity } from '../../database/entities/users.entity';
 import type { Requester } from '../../shared/access';
 import type { Context } from '../../shared/context';
+import { sendNotice } from '../../shared/notices';
 import { adminWrite } from '../admin/admin.service';
 import { redeemCode, sendCode } from '../auth/codes.service';
 import { userRecord } from '../auth/profile.service';
 import { endSessions } from '../auth/sessions.service';
 import { atNewAddress, writeToNewAddress } from './invitation.service';
-import { sendNotice } from './notices.service';
-import { requireProofForEmail } from './proof.service';
+import { requireFirmProof } from './proof.service';
 import { findUser } from './users.service';
 
 const purposeOf = ({ sessionId }: Requester, email: string) => `new-address ${sessionId} ${email}`;
@@ -22,7 +22,7 @@ export async function proposeEmail(
 ) {
   const owner = await findUser(context.db.manager, user.orgId, user.id);
   await writeToNewAddress(context, { orgId: user.orgId, email }, async () => {
-    await requireProofForEmail(context, user, owner, proof);
+    await requireFirmProof(context, user, owner, proof);
     await sendCode(context, purposeOf(user, email), { to: email, language, wording: 'newAddress' });
   });
   return null;

@@ -3,8 +3,8 @@ import { hash } from 'bcryptjs';
 import { UserEntity } from '../../database/entities/users.entity';
 import type { Requester } from '../../shared/access';
 import type { Context } from '../../shared/context';
+import { sendNotice } from '../../shared/notices';
 import { adminWrite } from '../admin/admin.service';
-import { sendNotice } from './notices.service';
 import { requireProof } from './proof.service';
 import { findUser } from './users.service';
 

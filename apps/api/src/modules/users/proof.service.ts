@@ -1,5 +1,5 @@
 import { DAY_MS, type Language, msBetween, type Proof, Refusal } from '@keystand/shared';
-import type { UserRow } from '../../database/entities/users.entity';
+import { UserEntity, type UserRow } from '../../database/entities/users.entity';
 import type { Requester } from '../../shared/access';
 import type { Context } from '../../shared/context';
 import { withApproval } from '../approvals/approvals.service';
@@ -35,14 +35,14 @@ export async function requireProof(
   }
 }
 
-/** Whoever finds a phone can set a first PIN, so that cannot move the address until its owner has had a day to object. */
-export async function requireProofForEmail(
-  context: Context,
-  requester: Requester,
-  owner: UserRow,
-  proof: Proof,
-) {
+/** Whoever finds a phone can set a first PIN, so that cannot move the address or the money until its owner has had a day to object. */
+export async function requireFirmProof(context: Context, requester: Requester, owner: UserRow, proof: Proof) {
   const isPinNew = owner.unprovenPinAt && msBetween(owner.unprovenPinAt, context.clock.now()) < DAY_MS;
   if (isPinNew && proof.currentPin && !proof.currentCode) throw new Refusal('pin_too_new');
   await requireProof(context, requester, owner, proof);
+}
+
+export async function requireOwnProof(context: Context, user: Requester, proof: Proof) {
+  const owner = await context.db.manager.findOneByOrFail(UserEntity, { id: user.id });
+  await requireFirmProof(context, user, owner, proof);
 }

@@ -15,13 +15,13 @@ import { type Requester, requireSite } from '../../shared/access';
 import { publish } from '../../shared/change-feed';
 import type { Context } from '../../shared/context';
 import { newRecordId } from '../../shared/new-record-id';
+import { announceManager, sendNotice } from '../../shared/notices';
 import { adminWrite } from '../admin/admin.service';
 import { userRecord } from '../auth/profile.service';
 import { endSessions } from '../auth/sessions.service';
 import { requireNoOpenVehicle } from '../vehicles/open-vehicles';
 import { atNewAddress, invite } from './invitation.service';
-import { announceManager, sendNotice } from './notices.service';
-import { isGuarded, requireProofForEmail } from './proof.service';
+import { isGuarded, requireFirmProof } from './proof.service';
 
 export async function findUser(manager: EntityManager, orgId: string, id: string) {
   const user = await manager.findOneBy(UserEntity, { id, orgId, deletedAt: IsNull() });
@@ -83,7 +83,7 @@ export async function updateUser(
   const isNewAddress = email !== known.email;
   if (isNewAddress) {
     if (known.id === user.id) throw new Refusal('own_email');
-    if (isGuarded(known)) await requireProofForEmail(context, user, known, { currentPin, currentCode });
+    if (isGuarded(known)) await requireFirmProof(context, user, known, { currentPin, currentCode });
     await invite(context, wanted, language);
   }
 

@@ -1,5 +1,5 @@
-import { type BankConnection, bankEndpoints } from '@keystand/shared';
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { type BankConnection, bankEndpoints, type Proof } from '@keystand/shared';
+import { useQuery } from '@tanstack/react-query';
 import { setStringAsync } from 'expo-clipboard';
 import { useState } from 'react';
 import { Button } from '@/components/button';
@@ -10,8 +10,8 @@ import { QueryView } from '@/components/query-view';
 import { Screen } from '@/components/screen';
 import { Section } from '@/components/section';
 import { Text } from '@/components/text';
-import { api, errorText, queryClient } from '@/lib/api';
-import { confirm } from '@/lib/confirm';
+import { ProofSheet } from '@/features/security/proof-sheet';
+import { api, queryClient } from '@/lib/api';
 import { useTranslation } from '@/lib/i18n';
 import { toast } from '@/lib/toast';
 import { useFormat } from '@/lib/use-format';
@@ -25,26 +25,21 @@ function Connection({ url, secret, lastNoticeAt }: BankConnection) {
   const { dateTime } = useFormat();
   const styles = useStyles();
   const [shown, setShown] = useState(false);
-  const rotation = useMutation({
-    mutationFn: async () =>
-      void queryClient.setQueryData(queryKey, await api(bankEndpoints.rotateSecret, {})),
-    onSuccess: () => toast(t('payment.bank.rotated')),
-    // The secret may have been replaced and only the reply lost.
-    onError: () => void queryClient.invalidateQueries({ queryKey }),
-  });
+  const [isAsking, setIsAsking] = useState(false);
 
   async function copy(text: string) {
     if (await setStringAsync(text)) toast(t('payment.bank.copied'));
   }
 
-  async function rotate() {
-    const confirmed = await confirm({
-      title: t('payment.bank.rotateTitle'),
-      message: t('payment.bank.rotateHint'),
-      confirmLabel: t('payment.bank.rotate'),
-      danger: true,
-    });
-    if (confirmed) rotation.mutate();
+  async function rotate(body: Proof) {
+    try {
+      queryClient.setQueryData(queryKey, await api(bankEndpoints.rotateSecret, { body }));
+    } catch (error) {
+      // The secret may have been replaced and only the reply lost.
+      void queryClient.invalidateQueries({ queryKey });
+      throw error;
+    }
+    toast(t('payment.bank.rotated'));
   }
 
   return (
@@ -78,14 +73,21 @@ function Connection({ url, secret, lastNoticeAt }: BankConnection) {
           <IconButton icon="copy-outline" label={t('payment.bank.copySecret')} onPress={() => copy(secret)} />
         </Card>
       </Section>
-      <Notice kind="error" message={rotation.error && errorText(rotation.error)} />
       <Button
         label={t('payment.bank.rotate')}
         icon="refresh"
         variant="secondary"
-        busy={rotation.isPending}
-        onPress={rotate}
+        onPress={() => setIsAsking(true)}
       />
+      {isAsking && (
+        <ProofSheet
+          title={t('payment.bank.rotateTitle')}
+          hint={t('payment.bank.rotateHint')}
+          confirmLabel={t('payment.bank.rotate')}
+          send={rotate}
+          onClose={() => setIsAsking(false)}
+        />
+      )}
     </>
   );
 }

@@ -1,5 +1,7 @@
 import {
+  type Edit,
   type Payee,
+  type PayeeChanges,
   payeeEndpoints,
   payeeIn,
   payeeSchemes,
@@ -8,6 +10,7 @@ import {
   suitsCurrency,
   usablePayee,
 } from '@keystand/shared';
+import { useState } from 'react';
 import { Controller, useWatch } from 'react-hook-form';
 import { Button } from '@/components/button';
 import { Choices } from '@/components/choices';
@@ -16,7 +19,8 @@ import { Notice } from '@/components/notice';
 import { Screen } from '@/components/screen';
 import { Text } from '@/components/text';
 import { refreshAdmin } from '@/features/admin/queries';
-import { api, useIsOnline } from '@/lib/api';
+import { ProofSheet } from '@/features/security/proof-sheet';
+import { api, hasCode, useIsOnline } from '@/lib/api';
 import { confirm } from '@/lib/confirm';
 import { showRefusal } from '@/lib/form';
 import { useTranslation } from '@/lib/i18n';
@@ -58,11 +62,17 @@ export function PayeeForm({ site }: { site: Site }) {
     template: '',
   };
   const params = { id: site.id };
+  /** A change that the server will take only with the manager's PIN. */
+  const [unproven, setUnproven] = useState<Edit<PayeeChanges>>();
   const { form, save } = useRecordForm({
     schema,
     record: usablePayee(site.payee, currency) ?? {},
     valuesOf: (saved) => ({ ...blank, ...saved }),
-    update: (body) => api(siteEndpoints.editPayee, { params, body }),
+    update: (body) =>
+      api(siteEndpoints.editPayee, { params, body }).catch((error: unknown) => {
+        if (hasCode(error, 'proof_required')) setUnproven(body);
+        throw error;
+      }),
     labels: { scheme: (scheme: Payee['scheme']) => t(`payment.payee.schemes.${scheme}`) },
   });
   const { control, formState } = form;
@@ -70,17 +80,16 @@ export function PayeeForm({ site }: { site: Site }) {
   const leave = useLeaveGuard(formState.isDirty);
 
   async function finish(request: Promise<unknown>, message: string) {
-    try {
-      await request;
-      await refreshAdmin();
-      toast(message);
-      leave();
-    } catch (error) {
-      showRefusal(form, error);
-    }
+    await request;
+    await refreshAdmin();
+    toast(message);
+    leave();
   }
+  const showFailure = (error: unknown) => hasCode(error, 'proof_required') || showRefusal(form, error);
 
-  const submit = form.handleSubmit((payee) => finish(save(payee), t('payment.payee.saved')));
+  const submit = form.handleSubmit((payee) =>
+    finish(save(payee), t('payment.payee.saved')).catch(showFailure),
+  );
 
   async function remove() {
     const confirmed = await confirm({
@@ -89,7 +98,8 @@ export function PayeeForm({ site }: { site: Site }) {
       confirmLabel: t('common.remove'),
       danger: true,
     });
-    if (confirmed) await finish(api(payeeEndpoints.remove, { params }), t('payment.payee.removed'));
+    if (confirmed)
+      await finish(api(payeeEndpoints.remove, { params }), t('payment.payee.removed')).catch(showFailure);
   }
 
   return (
@@ -137,6 +147,20 @@ export function PayeeForm({ site }: { site: Site }) {
       <PayeePreview payee={schema.safeParse(typed).data} />
       {site.payee && (
         <Button label={t('payment.payee.remove')} icon="trash-outline" variant="secondary" onPress={remove} />
+      )}
+      {unproven && (
+        <ProofSheet
+          title={t('security.proof.payeeTitle')}
+          hint={t('payment.payee.intro', { site: site.name })}
+          confirmLabel={t('security.proof.payee')}
+          send={(proof) =>
+            finish(
+              api(siteEndpoints.editPayee, { params, body: { ...unproven, ...proof } }),
+              t('payment.payee.saved'),
+            )
+          }
+          onClose={() => setUnproven(undefined)}
+        />
       )}
     </Screen>
   );

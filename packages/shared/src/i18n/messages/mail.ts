@@ -11,7 +11,7 @@ export const mail = defineMessages({
     },
     proof: {
       subject: 'Confirm a change to your Keystand account',
-      title: 'Your code to change your e-mail or PIN',
+      title: 'Your code to change your e-mail or PIN, a payee or the bank’s secret',
     },
     newAddress: { subject: 'Confirm your new Keystand address', title: 'Your code to confirm this address' },
     notice: {
@@ -24,6 +24,21 @@ export const mail = defineMessages({
         subject: 'Your Keystand PIN was set',
         body: 'Your account at {{organisation}} has a new approval PIN.',
         footnote: 'If this was not you, sign your devices out in Settings, then change the PIN.',
+      },
+      payee: {
+        subject: 'The QR payee of {{site}} was changed',
+        body: '{{name}} ({{email}}) set the QR payments of {{site}} to go to: {{account}}',
+        footnote: 'If you were not expecting this, check Admin, Activity at once.',
+      },
+      payeeRemoved: {
+        subject: 'The QR payee of {{site}} was removed',
+        body: '{{name}} ({{email}}) removed the payee, so {{site}} takes no QR payments.',
+        footnote: 'If you were not expecting this, check Admin, Activity.',
+      },
+      bankSecret: {
+        subject: 'The bank secret of {{organisation}} was replaced',
+        body: '{{name}} ({{email}}) replaced the secret that signs the bank’s notices.',
+        footnote: 'If you were not expecting this, check Admin, Activity at once.',
       },
       newManager: {
         subject: '{{organisation}} has a new manager on Keystand',
@@ -50,7 +65,7 @@ export const mail = defineMessages({
     },
     proof: {
       subject: 'Confirma un cambio en tu cuenta de Keystand',
-      title: 'Tu código para cambiar tu correo o tu PIN',
+      title: 'Tu código para cambiar tu correo, tu PIN, un beneficiario o el secreto del banco',
     },
     newAddress: {
       subject: 'Confirma tu nueva dirección de Keystand',
@@ -66,6 +81,21 @@ export const mail = defineMessages({
         subject: 'Se ha guardado tu PIN de Keystand',
         body: 'Tu cuenta de {{organisation}} tiene un nuevo PIN de aprobación.',
         footnote: 'Si no has sido tú, cierra la sesión de tus dispositivos en Ajustes y cambia el PIN.',
+      },
+      payee: {
+        subject: 'El beneficiario QR de {{site}} ha cambiado',
+        body: '{{name}} ({{email}}) ha indicado que los pagos por QR de {{site}} vayan a: {{account}}',
+        footnote: 'Si no lo esperabas, revisa cuanto antes Administración, Actividad.',
+      },
+      payeeRemoved: {
+        subject: 'Se ha quitado el beneficiario QR de {{site}}',
+        body: '{{name}} ({{email}}) ha quitado el beneficiario, así que {{site}} no acepta pagos por QR.',
+        footnote: 'Si no lo esperabas, revisa Administración, Actividad.',
+      },
+      bankSecret: {
+        subject: 'Se ha sustituido el secreto bancario de {{organisation}}',
+        body: '{{name}} ({{email}}) ha sustituido el secreto que firma los avisos del banco.',
+        footnote: 'Si no lo esperabas, revisa cuanto antes Administración, Actividad.',
       },
       newManager: {
         subject: '{{organisation}} tiene un nuevo gerente en Keystand',

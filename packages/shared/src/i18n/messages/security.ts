@@ -16,6 +16,10 @@ export const security = defineMessages({
     },
     proof: {
       ownPin: 'Current PIN',
+      yourPin: 'Your PIN',
+      allAreTold: 'Every manager is told by e-mail.',
+      payeeTitle: 'Replace the payee?',
+      payee: 'Replace payee',
       theirPin: '{{name}}’s PIN',
       code: 'Code sent to {{email}}',
       needed: 'A code sent to {{email}} confirms this change.',
@@ -48,6 +52,10 @@ export const security = defineMessages({
     },
     proof: {
       ownPin: 'PIN actual',
+      yourPin: 'Tu PIN',
+      allAreTold: 'Se avisa por correo a todos los gerentes.',
+      payeeTitle: '¿Cambiar el beneficiario?',
+      payee: 'Cambiar beneficiario',
       theirPin: 'PIN de {{name}}',
       code: 'Código enviado a {{email}}',
       needed: 'Un código enviado a {{email}} confirma este cambio.',
