@@ -6933,7 +6933,7 @@ paths:
     post:
       tags:
         - employees
-      summary: Read a CSV or xlsx roster and say what it would change. What the body leaves out is suggested
+      summary: Read a CSV, xlsx or xls roster and say what it would change. What the body leaves out is suggested
       description: 'Roles: manager'
       requestBody:
         required: true
@@ -7028,6 +7028,9 @@ paths:
                           required:
                             - heading
                             - example
+                      firstRow:
+                        type: integer
+                        description: The table’s first row, whether or not it holds headings
                       layout:
                         type: object
                         properties:
@@ -7090,9 +7093,9 @@ paths:
                           - qrPayload
                           - status
                         description: The sheet, the row of headings and each field’s column, counted from 1; 0 is none
-                      firstRow:
+                      hiddenRows:
                         type: integer
-                        description: The table’s first row, whether or not it holds headings
+                        description: Rows that the workbook hides, which are left out
                       counts:
                         type: object
                         properties:
@@ -7196,8 +7199,9 @@ paths:
                     required:
                       - sheets
                       - columns
-                      - layout
                       - firstRow
+                      - layout
+                      - hiddenRows
                       - counts
                       - examples
                       - problems

@@ -1,8 +1,10 @@
 import { rosterBatches, rosterLimits } from '@keystand/shared';
+import { strToU8, unzipSync, zipSync } from 'fflate';
 import writeWorkbook from 'write-excel-file/universal';
 import { dataOf, refusalOf } from '../support/client';
 import { serverForFile } from '../support/jest-server';
 import { createStand } from '../support/stand';
+import { workbookOf } from '../support/workbooks';
 
 const server = serverForFile();
 let stand;
@@ -62,6 +64,31 @@ describe('files as people save them', () => {
       'several id columns and an empty name column',
       'ManagerID|UserID|WorkerID|FullName|FirstName|LastName|Company\n1|U7|="007"||José|Núñez|Acme, Inc.\n1|U9|1200.0||Zoë|Li|Globex',
     ],
+    [
+      'remarks in brackets after the headings',
+      'First Name [Required],Last Name [Required],Employee ID (manager),Employee ID,Company (legal name)\nJosé,Núñez,1,007,"Acme, Inc."\nZoë,Li,1,1200,Globex',
+    ],
+    [
+      'invisible marks around the ids',
+      'Id,Name,Company\n\u202d007\u202c,José Núñez,"Acme, Inc."\n\u200b1200\u200d,Zoë Li,Globex',
+    ],
+    ...['xlsx', 'biff8', 'xlml', 'ods'].map((bookType) => [
+      `${bookType} with an id whose zeros are only its format`,
+      workbookOf(
+        {
+          Staff: [
+            ['Id', 'Name', 'Company'],
+            [{ t: 'n', v: 7, z: '000' }, 'José Núñez', 'Acme, Inc.', 'A note beside the table'],
+            [{ t: 'n', v: 1200, z: '#,##0' }, 'Zoë Li', 'Globex'],
+          ],
+        },
+        { bookType },
+      ),
+    ]),
+    [
+      'HTML saved as .xls',
+      workbookOf({ Staff: [['Id', 'Name', 'Company'], ...people] }, { bookType: 'html' }),
+    ],
   ])('%s', async (_name, file) => {
     expect((await preview(file)).problems).toEqual([]);
     await importRoster(file);
@@ -82,6 +109,33 @@ describe('files as people save them', () => {
     });
     await importRoster(file);
     expect(await stored()).toEqual(people);
+  });
+
+  test('a hidden sheet is passed over, and a hidden row is left out and counted', async () => {
+    const headings = ['Id', 'Name', 'Company'];
+    const file = workbookOf(
+      { Old: [headings, ['1', 'Long Gone']], Staff: [headings, ...people, ['2', 'Filtered Out']] },
+      { hiddenSheet: 'Old', hiddenRows: [4] },
+    );
+    expect(await preview(file)).toMatchObject({ layout: { sheet: 2 }, hiddenRows: 1 });
+    await importRoster(file);
+    expect(await stored()).toEqual(people);
+  });
+
+  test('a long number keeps its digits, a name its joiner, and a time written in ISO harms nothing', async () => {
+    const parts = unzipSync(
+      workbookOf({
+        Staff: [
+          ['Id', 'Name', 'Starts'],
+          [123_456_789_012, 'علی\u200cرضا', 9],
+        ],
+      }),
+    );
+    const path = 'xl/worksheets/sheet1.xml';
+    parts[path] = strToU8(Buffer.from(parts[path]).toString().replace('><v>9<', ' t="d"><v>09:00:00<'));
+    expect((await preview(zipSync(parts))).examples).toMatchObject([
+      { employeeCode: '123456789012', name: 'علی\u200cرضا' },
+    ]);
   });
 
   test('a file with no headings waits for its columns, and keeps its first person', async () => {
@@ -184,10 +238,11 @@ describe('a file that cannot be taken says why', () => {
   test.each([
     ['Windows-1252', () => Buffer.from('Id,Name\n1,José', 'latin1'), 'save it as “CSV UTF-8”'],
     ['UTF-16', () => Buffer.from('Id,Name\n1,Ann', 'utf16le'), 'save it as “CSV UTF-8”'],
-    ['.xls', () => Buffer.from('d0cf11e0a1b11ae1', 'hex'), 'Save it as .xlsx'],
+    ['the start of an .xls', () => Buffer.from('d0cf11e0a1b11ae1', 'hex'), 'cannot be read'],
+    ['a PDF', () => '%PDF-1.7', 'as CSV or Excel'],
     ['half a workbook', async () => (await workbook([['Id']])).subarray(0, 700), 'cannot be read'],
-    ['headings alone', () => 'Id,Name\n', 'lists nobody'],
-    ['nothing', () => '', 'lists nobody'],
+    ['headings alone', () => 'Id,Name\n', 'no rows'],
+    ['nothing', () => '', 'no rows'],
     ['an open quote', () => 'Id,Name\n1,Ann\n2,"Bo\n3,Cy\n', 'Row 3 opens a quotation mark'],
     ['a row too many', () => manyRows(rosterLimits.rows + 1), '30,000 rows'],
     ['a cell far to the right', () => workbook(strayCell()), '1,024 columns'],

@@ -22,6 +22,7 @@ export * from './payments';
 export * from './serial';
 export * from './sites';
 export * from './stream';
+export * from './table-file';
 export * from './tax';
 export * from './text';
 export * from './time';

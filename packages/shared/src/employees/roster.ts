@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { endpoint } from '../endpoint';
+import { tableOutline, tablePosition, tableUpload } from '../table-file';
 import { employeeInput } from './inputs';
 
 export const rosterLimits = { rows: 30_000, megabytes: 10, batch: 1000 };
@@ -7,18 +8,16 @@ export const rosterLimits = { rows: 30_000, megabytes: 10, batch: 1000 };
 export const rosterFields = ['employeeCode', 'name', 'lastName', 'company', 'qrPayload', 'status'] as const;
 export type RosterField = (typeof rosterFields)[number];
 
-const position = z.coerce.number<number>().int().min(0).max(20_000);
-
 const layoutSchema = z
   .object({
-    sheet: position,
-    headerRow: position,
-    employeeCode: position,
-    name: position.describe('The whole name or, with `lastName`, the first name'),
-    lastName: position,
-    company: position,
-    qrPayload: position,
-    status: position,
+    sheet: tablePosition,
+    headerRow: tablePosition,
+    employeeCode: tablePosition,
+    name: tablePosition.describe('The whole name or, with `lastName`, the first name'),
+    lastName: tablePosition,
+    company: tablePosition,
+    qrPayload: tablePosition,
+    status: tablePosition,
   })
   .describe('The sheet, the row of headings and each field’s column, counted from 1; 0 is none');
 export type RosterLayout = z.output<typeof layoutSchema>;
@@ -34,11 +33,9 @@ export type RosterChanges = z.output<typeof changesSchema>;
 const rowProblemSchema = z.object({ row: z.int(), who: z.string(), cause: z.string() });
 export type RowProblem = z.output<typeof rowProblemSchema>;
 
-const previewSchema = z.object({
-  sheets: z.array(z.string()),
-  columns: z.array(z.object({ heading: z.string(), example: z.string() })),
+const previewSchema = tableOutline.extend({
   layout: layoutSchema,
-  firstRow: z.int().describe('The table’s first row, whether or not it holds headings'),
+  hiddenRows: z.int().describe('Rows that the workbook hides, which are left out'),
   counts: z.object({
     added: z.int(),
     updated: z.int(),
@@ -57,8 +54,9 @@ export const rosterEndpoints = {
     method: 'post',
     path: '/employees/import/preview',
     access: 'manager',
-    summary: 'Read a CSV or xlsx roster and say what it would change. What the body leaves out is suggested',
-    upload: { field: 'file', maxBytes: rosterLimits.megabytes * 1024 * 1024 },
+    summary:
+      'Read a CSV, xlsx or xls roster and say what it would change. What the body leaves out is suggested',
+    upload: tableUpload(rosterLimits),
     body: layoutSchema.partial(),
     reply: previewSchema,
   }),

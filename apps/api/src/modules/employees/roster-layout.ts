@@ -1,12 +1,12 @@
-import { type RosterField, searchKey } from '@keystand/shared';
-
-export const HEADING_SEARCH_ROWS = 50;
-const LONGEST_HEADING = 60;
-
-const keys = (list: string) => list.split(',').map(searchKey);
-
-const pairs = (firsts: string, seconds: string) =>
-  keys(firsts).flatMap((first) => keys(seconds).map((second) => first + second));
+import {
+  type RosterField,
+  type RosterLayout,
+  rosterLimits,
+  searchKey,
+  type Translate,
+} from '@keystand/shared';
+import { columnFinder, keys, pairs } from '../../shared/tables/headings';
+import { readTable, sampleOf } from '../../shared/tables/read-table';
 
 const person = 'employee, emp, worker, staff, personnel, payroll, associate, person';
 const persona = 'de empleado, empleado, del empleado, de trabajador, de personal, de nómina';
@@ -24,10 +24,13 @@ const headings = {
     ...keys('apellidos y nombre, nombres y apellidos'),
   ],
   anyName: keys('name, nombre, nombres, employee, worker, empleado, trabajador'),
-  firstName: pairs('first, given, fore, legal first, employee first', 'name, names, '),
+  firstName: [
+    ...pairs('first, given, fore, legal first, employee first', 'name, names, '),
+    ...keys('name (first)'),
+  ],
   lastName: [
     ...pairs('last, family, sur, legal last, employee last', 'name, '),
-    ...keys('apellidos, apellido, primer apellido, apellido paterno'),
+    ...keys('name (last), apellidos, apellido, primer apellido, apellido paterno'),
   ],
   company: [
     ...pairs('company, tenant, employer, organisation, organization', ', name'),
@@ -63,12 +66,8 @@ export function isActive(status: string) {
   return inactiveWords.has(word) ? false : undefined;
 }
 
-export const isBlank = (cells: string[]) => cells.every((cell) => cell.trim() === '');
-
-export function suggestColumns(cells: string[]): Record<RosterField, number> {
-  const found = cells.map((cell) => searchKey(cell.slice(0, LONGEST_HEADING).replace('#', 'no')));
-  const column = (names: string[]) => found.indexOf(names.find((name) => found.includes(name)) ?? '?') + 1;
-
+function suggestColumns(cells: string[]): Record<RosterField, number> {
+  const column = columnFinder(cells);
   const fullName = column(headings.fullName);
   const lastName = fullName ? 0 : column(headings.lastName);
   const { firstName, anyName } = headings;
@@ -82,25 +81,11 @@ export function suggestColumns(cells: string[]): Record<RosterField, number> {
   };
 }
 
-/**
- * Where the table starts under any title rows: at the row with the most headings that we know or, with
- * none, the first that is as wide as the table. Such a row with digits in it is taken for a person.
- */
-export function findHeadings(rows: string[][]) {
-  const start = Math.max(
-    0,
-    rows.findIndex((cells) => !isBlank(cells)),
-  );
-  const candidates = rows.slice(start, start + HEADING_SEARCH_ROWS).map((cells, index) => ({
-    cells,
-    row: start + index + 1,
-    known: new Set(Object.values(suggestColumns(cells)).filter(Boolean)).size,
-    width: cells.filter((cell) => cell.trim()).length,
-  }));
-  const widest = Math.max(...candidates.map(({ width }) => width));
-  const first =
-    candidates.filter(({ known }) => known > 1).sort((a, b) => b.known - a.known)[0] ??
-    candidates.find(({ width }) => width > widest / 2);
-  const { row = 1, known = 0, cells = [] } = first ?? {};
-  return { row, known, isHeadings: known > 1 || !cells.some((cell) => /\d/.test(cell)) };
+export function readRoster(bytes: Buffer, chosen: Partial<RosterLayout>, t: Translate) {
+  const table = readTable({ limits: rosterLimits, suggestColumns }, bytes, chosen, t);
+  // “Status” and “Estado” also head columns of contract types and provinces.
+  const statuses = chosen.status ? [] : sampleOf(table.lines, table.layout.status);
+  if (statuses.length > 0 && statuses.every((value) => isActive(value) === undefined))
+    table.layout.status = 0;
+  return table;
 }

@@ -7,14 +7,15 @@ import {
   type RowProblem,
   type Translate,
 } from '@keystand/shared';
-import { isActive, isBlank } from './roster-layout';
-import { excerpt, type RosterTable } from './roster-table';
+import { excerpt, type UploadedTable } from '../../shared/tables/read-table';
+import { isBlank } from '../../shared/tables/sheet';
+import { isActive } from './roster-layout';
 
 /** What a spreadsheet makes of an id that it took for a quantity: 1.23457E+11 or 12,345. */
 const FORMATTED_NUMBER = /^(\d([.,]\d+)?E\+\d+|\d{1,3}(,\d{3})+(\.0+)?)$/i;
 
-/** Exports write ="007" to keep a spreadsheet from dropping the zeros, and 7.0 for a whole number. */
-const cellValue = (cell = '') => cell.trim().replace(/^="(.*)"$|^(\d+)[.,]00?$/, '$1$2');
+/** Exports write 7.0 for a whole number. */
+const cellValue = (cell = '') => cell.replace(/^(\d+)[.,]00?$/, '$1');
 
 interface Listed {
   row: number;
@@ -31,7 +32,7 @@ export const rowProblem = (
  * The people in a table by the key of their code, the keys on its inactive rows, and what is wrong with
  * every other row. Of two different active people with one code or badge, the second is the bad row.
  */
-export function readPeople({ lines, layout, width }: RosterTable, t: Translate) {
+export function readPeople({ lines, layout, width }: UploadedTable<RosterField>, t: Translate) {
   const active = new Map<string, Listed>();
   const inactiveKeys: string[] = [];
   const problems: RowProblem[] = [];
@@ -66,7 +67,8 @@ export function readPeople({ lines, layout, width }: RosterTable, t: Translate) 
     active.set(key, { row, person });
   }
 
-  for (const { row, cells } of layout.employeeCode && layout.name ? lines : []) {
+  for (const { row, cells, isHidden } of layout.employeeCode && layout.name ? lines : []) {
+    if (isHidden) continue;
     const cell = (field: RosterField) => cellValue(cells[layout[field] - 1]);
     const typed = {
       employeeCode: cell('employeeCode'),
@@ -74,7 +76,7 @@ export function readPeople({ lines, layout, width }: RosterTable, t: Translate) 
       company: cell('company'),
       qrPayload: cell('qrPayload'),
     };
-    const cause = isBlank(cells.slice(width)) ? take(row, typed, cell('status')) : t('roster.row.extraCells');
+    const cause = isBlank(cells.slice(width)) ? take(row, typed, cell('status')) : t('tableFile.extraCells');
     if (cause) problems.push(rowProblem(row, typed, cause));
   }
   return { active, inactiveKeys, problems };

@@ -1,19 +1,19 @@
 import type { EmployeeInput, RosterLayout, RosterPreview, Translate } from '@keystand/shared';
 import type { EmployeeRow } from '../../database/entities/employees.entity';
+import { readRoster } from './roster-layout';
 import { byCode, isUpToDate } from './roster-merge';
 import { readPeople, rowProblem } from './roster-people';
-import { readTable } from './roster-table';
 
 const EXAMPLES = 3;
 
 /** Holds a file against an organisation's current employees. */
-export async function compareRoster(
+export function compareRoster(
   current: EmployeeRow[],
   bytes: Buffer,
   chosen: Partial<RosterLayout>,
   t: Translate,
-): Promise<RosterPreview> {
-  const table = await readTable(bytes, chosen, t);
+): RosterPreview {
+  const table = readRoster(bytes, chosen, t);
   const { active, inactiveKeys, problems } = readPeople(table, t);
   const known = byCode(current);
 
@@ -42,9 +42,10 @@ export async function compareRoster(
     }
   }
 
-  const { lines, width, ...shape } = table;
   return {
-    ...shape,
+    ...table.outline,
+    layout: table.layout,
+    hiddenRows: table.lines.filter(({ isHidden }) => isHidden).length,
     counts,
     examples: [...active.values()].slice(0, EXAMPLES).map(({ person }) => person),
     problems: problems.sort((a, b) => a.row - b.row),

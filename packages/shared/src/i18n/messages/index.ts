@@ -29,6 +29,7 @@ export { settings } from './settings';
 export { signIn } from './sign-in';
 export { sites } from './sites';
 export { sync } from './sync';
+export { tableFile } from './table-file';
 export { tax } from './tax';
 export { terms } from './terms';
 export { vehicle } from './vehicle';

@@ -6,14 +6,7 @@ export const roster = defineMessages({
     import: 'Import',
     intro: 'Add everyone from one file',
     introHint:
-      'A CSV or xlsx file with an employee id and a name for each person, up to {{rows, number}} rows and {{megabytes}} MB. You see what will change before anything is saved.',
-    choose: 'Choose file',
-    chooseAnother: 'Choose another file',
-    columns: 'Columns',
-    sheet: 'Sheet',
-    hasHeadings: 'Row {{row}} holds the column names',
-    column: 'Column {{number}}',
-    noColumn: 'None',
+      'A CSV or Excel file with an employee id and a name for each person, up to {{rows, number}} rows and {{megabytes}} MB. You see what will change before anything is saved.',
     pickColumns: 'Pick the columns that hold the employee id and the name.',
     firstName: 'First name',
     field: {
@@ -33,10 +26,12 @@ export const roster = defineMessages({
       inactive: 'Inactive, left out',
       problems: 'Bad rows, left out',
     },
+    hiddenRows_one: '1 hidden row is left out. Show it in your spreadsheet to import it.',
+    hiddenRows_other:
+      '{{count, number}} hidden rows are left out. Show them in your spreadsheet to import them.',
     examples: 'First people in the file',
     problems: 'Bad rows',
     problemsHint: 'These are left out. Fix them and import the file again: nobody is added twice.',
-    rowNumber: 'Row {{row}}',
     apply_one: 'Import 1 change',
     apply_other: 'Import {{count, number}} changes',
     nothingToApply: 'Nothing to import',
@@ -49,25 +44,12 @@ export const roster = defineMessages({
     stopped: '{{cause}}. Import again to finish: nobody is added twice.',
     done: 'Imported: {{added, number}} added, {{updated, number}} updated, {{removed, number}} deleted',
     progress: 'Saved {{done, number}} of {{total, number}}',
-    file: {
-      notUtf8: 'This file is not UTF-8 text. In your spreadsheet, save it as “CSV UTF-8” or as .xlsx',
-      legacy:
-        'This is an old .xls workbook, or it has a password. Save it as .xlsx with no password, or as “CSV UTF-8”',
-      unreadable: 'This file cannot be read as a workbook. Save it again as .xlsx or as “CSV UTF-8”',
-      tooLarge:
-        'This file is too large. A roster can have {{rows, number}} rows and {{megabytes}} MB: split it, or delete the columns and sheets that you do not need',
-      tooWide: 'This file has more than {{columns, number}} columns. Delete those that you do not need',
-      empty: 'This file lists nobody',
-      openQuote: 'Row {{row}} opens a quotation mark and does not close it. Fix that row and try again',
-    },
     row: {
       status: 'The status “{{status}}” is unclear. Write Active or Inactive',
       formattedNumber: 'The spreadsheet rewrote “{{value}}” as a number. Format that column as text',
       codeTwice: 'Row {{row}} ({{name}}) has the same employee id',
       badgeTwice: 'Row {{row}} has the same badge',
       badgeTaken: 'This badge belongs to {{name}} ({{employeeCode}})',
-      extraCells:
-        'It has more cells than there are columns. Put quotation marks around a value that holds the separator',
     },
   },
   es: {
@@ -75,14 +57,7 @@ export const roster = defineMessages({
     import: 'Importar',
     intro: 'Añade a todos desde un archivo',
     introHint:
-      'Un archivo CSV o xlsx con el código de empleado y el nombre de cada persona, de hasta {{rows, number}} filas y {{megabytes}} MB. Verás qué cambia antes de guardar nada.',
-    choose: 'Elegir archivo',
-    chooseAnother: 'Elegir otro archivo',
-    columns: 'Columnas',
-    sheet: 'Hoja',
-    hasHeadings: 'La fila {{row}} tiene los nombres de las columnas',
-    column: 'Columna {{number}}',
-    noColumn: 'Ninguna',
+      'Un archivo CSV o Excel con el código de empleado y el nombre de cada persona, de hasta {{rows, number}} filas y {{megabytes}} MB. Verás qué cambia antes de guardar nada.',
     pickColumns: 'Elige las columnas del código de empleado y del nombre.',
     firstName: 'Nombre de pila',
     field: {
@@ -102,10 +77,12 @@ export const roster = defineMessages({
       inactive: 'Inactivos, se omiten',
       problems: 'Filas con errores, se omiten',
     },
+    hiddenRows_one: 'Se omite 1 fila oculta. Muéstrala en tu hoja de cálculo para importarla.',
+    hiddenRows_other:
+      'Se omiten {{count, number}} filas ocultas. Muéstralas en tu hoja de cálculo para importarlas.',
     examples: 'Primeras personas del archivo',
     problems: 'Filas con errores',
     problemsHint: 'Se omiten. Corrígelas e importa el archivo otra vez: nadie se añade dos veces.',
-    rowNumber: 'Fila {{row}}',
     apply_one: 'Importar 1 cambio',
     apply_other: 'Importar {{count, number}} cambios',
     nothingToApply: 'Nada que importar',
@@ -118,17 +95,6 @@ export const roster = defineMessages({
     stopped: '{{cause}}. Importa otra vez para terminar: nadie se añade dos veces.',
     done: 'Añadidos: {{added, number}}. Actualizados: {{updated, number}}. Eliminados: {{removed, number}}',
     progress: 'Guardados {{done, number}} de {{total, number}}',
-    file: {
-      notUtf8: 'El archivo no es texto UTF-8. En tu hoja de cálculo, guárdalo como «CSV UTF-8» o como .xlsx',
-      legacy:
-        'Es un libro .xls antiguo o tiene contraseña. Guárdalo como .xlsx sin contraseña o como «CSV UTF-8»',
-      unreadable: 'El archivo no se puede leer como libro. Guárdalo de nuevo como .xlsx o como «CSV UTF-8»',
-      tooLarge:
-        'El archivo es demasiado grande. Una plantilla admite {{rows, number}} filas y {{megabytes}} MB: divídelo o borra las columnas y hojas que no necesites',
-      tooWide: 'El archivo tiene más de {{columns, number}} columnas. Borra las que no necesites',
-      empty: 'En el archivo no figura nadie',
-      openQuote: 'La fila {{row}} abre unas comillas y no las cierra. Corrígela e inténtalo de nuevo',
-    },
     row: {
       status: 'El estado «{{status}}» no está claro. Escribe Activo o Inactivo',
       formattedNumber:
@@ -136,7 +102,6 @@ export const roster = defineMessages({
       codeTwice: 'La fila {{row}} ({{name}}) tiene el mismo código de empleado',
       badgeTwice: 'La fila {{row}} tiene la misma credencial',
       badgeTaken: 'Esta credencial es de {{name}} ({{employeeCode}})',
-      extraCells: 'Tiene más celdas que columnas. Pon entre comillas el valor que contenga el separador',
     },
   },
 });

@@ -1,35 +1,26 @@
-import type { RosterLayout, RosterPreview } from '@keystand/shared';
+import { rosterFields, type RosterLayout, type RosterPreview } from '@keystand/shared';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/button';
-import { Card } from '@/components/card';
 import { EmptyState } from '@/components/empty-state';
-import { ListRow } from '@/components/list-row';
 import { Notice } from '@/components/notice';
 import { ProgressBar } from '@/components/progress-bar';
-import { QueryView } from '@/components/query-view';
 import { Screen } from '@/components/screen';
 import { RowList } from '@/features/admin/records/row-list';
-import { errorText, hasCode } from '@/lib/api';
+import { ColumnFields } from '@/features/table-file/column-fields';
+import { type ChosenFile, FileCard } from '@/features/table-file/file-card';
+import { errorText } from '@/lib/api';
 import { confirm } from '@/lib/confirm';
 import { haptics } from '@/lib/haptics';
 import { useTranslation } from '@/lib/i18n';
 import { joined } from '@/lib/joined';
 import { toast } from '@/lib/toast';
 import { makeStyles } from '@/theme';
-import { ColumnFields } from './column-fields';
-import type { RosterFile } from './pick-roster';
 import { PreviewSummary } from './preview-summary';
 import { changeCount, useRosterImport } from './use-roster-import';
 
-export function PreviewScreen({
-  file,
-  onChooseAnother,
-}: {
-  file: RosterFile;
-  onChooseAnother: () => unknown;
-}) {
+export function PreviewScreen({ file, onChooseAnother }: ChosenFile) {
   const { t } = useTranslation();
   const styles = useStyles();
   const [chosen, setChosen] = useState<Partial<RosterLayout>>({});
@@ -53,29 +44,8 @@ export function PreviewScreen({
     });
   }
 
-  const fileCard = (
-    <Card divided>
-      <ListRow
-        icon="document-text-outline"
-        title={file.name}
-        subtitle={t('roster.chooseAnother')}
-        onPress={onChooseAnother}
-      />
-    </Card>
-  );
-
-  if (!data) {
-    return (
-      <Screen title={t('roster.title')}>
-        {fileCard}
-        {hasCode(preview.error, 'invalid') ? (
-          <Notice kind="error" message={errorText(preview.error)} />
-        ) : (
-          <QueryView query={preview}>{() => null}</QueryView>
-        )}
-      </Screen>
-    );
-  }
+  const fileCard = <FileCard file={file} onChooseAnother={onChooseAnother} preview={preview} />;
+  if (!data) return <Screen title={t('roster.title')}>{fileCard}</Screen>;
 
   const total = changeCount(data.changes);
   if (importing.isPending) {
@@ -117,13 +87,21 @@ export function PreviewScreen({
         data={data.problems}
         toRow={({ row, who, cause }) => ({
           id: String(row),
-          title: joined([t('roster.rowNumber', { row }), who]),
+          title: joined([t('tableFile.rowNumber', { row }), who]),
           subtitle: cause,
         })}
         ListHeaderComponent={
           <View style={styles.header}>
             {fileCard}
-            <ColumnFields preview={data} chosen={chosen} onChange={setChosen} />
+            <ColumnFields
+              fields={rosterFields}
+              labelOf={(field) =>
+                t(field === 'name' && data.layout.lastName ? 'roster.firstName' : `roster.field.${field}`)
+              }
+              preview={data}
+              chosen={chosen}
+              onChange={setChosen}
+            />
             <PreviewSummary preview={data} />
           </View>
         }

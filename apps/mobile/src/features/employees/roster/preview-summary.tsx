@@ -20,7 +20,7 @@ const outcomes = [
 export function PreviewSummary({ preview }: { preview: RosterPreview }) {
   const { t } = useTranslation();
   const { locale } = useFormat();
-  const { layout, examples, problems } = preview;
+  const { layout, examples, problems, hiddenRows } = preview;
   const counts = { ...preview.counts, problems: problems.length };
 
   if (!layout.employeeCode || !layout.name) return <Notice message={t('roster.pickColumns')} />;
@@ -39,6 +39,7 @@ export function PreviewSummary({ preview }: { preview: RosterPreview }) {
               />
             ))}
         </Card>
+        {hiddenRows > 0 && <Notice message={t('roster.hiddenRows', { count: hiddenRows })} />}
       </Section>
       {examples.length > 0 && (
         <Section title={t('roster.examples')}>

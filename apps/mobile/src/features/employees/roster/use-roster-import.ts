@@ -1,42 +1,24 @@
 import {
-  i18n,
   rosterBatches,
   type RosterChanges,
   rosterEndpoints,
   type RosterLayout,
   rosterLimits,
 } from '@keystand/shared';
-import { keepPreviousData, useMutation, useQuery } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { refreshAdmin } from '@/features/admin/queries';
-import { api, ApiError } from '@/lib/api';
-import type { RosterFile } from './pick-roster';
-
-/** Longer than the server lets a workbook take. */
-const READ_TIMEOUT_MS = 45_000;
+import { type TableFile, useTablePreview } from '@/features/table-file/use-table-preview';
+import { api } from '@/lib/api';
 
 export const changeCount = ({ people, leavers }: RosterChanges) => people.length + leavers.length;
 
-export function useRosterImport(file: RosterFile, chosen: Partial<RosterLayout>) {
+export function useRosterImport(file: TableFile, chosen: Partial<RosterLayout>) {
   const [saved, setSaved] = useState(0);
 
-  const preview = useQuery({
-    queryKey: ['roster', file.id, chosen],
-    queryFn: ({ signal }) => {
-      if (file.size >= rosterEndpoints.preview.upload.maxBytes) {
-        throw new ApiError('invalid', undefined, i18n.t('roster.file.tooLarge', rosterLimits));
-      }
-      return api(
-        rosterEndpoints.preview,
-        { body: chosen },
-        { file: file.upload, signal, timeoutMs: READ_TIMEOUT_MS },
-      );
-    },
-    placeholderData: keepPreviousData,
-    structuralSharing: false,
-    staleTime: Infinity,
-    gcTime: 0,
-  });
+  const preview = useTablePreview(file, rosterLimits, chosen, (options) =>
+    api(rosterEndpoints.preview, { body: chosen }, options),
+  );
 
   const importing = useMutation({
     mutationFn: async (changes: RosterChanges) => {

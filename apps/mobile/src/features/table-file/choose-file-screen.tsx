@@ -1,0 +1,47 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { type ComponentType, useState } from 'react';
+import { Button } from '@/components/button';
+import { EmptyState } from '@/components/empty-state';
+import { Screen } from '@/components/screen';
+import { errorText, newId } from '@/lib/api';
+import { useTranslation } from '@/lib/i18n';
+import { toast } from '@/lib/toast';
+import type { ChosenFile } from './file-card';
+import type { TableFile } from './use-table-preview';
+
+/** Any type may be picked: phones label CSV files in many ways, and the server goes by the content. */
+async function pickFile(): Promise<TableFile | undefined> {
+  const [asset] = (await getDocumentAsync({ base64: false })).assets ?? [];
+  if (!asset) return undefined;
+  const { name, uri, file, size = 0, mimeType = 'application/octet-stream' } = asset;
+  return { id: newId(), name, size, upload: file ?? { uri, name: 'table', type: mimeType } };
+}
+
+interface ChooseFileScreenProps {
+  title: string;
+  intro: string;
+  hint: string;
+  /** The screen that takes this one's place once there is a file. */
+  preview: ComponentType<ChosenFile>;
+}
+
+export function ChooseFileScreen({ title, intro, hint, preview: Preview }: ChooseFileScreenProps) {
+  const { t } = useTranslation();
+  const [file, setFile] = useState<TableFile>();
+
+  const choose = () =>
+    pickFile().then(
+      (picked) => picked && setFile(picked),
+      (error: unknown) => toast(errorText(error), 'error'),
+    );
+
+  if (file) return <Preview key={file.id} file={file} onChooseAnother={choose} />;
+  return (
+    <Screen
+      title={title}
+      footer={<Button icon="folder-open-outline" label={t('tableFile.choose')} onPress={choose} />}
+    >
+      <EmptyState icon="cloud-upload-outline" title={intro} hint={hint} />
+    </Screen>
+  );
+}
