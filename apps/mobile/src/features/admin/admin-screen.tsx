@@ -55,6 +55,13 @@ export function AdminScreen() {
           subtitle={t('payment.bank.summary')}
           onPress={() => router.push('/admin/bank')}
         />
+        <Tile
+          icon="footsteps-outline"
+          tone="indigo"
+          title={t('activity.title')}
+          subtitle={t('activity.summary')}
+          onPress={() => router.push('/admin/activity')}
+        />
       </TileGrid>
     </Screen>
   );

@@ -17,7 +17,6 @@ export const activity = defineMessages({
   en: {
     title: 'Activity',
     summary: 'Who changed, exported or erased what',
-    filters: 'Filter',
     what: 'What',
     who: 'Who',
     anything: 'Anything',
@@ -35,7 +34,6 @@ export const activity = defineMessages({
       erase: 'Erased',
       signOut: 'Signed out',
     },
-    changed: '{{label}}: from {{was}} to {{value}}',
     none: 'None',
     yes: 'Yes',
     no: 'No',
@@ -113,7 +111,6 @@ export const activity = defineMessages({
   es: {
     title: 'Actividad',
     summary: 'Quién cambió, exportó o borró qué',
-    filters: 'Filtrar',
     what: 'Qué',
     who: 'Quién',
     anything: 'Todo',
@@ -132,7 +129,6 @@ export const activity = defineMessages({
       erase: 'Borrado',
       signOut: 'Sesión cerrada',
     },
-    changed: '{{label}}: de {{was}} a {{value}}',
     none: 'Nada',
     yes: 'Sí',
     no: 'No',
