@@ -24,7 +24,7 @@ export function HomeHeader({ actions, children }: HomeHeaderProps) {
       colors={gradients.header}
       start={{ x: 0, y: 0 }}
       end={{ x: 1, y: 1 }}
-      style={[styles.header, { paddingTop: top + space.xs }]}
+      style={[styles.header, { paddingTop: top + space.xs, paddingBottom: medium ? space.xs : 0 }]}
     >
       <View style={styles.row}>
         <View style={styles.brand}>
@@ -43,7 +43,6 @@ export function HomeHeader({ actions, children }: HomeHeaderProps) {
 const useStyles = makeStyles(({ radius, shadow, space }) => ({
   header: {
     paddingHorizontal: space.md,
-    paddingBottom: space.xs,
     borderBottomLeftRadius: radius.header,
     borderBottomRightRadius: radius.header,
     boxShadow: shadow,

@@ -7,6 +7,8 @@ import { Icon } from './icon';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
+const SHORT_NAME = 8;
+
 /** Names the active site and service, and opens the Site picker. */
 export function SiteChip() {
   const { t } = useTranslation();
@@ -22,7 +24,12 @@ export function SiteChip() {
     >
       <View style={styles.chip}>
         <Icon name="location" tone="accent" size={15} />
-        <Text variant="caption" tone="accent" numberOfLines={1} style={[styles.name, styles.site]}>
+        <Text
+          variant="caption"
+          tone="accent"
+          numberOfLines={1}
+          style={[styles.name, (site?.name.length ?? 0) > SHORT_NAME ? styles.longSite : styles.shortSite]}
+        >
           {site?.name ?? t('sites.title')}
         </Text>
         {service && (
@@ -53,6 +60,8 @@ const useStyles = makeStyles(({ radius, size, space, tints }) => ({
     borderRadius: radius.round,
     backgroundColor: tints.accent.background,
   },
-  site: { flexShrink: 3 },
+  // A long site gives way first, down to its first letters, so that the service stays whole.
+  longSite: { flexShrink: 1e6, minWidth: size.control },
+  shortSite: { flexShrink: 0 },
   name: { flexShrink: 1, fontWeight: '600' },
 }));

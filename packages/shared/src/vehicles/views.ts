@@ -1,6 +1,5 @@
-import { searchKey } from '../text';
 import { type Actor, isOnBoard, keeperOf, type Standing } from './lifecycle';
-import { customerName, type Vehicle } from './records';
+import type { Vehicle } from './records';
 
 /** Work that a driver has in hand: a car on its way to a bay or back to the desk. */
 export const isActiveJob = (vehicle: Standing) =>
@@ -23,15 +22,3 @@ export const vehicleFor = ({ role }: Pick<Actor, 'role'>, vehicle: Vehicle): Veh
 /** Photos change no version and are never removed, so they break the tie between two copies. */
 export const isNewer = (copy: Vehicle, held: Vehicle) =>
   copy.version === held.version ? copy.photoUrls.length > held.photoUrls.length : copy.version > held.version;
-
-/** A vehicle matches a search when this includes the `searchKey` of what was typed. */
-export const vehicleSearchText = (vehicle: Vehicle) =>
-  [
-    vehicle.token,
-    vehicle.plate,
-    customerName(vehicle),
-    vehicle.colour + vehicle.make,
-    `${vehicle.location ?? ''}${vehicle.bay ?? ''}`,
-  ]
-    .map(searchKey)
-    .join(' ');

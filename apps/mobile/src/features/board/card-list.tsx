@@ -3,7 +3,9 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef } from 'react';
 import { Platform, View } from 'react-native';
 import { ListCell } from '@/components/list-cell';
+import type { StartStep } from '@/features/vehicle-steps/use-steps';
 import { VehicleCard } from '@/features/vehicle/vehicle-card';
+import { NextStep } from '@/features/waiting-queue/next-step';
 import { makeStyles } from '@/theme';
 import { EmptyBoard } from './empty-board';
 
@@ -14,7 +16,11 @@ interface CardListProps {
   search: string | undefined;
   selectedId: string | undefined;
   onOpen: (vehicle: Vehicle) => unknown;
+  start: StartStep;
 }
+
+/** A search's likeliest results carry their next step, which saves opening the car. */
+const WITH_STEP = 3;
 
 const idOf = ({ id }: Vehicle) => id;
 /** By default the list would scroll to hide a vehicle that arrives at its top. */
@@ -22,7 +28,7 @@ const stayAtTop = { disabled: true };
 /** A browser takes every scroll for a drag, also the one to the top as a search changes. */
 const dismissKeyboard = Platform.select({ native: 'on-drag' as const });
 
-export function CardList({ vehicles, stage, search, selectedId, onOpen }: CardListProps) {
+export function CardList({ vehicles, stage, search, selectedId, onOpen, start }: CardListProps) {
   const styles = useStyles();
   const list = useRef<FlashListRef<Vehicle>>(null);
 
@@ -34,9 +40,13 @@ export function CardList({ vehicles, stage, search, selectedId, onOpen }: CardLi
     <FlashList
       ref={list}
       data={vehicles}
-      renderItem={({ item }) => (
+      renderItem={({ item, index }) => (
         <View style={styles.row}>
-          <VehicleCard vehicle={item} selected={item.id === selectedId} onPress={onOpen} />
+          <VehicleCard vehicle={item} withStage={!!search} selected={item.id === selectedId} onPress={onOpen}>
+            {!!search && index < WITH_STEP && (item.state === 'parked' || !!item.releaseRequestedAt) && (
+              <NextStep key={item.id} spread vehicle={item} start={start} place={`${index}`} />
+            )}
+          </VehicleCard>
         </View>
       )}
       CellRendererComponent={ListCell}

@@ -5,10 +5,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '@/components/button';
 import { CountBadge } from '@/components/count-badge';
 import { Icon, type IconName } from '@/components/icon';
+import { Pill } from '@/components/pill';
 import { Sheet } from '@/components/sheet';
 import { Text } from '@/components/text';
 import { Tile, TileGrid } from '@/components/tile';
 import { Touchable } from '@/components/touchable';
+import { useHasDraft } from '@/features/claim/use-has-draft';
 import { useReviewCount } from '@/features/review/use-review-count';
 import { useTranslation } from '@/lib/i18n';
 import { joined } from '@/lib/joined';
@@ -39,6 +41,7 @@ export function Dock({ listWidth }: { listWidth: number }) {
   const { textScale } = useTheme();
   const { role } = useUser();
   const toReview = useReviewCount();
+  const hasDraft = useHasDraft();
   const [showMore, setShowMore] = useState(false);
 
   const offered = places.filter(({ managers }) => !managers || role === 'manager');
@@ -83,6 +86,11 @@ export function Dock({ listWidth }: { listWidth: number }) {
             onPress={() => router.navigate('/claim')}
             style={styles.claim}
           />
+          {hasDraft && (
+            <View role="note" style={styles.draft}>
+              <Pill tone="warning" icon="create-outline" label={t('checkOut.draft')} />
+            </View>
+          )}
         </View>
       </View>
       <Sheet open={showMore} onClose={() => setShowMore(false)} title={t('board.more')}>
@@ -133,7 +141,7 @@ function DockButton({ icon, label, count, onPress }: DockButtonProps) {
   );
 }
 
-const useStyles = makeStyles(({ colours, size, space }) => ({
+const useStyles = makeStyles(({ colours, radius, size, space }) => ({
   dock: { borderTopWidth: 1, borderColor: colours.divider, backgroundColor: colours.card },
   row: { flexDirection: 'row', alignItems: 'center', paddingVertical: space.xs },
   underList: { flexDirection: 'row-reverse' },
@@ -150,6 +158,14 @@ const useStyles = makeStyles(({ colours, size, space }) => ({
   },
   roomy: { minWidth: PLACE_WIDTH - space.sm },
   count: { position: 'absolute', top: -8, left: 14 },
+  draft: {
+    position: 'absolute',
+    top: -14,
+    right: space.xl,
+    borderRadius: radius.round,
+    backgroundColor: colours.card,
+    pointerEvents: 'none',
+  },
   end: { paddingRight: space.md },
   claim: { minHeight: size.control, paddingHorizontal: space.xs, gap: space.xxs },
 }));

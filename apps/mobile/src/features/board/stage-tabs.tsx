@@ -1,10 +1,10 @@
-import { openStates, type OpenState } from '@keystand/shared';
+import { isStillToArrive, openStates, type OpenState } from '@keystand/shared';
 import { useRef } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Icon } from '@/components/icon';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
-import { isOverdue, TICK_MS } from '@/features/vehicle/waiting';
+import { isLeftOverADay, isOverdue, TICK_MS } from '@/features/vehicle/waiting';
 import { useNow } from '@/lib/api';
 import { useTranslation } from '@/lib/i18n';
 import { joined } from '@/lib/joined';
@@ -43,7 +43,9 @@ export function StageTabs({ stages, value, onChange }: StageTabsProps) {
       <View role="tablist" aria-label={t('board.stages')} style={styles.tabs}>
         {openStates.map((state) => {
           const label = t(`terms.state.${state}`);
-          const count = String(stages[state].length);
+          const paid = stages[state].filter(isStillToArrive).length;
+          const count = String(stages[state].length - paid);
+          const leftOver = stages[state].filter((vehicle) => isLeftOverADay(vehicle, now)).length;
           const overdue = stages[state].filter((vehicle) => isOverdue(vehicle, now)).length;
           const selected = state === value;
           const tint = tints[stageTones[state]];
@@ -54,7 +56,13 @@ export function StageTabs({ stages, value, onChange }: StageTabsProps) {
               role="tab"
               aria-selected={selected}
               aria-label={joined(
-                [label, count, overdue > 0 && t('board.overdueCount', { count: overdue })],
+                [
+                  label,
+                  count,
+                  paid > 0 && t('checkOut.queue.paidToArrive', { count: paid }),
+                  overdue > 0 && t('board.overdueCount', { count: overdue }),
+                  leftOver > 0 && t('checkOut.overADayCount', { count: leftOver }),
+                ],
                 ', ',
               )}
               onPress={() => {
@@ -67,6 +75,8 @@ export function StageTabs({ stages, value, onChange }: StageTabsProps) {
                 <Text variant="heading" tone={tone}>
                   {count}
                 </Text>
+                {paid > 0 && <Text variant="tag" colour="muted" tone={tone}>{`+${paid}`}</Text>}
+                {leftOver > 0 && <Icon name="moon" colour="warning" size={14} />}
                 {overdue > 0 && <Icon name="alarm" colour="danger" size={18} />}
               </View>
               <Text variant="tag" colour="muted" tone={tone}>
@@ -86,7 +96,7 @@ const useStyles = makeStyles(({ colours, radius, space }) => ({
   tabs: {
     flexGrow: 1,
     flexDirection: 'row',
-    padding: 3,
+    padding: 2,
     borderRadius: radius.card,
     borderWidth: 1,
     borderColor: colours.divider,
@@ -96,7 +106,7 @@ const useStyles = makeStyles(({ colours, radius, space }) => ({
     flexGrow: 1,
     alignItems: 'center',
     paddingHorizontal: 5,
-    paddingVertical: space.xxs,
+    paddingVertical: 1,
     borderRadius: radius.card - 4,
     borderWidth: 1.5,
     borderColor: colours.card,

@@ -1,6 +1,7 @@
-import { isAssignable, isUnassignedJob, keeperOf, type Vehicle } from '@keystand/shared';
-import { FlashList } from '@shopify/flash-list';
+import { isAssignable, isInHand, isUnassignedJob, keeperOf, type Vehicle } from '@keystand/shared';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { router } from 'expo-router';
+import { useRef } from 'react';
 import { View } from 'react-native';
 import { Card } from '@/components/card';
 import { CountBadge } from '@/components/count-badge';
@@ -11,11 +12,11 @@ import { LoadedBoard } from '@/components/loaded-board';
 import { Notice } from '@/components/notice';
 import { Pill } from '@/components/pill';
 import { Screen } from '@/components/screen';
+import { TapShield } from '@/components/tap-shield';
 import { Text } from '@/components/text';
 import type { VehicleStep } from '@/features/vehicle-steps/steps';
 import { useSteps } from '@/features/vehicle-steps/use-steps';
 import { VehicleCard } from '@/features/vehicle/vehicle-card';
-import { byUrgency } from '@/features/vehicle/waiting';
 import { useOwnDuty } from '@/lib/board';
 import { useTranslation } from '@/lib/i18n';
 import { makeStyles } from '@/theme';
@@ -23,6 +24,7 @@ import { dutyStatus, dutyTones, jobsOf } from './duty';
 import { DutyToggles } from './duty-toggles';
 import { JobCard } from './job-card';
 import { JobsElsewhere, useOtherJobs } from './other-jobs';
+import { freeJobs, TakeNext } from './take-next';
 import { useNewJobs } from './use-new-jobs';
 
 type Group = 'myJobs' | 'unassigned' | 'parkedByMe';
@@ -56,6 +58,7 @@ function JobList({ vehicles }: { vehicles: Vehicle[] }) {
   const me = useOwnDuty();
   const status = dutyStatus(me);
   const { start, sheet } = useSteps();
+  const list = useRef<FlashListRef<JobListRow>>(null);
 
   const toConfirm = vehicles.filter(
     (car) => car.driverId === null && keeperOf(car) === me.id && !isUnassignedJob(car),
@@ -64,10 +67,10 @@ function JobList({ vehicles }: { vehicles: Vehicle[] }) {
   const { isNew, markSeen } = useNewJobs(jobs);
   const newJobs = jobs.filter(isNew).length;
   const { elsewhere, leftByOthers } = useOtherJobs(me.id);
-  const left = leftByOthers.filter((job) => !vehicles.some(({ id }) => id === job.id));
+  const free = freeJobs(vehicles, leftByOthers);
   const rows = [
     ...rowsOf('myJobs', jobs),
-    ...rowsOf('unassigned', [...vehicles.filter(isUnassignedJob), ...left].sort(byUrgency)),
+    ...rowsOf('unassigned', free),
     ...rowsOf(
       'parkedByMe',
       vehicles.filter(({ state, driverId }) => state === 'parked' && driverId === me.id).reverse(),
@@ -84,7 +87,12 @@ function JobList({ vehicles }: { vehicles: Vehicle[] }) {
     return start(step, job);
   }
 
-  function renderRow(row: JobListRow) {
+  function showTaken(job: Vehicle) {
+    markSeen(job);
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }
+
+  function renderRow(row: JobListRow, index: number) {
     if (row.kind === 'parkedByMe') return <VehicleCard vehicle={row.vehicle} onPress={openVehicle} />;
     if (row.kind === 'heading') {
       return (
@@ -115,6 +123,7 @@ function JobList({ vehicles }: { vehicles: Vehicle[] }) {
     return (
       <JobCard
         vehicle={vehicle}
+        index={index}
         isNew={kind === 'myJobs' && isNew(vehicle)}
         disabled={kind === 'unassigned' && !isAssignable(me)}
         onOpen={kind === 'myJobs' ? openJob : openVehicle}
@@ -126,12 +135,13 @@ function JobList({ vehicles }: { vehicles: Vehicle[] }) {
   return (
     <>
       <FlashList
+        ref={list}
         data={rows}
         CellRendererComponent={ListCell}
         keyExtractor={keyOf}
         getItemType={kindOf}
         maintainVisibleContentPosition={{ disabled: true }}
-        renderItem={({ item }) => <View style={styles.row}>{renderRow(item)}</View>}
+        renderItem={({ item, index }) => <View style={styles.row}>{renderRow(item, index)}</View>}
         ListHeaderComponent={
           <Card divided style={styles.duty}>
             <DutyToggles driver={me} openJobs={jobs.length} />
@@ -139,12 +149,30 @@ function JobList({ vehicles }: { vehicles: Vehicle[] }) {
         }
         contentContainerStyle={styles.list}
       />
+      {free.length > 0 && isAssignable(me) && (
+        <View style={styles.footer}>
+          <TakeNext
+            waiting={free.length}
+            leftByOthers={leftByOthers}
+            isAtWork={jobs.some(isInHand)}
+            onTaken={showTaken}
+          />
+          <TapShield />
+        </View>
+      )}
       {sheet}
     </>
   );
 }
 
-const useStyles = makeStyles(({ space }) => ({
+const useStyles = makeStyles(({ colours, space }) => ({
+  footer: {
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    borderTopWidth: 1,
+    borderColor: colours.divider,
+    backgroundColor: colours.card,
+  },
   list: { paddingVertical: space.sm },
   duty: { marginHorizontal: space.md },
   row: { gap: space.xs, paddingHorizontal: space.md, paddingVertical: 6 },

@@ -1,6 +1,7 @@
-import { formatMinutes, isStillToArrive, stayMinutes, type Vehicle } from '@keystand/shared';
+import { formatMinutes, isStillToArrive, stayMinutes, type Vehicle, waitingSince } from '@keystand/shared';
 import { Card } from '@/components/card';
 import { Pill } from '@/components/pill';
+import { TapShield } from '@/components/tap-shield';
 import { Touchable } from '@/components/touchable';
 import { SightingNotice } from '@/features/vehicle-steps/sighting-notice';
 import { StepButton } from '@/features/vehicle-steps/step-button';
@@ -9,7 +10,7 @@ import { Facts } from '@/features/vehicle/facts';
 import { Identity } from '@/features/vehicle/identity';
 import { type Mark, Marks, useMarks } from '@/features/vehicle/marks';
 import { placeText } from '@/features/vehicle/place-text';
-import { TICK_MS, waitingSince } from '@/features/vehicle/waiting';
+import { TICK_MS } from '@/features/vehicle/waiting';
 import { useNow } from '@/lib/api';
 import { useTranslation } from '@/lib/i18n';
 import { joined } from '@/lib/joined';
@@ -19,6 +20,8 @@ import { taskOf } from './duty';
 
 interface JobCardProps {
   vehicle: Vehicle;
+  /** Its place in the list. A job that has just moved under a finger takes no tap. */
+  index: number;
   isNew: boolean;
   disabled: boolean;
   onOpen: (vehicle: Vehicle) => void;
@@ -26,7 +29,7 @@ interface JobCardProps {
 }
 
 /** One car, what a driver needs to find it, and the one thing to do next. */
-export function JobCard({ vehicle, isNew, disabled, onOpen, onStep }: JobCardProps) {
+export function JobCard({ vehicle, index, isNew, disabled, onOpen, onStep }: JobCardProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const now = useNow(TICK_MS);
@@ -72,6 +75,7 @@ export function JobCard({ vehicle, isNew, disabled, onOpen, onStep }: JobCardPro
           style={step !== 'take' && styles.tall}
         />
       )}
+      <TapShield key={`${vehicle.id} ${index}`} />
     </Card>
   );
 }

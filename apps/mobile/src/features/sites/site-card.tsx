@@ -10,12 +10,14 @@ import { Touchable } from '@/components/touchable';
 import { useTranslation } from '@/lib/i18n';
 import { selectService, useSession } from '@/lib/session';
 import { makeStyles } from '@/theme';
+import { SiteLoad, useWatchedSites } from './site-load';
 import { SiteRecords } from './site-records';
 
 export function SiteCard({ site }: { site: SiteWithServices }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const activeId = useSession(({ serviceId }) => serviceId);
+  const isWatched = useWatchedSites().some(({ id }) => id === site.id);
   const isDeleted = site.past === 'deleted';
 
   function open(serviceId: string) {
@@ -35,6 +37,7 @@ export function SiteCard({ site }: { site: SiteWithServices }) {
             {site.name}
           </Text>
           {!site.active && !isDeleted && <Pill tone="warning" label={t('sites.inactive')} />}
+          {isWatched && <SiteLoad siteId={site.id} />}
         </View>
       </View>
       {site.services.map(({ id, name, customerTypes }) => (

@@ -14,6 +14,7 @@ import { SightingNotice } from '@/features/vehicle-steps/sighting-notice';
 import { StepButton } from '@/features/vehicle-steps/step-button';
 import { rankSteps, stepsFor } from '@/features/vehicle-steps/steps';
 import { useSteps } from '@/features/vehicle-steps/use-steps';
+import { useSuggestedDriver } from '@/features/vehicle/use-driver-names';
 import { hasCode } from '@/lib/api';
 import { useOwnDuty, useVehicleDetail } from '@/lib/board';
 import { useTranslation } from '@/lib/i18n';
@@ -63,6 +64,7 @@ function LoadedDetail({ vehicle, Frame, ...load }: TimelineProps & { Frame: Fram
   const user = useUser();
   const duty = useOwnDuty();
   const { start, sheet } = useSteps();
+  const driver = useSuggestedDriver();
   const pricing = useBill(vehicle);
   const { bill, pricedAt, now } = pricing;
   // The drivers and zones at hand are the active site's, so another site's open vehicle is only shown.
@@ -70,7 +72,11 @@ function LoadedDetail({ vehicle, Frame, ...load }: TimelineProps & { Frame: Fram
   const steps = stepsFor(user, vehicle, bill.owedMinor > 0).filter(
     (step) => !elsewhere || step === 'receipt',
   );
-  const { main, beside, rare } = rankSteps(steps);
+  const { main, beside, rare } = rankSteps(steps.filter((step) => step !== 'send' || driver));
+  const sendLabel = t(bill.owedMinor > 0 ? 'checkOut.step.sendAndCollect' : 'checkOut.step.sendFor', {
+    driver: driver?.callName,
+    token: vehicle.token,
+  });
   const [openedAtVersion] = useState(vehicle.version);
 
   const footer = main && (
@@ -78,8 +84,9 @@ function LoadedDetail({ vehicle, Frame, ...load }: TimelineProps & { Frame: Fram
       {rare.length > 0 && <MoreSteps steps={rare} onPick={(step) => start(step, vehicle)} />}
       <StepButton
         step={main}
+        label={main === 'send' ? sendLabel : undefined}
         disabled={main === 'take' && !isAssignable(duty)}
-        onPress={() => start(main, vehicle, pricedAt)}
+        onPress={() => start(main, vehicle, pricedAt, driver)}
         style={styles.main}
       />
       {vehicle.version !== openedAtVersion && <TapShield key={main} />}

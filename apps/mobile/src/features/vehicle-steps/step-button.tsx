@@ -7,6 +7,7 @@ import type { VehicleStep } from './steps';
 
 export const stepIcons: Record<VehicleStep, IconName> = {
   take: 'hand-right-outline',
+  send: 'paper-plane-outline',
   assign: 'person-add-outline',
   reassign: 'swap-horizontal-outline',
   park: 'location-outline',
@@ -30,9 +31,11 @@ const oneTapSteps: VehicleStep[] = ['take', 'start_fetch', 'arrive', 'hand_over'
 
 interface StepButtonProps extends Omit<ComponentProps<typeof Button>, 'label' | 'icon' | 'busy'> {
   step: VehicleStep;
+  /** In place of the step's usual name. */
+  label?: string;
 }
 
-export function StepButton({ step, onPress, ...button }: StepButtonProps) {
+export function StepButton({ step, label, onPress, ...button }: StepButtonProps) {
   const { t } = useTranslation();
   const [busy, setBusy] = useState(false);
 
@@ -45,7 +48,7 @@ export function StepButton({ step, onPress, ...button }: StepButtonProps) {
   return (
     <Button
       {...button}
-      label={t(`vehicle.action.${step}`)}
+      label={label ?? t(`vehicle.action.${step}`)}
       icon={stepIcons[step]}
       busy={busy}
       onPress={oneTapSteps.includes(step) ? pressOnce : onPress}

@@ -5,6 +5,7 @@ import { serverNow } from '@/lib/api';
 export type VehicleStep =
   | Exclude<Action, 'assign_fetcher' | 'take_cash' | 'take_card' | 'complain' | `${string}_sighting`>
   | 'take'
+  | 'send'
   | 'reassign'
   | 'collect'
   | 'ticket'
@@ -23,6 +24,7 @@ export function stepsFor(user: Actor, vehicle: Vehicle, owesMoney: boolean): Veh
     take: assignable && !atDesk,
     collect: can('take_cash') && owesMoney,
     hand_over: can('hand_over') && !owesMoney,
+    send: can('request_release'),
     request_release: can('request_release'),
     park: can('park'),
     assign: assignable && atDesk && vehicle.driverId === null,

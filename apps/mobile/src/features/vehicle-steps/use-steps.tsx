@@ -1,6 +1,7 @@
-import { isInBay, type Vehicle } from '@keystand/shared';
+import { billAt, isInBay, type Vehicle } from '@keystand/shared';
 import { router } from 'expo-router';
 import { useState } from 'react';
+import type { SuggestedDriver } from '@/features/vehicle/use-driver-names';
 import { errorText } from '@/lib/api';
 import { confirm } from '@/lib/confirm';
 import { useTranslation } from '@/lib/i18n';
@@ -10,8 +11,13 @@ import { StepSheet, type OpenedStep } from './sheets/step-sheet';
 import { assignAction, type VehicleStep } from './steps';
 import { useCommand } from './use-command';
 
-/** `pricedAt` is the moment whose fee the user was looking at. */
-type StartStep = (step: VehicleStep, vehicle: Vehicle, pricedAt?: string) => unknown;
+/** `pricedAt` is the moment whose fee the user was looking at, and `driver` the one whom their button named. */
+export type StartStep = (
+  step: VehicleStep,
+  vehicle: Vehicle,
+  pricedAt?: string,
+  driver?: SuggestedDriver,
+) => unknown;
 
 /**
  * Carries out the steps of any vehicle on a screen. Render `sheet` once, outside any list, so that it
@@ -23,7 +29,7 @@ export function useSteps() {
   const { send } = useCommand((error) => toast(errorText(error), 'error'));
   const [opened, setOpened] = useState<OpenedStep>();
 
-  const start: StartStep = async (step, vehicle, pricedAt) => {
+  const start: StartStep = async (step, vehicle, pricedAt, driver) => {
     const { id, token } = vehicle;
     switch (step) {
       case 'collect':
@@ -37,6 +43,15 @@ export function useSteps() {
           t('vehicle.done.take', { token }),
           t('vehicle.done.askedFor', { token }),
         );
+      case 'send': {
+        if (!driver) return undefined;
+        const action = vehicle.state === 'parked' ? 'request_release' : 'assign_fetcher';
+        const done = t('vehicle.done.assign', { token, driver: driver.name });
+        const sent = await send(vehicle, { action, driverId: driver.id }, done);
+        // Whoever asks for a parked car is standing at the desk, and can pay while it is fetched.
+        const paysNow = sent && action === 'request_release' && billAt(sent, sent.lastEventAt).owedMinor > 0;
+        return paysNow && router.push(`/vehicle/${id}/payment`);
+      }
       case 'start_fetch':
         return send(vehicle, { action: step });
       case 'arrive':

@@ -7,7 +7,7 @@ import { useClaimRefusal, useIsPending } from '@/lib/queue';
 import { makeStyles, type Tone } from '@/theme';
 import { sightingText } from './place-text';
 import { useIsStranded } from './use-is-stranded';
-import { isOverdue } from './waiting';
+import { isLeftOverADay, isOverdue } from './waiting';
 
 export interface Mark {
   label: string;
@@ -27,6 +27,7 @@ export function useMarks(vehicle: Vehicle, now: string) {
   const open = isOnBoard(vehicle);
   const marks: (Mark | false)[] = [
     isOverdue(vehicle, now) && { label: t('board.overdue'), icon: 'alarm-outline', tone: 'danger' },
+    isLeftOverADay(vehicle, now) && { label: t('checkOut.overADay'), icon: 'moon-outline', tone: 'warning' },
     !!refusal && {
       label: t(refusal === 'token_in_use' ? 'board.needsToken' : 'sync.attention.title'),
       icon: 'alert-circle-outline',

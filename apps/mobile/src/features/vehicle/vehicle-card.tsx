@@ -1,12 +1,14 @@
 import {
   customerName,
-  describeCar,
   formatMinutes,
+  isOnBoard,
   isUnassignedJob,
   stayMinutes,
   type Vehicle,
   settlementText,
+  waitingSince,
 } from '@keystand/shared';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { StagePill } from '@/components/stage-pill';
 import { Text } from '@/components/text';
@@ -20,92 +22,96 @@ import { useFormat } from '@/lib/use-format';
 import { makeStyles, stageTones, useTheme } from '@/theme';
 import { Marks, useMarks } from './marks';
 import { placeText } from './place-text';
-import { isOverdue, TICK_MS, waitingSince } from './waiting';
+import { Trait } from './trait';
+import { isLeftOverADay, isOverdue, TICK_MS } from './waiting';
 
 interface VehicleCardProps {
   vehicle: Vehicle;
   onPress: (vehicle: Vehicle) => unknown;
+  /** For a list in which stages are mixed. */
+  withStage?: boolean;
   /** Its detail is open beside the list. */
   selected?: boolean;
+  /** A button, at the card's foot. */
+  children?: ReactNode;
 }
 
-/** The card's last line: where the car is, who has it and for how long, or how its stay ended. */
+/** Where the car is, who has it and for how long, or how and when its stay ended. */
 function useStanding(vehicle: Vehicle, now: string) {
   const { t } = useTranslation();
   const { money, time } = useFormat();
-  const driver = useDriverName(vehicle);
-  if (vehicle.state === 'handed_over') {
-    return {
-      lead: joined([vehicle.paidMinor > 0 && money(vehicle.paidMinor), settlementText(vehicle, t)], ' '),
-      person: joined([vehicle.stillToArrive && placeText(vehicle), customerName(vehicle)]),
-      when: time(vehicle.handedOverAt ?? vehicle.lastEventAt),
-    };
-  }
+  const driverName = useDriverName(vehicle);
   const since = waitingSince(vehicle);
   const elapsed = formatMinutes(stayMinutes(since ?? vehicle.claimedAt, now));
+  const { handedOverAt, paidMinor } = vehicle;
+  const isHere = isOnBoard(vehicle);
   return {
-    lead: placeText(vehicle),
-    person: isUnassignedJob(vehicle) ? t('board.noDriver') : driver,
-    when: since ? t('board.waiting', { time: elapsed }) : elapsed,
+    settled: handedOverAt && joined([paidMinor > 0 && money(paidMinor), settlementText(vehicle, t)], ' '),
+    place: isHere && placeText(vehicle),
+    hook: isHere && vehicle.keyHook,
+    driver: isHere && (isUnassignedJob(vehicle) ? t('board.noDriver') : driverName),
+    when: handedOverAt ? time(handedOverAt) : since ? t('board.waiting', { time: elapsed }) : elapsed,
   };
 }
 
-export function VehicleCard({ vehicle, onPress, selected }: VehicleCardProps) {
+export function VehicleCard({ vehicle, onPress, withStage, selected, children }: VehicleCardProps) {
   const { t } = useTranslation();
   const { tints } = useTheme();
   const styles = useStyles();
   const now = useNow(TICK_MS);
   const marks = useMarks(vehicle, now);
-  const looks = describeCar(vehicle, t);
-  const { lead, person, when } = useStanding(vehicle, now);
+  const { settled, place, hook, driver, when } = useStanding(vehicle, now);
   const { token, plate, state } = vehicle;
-  const overdue = isOverdue(vehicle, now);
-  const spoken = [t('vehicle.token', { token }), plate, t(`terms.state.${state}`), lead, person, when];
+  const customer = joined([customerName(vehicle), vehicle.employeeCompany]);
+  const alarm = (isOverdue(vehicle, now) && 'danger') || (isLeftOverADay(vehicle, now) && 'warning');
+  const spoken = [
+    t('vehicle.token', { token }),
+    plate,
+    t(`terms.state.${state}`),
+    settled,
+    place,
+    hook && `${t('vehicle.field.keyHook')} ${hook}`,
+    customer,
+    driver,
+    when,
+    ...marks.map(({ label }) => label),
+  ];
 
   return (
-    <Touchable
-      aria-label={joined([...spoken, ...marks.map(({ label }) => label)], ', ')}
-      onPress={() => onPress(vehicle)}
-      style={[styles.card, overdue && styles.overdue, selected && styles.selected]}
-    >
-      <View
-        style={[styles.stripe, { backgroundColor: tints[overdue ? 'danger' : stageTones[state]].solid }]}
-      />
-      <View style={styles.main}>
-        <VehiclePhoto url={vehicle.photoUrls[0]} size="thumb" style={styles.photo} />
-        <View style={styles.words}>
-          <View style={styles.line}>
-            <Text variant={token.length > 5 ? 'heading' : 'title'}>{token}</Text>
-            <StagePill state={state} />
-          </View>
-          <Text variant="caption" colour="muted" numberOfLines={1}>
-            <Text variant="label">{plate}</Text>
-            {looks && ` · ${looks}`}
-          </Text>
-          <View style={styles.line}>
-            <Text variant="caption" colour="muted" numberOfLines={1} style={styles.standing}>
-              <Text variant="caption" style={styles.strong}>
-                {lead}
+    <View style={[styles.card, alarm && { borderColor: tints[alarm].solid }, selected && styles.selected]}>
+      <View style={[styles.stripe, { backgroundColor: tints[stageTones[state]].solid }]} />
+      <Touchable aria-label={joined(spoken, ', ')} onPress={() => onPress(vehicle)} style={styles.body}>
+        <View style={styles.main}>
+          <VehiclePhoto url={vehicle.photoUrls[0]} size="thumb" style={styles.photo} />
+          <View style={styles.words}>
+            <View style={styles.line}>
+              <Text variant={token.length > 5 ? 'heading' : 'title'}>{token}</Text>
+              <Text variant="label" style={styles.plate}>
+                {plate}
               </Text>
-              {lead && person ? ` · ${person}` : person}
-            </Text>
-            <Text variant="caption" colour={overdue ? 'danger' : 'muted'} style={overdue && styles.strong}>
-              {when}
-            </Text>
+              {withStage && <StagePill state={state} />}
+            </View>
+            <View style={styles.line}>
+              <Trait icon="person-outline" text={customer} />
+              <Trait icon="car-outline" text={driver} />
+            </View>
+            <View style={styles.line}>
+              <Trait icon="cash-outline" text={settled} stress="text" />
+              <Trait icon="location-outline" text={place} stress="text" />
+              <Trait icon="key-outline" text={hook} />
+              <Trait icon="time-outline" text={when} stress={alarm} />
+            </View>
           </View>
         </View>
-      </View>
-      <Marks marks={marks} />
-    </Touchable>
+        <Marks marks={marks} />
+      </Touchable>
+      {children}
+    </View>
   );
 }
 
-const useStyles = makeStyles(({ colours, radius, shadow, space, textScale, tints }) => ({
+const useStyles = makeStyles(({ colours, radius, shadow, space }) => ({
   card: {
-    gap: 6,
-    paddingVertical: space.xs,
-    paddingLeft: 14,
-    paddingRight: space.sm,
     overflow: 'hidden',
     borderRadius: radius.card,
     borderWidth: 1,
@@ -113,19 +119,19 @@ const useStyles = makeStyles(({ colours, radius, shadow, space, textScale, tints
     backgroundColor: colours.card,
     boxShadow: shadow,
   },
-  overdue: { borderColor: tints.danger.solid },
   selected: { borderColor: colours.accent, boxShadow: `0 0 0 1px ${colours.accent}` },
   stripe: { position: 'absolute', top: 0, bottom: 0, left: 0, width: 4 },
+  body: {
+    gap: 6,
+    paddingVertical: space.xs,
+    paddingLeft: 14,
+    paddingRight: space.sm,
+    borderRadius: radius.card,
+    outlineOffset: -2,
+  },
   main: { flexDirection: 'row', alignItems: 'center', gap: 10 },
   photo: { width: 68, height: 68, borderRadius: radius.small },
   words: { flex: 1, gap: 1 },
-  line: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: space.xs,
-  },
-  standing: { flexGrow: 1, flexShrink: 1, flexBasis: 100 * textScale },
-  strong: { fontWeight: '700' },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 10 },
+  plate: { flexGrow: 1 },
 }));

@@ -1,24 +1,19 @@
-import { isStillToArrive, MINUTE_MS, msBetween, type Vehicle } from '@keystand/shared';
+import { byMoment, DAY_MS, MINUTE_MS, msBetween, type Vehicle, waitingSince } from '@keystand/shared';
 
 /** How often elapsed times are updated. */
 export const TICK_MS = 30_000;
 
 const OVERDUE_MS = 10 * MINUTE_MS;
 
-/** When the customer asked for a car that has not reached the desk yet. */
-export const waitingSince = (vehicle: Vehicle) =>
-  (vehicle.state === 'release_requested' && vehicle.fetchStatus !== 'at_desk') || isStillToArrive(vehicle)
-    ? vehicle.releaseRequestedAt
-    : null;
+export const isLongWait = (since: string | null, now: string) =>
+  since !== null && msBetween(since, now) > OVERDUE_MS;
 
-export function isOverdue(vehicle: Vehicle, now: string) {
-  const since = waitingSince(vehicle);
-  return since !== null && msBetween(since, now) > OVERDUE_MS;
-}
+export const isOverdue = (vehicle: Vehicle, now: string) => isLongWait(waitingSince(vehicle), now);
 
-const queuePlace = (vehicle: Vehicle) =>
-  vehicle.releaseRequestedAt ? `0${vehicle.releaseRequestedAt}` : `1${vehicle.claimedAt}`;
+export const isLeftOverADay = ({ claimedAt, releaseRequestedAt }: Vehicle, now: string) =>
+  !releaseRequestedAt && msBetween(claimedAt, now) > DAY_MS;
 
 /** Customers who wait for their car come before cars that wait for a bay, and the oldest first. */
-export const byUrgency = (a: Vehicle, b: Vehicle) =>
-  Number(queuePlace(a) > queuePlace(b)) - Number(queuePlace(a) < queuePlace(b));
+export const byUrgency = byMoment(({ id, releaseRequestedAt, claimedAt }: Vehicle) =>
+  releaseRequestedAt ? `0${releaseRequestedAt} ${id}` : `1${claimedAt}`,
+);
