@@ -2,6 +2,7 @@ import { dayInZone } from '@keystand/shared';
 import { allPages, sumOf } from '../../support/books';
 import { serverForFile } from '../../support/jest-server';
 import { playNight, totalsOf } from './night';
+import { checkRegister } from './register';
 
 const server = serverForFile();
 
@@ -111,4 +112,5 @@ test.each(seeds)('seed %i: the books agree with the real money, and with each ot
   for (const counted of [diary, cashUps]) expect(report).toMatchObject(totalsOf(counted));
   expect(report).toMatchObject(totalsOf(rows, IN_BOTH));
   await checkDays(night, report);
+  await checkRegister(night, report);
 });

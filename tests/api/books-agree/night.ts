@@ -2,6 +2,7 @@ import { SimpleFaker } from '@faker-js/faker';
 import { booksOf, sumOf } from '../../support/books';
 import { dataOf } from '../../support/client';
 import { createStand } from '../../support/stand';
+import { gstDetails } from '../../support/tax';
 import { deskFor } from './desk';
 import { FLOAT, placeOf, realMoney } from './real-money';
 import { afterwards, stories } from './stories';
@@ -89,7 +90,7 @@ export async function playNight(server, seed) {
   });
   const books = await booksOf(server, stand);
   const unit = random.pick(0, 5, 50, 100);
-  await books.setUp({ cardsEnabled: true, tipsEnabled: true, cashRoundingMinor: unit });
+  await books.setUp({ cardsEnabled: true, tipsEnabled: true, cashRoundingMinor: unit, ...gstDetails });
   const night = { server, stand, books, random, unit, money: realMoney(), diary: [] };
   const people = [stand.supervisor, stand.manager].map((person) => ({ ...person, slips: new Set() }));
 

@@ -9,6 +9,7 @@ import {
 import { type EntityManager, In, IsNull, Not } from 'typeorm';
 import { OrganisationEntity } from '../../database/entities/organisations.entity';
 import { SiteEntity } from '../../database/entities/sites.entity';
+import { TaxDocumentEntity } from '../../database/entities/tax-documents.entity';
 import { VehicleEntity } from '../../database/entities/vehicles.entity';
 import type { Requester } from '../../shared/access';
 import type { Context } from '../../shared/context';
@@ -30,11 +31,15 @@ export const createOrganisation = (
     return organisation;
   });
 
-/** Open and finished stays are asked for apart, since each kind has its own index. */
+/** Open and finished stays are asked for apart, since each kind has its own index. Documents outlive both. */
 async function hasClaims(manager: EntityManager, siteIds: string[]) {
   const exists = (handedOverAt: ReturnType<typeof IsNull>) =>
     manager.existsBy(VehicleEntity, { siteId: In(siteIds), handedOverAt });
-  return (await exists(IsNull())) || exists(Not(IsNull()));
+  return (
+    (await exists(IsNull())) ||
+    (await exists(Not(IsNull()))) ||
+    manager.existsBy(TaxDocumentEntity, { siteId: In(siteIds) })
+  );
 }
 
 export const updateOrganisation = (
