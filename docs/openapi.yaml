@@ -202,6 +202,47 @@ components:
           format: uuid
         tariff:
           $ref: '#/components/schemas/TariffTerms'
+        validation:
+          type:
+            - object
+            - 'null'
+          properties:
+            tenantId:
+              type: string
+              format: uuid
+            tenantName:
+              type: string
+            cover:
+              $ref: '#/components/schemas/Cover'
+            by:
+              type: string
+              enum:
+                - desk
+                - reception
+                - employer
+              description: '`employer` where it pays for its employees'
+            at:
+              type: string
+              format: date-time
+            version:
+              type:
+                - integer
+                - 'null'
+              description: The vehicle’s version that added this and changed nothing else
+            billedMinor:
+              type: integer
+              minimum: 0
+              maximum: 1000000000000
+              description: The sum of the tenant’s lines, which are written at the handover
+          required:
+            - tenantId
+            - tenantName
+            - cover
+            - by
+            - at
+            - version
+            - billedMinor
+          description: The tenant that pays for some or all of the stay
         billedMinutes:
           type:
             - integer
@@ -224,7 +265,7 @@ components:
             - 'null'
           minimum: 0
           maximum: 1000000000000
-          description: The stay’s price, less any goodwill that a refund gave
+          description: The stay’s price, with any tenant’s part, less any goodwill
         chargedMinor:
           type: integer
           minimum: 0
@@ -259,6 +300,7 @@ components:
             - card
             - skipped
             - free
+            - tenant
             - null
         paymentId:
           type:
@@ -337,6 +379,7 @@ components:
         - lastEventAt
         - tariffId
         - tariff
+        - validation
         - billedMinutes
         - feeMinor
         - taxMinor
@@ -430,6 +473,44 @@ components:
         - employeeRateMinor
         - taxRatePct
         - taxInclusive
+    Cover:
+      oneOf:
+        - type: object
+          properties:
+            kind:
+              type: string
+              enum:
+                - all
+          required:
+            - kind
+        - type: object
+          properties:
+            kind:
+              type: string
+              enum:
+                - minutes
+            minutes:
+              type: integer
+              minimum: 1
+              maximum: 44640
+              description: The price of a stay this long
+          required:
+            - kind
+            - minutes
+        - type: object
+          properties:
+            kind:
+              type: string
+              enum:
+                - amount
+            amountMinor:
+              type: integer
+              minimum: 1
+              maximum: 1000000000
+              description: Of the tariff’s price, so before tax unless that includes it
+          required:
+            - kind
+            - amountMinor
     Failure:
       type: object
       properties:
@@ -458,6 +539,7 @@ components:
             - wrong_proof
             - pin_too_new
             - own_email
+            - desk_may_not_validate
             - not_found
             - employee_not_found
             - stale_version
@@ -483,6 +565,10 @@ components:
             - email_in_use
             - employee_code_in_use
             - badge_in_use
+            - tenant_name_in_use
+            - already_validated
+            - not_covered
+            - tenant_limit_reached
             - edit_clash
             - has_open_vehicles
             - tariff_in_use
@@ -704,6 +790,47 @@ components:
           format: uuid
         tariff:
           $ref: '#/components/schemas/TariffTerms'
+        validation:
+          type:
+            - object
+            - 'null'
+          properties:
+            tenantId:
+              type: string
+              format: uuid
+            tenantName:
+              type: string
+            cover:
+              $ref: '#/components/schemas/Cover'
+            by:
+              type: string
+              enum:
+                - desk
+                - reception
+                - employer
+              description: '`employer` where it pays for its employees'
+            at:
+              type: string
+              format: date-time
+            version:
+              type:
+                - integer
+                - 'null'
+              description: The vehicle’s version that added this and changed nothing else
+            billedMinor:
+              type: integer
+              minimum: 0
+              maximum: 1000000000000
+              description: The sum of the tenant’s lines, which are written at the handover
+          required:
+            - tenantId
+            - tenantName
+            - cover
+            - by
+            - at
+            - version
+            - billedMinor
+          description: The tenant that pays for some or all of the stay
         billedMinutes:
           type:
             - integer
@@ -726,7 +853,7 @@ components:
             - 'null'
           minimum: 0
           maximum: 1000000000000
-          description: The stay’s price, less any goodwill that a refund gave
+          description: The stay’s price, with any tenant’s part, less any goodwill
         chargedMinor:
           type: integer
           minimum: 0
@@ -761,6 +888,7 @@ components:
             - card
             - skipped
             - free
+            - tenant
             - null
         paymentId:
           type:
@@ -887,6 +1015,7 @@ components:
         - lastEventAt
         - tariffId
         - tariff
+        - validation
         - billedMinutes
         - feeMinor
         - taxMinor
@@ -941,6 +1070,10 @@ components:
             - dismiss_sighting
             - complain
             - continue_stay
+            - validate
+            - remove_validation
+            - void_validation
+            - credit_tenant
         from:
           type:
             - string
@@ -1036,6 +1169,8 @@ components:
                 - on_its_way
                 - at_desk
             note:
+              type: string
+            tenantName:
               type: string
             stayId:
               type: string
@@ -1173,6 +1308,11 @@ components:
           enum:
             - guest
             - tenant
+        tenantId:
+          type:
+            - string
+            - 'null'
+          format: uuid
         feeMinor:
           type: integer
           description: Negative where it is taken off, as is the tax
@@ -1207,6 +1347,7 @@ components:
         - siteId
         - kind
         - payer
+        - tenantId
         - feeMinor
         - taxMinor
         - reason
@@ -1631,6 +1772,12 @@ components:
         orgId:
           type: string
           format: uuid
+        tenantId:
+          type:
+            - string
+            - 'null'
+          format: uuid
+          description: The tenant that `company` names
         qrPayload:
           type: string
         verified:
@@ -1641,6 +1788,7 @@ components:
         - name
         - id
         - orgId
+        - tenantId
         - qrPayload
         - verified
     DirectoryUpdate:
@@ -1820,6 +1968,11 @@ components:
               - tariffId
               - customerTypes
               - tariff
+        tenants:
+          type: array
+          items:
+            $ref: '#/components/schemas/SiteTenant'
+          description: Those at this site. Left out for drivers
         past:
           type: string
           enum:
@@ -2118,6 +2271,33 @@ components:
         - firstHourMinor
         - perHourMinor
         - dailyCapMinor
+    SiteTenant:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        formerNames:
+          type: array
+          items:
+            type: string
+          description: From renames and merges. As a company, each still means it
+        visitorCover:
+          $ref: '#/components/schemas/Cover'
+        paysForEmployees:
+          type: boolean
+        deskMayValidate:
+          type: boolean
+          description: A manager and its reception always may
+      required:
+        - id
+        - name
+        - formerNames
+        - visitorCover
+        - paysForEmployees
+        - deskMayValidate
     Site:
       type: object
       properties:
@@ -2395,6 +2575,133 @@ components:
         - lines
         - taxes
         - refundedMinor
+    ListedTenant:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        formerNames:
+          type: array
+          items:
+            type: string
+          description: From renames and merges. As a company, each still means it
+        email:
+          type:
+            - string
+            - 'null'
+        billingName:
+          type:
+            - string
+            - 'null'
+        billingAddress:
+          type:
+            - string
+            - 'null'
+        taxId:
+          type:
+            - string
+            - 'null'
+        siteIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          description: Where its terms hold
+        visitorCover:
+          $ref: '#/components/schemas/Cover'
+        paysForEmployees:
+          type: boolean
+        deskMayValidate:
+          type: boolean
+          description: A manager and its reception always may
+        monthlyLimitMinor:
+          type:
+            - integer
+            - 'null'
+          minimum: 0
+          maximum: 1000000000000
+          description: For its visitors’ stays at all sites, with tax
+        employeeCount:
+          type: integer
+      required:
+        - id
+        - name
+        - formerNames
+        - email
+        - billingName
+        - billingAddress
+        - taxId
+        - siteIds
+        - visitorCover
+        - paysForEmployees
+        - deskMayValidate
+        - monthlyLimitMinor
+        - employeeCount
+    Tenant:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        formerNames:
+          type: array
+          items:
+            type: string
+          description: From renames and merges. As a company, each still means it
+        email:
+          type:
+            - string
+            - 'null'
+        billingName:
+          type:
+            - string
+            - 'null'
+        billingAddress:
+          type:
+            - string
+            - 'null'
+        taxId:
+          type:
+            - string
+            - 'null'
+        siteIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          description: Where its terms hold
+        visitorCover:
+          $ref: '#/components/schemas/Cover'
+        paysForEmployees:
+          type: boolean
+        deskMayValidate:
+          type: boolean
+          description: A manager and its reception always may
+        monthlyLimitMinor:
+          type:
+            - integer
+            - 'null'
+          minimum: 0
+          maximum: 1000000000000
+          description: For its visitors’ stays at all sites, with tax
+      required:
+        - id
+        - name
+        - formerNames
+        - email
+        - billingName
+        - billingAddress
+        - taxId
+        - siteIds
+        - visitorCover
+        - paysForEmployees
+        - deskMayValidate
+        - monthlyLimitMinor
     Profile:
       type: object
       properties:
@@ -2579,6 +2886,15 @@ paths:
                     - string
                     - 'null'
                   maxLength: 300
+                tenantId:
+                  type:
+                    - string
+                    - 'null'
+                  format: uuid
+                  description: Validates a visitor’s stay
+                offline:
+                  type: boolean
+                  description: The guest was told without the server’s answer, so what would be refused is flagged
                 ticketSecret:
                   type: string
                   pattern: ^[\w-]{22,64}$
@@ -3408,6 +3724,47 @@ paths:
                         format: uuid
                       tariff:
                         $ref: '#/components/schemas/TariffTerms'
+                      validation:
+                        type:
+                          - object
+                          - 'null'
+                        properties:
+                          tenantId:
+                            type: string
+                            format: uuid
+                          tenantName:
+                            type: string
+                          cover:
+                            $ref: '#/components/schemas/Cover'
+                          by:
+                            type: string
+                            enum:
+                              - desk
+                              - reception
+                              - employer
+                            description: '`employer` where it pays for its employees'
+                          at:
+                            type: string
+                            format: date-time
+                          version:
+                            type:
+                              - integer
+                              - 'null'
+                            description: The vehicle’s version that added this and changed nothing else
+                          billedMinor:
+                            type: integer
+                            minimum: 0
+                            maximum: 1000000000000
+                            description: The sum of the tenant’s lines, which are written at the handover
+                        required:
+                          - tenantId
+                          - tenantName
+                          - cover
+                          - by
+                          - at
+                          - version
+                          - billedMinor
+                        description: The tenant that pays for some or all of the stay
                       billedMinutes:
                         type:
                           - integer
@@ -3430,7 +3787,7 @@ paths:
                           - 'null'
                         minimum: 0
                         maximum: 1000000000000
-                        description: The stay’s price, less any goodwill that a refund gave
+                        description: The stay’s price, with any tenant’s part, less any goodwill
                       chargedMinor:
                         type: integer
                         minimum: 0
@@ -3465,6 +3822,7 @@ paths:
                           - card
                           - skipped
                           - free
+                          - tenant
                           - null
                       paymentId:
                         type:
@@ -3543,6 +3901,7 @@ paths:
                       - lastEventAt
                       - tariffId
                       - tariff
+                      - validation
                       - billedMinutes
                       - feeMinor
                       - taxMinor
@@ -6151,6 +6510,7 @@ paths:
                                 - card
                                 - skipped
                                 - free
+                                - tenant
                                 - refund
                                 - payout
                             method:
@@ -6834,6 +7194,9 @@ paths:
                       - type: 'null'
                       - type: array
                         items: {}
+                      - type: object
+                        properties: {}
+                        additionalProperties: {}
                   description: Each changed field as the sender saw it, so that nobody else’s change is undone
       responses:
         '200':
@@ -7458,6 +7821,7 @@ paths:
               - card
               - skipped
               - free
+              - tenant
           required: false
           name: method
           in: query
@@ -7565,6 +7929,7 @@ paths:
               - card
               - skipped
               - free
+              - tenant
           required: false
           name: method
           in: query
@@ -7632,6 +7997,9 @@ paths:
                       - type: 'null'
                       - type: array
                         items: {}
+                      - type: object
+                        properties: {}
+                        additionalProperties: {}
                   description: Each changed field as the sender saw it, so that nobody else’s change is undone
       responses:
         '200':
@@ -8135,6 +8503,9 @@ paths:
               - sent_for_author
               - left_site
               - complaint
+              - tenant_over_limit
+              - validation_refused
+              - validation_queried
           required: false
           name: kind
           in: query
@@ -8194,6 +8565,9 @@ paths:
                                 - sent_for_author
                                 - left_site
                                 - complaint
+                                - tenant_over_limit
+                                - validation_refused
+                                - validation_queried
                             vehicleId:
                               type:
                                 - string
@@ -8435,6 +8809,9 @@ paths:
                                 - sent_for_author
                                 - left_site
                                 - complaint
+                                - tenant_over_limit
+                                - validation_refused
+                                - validation_queried
                             open:
                               type: integer
                           required:
@@ -8520,6 +8897,9 @@ paths:
                           - sent_for_author
                           - left_site
                           - complaint
+                          - tenant_over_limit
+                          - validation_refused
+                          - validation_queried
                       vehicleId:
                         type:
                           - string
@@ -8817,6 +9197,9 @@ paths:
                       - type: 'null'
                       - type: array
                         items: {}
+                      - type: object
+                        properties: {}
+                        additionalProperties: {}
                   description: Each changed field as the sender saw it, so that nobody else’s change is undone
       responses:
         '200':
@@ -9146,6 +9529,9 @@ paths:
                       - type: 'null'
                       - type: array
                         items: {}
+                      - type: object
+                        properties: {}
+                        additionalProperties: {}
                   description: Each changed field as the sender saw it, so that nobody else’s change is undone
       responses:
         '200':
@@ -9260,6 +9646,9 @@ paths:
                       - type: 'null'
                       - type: array
                         items: {}
+                      - type: object
+                        properties: {}
+                        additionalProperties: {}
                   description: Each changed field as the sender saw it, so that nobody else’s change is undone
                 currentPin:
                   type: string
@@ -9639,6 +10028,9 @@ paths:
                       - type: 'null'
                       - type: array
                         items: {}
+                      - type: object
+                        properties: {}
+                        additionalProperties: {}
                   description: Each changed field as the sender saw it, so that nobody else’s change is undone
       responses:
         '200':
@@ -9815,6 +10207,633 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Failure'
+  /tenants:
+    get:
+      tags:
+        - tenants
+      summary: The organisation’s tenants, with every employee’s company
+      description: 'Roles: manager'
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  success:
+                    type: boolean
+                    enum:
+                      - true
+                  data:
+                    type: array
+                    items:
+                      $ref: '#/components/schemas/ListedTenant'
+                required:
+                  - success
+                  - data
+        default:
+          description: Failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Failure'
+    post:
+      tags:
+        - tenants
+      summary: Add a tenant, or set up the company of that name if it has no site yet
+      description: 'Roles: manager'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                name:
+                  type: string
+                  minLength: 1
+                  maxLength: 100
+                siteIds:
+                  type: array
+                  items:
+                    type: string
+                    format: uuid
+                  maxItems: 500
+                email:
+                  type:
+                    - string
+                    - 'null'
+                  maxLength: 254
+                  format: email
+                billingName:
+                  type:
+                    - string
+                    - 'null'
+                  maxLength: 150
+                billingAddress:
+                  type:
+                    - string
+                    - 'null'
+                  maxLength: 300
+                taxId:
+                  type:
+                    - string
+                    - 'null'
+                  maxLength: 40
+                visitorCover:
+                  $ref: '#/components/schemas/Cover'
+                paysForEmployees:
+                  type: boolean
+                deskMayValidate:
+                  type: boolean
+                monthlyLimitMinor:
+                  type:
+                    - integer
+                    - 'null'
+                  minimum: 1
+                  maximum: 1000000000000
+                requestId:
+                  type: string
+                  format: uuid
+                  description: A repeat gets the record that the first request made
+              required:
+                - name
+                - siteIds
+      responses:
+        '201':
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  success:
+                    type: boolean
+                    enum:
+                      - true
+                  data:
+                    $ref: '#/components/schemas/Tenant'
+                required:
+                  - success
+                  - data
+        default:
+          description: Failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Failure'
+  /tenants/{id}:
+    patch:
+      tags:
+        - tenants
+      summary: Change a tenant, for stays validated from now on
+      description: 'Roles: manager'
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                name:
+                  type: string
+                  minLength: 1
+                  maxLength: 100
+                siteIds:
+                  type: array
+                  items:
+                    type: string
+                    format: uuid
+                  maxItems: 500
+                email:
+                  type:
+                    - string
+                    - 'null'
+                  maxLength: 254
+                  format: email
+                billingName:
+                  type:
+                    - string
+                    - 'null'
+                  maxLength: 150
+                billingAddress:
+                  type:
+                    - string
+                    - 'null'
+                  maxLength: 300
+                taxId:
+                  type:
+                    - string
+                    - 'null'
+                  maxLength: 40
+                visitorCover:
+                  $ref: '#/components/schemas/Cover'
+                paysForEmployees:
+                  type: boolean
+                deskMayValidate:
+                  type: boolean
+                monthlyLimitMinor:
+                  type:
+                    - integer
+                    - 'null'
+                  minimum: 1
+                  maximum: 1000000000000
+                was:
+                  type: object
+                  additionalProperties:
+                    anyOf:
+                      - type: string
+                      - type: number
+                      - type: boolean
+                      - type: 'null'
+                      - type: array
+                        items: {}
+                      - type: object
+                        properties: {}
+                        additionalProperties: {}
+                  description: Each changed field as the sender saw it, so that nobody else’s change is undone
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  success:
+                    type: boolean
+                    enum:
+                      - true
+                  data:
+                    $ref: '#/components/schemas/Tenant'
+                required:
+                  - success
+                  - data
+        default:
+          description: Failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Failure'
+    delete:
+      tags:
+        - tenants
+      summary: Delete a tenant that covers no open stay; its employees and charges remain
+      description: 'Roles: manager'
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  success:
+                    type: boolean
+                    enum:
+                      - true
+                  data:
+                    type: 'null'
+                required:
+                  - success
+                  - data
+        default:
+          description: Failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Failure'
+  /tenants/{id}/merge:
+    post:
+      tags:
+        - tenants
+      summary: Give a tenant’s employees and charges to another, whose details and terms stand
+      description: 'Roles: manager'
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                intoId:
+                  type: string
+                  format: uuid
+              required:
+                - intoId
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  success:
+                    type: boolean
+                    enum:
+                      - true
+                  data:
+                    $ref: '#/components/schemas/Tenant'
+                required:
+                  - success
+                  - data
+        default:
+          description: Failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Failure'
+  /tenants/{id}/link:
+    get:
+      tags:
+        - tenants
+      summary: The private link of a tenant’s reception, if any
+      description: 'Roles: manager'
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  success:
+                    type: boolean
+                    enum:
+                      - true
+                  data:
+                    type: object
+                    properties:
+                      url:
+                        type:
+                          - string
+                          - 'null'
+                    required:
+                      - url
+                required:
+                  - success
+                  - data
+        default:
+          description: Failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Failure'
+    post:
+      tags:
+        - tenants
+      summary: Make a new link; the old one stops working
+      description: 'Roles: manager'
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  success:
+                    type: boolean
+                    enum:
+                      - true
+                  data:
+                    type: object
+                    properties:
+                      url:
+                        type:
+                          - string
+                          - 'null'
+                    required:
+                      - url
+                required:
+                  - success
+                  - data
+        default:
+          description: Failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Failure'
+    delete:
+      tags:
+        - tenants
+      summary: Switch the link off
+      description: 'Roles: manager'
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  success:
+                    type: boolean
+                    enum:
+                      - true
+                  data:
+                    type: object
+                    properties:
+                      url:
+                        type:
+                          - string
+                          - 'null'
+                    required:
+                      - url
+                required:
+                  - success
+                  - data
+        default:
+          description: Failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Failure'
+  /vehicles/{id}/validation:
+    post:
+      tags:
+        - vehicles
+      summary: Have a tenant pay for a visitor’s stay, by its terms. The first validation wins
+      description: 'Roles: supervisor, manager'
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+        - schema:
+            type: string
+            description: A repeat gets the first answer
+          required: false
+          description: A repeat gets the first answer
+          name: Idempotency-Key
+          in: header
+        - schema:
+            type: string
+            format: uuid
+            description: The colleague whose queued command this is
+          required: false
+          description: The colleague whose queued command this is
+          name: On-Behalf-Of
+          in: header
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                tenantId:
+                  type: string
+                  format: uuid
+                offline:
+                  type: boolean
+                  description: The guest was told without the server’s answer, so what would be refused is flagged
+                occurredAt:
+                  type: string
+                  format: date-time
+              required:
+                - tenantId
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  success:
+                    type: boolean
+                    enum:
+                      - true
+                  data:
+                    $ref: '#/components/schemas/Vehicle'
+                required:
+                  - success
+                  - data
+        default:
+          description: Failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Failure'
+  /vehicles/{id}/validation/removal:
+    post:
+      tags:
+        - vehicles
+      summary: Take this tenant’s validation off before the handover
+      description: 'Roles: supervisor, manager'
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+        - schema:
+            type: string
+            description: A repeat gets the first answer
+          required: false
+          description: A repeat gets the first answer
+          name: Idempotency-Key
+          in: header
+        - schema:
+            type: string
+            format: uuid
+            description: The colleague whose queued command this is
+          required: false
+          description: The colleague whose queued command this is
+          name: On-Behalf-Of
+          in: header
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                tenantId:
+                  type: string
+                  format: uuid
+                offline:
+                  type: boolean
+                  description: The guest was told without the server’s answer, so what would be refused is flagged
+                occurredAt:
+                  type: string
+                  format: date-time
+              required:
+                - tenantId
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  success:
+                    type: boolean
+                    enum:
+                      - true
+                  data:
+                    $ref: '#/components/schemas/Vehicle'
+                required:
+                  - success
+                  - data
+        default:
+          description: Failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Failure'
+  /vehicles/{id}/validation/credit:
+    post:
+      tags:
+        - vehicles
+      summary: Take a finished stay off its tenant’s bill
+      description: 'Roles: manager'
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+        - schema:
+            type: string
+            description: A repeat gets the first answer
+          required: false
+          description: A repeat gets the first answer
+          name: Idempotency-Key
+          in: header
+        - schema:
+            type: string
+            format: uuid
+            description: The colleague whose queued command this is
+          required: false
+          description: The colleague whose queued command this is
+          name: On-Behalf-Of
+          in: header
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                note:
+                  type: string
+                  maxLength: 500
+              required:
+                - note
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  success:
+                    type: boolean
+                    enum:
+                      - true
+                  data:
+                    $ref: '#/components/schemas/Vehicle'
+                required:
+                  - success
+                  - data
+        default:
+          description: Failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Failure'
   /users/me:
     get:
       tags:
@@ -9875,6 +10894,9 @@ paths:
                       - type: 'null'
                       - type: array
                         items: {}
+                      - type: object
+                        properties: {}
+                        additionalProperties: {}
                   description: Each changed field as the sender saw it, so that nobody else’s change is undone
       responses:
         '200':
@@ -10348,6 +11370,9 @@ paths:
                       - type: 'null'
                       - type: array
                         items: {}
+                      - type: object
+                        properties: {}
+                        additionalProperties: {}
                   description: Each changed field as the sender saw it, so that nobody else’s change is undone
       responses:
         '200':

@@ -56,7 +56,14 @@ function withEmployee({ employees, organisation }: Memory, details: VehicleDetai
   if (employeeId || !typed) throw new Refusal('employee_not_found');
 
   const id = randomUUID();
-  employees.push({ ...typed, id, orgId: organisation.id, qrPayload: randomUUID(), verified: false });
+  employees.push({
+    ...typed,
+    id,
+    orgId: organisation.id,
+    tenantId: null,
+    qrPayload: randomUUID(),
+    verified: false,
+  });
   return { ...details, employeeId: id, newEmployee: true };
 }
 

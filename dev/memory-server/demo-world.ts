@@ -69,6 +69,7 @@ export function demoWorld(): World {
         employeeCode: 'E1001',
         name: 'Nisha Menon',
         company: 'Banyan Legal',
+        tenantId: null,
         qrPayload: 'E1001',
         verified: true,
       },

@@ -20,6 +20,7 @@ import { sitesRoutes } from './modules/sites/sites.routes';
 import { streamRoutes } from './modules/stream/stream.routes';
 import { tariffsRoutes } from './modules/tariffs/tariffs.routes';
 import { taxRoutes } from './modules/tax/tax.routes';
+import { tenantsRoutes } from './modules/tenants/tenants.routes';
 import { usersRoutes } from './modules/users/users.routes';
 import { vehiclesRoutes } from './modules/vehicles/vehicles.routes';
 
@@ -48,5 +49,6 @@ export const routes = [
   ...sitesRoutes,
   ...tariffsRoutes,
   ...taxRoutes,
+  ...tenantsRoutes,
   ...usersRoutes,
 ];

@@ -8,7 +8,14 @@ export type Edit<Changes> = Changes & { was?: Record<string, z.output<typeof fie
 export type Creation<Input> = Input & { requestId?: string };
 
 /** Looser than the fields' own rules, which a value stored long ago may not meet. */
-const fieldValue = z.union([z.string(), z.number(), z.boolean(), z.null(), z.array(z.unknown())]);
+const fieldValue = z.union([
+  z.string(),
+  z.number(),
+  z.boolean(),
+  z.null(),
+  z.array(z.unknown()),
+  z.looseObject({}),
+]);
 
 /** The body of a PATCH. */
 export const editOf = <Shape extends z.ZodRawShape>(changes: z.ZodObject<Shape>) =>

@@ -22,6 +22,9 @@ export const flagKinds = [
   'sent_for_author',
   'left_site',
   'complaint',
+  'tenant_over_limit',
+  'validation_refused',
+  'validation_queried',
 ] as const;
 export type FlagKind = (typeof flagKinds)[number];
 

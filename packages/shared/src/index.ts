@@ -24,6 +24,7 @@ export * from './sites';
 export * from './stream';
 export * from './table-file';
 export * from './tax';
+export * from './tenants';
 export * from './text';
 export * from './time';
 export * from './validation';

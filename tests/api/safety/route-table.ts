@@ -8,6 +8,7 @@ import { makePhoto } from '../../support/photos';
 import { activityRoutes } from './activity-routes';
 import { checkOutRoutes } from './check-out-routes';
 import { taxRoutes } from './tax-routes';
+import { tenantRoutes } from './tenant-routes';
 
 const PIN = '4711';
 const payee = { scheme: 'upi', name: 'Harbour Estates', address: 'harbour@bank' };
@@ -88,6 +89,7 @@ export const routeTable = {
   ...activityRoutes,
   ...checkOutRoutes,
   ...taxRoutes,
+  ...tenantRoutes,
   'GET /health': ['anyone', 'own', nothing],
   'GET /health/ready': ['anyone', 'own', nothing],
   'GET /t/:secret': ['anyone', 'own', ticket],

@@ -13,6 +13,7 @@ export type EmployeeDetails = z.output<typeof employeeDetails>;
 export const employeeSchema = employeeDetails.extend({
   id,
   orgId: id,
+  tenantId: id.nullable().describe('The tenant that `company` names'),
   qrPayload: z.string(),
   verified: z.boolean().describe('False for someone first typed in at the desk'),
 });

@@ -45,12 +45,15 @@ export function isPriceFixed(tariff: TariffTerms, customerType: CustomerType, mi
   return listPrice(tariff, customerType, first) === listPrice(tariff, customerType, last);
 }
 
-export function priceStay(tariff: TariffTerms, customerType: CustomerType, minutes: number): Charge {
-  const price = listPrice(tariff, customerType, minutes);
+/** The fee and tax of a price as the tariff states it. */
+export function withTax(price: number, tariff: TariffTerms): Charge {
   if (tariff.taxInclusive) return splitTotal(price, tariff);
   const taxMinor = shareHalfUp(price, rateOf(tariff), WHOLE);
   return { feeMinor: price, taxMinor, totalMinor: price + taxMinor };
 }
+
+export const priceStay = (tariff: TariffTerms, customerType: CustomerType, minutes: number) =>
+  withTax(listPrice(tariff, customerType, minutes), tariff);
 
 /** Elapsed minutes, rounded up. */
 export const stayMinutes = (claimedAt: string, at: string) =>

@@ -12,15 +12,26 @@ const nextId = ({ vehicle, lines, movements }: Outcome) =>
   idFrom(`${vehicle.id} ${vehicle.ticketSecret} ${vehicle.version} ${lines.length + movements.length}`);
 
 export type LineDraft = Pick<BillLine, 'kind' | 'feeMinor' | 'taxMinor'> &
-  Partial<Pick<BillLine, 'reason' | 'approvedBy'>>;
+  Partial<Pick<BillLine, 'tenantId' | 'reason' | 'approvedBy'>>;
 
-export function addLine(outcome: Outcome, draft: LineDraft): Outcome {
+/** A stay whose guest has paid nothing was not free where a tenant pays for it. */
+function chargedToPayer({ chargedMinor, validation, settlement }: Vehicle, line: BillLine): Partial<Vehicle> {
+  const amountMinor = line.feeMinor + line.taxMinor;
+  if (line.payer === 'guest' || !validation) return { chargedMinor: chargedMinor + amountMinor };
+  return {
+    validation: { ...validation, billedMinor: validation.billedMinor + amountMinor },
+    settlement: !settlement || settlement === 'free' ? 'tenant' : settlement,
+  };
+}
+
+export function addLine(outcome: Outcome, { tenantId = null, ...draft }: LineDraft): Outcome {
   const { vehicle, stamp } = outcome;
   const line: BillLine = {
     id: nextId(outcome),
     vehicleId: vehicle.id,
     siteId: vehicle.siteId,
-    payer: 'guest',
+    payer: tenantId ? 'tenant' : 'guest',
+    tenantId,
     reason: null,
     enteredBy: stamp.byUserId,
     approvedBy: null,
@@ -34,7 +45,7 @@ export function addLine(outcome: Outcome, draft: LineDraft): Outcome {
   return {
     ...outcome,
     lines: [...outcome.lines, line],
-    vehicle: { ...vehicle, ...price, chargedMinor: vehicle.chargedMinor + line.feeMinor + line.taxMinor },
+    vehicle: { ...vehicle, ...price, ...chargedToPayer(vehicle, line) },
   };
 }
 

@@ -9,6 +9,7 @@ export const billLineSchema = z.object({
   siteId: id,
   kind: z.enum(['parking', 'waiver', 'rounding', 'undercharge', 'goodwill']),
   payer: z.enum(['guest', 'tenant']),
+  tenantId: id.nullable(),
   feeMinor: z.int().describe('Negative where it is taken off, as is the tax'),
   taxMinor: z.int(),
   reason: z.enum(skipReasons).nullable(),

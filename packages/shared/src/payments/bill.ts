@@ -2,6 +2,7 @@ import { type Charge, chargedMinutes, isPriceFixed, priceStay, stayMinutes } fro
 import { sumCharges } from '../fees/price';
 import { isSettled, unpaidMinor } from '../ledger/balance';
 import type { LineDraft } from '../ledger/entries';
+import { shareCharge } from '../tenants/share';
 import { sha256Hex } from '../text';
 import { addMs, earliest, latest, MINUTE_MS, msBetween } from '../time';
 import type { Vehicle } from '../vehicles/records';
@@ -14,38 +15,52 @@ export interface Bill extends Charge {
   minutes: number;
   /** The wait for the car that an open stay's `minutes` leave out. */
   freeMinutes: number;
+  /** The two parts of the total. */
+  tenantMinor: number;
+  guestMinor: number;
   paidMinor: number;
   owedMinor: number;
 }
 
 /** The lines that a stay would be charged if it ended at a moment. */
 export function quoteLines(vehicle: Vehicle, at: string): LineDraft[] {
-  const { feeMinor, taxMinor } = priceStay(vehicle.tariff, vehicle.customerType, chargedMinutes(vehicle, at));
-  return [{ kind: 'parking', feeMinor, taxMinor }];
+  const whole = priceStay(vehicle.tariff, vehicle.customerType, chargedMinutes(vehicle, at));
+  const { guest, tenant } = shareCharge(vehicle, whole);
+  const lines: LineDraft[] = [{ kind: 'parking', ...guest }];
+  if (tenant.feeMinor + tenant.taxMinor > 0)
+    lines.push({ kind: 'parking', tenantId: vehicle.validation?.tenantId, ...tenant });
+  return lines;
 }
 
 /** What a vehicle costs and owes at a moment. After the handover these are the stored figures. */
 export function billAt(vehicle: Vehicle, at: string): Bill {
   const { billedMinutes, feeMinor, taxMinor, totalMinor, paidMinor } = vehicle;
   if (billedMinutes !== null && feeMinor !== null && taxMinor !== null && totalMinor !== null) {
+    const tenantMinor = vehicle.validation?.billedMinor ?? 0;
     return {
       minutes: billedMinutes,
       freeMinutes: 0,
       feeMinor,
       taxMinor,
       totalMinor,
+      tenantMinor,
+      guestMinor: totalMinor - tenantMinor,
       paidMinor,
       owedMinor: unpaidMinor(vehicle),
     };
   }
-  const charge = sumCharges(quoteLines(vehicle, at));
+  const lines = quoteLines(vehicle, at);
+  const charge = sumCharges(lines);
+  const guestMinor = sumCharges(lines.filter(({ tenantId }) => !tenantId)).totalMinor;
   const minutes = chargedMinutes(vehicle, at);
   return {
     minutes,
     freeMinutes: stayMinutes(vehicle.claimedAt, at) - minutes,
     ...charge,
+    tenantMinor: charge.totalMinor - guestMinor,
+    guestMinor,
     paidMinor,
-    owedMinor: Math.max(0, charge.totalMinor + advanceRounding(vehicle, charge) - paidMinor),
+    owedMinor: Math.max(0, guestMinor + advanceRounding(vehicle, guestMinor) - paidMinor),
   };
 }
 
@@ -79,10 +94,10 @@ export const roundCash = (amountMinor: number, unitMinor = 0) =>
   unitMinor > 0 ? Math.floor((2 * amountMinor + unitMinor) / (2 * unitMinor)) * unitMinor : amountMinor;
 
 /** How far cash paid in advance is from a charge, where rounding is all that parts them. The handover makes it a line. */
-export function advanceRounding({ tariff, paidMinor, paidBy }: Vehicle, { totalMinor }: Charge) {
+export function advanceRounding({ tariff, paidMinor, paidBy }: Vehicle, guestMinor: number) {
   const cashMinor = Math.min(paidMinor, paidBy.cash ?? 0);
-  const dueMinor = roundCash(totalMinor - (paidMinor - cashMinor), tariff.cashRoundingMinor);
-  return cashMinor > 0 && cashMinor === dueMinor ? paidMinor - totalMinor : 0;
+  const dueMinor = roundCash(guestMinor - (paidMinor - cashMinor), tariff.cashRoundingMinor);
+  return cashMinor > 0 && cashMinor === dueMinor ? paidMinor - guestMinor : 0;
 }
 
 export const wasCancelledSince = ({ releaseCancelledAt }: Vehicle, startedAt: string) =>

@@ -2,6 +2,7 @@ import { Refusal } from '../errors';
 import { reduction, splitTotal } from '../fees/price';
 import { isSettled } from '../ledger/balance';
 import { addLine } from '../ledger/entries';
+import { dropValidation } from '../tenants/validations';
 import { earliest, latest } from '../time';
 import { flagIf, type Outcome } from '../vehicles/outcome';
 import type { Vehicle } from '../vehicles/records';
@@ -35,14 +36,25 @@ function quote(vehicle: Vehicle, payment: DeskPayment, at: string) {
   const startedAt = pricingMoment(vehicle, payment.startedAt, takenAt);
   const inAdvance = !(offline && payment.handedOver) && isPayableInAdvance(vehicle, startedAt);
   const isPaid = isSettled(vehicle) || (inAdvance && isPaidInAdvance(vehicle, startedAt));
-  const { totalMinor, owedMinor } = (inAdvance ? billToCollect : billAt)(vehicle, startedAt);
-  const exactMinor = isPaid ? totalMinor : owedMinor;
+  const { totalMinor, guestMinor, owedMinor } = (inAdvance ? billToCollect : billAt)(vehicle, startedAt);
+  const exactMinor = isPaid ? guestMinor : owedMinor;
   // A desk that has not heard of the rounding asks for the exact amount, which is never wrong.
   const isRounded = payment.action === 'take_cash' && quotedMinor !== exactMinor;
   const dueMinor = isRounded ? roundCash(exactMinor, payment.cashRoundingMinor) : exactMinor;
   const askedMinor = quotedMinor ?? dueMinor;
   const amountMinor = (payment.action === 'take_card' && payment.amountMinor) || askedMinor;
-  return { takenAt, startedAt, inAdvance, isPaid, exactMinor, totalMinor, dueMinor, askedMinor, amountMinor };
+  return {
+    takenAt,
+    startedAt,
+    inAdvance,
+    isPaid,
+    exactMinor,
+    totalMinor,
+    guestMinor,
+    dueMinor,
+    askedMinor,
+    amountMinor,
+  };
 }
 
 /** A payment is sent once the money is taken, so only a desk that can still put it right is refused. */
@@ -99,13 +111,32 @@ const keepRounding = ({ vehicle, ...outcome }: Outcome, { cashRoundingMinor }: D
   vehicle: { ...vehicle, tariff: { ...vehicle.tariff, cashRoundingMinor } },
 });
 
+/** A guest who paid in full with no signal had settled before a validation that reached the server first. */
+export function voidLaterValidation(outcome: Outcome, payment: DeskPayment): Outcome {
+  const { vehicle, stamp } = outcome;
+  const { validation, state } = vehicle;
+  if (!payment.offline || !validation || validation.by === 'employer' || state === 'handed_over')
+    return outcome;
+  const { takenAt, amountMinor, dueMinor } = quote({ ...vehicle, validation: null }, payment, stamp.at);
+  const isShort =
+    payment.action === 'take_cash' && payment.receivedMinor < amountMinor + (payment.tipMinor ?? 0);
+  const hadPaid = takenAt < validation.at && amountMinor >= dueMinor && !isShort;
+  return hadPaid ? dropValidation(outcome, 'void_validation') : outcome;
+}
+
 export function takeAtDesk(outcome: Outcome, payment: DeskPayment): Outcome {
   const { vehicle, stamp } = outcome;
-  const { takenAt, startedAt, inAdvance, exactMinor, totalMinor, dueMinor, askedMinor, amountMinor } = quote(
-    vehicle,
-    payment,
-    stamp.at,
-  );
+  const {
+    takenAt,
+    startedAt,
+    inAdvance,
+    exactMinor,
+    totalMinor,
+    guestMinor,
+    dueMinor,
+    askedMinor,
+    amountMinor,
+  } = quote(vehicle, payment, stamp.at);
   const { id, tipMinor = 0, offline = false } = payment;
   const tender =
     payment.action === 'take_cash'
@@ -121,8 +152,11 @@ export function takeAtDesk(outcome: Outcome, payment: DeskPayment): Outcome {
 
   const finishesBill =
     isInFull && paid.vehicle.state === 'handed_over' && billAt(vehicle, startedAt).owedMinor > 0;
-  // A phone that had not heard of an earlier payment asked for the whole fee, which is a refund due and no more.
-  const rightQuotes = [dueMinor, totalMinor, roundCash(totalMinor, payment.cashRoundingMinor)];
+  // A phone that had not heard of an earlier payment or a validation asked too much, which is a refund due and no more.
+  const rightQuotes = [
+    dueMinor,
+    ...[totalMinor, guestMinor].flatMap((whole) => [whole, roundCash(whole, payment.cashRoundingMinor)]),
+  ];
   return flagIf(
     offline && !rightQuotes.includes(askedMinor),
     finishesBill ? writeOffRest(paid, amountMinor === dueMinor) : paid,

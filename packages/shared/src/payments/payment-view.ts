@@ -49,15 +49,18 @@ export function paymentsOf(vehicleId: string, ledger: Ledger, codes: PaymentCode
   return [...unpaid, ...made].sort((a, b) => a.createdAt.localeCompare(b.createdAt));
 }
 
+type Settled = Pick<Vehicle, 'paidBy' | 'settlement' | 'validation'>;
+
 /** Every way in which a stay was paid for, with the one that ended it last. */
-export function settlementsOf({ paidBy, settlement }: Pick<Vehicle, 'paidBy' | 'settlement'>) {
-  const others = paymentMethods.filter((method) => paidBy[method] && method !== settlement);
+export function settlementsOf({ paidBy, settlement, validation }: Settled) {
+  const shares = { ...paidBy, tenant: validation?.billedMinor };
+  const others = (['tenant', ...paymentMethods] as const).filter((way) => shares[way] && way !== settlement);
   const wasReversed = paymentMethods.some((method) => method === settlement && !paidBy[method]);
   return settlement && !wasReversed ? [...others, settlement] : others;
 }
 
 /** Such as `QR + Cash`. */
-export const settlementText = (vehicle: Pick<Vehicle, 'paidBy' | 'settlement'>, t: Translate) =>
+export const settlementText = (vehicle: Settled, t: Translate) =>
   settlementsOf(vehicle)
     .map((way) => t(`terms.settlement.${way}`))
     .join(' + ');

@@ -1,4 +1,4 @@
-import { chargedMinutes, reduction } from '../fees';
+import { chargedMinutes, reduction, sumCharges } from '../fees';
 import { addLine, addMovement, type MovementDraft } from '../ledger/entries';
 import { ledgerFigures } from '../ledger/figures';
 import type { PaymentOptions } from '../sites/records';
@@ -9,7 +9,7 @@ import type { SkipReason } from './records';
 
 /** Charges a stay as it stood at a moment. The event that follows must hand it over. */
 function closeBill(outcome: Outcome, pricedAt: string): Outcome {
-  const roundingMinor = advanceRounding(outcome.vehicle, billAt(outcome.vehicle, pricedAt));
+  const roundingMinor = advanceRounding(outcome.vehicle, billAt(outcome.vehicle, pricedAt).guestMinor);
   const billedMinutes = chargedMinutes(outcome.vehicle, pricedAt);
   const vehicle = { ...outcome.vehicle, billedMinutes };
   const charged = quoteLines(vehicle, pricedAt).reduce<Outcome>(addLine, { ...outcome, vehicle });
@@ -43,7 +43,7 @@ export function handOver(outcome: Outcome, frozenAt: string | undefined): Outcom
   const { vehicle, stamp } = outcome;
   const startedAt = pricingMoment(vehicle, frozenAt, stamp.at);
   const paid =
-    vehicle.paidMinor > 0
+    vehicle.paidMinor > 0 || billAt(vehicle, startedAt).tenantMinor > 0
       ? outcome
       : addMovement(outcome, { method: 'cash', amountMinor: 0, receivedMinor: 0, startedAt });
   return record(closeBill(paid, startedAt), 'hand_over', handedOver(outcome));
@@ -62,12 +62,12 @@ export function skipPayment(
 ): Outcome {
   const { at } = outcome.stamp;
   const pricedAt = pricingMoment(outcome.vehicle, startedAt, at);
-  const bill = billAt(outcome.vehicle, pricedAt);
-  const amountMinor = bill.owedMinor;
+  const amountMinor = billAt(outcome.vehicle, pricedAt).owedMinor;
   const skip = { reason, note: note ?? '', approvedBy, at, waivedMinor: amountMinor };
-  const waived = addLine(closeBill(outcome, pricedAt), {
+  const charged = closeBill(outcome, pricedAt);
+  const waived = addLine(charged, {
     kind: 'waiver',
-    ...reduction(bill, amountMinor),
+    ...reduction(sumCharges(charged.lines.filter(({ payer }) => payer === 'guest')), amountMinor),
     reason,
     approvedBy,
   });

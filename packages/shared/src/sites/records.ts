@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { payeeSchema } from '../collection/payee';
 import { customerTypes, tariffBoardSchema } from '../fees';
 import { id, minor } from '../fields';
+import { siteTenantSchema } from '../tenants/records';
 import { taxDetailsSchema } from './tax-details';
 
 export const tariffSchema = tariffBoardSchema.extend({
@@ -50,6 +51,7 @@ export type Site = z.output<typeof siteSchema>;
 
 export const siteWithServicesSchema = siteSchema.extend({
   services: z.array(serviceSchema.extend({ tariff: tariffSchema })),
+  tenants: z.array(siteTenantSchema).optional().describe('Those at this site. Left out for drivers'),
   past: z
     .enum(['deleted', 'no_services'])
     .optional()

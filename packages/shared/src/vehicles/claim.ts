@@ -1,6 +1,7 @@
 import { Refusal } from '../errors';
 import { termsAt } from '../fees';
 import type { PricedService, Tariff } from '../sites/records';
+import { addValidation, validationBy } from '../tenants/validations';
 import { DAY_MS, earliest, msBetween } from '../time';
 import { checkCustomerType, detailFields, flagNewEmployee, type ResolvedDetails } from './details';
 import type { ClaimInput } from './inputs';
@@ -41,6 +42,7 @@ export function applyClaim(
     releaseCancelledAt: null,
     atDeskAt: null,
     handedOverAt: null,
+    validation: validationBy(claim.sponsor, stamp.at),
     billedMinutes: null,
     feeMinor: null,
     taxMinor: null,
@@ -58,9 +60,9 @@ export function applyClaim(
     createdBy: stamp.byUserId,
   };
   const claimed = flagNewEmployee(record(begin(vehicle, stamp), 'claim', {}), claim);
-  return claim.driverId
-    ? record(claimed, 'assign', { state: 'in_route', driverId: claim.driverId })
-    : claimed;
+  const { driverId, sponsor } = claim;
+  const assigned = driverId ? record(claimed, 'assign', { state: 'in_route', driverId }) : claimed;
+  return sponsor && claim.tenantId ? addValidation(assigned, sponsor) : assigned;
 }
 
 interface ClaimFacts {

@@ -1,6 +1,8 @@
-import { type DeskPayment, takeAtDesk } from '../payments/desk-payments';
+import { type DeskPayment, takeAtDesk, voidLaterValidation } from '../payments/desk-payments';
 import { type ApprovedSkip, handOver, skipPayment } from '../payments/settle';
 import type { Tariff } from '../sites/records';
+import type { Sponsor } from '../tenants/records';
+import { addValidation, dropValidation, keepStepsCurrent } from '../tenants/validations';
 import { correct, type Correction } from './details';
 import { stateAfter } from './lifecycle';
 import { begin, flagIf, type Outcome, record, type Stamp } from './outcome';
@@ -18,6 +20,8 @@ export type VehicleCommand =
   | { action: 'report_sighting'; sighting: Sighting }
   | { action: 'accept_sighting' | 'dismiss_sighting' }
   | { action: 'complain'; note: string }
+  | { action: 'validate'; sponsor: Sponsor }
+  | { action: 'remove_validation'; tenantId: string }
   | { action: 'hand_over'; startedAt?: string }
   | DeskPayment
   | ({ action: 'skip' } & ApprovedSkip);
@@ -69,11 +73,15 @@ export function applyCommand(vehicle: Vehicle, command: VehicleCommand, stamp: S
       return returnEarly(outcome, command.reason);
     case 'correct':
       return correct(outcome, command.details, command.tariff);
+    case 'validate':
+      return keepStepsCurrent(addValidation(outcome, command.sponsor), vehicle);
+    case 'remove_validation':
+      return dropValidation(outcome, command.action);
     case 'hand_over':
       return handOver(outcome, command.startedAt);
     case 'take_cash':
     case 'take_card':
-      return takeAtDesk(outcome, command);
+      return takeAtDesk(voidLaterValidation(outcome, command), command);
     case 'skip':
       return skipPayment(outcome, command);
   }

@@ -1,4 +1,5 @@
 import { Refusal } from '../errors';
+import { continuedSponsor } from '../tenants/validations';
 import { latest } from '../time';
 import { applyClaim } from './claim';
 import { detailsOf } from './details';
@@ -19,8 +20,8 @@ interface Continuation {
 }
 
 /** Time that was paid for or waived is not charged again. Any other, as after a full refund, still counts. */
-export const continuesFrom = ({ chargedMinor, skip, claimedAt, handedOverAt }: Vehicle) =>
-  chargedMinor === 0 && !skip ? claimedAt : (handedOverAt ?? claimedAt);
+export const continuesFrom = ({ chargedMinor, skip, validation, claimedAt, handedOverAt }: Vehicle) =>
+  chargedMinor === 0 && !skip && !validation?.billedMinor ? claimedAt : (handedOverAt ?? claimedAt);
 
 /** A car that stays after its handover: that stay keeps its money, and a linked one takes the car over. */
 export function continueStay(
@@ -37,7 +38,11 @@ export function continueStay(
   const { siteId, serviceId, conditionNote, location, bay, parkedAt } = vehicle;
   const ticketSecret = vehicle.ticketSecret ?? spareSecret;
   const claim = { ...detailsOf(vehicle), id, siteId, serviceId, conditionNote, ticketSecret, token };
-  const blank = applyClaim(claim, { ...vehicle.tariff, id: vehicle.tariffId }, stamp);
+  const blank = applyClaim(
+    { ...claim, sponsor: continuedSponsor(vehicle) },
+    { ...vehicle.tariff, id: vehicle.tariffId },
+    stamp,
+  );
   const claimedAt = continuesFrom(vehicle);
   const whereabouts: Partial<Vehicle> =
     inBay && bay !== null

@@ -48,8 +48,12 @@ export const eventTime = (vehicle: Vehicle, occurredAt: string | undefined, now:
 export const happenedAt = (vehicle: Vehicle, occurredAt: string | undefined, now: string) =>
   earliest(latest(occurredAt ?? now, vehicle.claimedAt), now);
 
-export function requireVersion({ version }: Vehicle, expectedVersion = version) {
-  if (expectedVersion !== version) throw new Refusal('stale_version');
+/** Whether nothing but a validation has happened since a version. */
+export const isCurrent = ({ version, validation }: Vehicle, seenVersion: number) =>
+  seenVersion === version || (validation?.version === version && seenVersion === version - 1);
+
+export function requireVersion(vehicle: Vehicle, expectedVersion = vehicle.version) {
+  if (!isCurrent(vehicle, expectedVersion)) throw new Refusal('stale_version');
 }
 
 function checkCommand(vehicle: Vehicle, command: VehicleCommand, facts: CommandFacts, at: string) {

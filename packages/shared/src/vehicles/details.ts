@@ -3,15 +3,21 @@ import { Refusal } from '../errors';
 import { type CustomerType, pricesAlike, termsAt } from '../fees';
 import { billAt } from '../payments/bill';
 import type { Tariff } from '../sites/records';
+import type { Sponsor } from '../tenants/records';
+import { validationBy } from '../tenants/validations';
 import type { VehicleDetails } from './inputs';
 import { flagIf, type Outcome, record } from './outcome';
 import type { Vehicle } from './records';
 
 /**
  * Details whose employee has been looked up: `employee` holds the name and company that go on the vehicle.
- * `newEmployee` says that the look-up found nobody, so the person was added unverified.
+ * `newEmployee` says that the look-up found nobody, so the person was added unverified. `sponsor` pays for the stay.
  */
-export type ResolvedDetails = VehicleDetails & { employee?: EmployeeDetails | null; newEmployee?: boolean };
+export type ResolvedDetails = VehicleDetails & {
+  employee?: EmployeeDetails | null;
+  newEmployee?: boolean;
+  sponsor?: Sponsor | null;
+};
 
 export type Correction = Partial<ResolvedDetails & Pick<Vehicle, 'serviceId'>>;
 
@@ -64,7 +70,7 @@ function fieldsAfter(vehicle: Vehicle, { serviceId = vehicle.serviceId, ...chang
 /** The part of a correction that differs from the vehicle. An employee's id and name go together. */
 export function changedDetails(vehicle: Vehicle, details: Correction): Correction {
   const { changed } = fieldsAfter(vehicle, details);
-  const isOfEmployee = (name: string) => name.startsWith('employee');
+  const isOfEmployee = (name: string) => name.startsWith('employee') || name === 'sponsor';
   const differs = (name: string) =>
     changed.some((field) => field === name || (isOfEmployee(field) && isOfEmployee(name)));
   return Object.fromEntries(Object.entries(details).filter(([name]) => differs(name)));
@@ -93,7 +99,10 @@ export function correct(outcome: Outcome, details: Correction, tariff?: Tariff):
       tariffId: tariff.id,
       tariff: { ...termsAt(tariff, before.claimedAt), cashRoundingMinor: before.tariff.cashRoundingMinor },
     };
-  const changes = { ...fields, ...prices };
+  // A tenant's promise was for one customer.
+  const isAnother = changed.includes('customerType') || changed.includes('employeeId');
+  const validation = isAnother ? validationBy(details.sponsor, outcome.stamp.at) : before.validation;
+  const changes = { ...fields, ...prices, validation };
   const corrected = record(outcome, 'correct', changes, {
     changed,
     ...(changed.includes('token') && { previousToken: before.token }),

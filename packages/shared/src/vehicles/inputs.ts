@@ -3,6 +3,7 @@ import { employeeDetails } from '../employees/records';
 import { customerTypes } from '../fees';
 import { id, instant, line, optionalPhone, optionalText, requiredText } from '../fields';
 import { zoneName } from '../sites/inputs';
+import { validationInput } from '../tenants/inputs';
 import { asciiDigits, searchKey } from '../text';
 import { problem } from '../validation';
 import { fetchStatuses, type Sighting, vehicleStates } from './records';
@@ -64,6 +65,8 @@ export const claimInput = vehicleDetailsInput.safeExtend({
   serviceId: id,
   driverId: id.nullish(),
   conditionNote: optionalText(300),
+  tenantId: id.nullish().describe('Validates a visitor’s stay'),
+  offline: validationInput.shape.offline,
   ticketSecret: ticketSecret.optional().describe('Random; lets a phone issue the guest’s ticket offline'),
 });
 export type ClaimInput = z.output<typeof claimInput>;

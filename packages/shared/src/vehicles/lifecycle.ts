@@ -1,12 +1,12 @@
 import type { User } from '../accounts/records';
 import { DAY_MS, msBetween } from '../time';
-import { type Vehicle, type VehicleState, vehicleStates } from './records';
+import { openStates, type Vehicle, type VehicleState, vehicleStates } from './records';
 
 export type Actor = Pick<User, 'id' | 'role'>;
 
 /** The part of a vehicle that says where it stands and who has it. */
 export type Standing = Pick<Vehicle, 'state' | 'driverId' | 'fetchStatus' | 'stillToArrive'> &
-  Partial<Pick<Vehicle, 'sighting' | 'continuedAs'>>;
+  Partial<Pick<Vehicle, 'sighting' | 'continuedAs' | 'validation'>>;
 
 export const isStillToArrive = ({ stillToArrive }: Standing) => stillToArrive;
 
@@ -59,6 +59,12 @@ const lifecycle = {
   dismiss_sighting: answerSighting,
   complain: { moves: keeping('handed_over') },
   continue_stay: { moves: keeping('handed_over'), when: ({ continuedAs }) => !continuedAs },
+  validate: { moves: keeping(...openStates), when: ({ validation }) => !validation },
+  // An employer is taken off by correcting who the customer is.
+  remove_validation: {
+    moves: keeping(...openStates),
+    when: ({ validation }) => !!validation && validation.by !== 'employer',
+  },
   take_cash: { moves: { release_requested: 'handed_over' } },
   take_card: { moves: { release_requested: 'handed_over' } },
   skip: { moves: { release_requested: 'handed_over' } },

@@ -3,6 +3,7 @@ import { customerTypes, tariffTermsSchema } from '../fees';
 import { id, instant, minor } from '../fields';
 import { ledgerSchema } from '../ledger/records';
 import { paymentMethods, paymentSchema, settlements, skipReasons } from '../payments/records';
+import { validationSchema } from '../tenants/records';
 
 export const openStates = ['claimed', 'in_route', 'parked', 'release_requested'] as const;
 export const vehicleStates = [...openStates, 'handed_over'] as const;
@@ -67,10 +68,11 @@ export const vehicleSchema = z.object({
   lastEventAt: instant,
   tariffId: id,
   tariff: tariffTermsSchema,
+  validation: validationSchema.nullable().describe('The tenant that pays for some or all of the stay'),
   billedMinutes: z.int().nullable(),
   feeMinor: minor.nullable(),
   taxMinor: minor.nullable(),
-  totalMinor: minor.nullable().describe('The stay’s price, less any goodwill that a refund gave'),
+  totalMinor: minor.nullable().describe('The stay’s price, with any tenant’s part, less any goodwill'),
   chargedMinor: minor.describe('The guest’s lines: the total after any waiver, undercharge and rounding'),
   paidMinor: z.int().describe('Money received, net of refunds and corrections, without tips'),
   paidBy: z.partialRecord(z.enum(paymentMethods), minor).describe('Received by each method, before refunds'),
@@ -114,6 +116,10 @@ const eventKinds = [
   'dismiss_sighting',
   'complain',
   'continue_stay',
+  'validate',
+  'remove_validation',
+  'void_validation',
+  'credit_tenant',
 ] as const;
 
 export const stateEventSchema = z.object({
@@ -143,6 +149,7 @@ export const stateEventSchema = z.object({
       previousPlate: z.string(),
       fetchStatus: z.enum(fetchStatuses),
       note: z.string(),
+      tenantName: z.string(),
       stayId: id.describe('The linked stay'),
     })
     .partial(),

@@ -4,6 +4,7 @@ import { amount, moment, nullable, text, unread, uuid } from '../columns';
 import { checks, migrationIndexes, relationsFrom } from '../constraints';
 import type { CashUpRow } from './cash-ups.entity';
 import type { SiteRow } from './sites.entity';
+import type { TenantRow } from './tenants.entity';
 import type { UserRow } from './users.entity';
 import type { VehicleRow } from './vehicles.entity';
 
@@ -14,6 +15,7 @@ interface BillLineRow extends BillLine {
   cashUpId: string | null;
   vehicle?: VehicleRow;
   site?: SiteRow;
+  tenant?: TenantRow;
   author?: UserRow;
   approver?: UserRow;
   cashUp?: CashUpRow;
@@ -29,6 +31,7 @@ export const BillLineEntity = new EntitySchema<BillLineRow>({
     siteId: uuid,
     kind: text,
     payer: text,
+    tenantId: nullable(uuid),
     feeMinor: amount,
     taxMinor: amount,
     reason: nullable(text),
@@ -40,6 +43,7 @@ export const BillLineEntity = new EntitySchema<BillLineRow>({
   relations: {
     vehicle: belongsTo('Vehicle', 'vehicleId', 'CASCADE'),
     site: belongsTo('Site', 'siteId'),
+    tenant: belongsTo('Tenant', 'tenantId'),
     author: belongsTo('User', 'enteredBy'),
     approver: belongsTo('User', 'approvedBy'),
     cashUp: belongsTo('CashUp', 'cashUpId'),
@@ -47,10 +51,12 @@ export const BillLineEntity = new EntitySchema<BillLineRow>({
   indices: [
     { name: 'bill_lines_vehicle', columns: ['vehicleId'] },
     { name: 'bill_lines_waivers', columns: ['cashUpId', 'siteId'], where: "kind = 'waiver'" },
+    { name: 'bill_lines_tenant', columns: ['tenantId', 'at'], where: '"tenantId" IS NOT NULL' },
     ...migrationIndexes('bill_lines_charges'),
   ],
   checks: checks({
     bill_lines_kind_check: "kind IN ('parking', 'waiver', 'rounding', 'undercharge', 'goodwill')",
+    bill_lines_tenant_pays: `("tenantId" IS NOT NULL) = (payer = 'tenant')`,
     bill_lines_payer_check: "payer IN ('guest', 'tenant')",
   }),
 });

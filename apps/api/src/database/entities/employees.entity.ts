@@ -2,6 +2,7 @@ import type { Employee, Organisation } from '@keystand/shared';
 import { EntitySchema } from 'typeorm';
 import { boolean, moment, nullable, primaryId, text, uuid } from '../columns';
 import { migrationIndexes, relationsFrom } from '../constraints';
+import type { TenantRow } from './tenants.entity';
 
 const belongsTo = relationsFrom('employees');
 
@@ -9,9 +10,11 @@ const belongsTo = relationsFrom('employees');
 export interface EmployeeRow extends Employee {
   archivedAt: string | null;
   organisation?: Organisation;
+  tenant?: TenantRow | null;
 }
 
-// The database keeps two more columns by itself: `searchText` and `revision`.
+// The database keeps two more columns by itself: `searchText` and `revision`. It also sets `tenantId` whenever
+// `company` is written, adding the tenant if it is new.
 export const EmployeeEntity = new EntitySchema<EmployeeRow>({
   name: 'Employee',
   tableName: 'employees',
@@ -21,10 +24,14 @@ export const EmployeeEntity = new EntitySchema<EmployeeRow>({
     employeeCode: text,
     name: text,
     company: text,
+    tenantId: nullable(uuid),
     qrPayload: text,
     verified: boolean,
     archivedAt: nullable(moment),
   },
-  relations: { organisation: belongsTo('Organisation', 'orgId') },
-  indices: migrationIndexes('employees_code', 'employees_badge', 'employees_by_name', 'employees_revision'),
+  relations: { organisation: belongsTo('Organisation', 'orgId'), tenant: belongsTo('Tenant', 'tenantId') },
+  indices: [
+    { name: 'employees_tenant', columns: ['tenantId'] },
+    ...migrationIndexes('employees_code', 'employees_badge', 'employees_by_name', 'employees_revision'),
+  ],
 });

@@ -18,6 +18,7 @@ import { SiteEntity } from './sites.entity';
 import { StateEventEntity } from './state-events.entity';
 import { TariffEntity } from './tariffs.entity';
 import { TaxDocumentEntity, TaxSeriesEntity } from './tax-documents.entity';
+import { TenantEntity } from './tenants.entity';
 import { UserEntity } from './users.entity';
 import { VehicleEntity } from './vehicles.entity';
 
@@ -44,6 +45,7 @@ export const entities = [
   TariffEntity,
   TaxDocumentEntity,
   TaxSeriesEntity,
+  TenantEntity,
   UserEntity,
   VehicleEntity,
 ];

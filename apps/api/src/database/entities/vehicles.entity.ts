@@ -82,6 +82,7 @@ export const VehicleEntity = new EntitySchema<VehicleRow>({
     requestedFor: nullable(moment),
     tariffId: uuid,
     tariff: json,
+    validation: nullable(json),
     skip: nullable(json),
     createdBy: uuid,
     ...progressColumns,

@@ -14,6 +14,7 @@ import { Whereabouts } from './1799280014000-whereabouts';
 import { TariffBoards } from './1799280015000-tariff-boards';
 import { Activity } from './1799280014500-activity';
 import { TaxDocuments } from './1799280016000-tax-documents';
+import { Tenants } from './1799280018000-tenants';
 import { Guests } from './1799280023000-guests';
 
 export const migrations = [
@@ -33,5 +34,6 @@ export const migrations = [
   TariffBoards,
   Activity,
   TaxDocuments,
+  Tenants,
   Guests,
 ];

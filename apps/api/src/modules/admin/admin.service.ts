@@ -15,6 +15,8 @@ const topicsBySubject = {
   service: ['sites'],
   tariff: ['sites'],
   payee: ['sites'],
+  tenant: ['sites', 'employees'],
+  tenantLink: [],
   bankSecret: [],
   user: ['profile', 'drivers'],
   pin: [],

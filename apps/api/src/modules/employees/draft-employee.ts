@@ -12,6 +12,7 @@ export const draftEmployee = (
   ...details,
   id: randomUUID(),
   orgId,
+  tenantId: null,
   qrPayload: qrPayload ?? randomBadge(),
   verified: true,
   archivedAt: null,

@@ -58,7 +58,7 @@ export const updateEmployee = (context: Context, user: Requester, id: string, ed
     const changes = mergeEdit(employeeChanges, before, edit);
     const employee = { ...before, ...changes, qrPayload: changes.qrPayload ?? before.qrPayload };
     await manager.update(EmployeeEntity, id, employee);
-    return employee;
+    return readEmployee(manager, user.orgId, id);
   });
 
 export const reissueBadge = (context: Context, user: Requester, id: string) =>

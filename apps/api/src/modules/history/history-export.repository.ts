@@ -23,6 +23,7 @@ const fields = [
   'paidMinor',
   'paidBy',
   'skip',
+  'validation',
 ] as const;
 
 /** The row's day by the site's clocks. */

@@ -1,8 +1,17 @@
-import { currencyDigits, mapPrices, MAX_PRICE_MINOR, Refusal, type Tariff } from '@keystand/shared';
+import {
+  currencyDigits,
+  mapPrices,
+  mapTenantAmounts,
+  MAX_PRICE_MINOR,
+  Refusal,
+  type Tariff,
+  type TenantTerms,
+} from '@keystand/shared';
 import { type EntityManager, type EntitySchema, type FindOptionsWhere, In } from 'typeorm';
 import { PastSetupEntity } from '../../database/entities/past-setups.entity';
 import { SiteEntity } from '../../database/entities/sites.entity';
 import { TariffEntity } from '../../database/entities/tariffs.entity';
+import { TenantEntity } from '../../database/entities/tenants.entity';
 
 /** The same figure in another currency's minor units. Decimals that it lacks are rounded half up, but never to nothing. */
 function sameFigure(minor: number, from: string, to: string) {
@@ -32,5 +41,9 @@ export async function keepPricesAsTyped(manager: EntityManager, orgId: string, f
   // A claim that is still on a phone will be priced by one of these.
   await priced(PastSetupEntity, { orgId, subjectId: In(tariffs.map(({ id }) => id)) }, ({ setup }) => ({
     setup: mapPrices(setup as Tariff, convert),
+  }));
+  const tenants = await priced(TenantEntity, { orgId }, (tenant) => mapTenantAmounts(tenant, convert));
+  await priced(PastSetupEntity, { orgId, subjectId: In(tenants.map(({ id }) => id)) }, ({ setup }) => ({
+    setup: mapTenantAmounts(setup as TenantTerms, convert),
   }));
 }

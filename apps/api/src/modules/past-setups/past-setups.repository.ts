@@ -1,4 +1,4 @@
-import type { CustomerType, Tariff, User } from '@keystand/shared';
+import type { CustomerType, Tariff, TenantTerms, User } from '@keystand/shared';
 import { type EntityManager, MoreThan } from 'typeorm';
 import { PastSetupEntity } from '../../database/entities/past-setups.entity';
 
@@ -7,6 +7,7 @@ interface Setups {
   site: { active: boolean; zones: string[] };
   service: { open: boolean; customerTypes: CustomerType[]; tariffId: string };
   tariff: Tariff;
+  tenant: TenantTerms;
   user: Pick<User, 'role' | 'siteIds' | 'onDuty' | 'available'>;
 }
 
@@ -18,6 +19,10 @@ const SETUPS = `
   FROM services WHERE "siteId" IN (SELECT id FROM sites WHERE "orgId" = $1)
   UNION ALL
   SELECT id, to_jsonb(tariffs) - 'orgId' - 'archivedAt' FROM tariffs WHERE "orgId" = $1
+  UNION ALL
+  SELECT id, jsonb_build_object('siteIds', "siteIds", 'visitorCover', "visitorCover", 'paysForEmployees', "paysForEmployees",
+    'deskMayValidate', "deskMayValidate", 'monthlyLimitMinor', "monthlyLimitMinor")
+  FROM tenants WHERE "orgId" = $1 AND "mergedInto" IS NULL
   UNION ALL
   SELECT id, jsonb_build_object('role', role, 'siteIds', "siteIds", 'onDuty', "onDuty", 'available', available)
   FROM users WHERE "orgId" = $1 AND "deletedAt" IS NULL`;

@@ -18,7 +18,10 @@ const sitesWhere = (condition: string) => `
     SELECT to_jsonb(service) - 'archivedAt' || jsonb_build_object('tariff',
       to_jsonb(tariff) - 'archivedAt' - 'orgId' || jsonb_build_object('timezone', site.timezone))
     FROM services service JOIN tariffs tariff ON tariff.id = service."tariffId"
-    WHERE service."siteId" = site.id AND ${isListed('service')} ORDER BY service.name) AS services
+    WHERE service."siteId" = site.id AND ${isListed('service')} ORDER BY service.name) AS services, ARRAY(
+    SELECT to_jsonb(tenant) FROM (
+      SELECT id, name, "formerNames", "visitorCover", "paysForEmployees", "deskMayValidate" FROM tenants
+      WHERE "orgId" = site."orgId" AND "mergedInto" IS NULL AND site.id = ANY("siteIds") ORDER BY name) tenant) AS tenants
   FROM sites site WHERE id = ANY($1) AND ${condition} ORDER BY name`;
 
 export const findSitesWithServices = (manager: EntityManager, siteIds: string[]) =>

@@ -23,9 +23,10 @@ const siteRecord = ({ archivedAt, ...site }: SiteRow): Site => site;
 
 /** With `withPast`, a manager also learns which sites have only their records left. */
 export async function listSites({ db: { manager } }: Context, user: Requester, withPast: boolean) {
-  if (user.role !== 'manager') return findSitesWithServices(manager, user.siteIds);
-  const sites = await findSitesWithServices(manager, user.orgSiteIds);
-  if (!withPast) return sites;
+  const isManager = user.role === 'manager';
+  const sites = await findSitesWithServices(manager, isManager ? user.orgSiteIds : user.siteIds);
+  if (user.role === 'driver') return sites.map(({ tenants, ...site }) => site);
+  if (!isManager || !withPast) return sites;
   for (const site of sites) {
     if (site.services.length === 0 && (await hasRecords(manager, site.id))) site.past = 'no_services';
   }

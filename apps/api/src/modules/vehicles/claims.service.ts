@@ -8,6 +8,7 @@ import {
   detailsOf,
   happenedAt,
   type Language,
+  type Outcome,
   parseInput,
   Refusal,
   requireVersion,
@@ -15,6 +16,7 @@ import {
   type Vehicle,
   vehicleDetailsInput,
 } from '@keystand/shared';
+import type { EntityManager } from 'typeorm';
 import { VehicleEntity } from '../../database/entities/vehicles.entity';
 import { violatedUniqueIndex } from '../../database/failures';
 import type { Context } from '../../shared/context';
@@ -25,6 +27,7 @@ import { admitSender, claimFactsThen } from './late-steps';
 import type { Origin } from './origin';
 import { saveOutcome } from './outcomes.repository';
 import { type EarlierCommand, repeatAnswer } from './repeats';
+import { judgeValidation, sponsorOfEmployee } from './sponsors.service';
 
 export const newTicketSecret = () => randomBytes(16).toString('base64url');
 
@@ -43,10 +46,12 @@ export async function claimVehicle(context: Context, origin: Origin, input: Clai
   const { siteActive, serviceOpen, driver, earlier, ...service } = await claimFactsThen(step, await load());
   if (earlier) return repeat(earlier);
 
-  const { details, newEmployee } = await resolveEmployee(context, origin.sender.orgId, input);
+  const { orgId, role: validator } = origin.sender;
+  const { details, newEmployee, employer } = await resolveEmployee(context, orgId, input);
+  const sponsor = await sponsorOfEmployee({ ...step, setupChanged: service.setupChanged }, employer);
   const ticketSecret = input.ticketSecret ?? newTicketSecret();
   const outcome = decideClaim(
-    { ...input, ...details, id, ticketSecret },
+    { ...input, ...details, id, ticketSecret, sponsor },
     {
       authorId: origin.authorId,
       now,
@@ -55,13 +60,17 @@ export async function claimVehicle(context: Context, origin: Origin, input: Clai
       driverAssignable: canTakeJob(driverId, driver),
     },
   );
+  async function save(db: EntityManager, decided: Outcome) {
+    const decision = { ...decided, flags: [...decided.flags, ...lateFlags], newEmployee };
+    await saveOutcome(db, decision, { before: null, origin, now: context.clock.now() });
+    return decided.vehicle;
+  }
   try {
-    await saveOutcome(
-      manager,
-      { ...outcome, flags: [...outcome.flags, ...lateFlags], newEmployee },
-      { before: null, origin, now: context.clock.now() },
+    const { tenantId, offline } = input;
+    if (!tenantId) return await save(manager, outcome);
+    return await context.db.transaction(async (transaction) =>
+      save(transaction, await judgeValidation(transaction, outcome, { orgId, tenantId, validator, offline })),
     );
-    return outcome.vehicle;
   } catch (error) {
     // The claim that took the token may be this very command, sent twice at once.
     const index = violatedUniqueIndex(error);
@@ -106,9 +115,11 @@ export function correctClaim(
       ...changes,
     };
     parseInput(vehicleDetailsInput, merged, translator(language));
-    const { details, newEmployee } = namesEmployee
+    const { details, newEmployee, employer } = namesEmployee
       ? await resolveEmployee(context, origin.sender.orgId, merged)
-      : { details: merged, newEmployee: undefined };
+      : { details: merged };
+    const arrival = { manager: context.db.manager, siteId: vehicle.siteId, at: vehicle.claimedAt };
+    const sponsor = await sponsorOfEmployee(arrival, employer);
     const { serviceId = vehicle.serviceId } = changes;
     const at = happenedAt(vehicle, occurredAt, facts.now);
     const service =
@@ -117,7 +128,7 @@ export function correctClaim(
         : await otherService(context, origin, { ...vehicle, serviceId }, at);
     const command = {
       action: 'correct',
-      details: { ...details, serviceId },
+      details: { ...details, serviceId, sponsor },
       tariff: service?.tariff,
     } as const;
     return {

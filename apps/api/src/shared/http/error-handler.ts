@@ -9,6 +9,7 @@ const codeByUniqueIndex: Record<string, ErrorCode> = {
   users_email: 'email_in_use',
   employees_code: 'employee_code_in_use',
   employees_badge: 'badge_in_use',
+  tenants_name: 'tenant_name_in_use',
 };
 
 function refusalFor(error: unknown) {

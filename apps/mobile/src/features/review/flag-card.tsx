@@ -32,6 +32,9 @@ const looks: Record<FlagKind, { name: IconName; tone: Tone }> = {
   old_claim: { name: 'hourglass-outline', tone: 'neutral' },
   left_site: { name: 'business-outline', tone: 'neutral' },
   complaint: { name: 'chatbox-ellipses-outline', tone: 'warning' },
+  tenant_over_limit: { name: 'speedometer-outline', tone: 'warning' },
+  validation_refused: { name: 'storefront-outline', tone: 'warning' },
+  validation_queried: { name: 'help-circle-outline', tone: 'warning' },
   sent_for_author: { name: 'people-outline', tone: 'neutral' },
 };
 

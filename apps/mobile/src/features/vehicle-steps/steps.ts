@@ -3,7 +3,16 @@ import { serverNow } from '@/lib/api';
 
 /** What a button on a vehicle does. One step may stand for several of the rule book's actions. */
 export type VehicleStep =
-  | Exclude<Action, 'assign_fetcher' | 'take_cash' | 'take_card' | 'complain' | `${string}_sighting`>
+  | Exclude<
+      Action,
+      | 'assign_fetcher'
+      | 'take_cash'
+      | 'take_card'
+      | 'complain'
+      | 'validate'
+      | 'remove_validation'
+      | `${string}_sighting`
+    >
   | 'take'
   | 'send'
   | 'reassign'

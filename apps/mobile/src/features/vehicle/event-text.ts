@@ -97,6 +97,11 @@ function whatHappened(event: StateEvent, stay: Stay, t: Translate, money: Money)
         ', ',
       );
     }
+    case 'validate':
+    case 'remove_validation':
+    case 'void_validation':
+    case 'credit_tenant':
+      return t(`tenants.event.${kind}`, { tenantName: detail.tenantName, note: detail.note, amount });
     case 'tip':
       return t('vehicle.event.tip', { tip });
     case 'bank_correction':
@@ -123,8 +128,9 @@ export function eventText(event: StateEvent, stay: Stay, t: Translate, money: Mo
   return alsoHandedOver ? t('vehicle.event.andHandedOver', { event: text }) : text;
 }
 
-/** Who did it. Only the bank confirms or corrects a payment, and only a guest does anything else, without signing in. */
+/** Who did it. Without signing in, a reception validates, the bank confirms or corrects, and a guest does the rest. */
 export function eventAuthor({ byUserId, kind }: StateEvent, stay: Stay, t: Translate): string {
   if (byUserId) return nameOf(byUserId, stay, t);
+  if (kind === 'validate') return t('tenants.reception');
   return t(kind === 'payment' || kind === 'bank_correction' ? 'vehicle.by.bank' : 'vehicle.by.guest');
 }

@@ -2,6 +2,7 @@ import {
   applyClaim,
   applyCommand,
   type DeskPayment,
+  isCurrent,
   isDeskPayment,
   isSettled,
   latest,
@@ -40,7 +41,7 @@ function afterStep(vehicle: Vehicle | undefined, entry: QueueEntry, followsLastA
   if (!vehicle) return undefined;
 
   const isExpectedVersion =
-    followsLastApplied || isUnversioned(entry) || vehicle.version === entry.expectedVersion;
+    followsLastApplied || isUnversioned(entry) || isCurrent(vehicle, entry.expectedVersion);
   const applies = isDeskPayment(step)
     ? lacksMoney(vehicle, step, entry)
     : isExpectedVersion && stateAfter(step.action, vehicle);

@@ -1,6 +1,7 @@
 import type { Vehicle } from '@keystand/shared';
 
-type LaterFields = 'chargedMinor' | 'paidBy' | 'sighting' | 'stillToArrive' | 'continuedAs' | 'requestedFor';
+type LaterFields =
+  'chargedMinor' | 'paidBy' | 'sighting' | 'stillToArrive' | 'continuedAs' | 'validation' | 'requestedFor';
 
 /** Release 0.1.0 cached its vehicles without these. */
 export type CachedVehicle = Omit<Vehicle, LaterFields> & Partial<Pick<Vehicle, LaterFields>>;
@@ -13,6 +14,7 @@ export function upgradeVehicle(cached: CachedVehicle): Vehicle {
     sighting: null,
     stillToArrive: state === 'handed_over' && driverId !== null && atDeskAt === null,
     continuedAs: null,
+    validation: null,
     requestedFor: null,
     ...cached,
   };

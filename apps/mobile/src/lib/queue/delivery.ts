@@ -1,13 +1,14 @@
-import { isDeskPayment, photoEndpoints, photoUrl, vehicleEndpoints } from '@keystand/shared';
+import { photoEndpoints, photoUrl, vehicleEndpoints } from '@keystand/shared';
 import { createStore } from 'zustand/vanilla';
 import { ApiError, hasCode, isRefusal } from '../api/api-error';
 import {
+  type ClaimStep,
   handsOver,
+  hasOfflineForm,
   isMoney,
   isPhotos,
   isUnversioned,
   needsAnswerFirst,
-  type ClaimStep,
   type PhotoStep,
   type QueueChange,
   type QueuedCommand,
@@ -40,8 +41,8 @@ export function createDelivery({ api, journal, waiters, board, photos, user, new
   const stillQueued = (sent: QueueEntry) =>
     journal.entries().find(({ key, commandId }) => key === sent.key && commandId === sent.commandId);
 
-  async function deliverStep(sent: QueueEntry, step: ClaimStep | QueuedCommand) {
-    const vehicle = await sendStep(api, sent, step).catch(async (error: unknown) => {
+  async function deliverStep(sent: QueueEntry, step: ClaimStep | QueuedCommand, offline: boolean) {
+    const vehicle = await sendStep(api, sent, step, offline).catch(async (error: unknown) => {
       if (step.action !== 'claim' || waiters.has(sent.key) || !hasCode(error, 'already_exists')) throw error;
       // After a restore, another phone may have sent the same car again first.
       await board
@@ -154,13 +155,13 @@ export function createDelivery({ api, journal, waiters, board, photos, user, new
   async function deliver(entry: QueueEntry) {
     const { key, step } = entry;
     const isDeskWaiting =
-      isDeskPayment(step) && waiters.has(key) && !blockedSteps(journal.entries()).has(key);
+      hasOfflineForm(entry) && waiters.has(key) && !blockedSteps(journal.entries()).has(key);
     try {
       if (step.action === 'add_photos') await deliverPhoto(entry, step);
-      else await deliverStep(entry, isDeskWaiting ? { ...step, offline: false } : step);
+      else await deliverStep(entry, step, !isDeskWaiting);
     } catch (error) {
       if (!isRefusal(error)) throw error;
-      // The desk stopped waiting and let the car go, so this money is sent again as taken offline.
+      // The desk stopped waiting and let the car go, so this is sent again as done offline.
       if (isDeskWaiting && !waiters.has(key)) return;
       await refuse(entry, explainRefusal(entry, error));
     }

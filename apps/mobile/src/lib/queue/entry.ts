@@ -84,14 +84,22 @@ export const isUnversioned = hasAction(
   'arrive',
   'report_sighting',
   'complain',
+  'validate',
+  'remove_validation',
 );
 
 /** These say where someone left the car, which stays true though the step is refused. */
 export const tellsWhereabouts = hasAction('park', 'move', 'start_fetch', 'arrive');
 
+/** The server refuses these while the desk waits for its answer. Sent as offline, they are recorded or flagged. */
+export const hasOfflineForm = ({ step }: QueueEntry) =>
+  step.action === 'claim'
+    ? Boolean(step.claim.tenantId)
+    : hasAction('take_cash', 'take_card', 'validate', 'remove_validation')({ step });
+
 /** The user can still put these right if the server refuses, so online they are not shown until it answers. */
 export const needsAnswerFirst = (entry: QueueEntry) =>
-  hasAction('claim', 'correct', 'take_cash', 'take_card', 'hand_over')(entry) || isTakingJob(entry);
+  hasAction('claim', 'correct', 'hand_over')(entry) || hasOfflineForm(entry) || isTakingJob(entry);
 
 export const givesJob = hasAction('assign', 'assign_fetcher');
 

@@ -1,4 +1,10 @@
-import { type DeskPayment, paymentEndpoints, type Vehicle, vehicleEndpoints } from '@keystand/shared';
+import {
+  type DeskPayment,
+  paymentEndpoints,
+  validationEndpoints,
+  type Vehicle,
+  vehicleEndpoints,
+} from '@keystand/shared';
 import type { Api } from '../api/client';
 import type { ClaimStep, QueueEntry, QueuedCommand } from './entry';
 
@@ -16,6 +22,7 @@ export async function sendStep(
   api: Api,
   entry: QueueEntry,
   step: ClaimStep | QueuedCommand,
+  offline: boolean,
 ): Promise<Vehicle | null> {
   const { occurredAt, expectedVersion } = entry;
   const options = { commandId: entry.commandId, authorId: entry.author.id };
@@ -24,10 +31,10 @@ export async function sendStep(
 
   switch (step.action) {
     case 'claim':
-      return api(vehicleEndpoints.claim, { body: { ...step.claim, occurredAt } }, options);
+      return api(vehicleEndpoints.claim, { body: { ...step.claim, occurredAt, offline } }, options);
     case 'take_cash':
     case 'take_card': {
-      const body = { ...paymentBody(step), vehicleId: params.id, occurredAt };
+      const body = { ...paymentBody(step), vehicleId: params.id, occurredAt, offline };
       return (await api(paymentEndpoints.create, { body }, options)).vehicle;
     }
     case 'start_fetch':
@@ -52,6 +59,14 @@ export async function sendStep(
     case 'dismiss_sighting': {
       const body = { accept: step.action === 'accept_sighting', ...versioned };
       return api(vehicleEndpoints.answerSighting, { params, body }, options);
+    }
+    case 'validate': {
+      const body = { tenantId: step.sponsor.tenantId, occurredAt, offline };
+      return api(validationEndpoints.add, { params, body }, options);
+    }
+    case 'remove_validation': {
+      const body = { tenantId: step.tenantId, occurredAt, offline };
+      return api(validationEndpoints.remove, { params, body }, options);
     }
     case 'complain':
       return api(vehicleEndpoints.complain, { params, body: { note: step.note, occurredAt } }, options);

@@ -3,12 +3,13 @@ import {
   changedDetails,
   type ClaimInput,
   type DeskPayment,
+  isCurrent,
   isDeskPayment,
   isSettled,
   type PhotoStage,
+  serial,
   type Tariff,
   type Vehicle,
-  serial,
 } from '@keystand/shared';
 import { ApiError } from '../api/api-error';
 import { shownEntries, applyPending } from '../board/overlay';
@@ -148,7 +149,8 @@ export function createSubmitter({ journal, waiters, board, user, isOnline, now, 
         const vehicle = shown(seen);
         const earlier = pendingFor(seen.id).filter((entry) => !isPhotos(entry));
         const mayBeSecondTap = isMoney({ step }) && earlier.some(isMoney);
-        if ((mayBeSecondTap || !isUnversioned({ step })) && seen.version < vehicle.version) {
+        const isOutdated = seen.version < vehicle.version && !isCurrent(vehicle, seen.version);
+        if ((mayBeSecondTap || !isUnversioned({ step })) && isOutdated) {
           throw new ApiError('stale_version');
         }
         if (isDeskPayment(step) && step.onlyIfOwed && isSettled(vehicle)) {

@@ -42,6 +42,11 @@ export const errors = defineMessages({
     email_in_use: 'That e-mail address already has an account',
     employee_code_in_use: 'Another employee has that id',
     badge_in_use: 'Another employee has that badge',
+    tenant_name_in_use: 'Another tenant has that name',
+    already_validated: 'Another tenant already pays for this stay',
+    not_covered: 'That tenant does not cover this stay',
+    desk_may_not_validate: 'Only that tenant’s reception, or a manager, can validate for it',
+    tenant_limit_reached: 'That tenant has reached its monthly limit',
     edit_clash:
       'Not saved: this changed while you were editing. Save again to replace that change, or go back to keep it',
     has_open_vehicles: 'It is in use by a vehicle that is still on site',
@@ -105,6 +110,11 @@ export const errors = defineMessages({
     email_in_use: 'Ese correo ya tiene una cuenta',
     employee_code_in_use: 'Otro empleado tiene ese código',
     badge_in_use: 'Otro empleado tiene esa credencial',
+    tenant_name_in_use: 'Otro inquilino tiene ese nombre',
+    already_validated: 'Otro inquilino ya paga esta estancia',
+    not_covered: 'Ese inquilino no cubre esta estancia',
+    desk_may_not_validate: 'Solo la recepción de ese inquilino, o un gerente, puede validar por él',
+    tenant_limit_reached: 'Ese inquilino alcanzó su límite mensual',
     edit_clash:
       'No se guardó: esto cambió mientras editabas. Guarda de nuevo para sustituir ese cambio, o vuelve atrás para conservarlo',
     has_open_vehicles: 'Lo usa un vehículo que sigue en la sede',

@@ -31,5 +31,6 @@ export { sites } from './sites';
 export { sync } from './sync';
 export { tableFile } from './table-file';
 export { tax } from './tax';
+export { tenants } from './tenants';
 export { terms } from './terms';
 export { vehicle } from './vehicle';

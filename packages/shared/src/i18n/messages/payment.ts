@@ -27,6 +27,7 @@ export const payment = defineMessages({
       card: 'Already paid by card',
       skipped: 'Payment already skipped',
       free: 'Already handed over free',
+      tenant: 'Already billed to a tenant',
       cashInHand:
         'Take nothing more. If you hold the guest’s cash, give it back, or keep {{amount}} as a refund due.',
       cardInHand:
@@ -248,6 +249,7 @@ export const payment = defineMessages({
       card: 'Ya pagado con tarjeta',
       skipped: 'El cobro ya se omitió',
       free: 'Ya entregado sin cargo',
+      tenant: 'Ya cargado a un inquilino',
       cashInHand:
         'No cobres nada más. Si tienes el efectivo del cliente, devuélvelo o guarda {{amount}} como reembolso pendiente.',
       cardInHand:

@@ -27,6 +27,9 @@ export const review = defineMessages({
       sent_for_author: 'Sent for a colleague',
       left_site: 'Sent after leaving the site',
       complaint: 'Complaint',
+      tenant_over_limit: 'Tenant over its limit',
+      validation_refused: 'Validation not accepted',
+      validation_queried: 'Queried by a tenant',
     },
     what: {
       skip: '{{name}} skipped {{amount}}, approved by {{approver}}.',
@@ -51,6 +54,12 @@ export const review = defineMessages({
       old_claim: '{{name}} claimed this vehicle more than 7 days before the claim reached the server.',
       sent_for_author: '{{name}} sent a step that a colleague had left waiting on the phone.',
       left_site: '{{name}} did this with no signal, and no longer worked at the site when it arrived.',
+      tenant_over_limit:
+        '{{name}} validated this with no signal. It took the tenant’s month to {{amount}}, past its limit of {{expected}}.',
+      validation_refused:
+        '{{name}} validated this with no signal, which the tenant’s terms did not allow. The tenant is not billed.',
+      validation_queried:
+        'The tenant’s reception does not recognise this visitor. Open the vehicle to take it off their bill.',
       complaint: '{{name}} recorded a complaint after the handover.',
     },
     bankReference: 'Bank reference: {{reference}}',
@@ -83,6 +92,9 @@ export const review = defineMessages({
     kindFilter: 'Tipo',
     allKinds: 'Todos',
     kind: {
+      tenant_over_limit: 'Inquilino sobre su límite',
+      validation_refused: 'Validación no aceptada',
+      validation_queried: 'Consulta de un inquilino',
       skip: 'Cobro omitido',
       refund_due: 'Reembolso pendiente',
       manual_qr: 'QR confirmado a mano',
@@ -104,6 +116,12 @@ export const review = defineMessages({
       complaint: 'Reclamación',
     },
     what: {
+      tenant_over_limit:
+        '{{name}} validó esto sin señal. El mes del inquilino llegó a {{amount}}, por encima de su límite de {{expected}}.',
+      validation_refused:
+        '{{name}} validó esto sin señal, y las condiciones del inquilino no lo permitían. No se le cobra al inquilino.',
+      validation_queried:
+        'La recepción del inquilino no reconoce a este visitante. Abre el vehículo para quitarlo de su cuenta.',
       skip: '{{name}} omitió {{amount}}, con la aprobación de {{approver}}.',
       refund_due: 'El cliente pagó {{amount}} de más.',
       manual_qr: '{{name}} confirmó {{amount}} sin el aviso del banco. Compruébalo en el extracto.',

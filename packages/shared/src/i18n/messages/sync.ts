@@ -49,6 +49,8 @@ export const sync = defineMessages({
       accept_sighting: 'Accept the reported place',
       dismiss_sighting: 'Dismiss the reported place',
       complain: 'Complaint',
+      validate: 'Bill to a tenant',
+      remove_validation: 'Take a tenant off',
     },
     status: { refused: 'Refused', held: 'Waits for the step above', moot: 'No longer applies' },
     way: {
@@ -146,6 +148,8 @@ export const sync = defineMessages({
       accept_sighting: 'Aceptar el lugar indicado',
       dismiss_sighting: 'Descartar el lugar indicado',
       complain: 'Reclamación',
+      validate: 'Cargar a un inquilino',
+      remove_validation: 'Quitar a un inquilino',
     },
     status: { refused: 'Rechazado', held: 'Espera al paso anterior', moot: 'Ya no procede' },
     way: {

@@ -13,7 +13,7 @@ export const terms = defineMessages({
     fetch: { on_its_way: 'On its way', at_desk: 'At desk' },
     role: { supervisor: 'Supervisor', driver: 'Driver', manager: 'Manager' },
     customerType: { visitor: 'Visitor', employee: 'Employee' },
-    settlement: { cash: 'Cash', qr: 'QR', card: 'Card', skipped: 'Skipped', free: 'Free' },
+    settlement: { cash: 'Cash', qr: 'QR', card: 'Card', skipped: 'Skipped', free: 'Free', tenant: 'Tenant' },
     skipReason: {
       'Management guest': 'Management guest',
       'Tenant agreement': 'Tenant agreement',
@@ -35,7 +35,14 @@ export const terms = defineMessages({
     fetch: { on_its_way: 'En camino', at_desk: 'En el mostrador' },
     role: { supervisor: 'Supervisor', driver: 'Conductor', manager: 'Gerente' },
     customerType: { visitor: 'Visitante', employee: 'Empleado' },
-    settlement: { cash: 'Efectivo', qr: 'QR', card: 'Tarjeta', skipped: 'Omitido', free: 'Gratis' },
+    settlement: {
+      cash: 'Efectivo',
+      qr: 'QR',
+      card: 'Tarjeta',
+      skipped: 'Omitido',
+      free: 'Gratis',
+      tenant: 'Inquilino',
+    },
     skipReason: {
       'Management guest': 'Invitado de la gerencia',
       'Tenant agreement': 'Acuerdo con el inquilino',

@@ -1,0 +1,56 @@
+import { creditTenant, type tenantEndpoints, type validationEndpoints } from '@keystand/shared';
+import type { Handler } from '../../shared/http/route';
+import { keyedCreation } from '../../shared/new-record-id';
+import { changeLedger } from '../payments/payments.service';
+import { newTicketSecret } from '../vehicles/claims.service';
+import { originOf } from '../vehicles/origin';
+import * as links from './links.service';
+import { archiveTenant, createTenant, listTenants, mergeTenant, updateTenant } from './tenants.service';
+import { removeValidation, validateStay } from './validations.service';
+
+type Endpoints = typeof tenantEndpoints;
+type Validations = typeof validationEndpoints;
+
+export const list: Handler<Endpoints['list']> = ({ user }, context) => listTenants(context, user);
+
+export const create: Handler<Endpoints['create']> = (request, context) =>
+  createTenant(context, request.user, keyedCreation(request));
+
+export const update: Handler<Endpoints['update']> = ({ user, params, body }, context) =>
+  updateTenant(context, user, params.id, body);
+
+export const merge: Handler<Endpoints['merge']> = ({ user, params, body }, context) =>
+  mergeTenant(context, user, params.id, body.intoId);
+
+export const remove: Handler<Endpoints['remove']> = ({ user, params }, context) =>
+  archiveTenant(context, user, params.id);
+
+export const readLink: Handler<Endpoints['readLink']> = ({ user, params }, context) =>
+  links.readLink(context, user, params.id);
+
+export const replaceLink: Handler<Endpoints['replaceLink']> = ({ user, params }, context) =>
+  links.setLink(context, user, params.id, newTicketSecret());
+
+export const removeLink: Handler<Endpoints['removeLink']> = ({ user, params }, context) =>
+  links.setLink(context, user, params.id, null);
+
+export const validate: Handler<Validations['add']> = async (request, context) => {
+  const { user, params, body } = request;
+  const subject = {
+    vehicleId: params.id,
+    origin: await originOf(request, context),
+    occurredAt: body.occurredAt,
+  };
+  return validateStay(context, subject, { ...body, orgId: user.orgId, validator: user.role });
+};
+
+export const takeOff: Handler<Validations['remove']> = async (request, context) =>
+  removeValidation(context, await originOf(request, context), request.params.id, request.body);
+
+export const credit: Handler<Validations['credit']> = async (request, context) => {
+  const subject = { vehicleId: request.params.id, origin: await originOf(request, context) };
+  const { vehicle } = await changeLedger(context, subject, (outcome, ledger) =>
+    creditTenant(outcome, ledger, request.body.note),
+  );
+  return vehicle;
+};

@@ -1,0 +1,27 @@
+import { type EntityManager, IsNull, Raw } from 'typeorm';
+import { TenantEntity } from '../../database/entities/tenants.entity';
+
+/** A deleted tenant keeps its name, and comes back with it. */
+export const findByName = (manager: EntityManager, orgId: string, name: string) =>
+  manager.findOneBy(TenantEntity, {
+    orgId,
+    mergedInto: IsNull(),
+    name: Raw((column) => `folded(${column}) = folded(:name)`, { name }),
+  });
+
+/** A name that a tenant takes stops meaning any that had it before. */
+export const forgetFormerName = (manager: EntityManager, orgId: string, name: string) =>
+  manager.query(
+    `UPDATE tenants
+     SET "formerNames" = ARRAY(SELECT former FROM unnest("formerNames") former WHERE folded(former) <> folded($2))
+     WHERE "orgId" = $1 AND "mergedInto" IS NULL AND folded($2) IN (SELECT folded(unnest("formerNames")))`,
+    [orgId, name],
+  );
+
+export async function countEmployees(manager: EntityManager, orgId: string) {
+  const rows = await manager.query<{ tenantId: string | null; count: number }[]>(
+    'SELECT "tenantId", count(*) FROM employees WHERE "orgId" = $1 AND "archivedAt" IS NULL GROUP BY 1',
+    [orgId],
+  );
+  return new Map(rows.map(({ tenantId, count }) => [tenantId, count]));
+}

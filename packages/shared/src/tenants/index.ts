@@ -1,0 +1,6 @@
+export * from './endpoints';
+export * from './inputs';
+export * from './records';
+export * from './share';
+export * from './terms';
+export * from './validations';

@@ -1,0 +1,39 @@
+import { dataOf } from '../../support/client';
+import { addTenant, handOver, tenantBody } from '../../support/tenants';
+
+const ofTenant = (body) => async (stand) => ({
+  params: { id: (await addTenant(stand)).id },
+  body: await body?.(stand),
+});
+
+const ofStay = (isValidated) => async (stand) => {
+  const body = { tenantId: (await addTenant(stand)).id };
+  const { id } = await stand.vehicleIn('claimed', isValidated ? body : {});
+  return { params: { id }, body };
+};
+
+export const tenantRoutes = {
+  'GET /tenants': ['manager', 'own', (stand) => addTenant(stand).then(() => ({}))],
+  'POST /tenants': ['manager', 'organisation', (stand) => ({ body: tenantBody(stand) })],
+  'PATCH /tenants/:id': ['manager', 'organisation', ofTenant(({ site }) => ({ siteIds: [site.id] }))],
+  'POST /tenants/:id/merge': [
+    'manager',
+    'organisation',
+    ofTenant(async (stand) => ({ intoId: (await addTenant(stand, { name: 'Globex' })).id })),
+  ],
+  'DELETE /tenants/:id': ['manager', 'organisation', ofTenant()],
+  'GET /tenants/:id/link': ['manager', 'organisation', ofTenant()],
+  'POST /tenants/:id/link': ['manager', 'organisation', ofTenant()],
+  'DELETE /tenants/:id/link': ['manager', 'organisation', ofTenant()],
+  'POST /vehicles/:id/validation': ['supervisor', 'site', ofStay(false)],
+  'POST /vehicles/:id/validation/removal': ['supervisor', 'site', ofStay(true)],
+  'POST /vehicles/:id/validation/credit': [
+    'manager',
+    'site',
+    async (stand) => {
+      const tenantId = (await addTenant(stand)).id;
+      const owing = await stand.vehicleIn('release_requested', { minutesAgo: 40, tenantId });
+      return { params: { id: (await dataOf(handOver(stand, owing))).id }, body: { note: 'Not theirs' } };
+    },
+  ],
+};
