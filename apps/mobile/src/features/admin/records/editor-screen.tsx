@@ -62,8 +62,8 @@ export function EditorScreen<Input extends FieldValues, Output, Saved>({
   const { root: refusal, ...fieldErrors } = errors;
 
   function reasonFor({ code, message: reason, errors: { tokens, count, services } = {} }: ApiError) {
+    if (services) return t('admin.usedBy', { reason: t('errors.tariff_in_use'), services });
     if (tokens) return t('admin.inUse', { reason, tokens, count: Number(count) });
-    if (services) return t('admin.usedBy', { reason, services });
     return code === 'not_found' && t('admin.partGone');
   }
 
