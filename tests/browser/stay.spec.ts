@@ -51,7 +51,7 @@ test('a supervisor and a driver take a car from drop-off to handover', async ({ 
 
   await test.step('History shows the whole stay, read-only', async () => {
     await button(desk, 'History').click();
-    await expect(cardOf(desk, '12')).toHaveText(/Handed over.*12\.10 Cash.*Ann Lee/);
+    await expect(cardOf(desk, '12')).toHaveText(/Ann Lee.*12\.10 Cash/);
     await cardOf(desk, '12').click();
     await expect(timelineOf(desk)).toHaveText([
       /^Claimed.*Sam Okafor/,

@@ -20,7 +20,7 @@ test('a receipt has two exits, and a car still to fetch stays a job until it is 
   await payExactCash(desk);
   await button(desk, 'Still to fetch').click();
 
-  await expect(cardOf(strip(desk, 'Still to arrive'))).toHaveAccessibleName(/^Token 2,/);
+  await expect(cardOf(desk)).toHaveAccessibleName(/^Token 2,.*Still to arrive/);
   await button(desk, 'New claim').click();
   await expect(fieldOf(desk, 'Token')).toHaveValue('3');
   await expect(jobOf(floor, '2')).toContainText(/Paid, guest waiting.*A\/7/);

@@ -14,7 +14,7 @@ const SITE_LOADS = `
     SELECT count(*)::int AS cars,
       (count(*) FILTER (WHERE ${IS_WAITING}))::int AS waiting,
       (count(*) FILTER (WHERE ${IS_WAITING} AND "driverId" IS NULL))::int AS unassigned,
-      min("releaseRequestedAt") FILTER (WHERE ${IS_WAITING}) AS "waitingSince"
+      min(greatest("releaseRequestedAt", "requestedFor")) FILTER (WHERE ${IS_WAITING}) AS "waitingSince"
     FROM vehicles WHERE "siteId" = sites.id AND (${IS_ON_BOARD})) board
   WHERE sites."orgId" = $1 AND sites."archivedAt" IS NULL
   ORDER BY sites.name`;

@@ -1,6 +1,7 @@
 import type { Vehicle } from '@keystand/shared';
 import { ScrollView, View } from 'react-native';
 import { Chip } from '@/components/chip';
+import { TapShield } from '@/components/tap-shield';
 import { Text } from '@/components/text';
 import { useDriverName } from '@/lib/board';
 import { useTranslation } from '@/lib/i18n';
@@ -27,6 +28,7 @@ export function CarStrip({ title, vehicles, onOpen }: CarStripProps) {
           <CarChip key={vehicle.id} vehicle={vehicle} onPress={() => onOpen(vehicle)} />
         ))}
       </ScrollView>
+      <TapShield />
     </View>
   );
 }
@@ -54,6 +56,7 @@ const useStyles = makeStyles(({ radius, space, tints }) => ({
     alignItems: 'center',
     gap: space.xs,
     marginHorizontal: space.md,
+    marginBottom: space.xxs,
     paddingLeft: space.sm,
     overflow: 'hidden',
     borderRadius: radius.card,

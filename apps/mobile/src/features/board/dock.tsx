@@ -27,7 +27,7 @@ const places = [
   { name: 'help', href: '/help', icon: 'help-buoy-outline', tone: 'neutral', managers: false },
 ] as const;
 
-const ALWAYS_DOCKED = 2;
+const USUALLY_DOCKED = 2;
 const PLACE_WIDTH = 80;
 /** Below this, New claim has room for its longest word and no icon. */
 const NARROW_WIDTH = 360;
@@ -47,7 +47,7 @@ export function Dock({ listWidth }: { listWidth: number }) {
   const offered = places.filter(({ managers }) => !managers || role === 'manager');
   const allFit = wide && width - listWidth >= offered.length * PLACE_WIDTH * textScale;
   const isNarrow = width < NARROW_WIDTH;
-  const docked = allFit ? offered : offered.slice(0, ALWAYS_DOCKED);
+  const docked = allFit ? offered : offered.slice(0, isNarrow && textScale > 1 ? 1 : USUALLY_DOCKED);
   const more = offered.slice(docked.length);
 
   function go(href: (typeof places)[number]['href']) {
@@ -160,8 +160,8 @@ const useStyles = makeStyles(({ colours, radius, size, space }) => ({
   count: { position: 'absolute', top: -8, left: 14 },
   draft: {
     position: 'absolute',
-    top: -14,
-    right: space.xl,
+    top: -12,
+    left: space.xs,
     borderRadius: radius.round,
     backgroundColor: colours.card,
     pointerEvents: 'none',

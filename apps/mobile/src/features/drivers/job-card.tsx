@@ -10,7 +10,7 @@ import { Facts } from '@/features/vehicle/facts';
 import { Identity } from '@/features/vehicle/identity';
 import { type Mark, Marks, useMarks } from '@/features/vehicle/marks';
 import { placeText } from '@/features/vehicle/place-text';
-import { TICK_MS } from '@/features/vehicle/waiting';
+import { guestWaitingSince, TICK_MS } from '@/features/vehicle/waiting';
 import { useNow } from '@/lib/api';
 import { useTranslation } from '@/lib/i18n';
 import { joined } from '@/lib/joined';
@@ -37,7 +37,7 @@ export function JobCard({ vehicle, index, isNew, disabled, onOpen, onStep }: Job
   const [step] = stepsFor(useUser(), vehicle, false);
   const name = t('vehicle.token', { token: vehicle.token });
   const task = taskOf(vehicle);
-  const since = waitingSince(vehicle);
+  const since = guestWaitingSince(vehicle, now);
   const news: (Mark | false)[] = [
     isNew && { label: t('drivers.newJob'), icon: 'sparkles-outline', tone: 'accent' },
     isStillToArrive(vehicle) && {
@@ -60,7 +60,7 @@ export function JobCard({ vehicle, index, isNew, disabled, onOpen, onStep }: Job
       <Marks marks={[...news.filter((mark) => mark !== false), ...marks]} />
       <Facts
         facts={[
-          { label: t('vehicle.place'), value: since && placeText(vehicle) },
+          { label: t('vehicle.place'), value: waitingSince(vehicle) && placeText(vehicle) },
           { label: t('vehicle.field.keyHook'), value: step && vehicle.keyHook },
           { label: t('drivers.waiting'), value: since && formatMinutes(stayMinutes(since, now)) },
         ]}

@@ -2,10 +2,12 @@ import { isOnBoard, refundDueMinor, unpaidMinor, type Vehicle } from '@keystand/
 import { View } from 'react-native';
 import type { IconName } from '@/components/icon';
 import { Pill } from '@/components/pill';
+import { useBringAt } from '@/lib/board/forecast';
 import { useTranslation } from '@/lib/i18n';
 import { useClaimRefusal, useIsPending } from '@/lib/queue';
 import { makeStyles, type Tone } from '@/theme';
 import { sightingText } from './place-text';
+import { useBookedTime } from './use-booked-time';
 import { useIsStranded } from './use-is-stranded';
 import { isLeftOverADay, isOverdue } from './waiting';
 
@@ -24,6 +26,8 @@ export function useMarks(vehicle: Vehicle, now: string) {
   const pending = useIsPending(vehicle.id);
   const isStranded = useIsStranded();
   const refusal = useClaimRefusal(vehicle.id);
+  const bringAt = useBringAt(vehicle);
+  const bookedTime = useBookedTime(now);
   const open = isOnBoard(vehicle);
   const marks: (Mark | false)[] = [
     isOverdue(vehicle, now) && { label: t('board.overdue'), icon: 'alarm-outline', tone: 'danger' },
@@ -65,6 +69,13 @@ export function useMarks(vehicle: Vehicle, now: string) {
         tone: 'success',
       },
     open &&
+      !!bringAt && {
+        label: t('booking.mark', { time: bookedTime(bringAt) }),
+        icon: 'calendar-outline',
+        tone: 'indigo',
+      },
+    open &&
+      !bringAt &&
       vehicle.requestedByGuest && {
         label: t('board.guestRequest'),
         icon: 'phone-portrait-outline',

@@ -6,7 +6,6 @@ import {
   stayMinutes,
   type Vehicle,
   settlementText,
-  waitingSince,
 } from '@keystand/shared';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -23,7 +22,7 @@ import { makeStyles, stageTones, useTheme } from '@/theme';
 import { Marks, useMarks } from './marks';
 import { placeText } from './place-text';
 import { Trait } from './trait';
-import { isLeftOverADay, isOverdue, TICK_MS } from './waiting';
+import { guestWaitingSince, isLeftOverADay, isOverdue, TICK_MS } from './waiting';
 
 interface VehicleCardProps {
   vehicle: Vehicle;
@@ -41,7 +40,7 @@ function useStanding(vehicle: Vehicle, now: string) {
   const { t } = useTranslation();
   const { money, time } = useFormat();
   const driverName = useDriverName(vehicle);
-  const since = waitingSince(vehicle);
+  const since = guestWaitingSince(vehicle, now);
   const elapsed = formatMinutes(stayMinutes(since ?? vehicle.claimedAt, now));
   const { handedOverAt, paidMinor } = vehicle;
   const isHere = isOnBoard(vehicle);

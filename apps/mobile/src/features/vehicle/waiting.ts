@@ -1,4 +1,4 @@
-import { byMoment, DAY_MS, MINUTE_MS, msBetween, type Vehicle, waitingSince } from '@keystand/shared';
+import { byMoment, DAY_MS, latest, MINUTE_MS, msBetween, type Vehicle, waitingSince } from '@keystand/shared';
 
 /** How often elapsed times are updated. */
 export const TICK_MS = 30_000;
@@ -8,7 +8,14 @@ const OVERDUE_MS = 10 * MINUTE_MS;
 export const isLongWait = (since: string | null, now: string) =>
   since !== null && msBetween(since, now) > OVERDUE_MS;
 
-export const isOverdue = (vehicle: Vehicle, now: string) => isLongWait(waitingSince(vehicle), now);
+/** A booked car enters the queue early, but its guest is not waiting until the time that they asked for. */
+export function guestWaitingSince(vehicle: Vehicle, now: string) {
+  const since = waitingSince(vehicle);
+  if (!since || !vehicle.requestedFor) return since;
+  return vehicle.requestedFor < now ? latest(since, vehicle.requestedFor) : null;
+}
+
+export const isOverdue = (vehicle: Vehicle, now: string) => isLongWait(guestWaitingSince(vehicle, now), now);
 
 export const isLeftOverADay = ({ claimedAt, releaseRequestedAt }: Vehicle, now: string) =>
   !releaseRequestedAt && msBetween(claimedAt, now) > DAY_MS;

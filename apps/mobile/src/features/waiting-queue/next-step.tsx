@@ -4,12 +4,12 @@ import { View } from 'react-native';
 import { TapShield } from '@/components/tap-shield';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
-import { useBill } from '@/features/payment/use-bill';
 import type { StartStep } from '@/features/vehicle-steps/use-steps';
 import { useSuggestedDriver } from '@/features/vehicle/use-driver-names';
 import { useIsStranded } from '@/features/vehicle/use-is-stranded';
 import { useTranslation } from '@/lib/i18n';
 import { makeStyles, useTheme } from '@/theme';
+import { useQueuedBill } from './use-queued-bill';
 
 interface NextStepProps {
   /** A car that is parked, or in the queue. */
@@ -28,7 +28,7 @@ export function NextStep({ vehicle, start, place, spread }: NextStepProps) {
   const styles = useStyles();
   const driver = useSuggestedDriver();
   const isStranded = useIsStranded();
-  const { bill, pricedAt } = useBill(vehicle);
+  const { bill, pricedAt } = useQueuedBill(vehicle);
   const [busy, setBusy] = useState(false);
   const { token, state, driverId, fetchStatus } = vehicle;
   const needsDriver = state === 'parked' || (!!waitingSince(vehicle) && (!driverId || isStranded(vehicle)));
@@ -78,7 +78,7 @@ export function NextStep({ vehicle, start, place, spread }: NextStepProps) {
   );
 }
 
-const useStyles = makeStyles(({ colours, radius, size, space, textScale }) => ({
+const useStyles = makeStyles(({ colours, dark, radius, size, space, textScale }) => ({
   button: {
     minHeight: size.touch + 4,
     justifyContent: 'center',
@@ -86,6 +86,7 @@ const useStyles = makeStyles(({ colours, radius, size, space, textScale }) => ({
     borderRadius: radius.control,
     borderWidth: 1.5,
     borderColor: colours.border,
+    backgroundColor: dark ? colours.well : colours.card,
   },
   narrow: { width: 72 * textScale },
   spread: { marginLeft: 14, marginRight: space.sm, marginBottom: space.xs },

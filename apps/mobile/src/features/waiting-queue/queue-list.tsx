@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { ListCell } from '@/components/list-cell';
 import type { StartStep } from '@/features/vehicle-steps/use-steps';
 import { makeStyles } from '@/theme';
+import { BookedLater } from './booked-later';
 import { NextStep } from './next-step';
 import { QueueRow, VacatedRow } from './queue-row';
 import { useSteadyRows } from './use-steady-rows';
@@ -50,6 +51,7 @@ export function QueueList({ queue, selectedId, onOpen, start, empty }: QueueList
         keyboardShouldPersistTaps="handled"
         onScroll={touch}
         ListEmptyComponent={empty}
+        ListFooterComponent={<BookedLater onOpen={onOpen} />}
       />
     </View>
   );

@@ -5,31 +5,33 @@ import { Icon } from '@/components/icon';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { VehiclePhoto } from '@/components/vehicle-photo';
-import { useBill } from '@/features/payment/use-bill';
 import { useMarks } from '@/features/vehicle/marks';
 import { placeText, sightingText } from '@/features/vehicle/place-text';
 import { Trait } from '@/features/vehicle/trait';
 import { useCallName } from '@/features/vehicle/use-driver-names';
 import { useIsStranded } from '@/features/vehicle/use-is-stranded';
-import { isOverdue } from '@/features/vehicle/waiting';
+import { guestWaitingSince, isOverdue } from '@/features/vehicle/waiting';
 import { useDriverName, useVehicle } from '@/lib/board';
+import { useForecast } from '@/lib/board/forecast';
 import { useTranslation } from '@/lib/i18n';
 import { joined } from '@/lib/joined';
 import { useIsPending } from '@/lib/queue';
 import { useFormat } from '@/lib/use-format';
 import { makeStyles, useTheme } from '@/theme';
+import { useQueuedBill } from './use-queued-bill';
 
-/** Below this width, at normal text size, a row needs a fourth line. */
-const ROOMY_WIDTH = 360;
+/** At normal text size, the widths below which a row needs a fourth line, and has no room for its photo. */
+const LEAST_WIDTH = { threeLines: 360, photo: 280 };
 
 /** Every row is as tall as every other, whatever it says, so that news of one car moves no other. */
 function useRowSize() {
   const { type, textScale } = useTheme();
   const { width, fontScale } = useWindowDimensions();
-  const isTight = width < ROOMY_WIDTH * textScale * fontScale;
+  const room = width / textScale / fontScale;
+  const isTight = room < LEAST_WIDTH.threeLines;
   const traitsHeight = type.caption.lineHeight * fontScale * (isTight ? 2 : 1);
   const height = (type.heading.lineHeight + type.caption.lineHeight) * fontScale + traitsHeight + 4;
-  return { isTight, traitsHeight, height };
+  return { isTight, hasPhoto: room >= LEAST_WIDTH.photo, traitsHeight, height };
 }
 
 /** Who has the car and how far they have got, with the tone of the row's stripe. */
@@ -67,21 +69,30 @@ interface QueueRowProps {
 
 export function QueueRow({ vehicle, selected, onOpen, children }: QueueRowProps) {
   const { t } = useTranslation();
-  const { money } = useFormat();
+  const { money, time } = useFormat();
   const { tints } = useTheme();
   const styles = useStyles();
-  const { isTight, traitsHeight, height } = useRowSize();
-  const { bill, now } = useBill(vehicle);
+  const { isTight, hasPhoto, traitsHeight, height } = useRowSize();
+  const { bill, now } = useQueuedBill(vehicle);
   const marks = useMarks(vehicle, now);
   const isPending = useIsPending(vehicle.id);
   const driver = useDriverName(vehicle);
   const { tone, ...progress } = useProgress(vehicle);
-  const { token, plate, state, keyHook, sighting } = vehicle;
+  const { token, plate, state, keyHook, sighting, requestedFor } = vehicle;
 
-  const since = waitingSince(vehicle);
+  const isToCome = waitingSince(vehicle) !== null;
+  const minutesToGo = useForecast(vehicle.siteId, ({ waits }) => waits[vehicle.id]?.minutes);
+  const readyIn =
+    isToCome && !!minutesToGo && t('checkOut.queue.readyIn', { time: formatMinutes(minutesToGo) });
+  const since = guestWaitingSince(vehicle, now);
   const waited = since && formatMinutes(stayMinutes(since, now));
   const overdue = isOverdue(vehicle, now);
-  const wait = <Trait icon={overdue ? 'alarm' : 'time-outline'} text={waited} stress={overdue && 'danger'} />;
+  const wait =
+    requestedFor && !since ? (
+      <Trait icon="calendar-outline" text={time(requestedFor)} stress="link" />
+    ) : (
+      <Trait icon={overdue ? 'alarm' : 'time-outline'} text={waited} stress={overdue && 'danger'} />
+    );
   const nothingOwed = t(vehicle.paidMinor > 0 ? 'checkOut.queue.paid' : 'checkOut.queue.free');
   const amount = bill.owedMinor > 0 ? money(bill.owedMinor) : nothingOwed;
   const spoken = [
@@ -94,18 +105,21 @@ export function QueueRow({ vehicle, selected, onOpen, children }: QueueRowProps)
     amount,
     driver ?? t('board.noDriver'),
     waited && t('board.waiting', { time: waited }),
+    readyIn,
     ...marks.map(({ label }) => label),
   ];
 
   return (
     <View style={[styles.row, { height, borderLeftColor: tints[tone].solid }, selected && styles.selected]}>
       <Touchable aria-label={joined(spoken, ', ')} onPress={() => onOpen(vehicle)} style={styles.car}>
-        <VehiclePhoto url={vehicle.photoUrls[0]} style={isTight ? styles.smallPhoto : styles.photo} />
+        {hasPhoto && (
+          <VehiclePhoto url={vehicle.photoUrls[0]} style={isTight ? styles.smallPhoto : styles.photo} />
+        )}
         <View style={styles.fill}>
           <View style={styles.line}>
             <Text variant={token.length > 5 ? 'label' : 'heading'}>{token}</Text>
             <Text
-              variant={plate.length + token.length > 14 ? 'tag' : 'label'}
+              variant={plate.length + token.length > 15 ? 'tag' : 'label'}
               numberOfLines={1}
               style={styles.fill}
             >
@@ -119,20 +133,25 @@ export function QueueRow({ vehicle, selected, onOpen, children }: QueueRowProps)
               text={customerName(vehicle)}
               style={styles.fill}
             />
+            {!isTight && readyIn && (
+              <Text variant="caption" colour="muted">
+                {readyIn}
+              </Text>
+            )}
             {isPending && <Icon name="cloud-upload-outline" size={16} colour="muted" />}
             <Text variant="caption" colour={bill.owedMinor > 0 ? 'text' : 'success'} style={styles.amount}>
               {amount}
             </Text>
           </View>
           <View style={[styles.line, styles.traits, { height: traitsHeight }]}>
-            {isTight && wait}
-            <Trait {...progress} />
+            {isTight ? wait : <Trait {...progress} />}
             <Trait
               icon="location-outline"
-              text={sighting ? sightingText(sighting, t) : !!since && placeText(vehicle)}
+              text={sighting ? sightingText(sighting, t) : isToCome && placeText(vehicle)}
               stress={sighting ? 'warning' : 'text'}
             />
             <Trait icon="key-outline" text={keyHook} />
+            {isTight && <Trait {...progress} />}
           </View>
         </View>
       </Touchable>
@@ -183,5 +202,5 @@ const useStyles = makeStyles(({ colours, space }) => ({
   fill: { flex: 1 },
   line: { flexDirection: 'row', alignItems: 'center', columnGap: space.xs },
   traits: { flexWrap: 'wrap', alignContent: 'flex-start', overflow: 'hidden' },
-  amount: { marginLeft: 'auto', fontWeight: '700' },
+  amount: { fontWeight: '700' },
 }));

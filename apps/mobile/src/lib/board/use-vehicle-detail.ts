@@ -20,6 +20,11 @@ export const reloadOpenDetails = coalesced(() =>
   }),
 );
 
+export const detailQuery = (id: string) => ({
+  queryKey: ['vehicle', id],
+  queryFn: () => engine.board.read(id),
+});
+
 /** A vehicle with its timeline, payments and photos. `complete` is false until the server's have been loaded. */
 export function useVehicleDetail(id: string) {
   const { user, publicUrl } = useProfile();
@@ -33,11 +38,7 @@ export function useVehicleDetail(id: string) {
   );
 
   const isOnServer = confirmed !== undefined || !pending?.some(isClaim);
-  const { data, error, refetch } = useQuery({
-    queryKey: ['vehicle', id],
-    queryFn: () => engine.board.read(id),
-    enabled: isOnServer,
-  });
+  const { data, error, refetch } = useQuery({ ...detailQuery(id), enabled: isOnServer });
 
   // The board hears of a change first, and drops a vehicle that left while the stream was down.
   useEffect(() => {
