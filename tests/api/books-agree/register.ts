@@ -1,3 +1,4 @@
+import { stayReference } from '@keystand/shared';
 import { dataOf } from '../../support/client';
 import { company, expectConsecutive, minorOf, registerOf, reportFiguresOf } from '../../support/tax';
 
@@ -10,8 +11,8 @@ export async function checkRegister({ stand, stays }, report) {
   expectConsecutive(entries.map((entry) => entry.Number));
   for (const { CGST, SGST, Tax } of entries) expect(minorOf(CGST) + minorOf(SGST)).toBe(minorOf(Tax));
   for (const { vehicle, charge } of stays) {
-    const lines = (await stand.read(vehicle)).documents.flatMap((document) => document.lines);
-    expect(lines.reduce((sum, { feeMinor, taxMinor }) => sum + feeMinor + taxMinor, 0)).toBe(charge());
+    const its = entries.filter(({ Reference }) => Reference === stayReference(vehicle.id));
+    expect(its.reduce((sum, { Total }) => sum + minorOf(Total), 0)).toBe(charge());
   }
   for (const { day, ...figures } of report.days) {
     expect(figures).toMatchObject(reportFiguresOf(await registerOf(stand.manager, { from: day, to: day })));
