@@ -1825,6 +1825,18 @@ components:
         - whole
         - entries
         - removedIds
+    PrivateLink:
+      type:
+        - object
+        - 'null'
+      properties:
+        secret:
+          type: string
+        url:
+          type: string
+      required:
+        - secret
+        - url
     FlagDetail:
       type:
         - object
@@ -7663,6 +7675,16 @@ paths:
           required: true
           name: secret
           in: path
+        - schema:
+            type: string
+            enum:
+              - time
+              - called
+            description: Why the last tap was refused
+          required: false
+          description: Why the last tap was refused
+          name: problem
+          in: query
       responses:
         '200':
           description: Success
@@ -7687,6 +7709,165 @@ paths:
           required: true
           name: secret
           in: path
+        - schema:
+            type: string
+            pattern: ^[\w-]{22,64}$
+            description: The standing link to go back to
+          required: false
+          description: The standing link to go back to
+          name: from
+          in: query
+      responses:
+        '200':
+          description: Success
+          content:
+            text/html:
+              schema:
+                type: string
+        default:
+          description: Failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Failure'
+  /e/{secret}:
+    get:
+      tags:
+        - e
+      summary: The ticket page of an employee’s present car
+      security: []
+      parameters:
+        - schema:
+            type: string
+          required: true
+          name: secret
+          in: path
+        - schema:
+            type: string
+            enum:
+              - time
+              - called
+            description: Why the last tap was refused
+          required: false
+          description: Why the last tap was refused
+          name: problem
+          in: query
+      responses:
+        '200':
+          description: Success
+          content:
+            text/html:
+              schema:
+                type: string
+        default:
+          description: Failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Failure'
+  /t/{secret}/booking:
+    post:
+      tags:
+        - t
+      summary: Book the car for a time today or tomorrow, or change that time, then redirect
+      security: []
+      parameters:
+        - schema:
+            type: string
+          required: true
+          name: secret
+          in: path
+        - schema:
+            type: string
+            pattern: ^[\w-]{22,64}$
+            description: The standing link to go back to
+          required: false
+          description: The standing link to go back to
+          name: from
+          in: query
+      requestBody:
+        required: true
+        content:
+          application/x-www-form-urlencoded:
+            schema:
+              type: object
+              properties:
+                day:
+                  type: string
+                  format: date
+                time:
+                  type: string
+                  format: time
+                  description: '`17:45`, by the site’s clocks'
+              required:
+                - day
+                - time
+      responses:
+        '200':
+          description: Success
+          content:
+            text/html:
+              schema:
+                type: string
+        default:
+          description: Failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Failure'
+  /t/{secret}/withdrawal:
+    post:
+      tags:
+        - t
+      summary: Withdraw the booking, then redirect
+      security: []
+      parameters:
+        - schema:
+            type: string
+          required: true
+          name: secret
+          in: path
+        - schema:
+            type: string
+            pattern: ^[\w-]{22,64}$
+            description: The standing link to go back to
+          required: false
+          description: The standing link to go back to
+          name: from
+          in: query
+      responses:
+        '200':
+          description: Success
+          content:
+            text/html:
+              schema:
+                type: string
+        default:
+          description: Failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Failure'
+  /t/{secret}/payment:
+    post:
+      tags:
+        - t
+      summary: Start a QR payment as the guest, then redirect
+      security: []
+      parameters:
+        - schema:
+            type: string
+          required: true
+          name: secret
+          in: path
+        - schema:
+            type: string
+            pattern: ^[\w-]{22,64}$
+            description: The standing link to go back to
+          required: false
+          description: The standing link to go back to
+          name: from
+          in: query
       responses:
         '200':
           description: Success
@@ -7958,6 +8139,31 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Failure'
+  /lobby/{secret}:
+    get:
+      tags:
+        - lobby
+      summary: A site’s tokens that are coming and ready
+      security: []
+      parameters:
+        - schema:
+            type: string
+          required: true
+          name: secret
+          in: path
+      responses:
+        '200':
+          description: Success
+          content:
+            text/html:
+              schema:
+                type: string
+        default:
+          description: Failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Failure'
   /organisation:
     patch:
       tags:
@@ -8015,6 +8221,240 @@ paths:
                       - true
                   data:
                     $ref: '#/components/schemas/Organisation'
+                required:
+                  - success
+                  - data
+        default:
+          description: Failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Failure'
+  /employees/{id}/link:
+    get:
+      tags:
+        - employees
+      summary: Read an employee’s standing link, or null while there is none
+      description: 'Roles: supervisor, manager'
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  success:
+                    type: boolean
+                    enum:
+                      - true
+                  data:
+                    $ref: '#/components/schemas/PrivateLink'
+                required:
+                  - success
+                  - data
+        default:
+          description: Failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Failure'
+    post:
+      tags:
+        - employees
+      summary: Make an employee’s standing link unless there is one. A repeat gets the same link
+      description: 'Roles: supervisor, manager'
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                replaces:
+                  type: string
+                  pattern: ^[\w-]{22,64}$
+                  description: The secret of a link to end first
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  success:
+                    type: boolean
+                    enum:
+                      - true
+                  data:
+                    $ref: '#/components/schemas/PrivateLink'
+                required:
+                  - success
+                  - data
+        default:
+          description: Failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Failure'
+    delete:
+      tags:
+        - employees
+      summary: End an employee’s standing link
+      description: 'Roles: supervisor, manager'
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  success:
+                    type: boolean
+                    enum:
+                      - true
+                  data:
+                    type: 'null'
+                required:
+                  - success
+                  - data
+        default:
+          description: Failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Failure'
+  /sites/{id}/lobby-link:
+    get:
+      tags:
+        - sites
+      summary: Read the link to a site’s lobby screen, or null while there is none
+      description: 'Roles: manager'
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  success:
+                    type: boolean
+                    enum:
+                      - true
+                  data:
+                    $ref: '#/components/schemas/PrivateLink'
+                required:
+                  - success
+                  - data
+        default:
+          description: Failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Failure'
+    post:
+      tags:
+        - sites
+      summary: Make the link to a site’s lobby screen unless there is one. A repeat gets the same link
+      description: 'Roles: manager'
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                replaces:
+                  type: string
+                  pattern: ^[\w-]{22,64}$
+                  description: The secret of a link to end first
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  success:
+                    type: boolean
+                    enum:
+                      - true
+                  data:
+                    $ref: '#/components/schemas/PrivateLink'
+                required:
+                  - success
+                  - data
+        default:
+          description: Failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Failure'
+    delete:
+      tags:
+        - sites
+      summary: End the link to a site’s lobby screen
+      description: 'Roles: manager'
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  success:
+                    type: boolean
+                    enum:
+                      - true
+                  data:
+                    type: 'null'
                 required:
                   - success
                   - data
@@ -11459,6 +11899,88 @@ paths:
                       - true
                   data:
                     type: 'null'
+                required:
+                  - success
+                  - data
+        default:
+          description: Failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Failure'
+  /sites/{id}/forecast:
+    get:
+      tags:
+        - sites
+      summary: The waits that a site’s guests are told, and the cars that are booked for a time
+      description: 'Roles: supervisor, manager'
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  success:
+                    type: boolean
+                    enum:
+                      - true
+                  data:
+                    type: object
+                    properties:
+                      waits:
+                        type: object
+                        additionalProperties:
+                          type: object
+                          properties:
+                            ahead:
+                              type: integer
+                              description: Cars that were asked for earlier, and have yet to reach the desk
+                            minutes:
+                              type:
+                                - integer
+                                - 'null'
+                              description: Null where nothing can be promised
+                            isLate:
+                              type: boolean
+                              description: Its fetch has taken longer than any recent one
+                          required:
+                            - ahead
+                            - minutes
+                            - isLate
+                        description: By the id of each car in the queue
+                      nextMinutes:
+                        type:
+                          - integer
+                          - 'null'
+                        description: The wait for a car that is asked for now
+                      bookings:
+                        type: array
+                        items:
+                          type: object
+                          properties:
+                            vehicleId:
+                              type: string
+                              format: uuid
+                            bringAt:
+                              type: string
+                              format: date-time
+                          required:
+                            - vehicleId
+                            - bringAt
+                        description: Those yet to enter the queue, soonest first
+                    required:
+                      - waits
+                      - nextMinutes
+                      - bookings
                 required:
                   - success
                   - data

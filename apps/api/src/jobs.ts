@@ -5,12 +5,14 @@ import { forgetExpiredSignIns } from './modules/auth/sessions.service';
 import { clearAbandonedUploads } from './modules/photos/photo-files.service';
 import { purgeOldHistory } from './modules/retention/retention.service';
 import { flagMissingPhotos } from './modules/review/missing-photos.service';
+import { enterDueBookings } from './modules/waits/bookings.service';
 import type { Context } from './shared/context';
 import { jobRuns } from './shared/metrics';
 import { forgetLapsedLimits } from './shared/rate-limit';
 
 /** Each catches up on all that is due, so a run that fails or is missed needs no retry of its own. */
 const jobs = [
+  { name: 'enter-due-bookings', cron: '* * * * *', run: enterDueBookings },
   { name: 'flag-missing-photos', cron: '*/5 * * * *', run: flagMissingPhotos },
   { name: 'purge-old-history', cron: '17 * * * *', run: purgeOldHistory },
   { name: 'clear-abandoned-uploads', cron: '27 * * * *', run: clearAbandonedUploads },

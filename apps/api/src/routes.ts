@@ -10,9 +10,11 @@ import { employeesRoutes } from './modules/employees/employees.routes';
 import { guestRoutes } from './modules/guest/guest.routes';
 import { healthRoutes } from './modules/health/health.routes';
 import { historyRoutes } from './modules/history/history.routes';
+import { lobbyRoutes } from './modules/lobby/lobby.routes';
 import { organisationsRoutes } from './modules/organisations/organisations.routes';
 import { paymentsRoutes } from './modules/payments/payments.routes';
 import { photosRoutes } from './modules/photos/photos.routes';
+import { privateLinksRoutes } from './modules/private-links/private-links.routes';
 import { reportsRoutes } from './modules/reports/reports.routes';
 import { reviewRoutes } from './modules/review/review.routes';
 import { servicesRoutes } from './modules/services/services.routes';
@@ -23,6 +25,7 @@ import { taxRoutes } from './modules/tax/tax.routes';
 import { tenantsRoutes } from './modules/tenants/tenants.routes';
 import { usersRoutes } from './modules/users/users.routes';
 import { vehiclesRoutes } from './modules/vehicles/vehicles.routes';
+import { waitsRoutes } from './modules/waits/waits.routes';
 
 /** Every route that the server answers. */
 export const routes = [
@@ -42,7 +45,9 @@ export const routes = [
   ...guestRoutes,
   ...healthRoutes,
   ...historyRoutes,
+  ...lobbyRoutes,
   ...organisationsRoutes,
+  ...privateLinksRoutes,
   ...reportsRoutes,
   ...reviewRoutes,
   ...servicesRoutes,
@@ -51,4 +56,5 @@ export const routes = [
   ...taxRoutes,
   ...tenantsRoutes,
   ...usersRoutes,
+  ...waitsRoutes,
 ];

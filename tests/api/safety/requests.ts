@@ -39,7 +39,7 @@ function encode({ body, file }) {
 /** Sends a request as a person, or signed out. `raw` takes the place of the encoded body. */
 export async function send(server, name, request, person = undefined) {
   const endpoint = mountedEndpoints[name];
-  const body = request.raw ?? encode(request);
+  const body = request.raw ?? (endpoint.form ? new URLSearchParams(request.body) : encode(request));
   const response = await fetch(
     `${server.url}${endpointPath(endpoint, request.params)}?${new URLSearchParams(request.query)}`,
     {

@@ -9,6 +9,7 @@ import { activityRoutes } from './activity-routes';
 import { checkOutRoutes } from './check-out-routes';
 import { taxRoutes } from './tax-routes';
 import { tenantRoutes } from './tenant-routes';
+import { guestRoutes } from './guest-routes';
 
 const PIN = '4711';
 const payee = { scheme: 'upi', name: 'Harbour Estates', address: 'harbour@bank' };
@@ -78,8 +79,6 @@ async function emailConfirmation(stand, person) {
   return { body: { email: body.email, code: stand.codeSentTo(body.email) } };
 }
 
-const ticket = async (stand) => ({ params: { secret: (await stand.vehicleIn('parked')).ticketSecret } });
-
 /**
  * Every route, with the lowest role that may call it, what it is about, and a request that succeeds on a fresh
  * stand. It is about one `site`, a record of the `organisation`, or whatever is the caller's `own`. This is
@@ -92,8 +91,7 @@ export const routeTable = {
   ...tenantRoutes,
   'GET /health': ['anyone', 'own', nothing],
   'GET /health/ready': ['anyone', 'own', nothing],
-  'GET /t/:secret': ['anyone', 'own', ticket],
-  'POST /t/:secret': ['anyone', 'own', ticket],
+  ...guestRoutes,
   'POST /auth/code': ['anyone', 'own', () => ({ body: { email: newAddress() } })],
   'POST /auth/verify': ['anyone', 'own', async (stand) => ({ body: await stand.newCode() })],
   'POST /auth/refresh': ['anyone', 'own', async (stand) => ({ body: await stand.newSession() })],

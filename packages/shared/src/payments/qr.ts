@@ -14,7 +14,7 @@ import type { Payment, PaymentCode } from './records';
 
 interface QrStart {
   id: string;
-  takenBy: string;
+  takenBy: string | null;
   reference: string;
   payee: Payee | null;
   currency: string;

@@ -1,5 +1,6 @@
 import { type Driver, isAssignable } from '../accounts/records';
-import { latest, MINUTE_MS, msBetween } from '../time';
+import type { Translate } from '../i18n';
+import { formatMinutes, latest, MINUTE_MS, msBetween } from '../time';
 import type { Wait } from './endpoints';
 import { byMoment, fetchQueue, isInHand, type Queued } from './order';
 import { type FinishedJob, paceOf } from './pace';
@@ -19,7 +20,8 @@ export interface Forecast {
   next: number[];
 }
 
-const MOST_PARKING_SHARE = 0.5;
+/** How far ahead cars are expected to go on arriving as they lately have. */
+const ARRIVALS_HORIZON_MS = 30 * MINUTE_MS;
 
 const wholeMinutes = (ms: number) => Math.max(1, Math.round(ms / MINUTE_MS));
 
@@ -55,16 +57,24 @@ export function forecastWaits(
   }
   if (freeInMs.length === 0) return { waits, next: [] };
 
-  // Cars go on arriving, and take the share of the drivers that they have lately taken.
-  const fetchingShare = 1 - Math.min(MOST_PARKING_SHARE, pace.driversParking / freeInMs.length);
   const fetchMs = pace.msLeft('fetch') ?? 0;
+  const parkingShare = Math.min(1, pace.driversParking / freeInMs.length);
+  const firstFreeMs = Math.min(...freeInMs);
   const fetchNext = () => {
     const soonestMs = Math.min(...freeInMs);
     freeInMs[freeInMs.indexOf(soonestMs)] = soonestMs + fetchMs;
-    return wholeMinutes(soonestMs / fetchingShare + fetchMs);
+    // For as long as a car waits behind others that have no driver, arriving cars take their share of the drivers.
+    const parkingMs = parkingShare * Math.min(soonestMs - firstFreeMs, ARRIVALS_HORIZON_MS);
+    return wholeMinutes(soonestMs + parkingMs + fetchMs);
   };
   for (const { id, driverId } of queue) {
     if (!onDuty.some((driver) => driver.id === driverId)) promise(id, { minutes: fetchNext() });
   }
   return { waits, next: Array.from({ length: nextCars }, fetchNext) };
+}
+
+/** What a waiting guest is told. */
+export function waitText({ minutes, isLate }: Wait, t: Translate) {
+  if (minutes !== null) return t('guest.readyIn', { wait: formatMinutes(minutes) });
+  return t(isLate ? 'guest.late' : 'guest.noTime');
 }

@@ -1,4 +1,5 @@
 import { type Driver, isAssignable } from '../accounts/records';
+import { MINUTE_MS, msBetween } from '../time';
 import { isOnBoard, type Standing } from '../vehicles/lifecycle';
 import type { Vehicle } from '../vehicles/records';
 import { isActiveJob } from '../vehicles/views';
@@ -15,6 +16,15 @@ export const byMoment =
 /** When the guest asked for a car, paid for or not, that has yet to reach the desk. */
 export const waitingSince = (vehicle: Queued) =>
   isOnBoard(vehicle) && vehicle.fetchStatus !== 'at_desk' ? vehicle.releaseRequestedAt : null;
+
+/** A car that was paid for on its way leaves the board as it arrives, and nothing records when its guest drives off. */
+const TIME_TO_COLLECT_MS = 5 * MINUTE_MS;
+
+export function isAwaitingGuest(vehicle: Standing & Pick<Vehicle, 'atDeskAt' | 'handedOverAt'>, now: string) {
+  const { fetchStatus, atDeskAt, handedOverAt } = vehicle;
+  if (fetchStatus !== 'at_desk' || !atDeskAt) return false;
+  return !handedOverAt || (atDeskAt > handedOverAt && msBetween(atDeskAt, now) < TIME_TO_COLLECT_MS);
+}
 
 /** The cars that guests are waiting for, across a site's services: first asked, first fetched. */
 export const fetchQueue = <Car extends Queued>(vehicles: Car[]) =>

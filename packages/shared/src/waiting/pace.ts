@@ -6,12 +6,14 @@ export type JobKind = 'fetch' | 'park';
 
 export interface FinishedJob {
   kind: JobKind;
-  /** Null where the desk marked a car as arrived without giving it to anyone. */
-  driverId: string | null;
+  driverId: string;
   givenAt: string;
   doneAt: string;
 }
 
+const JOBS_TO_GO_BY = 40;
+/** Of each kind. The older ones only tell when the others began. */
+export const JOBS_TO_KNOW = 60;
 /** A job that seems to have taken longer had a tap forgotten. */
 const LONGEST_JOB_MS = 30 * MINUTE_MS;
 const PARKING_WINDOW_MS = 30 * MINUTE_MS;
@@ -20,13 +22,13 @@ const mean = (values: number[]) => sumBy(values, (value) => value) / values.leng
 
 /** How fast a site's drivers have lately worked. Null where they have fetched nothing to go by. */
 export function paceOf(finished: FinishedJob[], now: string) {
-  const lastDoneAt = new Map<string | null, string>();
+  const lastDoneAt = new Map<string, string>();
   // A driver may be given several cars at once, so a job is timed from the end of the one before it.
   const timed = [...finished]
     .sort(byMoment(({ doneAt }) => doneAt))
     .map(({ kind, driverId, givenAt, doneAt }) => {
       const ms = msBetween(latest(givenAt, lastDoneAt.get(driverId) ?? givenAt), doneAt);
-      if (driverId) lastDoneAt.set(driverId, doneAt);
+      lastDoneAt.set(driverId, doneAt);
       return { kind, ms, agoMs: msBetween(doneAt, now) };
     })
     .filter(({ ms }) => ms <= LONGEST_JOB_MS);
@@ -42,7 +44,7 @@ export function paceOf(finished: FinishedJob[], now: string) {
     driversParking: sumBy(parks, ({ ms, agoMs }) => (agoMs < PARKING_WINDOW_MS ? ms : 0)) / PARKING_WINDOW_MS,
     /** What was left of the recent jobs that lasted this long. Null if none did. */
     msLeft(kind: JobKind, elapsedMs = 0) {
-      const longer = samples[kind].filter(({ ms }) => ms >= elapsedMs);
+      const longer = samples[kind].slice(-JOBS_TO_GO_BY).filter(({ ms }) => ms >= elapsedMs);
       return longer.length > 0 ? mean(longer.map(({ ms }) => ms)) - elapsedMs : null;
     },
   };

@@ -23,6 +23,8 @@ const topicsBySubject = {
   session: [],
   duty: [],
   employee: ['employees'],
+  employeeLink: [],
+  lobbyLink: [],
 } satisfies Record<string, ChangedTopic[]>;
 
 interface AdminAction {

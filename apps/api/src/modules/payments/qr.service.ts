@@ -12,6 +12,7 @@ import {
   type PaymentReply,
   type QrInput,
   Refusal,
+  type Vehicle,
 } from '@keystand/shared';
 import type { EntityManager } from 'typeorm';
 import { PaymentCodeEntity } from '../../database/entities/payment-codes.entity';
@@ -40,6 +41,30 @@ const codeIdFor = ({ sender, key }: Origin) => (key ? idFrom(`${sender.id} ${key
 export const announceCode = (manager: EntityManager, { siteId }: Pick<PaymentCode, 'siteId'>) =>
   publish(manager, { kind: 'changed', siteId, topic: 'payments' });
 
+/** Issues a code, for the desk or for a guest, and tells the site's phones. */
+export async function storeCode(
+  context: Context,
+  vehicle: Vehicle,
+  input: QrInput,
+  { id, takenBy, orgId }: Pick<PaymentCode, 'id' | 'takenBy'> & { orgId: string },
+) {
+  const { manager } = context.db;
+  const [payee, currency] = await Promise.all([payeeOf(context, vehicle.siteId), currencyOf(context, orgId)]);
+  const now = context.clock.now();
+  const code = issueCode(vehicle, input, {
+    id,
+    takenBy,
+    reference: newReference(),
+    payee,
+    currency,
+    now,
+  });
+  await manager.createQueryBuilder().insert().into(PaymentCodeEntity).values(code).orIgnore().execute();
+  if (isWaitingFree(vehicle))
+    await changeVehicle(context, { vehicleId: vehicle.id, origin: null }, (car) => holdFreeWait(car, code));
+  await announceCode(manager, code);
+}
+
 export async function startQr(context: Context, origin: Origin, input: QrInput): Promise<PaymentReply> {
   const { manager } = context.db;
   const { sender } = origin;
@@ -48,25 +73,7 @@ export async function startQr(context: Context, origin: Origin, input: QrInput):
 
   const isRepeat =
     (await manager.existsBy(PaymentCodeEntity, { id })) || (await manager.existsBy(PaymentEntity, { id }));
-  if (!isRepeat) {
-    const [payee, currency] = await Promise.all([
-      payeeOf(context, vehicle.siteId),
-      currencyOf(context, sender.orgId),
-    ]);
-    const now = context.clock.now();
-    const code = issueCode(vehicle, input, {
-      id,
-      takenBy: sender.id,
-      reference: newReference(),
-      payee,
-      currency,
-      now,
-    });
-    await manager.createQueryBuilder().insert().into(PaymentCodeEntity).values(code).orIgnore().execute();
-    if (isWaitingFree(vehicle))
-      await changeVehicle(context, { vehicleId: vehicle.id, origin: null }, (car) => holdFreeWait(car, code));
-    await announceCode(manager, code);
-  }
+  if (!isRepeat) await storeCode(context, vehicle, input, { id, takenBy: sender.id, orgId: sender.orgId });
   const started = await readPayment(context, sender, id);
   if (started.method !== 'qr' || started.vehicleId !== vehicle.id) throw new Refusal('key_reused');
   return started;

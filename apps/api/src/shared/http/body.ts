@@ -6,7 +6,7 @@ const MAX_LIST_ITEMS = 2000;
 
 // Read whatever the stated type: a body that was passed over would look like a change of nothing, and succeed.
 const json = express.json({ limit: '1mb', type: () => true });
-const formFields = express.urlencoded({ limit: '16kb' });
+const formFields = express.urlencoded({ type: () => true });
 
 /** A schema checks every item of a list before its length, which for a huge one takes seconds. */
 const hasHugeList = (body: unknown) =>

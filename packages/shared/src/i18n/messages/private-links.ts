@@ -31,8 +31,6 @@ export const privateLinks = defineMessages({
       coming: 'Coming',
       empty: 'Scan your ticket to call for your car',
       emptyHint: 'Your token will appear here.',
-      ended: 'This screen’s link no longer works',
-      endedHint: 'A manager can find the present one in Admin, under the site’s Guests.',
     },
   },
   es: {
@@ -65,8 +63,6 @@ export const privateLinks = defineMessages({
       coming: 'En camino',
       empty: 'Escanea tu tique para pedir tu vehículo',
       emptyHint: 'Tu ficha aparecerá aquí.',
-      ended: 'El enlace de esta pantalla ya no funciona',
-      endedHint: 'Un gerente encontrará el actual en Administración, en el apartado Clientes de la sede.',
     },
   },
 });

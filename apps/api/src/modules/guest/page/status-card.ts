@@ -1,14 +1,16 @@
-import { formatMinutes, html, MINUTE_MS, msBetween, type Translate } from '@keystand/shared';
+import { formatMinutes, guestEndpoints, html, type Translate, waitText } from '@keystand/shared';
 import type { Reader } from '../../../shared/page/reader';
-import type { Ticket } from '../guest.service';
+import type { Visit } from '../visit.service';
+import { bookedText } from './booking-card';
 import { fetchSteps, type Stage, stageOf } from './stage';
+import { tapForm } from './tap-form';
 
-function waitText({ vehicle, usualWaitMs, now }: Ticket, stage: Stage, t: Translate) {
-  if (usualWaitMs === null || !['parked', 'requested', 'on_its_way'].includes(stage)) return null;
-  const usualMinutes = Math.max(1, Math.round(usualWaitMs / MINUTE_MS));
-  if (!vehicle.releaseRequestedAt) return t('guest.usualWait', { wait: formatMinutes(usualMinutes) });
-  const minutesLeft = Math.ceil(usualMinutes - msBetween(vehicle.releaseRequestedAt, now) / MINUTE_MS);
-  return minutesLeft > 0 ? t('guest.readyIn', { wait: formatMinutes(minutesLeft) }) : t('guest.late');
+function waitLines({ wait, nextMinutes }: Visit, stage: Stage, t: Translate) {
+  if (stage === 'parked')
+    return nextMinutes && html`${t('guest.waitNow', { wait: formatMinutes(nextMinutes) })}`;
+  if (!wait || (stage !== 'requested' && stage !== 'on_its_way')) return null;
+  const place = stage === 'requested' && wait.ahead > 0 && t('guest.ahead', { count: wait.ahead });
+  return html`${waitText(wait, t)} ${place && html`<small>${place}</small>`}`;
 }
 
 function progress(stage: Stage) {
@@ -20,17 +22,22 @@ function progress(stage: Stage) {
   </ol>`;
 }
 
-export function statusCard(ticket: Ticket, { t }: Reader) {
-  const stage = stageOf(ticket.vehicle);
-  const wait = waitText(ticket, stage, t);
-  const isBeforeRequest = stage === 'parking' || stage === 'parked';
+export function statusCard(visit: Visit, reader: Reader) {
+  const { t } = reader;
+  const { releaseRequestedAt, requestedFor, stillToArrive } = visit.vehicle;
+  const stage = stageOf(visit);
+  const wait = waitLines(visit, stage, t);
+  const isCalled = releaseRequestedAt && stage !== 'done';
+  const bring = html`<button ${stage === 'parking' && 'disabled'}>${t('guest.bring')}</button>`;
   return html`<div class="card">
     ${progress(stage)}
     <div>
       <h2 class="title ${stage === 'at_desk' && 'good'}">${t(`guest.stages.${stage}`)}</h2>
-      <p class="muted">${t(`guest.hints.${ticket.vehicle.stillToArrive ? 'paid' : stage}`)}</p>
+      <p class="muted">${t(`guest.hints.${stillToArrive ? 'paid' : stage}`)}</p>
+      ${isCalled && requestedFor && html`<p class="muted">${bookedText(requestedFor, visit, reader)}</p>`}
     </div>
     ${wait && html`<p class="wait">${wait}</p>`}
-    ${isBeforeRequest && html`<form method="post"><button ${stage === 'parking' && 'disabled'}>${t('guest.bring')}</button></form>`}
+    ${isCalled && visit.problem === 'called' && html`<p class="problem">${t('booking.problems.called')}</p>`}
+    ${!releaseRequestedAt && tapForm(visit, guestEndpoints.requestCar, bring)}
   </div>`;
 }

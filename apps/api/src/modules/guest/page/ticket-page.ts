@@ -1,6 +1,7 @@
 import type { Page } from '../../../shared/page/frame';
 import type { Reader } from '../../../shared/page/reader';
-import type { Ticket } from '../guest.service';
+import type { Visit } from '../visit.service';
+import { bookingCard } from './booking-card';
 import { feeCard } from './fee-card';
 import { identityCard } from './identity-card';
 import { payCard } from './pay-card';
@@ -11,18 +12,19 @@ import { statusCard } from './status-card';
 import { ticketCss } from './ticket-css';
 
 /** Anyone may be passed the link, so the page names no person, bay or key hook. */
-export function ticketPage(ticket: Ticket, reader: Reader): Page {
-  const stage = stageOf(ticket.vehicle);
+export async function ticketPage(ticket: Visit, reader: Reader): Promise<Page> {
+  const stage = stageOf(ticket);
   return {
     language: reader.language,
     title: `${reader.t(`guest.stages.${stage}`)} · ${ticket.site.name}`,
-    live: stage !== 'done',
+    live: stage !== 'done' || ticket.standing !== undefined,
     css: ticketCss,
     sections: {
-      identity: identityCard(ticket, reader),
+      identity: await identityCard(ticket, reader),
       status: statusCard(ticket, reader),
+      booking: bookingCard(ticket, reader),
+      pay: await payCard(ticket, reader),
       money: ticket.vehicle.handedOverAt ? receiptCard(ticket, reader) : feeCard(ticket, reader),
-      pay: payCard(ticket, reader),
       prices: !ticket.vehicle.handedOverAt && pricesCard(ticket, reader),
     },
   };
