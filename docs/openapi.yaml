@@ -539,6 +539,7 @@ components:
             - wrong_proof
             - pin_too_new
             - own_email
+            - own_item
             - desk_may_not_validate
             - not_found
             - employee_not_found
@@ -571,6 +572,8 @@ components:
             - tenant_limit_reached
             - edit_clash
             - has_open_vehicles
+            - not_erasable
+            - guest_erased
             - tariff_in_use
             - tariff_name_in_use
             - price_too_high
@@ -9078,6 +9081,12 @@ paths:
                                 - string
                                 - 'null'
                               description: Empty for a deleted account
+                            own:
+                              type: boolean
+                              description: It is about your own doing or, once closed, that of whoever closed it
+                            forAnotherManager:
+                              type: boolean
+                              description: It is your own, and there is a manager who had no part in it
                             providerRef:
                               type:
                                 - string
@@ -9181,6 +9190,8 @@ paths:
                             - byName
                             - closedByName
                             - approverName
+                            - own
+                            - forAnotherManager
                             - providerRef
                             - vehicle
                       nextCursor:
@@ -9410,6 +9421,12 @@ paths:
                           - string
                           - 'null'
                         description: Empty for a deleted account
+                      own:
+                        type: boolean
+                        description: It is about your own doing or, once closed, that of whoever closed it
+                      forAnotherManager:
+                        type: boolean
+                        description: It is your own, and there is a manager who had no part in it
                       providerRef:
                         type:
                           - string
@@ -9513,8 +9530,276 @@ paths:
                       - byName
                       - closedByName
                       - approverName
+                      - own
+                      - forAnotherManager
                       - providerRef
                       - vehicle
+                required:
+                  - success
+                  - data
+        default:
+          description: Failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Failure'
+  /flags/close:
+    post:
+      tags:
+        - flags
+      summary: Close several flags with one note, passing over any that have since been withdrawn
+      description: 'Roles: manager'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                note:
+                  type: string
+                  maxLength: 500
+                ids:
+                  type: array
+                  items:
+                    type: string
+                    format: uuid
+                  minItems: 1
+                  maxItems: 1000
+              required:
+                - note
+                - ids
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  success:
+                    type: boolean
+                    enum:
+                      - true
+                  data:
+                    type: array
+                    items:
+                      type: object
+                      properties:
+                        id:
+                          type: string
+                          format: uuid
+                        siteId:
+                          type: string
+                          format: uuid
+                        kind:
+                          type: string
+                          enum:
+                            - skip
+                            - refund_due
+                            - unpaid
+                            - manual_qr
+                            - wrong_amount
+                            - late_qr
+                            - offline_cash_differs
+                            - card_not_enabled
+                            - tip_not_enabled
+                            - price_changed
+                            - unverified_employee
+                            - photo_missing
+                            - drawer_difference
+                            - terminal_difference
+                            - clock_jump
+                            - old_claim
+                            - sent_for_author
+                            - left_site
+                            - complaint
+                            - tenant_over_limit
+                            - validation_refused
+                            - validation_queried
+                        vehicleId:
+                          type:
+                            - string
+                            - 'null'
+                          format: uuid
+                        cashUpId:
+                          type:
+                            - string
+                            - 'null'
+                          format: uuid
+                        paymentId:
+                          type:
+                            - string
+                            - 'null'
+                          format: uuid
+                          description: The payment or QR code that was confirmed by hand
+                        byUserId:
+                          type:
+                            - string
+                            - 'null'
+                          format: uuid
+                        amountMinor:
+                          type:
+                            - integer
+                            - 'null'
+                          description: The amount taken, waived, counted or to be refunded
+                        expectedMinor:
+                          type:
+                            - integer
+                            - 'null'
+                          description: What it should have been, where the two differ
+                        detail:
+                          $ref: '#/components/schemas/FlagDetail'
+                        at:
+                          type: string
+                          format: date-time
+                        closedAt:
+                          type:
+                            - string
+                            - 'null'
+                          format: date-time
+                        closedBy:
+                          type:
+                            - string
+                            - 'null'
+                          format: uuid
+                          description: Null on a closed flag where the bank’s money settled it
+                        closingNote:
+                          type:
+                            - string
+                            - 'null'
+                        siteName:
+                          type: string
+                        timezone:
+                          type: string
+                        byName:
+                          type:
+                            - string
+                            - 'null'
+                          description: Empty for a deleted account
+                        closedByName:
+                          type:
+                            - string
+                            - 'null'
+                          description: Empty for a deleted account
+                        approverName:
+                          type:
+                            - string
+                            - 'null'
+                          description: Empty for a deleted account
+                        own:
+                          type: boolean
+                          description: It is about your own doing or, once closed, that of whoever closed it
+                        forAnotherManager:
+                          type: boolean
+                          description: It is your own, and there is a manager who had no part in it
+                        providerRef:
+                          type:
+                            - string
+                            - 'null'
+                          description: The bank’s reference, for a QR payment confirmed by hand
+                        vehicle:
+                          type:
+                            - object
+                            - 'null'
+                          properties:
+                            token:
+                              type: string
+                            plate:
+                              type: string
+                            skip:
+                              type:
+                                - object
+                                - 'null'
+                              properties:
+                                reason:
+                                  type: string
+                                  enum:
+                                    - Management guest
+                                    - Tenant agreement
+                                    - Service failure
+                                    - Other
+                                note:
+                                  type: string
+                                approvedBy:
+                                  type: string
+                                  format: uuid
+                                at:
+                                  type: string
+                                  format: date-time
+                                waivedMinor:
+                                  type: integer
+                                  minimum: 0
+                                  maximum: 1000000000000
+                              required:
+                                - reason
+                                - note
+                                - approvedBy
+                                - at
+                                - waivedMinor
+                            employeeId:
+                              type:
+                                - string
+                                - 'null'
+                              format: uuid
+                            employeeCode:
+                              type:
+                                - string
+                                - 'null'
+                            employeeName:
+                              type:
+                                - string
+                                - 'null'
+                            state:
+                              type: string
+                              enum:
+                                - claimed
+                                - in_route
+                                - parked
+                                - release_requested
+                                - handed_over
+                            chargedMinor:
+                              type: integer
+                              minimum: 0
+                              maximum: 1000000000000
+                              description: 'The guest’s lines: the total after any waiver, undercharge and rounding'
+                            paidMinor:
+                              type: integer
+                              description: Money received, net of refunds and corrections, without tips
+                          required:
+                            - token
+                            - plate
+                            - skip
+                            - employeeId
+                            - employeeCode
+                            - employeeName
+                            - state
+                            - chargedMinor
+                            - paidMinor
+                      required:
+                        - id
+                        - siteId
+                        - kind
+                        - vehicleId
+                        - cashUpId
+                        - paymentId
+                        - byUserId
+                        - amountMinor
+                        - expectedMinor
+                        - detail
+                        - at
+                        - closedAt
+                        - closedBy
+                        - closingNote
+                        - siteName
+                        - timezone
+                        - byName
+                        - closedByName
+                        - approverName
+                        - own
+                        - forAnotherManager
+                        - providerRef
+                        - vehicle
                 required:
                   - success
                   - data

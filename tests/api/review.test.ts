@@ -1,7 +1,9 @@
+import { randomUUID } from 'node:crypto';
 import { flagMissingPhotos } from '../../apps/api/src/modules/review/missing-photos.service';
 import { allPages, booksOf } from '../support/books';
 import { dataOf, refusalOf } from '../support/client';
 import { serverForFile } from '../support/jest-server';
+import { provenPin } from '../support/proof';
 import { createStand } from '../support/stand';
 
 const server = serverForFile();
@@ -80,6 +82,64 @@ test('closing needs a note, records who and when, and happens once', async () =>
   expect(await dataOf(close(flag, 'Me too', await stand.addPerson('manager', 'Noor Aziz')))).toEqual(closed);
   expect([await inbox(), await inbox({ status: 'closed' })]).toEqual([[], [closed]]);
   expect(await dataOf(books.close())).toMatchObject({ waivedMinor: 1210 });
+});
+
+const closeAll = (flags, person = stand.manager) =>
+  person.post('/flags/close', { ids: flags.map(({ id }) => id), note: 'All counted again' });
+
+test('several close with one note, and one that was closed or withdrawn meanwhile stays as it is', async () => {
+  for (const countedMinor of [1, 2, 3, 4]) await dataOf(books.close({ countedMinor }));
+  const [left, early, ...rest] = await inbox();
+  await dataOf(close(early, 'First'));
+
+  const closed = await dataOf(closeAll([early, ...rest, { id: randomUUID() }]));
+  expect(closed.map(({ closingNote }) => closingNote).sort()).toEqual([
+    'All counted again',
+    'All counted again',
+    'First',
+  ]);
+  expect(await inbox()).toEqual([left]);
+});
+
+describe('a manager’s own doing', () => {
+  const skipAs = async (person) => {
+    const { id, version } = await books.due();
+    const skip = { expectedVersion: version, reason: 'Service failure', approverId: stand.manager.id };
+    const { currentPin: pin } = await provenPin(server, stand.manager);
+    await dataOf(person.post(`/vehicles/${id}/skip`, { ...skip, pin }));
+  };
+
+  test.each([
+    ['a skip that they asked for', () => skipAs(stand.manager)],
+    ['a skip that they approved', () => skipAs(stand.supervisor)],
+    ['their drawer', () => dataOf(books.close({ countedMinor: 5 }, stand.manager))],
+    [
+      'a drawer that they counted',
+      () => dataOf(books.close({ countedMinor: 5, userId: stand.supervisor.id }, stand.manager)),
+    ],
+  ])('%s is for another manager to close, alone or among others', async (_name, act) => {
+    const noor = await stand.addPerson('manager', 'Noor Aziz');
+    await act();
+    const [flag] = await inbox();
+    await dataOf(books.close({ countedMinor: 7 }));
+    expect(flag).toMatchObject({ own: true, forAnotherManager: true });
+    expect(await refusalOf(close(flag, 'Fine'))).toBe('403 own_item');
+    expect(await refusalOf(closeAll(await inbox()))).toBe('403 own_item');
+    expect(await inbox()).toHaveLength(2);
+    expect(await dataOf(close(flag, 'Fine', noor))).toMatchObject({ closedBy: noor.id, own: false });
+  });
+
+  test('is marked as their own where every manager had a part in it', async () => {
+    await skipAs(stand.manager);
+    await dataOf(close((await inbox())[0], 'Only me here'));
+    const noor = await stand.addPerson('manager', 'Noor Aziz');
+    await skipAs(noor);
+    await dataOf(close((await inbox())[0], 'We both agreed', noor));
+    expect(await allPages(noor, '/flags', { status: 'closed' })).toMatchObject([
+      { own: true },
+      { own: true },
+    ]);
+  });
 });
 
 describe('a claim with no photo', () => {

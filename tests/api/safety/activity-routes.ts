@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { dataOf } from '../../support/client';
 
 export const activityRoutes = {
@@ -7,6 +8,17 @@ export const activityRoutes = {
     async ({ manager, tariff }) => {
       await dataOf(manager.patch(`/tariffs/${tariff.id}`, { graceMinutes: 600 }));
       return { query: { subject: 'tariff', from: '2020-01-01', timezone: 'Asia/Kolkata' } };
+    },
+  ],
+  'POST /flags/close': [
+    'manager',
+    'site',
+    async ({ manager, supervisor, site }) => {
+      await dataOf(
+        supervisor.post('/cash-ups', { id: randomUUID(), siteId: site.id, floatMinor: 0, countedMinor: 1 }),
+      );
+      const { items } = await dataOf(manager.get('/flags'));
+      return { body: { ids: items.map(({ id }) => id), note: 'Seen' } };
     },
   ],
 };

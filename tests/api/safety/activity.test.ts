@@ -11,6 +11,7 @@ const notAdmin = [
   'POST /users/:id/code',
   'POST /employees/import/preview',
   'POST /flags/:id/close',
+  'POST /flags/close',
 ];
 const ownAccount = /^(PATCH|DELETE) \/users\//;
 

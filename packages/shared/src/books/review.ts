@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { endpoint, idParams } from '../endpoint';
-import { line } from '../fields';
+import { id, line } from '../fields';
 import { flagKinds, flagSchema } from '../flags';
 import { problem } from '../validation';
 import { vehicleSchema } from '../vehicles/records';
@@ -16,6 +16,8 @@ const reviewItemSchema = flagSchema.extend({
   byName: staffName.nullable(),
   closedByName: staffName.nullable(),
   approverName: staffName.nullable(),
+  own: z.boolean().describe('It is about your own doing or, once closed, that of whoever closed it'),
+  forAnotherManager: z.boolean().describe('It is your own, and there is a manager who had no part in it'),
   providerRef: z.string().nullable().describe('The bank’s reference, for a QR payment confirmed by hand'),
   vehicle: vehicleSchema
     .pick({
@@ -71,5 +73,13 @@ export const reviewEndpoints = {
     params: idParams,
     body: closeFlagInput,
     reply: reviewItemSchema,
+  }),
+  closeSeveral: endpoint({
+    method: 'post',
+    path: '/flags/close',
+    access: 'manager',
+    summary: 'Close several flags with one note, passing over any that have since been withdrawn',
+    body: closeFlagInput.extend({ ids: z.array(id).min(1).max(1000) }),
+    reply: z.array(reviewItemSchema),
   }),
 };

@@ -1,12 +1,23 @@
 import type { FlagKind, ReviewFilter, ReviewItem } from '@keystand/shared';
 import { type EntityManager, In, IsNull } from 'typeorm';
 import { FlagEntity } from '../../database/entities/flags.entity';
+import type { Requester } from '../../shared/access';
 import { readCursor } from '../../shared/paging';
 
+/** Whose doing a flag is about. Recording a guest's complaint is not causing it. */
+const PARTIES = `array_remove(ARRAY[
+  CASE WHEN flag.kind <> 'complaint' THEN flag."byUserId" END,
+  CASE WHEN flag.kind = 'skip' THEN approver.id END,
+  (SELECT "closedBy" FROM cash_ups WHERE id = flag."cashUpId")], NULL)`;
+
 /** Names are joined, never copied, so deleting an account erases them here too. */
-const asReviewItems = (flags: string) => `
+const asReviewItems = (flags: string, reader: string) => `
   SELECT flag.*, site.name AS "siteName", site.timezone,
     author.name AS "byName", closer.name AS "closedByName", approver.name AS "approverName",
+    (CASE WHEN flag."closedAt" IS NULL THEN ${reader} ELSE flag."closedBy" END = ANY(parties)) IS TRUE AS own,
+    flag."closedAt" IS NULL AND ${reader} = ANY(parties) AND EXISTS (
+      SELECT FROM users WHERE "orgId" = site."orgId" AND role = 'manager' AND "deletedAt" IS NULL AND id <> ALL(parties)
+    ) AS "forAnotherManager",
     coalesce(
       (SELECT "providerRef" FROM payments WHERE id = flag."paymentId"),
       (SELECT "providerRef" FROM payment_codes WHERE id = flag."paymentId")) AS "providerRef",
@@ -18,7 +29,8 @@ const asReviewItems = (flags: string) => `
   LEFT JOIN vehicles ON vehicles.id = flag."vehicleId"
   LEFT JOIN users author ON author.id = flag."byUserId"
   LEFT JOIN users closer ON closer.id = flag."closedBy"
-  LEFT JOIN users approver ON approver.id = (skip ->> 'approvedBy')::uuid`;
+  LEFT JOIN users approver ON approver.id = (skip ->> 'approvedBy')::uuid
+  CROSS JOIN LATERAL (SELECT ${PARTIES} AS parties) involved`;
 
 const lists = {
   open: { condition: '"closedAt" IS NULL', moment: 'at' },
@@ -27,7 +39,7 @@ const lists = {
 
 export function findReviewItems(
   manager: EntityManager,
-  siteIds: string[],
+  reader: Requester,
   { status, kind, cursor }: ReviewFilter,
   limit: number,
 ) {
@@ -41,13 +53,13 @@ export function findReviewItems(
       WHERE "siteId" = site AND ${condition} AND ($2::text IS NULL OR kind = $2) AND ("${moment}", id) < ($3, $4)
       ${newestPage}
     ) page ${newestPage}`;
-  const values = [siteIds, kind, cursorAt, cursorId, limit];
-  return manager.query<ReviewItem[]>(`${asReviewItems(flags)} ${newestPage}`, values);
+  const values = [reader.orgSiteIds, kind, cursorAt, cursorId, limit, reader.id];
+  return manager.query<ReviewItem[]>(`${asReviewItems(flags, '$6::uuid')} ${newestPage}`, values);
 }
 
-export async function findReviewItem(manager: EntityManager, siteIds: string[], id: string) {
-  const flag = 'SELECT * FROM flags WHERE id = $1 AND "siteId" = ANY($2)';
-  return (await manager.query<ReviewItem[]>(asReviewItems(flag), [id, siteIds]))[0];
+export function findReviewItemsById(manager: EntityManager, reader: Requester, ids: string[]) {
+  const flags = 'SELECT * FROM flags WHERE id = ANY($1) AND "siteId" = ANY($2)';
+  return manager.query<ReviewItem[]>(asReviewItems(flags, '$3::uuid'), [ids, reader.orgSiteIds, reader.id]);
 }
 
 export const countOpenFlagsByKind = (manager: EntityManager, siteIds: string[]) =>

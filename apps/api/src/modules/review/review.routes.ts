@@ -6,4 +6,5 @@ export const reviewRoutes = [
   route(reviewEndpoints.list, controller.list),
   route(reviewEndpoints.count, controller.count),
   route(reviewEndpoints.close, controller.close),
+  route(reviewEndpoints.closeSeveral, controller.closeSeveral),
 ];

@@ -13,25 +13,60 @@ import { useTranslation } from '@/lib/i18n';
 import { useUser } from '@/lib/session';
 import { toast } from '@/lib/toast';
 import { makeStyles } from '@/theme';
-import { useFlagWords } from './use-flag-words';
+import { isAboutBalance, useFlagWords } from './use-flag-words';
 
-export function CloseSheet({ item, onClose }: { item: ReviewItem; onClose: () => void }) {
+function OneItem({ item }: { item: ReviewItem }) {
+  const { t } = useTranslation();
+  const { what, balance } = useFlagWords(item);
+  return (
+    <>
+      <Text variant="secondary">{what}</Text>
+      <Notice kind="warning" title={balance} message={balance && t('review.balanceStays')} />
+    </>
+  );
+}
+
+function SeveralItems({ items }: { items: ReviewItem[] }) {
+  const { t } = useTranslation();
+  const kinds = [...new Set(items.map(({ kind }) => kind))];
+  const counts = kinds.map(
+    (kind) => `${t(`review.kind.${kind}`)} (${items.filter((item) => item.kind === kind).length})`,
+  );
+  return (
+    <>
+      <Text variant="secondary">{counts.join('\n')}</Text>
+      {kinds.some(isAboutBalance) && <Notice kind="warning" message={t('review.someBalancesStay')} />}
+    </>
+  );
+}
+
+interface CloseSheetProps {
+  items: ReviewItem[];
+  onSaved: () => void;
+  onClose: () => void;
+}
+
+export function CloseSheet({ items, onSaved, onClose }: CloseSheetProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const user = useUser();
-  const { title, what, balance } = useFlagWords(item);
+  const only = items.length === 1 ? items[0] : undefined;
   const form = useZodForm(closeFlagInput, { note: '' });
   const { errors, isDirty, isSubmitting } = form.formState;
   const suggestions = [t('review.suggestion.checked'), t('review.suggestion.raised')];
 
   const save = form.handleSubmit(async (body) => {
     try {
-      const { closedBy, closedByName } = await api(reviewEndpoints.close, { params: { id: item.id }, body });
+      const ids = items.map(({ id }) => id);
+      const closed = await api(reviewEndpoints.closeSeveral, { body: { ...body, ids } });
+      const count = closed.filter(({ closedBy }) => closedBy === user.id).length;
       void queryClient.invalidateQueries({ queryKey: ['flags'] });
       haptics.light();
+      onSaved();
       onClose();
-      if (closedBy === user.id) toast(t('review.closedToast'));
-      else toast(t('review.alreadyClosed', { name: nameOrDeleted(closedByName, t) }), 'info');
+      if (count > 0) toast(t('review.closedToast', { count }));
+      else
+        toast(t('review.alreadyClosed', { name: nameOrDeleted(closed[0]?.closedByName ?? null, t) }), 'info');
     } catch (error) {
       showRefusal(form, error);
     }
@@ -40,7 +75,7 @@ export function CloseSheet({ item, onClose }: { item: ReviewItem; onClose: () =>
   return (
     <Sheet
       open
-      title={title}
+      title={only ? t(`review.kind.${only.kind}`) : t('review.items', { count: items.length })}
       dirty={isDirty}
       onClose={onClose}
       footer={
@@ -48,8 +83,8 @@ export function CloseSheet({ item, onClose }: { item: ReviewItem; onClose: () =>
       }
     >
       <Notice kind="error" message={errors.root?.message} />
-      <Text variant="secondary">{what}</Text>
-      <Notice kind="warning" title={balance} message={balance && t('review.balanceStays')} />
+      {only ? <OneItem item={only} /> : <SeveralItems items={items} />}
+      {items.some(({ own }) => own) && <Notice message={t('review.willBeOwn')} />}
       <FormField
         multiline
         control={form.control}

@@ -3,8 +3,10 @@ import { router } from 'expo-router';
 import { View } from 'react-native';
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
+import { Chip } from '@/components/chip';
 import type { IconName } from '@/components/icon';
 import { IconCircle } from '@/components/icon-circle';
+import { Pill } from '@/components/pill';
 import { Text } from '@/components/text';
 import { useVehicleDetail } from '@/lib/board';
 import { useTranslation } from '@/lib/i18n';
@@ -45,12 +47,17 @@ function subjectOf({ kind, vehicleId, cashUpId }: ReviewItem) {
   return { label: 'review.openVehicle', href: `/vehicle/${vehicleId}` } as const;
 }
 
+export const isClosable = ({ closedAt, forAnotherManager }: ReviewItem) => !closedAt && !forAnotherManager;
+
 interface FlagCardProps {
   item: ReviewItem;
-  onClose: (item: ReviewItem) => void;
+  /** Left out unless several are being selected. */
+  selected?: boolean;
+  /** Picks it to be closed. */
+  onPick: (item: ReviewItem) => void;
 }
 
-export function FlagCard({ item, onClose }: FlagCardProps) {
+export function FlagCard({ item, selected, onPick }: FlagCardProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { dateTime } = useFormat(item.timezone);
@@ -107,7 +114,15 @@ export function FlagCard({ item, onClose }: FlagCardProps) {
               moment: dateTime(closedAt),
             })}
           </Text>
+          {item.own && (
+            <Pill tone="warning" icon="person-outline" label={t('review.closedOwn')} style={styles.mark} />
+          )}
         </View>
+      )}
+      {item.forAnotherManager && (
+        <Text variant="caption" colour="muted">
+          {t('errors.own_item')}
+        </Text>
       )}
       <View style={styles.actions}>
         <Button {...action} label={t(subject.label)} onPress={() => router.push(subject.href)} />
@@ -118,9 +133,19 @@ export function FlagCard({ item, onClose }: FlagCardProps) {
             onPress={() => router.push(`/admin/employees/${vehicle.employeeId}`)}
           />
         )}
-        {!closedAt && (
-          <Button {...action} icon="checkmark" label={t('review.close')} onPress={() => onClose(item)} />
-        )}
+        {isClosable(item) &&
+          (selected === undefined ? (
+            <Button {...action} icon="checkmark" label={t('review.close')} onPress={() => onPick(item)} />
+          ) : (
+            <Chip
+              role="checkbox"
+              icon={selected ? 'checkbox' : 'square-outline'}
+              label={t('review.select')}
+              selected={selected}
+              onPress={() => onPick(item)}
+              style={action.style}
+            />
+          ))}
       </View>
     </Card>
   );
@@ -146,6 +171,7 @@ const useStyles = makeStyles(({ colours, radius, space }) => ({
   title: { flexShrink: 1 },
   words: { gap: space.xxs },
   closing: { padding: space.sm, borderRadius: radius.small, backgroundColor: colours.page },
+  mark: { marginTop: space.xxs },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs },
   stretched: { flexGrow: 1 },
 }));

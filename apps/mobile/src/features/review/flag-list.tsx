@@ -1,4 +1,5 @@
 import { reviewEndpoints, type ReviewFilter, type ReviewItem } from '@keystand/shared';
+import { Button } from '@/components/button';
 import { EmptyState } from '@/components/empty-state';
 import { QueryView } from '@/components/query-view';
 import { ShowMore } from '@/components/show-more';
@@ -7,19 +8,28 @@ import { api, queryClient } from '@/lib/api';
 import { useTranslation } from '@/lib/i18n';
 import { usePages, usePaging } from '@/lib/use-pages';
 import { makeStyles } from '@/theme';
-import { FlagCard } from './flag-card';
+import { FlagCard, isClosable } from './flag-card';
 
 interface FlagListProps extends Pick<ReviewFilter, 'status' | 'kind'> {
-  onClose: (item: ReviewItem) => void;
+  /** Left out unless several are being selected. */
+  selection?: ReviewItem[];
+  onSelect: (items: ReviewItem[]) => void;
 }
 
-export function FlagList({ status, kind, onClose }: FlagListProps) {
+export function FlagList({ status, kind, selection, onSelect }: FlagListProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const pages = usePages(['flags', status, kind], (cursor, signal) =>
     api(reviewEndpoints.list, { query: { status, kind, cursor } }, { signal }),
   );
   const paging = usePaging(pages, () => queryClient.invalidateQueries({ queryKey: ['flags'] }));
+  const closable = pages.data?.filter(isClosable) ?? [];
+  const isSelected = ({ id }: ReviewItem) => selection?.some((item) => item.id === id);
+
+  function pick(item: ReviewItem) {
+    const others = selection?.filter(({ id }) => id !== item.id) ?? [];
+    onSelect(isSelected(item) ? others : [...others, item]);
+  }
 
   return (
     <QueryView query={pages}>
@@ -36,7 +46,19 @@ export function FlagList({ status, kind, onClose }: FlagListProps) {
             {...paging}
             data={items}
             keyExtractor={({ id }) => id}
-            renderItem={({ item }) => <FlagCard item={item} onClose={onClose} />}
+            renderItem={({ item }) => <FlagCard item={item} selected={isSelected(item)} onPick={pick} />}
+            ListHeaderComponent={
+              selection && (
+                <Button
+                  compact
+                  variant="secondary"
+                  icon="checkmark-done-outline"
+                  label={t('review.selectAll', { count: closable.length })}
+                  onPress={() => onSelect(closable)}
+                  style={styles.selectAll}
+                />
+              )
+            }
             ListFooterComponent={<ShowMore pages={pages} />}
             style={styles.list}
             contentContainerStyle={styles.items}
@@ -49,5 +71,6 @@ export function FlagList({ status, kind, onClose }: FlagListProps) {
 
 const useStyles = makeStyles(({ space }) => ({
   list: { marginTop: space.sm },
+  selectAll: { marginBottom: space.sm },
   items: { paddingHorizontal: space.md },
 }));

@@ -1,8 +1,10 @@
 import { reviewStatuses, type FlagKind, type ReviewFilter, type ReviewItem } from '@keystand/shared';
 import { useState } from 'react';
 import { ScrollView, View } from 'react-native';
+import { Button } from '@/components/button';
 import { Chip } from '@/components/chip';
 import { Choices } from '@/components/choices';
+import { IconButton } from '@/components/icon-button';
 import { Screen } from '@/components/screen';
 import { useTranslation } from '@/lib/i18n';
 import { makeStyles, useWidth } from '@/theme';
@@ -17,14 +19,40 @@ export function ReviewScreen() {
   const { open = 0, kinds = [] } = useOpenFlags() ?? {};
   const [status, setStatus] = useState<ReviewFilter['status']>('open');
   const [chosenKind, setChosenKind] = useState<FlagKind>();
-  const [closing, setClosing] = useState<ReviewItem>();
+  const [closing, setClosing] = useState<ReviewItem[]>();
+  const [selection, setSelection] = useState<ReviewItem[]>();
+  const stopSelecting = () => setSelection(undefined);
 
   // Once the last of a kind is closed its chip goes, and the list goes back to everything.
   const chips = status === 'open' && kinds.length > 1 ? [{ kind: undefined, open }, ...kinds] : [];
   const kind = chips.find((chip) => chip.kind === chosenKind)?.kind;
 
   return (
-    <Screen title={t('review.title')} scroll={false} width={wide ? 'wide' : 'form'}>
+    <Screen
+      title={t('review.title')}
+      scroll={false}
+      width={wide ? 'wide' : 'form'}
+      action={
+        status === 'open' &&
+        (open > 1 || !!selection) && (
+          <IconButton
+            icon={selection ? 'close' : 'checkbox-outline'}
+            label={t(selection ? 'review.stopSelecting' : 'review.selectSeveral')}
+            onPress={() => setSelection(selection ? undefined : [])}
+          />
+        )
+      }
+      footer={
+        selection && (
+          <Button
+            icon="checkmark"
+            label={t('review.closeSelected', { count: selection.length })}
+            disabled={selection.length === 0}
+            onPress={() => setClosing(selection)}
+          />
+        )
+      }
+    >
       <View style={[styles.body, wide && styles.sideBySide]}>
         <View style={wide && styles.sidebar}>
           <Choices
@@ -33,7 +61,10 @@ export function ReviewScreen() {
             label={t('review.show')}
             options={reviewStatuses.map((value) => ({ value, label: t(`review.status.${value}`) }))}
             value={status}
-            onChange={setStatus}
+            onChange={(chosen) => {
+              setStatus(chosen);
+              stopSelecting();
+            }}
             style={styles.status}
           />
           {chips.length > 0 && (
@@ -50,7 +81,10 @@ export function ReviewScreen() {
                   role="radio"
                   label={`${chip.kind ? t(`review.kind.${chip.kind}`) : t('review.allKinds')} (${chip.open})`}
                   selected={chip.kind === kind}
-                  onPress={() => setChosenKind(chip.kind)}
+                  onPress={() => {
+                    setChosenKind(chip.kind);
+                    setSelection(selection && []);
+                  }}
                   style={wide && styles.listedKind}
                 />
               ))}
@@ -58,10 +92,17 @@ export function ReviewScreen() {
           )}
         </View>
         <View style={styles.body}>
-          <FlagList status={status} kind={kind} onClose={setClosing} />
+          <FlagList
+            status={status}
+            kind={kind}
+            selection={selection}
+            onSelect={selection ? setSelection : setClosing}
+          />
         </View>
       </View>
-      {closing && <CloseSheet item={closing} onClose={() => setClosing(undefined)} />}
+      {closing && (
+        <CloseSheet items={closing} onSaved={stopSelecting} onClose={() => setClosing(undefined)} />
+      )}
     </Screen>
   );
 }
