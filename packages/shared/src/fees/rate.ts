@@ -6,6 +6,7 @@ import { problem } from '../validation';
 export const MAX_PRICE_MINOR = 1_000_000_000;
 export const priceMinor = minor.max(MAX_PRICE_MINOR);
 
+export const MAX_STEPS = 48;
 export const MAX_STEP_DAYS = 31;
 const length = z
   .int()
@@ -24,7 +25,7 @@ function faultBetween(shorter: Step, longer: Step) {
 /** They come out shortest first. */
 export const stepsSchema = z
   .array(stepSchema)
-  .max(48)
+  .max(MAX_STEPS)
   .overwrite((steps) => [...steps].sort((a, b) => a.upToMinutes - b.upToMinutes))
   .superRefine((steps, context) => {
     for (const [index, longer] of steps.entries()) {

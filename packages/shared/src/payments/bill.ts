@@ -83,8 +83,11 @@ export function billToCollect(vehicle: Vehicle, at: string): Bill {
   };
 }
 
+export const owesInAdvance = (vehicle: Vehicle, at: string) =>
+  isPayableInAdvance(vehicle, at) && billToCollect(vehicle, at).owedMinor > 0;
+
 export const isPaidInAdvance = (vehicle: Vehicle, at: string) =>
-  vehicle.paidMinor > 0 && isPayableInAdvance(vehicle, at) && billToCollect(vehicle, at).owedMinor === 0;
+  vehicle.paidMinor > 0 && isPayableInAdvance(vehicle, at) && !owesInAdvance(vehicle, at);
 
 /** There is no more money to take, whether or not the car has left. */
 export const isPaidUp = (vehicle: Vehicle, at: string) => isSettled(vehicle) || isPaidInAdvance(vehicle, at);
@@ -117,8 +120,7 @@ export const liveCode = (vehicle: Vehicle, payments: Payment[], now: string) =>
   payments
     .filter(
       (code) =>
-        (vehicle.state === 'release_requested' ||
-          (isPayableInAdvance(vehicle, now) && !isPaidUp(vehicle, now))) &&
+        (vehicle.state === 'release_requested' || owesInAdvance(vehicle, now)) &&
         paymentStatusAt(code, now) === 'pending' &&
         !wasCancelledSince(vehicle, code.startedAt),
     )
@@ -129,7 +131,7 @@ export function feeHeldAt(vehicle: Vehicle, payments: Payment[], now: string) {
   if (vehicle.state !== 'release_requested') return null;
   const holder =
     liveCode(vehicle, payments, now) ?? payments.filter(({ status }) => status === 'paid').at(-1);
-  return holder && isFrozen(vehicle, holder.startedAt, now)
+  return holder && isFrozen(vehicle, holder.startedAt, now) && !isPayableInAdvance(vehicle, holder.startedAt)
     ? pricingMoment(vehicle, holder.startedAt, now)
     : null;
 }

@@ -57,7 +57,8 @@ export async function adminWrite<T>(
       subject === 'duty'
         ? { result: await change(manager), entries: [] }
         : loggingActivity(context, user, manager, { subject, verb }, () => change(manager));
-    if (subject === 'employee') return logged();
+    // A new currency rewrites the tariffs, whose figures in the old one must not be kept.
+    if (subject === 'employee' || subject === 'organisation') return logged();
     return keepingPastSetups(manager, { orgId, now: clock.now() }, logged);
   });
   log.info({ userId, subject, verb }, 'Admin change');

@@ -1,4 +1,4 @@
-import { billAt, isFrozen, liveCode } from '@keystand/shared';
+import { billToCollect, isFrozen, liveCode } from '@keystand/shared';
 import { useState } from 'react';
 import { ApiError, hasCode, newId, serverNow } from '@/lib/api';
 import type { MoneyCommand } from '@/lib/queue';
@@ -11,7 +11,7 @@ import { NotReleasedStep } from './not-released-step';
 import { QrStep } from './qr-step';
 import { ToReceipt } from './to-receipt';
 import { useAmountCheck } from './use-amount-check';
-import { useBill } from './use-bill';
+import { useBillToCollect } from './use-bill';
 import type { CodeRequest } from './use-qr-payment';
 import type { Till } from './use-till';
 
@@ -26,7 +26,7 @@ export function Collection({ till }: { till: Till }) {
   // Money in hand when a release is cancelled is still the amount that the guest was asked for.
   const [asked, setAsked] = useState(vehicle);
   if (till.isPayable && asked !== vehicle) setAsked(vehicle);
-  const pricing = useBill(asked, startedAt);
+  const pricing = useBillToCollect(asked, startedAt);
   const isMeant = useAmountCheck(pricing.bill);
   const live = liveCode(vehicle, vehicle.payments, pricing.now);
   if (!choice && live?.takenBy === user.id) setChoice({ method: 'qr', request: { id: live.id } });
@@ -47,7 +47,7 @@ export function Collection({ till }: { till: Till }) {
   async function submitAtQuote(command: MoneyCommand) {
     // The freeze may have run out, and the fee risen, since the screen last showed it.
     const now = serverNow();
-    const hasRisen = billAt(vehicle, now).owedMinor !== pricing.bill.owedMinor;
+    const hasRisen = billToCollect(vehicle, now).owedMinor !== pricing.bill.owedMinor;
     if (hasRisen && !isFrozen(vehicle, command.startedAt, now)) throw new ApiError('quote_changed');
     await till.submit(command);
   }
@@ -62,7 +62,11 @@ export function Collection({ till }: { till: Till }) {
 
   if (!till.isPayable && choice?.method !== 'cash' && choice?.method !== 'card') {
     if (choice) setChoice(undefined);
-    return till.settledElsewhere ? <ToReceipt vehicle={vehicle} /> : <NotReleasedStep vehicle={vehicle} />;
+    return till.settledElsewhere ? (
+      <ToReceipt vehicle={till.settledElsewhere} />
+    ) : (
+      <NotReleasedStep vehicle={vehicle} />
+    );
   }
 
   const step = { till, pricing };

@@ -1,3 +1,4 @@
+import { advanceRounding } from '@keystand/shared';
 import { useMutation } from '@tanstack/react-query';
 import { Button } from '@/components/button';
 import { Notice } from '@/components/notice';
@@ -14,12 +15,13 @@ export function HandOverStep({ till, pricing }: PaymentStepProps) {
   const { vehicle } = till;
   const { t } = useTranslation();
   const { money } = useFormat();
-  const surplusMinor = pricing.bill.paidMinor - pricing.bill.totalMinor;
+  const surplusMinor =
+    pricing.bill.paidMinor - pricing.bill.guestMinor - advanceRounding(vehicle, pricing.bill.guestMinor);
   const handOver = useMutation({
     mutationFn: () => till.submit({ action: 'hand_over', startedAt: pricing.pricedAt }),
     onError: (error) => toast(errorText(error), 'error'),
   });
-  if (till.settledElsewhere) return <ToReceipt vehicle={vehicle} />;
+  if (till.settledElsewhere) return <ToReceipt vehicle={till.settledElsewhere} />;
 
   return (
     <PaymentPage

@@ -101,6 +101,7 @@ export function MethodStep({ till, pricing, take, onChoose, onPartByQr }: Method
           <Notice kind="warning" message={t('payment.partPaid', { amount: money(vehicle.paidMinor) })} />
         )
       )}
+      {!vehicle.releaseRequestedAt && <Notice message={t('prices.advance.hint')} />}
       <EarlierCodes vehicle={vehicle} follow={follow} />
       {sheet === 'skip' && <SkipSheet vehicle={vehicle} follow={follow} onClose={closeSheet} />}
       {sheet === 'part' && <PartSheet owedMinor={owedMinor} onShow={onPartByQr} onClose={closeSheet} />}

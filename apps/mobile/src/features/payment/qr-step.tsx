@@ -14,7 +14,7 @@ import { Interruption } from './interruption';
 import { PaymentCode } from './payment-code';
 import { PaymentPage } from './payment-page';
 import { ToReceipt } from './to-receipt';
-import { useBill } from './use-bill';
+import { useBillToCollect } from './use-bill';
 import { usePaymentOptions } from './use-payment-options';
 import { cancelCode, type CodeRequest, useQrPayment } from './use-qr-payment';
 import type { Till } from './use-till';
@@ -44,7 +44,7 @@ export function QrStep({ till, request, onRenew, onBack }: QrStepProps) {
   } = useQrPayment(stay.id, request, online && hasPayee && !hasUnsentMoney);
   const others = stay.payments.filter(({ id }) => id !== request.id);
   const vehicle = payment ? { ...stay, payments: [...others, payment] } : stay;
-  const pricing = useBill(vehicle);
+  const pricing = useBillToCollect(vehicle);
 
   const isPartPaid = !!payment && leftOnCode(payment, stay.ledger) === 0;
   useEffect(() => {

@@ -1,6 +1,10 @@
-import type { Vehicle } from '@keystand/shared';
+import type { VehicleDetail } from '@keystand/shared';
 import { Redirect } from 'expo-router';
+import { PaidInAdvance } from './paid-in-advance';
 
-export const ToReceipt = ({ vehicle }: { vehicle: Vehicle }) => (
-  <Redirect href={`/vehicle/${vehicle.id}/receipt?after=payment`} />
-);
+export const ToReceipt = ({ vehicle }: { vehicle: VehicleDetail }) =>
+  vehicle.handedOverAt ? (
+    <Redirect href={`/vehicle/${vehicle.id}/receipt?after=payment`} />
+  ) : (
+    <PaidInAdvance vehicle={vehicle} />
+  );

@@ -1,6 +1,7 @@
 import {
   addMs,
   billAt,
+  billToCollect,
   feeHeldAt,
   FREEZE_MS,
   isFrozen,
@@ -35,6 +36,12 @@ export function useBill(stay: Stay, startedAt?: string) {
   );
   const { pricedAt, frozenUntil } = holdOn(stay, startedAt, now) ?? { pricedAt: now, frozenUntil: null };
   return { bill: billAt(stay, pricedAt), now, pricedAt, frozenUntil };
+}
+
+/** The bill that Payment asks for, which looks past the grace period where a guest pays in advance. */
+export function useBillToCollect(stay: Stay, startedAt?: string) {
+  const pricing = useBill(stay, startedAt);
+  return { ...pricing, bill: billToCollect(stay, pricing.pricedAt) };
 }
 
 export type Pricing = ReturnType<typeof useBill>;

@@ -19,6 +19,7 @@ export const stepIcons: Record<VehicleStep, IconName> = {
   arrive: 'flag-outline',
   correct: 'create-outline',
   collect: 'cash-outline',
+  collect_early: 'cash-outline',
   skip: 'shield-checkmark-outline',
   hand_over: 'key-outline',
   continue_stay: 'play-forward-outline',

@@ -1,4 +1,12 @@
-import { type Action, type Actor, canDo, isOnBoard, isRecent, type Vehicle } from '@keystand/shared';
+import {
+  type Action,
+  type Actor,
+  canDo,
+  isOnBoard,
+  isRecent,
+  owesInAdvance,
+  type Vehicle,
+} from '@keystand/shared';
 import { serverNow } from '@/lib/api';
 
 /** What a button on a vehicle does. One step may stand for several of the rule book's actions. */
@@ -17,6 +25,7 @@ export type VehicleStep =
   | 'send'
   | 'reassign'
   | 'collect'
+  | 'collect_early'
   | 'ticket'
   | 'receipt';
 
@@ -44,6 +53,7 @@ export function stepsFor(user: Actor, vehicle: Vehicle, owesMoney: boolean): Veh
     skip: can('skip') && owesMoney,
     move: can('move'),
     ticket: atDesk && isOnBoard(vehicle),
+    collect_early: atDesk && !vehicle.releaseRequestedAt && owesInAdvance(vehicle, serverNow()),
     correct: can('correct'),
     early_return: can('early_return'),
     cancel_release: can('cancel_release'),
@@ -62,6 +72,7 @@ const everydaySteps: VehicleStep[] = [
   'arrive',
   'receipt',
   'ticket',
+  'collect_early',
 ];
 
 /** One main step, at most two beside it, and the rest for a sheet. */

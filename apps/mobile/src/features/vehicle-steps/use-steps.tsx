@@ -33,6 +33,7 @@ export function useSteps() {
     const { id, token } = vehicle;
     switch (step) {
       case 'collect':
+      case 'collect_early':
         return router.push(`/vehicle/${id}/payment`);
       case 'receipt':
         return router.push(`/vehicle/${id}/receipt`);

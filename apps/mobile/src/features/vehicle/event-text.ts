@@ -11,6 +11,7 @@ const correctableFields = [
   'make',
   'colour',
   'keyHook',
+  'serviceId',
   'customerType',
   'visitorName',
   'visitorPhone',

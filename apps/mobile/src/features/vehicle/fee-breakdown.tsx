@@ -34,6 +34,9 @@ export function FeeBreakdown({ bill, tariff, children }: FeeBreakdownProps) {
       {inGrace && (
         <Pill tone="success" label={t('vehicle.fee.grace', { time: formatMinutes(tariff.graceMinutes) })} />
       )}
+      {bill.freeMinutes > 0 && (
+        <Pill tone="success" label={t('prices.freeWait', { time: formatMinutes(bill.freeMinutes) })} />
+      )}
       {bill.paidMinor > 0 && <ValueRow label={t('terms.charge.paid')} value={money(bill.paidMinor)} />}
       {bill.paidMinor > 0 && bill.owedMinor > 0 && (
         <ValueRow strong label={t('terms.charge.owed')} value={money(bill.owedMinor)} />

@@ -1,4 +1,4 @@
-import { isOnBoard, refundDueMinor, unpaidMinor, type Vehicle } from '@keystand/shared';
+import { isOnBoard, isPaidInAdvance, refundDueMinor, unpaidMinor, type Vehicle } from '@keystand/shared';
 import { View } from 'react-native';
 import type { IconName } from '@/components/icon';
 import { Pill } from '@/components/pill';
@@ -80,6 +80,12 @@ export function useMarks(vehicle: Vehicle, now: string) {
         label: t('board.guestRequest'),
         icon: 'phone-portrait-outline',
         tone: 'indigo',
+      },
+    !vehicle.releaseRequestedAt &&
+      isPaidInAdvance(vehicle, now) && {
+        label: t('prices.advance.paid'),
+        icon: 'checkmark-outline',
+        tone: 'success',
       },
     wasRefunded(vehicle) && {
       label: t('historyExport.refunded'),

@@ -10,6 +10,7 @@ export const vehicle = defineMessages({
     home: 'Go to Home',
     moreActions: 'More actions',
     action: {
+      collect_early: 'Pay in advance',
       assign: 'Assign driver',
       reassign: 'Change driver',
       take: 'Take job',
@@ -44,6 +45,7 @@ export const vehicle = defineMessages({
     },
     section: { fee: 'Fee', details: 'Details', timeline: 'Timeline' },
     field: {
+      serviceId: 'Service',
       token: 'Token',
       plate: 'Plate',
       make: 'Make',
@@ -171,6 +173,7 @@ export const vehicle = defineMessages({
     home: 'Ir al inicio',
     moreActions: 'Más acciones',
     action: {
+      collect_early: 'Cobrar ahora',
       assign: 'Asignar conductor',
       reassign: 'Cambiar conductor',
       take: 'Tomar tarea',
@@ -205,6 +208,7 @@ export const vehicle = defineMessages({
     },
     section: { fee: 'Importe', details: 'Datos', timeline: 'Cronología' },
     field: {
+      serviceId: 'Servicio',
       token: 'Ficha',
       plate: 'Matrícula',
       make: 'Marca',

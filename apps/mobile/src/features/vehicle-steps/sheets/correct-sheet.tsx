@@ -1,9 +1,10 @@
-import { customerTypes, isCorrectable, type Vehicle } from '@keystand/shared';
+import { customerTypes, isCorrectable, pricesAlike, termsAt, type Vehicle } from '@keystand/shared';
 import { useEffect, useRef, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { shallow } from 'zustand/shallow';
 import { Button } from '@/components/button';
+import { Choices } from '@/components/choices';
 import { FormField } from '@/components/form-field';
 import { Notice } from '@/components/notice';
 import { correctionSchema, type ClaimValues } from '@/features/claim/claim-values';
@@ -44,7 +45,10 @@ export function CorrectSheet(props: VehicleSheetProps) {
   const { vehicle, onClose } = props;
   const { t } = useTranslation();
   const styles = useStyles();
-  const service = useSiteOf(vehicle)?.services.find(({ id }) => id === vehicle.serviceId);
+  const services = useSiteOf(vehicle)?.services ?? [];
+  const [pickedId, setPickedId] = useState<string>();
+  const service = services.find(({ id }) => id === (pickedId ?? vehicle.serviceId));
+  const movedTo = service?.id === vehicle.serviceId ? undefined : service;
   const types = customerTypes.filter(
     (type) => type === vehicle.customerType || service?.customerTypes.includes(type),
   );
@@ -54,7 +58,13 @@ export function CorrectSheet(props: VehicleSheetProps) {
   const form = useZodForm(correctionSchema, valuesOf(vehicle));
   const { control, getValues, setValue } = form;
   const typed = useWatch({ control });
-  const dirty = differing(valuesOf(vehicle), typed).length > 0;
+  const dirty = differing(valuesOf(vehicle), typed).length > 0 || !!movedTo;
+  const terms =
+    movedTo && movedTo.tariffId !== vehicle.tariffId
+      ? termsAt(movedTo.tariff, vehicle.claimedAt)
+      : vehicle.tariff;
+  const isRepriced =
+    typed.customerType !== vehicle.customerType || !pricesAlike(vehicle.tariff, terms, vehicle.customerType);
   const command = useSheetCommand(props, 'correct', (error) =>
     showRefusal(form, error, { token_in_use: 'token' }),
   );
@@ -68,9 +78,17 @@ export function CorrectSheet(props: VehicleSheetProps) {
     base.current = vehicle;
   }, [vehicle, getValues, setValue]);
 
-  const save = form.handleSubmit(({ photos, driverId, conditionNote, ...details }) =>
-    dirty ? command.finish(vehicle, { action: 'correct', details }, t('vehicle.done.correct')) : onClose(),
-  );
+  const save = form.handleSubmit(({ photos, driverId, conditionNote, ...fields }) => {
+    if (!dirty) return onClose();
+    if (movedTo && !movedTo.customerTypes.includes(fields.customerType))
+      return form.setError('root', { message: t('errors.customer_type_not_taken') });
+    const details = { ...fields, serviceId: movedTo?.id };
+    return command.finish(
+      vehicle,
+      { action: 'correct', details, tariff: movedTo?.tariff },
+      t('vehicle.done.correct'),
+    );
+  });
   const code = (name: 'token' | 'keyHook' | 'plate') =>
     ({
       control,
@@ -100,10 +118,16 @@ export function CorrectSheet(props: VehicleSheetProps) {
       </View>
       <FormField {...code('plate')} />
       <MakeAndColour form={form} />
-      {isCorrectable(opened, 'customerType') && <CustomerFields form={form} types={types} />}
-      {typed.customerType !== vehicle.customerType && (
-        <Notice kind="warning" message={t('vehicle.correct.priceFlag')} />
+      {isCorrectable(opened, 'serviceId') && services.length > 1 && (
+        <Choices
+          label={t('vehicle.field.serviceId')}
+          options={services.map(({ id, name }) => ({ value: id, label: name }))}
+          value={service?.id}
+          onChange={setPickedId}
+        />
       )}
+      {isCorrectable(opened, 'customerType') && <CustomerFields form={form} types={types} />}
+      {isRepriced && <Notice kind="warning" message={t('vehicle.correct.priceFlag')} />}
     </CommandSheet>
   );
 }
