@@ -965,7 +965,12 @@ components:
           type:
             - string
             - 'null'
-          description: Null until the handover
+          description: Null until the handover, and where the guest was charged nothing
+        documents:
+          type: array
+          items:
+            $ref: '#/components/schemas/TaxDocument'
+          description: Its tax documents, in order. Empty for drivers
         photos:
           type: array
           items:
@@ -1035,6 +1040,7 @@ components:
         - ledger
         - feeHeldAt
         - receiptNumber
+        - documents
         - photos
         - people
         - ticketUrl
@@ -1463,6 +1469,194 @@ components:
         - reportedRef
         - startedAt
         - paidAt
+    TaxDocument:
+      type: object
+      properties:
+        subjectId:
+          type: string
+          format: uuid
+          description: The stay, or whatever else was sold
+        position:
+          type: integer
+          description: Among the documents of its subject, from 0
+        siteId:
+          type: string
+          format: uuid
+        kind:
+          type: string
+          enum:
+            - receipt
+            - invoice
+            - credit_note
+            - debit_note
+            - refund_voucher
+        series:
+          type:
+            - string
+            - 'null'
+          description: Null for a receipt of release 0.1.0, whose number is its stay’s reference
+        number:
+          type: string
+        at:
+          type: string
+          format: date-time
+          description: When the sale or refund happened, which gives its date and its financial year
+        issuedAt:
+          type: string
+          format: date-time
+          description: When the server numbered it
+        seller:
+          type: object
+          properties:
+            name:
+              type: string
+            siteName:
+              type: string
+            address:
+              type:
+                - string
+                - 'null'
+            taxId:
+              type:
+                - string
+                - 'null'
+            serviceCode:
+              type:
+                - string
+                - 'null'
+            country:
+              type:
+                - string
+                - 'null'
+            timezone:
+              type: string
+            currency:
+              type: string
+          required:
+            - name
+            - siteName
+            - address
+            - taxId
+            - serviceCode
+            - country
+            - timezone
+            - currency
+        buyer:
+          type:
+            - object
+            - 'null'
+          properties:
+            name:
+              type: string
+            taxId:
+              type:
+                - string
+                - 'null'
+            address:
+              type:
+                - string
+                - 'null'
+          required:
+            - name
+            - taxId
+            - address
+        original:
+          type:
+            - object
+            - 'null'
+          properties:
+            number:
+              type: string
+            at:
+              type: string
+              format: date-time
+          required:
+            - number
+            - at
+          description: The receipt or invoice that it corrects or replaces
+        lines:
+          type: array
+          items:
+            type: object
+            properties:
+              kind:
+                type: string
+                enum:
+                  - parking
+                  - waiver
+                  - rounding
+                  - undercharge
+                  - goodwill
+              feeMinor:
+                type: integer
+                description: Negative where it is taken off, as is the tax
+              taxMinor:
+                type: integer
+              ratePct:
+                type:
+                  - number
+                  - 'null'
+                description: Null for what is outside tax, such as rounding
+              description:
+                type: string
+                description: Printed in place of the kind’s name
+            required:
+              - kind
+              - feeMinor
+              - taxMinor
+              - ratePct
+        taxes:
+          type: array
+          items:
+            type: object
+            properties:
+              ratePct:
+                type: number
+              feeMinor:
+                type: integer
+                description: The taxable value
+              taxMinor:
+                type: integer
+              parts:
+                type: array
+                items:
+                  type: object
+                  properties:
+                    name:
+                      type: string
+                    ratePct:
+                      type: number
+                    taxMinor:
+                      type: integer
+                  required:
+                    - name
+                    - ratePct
+                    - taxMinor
+                description: None, or they add up to the tax
+            required:
+              - ratePct
+              - feeMinor
+              - taxMinor
+              - parts
+        refundedMinor:
+          type: integer
+          minimum: 0
+          maximum: 1000000000000
+      required:
+        - subjectId
+        - position
+        - siteId
+        - kind
+        - series
+        - number
+        - at
+        - issuedAt
+        - seller
+        - buyer
+        - original
+        - lines
+        - taxes
+        - refundedMinor
     Photo:
       type: object
       properties:
@@ -2402,194 +2596,6 @@ components:
         - serviceCode
         - taxParts
         - financialYearStart
-    TaxDocument:
-      type: object
-      properties:
-        subjectId:
-          type: string
-          format: uuid
-          description: The stay, or whatever else was sold
-        position:
-          type: integer
-          description: Among the documents of its subject, from 0
-        siteId:
-          type: string
-          format: uuid
-        kind:
-          type: string
-          enum:
-            - receipt
-            - invoice
-            - credit_note
-            - debit_note
-            - refund_voucher
-        series:
-          type:
-            - string
-            - 'null'
-          description: Null for a receipt of release 0.1.0, whose number is its stay’s reference
-        number:
-          type: string
-        at:
-          type: string
-          format: date-time
-          description: When the sale or refund happened, which gives its date and its financial year
-        issuedAt:
-          type: string
-          format: date-time
-          description: When the server numbered it
-        seller:
-          type: object
-          properties:
-            name:
-              type: string
-            siteName:
-              type: string
-            address:
-              type:
-                - string
-                - 'null'
-            taxId:
-              type:
-                - string
-                - 'null'
-            serviceCode:
-              type:
-                - string
-                - 'null'
-            country:
-              type:
-                - string
-                - 'null'
-            timezone:
-              type: string
-            currency:
-              type: string
-          required:
-            - name
-            - siteName
-            - address
-            - taxId
-            - serviceCode
-            - country
-            - timezone
-            - currency
-        buyer:
-          type:
-            - object
-            - 'null'
-          properties:
-            name:
-              type: string
-            taxId:
-              type:
-                - string
-                - 'null'
-            address:
-              type:
-                - string
-                - 'null'
-          required:
-            - name
-            - taxId
-            - address
-        original:
-          type:
-            - object
-            - 'null'
-          properties:
-            number:
-              type: string
-            at:
-              type: string
-              format: date-time
-          required:
-            - number
-            - at
-          description: The receipt or invoice that it corrects or replaces
-        lines:
-          type: array
-          items:
-            type: object
-            properties:
-              kind:
-                type: string
-                enum:
-                  - parking
-                  - waiver
-                  - rounding
-                  - undercharge
-                  - goodwill
-              feeMinor:
-                type: integer
-                description: Negative where it is taken off, as is the tax
-              taxMinor:
-                type: integer
-              ratePct:
-                type:
-                  - number
-                  - 'null'
-                description: Null for what is outside tax, such as rounding
-              description:
-                type: string
-                description: Printed in place of the kind’s name
-            required:
-              - kind
-              - feeMinor
-              - taxMinor
-              - ratePct
-        taxes:
-          type: array
-          items:
-            type: object
-            properties:
-              ratePct:
-                type: number
-              feeMinor:
-                type: integer
-                description: The taxable value
-              taxMinor:
-                type: integer
-              parts:
-                type: array
-                items:
-                  type: object
-                  properties:
-                    name:
-                      type: string
-                    ratePct:
-                      type: number
-                    taxMinor:
-                      type: integer
-                  required:
-                    - name
-                    - ratePct
-                    - taxMinor
-                description: None, or they add up to the tax
-            required:
-              - ratePct
-              - feeMinor
-              - taxMinor
-              - parts
-        refundedMinor:
-          type: integer
-          minimum: 0
-          maximum: 1000000000000
-      required:
-        - subjectId
-        - position
-        - siteId
-        - kind
-        - series
-        - number
-        - at
-        - issuedAt
-        - seller
-        - buyer
-        - original
-        - lines
-        - taxes
-        - refundedMinor
     ListedTenant:
       type: object
       properties:

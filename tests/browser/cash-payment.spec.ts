@@ -1,4 +1,4 @@
-import { receiptNumber } from '@keystand/shared';
+import { stayReference } from '@keystand/shared';
 import { expect, expectAccessible, test } from '../support/browser';
 import { dataOf } from '../support/client';
 import { button, cardOf, sheetOf, stageTab } from '../support/desk';
@@ -111,7 +111,10 @@ test('a quote that the server refuses gives way to the right total, and keeps wh
   expect(moneyIn(await stand.read(vehicle))).toEqual(['cash 210', 'qr 1000']);
 });
 
-test('offline, QR asks for a connection and cash gives a receipt', async ({ stand, phoneOf }) => {
+test('offline, QR asks for a connection and cash gives a slip, and then a numbered receipt', async ({
+  stand,
+  phoneOf,
+}) => {
   const vehicle = await owing1210(stand);
   const page = await phoneOf(stand.supervisor);
   await openPayment(page, vehicle);
@@ -121,10 +124,11 @@ test('offline, QR asks for a connection and cash gives a receipt', async ({ stan
   for (const name of ['Pay another way', 'Cash', 'Exact', 'Confirm cash', 'Print'])
     await button(page, name).click();
   await expect(noticeOf(page, 'Saved on this phone')).toBeVisible();
-  await expect(printedPage(page)).toContainText(receiptNumber(vehicle.id));
-  await expect(printedPage(page)).toContainText('Cash received ₹12.10');
+  await expect(printedPage(page)).toContainText(stayReference(vehicle.id));
+  await expect(printedPage(page)).toContainText(/Payment slip.*Cash received\s+₹12.10.*not a tax invoice/s);
 
   await page.context().setOffline(false);
+  await expect(figure(page, 'Receipt')).toContainText(/R1\/\d{4}\/00001/);
   await expect(noticeOf(page, 'Saved on this phone')).toBeHidden();
   expect(await stand.read(vehicle)).toMatchObject({
     state: 'handed_over',

@@ -38,6 +38,19 @@ test('paper and PDFs are given margins, without which iOS prints to the edge', a
   expect(printToFileAsync).toHaveBeenLastCalledWith({ html: '<p>Paid</p>', margins });
 });
 
+test('a slip is laid out for an 80 mm roll, where iOS would take US Letter', async () => {
+  const printed = new File(Paths.cache, '5d03.pdf');
+  printed.write('%PDF');
+  printToFileAsync.mockResolvedValue({ uri: printed.uri });
+  await printHtml('<p>Paid</p>', 'slip');
+  await shareHtmlAsPdf('<p>Paid</p>', 'Receipt R1/27/00012', 'slip');
+
+  const roll = { html: '<p>Paid</p>', width: 227, margins: { top: 11, right: 11, bottom: 11, left: 11 } };
+  expect(printAsync).toHaveBeenLastCalledWith(roll);
+  expect(printToFileAsync).toHaveBeenLastCalledWith(roll);
+  expect(lastShared().name).toBe('Receipt-R1-27-00012.pdf');
+});
+
 test('closing the print dialog is no failure, but a failed job is', async () => {
   printAsync.mockRejectedValueOnce({ code: 'ERR_PRINT_INCOMPLETE' });
   await expect(printHtml('<p>Paid</p>')).resolves.toBeUndefined();

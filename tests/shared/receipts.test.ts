@@ -8,10 +8,11 @@ import {
   EMPTY_LEDGER,
   issueCode,
   MINUTE_MS,
-  receiptHtml,
-  receiptNumber,
+  receiptPaper,
   receiptRows,
   receiveTransfer,
+  salesHtml,
+  stayReference,
 } from '@keystand/shared';
 import { payees } from '../support/payments';
 import { standardTariff } from '../../dev/demo/tariff';
@@ -51,6 +52,7 @@ function stay(minutes, ...steps) {
   return {
     vehicle,
     ledger,
+    documents: [],
     organisation: { name: 'Harbour Estates', taxId: 'GB 123', currency: 'GBP' },
     site: { name: 'Tower A', timezone: 'Europe/London' },
     language: 'en',
@@ -75,12 +77,13 @@ const qr = (amountMinor) => (vehicle, stamp) => {
   return receiveTransfer(begin(vehicle, stamp), code, EMPTY_LEDGER, { amountMinor, providerRef: 'E2E-1' });
 };
 const skip = { action: 'skip', reason: 'Service failure', note: 'Scratched door', approvedBy: id };
+const receiptHtml = (facts) => salesHtml(receiptPaper(facts), facts.language);
 const lines = (facts, group) => receiptRows(facts)[group].map(({ label, value }) => `${label}: ${value}`);
 
 test('a cash receipt has the site’s times across a clock change, the breakdown and the change', () => {
   const facts = stay(40, cash(1000));
   expect(lines(facts, 'stay')).toEqual([
-    `Receipt: ${receiptNumber(id)}`,
+    `Stay reference: ${stayReference(id)}`,
     'Token: 12',
     'Plate: AB12 CDE',
     'Visitor: <b>Ann</b> & Co',
@@ -155,11 +158,11 @@ test.each([
   expect(total.replace(/^\D+/, '')).toBe(amount);
 });
 
-test('the printed page names the issuer, and users’ text stays text', () => {
+test('a payment slip says that it is no invoice, and users’ text stays text', () => {
   const page = receiptHtml({ ...stay(40, cash(550)), site: { name: '<i>Tower</i>', timezone: 'UTC' } });
   for (const text of [
     'Harbour Estates',
-    'Tax id GB 123',
+    'This is not a tax invoice',
     '&lt;i&gt;Tower',
     '&lt;b&gt;Ann&lt;/b&gt; &amp; Co',
   ])
@@ -179,10 +182,10 @@ test('a receipt follows the language and the locale', () => {
   );
 });
 
-test('receipt numbers differ even for ids that are almost the same', () => {
+test('stays’ references differ even for ids that are almost the same', () => {
   const ids = Array.from(
     { length: 5000 },
     (_, index) => `00000000-0000-4000-8000-${String(index).padStart(12, '0')}`,
   );
-  expect(new Set(ids.map(receiptNumber)).size).toBe(ids.length);
+  expect(new Set(ids.map(stayReference)).size).toBe(ids.length);
 });

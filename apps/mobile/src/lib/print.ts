@@ -1,10 +1,17 @@
+import type { PaperSize } from '@keystand/shared';
 import { File, Paths } from 'expo-file-system';
 import { printAsync, printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { Platform, Share } from 'react-native';
 
-/** In points. iOS takes its margins from here, not from the page's `@page` rule, and has none by default. */
-const margins = { top: 36, right: 36, bottom: 36, left: 36 };
+const marginsOf = (points: number) => ({ top: points, right: points, bottom: points, left: points });
+
+/** In points. iOS ignores a page's `@page` rule: without these it lays out on US Letter, to the edge. */
+const layouts = {
+  sheet: { margins: marginsOf(36) },
+  // An 80 mm roll, of which 72 mm prints.
+  slip: { width: 227, margins: marginsOf(11) },
+};
 
 /** Names come from sites and plates, which may hold characters that a path cannot. */
 function freshCacheFile(name: string) {
@@ -13,9 +20,9 @@ function freshCacheFile(name: string) {
   return file;
 }
 
-export async function printHtml(html: string): Promise<void> {
+export async function printHtml(html: string, size: PaperSize = 'sheet'): Promise<void> {
   try {
-    await printAsync({ html, margins });
+    await printAsync({ html, ...layouts[size] });
   } catch (error) {
     // iOS rejects when the user closes the print dialog, which is no failure.
     if ((error as { code?: string }).code !== 'ERR_PRINT_INCOMPLETE') throw error;
@@ -23,8 +30,8 @@ export async function printHtml(html: string): Promise<void> {
 }
 
 /** `name` has no extension. */
-export async function shareHtmlAsPdf(html: string, name: string): Promise<void> {
-  const { uri } = await printToFileAsync({ html, margins });
+export async function shareHtmlAsPdf(html: string, name: string, size: PaperSize = 'sheet'): Promise<void> {
+  const { uri } = await printToFileAsync({ html, ...layouts[size] });
   const file = freshCacheFile(`${name}.pdf`);
   await new File(uri).move(file);
   await shareAsync(file.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });

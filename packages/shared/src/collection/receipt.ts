@@ -1,30 +1,32 @@
 import type { Organisation } from '../accounts/records';
 import { sumCharges } from '../fees/price';
-import { html } from '../html';
-import { type Language, translator } from '../i18n';
+import { translator } from '../i18n';
 import { refundDueMinor, unpaidMinor } from '../ledger/balance';
 import { sumBy } from '../ledger/figures';
 import { isReversed, type Ledger, type Movement, standingMovements } from '../ledger/records';
 import { formatMoney } from '../money';
-import { billAt, receiptNumber } from '../payments/bill';
+import { billAt } from '../payments/bill';
 import { settlementText } from '../payments/payment-view';
 import type { Site } from '../sites/records';
+import { documentRows, type Wording } from '../tax/document-rows';
+import { stayReference } from '../tax/numbers';
+import { type DocumentLine, standingNotes, standingSale, type TaxDocument } from '../tax/records';
+import { issuesTaxInvoices } from '../tax/seller';
 import { formatMinutes, formatMoment } from '../time';
 import { customerName, type Vehicle } from '../vehicles/records';
-import { paperPage, type PaperRow, paperRows } from './paper';
+import { paperRow as row } from './paper';
+import type { SalesPaper } from './sales-paper';
 
-export interface ReceiptFacts {
+export interface ReceiptFacts extends Wording {
   /** A vehicle that has been handed over. */
   vehicle: Vehicle;
   ledger: Ledger;
+  /** None until the server has numbered its receipt, and none where the guest was charged nothing. */
+  documents: TaxDocument[];
   organisation: Pick<Organisation, 'name' | 'taxId' | 'currency'>;
   site: Pick<Site, 'name' | 'timezone'>;
-  language: Language;
-  locale: string;
   /** A ticket's link can be passed on, so its receipt names no person, no place and no reason for a skip. */
   forGuest?: boolean;
-  /** A refund or a correction changes a receipt, so a copy on paper says when it was made. */
-  printedAt?: string;
 }
 
 /** Where to find a car that nobody is fetching, such as `B/14`. */
@@ -44,23 +46,30 @@ export function changeMinor({ movements }: Ledger) {
 
 const ADJUSTMENTS = ['waiver', 'undercharge', 'goodwill', 'rounding'] as const;
 
-const row = (label: string, value: string | false | null, strong?: boolean): PaperRow[] =>
-  value ? [{ label, value, strong }] : [];
+const hasTaxDetails = ({ seller, taxes }: TaxDocument) =>
+  issuesTaxInvoices(seller) || seller.serviceCode !== null || taxes.some(({ parts }) => parts.length > 0);
 
 /** A receipt's lines, from stored figures alone. The screen and the paper both show these. */
 export function receiptRows(facts: ReceiptFacts) {
-  const { vehicle, ledger, organisation, site, locale, forGuest } = facts;
+  const { vehicle, ledger, documents, organisation, site, locale, forGuest } = facts;
   const { skip, handedOverAt } = vehicle;
   const t = translator(facts.language);
   const money = (amountMinor: number) => formatMoney(amountMinor, organisation.currency, locale);
   const moneyIfAny = (amountMinor: number) => amountMinor !== 0 && money(amountMinor);
   const moment = (at: string) => formatMoment(at, site.timezone, locale);
 
+  const receipt = standingSale(documents);
+  const issued = receipt && documentRows(receipt, facts);
+  const reference = stayReference(vehicle.id);
+  const notes = standingNotes(documents).filter((note) => note.lines.length > 0);
+
   const bill = billAt(vehicle, vehicle.lastEventAt);
-  const linesOf = (wanted: string) => sumCharges(ledger.lines.filter(({ kind }) => kind === wanted));
-  // The vehicle's own figures have goodwill taken off already.
-  const goodwill = linesOf('goodwill');
-  const price = sumCharges([bill, { feeMinor: -goodwill.feeMinor, taxMinor: -goodwill.taxMinor }]);
+  // What has changed the charge since the receipt was issued is on its notes.
+  const lines: Omit<DocumentLine, 'ratePct'>[] =
+    receipt?.lines ?? ledger.lines.filter(({ payer }) => payer === 'guest');
+  const linesOf = (wanted: string) => sumCharges(lines.filter(({ kind }) => kind === wanted));
+  // With no signal, a phone may know of another desk's handover only by its sums.
+  const price = lines.some(({ kind }) => kind === 'parking') ? linesOf('parking') : bill;
   const charged = sumCharges([price, ...ADJUSTMENTS.map(linesOf)]);
   const adjustments = ADJUSTMENTS.flatMap((kind) =>
     row(t(`payment.sum.${kind}`), moneyIfAny(linesOf(kind).totalMinor)),
@@ -95,8 +104,10 @@ export function receiptRows(facts: ReceiptFacts) {
     row(t(`receipt.refunded.${method}`), kind === 'refund' && money(-amountMinor), true);
 
   return {
+    identity: issued?.identity ?? [],
+    buyer: issued?.buyer ?? [],
     stay: [
-      ...row(t('receipt.number'), receiptNumber(vehicle.id)),
+      ...row(t('tax.reference'), reference !== receipt?.number && reference),
       ...row(t('receipt.token'), vehicle.token),
       ...row(t('receipt.plate'), vehicle.plate),
       ...row(t(`terms.customerType.${vehicle.customerType}`), !forGuest && customerName(vehicle)),
@@ -116,6 +127,13 @@ export function receiptRows(facts: ReceiptFacts) {
       ...row(t('payment.sum.charged'), isAdjusted && money(charged.totalMinor), true),
       ...row(t('payment.sum.taxCharged'), isAdjusted && money(charged.taxMinor)),
     ],
+    tax: issued && hasTaxDetails(receipt) ? [...issued.service, ...issued.taxes] : [],
+    notes: [
+      ...notes.flatMap((note) =>
+        row(`${t(`tax.kinds.${note.kind}`)} ${note.number}`, money(sumCharges(note.lines).totalMinor)),
+      ),
+      ...row(t('tax.chargedNow'), notes.length > 0 && money(vehicle.chargedMinor)),
+    ],
     payment: [
       ...row(t('receipt.method'), settlementText(vehicle, t)),
       ...row(t(paid.length > 0 ? 'receipt.paidEarlier' : 'terms.charge.paid'), moneyIfAny(unlistedMinor)),
@@ -130,32 +148,21 @@ export function receiptRows(facts: ReceiptFacts) {
   };
 }
 
-/** The receipt as part of a page that includes `paperCss`. */
-export function receiptFragment(facts: ReceiptFacts) {
-  const { organisation, site, printedAt } = facts;
+/** A stay's numbered receipt or, until the server has issued the one that is due, its payment slip. */
+export function receiptPaper(facts: ReceiptFacts): SalesPaper {
+  const { vehicle, organisation, site } = facts;
+  const groups = Object.values(receiptRows(facts));
+  const receipt = standingSale(facts.documents);
+  if (receipt) return { ...documentRows(receipt, facts).heading, groups };
+
   const t = translator(facts.language);
-  return html`<article class="paper">
-    <header>
-      <h2>${organisation.name}</h2>
-      <p>${site.name}</p>
-      ${organisation.taxId && html`<p>${t('receipt.taxId', { taxId: organisation.taxId })}</p>`}
-    </header>
-    ${Object.values(receiptRows(facts)).map(paperRows)}
-    <footer>
-      <p>${t('receipt.thanks')}</p>
-      ${printedAt && html`<p>${t('receipt.printedAt', { moment: formatMoment(printedAt, site.timezone, facts.locale) })}</p>`}
-    </footer>
-  </article>`;
+  const isDue = vehicle.chargedMinor > 0;
+  return {
+    seller: organisation.name,
+    details: [site.name],
+    title: isDue ? t('tax.slip') : null,
+    name: `${t(isDue ? 'tax.slip' : 'receipt.title')} ${stayReference(vehicle.id)}`,
+    groups,
+    note: isDue && t('tax.slipNote'),
+  };
 }
-
-export const receiptTitle = ({ vehicle, language }: ReceiptFacts) =>
-  `${translator(language)('receipt.title')} ${receiptNumber(vehicle.id)}`;
-
-/** The receipt as a document to print or share. */
-export const receiptHtml = (facts: ReceiptFacts) =>
-  paperPage({
-    title: receiptTitle(facts),
-    language: facts.language,
-    size: 'slip',
-    body: receiptFragment(facts),
-  });

@@ -3,6 +3,7 @@ import { customerTypes, tariffTermsSchema } from '../fees';
 import { id, instant, minor } from '../fields';
 import { ledgerSchema } from '../ledger/records';
 import { paymentMethods, paymentSchema, settlements, skipReasons } from '../payments/records';
+import { taxDocumentSchema } from '../tax/records';
 import { validationSchema } from '../tenants/records';
 
 export const openStates = ['claimed', 'in_route', 'parked', 'release_requested'] as const;
@@ -177,7 +178,8 @@ export const vehicleDetailSchema = vehicleSchema.extend({
   payments: z.array(paymentSchema).describe('Payments and QR codes, without refunds. Empty for drivers'),
   ledger: ledgerSchema.describe('Every line and movement of the stay. Empty for drivers'),
   feeHeldAt: instant.nullable().describe('When a live QR or a part payment froze the fee'),
-  receiptNumber: text.describe('Null until the handover'),
+  receiptNumber: text.describe('Null until the handover, and where the guest was charged nothing'),
+  documents: z.array(taxDocumentSchema).describe('Its tax documents, in order. Empty for drivers'),
   photos: z.array(photoSchema),
   people: z
     .record(z.string(), z.string())

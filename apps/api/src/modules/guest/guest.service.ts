@@ -4,12 +4,14 @@ import {
   type Organisation,
   type Payment,
   type Site,
+  type TaxDocument,
   ticketSecret,
   type Vehicle,
 } from '@keystand/shared';
 import type { Context } from '../../shared/context';
 import type { Closure } from '../../shared/page/closed-page';
 import { isWithinPageLimits } from '../../shared/page/limits';
+import { findDocuments } from '../ledger/documents.repository';
 import { NO_MONEY, readMoney } from '../ledger/ledger.repository';
 import { findTicketHolder } from './guest.repository';
 
@@ -19,6 +21,7 @@ export interface Ticket {
   organisation: Omit<Organisation, 'createdAt'>;
   ledger: Ledger;
   payments: Payment[];
+  documents: TaxDocument[];
   now: string;
 }
 
@@ -45,6 +48,7 @@ export async function readTicket(context: Context, secret: string): Promise<Tick
   return {
     ...found,
     ...money,
+    documents: vehicle.handedOverAt ? await findDocuments(manager, vehicle.id) : [],
     now,
   };
 }

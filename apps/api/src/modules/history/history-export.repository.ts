@@ -30,6 +30,7 @@ const fields = [
 type Dated = { day: string };
 
 export interface ExportedStay extends Pick<Vehicle, (typeof fields)[number]> {
+  receiptNumber: string | null;
   claimed: string;
   handedOver: string;
   lines: (LineSum & Dated)[];
@@ -44,13 +45,23 @@ const rowsOf = (table: string, columns: string, moment: string) => `(
 const LEDGER = `${rowsOf('bill_lines', 'kind, payer, "feeMinor", "taxMinor"', 'at')} AS lines,
   ${rowsOf('payments', 'kind, method, "amountMinor", "tipMinor", replaces, "approvedBy"', '"paidAt"')} AS movements`;
 
+const RECEIPT_NUMBER = `(
+  SELECT number FROM tax_documents WHERE "subjectId" = vehicle.id AND kind = 'receipt' ORDER BY position DESC LIMIT 1
+) AS "receiptNumber"`;
+
 /** A moment by the site's clocks, as `2027-03-28 02:20`, which every spreadsheet reads as a date. */
 const local = (moment: string) =>
   `to_char("${moment}At" AT TIME ZONE :zone, 'YYYY-MM-DD HH24:MI') AS "${moment}"`;
 
 const BATCH = {
   size: 500,
-  columns: [...fields.map((name) => `"${name}"`), local('claimed'), local('handedOver'), LEDGER].join(', '),
+  columns: [
+    ...fields.map((name) => `"${name}"`),
+    local('claimed'),
+    local('handedOver'),
+    LEDGER,
+    RECEIPT_NUMBER,
+  ].join(', '),
 };
 
 export async function* exportBatches(manager: EntityManager, site: SiteRow, filter: PagedFilter) {

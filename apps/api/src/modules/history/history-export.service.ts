@@ -1,9 +1,8 @@
 import {
   customerName,
   type HistoryFilter,
-  ledgerFigures,
   type LedgerFigures,
-  receiptNumber,
+  ledgerFigures,
   refundDueMinor,
   settlementsOf,
   shiftDay,
@@ -42,7 +41,7 @@ function columnsFor(
   const money = (amountMinor: number) => cells.money(amountMinor, currency);
   const terms = t('terms', { returnObjects: true });
   return [
-    [t('historyExport.receipt'), ({ id }) => receiptNumber(id)],
+    [t('historyExport.receipt'), ({ receiptNumber }) => receiptNumber],
     [t('historyExport.token'), ({ token }) => token],
     [t('historyExport.plate'), ({ plate }) => plate],
     [t('historyExport.make'), ({ make }) => make],

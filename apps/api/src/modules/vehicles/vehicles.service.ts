@@ -3,8 +3,8 @@ import {
   feeHeldAt,
   hasAccess,
   photoUrl,
-  receiptNumber,
   Refusal,
+  standingSale,
   ticketUrl,
   type Vehicle,
   type VehicleDetail,
@@ -18,6 +18,7 @@ import { VehicleEntity } from '../../database/entities/vehicles.entity';
 import { type Requester, requireSite } from '../../shared/access';
 import type { Context } from '../../shared/context';
 import { JsonText } from '../../shared/json-text';
+import { findDocuments } from '../ledger/documents.repository';
 import { NO_MONEY, readMoney } from '../ledger/ledger.repository';
 import { boardJson } from './board.repository';
 import { findLeftByFetchers } from './jobs.repository';
@@ -42,10 +43,11 @@ export async function readVehicle(
   const { manager } = context.db;
   const vehicle = await findVisibleVehicle(context, user, vehicleId);
   const now = context.clock.now();
-  const [events, photos, money] = await Promise.all([
+  const [events, photos, money, documents] = await Promise.all([
     manager.find(StateEventEntity, { where: { vehicleId }, order: { id: 'ASC' } }),
     manager.find(PhotoEntity, { where: { vehicleId }, order: { takenAt: 'ASC' } }),
     readMoney(manager, vehicleId, now),
+    vehicle.paymentId || vehicle.handedOverAt ? findDocuments(manager, vehicleId) : [],
   ]);
   const { ledger, payments } = user.role === 'driver' ? NO_MONEY : money;
   const userIds = new Set([
@@ -63,7 +65,8 @@ export async function readVehicle(
     payments,
     ledger,
     feeHeldAt: feeHeldAt(vehicle, money.payments, now),
-    receiptNumber: vehicle.handedOverAt && receiptNumber(vehicleId),
+    receiptNumber: standingSale(documents)?.number ?? null,
+    documents: user.role === 'driver' ? [] : documents,
     photos: photos.map(({ id, stage, takenBy, takenAt }) => ({
       id,
       url: photoUrl(vehicleId, id),

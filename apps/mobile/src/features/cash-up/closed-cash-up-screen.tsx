@@ -36,7 +36,7 @@ export function ClosedCashUpScreen({ id, unsavedMinor }: ClosedCashUpProps) {
   });
   const { data } = query;
   const print = (cashUp: CashUp) =>
-    printHtml(cashUpSlipHtml(cashUp, organisation, language, locale)).catch(() =>
+    printHtml(cashUpSlipHtml(cashUp, organisation, language, locale), 'slip').catch(() =>
       toast(t('cashUp.printFailed'), 'error'),
     );
 

@@ -40,7 +40,8 @@ export function custodyReportHtml(facts: CustodyFacts) {
   const t = translator(language);
   const money = (amountMinor: number) => formatMoney(amountMinor, organisation.currency, locale);
   const dateTime = (moment: string) => formatMoment(moment, site.timezone, locale);
-  const { charge, payment } = receiptRows({ ...facts, ledger: vehicle.ledger });
+  // With no documents, the charge is as it stands now.
+  const { charge, payment } = receiptRows({ ...facts, ledger: vehicle.ledger, documents: [] });
   const photos = captionPhotos(vehicle, t, dateTime);
   const identity = [
     { label: t('claim.token'), value: vehicle.token },

@@ -30,7 +30,7 @@ export function TicketSheet({ vehicle, open, onClose }: TicketSheetProps) {
   const sayFailed = () => toast(t('guest.sheet.failed'), 'error');
   const print = () =>
     ticketSlipHtml(ticket.url, { vehicle, organisation, site, language, locale })
-      .then(printHtml)
+      .then((slip) => printHtml(slip, 'slip'))
       .catch(sayFailed);
   const share = () => shareLink(ticket.url).catch(sayFailed);
 

@@ -16,7 +16,7 @@ svg{display:block;width:52mm;max-width:100%;margin:0 auto}`;
 /** The paper ticket that the guest keeps. */
 export async function ticketSlipHtml(
   url: string,
-  { vehicle, organisation, site, language, locale }: Omit<ReceiptFacts, 'ledger'>,
+  { vehicle, organisation, site, language, locale }: Omit<ReceiptFacts, 'ledger' | 'documents'>,
 ) {
   const t = translator(language);
   const code = new Html(await renderQrCode(url, { type: 'svg', margin: 2 }));

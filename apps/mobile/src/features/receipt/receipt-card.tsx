@@ -1,39 +1,48 @@
-import { type ReceiptFacts, receiptRows } from '@keystand/shared';
+import type { SalesPaper } from '@keystand/shared';
 import { View } from 'react-native';
 import { Card } from '@/components/card';
 import { Text } from '@/components/text';
 import { ValueRow } from '@/components/value-row';
-import { useTranslation } from '@/lib/i18n';
+import { joined } from '@/lib/joined';
 import { makeStyles } from '@/theme';
 
-/** The receipt on screen, line for line as it prints. */
-export function ReceiptCard({ facts }: { facts: ReceiptFacts }) {
-  const { t } = useTranslation();
+/** A receipt or another document on screen, line for line as it prints. */
+export function ReceiptCard({ paper }: { paper: SalesPaper }) {
   const styles = useStyles();
-  const { name, taxId } = facts.organisation;
+  const groups = paper.groups.filter((rows) => rows.length > 0);
   return (
     <Card divided>
       <View style={styles.heading}>
         <Text role="heading" aria-level={2} variant="heading" align="center">
-          {name}
+          {paper.seller}
         </Text>
         <Text variant="secondary" colour="muted" align="center">
-          {facts.site.name}
-          {taxId && ` · ${t('receipt.taxId', { taxId })}`}
+          {joined(paper.details, '\n')}
         </Text>
+        {!!paper.title && (
+          <Text variant="overline" align="center" style={styles.title}>
+            {paper.title}
+          </Text>
+        )}
       </View>
-      {Object.entries(receiptRows(facts)).map(([group, rows]) => (
+      {groups.map((rows, group) => (
         <View key={group} style={styles.group}>
           {rows.map((row, index) => (
             <ValueRow key={index} {...row} />
           ))}
         </View>
       ))}
+      {!!paper.note && (
+        <Text variant="caption" colour="muted" align="center" style={styles.group}>
+          {paper.note}
+        </Text>
+      )}
     </Card>
   );
 }
 
 const useStyles = makeStyles(({ space }) => ({
   heading: { paddingVertical: space.sm },
+  title: { marginTop: space.xs },
   group: { gap: space.xs, paddingVertical: space.sm },
 }));

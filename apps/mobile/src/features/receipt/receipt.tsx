@@ -1,15 +1,14 @@
 import {
   changeMinor,
-  type ReceiptFacts,
-  receiptHtml,
-  receiptTitle,
+  receiptPaper,
   refundDueMinor,
   type Site,
+  standingSale,
   unfetchedPlace,
   type VehicleDetail,
 } from '@keystand/shared';
 import { router } from 'expo-router';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
@@ -20,17 +19,17 @@ import { TapShield } from '@/components/tap-shield';
 import { Text } from '@/components/text';
 import { Aftercare } from '@/features/evidence/aftercare';
 import { LargeAmount } from '@/features/payment/large-amount';
-import { serverNow } from '@/lib/api';
 import { haptics } from '@/lib/haptics';
 import { useTranslation } from '@/lib/i18n';
-import { printHtml, shareHtmlAsPdf } from '@/lib/print';
 import { useIsPending } from '@/lib/queue';
 import { useProfile } from '@/lib/session';
-import { toast } from '@/lib/toast';
 import { useFormat } from '@/lib/use-format';
 import { makeStyles } from '@/theme';
 import { BalanceNotice } from './balance-notice';
+import { BuyerSheet } from './buyer-sheet';
 import { Exits } from './exits';
+import { OtherDocuments } from './other-documents';
+import { PrintButtons } from './print-buttons';
 import { ReceiptCard } from './receipt-card';
 import { useCorrections } from './use-corrections';
 
@@ -48,21 +47,19 @@ export function Receipt({ vehicle, site, justPaid }: ReceiptProps) {
   const styles = useStyles();
   const unsent = useIsPending(vehicle.id);
   const { refund, changeMethod, sheet } = useCorrections(vehicle);
+  const [namingBuyer, setNamingBuyer] = useState(false);
   useEffect(() => {
     if (justPaid) haptics.light();
   }, [justPaid]);
 
-  const facts: ReceiptFacts = { vehicle, ledger: vehicle.ledger, organisation, site, language, locale };
+  const { ledger, documents } = vehicle;
+  const paper = receiptPaper({ vehicle, ledger, documents, organisation, site, language, locale });
   // Change from another desk's cash, or from an earlier payment, has been given already.
-  const justTaken = vehicle.ledger.movements.slice(-1).filter(({ takenBy }) => takenBy === user.id);
+  const justTaken = ledger.movements.slice(-1).filter(({ takenBy }) => takenBy === user.id);
   const change = changeMinor({ lines: [], movements: justTaken });
   const place = unfetchedPlace(vehicle);
-  const paperCopy = () => receiptHtml({ ...facts, printedAt: serverNow() });
-  const print = () => printHtml(paperCopy()).catch(() => toast(t('receipt.printFailed'), 'error'));
-  const share = () =>
-    shareHtmlAsPdf(paperCopy(), receiptTitle(facts)).catch(() => toast(t('receipt.shareFailed'), 'error'));
 
-  const corrections = (refund || changeMethod) && (
+  const corrections = (refund || changeMethod || vehicle.chargedMinor > 0) && (
     <View style={styles.corrections}>
       {refund && refundDueMinor(vehicle) === 0 && (
         <Button
@@ -84,6 +81,16 @@ export function Receipt({ vehicle, site, justPaid }: ReceiptProps) {
           onPress={changeMethod}
         />
       )}
+      {vehicle.chargedMinor > 0 && (
+        <Button
+          label={t(standingSale(documents)?.buyer ? 'tax.buyer.change' : 'tax.buyer.add')}
+          icon="business-outline"
+          variant="secondary"
+          style={styles.correction}
+          compact
+          onPress={() => setNamingBuyer(true)}
+        />
+      )}
       <TapShield />
     </View>
   );
@@ -94,24 +101,12 @@ export function Receipt({ vehicle, site, justPaid }: ReceiptProps) {
       shielded
       footer={
         <>
-          <View style={styles.row}>
-            <Button
-              label={t('common.print')}
-              icon="print-outline"
-              variant="secondary"
-              compact={justPaid}
-              onPress={print}
-              style={styles.fill}
-            />
-            <Button
-              label={t('common.share')}
-              icon="share-outline"
-              variant="secondary"
-              compact={justPaid}
-              onPress={share}
-              style={styles.fill}
-            />
-          </View>
+          <PrintButtons
+            paper={paper}
+            timezone={site.timezone}
+            link={paper.note ? vehicle.ticketUrl : null}
+            compact={justPaid}
+          />
           {justPaid && !vehicle.stillToArrive && (
             <Button label={t('common.done')} onPress={() => router.dismissTo('/')} />
           )}
@@ -139,13 +134,15 @@ export function Receipt({ vehicle, site, justPaid }: ReceiptProps) {
       <BalanceNotice vehicle={vehicle} onRefund={refund} />
       {unsent && <Notice icon="cloud-upload-outline" message={t('receipt.unsent')} />}
       {!justPaid && corrections}
-      <ReceiptCard facts={facts} />
+      <ReceiptCard paper={paper} />
       {justPaid && corrections}
+      <OtherDocuments documents={documents} />
       <View style={styles.aftercare}>
         <Aftercare vehicle={vehicle} />
         <TapShield />
       </View>
       {sheet}
+      {namingBuyer && <BuyerSheet vehicle={vehicle} site={site} onClose={() => setNamingBuyer(false)} />}
     </Screen>
   );
 }

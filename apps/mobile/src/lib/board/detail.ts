@@ -6,7 +6,6 @@ import {
   paymentsOf,
   type Photo,
   photoUrl,
-  receiptNumber,
   ticketUrl,
   type Vehicle,
   type VehicleDetail,
@@ -63,12 +62,13 @@ export function composeDetail({ vehicle, loaded, entries, people, publicUrl }: D
 
   return {
     feeHeldAt: null,
+    receiptNumber: null,
+    documents: [],
     ...loaded,
     ...vehicle,
     events: uniqueById([...(loaded?.events ?? []), ...events]),
     payments: uniqueById([...(loaded?.payments ?? []), ...payments]),
     ledger,
-    receiptNumber: vehicle.handedOverAt && receiptNumber(vehicle.id),
     photos: uniqueById([...(loaded?.photos ?? []), ...entries.flatMap(photoRecords)]),
     people: { ...Object.fromEntries(known.map(({ id, name }) => [id, name])), ...loaded?.people },
     ticketUrl: vehicle.ticketSecret && ticketUrl(publicUrl, vehicle.ticketSecret),

@@ -132,8 +132,18 @@ export function createServerBoard({ api, cache, siteId, saveDelayMs }: BoardPort
     /** Loads one vehicle with its timeline. */
     async read(id: string) {
       const detail = await api(vehicleEndpoints.read, { params: { id } });
-      const { events, payments, ledger, receiptNumber, photos, people, ticketUrl, feeHeldAt, ...vehicle } =
-        detail;
+      const {
+        events,
+        payments,
+        ledger,
+        receiptNumber,
+        documents,
+        photos,
+        people,
+        ticketUrl,
+        feeHeldAt,
+        ...vehicle
+      } = detail;
       receive(vehicle);
       return detail;
     },

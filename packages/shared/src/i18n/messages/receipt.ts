@@ -3,7 +3,6 @@ import { defineMessages } from '../define-messages';
 export const receipt = defineMessages({
   en: {
     title: 'Receipt',
-    taxId: 'Tax id {{taxId}}',
     number: 'Receipt',
     token: 'Token',
     plate: 'Plate',
@@ -70,7 +69,6 @@ export const receipt = defineMessages({
   },
   es: {
     title: 'Recibo',
-    taxId: 'Id. fiscal {{taxId}}',
     number: 'Recibo',
     token: 'Ficha',
     plate: 'Matrícula',
