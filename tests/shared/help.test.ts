@@ -4,7 +4,14 @@ import { languages, translator } from '@keystand/shared';
 const named = {
   claim: ['board.newClaim', 'claim.scan.open', 'common.save'],
   assign: ['vehicle.action.assign', 'board.place.drivers'],
-  release: ['vehicle.action.request_release', 'terms.fetch.on_its_way', 'terms.fetch.at_desk'],
+  release: [
+    'checkOut.scan.title',
+    'checkOut.step.send',
+    'terms.state.release_requested',
+    'vehicle.action.request_release',
+    'terms.fetch.on_its_way',
+    'terms.fetch.at_desk',
+  ],
   collect: [
     'vehicle.action.collect',
     'payment.cash.takeExact',
@@ -21,7 +28,7 @@ const named = {
   duty: ['drivers.onDuty', 'drivers.available'],
   park: ['drivers.myJobs', 'vehicle.action.park'],
   fetch: ['vehicle.action.start_fetch', 'vehicle.action.arrive'],
-  takeJob: ['drivers.unassigned', 'vehicle.action.take'],
+  takeJob: ['checkOut.takeNext', 'drivers.unassigned', 'vehicle.action.take'],
   setUp: ['board.place.admin'],
   pin: ['board.place.admin', 'admin.pin.title'],
   review: ['board.place.review', 'review.close'],

@@ -15,7 +15,7 @@ export const help = defineMessages({
       },
       release: {
         title: 'Call a car back',
-        text: 'Search Home by token, plate or name, open the car and tap Request release. Guests can also ask from their ticket page. Home shows On its way, then At desk.',
+        text: 'Tap Scan out for a ticket or a badge, or search Home. Tap Send for the suggested driver, or Request release to pick one. Guests can also ask from their ticket page. The queue under Release requested has each car’s next step, and shows On its way, then At desk.',
       },
       collect: {
         title: 'Collect and hand over',
@@ -55,7 +55,7 @@ export const help = defineMessages({
       },
       takeJob: {
         title: 'Take a waiting job',
-        text: 'While you are available, tap Take job on a car under Waiting for a driver, and it becomes yours once the server confirms it.',
+        text: 'While you are available, tap Take next for the most urgent car, or Take job on any under Waiting for a driver. It becomes yours once the server confirms it.',
       },
       setUp: {
         title: 'Set up a site',
@@ -97,7 +97,7 @@ export const help = defineMessages({
       },
       release: {
         title: 'Pedir un vehículo',
-        text: 'Busca en Inicio por ficha, matrícula o nombre, abre el vehículo y toca Solicitar salida. El cliente también puede pedirlo desde su tique. Inicio muestra En camino y luego En el mostrador.',
+        text: 'Toca Escanear para leer un tique o una credencial, o busca en Inicio. Toca Enviar a para mandar al conductor sugerido, o Solicitar salida para elegirlo. El cliente también puede pedirlo desde su tique. La cola de Salida solicitada tiene el siguiente paso de cada vehículo y muestra En camino y luego En el mostrador.',
       },
       collect: {
         title: 'Cobrar y entregar',
@@ -137,7 +137,7 @@ export const help = defineMessages({
       },
       takeJob: {
         title: 'Tomar una tarea libre',
-        text: 'Mientras estés disponible, toca Tomar tarea en un vehículo de la lista Esperan conductor y pasa a ser tuyo cuando el servidor lo confirma.',
+        text: 'Mientras estés disponible, toca Tomar la siguiente para el vehículo más urgente, o Tomar tarea en cualquiera de Esperan conductor. Pasa a ser tuyo cuando el servidor lo confirma.',
       },
       setUp: {
         title: 'Preparar una sede',
