@@ -2042,6 +2042,8 @@ components:
         note:
           type: string
           description: What the person who raised it wrote
+        tenantName:
+          type: string
         vehicleIds:
           type: array
           items:
@@ -8467,6 +8469,151 @@ paths:
                 required:
                   - success
                   - data
+        default:
+          description: Failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Failure'
+  /r/{secret}:
+    get:
+      tags:
+        - r
+      summary: A tenant’s reception page, with this month’s visitors
+      security: []
+      parameters:
+        - schema:
+            type: string
+          required: true
+          name: secret
+          in: path
+        - schema:
+            type: string
+            maxLength: 40
+          required: false
+          name: token
+          in: query
+        - schema:
+            type: string
+            maxLength: 40
+            description: Its last three characters or more
+          required: false
+          description: Its last three characters or more
+          name: plate
+          in: query
+        - schema:
+            type: string
+            enum:
+              - validated
+              - queried
+              - no_match
+              - too_short
+              - too_many_requests
+              - already_validated
+              - already_paid
+              - not_covered
+              - tenant_limit_reached
+          required: false
+          name: answer
+          in: query
+        - schema:
+            type: integer
+            minimum: 1
+            maximum: 10000
+            default: 1
+          required: false
+          name: page
+          in: query
+      responses:
+        '200':
+          description: Success
+          content:
+            text/html:
+              schema:
+                type: string
+        default:
+          description: Failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Failure'
+    post:
+      tags:
+        - r
+      summary: Validate a visitor as the tenant’s reception, then redirect to its page
+      security: []
+      parameters:
+        - schema:
+            type: string
+          required: true
+          name: secret
+          in: path
+      requestBody:
+        required: true
+        content:
+          application/x-www-form-urlencoded:
+            schema:
+              type: object
+              properties:
+                token:
+                  type: string
+                  maxLength: 40
+                plate:
+                  type: string
+                  maxLength: 40
+                  description: Its last three characters or more
+              required:
+                - token
+                - plate
+      responses:
+        '200':
+          description: Success
+          content:
+            text/html:
+              schema:
+                type: string
+        default:
+          description: Failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Failure'
+  /r/{secret}/queries:
+    post:
+      tags:
+        - r
+      summary: Send one of this month’s validations to Review, then redirect to the page
+      security: []
+      parameters:
+        - schema:
+            type: string
+          required: true
+          name: secret
+          in: path
+      requestBody:
+        required: true
+        content:
+          application/x-www-form-urlencoded:
+            schema:
+              type: object
+              properties:
+                vehicleId:
+                  type: string
+                  format: uuid
+                note:
+                  type:
+                    - string
+                    - 'null'
+                  maxLength: 300
+              required:
+                - vehicleId
+      responses:
+        '200':
+          description: Success
+          content:
+            text/html:
+              schema:
+                type: string
         default:
           description: Failure
           content:

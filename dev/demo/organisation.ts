@@ -1,5 +1,5 @@
 import type { Faker } from '@faker-js/faker';
-import { type CustomerType, NO_PAYMENT_OPTIONS, type Role } from '@keystand/shared';
+import { type CustomerType, NO_PAYMENT_OPTIONS, type Role, type Tenant } from '@keystand/shared';
 import bcrypt from 'bcryptjs';
 import type { EntityManager } from 'typeorm';
 import { EmployeeEntity } from '../../apps/api/src/database/entities/employees.entity';
@@ -137,4 +137,4 @@ export async function createDemoOrganisation(db: EntityManager, faker: Faker, cr
   ] as const;
 }
 
-export type DemoStand = Awaited<ReturnType<typeof createDemoOrganisation>>[number];
+export type DemoStand = Awaited<ReturnType<typeof createDemoOrganisation>>[number] & { tenants?: Tenant[] };

@@ -5,6 +5,7 @@ import { storeCarPictures } from './car-pictures';
 import { closeDemoBooks } from './cash-ups';
 import { createDemoOrganisation, DEMO_ORGANISATION_ID } from './organisation';
 import { storeStays } from './store-stays';
+import { setUpTenants } from './tenants';
 import { finishedStays, openStays } from './traffic';
 
 /** Adds the demo organisation unless it is there: two sites, cars in every stage and a month of history. */
@@ -15,7 +16,8 @@ export async function seedDemo({ db, photos, clock }: Context) {
   const now = clock.now();
   faker.seed(7);
   await db.transaction(async (transaction) => {
-    for (const stand of await createDemoOrganisation(transaction, faker, now)) {
+    for (const staffed of await createDemoOrganisation(transaction, faker, now)) {
+      const stand = { ...staffed, tenants: await setUpTenants(transaction, staffed) };
       await storeStays(transaction, [
         ...finishedStays(faker, stand, now, 31, 35),
         ...openStays(faker, stand, now, 14),

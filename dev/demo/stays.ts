@@ -2,15 +2,19 @@ import { randomBytes, randomUUID } from 'node:crypto';
 import type { Faker } from '@faker-js/faker';
 import {
   addMs,
+  addValidation,
   applyClaim,
   applyCommand,
+  employerSponsor,
   MINUTE_MS,
   type PricedService,
   type ResolvedDetails,
+  tenantNamed,
   type VehicleCommand,
 } from '@keystand/shared';
 import type { DemoStand } from './organisation';
 import { settle, sometimesAmend } from './payments';
+import { inventValidation } from './tenants';
 
 /** How many commands take a stay to each stage. */
 export const stepsTo = { claimed: 1, in_route: 2, parked: 3, release_requested: 4, on_its_way: 5 };
@@ -30,7 +34,7 @@ export function playStay(
   stand: DemoStand,
   { service, details, claimedAt, minutes, driverId }: Visit,
 ) {
-  const { site, supervisor } = stand;
+  const { site, supervisor, tenants = [] } = stand;
   const anyDriver = () => driverId ?? faker.helpers.arrayElement(stand.drivers).id;
   const [parker, fetcher] = [anyDriver(), anyDriver()];
   const claim = {
@@ -39,6 +43,7 @@ export function playStay(
     siteId: site.id,
     serviceId: service.id,
     conditionNote: null,
+    sponsor: employerSponsor(tenantNamed(tenants, details.employee?.company ?? '')),
     ticketSecret: randomBytes(16).toString('base64url'),
   };
 
@@ -57,6 +62,15 @@ export function playStay(
     location: faker.helpers.arrayElement(site.zones),
     bay: String(faker.number.int({ min: 1, max: 120 })),
   });
+  const sponsor = details.customerType === 'visitor' && inventValidation(faker, tenants);
+  if (sponsor) {
+    // It joins the last outcome, so that `stepsTo` holds for every stay.
+    last = addValidation(
+      { ...last, stamp: { ...last.stamp, byUserId: sponsor.by === 'desk' ? supervisor.id : null } },
+      sponsor,
+    );
+    outcomes.splice(-1, 1, last);
+  }
   play(faker.datatype.boolean(0.3) ? null : supervisor.id, addMs(claimedAt, minutes * MINUTE_MS), {
     action: 'request_release',
     driverId: fetcher,

@@ -44,6 +44,7 @@ describe('on an empty database', () => {
     const { sites } = await dataOf(manager.get('/reports/summary', { from: '2020-01-01', to: '2099-01-01' }));
     const extras = ['card', 'tip', 'rounding', 'refunded', 'paidOut', 'corrected'];
     expect(sites.map((site) => extras.filter((name) => site[`${name}Minor`] > 0))).toEqual([extras, []]);
+    expect(sites.map(({ tenantMinor }) => tenantMinor > 0)).toEqual([false, true]);
     expect(await server.db.query(`SELECT FROM flags WHERE kind = 'terminal_difference'`)).toEqual([]);
   });
 });

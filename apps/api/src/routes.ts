@@ -15,6 +15,7 @@ import { organisationsRoutes } from './modules/organisations/organisations.route
 import { paymentsRoutes } from './modules/payments/payments.routes';
 import { photosRoutes } from './modules/photos/photos.routes';
 import { privateLinksRoutes } from './modules/private-links/private-links.routes';
+import { receptionRoutes } from './modules/reception/reception.routes';
 import { reportsRoutes } from './modules/reports/reports.routes';
 import { reviewRoutes } from './modules/review/review.routes';
 import { servicesRoutes } from './modules/services/services.routes';
@@ -48,6 +49,7 @@ export const routes = [
   ...lobbyRoutes,
   ...organisationsRoutes,
   ...privateLinksRoutes,
+  ...receptionRoutes,
   ...reportsRoutes,
   ...reviewRoutes,
   ...servicesRoutes,

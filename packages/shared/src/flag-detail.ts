@@ -8,6 +8,7 @@ const personal = {
 
 /** Ids, amounts and counts, which stay as long as the flag does. */
 const lasting = {
+  tenantName: z.string(),
   vehicleIds: z.array(id).describe('The stays of a flag that is about several'),
 };
 

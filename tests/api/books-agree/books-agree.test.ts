@@ -23,6 +23,7 @@ const HEADINGS = {
   refunded: 'Refunded',
   refundDue: 'Refund due',
   unpaid: 'Unpaid',
+  tenant: 'Billed to tenant',
 };
 const IN_BOTH = Object.keys(HEADINGS);
 /** The export lists a stay's payments under the day of its handover, and the report under the day that each was made. */
@@ -42,15 +43,17 @@ async function exportedBy(books, days = {}) {
 const netOf = ({ cashMinor, qrMinor, cardMinor, tipMinor, refundedMinor }) =>
   cashMinor + qrMinor + cardMinor + tipMinor - refundedMinor;
 
-async function checkStay({ stand, money }, { vehicle, purse, account, charge, owed }, row) {
+async function checkStay({ stand, money }, { vehicle, purse, account, charge, owed, share }, row) {
+  const tenantMinor = share.feeMinor + share.taxMinor;
   expect(netOf(row) + money.heldIn(purse)).toBe(0);
   expect(await stand.read(vehicle)).toMatchObject({
     chargedMinor: charge(),
     paidMinor: 0 - money.heldIn(purse) - account.tips,
   });
   expect(row).toMatchObject({
-    priceMinor: account.price,
-    totalMinor: charge(),
+    tenantMinor,
+    priceMinor: account.price + tenantMinor,
+    totalMinor: charge() + tenantMinor,
     tipMinor: account.tips,
     waivedMinor: account.waived,
     underchargedMinor: account.undercharged,
@@ -89,7 +92,7 @@ test.each(seeds)('seed %i: the books agree with the real money, and with each ot
   expect(netOf(report) - report.paidOutMinor).toBe(kept);
   expect(
     report.feeMinor + report.taxMinor + report.tipMinor + report.refundDueMinor - report.unpaidMinor,
-  ).toBe(kept + money.heldIn('shop'));
+  ).toBe(kept + money.heldIn('shop') + report.tenantMinor);
   const drawers = totalsOf(cashUps, ['cash', 'cashTip', 'cashRefund', 'paidOut']);
   expect(drawers.cashMinor + drawers.cashTipMinor - drawers.cashRefundMinor - drawers.paidOutMinor).toBe(
     money.heldIn('safe'),

@@ -6,15 +6,18 @@ import { placeOf } from './real-money';
 /**
  * One stay's steps. Each moves the real money, tells the API, and writes in the night's diary what it told. The stay's
  * account is kept here and never read from the server, which refuses a quote that differs from its own.
+ * Its price is the guest's part: the unshared charge, less a tenant's `share`.
  */
-export function deskFor(night, vehicle, [person, colleague]) {
+export function deskFor(night, vehicle, [person, colleague], share = { feeMinor: 0, taxMinor: 0 }) {
   const { server, stand, books, money, diary, random, unit } = night;
   const { id: vehicleId } = vehicle;
   const purse = `purse of ${vehicle.token}`;
   const account = { price: null, waived: 0, undercharged: 0, goodwill: 0, rounding: 0, paid: 0, tips: 0 };
 
   const priceNow = () =>
-    priceStay(stand.tariff, 'visitor', stayMinutes(vehicle.claimedAt, server.clock.now())).totalMinor;
+    priceStay(stand.tariff, 'visitor', stayMinutes(vehicle.claimedAt, server.clock.now())).totalMinor -
+    share.feeMinor -
+    share.taxMinor;
   const charge = ({ price, waived, undercharged, goodwill, rounding } = account) =>
     (price ?? priceNow()) - waived - undercharged - goodwill + rounding;
   const owed = () => charge() - account.paid;
@@ -172,7 +175,7 @@ export function deskFor(night, vehicle, [person, colleague]) {
   }
 
   return {
-    stay: { vehicle, purse, account, charge, owed },
+    stay: { vehicle, purse, account, charge, owed, share },
     steps: {
       take,
       mistypeCard,

@@ -6,6 +6,7 @@ import { gstDetails } from '../../support/tax';
 import { deskFor } from './desk';
 import { FLOAT, placeOf, realMoney } from './real-money';
 import { afterwards, stories } from './stories';
+import { addTenants, coveredStay } from './tenants';
 
 const STAYS = 6;
 
@@ -99,13 +100,19 @@ export async function playNight(server, seed) {
     yield* story(desk.steps, random, desk.colleague);
     yield* afterwards(desk, random);
   }
+  const [paysAll, ...payPart] = await addTenants(night);
   const allStories = Object.values(stories);
   for (let index = 0; index < STAYS; index++) {
-    const vehicle = await books.due({ minutesAgo: random.int(11, 2000) });
-    const desk = deskFor(night, vehicle, random.pick(people, people.toReversed()));
+    const tenant = random.pick(undefined, undefined, ...payPart);
+    const vehicle = await books.due({
+      minutesAgo: random.int(tenant ? 200 : 11, 2000),
+      tenantId: tenant?.id,
+    });
+    const desk = deskFor(night, vehicle, random.pick(people, people.toReversed()), tenant?.share);
     stays.push(desk.stay);
     unfinished.push(tell(allStories[(seed * STAYS + index) % allStories.length], desk));
   }
+  unfinished.push(coveredStay(night, paysAll, people, stays));
   unfinished.push(wrongPayout(night, random.pick(...people)));
 
   while (unfinished.length > 0) {

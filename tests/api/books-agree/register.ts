@@ -1,6 +1,7 @@
 import { stayReference } from '@keystand/shared';
 import { dataOf } from '../../support/client';
 import { company, expectConsecutive, minorOf, registerOf, reportFiguresOf } from '../../support/tax';
+import { guestsPartOf } from './tenants';
 
 /** With one receipt replaced, the documents still come to each stay's charge and each day's report. */
 export async function checkRegister({ stand, stays }, report) {
@@ -15,6 +16,8 @@ export async function checkRegister({ stand, stays }, report) {
     expect(its.reduce((sum, { Total }) => sum + minorOf(Total), 0)).toBe(charge());
   }
   for (const { day, ...figures } of report.days) {
-    expect(figures).toMatchObject(reportFiguresOf(await registerOf(stand.manager, { from: day, to: day })));
+    expect(await guestsPartOf({ stand, stays }, day, figures)).toMatchObject(
+      reportFiguresOf(await registerOf(stand.manager, { from: day, to: day })),
+    );
   }
 }

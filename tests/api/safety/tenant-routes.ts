@@ -1,5 +1,5 @@
 import { dataOf } from '../../support/client';
-import { addTenant, handOver, tenantBody } from '../../support/tenants';
+import { addTenant, handOver, receptionPath, tenantBody } from '../../support/tenants';
 
 const ofTenant = (body) => async (stand) => ({
   params: { id: (await addTenant(stand)).id },
@@ -12,7 +12,23 @@ const ofStay = (isValidated) => async (stand) => {
   return { params: { id }, body };
 };
 
+const atReception = (body) => async (stand) => {
+  const tenant = await addTenant(stand);
+  const visitor = await stand.vehicleIn('claimed', { tenantId: tenant.id });
+  return {
+    params: { secret: (await receptionPath(stand, tenant)).split('/').at(-1) },
+    body: body?.(visitor),
+  };
+};
+
 export const tenantRoutes = {
+  'GET /r/:secret': ['anyone', 'own', atReception()],
+  'POST /r/:secret': ['anyone', 'own', atReception(({ token, plate }) => ({ token, plate }))],
+  'POST /r/:secret/queries': [
+    'anyone',
+    'own',
+    atReception(({ id }) => ({ vehicleId: id, note: 'Not ours' })),
+  ],
   'GET /tenants': ['manager', 'own', (stand) => addTenant(stand).then(() => ({}))],
   'POST /tenants': ['manager', 'organisation', (stand) => ({ body: tenantBody(stand) })],
   'PATCH /tenants/:id': ['manager', 'organisation', ofTenant(({ site }) => ({ siteIds: [site.id] }))],

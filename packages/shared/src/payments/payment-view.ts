@@ -51,12 +51,12 @@ export function paymentsOf(vehicleId: string, ledger: Ledger, codes: PaymentCode
 
 type Settled = Pick<Vehicle, 'paidBy' | 'settlement' | 'validation'>;
 
-/** Every way in which a stay was paid for, with the one that ended it last. */
+/** Every way in which a stay was paid for, with the one that ended it last of the guest's. */
 export function settlementsOf({ paidBy, settlement, validation }: Settled) {
-  const shares = { ...paidBy, tenant: validation?.billedMinor };
-  const others = (['tenant', ...paymentMethods] as const).filter((way) => shares[way] && way !== settlement);
+  const others = paymentMethods.filter((method) => paidBy[method] && method !== settlement);
   const wasReversed = paymentMethods.some((method) => method === settlement && !paidBy[method]);
-  return settlement && !wasReversed ? [...others, settlement] : others;
+  const ways = settlement && !wasReversed ? [...others, settlement] : others;
+  return validation?.billedMinor && settlement !== 'tenant' ? [...ways, 'tenant' as const] : ways;
 }
 
 /** Such as `QR + Cash`. */

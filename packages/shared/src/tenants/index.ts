@@ -1,5 +1,6 @@
 export * from './endpoints';
 export * from './inputs';
+export * from './reception';
 export * from './records';
 export * from './share';
 export * from './terms';

@@ -7,7 +7,7 @@ export const coverMinutes = z
   .int()
   .min(1)
   .max(31 * DAY_MINUTES);
-export const coverAmount = minor.min(1).max(MAX_PRICE_MINOR);
+const coverAmount = minor.min(1).max(MAX_PRICE_MINOR);
 
 /** How much of a stay a tenant pays for. */
 export const coverSchema = z.discriminatedUnion('kind', [

@@ -1,5 +1,7 @@
 import type { Role } from '../accounts/records';
-import type { SiteTenant, Sponsor, Tenant } from './records';
+import type { Translate } from '../i18n';
+import { formatMinutes } from '../time';
+import type { Cover, SiteTenant, Sponsor, Tenant } from './records';
 
 /** How an employee's company starts out. */
 export const NO_TERMS = {
@@ -24,6 +26,13 @@ export function mapTenantAmounts<Terms extends TenantTerms>(
     visitorCover: cover?.kind === 'amount' ? { ...cover, amountMinor: convert(cover.amountMinor) } : cover,
     monthlyLimitMinor: monthlyLimitMinor && convert(monthlyLimitMinor),
   };
+}
+
+export function coverText(cover: Cover, t: Translate, money: (amountMinor: number) => string): string {
+  if (cover.kind === 'minutes') return t('tenants.cover.minutes', { time: formatMinutes(cover.minutes) });
+  return cover.kind === 'all'
+    ? t('tenants.cover.all')
+    : t('tenants.cover.amount', { amount: money(cover.amountMinor) });
 }
 
 /** Two spellings name one company when their keys are equal. The database's `folded` does the same. */

@@ -63,7 +63,12 @@ async function holdToLimit(
   const amountMinor = billedMinor + sumBy(stays, (stay) => reservedMinor(stay, stamp.at));
   const isOver = amountMinor > limitMinor;
   if (isOver && !offline) throw new Refusal('tenant_limit_reached');
-  return flagIf(isOver, validated, { kind: 'tenant_over_limit', amountMinor, expectedMinor: limitMinor });
+  return flagIf(isOver, validated, {
+    kind: 'tenant_over_limit',
+    amountMinor,
+    expectedMinor: limitMinor,
+    detail: { tenantName: tenant.name },
+  });
 }
 
 /**
@@ -83,7 +88,8 @@ export async function judgeValidation(
   const sponsor = allowing[0] && visitorSponsor(allowing[0], validator);
   if (sponsor) return holdToLimit(transaction, addValidation(outcome, sponsor), allowing, offline);
 
-  if (offline) return flagIf(true, outcome, { kind: 'validation_refused' });
+  if (offline)
+    return flagIf(true, outcome, { kind: 'validation_refused', detail: { tenantName: today?.name } });
   if (!today || today.archivedAt) throw new Refusal('not_found');
   throw new Refusal(terms.some(({ visitorCover }) => visitorCover) ? 'desk_may_not_validate' : 'not_covered');
 }

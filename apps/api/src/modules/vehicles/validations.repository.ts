@@ -24,16 +24,16 @@ export const BILLED_VISITS = `
 
 // One statement, so that a stay which ends meanwhile counts exactly once.
 const COMMITMENTS = `
-  SELECT
-    (SELECT coalesce(sum((validation ->> 'billedMinor')::bigint), 0) FROM (${BILLED_VISITS}) visit) AS "billedMinor",
+  SELECT count(*) AS "billedCount", coalesce(sum((validation ->> 'billedMinor')::bigint), 0) AS "billedMinor",
     (SELECT coalesce(json_agg(stay), '[]')
-     FROM (SELECT ${jsonSelectList(VehicleEntity)} FROM (${OPEN_STAYS}) covered) stay) AS open`;
+     FROM (SELECT ${jsonSelectList(VehicleEntity)} FROM (${OPEN_STAYS}) covered) stay) AS open
+  FROM (${BILLED_VISITS}) visit`;
 
 /** What a tenant has been billed for its visitors in a moment's month, and the open stays that it covers. */
 export async function readCommitments(manager: EntityManager, tenantId: string, at: string) {
-  const [found] = await manager.query<[{ billedMinor: number; open: Vehicle[] }]>(COMMITMENTS, [
-    tenantId,
-    at,
-  ]);
+  const [found] = await manager.query<[{ billedCount: number; billedMinor: number; open: Vehicle[] }]>(
+    COMMITMENTS,
+    [tenantId, at],
+  );
   return found;
 }

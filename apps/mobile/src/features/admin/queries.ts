@@ -1,4 +1,4 @@
-import { siteEndpoints, tariffEndpoints, userEndpoints } from '@keystand/shared';
+import { siteEndpoints, tariffEndpoints, tenantEndpoints, userEndpoints } from '@keystand/shared';
 import { queryOptions, useQuery } from '@tanstack/react-query';
 import { api, queryClient } from '@/lib/api';
 import { refreshProfile, refreshSites } from '@/lib/session';
@@ -11,6 +11,11 @@ export const sitesQuery = queryOptions({
 export const tariffsQuery = queryOptions({
   queryKey: ['admin', 'tariffs'],
   queryFn: () => api(tariffEndpoints.list, {}),
+});
+
+export const tenantsQuery = queryOptions({
+  queryKey: ['admin', 'tenants'],
+  queryFn: () => api(tenantEndpoints.list, {}),
 });
 
 export const usersQuery = queryOptions({

@@ -8,6 +8,7 @@ export const sections = {
   tariffs: { icon: 'pricetags-outline', tone: 'success' },
   users: { icon: 'people-outline', tone: 'warning' },
   employees: { icon: 'id-card-outline', tone: 'indigo' },
+  tenants: { icon: 'storefront-outline', tone: 'success' },
   organisation: { icon: 'briefcase-outline', tone: 'accent' },
   pin: { icon: 'keypad-outline', tone: 'warning' },
 } as const satisfies Record<string, { icon: IconName; tone: Tone }>;

@@ -17,6 +17,7 @@ export function useStepText() {
       const { token, plate, make, colour, keyHook, visitorName, visitorPhone, employee } = step.details;
       return joined([token, plate, make, colour, keyHook, visitorName, visitorPhone, employee?.name], ', ');
     }
+    if (step.action === 'validate') return step.sponsor.tenantName;
     if (step.action === 'report_sighting') return sightingText(step.sighting, t);
     if (step.action === 'take_cash') return money(step.quotedMinor ?? step.receivedMinor);
     if (step.action === 'take_card')

@@ -1,5 +1,6 @@
 import {
   claimInput,
+  type ClaimInput,
   type CustomerType,
   type EmployeeDetails,
   type KnownCar,
@@ -25,6 +26,8 @@ export interface ClaimValues {
   employee: EmployeeDetails;
   /** Whose badge was scanned or id typed. Their name and company stand in for the typed ones. */
   knownEmployee: KnownEmployee | null;
+  /** The tenant that a visitor has come to, where it pays. */
+  tenantId?: string | null;
   driverId: string | null;
   keyHook: string;
   conditionNote: string;
@@ -45,6 +48,7 @@ export const openingValues = (
   visitorPhone: '',
   employee: { employeeCode: '', name: '', company: '' },
   knownEmployee: null,
+  tenantId: null,
   driverId: null,
   keyHook: '',
   conditionNote: '',
@@ -56,21 +60,29 @@ export const openingValues = (
 export const isBegun = ({ token, customerType, photos, employee, ...typed }: ClaimValues) =>
   photos.length > 0 || Object.values({ ...typed, ...employee }).some(Boolean);
 
-const { driverId, conditionNote } = claimInput.shape;
+const { driverId, conditionNote, tenantId } = claimInput.shape;
 const photoList = z.array(z.custom<LocalPhoto>());
 const details = vehicleDetailsInput.safeExtend({ driverId, conditionNote, photos: photoList });
 
 /** What was typed for the other type of customer stays in the form, but is neither checked nor saved. */
 const chosenCustomer = z.transform(
-  ({ visitorName, visitorPhone, employee, knownEmployee, ...car }: ClaimValues): z.input<typeof details> =>
+  ({
+    visitorName,
+    visitorPhone,
+    employee,
+    knownEmployee,
+    tenantId,
+    ...car
+  }: ClaimValues): z.input<typeof details> & Pick<ClaimInput, 'tenantId'> =>
     car.customerType === 'visitor'
-      ? { ...car, visitorName, visitorPhone }
+      ? { ...car, visitorName, visitorPhone, tenantId }
       : { ...car, employeeId: knownEmployee?.id, employee: knownEmployee ?? employee },
 );
 
 export const correctionSchema = chosenCustomer.pipe(details);
 export const claimSchema = chosenCustomer.pipe(
   details.safeExtend({
+    tenantId,
     photos: photoList.refine(({ length }) => length > 0, problem('claim.photoRequired')),
   }),
 );

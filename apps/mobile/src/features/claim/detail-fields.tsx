@@ -4,6 +4,7 @@ import type { ClaimForm } from './claim-values';
 import { CustomerFields } from './customer-fields';
 import { DriverField } from './driver-field';
 import { MakeAndColour } from './make-and-colour';
+import { TenantField } from './tenant-field';
 
 /** The fields under the photos: the car, its customer and its driver. */
 export function DetailFields({ form }: { form: ClaimForm }) {
@@ -12,6 +13,7 @@ export function DetailFields({ form }: { form: ClaimForm }) {
     <>
       <MakeAndColour form={form} />
       <CustomerFields form={form} />
+      <TenantField form={form} />
       <DriverField form={form} />
       <FormField
         control={form.control}

@@ -11,9 +11,10 @@ export function FilterSheet({ filters, onChange, onClose }: FilterProps & { onCl
   const { t } = useTranslation();
   const styles = usePairStyles();
   const set = (changes: Filters) => onChange({ ...filters, ...changes });
-  const { cardsEnabled } = useSite();
+  const { cardsEnabled, tenants } = useSite();
   const methods = settlements
     .filter((value) => value !== 'card' || cardsEnabled)
+    .filter((value) => value !== 'tenant' || tenants?.length)
     .map((value) => ({ value, label: t(`terms.settlement.${value}`) }));
   const term = (name: 'token' | 'plate' | 'name' | 'receipt') => ({
     label: t(`history.${name}`),

@@ -2,6 +2,7 @@ import { advanceRounding } from '@keystand/shared';
 import { useMutation } from '@tanstack/react-query';
 import { Button } from '@/components/button';
 import { Notice } from '@/components/notice';
+import { ValidationCard } from '@/features/validation/validation-card';
 import { errorText } from '@/lib/api';
 import { useTranslation } from '@/lib/i18n';
 import { toast } from '@/lib/toast';
@@ -10,7 +11,7 @@ import { PaymentPage } from './payment-page';
 import type { PaymentStepProps } from './step';
 import { ToReceipt } from './to-receipt';
 
-/** Nothing is owed: the stay is free, or a credit covers it. */
+/** Nothing is owed: the stay is free, or a tenant or a credit covers it. */
 export function HandOverStep({ till, pricing }: PaymentStepProps) {
   const { vehicle } = till;
   const { t } = useTranslation();
@@ -41,6 +42,7 @@ export function HandOverStep({ till, pricing }: PaymentStepProps) {
       ) : (
         <Notice kind="success" message={t('payment.nothingOwed')} />
       )}
+      <ValidationCard vehicle={vehicle} now={pricing.now} />
     </PaymentPage>
   );
 }

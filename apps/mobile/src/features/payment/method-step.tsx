@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/button';
 import { IconButton } from '@/components/icon-button';
 import { Notice } from '@/components/notice';
+import { ValidationCard } from '@/features/validation/validation-card';
 import { errorText } from '@/lib/api';
 import { useTranslation } from '@/lib/i18n';
 import { useFormat } from '@/lib/use-format';
@@ -102,6 +103,7 @@ export function MethodStep({ till, pricing, take, onChoose, onPartByQr }: Method
         )
       )}
       {!vehicle.releaseRequestedAt && <Notice message={t('prices.advance.hint')} />}
+      <ValidationCard vehicle={vehicle} now={pricing.now} />
       <EarlierCodes vehicle={vehicle} follow={follow} />
       {sheet === 'skip' && <SkipSheet vehicle={vehicle} follow={follow} onClose={closeSheet} />}
       {sheet === 'part' && <PartSheet owedMinor={owedMinor} onShow={onPartByQr} onClose={closeSheet} />}

@@ -32,7 +32,7 @@ export function PaymentPage({ vehicle, pricing, dueMinor, children, ...screen }:
   const { bill, frozenUntil } = pricing;
   const askedMinor = dueMinor ?? bill.owedMinor;
   const amount = money(askedMinor);
-  const adjustedMinor = vehicle.state === 'handed_over' ? vehicle.chargedMinor - bill.totalMinor : 0;
+  const adjustedMinor = vehicle.state === 'handed_over' ? vehicle.chargedMinor - bill.guestMinor : 0;
   const place = vehicle.state === 'release_requested' ? unfetchedPlace(vehicle) : null;
 
   return (
@@ -52,7 +52,7 @@ export function PaymentPage({ vehicle, pricing, dueMinor, children, ...screen }:
       </View>
       {children}
       <Notice icon="location-outline" message={place && t('payment.unfetched', { place })} />
-      <FeeBreakdown bill={bill} tariff={vehicle.tariff}>
+      <FeeBreakdown bill={bill} tariff={vehicle.tariff} tenantName={vehicle.validation?.tenantName}>
         {adjustedMinor !== 0 && <ValueRow label={t('payment.sum.adjusted')} value={money(adjustedMinor)} />}
         {bill.paidMinor < 0 && (
           <>

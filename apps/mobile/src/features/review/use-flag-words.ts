@@ -14,12 +14,12 @@ const balances = { refund_due: refundDueMinor, unpaid: unpaidMinor };
 /** Such a flag points at a stay's balance, which only money settles. */
 export const isAboutBalance = (kind: ReviewItem['kind']): kind is keyof typeof balances => kind in balances;
 
-function evidenceOf({ kind, vehicle, providerRef }: ReviewItem, t: Translate) {
+function evidenceOf({ kind, vehicle, providerRef, detail }: ReviewItem, t: Translate) {
   if (kind === 'skip' && vehicle?.skip)
     return [t(`terms.skipReason.${vehicle.skip.reason}`), vehicle.skip.note];
   if (kind === 'manual_qr' && providerRef) return [t('review.bankReference', { reference: providerRef })];
   if (kind === 'unverified_employee') return [vehicle?.employeeName, vehicle?.employeeCode];
-  return [];
+  return detail?.tenantName ? [detail.tenantName, detail.note] : [];
 }
 
 /** A flag in plain words. Its `sum` is the money at stake: the amount, or how far it is from the right one. */

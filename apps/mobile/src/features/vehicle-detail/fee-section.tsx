@@ -11,6 +11,7 @@ import { Text } from '@/components/text';
 import { ValueRow } from '@/components/value-row';
 import { EarlierCodes } from '@/features/payment/earlier-codes';
 import type { Pricing } from '@/features/payment/use-bill';
+import { ValidationCard } from '@/features/validation/validation-card';
 import { FeeBreakdown } from '@/features/vehicle/fee-breakdown';
 import { useTranslation } from '@/lib/i18n';
 import { joined } from '@/lib/joined';
@@ -20,7 +21,7 @@ import type { Colour } from '@/theme';
 /** What a stay costs and, once it is over, how it was settled. */
 export function FeeSection({
   vehicle,
-  pricing: { bill, frozenUntil },
+  pricing: { bill, frozenUntil, now },
 }: {
   vehicle: VehicleDetail;
   pricing: Pricing;
@@ -39,7 +40,7 @@ export function FeeSection({
       title={t('vehicle.section.fee')}
       hint={frozenUntil ? t('payment.frozenUntil', { time: time(frozenUntil) }) : undefined}
     >
-      <FeeBreakdown bill={bill} tariff={vehicle.tariff}>
+      <FeeBreakdown bill={bill} tariff={vehicle.tariff} tenantName={vehicle.validation?.tenantName}>
         {settled !== '' && <ValueRow label={t('vehicle.fee.method')} value={settled} />}
         {(methods.length > 1 || figures.refundedMinor > 0) &&
           methods.map((method) => rowIfAny(t(`receipt.paidBy.${method}`), paidBy[method]))}
@@ -58,6 +59,7 @@ export function FeeSection({
         {bill.paidMinor <= 0 && rowIfAny(t('receipt.unpaid'), unpaidMinor(vehicle), 'danger')}
         {rowIfAny(t('vehicle.fee.refundDue'), refundDueMinor(vehicle), 'danger')}
       </FeeBreakdown>
+      <ValidationCard vehicle={vehicle} now={now} />
       <EarlierCodes vehicle={vehicle} />
     </Section>
   );

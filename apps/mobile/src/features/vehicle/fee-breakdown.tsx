@@ -11,11 +11,13 @@ import { makeStyles } from '@/theme';
 interface FeeBreakdownProps {
   bill: Bill;
   tariff: TariffTerms;
+  /** The tenant that pays a part, if any does. */
+  tenantName?: string;
   /** More rows, under the total. */
   children?: ReactNode;
 }
 
-export function FeeBreakdown({ bill, tariff, children }: FeeBreakdownProps) {
+export function FeeBreakdown({ bill, tariff, tenantName, children }: FeeBreakdownProps) {
   const { t } = useTranslation();
   const { money, locale } = useFormat();
   const styles = useStyles();
@@ -30,7 +32,17 @@ export function FeeBreakdown({ bill, tariff, children }: FeeBreakdownProps) {
         value={money(bill.taxMinor)}
       />
       <View style={styles.rule} />
-      <ValueRow strong label={t('terms.charge.total')} value={money(bill.totalMinor)} />
+      <ValueRow strong={!tenantName} label={t('terms.charge.total')} value={money(bill.totalMinor)} />
+      {!!tenantName && (
+        <>
+          <ValueRow
+            label={t('tenants.pays', { tenantName })}
+            value={money(bill.tenantMinor)}
+            colour="success"
+          />
+          <ValueRow strong label={t('tenants.guestPays')} value={money(bill.guestMinor)} />
+        </>
+      )}
       {inGrace && (
         <Pill tone="success" label={t('vehicle.fee.grace', { time: formatMinutes(tariff.graceMinutes) })} />
       )}

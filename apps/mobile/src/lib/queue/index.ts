@@ -5,15 +5,31 @@ import { engine } from '../app-engine';
 import { useSession } from '../session';
 import { isClaim, isMoney, type LocalPhoto } from './entry';
 
+import { expectedSponsor } from './sponsor';
 export type { Command, MoneyCommand } from './submit';
 
-export const { submitCommand, submitPhotos, applyAgain, discard, sendForAuthor } = engine;
+export const { submitPhotos, applyAgain, discard, sendForAuthor } = engine;
+
+export const submitCommand: typeof engine.submitCommand = (seen, command) =>
+  engine.submitCommand(
+    seen,
+    command.action === 'correct'
+      ? {
+          ...command,
+          details: { ...command.details, sponsor: expectedSponsor(seen.siteId, command.details) },
+        }
+      : command,
+  );
 
 export async function submitClaim(claim: ClaimInput, photos: LocalPhoto[]) {
   const services = useSession.getState().sites?.flatMap((site) => site.services);
   const service = services?.find(({ id }) => id === claim.serviceId);
   if (!service) throw new ApiError('service_closed');
-  return engine.submitClaim(claim, service.tariff, photos);
+  return engine.submitClaim(
+    { ...claim, sponsor: expectedSponsor(claim.siteId, claim) },
+    service.tariff,
+    photos,
+  );
 }
 
 /** Whether this phone holds something for the vehicle that the server does not have. */

@@ -7,6 +7,7 @@ import {
   isDeskPayment,
   isSettled,
   type PhotoStage,
+  type ResolvedDetails,
   serial,
   type Tariff,
   type Vehicle,
@@ -131,7 +132,7 @@ export function createSubmitter({ journal, waiters, board, user, isOnline, now, 
   }
 
   return {
-    submitClaim: (input: ClaimInput, tariff: Tariff, photos: LocalPhoto[]) =>
+    submitClaim: (input: ClaimInput & ResolvedDetails, tariff: Tariff, photos: LocalPhoto[]) =>
       submit(() => {
         const claim = { ...input, id: input.id ?? newId(), ticketSecret: newId().replaceAll('-', '') };
         const at = now();

@@ -22,6 +22,7 @@ export function claimOf(vehicle: Vehicle, service: PricedService, newSecret: str
     serviceId,
     conditionNote,
     ticketSecret: vehicle.ticketSecret || newSecret,
+    sponsor: vehicle.validation?.by === 'employer' ? vehicle.validation : null,
   };
   return { action: 'claim', claim, tariff: service.tariff, photos: [] };
 }
@@ -67,6 +68,7 @@ export function movesBetween({ from, to, driverId }: Route): TimedStep[] {
 
   if (from && spelt(from) !== spelt(to))
     add({ action: 'correct', details: { ...detailsOf(to), serviceId: to.serviceId } }, to.claimedAt);
+  if (to.validation) add({ action: 'validate', sponsor: to.validation }, to.validation.at);
   if (driverId && driverId !== from?.driverId) add({ action: 'assign', driverId }, to.claimedAt);
   if (!releaseRequestedAt && to.releaseCancelledAt) add({ action: 'cancel_release' }, to.releaseCancelledAt);
   if (location && bay && (location !== from?.location || bay !== from.bay)) {

@@ -116,6 +116,13 @@ export const admin = defineMessages({
       employeeStay: 'An employee’s stay',
       fromNowOn: 'Changes apply to new claims. Vehicles on site keep their prices.',
     },
+    tenants: {
+      title: 'Tenants',
+      summary: 'Companies and what they pay for',
+      add: 'Add tenant',
+      empty: 'No tenants yet',
+      about: 'A tenant is a company in the building. It can pay for its visitors and its employees.',
+    },
     users: {
       title: 'Users',
       summary: 'Supervisors, drivers and managers',
@@ -336,6 +343,13 @@ export const admin = defineMessages({
       employeeStay: 'Estancia de empleado',
       fromNowOn:
         'Los cambios valen para las próximas recepciones. Los vehículos en la sede conservan sus precios.',
+    },
+    tenants: {
+      title: 'Inquilinos',
+      summary: 'Empresas y lo que pagan',
+      add: 'Añadir inquilino',
+      empty: 'Aún no hay inquilinos',
+      about: 'Un inquilino es una empresa del edificio. Puede pagar por sus visitantes y sus empleados.',
     },
     users: {
       title: 'Usuarios',

@@ -9,6 +9,7 @@ import { pricesCard } from './prices-card';
 import { receiptCard } from './receipt-card';
 import { stageOf } from './stage';
 import { statusCard } from './status-card';
+import { tenantCard } from './tenant-card';
 import { ticketCss } from './ticket-css';
 
 /** Anyone may be passed the link, so the page names no person, bay or key hook. */
@@ -24,6 +25,7 @@ export async function ticketPage(ticket: Visit, reader: Reader): Promise<Page> {
       status: statusCard(ticket, reader),
       booking: bookingCard(ticket, reader),
       pay: await payCard(ticket, reader),
+      tenant: tenantCard(ticket, reader),
       money: ticket.vehicle.handedOverAt ? receiptCard(ticket, reader) : feeCard(ticket, reader),
       prices: !ticket.vehicle.handedOverAt && pricesCard(ticket, reader),
     },

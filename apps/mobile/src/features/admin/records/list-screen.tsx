@@ -16,7 +16,7 @@ import { RowList } from './row-list';
 const SEARCH_FROM = 8;
 
 interface ListScreenProps<Item> {
-  section: 'sites' | 'services' | 'tariffs' | 'users';
+  section: 'sites' | 'services' | 'tariffs' | 'tenants' | 'users';
   query: UseQueryResult<Item[]>;
   toRow: (item: Item) => RecordRow;
 }

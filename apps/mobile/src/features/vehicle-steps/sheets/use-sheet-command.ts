@@ -1,4 +1,4 @@
-import { canDo, type Action, type Vehicle } from '@keystand/shared';
+import { type Action, canDo, isCurrent, type Vehicle } from '@keystand/shared';
 import { useState } from 'react';
 import { errorText } from '@/lib/api';
 import { useVehicle } from '@/lib/board';
@@ -41,7 +41,7 @@ export function useSheetCommand(
     finish,
     busy,
     error,
-    updated: !busy && (isGone || vehicle.version !== knownVersion),
+    updated: !busy && (isGone || !isCurrent(vehicle, knownVersion)),
     blocked: busy || isGone || !canDo(user, action, vehicle),
   };
 }

@@ -1,0 +1,53 @@
+import { type Validation, validationEndpoints } from '@keystand/shared';
+import { Button } from '@/components/button';
+import { FormField } from '@/components/form-field';
+import { Notice } from '@/components/notice';
+import { Sheet } from '@/components/sheet';
+import { api } from '@/lib/api';
+import { receiveVehicle } from '@/lib/board';
+import { showRefusal, useZodForm } from '@/lib/form';
+import { useTranslation } from '@/lib/i18n';
+import { toast } from '@/lib/toast';
+import { useFormat } from '@/lib/use-format';
+
+interface CreditSheetProps {
+  vehicleId: string;
+  validation: Validation;
+  onClose: () => void;
+}
+
+export function CreditSheet({
+  vehicleId,
+  validation: { tenantName, billedMinor },
+  onClose,
+}: CreditSheetProps) {
+  const { t } = useTranslation();
+  const { money } = useFormat();
+  const form = useZodForm(validationEndpoints.credit.body, { note: '' });
+  const { errors, isDirty, isSubmitting } = form.formState;
+
+  const credit = form.handleSubmit((body) =>
+    api(validationEndpoints.credit, { params: { id: vehicleId }, body }).then(
+      (vehicle) => {
+        receiveVehicle(vehicle);
+        toast(t('tenants.credited', { tenantName }));
+        onClose();
+      },
+      (error: unknown) => showRefusal(form, error),
+    ),
+  );
+
+  return (
+    <Sheet
+      open
+      title={t('tenants.credit')}
+      onClose={onClose}
+      dirty={isDirty}
+      footer={<Button label={t('tenants.takeOff')} busy={isSubmitting} onPress={credit} />}
+    >
+      <Notice message={t('tenants.creditHint', { tenantName, amount: money(billedMinor) })} />
+      <FormField multiline autoFocus control={form.control} name="note" label={t('review.note')} />
+      <Notice kind="error" message={errors.root?.message} />
+    </Sheet>
+  );
+}
