@@ -3,6 +3,7 @@ import { OrganisationEntity } from '../../apps/api/src/database/entities/organis
 import type { Context } from '../../apps/api/src/shared/context';
 import { storeCarPictures } from './car-pictures';
 import { closeDemoBooks } from './cash-ups';
+import { addDemoGuests } from './guests';
 import { createDemoOrganisation, DEMO_ORGANISATION_ID } from './organisation';
 import { storeStays } from './store-stays';
 import { setUpTenants } from './tenants';
@@ -23,6 +24,7 @@ export async function seedDemo({ db, photos, clock }: Context) {
         ...openStays(faker, stand, now, 14),
       ]);
     }
+    await addDemoGuests(transaction, now);
     await closeDemoBooks(transaction, faker, now);
   });
   await db.query('ANALYZE');

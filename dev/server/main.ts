@@ -1,6 +1,7 @@
 import { parseArgs } from 'node:util';
 import express from 'express';
 import { listen as listenOnNetwork } from '../../apps/api/src/shared/http/listener';
+import { demoLinks } from '../demo/guests';
 import { DEMO_PIN, demoLogins } from '../demo/organisation';
 import { createFaultSwitch } from '../faults/switch';
 import { listen } from '../listen';
@@ -42,7 +43,7 @@ Keystand is running.
 
   API            ${localUrl}${values.memory ? ' (in memory: no Admin, Cash-up, Review, Reports or guest page)' : ''}
   Fault switch   ${localUrl}/dev/faults
-  ${bank ? `Test bank      ${tools.url}/bank\n` : ''}`);
+  ${bank ? `Test bank      ${tools.url}/bank\n  Lobby screen   ${localUrl}/lobby/${demoLinks.lobby}\n  An employee    ${localUrl}/e/${demoLinks.employee}\n` : ''}`);
 }
 
 main().catch((error: NodeJS.ErrnoException) => {

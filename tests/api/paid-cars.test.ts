@@ -37,7 +37,7 @@ describe('a car that is paid for in its bay', () => {
     await dataOf(giveTo(car, stand.driver, stand.driver));
     await stand.arrive(car, stand.driver);
     expect(await stand.board()).toEqual([]);
-    expect(await guestPage(car)).toContain('drive safely');
+    expect(await guestPage(car)).toContain('Your car is waiting');
   });
 
   test('can be reassigned, and taken only once its fetcher is off duty', async () => {

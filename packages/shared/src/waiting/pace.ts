@@ -25,7 +25,7 @@ export function paceOf(finished: FinishedJob[], now: string) {
   const lastDoneAt = new Map<string, string>();
   // A driver may be given several cars at once, so a job is timed from the end of the one before it.
   const timed = [...finished]
-    .sort(byMoment(({ doneAt }) => doneAt))
+    .sort(byMoment(({ doneAt, givenAt }) => doneAt + givenAt))
     .map(({ kind, driverId, givenAt, doneAt }) => {
       const ms = msBetween(latest(givenAt, lastDoneAt.get(driverId) ?? givenAt), doneAt);
       lastDoneAt.set(driverId, doneAt);

@@ -7,7 +7,7 @@ import type { Context } from '../../shared/context';
 import { adminWrite } from '../admin/admin.service';
 import { requireOwnProof } from '../users/proof.service';
 
-const newConnection = (orgId: string): BankConnectionRow => ({
+export const newConnection = (orgId: string): BankConnectionRow => ({
   orgId,
   secret: `whsec_${randomBytes(32).toString('base64')}`,
   lastNoticeAt: null,

@@ -52,9 +52,9 @@ export async function readWorkload(manager: EntityManager, siteId: string) {
 
 /** The moment at which a time zone's clocks show a day and time. */
 export async function momentInZone(manager: EntityManager, day: string, time: string, zone: string) {
-  const [{ moment }] = await manager.query<[{ moment: Date }]>(
-    'SELECT ($1::date + $2::time) AT TIME ZONE $3 AS moment',
+  const [{ moment }] = await manager.query<[{ moment: string }]>(
+    `SELECT ${isoText('(($1::date + $2::time) AT TIME ZONE $3)')} AS moment`,
     [day, time, zone],
   );
-  return moment.toISOString();
+  return moment;
 }

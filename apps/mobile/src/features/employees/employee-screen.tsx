@@ -5,6 +5,7 @@ import { Notice } from '@/components/notice';
 import { EditorScreen } from '@/features/admin/records/editor-screen';
 import { RecordScreen, useRecordId } from '@/features/admin/records/loaded-screen';
 import { useFieldProps } from '@/features/admin/records/use-field-props';
+import { PrivateLinkRow } from '@/features/private-links/private-link-row';
 import { api, hasCode } from '@/lib/api';
 import { useTranslation } from '@/lib/i18n';
 import { useRecordForm } from '@/lib/use-record-form';
@@ -102,6 +103,7 @@ function EmployeeEditor({ employee }: { employee?: Employee }) {
         {...badge}
         hint={t(employee ? 'admin.badges.replaceHint' : 'admin.badges.existingHint')}
       />
+      {employee && <PrivateLinkRow kind="employeeLink" id={employee.id} name={employee.name} />}
     </EditorScreen>
   );
 }

@@ -1,10 +1,11 @@
-import type { Vehicle } from '@keystand/shared';
+import { customerName, type Vehicle } from '@keystand/shared';
 import { View } from 'react-native';
 import { Button } from '@/components/button';
 import { Notice } from '@/components/notice';
 import { QrCode } from '@/components/qr-code';
 import { Sheet } from '@/components/sheet';
 import { Text } from '@/components/text';
+import { PrivateLinkRow } from '@/features/private-links/private-link-row';
 import { useTranslation } from '@/lib/i18n';
 import { printHtml, shareLink } from '@/lib/print';
 import { useProfile, useStand } from '@/lib/session';
@@ -75,6 +76,9 @@ export function TicketSheet({ vehicle, open, onClose }: TicketSheetProps) {
           {t('guest.sheet.hint')}
         </Text>
       </View>
+      {ticket.active && vehicle.employeeId && (
+        <PrivateLinkRow kind="employeeLink" id={vehicle.employeeId} name={customerName(vehicle)} />
+      )}
     </Sheet>
   );
 }

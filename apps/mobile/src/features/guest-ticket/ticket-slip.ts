@@ -5,6 +5,7 @@ import {
   paperPage,
   paperRows,
   type ReceiptFacts,
+  type Site,
   translator,
 } from '@keystand/shared';
 import { toString as renderQrCode } from 'qrcode';
@@ -16,7 +17,13 @@ svg{display:block;width:52mm;max-width:100%;margin:0 auto}`;
 /** The paper ticket that the guest keeps. */
 export async function ticketSlipHtml(
   url: string,
-  { vehicle, organisation, site, language, locale }: Omit<ReceiptFacts, 'ledger' | 'documents'>,
+  {
+    vehicle,
+    organisation,
+    site,
+    language,
+    locale,
+  }: Omit<ReceiptFacts, 'ledger' | 'documents'> & { site: Site },
 ) {
   const t = translator(language);
   const code = new Html(await renderQrCode(url, { type: 'svg', margin: 2 }));
@@ -25,6 +32,7 @@ export async function ticketSlipHtml(
       <h1>${organisation.name}</h1>
       <p>${site.name} · ${t('guest.title')}</p>
       <p class="token">${vehicle.token}</p>
+      ${site.pickupPoint && html`<p>${t('guest.pickup', { place: site.pickupPoint })}</p>`}
     </header>
     ${paperRows([
       { label: t('claim.plate'), value: vehicle.plate },

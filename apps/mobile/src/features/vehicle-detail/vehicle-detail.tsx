@@ -22,6 +22,7 @@ import { useActiveSite, useUser } from '@/lib/session';
 import { makeStyles } from '@/theme';
 import { DetailsSection } from './details-section';
 import { FeeSection } from './fee-section';
+import { GuestPromise } from './guest-promise';
 import { LinkedStays } from './linked-stays';
 import { MoreSteps } from './more-steps';
 import { SummaryCard } from './summary-card';
@@ -104,6 +105,7 @@ function LoadedDetail({ vehicle, Frame, ...load }: TimelineProps & { Frame: Fram
               now={now}
             />
             <SightingNotice vehicle={vehicle} />
+            <GuestPromise vehicle={vehicle} />
             {user.role !== 'driver' && <LinkedStays vehicle={vehicle} />}
             {elsewhere && <Notice message={t('vehicle.elsewhere')} />}
             {beside.length > 0 && (

@@ -53,6 +53,12 @@ export function SiteLinks({ site }: { site: SiteWithServices }) {
           subtitle={joined([site.legalName, site.taxId], ' · ') || site.address || t('tax.site.off')}
           onPress={() => router.push(`/admin/tax-details/${site.id}`)}
         />
+        <ListRow
+          icon="tv-outline"
+          title={t('privateLinks.site.title')}
+          subtitle={site.pickupPoint ?? t('privateLinks.site.subtitle')}
+          onPress={() => router.push(`/admin/guests/${site.id}`)}
+        />
       </Card>
     </Section>
   );
