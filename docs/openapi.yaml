@@ -2042,6 +2042,15 @@ components:
         note:
           type: string
           description: What the person who raised it wrote
+        day:
+          type: string
+          description: When the bank booked a deposit
+        reference:
+          type: string
+          description: The payment code that the deposit names
+        providerRef:
+          type: string
+          description: The bank’s reference for it
         tenantName:
           type: string
         vehicleIds:
@@ -5822,6 +5831,814 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Failure'
+  /bank/statements/preview:
+    post:
+      tags:
+        - bank
+      summary: Match a CSV, xlsx or xls statement to QR payments. What the body leaves out is suggested
+      description: 'Roles: manager'
+      requestBody:
+        required: true
+        content:
+          multipart/form-data:
+            schema:
+              type: object
+              properties:
+                file:
+                  type: string
+                  format: binary
+                  description: At most 10485760 bytes
+                sheet:
+                  type:
+                    - integer
+                    - 'null'
+                  minimum: 0
+                  maximum: 20000
+                headerRow:
+                  type:
+                    - integer
+                    - 'null'
+                  minimum: 0
+                  maximum: 20000
+                date:
+                  type:
+                    - integer
+                    - 'null'
+                  minimum: 0
+                  maximum: 20000
+                amount:
+                  type:
+                    - integer
+                    - 'null'
+                  minimum: 0
+                  maximum: 20000
+                  description: Deposits, or one amount for both directions
+                direction:
+                  type:
+                    - integer
+                    - 'null'
+                  minimum: 0
+                  maximum: 20000
+                  description: Cr or Dr, where the amount does not say
+                text:
+                  type:
+                    - integer
+                    - 'null'
+                  minimum: 0
+                  maximum: 20000
+                reference:
+                  type:
+                    - integer
+                    - 'null'
+                  minimum: 0
+                  maximum: 20000
+                  description: The bank’s own reference
+                dateOrder:
+                  type: string
+                  enum:
+                    - dmy
+                    - mdy
+              required:
+                - file
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  success:
+                    type: boolean
+                    enum:
+                      - true
+                  data:
+                    type: object
+                    properties:
+                      sheets:
+                        type: array
+                        items:
+                          type: string
+                      columns:
+                        type: array
+                        items:
+                          type: object
+                          properties:
+                            heading:
+                              type: string
+                            example:
+                              type: string
+                          required:
+                            - heading
+                            - example
+                      firstRow:
+                        type: integer
+                        description: The table’s first row, whether or not it holds headings
+                      layout:
+                        type: object
+                        properties:
+                          sheet:
+                            type:
+                              - integer
+                              - 'null'
+                            minimum: 0
+                            maximum: 20000
+                          headerRow:
+                            type:
+                              - integer
+                              - 'null'
+                            minimum: 0
+                            maximum: 20000
+                          date:
+                            type:
+                              - integer
+                              - 'null'
+                            minimum: 0
+                            maximum: 20000
+                          amount:
+                            type:
+                              - integer
+                              - 'null'
+                            minimum: 0
+                            maximum: 20000
+                            description: Deposits, or one amount for both directions
+                          direction:
+                            type:
+                              - integer
+                              - 'null'
+                            minimum: 0
+                            maximum: 20000
+                            description: Cr or Dr, where the amount does not say
+                          text:
+                            type:
+                              - integer
+                              - 'null'
+                            minimum: 0
+                            maximum: 20000
+                          reference:
+                            type:
+                              - integer
+                              - 'null'
+                            minimum: 0
+                            maximum: 20000
+                            description: The bank’s own reference
+                          dateOrder:
+                            type: string
+                            enum:
+                              - dmy
+                              - mdy
+                        required:
+                          - sheet
+                          - headerRow
+                          - date
+                          - amount
+                          - direction
+                          - text
+                          - reference
+                          - dateOrder
+                        description: The sheet, the row of headings and each field’s column, counted from 1; 0 is none
+                      period:
+                        type:
+                          - object
+                          - 'null'
+                        properties:
+                          from:
+                            type: string
+                            format: date
+                          to:
+                            type: string
+                            format: date
+                        required:
+                          - from
+                          - to
+                        description: From the first row’s day to the last’s. Null if no row was read
+                      isDateOrderUnclear:
+                        type: boolean
+                      sites:
+                        type: array
+                        items:
+                          type: object
+                          properties:
+                            id:
+                              type: string
+                              format: uuid
+                            name:
+                              type: string
+                            timezone:
+                              type: string
+                            isPaidHere:
+                              type: boolean
+                              description: The file has its payments, or those of a site with the same payee
+                          required:
+                            - id
+                            - name
+                            - timezone
+                            - isPaidHere
+                      matches:
+                        type: array
+                        items:
+                          type: object
+                          properties:
+                            providerRef:
+                              type: string
+                              minLength: 1
+                              maxLength: 100
+                              description: The bank’s own reference for the transfer
+                            amountMinor:
+                              type: integer
+                              minimum: 1
+                              maximum: 1000000000000
+                            day:
+                              type: string
+                              format: date
+                            paymentId:
+                              type:
+                                - string
+                                - 'null'
+                              format: uuid
+                              description: The payment that the desk confirmed by hand, if any
+                            reference:
+                              type:
+                                - string
+                                - 'null'
+                              minLength: 1
+                              maxLength: 40
+                              description: That of the payment code
+                            reportedAtMost:
+                              type: integer
+                              minimum: 1
+                              description: Where the bank has by now reported this many of the stay’s transfers, this is one of them
+                          required:
+                            - providerRef
+                            - amountMinor
+                            - day
+                            - paymentId
+                            - reference
+                            - reportedAtMost
+                        description: The bank agrees with the desk
+                      corrections:
+                        type: array
+                        items:
+                          type: object
+                          properties:
+                            row:
+                              type: object
+                              properties:
+                                row:
+                                  type: integer
+                                day:
+                                  type: string
+                                  format: date
+                                amountMinor:
+                                  type: integer
+                                  minimum: 0
+                                  maximum: 1000000000000
+                                text:
+                                  type: string
+                              required:
+                                - row
+                                - day
+                                - amountMinor
+                                - text
+                            payment:
+                              type: object
+                              properties:
+                                id:
+                                  type: string
+                                  format: uuid
+                                siteId:
+                                  type: string
+                                  format: uuid
+                                token:
+                                  type: string
+                                plate:
+                                  type: string
+                                at:
+                                  type: string
+                                  format: date-time
+                                amountMinor:
+                                  type: integer
+                                  minimum: 0
+                                  maximum: 1000000000000
+                                  description: With any tip
+                                providerRef:
+                                  type:
+                                    - string
+                                    - 'null'
+                              required:
+                                - id
+                                - siteId
+                                - token
+                                - plate
+                                - at
+                                - amountMinor
+                                - providerRef
+                            transfer:
+                              type: object
+                              properties:
+                                providerRef:
+                                  type: string
+                                  minLength: 1
+                                  maxLength: 100
+                                  description: The bank’s own reference for the transfer
+                                amountMinor:
+                                  type: integer
+                                  minimum: 1
+                                  maximum: 1000000000000
+                                day:
+                                  type: string
+                                  format: date
+                                paymentId:
+                                  type:
+                                    - string
+                                    - 'null'
+                                  format: uuid
+                                  description: The payment that the desk confirmed by hand, if any
+                                reference:
+                                  type:
+                                    - string
+                                    - 'null'
+                                  minLength: 1
+                                  maxLength: 40
+                                  description: That of the payment code
+                                reportedAtMost:
+                                  type: integer
+                                  minimum: 1
+                                  description: Where the bank has by now reported this many of the stay’s transfers, this is one of them
+                              required:
+                                - providerRef
+                                - amountMinor
+                                - day
+                                - paymentId
+                                - reference
+                                - reportedAtMost
+                          required:
+                            - row
+                            - payment
+                            - transfer
+                        description: The bank has another amount, or money that nobody confirmed
+                      suggestions:
+                        type: array
+                        items:
+                          type: object
+                          properties:
+                            row:
+                              type: object
+                              properties:
+                                row:
+                                  type: integer
+                                day:
+                                  type: string
+                                  format: date
+                                amountMinor:
+                                  type: integer
+                                  minimum: 0
+                                  maximum: 1000000000000
+                                text:
+                                  type: string
+                              required:
+                                - row
+                                - day
+                                - amountMinor
+                                - text
+                            payment:
+                              type: object
+                              properties:
+                                id:
+                                  type: string
+                                  format: uuid
+                                siteId:
+                                  type: string
+                                  format: uuid
+                                token:
+                                  type: string
+                                plate:
+                                  type: string
+                                at:
+                                  type: string
+                                  format: date-time
+                                amountMinor:
+                                  type: integer
+                                  minimum: 0
+                                  maximum: 1000000000000
+                                  description: With any tip
+                                providerRef:
+                                  type:
+                                    - string
+                                    - 'null'
+                              required:
+                                - id
+                                - siteId
+                                - token
+                                - plate
+                                - at
+                                - amountMinor
+                                - providerRef
+                            transfer:
+                              type: object
+                              properties:
+                                providerRef:
+                                  type: string
+                                  minLength: 1
+                                  maxLength: 100
+                                  description: The bank’s own reference for the transfer
+                                amountMinor:
+                                  type: integer
+                                  minimum: 1
+                                  maximum: 1000000000000
+                                day:
+                                  type: string
+                                  format: date
+                                paymentId:
+                                  type:
+                                    - string
+                                    - 'null'
+                                  format: uuid
+                                  description: The payment that the desk confirmed by hand, if any
+                                reference:
+                                  type:
+                                    - string
+                                    - 'null'
+                                  minLength: 1
+                                  maxLength: 40
+                                  description: That of the payment code
+                                reportedAtMost:
+                                  type: integer
+                                  minimum: 1
+                                  description: Where the bank has by now reported this many of the stay’s transfers, this is one of them
+                              required:
+                                - providerRef
+                                - amountMinor
+                                - day
+                                - paymentId
+                                - reference
+                                - reportedAtMost
+                            doubt:
+                              type: string
+                              enum:
+                                - amount
+                                - shared
+                                - loose
+                                - counted
+                                - other_car
+                          required:
+                            - row
+                            - payment
+                            - transfer
+                            - doubt
+                      missing:
+                        type: array
+                        items:
+                          type: object
+                          properties:
+                            id:
+                              type: string
+                              format: uuid
+                            siteId:
+                              type: string
+                              format: uuid
+                            token:
+                              type: string
+                            plate:
+                              type: string
+                            at:
+                              type: string
+                              format: date-time
+                            amountMinor:
+                              type: integer
+                              minimum: 0
+                              maximum: 1000000000000
+                              description: With any tip
+                            providerRef:
+                              type:
+                                - string
+                                - 'null'
+                          required:
+                            - id
+                            - siteId
+                            - token
+                            - plate
+                            - at
+                            - amountMinor
+                            - providerRef
+                        description: Confirmed by hand on these days, at any site, with no sure row
+                      strays:
+                        type: array
+                        items:
+                          type: object
+                          properties:
+                            row:
+                              type: object
+                              properties:
+                                row:
+                                  type: integer
+                                day:
+                                  type: string
+                                  format: date
+                                amountMinor:
+                                  type: integer
+                                  minimum: 0
+                                  maximum: 1000000000000
+                                text:
+                                  type: string
+                              required:
+                                - row
+                                - day
+                                - amountMinor
+                                - text
+                            deposit:
+                              type: object
+                              properties:
+                                providerRef:
+                                  type: string
+                                  minLength: 1
+                                  maxLength: 100
+                                  description: The bank’s own reference for the transfer
+                                amountMinor:
+                                  type: integer
+                                  minimum: 1
+                                  maximum: 1000000000000
+                                day:
+                                  type: string
+                                  format: date
+                                reference:
+                                  type:
+                                    - string
+                                    - 'null'
+                                  minLength: 1
+                                  maxLength: 40
+                                  description: That of the payment code
+                                vehicleId:
+                                  type:
+                                    - string
+                                    - 'null'
+                                  format: uuid
+                              required:
+                                - providerRef
+                                - amountMinor
+                                - day
+                                - reference
+                                - vehicleId
+                          required:
+                            - row
+                            - deposit
+                        description: Deposits that hold a reference of ours, with no sure payment
+                      others:
+                        type: array
+                        items:
+                          type: object
+                          properties:
+                            row:
+                              type: integer
+                            day:
+                              type: string
+                              format: date
+                            amountMinor:
+                              type: integer
+                              minimum: 0
+                              maximum: 1000000000000
+                            text:
+                              type: string
+                          required:
+                            - row
+                            - day
+                            - amountMinor
+                            - text
+                        description: The first of the deposits that concern no payment
+                      counts:
+                        type: object
+                        properties:
+                          known:
+                            type: integer
+                            description: Deposits that the bank had already reported
+                          tooRecent:
+                            type: integer
+                            description: Payments that a later statement may yet show
+                          others:
+                            type: integer
+                        required:
+                          - known
+                          - tooRecent
+                          - others
+                      problems:
+                        type: array
+                        items:
+                          type: object
+                          properties:
+                            row:
+                              type: integer
+                            cause:
+                              type: string
+                          required:
+                            - row
+                            - cause
+                    required:
+                      - sheets
+                      - columns
+                      - firstRow
+                      - layout
+                      - period
+                      - isDateOrderUnclear
+                      - sites
+                      - matches
+                      - corrections
+                      - suggestions
+                      - missing
+                      - strays
+                      - others
+                      - counts
+                      - problems
+                required:
+                  - success
+                  - data
+        default:
+          description: Failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Failure'
+  /bank/statements:
+    post:
+      tags:
+        - bank
+      summary: Apply a batch of what a preview found. Sending a batch again changes nothing
+      description: 'Roles: manager'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                siteIds:
+                  type: array
+                  items:
+                    type: string
+                    format: uuid
+                  maxItems: 1000
+                  default: []
+                  description: The sites that are paid into the account
+                transfers:
+                  type: array
+                  items:
+                    type: object
+                    properties:
+                      providerRef:
+                        type: string
+                        minLength: 1
+                        maxLength: 100
+                        description: The bank’s own reference for the transfer
+                      amountMinor:
+                        type: integer
+                        minimum: 1
+                        maximum: 1000000000000
+                      day:
+                        type: string
+                        format: date
+                      paymentId:
+                        type:
+                          - string
+                          - 'null'
+                        format: uuid
+                        description: The payment that the desk confirmed by hand, if any
+                      reference:
+                        type:
+                          - string
+                          - 'null'
+                        minLength: 1
+                        maxLength: 40
+                        description: That of the payment code
+                      reportedAtMost:
+                        type: integer
+                        minimum: 1
+                        description: Where the bank has by now reported this many of the stay’s transfers, this is one of them
+                    required:
+                      - providerRef
+                      - amountMinor
+                      - day
+                      - paymentId
+                      - reference
+                      - reportedAtMost
+                  maxItems: 1000
+                  default: []
+                missing:
+                  type: array
+                  items:
+                    type: string
+                    format: uuid
+                  maxItems: 1000
+                  default: []
+                  description: Payments for Review
+                strays:
+                  type: array
+                  items:
+                    type: object
+                    properties:
+                      providerRef:
+                        type: string
+                        minLength: 1
+                        maxLength: 100
+                        description: The bank’s own reference for the transfer
+                      amountMinor:
+                        type: integer
+                        minimum: 1
+                        maximum: 1000000000000
+                      day:
+                        type: string
+                        format: date
+                      reference:
+                        type:
+                          - string
+                          - 'null'
+                        minLength: 1
+                        maxLength: 40
+                        description: That of the payment code
+                      vehicleId:
+                        type:
+                          - string
+                          - 'null'
+                        format: uuid
+                    required:
+                      - providerRef
+                      - amountMinor
+                      - day
+                      - reference
+                      - vehicleId
+                  maxItems: 1000
+                  default: []
+                  description: Deposits for Review
+                period:
+                  type: object
+                  properties:
+                    from:
+                      type: string
+                      format: date
+                    to:
+                      type: string
+                      format: date
+                  required:
+                    - from
+                    - to
+                  description: Sent last, to record that these sites’ days have been checked
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  success:
+                    type: boolean
+                    enum:
+                      - true
+                  data:
+                    type: 'null'
+                required:
+                  - success
+                  - data
+        default:
+          description: Failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Failure'
+  /payments/{id}/withdraw:
+    post:
+      tags:
+        - payments
+      summary: Reverse a QR payment that was confirmed by hand and never reached the bank
+      description: 'Roles: manager'
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  success:
+                    type: boolean
+                    enum:
+                      - true
+                  data:
+                    type: 'null'
+                required:
+                  - success
+                  - data
+        default:
+          description: Failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Failure'
   /cash-ups:
     post:
       tags:
@@ -9084,6 +9901,8 @@ paths:
               - refund_due
               - unpaid
               - manual_qr
+              - not_on_statement
+              - unmatched_deposit
               - wrong_amount
               - late_qr
               - offline_cash_differs
@@ -9104,6 +9923,38 @@ paths:
               - validation_queried
           required: false
           name: kind
+          in: query
+        - schema:
+            type: string
+            enum:
+              - skip
+              - refund_due
+              - unpaid
+              - manual_qr
+              - not_on_statement
+              - unmatched_deposit
+              - wrong_amount
+              - late_qr
+              - offline_cash_differs
+              - card_not_enabled
+              - tip_not_enabled
+              - price_changed
+              - unverified_employee
+              - photo_missing
+              - drawer_difference
+              - terminal_difference
+              - clock_jump
+              - old_claim
+              - sent_for_author
+              - left_site
+              - complaint
+              - tenant_over_limit
+              - validation_refused
+              - validation_queried
+            description: A kind to leave out
+          required: false
+          description: A kind to leave out
+          name: except
           in: query
         - schema:
             type: string
@@ -9146,6 +9997,8 @@ paths:
                                 - refund_due
                                 - unpaid
                                 - manual_qr
+                                - not_on_statement
+                                - unmatched_deposit
                                 - wrong_amount
                                 - late_qr
                                 - offline_cash_differs
@@ -9398,6 +10251,8 @@ paths:
                                 - refund_due
                                 - unpaid
                                 - manual_qr
+                                - not_on_statement
+                                - unmatched_deposit
                                 - wrong_amount
                                 - late_qr
                                 - offline_cash_differs
@@ -9421,9 +10276,37 @@ paths:
                           required:
                             - kind
                             - open
+                      awaiting:
+                        type: array
+                        items:
+                          type: object
+                          properties:
+                            siteId:
+                              type: string
+                              format: uuid
+                            siteName:
+                              type: string
+                            timezone:
+                              type: string
+                            payments:
+                              type: integer
+                            amountMinor:
+                              type: integer
+                            since:
+                              type: string
+                              format: date-time
+                          required:
+                            - siteId
+                            - siteName
+                            - timezone
+                            - payments
+                            - amountMinor
+                            - since
+                        description: Each site’s `manual_qr` flags, which await the bank’s statement
                     required:
                       - open
                       - kinds
+                      - awaiting
                 required:
                   - success
                   - data
@@ -9486,6 +10369,8 @@ paths:
                           - refund_due
                           - unpaid
                           - manual_qr
+                          - not_on_statement
+                          - unmatched_deposit
                           - wrong_amount
                           - late_qr
                           - offline_cash_differs
@@ -9752,6 +10637,8 @@ paths:
                             - refund_due
                             - unpaid
                             - manual_qr
+                            - not_on_statement
+                            - unmatched_deposit
                             - wrong_amount
                             - late_qr
                             - offline_cash_differs

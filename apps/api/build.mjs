@@ -12,6 +12,7 @@ await build({
   entryPoints: {
     server: 'src/server.ts',
     'roster.worker': 'src/modules/employees/roster.worker.ts',
+    'statement.worker': 'src/modules/bank/statement/statement.worker.ts',
     backups: 'scripts/backups.ts',
     'create-organisation': 'scripts/create-organisation.ts',
   },

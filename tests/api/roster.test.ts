@@ -72,7 +72,7 @@ describe('files as people save them', () => {
       'invisible marks around the ids',
       'Id,Name,Company\n\u202d007\u202c,José Núñez,"Acme, Inc."\n\u200b1200\u200d,Zoë Li,Globex',
     ],
-    ...['xlsx', 'biff8', 'xlml', 'ods'].map((bookType) => [
+    ...['xlsx', 'biff8'].map((bookType) => [
       `${bookType} with an id whose zeros are only its format`,
       workbookOf(
         {

@@ -26,7 +26,7 @@ describe('a transfer is counted once', () => {
     await dataOf(books.confirm(await books.startQr(vehicle), typed));
     for (const providerRef of ['UTR4471', 'utr 4471']) await books.bankPays(codeA, { providerRef });
     expect(await takings()).toEqual(countedOnce);
-    expect(await books.openFlags()).toEqual(['manual_qr 1210']);
+    expect(await books.openFlags()).toEqual([]);
   });
 
   test('when the bank reports 1000, and the desk types the reference of the other 210', async () => {
@@ -81,6 +81,27 @@ describe('a transfer is counted once', () => {
   });
 });
 
+describe('two equal parts, one typed and one reported, count as two', () => {
+  const half = () => dataOf(startQr(stand, vehicle, { amountMinor: 605 }));
+
+  test('when both codes were shown at once', async () => {
+    const [first, second] = [await half(), await half()];
+    await dataOf(books.confirm(first, 'UTR 1'));
+    await books.bankPays(second);
+    expect(await takings()).toEqual(countedOnce);
+    expect(await stand.read(vehicle)).toMatchObject({ state: 'handed_over' });
+  });
+
+  test('when the desk gave up on the second and took cash', async () => {
+    await dataOf(books.confirm(await half(), 'UTR 1'));
+    server.clock.advanceMinutes(1);
+    const second = await half();
+    await dataOf(stand.payCash(vehicle));
+    await books.bankPays(second);
+    expect(await takings()).toEqual({ ...countedOnce, refundDueMinor: 605 });
+  });
+});
+
 test('a code’s tip is counted once when the code is confirmed in parts', async () => {
   const code = await dataOf(startQr(stand, vehicle, { tipMinor: 100 }));
   await dataOf(books.confirm(code, 'UTR 1', { amountMinor: 600 }));
@@ -114,13 +135,13 @@ describe('after a confirmation by hand', () => {
     for (let tries = 0; tries < 2; tries++) await books.bankFails(code);
     expect(await takings()).toEqual({ qrMinor: 0, refundDueMinor: 0, unpaidMinor: 1210 });
     expect(await stand.read(vehicle)).toMatchObject({ paidMinor: 0, payments: [{ status: 'failed' }] });
-    expect(await books.openFlags()).toEqual(['manual_qr 1210', 'unpaid 1210']);
+    expect(await books.openFlags()).toEqual(['unpaid 1210']);
 
     server.clock.advanceMinutes(600);
     await dataOf(stand.payCash(vehicle, { onlyIfOwed: true }));
     expect(await books.report()).toMatchObject({ cashMinor: 1210, unpaidMinor: 0, refundDueMinor: 0 });
     expect(await stand.read(vehicle)).toMatchObject({ settlement: 'cash' });
-    expect(await books.openFlags()).toEqual(['manual_qr 1210']);
+    expect(await books.openFlags()).toEqual([]);
   });
 
   test('a second try that also fails leaves nothing in takings, until the bank reports one as paid', async () => {

@@ -8,6 +8,9 @@ const personal = {
 
 /** Ids, amounts and counts, which stay as long as the flag does. */
 const lasting = {
+  day: z.string().describe('When the bank booked a deposit'),
+  reference: z.string().describe('The payment code that the deposit names'),
+  providerRef: z.string().describe('The bank’s reference for it'),
   tenantName: z.string(),
   vehicleIds: z.array(id).describe('The stays of a flag that is about several'),
 };

@@ -7,6 +7,8 @@ export const flagKinds = [
   'refund_due',
   'unpaid',
   'manual_qr',
+  'not_on_statement',
+  'unmatched_deposit',
   'wrong_amount',
   'late_qr',
   'offline_cash_differs',

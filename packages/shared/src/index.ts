@@ -17,6 +17,7 @@ export * from './history';
 export * from './html';
 export * from './i18n';
 export * from './ledger';
+export * from './lists';
 export * from './money';
 export * from './payments';
 export * from './serial';

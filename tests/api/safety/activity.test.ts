@@ -10,6 +10,8 @@ const notAdmin = [
   'POST /users/me/email',
   'POST /users/:id/code',
   'POST /employees/import/preview',
+  'POST /bank/statements/preview',
+  'POST /payments/:id/withdraw',
   'POST /flags/:id/close',
   'POST /flags/close',
 ];

@@ -6,6 +6,7 @@ import { dataOf } from '../../support/client';
 import { connectBank } from '../../support/payments';
 import { makePhoto } from '../../support/photos';
 import { activityRoutes } from './activity-routes';
+import { bankStatementRoutes } from './bank-statement-routes';
 import { checkOutRoutes } from './check-out-routes';
 import { taxRoutes } from './tax-routes';
 import { tenantRoutes } from './tenant-routes';
@@ -86,6 +87,7 @@ async function emailConfirmation(stand, person) {
  */
 export const routeTable = {
   ...activityRoutes,
+  ...bankStatementRoutes,
   ...checkOutRoutes,
   ...taxRoutes,
   ...tenantRoutes,

@@ -1,3 +1,5 @@
+export * from './bank-statement';
+export * from './bank-statement-findings';
 export * from './cash-up-slip';
 export * from './cash-ups';
 export * from './drawer';

@@ -38,9 +38,17 @@ export type ReviewItem = z.output<typeof reviewItemSchema>;
 const reviewFilter = z.object({
   status: z.enum(reviewStatuses).default('open'),
   kind: z.enum(flagKinds).optional(),
+  except: z.enum(flagKinds).optional().describe('A kind to leave out'),
   cursor,
 });
 export type ReviewFilter = z.output<typeof reviewFilter>;
+
+const awaitedSchema = reviewItemSchema.pick({ siteId: true, siteName: true, timezone: true }).extend({
+  payments: z.int(),
+  amountMinor: z.int(),
+  since: flagSchema.shape.at,
+});
+export type AwaitedPayments = z.output<typeof awaitedSchema>;
 
 export const closeFlagInput = z.object({
   note: line.max(500).refine((note) => note !== '', problem('invalid.noteRequired')),
@@ -63,6 +71,9 @@ export const reviewEndpoints = {
     reply: z.object({
       open: z.int(),
       kinds: z.array(z.object({ kind: z.enum(flagKinds), open: z.int() })),
+      awaiting: z
+        .array(awaitedSchema)
+        .describe('Each site’s `manual_qr` flags, which await the bank’s statement'),
     }),
   }),
   close: endpoint({

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { endpoint } from '../endpoint';
+import { inSlices } from '../lists';
 import { tableOutline, tablePosition, tableUpload } from '../table-file';
 import { employeeInput } from './inputs';
 
@@ -78,9 +79,7 @@ const BATCH_CHARACTERS = 200_000;
 function slices<T>(items: T[]) {
   const longest = items.reduce((most, item) => Math.max(most, JSON.stringify(item).length), 1);
   const size = Math.min(rosterLimits.batch, Math.ceil(BATCH_CHARACTERS / longest));
-  return Array.from({ length: Math.ceil(items.length / size) }, (_, index) =>
-    items.slice(index * size, (index + 1) * size),
-  );
+  return inSlices(items, size);
 }
 
 /** The requests that apply a preview. Leavers go first, since their badges may have passed to others. */

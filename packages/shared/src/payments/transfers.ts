@@ -93,11 +93,15 @@ export function confirmByHand(
  */
 export function matchTransfer(vehicle: Vehicle, code: PaymentCode, ledger: Ledger, transfer: Transfer) {
   const typed = unreportedTransfers(ledger);
+  const onCode = typed.filter(({ reference }) => reference === code.reference);
+  // What was typed on another code is another part if it came before this code, or left all of this one to be paid.
+  const isStillOwed = billAt(vehicle, code.startedAt).owedMinor >= code.amountMinor;
+  const misplaced = isStillOwed ? [] : typed.filter(({ paidAt }) => paidAt >= code.createdAt);
   return (
     typed.find((row) => transferKeyOf(row) === transferKey(transfer.providerRef)) ??
-    typed.find((row) => isForAmount(row, transfer)) ??
-    typed.find(({ reference }) => reference === code.reference) ??
-    typed.find(() => isSettled(vehicle))
+    [...onCode, ...misplaced].find((row) => isForAmount(row, transfer)) ??
+    onCode[0] ??
+    misplaced.find(() => isSettled(vehicle))
   );
 }
 

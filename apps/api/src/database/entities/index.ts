@@ -1,6 +1,7 @@
 import { ActivityEntity } from './activity.entity';
 import { SessionEntity, SignInCodeEntity } from './auth.entity';
 import { BankConnectionEntity } from './bank.entity';
+import { BankStatementEntity } from './bank-statements.entity';
 import { BillLineEntity } from './bill-lines.entity';
 import { BookingEntity } from './bookings.entity';
 import { CashUpEntity } from './cash-ups.entity';
@@ -25,6 +26,7 @@ import { VehicleEntity } from './vehicles.entity';
 export const entities = [
   ActivityEntity,
   BankConnectionEntity,
+  BankStatementEntity,
   BillLineEntity,
   BookingEntity,
   CashUpEntity,

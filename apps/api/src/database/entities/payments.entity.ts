@@ -14,6 +14,8 @@ interface MovementRow extends Movement {
   recordedAt: string;
   /** The bank's reference, as it is compared. */
   transferKey: string | null;
+  /** Its day on the bank's statement, where no webhook has reported it too. */
+  statementDay: string | null;
   cashUpId: string | null;
   vehicle?: VehicleRow;
   site?: SiteRow;
@@ -50,6 +52,7 @@ export const PaymentEntity = new EntitySchema<MovementRow>({
     paidAt: moment,
     recordedAt: unread(moment),
     transferKey: unread(nullable(text)),
+    statementDay: unread(nullable({ type: 'date' })),
     cashUpId: unread(nullable(uuid)),
   },
   relations: {

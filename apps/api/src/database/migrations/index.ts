@@ -14,6 +14,7 @@ import { Whereabouts } from './1799280014000-whereabouts';
 import { TariffBoards } from './1799280015000-tariff-boards';
 import { Activity } from './1799280014500-activity';
 import { TaxDocuments } from './1799280016000-tax-documents';
+import { BankStatements } from './1799280017000-bank-statements';
 import { Tenants } from './1799280018000-tenants';
 import { Guests } from './1799280023000-guests';
 
@@ -34,6 +35,7 @@ export const migrations = [
   TariffBoards,
   Activity,
   TaxDocuments,
+  BankStatements,
   Tenants,
   Guests,
 ];

@@ -18,6 +18,7 @@ const topicsBySubject = {
   tenant: ['sites', 'employees'],
   tenantLink: [],
   bankSecret: [],
+  bankStatement: [],
   user: ['profile', 'drivers'],
   pin: [],
   session: [],

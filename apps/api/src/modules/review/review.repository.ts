@@ -1,4 +1,4 @@
-import type { FlagKind, ReviewFilter, ReviewItem } from '@keystand/shared';
+import type { AwaitedPayments, FlagKind, ReviewFilter, ReviewItem } from '@keystand/shared';
 import { type EntityManager, In, IsNull } from 'typeorm';
 import { FlagEntity } from '../../database/entities/flags.entity';
 import type { Requester } from '../../shared/access';
@@ -40,7 +40,7 @@ const lists = {
 export function findReviewItems(
   manager: EntityManager,
   reader: Requester,
-  { status, kind, cursor }: ReviewFilter,
+  { status, kind, except, cursor }: ReviewFilter,
   limit: number,
 ) {
   const { condition, moment } = lists[status];
@@ -50,10 +50,11 @@ export function findReviewItems(
   const flags = `
     SELECT page.* FROM unnest($1::uuid[]) site, LATERAL (
       SELECT * FROM flags
-      WHERE "siteId" = site AND ${condition} AND ($2::text IS NULL OR kind = $2) AND ("${moment}", id) < ($3, $4)
+      WHERE "siteId" = site AND ${condition} AND ($2::text IS NULL OR kind = $2) AND kind IS DISTINCT FROM $7
+        AND ("${moment}", id) < ($3, $4)
       ${newestPage}
     ) page ${newestPage}`;
-  const values = [reader.orgSiteIds, kind, cursorAt, cursorId, limit, reader.id];
+  const values = [reader.orgSiteIds, kind, cursorAt, cursorId, limit, reader.id, except];
   return manager.query<ReviewItem[]>(`${asReviewItems(flags, '$6::uuid')} ${newestPage}`, values);
 }
 
@@ -70,3 +71,12 @@ export const countOpenFlagsByKind = (manager: EntityManager, siteIds: string[]) 
     .where({ siteId: In(siteIds), closedAt: IsNull() })
     .groupBy('kind')
     .getRawMany<{ kind: FlagKind; open: number }>();
+
+const AWAITED = `
+  SELECT "siteId", name AS "siteName", timezone, count(*) AS payments, coalesce(sum("amountMinor"), 0) AS "amountMinor", min(at) AS since
+  FROM flags JOIN sites ON sites.id = "siteId"
+  WHERE "siteId" = ANY($1) AND "closedAt" IS NULL AND kind = 'manual_qr'
+  GROUP BY "siteId", name, timezone ORDER BY name`;
+
+export const findAwaitedPayments = (manager: EntityManager, siteIds: string[]) =>
+  manager.query<AwaitedPayments[]>(AWAITED, [siteIds]);

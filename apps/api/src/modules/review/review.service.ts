@@ -4,7 +4,12 @@ import { FlagEntity } from '../../database/entities/flags.entity';
 import type { Requester } from '../../shared/access';
 import type { Context } from '../../shared/context';
 import { toPage } from '../../shared/paging';
-import { countOpenFlagsByKind, findReviewItems, findReviewItemsById } from './review.repository';
+import {
+  countOpenFlagsByKind,
+  findAwaitedPayments,
+  findReviewItems,
+  findReviewItemsById,
+} from './review.repository';
 
 const PAGE_SIZE = 30;
 
@@ -16,7 +21,8 @@ export async function listFlags({ db }: Context, user: Requester, filter: Review
 export async function countOpenFlags({ db }: Context, user: Requester) {
   const kinds = await countOpenFlagsByKind(db.manager, user.orgSiteIds);
   kinds.sort((a, b) => flagKinds.indexOf(a.kind) - flagKinds.indexOf(b.kind));
-  return { open: kinds.reduce((sum, { open }) => sum + open, 0), kinds };
+  const awaiting = await findAwaitedPayments(db.manager, user.orgSiteIds);
+  return { open: kinds.reduce((sum, { open }) => sum + open, 0), kinds, awaiting };
 }
 
 /** Closes all of them or, if one is for another manager, none. */

@@ -49,6 +49,13 @@ export function AdminScreen() {
           />
         ))}
         <Tile
+          icon="document-text-outline"
+          tone="success"
+          title={t('bankStatement.title')}
+          subtitle={t('bankStatement.summary')}
+          onPress={() => router.push('/admin/bank-statement')}
+        />
+        <Tile
           icon="link-outline"
           tone="success"
           title={t('payment.bank.title')}

@@ -2,22 +2,24 @@ import { nameOrDeleted, type FlagKind, type ReviewItem } from '@keystand/shared'
 import { router } from 'expo-router';
 import { View } from 'react-native';
 import { Button } from '@/components/button';
-import { Card } from '@/components/card';
 import { Chip } from '@/components/chip';
 import type { IconName } from '@/components/icon';
-import { IconCircle } from '@/components/icon-circle';
 import { Pill } from '@/components/pill';
 import { Text } from '@/components/text';
 import { useVehicleDetail } from '@/lib/board';
 import { useTranslation } from '@/lib/i18n';
 import { useFormat } from '@/lib/use-format';
-import { makeStyles, useWidth, type Tone } from '@/theme';
+import { makeStyles, type Tone } from '@/theme';
+import { ItemCard, useItemAction } from './item-card';
+import { NeverArrivedButton } from './never-arrived-button';
 import { isAboutBalance, useFlagWords } from './use-flag-words';
 
 /** Red where money is wrong, orange where it wants checking, and cool colours where none is at stake. */
 const looks: Record<FlagKind, { name: IconName; tone: Tone }> = {
   refund_due: { name: 'return-down-back-outline', tone: 'danger' },
   unpaid: { name: 'wallet-outline', tone: 'danger' },
+  not_on_statement: { name: 'document-text-outline', tone: 'danger' },
+  unmatched_deposit: { name: 'help-outline', tone: 'warning' },
   wrong_amount: { name: 'alert-outline', tone: 'danger' },
   drawer_difference: { name: 'cash-outline', tone: 'danger' },
   terminal_difference: { name: 'card-outline', tone: 'danger' },
@@ -41,7 +43,8 @@ const looks: Record<FlagKind, { name: IconName; tone: Tone }> = {
 };
 
 function subjectOf({ kind, vehicleId, cashUpId }: ReviewItem) {
-  if (!vehicleId) return { label: 'review.openCashUp', href: `/cash-up/${cashUpId}` } as const;
+  if (cashUpId) return { label: 'review.openCashUp', href: `/cash-up/${cashUpId}` } as const;
+  if (!vehicleId) return undefined;
   if (isAboutBalance(kind))
     return { label: 'review.openReceipt', href: `/vehicle/${vehicleId}/receipt` } as const;
   return { label: 'review.openVehicle', href: `/vehicle/${vehicleId}` } as const;
@@ -64,28 +67,45 @@ export function FlagCard({ item, selected, onPick }: FlagCardProps) {
   const { title, sum, what, balance, evidence } = useFlagWords(item);
   const { vehicle, closedAt } = item;
   const subject = subjectOf(item);
-  const action = {
-    compact: true,
-    variant: 'secondary',
-    style: !useWidth().medium && styles.stretched,
-  } as const;
+  const action = useItemAction();
+
+  const actions = (
+    <>
+      {subject && <Button {...action} label={t(subject.label)} onPress={() => router.push(subject.href)} />}
+      {!closedAt && item.kind === 'unverified_employee' && !!vehicle?.employeeId && (
+        <Button
+          {...action}
+          label={t('review.checkEmployee')}
+          onPress={() => router.push(`/admin/employees/${vehicle.employeeId}`)}
+        />
+      )}
+      {!closedAt && item.kind === 'not_on_statement' && !!item.paymentId && (
+        <NeverArrivedButton paymentId={item.paymentId} />
+      )}
+      {isClosable(item) &&
+        (selected === undefined ? (
+          <Button {...action} icon="checkmark" label={t('review.close')} onPress={() => onPick(item)} />
+        ) : (
+          <Chip
+            role="checkbox"
+            icon={selected ? 'checkbox' : 'square-outline'}
+            label={t('review.select')}
+            selected={selected}
+            onPress={() => onPick(item)}
+            style={action.style}
+          />
+        ))}
+    </>
+  );
 
   return (
-    <Card role="group" aria-label={title} style={styles.card}>
-      <View style={styles.heading}>
-        <IconCircle {...looks[item.kind]} size={40} />
-        <View style={styles.names}>
-          <View style={styles.titleLine}>
-            <Text variant="strong" style={styles.title}>
-              {title}
-            </Text>
-            {!!sum && <Text variant="heading">{sum}</Text>}
-          </View>
-          <Text variant="caption" colour="muted">
-            {item.siteName} · {dateTime(item.at)}
-          </Text>
-        </View>
-      </View>
+    <ItemCard
+      look={looks[item.kind]}
+      title={title}
+      sum={sum}
+      caption={`${item.siteName} · ${dateTime(item.at)}`}
+      actions={actions}
+    >
       <View style={styles.words}>
         {vehicle && (
           <Text variant="label">{t('review.vehicle', { token: vehicle.token, plate: vehicle.plate })}</Text>
@@ -124,30 +144,7 @@ export function FlagCard({ item, selected, onPick }: FlagCardProps) {
           {t('errors.own_item')}
         </Text>
       )}
-      <View style={styles.actions}>
-        <Button {...action} label={t(subject.label)} onPress={() => router.push(subject.href)} />
-        {!closedAt && item.kind === 'unverified_employee' && !!vehicle?.employeeId && (
-          <Button
-            {...action}
-            label={t('review.checkEmployee')}
-            onPress={() => router.push(`/admin/employees/${vehicle.employeeId}`)}
-          />
-        )}
-        {isClosable(item) &&
-          (selected === undefined ? (
-            <Button {...action} icon="checkmark" label={t('review.close')} onPress={() => onPick(item)} />
-          ) : (
-            <Chip
-              role="checkbox"
-              icon={selected ? 'checkbox' : 'square-outline'}
-              label={t('review.select')}
-              selected={selected}
-              onPress={() => onPick(item)}
-              style={action.style}
-            />
-          ))}
-      </View>
-    </Card>
+    </ItemCard>
   );
 }
 
@@ -164,14 +161,7 @@ function ComplaintText({ vehicleId, at }: { vehicleId: string; at: string }) {
 }
 
 const useStyles = makeStyles(({ colours, radius, space }) => ({
-  card: { marginBottom: space.sm },
-  heading: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  names: { flex: 1 },
-  titleLine: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: space.xs },
-  title: { flexShrink: 1 },
   words: { gap: space.xxs },
   closing: { padding: space.sm, borderRadius: radius.small, backgroundColor: colours.page },
   mark: { marginTop: space.xxs },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs },
-  stretched: { flexGrow: 1 },
 }));

@@ -1,4 +1,5 @@
 import { reviewEndpoints, type ReviewFilter, type ReviewItem } from '@keystand/shared';
+import type { ReactElement } from 'react';
 import { Button } from '@/components/button';
 import { EmptyState } from '@/components/empty-state';
 import { QueryView } from '@/components/query-view';
@@ -10,17 +11,19 @@ import { usePages, usePaging } from '@/lib/use-pages';
 import { makeStyles } from '@/theme';
 import { FlagCard, isClosable } from './flag-card';
 
-interface FlagListProps extends Pick<ReviewFilter, 'status' | 'kind'> {
+interface FlagListProps extends Pick<ReviewFilter, 'status' | 'kind' | 'except'> {
+  /** Cards that stand for the kind that is left out. */
+  groups: ReactElement[];
   /** Left out unless several are being selected. */
   selection?: ReviewItem[];
   onSelect: (items: ReviewItem[]) => void;
 }
 
-export function FlagList({ status, kind, selection, onSelect }: FlagListProps) {
+export function FlagList({ status, kind, except, groups, selection, onSelect }: FlagListProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const pages = usePages(['flags', status, kind], (cursor, signal) =>
-    api(reviewEndpoints.list, { query: { status, kind, cursor } }, { signal }),
+    api(reviewEndpoints.list, { query: { status, kind, except, cursor } }, { signal }),
   );
   const paging = usePaging(pages, () => queryClient.invalidateQueries({ queryKey: ['flags'] }));
   const closable = pages.data?.filter(isClosable) ?? [];
@@ -34,7 +37,7 @@ export function FlagList({ status, kind, selection, onSelect }: FlagListProps) {
   return (
     <QueryView query={pages}>
       {(items) =>
-        items.length === 0 ? (
+        items.length + groups.length === 0 ? (
           <EmptyState
             icon={status === 'open' ? 'checkmark-done-outline' : 'file-tray-outline'}
             tone={status === 'open' ? 'success' : 'neutral'}
@@ -48,7 +51,7 @@ export function FlagList({ status, kind, selection, onSelect }: FlagListProps) {
             keyExtractor={({ id }) => id}
             renderItem={({ item }) => <FlagCard item={item} selected={isSelected(item)} onPick={pick} />}
             ListHeaderComponent={
-              selection && (
+              selection ? (
                 <Button
                   compact
                   variant="secondary"
@@ -57,6 +60,8 @@ export function FlagList({ status, kind, selection, onSelect }: FlagListProps) {
                   onPress={() => onSelect(closable)}
                   style={styles.selectAll}
                 />
+              ) : (
+                <>{groups}</>
               )
             }
             ListFooterComponent={<ShowMore pages={pages} />}

@@ -8,6 +8,7 @@ import { IconButton } from '@/components/icon-button';
 import { Screen } from '@/components/screen';
 import { useTranslation } from '@/lib/i18n';
 import { makeStyles, useWidth } from '@/theme';
+import { AwaitingCard } from './awaiting-card';
 import { CloseSheet } from './close-sheet';
 import { FlagList } from './flag-list';
 import { useOpenFlags } from './use-review-count';
@@ -16,7 +17,7 @@ export function ReviewScreen() {
   const { t } = useTranslation();
   const styles = useStyles();
   const { wide } = useWidth();
-  const { open = 0, kinds = [] } = useOpenFlags() ?? {};
+  const { open = 0, kinds = [], awaiting = [] } = useOpenFlags() ?? {};
   const [status, setStatus] = useState<ReviewFilter['status']>('open');
   const [chosenKind, setChosenKind] = useState<FlagKind>();
   const [closing, setClosing] = useState<ReviewItem[]>();
@@ -24,8 +25,10 @@ export function ReviewScreen() {
   const stopSelecting = () => setSelection(undefined);
 
   // Once the last of a kind is closed its chip goes, and the list goes back to everything.
-  const chips = status === 'open' && kinds.length > 1 ? [{ kind: undefined, open }, ...kinds] : [];
+  const chips =
+    status === 'open' && kinds.length + awaiting.length > 1 ? [{ kind: undefined, open }, ...kinds] : [];
   const kind = chips.find((chip) => chip.kind === chosenKind)?.kind;
+  const isGrouped = status === 'open' && !kind;
 
   return (
     <Screen
@@ -95,6 +98,14 @@ export function ReviewScreen() {
           <FlagList
             status={status}
             kind={kind}
+            except={isGrouped ? 'manual_qr' : undefined}
+            groups={(isGrouped ? awaiting : []).map((awaited) => (
+              <AwaitingCard
+                key={awaited.siteId}
+                awaited={awaited}
+                onList={() => setChosenKind('manual_qr')}
+              />
+            ))}
             selection={selection}
             onSelect={selection ? setSelection : setClosing}
           />

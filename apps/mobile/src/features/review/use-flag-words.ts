@@ -17,7 +17,9 @@ export const isAboutBalance = (kind: ReviewItem['kind']): kind is keyof typeof b
 function evidenceOf({ kind, vehicle, providerRef, detail }: ReviewItem, t: Translate) {
   if (kind === 'skip' && vehicle?.skip)
     return [t(`terms.skipReason.${vehicle.skip.reason}`), vehicle.skip.note];
-  if (kind === 'manual_qr' && providerRef) return [t('review.bankReference', { reference: providerRef })];
+  if ((kind === 'manual_qr' || kind === 'not_on_statement') && providerRef)
+    return [t('review.bankReference', { reference: providerRef })];
+  if (kind === 'unmatched_deposit') return [detail?.day, detail?.reference];
   if (kind === 'unverified_employee') return [vehicle?.employeeName, vehicle?.employeeCode];
   return detail?.tenantName ? [detail.tenantName, detail.note] : [];
 }

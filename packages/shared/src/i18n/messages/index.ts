@@ -1,5 +1,6 @@
 export { activity } from './activity';
 export { admin } from './admin';
+export { bankStatement } from './bank-statement';
 export { board } from './board';
 export { booking } from './booking';
 export { cashUp } from './cash-up';

@@ -11,6 +11,8 @@ export const review = defineMessages({
       skip: 'Payment skipped',
       refund_due: 'Refund due',
       manual_qr: 'QR confirmed by hand',
+      not_on_statement: 'Not on the statement',
+      unmatched_deposit: 'Deposit with no payment',
       wrong_amount: 'Wrong amount paid',
       offline_cash_differs: 'Offline cash differs',
       unpaid: 'Unpaid',
@@ -35,6 +37,9 @@ export const review = defineMessages({
       skip: '{{name}} skipped {{amount}}, approved by {{approver}}.',
       refund_due: 'The customer paid {{amount}} more than the stay cost.',
       manual_qr: '{{name}} confirmed {{amount}} without the bank’s notice. Check it against the statement.',
+      not_on_statement: '{{name}} confirmed {{amount}} by hand, but the bank’s statement does not show it.',
+      unmatched_deposit:
+        'The statement shows {{amount}} under a valet reference, and it was matched to no payment.',
       wrong_amount: 'The bank reported {{amount}} where {{expected}} was expected.',
       offline_cash_differs: '{{name}} took {{amount}} while offline, but the fee was {{expected}}.',
       price_changed:
@@ -110,6 +115,8 @@ export const review = defineMessages({
       skip: 'Cobro omitido',
       refund_due: 'Reembolso pendiente',
       manual_qr: 'QR confirmado a mano',
+      not_on_statement: 'No está en el extracto',
+      unmatched_deposit: 'Abono sin pago',
       wrong_amount: 'Importe incorrecto',
       offline_cash_differs: 'Cobro distinto sin conexión',
       price_changed: 'Precio cambiado',
@@ -137,6 +144,9 @@ export const review = defineMessages({
       skip: '{{name}} omitió {{amount}}, con la aprobación de {{approver}}.',
       refund_due: 'El cliente pagó {{amount}} de más.',
       manual_qr: '{{name}} confirmó {{amount}} sin el aviso del banco. Compruébalo en el extracto.',
+      not_on_statement: '{{name}} confirmó {{amount}} a mano, pero el extracto del banco no lo muestra.',
+      unmatched_deposit:
+        'El extracto muestra {{amount}} con una referencia de valet, y no se asoció a ningún pago.',
       wrong_amount: 'El banco notificó {{amount}} y se esperaban {{expected}}.',
       offline_cash_differs: '{{name}} cobró {{amount}} sin conexión, pero la tarifa era {{expected}}.',
       price_changed: '{{name}} cambió el tipo de cliente, y el precio pasó de {{expected}} a {{amount}}.',
