@@ -72,7 +72,6 @@ const everydaySteps: VehicleStep[] = [
   'arrive',
   'receipt',
   'ticket',
-  'collect_early',
 ];
 
 /** One main step, at most two beside it, and the rest for a sheet. */

@@ -196,7 +196,7 @@ export const admin = defineMessages({
       taxIdHint: 'Optional. Printed on receipts',
       currency: 'Currency',
       currencyWarning:
-        'Prices are not converted, and QR payees are cleared. Check your tariffs after saving.',
+        'Prices keep their figures, rounded if this currency has fewer decimals. QR payees are cleared.',
       language: 'Language',
       languageHint: 'For invitations, and for guests whose own language is not offered',
       languageName: 'English',
@@ -425,7 +425,7 @@ export const admin = defineMessages({
       taxIdHint: 'Opcional. Se imprime en los recibos',
       currency: 'Moneda',
       currencyWarning:
-        'Los precios no se convierten y se borran los beneficiarios QR. Revisa tus tarifas después de guardar.',
+        'Los precios conservan sus cifras, redondeadas si esta moneda tiene menos decimales. Se borran los beneficiarios QR.',
       language: 'Idioma',
       languageHint: 'Para las invitaciones y los clientes cuyo idioma no esté disponible',
       languageName: 'Español',

@@ -59,7 +59,7 @@ export const help = defineMessages({
       },
       setUp: {
         title: 'Set up a site',
-        text: 'In Admin, add a site with its zones and time zone, a tariff, and a service that uses it. A car keeps the tariff that it was claimed under. You can also do all that a supervisor does, at every site.',
+        text: 'In Admin, add a site with its zones and time zone, a tariff, and a service that uses it. A tariff’s “More prices” has steps, other units, weekend and event prices, and a free wait. A car keeps the tariff that it was claimed under. You can also do all that a supervisor does, at every site.',
       },
       staff: {
         title: 'Staff and employees',
@@ -141,7 +141,7 @@ export const help = defineMessages({
       },
       setUp: {
         title: 'Preparar una sede',
-        text: 'En Administración, añade una sede con sus zonas y su zona horaria, una tarifa y un servicio que la use. Cada vehículo conserva la tarifa con la que se recibió. Además puedes hacer todo lo que hace un supervisor, en cualquier sede.',
+        text: 'En Administración, añade una sede con sus zonas y su zona horaria, una tarifa y un servicio que la use. En «Más precios» hay tramos, otras unidades, precios de fin de semana y de eventos, y espera gratis. Cada vehículo conserva la tarifa con la que se recibió. Además puedes hacer todo lo que hace un supervisor, en cualquier sede.',
       },
       staff: {
         title: 'Equipo y empleados',
