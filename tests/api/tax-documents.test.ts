@@ -30,9 +30,17 @@ const guestPage = async ({ ticketSecret }) =>
   (await clientFor(server.url).get(`/t/${ticketSecret}`)).text.replace(/(\s|<[^>]*>)+/g, ' ');
 
 test('a site’s details are tidied and checked, and a change leaves the others alone', async () => {
-  expect(await books.setUp({ country: ' es ', legalName: '' })).toMatchObject({ ...gstDetails, country: 'ES', legalName: null });
+  expect(await books.setUp({ country: ' es ', legalName: '' })).toMatchObject({
+    ...gstDetails,
+    country: 'ES',
+    legalName: null,
+  });
   const twice = [gstDetails.taxParts[0], gstDetails.taxParts[0]];
-  const { body } = await stand.manager.patch(`/sites/${stand.site.id}`, { country: 'UK', financialYearStart: 13, taxParts: twice });
+  const { body } = await stand.manager.patch(`/sites/${stand.site.id}`, {
+    country: 'UK',
+    financialYearStart: 13,
+    taxParts: twice,
+  });
   expect(Object.keys(body.errors)).toEqual(['country', 'taxParts', 'financialYearStart']);
 });
 
@@ -43,7 +51,13 @@ test('a receipt keeps its seller and parts, whatever the site or the stay does l
   expect(documents).toMatchObject([
     {
       seller: { name: gstDetails.legalName, address: gstDetails.address, taxId: gstDetails.taxId },
-      taxes: [{ ratePct: 18, feeMinor: 1100, parts: gstDetails.taxParts.map((part) => ({ ...part, taxMinor: 99 })) }],
+      taxes: [
+        {
+          ratePct: 18,
+          feeMinor: 1100,
+          parts: gstDetails.taxParts.map((part) => ({ ...part, taxMinor: 99 })),
+        },
+      ],
     },
   ]);
 
@@ -51,9 +65,15 @@ test('a receipt keeps its seller and parts, whatever the site or the stay does l
   await dataOf(books.refund(payment, { amountMinor: 400 }));
   const [receipt, note] = (await stand.read(payment.vehicle)).documents;
   expect(receipt).toEqual(documents[0]);
-  expect(note).toMatchObject({ seller: receipt.seller, original: { number: receiptNumber }, refundedMinor: 400 });
+  expect(note).toMatchObject({
+    seller: receipt.seller,
+    original: { number: receiptNumber },
+    refundedMinor: 400,
+  });
   const page = await guestPage(payment.vehicle);
-  expect(page).toMatch(/GSTIN 29AAACH1234F1Z5 Tax invoice Number R1\/2627\/00001 .* Total ₹12.98 .* SAC 996743/);
+  expect(page).toMatch(
+    /GSTIN 29AAACH1234F1Z5 Tax invoice Number R1\/2627\/00001 .* Total ₹12.98 .* SAC 996743/,
+  );
   expect(page).toContain('Taxable value ₹3.39 CGST (9%) ₹0.30 SGST (9%) ₹0.31 Total credited ₹4.00');
   expect(page).not.toMatch(/Quay|VAT/);
   await expect(server.db.query(`UPDATE tax_documents SET buyer = '{}'`)).rejects.toThrow('never edited');
@@ -63,7 +83,11 @@ test('each site has its own series, and a repeat or a refusal takes no number', 
   const { site, service } = await stand.addSite('Annex');
   await dataOf(stand.manager.patch(`/users/${stand.supervisor.id}`, { siteIds: [stand.site.id, site.id] }));
   await dataOf(stand.manager.patch(`/users/${stand.driver.id}`, { siteIds: [stand.site.id, site.id] }));
-  const stays = [await books.due(), await books.due({ siteId: site.id, serviceId: service.id }), await books.due()];
+  const stays = [
+    await books.due(),
+    await books.due({ siteId: site.id, serviceId: service.id }),
+    await books.due(),
+  ];
   for (const stay of stays) {
     await stand.payCash(stay, { receivedMinor: 1 }).expect(400);
     const id = randomUUID();
@@ -109,7 +133,11 @@ test.each([
     async (stay) => dataOf(books.changeMethod(await refund(await cash(stay), 118), { method: 'card' })),
     [RECEIPT, 'C1/2627/00001 -100 -18'],
   ],
-  ['paying back an overpayment', async (stay) => refund((await cash(stay)) && (await cash(stay)), 1298), [RECEIPT, 'V1/2627/00001 0 0']],
+  [
+    'paying back an overpayment',
+    async (stay) => refund((await cash(stay)) && (await cash(stay)), 1298),
+    [RECEIPT, 'V1/2627/00001 0 0'],
+  ],
   ['paying back a credit', async (stay) => refund(await card(stay, 500), 500), ['V1/2627/00001 0 0']],
   [
     'a bank’s correction',
@@ -157,7 +185,10 @@ describe('a company on the receipt', () => {
     const payment = await pay();
     const { vehicle } = payment;
     await refund(payment, 118);
-    await Promise.all([dataOf(nameBuyer(vehicle)), dataOf(nameBuyer(vehicle, { ...company, taxId: '29 aabfa 5678k1z2' }))]);
+    await Promise.all([
+      dataOf(nameBuyer(vehicle)),
+      dataOf(nameBuyer(vehicle, { ...company, taxId: '29 aabfa 5678k1z2' })),
+    ]);
     await refund(payment, 236);
 
     expect(await documentsOf(vehicle)).toEqual([
@@ -170,18 +201,24 @@ describe('a company on the receipt', () => {
     const { documents, receiptNumber } = await stand.read(vehicle);
     expect(documents.map(({ buyer }) => buyer)).toEqual([null, null, null, company, company]);
     expect(documents.at(-1).original.number).toBe(receiptNumber);
-    expect(await guestPage(vehicle)).toMatch(/Replaces R1\/2627\/00001 .* Billed to Aster Analytics LLP GSTIN 29AABFA5678K1Z2/);
+    expect(await guestPage(vehicle)).toMatch(
+      /Replaces R1\/2627\/00001 .* Billed to Aster Analytics LLP GSTIN 29AABFA5678K1Z2/,
+    );
     expect(await books.report()).toMatchObject(reportFiguresOf(await registerOf(stand.manager)));
     expect(await books.exported()).toMatchObject([{ Receipt: 'R1/2627/00002' }]);
   });
 
   test('is refused with a mistyped GSTIN, no address or nothing charged', async () => {
     const payment = await pay();
-    const errorsFor = async (changes) => (await nameBuyer(payment.vehicle, { ...company, ...changes })).body.errors;
-    expect(await errorsFor({ taxId: '29AABFA5678K1Z' })).toEqual({ taxId: expect.stringContaining('15 characters') });
+    const errorsFor = async (changes) =>
+      (await nameBuyer(payment.vehicle, { ...company, ...changes })).body.errors;
+    expect(await errorsFor({ taxId: '29AABFA5678K1Z' })).toEqual({
+      taxId: expect.stringContaining('15 characters'),
+    });
     expect(await errorsFor({ address: ' ' })).toEqual({ address: 'Required' });
     await refund(payment, 1298);
-    for (const stay of [payment.vehicle, await books.due()]) expect((await nameBuyer(stay)).body.code).toBe('illegal_move');
+    for (const stay of [payment.vehicle, await books.due()])
+      expect((await nameBuyer(stay)).body.code).toBe('illegal_move');
   });
 });
 
@@ -190,7 +227,8 @@ test('History finds a stay by any of its numbers, however it is typed', async ()
   const payment = await pay();
   await refund(payment, 118);
   const found = async (receipt, more = {}) =>
-    (await dataOf(stand.supervisor.get('/vehicles/history', { siteId: stand.site.id, receipt, ...more }))).items;
+    (await dataOf(stand.supervisor.get('/vehicles/history', { siteId: stand.site.id, receipt, ...more })))
+      .items;
   for (const typed of ['R1/2627/00002', ' r1 / 2627 / 2', 'c1/2627/1'])
     expect(await found(typed)).toMatchObject([{ id: payment.vehicleId }]);
   expect(await found('R1/2627/2', { plate: 'KA01' })).toHaveLength(1);
@@ -205,18 +243,33 @@ test('invoices issued together, at several rates, are totalled by rate and part 
     { kind: 'rounding', ratePct: null, feeMinor: 15, taxMinor: 0 },
   ];
   const buyer = { ...company, name: '=SUM(A1)', taxId: '007' };
-  const supplies = Array.from({ length: 600 }, () => ({ subjectId: randomUUID(), at, lines, buyer, onAccount: true }));
+  const supplies = Array.from({ length: 600 }, () => ({
+    subjectId: randomUUID(),
+    at,
+    lines,
+    buyer,
+    onAccount: true,
+  }));
   const issued = await issueDocuments(server.db.manager, stand.site.id, supplies, at);
   expectConsecutive(issued.map(({ number }) => number));
 
   const { entries } = await registerOf(stand.manager);
   expect(entries).toHaveLength(1200);
   expect(entries.slice(0, 2)).toMatchObject([
-    { Number: 'S1/2627/00001', Date: '2027-03-31 23:00', 'Billed to': "'=SUM(A1)", CGST: '0.90', Rounding: '0.15', Total: '11.95' },
+    {
+      Number: 'S1/2627/00001',
+      Date: '2027-03-31 23:00',
+      'Billed to': "'=SUM(A1)",
+      CGST: '0.90',
+      Rounding: '0.15',
+      Total: '11.95',
+    },
     { Number: 'S1/2627/00001', CGST: '0.03', SGST: '0.02', Rounding: '0.00', Total: '1.05' },
   ]);
   const query = { from: '2027-03-31', to: '2027-03-31', format: 'xlsx' };
-  const rows = sheetsOf((await stand.manager.get('/reports/tax-register', query).responseType('blob')).body)['Tax register'];
+  const rows = sheetsOf((await stand.manager.get('/reports/tax-register', query).responseType('blob')).body)[
+    'Tax register'
+  ];
   expect(rows[1]).toEqual(expect.arrayContaining(['=SUM(A1)', '007', 11.95]));
   expect(rows.slice(1201).filter((row) => typeof row.at(-1) === 'number')).toEqual([
     [5, 600, 30],

@@ -36,7 +36,11 @@ test('a site set up for GST gives a tax invoice, names a company on request and 
   await page.goto(`/app/vehicle/${id}/receipt`);
   await expect(figure(page, 'SGST (5%)')).toContainText('₹0.55');
   await button(page, 'Add company').click();
-  await fillIn(page, { 'Company name': company.name, GSTIN: company.taxId.toLowerCase(), Address: company.address });
+  await fillIn(page, {
+    'Company name': company.name,
+    GSTIN: company.taxId.toLowerCase(),
+    Address: company.address,
+  });
   await button(page, 'Issue new receipt').click();
   await expect(figure(page, 'Number')).toContainText(/R1\/\d{4}\/00002/);
   await button(page, 'Print').click();

@@ -16,7 +16,10 @@ test('a released stay keeps its number, and the register agrees with each day’
   expect(found.items).toMatchObject([{ id }]);
 
   for (const { day, feeMinor, taxMinor } of (await server.report()).days) {
-    expect(reportFiguresOf(await registerOf(server.manager, { from: day, to: day }))).toMatchObject({ feeMinor, taxMinor });
+    expect(reportFiguresOf(await registerOf(server.manager, { from: day, to: day }))).toMatchObject({
+      feeMinor,
+      taxMinor,
+    });
   }
 });
 

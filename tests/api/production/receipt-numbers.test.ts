@@ -12,13 +12,19 @@ test('twenty handovers at once on two servers, one of them killed, leave no gap 
   const stays = await Promise.all(Array.from({ length: 20 }, () => owing1210(stand)));
   const payments = stays.map((stay) => ({ stay, id: randomUUID() }));
   const payAll = (some, { url }) =>
-    some.map(({ stay, id }) => dataOf(stand.payCash(stay, { id }, clientFor(url, stand.supervisor.accessToken))));
+    some.map(({ stay, id }) =>
+      dataOf(stand.payCash(stay, { id }, clientFor(url, stand.supervisor.accessToken))),
+    );
   const waiting = () =>
-    installed.query(`SELECT pid FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock' ORDER BY query_start`);
+    installed.query(
+      `SELECT pid FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock' ORDER BY query_start`,
+    );
 
   // Foreign keys are checked last, so the doomed server's first payment waits here with its number already taken.
   let lost, made;
-  await (await installed.connect()).transaction(async (lockHolder) => {
+  await (
+    await installed.connect()
+  ).transaction(async (lockHolder) => {
     await lockHolder.query('SELECT FROM users WHERE id = $1 FOR UPDATE', [stand.supervisor.id]);
     lost = Promise.allSettled(payAll(payments.slice(0, 10), doomed));
     await until(async () => (await waiting()).length === 10);

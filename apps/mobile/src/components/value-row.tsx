@@ -32,5 +32,5 @@ export function ValueRow({ label, value, strong, colour }: ValueRowProps) {
 const useStyles = makeStyles(({ space }) => ({
   row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: space.md },
   label: { maxWidth: '55%' },
-  value: { flex: 1 },
+  value: { flex: 1, minWidth: 0 },
 }));

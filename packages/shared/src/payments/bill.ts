@@ -3,7 +3,6 @@ import { sumCharges } from '../fees/price';
 import { isSettled, unpaidMinor } from '../ledger/balance';
 import type { LineDraft } from '../ledger/entries';
 import { shareCharge } from '../tenants/share';
-import { sha256Hex } from '../text';
 import { addMs, earliest, latest, MINUTE_MS, msBetween } from '../time';
 import type { Vehicle } from '../vehicles/records';
 import { type Payment, paymentStatusAt } from './records';
@@ -135,10 +134,3 @@ export function feeHeldAt(vehicle: Vehicle, payments: Payment[], now: string) {
     ? pricingMoment(vehicle, holder.startedAt, now)
     : null;
 }
-
-/** Derived from the vehicle's random id, so a phone with no signal prints the same number as the server. */
-export const receiptNumber = (vehicleId: string) =>
-  sha256Hex(vehicleId)
-    .slice(0, 16)
-    .toUpperCase()
-    .replace(/(.{4})(?!$)/g, '$1-');

@@ -29,15 +29,8 @@ export function FilterSheet({ filters, onChange, onClose }: FilterProps & { onCl
         <TextField {...term('token')} autoCapitalize="characters" style={styles.half} />
         <TextField {...term('plate')} autoCapitalize="characters" style={styles.half} />
       </View>
-      <View style={styles.row}>
-        <TextField
-          {...term('name')}
-          autoCapitalize="words"
-          placeholder={t('history.nameHint')}
-          style={styles.half}
-        />
-        <TextField {...term('receipt')} autoCapitalize="characters" style={styles.half} />
-      </View>
+      <TextField {...term('name')} autoCapitalize="words" placeholder={t('history.nameHint')} />
+      <TextField {...term('receipt')} autoCapitalize="characters" />
       <Choices
         segmented
         label={t('history.method')}

@@ -51,6 +51,6 @@ export function PrintButtons({ paper, timezone, link, compact }: PrintButtonsPro
 }
 
 const useStyles = makeStyles(({ space }) => ({
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  fill: { flex: 1 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  fill: { flexGrow: 1, minWidth: '45%' },
 }));

@@ -59,7 +59,7 @@ export function Receipt({ vehicle, site, justPaid }: ReceiptProps) {
   const change = changeMinor({ lines: [], movements: justTaken });
   const place = unfetchedPlace(vehicle);
 
-  const corrections = (refund || changeMethod || vehicle.chargedMinor > 0) && (
+  const corrections = (refund || changeMethod) && (
     <View style={styles.corrections}>
       {refund && refundDueMinor(vehicle) === 0 && (
         <Button
@@ -79,16 +79,6 @@ export function Receipt({ vehicle, site, justPaid }: ReceiptProps) {
           style={styles.correction}
           compact
           onPress={changeMethod}
-        />
-      )}
-      {vehicle.chargedMinor > 0 && (
-        <Button
-          label={t(standingSale(documents)?.buyer ? 'tax.buyer.change' : 'tax.buyer.add')}
-          icon="business-outline"
-          variant="secondary"
-          style={styles.correction}
-          compact
-          onPress={() => setNamingBuyer(true)}
         />
       )}
       <TapShield />
@@ -134,6 +124,19 @@ export function Receipt({ vehicle, site, justPaid }: ReceiptProps) {
       <BalanceNotice vehicle={vehicle} onRefund={refund} />
       {unsent && <Notice icon="cloud-upload-outline" message={t('receipt.unsent')} />}
       {!justPaid && corrections}
+      {vehicle.chargedMinor > 0 && (
+        <View>
+          <Button
+            label={t(standingSale(documents)?.buyer ? 'tax.buyer.change' : 'tax.buyer.add')}
+            icon="business-outline"
+            variant="secondary"
+
+            compact
+            onPress={() => setNamingBuyer(true)}
+          />
+          <TapShield />
+        </View>
+      )}
       <ReceiptCard paper={paper} />
       {justPaid && corrections}
       <OtherDocuments documents={documents} />

@@ -10,7 +10,6 @@ export function TaxRegister({ query }: { query: ReportFilter }) {
   return (
     <Card divided>
       <ListRow
-        icon="receipt-outline"
         title={t('tax.register.title')}
         subtitle={t('tax.register.hint')}
         trailing={
