@@ -57,6 +57,7 @@ test('with no signal, a badge finds no car, one or two, and a ticket opens Payme
   await expect(desk.getByRole('alert')).toContainText('Ines Roy has no car here');
   await expectAccessible(desk);
   await button(desk, 'Search instead').click();
+  await expect(desk.getByRole('searchbox')).toBeFocused();
   await desk.context().setOffline(true);
 
   await scan('badge Omar Reed');

@@ -39,6 +39,8 @@ export function Board({ vehicles, stages, stage, onStage, selectedId, onOpen, st
   const { t } = useTranslation();
   const styles = useStyles();
   const [search, setSearch] = useState('');
+  // The field takes the focus by mounting again, since the scanner holds it until it has closed.
+  const [timesFocused, setTimesFocused] = useState(0);
 
   const stranded = vehicles.filter(useIsStranded());
   const sighted = vehicles.filter(({ sighting }) => sighting);
@@ -76,6 +78,8 @@ export function Board({ vehicles, stages, stage, onStage, selectedId, onOpen, st
     <View style={styles.board}>
       <View style={[styles.finders, styles.inset]}>
         <SearchField
+          key={timesFocused}
+          autoFocus={timesFocused > 0}
           label={t('board.search')}
           placeholder={t('board.searchHint')}
           maxLength={200}
@@ -83,7 +87,7 @@ export function Board({ vehicles, stages, stage, onStage, selectedId, onOpen, st
           onChangeText={type}
           style={styles.search}
         />
-        <ScanOut onCar={openAtNextStep} />
+        <ScanOut onCar={openAtNextStep} onSearch={() => setTimesFocused(timesFocused + 1)} />
       </View>
       {found ? (
         <Text role="status" variant="caption" colour="muted" style={styles.inset}>

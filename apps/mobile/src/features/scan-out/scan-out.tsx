@@ -24,8 +24,14 @@ interface Cars {
   name?: string;
 }
 
+interface ScanOutProps {
+  onCar: (vehicle: Vehicle) => unknown;
+  /** The desk would rather type. */
+  onSearch: () => void;
+}
+
 /** The button that reads a guest's ticket or an employee's badge, and finds their car. */
-export function ScanOut({ onCar }: { onCar: (vehicle: Vehicle) => unknown }) {
+export function ScanOut({ onCar, onSearch }: ScanOutProps) {
   const { t } = useTranslation();
   const { dateTime } = useFormat();
   const { site } = useStand();
@@ -117,7 +123,10 @@ export function ScanOut({ onCar }: { onCar: (vehicle: Vehicle) => unknown }) {
           }}
           lookUp={(payload) => findCar(payload, site).then(explain)}
           onFound={(cars) => (cars.vehicles.length > 1 ? setShown(cars) : cars.vehicles.forEach(pick))}
-          onManual={close}
+          onManual={() => {
+            close();
+            onSearch();
+          }}
           onClose={close}
         />
       )}

@@ -11,6 +11,7 @@ import { Trait } from '@/features/vehicle/trait';
 import { useCallName } from '@/features/vehicle/use-driver-names';
 import { useIsStranded } from '@/features/vehicle/use-is-stranded';
 import { guestWaitingSince, isOverdue } from '@/features/vehicle/waiting';
+import { useIsOnline } from '@/lib/api';
 import { useDriverName, useVehicle } from '@/lib/board';
 import { useForecast } from '@/lib/board/forecast';
 import { useTranslation } from '@/lib/i18n';
@@ -82,8 +83,12 @@ export function QueueRow({ vehicle, selected, onOpen, children }: QueueRowProps)
 
   const isToCome = waitingSince(vehicle) !== null;
   const minutesToGo = useForecast(vehicle.siteId, ({ waits }) => waits[vehicle.id]?.minutes);
+  const isOnline = useIsOnline();
   const readyIn =
-    isToCome && !!minutesToGo && t('checkOut.queue.readyIn', { time: formatMinutes(minutesToGo) });
+    isOnline &&
+    isToCome &&
+    !!minutesToGo &&
+    t('checkOut.queue.readyIn', { time: formatMinutes(minutesToGo) });
   const since = guestWaitingSince(vehicle, now);
   const waited = since && formatMinutes(stayMinutes(since, now));
   const overdue = isOverdue(vehicle, now);
@@ -133,7 +138,7 @@ export function QueueRow({ vehicle, selected, onOpen, children }: QueueRowProps)
               text={customerName(vehicle)}
               style={styles.fill}
             />
-            {!isTight && readyIn && (
+            {!isTight && !!readyIn && (
               <Text variant="caption" colour="muted">
                 {readyIn}
               </Text>
