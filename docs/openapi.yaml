@@ -1079,6 +1079,7 @@ components:
             - dismiss_sighting
             - complain
             - continue_stay
+            - erase
             - validate
             - remove_validation
             - void_validation
@@ -8482,6 +8483,202 @@ paths:
                       - true
                   data:
                     type: 'null'
+                required:
+                  - success
+                  - data
+        default:
+          description: Failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Failure'
+  /erasures/stays:
+    get:
+      tags:
+        - erasures
+      summary: A guest’s stays at every site, the newest 1000
+      description: 'Roles: manager'
+      parameters:
+        - schema:
+            type: string
+            minLength: 1
+            maxLength: 100
+            description: A whole plate, name or phone number
+          required: true
+          description: A whole plate, name or phone number
+          name: search
+          in: query
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  success:
+                    type: boolean
+                    enum:
+                      - true
+                  data:
+                    type: array
+                    items:
+                      type: object
+                      properties:
+                        id:
+                          type: string
+                          format: uuid
+                        token:
+                          type: string
+                        plate:
+                          type: string
+                        visitorName:
+                          type:
+                            - string
+                            - 'null'
+                        visitorPhone:
+                          type:
+                            - string
+                            - 'null'
+                          description: Null for drivers
+                        employeeName:
+                          type:
+                            - string
+                            - 'null'
+                        claimedAt:
+                          type: string
+                          format: date-time
+                        siteName:
+                          type: string
+                        timezone:
+                          type: string
+                        photoCount:
+                          type: integer
+                        inDirectory:
+                          type: boolean
+                          description: Its employee has not been deleted
+                        heldBack:
+                          type:
+                            - string
+                            - 'null'
+                          enum:
+                            - on_site
+                            - under_review
+                            - null
+                          description: Why it cannot be erased yet
+                      required:
+                        - id
+                        - token
+                        - plate
+                        - visitorName
+                        - visitorPhone
+                        - employeeName
+                        - claimedAt
+                        - siteName
+                        - timezone
+                        - photoCount
+                        - inDirectory
+                        - heldBack
+                required:
+                  - success
+                  - data
+        default:
+          description: Failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Failure'
+  /erasures:
+    post:
+      tags:
+        - erasures
+      summary: Erase the name, phone, plate, notes and photos of finished stays. Amounts stay, and a repeat changes nothing
+      description: 'Roles: manager'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                vehicleIds:
+                  type: array
+                  items:
+                    type: string
+                    format: uuid
+                  minItems: 1
+                  maxItems: 1000
+              required:
+                - vehicleIds
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  success:
+                    type: boolean
+                    enum:
+                      - true
+                  data:
+                    type: 'null'
+                required:
+                  - success
+                  - data
+        default:
+          description: Failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Failure'
+    get:
+      tags:
+        - erasures
+      summary: The erased stays that a phone must let go of, oldest first
+      description: 'Roles: supervisor, driver, manager'
+      parameters:
+        - schema:
+            type: string
+            format: date-time
+            description: The `at` of the last one that it has heard of
+          required: false
+          description: The `at` of the last one that it has heard of
+          name: after
+          in: query
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  success:
+                    type: boolean
+                    enum:
+                      - true
+                  data:
+                    type: array
+                    items:
+                      type: object
+                      properties:
+                        vehicleId:
+                          type: string
+                          format: uuid
+                        at:
+                          type: string
+                          format: date-time
+                        photoIds:
+                          type: array
+                          items:
+                            type: string
+                            format: uuid
+                      required:
+                        - vehicleId
+                        - at
+                        - photoIds
                 required:
                   - success
                   - data

@@ -7,6 +7,7 @@ import { checkInRoutes } from './modules/check-in/check-in.routes';
 import { checkOutRoutes } from './modules/check-out/check-out.routes';
 import { driversRoutes } from './modules/drivers/drivers.routes';
 import { employeesRoutes } from './modules/employees/employees.routes';
+import { erasuresRoutes } from './modules/erasures/erasures.routes';
 import { guestRoutes } from './modules/guest/guest.routes';
 import { healthRoutes } from './modules/health/health.routes';
 import { historyRoutes } from './modules/history/history.routes';
@@ -43,6 +44,7 @@ export const routes = [
   ...checkOutRoutes,
   ...driversRoutes,
   ...employeesRoutes,
+  ...erasuresRoutes,
   ...guestRoutes,
   ...healthRoutes,
   ...historyRoutes,

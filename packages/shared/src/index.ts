@@ -7,6 +7,7 @@ export * from './collection';
 export * from './edits';
 export * from './employees';
 export * from './endpoint';
+export * from './erasures';
 export * from './errors';
 export * from './fees';
 export * from './fields';

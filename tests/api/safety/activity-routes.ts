@@ -1,6 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { dataOf } from '../../support/client';
 
+const finishedStay = async (stand) => ({
+  body: { vehicleIds: [(await stand.vehicleIn('handed_over', { minutesAgo: 40 })).id] },
+});
+
 export const activityRoutes = {
   'GET /activity': [
     'manager',
@@ -19,6 +23,20 @@ export const activityRoutes = {
       );
       const { items } = await dataOf(manager.get('/flags'));
       return { body: { ids: items.map(({ id }) => id), note: 'Seen' } };
+    },
+  ],
+  'GET /erasures/stays': [
+    'manager',
+    'own',
+    (stand) => finishedStay(stand).then(() => ({ query: { search: 'Ann Lee' } })),
+  ],
+  'POST /erasures': ['manager', 'site', finishedStay],
+  'GET /erasures': [
+    'driver',
+    'own',
+    async (stand) => {
+      await dataOf(stand.manager.post('/erasures', (await finishedStay(stand)).body));
+      return { query: { after: '2020-01-01T00:00:00Z' } };
     },
   ],
 };

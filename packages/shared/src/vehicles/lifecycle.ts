@@ -1,6 +1,6 @@
 import type { User } from '../accounts/records';
 import { DAY_MS, msBetween } from '../time';
-import { openStates, type Vehicle, type VehicleState, vehicleStates } from './records';
+import { isErased, openStates, type Vehicle, type VehicleState, vehicleStates } from './records';
 
 export type Actor = Pick<User, 'id' | 'role'>;
 
@@ -17,9 +17,9 @@ export const keeperOf = ({ driverId, sighting }: Standing) => driverId ?? sighti
 
 const AFTERCARE_MS = 7 * DAY_MS;
 
-/** Until a week after the car has left, its stay takes photos and a complaint, and can be continued. */
+/** Until a week after the car has left, or its guest is erased, its stay takes photos and a complaint, and can be continued. */
 export const isRecent = (vehicle: Vehicle, now: string) =>
-  isOnBoard(vehicle) || msBetween(vehicle.handedOverAt ?? now, now) < AFTERCARE_MS;
+  isOnBoard(vehicle) || (!isErased(vehicle) && msBetween(vehicle.handedOverAt ?? now, now) < AFTERCARE_MS);
 
 interface Rule {
   /** The states that the action starts from, each with the state that it leads to. */

@@ -117,6 +117,7 @@ const eventKinds = [
   'dismiss_sighting',
   'complain',
   'continue_stay',
+  'erase',
   'validate',
   'remove_validation',
   'void_validation',
@@ -190,3 +191,7 @@ export type VehicleDetail = z.output<typeof vehicleDetailSchema>;
 
 export const customerName = (vehicle: Pick<Vehicle, 'visitorName' | 'employeeName'>) =>
   vehicle.visitorName ?? vehicle.employeeName ?? '';
+
+/** What a stay shows for its plate once its guest has been erased. Nobody can type a plate so short. */
+export const ERASED_PLATE = '—';
+export const isErased = ({ plate }: Pick<Vehicle, 'plate'>) => plate === ERASED_PLATE;

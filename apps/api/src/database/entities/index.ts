@@ -7,6 +7,7 @@ import { BookingEntity } from './bookings.entity';
 import { CashUpEntity } from './cash-ups.entity';
 import { CommandEntity } from './commands.entity';
 import { EmployeeEntity } from './employees.entity';
+import { ErasureEntity } from './erasures.entity';
 import { FlagEntity } from './flags.entity';
 import { OrganisationEntity } from './organisations.entity';
 import { PastSetupEntity } from './past-setups.entity';
@@ -32,6 +33,7 @@ export const entities = [
   CashUpEntity,
   CommandEntity,
   EmployeeEntity,
+  ErasureEntity,
   FlagEntity,
   OrganisationEntity,
   PastSetupEntity,

@@ -23,6 +23,14 @@ export class Activity implements MigrationInterface {
       CREATE INDEX activity_record ON activity ("recordId");
       CREATE INDEX activity_parts ON activity ("partOf") WHERE "partOf" IS NOT NULL;
 
+      CREATE TABLE erasures (
+        "vehicleId" uuid PRIMARY KEY REFERENCES vehicles ON DELETE CASCADE,
+        "orgId" uuid NOT NULL REFERENCES organisations,
+        at timestamptz NOT NULL,
+        "photoIds" uuid[] NOT NULL
+      );
+      CREATE INDEX erasures_since ON erasures ("orgId", at);
+
       -- The transaction that fills it empties it, so nobody else ever sees a row.
       CREATE UNLOGGED TABLE row_changes (source text NOT NULL, before jsonb, after jsonb);
       CREATE FUNCTION note_row_change() RETURNS trigger LANGUAGE plpgsql AS $$
@@ -63,7 +71,7 @@ export class Activity implements MigrationInterface {
 
   async down(runner: QueryRunner) {
     await runner.query(`
-      DROP TABLE activity, row_changes;
+      DROP TABLE activity, erasures, row_changes;
       DROP FUNCTION note_row_change, forget_in_activity, guard_activity, without_person CASCADE;
       ALTER TABLE flags DROP detail`);
   }

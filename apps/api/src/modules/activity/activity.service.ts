@@ -15,9 +15,13 @@ const stampOf = ({ clock }: Context, user: Requester) => ({
   at: clock.now(),
 });
 
-/** For what changes no record of Admin's, such as an export. */
-const logActivity = (context: Context, user: Requester, entry: EntryDraft, manager = context.db.manager) =>
-  insertEntries(manager, [{ ...entry, ...stampOf(context, user), partOf: null }]);
+/** For what changes no record of Admin's, such as an export or an erasure. */
+export const logActivity = (
+  context: Context,
+  user: Requester,
+  entry: EntryDraft,
+  manager = context.db.manager,
+) => insertEntries(manager, [{ ...entry, ...stampOf(context, user), partOf: null }]);
 
 export function logExport(context: Context, user: Requester, path: string, request: object) {
   const { params, query } = request as { params?: object; query?: object };

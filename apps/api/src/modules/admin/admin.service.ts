@@ -23,6 +23,7 @@ const topicsBySubject = {
   pin: [],
   session: [],
   duty: [],
+  guest: ['erasures'],
   employee: ['employees'],
   employeeLink: [],
   lobbyLink: [],
@@ -30,7 +31,7 @@ const topicsBySubject = {
 
 interface AdminAction {
   subject: keyof typeof topicsBySubject;
-  verb: 'create' | 'update' | 'delete' | 'import';
+  verb: 'create' | 'update' | 'delete' | 'import' | 'erase';
 }
 
 /**

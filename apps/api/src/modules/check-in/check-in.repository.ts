@@ -10,7 +10,7 @@ const KNOWN_CARS = `
   WITH stay AS (
     SELECT plate, "plateKey" COLLATE "C", make, colour, "customerType", "visitorName", "visitorPhone", "employeeId",
       "handedOverAt"
-    FROM vehicles WHERE "siteId" = $1 AND "handedOverAt" >= $2
+    FROM vehicles WHERE "siteId" = $1 AND "handedOverAt" >= $2 AND "plateKey" <> ''
     ORDER BY "handedOverAt" DESC LIMIT ${STAYS_READ}
   ), car AS (
     SELECT * FROM (SELECT DISTINCT ON ("plateKey") * FROM stay ORDER BY "plateKey", "handedOverAt" DESC) latest

@@ -5,8 +5,11 @@ export interface OpenUpload {
   vehicleId: string;
 }
 
-export const openUpload = (manager: EntityManager, { fileId, vehicleId }: OpenUpload) =>
-  manager.query('INSERT INTO open_uploads ("fileId", "vehicleId") VALUES ($1, $2)', [fileId, vehicleId]);
+const OPEN = `INSERT INTO open_uploads ("fileId", "vehicleId")
+  SELECT "fileId", "vehicleId" FROM json_populate_recordset(NULL::open_uploads, $1)`;
+
+export const openUploads = (manager: EntityManager, uploads: OpenUpload[]) =>
+  manager.query(OPEN, [JSON.stringify(uploads)]);
 
 export const closeUpload = (manager: EntityManager, fileId: string) =>
   manager.query('DELETE FROM open_uploads WHERE "fileId" = $1', [fileId]);

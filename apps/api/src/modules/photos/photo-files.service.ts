@@ -1,7 +1,7 @@
 import { Refusal } from '@keystand/shared';
 import { PhotoEntity, photoKeys } from '../../database/entities/photos.entity';
 import type { Context } from '../../shared/context';
-import { closeUpload, findAbandonedUploads, type OpenUpload, openUpload } from './open-uploads.repository';
+import { closeUpload, findAbandonedUploads, type OpenUpload, openUploads } from './open-uploads.repository';
 
 // An upload is noted in the database before its files are stored, and only noted files are ever cleared away.
 // Clearing whatever no row names would wipe the store of a server that was pointed at an old or empty database.
@@ -28,7 +28,7 @@ export async function storeFiles(
 ) {
   const { db, photos } = context;
   const keys = photoKeys(upload.fileId);
-  await openUpload(db.manager, upload);
+  await openUploads(db.manager, [upload]);
   const writes = await Promise.allSettled([photos.put(keys.full, full), photos.put(keys.thumb, thumb)]);
   const failed = writes.find((write) => write.status === 'rejected');
   if (!failed) return upload;

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import {
   canSee,
   earliest,
+  isErased,
   isRecent,
   MAX_PHOTOS_PER_STAGE,
   type PhotoStage,
@@ -60,6 +61,7 @@ export async function addPhoto(context: Context, origin: Origin, upload: Upload)
   const saving = changeVehicle(context, { vehicleId, origin, occurredAt }, async (vehicle, { now }) => {
     if (!(await mayPhotograph(context, origin.sender, vehicle, Boolean(occurredAt))))
       throw new Refusal('forbidden');
+    if (isErased(vehicle)) throw new Refusal('guest_erased');
     if (vehicle.photoUrls.includes(url)) return null;
     const takenAt = earliest(occurredAt ?? now, now);
     if (stage === 'after_handover' && !isRecent(vehicle, takenAt)) throw new Refusal('illegal_move');

@@ -1,3 +1,4 @@
+import { DOCUMENTS_KEPT_MONTHS, STAYS_KEPT_MONTHS } from '@keystand/shared';
 import { In, IsNull, LessThan, Not } from 'typeorm';
 import { CashUpEntity } from '../../database/entities/cash-ups.entity';
 import { EmployeeEntity } from '../../database/entities/employees.entity';
@@ -13,8 +14,6 @@ import { purgeActivity } from '../activity/activity.repository';
 import { removeFiles } from '../photos/photo-files.service';
 import { archiveTypedEmployees, clearFlagDetails } from './retention.repository';
 
-const KEPT_MONTHS = 24;
-const DOCUMENTS_KEPT_MONTHS = 120;
 const BATCH = 200;
 
 function monthsAgo({ clock }: Context, months: number) {
@@ -61,7 +60,7 @@ async function purgeNotes({ db: { manager } }: Context, siteId: string, cutOff: 
 /** Removes stays handed over more than 24 months ago with all that hangs on them, and every name or note as old. */
 export async function purgeOldHistory(context: Context) {
   const { manager } = context.db;
-  const cutOff = monthsAgo(context, KEPT_MONTHS);
+  const cutOff = monthsAgo(context, STAYS_KEPT_MONTHS);
 
   // First, while their stays still say when they were last seen.
   await archiveTypedEmployees(manager, cutOff);

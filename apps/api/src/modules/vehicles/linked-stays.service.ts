@@ -5,6 +5,7 @@ import {
   decideCommand,
   EMPTY_LEDGER,
   eventTime,
+  isErased,
   photoUrl,
   type Sighting,
   type Vehicle,
@@ -70,7 +71,11 @@ export function sharePhoto(context: Context, vehicle: Vehicle, id: string) {
   const { manager } = context.db;
   return changeLaterStays(context, manager, vehicle, async (stay) => {
     const photo = await manager.findOneBy(PhotoEntity, { id, vehicleId: vehicle.id });
-    if (!photo || (await manager.existsBy(PhotoEntity, { vehicleId: stay.id, fileId: photo.fileId })))
+    if (
+      !photo ||
+      isErased(stay) ||
+      (await manager.existsBy(PhotoEntity, { vehicleId: stay.id, fileId: photo.fileId }))
+    )
       return null;
     return withPhoto(stay, { ...photo, id: randomUUID() });
   });

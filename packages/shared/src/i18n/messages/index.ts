@@ -8,6 +8,7 @@ export { checkOut } from './check-out';
 export { claim } from './claim';
 export { common } from './common';
 export { drivers } from './drivers';
+export { erasure } from './erasure';
 export { errors } from './errors';
 export { evidence } from './evidence';
 export { exporting } from './exporting';

@@ -78,6 +78,7 @@ export const vehicle = defineMessages({
     by: { guest: 'Guest', bank: 'Bank' },
     timelineOffline: 'The full timeline loads when you are back online.',
     event: {
+      erase: 'Guest’s details erased',
       claim: 'Claimed',
       assign: 'Given to {{driver}} to park',
       reassign: 'Passed to {{driver}}',
@@ -241,6 +242,7 @@ export const vehicle = defineMessages({
     by: { guest: 'Cliente', bank: 'Banco' },
     timelineOffline: 'La cronología completa se cargará cuando vuelva la conexión.',
     event: {
+      erase: 'Datos del cliente borrados',
       claim: 'Recibido',
       assign: 'Asignado a {{driver}} para estacionarlo',
       reassign: 'Pasó a {{driver}}',

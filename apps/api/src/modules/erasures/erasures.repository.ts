@@ -1,0 +1,86 @@
+import {
+  ERASED_PLATE,
+  type GuestStay,
+  MAX_STAYS_ERASED,
+  personalFlagDetails,
+  searchKey,
+} from '@keystand/shared';
+import type { EntityManager } from 'typeorm';
+import { IS_ON_BOARD } from '../../database/entities/vehicles.entity';
+import type { OpenUpload } from '../photos/open-uploads.repository';
+
+const HELD_BACK = `CASE
+  WHEN ${IS_ON_BOARD} THEN 'on_site'
+  WHEN EXISTS (SELECT FROM flags WHERE "vehicleId" = stay.id AND "closedAt" IS NULL) THEN 'under_review' END`;
+
+// A name's key is followed by its surname's. A phone number is told by its last nine digits, since it may have been
+// typed with or without its country's code.
+const STAYS_OF_GUEST = `
+  SELECT stay.id, token, plate, "visitorName", "visitorPhone", "employeeName", "claimedAt",
+    site.name AS "siteName", site.timezone, jsonb_array_length("photoUrls") AS "photoCount", ${HELD_BACK} AS "heldBack",
+    EXISTS (SELECT FROM employees WHERE id = "employeeId" AND "archivedAt" IS NULL) AS "inDirectory"
+  FROM vehicles stay JOIN sites site ON site.id = "siteId"
+  WHERE "siteId" = ANY($1) AND ("plateKey" = $2 OR starts_with("nameKey", $2 || ' ')
+    OR ($2 ~ '^\\d{5,}$' AND right(regexp_replace("visitorPhone", '\\D', '', 'g'), 9) = right($2, 9)))
+  ORDER BY "claimedAt" DESC LIMIT ${MAX_STAYS_ERASED}`;
+
+export async function findStaysOfGuest(manager: EntityManager, siteIds: string[], search: string) {
+  const key = searchKey(search);
+  return key ? manager.query<GuestStay[]>(STAYS_OF_GUEST, [siteIds, key]) : [];
+}
+
+const LOCK_STAYS = `
+  SELECT id, "siteId", plate, "employeeId", ${HELD_BACK} AS "heldBack" FROM vehicles stay
+  WHERE id = ANY($1) AND "siteId" = ANY($2) ORDER BY "claimedAt" FOR NO KEY UPDATE`;
+
+type LockedStay = Pick<GuestStay, 'id' | 'plate' | 'heldBack'> & {
+  siteId: string;
+  employeeId: string | null;
+};
+
+export const lockStays = (manager: EntityManager, siteIds: string[], ids: string[]) =>
+  manager.query<LockedStay[]>(LOCK_STAYS, [ids, siteIds]);
+
+// The new version makes a command that had read the stay decide again.
+const ERASE = `
+  WITH stays AS (
+    UPDATE vehicles SET plate = '${ERASED_PLATE}', "plateKey" = '', "nameKey" = ' ', "visitorName" = NULL, "visitorPhone" = NULL,
+      "employeeId" = NULL, "employeeCode" = NULL, "employeeName" = NULL, "employeeCompany" = NULL,
+      "conditionNote" = NULL, skip = skip || '{"note": ""}', "photoUrls" = '[]', version = version + 1
+    WHERE id = ANY($1)
+  ), timelines AS (
+    UPDATE state_events SET detail = detail - '{note,previousPlate}'::text[]
+    WHERE "vehicleId" = ANY($1) AND detail ?| '{note,previousPlate}'
+  ), money AS (
+    UPDATE payments SET note = '' WHERE "vehicleId" = ANY($1) AND note <> ''
+  ), reviews AS (
+    UPDATE flags SET detail = detail - $5::text[], "closingNote" = left("closingNote", 0)
+    WHERE id IN (SELECT id FROM flags WHERE "vehicleId" = ANY($1)
+      UNION SELECT id FROM flags WHERE "vehicleId" IS NULL AND detail -> 'vehicleIds' ?| $1::text[])
+  ), noted AS (
+    INSERT INTO state_events ("vehicleId", kind, "from", "to", "byUserId", at, "recordedAt", detail)
+    SELECT unnest($1), 'erase', 'handed_over', 'handed_over', $3, $4, $4, '{}'
+  ), removed AS (
+    DELETE FROM photos WHERE "vehicleId" = ANY($1) RETURNING id, "vehicleId", "fileId"
+  ), for_phones AS (
+    INSERT INTO erasures ("vehicleId", "orgId", at, "photoIds")
+    SELECT stay, $2, $4, array_remove(array_agg(id), NULL) FROM unnest($1) stay LEFT JOIN removed ON "vehicleId" = stay
+    GROUP BY stay
+  )
+  SELECT DISTINCT ON ("fileId") "fileId", "vehicleId" FROM removed
+  WHERE NOT EXISTS (SELECT FROM photos kept WHERE kept."fileId" = removed."fileId" AND kept."vehicleId" <> ALL($1))`;
+
+/** Takes the guest out of these stays and all that hangs on them. It gives the photo files that no other stay shares. */
+export const eraseStays = (
+  manager: EntityManager,
+  ids: string[],
+  by: { id: string; orgId: string },
+  now: string,
+) => manager.query<OpenUpload[]>(ERASE, [ids, by.orgId, by.id, now, personalFlagDetails]);
+
+const FORGET_DELETED_EMPLOYEES = `
+  UPDATE employees SET "employeeCode" = '', name = '', company = '', "qrPayload" = ''
+  WHERE id = ANY($1) AND "archivedAt" IS NOT NULL AND NOT EXISTS (SELECT FROM vehicles WHERE "employeeId" = employees.id)`;
+
+export const forgetDeletedEmployees = (manager: EntityManager, ids: string[]) =>
+  manager.query(FORGET_DELETED_EMPLOYEES, [ids]);
