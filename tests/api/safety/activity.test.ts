@@ -14,6 +14,7 @@ const notAdmin = [
   'POST /payments/:id/withdraw',
   'POST /flags/:id/close',
   'POST /flags/close',
+  'POST /vehicles/:id/validation/credit',
 ];
 const ownAccount = /^(PATCH|DELETE) \/users\//;
 

@@ -11,7 +11,7 @@ export interface RowChange {
 }
 
 const SWITCH = 'keystand.noting_changes';
-const UNWATCHED = ['activity', 'past_setups', 'sign_in_codes', 'vehicles'];
+const UNWATCHED = ['activity', 'past_setups', 'sign_in_codes', 'tax_documents', 'tax_series', 'vehicles'];
 
 /** What hangs on a stay is on its timeline, and may name a guest. */
 const isWatched = (entity: EntityMetadata) =>

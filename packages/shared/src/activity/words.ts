@@ -1,6 +1,7 @@
 import { isSameValue } from '../edits';
 import { id } from '../fields';
 import type { Translate } from '../i18n';
+import { activity } from '../i18n/messages';
 import { formatMinutes } from '../time';
 import { type ActivityEntry, WITHHELD } from './endpoints';
 
@@ -19,12 +20,16 @@ interface ActivityLine {
 
 type Fields = Record<string, unknown>;
 
-export const holdsIds = (field: string) => /(Ids?|By)$/.test(field);
+export const holdsIds = (field: string) => /(Ids?|By|Into)$/.test(field);
 
 const isFields = (value: unknown): value is Fields =>
   typeof value === 'object' && value !== null && !Array.isArray(value);
 
 const isBlank = (value: unknown) => (value ?? '') === '' || (Array.isArray(value) && value.length === 0);
+
+const order = Object.keys(activity.en.field);
+const place = (field: string) => (order.includes(field) ? order.indexOf(field) : order.length);
+const inOrder = (fields: Fields) => Object.keys(fields).sort((a, b) => place(a) - place(b));
 
 /** Something that has no words yet still shows: `lateFeeMinor` as "Late fee". */
 const spelledOut = (name: string) =>
@@ -42,10 +47,10 @@ function valueText(field: string, value: unknown, names: Fields, formats: Format
   if (isBlank(value)) return t('activity.none');
   if (value === WITHHELD) return t('activity.withheld');
   if (Array.isArray(value))
-    return value.map((item) => text(field, item)).join(value.some(isFields) ? '; ' : ', ');
+    return value.map((item) => text(field, item)).join(value.some(isFields) ? '\n' : ', ');
   if (isFields(value)) {
-    const parts = Object.entries(value).filter(([, inner]) => !isBlank(inner));
-    return parts.map(([name, inner]) => `${wordFor('field', name, t)}: ${text(name, inner)}`).join(', ');
+    const parts = inOrder(value).filter((name) => !isBlank(value[name]));
+    return parts.map((name) => `${wordFor('field', name, t)} ${text(name, value[name])}`).join(' · ');
   }
   if (typeof value === 'boolean') return t(value ? 'activity.yes' : 'activity.no');
   const plain = String(value);
@@ -64,12 +69,9 @@ function valueText(field: string, value: unknown, names: Fields, formats: Format
 /** An entry of the activity log, as a manager reads it. */
 export function activityWords(entry: ActivityEntry, formats: Formats, t: Translate) {
   const { subject, recordId, names } = entry;
-  const order = Object.keys(t('activity.field', { returnObjects: true }));
-  const place = (field: string) => (order.includes(field) ? order.indexOf(field) : order.length);
 
   function linesOf(before: Fields | null, after: Fields | null): ActivityLine[] {
-    const fields = Object.keys({ ...before, ...after }).sort((a, b) => place(a) - place(b));
-    return fields.flatMap((field) => {
+    return inOrder({ ...before, ...after }).flatMap((field) => {
       const [was, now] = [before?.[field], after?.[field]];
       const label = wordFor('field', field, t);
       const text = (value: unknown) => valueText(field, value, names, formats, t);

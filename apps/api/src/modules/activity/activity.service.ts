@@ -52,11 +52,7 @@ export async function loggingActivity<T>(
   const { result, rows } = await withRowChanges(manager, change);
   const stamp = stampOf(context, user);
   const partOf = action.verb === 'import' ? await importUnderWay(manager, stamp, action.subject) : null;
-  const entries = entriesFor(action, rows).map((entry) => ({
-    ...entry,
-    ...stamp,
-    partOf: entry.subject === action.subject ? partOf : null,
-  }));
+  const entries = entriesFor(action, rows).map((entry) => ({ ...entry, ...stamp, partOf }));
   await insertEntries(manager, entries);
   return { result, entries };
 }

@@ -39,10 +39,11 @@ function subjectOf(asked: string, { entity }: RowChange, changed: string[]) {
 }
 
 function entryOf(subject: string, row: RowChange): EntryDraft | undefined {
-  const [before, after] = [ifLive(row.before), ifLive(row.after)];
+  const before = ifLive(row.before && { ...row.before, mergedInto: row.after?.mergedInto });
+  const after = ifLive(row.after);
   const record = after ?? before;
   const fields = row.entity.columns
-    .filter(({ isSelect, propertyName }) => isSelect && !BOOKKEEPING.includes(propertyName))
+    .filter(({ isSelect, propertyName }) => (isSelect || SECRET.test(propertyName)) && !BOOKKEEPING.includes(propertyName))
     .map(({ propertyName }) => propertyName)
     .filter((name) => !isSameValue(before?.[name], after?.[name]));
   const isUpdate = before && after;
@@ -70,9 +71,10 @@ function counted(subject: string, verb: EntryDraft['verb'], entries: EntryDraft[
 /** What the log says of the rows that one change wrote. A save that changed nothing leaves no entry. */
 export function entriesFor(action: Pick<EntryDraft, 'subject' | 'verb'>, rows: RowChange[]) {
   const entries = rows.flatMap((row) => entryOf(action.subject, row) ?? []);
+  const about = (subject: string) => entries.filter((entry) => entry.subject === subject);
+  if (action.verb === 'import') return [counted(action.subject, 'import', about(action.subject))];
   return [...new Set(entries.map(({ subject }) => subject))].flatMap((subject) => {
-    const alike = entries.filter((entry) => entry.subject === subject);
-    if (action.verb === 'import') return counted(subject, 'import', alike);
+    const alike = about(subject);
     return alike.length > MOST_LISTED ? counted(subject, 'update', alike) : alike;
   });
 }
