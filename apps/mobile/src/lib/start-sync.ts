@@ -3,6 +3,7 @@ import { isRefusal } from './api/api-error';
 import { sessionEnded, sessionForgotten, useConnection, useSessionEnd } from './api/connection';
 import { engine, recovery } from './app-engine';
 import { clearDrivers, refreshDrivers, restoreDrivers } from './board/drivers';
+import { forgetErasedGuests } from './erasures';
 import { jobMessage } from './live/job-message';
 import { startLiveSync } from './live/live-site';
 import { watchReachability } from './live/reachability';
@@ -85,6 +86,7 @@ export async function startSync({ apiUrl, notifier }: { apiUrl: string; notifier
   onChanged('profile', recovery.check);
   onChanged('sites', refreshSites);
   onChanged('drivers', refreshDrivers);
+  onChanged('erasures', forgetErasedGuests);
   onOtherTabWrite((key) => engine.journal.reread(key, engine.drain.leaveToOtherTab));
   useSession.subscribe((session, before) => followSession(session, before, notifier));
   useSession.subscribe(({ sites }, before) => sites !== before.sites && recovery.check());

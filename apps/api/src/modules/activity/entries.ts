@@ -43,7 +43,10 @@ function entryOf(subject: string, row: RowChange): EntryDraft | undefined {
   const after = ifLive(row.after);
   const record = after ?? before;
   const fields = row.entity.columns
-    .filter(({ isSelect, propertyName }) => (isSelect || SECRET.test(propertyName)) && !BOOKKEEPING.includes(propertyName))
+    .filter(
+      ({ isSelect, propertyName }) =>
+        (isSelect || SECRET.test(propertyName)) && !BOOKKEEPING.includes(propertyName),
+    )
     .map(({ propertyName }) => propertyName)
     .filter((name) => !isSameValue(before?.[name], after?.[name]));
   const isUpdate = before && after;

@@ -69,6 +69,13 @@ export function AdminScreen() {
           subtitle={t('activity.summary')}
           onPress={() => router.push('/admin/activity')}
         />
+        <Tile
+          icon="eye-off-outline"
+          tone="warning"
+          title={t('erasure.title')}
+          subtitle={t('erasure.summary')}
+          onPress={() => router.push('/admin/erase')}
+        />
       </TileGrid>
     </Screen>
   );

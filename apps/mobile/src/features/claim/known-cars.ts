@@ -12,6 +12,7 @@ import {
 } from '@keystand/shared';
 import { useQuery } from '@tanstack/react-query';
 import { api, serverNow } from '@/lib/api';
+import { KNOWN_CARS } from '@/lib/erasures';
 import { useSession, useStand } from '@/lib/session';
 import { storedQuery } from '@/lib/storage';
 
@@ -23,13 +24,21 @@ interface KnownCars {
   loaded?: { wholeAt: string; lastAt: string };
 }
 
-const knownCarsAt = (siteId: string) => storedQuery<KnownCars>(`known-cars-${siteId}`, { cars: [] });
+const knownCarsAt = (siteId: string) => storedQuery<KnownCars>(KNOWN_CARS + siteId, { cars: [] });
 
 /** Loads the cars that the active site has seen. They only save typing, so a failure leaves the last copy in use. */
 export const refreshKnownCars = coalesced(async () => {
   const { siteId } = useSession.getState();
   if (siteId) await loadCars(siteId).catch(() => undefined);
 });
+
+/** A load that was under way as a guest was erased may have brought them back. */
+let mayHoldErased = false;
+
+export function reloadKnownCars() {
+  mayHoldErased = true;
+  return refreshKnownCars();
+}
 
 async function loadCars(siteId: string) {
   const known = knownCarsAt(siteId);
@@ -38,7 +47,8 @@ async function loadCars(siteId: string) {
   const load = (since?: string) =>
     api(checkInEndpoints.knownCars, { params: { id: siteId }, query: { since } });
 
-  if (!loaded || msBetween(loaded.wholeAt, now) > RELOAD_MS) {
+  if (!loaded || mayHoldErased || msBetween(loaded.wholeAt, now) > RELOAD_MS) {
+    mayHoldErased = false;
     const cars = await load();
     return known.update(() => ({ cars, loaded: { wholeAt: now, lastAt: now } }));
   }

@@ -4,12 +4,13 @@ import { useEffect } from 'react';
 import { recoverPhoto } from '@/features/evidence/camera';
 import { photoFailureText } from '@/features/evidence/use-take-photo';
 import { useIsOnline } from '@/lib/api';
+import { guestsErased } from '@/lib/erasures';
 import { submitPhotos } from '@/lib/queue';
 import { onChanged, useSession, useUser } from '@/lib/session';
 import { toast } from '@/lib/toast';
 import { refreshDirectory } from './directory';
 import { addPhotoToDraft } from './draft';
-import { refreshKnownCars } from './known-cars';
+import { refreshKnownCars, reloadKnownCars } from './known-cars';
 import { prepareScanner } from './scanner-engine';
 
 async function resumeAfterCamera() {
@@ -32,6 +33,7 @@ export function useCheckInReadiness() {
   useEffect(() => {
     if (!siteId || !hasAccess(role, 'desk')) return;
     void Promise.allSettled([refreshDirectory(), refreshKnownCars(), prepareScanner()]);
-    return onChanged('employees', refreshDirectory);
+    const endings = [onChanged('employees', refreshDirectory), guestsErased.on(reloadKnownCars)];
+    return () => endings.forEach((end) => end());
   }, [role, orgId, siteId, isOnline]);
 }

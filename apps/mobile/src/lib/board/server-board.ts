@@ -162,6 +162,10 @@ export function createServerBoard({ api, cache, siteId, saveDelayMs }: BoardPort
       if (vehicles.delete(id)) publish({ vehicles });
     },
 
+    forget(ids: ReadonlySet<string>) {
+      publish({ vehicles: new Map([...store.getState().vehicles].filter(([id]) => !ids.has(id))) });
+    },
+
     async restore() {
       const stored = await cache.read();
       if (stored)

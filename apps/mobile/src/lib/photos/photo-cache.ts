@@ -73,5 +73,11 @@ export async function recoverPhoto(id: string) {
   return true;
 }
 
+export async function dropCachedPhotos(ids: string[]) {
+  const unwanted = new Set(ids.map((id) => parse(id).fileName));
+  for (const { folder } of Object.values(caches))
+    await Promise.all((await folder.names()).filter((name) => unwanted.has(name)).map(folder.remove));
+}
+
 export const wipePhotoCache = () =>
   Promise.all(Object.values(caches).map(({ folder }) => folder.keepNewest(0)));

@@ -66,6 +66,13 @@ export function createHeldCars({ paidCars, setAside }: HeldPorts) {
         await change(owner, (cars) => merged([...cars, ...known]));
       }),
 
+    forget: (ids: ReadonlySet<string>) =>
+      inTurn(async () => {
+        const others = (cars: HeldCar[]) => cars.filter(({ vehicle }) => !ids.has(vehicle.id));
+        await paidCars.write(others((await paidCars.read()) ?? []));
+        for (const owner of Object.keys(await readAll())) await change(owner, others);
+      }),
+
     release: (owner: string, ids: string[]) =>
       inTurn(() => change(owner, (cars) => cars.filter(({ vehicle }) => !ids.includes(vehicle.id)))),
   };

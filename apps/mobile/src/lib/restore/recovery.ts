@@ -2,6 +2,7 @@ import {
   coalesced,
   driverEndpoints,
   isAssignable,
+  isErased,
   MAX_PHOTOS_PER_STAGE,
   type PricedService,
   serial,
@@ -146,7 +147,7 @@ export function createRecovery(
   accepted.subscribe((state) => {
     const entry = state.accepted.at(-1);
     const vehicle = entry && isMoney(entry) && board.get(entry.vehicle.id);
-    if (vehicle) void held.notePayment(vehicle, entry);
+    if (vehicle && !isErased(vehicle)) void held.notePayment(vehicle, entry);
   });
   journal.store.subscribe(({ entries }, before) => {
     if (entries.filter(isNotFound).length !== before.entries.filter(isNotFound).length) void check();
@@ -163,6 +164,7 @@ export function createRecovery(
     store,
     check,
     holdsNothing: held.isEmpty,
+    forget: held.forget,
 
     /** For when the server has forgotten this session: call it before the sign-out wipes the caches. */
     async setAside() {

@@ -20,3 +20,8 @@ export function createCache<T>(name: string, folder = wipedAtSignOut): Cache<T> 
 }
 
 export const wipeCaches = () => wipedAtSignOut.keepNewest(0);
+
+export async function removeCaches(prefix: string) {
+  const names = (await wipedAtSignOut.names()).filter((name) => name.startsWith(prefix));
+  await Promise.all(names.map(wipedAtSignOut.remove));
+}

@@ -147,7 +147,10 @@ export const activity = defineMessages({
       stays: 'Stays',
       photos: 'Photos',
     },
-    value: { ...values('en'), file: { history: 'History', reports: 'Report', 'tax-register': 'Tax register' } },
+    value: {
+      ...values('en'),
+      file: { history: 'History', reports: 'Report', 'tax-register': 'Tax register' },
+    },
   },
   es: {
     title: 'Actividad',
@@ -279,6 +282,9 @@ export const activity = defineMessages({
       stays: 'Estancias',
       photos: 'Fotos',
     },
-    value: { ...values('es'), file: { history: 'Historial', reports: 'Informe', 'tax-register': 'Registro fiscal' } },
+    value: {
+      ...values('es'),
+      file: { history: 'Historial', reports: 'Informe', 'tax-register': 'Registro fiscal' },
+    },
   },
 });
