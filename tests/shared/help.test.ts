@@ -20,6 +20,8 @@ const named = {
     'receipt.carIsHere',
     'receipt.stillToFetch',
   ],
+  validate: ['tenants.validate', 'tenants.takeOff'],
+  tenants: ['admin.tenants.title', 'tenantAdmin.link.title'],
   skip: ['vehicle.action.skip'],
   alreadyPaid: ['payment.paid.kept'],
   refund: ['vehicle.action.receipt', 'receipt.refund.title', 'receipt.changeMethod.title'],

@@ -21,6 +21,7 @@ const topics: Record<Role, Topic[]> = {
     ['assign', 'people-outline', 'accent'],
     ['release', 'key-outline', 'warning'],
     ['collect', 'cash-outline', 'success'],
+    ['validate', 'storefront-outline', 'accent'],
     ['skip', 'shield-checkmark-outline', 'indigo'],
     ['alreadyPaid', 'hand-left-outline', 'warning'],
     ['refund', 'return-down-back-outline', 'indigo'],
@@ -37,6 +38,7 @@ const topics: Record<Role, Topic[]> = {
   manager: [
     ['setUp', 'business-outline', 'accent'],
     ['staff', 'people-outline', 'indigo'],
+    ['tenants', 'storefront-outline', 'success'],
     ['pin', 'shield-checkmark-outline', 'warning'],
     ['payee', 'qr-code-outline', 'success'],
     ['review', 'file-tray-outline', 'warning'],

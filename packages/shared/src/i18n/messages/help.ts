@@ -21,6 +21,10 @@ export const help = defineMessages({
         title: 'Collect and hand over',
         text: 'Tap Collect payment, then Exact cash. Or choose Cash to see the change, QR, or Card if your site takes them; each holds the fee for 15 minutes. Once it is paid, the car is handed over and you can print or share the receipt. If it has not reached the desk, tap Car is here or Still to fetch: a paid car stays a job until it arrives.',
       },
+      validate: {
+        title: 'Bill a tenant',
+        text: 'Where a tenant pays for its visitors, tap Bill to a tenant on the claim or at Payment, with or without a signal. The guest pays only the rest. Take off undoes a mistake until the handover.',
+      },
       skip: {
         title: 'Skip a fee',
         text: 'Tap Skip payment, pick the reason and pass the phone to a manager for their PIN. It needs a connection, and the approver is recorded.',
@@ -65,6 +69,10 @@ export const help = defineMessages({
         title: 'Staff and employees',
         text: 'Add supervisors and drivers by e-mail and tick their sites; each gets an invitation. Import your tenants’ employees from a CSV or xlsx file, and print badges for those who have none.',
       },
+      tenants: {
+        title: 'Let tenants pay',
+        text: 'In Admin, open Tenants and say what each company pays for. Share its Reception’s link, where it validates its own visitors and sees its month.',
+      },
       pin: {
         title: 'Approve skipped fees',
         text: 'In Admin, set My PIN, and enter it on the supervisor’s phone to approve a skip. Keep it to yourself: every approval carries your name.',
@@ -102,6 +110,10 @@ export const help = defineMessages({
       collect: {
         title: 'Cobrar y entregar',
         text: 'Toca Cobrar y luego Efectivo exacto. O elige Efectivo para ver el cambio, QR, o Tarjeta si tu sede las acepta: el importe se mantiene 15 minutos. Al pagar, el vehículo queda entregado y puedes imprimir o compartir el recibo. Si no ha llegado al mostrador, toca Ya está aquí o Falta traerlo: un vehículo pagado sigue siendo una tarea hasta que llega.',
+      },
+      validate: {
+        title: 'Cobrar a un inquilino',
+        text: 'Si un inquilino paga por sus visitantes, toca Cargar a un inquilino al recibir el auto o al cobrar, con o sin señal. El cliente paga solo el resto. Quitar deshace un error hasta la entrega.',
       },
       skip: {
         title: 'Omitir un cobro',
@@ -146,6 +158,10 @@ export const help = defineMessages({
       staff: {
         title: 'Equipo y empleados',
         text: 'Añade supervisores y conductores con su correo y marca sus sedes; cada uno recibe una invitación. Importa los empleados de tus inquilinos desde un CSV o xlsx e imprime credenciales para quien no tenga.',
+      },
+      tenants: {
+        title: 'Que paguen los inquilinos',
+        text: 'Abre Inquilinos e indica qué paga cada empresa. Comparte su Enlace de recepción, donde valida a sus visitantes y ve su mes.',
       },
       pin: {
         title: 'Autorizar cobros omitidos',
