@@ -43,6 +43,7 @@ export const TenantEntity = new EntitySchema<TenantRow>({
   },
   indices: [
     { name: 'tenants_link', columns: ['linkSecret'], unique: true, where: '"linkSecret" IS NOT NULL' },
+    { name: 'tenants_renamed', columns: ['orgId'], where: `"formerNames" <> '{}'` },
     { name: 'tenants_merged', columns: ['mergedInto'], where: '"mergedInto" IS NOT NULL' },
     ...migrationIndexes('tenants_name'),
   ],

@@ -22,7 +22,7 @@ const SETUPS = `
   UNION ALL
   SELECT id, jsonb_build_object('siteIds', "siteIds", 'visitorCover', "visitorCover", 'paysForEmployees', "paysForEmployees",
     'deskMayValidate', "deskMayValidate", 'monthlyLimitMinor', "monthlyLimitMinor")
-  FROM tenants WHERE "orgId" = $1 AND "mergedInto" IS NULL
+  FROM tenants WHERE "orgId" = $1 AND "mergedInto" IS NULL AND "siteIds" <> '{}'
   UNION ALL
   SELECT id, jsonb_build_object('role', role, 'siteIds', "siteIds", 'onDuty', "onDuty", 'available', available)
   FROM users WHERE "orgId" = $1 AND "deletedAt" IS NULL`;

@@ -14,7 +14,7 @@ export const forgetFormerName = (manager: EntityManager, orgId: string, name: st
   manager.query(
     `UPDATE tenants
      SET "formerNames" = ARRAY(SELECT former FROM unnest("formerNames") former WHERE folded(former) <> folded($2))
-     WHERE "orgId" = $1 AND "mergedInto" IS NULL AND folded($2) IN (SELECT folded(unnest("formerNames")))`,
+     WHERE "orgId" = $1 AND "formerNames" <> '{}' AND folded($2) IN (SELECT folded(unnest("formerNames")))`,
     [orgId, name],
   );
 

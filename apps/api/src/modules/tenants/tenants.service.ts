@@ -124,7 +124,7 @@ export const mergeTenant = (context: Context, user: Requester, id: string, intoI
     const { name, formerNames } = await findTenant(manager, user.orgId, id);
 
     await manager.update(EmployeeEntity, { tenantId: id }, { company: successor.name });
-    await manager.update(TenantEntity, id, { ...closed(context), mergedInto: intoId });
+    await manager.update(TenantEntity, id, { ...closed(context), formerNames: [], mergedInto: intoId });
     await manager.update(TenantEntity, { mergedInto: id }, { mergedInto: intoId });
     await manager.update(TenantEntity, intoId, {
       formerNames: [...successor.formerNames, name, ...formerNames],
