@@ -33,7 +33,7 @@ test('a reception validates a visitor as people type it, and the guest’s page 
   const ticket = `/t/${car.ticketSecret}`;
   expect(await wordsAt(ticket)).toContain('Acme pays ₹8.80 The first 2 h You pay ₹3.30');
   await dataOf(stand.payCash(car));
-  expect(await wordsAt(ticket)).toMatch(/Billed to Acme -?₹8.80/);
+  expect(await wordsAt(ticket)).toMatch(/whole stay ₹12.10 Billed to Acme ₹8.80 .* Total ₹3.30/);
 });
 
 test('it lists this month’s visitors and their total, says where the desk did it, and shows nothing else', async () => {

@@ -1,5 +1,5 @@
 import { entry, fillIn, openAdmin } from '../support/admin';
-import { expect, expectAccessible, test } from '../support/browser';
+import { expect, expectAccessible, pickSite, test } from '../support/browser';
 import { fieldOf, fillClaim } from '../support/claim';
 import { dataOf } from '../support/client';
 import { button, sheetOf } from '../support/desk';
@@ -48,6 +48,8 @@ test('a manager sets a tenant up, its reception validates and queries, and the m
   await button(reception, 'Send to the valet manager').click();
   await expect(reception.getByText('Queried', { exact: true })).toBeVisible();
 
+  await page.goto('/app/');
+  await pickSite(page);
   await page.goto('/app/review');
   await expect(page.getByText('Acme · Wrong floor')).toBeVisible();
   await button(page, 'Open vehicle').click();
@@ -83,7 +85,7 @@ test('with no signal, the desk bills a tenant on the claim and at Payment, and h
   await radio(page, 'Globex').click();
   await expect(figure(page, 'To pay')).toContainText('₹6.60');
   await button(page, 'Take off').click();
-  await button(page.getByRole('alertdialog'), 'Take off').click();
+  await button(page.getByRole('dialog'), 'Take off').click();
   await entry(page, 'Bill to a tenant').click();
   await radio(page, 'Acme').click();
   await button(page, 'Hand over').click();

@@ -12,6 +12,7 @@ import { documentRows, type Wording } from '../tax/document-rows';
 import { stayReference } from '../tax/numbers';
 import { type DocumentLine, standingNotes, standingSale, type TaxDocument } from '../tax/records';
 import { issuesTaxInvoices } from '../tax/seller';
+import { shareCharge } from '../tenants/share';
 import { formatMinutes, formatMoment } from '../time';
 import { customerName, type Vehicle } from '../vehicles/records';
 import { paperRow as row } from './paper';
@@ -52,7 +53,7 @@ const hasTaxDetails = ({ seller, taxes }: TaxDocument) =>
 /** A receipt's lines, from stored figures alone. The screen and the paper both show these. */
 export function receiptRows(facts: ReceiptFacts) {
   const { vehicle, ledger, documents, organisation, site, locale, forGuest } = facts;
-  const { skip, handedOverAt } = vehicle;
+  const { skip, validation, handedOverAt } = vehicle;
   const t = translator(facts.language);
   const money = (amountMinor: number) => formatMoney(amountMinor, organisation.currency, locale);
   const moneyIfAny = (amountMinor: number) => amountMinor !== 0 && money(amountMinor);
@@ -69,7 +70,9 @@ export function receiptRows(facts: ReceiptFacts) {
     receipt?.lines ?? ledger.lines.filter(({ payer }) => payer === 'guest');
   const linesOf = (wanted: string) => sumCharges(lines.filter(({ kind }) => kind === wanted));
   // With no signal, a phone may know of another desk's handover only by its sums.
-  const price = lines.some(({ kind }) => kind === 'parking') ? linesOf('parking') : bill;
+  const price = lines.some(({ kind }) => kind === 'parking')
+    ? linesOf('parking')
+    : sumCharges([shareCharge(vehicle, bill).guest]);
   const charged = sumCharges([price, ...ADJUSTMENTS.map(linesOf)]);
   const adjustments = ADJUSTMENTS.flatMap((kind) =>
     row(t(`payment.sum.${kind}`), moneyIfAny(linesOf(kind).totalMinor)),
@@ -115,6 +118,13 @@ export function receiptRows(facts: ReceiptFacts) {
       ...row(t('receipt.in'), moment(vehicle.claimedAt)),
       ...row(t('receipt.out'), handedOverAt && moment(handedOverAt)),
     ],
+    // The rest is of the guest's part alone, as their receipt is.
+    tenant: validation?.billedMinor
+      ? [
+          ...row(t('tenants.wholeStay'), money(price.totalMinor + validation.billedMinor)),
+          ...row(t('tenants.billedTo', { tenantName: validation.tenantName }), money(validation.billedMinor)),
+        ]
+      : [],
     charge: [
       ...row(t('terms.charge.duration'), formatMinutes(bill.minutes)),
       ...row(t('terms.charge.fee'), money(price.feeMinor)),

@@ -77,6 +77,8 @@ function columnsFor(
     [t('receipt.undercharge'), (_, sums) => money(sums.underchargedMinor)],
     [t('receipt.goodwill'), (_, sums) => money(sums.goodwillMinor)],
     [t('receipt.rounding'), (_, sums) => money(sums.roundingMinor)],
+    [t('tenants.tenant'), ({ validation }) => validation?.tenantName],
+    [t('tenants.billed'), (_, sums) => money(sums.tenantMinor)],
   ];
 }
 

@@ -4,7 +4,9 @@ import type { IconName } from '@/components/icon';
 import { Pill } from '@/components/pill';
 import { useBringAt } from '@/lib/board/forecast';
 import { useTranslation } from '@/lib/i18n';
+import { joined } from '@/lib/joined';
 import { useClaimRefusal, useIsPending } from '@/lib/queue';
+import { useFormat } from '@/lib/use-format';
 import { makeStyles, type Tone } from '@/theme';
 import { sightingText } from './place-text';
 import { useBookedTime } from './use-booked-time';
@@ -23,12 +25,14 @@ const wasRefunded = ({ paidBy: { cash = 0, qr = 0, card = 0 }, paidMinor }: Vehi
 /** What staff should notice about a vehicle besides its stage, as the props of pills. */
 export function useMarks(vehicle: Vehicle, now: string) {
   const { t } = useTranslation();
+  const { money } = useFormat();
   const pending = useIsPending(vehicle.id);
   const isStranded = useIsStranded();
   const refusal = useClaimRefusal(vehicle.id);
   const bringAt = useBringAt(vehicle);
   const bookedTime = useBookedTime(now);
   const open = isOnBoard(vehicle);
+  const { validation } = vehicle;
   const marks: (Mark | false)[] = [
     isOverdue(vehicle, now) && { label: t('board.overdue'), icon: 'alarm-outline', tone: 'danger' },
     isLeftOverADay(vehicle, now) && { label: t('checkOut.overADay'), icon: 'moon-outline', tone: 'warning' },
@@ -87,6 +91,17 @@ export function useMarks(vehicle: Vehicle, now: string) {
         icon: 'checkmark-outline',
         tone: 'success',
       },
+    !!validation && {
+      label: joined(
+        [
+          t('tenants.pays', { tenantName: validation.tenantName }),
+          validation.billedMinor > 0 && money(validation.billedMinor),
+        ],
+        ' ',
+      ),
+      icon: 'storefront-outline',
+      tone: 'neutral',
+    },
     wasRefunded(vehicle) && {
       label: t('historyExport.refunded'),
       icon: 'return-down-back-outline',

@@ -6,6 +6,7 @@ export const tenants = defineMessages({
     pays: '{{tenantName}} pays',
     guestPays: 'Guest pays',
     youPay: 'You pay',
+    wholeStay: 'Price of the whole stay',
     billedTo: 'Billed to {{tenantName}}',
     billed: 'Billed to tenant',
     validatedBy: {
@@ -16,7 +17,6 @@ export const tenants = defineMessages({
     reception: 'The tenant’s reception',
     cover: { all: 'The whole stay', minutes: 'The first {{time}}', amount: 'Up to {{amount}}' },
     validate: 'Bill to a tenant',
-    validated: '{{tenantName}} pays for token {{token}}',
     takeOff: 'Take off',
     takeOffQuestion: 'Take {{tenantName}} off this stay?',
     takeOffHint: 'The guest will then pay the whole fee.',
@@ -35,6 +35,7 @@ export const tenants = defineMessages({
     pays: 'Paga {{tenantName}}',
     guestPays: 'Paga el cliente',
     youPay: 'Tú pagas',
+    wholeStay: 'Precio de toda la estancia',
     billedTo: 'A cargo de {{tenantName}}',
     billed: 'A cargo del inquilino',
     validatedBy: {
@@ -45,7 +46,6 @@ export const tenants = defineMessages({
     reception: 'La recepción del inquilino',
     cover: { all: 'Toda la estancia', minutes: 'Hasta {{time}}', amount: 'Hasta {{amount}}' },
     validate: 'Cargar a un inquilino',
-    validated: '{{tenantName}} paga por la ficha {{token}}',
     takeOff: 'Quitar',
     takeOffQuestion: '¿Quitar a {{tenantName}} de esta estancia?',
     takeOffHint: 'El cliente pagará entonces toda la tarifa.',
