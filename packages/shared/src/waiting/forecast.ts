@@ -1,14 +1,15 @@
 import { type Driver, isAssignable } from '../accounts/records';
 import type { Translate } from '../i18n';
 import { formatMinutes, latest, MINUTE_MS, msBetween } from '../time';
+import { arrivalsAhead } from './arrivals';
 import type { Wait } from './endpoints';
-import { byMoment, fetchQueue, isInHand, type Queued } from './order';
-import { type FinishedJob, paceOf } from './pace';
+import { byMoment, fetchQueue, isInHand } from './order';
+import { type FinishedJob, type GivenCar, paceOf } from './pace';
 
 /** All that the estimate knows of a site. */
 export interface Workload {
-  /** Its cars, or at least those to park or fetch. `givenAt` is when a car's driver got it. */
-  vehicles: (Queued & { givenAt: string })[];
+  /** Its cars, or at least those to park or fetch. */
+  vehicles: GivenCar[];
   drivers: Omit<Driver, 'name'>[];
   finished: FinishedJob[];
 }
@@ -19,9 +20,6 @@ export interface Forecast {
   /** The waits, in minutes, of the next cars to be asked for, if that were now. Empty where nothing can be promised. */
   next: number[];
 }
-
-/** How far ahead cars are expected to go on arriving as they lately have. */
-const ARRIVALS_HORIZON_MS = 30 * MINUTE_MS;
 
 const wholeMinutes = (ms: number) => Math.max(1, Math.round(ms / MINUTE_MS));
 
@@ -38,7 +36,7 @@ export function forecastWaits(
   const waits: Forecast['waits'] = Object.fromEntries(
     queue.map(({ id }, ahead) => [id, { ahead, minutes: null, isLate: false }]),
   );
-  const pace = paceOf(finished, now);
+  const pace = paceOf(finished);
   if (!pace) return { waits, next: [] };
   const promise = (id: string, wait: Partial<Wait>) => Object.assign(waits[id] ?? {}, wait);
 
@@ -57,16 +55,21 @@ export function forecastWaits(
   }
   if (freeInMs.length === 0) return { waits, next: [] };
 
-  const fetchMs = pace.msLeft('fetch') ?? 0;
-  const parkingShare = Math.min(1, pace.driversParking / freeInMs.length);
+  const [fetchMs, parkMs] = [pace.msLeft('fetch') ?? 0, pace.msLeft('park') ?? 0];
+  const arrivals = arrivalsAhead(vehicles, finished, now);
   const firstFreeMs = Math.min(...freeInMs);
-  const fetchNext = () => {
+  const startNext = (jobMs: number) => {
     const soonestMs = Math.min(...freeInMs);
-    freeInMs[freeInMs.indexOf(soonestMs)] = soonestMs + fetchMs;
-    // For as long as a car waits behind others that have no driver, arriving cars take their share of the drivers.
-    const parkingMs = parkingShare * Math.min(soonestMs - firstFreeMs, ARRIVALS_HORIZON_MS);
-    return wholeMinutes(soonestMs + parkingMs + fetchMs);
+    freeInMs[freeInMs.indexOf(soonestMs)] = soonestMs + jobMs;
+    return soonestMs;
   };
+  const fetchNext = () => {
+    const startMs = startNext(fetchMs);
+    return wholeMinutes(
+      startMs + arrivals.delayMs(startMs - firstFreeMs, parkMs / freeInMs.length) + fetchMs,
+    );
+  };
+  for (let car = 0; car < arrivals.atKerb; car++) startNext(parkMs);
   for (const { id, driverId } of queue) {
     if (!onDuty.some((driver) => driver.id === driverId)) promise(id, { minutes: fetchNext() });
   }

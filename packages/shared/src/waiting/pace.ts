@@ -1,8 +1,11 @@
 import { sumBy } from '../ledger/figures';
 import { latest, MINUTE_MS, msBetween } from '../time';
-import { byMoment } from './order';
+import { byMoment, type Queued } from './order';
 
 export type JobKind = 'fetch' | 'park';
+
+/** `givenAt` is when the car's driver got it or, where it has none, when it came to need one. */
+export type GivenCar = Queued & { givenAt: string };
 
 export interface FinishedJob {
   kind: JobKind;
@@ -16,12 +19,11 @@ const JOBS_TO_GO_BY = 40;
 export const JOBS_TO_KNOW = 60;
 /** A job that seems to have taken longer had a tap forgotten. */
 const LONGEST_JOB_MS = 30 * MINUTE_MS;
-const PARKING_WINDOW_MS = 30 * MINUTE_MS;
 
 const mean = (values: number[]) => sumBy(values, (value) => value) / values.length;
 
 /** How fast a site's drivers have lately worked. Null where they have fetched nothing to go by. */
-export function paceOf(finished: FinishedJob[], now: string) {
+export function paceOf(finished: FinishedJob[]) {
   const lastDoneAt = new Map<string, string>();
   // A driver may be given several cars at once, so a job is timed from the end of the one before it.
   const timed = [...finished]
@@ -29,7 +31,7 @@ export function paceOf(finished: FinishedJob[], now: string) {
     .map(({ kind, driverId, givenAt, doneAt }) => {
       const ms = msBetween(latest(givenAt, lastDoneAt.get(driverId) ?? givenAt), doneAt);
       lastDoneAt.set(driverId, doneAt);
-      return { kind, ms, agoMs: msBetween(doneAt, now) };
+      return { kind, ms };
     })
     .filter(({ ms }) => ms <= LONGEST_JOB_MS);
 
@@ -40,8 +42,6 @@ export function paceOf(finished: FinishedJob[], now: string) {
 
   return {
     lastDoneAt,
-    /** How many drivers parking has lately kept busy. */
-    driversParking: sumBy(parks, ({ ms, agoMs }) => (agoMs < PARKING_WINDOW_MS ? ms : 0)) / PARKING_WINDOW_MS,
     /** What was left of the recent jobs that lasted this long. Null if none did. */
     msLeft(kind: JobKind, elapsedMs = 0) {
       const longer = samples[kind].slice(-JOBS_TO_GO_BY).filter(({ ms }) => ms >= elapsedMs);

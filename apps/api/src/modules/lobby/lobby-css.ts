@@ -8,7 +8,7 @@ const sizes = Array.from({ length: MOST_STEPS }, (_, index) => index + 1)
 export const lobbyCss = `
 body{height:100vh;padding:3vmin 3vmin 1.5vmin;background:var(--page)}
 main{display:flex;flex-direction:column;gap:2vmin;max-width:none;height:100%}
-h1,.title{font-size:6.5vmin}
+h1,.title{font-size:6.5vmin;word-spacing:.1em}
 .muted{font-size:4vmin}
 .brand{font-size:2.6vmin;text-align:right}
 .card{padding:3vmin;border-radius:3vmin}
@@ -21,7 +21,7 @@ h1,.title{font-size:6.5vmin}
 .panel ol{display:grid;grid:repeat(var(--rows),1fr)/auto-flow 1fr;gap:1vmin}
 .panel li{container-type:size;display:grid;place-content:center;height:auto;border-radius:1.8vmin;background:var(--tint);
   line-height:1;text-align:center;white-space:nowrap}
-.panel b{font:400 min(62cqh,176cqw/var(--halves))/1 Cal,system-ui,sans-serif}
+.panel b{font:400 min(68cqh,176cqw/var(--halves))/1 Cal,system-ui,sans-serif}
 .panel small{font-size:min(20cqh,17cqw,6vmin);font-weight:600}
 .ready h2{color:var(--good)}
 .ready li{background:#047857;color:#FFF}

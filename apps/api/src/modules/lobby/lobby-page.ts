@@ -16,7 +16,7 @@ function bestRows({ ready, coming }: Lobby) {
   const tiles = [...ready, ...coming];
   const halves = Math.max(3, sumBy(tiles, widthOf) / tiles.length);
   const sizeWith = (rows: number) =>
-    Math.min(62 / rows, (2 * 176) / halves / (columnsFor(ready, rows) + columnsFor(coming, rows)));
+    Math.min(68 / rows, (2 * 176) / halves / (columnsFor(ready, rows) + columnsFor(coming, rows)));
   return Array.from({ length: MOST_STEPS - 1 }, (_, index) => index + 2).reduce((best, rows) =>
     sizeWith(rows) > sizeWith(best) ? rows : best,
   );

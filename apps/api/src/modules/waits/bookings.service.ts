@@ -87,7 +87,10 @@ async function enterDueAt(context: Context, siteId: string) {
   }
 }
 
-/** A car that is not parked yet enters as soon as it is. One that the desk has released keeps its booking until its time, in case that is cancelled. */
+/**
+ * A car that is not parked yet enters as soon as it is. One that the desk has released keeps its booking until its
+ * time, in case that release is cancelled.
+ */
 export async function enterDueBookings(context: Context) {
   const { manager } = context.db;
   const now = context.clock.now();

@@ -1,10 +1,9 @@
-import { type FinishedJob, JOBS_TO_KNOW, type Vehicle, type Workload } from '@keystand/shared';
+import { type GivenCar, JOBS_TO_KNOW, type Vehicle, type Workload } from '@keystand/shared';
 import type { EntityManager } from 'typeorm';
 import { IS_ON_BOARD } from '../../database/entities/vehicles.entity';
 import { isoText } from '../../database/sql';
 
-export type MovingCar = Workload['vehicles'][number] &
-  Pick<Vehicle, 'version' | 'token' | 'atDeskAt' | 'handedOverAt'>;
+type MovingCar = GivenCar & Pick<Vehicle, 'version' | 'token' | 'atDeskAt' | 'handedOverAt'>;
 
 const moments = (...names: string[]) =>
   names.map((name) => `${isoText(`"${name}"`)} AS "${name}"`).join(', ');
@@ -42,7 +41,7 @@ const DRIVERS = `
 
 const WORKLOAD = `SELECT ${asList(CARS)} AS vehicles, ${asList(FINISHED)} AS finished, ${asList(DRIVERS)} AS drivers`;
 
-type SiteWorkload = Pick<Workload, 'drivers'> & { vehicles: MovingCar[]; finished: FinishedJob[] };
+type SiteWorkload = Omit<Workload, 'vehicles'> & { vehicles: MovingCar[] };
 
 /** A site's drivers, their recent jobs, and its cars that are on the move or have lately left. */
 export async function readWorkload(manager: EntityManager, siteId: string) {

@@ -15,7 +15,7 @@ async function workOut({ db }: Context, siteId: string, now: string) {
 const lastQueues = new LRUCache<string, { at: string; queue: ReturnType<typeof workOut> }>({ max: 500 });
 
 /** A site's queue as it is now, with each car's wait. */
-export function freshQueue(context: Context, siteId: string) {
+function freshQueue(context: Context, siteId: string) {
   const at = context.clock.now();
   const queue = workOut(context, siteId, at);
   lastQueues.set(siteId, { at, queue });

@@ -39,12 +39,11 @@ function withoutScanning(payee: Payee, { payload, reference }: Payment, t: Trans
 
 export async function payCard(visit: Visit, { t, locale }: Reader) {
   const { vehicle, payments, organisation, payee, now } = visit;
-  const owedMinor = owedOn(visit);
-  if (!payee) return owedMinor > 0 && html`<p class="card muted">${t('guest.payAtDesk')}</p>`;
+  if (!payee) return null;
 
   const code = liveCode(vehicle, payments, now);
   const amount = formatMoney(
-    code ? code.amountMinor + code.tipMinor : owedMinor,
+    code ? code.amountMinor + code.tipMinor : owedOn(visit),
     organisation.currency,
     locale,
   );
@@ -61,3 +60,6 @@ export async function payCard(visit: Visit, { t, locale }: Reader) {
     <p class="muted">${t('guest.pay.waiting')}</p>
   </div>`;
 }
+
+export const payAtDeskNote = (visit: Visit, { t }: Reader) =>
+  !visit.payee && owedOn(visit) > 0 && html`<p class="muted">${t('guest.payAtDesk')}</p>`;

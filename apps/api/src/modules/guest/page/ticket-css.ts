@@ -1,6 +1,7 @@
 export const ticketCss = `
 .venue{padding:0 4px 16px}
-.heading{font:400 22px/1.25 Cal,system-ui,sans-serif;letter-spacing:.3px}
+.heading{font:400 22px/1.25 Cal,system-ui,sans-serif;letter-spacing:.3px;word-spacing:3px}
+#desk{padding:0 4px;text-align:center}
 .code{width:min(240px,100%);margin:auto;border-radius:12px;overflow:hidden}
 .code svg{display:block}
 #identity .split>:first-child{flex:1;min-width:min-content;overflow-wrap:normal}

@@ -4,7 +4,7 @@ import type { Visit } from '../visit.service';
 import { bookingCard } from './booking-card';
 import { feeCard } from './fee-card';
 import { identityCard } from './identity-card';
-import { payCard } from './pay-card';
+import { payAtDeskNote, payCard } from './pay-card';
 import { pricesCard } from './prices-card';
 import { receiptCard } from './receipt-card';
 import { stageOf } from './stage';
@@ -27,6 +27,7 @@ export async function ticketPage(ticket: Visit, reader: Reader): Promise<Page> {
       pay: await payCard(ticket, reader),
       tenant: tenantCard(ticket, reader),
       money: ticket.vehicle.handedOverAt ? receiptCard(ticket, reader) : feeCard(ticket, reader),
+      desk: payAtDeskNote(ticket, reader),
       prices: !ticket.vehicle.handedOverAt && pricesCard(ticket, reader),
     },
   };
