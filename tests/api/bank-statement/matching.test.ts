@@ -174,6 +174,7 @@ test('a code that a later statement shows paid again is not taken for the same m
 });
 
 test('two equal parts of a stay count as two, and a tip is part of the deposit', async () => {
+  await books.setUp({ tipsEnabled: true });
   const vehicle = await books.due();
   const part = (fields) => dataOf(startQr(stand, vehicle, { amountMinor: 605, ...fields }));
   const first = await part({ tipMinor: 100 });
@@ -211,6 +212,9 @@ test('a payment is missing once statements have had its day and the next working
 test('a statement speaks for the sites that are paid into its account, and for no other organisation', async () => {
   async function siteWith(name, payee) {
     const { site, service } = await stand.addSite(name, { payee });
+    const { id, siteIds } = stand.supervisor;
+    siteIds.push(site.id);
+    await dataOf(stand.manager.patch(`/users/${id}`, { siteIds }));
     return { siteId: site.id, serviceId: service.id };
   }
   await typed(utr(1));

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { priceStay, stayMinutes } from '@keystand/shared';
+import { dayInZone, priceStay, stayMinutes } from '@keystand/shared';
+import { applyPreview, previewStatement, statementOf } from '../../support/bank-statement';
 import { dataOf } from '../../support/client';
 import { placeOf } from './real-money';
 
@@ -149,10 +150,23 @@ export function deskFor(night, vehicle, [person, colleague], share = { feeMinor:
     return { code, amountMinor, tipMinor, providerRef: `UTR ${randomUUID()}` };
   }
 
+  const channel = random.pick(...Array(6).fill('webhook'), 'statement', 'both');
+  const statement = [];
+
+  /** Each statement repeats the stay's earlier transfers, and the manager accepts what it suggests. */
+  async function uploadStatement({ code, amountMinor, tipMinor, providerRef }) {
+    const text = random.pick(code.reference, `${providerRef}/${code.reference}`);
+    statement.push([dayInZone(server.clock.now(), stand.site.timezone), text, amountMinor + tipMinor]);
+    const preview = await previewStatement(stand.manager, statementOf(statement, stand.organisation.currency));
+    const accepted = preview.suggestions.map(({ row }) => row.row);
+    for (let tries = random.pick(1, 2); tries > 0; tries--) await applyPreview(stand.manager, preview, { accepted });
+  }
+
   /** The bank's word takes the place of any line that the desk has `typed` for the transfer. */
   async function bankReports(transfer, typed = undefined) {
     const { code, amountMinor, tipMinor, providerRef } = transfer;
-    for (let notices = random.pick(1, 2); notices > 0; notices--)
+    if (channel !== 'webhook') await uploadStatement(transfer);
+    for (let notices = channel === 'statement' ? 0 : random.pick(1, 2); notices > 0; notices--)
       expect(await books.bankPays(code, { amountMinor: amountMinor + tipMinor, providerRef })).toBe(200);
     if (typed) write({ qrMinor: -typed.qrMinor, tipMinor: -typed.tipMinor });
     writeTransfer(code, transfer);
