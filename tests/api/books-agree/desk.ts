@@ -157,9 +157,13 @@ export function deskFor(night, vehicle, [person, colleague], share = { feeMinor:
   async function uploadStatement({ code, amountMinor, tipMinor, providerRef }) {
     const text = random.pick(code.reference, `${providerRef}/${code.reference}`);
     statement.push([dayInZone(server.clock.now(), stand.site.timezone), text, amountMinor + tipMinor]);
-    const preview = await previewStatement(stand.manager, statementOf(statement, stand.organisation.currency));
+    const preview = await previewStatement(
+      stand.manager,
+      statementOf(statement, stand.organisation.currency),
+    );
     const accepted = preview.suggestions.map(({ row }) => row.row);
-    for (let tries = random.pick(1, 2); tries > 0; tries--) await applyPreview(stand.manager, preview, { accepted });
+    for (let tries = random.pick(1, 2); tries > 0; tries--)
+      await applyPreview(stand.manager, preview, { accepted });
   }
 
   /** The bank's word takes the place of any line that the desk has `typed` for the transfer. */

@@ -14,12 +14,16 @@ const balances = { refund_due: refundDueMinor, unpaid: unpaidMinor };
 /** Such a flag points at a stay's balance, which only money settles. */
 export const isAboutBalance = (kind: ReviewItem['kind']): kind is keyof typeof balances => kind in balances;
 
-function evidenceOf({ kind, vehicle, providerRef, detail }: ReviewItem, t: Translate) {
+function evidenceOf(
+  { kind, vehicle, providerRef, detail }: ReviewItem,
+  t: Translate,
+  day: (day: string) => string,
+) {
   if (kind === 'skip' && vehicle?.skip)
     return [t(`terms.skipReason.${vehicle.skip.reason}`), vehicle.skip.note];
   if ((kind === 'manual_qr' || kind === 'not_on_statement') && providerRef)
     return [t('review.bankReference', { reference: providerRef })];
-  if (kind === 'unmatched_deposit') return [detail?.day, detail?.reference];
+  if (kind === 'unmatched_deposit') return [detail?.day && day(detail.day), detail?.reference];
   if (kind === 'unverified_employee') return [vehicle?.employeeName, vehicle?.employeeCode];
   return detail?.tenantName ? [detail.tenantName, detail.note] : [];
 }
@@ -27,7 +31,7 @@ function evidenceOf({ kind, vehicle, providerRef, detail }: ReviewItem, t: Trans
 /** A flag in plain words. Its `sum` is the money at stake: the amount, or how far it is from the right one. */
 export function useFlagWords(item: ReviewItem) {
   const { t } = useTranslation();
-  const { money, currency, locale } = useFormat();
+  const { money, day, currency, locale } = useFormat();
   const { kind, amountMinor, expectedMinor, vehicle } = item;
   function presentBalance() {
     if (!vehicle || !isAboutBalance(kind)) return undefined;
@@ -46,6 +50,6 @@ export function useFlagWords(item: ReviewItem) {
       expected: money(expectedMinor ?? 0),
     }),
     balance: presentBalance(),
-    evidence: evidenceOf(item, t).filter(Boolean).join(' · '),
+    evidence: evidenceOf(item, t, day).filter(Boolean).join(' · '),
   };
 }

@@ -79,7 +79,7 @@ export const help = defineMessages({
       },
       payee: {
         title: 'Take QR payments',
-        text: 'Give each site a payee in Admin: UPI, Pix, SEPA or a payment link. Your bank confirms each payment, or a supervisor enters its reference.',
+        text: 'Give each site a payee in Admin: UPI, Pix, SEPA or a payment link. Your bank confirms each payment, or a supervisor enters its reference and you upload the bank’s statement in Review.',
       },
       review: {
         title: 'Review what stands out',
@@ -87,7 +87,7 @@ export const help = defineMessages({
       },
       reports: {
         title: 'See where the money went',
-        text: 'Reports shows takings, waived fees and fetch times for any days, for one site or all. History exports each handover as CSV.',
+        text: 'Reports shows takings, waived fees and fetch times for any days, for one site or all. History exports each handover for Excel or as CSV.',
       },
     },
   },
@@ -169,7 +169,7 @@ export const help = defineMessages({
       },
       payee: {
         title: 'Cobrar por QR',
-        text: 'Asigna a cada sede un beneficiario en Administración: UPI, Pix, SEPA o un enlace de pago. Tu banco confirma cada pago, o un supervisor escribe su referencia.',
+        text: 'Asigna a cada sede un beneficiario en Administración: UPI, Pix, SEPA o un enlace de pago. Tu banco confirma cada pago, o un supervisor escribe su referencia y tú subes el extracto en Revisión.',
       },
       review: {
         title: 'Revisar lo inusual',
@@ -177,7 +177,7 @@ export const help = defineMessages({
       },
       reports: {
         title: 'Ver adónde fue el dinero',
-        text: 'Informes muestra ingresos, cobros omitidos y tiempos de entrega de cualquier periodo, de una sede o de todas. Historial exporta cada entrega en CSV.',
+        text: 'Informes muestra ingresos, cobros omitidos y tiempos de entrega de cualquier periodo, de una sede o de todas. Historial exporta cada entrega en Excel o CSV.',
       },
     },
   },

@@ -147,7 +147,8 @@ export function readStatement(file: StatementFile, t: Translate) {
     t,
   );
   // On a quiet day the column of deposits is empty, and is the right one all the same.
-  table.layout.amount ||= chosen.amount ?? suggestColumns(table.outline.columns.map(({ heading }) => heading)).amount;
+  table.layout.amount ||=
+    chosen.amount ?? suggestColumns(table.outline.columns.map(({ heading }) => heading)).amount;
   const dates = table.lines.map(({ cells }) => cells[table.layout.date - 1] ?? '');
   const { likelyOrder, isDateOrderUnclear } = findDateOrder(dates, lastDay);
   const { direction = findDirection(table), dateOrder = likelyOrder } = chosen;
