@@ -25,7 +25,9 @@ test('a claim takes the prices of its moment, and the first ones if it is older 
   const reprice = (firstHourMinor) => (admin) =>
     admin.patch(`/tariffs/${stand.tariff.id}`, { firstHourMinor });
   const { id, ...terms } = stand.tariff;
-  const other = await dataOf(stand.manager.post('/tariffs', { ...terms, firstHourMinor: 1100 }));
+  const other = await dataOf(
+    stand.manager.post('/tariffs', { ...terms, name: 'Dearer', firstHourMinor: 1100 }),
+  );
   const moments = [
     { occurredAt: '2020-01-01T00:00:00Z' },
     await justBefore(reprice(700)),

@@ -31,6 +31,7 @@ test('a new site, tariff and service are listed for the manager, and for staff o
   expect(await dataOf(manager.get('/tariffs'))).toContainEqual(tariff);
   expect((await sitesOf(manager))[0]).toEqual({
     ...site,
+    tenants: [],
     services: [{ ...service, tariff: { ...tariff, timezone: 'Europe/London' } }],
   });
 

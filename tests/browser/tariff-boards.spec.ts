@@ -4,7 +4,8 @@ import { expect, expectAccessible, test } from '../support/browser';
 import { fieldOf } from '../support/claim';
 import { dataOf } from '../support/client';
 import { button, moreAction, sheetOf } from '../support/desk';
-import { flagsOn } from '../support/payments';
+import { connectBank, flagsOn } from '../support/payments';
+import { createStand } from '../support/stand';
 
 const group = (scope, name) => scope.getByRole('group', { name, exact: true });
 
@@ -120,4 +121,25 @@ test('with no signal, a car is moved to a flat-price service and paid for; it le
   await button(page, 'Hand over').click();
   await expect.poll(() => stand.read(car)).toMatchObject({ state: 'handed_over', totalMinor: 1210 });
   expect(await flagsOn(stand, car)).toEqual(['price_changed 1210 for 550']);
+});
+
+test('paying in advance: a QR is followed until the bank confirms it, and a second desk is stopped', async ({
+  server,
+  phoneOf,
+}) => {
+  const stand = await createStand(server, { tariff: { flatMinor: 1100 } });
+  const bank = await connectBank(stand);
+  const [byQr, twice] = [await stand.vehicleIn('in_route'), await stand.vehicleIn('parked')];
+  const page = await phoneOf(stand.supervisor);
+
+  await page.goto(`/app/vehicle/${byQr.id}/payment`);
+  await button(page, 'QR').click();
+  await expect.poll(() => stand.read(byQr)).toMatchObject({ payments: [{ amountMinor: 1210 }] });
+  await bank.pay((await stand.read(byQr)).payments[0]);
+  await expect(page.getByText('When the guest returns')).toBeVisible();
+
+  await page.goto(`/app/vehicle/${twice.id}/payment`);
+  await button(page, 'Cash').click();
+  await dataOf(stand.payCash(twice, { receivedMinor: 1210 }, stand.manager));
+  await expect(page.getByRole('alert')).toContainText('Already paid');
 });

@@ -1,15 +1,13 @@
 import { MAX_TAX_PARTS, partsOfRate, type Tariff } from '@keystand/shared';
 import { type Control, useFieldArray, useFormState, useWatch } from 'react-hook-form';
-import { View } from 'react-native';
 import type { z } from 'zod';
 import { Button } from '@/components/button';
 import { Field } from '@/components/field';
 import { FormField } from '@/components/form-field';
-import { IconButton } from '@/components/icon-button';
 import { Notice } from '@/components/notice';
 import { Text } from '@/components/text';
 import { useTranslation } from '@/lib/i18n';
-import { makeStyles } from '@/theme';
+import { FieldRow } from '../records/field-row';
 import { type TaxDetailsForm, taxDetailsForm } from './tax-details-form';
 
 interface TaxPartFieldsProps {
@@ -19,7 +17,6 @@ interface TaxPartFieldsProps {
 
 export function TaxPartFields({ control, tariffs }: TaxPartFieldsProps) {
   const { t, locale } = useTranslation();
-  const styles = useStyles();
   const { fields, append, remove } = useFieldArray({ control, name: 'taxParts' });
   const { taxParts: error } = useFormState({ control }).errors;
   const { data: parts = [] } = taxDetailsForm.shape.taxParts.safeParse(
@@ -32,7 +29,11 @@ export function TaxPartFields({ control, tariffs }: TaxPartFieldsProps) {
   return (
     <Field label={t('tax.site.parts')} hint={t('tax.site.partsHint')} error={(error?.root ?? error)?.message}>
       {fields.map(({ id }, index) => (
-        <View key={id} style={styles.part}>
+        <FieldRow
+          key={id}
+          removeLabel={t('tax.site.removePart', { number: index + 1 })}
+          onRemove={() => remove(index)}
+        >
           <FormField
             control={control}
             name={`taxParts.${index}.name`}
@@ -40,7 +41,6 @@ export function TaxPartFields({ control, tariffs }: TaxPartFieldsProps) {
             placeholder={t('tax.site.name')}
             hideLabel
             autoCapitalize="characters"
-            style={styles.field}
           />
           <FormField
             control={control}
@@ -48,21 +48,13 @@ export function TaxPartFields({ control, tariffs }: TaxPartFieldsProps) {
             label={t('tax.site.partRate', { number: index + 1 })}
             hideLabel
             inputMode="decimal"
-            style={styles.field}
             trailing={
               <Text variant="label" colour="muted">
                 %
               </Text>
             }
           />
-          <IconButton
-            icon="close"
-            variant="plain"
-            label={t('tax.site.removePart', { number: index + 1 })}
-            onPress={() => remove(index)}
-            style={styles.remove}
-          />
-        </View>
+        </FieldRow>
       ))}
       {unnamed && (
         <Notice
@@ -85,9 +77,3 @@ export function TaxPartFields({ control, tariffs }: TaxPartFieldsProps) {
     </Field>
   );
 }
-
-const useStyles = makeStyles(({ size, space }) => ({
-  part: { flexDirection: 'row', alignItems: 'flex-start', gap: space.xs },
-  field: { flex: 1 },
-  remove: { marginTop: (size.control - size.touch) / 2 },
-}));

@@ -1,16 +1,13 @@
 import { type FieldError, get, useFieldArray, useFormState } from 'react-hook-form';
-import { View } from 'react-native';
 import { Button } from '@/components/button';
 import { Field } from '@/components/field';
 import { FormField } from '@/components/form-field';
-import { IconButton } from '@/components/icon-button';
 import { useTranslation } from '@/lib/i18n';
-import { makeStyles } from '@/theme';
+import { FieldRow } from '../records/field-row';
 import type { RateProps } from './tariff-form';
 
 export function StepFields({ control, path }: RateProps) {
   const { t } = useTranslation();
-  const styles = useStyles();
   const name = `${path}steps` as const;
   const { fields, append, remove } = useFieldArray({ control, name });
   const error: FieldError | undefined = get(useFormState({ control }).errors, name);
@@ -22,7 +19,11 @@ export function StepFields({ control, path }: RateProps) {
       error={(error?.root ?? error)?.message}
     >
       {fields.map(({ id }, index) => (
-        <View key={id} style={styles.step}>
+        <FieldRow
+          key={id}
+          removeLabel={t('prices.form.removeStep', { number: index + 1 })}
+          onRemove={() => remove(index)}
+        >
           <FormField
             control={control}
             name={`${name}.${index}.upToMinutes`}
@@ -30,7 +31,6 @@ export function StepFields({ control, path }: RateProps) {
             placeholder={t('prices.form.stepLengthHint')}
             hideLabel
             autoCapitalize="none"
-            style={styles.half}
           />
           <FormField
             control={control}
@@ -39,16 +39,8 @@ export function StepFields({ control, path }: RateProps) {
             placeholder={t('prices.form.stepPriceHint')}
             hideLabel
             inputMode="decimal"
-            style={styles.half}
           />
-          <IconButton
-            icon="close"
-            variant="plain"
-            label={t('prices.form.removeStep', { number: index + 1 })}
-            onPress={() => remove(index)}
-            style={styles.remove}
-          />
-        </View>
+        </FieldRow>
       ))}
       <Button
         compact
@@ -60,9 +52,3 @@ export function StepFields({ control, path }: RateProps) {
     </Field>
   );
 }
-
-const useStyles = makeStyles(({ size, space }) => ({
-  step: { flexDirection: 'row', gap: space.xs },
-  half: { flex: 1 },
-  remove: { height: size.control, marginHorizontal: -space.xs },
-}));
