@@ -25,6 +25,7 @@ const named = {
   skip: ['vehicle.action.skip'],
   alreadyPaid: ['payment.paid.kept'],
   refund: ['vehicle.action.receipt', 'receipt.refund.title', 'receipt.changeMethod.title'],
+  company: ['vehicle.action.receipt', 'tax.buyer.add'],
   cashUp: ['board.more', 'board.place.cashUp', 'cashUp.countDrawer'],
   offline: ['sync.attention.title'],
   duty: ['drivers.onDuty', 'drivers.available'],

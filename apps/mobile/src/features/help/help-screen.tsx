@@ -25,6 +25,7 @@ const topics: Record<Role, Topic[]> = {
     ['skip', 'shield-checkmark-outline', 'indigo'],
     ['alreadyPaid', 'hand-left-outline', 'warning'],
     ['refund', 'return-down-back-outline', 'indigo'],
+    ['company', 'business-outline', 'success'],
     ['cashUp', 'calculator-outline', 'accent'],
     offline,
   ],

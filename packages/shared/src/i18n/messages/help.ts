@@ -37,6 +37,10 @@ export const help = defineMessages({
         title: 'Refund or correct a payment',
         text: 'Find the stay in History and open its Receipt. Tap Refund or Correct payment, write a note and pass the phone to a manager for their PIN.',
       },
+      company: {
+        title: 'Put a company on a receipt',
+        text: 'Open the Receipt and tap Add company. A new receipt replaces the first. It needs a connection, and you can do it later from History.',
+      },
       cashUp: {
         title: 'End your shift',
         text: 'Open Cash-up, under More on a phone, and tap Count drawer. Enter the float and the cash that you counted. You then see what was expected and any difference, and can print the slip.',
@@ -126,6 +130,10 @@ export const help = defineMessages({
       refund: {
         title: 'Reembolsar o corregir un pago',
         text: 'Busca la estancia en Historial y abre su Recibo. Toca Reembolsar o Corregir pago, escribe una nota y pasa el teléfono a un gerente para que escriba su PIN.',
+      },
+      company: {
+        title: 'Poner una empresa en un recibo',
+        text: 'Abre el Recibo y toca Añadir empresa. Un recibo nuevo sustituye al primero. Hace falta conexión, y puedes hacerlo luego desde el Historial.',
       },
       cashUp: {
         title: 'Terminar el turno',
