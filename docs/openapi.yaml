@@ -2035,6 +2035,59 @@ components:
       required:
         - secret
         - url
+    PlateReadings:
+      type: object
+      properties:
+        readings:
+          type: array
+          items:
+            type: object
+            properties:
+              plate:
+                type: string
+                description: Latin capitals and digits
+              confidence:
+                type: number
+                minimum: 0
+                maximum: 1
+            required:
+              - plate
+              - confidence
+          description: Up to three, the best first. Empty where the photo shows no plate
+        sure:
+          type: boolean
+          description: Whether the best reading is sure enough to fill in unasked
+        box:
+          type:
+            - object
+            - 'null'
+          properties:
+            left:
+              type: number
+              minimum: 0
+              maximum: 1
+            top:
+              type: number
+              minimum: 0
+              maximum: 1
+            width:
+              type: number
+              minimum: 0
+              maximum: 1
+            height:
+              type: number
+              minimum: 0
+              maximum: 1
+          required:
+            - left
+            - top
+            - width
+            - height
+          description: Where the best reading’s plate is, in shares of the upright photo’s width and height
+      required:
+        - readings
+        - sure
+        - box
     FlagDetail:
       type:
         - object
@@ -9628,6 +9681,55 @@ paths:
             text/html:
               schema:
                 type: string
+        default:
+          description: Failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Failure'
+  /sites/{id}/plate-readings:
+    post:
+      tags:
+        - sites
+      summary: Read the plate in a JPEG, PNG or WebP photo of a car. Nothing is stored
+      description: 'Roles: supervisor, manager'
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+      requestBody:
+        required: true
+        content:
+          multipart/form-data:
+            schema:
+              type: object
+              properties:
+                photo:
+                  type: string
+                  format: binary
+                  description: At most 10485760 bytes
+              required:
+                - photo
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  success:
+                    type: boolean
+                    enum:
+                      - true
+                  data:
+                    $ref: '#/components/schemas/PlateReadings'
+                required:
+                  - success
+                  - data
         default:
           description: Failure
           content:

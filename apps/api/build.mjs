@@ -13,6 +13,7 @@ await build({
     server: 'src/server.ts',
     'roster.worker': 'src/modules/employees/roster.worker.ts',
     'statement.worker': 'src/modules/bank/statement/statement.worker.ts',
+    'plates.worker': 'src/modules/plates/plates.worker.ts',
     backups: 'scripts/backups.ts',
     'create-organisation': 'scripts/create-organisation.ts',
   },

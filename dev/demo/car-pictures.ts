@@ -20,23 +20,44 @@ const paints: Record<CarColour, number> = {
   Orange: 0xea7420,
 };
 
-type Shape = (x: number, y: number) => boolean;
-const box =
+export type Shape = (x: number, y: number) => boolean;
+export const box =
   (left: number, top: number, right: number, bottom: number): Shape =>
   (x, y) =>
     x >= left && x < right && y >= top && y < bottom;
-const oval =
+export const oval =
   (cx: number, cy: number, rx: number, ry = rx): Shape =>
   (x, y) =>
     ((x - cx) / rx) ** 2 + ((y - cy) / ry) ** 2 <= 1;
-const above =
+export const above =
   (limit: number, shape: Shape): Shape =>
   (x, y) =>
     y < limit && shape(x, y);
 
-/** A car in a garage, seen from the side. Earlier layers lie in front; one with no colour takes the paint. */
-const layers: [Shape, number?][] = [
-  ...[270, 700].flatMap((x): [Shape, number][] => [
+/** Earlier layers lie in front; one with no colour takes the car's paint. */
+export type Layer = [Shape, number?];
+
+export function painterOf(layers: Layer[]) {
+  const scene = Array.from({ length: WIDTH * HEIGHT }, (_, at) => {
+    const x = at % WIDTH;
+    return layers.find(([covers]) => covers(x, (at - x) / WIDTH))?.[1];
+  });
+  return (colour: CarColour) => {
+    const pixels = Buffer.alloc(scene.length * 3);
+    scene.forEach((fixed, at) => pixels.writeUIntBE(fixed ?? paints[colour], at * 3, 3));
+    return sharp(pixels, { raw: { width: WIDTH, height: HEIGHT, channels: 3 } });
+  };
+}
+
+export const garage: Layer[] = [
+  [box(0, 640, WIDTH, 652), 0xfacc15],
+  [box(0, 470, WIDTH, HEIGHT), 0x778395],
+  [box(0, 130, WIDTH, 170), 0x7c9cc9],
+  [box(0, 0, WIDTH, HEIGHT), 0xaab6c6],
+];
+
+const fromTheSide: Layer[] = [
+  ...[270, 700].flatMap((x): Layer[] => [
     [oval(x, 500, 14), 0x475569],
     [oval(x, 500, 42), 0xd5dbe3],
     [oval(x, 500, 72), 0x111827],
@@ -50,10 +71,7 @@ const layers: [Shape, number?][] = [
   [above(505, oval(560, 450, 335, 100))],
   [above(505, oval(270, 440, 192, 95))],
   [oval(485, 570, 420, 22), 0x4b5666],
-  [box(0, 640, WIDTH, 652), 0xfacc15],
-  [box(0, 470, WIDTH, HEIGHT), 0x778395],
-  [box(0, 130, WIDTH, 170), 0x7c9cc9],
-  [box(0, 0, WIDTH, HEIGHT), 0xaab6c6],
+  ...garage,
 ];
 
 /** Demo cars of one colour share a picture. */
@@ -61,14 +79,9 @@ export const pictureIdOf = (colour: string) =>
   `6b657973-7461-4e64-9000-${String(carColours.findIndex((name) => name === colour)).padStart(12, '0')}`;
 
 export async function storeCarPictures(photos: PhotoStore) {
-  const scene = Array.from(
-    { length: WIDTH * HEIGHT },
-    (_, at) => layers.find(([covers]) => covers(at % WIDTH, Math.floor(at / WIDTH)))?.[1],
-  );
+  const paint = painterOf(fromTheSide);
   for (const colour of carColours) {
-    const pixels = Buffer.alloc(scene.length * 3);
-    scene.forEach((fixed, at) => pixels.writeUIntBE(fixed ?? paints[colour], at * 3, 3));
-    const picture = sharp(pixels, { raw: { width: WIDTH, height: HEIGHT, channels: 3 } });
+    const picture = paint(colour);
     const keys = photoKeys(pictureIdOf(colour));
     await photos.put(keys.thumb, await picture.clone().resize(320).jpeg().toBuffer());
     await photos.put(keys.full, await picture.blur(0.8).jpeg().toBuffer());

@@ -5,7 +5,7 @@ import { closeContext, openContext } from '../../apps/api/src/shared/context';
 import { createInstallation } from '../../dev/installation';
 import { listen } from '../../dev/listen';
 
-// The API runs from source here, so the process that it starts to read a roster must load TypeScript too.
+// The API runs from source here, so the processes that it starts to read files and plates must load TypeScript too.
 process.execArgv.push('--require', 'tsx/cjs');
 
 /** Runs with real time until it is moved or stopped. */

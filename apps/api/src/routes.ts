@@ -15,6 +15,7 @@ import { lobbyRoutes } from './modules/lobby/lobby.routes';
 import { organisationsRoutes } from './modules/organisations/organisations.routes';
 import { paymentsRoutes } from './modules/payments/payments.routes';
 import { photosRoutes } from './modules/photos/photos.routes';
+import { platesRoutes } from './modules/plates/plates.routes';
 import { privateLinksRoutes } from './modules/private-links/private-links.routes';
 import { receptionRoutes } from './modules/reception/reception.routes';
 import { reportsRoutes } from './modules/reports/reports.routes';
@@ -52,6 +53,7 @@ export const routes = [
   ...organisationsRoutes,
   ...privateLinksRoutes,
   ...receptionRoutes,
+  ...platesRoutes,
   ...reportsRoutes,
   ...reviewRoutes,
   ...servicesRoutes,

@@ -8,6 +8,7 @@ import { makePhoto } from '../../support/photos';
 import { activityRoutes } from './activity-routes';
 import { bankStatementRoutes } from './bank-statement-routes';
 import { checkOutRoutes } from './check-out-routes';
+import { plateRoutes } from './plate-routes';
 import { taxRoutes } from './tax-routes';
 import { tenantRoutes } from './tenant-routes';
 import { guestRoutes } from './guest-routes';
@@ -89,6 +90,7 @@ export const routeTable = {
   ...activityRoutes,
   ...bankStatementRoutes,
   ...checkOutRoutes,
+  ...plateRoutes,
   ...taxRoutes,
   ...tenantRoutes,
   'GET /health': ['anyone', 'own', nothing],

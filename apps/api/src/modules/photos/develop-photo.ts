@@ -22,10 +22,12 @@ sharp.concurrency(1);
 const decodingTurn = turns(availableParallelism() < 4 ? 1 : 2);
 
 /** Sorts a picture, or refuses it, by its header alone. */
-async function kindOf(upload: Buffer) {
+export async function checkPhoto(upload: Buffer) {
   const { format, isProgressive, width, height } = await sharp(upload, {
     limitInputPixels: false,
-  }).metadata();
+  })
+    .metadata()
+    .catch(refuse);
   const kind = format === 'jpeg' && !isProgressive ? baselineJpegs : otherPictures;
   const { maxPixels } = kind;
   if (width * height > maxPixels || Math.max(width, height) > MAX_SIDE) {
@@ -34,24 +36,31 @@ async function kindOf(upload: Buffer) {
   return kind;
 }
 
+function refuse(error: unknown): never {
+  throw error instanceof Refusal ? error : new Refusal('not_an_image');
+}
+
+const upright = (picture: Buffer, side: number) =>
+  sharp(picture, { autoOrient: true, failOn: 'error' }).resize(side, side, {
+    fit: 'inside',
+    withoutEnlargement: true,
+  });
+
 async function reencode(upload: Buffer) {
-  const full = await sharp(upload, { autoOrient: true, failOn: 'error' })
-    .resize(FULL_SIDE, FULL_SIDE, { fit: 'inside', withoutEnlargement: true })
-    .jpeg({ quality: 82 })
-    .toBuffer();
-  const thumb = await sharp(full)
-    .resize(THUMB_SIDE, THUMB_SIDE, { fit: 'inside', withoutEnlargement: true })
-    .jpeg({ quality: 72 })
-    .toBuffer();
+  const full = await upright(upload, FULL_SIDE).jpeg({ quality: 82 }).toBuffer();
+  const thumb = await upright(full, THUMB_SIDE).jpeg({ quality: 72 }).toBuffer();
   return { full, thumb };
 }
 
 /** Decodes an upload and writes it afresh: upright, bounded in size and with no metadata, beside a thumbnail. */
 export async function developPhoto(upload: Buffer) {
-  try {
-    const { inTurn } = await kindOf(upload);
-    return await inTurn(() => decodingTurn(() => reencode(upload)));
-  } catch (error) {
-    throw error instanceof Refusal ? error : new Refusal('not_an_image');
-  }
+  const { inTurn } = await checkPhoto(upload);
+  return inTurn(() => decodingTurn(() => reencode(upload))).catch(refuse);
+}
+
+/** Decodes an upload that has been checked: upright, bounded in size, as red, green and blue bytes. */
+export async function pixelsOf(upload: Buffer) {
+  const raw = upright(upload, FULL_SIDE).removeAlpha().toColourspace('srgb').raw();
+  const { data, info } = await raw.toBuffer({ resolveWithObject: true }).catch(refuse);
+  return { width: info.width, height: info.height, pixels: data };
 }

@@ -18,7 +18,7 @@ import { rateLimit } from '../rate-limit';
 import { bodyParserFor, readBody } from './body';
 import { languageOf } from './language';
 import { turns } from './turns';
-import { withUpload } from './upload';
+import { type UploadTurn, withUpload } from './upload';
 
 export type ApiRequest<E extends Endpoint> = ParsedInput<E> & {
   user: E['access'] extends 'public' ? undefined : Requester;
@@ -76,8 +76,15 @@ function checkedRequest<E extends Endpoint>(
   return request as ApiRequest<E>;
 }
 
-/** Puts a controller behind its endpoint's sign-in, role check, validation and envelope. */
-export function route<E extends Endpoint>(endpoint: E, handler: Handler<NoInfer<E>>): Route {
+/**
+ * Puts a controller behind its endpoint's sign-in, role check, validation and envelope. Uploads that are slow to handle
+ * bring turns of their own, so that they keep no photo of a car waiting.
+ */
+export function route<E extends Endpoint>(
+  endpoint: E,
+  handler: Handler<NoInfer<E>>,
+  uploadTurn?: UploadTurn,
+): Route {
   const { upload, media, status = 200 } = endpoint;
   return {
     endpoint,
@@ -92,7 +99,7 @@ export function route<E extends Endpoint>(endpoint: E, handler: Handler<NoInfer<
         return handler(request, context);
       }
       const data = await (upload
-        ? withUpload(endpoint, { req, res, orgId: user?.orgId }, handle)
+        ? withUpload(endpoint, { req, res, orgId: user?.orgId }, handle, uploadTurn)
         : readBody(bodyParserFor(endpoint), req, res).then(handle));
       if (media) return;
       const json = data instanceof JsonText ? data.text : JSON.stringify(data ?? null);

@@ -7,9 +7,17 @@ import { type Endpoint, Refusal } from '@keystand/shared';
 import type { Request, Response } from 'express';
 import type { StorageEngine } from 'multer';
 import { bodyParserFor, readBody } from './body';
+import { hangUpSignal } from './hang-up';
 import { fairTurns, turns } from './turns';
 
-const memoryTurn = fairTurns({ inAll: 8, each: 4 });
+/** Says when an upload is brought into memory and handled. */
+export type UploadTurn = <T>(
+  orgId: string | undefined,
+  work: () => Promise<T>,
+  hangUp: AbortSignal,
+) => Promise<T>;
+
+const memoryTurn: UploadTurn = fairTurns({ inAll: 8, each: 4 });
 /** All uploads together are taken in a chunk at a time, so that other requests get in between. */
 const chunkTurn = turns(1);
 
@@ -36,6 +44,7 @@ export async function withUpload<T>(
   endpoint: Endpoint,
   { req, res, orgId }: { req: Request; res: Response; orgId?: string },
   handle: () => Promise<T>,
+  inTurn = memoryTurn,
 ) {
   const path = join(tmpdir(), `keystand-upload-${randomUUID()}`);
   const spool = await open(path, 'wx+', 0o600);
@@ -44,10 +53,11 @@ export async function withUpload<T>(
     // The parser would wait for ever on a caller who has gone.
     if (req.destroyed) throw new Refusal('unreadable');
     await readBody(bodyParserFor(endpoint, storageIn(spool)), req, res);
-    return await memoryTurn(orgId, async () => {
+    const work = async () => {
       if (req.file) req.file.buffer = await contentsOf(spool);
       return handle();
-    });
+    };
+    return await inTurn(orgId, work, hangUpSignal(res));
   } finally {
     await spool.close();
   }
