@@ -8087,7 +8087,13 @@ paths:
                       - type: boolean
                       - type: 'null'
                       - type: array
-                        items: {}
+                        items:
+                          anyOf:
+                            - type: string
+                            - type: number
+                            - type: object
+                              properties: {}
+                              additionalProperties: {}
                       - type: object
                         properties: {}
                         additionalProperties: {}
@@ -9280,7 +9286,13 @@ paths:
                       - type: boolean
                       - type: 'null'
                       - type: array
-                        items: {}
+                        items:
+                          anyOf:
+                            - type: string
+                            - type: number
+                            - type: object
+                              properties: {}
+                              additionalProperties: {}
                       - type: object
                         properties: {}
                         additionalProperties: {}
@@ -11260,7 +11272,13 @@ paths:
                       - type: boolean
                       - type: 'null'
                       - type: array
-                        items: {}
+                        items:
+                          anyOf:
+                            - type: string
+                            - type: number
+                            - type: object
+                              properties: {}
+                              additionalProperties: {}
                       - type: object
                         properties: {}
                         additionalProperties: {}
@@ -11592,7 +11610,13 @@ paths:
                       - type: boolean
                       - type: 'null'
                       - type: array
-                        items: {}
+                        items:
+                          anyOf:
+                            - type: string
+                            - type: number
+                            - type: object
+                              properties: {}
+                              additionalProperties: {}
                       - type: object
                         properties: {}
                         additionalProperties: {}
@@ -11709,7 +11733,13 @@ paths:
                       - type: boolean
                       - type: 'null'
                       - type: array
-                        items: {}
+                        items:
+                          anyOf:
+                            - type: string
+                            - type: number
+                            - type: object
+                              properties: {}
+                              additionalProperties: {}
                       - type: object
                         properties: {}
                         additionalProperties: {}
@@ -12091,7 +12121,13 @@ paths:
                       - type: boolean
                       - type: 'null'
                       - type: array
-                        items: {}
+                        items:
+                          anyOf:
+                            - type: string
+                            - type: number
+                            - type: object
+                              properties: {}
+                              additionalProperties: {}
                       - type: object
                         properties: {}
                         additionalProperties: {}
@@ -12459,7 +12495,13 @@ paths:
                       - type: boolean
                       - type: 'null'
                       - type: array
-                        items: {}
+                        items:
+                          anyOf:
+                            - type: string
+                            - type: number
+                            - type: object
+                              properties: {}
+                              additionalProperties: {}
                       - type: object
                         properties: {}
                         additionalProperties: {}
@@ -12957,7 +12999,13 @@ paths:
                       - type: boolean
                       - type: 'null'
                       - type: array
-                        items: {}
+                        items:
+                          anyOf:
+                            - type: string
+                            - type: number
+                            - type: object
+                              properties: {}
+                              additionalProperties: {}
                       - type: object
                         properties: {}
                         additionalProperties: {}
@@ -13433,7 +13481,13 @@ paths:
                       - type: boolean
                       - type: 'null'
                       - type: array
-                        items: {}
+                        items:
+                          anyOf:
+                            - type: string
+                            - type: number
+                            - type: object
+                              properties: {}
+                              additionalProperties: {}
                       - type: object
                         properties: {}
                         additionalProperties: {}

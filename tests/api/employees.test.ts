@@ -32,6 +32,7 @@ describe('badges', () => {
       employeeCode: 'E1',
       name: 'Ann Lee',
       company: 'Acme',
+      tenantId: expect.any(String),
       qrPayload,
       verified: true,
     });

@@ -25,7 +25,8 @@ async function answerTo(fields, address = path) {
 
 test('a reception validates a visitor as people type it, and the guest’s page says who pays what', async () => {
   const car = await owing1210(stand, { token: 'A12', plate: 'MH 12 AB-123' });
-  for (const plate of [' b 123', '١٢٣']) expect(await answerTo({ token: ' a12', plate })).toBe('validated');
+  for (const plate of ['bI23', ' b 123', '١٢٣'])
+    expect(await answerTo({ token: ' a12', plate })).toBe('validated');
   const { validation, events } = await stand.read(car);
   expect(validation).toMatchObject({ tenantId: tenant.id, by: 'reception' });
   expect(events.filter(({ kind }) => kind === 'validate')).toMatchObject([{ byUserId: null }]);

@@ -13,7 +13,7 @@ const fieldValue = z.union([
   z.number(),
   z.boolean(),
   z.null(),
-  z.array(z.unknown()),
+  z.array(z.union([z.string(), z.number(), z.looseObject({})])),
   z.looseObject({}),
 ]);
 

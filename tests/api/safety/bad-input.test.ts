@@ -43,7 +43,7 @@ test.each(withInput)('%s refuses impossible values in every field, and fails on 
   let { stand, request } = await prepare(server, name);
   const faults = [];
   for (const [field, format] of fieldsOf(endpoint, request)) {
-    const isJson = field.startsWith('body') && !endpoint.upload;
+    const isJson = field.startsWith('body') && !endpoint.upload && !endpoint.form;
     const never = [...(isJson ? neverJson : neverText), ...(format.startsWith('date') ? neverDates : [])];
     for (const value of [...never, ...(isJson ? oddJson : oddText)]) {
       const { status } = await send(

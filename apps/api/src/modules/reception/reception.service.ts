@@ -1,5 +1,6 @@
 import {
   billAt,
+  foldPlate,
   idFrom,
   type ReceptionAnswer,
   receptionAnswers,
@@ -73,7 +74,7 @@ async function findAndValidate(
   const { id: tenantId, orgId, siteIds, linkSecret, visitorCover } = tenant;
   if (!visitorCover) return 'not_covered';
   await guesses.spend(context, linkSecret);
-  const ending = searchKey(typed.plate);
+  const ending = foldPlate(typed.plate);
   const isLongEnough = [...ending].length >= PLATE_ENDING;
   const cars = await context.db.manager.findBy(VehicleEntity, {
     siteId: In(siteIds),
@@ -82,7 +83,7 @@ async function findAndValidate(
     customerType: 'visitor',
   });
   const [car, twin] = cars.filter(({ plate }) =>
-    isLongEnough ? searchKey(plate).endsWith(ending) : searchKey(plate) === ending,
+    isLongEnough ? foldPlate(plate).endsWith(ending) : foldPlate(plate) === ending,
   );
   if (!car || twin) return isLongEnough && !twin ? 'no_match' : 'too_short';
 
