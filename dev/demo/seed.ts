@@ -1,6 +1,7 @@
 import { faker } from '@faker-js/faker/locale/en_IN';
 import { OrganisationEntity } from '../../apps/api/src/database/entities/organisations.entity';
 import type { Context } from '../../apps/api/src/shared/context';
+import { addDemoActivity } from './activity';
 import { storeCarPictures } from './car-pictures';
 import { closeDemoBooks } from './cash-ups';
 import { addDemoGuests } from './guests';
@@ -10,14 +11,16 @@ import { setUpTenants } from './tenants';
 import { finishedStays, openStays } from './traffic';
 
 /** Adds the demo organisation unless it is there: two sites, cars in every stage and a month of history. */
-export async function seedDemo({ db, photos, clock }: Context) {
+export async function seedDemo(context: Context) {
+  const { db, photos, clock } = context;
   await storeCarPictures(photos);
   if (await db.manager.existsBy(OrganisationEntity, { id: DEMO_ORGANISATION_ID })) return;
 
   const now = clock.now();
   faker.seed(7);
-  await db.transaction(async (transaction) => {
-    for (const staffed of await createDemoOrganisation(transaction, faker, now)) {
+  const [tower] = await db.transaction(async (transaction) => {
+    const stands = await createDemoOrganisation(transaction, faker, now);
+    for (const staffed of stands) {
       const stand = { ...staffed, tenants: await setUpTenants(transaction, staffed) };
       await storeStays(transaction, [
         ...finishedStays(faker, stand, now, 31, 35),
@@ -26,6 +29,8 @@ export async function seedDemo({ db, photos, clock }: Context) {
     }
     await addDemoGuests(transaction, now);
     await closeDemoBooks(transaction, faker, now);
+    return stands;
   });
+  await addDemoActivity(context, tower);
   await db.query('ANALYZE');
 }

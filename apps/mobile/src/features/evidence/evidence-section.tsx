@@ -1,4 +1,4 @@
-import { hasAccess, isOnBoard, type PhotoStage, type Role, type VehicleDetail } from '@keystand/shared';
+import { isErased, hasAccess, isOnBoard, type PhotoStage, type Role, type VehicleDetail } from '@keystand/shared';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Card } from '@/components/card';
@@ -37,7 +37,7 @@ export function EvidenceSection({ vehicle }: { vehicle: VehicleDetail }) {
       <Card>
         {photos.length === 0 && (
           <Text variant="secondary" colour="muted">
-            {t('evidence.none')}
+            {t(isErased(vehicle) ? 'vehicle.event.erase' : 'evidence.none')}
           </Text>
         )}
         <PhotoGrid>

@@ -6,6 +6,7 @@ import { feeCard } from './fee-card';
 import { identityCard } from './identity-card';
 import { payAtDeskNote, payCard } from './pay-card';
 import { pricesCard } from './prices-card';
+import { privacyNote } from './privacy-note';
 import { receiptCard } from './receipt-card';
 import { stageOf } from './stage';
 import { statusCard } from './status-card';
@@ -29,6 +30,7 @@ export async function ticketPage(ticket: Visit, reader: Reader): Promise<Page> {
       money: ticket.vehicle.handedOverAt ? receiptCard(ticket, reader) : feeCard(ticket, reader),
       desk: payAtDeskNote(ticket, reader),
       prices: !ticket.vehicle.handedOverAt && pricesCard(ticket, reader),
+      privacy: privacyNote(ticket, reader),
     },
   };
 }
