@@ -6,7 +6,10 @@ import type { DemoStand } from './organisation';
 
 /** An open day with a longer grace, and an export, made as Admin makes them so that Activity has them. */
 export async function addDemoActivity(context: Context, { site, manager, supervisor }: DemoStand) {
-  const daysAgo = (days: number) => ({ ...context, clock: { now: () => addMs(context.clock.now(), -days * DAY_MS) } });
+  const daysAgo = (days: number) => ({
+    ...context,
+    clock: { now: () => addMs(context.clock.now(), -days * DAY_MS) },
+  });
   const signedIn = { sessionId: '', orgSiteIds: [site.id] };
   const user = { ...manager, ...signedIn };
 

@@ -10,12 +10,15 @@ const storedOn = (page) =>
   page.evaluate(async () => {
     const done = (request) => new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
     const folders = (await indexedDB.databases()).filter(({ name }) => name.startsWith('keystand-'));
-    const read = async ({ name }) => done((await done(indexedDB.open(name))).transaction('files').objectStore('files').getAll());
+    const read = async ({ name }) =>
+      done((await done(indexedDB.open(name))).transaction('files').objectStore('files').getAll());
     return JSON.stringify([localStorage, await Promise.all(folders.map(read))]);
   });
 
 const photosOn = async (page) =>
-  (await Promise.all(['photos', 'thumbnails', 'viewed-photos'].map((folder) => storedFiles(page, folder)))).flat();
+  (
+    await Promise.all(['photos', 'thumbnails', 'viewed-photos'].map((folder) => storedFiles(page, folder)))
+  ).flat();
 
 test('a manager reads who changed and exported what, and filters it', async ({ stand, phoneOf }) => {
   await dataOf(stand.manager.patch(`/tariffs/${stand.tariff.id}`, { graceMinutes: 600, firstHourMinor: 50 }));
@@ -34,14 +37,23 @@ test('a manager reads who changed and exported what, and filters it', async ({ s
   await expect(change).toBeHidden();
 });
 
-test('an erased guest leaves a desk phone that had no signal at the time', async ({ server, stand, phoneOf }) => {
+test('an erased guest leaves a desk phone that had no signal at the time', async ({
+  server,
+  stand,
+  phoneOf,
+}) => {
   const desk = await phoneOf(stand.supervisor);
   await claimCar(desk, { plate: 'QX 77 ZZQ', name: 'Zebedee Quux' });
   await expect.poll(async () => (await stand.board())[0].photoUrls).toHaveLength(1);
   await cardOf(desk, '12').click();
   server.clock.advanceMinutes(12);
   const [{ id, version }] = await stand.board();
-  await dataOf(stand.supervisor.post(`/vehicles/${id}/early-return`, { reason: 'guest_returned', expectedVersion: version }));
+  await dataOf(
+    stand.supervisor.post(`/vehicles/${id}/early-return`, {
+      reason: 'guest_returned',
+      expectedVersion: version,
+    }),
+  );
   await payExactCash(desk);
   await expect.poll(() => storedFiles(desk, 'caches')).toContain('paid-cars.json');
   await stand.vehicleIn('parked', { plate: 'KA 01 OTHER', visitorName: 'ZEBEDEE QUUX' });

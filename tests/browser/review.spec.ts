@@ -99,14 +99,24 @@ test('a refund due or a debt shows what is left of it, and the bank can settle o
   await expect(itemOf(page, 'Unpaid')).not.toContainText('Still unpaid');
 });
 
-test('a manager closes several items with one note, and leaves their own to another', async ({ server, stand, phoneOf }) => {
+test('a manager closes several items with one note, and leaves their own to another', async ({
+  server,
+  stand,
+  phoneOf,
+}) => {
   const books = await booksOf(server, stand);
   await stand.addPerson('manager', 'Noor Aziz');
   await books.skip(await books.due());
   for (const countedMinor of [100, 200]) await dataOf(books.close({ countedMinor }));
   const page = await phoneOf(stand.manager);
   await page.goto('/app/review');
-  for (const name of ['Select several', 'Select all (2)', 'Close 2 items', 'Checked, all in order', 'Close with note'])
+  for (const name of [
+    'Select several',
+    'Select all (2)',
+    'Close 2 items',
+    'Checked, all in order',
+    'Close with note',
+  ])
     await button(page, name).click();
   await expect(page.getByText('2 items closed')).toBeVisible();
   await expect(itemOf(page, 'Drawer difference')).toHaveCount(0);

@@ -31,7 +31,11 @@ export const tenantRoutes = {
   ],
   'GET /tenants': ['manager', 'own', (stand) => addTenant(stand).then(() => ({}))],
   'POST /tenants': ['manager', 'organisation', (stand) => ({ body: tenantBody(stand) })],
-  'PATCH /tenants/:id': ['manager', 'organisation', ofTenant(({ site }) => ({ name: 'Initech', siteIds: [site.id] }))],
+  'PATCH /tenants/:id': [
+    'manager',
+    'organisation',
+    ofTenant(({ site }) => ({ name: 'Initech', siteIds: [site.id] })),
+  ],
   'POST /tenants/:id/merge': [
     'manager',
     'organisation',
@@ -40,11 +44,15 @@ export const tenantRoutes = {
   'DELETE /tenants/:id': ['manager', 'organisation', ofTenant()],
   'GET /tenants/:id/link': ['manager', 'organisation', ofTenant()],
   'POST /tenants/:id/link': ['manager', 'organisation', ofTenant()],
-  'DELETE /tenants/:id/link': ['manager', 'organisation', async (stand) => {
- const tenant = await addTenant(stand);
- await receptionPath(stand, tenant);
- return { params: { id: tenant.id } };
-}],
+  'DELETE /tenants/:id/link': [
+    'manager',
+    'organisation',
+    async (stand) => {
+      const tenant = await addTenant(stand);
+      await receptionPath(stand, tenant);
+      return { params: { id: tenant.id } };
+    },
+  ],
   'POST /vehicles/:id/validation': ['supervisor', 'site', ofStay(false)],
   'POST /vehicles/:id/validation/removal': ['supervisor', 'site', ofStay(true)],
   'POST /vehicles/:id/validation/credit': [

@@ -1,4 +1,11 @@
-import { isErased, hasAccess, isOnBoard, type PhotoStage, type Role, type VehicleDetail } from '@keystand/shared';
+import {
+  isErased,
+  hasAccess,
+  isOnBoard,
+  type PhotoStage,
+  type Role,
+  type VehicleDetail,
+} from '@keystand/shared';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Card } from '@/components/card';
