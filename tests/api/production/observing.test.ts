@@ -20,7 +20,8 @@ test('logs are JSON, and hold no code, PIN, token, guest link or contact detail,
   await manager.get('/employees/by-qr', { payload: badge });
   await manager.get('/vehicles/history', { siteId: stand.site.id, name: guest.visitorName });
   const vehicle = await stand.vehicleIn('parked', guest);
-  for (const path of ['/t/', '/t/t/', '/e/', '/lobby/', '/vehicles/']) await manager.get(path + vehicle.ticketSecret);
+  for (const path of ['/t/', '/t/t/', '/e/', '/lobby/', '/vehicles/'])
+    await manager.get(path + vehicle.ticketSecret);
 
   // PostgreSQL quotes the whole row for the first of these faults, and the value for the second.
   for (const check of ['false', '"visitorName"::integer > 0']) {
