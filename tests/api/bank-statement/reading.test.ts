@@ -38,7 +38,7 @@ describe('dates', () => {
   test.each([
     '2027-03-04',
     '2027/3/4',
-    '20270304',
+    '20270304', '46450.5',
     '2027-03-04T23:30:00+05:30',
     'March 4, 2027',
     '4. März 2027',
@@ -75,6 +75,15 @@ test('a row that cannot be read is named with its cause, and the others are take
     { row: 5, cause: expect.stringContaining('more cells') },
     { row: 6, cause: '“X” is neither a credit nor a debit' },
   ]);
+});
+
+test('a column headed Cr/Dr is never passed over for its strange words, nor an amount that is a word', () => {
+  const { entries, problems } = read('Date,Cr/Dr,Amount\n14/03/2027,Out,5.00\n14/03/2027,In,NaN');
+  expect([entries, problems.map(({ row }) => row)]).toEqual([[], [2, 3]]);
+});
+
+test('a balance under the dates is not taken for a count of days', () => {
+  expect(read('Date,Narration,Deposit\n14/03/2027,UPI,5.00\n46450,300.00,5.00').entries).toHaveLength(1);
 });
 
 test('a file with strange headings waits for its columns', () => {

@@ -14,7 +14,7 @@ export const pairs = (firsts: string, seconds: string) =>
 export function columnFinder(cells: string[]) {
   const headings = cells.map((cell) => cell.trim().slice(0, LONGEST_HEADING).replace('#', 'no'));
   const whole = headings.map(searchKey);
-  const bare = headings.map((heading) => searchKey(heading.replace(/[[(].*/s, '')));
+  const bare = headings.map((heading) => searchKey(heading.replace(/[[(（].*/s, '')));
   const among = (found: string[], names: string[]) =>
     found.indexOf(names.find((name) => found.includes(name)) ?? '?') + 1;
   return (names: string[]) => among(whole, names) || among(bare, names);

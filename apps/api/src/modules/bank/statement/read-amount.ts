@@ -3,6 +3,7 @@ import { excerpt } from '../../../shared/tables/read-table';
 import { signOf } from './words';
 
 const SYMBOLS = /\bRS\b\.?|\bRS(?=\d)|\b[A-Z]{0,2}\$|[\p{Sc}\ufffd\s]/gu;
+const NO_AMOUNT = /^(N\W?A\.?|NIL|NULL|[^\p{L}\p{N}]*)$/iu;
 const WORD = /\(?(\p{L}+)\.?\)?/u;
 const MINUS = /^[-−–(]|[-−–)]$/g;
 const THOUSANDS_OR_DECIMALS = /^[1-9]\d{0,2}([.,])\d{3}$/;
@@ -13,7 +14,7 @@ const THOUSANDS_OR_DECIMALS = /^[1-9]\d{0,2}([.,])\d{3}$/;
  */
 export function amountReader(column: string[], currency: string, t: Translate) {
   function split(cell: string) {
-    const text = cell.toUpperCase().replace(currency, '').replace(SYMBOLS, '').replace(/\/-$/, '');
+    const text = cell.normalize('NFKC').toUpperCase().replace(currency, '').replace(SYMBOLS, '').replace(/\/-$/, '');
     const signed = text.replace(WORD, '').replace(/^\+|\+$/, '');
     const number = signed.replace(MINUS, '');
     return { number, word: WORD.exec(text)?.[1], isNegative: number !== signed };
@@ -28,7 +29,7 @@ export function amountReader(column: string[], currency: string, t: Translate) {
   const error = issueMessages(t);
 
   return (cell: string): number | string => {
-    if (!/\p{Nd}/u.test(cell)) return 0;
+    if (NO_AMOUNT.test(cell)) return 0;
     const { number, word, isNegative } = split(cell);
     const sign = word ? signOf(word) : 1;
     if (!sign) return t('bankStatement.row.amount', { text: excerpt(cell), currency });

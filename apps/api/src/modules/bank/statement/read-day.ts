@@ -1,4 +1,4 @@
-import { asciiDigits, type BankStatementLayout, searchKey } from '@keystand/shared';
+import { asciiDigits, type BankStatementLayout, searchKey, shiftDay } from '@keystand/shared';
 
 const MONTHS = new Map(
   'JAN ENE,FEB FEV,MAR MRZ MR,APR ABR,MAY MAI,JUN,JUL,AUG AGO,SEP SET,OCT OKT OUT,NOV,DEC DIC DEZ'
@@ -9,6 +9,14 @@ const MONTHS = new Map(
 const TIME = /(?:(?<=\d)T|[\s,-]+)\d\d?:\d\d.*/s;
 
 type Order = BankStatementLayout['dateOrder'];
+
+const DAY_COUNT = /^[45]\d{4}(\.\d+)?$/;
+
+/** A workbook's dates that have lost their format are counts of days. Under other dates, such a number is a balance. */
+export const withDayCountsSpelled = (column: string[]) =>
+  DAY_COUNT.test(column.find((cell) => /\d/.test(cell)) ?? '')
+    ? column.map((cell) => (DAY_COUNT.test(cell) ? shiftDay('1899-12-30', parseInt(cell)) : cell))
+    : column;
 
 /** The day, the month and any year. */
 function partsOf(text: string, order: Order) {

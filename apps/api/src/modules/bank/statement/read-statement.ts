@@ -11,9 +11,9 @@ import {
 import { excerpt, readTable, sampleOf, type UploadedTable } from '../../../shared/tables/read-table';
 import { isBlank } from '../../../shared/tables/sheet';
 import { amountReader } from './read-amount';
-import { readDay } from './read-day';
+import { readDay, withDayCountsSpelled } from './read-day';
 import { piecesOf, possibleCodes } from './references';
-import { isDepositHeading, marksNoMovement, signOf, suggestColumns } from './words';
+import { isHeadingOf, marksNoMovement, signOf, suggestColumns } from './words';
 
 /** Money that moved. Where it went out its amount is below zero or, if that stands in another column, zero. */
 interface Entry extends BankStatementRow {
@@ -44,11 +44,11 @@ const DATE_OR_AMOUNT = /^[-+]?\d{1,4}([-./]\d{1,4}){2}$|^[-+]?[\d.,]+[.,]\d\d?$/
 
 /** The nearest column of Cr and Dr to the amount. One further off speaks of the balance. */
 function findDirection({ lines, layout: { amount }, outline: { columns } }: Table) {
-  if (!amount || isDepositHeading(columns[amount - 1]?.heading)) return 0;
+  if (!amount || isHeadingOf('deposit', columns[amount - 1]?.heading)) return 0;
   const amounts = sampleOf(lines, amount).length;
   const found = columns
     .map((_, index) => index + 1)
-    .filter((column) => sampleOf(lines, column).filter(signOf).length >= Math.max(1, amounts / 2));
+    .filter((column) => isHeadingOf('direction', columns[column - 1]?.heading) || sampleOf(lines, column).filter(signOf).length >= Math.max(1, amounts / 2));
   return found.sort((a, b) => Math.abs(a - amount) - Math.abs(b - amount))[0] ?? 0;
 }
 
@@ -63,13 +63,13 @@ function findDateOrder(cells: string[], lastDay: string) {
 }
 
 function readEntries(
-  { lines, width }: Table,
+  { lines, width, dates }: Table & { dates: string[] },
   layout: BankStatementLayout,
   file: StatementFile,
   t: Translate,
 ) {
   const cellOf = (cells: string[], field: BankStatementField) => cells[layout[field] - 1] ?? '';
-  const days = lines.map(({ cells }) => readDay(cellOf(cells, 'date'), layout.dateOrder, file.lastDay));
+  const days = dates.map((date) => readDay(date, layout.dateOrder, file.lastDay));
   const lastDated = days.findLastIndex(Boolean);
   const amounts = lines.flatMap(({ cells }, index) => (days[index] ? cellOf(cells, 'amount') : []));
   const readAmount = amountReader(amounts, file.currency, t);
@@ -83,7 +83,7 @@ function readEntries(
     if (cells.some(marksNoMovement)) return undefined;
     if (day && !isBlank(cells.slice(width))) return t('tableFile.extraCells');
     if (!amount && (!day || cells.filter(Boolean).length < 3)) return undefined;
-    if (!day) return isInTable ? t('bankStatement.row.date', { text: excerpt(date) }) : undefined;
+    if (!day) return isInTable && typeof amount === 'number' ? t('bankStatement.row.date', { text: excerpt(date) }) : undefined;
     if (typeof amount === 'string') return amount;
     const sign = direction ? signOf(direction) : 1;
     if (!sign) return t('bankStatement.row.direction', { text: excerpt(direction) });
@@ -105,7 +105,7 @@ function readEntries(
     const [date, text] = [cellOf(cells, 'date'), cellOf(cells, 'text')];
     if (lines[index - 1]?.row !== row - 1) above = undefined;
     // Some banks carry a long text on to a row of its own, and some date only each day's first row.
-    if (above && text && cells.filter(Boolean).length === 1) {
+    if (above && text && cells.every((cell) => cell === text || !/\d/.test(cell))) {
       above.searched = above.searched.replace(above.text, (start) => `${start} ${text}`);
       above.text += ` ${text}`;
       return;
@@ -149,11 +149,11 @@ export function readStatement(file: StatementFile, t: Translate) {
   // On a quiet day the column of deposits is empty, and is the right one all the same.
   table.layout.amount ||=
     chosen.amount ?? suggestColumns(table.outline.columns.map(({ heading }) => heading)).amount;
-  const dates = table.lines.map(({ cells }) => cells[table.layout.date - 1] ?? '');
+  const dates = withDayCountsSpelled(table.lines.map(({ cells }) => cells[table.layout.date - 1] ?? ''));
   const { likelyOrder, isDateOrderUnclear } = findDateOrder(dates, lastDay);
   const { direction = findDirection(table), dateOrder = likelyOrder } = chosen;
   const layout = { ...table.layout, direction, dateOrder };
   const { entries, problems } =
-    layout.date && layout.amount ? readEntries(table, layout, file, t) : { entries: [], problems: [] };
+    layout.date && layout.amount ? readEntries({ ...table, dates }, layout, file, t) : { entries: [], problems: [] };
   return { ...table.outline, layout, isDateOrderUnclear, problems, entries: identify(entries) };
 }
