@@ -56,13 +56,14 @@ test('flags page across the manager’s sites, and never across organisations', 
   expect(flags.map(({ amountMinor }) => amountMinor)).toEqual(
     Array.from({ length: 70 }, (_, index) => 70 - index),
   );
-  expect(await dataOf(other.manager.get('/flags/count'))).toEqual({ open: 0, kinds: [] });
+  expect(await dataOf(other.manager.get('/flags/count'))).toEqual({ open: 0, kinds: [], awaiting: [] });
   expect(await allPages(other.manager, '/flags')).toEqual([]);
   expect(await refusalOf(close(flags[0], 'Fine', other.manager))).toBe('404 not_found');
   expect(await refusalOf(close(flags[0], 'Fine', stand.supervisor))).toBe('403 forbidden');
   expect(await dataOf(stand.manager.get('/flags/count'))).toEqual({
     open: 70,
     kinds: [{ kind: 'drawer_difference', open: 70 }],
+    awaiting: [],
   });
 });
 

@@ -212,9 +212,10 @@ test('a payment is missing once statements have had its day and the next working
 test('a statement speaks for the sites that are paid into its account, and for no other organisation', async () => {
   async function siteWith(name, payee) {
     const { site, service } = await stand.addSite(name, { payee });
-    const { id, siteIds } = stand.supervisor;
-    siteIds.push(site.id);
-    await dataOf(stand.manager.patch(`/users/${id}`, { siteIds }));
+    for (const { id, siteIds } of [stand.supervisor, stand.driver]) {
+      siteIds.push(site.id);
+      await dataOf(stand.manager.patch(`/users/${id}`, { siteIds }));
+    }
     return { siteId: site.id, serviceId: service.id };
   }
   await typed(utr(1));

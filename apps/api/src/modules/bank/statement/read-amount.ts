@@ -14,7 +14,12 @@ const THOUSANDS_OR_DECIMALS = /^[1-9]\d{0,2}([.,])\d{3}$/;
  */
 export function amountReader(column: string[], currency: string, t: Translate) {
   function split(cell: string) {
-    const text = cell.normalize('NFKC').toUpperCase().replace(currency, '').replace(SYMBOLS, '').replace(/\/-$/, '');
+    const text = cell
+      .normalize('NFKC')
+      .toUpperCase()
+      .replace(currency, '')
+      .replace(SYMBOLS, '')
+      .replace(/\/-$/, '');
     const signed = text.replace(WORD, '').replace(/^\+|\+$/, '');
     const number = signed.replace(MINUS, '');
     return { number, word: WORD.exec(text)?.[1], isNegative: number !== signed };

@@ -48,7 +48,11 @@ function findDirection({ lines, layout: { amount }, outline: { columns } }: Tabl
   const amounts = sampleOf(lines, amount).length;
   const found = columns
     .map((_, index) => index + 1)
-    .filter((column) => isHeadingOf('direction', columns[column - 1]?.heading) || sampleOf(lines, column).filter(signOf).length >= Math.max(1, amounts / 2));
+    .filter(
+      (column) =>
+        isHeadingOf('direction', columns[column - 1]?.heading) ||
+        sampleOf(lines, column).filter(signOf).length >= Math.max(1, amounts / 2),
+    );
   return found.sort((a, b) => Math.abs(a - amount) - Math.abs(b - amount))[0] ?? 0;
 }
 
@@ -83,7 +87,10 @@ function readEntries(
     if (cells.some(marksNoMovement)) return undefined;
     if (day && !isBlank(cells.slice(width))) return t('tableFile.extraCells');
     if (!amount && (!day || cells.filter(Boolean).length < 3)) return undefined;
-    if (!day) return isInTable && typeof amount === 'number' ? t('bankStatement.row.date', { text: excerpt(date) }) : undefined;
+    if (!day)
+      return isInTable && typeof amount === 'number'
+        ? t('bankStatement.row.date', { text: excerpt(date) })
+        : undefined;
     if (typeof amount === 'string') return amount;
     const sign = direction ? signOf(direction) : 1;
     if (!sign) return t('bankStatement.row.direction', { text: excerpt(direction) });
@@ -154,6 +161,8 @@ export function readStatement(file: StatementFile, t: Translate) {
   const { direction = findDirection(table), dateOrder = likelyOrder } = chosen;
   const layout = { ...table.layout, direction, dateOrder };
   const { entries, problems } =
-    layout.date && layout.amount ? readEntries({ ...table, dates }, layout, file, t) : { entries: [], problems: [] };
+    layout.date && layout.amount
+      ? readEntries({ ...table, dates }, layout, file, t)
+      : { entries: [], problems: [] };
   return { ...table.outline, layout, isDateOrderUnclear, problems, entries: identify(entries) };
 }

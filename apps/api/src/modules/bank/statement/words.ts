@@ -22,7 +22,9 @@ const headings = {
   amount: spellings(
     'amount, transaction amount, txn amount, betrag, umsatz, umsatz in eur, importe, importe eur, monto, valor',
   ),
-  direction: spellings('cr/dr, dr/cr, credit/debit, debit/credit, c/d, d/c, soll/haben, s/h, debe/haber, d/h'),
+  direction: spellings(
+    'cr/dr, dr/cr, credit/debit, debit/credit, c/d, d/c, soll/haben, s/h, debe/haber, d/h',
+  ),
   text: spellings(
     'narration, description, transaction remarks, remarks, particulars, transaction particulars, transaction details, ' +
       'details, memo, verwendungszweck, buchungstext, concepto, descripción, detalle, movimiento, ' +
@@ -35,7 +37,8 @@ const headings = {
   ),
 };
 
-export const isHeadingOf = (kind: keyof typeof headings, heading = '') => columnFinder([heading])(headings[kind]) > 0;
+export const isHeadingOf = (kind: keyof typeof headings, heading = '') =>
+  columnFinder([heading])(headings[kind]) > 0;
 
 /** The column that says credit or debit depends on the amount's, so it is found later. */
 export function suggestColumns(cells: string[]): Record<BankStatementField, number> {
