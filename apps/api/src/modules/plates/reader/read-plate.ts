@@ -37,20 +37,12 @@ function votesOf(looks: Look[]) {
 
 /** The plate with a margin around it, level and inside the picture. */
 function cropOf(text: Box, picture: Picture) {
-  const { x, y, width, height } = joined(
-    [{ ...text, width: text.width + text.height, height: 1.5 * text.height }],
-    0,
-  );
-  const [left, top] = [
-    Math.max(0, (x - width / 2) / picture.width),
-    Math.max(0, (y - height / 2) / picture.height),
-  ];
-  return {
-    left,
-    top,
-    width: Math.min(1, (x + width / 2) / picture.width) - left,
-    height: Math.min(1, (y + height / 2) / picture.height) - top,
-  };
+  const plate = { ...text, width: text.width + text.height, height: 1.5 * text.height };
+  const { x, y, width, height } = joined([plate], 0);
+  const shareOf = (side: number, at: number) => Math.max(0, Math.min(1, at / side));
+  const [left, top] = [shareOf(picture.width, x - width / 2), shareOf(picture.height, y - height / 2)];
+  const [right, bottom] = [shareOf(picture.width, x + width / 2), shareOf(picture.height, y + height / 2)];
+  return { left, top, width: right - left, height: bottom - top };
 }
 
 /** Another car's plate takes confidence from the best one, as far as it rivals it in size and place. */

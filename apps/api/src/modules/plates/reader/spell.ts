@@ -6,7 +6,7 @@ const LEAST_CHANCE = 0.004;
 /** However sure the model is, a character may be its look-alike, or be a bolt or an emblem and no character at all. */
 const SLIP = 0.005;
 /** The odds for text in which the model saw no digit, since a badge such as HONDA fits a layout once its O is a 0. */
-const WORD = 0.005;
+const WORD = 0.003;
 
 /**
  * Pairs of what the model reads and what the plate may really bear. The second gains a share of the first's chance,
