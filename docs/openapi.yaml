@@ -1300,8 +1300,11 @@ components:
           type: string
           format: uuid
         vehicleId:
-          type: string
+          type:
+            - string
+            - 'null'
           format: uuid
+          description: Null for a pass
         siteId:
           type: string
           format: uuid
@@ -1313,6 +1316,7 @@ components:
             - rounding
             - undercharge
             - goodwill
+            - pass
         payer:
           type: string
           enum:
@@ -1375,7 +1379,7 @@ components:
             - string
             - 'null'
           format: uuid
-          description: Null for a payout
+          description: Null for a payout or a pass
         siteId:
           type: string
           format: uuid
@@ -1588,6 +1592,7 @@ components:
                   - rounding
                   - undercharge
                   - goodwill
+                  - pass
               feeMinor:
                 type: integer
                 description: Negative where it is taken off, as is the tax
@@ -5011,7 +5016,7 @@ paths:
                             - string
                             - 'null'
                           format: uuid
-                          description: Null for a payout
+                          description: Null for a payout or a pass
                         siteId:
                           type: string
                           format: uuid

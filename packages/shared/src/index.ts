@@ -20,6 +20,7 @@ export * from './i18n';
 export * from './ledger';
 export * from './lists';
 export * from './money';
+export * from './passes';
 export * from './payments';
 export * from './serial';
 export * from './sites';

@@ -30,6 +30,7 @@ export const timeZoneName = z
 const styles = {
   time: { hour: 'numeric', minute: '2-digit' },
   date: { year: 'numeric', month: 'short', day: 'numeric' },
+  month: { year: 'numeric', month: 'long' },
   dayAndTime: { month: 'short', day: 'numeric', hour: 'numeric', minute: '2-digit' },
   dateAndTime: { year: 'numeric', month: 'short', day: 'numeric', hour: 'numeric', minute: '2-digit' },
   digits: { year: 'numeric', month: '2-digit', day: '2-digit' },

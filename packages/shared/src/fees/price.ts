@@ -8,9 +8,11 @@ export interface Charge {
   totalMinor: number;
 }
 
+type TaxTerms = Pick<TariffTerms, 'taxRatePct' | 'taxInclusive'>;
+
 /** A tax rate has up to three decimals, so rates are worked in thousandths of a percent. */
 const WHOLE = 100_000n;
-const rateOf = ({ taxRatePct }: TariffTerms) => BigInt(Math.round(taxRatePct * 1000));
+const rateOf = ({ taxRatePct }: TaxTerms) => BigInt(Math.round(taxRatePct * 1000));
 
 export const shareHalfUp = (amountMinor: number, part: bigint, whole: bigint) =>
   Number((2n * BigInt(amountMinor) * part + whole) / (2n * whole));
@@ -28,7 +30,7 @@ export function reduction({ taxMinor, totalMinor }: Charge, amountMinor: number)
 }
 
 /** The fee and tax inside a total. For a total that had tax added, it gives back the same two parts. */
-export function splitTotal(totalMinor: number, tariff: TariffTerms): Charge {
+export function splitTotal(totalMinor: number, tariff: TaxTerms): Charge {
   const taxMinor = shareHalfUp(totalMinor, rateOf(tariff), WHOLE + rateOf(tariff));
   return { feeMinor: totalMinor - taxMinor, taxMinor, totalMinor };
 }
@@ -46,7 +48,7 @@ export function isPriceFixed(tariff: TariffTerms, customerType: CustomerType, mi
 }
 
 /** The fee and tax of a price as the tariff states it. */
-export function withTax(price: number, tariff: TariffTerms): Charge {
+export function withTax(price: number, tariff: TaxTerms): Charge {
   if (tariff.taxInclusive) return splitTotal(price, tariff);
   const taxMinor = shareHalfUp(price, rateOf(tariff), WHOLE);
   return { feeMinor: price, taxMinor, totalMinor: price + taxMinor };

@@ -2,12 +2,12 @@ import { z } from 'zod';
 import { id, instant, minor } from '../fields';
 import { paymentMethods, skipReasons } from '../payments/records';
 
-/** Something charged for a stay, or taken off it. */
+/** Something charged for a stay or a pass, or taken off it. */
 export const billLineSchema = z.object({
   id,
-  vehicleId: id,
+  vehicleId: id.nullable().describe('Null for a pass'),
   siteId: id,
-  kind: z.enum(['parking', 'waiver', 'rounding', 'undercharge', 'goodwill']),
+  kind: z.enum(['parking', 'waiver', 'rounding', 'undercharge', 'goodwill', 'pass']),
   payer: z.enum(['guest', 'tenant']),
   tenantId: id.nullable(),
   feeMinor: z.int().describe('Negative where it is taken off, as is the tax'),
@@ -22,7 +22,7 @@ export type BillLine = z.output<typeof billLineSchema>;
 /** Money that moved. A mistake is put right by a row that reverses it, and often another that replaces it. */
 export const movementSchema = z.object({
   id,
-  vehicleId: id.nullable().describe('Null for a payout'),
+  vehicleId: id.nullable().describe('Null for a payout or a pass'),
   siteId: id,
   kind: z.enum(['payment', 'refund', 'payout']),
   method: z.enum(paymentMethods),

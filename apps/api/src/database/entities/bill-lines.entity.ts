@@ -1,8 +1,9 @@
 import type { BillLine } from '@keystand/shared';
 import { EntitySchema } from 'typeorm';
-import { amount, moment, nullable, text, unread, uuid } from '../columns';
+import { amount, integer, moment, nullable, text, unread, uuid } from '../columns';
 import { checks, migrationIndexes, relationsFrom } from '../constraints';
 import type { CashUpRow } from './cash-ups.entity';
+import type { PassRow } from './passes.entity';
 import type { SiteRow } from './sites.entity';
 import type { TenantRow } from './tenants.entity';
 import type { UserRow } from './users.entity';
@@ -13,6 +14,11 @@ const belongsTo = relationsFrom('bill_lines');
 interface BillLineRow extends BillLine {
   /** A cash-up counts the waivers that its holder asked for. */
   cashUpId: string | null;
+  passId: string | null;
+  /** For a tenant's pass: the first of the month, and how many of its days the line charges or takes off. */
+  passMonth: string | null;
+  passDays: number | null;
+  pass?: PassRow;
   vehicle?: VehicleRow;
   site?: SiteRow;
   tenant?: TenantRow;
@@ -27,7 +33,7 @@ export const BillLineEntity = new EntitySchema<BillLineRow>({
   tableName: 'bill_lines',
   columns: {
     id: { ...uuid, primary: true },
-    vehicleId: uuid,
+    vehicleId: nullable(uuid),
     siteId: uuid,
     kind: text,
     payer: text,
@@ -39,9 +45,13 @@ export const BillLineEntity = new EntitySchema<BillLineRow>({
     approvedBy: nullable(uuid),
     at: moment,
     cashUpId: unread(nullable(uuid)),
+    passId: unread(nullable(uuid)),
+    passMonth: unread(nullable({ type: 'date' })),
+    passDays: unread(nullable(integer)),
   },
   relations: {
     vehicle: belongsTo('Vehicle', 'vehicleId', 'CASCADE'),
+    pass: belongsTo('Pass', 'passId', 'CASCADE'),
     site: belongsTo('Site', 'siteId'),
     tenant: belongsTo('Tenant', 'tenantId'),
     author: belongsTo('User', 'enteredBy'),
@@ -52,10 +62,12 @@ export const BillLineEntity = new EntitySchema<BillLineRow>({
     { name: 'bill_lines_vehicle', columns: ['vehicleId'] },
     { name: 'bill_lines_waivers', columns: ['cashUpId', 'siteId'], where: "kind = 'waiver'" },
     { name: 'bill_lines_tenant', columns: ['tenantId', 'at'], where: '"tenantId" IS NOT NULL' },
+    { name: 'bill_lines_pass', columns: ['passId', 'passMonth'], where: '"passId" IS NOT NULL' },
     ...migrationIndexes('bill_lines_charges'),
   ],
   checks: checks({
-    bill_lines_kind_check: "kind IN ('parking', 'waiver', 'rounding', 'undercharge', 'goodwill')",
+    bill_lines_kind_check: "kind IN ('parking', 'waiver', 'rounding', 'undercharge', 'goodwill', 'pass')",
+    bill_lines_subject: 'num_nonnulls("vehicleId", "passId") = 1',
     bill_lines_tenant_pays: `("tenantId" IS NOT NULL) = (payer = 'tenant')`,
     bill_lines_payer_check: "payer IN ('guest', 'tenant')",
   }),

@@ -10,6 +10,7 @@ import { EmployeeEntity } from './employees.entity';
 import { ErasureEntity } from './erasures.entity';
 import { FlagEntity } from './flags.entity';
 import { OrganisationEntity } from './organisations.entity';
+import { PassEntity } from './passes.entity';
 import { PastSetupEntity } from './past-setups.entity';
 import { PaymentCodeEntity } from './payment-codes.entity';
 import { PaymentEntity } from './payments.entity';
@@ -36,6 +37,7 @@ export const entities = [
   ErasureEntity,
   FlagEntity,
   OrganisationEntity,
+  PassEntity,
   PastSetupEntity,
   PaymentCodeEntity,
   PaymentEntity,

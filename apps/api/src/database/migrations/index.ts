@@ -16,6 +16,7 @@ import { Activity } from './1799280014500-activity';
 import { TaxDocuments } from './1799280016000-tax-documents';
 import { BankStatements } from './1799280017000-bank-statements';
 import { Tenants } from './1799280018000-tenants';
+import { Passes } from './1799280020000-passes';
 import { Guests } from './1799280023000-guests';
 
 export const migrations = [
@@ -37,5 +38,6 @@ export const migrations = [
   TaxDocuments,
   BankStatements,
   Tenants,
+  Passes,
   Guests,
 ];

@@ -18,6 +18,7 @@ export { history } from './history';
 export { historyExport } from './history-export';
 export { invalid } from './invalid';
 export { mail } from './mail';
+export { passes } from './passes';
 export { payment } from './payment';
 export { prices } from './prices';
 export { privateLinks } from './private-links';

@@ -44,6 +44,7 @@ export const payment = defineMessages({
       kept: 'Kept as a credit',
     },
     sum: {
+      pass: 'Pass',
       waiver: 'Waiver',
       undercharge: 'Undercharge',
       goodwill: 'Goodwill',
@@ -266,6 +267,7 @@ export const payment = defineMessages({
       kept: 'Queda como saldo a favor',
     },
     sum: {
+      pass: 'Abono',
       waiver: 'Condonación',
       undercharge: 'Cobrado de menos',
       goodwill: 'Descuento de cortesía',

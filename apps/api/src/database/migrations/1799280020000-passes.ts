@@ -1,0 +1,49 @@
+import type { MigrationInterface, QueryRunner } from 'typeorm';
+
+const LINE_KINDS = `'parking', 'waiver', 'rounding', 'undercharge', 'goodwill'`;
+
+export class Passes implements MigrationInterface {
+  name = 'Passes1799280020000';
+
+  async up(runner: QueryRunner) {
+    await runner.query(`
+      CREATE TABLE passes (
+        id uuid PRIMARY KEY,
+        "siteId" uuid NOT NULL REFERENCES sites,
+        "employeeId" uuid REFERENCES employees,
+        plate text,
+        "plateKey" text,
+        "tenantId" uuid REFERENCES tenants,
+        "firstDay" date NOT NULL,
+        "lastDay" date NOT NULL,
+        "monthlyMinor" bigint NOT NULL,
+        "taxRatePct" numeric NOT NULL,
+        "taxInclusive" boolean NOT NULL,
+        "createdAt" timestamptz NOT NULL,
+        "heldUntil" timestamptz,
+        "endedBy" uuid REFERENCES users,
+        CONSTRAINT passes_holder CHECK (num_nonnulls("employeeId", plate) = 1),
+        CONSTRAINT passes_days CHECK ("lastDay" >= "firstDay" - 1)
+      );
+      CREATE INDEX passes_site ON passes ("siteId", "plateKey");
+      CREATE INDEX passes_employee ON passes ("employeeId");
+
+      ALTER TABLE bill_lines ALTER "vehicleId" DROP NOT NULL,
+        ADD "passId" uuid REFERENCES passes ON DELETE CASCADE, ADD "passMonth" date, ADD "passDays" integer,
+        DROP CONSTRAINT bill_lines_kind_check,
+        ADD CONSTRAINT bill_lines_kind_check CHECK (kind IN (${LINE_KINDS}, 'pass')),
+        ADD CONSTRAINT bill_lines_subject CHECK (num_nonnulls("vehicleId", "passId") = 1);
+      CREATE INDEX bill_lines_pass ON bill_lines ("passId", "passMonth") WHERE "passId" IS NOT NULL;
+    `);
+  }
+
+  /** The earlier ledger has no place for a pass's money. Its tax documents remain. */
+  async down(runner: QueryRunner) {
+    await runner.query(`
+      DELETE FROM passes;
+      ALTER TABLE bill_lines DROP "passId", DROP "passMonth", DROP "passDays", ALTER "vehicleId" SET NOT NULL,
+        DROP CONSTRAINT bill_lines_kind_check, ADD CONSTRAINT bill_lines_kind_check CHECK (kind IN (${LINE_KINDS}));
+      DROP TABLE passes;
+    `);
+  }
+}
