@@ -2028,18 +2028,6 @@ components:
         - whole
         - entries
         - removedIds
-    PrivateLink:
-      type:
-        - object
-        - 'null'
-      properties:
-        secret:
-          type: string
-        url:
-          type: string
-      required:
-        - secret
-        - url
     PlateReadings:
       type: object
       properties:
@@ -9351,7 +9339,17 @@ paths:
                     enum:
                       - true
                   data:
-                    $ref: '#/components/schemas/PrivateLink'
+                    type:
+                      - object
+                      - 'null'
+                    properties:
+                      secret:
+                        type: string
+                      url:
+                        type: string
+                    required:
+                      - secret
+                      - url
                 required:
                   - success
                   - data
@@ -9397,7 +9395,15 @@ paths:
                     enum:
                       - true
                   data:
-                    $ref: '#/components/schemas/PrivateLink'
+                    type: object
+                    properties:
+                      secret:
+                        type: string
+                      url:
+                        type: string
+                    required:
+                      - secret
+                      - url
                 required:
                   - success
                   - data
@@ -9468,7 +9474,17 @@ paths:
                     enum:
                       - true
                   data:
-                    $ref: '#/components/schemas/PrivateLink'
+                    type:
+                      - object
+                      - 'null'
+                    properties:
+                      secret:
+                        type: string
+                      url:
+                        type: string
+                    required:
+                      - secret
+                      - url
                 required:
                   - success
                   - data
@@ -9514,7 +9530,15 @@ paths:
                     enum:
                       - true
                   data:
-                    $ref: '#/components/schemas/PrivateLink'
+                    type: object
+                    properties:
+                      secret:
+                        type: string
+                      url:
+                        type: string
+                    required:
+                      - secret
+                      - url
                 required:
                   - success
                   - data

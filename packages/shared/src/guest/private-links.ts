@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { type Access, endpoint, idParams } from '../endpoint';
 import { ticketSecret } from '../vehicles/inputs';
 
-export const privateLinkSchema = z.object({ secret: z.string(), url: z.string() });
+const privateLinkSchema = z.object({ secret: z.string(), url: z.string() });
 
 const linkEndpoints = <const Who extends Access>(path: string, access: Who, name: string) => ({
   read: endpoint({

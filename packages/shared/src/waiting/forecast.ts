@@ -14,7 +14,7 @@ export interface Workload {
   finished: FinishedJob[];
 }
 
-export interface Forecast {
+interface Forecast {
   /** By the id of each car in the queue. */
   waits: Record<string, Wait>;
   /** The waits, in minutes, of the next cars to be asked for, if that were now. Empty where nothing can be promised. */
