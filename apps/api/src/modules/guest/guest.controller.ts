@@ -40,7 +40,7 @@ export const showStanding: Handler<Endpoints['standing']> = async ({ params, que
 async function onTap(
   { params, query: { from }, req, res }: ApiRequest<Endpoints['requestCar']>,
   context: Context,
-  act: (ticket: Ticket) => Promise<GuestProblem | void>,
+  act: (ticket: Ticket) => Promise<GuestProblem | undefined> | Promise<void>,
 ) {
   const ticket = await openTicket(context, params.secret, clientAddress(req));
   if (typeof ticket === 'string') return sendClosed(res, ticket);

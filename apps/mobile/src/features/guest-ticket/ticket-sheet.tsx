@@ -76,7 +76,7 @@ export function TicketSheet({ vehicle, open, onClose }: TicketSheetProps) {
           {t('guest.sheet.hint')}
         </Text>
       </View>
-      {ticket.active && vehicle.employeeId && (
+      {ticket.active && vehicle.employeeId !== null && (
         <PrivateLinkRow kind="employeeLink" id={vehicle.employeeId} name={customerName(vehicle)} />
       )}
     </Sheet>
