@@ -29,7 +29,7 @@ export const tariffBoardSchema = figuresSchema.extend({
     .nullish()
     .describe('For visitors who arrive at certain times, by the site’s clocks'),
 });
-export type TariffBoard = z.output<typeof tariffBoardSchema>;
+type TariffBoard = z.output<typeof tariffBoardSchema>;
 
 /** The figures that price one stay. A vehicle keeps a copy of those it was claimed under. */
 export const tariffTermsSchema = figuresSchema.extend({
