@@ -243,6 +243,41 @@ components:
             - version
             - billedMinor
           description: The tenant that pays for some or all of the stay
+        pass:
+          type:
+            - object
+            - 'null'
+          properties:
+            id:
+              type: string
+              format: uuid
+            lastDay:
+              type: string
+              format: date
+              description: With any renewals
+            until:
+              type:
+                - string
+                - 'null'
+              format: date-time
+              description: The stay is free up to then. Null where the pass had lapsed or was in use
+            inUseBy:
+              type:
+                - string
+                - 'null'
+              description: The token of the car that had the pass, or has it from `until`
+            version:
+              type:
+                - integer
+                - 'null'
+              description: The vehicle’s version that set this and changed nothing else
+          required:
+            - id
+            - lastDay
+            - until
+            - inUseBy
+            - version
+          description: The pass of its plate or its employee, even if lapsed or in use
         billedMinutes:
           type:
             - integer
@@ -301,6 +336,7 @@ components:
             - skipped
             - free
             - tenant
+            - pass
             - null
         paymentId:
           type:
@@ -380,6 +416,7 @@ components:
         - tariffId
         - tariff
         - validation
+        - pass
         - billedMinutes
         - feeMinor
         - taxMinor
@@ -541,6 +578,7 @@ components:
             - own_email
             - own_item
             - desk_may_not_validate
+            - pass_needs_manager
             - not_found
             - employee_not_found
             - stale_version
@@ -570,6 +608,12 @@ components:
             - already_validated
             - not_covered
             - tenant_limit_reached
+            - tenant_not_at_site
+            - tenant_has_passes
+            - no_pass_price
+            - pass_overlaps
+            - pass_ended
+            - cards_off
             - edit_clash
             - has_open_vehicles
             - not_erasable
@@ -834,6 +878,41 @@ components:
             - version
             - billedMinor
           description: The tenant that pays for some or all of the stay
+        pass:
+          type:
+            - object
+            - 'null'
+          properties:
+            id:
+              type: string
+              format: uuid
+            lastDay:
+              type: string
+              format: date
+              description: With any renewals
+            until:
+              type:
+                - string
+                - 'null'
+              format: date-time
+              description: The stay is free up to then. Null where the pass had lapsed or was in use
+            inUseBy:
+              type:
+                - string
+                - 'null'
+              description: The token of the car that had the pass, or has it from `until`
+            version:
+              type:
+                - integer
+                - 'null'
+              description: The vehicle’s version that set this and changed nothing else
+          required:
+            - id
+            - lastDay
+            - until
+            - inUseBy
+            - version
+          description: The pass of its plate or its employee, even if lapsed or in use
         billedMinutes:
           type:
             - integer
@@ -892,6 +971,7 @@ components:
             - skipped
             - free
             - tenant
+            - pass
             - null
         paymentId:
           type:
@@ -1024,6 +1104,7 @@ components:
         - tariffId
         - tariff
         - validation
+        - pass
         - billedMinutes
         - feeMinor
         - taxMinor
@@ -1084,6 +1165,7 @@ components:
             - remove_validation
             - void_validation
             - credit_tenant
+            - review_pass
         from:
           type:
             - string
@@ -2028,6 +2110,127 @@ components:
         - whole
         - entries
         - removedIds
+    Pass:
+      type: object
+      properties:
+        taxRatePct:
+          type: number
+          minimum: 0
+          maximum: 30
+        taxInclusive:
+          type: boolean
+        monthlyMinor:
+          type: integer
+          minimum: 1
+          maximum: 1000000000
+        id:
+          type: string
+          format: uuid
+        siteId:
+          type: string
+          format: uuid
+        employeeId:
+          type:
+            - string
+            - 'null'
+          format: uuid
+        plate:
+          type:
+            - string
+            - 'null'
+          description: Null for an employee’s pass
+        tenantId:
+          type:
+            - string
+            - 'null'
+          format: uuid
+          description: Who is billed each month. Null where it was paid at the desk
+        firstDay:
+          type: string
+          format: date
+          description: By the site’s clocks
+        lastDay:
+          type: string
+          format: date
+          description: Included
+        createdAt:
+          type: string
+          format: date-time
+        employeeName:
+          type:
+            - string
+            - 'null'
+        employeeCompany:
+          type:
+            - string
+            - 'null'
+        tenantName:
+          type:
+            - string
+            - 'null'
+        stoppedOn:
+          type:
+            - string
+            - 'null'
+          format: date
+          description: When its employee or its site was deleted. It holds on no later day
+        startsAt:
+          type: string
+          format: date-time
+        endsAt:
+          type: string
+          format: date-time
+      required:
+        - taxRatePct
+        - taxInclusive
+        - monthlyMinor
+        - id
+        - siteId
+        - employeeId
+        - plate
+        - tenantId
+        - firstDay
+        - lastDay
+        - createdAt
+        - employeeName
+        - employeeCompany
+        - tenantName
+        - stoppedOn
+        - startsAt
+        - endsAt
+    HeldPass:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        employeeId:
+          type:
+            - string
+            - 'null'
+          format: uuid
+        lastDay:
+          type: string
+          format: date
+          description: Included
+        startsAt:
+          type: string
+          format: date-time
+        endsAt:
+          type: string
+          format: date-time
+        plateKey:
+          type:
+            - string
+            - 'null'
+          description: The plate as it is compared
+      required:
+        - id
+        - employeeId
+        - lastDay
+        - startsAt
+        - endsAt
+        - plateKey
     PlateReadings:
       type: object
       properties:
@@ -2159,6 +2362,26 @@ components:
           description: Where guests collect their cars
         payee:
           $ref: '#/components/schemas/Payee'
+        passPrice:
+          type:
+            - object
+            - 'null'
+          properties:
+            taxRatePct:
+              type: number
+              minimum: 0
+              maximum: 30
+            taxInclusive:
+              type: boolean
+            monthlyMinor:
+              type: integer
+              minimum: 1
+              maximum: 1000000000
+          required:
+            - taxRatePct
+            - taxInclusive
+            - monthlyMinor
+          description: Null where no pass is sold
         cardsEnabled:
           type: boolean
         tipsEnabled:
@@ -2240,6 +2463,8 @@ components:
           items:
             $ref: '#/components/schemas/SiteTenant'
           description: Those at this site. Left out for drivers
+        hasPasses:
+          type: boolean
         past:
           type: string
           enum:
@@ -2591,6 +2816,26 @@ components:
           description: Where guests collect their cars
         payee:
           $ref: '#/components/schemas/Payee'
+        passPrice:
+          type:
+            - object
+            - 'null'
+          properties:
+            taxRatePct:
+              type: number
+              minimum: 0
+              maximum: 30
+            taxInclusive:
+              type: boolean
+            monthlyMinor:
+              type: integer
+              minimum: 1
+              maximum: 1000000000
+          required:
+            - taxRatePct
+            - taxInclusive
+            - monthlyMinor
+          description: Null where no pass is sold
         cardsEnabled:
           type: boolean
         tipsEnabled:
@@ -2654,6 +2899,25 @@ components:
         - serviceCode
         - taxParts
         - financialYearStart
+    PassPrice:
+      type:
+        - object
+        - 'null'
+      properties:
+        taxRatePct:
+          type: number
+          minimum: 0
+          maximum: 30
+        taxInclusive:
+          type: boolean
+        monthlyMinor:
+          type: integer
+          minimum: 1
+          maximum: 1000000000
+      required:
+        - taxRatePct
+        - taxInclusive
+        - monthlyMinor
     ListedTenant:
       type: object
       properties:
@@ -3844,6 +4108,41 @@ paths:
                           - version
                           - billedMinor
                         description: The tenant that pays for some or all of the stay
+                      pass:
+                        type:
+                          - object
+                          - 'null'
+                        properties:
+                          id:
+                            type: string
+                            format: uuid
+                          lastDay:
+                            type: string
+                            format: date
+                            description: With any renewals
+                          until:
+                            type:
+                              - string
+                              - 'null'
+                            format: date-time
+                            description: The stay is free up to then. Null where the pass had lapsed or was in use
+                          inUseBy:
+                            type:
+                              - string
+                              - 'null'
+                            description: The token of the car that had the pass, or has it from `until`
+                          version:
+                            type:
+                              - integer
+                              - 'null'
+                            description: The vehicle’s version that set this and changed nothing else
+                        required:
+                          - id
+                          - lastDay
+                          - until
+                          - inUseBy
+                          - version
+                        description: The pass of its plate or its employee, even if lapsed or in use
                       billedMinutes:
                         type:
                           - integer
@@ -3902,6 +4201,7 @@ paths:
                           - skipped
                           - free
                           - tenant
+                          - pass
                           - null
                       paymentId:
                         type:
@@ -3981,6 +4281,7 @@ paths:
                       - tariffId
                       - tariff
                       - validation
+                      - pass
                       - billedMinutes
                       - feeMinor
                       - taxMinor
@@ -7398,6 +7699,7 @@ paths:
                                 - skipped
                                 - free
                                 - tenant
+                                - pass
                                 - refund
                                 - payout
                             method:
@@ -7414,7 +7716,12 @@ paths:
                                 - string
                                 - 'null'
                               format: uuid
-                              description: Null for a payout, as are the token and the plate
+                              description: Null for a payout or a pass, as are the token and the plate
+                            passId:
+                              type:
+                                - string
+                                - 'null'
+                              format: uuid
                             token:
                               type:
                                 - string
@@ -7445,6 +7752,7 @@ paths:
                             - kind
                             - method
                             - vehicleId
+                            - passId
                             - token
                             - plate
                             - amountMinor
@@ -8616,6 +8924,7 @@ paths:
                           enum:
                             - on_site
                             - under_review
+                            - has_pass
                             - null
                           description: Why it cannot be erased yet
                       required:
@@ -9080,6 +9389,7 @@ paths:
               - skipped
               - free
               - tenant
+              - pass
           required: false
           name: method
           in: query
@@ -9188,6 +9498,7 @@ paths:
               - skipped
               - free
               - tenant
+              - pass
           required: false
           name: method
           in: query
@@ -9304,6 +9615,641 @@ paths:
                       - true
                   data:
                     $ref: '#/components/schemas/Organisation'
+                required:
+                  - success
+                  - data
+        default:
+          description: Failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Failure'
+  /passes:
+    get:
+      tags:
+        - passes
+      summary: A site’s passes, the newest first
+      description: 'Roles: supervisor, manager'
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: siteId
+          in: query
+        - schema:
+            type: string
+            maxLength: 100
+            description: Part of a plate, or of an employee’s or a company’s name
+          required: false
+          description: Part of a plate, or of an employee’s or a company’s name
+          name: search
+          in: query
+        - schema:
+            type: string
+            maxLength: 100
+            description: The `nextCursor` of the page before
+          required: false
+          description: The `nextCursor` of the page before
+          name: cursor
+          in: query
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  success:
+                    type: boolean
+                    enum:
+                      - true
+                  data:
+                    type: object
+                    properties:
+                      items:
+                        type: array
+                        items:
+                          $ref: '#/components/schemas/Pass'
+                      nextCursor:
+                        type:
+                          - string
+                          - 'null'
+                    required:
+                      - items
+                      - nextCursor
+                required:
+                  - success
+                  - data
+        default:
+          description: Failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Failure'
+    post:
+      tags:
+        - passes
+      summary: Sell a pass, or bill it to a tenant. A supervisor’s starts today or later and lasts 28 days or more
+      description: 'Roles: supervisor, manager'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                siteId:
+                  type: string
+                  format: uuid
+                employeeId:
+                  type:
+                    - string
+                    - 'null'
+                  format: uuid
+                plate:
+                  type:
+                    - string
+                    - 'null'
+                  description: In place of `employeeId`
+                firstDay:
+                  type: string
+                  format: date
+                lastDay:
+                  type: string
+                  format: date
+                payment:
+                  type:
+                    - object
+                    - 'null'
+                  properties:
+                    method:
+                      type: string
+                      enum:
+                        - cash
+                        - card
+                    quotedMinor:
+                      type: integer
+                      minimum: 0
+                      maximum: 1000000000000
+                      description: What the buyer was asked for. A wrong figure is refused with the right one
+                    providerRef:
+                      type:
+                        - string
+                        - 'null'
+                      maxLength: 100
+                      description: The number on the terminal’s slip
+                  required:
+                    - method
+                    - quotedMinor
+                tenantId:
+                  type:
+                    - string
+                    - 'null'
+                  format: uuid
+                  description: In place of `payment`. For managers alone
+                monthlyMinor:
+                  type: integer
+                  minimum: 1
+                  maximum: 1000000000
+                  description: In place of the site’s price. For managers alone
+                requestId:
+                  type: string
+                  format: uuid
+                  description: A repeat gets the record that the first request made
+              required:
+                - siteId
+                - firstDay
+                - lastDay
+      responses:
+        '201':
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  success:
+                    type: boolean
+                    enum:
+                      - true
+                  data:
+                    type: object
+                    properties:
+                      taxRatePct:
+                        type: number
+                        minimum: 0
+                        maximum: 30
+                      taxInclusive:
+                        type: boolean
+                      monthlyMinor:
+                        type: integer
+                        minimum: 1
+                        maximum: 1000000000
+                      id:
+                        type: string
+                        format: uuid
+                      siteId:
+                        type: string
+                        format: uuid
+                      employeeId:
+                        type:
+                          - string
+                          - 'null'
+                        format: uuid
+                      plate:
+                        type:
+                          - string
+                          - 'null'
+                        description: Null for an employee’s pass
+                      tenantId:
+                        type:
+                          - string
+                          - 'null'
+                        format: uuid
+                        description: Who is billed each month. Null where it was paid at the desk
+                      firstDay:
+                        type: string
+                        format: date
+                        description: By the site’s clocks
+                      lastDay:
+                        type: string
+                        format: date
+                        description: Included
+                      createdAt:
+                        type: string
+                        format: date-time
+                      employeeName:
+                        type:
+                          - string
+                          - 'null'
+                      employeeCompany:
+                        type:
+                          - string
+                          - 'null'
+                      tenantName:
+                        type:
+                          - string
+                          - 'null'
+                      stoppedOn:
+                        type:
+                          - string
+                          - 'null'
+                        format: date
+                        description: When its employee or its site was deleted. It holds on no later day
+                      startsAt:
+                        type: string
+                        format: date-time
+                      endsAt:
+                        type: string
+                        format: date-time
+                      ledger:
+                        type: object
+                        properties:
+                          lines:
+                            type: array
+                            items:
+                              $ref: '#/components/schemas/BillLine'
+                          movements:
+                            type: array
+                            items:
+                              $ref: '#/components/schemas/Movement'
+                        required:
+                          - lines
+                          - movements
+                        description: Its sale and refunds at the desk. A tenant’s lines are on its statements
+                      documents:
+                        type: array
+                        items:
+                          $ref: '#/components/schemas/TaxDocument'
+                    required:
+                      - taxRatePct
+                      - taxInclusive
+                      - monthlyMinor
+                      - id
+                      - siteId
+                      - employeeId
+                      - plate
+                      - tenantId
+                      - firstDay
+                      - lastDay
+                      - createdAt
+                      - employeeName
+                      - employeeCompany
+                      - tenantName
+                      - stoppedOn
+                      - startsAt
+                      - endsAt
+                      - ledger
+                      - documents
+                required:
+                  - success
+                  - data
+        default:
+          description: Failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Failure'
+  /sites/{id}/passes:
+    get:
+      tags:
+        - sites
+      summary: 'The passes that a desk phone holds: those that run, are to come or have just lapsed'
+      description: 'Roles: supervisor, manager'
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  success:
+                    type: boolean
+                    enum:
+                      - true
+                  data:
+                    type: array
+                    items:
+                      $ref: '#/components/schemas/HeldPass'
+                required:
+                  - success
+                  - data
+        default:
+          description: Failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Failure'
+  /passes/{id}:
+    get:
+      tags:
+        - passes
+      summary: A pass, with its money and its tax documents
+      description: 'Roles: supervisor, manager'
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  success:
+                    type: boolean
+                    enum:
+                      - true
+                  data:
+                    type: object
+                    properties:
+                      taxRatePct:
+                        type: number
+                        minimum: 0
+                        maximum: 30
+                      taxInclusive:
+                        type: boolean
+                      monthlyMinor:
+                        type: integer
+                        minimum: 1
+                        maximum: 1000000000
+                      id:
+                        type: string
+                        format: uuid
+                      siteId:
+                        type: string
+                        format: uuid
+                      employeeId:
+                        type:
+                          - string
+                          - 'null'
+                        format: uuid
+                      plate:
+                        type:
+                          - string
+                          - 'null'
+                        description: Null for an employee’s pass
+                      tenantId:
+                        type:
+                          - string
+                          - 'null'
+                        format: uuid
+                        description: Who is billed each month. Null where it was paid at the desk
+                      firstDay:
+                        type: string
+                        format: date
+                        description: By the site’s clocks
+                      lastDay:
+                        type: string
+                        format: date
+                        description: Included
+                      createdAt:
+                        type: string
+                        format: date-time
+                      employeeName:
+                        type:
+                          - string
+                          - 'null'
+                      employeeCompany:
+                        type:
+                          - string
+                          - 'null'
+                      tenantName:
+                        type:
+                          - string
+                          - 'null'
+                      stoppedOn:
+                        type:
+                          - string
+                          - 'null'
+                        format: date
+                        description: When its employee or its site was deleted. It holds on no later day
+                      startsAt:
+                        type: string
+                        format: date-time
+                      endsAt:
+                        type: string
+                        format: date-time
+                      ledger:
+                        type: object
+                        properties:
+                          lines:
+                            type: array
+                            items:
+                              $ref: '#/components/schemas/BillLine'
+                          movements:
+                            type: array
+                            items:
+                              $ref: '#/components/schemas/Movement'
+                        required:
+                          - lines
+                          - movements
+                        description: Its sale and refunds at the desk. A tenant’s lines are on its statements
+                      documents:
+                        type: array
+                        items:
+                          $ref: '#/components/schemas/TaxDocument'
+                    required:
+                      - taxRatePct
+                      - taxInclusive
+                      - monthlyMinor
+                      - id
+                      - siteId
+                      - employeeId
+                      - plate
+                      - tenantId
+                      - firstDay
+                      - lastDay
+                      - createdAt
+                      - employeeName
+                      - employeeCompany
+                      - tenantName
+                      - stoppedOn
+                      - startsAt
+                      - endsAt
+                      - ledger
+                      - documents
+                required:
+                  - success
+                  - data
+        default:
+          description: Failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Failure'
+  /passes/{id}/ending:
+    post:
+      tags:
+        - passes
+      summary: Bring a pass’s last day forward with a manager’s PIN, and refund some of what was paid
+      description: 'Roles: supervisor, manager'
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                pin:
+                  type: string
+                approverId:
+                  type:
+                    - string
+                    - 'null'
+                  format: uuid
+                lastDay:
+                  type: string
+                  format: date
+                  description: The day before its first cancels all of it
+                refundMinor:
+                  type: integer
+                  minimum: 0
+                  maximum: 1000000000000
+                  default: 0
+                method:
+                  type: string
+                  enum:
+                    - cash
+                    - qr
+                    - card
+                  default: cash
+                  description: How the money went back; `qr` is a bank transfer
+                note:
+                  type:
+                    - string
+                    - 'null'
+                  maxLength: 300
+                requestId:
+                  type: string
+                  format: uuid
+                  description: A repeat gets the record that the first request made
+              required:
+                - pin
+                - lastDay
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  success:
+                    type: boolean
+                    enum:
+                      - true
+                  data:
+                    type: object
+                    properties:
+                      taxRatePct:
+                        type: number
+                        minimum: 0
+                        maximum: 30
+                      taxInclusive:
+                        type: boolean
+                      monthlyMinor:
+                        type: integer
+                        minimum: 1
+                        maximum: 1000000000
+                      id:
+                        type: string
+                        format: uuid
+                      siteId:
+                        type: string
+                        format: uuid
+                      employeeId:
+                        type:
+                          - string
+                          - 'null'
+                        format: uuid
+                      plate:
+                        type:
+                          - string
+                          - 'null'
+                        description: Null for an employee’s pass
+                      tenantId:
+                        type:
+                          - string
+                          - 'null'
+                        format: uuid
+                        description: Who is billed each month. Null where it was paid at the desk
+                      firstDay:
+                        type: string
+                        format: date
+                        description: By the site’s clocks
+                      lastDay:
+                        type: string
+                        format: date
+                        description: Included
+                      createdAt:
+                        type: string
+                        format: date-time
+                      employeeName:
+                        type:
+                          - string
+                          - 'null'
+                      employeeCompany:
+                        type:
+                          - string
+                          - 'null'
+                      tenantName:
+                        type:
+                          - string
+                          - 'null'
+                      stoppedOn:
+                        type:
+                          - string
+                          - 'null'
+                        format: date
+                        description: When its employee or its site was deleted. It holds on no later day
+                      startsAt:
+                        type: string
+                        format: date-time
+                      endsAt:
+                        type: string
+                        format: date-time
+                      ledger:
+                        type: object
+                        properties:
+                          lines:
+                            type: array
+                            items:
+                              $ref: '#/components/schemas/BillLine'
+                          movements:
+                            type: array
+                            items:
+                              $ref: '#/components/schemas/Movement'
+                        required:
+                          - lines
+                          - movements
+                        description: Its sale and refunds at the desk. A tenant’s lines are on its statements
+                      documents:
+                        type: array
+                        items:
+                          $ref: '#/components/schemas/TaxDocument'
+                    required:
+                      - taxRatePct
+                      - taxInclusive
+                      - monthlyMinor
+                      - id
+                      - siteId
+                      - employeeId
+                      - plate
+                      - tenantId
+                      - firstDay
+                      - lastDay
+                      - createdAt
+                      - employeeName
+                      - employeeCompany
+                      - tenantName
+                      - stoppedOn
+                      - startsAt
+                      - endsAt
+                      - ledger
+                      - documents
                 required:
                   - success
                   - data
@@ -9859,6 +10805,9 @@ paths:
                       tenantMinor:
                         type: integer
                         description: Charged to tenants
+                      passMinor:
+                        type: integer
+                        description: Passes, sold at the desk or charged to tenants, less those ended early
                       stays:
                         type: integer
                         description: Stays handed over on these days
@@ -9917,6 +10866,9 @@ paths:
                             tenantMinor:
                               type: integer
                               description: Charged to tenants
+                            passMinor:
+                              type: integer
+                              description: Passes, sold at the desk or charged to tenants, less those ended early
                             stays:
                               type: integer
                               description: Stays handed over on these days
@@ -9944,6 +10896,7 @@ paths:
                             - goodwillMinor
                             - roundingMinor
                             - tenantMinor
+                            - passMinor
                             - stays
                             - refundDueMinor
                             - unpaidMinor
@@ -9990,6 +10943,9 @@ paths:
                             tenantMinor:
                               type: integer
                               description: Charged to tenants
+                            passMinor:
+                              type: integer
+                              description: Passes, sold at the desk or charged to tenants, less those ended early
                             stays:
                               type: integer
                               description: Stays handed over on these days
@@ -10019,6 +10975,7 @@ paths:
                             - goodwillMinor
                             - roundingMinor
                             - tenantMinor
+                            - passMinor
                             - stays
                             - refundDueMinor
                             - unpaidMinor
@@ -10139,6 +11096,7 @@ paths:
                       - goodwillMinor
                       - roundingMinor
                       - tenantMinor
+                      - passMinor
                       - stays
                       - refundDueMinor
                       - unpaidMinor
@@ -11444,6 +12402,8 @@ paths:
                     - string
                     - 'null'
                   maxLength: 80
+                passPrice:
+                  $ref: '#/components/schemas/PassPrice'
                 cardsEnabled:
                   type: boolean
                 tipsEnabled:
@@ -11573,6 +12533,8 @@ paths:
                     - string
                     - 'null'
                   maxLength: 80
+                passPrice:
+                  $ref: '#/components/schemas/PassPrice'
                 cardsEnabled:
                   type: boolean
                 tipsEnabled:

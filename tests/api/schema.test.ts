@@ -52,7 +52,7 @@ test('the entities declare the very relations, indexes and checks that the migra
     await fromEntities.initialize();
     const onlyNamed = fromEntities.entityMetadatas
       .flatMap(({ indices }) => indices.filter(({ synchronize }) => !synchronize))
-      .map(({ givenName }) => [givenName, expect.stringMatching(/INCLUDE|gin|\w"?\(|revision/)]);
+      .map(({ givenName }) => [givenName, expect.stringMatching(/INCLUDE|gin|->>|\w"?\(|revision/)]);
     expect(await definitionsIn(server.db)).toEqual({
       ...(await definitionsIn(fromEntities)),
       ...Object.fromEntries(onlyNamed),

@@ -2,6 +2,7 @@ import PgBoss from 'pg-boss';
 import { whileMigrationLocked } from './database/data-source';
 import { watchedPool } from './database/watched-client';
 import { forgetExpiredSignIns } from './modules/auth/sessions.service';
+import { billFinishedMonths } from './modules/passes/passes.service';
 import { clearAbandonedUploads } from './modules/photos/photo-files.service';
 import { purgeOldHistory } from './modules/retention/retention.service';
 import { flagMissingPhotos } from './modules/review/missing-photos.service';
@@ -14,6 +15,7 @@ import { forgetLapsedLimits } from './shared/rate-limit';
 const jobs = [
   { name: 'enter-due-bookings', cron: '* * * * *', run: enterDueBookings },
   { name: 'flag-missing-photos', cron: '*/5 * * * *', run: flagMissingPhotos },
+  { name: 'bill-passes', cron: '7 * * * *', run: billFinishedMonths },
   { name: 'purge-old-history', cron: '17 * * * *', run: purgeOldHistory },
   { name: 'clear-abandoned-uploads', cron: '27 * * * *', run: clearAbandonedUploads },
   { name: 'forget-expired-sign-ins', cron: '37 * * * *', run: forgetExpiredSignIns },

@@ -13,6 +13,7 @@ import { healthRoutes } from './modules/health/health.routes';
 import { historyRoutes } from './modules/history/history.routes';
 import { lobbyRoutes } from './modules/lobby/lobby.routes';
 import { organisationsRoutes } from './modules/organisations/organisations.routes';
+import { passesRoutes } from './modules/passes/passes.routes';
 import { paymentsRoutes } from './modules/payments/payments.routes';
 import { photosRoutes } from './modules/photos/photos.routes';
 import { platesRoutes } from './modules/plates/plates.routes';
@@ -51,6 +52,7 @@ export const routes = [
   ...historyRoutes,
   ...lobbyRoutes,
   ...organisationsRoutes,
+  ...passesRoutes,
   ...privateLinksRoutes,
   ...receptionRoutes,
   ...platesRoutes,

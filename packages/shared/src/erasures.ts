@@ -22,7 +22,10 @@ const guestStaySchema = vehicleSchema
     timezone: z.string(),
     photoCount: z.int(),
     inDirectory: z.boolean().describe('Its employee has not been deleted'),
-    heldBack: z.enum(['on_site', 'under_review']).nullable().describe('Why it cannot be erased yet'),
+    heldBack: z
+      .enum(['on_site', 'under_review', 'has_pass'])
+      .nullable()
+      .describe('Why it cannot be erased yet'),
   });
 export type GuestStay = z.output<typeof guestStaySchema>;
 

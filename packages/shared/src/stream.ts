@@ -7,7 +7,7 @@ export const HEARTBEAT_MS = 15_000;
 
 /** Something that phones cache has changed, and should be loaded again. */
 export type ChangedTopic =
-  'sites' | 'drivers' | 'employees' | 'profile' | 'payments' | 'erasures' | 'bookings';
+  'sites' | 'drivers' | 'employees' | 'profile' | 'payments' | 'erasures' | 'passes' | 'bookings';
 
 /** The stream's event names, each with the JSON that it carries. */
 export interface StreamEvents {

@@ -8,6 +8,7 @@ import { makePhoto } from '../../support/photos';
 import { activityRoutes } from './activity-routes';
 import { bankStatementRoutes } from './bank-statement-routes';
 import { checkOutRoutes } from './check-out-routes';
+import { passRoutes } from './pass-routes';
 import { plateRoutes } from './plate-routes';
 import { taxRoutes } from './tax-routes';
 import { tenantRoutes } from './tenant-routes';
@@ -92,6 +93,7 @@ export const routeTable = {
   ...checkOutRoutes,
   ...plateRoutes,
   ...taxRoutes,
+  ...passRoutes,
   ...tenantRoutes,
   'GET /health': ['anyone', 'own', nothing],
   'GET /health/ready': ['anyone', 'own', nothing],

@@ -70,7 +70,7 @@ export function judgeCount(count: DrawerTotals & Pick<CashUp, 'floatMinor' | 'co
 export function cashUpEntry(
   row: Movement | BillLine,
   previousClosedAt: string | null,
-): Omit<CashUpEntry, 'token' | 'plate'> {
+): Omit<CashUpEntry, 'token' | 'plate' | 'passId'> {
   const { id, vehicleId } = row;
   if (!('method' in row)) {
     const amountMinor = 0 - row.feeMinor - row.taxMinor;

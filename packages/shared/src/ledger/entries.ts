@@ -24,20 +24,28 @@ function chargedToPayer({ chargedMinor, validation, settlement }: Vehicle, line:
   };
 }
 
-export function addLine(outcome: Outcome, { tenantId = null, ...draft }: LineDraft): Outcome {
+export const newLine = (
+  stamp: Stamp,
+  { tenantId = null, ...draft }: LineDraft & Pick<BillLine, 'id' | 'siteId'> & { vehicleId?: string },
+): BillLine => ({
+  vehicleId: null,
+  payer: tenantId ? 'tenant' : 'guest',
+  tenantId,
+  reason: null,
+  enteredBy: stamp.byUserId,
+  approvedBy: null,
+  at: stamp.at,
+  ...draft,
+});
+
+export function addLine(outcome: Outcome, draft: LineDraft): Outcome {
   const { vehicle, stamp } = outcome;
-  const line: BillLine = {
+  const line = newLine(stamp, {
     id: nextId(outcome),
     vehicleId: vehicle.id,
     siteId: vehicle.siteId,
-    payer: tenantId ? 'tenant' : 'guest',
-    tenantId,
-    reason: null,
-    enteredBy: stamp.byUserId,
-    approvedBy: null,
-    at: stamp.at,
     ...draft,
-  };
+  });
   // A waiver, an undercharge and rounding change what is collected, and leave the stay's price as it was.
   const setsPrice = line.kind === 'parking' || line.kind === 'goodwill';
   const price =

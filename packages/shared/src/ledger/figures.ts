@@ -20,6 +20,7 @@ export const ledgerFiguresSchema = z.object({
   goodwillMinor: sum.describe('Taken off charges by refunds'),
   roundingMinor: sum.describe('Gained, or lost if negative, by rounding cash'),
   tenantMinor: sum.describe('Charged to tenants'),
+  passMinor: sum.describe('Passes, sold at the desk or charged to tenants, less those ended early'),
 });
 export type LedgerFigures = z.output<typeof ledgerFiguresSchema>;
 
@@ -69,5 +70,6 @@ export function ledgerFigures({
     goodwillMinor: takenOff('goodwill'),
     roundingMinor: charged(({ kind }) => kind === 'rounding'),
     tenantMinor: charged(({ payer }) => payer === 'tenant'),
+    passMinor: charged(({ kind }) => kind === 'pass'),
   };
 }

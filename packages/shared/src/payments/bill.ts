@@ -2,6 +2,7 @@ import { type Charge, chargedMinutes, isPriceFixed, priceStay, stayMinutes } fro
 import { sumCharges } from '../fees/price';
 import { isSettled, unpaidMinor } from '../ledger/balance';
 import type { LineDraft } from '../ledger/entries';
+import { passMinutes } from '../passes/stays';
 import { shareCharge } from '../tenants/share';
 import { addMs, earliest, latest, MINUTE_MS, msBetween } from '../time';
 import type { Vehicle } from '../vehicles/records';
@@ -21,9 +22,10 @@ export interface Bill extends Charge {
   owedMinor: number;
 }
 
-/** The lines that a stay would be charged if it ended at a moment. */
+/** The lines that a stay would be charged if it ended at a moment. Time after its pass is a stay of its own. */
 export function quoteLines(vehicle: Vehicle, at: string): LineDraft[] {
-  const whole = priceStay(vehicle.tariff, vehicle.customerType, chargedMinutes(vehicle, at));
+  const minutes = Math.max(0, chargedMinutes(vehicle, at) - passMinutes(vehicle));
+  const whole = priceStay(vehicle.tariff, vehicle.customerType, minutes);
   const { guest, tenant } = shareCharge(vehicle, whole);
   const lines: LineDraft[] = [{ kind: 'parking', ...guest }];
   if (tenant.feeMinor + tenant.taxMinor > 0)

@@ -49,14 +49,16 @@ export function paymentsOf(vehicleId: string, ledger: Ledger, codes: PaymentCode
   return [...unpaid, ...made].sort((a, b) => a.createdAt.localeCompare(b.createdAt));
 }
 
-type Settled = Pick<Vehicle, 'paidBy' | 'settlement' | 'validation'>;
+type Settled = Pick<Vehicle, 'paidBy' | 'settlement' | 'validation' | 'pass'>;
 
 /** Every way in which a stay was paid for, with the one that ended it last of the guest's. */
-export function settlementsOf({ paidBy, settlement, validation }: Settled) {
+export function settlementsOf({ paidBy, settlement, validation, pass }: Settled) {
   const others = paymentMethods.filter((method) => paidBy[method] && method !== settlement);
   const wasReversed = paymentMethods.some((method) => method === settlement && !paidBy[method]);
-  const ways = settlement && !wasReversed ? [...others, settlement] : others;
-  return validation?.billedMinor && settlement !== 'tenant' ? [...ways, 'tenant' as const] : ways;
+  const ways = new Set(settlement && !wasReversed ? [...others, settlement] : others);
+  if (validation?.billedMinor) ways.add('tenant');
+  if (pass?.until) ways.add('pass');
+  return [...ways];
 }
 
 /** Such as `QR + Cash`. */

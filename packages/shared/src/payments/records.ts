@@ -5,7 +5,7 @@ export const paymentMethods = ['cash', 'qr', 'card'] as const;
 export type PaymentMethod = (typeof paymentMethods)[number];
 
 /** How a stay ended up paid for. */
-export const settlements = [...paymentMethods, 'skipped', 'free', 'tenant'] as const;
+export const settlements = [...paymentMethods, 'skipped', 'free', 'tenant', 'pass'] as const;
 
 export const skipReasons = ['Management guest', 'Tenant agreement', 'Service failure', 'Other'] as const;
 export type SkipReason = (typeof skipReasons)[number];

@@ -7,16 +7,22 @@ import { type Outcome, record } from '../vehicles/outcome';
 import type { Vehicle } from '../vehicles/records';
 import type { Approval, RefundInput } from './inputs';
 
-/** Takes an amount off what a finished stay was charged. Rounding has no tax, so it goes last. */
-function lowerCharge(outcome: Outcome, { lines }: Ledger, amountMinor: number, approvedBy: string): Outcome {
-  const taxed = sumCharges(lines.filter(({ kind, payer }) => payer === 'guest' && kind !== 'rounding'));
-  const isWhole = amountMinor === outcome.vehicle.chargedMinor;
-  const goodwillMinor = isWhole ? taxed.totalMinor : Math.min(amountMinor, taxed.totalMinor);
+/** The lines that take an amount off what a guest was charged. Rounding has no tax, so it goes last. */
+export function linesTakingOff(
+  kind: 'goodwill' | 'pass',
+  { lines }: Ledger,
+  amountMinor: number,
+  approvedBy: string,
+) {
+  const charged = lines.filter(({ payer }) => payer === 'guest');
+  const taxed = sumCharges(charged.filter((line) => line.kind !== 'rounding'));
+  const isWhole = amountMinor === sumCharges(charged).totalMinor;
+  const taxedMinor = isWhole ? taxed.totalMinor : Math.min(amountMinor, taxed.totalMinor);
   const drafts: LineDraft[] = [
-    { kind: 'goodwill', ...reduction(taxed, goodwillMinor), approvedBy },
-    { kind: 'rounding', feeMinor: goodwillMinor - amountMinor, taxMinor: 0, approvedBy },
+    { kind, ...reduction(taxed, taxedMinor), approvedBy },
+    { kind: 'rounding', feeMinor: taxedMinor - amountMinor, taxMinor: 0, approvedBy },
   ];
-  return drafts.filter(({ feeMinor, taxMinor }) => feeMinor + taxMinor !== 0).reduce(addLine, outcome);
+  return drafts.filter(({ feeMinor, taxMinor }) => feeMinor + taxMinor !== 0);
 }
 
 /** Pays money back from the refunder's drawer. It first clears a refund due or a credit; any more lowers the charge. */
@@ -31,8 +37,8 @@ export function refund(
   if (amountMinor > vehicle.paidMinor) throw new Refusal('refund_too_high', { paidMinor: vehicle.paidMinor });
 
   const goodwillMinor = vehicle.state === 'handed_over' ? amountMinor - refundDueMinor(vehicle) : 0;
-  const lowered = goodwillMinor > 0 ? lowerCharge(outcome, ledger, goodwillMinor, approvedBy) : outcome;
-  const repaid = addMovement(lowered, {
+  const lines = goodwillMinor > 0 ? linesTakingOff('goodwill', ledger, goodwillMinor, approvedBy) : [];
+  const repaid = addMovement(lines.reduce(addLine, outcome), {
     id,
     kind: 'refund',
     method,

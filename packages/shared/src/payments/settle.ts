@@ -42,11 +42,13 @@ export function receiveMoney(
 export function handOver(outcome: Outcome, frozenAt: string | undefined): Outcome {
   const { vehicle, stamp } = outcome;
   const startedAt = pricingMoment(vehicle, frozenAt, stamp.at);
+  const { tenantMinor, totalMinor } = billAt(vehicle, startedAt);
+  const onPass = vehicle.pass?.until && totalMinor === 0 && ({ settlement: 'pass' } as const);
   const paid =
-    vehicle.paidMinor > 0 || billAt(vehicle, startedAt).tenantMinor > 0
+    vehicle.paidMinor > 0 || tenantMinor > 0 || onPass
       ? outcome
       : addMovement(outcome, { method: 'cash', amountMinor: 0, receivedMinor: 0, startedAt });
-  return record(closeBill(paid, startedAt), 'hand_over', handedOver(outcome));
+  return record(closeBill(paid, startedAt), 'hand_over', { ...handedOver(outcome), ...onPass });
 }
 
 export interface ApprovedSkip {

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { payeeSchemes } from '../collection/payee';
 import { customerTypes, tariffBoardSchema } from '../fees';
 import { id, line, requiredText } from '../fields';
+import { passPriceSchema } from '../passes/records';
 import { timeZoneName } from '../time';
 import { problem } from '../validation';
 import { paymentOptionsSchema } from './records';
@@ -25,6 +26,7 @@ export const siteInput = z.object({
     .max(80)
     .transform((typed) => typed || null)
     .nullish(),
+  passPrice: passPriceSchema.nullish(),
   ...paymentOptionsSchema.partial().shape,
   ...taxDetailsInput.partial().shape,
 });

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { payeeSchema } from '../collection/payee';
 import { customerTypes, tariffBoardSchema } from '../fees';
 import { id, minor } from '../fields';
+import { passPriceSchema } from '../passes/records';
 import { siteTenantSchema } from '../tenants/records';
 import { taxDetailsSchema } from './tax-details';
 
@@ -44,6 +45,7 @@ export const siteSchema = z.object({
   active: z.boolean(),
   pickupPoint: z.string().nullable().describe('Where guests collect their cars'),
   payee: payeeSchema.nullable(),
+  passPrice: passPriceSchema.nullish().describe('Null where no pass is sold'),
   ...paymentOptionsSchema.shape,
   ...taxDetailsSchema.shape,
 });
@@ -52,6 +54,7 @@ export type Site = z.output<typeof siteSchema>;
 export const siteWithServicesSchema = siteSchema.extend({
   services: z.array(serviceSchema.extend({ tariff: tariffSchema })),
   tenants: z.array(siteTenantSchema).optional().describe('Those at this site. Left out for drivers'),
+  hasPasses: z.boolean().optional(),
   past: z
     .enum(['deleted', 'no_services'])
     .optional()

@@ -1,6 +1,7 @@
 import { Refusal } from '../errors';
 import { sumCharges } from '../fees/price';
 import { sumBy } from '../ledger/figures';
+import type { Ledger } from '../ledger/records';
 import type { Outcome } from '../vehicles/outcome';
 import { financialYearAt } from './numbers';
 import {
@@ -52,20 +53,26 @@ function changesCharge(lines: DocumentLine[]) {
 export const needsDocument = ({ lines, refundedMinor = 0 }: Supply) =>
   changesCharge(lines) || refundedMinor > 0;
 
-/** What a command did to the guest's charge, and what it paid back to them. */
-export const supplyOf = ({ vehicle, stamp, lines, movements }: Outcome): Supply => ({
-  subjectId: vehicle.id,
-  at: stamp.at,
+/** What new rows of the ledger did to the guest's charge, and what they paid back. */
+export const supplyFrom = (
+  { lines, movements }: Ledger,
+  { subjectId, at, taxRatePct }: Pick<Supply, 'subjectId' | 'at'> & { taxRatePct: number },
+): Supply => ({
+  subjectId,
+  at,
   lines: lines
     .filter(({ payer }) => payer === 'guest')
     .map(({ kind, feeMinor, taxMinor }) => ({
       kind,
       feeMinor,
       taxMinor,
-      ratePct: kind === 'rounding' ? null : vehicle.tariff.taxRatePct,
+      ratePct: kind === 'rounding' ? null : taxRatePct,
     })),
   refundedMinor: sumBy(movements, ({ kind, amountMinor }) => (kind === 'refund' ? -amountMinor : 0)),
 });
+
+export const supplyOf = ({ vehicle, stamp, ...ledger }: Outcome) =>
+  supplyFrom(ledger, { subjectId: vehicle.id, at: stamp.at, taxRatePct: vehicle.tariff.taxRatePct });
 
 const standingLines = (documents: TaxDocument[]) =>
   [standingSale(documents), ...standingNotes(documents)].flatMap((document) => document?.lines ?? []);

@@ -43,6 +43,7 @@ export function applyClaim(
     atDeskAt: null,
     handedOverAt: null,
     validation: validationBy(claim.sponsor, stamp.at),
+    pass: claim.pass ?? null,
     billedMinutes: null,
     feeMinor: null,
     taxMinor: null,

@@ -66,5 +66,6 @@ export function continueStay(
 export function backdateStay(stay: Vehicle, earlier: Vehicle) {
   const claimedAt = continuesFrom(earlier);
   if (stay.state === 'handed_over' || stay.claimedAt <= claimedAt) return null;
-  return begin({ ...stay, claimedAt }, { byUserId: null, at: stay.lastEventAt });
+  const pass = stay.pass?.until ? stay.pass : earlier.pass && { ...earlier.pass, version: null };
+  return begin({ ...stay, claimedAt, pass }, { byUserId: null, at: stay.lastEventAt });
 }

@@ -48,9 +48,11 @@ export const eventTime = (vehicle: Vehicle, occurredAt: string | undefined, now:
 export const happenedAt = (vehicle: Vehicle, occurredAt: string | undefined, now: string) =>
   earliest(latest(occurredAt ?? now, vehicle.claimedAt), now);
 
-/** Whether nothing but a validation has happened since a version. */
-export const isCurrent = ({ version, validation }: Vehicle, seenVersion: number) =>
-  seenVersion === version || (validation?.version === version && seenVersion === version - 1);
+/** Whether nothing but a validation or a change to its pass has happened since a version. */
+export const isCurrent = ({ version, validation, pass }: Vehicle, seenVersion: number) =>
+  version - seenVersion ===
+  [validation?.version, pass?.version].filter((quiet) => quiet && quiet > seenVersion && quiet <= version)
+    .length;
 
 export function requireVersion(vehicle: Vehicle, expectedVersion = vehicle.version) {
   if (!isCurrent(vehicle, expectedVersion)) throw new Refusal('stale_version');
@@ -70,7 +72,7 @@ function checkCommand(vehicle: Vehicle, command: VehicleCommand, facts: CommandF
   }
   if ('location' in command && !facts.zones.includes(command.location)) throw new Refusal('unknown_zone');
   if (command.action === 'correct') {
-    const changes = changedDetails(vehicle, command.details);
+    const { pass, ...changes } = changedDetails(vehicle, command.details);
     if (!Object.keys(changes).every((field) => isCorrectable(vehicle, field)))
       throw new Refusal('illegal_move');
     checkCustomerType(changes.serviceId ? { ...vehicle, ...changes } : changes, facts.customerTypes);

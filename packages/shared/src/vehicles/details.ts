@@ -17,6 +17,7 @@ export type ResolvedDetails = VehicleDetails & {
   employee?: EmployeeDetails | null;
   newEmployee?: boolean;
   sponsor?: Sponsor | null;
+  pass?: Vehicle['pass'];
 };
 
 export type Correction = Partial<ResolvedDetails & Pick<Vehicle, 'serviceId'>>;
@@ -67,12 +68,13 @@ function fieldsAfter(vehicle: Vehicle, { serviceId = vehicle.serviceId, ...chang
   return { fields, changed: names.filter((name) => fields[name] !== vehicle[name]) };
 }
 
-/** The part of a correction that differs from the vehicle. An employee's id and name go together. */
+/** The part of a correction that differs from the vehicle. An employee's id and name go together, and a pass with its holder. */
 export function changedDetails(vehicle: Vehicle, details: Correction): Correction {
   const { changed } = fieldsAfter(vehicle, details);
   const isOfEmployee = (name: string) => name.startsWith('employee') || name === 'sponsor';
-  const differs = (name: string) =>
-    changed.some((field) => field === name || (isOfEmployee(field) && isOfEmployee(name)));
+  const goesWith = (field: string, name: string) =>
+    name === 'pass' ? field === 'plate' || isOfEmployee(field) : isOfEmployee(field) && isOfEmployee(name);
+  const differs = (name: string) => changed.some((field) => field === name || goesWith(field, name));
   return Object.fromEntries(Object.entries(details).filter(([name]) => differs(name)));
 }
 
@@ -102,7 +104,9 @@ export function correct(outcome: Outcome, details: Correction, tariff?: Tariff):
   // A tenant's promise was for one customer.
   const isAnother = changed.includes('customerType') || changed.includes('employeeId');
   const validation = isAnother ? validationBy(details.sponsor, outcome.stamp.at) : before.validation;
-  const changes = { ...fields, ...prices, validation };
+  const isOtherHolder = (isAnother || changed.includes('plate')) && before.state !== 'handed_over';
+  const pass = isOtherHolder ? (details.pass ?? null) : before.pass;
+  const changes = { ...fields, ...prices, validation, pass };
   const corrected = record(outcome, 'correct', changes, {
     changed,
     ...(changed.includes('token') && { previousToken: before.token }),
@@ -111,6 +115,7 @@ export function correct(outcome: Outcome, details: Correction, tariff?: Tariff):
   // Another rate is flagged even while grace makes both prices zero.
   const isRepriced =
     changed.includes('customerType') ||
+    !pass?.until !== !before.pass?.until ||
     !pricesAlike(before.tariff, corrected.vehicle.tariff, before.customerType);
   return flagIf(isRepriced, flagNewEmployee(corrected, details), {
     kind: 'price_changed',

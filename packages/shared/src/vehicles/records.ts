@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { customerTypes, tariffTermsSchema } from '../fees';
 import { id, instant, minor } from '../fields';
 import { ledgerSchema } from '../ledger/records';
+import { stayPassSchema } from '../passes/records';
 import { paymentMethods, paymentSchema, settlements, skipReasons } from '../payments/records';
 import { taxDocumentSchema } from '../tax/records';
 import { validationSchema } from '../tenants/records';
@@ -70,6 +71,7 @@ export const vehicleSchema = z.object({
   tariffId: id,
   tariff: tariffTermsSchema,
   validation: validationSchema.nullable().describe('The tenant that pays for some or all of the stay'),
+  pass: stayPassSchema.nullable().describe('The pass of its plate or its employee, even if lapsed or in use'),
   billedMinutes: z.int().nullable(),
   feeMinor: minor.nullable(),
   taxMinor: minor.nullable(),
@@ -122,6 +124,7 @@ const eventKinds = [
   'remove_validation',
   'void_validation',
   'credit_tenant',
+  'review_pass',
 ] as const;
 
 export const stateEventSchema = z.object({

@@ -3,6 +3,7 @@ import { EntitySchema } from 'typeorm';
 import { amount, boolean, moment, nullable, text, unread, uuid } from '../columns';
 import { checks, migrationIndexes, relationsFrom } from '../constraints';
 import type { CashUpRow } from './cash-ups.entity';
+import type { PassRow } from './passes.entity';
 import type { SiteRow } from './sites.entity';
 import type { UserRow } from './users.entity';
 import type { VehicleRow } from './vehicles.entity';
@@ -17,6 +18,8 @@ interface MovementRow extends Movement {
   /** Its day on the bank's statement, where no webhook has reported it too. */
   statementDay: string | null;
   cashUpId: string | null;
+  passId: string | null;
+  pass?: PassRow;
   vehicle?: VehicleRow;
   site?: SiteRow;
   taker?: UserRow;
@@ -54,9 +57,11 @@ export const PaymentEntity = new EntitySchema<MovementRow>({
     transferKey: unread(nullable(text)),
     statementDay: unread(nullable({ type: 'date' })),
     cashUpId: unread(nullable(uuid)),
+    passId: unread(nullable(uuid)),
   },
   relations: {
     vehicle: belongsTo('Vehicle', 'vehicleId', 'CASCADE'),
+    pass: belongsTo('Pass', 'passId', 'CASCADE'),
     site: belongsTo('Site', 'siteId'),
     taker: belongsTo('User', 'takenBy'),
     approver: belongsTo('User', 'approvedBy'),
@@ -66,6 +71,7 @@ export const PaymentEntity = new EntitySchema<MovementRow>({
   },
   indices: [
     { name: 'payments_vehicle', columns: ['vehicleId'] },
+    { name: 'payments_pass', columns: ['passId'], where: '"passId" IS NOT NULL' },
     { name: 'payments_transfer', columns: ['transferKey'], where: '"transferKey" IS NOT NULL' },
     { name: 'payments_reversal', columns: ['reverses'], unique: true, where: 'reverses IS NOT NULL' },
     { name: 'payments_replacement', columns: ['replaces'], unique: true, where: 'replaces IS NOT NULL' },
@@ -79,6 +85,6 @@ export const PaymentEntity = new EntitySchema<MovementRow>({
     payments_method_check: "method IN ('cash', 'qr', 'card')",
     payments_direction: `"amountMinor" = 0 OR ("amountMinor" > 0) = ((kind = 'payment') = (reverses IS NULL))`,
     payments_received: '"receivedMinor" >= "amountMinor" + "tipMinor"',
-    payments_stay: `("vehicleId" IS NULL) = (kind = 'payout')`,
+    payments_subject: `num_nonnulls("vehicleId", "passId") = (kind <> 'payout')::int`,
   }),
 });

@@ -36,6 +36,7 @@ export const SiteEntity = new EntitySchema<SiteRow>({
     active: boolean,
     pickupPoint: nullable(text),
     payee: nullable(json),
+    passPrice: nullable(json),
     cardsEnabled: { ...boolean, default: false },
     tipsEnabled: { ...boolean, default: false },
     cashRoundingMinor: { ...amount, default: 0 },

@@ -83,6 +83,7 @@ export const VehicleEntity = new EntitySchema<VehicleRow>({
     tariffId: uuid,
     tariff: json,
     validation: nullable(json),
+    pass: nullable(json),
     skip: nullable(json),
     createdBy: uuid,
     ...progressColumns,
@@ -115,7 +116,7 @@ export const VehicleEntity = new EntitySchema<VehicleRow>({
     })),
     { name: 'vehicles_of_employee', columns: ['employeeId', 'claimedAt'], where: '"employeeId" IS NOT NULL' },
     { name: 'vehicles_arrivals', columns: ['siteId', 'claimedAt'], where: IS_FINISHED },
-    ...migrationIndexes('vehicles_search'),
+    ...migrationIndexes('vehicles_search', 'vehicles_open_pass'),
   ],
   checks: checks({
     vehicles_state_check: "state IN ('claimed', 'in_route', 'parked', 'release_requested', 'handed_over')",

@@ -34,6 +34,16 @@ export class Passes implements MigrationInterface {
         ADD CONSTRAINT bill_lines_kind_check CHECK (kind IN (${LINE_KINDS}, 'pass')),
         ADD CONSTRAINT bill_lines_subject CHECK (num_nonnulls("vehicleId", "passId") = 1);
       CREATE INDEX bill_lines_pass ON bill_lines ("passId", "passMonth") WHERE "passId" IS NOT NULL;
+
+      ALTER TABLE payments ADD "passId" uuid REFERENCES passes ON DELETE CASCADE, DROP CONSTRAINT payments_stay,
+        ADD CONSTRAINT payments_subject CHECK (num_nonnulls("vehicleId", "passId") = (kind <> 'payout')::int);
+      CREATE INDEX payments_pass ON payments ("passId") WHERE "passId" IS NOT NULL;
+
+      ALTER TABLE sites ADD "passPrice" jsonb;
+      ALTER TABLE vehicles ADD pass jsonb;
+      CREATE UNIQUE INDEX vehicles_open_pass ON vehicles ((pass ->> 'id'))
+        WHERE "handedOverAt" IS NULL AND pass ->> 'until' IS NOT NULL AND pass ->> 'inUseBy' IS NULL;
+      CREATE INDEX vehicles_history_pass ON vehicles ("siteId", "handedOverAt", id) WHERE 'pass' = ANY("methodKeys");
     `);
   }
 
@@ -41,6 +51,11 @@ export class Passes implements MigrationInterface {
   async down(runner: QueryRunner) {
     await runner.query(`
       DELETE FROM passes;
+      DROP INDEX vehicles_history_pass;
+      ALTER TABLE vehicles DROP pass;
+      UPDATE vehicles SET settlement = 'free', "methodKeys" = '{free}' WHERE settlement = 'pass';
+      ALTER TABLE sites DROP "passPrice";
+      ALTER TABLE payments DROP "passId", ADD CONSTRAINT payments_stay CHECK (("vehicleId" IS NULL) = (kind = 'payout'));
       ALTER TABLE bill_lines DROP "passId", DROP "passMonth", DROP "passDays", ALTER "vehicleId" SET NOT NULL,
         DROP CONSTRAINT bill_lines_kind_check, ADD CONSTRAINT bill_lines_kind_check CHECK (kind IN (${LINE_KINDS}));
       DROP TABLE passes;

@@ -47,7 +47,7 @@ export async function findCountedRows(
     manager
       .createQueryBuilder(entity, 'entry')
       .leftJoin('entry.vehicle', 'vehicle')
-      .addSelect(['vehicle.token', 'vehicle.plate'])
+      .addSelect(['vehicle.token', 'vehicle.plate', 'entry.passId'])
       .where(`entry.cashUpId = :cashUpId AND ${condition}`, { cashUpId })
       .andWhere(`(entry.${moment}, entry.id) < (:cursorAt, :cursorId)`, readCursor(cursor))
       .orderBy({ [`entry.${moment}`]: 'DESC', 'entry.id': 'DESC' })

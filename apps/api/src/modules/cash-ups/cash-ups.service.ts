@@ -35,6 +35,7 @@ export async function listEntries({ db }: Context, cashUp: CashUp, cursor?: stri
       ...cashUpEntry(row, cashUp.previousClosedAt),
       token: row.vehicle?.token ?? null,
       plate: row.vehicle?.plate ?? null,
+      passId: row.passId,
     }))
     .sort((a, b) => (a.at + a.id < b.at + b.id ? 1 : -1));
   return toPage(entries, PAGE_SIZE, ({ at }) => at);

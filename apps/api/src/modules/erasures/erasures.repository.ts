@@ -1,5 +1,6 @@
 import {
   ERASED_PLATE,
+  foldPlate,
   type GuestStay,
   MAX_STAYS_ERASED,
   personalFlagDetails,
@@ -7,11 +8,15 @@ import {
 } from '@keystand/shared';
 import type { EntityManager } from 'typeorm';
 import { IS_ON_BOARD } from '../../database/entities/vehicles.entity';
+import { DATED_PASSES } from '../ledger/pass-lines.repository';
 import type { OpenUpload } from '../photos/open-uploads.repository';
 
+/** Why a stay cannot be erased at moment $3. */
 const HELD_BACK = `CASE
   WHEN ${IS_ON_BOARD} THEN 'on_site'
-  WHEN EXISTS (SELECT FROM flags WHERE "vehicleId" = stay.id AND "closedAt" IS NULL) THEN 'under_review' END`;
+  WHEN EXISTS (SELECT FROM flags WHERE "vehicleId" = stay.id AND "closedAt" IS NULL) THEN 'under_review'
+  WHEN EXISTS (SELECT FROM passes used JOIN (${DATED_PASSES}) held USING ("siteId", "plateKey")
+    WHERE used.id = (stay.pass ->> 'id')::uuid AND "endsAt" > $3) THEN 'has_pass' END`;
 
 // A name's key is followed by its surname's. A phone number is told by its last nine digits, since it may have been
 // typed with or without its country's code.
@@ -24,9 +29,14 @@ const STAYS_OF_GUEST = `
     OR ($2 ~ '^\\d{5,}$' AND right(regexp_replace("visitorPhone", '\\D', '', 'g'), 9) = right($2, 9)))
   ORDER BY "claimedAt" DESC LIMIT ${MAX_STAYS_ERASED}`;
 
-export async function findStaysOfGuest(manager: EntityManager, siteIds: string[], search: string) {
+export async function findStaysOfGuest(
+  manager: EntityManager,
+  siteIds: string[],
+  search: string,
+  now: string,
+) {
   const key = searchKey(search);
-  return key ? manager.query<GuestStay[]>(STAYS_OF_GUEST, [siteIds, key]) : [];
+  return key ? manager.query<GuestStay[]>(STAYS_OF_GUEST, [siteIds, key, now]) : [];
 }
 
 const LOCK_STAYS = `
@@ -38,15 +48,16 @@ type LockedStay = Pick<GuestStay, 'id' | 'plate' | 'heldBack'> & {
   employeeId: string | null;
 };
 
-export const lockStays = (manager: EntityManager, siteIds: string[], ids: string[]) =>
-  manager.query<LockedStay[]>(LOCK_STAYS, [ids, siteIds]);
+export const lockStays = (manager: EntityManager, siteIds: string[], ids: string[], now: string) =>
+  manager.query<LockedStay[]>(LOCK_STAYS, [ids, siteIds, now]);
 
-// The new version makes a command that had read the stay decide again.
+// The new version makes a command that had read the stay decide again. Its pass's id would lead to the holder.
 const ERASE = `
   WITH stays AS (
     UPDATE vehicles SET plate = '${ERASED_PLATE}', "plateKey" = '', "nameKey" = ' ', "visitorName" = NULL, "visitorPhone" = NULL,
       "employeeId" = NULL, "employeeCode" = NULL, "employeeName" = NULL, "employeeCompany" = NULL,
-      "conditionNote" = NULL, skip = skip || '{"note": ""}', "photoUrls" = '[]', version = version + 1
+      "conditionNote" = NULL, skip = skip || '{"note": ""}', "photoUrls" = '[]', version = version + 1,
+      pass = pass || jsonb_build_object('id', id)
     WHERE id = ANY($1)
   ), timelines AS (
     UPDATE state_events SET detail = detail - '{note,previousPlate}'::text[]
@@ -84,3 +95,14 @@ const FORGET_DELETED_EMPLOYEES = `
 
 export const forgetDeletedEmployees = (manager: EntityManager, ids: string[]) =>
   manager.query(FORGET_DELETED_EMPLOYEES, [ids]);
+
+const ERASE_PASSES = `
+  WITH erased AS (
+    UPDATE passes SET plate = '${ERASED_PLATE}', "plateKey" = NULL WHERE id IN (
+      SELECT id FROM (${DATED_PASSES}) pass WHERE "siteId" = ANY($1) AND "plateKey" = ANY($2) AND "endsAt" <= $3)
+    RETURNING id)
+  UPDATE payments SET note = '' WHERE "passId" IN (SELECT id FROM erased) AND note <> ''`;
+
+/** Takes these plates off the passes that are over. */
+export const erasePasses = (manager: EntityManager, siteIds: string[], plates: string[], now: string) =>
+  manager.query(ERASE_PASSES, [siteIds, plates.map((plate) => foldPlate(plate)), now]);

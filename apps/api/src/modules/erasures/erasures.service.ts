@@ -9,21 +9,33 @@ import { logActivity } from '../activity/activity.service';
 import { adminWrite } from '../admin/admin.service';
 import { openUploads } from '../photos/open-uploads.repository';
 import { settleUpload } from '../photos/photo-files.service';
-import { eraseStays, findStaysOfGuest, forgetDeletedEmployees, lockStays } from './erasures.repository';
+import {
+  erasePasses,
+  eraseStays,
+  findStaysOfGuest,
+  forgetDeletedEmployees,
+  lockStays,
+} from './erasures.repository';
 
 const removalTurn = turns(4);
 
 /** It reads every stay: so rare a search is not worth an index that each claim would pay for. */
-export const listStaysOfGuest = ({ db }: Context, user: Requester, search: string, signal: AbortSignal) =>
+export const listStaysOfGuest = (
+  { db, clock }: Context,
+  user: Requester,
+  search: string,
+  signal: AbortSignal,
+) =>
   reportTurn(user.orgId, () =>
-    longRead(db, signal, (manager) => findStaysOfGuest(manager, user.orgSiteIds, search)),
+    longRead(db, signal, (manager) => findStaysOfGuest(manager, user.orgSiteIds, search, clock.now())),
   );
 
 /** An open item in Review holds a stay back, or erasing would be a way to destroy its evidence. */
 export async function eraseGuest(context: Context, user: Requester, vehicleIds: string[]) {
   const action = { subject: 'guest', verb: 'erase' } as const;
   const unusedFiles = await adminWrite(context, user, action, async (manager) => {
-    const named = await lockStays(manager, user.orgSiteIds, vehicleIds);
+    const now = context.clock.now();
+    const named = await lockStays(manager, user.orgSiteIds, vehicleIds, now);
     if (named.length === 0) throw new Refusal('not_found');
     const stays = named.filter((stay) => !isErased(stay));
     if (stays.length === 0) return [];
@@ -33,7 +45,13 @@ export async function eraseGuest(context: Context, user: Requester, vehicleIds: 
       manager,
       stays.map(({ id }) => id),
       user,
-      context.clock.now(),
+      now,
+    );
+    await erasePasses(
+      manager,
+      user.orgSiteIds,
+      stays.map(({ plate }) => plate),
+      now,
     );
     await openUploads(manager, files);
     await forgetDeletedEmployees(

@@ -24,6 +24,7 @@ const fields = [
   'paidBy',
   'skip',
   'validation',
+  'pass',
 ] as const;
 
 /** The row's day by the site's clocks. */
@@ -89,6 +90,6 @@ export async function findChangedLater(
   from: string,
   to = '2100-01-01',
 ) {
-  const rows = await manager.query<{ vehicleId: string }[]>(CHANGED_LATER, [[site.id], from, to]);
-  return rows.map(({ vehicleId }) => vehicleId);
+  const rows = await manager.query<{ vehicleId: string | null }[]>(CHANGED_LATER, [[site.id], from, to]);
+  return rows.flatMap(({ vehicleId }) => vehicleId ?? []);
 }

@@ -7,6 +7,7 @@ import {
   type UserInput,
 } from '@keystand/shared';
 import { type EntityManager, In, IsNull, Not } from 'typeorm';
+import { BillLineEntity } from '../../database/entities/bill-lines.entity';
 import { OrganisationEntity } from '../../database/entities/organisations.entity';
 import { SiteEntity } from '../../database/entities/sites.entity';
 import { TaxDocumentEntity } from '../../database/entities/tax-documents.entity';
@@ -31,13 +32,14 @@ export const createOrganisation = (
     return organisation;
   });
 
-/** Open and finished stays are asked for apart, since each kind has its own index. Documents outlive both. */
+/** Open and finished stays are asked for apart, since each kind has its own index. A pass's lines and any document count too. */
 async function hasClaims(manager: EntityManager, siteIds: string[]) {
   const exists = (handedOverAt: ReturnType<typeof IsNull>) =>
     manager.existsBy(VehicleEntity, { siteId: In(siteIds), handedOverAt });
   return (
     (await exists(IsNull())) ||
     (await exists(Not(IsNull()))) ||
+    (await manager.existsBy(BillLineEntity, { siteId: In(siteIds) })) ||
     manager.existsBy(TaxDocumentEntity, { siteId: In(siteIds) })
   );
 }

@@ -8,6 +8,7 @@ import {
   type TenantTerms,
 } from '@keystand/shared';
 import { type EntityManager, type EntitySchema, type FindOptionsWhere, In } from 'typeorm';
+import { PassEntity } from '../../database/entities/passes.entity';
 import { PastSetupEntity } from '../../database/entities/past-setups.entity';
 import { SiteEntity } from '../../database/entities/sites.entity';
 import { TariffEntity } from '../../database/entities/tariffs.entity';
@@ -36,7 +37,11 @@ export async function keepPricesAsTyped(manager: EntityManager, orgId: string, f
     return rows;
   }
 
-  await priced(SiteEntity, { orgId }, (site) => ({ cashRoundingMinor: convert(site.cashRoundingMinor) }));
+  await priced(SiteEntity, { orgId }, ({ cashRoundingMinor, passPrice }) => ({
+    cashRoundingMinor: convert(cashRoundingMinor),
+    passPrice: passPrice && { ...passPrice, monthlyMinor: convert(passPrice.monthlyMinor) },
+  }));
+  await priced(PassEntity, { site: { orgId } }, (pass) => ({ monthlyMinor: convert(pass.monthlyMinor) }));
   const tariffs = await priced(TariffEntity, { orgId }, (tariff) => mapPrices(tariff, convert));
   // A claim that is still on a phone will be priced by one of these.
   await priced(PastSetupEntity, { orgId, subjectId: In(tariffs.map(({ id }) => id)) }, ({ setup }) => ({

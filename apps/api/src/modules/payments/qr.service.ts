@@ -41,6 +41,13 @@ const codeIdFor = ({ sender, key }: Origin) => (key ? idFrom(`${sender.id} ${key
 export const announceCode = (manager: EntityManager, { siteId }: Pick<PaymentCode, 'siteId'>) =>
   publish(manager, { kind: 'changed', siteId, topic: 'payments' });
 
+/** For a stay that someone else now pays for: a QR on show asks for more than its guest owes. */
+export async function expireLiveCodes(manager: EntityManager, vehicle: Vehicle) {
+  const live = { vehicleId: vehicle.id, status: 'pending' } as const;
+  const { affected } = await manager.update(PaymentCodeEntity, live, { status: 'expired' });
+  if (affected) await announceCode(manager, vehicle);
+}
+
 /** Issues a code, for the desk or for a guest, and tells the site's phones. */
 export async function storeCode(
   context: Context,

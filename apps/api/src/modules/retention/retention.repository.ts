@@ -1,13 +1,15 @@
 import { personalFlagDetails } from '@keystand/shared';
 import type { EntityManager } from 'typeorm';
+import { DATED_PASSES } from '../ledger/pass-lines.repository';
 
-// Each is deleted as of their last visit, or of being typed if no stay names them. An open stay keeps them.
+// Each is deleted as of their last visit, or of being typed if no stay names them. An open stay or a pass keeps them.
 const ARCHIVE_TYPED_EMPLOYEES = `
   UPDATE employees SET "archivedAt" = typed."seenAt"
   FROM (
     SELECT employee.id, coalesce(max("handedOverAt"), employee."createdAt") AS "seenAt"
     FROM employees employee LEFT JOIN vehicles stay ON stay."employeeId" = employee.id
     WHERE NOT employee.verified AND employee."archivedAt" IS NULL
+      AND NOT EXISTS (SELECT FROM passes WHERE "employeeId" = employee.id)
     GROUP BY employee.id HAVING count(stay.id) = count("handedOverAt")
   ) typed
   WHERE employees.id = typed.id AND typed."seenAt" < $1 AND NOT verified`;
@@ -21,3 +23,10 @@ const CLEAR_FLAG_DETAILS = `
 
 export const clearFlagDetails = (manager: EntityManager, siteId: string, raisedBefore: string) =>
   manager.query(CLEAR_FLAG_DETAILS, [siteId, raisedBefore, personalFlagDetails]);
+
+/** Their lines and payments go with them. */
+export const purgePasses = (manager: EntityManager, endedBefore: string) =>
+  manager.query(
+    `DELETE FROM passes WHERE id IN (SELECT id FROM (${DATED_PASSES}) pass WHERE "endsAt" < $1 AND "createdAt" < $1)`,
+    [endedBefore],
+  );

@@ -12,7 +12,7 @@ import { VehicleEntity } from '../../database/entities/vehicles.entity';
 import type { Context } from '../../shared/context';
 import { purgeActivity } from '../activity/activity.repository';
 import { removeFiles } from '../photos/photo-files.service';
-import { archiveTypedEmployees, clearFlagDetails } from './retention.repository';
+import { archiveTypedEmployees, clearFlagDetails, purgePasses } from './retention.repository';
 
 const BATCH = 200;
 
@@ -62,7 +62,8 @@ export async function purgeOldHistory(context: Context) {
   const { manager } = context.db;
   const cutOff = monthsAgo(context, STAYS_KEPT_MONTHS);
 
-  // First, while their stays still say when they were last seen.
+  await purgePasses(manager, cutOff);
+  // While their stays still say when they were last seen.
   await archiveTypedEmployees(manager, cutOff);
   for (const { id } of await manager.find(SiteEntity, { select: { id: true } })) {
     await purgeStays(context, id, cutOff);

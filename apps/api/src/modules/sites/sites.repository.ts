@@ -14,7 +14,8 @@ const HAS_RECORDS = `(
 
 const sitesWhere = (condition: string) => `
   SELECT id, "orgId", name, zones, timezone, active, "pickupPoint", payee, "cardsEnabled", "tipsEnabled", "cashRoundingMinor",
-    country, "legalName", address, "taxId", "serviceCode", "taxParts", "financialYearStart", ARRAY(
+    country, "legalName", address, "taxId", "serviceCode", "taxParts", "financialYearStart", "passPrice",
+    EXISTS (SELECT FROM passes WHERE "siteId" = site.id) AS "hasPasses", ARRAY(
     SELECT to_jsonb(service) - 'archivedAt' || jsonb_build_object('tariff',
       to_jsonb(tariff) - 'archivedAt' - 'orgId' || jsonb_build_object('timezone', site.timezone))
     FROM services service JOIN tariffs tariff ON tariff.id = service."tariffId"

@@ -1,5 +1,6 @@
 import { type EntityManager, IsNull, Raw } from 'typeorm';
 import { TenantEntity } from '../../database/entities/tenants.entity';
+import { DATED_PASSES } from '../ledger/pass-lines.repository';
 
 /** A deleted tenant keeps its name, and comes back with it. */
 export const findByName = (manager: EntityManager, orgId: string, name: string) =>
@@ -25,3 +26,8 @@ export async function countEmployees(manager: EntityManager, orgId: string) {
   );
   return new Map(rows.map(({ tenantId, count }) => [tenantId, count]));
 }
+
+const RUNNING_PASS = `SELECT FROM (${DATED_PASSES}) pass WHERE "tenantId" = $1 AND "endsAt" > greatest("startsAt", $2) LIMIT 1`;
+
+export const hasRunningPass = async (manager: EntityManager, tenantId: string, now: string) =>
+  (await manager.query<object[]>(RUNNING_PASS, [tenantId, now])).length > 0;

@@ -13,6 +13,7 @@ import {
 import { type EntityManager, In, IsNull } from 'typeorm';
 import { BillLineEntity } from '../../database/entities/bill-lines.entity';
 import { EmployeeEntity } from '../../database/entities/employees.entity';
+import { PassEntity } from '../../database/entities/passes.entity';
 import { TenantEntity, type TenantRow } from '../../database/entities/tenants.entity';
 import { type Requester, requireSite } from '../../shared/access';
 import type { Context } from '../../shared/context';
@@ -21,7 +22,7 @@ import { lockEmployees } from '../admin/admin.repository';
 import { adminWrite } from '../admin/admin.service';
 import { requireNoOpenVehicle } from '../vehicles/open-vehicles';
 import { readCommitments } from '../vehicles/validations.repository';
-import { countEmployees, findByName, forgetFormerName } from './tenants.repository';
+import { countEmployees, findByName, forgetFormerName, hasRunningPass } from './tenants.repository';
 
 const tenantRecord = ({ orgId, linkSecret, mergedInto, archivedAt, ...tenant }: TenantRow): Tenant => tenant;
 
@@ -111,6 +112,7 @@ export const archiveTenant = (context: Context, user: Requester, id: string) =>
     await findTenant(manager, user.orgId, id);
     const { open } = await readCommitments(manager, id, context.clock.now());
     await requireNoOpenVehicle(manager, { id: In(open.map((stay) => stay.id)) });
+    if (await hasRunningPass(manager, id, context.clock.now())) throw new Refusal('tenant_has_passes');
     await manager.update(TenantEntity, id, closed(context));
     return null;
   });
@@ -130,5 +132,6 @@ export const mergeTenant = (context: Context, user: Requester, id: string, intoI
       formerNames: [...successor.formerNames, name, ...formerNames],
     });
     await manager.update(BillLineEntity, { tenantId: id }, { tenantId: intoId });
+    await manager.update(PassEntity, { tenantId: id }, { tenantId: intoId });
     return findTenant(manager, user.orgId, intoId);
   });

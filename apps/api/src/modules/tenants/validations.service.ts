@@ -7,9 +7,8 @@ import {
   type ValidationInput,
   validationObstacle,
 } from '@keystand/shared';
-import { PaymentCodeEntity } from '../../database/entities/payment-codes.entity';
 import type { Context } from '../../shared/context';
-import { announceCode } from '../payments/qr.service';
+import { expireLiveCodes } from '../payments/qr.service';
 import { changeVehicle, type Subject } from '../vehicles/commands.service';
 import type { Origin } from '../vehicles/origin';
 import { judgeValidation, type ValidationRequest } from '../vehicles/sponsors.service';
@@ -31,12 +30,7 @@ export const validateStay = (context: Context, subject: Subject, request: Valida
         return keepStepsCurrent(await judgeValidation(manager, outcome, request), stay);
       },
     );
-    if (!isNew || !vehicle.validation || !vehicle.releaseRequestedAt) return vehicle;
-
-    // A QR on show asks for more than the guest now owes.
-    const live = { vehicleId: vehicle.id, status: 'pending' } as const;
-    const { affected } = await manager.update(PaymentCodeEntity, live, { status: 'expired' });
-    if (affected) await announceCode(manager, vehicle);
+    if (isNew && vehicle.validation && vehicle.releaseRequestedAt) await expireLiveCodes(manager, vehicle);
     return vehicle;
   });
 

@@ -5,6 +5,7 @@ import {
   type Correction,
   decideClaim,
   decideCommand,
+  detailFields,
   detailsOf,
   happenedAt,
   type Language,
@@ -26,6 +27,7 @@ import { canTakeJob, changeVehicle } from './commands.service';
 import { admitSender, claimFactsThen } from './late-steps';
 import type { Origin } from './origin';
 import { saveOutcome } from './outcomes.repository';
+import { findPassFor, offerPassAgain } from './pass-stays.service';
 import { type EarlierCommand, repeatAnswer } from './repeats';
 import { judgeValidation, sponsorOfEmployee } from './sponsors.service';
 
@@ -60,6 +62,7 @@ export async function claimVehicle(context: Context, origin: Origin, input: Clai
       driverAssignable: canTakeJob(driverId, driver),
     },
   );
+  if (service.hasPasses) outcome.vehicle.pass = await findPassFor(manager, outcome.vehicle);
   async function save(db: EntityManager, decided: Outcome) {
     const decision = { ...decided, flags: [...decided.flags, ...lateFlags], newEmployee };
     await saveOutcome(db, decision, { before: null, origin, now: context.clock.now() });
@@ -76,8 +79,9 @@ export async function claimVehicle(context: Context, origin: Origin, input: Clai
     const index = violatedUniqueIndex(error);
     const twin = index && (await load()).earlier;
     if (twin) return repeat(twin);
-    // Another desk has just added the same employee, whom a second try will find.
-    if (index === 'employees_code') return claimVehicle(context, origin, input);
+    // Another desk has just added the same employee or used the same pass, as a second try will find.
+    if (index === 'employees_code' || index === 'vehicles_open_pass')
+      return claimVehicle(context, origin, input);
     throw error;
   }
 }
@@ -99,7 +103,7 @@ async function otherService(
 }
 
 /** Fields that are left out stay as they are. */
-export function correctClaim(
+export async function correctClaim(
   context: Context,
   origin: Origin,
   vehicleId: string,
@@ -107,7 +111,9 @@ export function correctClaim(
   language: Language,
 ) {
   const namesEmployee = Boolean(changes.employeeId ?? changes.employee);
-  return changeVehicle(context, { vehicleId, origin, occurredAt }, async (vehicle, facts) => {
+  let before: Vehicle | undefined;
+  const result = await changeVehicle(context, { vehicleId, origin, occurredAt }, async (vehicle, facts) => {
+    before = vehicle;
     requireVersion(vehicle, expectedVersion);
     const merged = {
       ...detailsOf(vehicle),
@@ -120,6 +126,7 @@ export function correctClaim(
       : { details: merged };
     const arrival = { manager: context.db.manager, siteId: vehicle.siteId, at: vehicle.claimedAt };
     const sponsor = await sponsorOfEmployee(arrival, employer);
+    const pass = await findPassFor(context.db.manager, { ...vehicle, ...detailFields(details) });
     const { serviceId = vehicle.serviceId } = changes;
     const at = happenedAt(vehicle, occurredAt, facts.now);
     const service =
@@ -128,7 +135,7 @@ export function correctClaim(
         : await otherService(context, origin, { ...vehicle, serviceId }, at);
     const command = {
       action: 'correct',
-      details: { ...details, serviceId, sponsor },
+      details: { ...details, serviceId, sponsor, pass },
       tariff: service?.tariff,
     } as const;
     return {
@@ -136,4 +143,6 @@ export function correctClaim(
       newEmployee,
     };
   });
+  if (before) await offerPassAgain(context, before, origin.authorId);
+  return result;
 }

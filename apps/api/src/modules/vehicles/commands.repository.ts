@@ -54,13 +54,14 @@ const commonValues = ({ driverId, origin, occurredAt }: CommandSubject) => [
 export interface LoadedService extends CommonFacts {
   siteActive: boolean;
   serviceOpen: boolean;
+  hasPasses: boolean;
   customerTypes: CustomerType[];
   tariff: Tariff;
 }
 
 const FOR_CLAIM = `
   SELECT site.active AND site."archivedAt" IS NULL AS "siteActive", service."archivedAt" IS NULL AS "serviceOpen",
-    service."customerTypes",
+    service."customerTypes", EXISTS (SELECT FROM passes WHERE "siteId" = $5) AS "hasPasses",
     (SELECT to_json(tariff) FROM (SELECT *, site.timezone FROM tariffs WHERE id = service."tariffId") tariff) AS tariff,
     ${COMMON_FACTS}
   FROM sites site, services service WHERE site.id = $5 AND service.id = $6 AND service."siteId" = $5`;

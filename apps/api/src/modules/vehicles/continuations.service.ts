@@ -8,6 +8,7 @@ import { loadForClaim } from './commands.repository';
 import { changeVehicle } from './commands.service';
 import type { Origin } from './origin';
 import { saveOutcome } from './outcomes.repository';
+import { findPassFor } from './pass-stays.service';
 
 /** Both stays are stored or neither. Their photos share files, which the purge removes with the later stay. */
 export const continueVehicle = (
@@ -43,7 +44,11 @@ export const continueVehicle = (
 
     const earlier = await manager.find(PhotoEntity, { where: { vehicleId }, order: { takenAt: 'ASC' } });
     const photos = earlier.map((photo) => ({ ...photo, id: randomUUID(), vehicleId: id }));
-    const vehicle = { ...stays.begun.vehicle, photoUrls: photos.map((photo) => photoUrl(id, photo.id)) };
+    const vehicle = {
+      ...stays.begun.vehicle,
+      pass: await findPassFor(manager, stays.begun.vehicle),
+      photoUrls: photos.map((photo) => photoUrl(id, photo.id)),
+    };
     await saveOutcome(
       manager,
       { ...stays.begun, vehicle },

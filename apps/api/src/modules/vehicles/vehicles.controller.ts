@@ -13,6 +13,7 @@ import { runCommand } from './commands.service';
 import { continueVehicle } from './continuations.service';
 import { recordSighting } from './linked-stays.service';
 import { originOf } from './origin';
+import { offerPassAgain } from './pass-stays.service';
 import { listBoard, readVehicle } from './vehicles.service';
 
 type Endpoints = typeof vehicleEndpoints;
@@ -57,6 +58,7 @@ async function run(
 ) {
   const origin = await originOf(request, context);
   const { vehicle } = await runCommand(context, origin, request.params.id, { ...request.body, command });
+  if (vehicle.handedOverAt) await offerPassAgain(context, vehicle, origin.authorId);
   return vehicleFor(request.user, vehicle);
 }
 

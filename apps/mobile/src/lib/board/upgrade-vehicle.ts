@@ -1,7 +1,14 @@
 import type { Vehicle } from '@keystand/shared';
 
 type LaterFields =
-  'chargedMinor' | 'paidBy' | 'sighting' | 'stillToArrive' | 'continuedAs' | 'validation' | 'requestedFor';
+  | 'chargedMinor'
+  | 'paidBy'
+  | 'sighting'
+  | 'stillToArrive'
+  | 'continuedAs'
+  | 'validation'
+  | 'pass'
+  | 'requestedFor';
 
 /** Release 0.1.0 cached its vehicles without these. */
 export type CachedVehicle = Omit<Vehicle, LaterFields> & Partial<Pick<Vehicle, LaterFields>>;
@@ -15,6 +22,7 @@ export function upgradeVehicle(cached: CachedVehicle): Vehicle {
     stillToArrive: state === 'handed_over' && driverId !== null && atDeskAt === null,
     continuedAs: null,
     validation: null,
+    pass: null,
     requestedFor: null,
     ...cached,
   };

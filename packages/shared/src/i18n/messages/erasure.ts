@@ -18,6 +18,7 @@ export const erasure = defineMessages({
     heldBack: {
       on_site: 'The car is still here. Erase this stay once it has left.',
       under_review: 'It has an open item in Review. Close that first.',
+      has_pass: 'Its plate has a pass. Erase this stay once the pass has ended.',
     },
     inDirectory: 'This person is also listed under Employees. To erase that record too, delete it first.',
     erase_one: 'Erase 1 stay',
@@ -51,6 +52,7 @@ export const erasure = defineMessages({
     heldBack: {
       on_site: 'El vehículo sigue aquí. Borra esta estancia cuando haya salido.',
       under_review: 'Tiene un aviso abierto en Revisión. Ciérralo primero.',
+      has_pass: 'Su matrícula tiene un abono. Borra esta estancia cuando el abono haya terminado.',
     },
     inDirectory:
       'Esta persona también figura en Empleados. Para borrar también esa ficha, elimínala primero.',

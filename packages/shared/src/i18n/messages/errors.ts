@@ -47,6 +47,14 @@ export const errors = defineMessages({
     not_covered: 'That tenant does not cover this stay',
     desk_may_not_validate: 'Only that tenant’s reception, or a manager, can validate for it',
     tenant_limit_reached: 'That tenant has reached its monthly limit',
+    tenant_not_at_site: 'That tenant is not at this site',
+    tenant_has_passes: 'This tenant is billed for passes that still run. End them first',
+    no_pass_price: 'Passes are not sold at this site. A manager sets their price in Admin',
+    pass_needs_manager:
+      'Only a manager can issue a pass that starts in the past, lasts under 28 days, has its own price or is billed to a tenant',
+    pass_overlaps: 'This holder already has a pass for some of those days',
+    pass_ended: 'The pass already ends by that day. Check it again before you pay anything back',
+    cards_off: 'This site does not take cards',
     edit_clash:
       'Not saved: this changed while you were editing. Save again to replace that change, or go back to keep it',
     has_open_vehicles: 'It is in use by a vehicle that is still on site',
@@ -62,7 +70,8 @@ export const errors = defineMessages({
     pin_too_new: 'A first PIN cannot confirm this until it is a day old. Use an e-mailed code',
     own_email: 'Change your own e-mail in Settings, where a code proves the new address',
     own_item: 'This is about your own work, so another manager must close it',
-    not_erasable: 'A stay cannot be erased while its car is on site or it has an open item in Review',
+    not_erasable:
+      'A stay cannot be erased while its car is on site, its plate has a pass or it has an open item in Review',
     guest_erased: 'This guest’s details have been erased',
     too_large: 'That is too large to send',
     too_many_requests: 'Too many tries. Wait a little and try again',
@@ -118,6 +127,14 @@ export const errors = defineMessages({
     not_covered: 'Ese inquilino no cubre esta estancia',
     desk_may_not_validate: 'Solo la recepción de ese inquilino, o un gerente, puede validar por él',
     tenant_limit_reached: 'Ese inquilino alcanzó su límite mensual',
+    tenant_not_at_site: 'Ese inquilino no está en esta sede',
+    tenant_has_passes: 'Este inquilino tiene abonos vigentes a su cargo. Dalos de baja primero',
+    no_pass_price: 'En esta sede no se venden abonos. Un gerente fija su precio en Administración',
+    pass_needs_manager:
+      'Solo un gerente puede emitir un abono que empiece en el pasado, dure menos de 28 días, tenga precio propio o se cargue a un inquilino',
+    pass_overlaps: 'Este titular ya tiene un abono para algunos de esos días',
+    pass_ended: 'El abono ya termina para ese día. Revísalo antes de devolver dinero',
+    cards_off: 'Esta sede no acepta tarjetas',
     edit_clash:
       'No se guardó: esto cambió mientras editabas. Guarda de nuevo para sustituir ese cambio, o vuelve atrás para conservarlo',
     has_open_vehicles: 'Lo usa un vehículo que sigue en la sede',
@@ -134,7 +151,7 @@ export const errors = defineMessages({
     own_email: 'Cambia tu propio correo en Ajustes, donde un código confirma la nueva dirección',
     own_item: 'Trata de tu propio trabajo, así que debe cerrarlo otro gerente',
     not_erasable:
-      'Una estancia no se puede borrar mientras el vehículo siga en la sede o tenga un aviso abierto en Revisión',
+      'Una estancia no se puede borrar mientras el vehículo siga en la sede, su matrícula tenga un abono o haya un aviso abierto en Revisión',
     guest_erased: 'Los datos de este cliente se han borrado',
     too_large: 'Es demasiado grande para enviarlo',
     too_many_requests: 'Demasiados intentos. Espera un poco e inténtalo de nuevo',

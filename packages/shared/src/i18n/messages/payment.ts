@@ -28,6 +28,7 @@ export const payment = defineMessages({
       skipped: 'Payment already skipped',
       free: 'Already handed over free',
       tenant: 'Already billed to a tenant',
+      pass: 'Already handed over, on a pass',
       cashInHand:
         'Take nothing more. If you hold the guest’s cash, give it back, or keep {{amount}} as a refund due.',
       cardInHand:
@@ -251,6 +252,7 @@ export const payment = defineMessages({
       skipped: 'El cobro ya se omitió',
       free: 'Ya entregado sin cargo',
       tenant: 'Ya cargado a un inquilino',
+      pass: 'Ya se entregó, con abono',
       cashInHand:
         'No cobres nada más. Si tienes el efectivo del cliente, devuélvelo o guarda {{amount}} como reembolso pendiente.',
       cardInHand:

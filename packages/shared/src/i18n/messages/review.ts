@@ -43,7 +43,7 @@ export const review = defineMessages({
       wrong_amount: 'The bank reported {{amount}} where {{expected}} was expected.',
       offline_cash_differs: '{{name}} took {{amount}} while offline, but the fee was {{expected}}.',
       price_changed:
-        '{{name}} changed the customer type or the service, which took the price from {{expected}} to {{amount}}.',
+        '{{name}} changed the plate, the customer or the service, which took the price from {{expected}} to {{amount}}.',
       unpaid: 'The bank did not confirm all that the desk entered, which left {{amount}} unpaid.',
       late_qr:
         'A code for {{amount}} was confirmed over an hour after it expired. By then the fee was {{expected}}.',
@@ -150,7 +150,7 @@ export const review = defineMessages({
       wrong_amount: 'El banco notificó {{amount}} y se esperaban {{expected}}.',
       offline_cash_differs: '{{name}} cobró {{amount}} sin conexión, pero la tarifa era {{expected}}.',
       price_changed:
-        '{{name}} cambió el tipo de cliente o el servicio, y el precio pasó de {{expected}} a {{amount}}.',
+        '{{name}} cambió la matrícula, el cliente o el servicio, y el precio pasó de {{expected}} a {{amount}}.',
       unpaid: 'El banco no confirmó todo lo que anotó el mostrador, y quedaron {{amount}} sin pagar.',
       late_qr:
         'Un código de {{amount}} se confirmó más de una hora después de caducar. Para entonces la tarifa era {{expected}}.',

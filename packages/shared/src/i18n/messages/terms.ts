@@ -13,7 +13,15 @@ export const terms = defineMessages({
     fetch: { on_its_way: 'On its way', at_desk: 'At desk' },
     role: { supervisor: 'Supervisor', driver: 'Driver', manager: 'Manager' },
     customerType: { visitor: 'Visitor', employee: 'Employee' },
-    settlement: { cash: 'Cash', qr: 'QR', card: 'Card', skipped: 'Skipped', free: 'Free', tenant: 'Tenant' },
+    settlement: {
+      cash: 'Cash',
+      qr: 'QR',
+      card: 'Card',
+      skipped: 'Skipped',
+      free: 'Free',
+      tenant: 'Tenant',
+      pass: 'Pass',
+    },
     skipReason: {
       'Management guest': 'Management guest',
       'Tenant agreement': 'Tenant agreement',
@@ -42,6 +50,7 @@ export const terms = defineMessages({
       skipped: 'Omitido',
       free: 'Gratis',
       tenant: 'Inquilino',
+      pass: 'Abono',
     },
     skipReason: {
       'Management guest': 'Invitado de la gerencia',
