@@ -608,6 +608,8 @@ components:
             - already_validated
             - not_covered
             - tenant_limit_reached
+            - month_not_over
+            - paid_meanwhile
             - tenant_not_at_site
             - tenant_has_passes
             - no_pass_price
@@ -2918,6 +2920,435 @@ components:
         - taxRatePct
         - taxInclusive
         - monthlyMinor
+    MonthEnd:
+      type: object
+      properties:
+        month:
+          type: string
+          description: '`YYYY-MM`, by the site’s clocks'
+        currentMonth:
+          type: string
+          description: '`YYYY-MM`, by the site’s clocks'
+        unissuedMonths:
+          type: array
+          items:
+            type: string
+            description: '`YYYY-MM`, by the site’s clocks'
+          description: Months that have ended with statements still to issue
+        statements:
+          type: array
+          items:
+            type: object
+            properties:
+              tenantId:
+                type: string
+                format: uuid
+              tenantName:
+                type: string
+              mergedInto:
+                type:
+                  - string
+                  - 'null'
+                description: The name of the tenant that has taken it over, with its debts
+              email:
+                type:
+                  - string
+                  - 'null'
+                description: Where a statement would be sent now
+              isDeleted:
+                type: boolean
+              month:
+                type: string
+                description: '`YYYY-MM`, by the site’s clocks'
+              lineCount:
+                type: integer
+              feeMinor:
+                type: integer
+              taxMinor:
+                type: integer
+              totalMinor:
+                type: integer
+              issued:
+                type:
+                  - object
+                  - 'null'
+                properties:
+                  id:
+                    type: string
+                    format: uuid
+                  at:
+                    type: string
+                    format: date-time
+                  number:
+                    type:
+                      - string
+                      - 'null'
+                    description: Of its invoice or credit note. A statement that comes to nothing has none
+                  paidMinor:
+                    type: integer
+                  owedMinor:
+                    type: integer
+                    description: After payments and the tenant’s credits. Negative for credit not yet used
+                  mail:
+                    type: string
+                    enum:
+                      - queued
+                      - sent
+                      - failed
+                      - refused
+                      - no_address
+                  mailTo:
+                    type:
+                      - string
+                      - 'null'
+                required:
+                  - id
+                  - at
+                  - number
+                  - paidMinor
+                  - owedMinor
+                  - mail
+                  - mailTo
+                description: Null for a preview
+            required:
+              - tenantId
+              - tenantName
+              - mergedInto
+              - email
+              - isDeleted
+              - month
+              - lineCount
+              - feeMinor
+              - taxMinor
+              - totalMinor
+              - issued
+        unsettled:
+          type: array
+          items:
+            type: object
+            properties:
+              tenantId:
+                type: string
+                format: uuid
+              tenantName:
+                type: string
+              mergedInto:
+                type:
+                  - string
+                  - 'null'
+                description: The name of the tenant that has taken it over, with its debts
+              email:
+                type:
+                  - string
+                  - 'null'
+                description: Where a statement would be sent now
+              isDeleted:
+                type: boolean
+              month:
+                type: string
+                description: '`YYYY-MM`, by the site’s clocks'
+              lineCount:
+                type: integer
+              feeMinor:
+                type: integer
+              taxMinor:
+                type: integer
+              totalMinor:
+                type: integer
+              issued:
+                type:
+                  - object
+                  - 'null'
+                properties:
+                  id:
+                    type: string
+                    format: uuid
+                  at:
+                    type: string
+                    format: date-time
+                  number:
+                    type:
+                      - string
+                      - 'null'
+                    description: Of its invoice or credit note. A statement that comes to nothing has none
+                  paidMinor:
+                    type: integer
+                  owedMinor:
+                    type: integer
+                    description: After payments and the tenant’s credits. Negative for credit not yet used
+                  mail:
+                    type: string
+                    enum:
+                      - queued
+                      - sent
+                      - failed
+                      - refused
+                      - no_address
+                  mailTo:
+                    type:
+                      - string
+                      - 'null'
+                required:
+                  - id
+                  - at
+                  - number
+                  - paidMinor
+                  - owedMinor
+                  - mail
+                  - mailTo
+                description: Null for a preview
+            required:
+              - tenantId
+              - tenantName
+              - mergedInto
+              - email
+              - isDeleted
+              - month
+              - lineCount
+              - feeMinor
+              - taxMinor
+              - totalMinor
+              - issued
+          description: Those of any month that are owing or in credit, oldest first
+      required:
+        - month
+        - currentMonth
+        - unissuedMonths
+        - statements
+        - unsettled
+    TenantStatement:
+      type: object
+      properties:
+        tenantId:
+          type: string
+          format: uuid
+        tenantName:
+          type: string
+        mergedInto:
+          type:
+            - string
+            - 'null'
+          description: The name of the tenant that has taken it over, with its debts
+        email:
+          type:
+            - string
+            - 'null'
+          description: Where a statement would be sent now
+        isDeleted:
+          type: boolean
+        month:
+          type: string
+          description: '`YYYY-MM`, by the site’s clocks'
+        lineCount:
+          type: integer
+        feeMinor:
+          type: integer
+        taxMinor:
+          type: integer
+        totalMinor:
+          type: integer
+        issued:
+          type:
+            - object
+            - 'null'
+          properties:
+            id:
+              type: string
+              format: uuid
+            at:
+              type: string
+              format: date-time
+            number:
+              type:
+                - string
+                - 'null'
+              description: Of its invoice or credit note. A statement that comes to nothing has none
+            paidMinor:
+              type: integer
+            owedMinor:
+              type: integer
+              description: After payments and the tenant’s credits. Negative for credit not yet used
+            mail:
+              type: string
+              enum:
+                - queued
+                - sent
+                - failed
+                - refused
+                - no_address
+            mailTo:
+              type:
+                - string
+                - 'null'
+          required:
+            - id
+            - at
+            - number
+            - paidMinor
+            - owedMinor
+            - mail
+            - mailTo
+          description: Null for a preview
+        timezone:
+          type: string
+        currentMonth:
+          type: string
+          description: '`YYYY-MM`, by the site’s clocks'
+        lines:
+          type: array
+          items:
+            type: object
+            properties:
+              id:
+                type: string
+                format: uuid
+              kind:
+                type: string
+                enum:
+                  - parking
+                  - waiver
+                  - rounding
+                  - undercharge
+                  - goodwill
+                  - pass
+              vehicleId:
+                type:
+                  - string
+                  - 'null'
+                format: uuid
+                description: Null for a pass
+              at:
+                type: string
+                format: date-time
+              feeMinor:
+                type: integer
+              taxMinor:
+                type: integer
+              totalMinor:
+                type: integer
+              ratePct:
+                type: number
+              localTime:
+                type: string
+                description: '`YYYY-MM-DD HH:MM`, by the site’s clocks'
+              name:
+                type:
+                  - string
+                  - 'null'
+                description: The visitor, the employee or the pass’s holder
+              token:
+                type:
+                  - string
+                  - 'null'
+              plate:
+                type:
+                  - string
+                  - 'null'
+              minutes:
+                type:
+                  - integer
+                  - 'null'
+              validatedBy:
+                type:
+                  - string
+                  - 'null'
+                enum:
+                  - desk
+                  - reception
+                  - employer
+                  - null
+                description: '`employer` where it pays for its employees'
+              passMonth:
+                type:
+                  - string
+                  - 'null'
+              passDays:
+                type:
+                  - integer
+                  - 'null'
+            required:
+              - id
+              - kind
+              - vehicleId
+              - at
+              - feeMinor
+              - taxMinor
+              - totalMinor
+              - ratePct
+              - localTime
+              - name
+              - token
+              - plate
+              - minutes
+              - validatedBy
+              - passMonth
+              - passDays
+          description: Fewer than `lineCount` once their stays are purged
+        payments:
+          type: array
+          items:
+            $ref: '#/components/schemas/Remittance'
+        url:
+          type:
+            - string
+            - 'null'
+          description: Its private, printable page
+      required:
+        - tenantId
+        - tenantName
+        - mergedInto
+        - email
+        - isDeleted
+        - month
+        - lineCount
+        - feeMinor
+        - taxMinor
+        - totalMinor
+        - issued
+        - timezone
+        - currentMonth
+        - lines
+        - payments
+        - url
+    Remittance:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        method:
+          type: string
+          enum:
+            - transfer
+            - cheque
+            - cash
+            - card
+        amountMinor:
+          type: integer
+          description: Negative for a reversal
+        paidAt:
+          type: string
+          format: date-time
+        note:
+          type:
+            - string
+            - 'null'
+        reverses:
+          type:
+            - string
+            - 'null'
+          format: uuid
+        enteredByName:
+          type: string
+          description: Empty for a deleted account
+      required:
+        - id
+        - method
+        - amountMinor
+        - paidAt
+        - note
+        - reverses
+        - enteredByName
     ListedTenant:
       type: object
       properties:
@@ -12843,6 +13274,489 @@ paths:
                 required:
                   - success
                   - data
+        default:
+          description: Failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Failure'
+  /statements/sites:
+    get:
+      tags:
+        - statements
+      summary: The sites at which a tenant has terms or has been charged, deleted ones included
+      description: 'Roles: manager'
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  success:
+                    type: boolean
+                    enum:
+                      - true
+                  data:
+                    type: array
+                    items:
+                      type: object
+                      properties:
+                        id:
+                          type: string
+                          format: uuid
+                        name:
+                          type: string
+                        isDeleted:
+                          type: boolean
+                      required:
+                        - id
+                        - name
+                        - isDeleted
+                required:
+                  - success
+                  - data
+        default:
+          description: Failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Failure'
+  /statements:
+    get:
+      tags:
+        - statements
+      summary: A site’s statements for a month, by default the first still to issue, and who still owes
+      description: 'Roles: manager'
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: siteId
+          in: query
+        - schema:
+            type: string
+            description: '`YYYY-MM`, by the site’s clocks'
+          required: false
+          description: '`YYYY-MM`, by the site’s clocks'
+          name: month
+          in: query
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  success:
+                    type: boolean
+                    enum:
+                      - true
+                  data:
+                    $ref: '#/components/schemas/MonthEnd'
+                required:
+                  - success
+                  - data
+        default:
+          description: Failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Failure'
+    post:
+      tags:
+        - statements
+      summary: Issue and e-mail a month’s statements. Any that are already issued stay as they are
+      description: 'Roles: manager'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                siteId:
+                  type: string
+                  format: uuid
+                month:
+                  type: string
+                  description: '`YYYY-MM`, by the site’s clocks'
+                tenantIds:
+                  type: array
+                  items:
+                    type: string
+                    format: uuid
+                  minItems: 1
+                  maxItems: 1000
+                  description: Left out for every tenant
+                early:
+                  type: boolean
+                  description: Issue the month under way. The rest of it goes on the next
+              required:
+                - siteId
+                - month
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  success:
+                    type: boolean
+                    enum:
+                      - true
+                  data:
+                    type: object
+                    properties:
+                      issuedCount:
+                        type: integer
+                    required:
+                      - issuedCount
+                required:
+                  - success
+                  - data
+        default:
+          description: Failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Failure'
+  /tenants/{id}/statement:
+    get:
+      tags:
+        - tenants
+      summary: A tenant’s statement for a site and month, whether or not it is issued yet
+      description: 'Roles: manager'
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: siteId
+          in: query
+        - schema:
+            type: string
+            description: '`YYYY-MM`, by the site’s clocks'
+          required: true
+          description: '`YYYY-MM`, by the site’s clocks'
+          name: month
+          in: query
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  success:
+                    type: boolean
+                    enum:
+                      - true
+                  data:
+                    $ref: '#/components/schemas/TenantStatement'
+                required:
+                  - success
+                  - data
+        default:
+          description: Failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Failure'
+  /tenants/{id}/statement/export:
+    get:
+      tags:
+        - tenants
+      summary: Its lines as CSV or xlsx
+      description: 'Roles: manager'
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: siteId
+          in: query
+        - schema:
+            type: string
+            description: '`YYYY-MM`, by the site’s clocks'
+          required: true
+          description: '`YYYY-MM`, by the site’s clocks'
+          name: month
+          in: query
+        - schema:
+            type: string
+            enum:
+              - xlsx
+              - csv
+            default: csv
+          required: false
+          name: format
+          in: query
+      responses:
+        '200':
+          description: Success
+          content:
+            text/csv:
+              schema:
+                type: string
+            application/vnd.openxmlformats-officedocument.spreadsheetml.sheet:
+              schema:
+                type: string
+        default:
+          description: Failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Failure'
+  /statements/send:
+    post:
+      tags:
+        - statements
+      summary: E-mail statements again, each to its tenant’s present address
+      description: 'Roles: manager'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                ids:
+                  type: array
+                  items:
+                    type: string
+                    format: uuid
+                  minItems: 1
+                  maxItems: 1000
+              required:
+                - ids
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  success:
+                    type: boolean
+                    enum:
+                      - true
+                  data:
+                    type: 'null'
+                required:
+                  - success
+                  - data
+        default:
+          description: Failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Failure'
+  /statements/{id}/payments:
+    post:
+      tags:
+        - statements
+      summary: Record a tenant’s payment. Any excess is set against its other statements at the site
+      description: 'Roles: manager'
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                amountMinor:
+                  type: integer
+                  minimum: 1
+                  maximum: 1000000000000
+                method:
+                  type: string
+                  enum:
+                    - transfer
+                    - cheque
+                    - cash
+                    - card
+                paidOn:
+                  type: string
+                  format: date
+                  description: Today, by the site’s clocks, unless it is given
+                note:
+                  type:
+                    - string
+                    - 'null'
+                  maxLength: 200
+                paidBeforeMinor:
+                  type: integer
+                  minimum: 0
+                  maximum: 1000000000000
+                  description: What the sender saw as paid, so that two people record it once
+                requestId:
+                  type: string
+                  format: uuid
+                  description: A repeat gets the record that the first request made
+              required:
+                - amountMinor
+                - method
+      responses:
+        '201':
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  success:
+                    type: boolean
+                    enum:
+                      - true
+                  data:
+                    $ref: '#/components/schemas/Remittance'
+                required:
+                  - success
+                  - data
+        default:
+          description: Failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Failure'
+  /statements/{id}/payments/{paymentId}/reversal:
+    post:
+      tags:
+        - statements
+      summary: Reverse a payment that was recorded by mistake, or that bounced
+      description: 'Roles: manager'
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: paymentId
+          in: path
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                note:
+                  type: string
+                  minLength: 1
+                  maxLength: 200
+              required:
+                - note
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  success:
+                    type: boolean
+                    enum:
+                      - true
+                  data:
+                    $ref: '#/components/schemas/Remittance'
+                required:
+                  - success
+                  - data
+        default:
+          description: Failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Failure'
+  /s/{secret}:
+    get:
+      tags:
+        - s
+      summary: An issued statement’s printable page
+      security: []
+      parameters:
+        - schema:
+            type: string
+          required: true
+          name: secret
+          in: path
+      responses:
+        '200':
+          description: Success
+          content:
+            text/html:
+              schema:
+                type: string
+        default:
+          description: Failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Failure'
+  /s/{secret}/export:
+    get:
+      tags:
+        - s
+      summary: Its lines as CSV or xlsx
+      security: []
+      parameters:
+        - schema:
+            type: string
+          required: true
+          name: secret
+          in: path
+        - schema:
+            type: string
+            enum:
+              - xlsx
+              - csv
+            default: csv
+          required: false
+          name: format
+          in: query
+      responses:
+        '200':
+          description: Success
+          content:
+            text/csv:
+              schema:
+                type: string
+            application/vnd.openxmlformats-officedocument.spreadsheetml.sheet:
+              schema:
+                type: string
         default:
           description: Failure
           content:

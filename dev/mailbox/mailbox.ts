@@ -1,6 +1,6 @@
 import { EventEmitter, once } from 'node:events';
 import type { AddressInfo } from 'node:net';
-import { simpleParser } from 'mailparser';
+import { type Attachment, simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
 
 interface Message {
@@ -8,6 +8,7 @@ interface Message {
   subject: string;
   text: string;
   html: string;
+  attachments: Attachment[];
   code: string | undefined;
   receivedAt: Date;
 }
@@ -23,13 +24,14 @@ export async function startMailbox(port = 0) {
     disableReverseLookup: true,
     closeTimeout: 100,
     onData(stream, { envelope }, done) {
-      simpleParser(stream).then(({ subject = '', text = '', html }) => {
+      simpleParser(stream).then(({ subject = '', text = '', html, attachments }) => {
         for (const { address: to } of envelope.rcptTo) {
           const message = {
             to,
             subject,
             text,
             html: html || '',
+            attachments,
             code: /\b\d{6}\b/.exec(text)?.[0],
             receivedAt: new Date(),
           };

@@ -6,6 +6,7 @@ import { billFinishedMonths } from './modules/passes/passes.service';
 import { clearAbandonedUploads } from './modules/photos/photo-files.service';
 import { purgeOldHistory } from './modules/retention/retention.service';
 import { flagMissingPhotos } from './modules/review/missing-photos.service';
+import { sendQueuedStatements } from './modules/statements/letters.service';
 import { enterDueBookings } from './modules/waits/bookings.service';
 import type { Context } from './shared/context';
 import { jobRuns } from './shared/metrics';
@@ -14,6 +15,7 @@ import { forgetLapsedLimits } from './shared/rate-limit';
 /** Each catches up on all that is due, so a run that fails or is missed needs no retry of its own. */
 const jobs = [
   { name: 'enter-due-bookings', cron: '* * * * *', run: enterDueBookings },
+  { name: 'send-statements', cron: '* * * * *', run: sendQueuedStatements },
   { name: 'flag-missing-photos', cron: '*/5 * * * *', run: flagMissingPhotos },
   { name: 'bill-passes', cron: '7 * * * *', run: billFinishedMonths },
   { name: 'purge-old-history', cron: '17 * * * *', run: purgeOldHistory },

@@ -23,6 +23,7 @@ import { reportsRoutes } from './modules/reports/reports.routes';
 import { reviewRoutes } from './modules/review/review.routes';
 import { servicesRoutes } from './modules/services/services.routes';
 import { sitesRoutes } from './modules/sites/sites.routes';
+import { statementsRoutes } from './modules/statements/statements.routes';
 import { streamRoutes } from './modules/stream/stream.routes';
 import { tariffsRoutes } from './modules/tariffs/tariffs.routes';
 import { taxRoutes } from './modules/tax/tax.routes';
@@ -60,6 +61,7 @@ export const routes = [
   ...reviewRoutes,
   ...servicesRoutes,
   ...sitesRoutes,
+  ...statementsRoutes,
   ...tariffsRoutes,
   ...taxRoutes,
   ...tenantsRoutes,

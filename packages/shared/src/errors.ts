@@ -53,6 +53,8 @@ export const errorStatus: Record<ErrorCode, number> = {
   already_validated: 409,
   not_covered: 409,
   tenant_limit_reached: 409,
+  month_not_over: 409,
+  paid_meanwhile: 409,
   tenant_not_at_site: 409,
   tenant_has_passes: 409,
   no_pass_price: 409,

@@ -24,6 +24,7 @@ export * from './passes';
 export * from './payments';
 export * from './serial';
 export * from './sites';
+export * from './statements';
 export * from './stream';
 export * from './table-file';
 export * from './tax';

@@ -10,6 +10,7 @@ import { bankStatementRoutes } from './bank-statement-routes';
 import { checkOutRoutes } from './check-out-routes';
 import { passRoutes } from './pass-routes';
 import { plateRoutes } from './plate-routes';
+import { statementRoutes } from './statement-routes';
 import { taxRoutes } from './tax-routes';
 import { tenantRoutes } from './tenant-routes';
 import { guestRoutes } from './guest-routes';
@@ -92,6 +93,7 @@ export const routeTable = {
   ...bankStatementRoutes,
   ...checkOutRoutes,
   ...plateRoutes,
+  ...statementRoutes,
   ...taxRoutes,
   ...passRoutes,
   ...tenantRoutes,

@@ -5,6 +5,7 @@ import { checks, migrationIndexes, relationsFrom } from '../constraints';
 import type { CashUpRow } from './cash-ups.entity';
 import type { PassRow } from './passes.entity';
 import type { SiteRow } from './sites.entity';
+import type { StatementRow } from './statements.entity';
 import type { TenantRow } from './tenants.entity';
 import type { UserRow } from './users.entity';
 import type { VehicleRow } from './vehicles.entity';
@@ -14,6 +15,8 @@ const belongsTo = relationsFrom('bill_lines');
 interface BillLineRow extends BillLine {
   /** A cash-up counts the waivers that its holder asked for. */
   cashUpId: string | null;
+  /** A statement takes a tenant's lines, once. */
+  statementId: string | null;
   passId: string | null;
   /** For a tenant's pass: the first of the month, and how many of its days the line charges or takes off. */
   passMonth: string | null;
@@ -25,6 +28,7 @@ interface BillLineRow extends BillLine {
   author?: UserRow;
   approver?: UserRow;
   cashUp?: CashUpRow;
+  statement?: StatementRow;
 }
 
 /** The ledger's charges. A trigger refuses any change to a row's amounts. */
@@ -45,6 +49,7 @@ export const BillLineEntity = new EntitySchema<BillLineRow>({
     approvedBy: nullable(uuid),
     at: moment,
     cashUpId: unread(nullable(uuid)),
+    statementId: unread(nullable(uuid)),
     passId: unread(nullable(uuid)),
     passMonth: unread(nullable({ type: 'date' })),
     passDays: unread(nullable(integer)),
@@ -57,12 +62,18 @@ export const BillLineEntity = new EntitySchema<BillLineRow>({
     author: belongsTo('User', 'enteredBy'),
     approver: belongsTo('User', 'approvedBy'),
     cashUp: belongsTo('CashUp', 'cashUpId'),
+    statement: belongsTo('Statement', 'statementId'),
   },
   indices: [
     { name: 'bill_lines_vehicle', columns: ['vehicleId'] },
     { name: 'bill_lines_waivers', columns: ['cashUpId', 'siteId'], where: "kind = 'waiver'" },
     { name: 'bill_lines_tenant', columns: ['tenantId', 'at'], where: '"tenantId" IS NOT NULL' },
     { name: 'bill_lines_pass', columns: ['passId', 'passMonth'], where: '"passId" IS NOT NULL' },
+    {
+      name: 'bill_lines_statement',
+      columns: ['statementId', 'siteId', 'tenantId'],
+      where: '"tenantId" IS NOT NULL',
+    },
     ...migrationIndexes('bill_lines_charges'),
   ],
   checks: checks({

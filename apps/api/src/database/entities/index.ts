@@ -19,6 +19,7 @@ import { PrivateLinkEntity } from './private-links.entity';
 import { ServiceEntity } from './services.entity';
 import { SiteEntity } from './sites.entity';
 import { StateEventEntity } from './state-events.entity';
+import { StatementEntity } from './statements.entity';
 import { TariffEntity } from './tariffs.entity';
 import { TaxDocumentEntity, TaxSeriesEntity } from './tax-documents.entity';
 import { TenantEntity } from './tenants.entity';
@@ -48,6 +49,7 @@ export const entities = [
   SignInCodeEntity,
   SiteEntity,
   StateEventEntity,
+  StatementEntity,
   TariffEntity,
   TaxDocumentEntity,
   TaxSeriesEntity,

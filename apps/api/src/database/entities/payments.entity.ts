@@ -5,6 +5,7 @@ import { checks, migrationIndexes, relationsFrom } from '../constraints';
 import type { CashUpRow } from './cash-ups.entity';
 import type { PassRow } from './passes.entity';
 import type { SiteRow } from './sites.entity';
+import type { StatementRow } from './statements.entity';
 import type { UserRow } from './users.entity';
 import type { VehicleRow } from './vehicles.entity';
 
@@ -18,6 +19,8 @@ interface MovementRow extends Movement {
   /** Its day on the bank's statement, where no webhook has reported it too. */
   statementDay: string | null;
   cashUpId: string | null;
+  /** Set on a row of kind `remittance`: what a tenant paid on that statement. */
+  statementId: string | null;
   passId: string | null;
   pass?: PassRow;
   vehicle?: VehicleRow;
@@ -25,6 +28,7 @@ interface MovementRow extends Movement {
   taker?: UserRow;
   approver?: UserRow;
   cashUp?: CashUpRow;
+  statement?: StatementRow;
   reversed?: Movement;
   replaced?: Movement;
 }
@@ -57,6 +61,7 @@ export const PaymentEntity = new EntitySchema<MovementRow>({
     transferKey: unread(nullable(text)),
     statementDay: unread(nullable({ type: 'date' })),
     cashUpId: unread(nullable(uuid)),
+    statementId: unread(nullable(uuid)),
     passId: unread(nullable(uuid)),
   },
   relations: {
@@ -66,6 +71,7 @@ export const PaymentEntity = new EntitySchema<MovementRow>({
     taker: belongsTo('User', 'takenBy'),
     approver: belongsTo('User', 'approvedBy'),
     cashUp: belongsTo('CashUp', 'cashUpId'),
+    statement: belongsTo('Statement', 'statementId'),
     reversed: belongsTo('Payment', 'reverses'),
     replaced: belongsTo('Payment', 'replaces'),
   },
@@ -78,13 +84,15 @@ export const PaymentEntity = new EntitySchema<MovementRow>({
     { name: 'payments_uncounted', columns: ['siteId', 'takenBy'], where: '"cashUpId" IS NULL' },
     { name: 'payments_cash_up', columns: ['cashUpId', 'paidAt', 'id'], where: '"cashUpId" IS NOT NULL' },
     { name: 'payments_out', columns: ['siteId', 'paidAt'], where: "kind <> 'payment'" },
+    { name: 'payments_statement', columns: ['statementId'], where: '"statementId" IS NOT NULL' },
     ...migrationIndexes('payments_takings'),
   ],
   checks: checks({
-    payments_kind_check: "kind IN ('payment', 'refund', 'payout')",
-    payments_method_check: "method IN ('cash', 'qr', 'card')",
-    payments_direction: `"amountMinor" = 0 OR ("amountMinor" > 0) = ((kind = 'payment') = (reverses IS NULL))`,
+    payments_kind_check: "kind IN ('payment', 'refund', 'payout', 'remittance')",
+    payments_method_check: "method IN ('cash', 'qr', 'card', 'transfer', 'cheque')",
+    payments_direction: `"amountMinor" = 0 OR ("amountMinor" > 0) = ((kind IN ('payment', 'remittance')) = (reverses IS NULL))`,
     payments_received: '"receivedMinor" >= "amountMinor" + "tipMinor"',
-    payments_subject: `num_nonnulls("vehicleId", "passId") = (kind <> 'payout')::int`,
+    payments_subject: `num_nonnulls("vehicleId", "passId") = (kind IN ('payment', 'refund'))::int`,
+    payments_remittance: `("statementId" IS NOT NULL) = (kind = 'remittance')`,
   }),
 });

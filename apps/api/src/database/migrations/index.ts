@@ -17,6 +17,7 @@ import { TaxDocuments } from './1799280016000-tax-documents';
 import { BankStatements } from './1799280017000-bank-statements';
 import { Tenants } from './1799280018000-tenants';
 import { Passes } from './1799280020000-passes';
+import { Statements } from './1799280021000-statements';
 import { Guests } from './1799280023000-guests';
 
 export const migrations = [
@@ -39,5 +40,6 @@ export const migrations = [
   BankStatements,
   Tenants,
   Passes,
+  Statements,
   Guests,
 ];

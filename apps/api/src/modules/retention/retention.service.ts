@@ -12,6 +12,7 @@ import { VehicleEntity } from '../../database/entities/vehicles.entity';
 import type { Context } from '../../shared/context';
 import { purgeActivity } from '../activity/activity.repository';
 import { removeFiles } from '../photos/photo-files.service';
+import { clearRemittanceNotes } from '../statements/remittances.repository';
 import { archiveTypedEmployees, clearFlagDetails, purgePasses } from './retention.repository';
 
 const BATCH = 200;
@@ -55,6 +56,7 @@ async function purgeNotes({ db: { manager } }: Context, siteId: string, cutOff: 
   await manager.update(CashUpEntity, { siteId, closedAt: old, note: Not(IsNull()) }, { note: null });
   await manager.update(FlagEntity, { siteId, at: old, closingNote: Not('') }, { closingNote: '' });
   await clearFlagDetails(manager, siteId, cutOff);
+  await clearRemittanceNotes(manager, siteId, cutOff);
 }
 
 /** Removes stays handed over more than 24 months ago with all that hangs on them, and every name or note as old. */

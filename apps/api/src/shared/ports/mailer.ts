@@ -14,6 +14,7 @@ export interface Mail {
   subject: string;
   text: string;
   html: string;
+  attachments?: { filename: string; content: Buffer; contentType: string }[];
 }
 
 /** Both calls refuse with `mail_unavailable` while mail cannot be sent. */

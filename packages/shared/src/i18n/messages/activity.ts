@@ -149,12 +149,13 @@ export const activity = defineMessages({
       plate: 'Plate',
       method: 'Method',
       format: 'Format',
+      month: 'Month',
       stays: 'Stays',
       photos: 'Photos',
     },
     value: {
       ...values('en'),
-      file: { history: 'History', reports: 'Report', 'tax-register': 'Tax register' },
+      file: { history: 'History', reports: 'Report', 'tax-register': 'Tax register', statement: 'Statement' },
     },
   },
   es: {
@@ -289,12 +290,18 @@ export const activity = defineMessages({
       plate: 'Matrícula',
       method: 'Método',
       format: 'Formato',
+      month: 'Mes',
       stays: 'Estancias',
       photos: 'Fotos',
     },
     value: {
       ...values('es'),
-      file: { history: 'Historial', reports: 'Informe', 'tax-register': 'Registro fiscal' },
+      file: {
+        history: 'Historial',
+        reports: 'Informe',
+        'tax-register': 'Registro fiscal',
+        statement: 'Estado de cuenta',
+      },
     },
   },
 });

@@ -32,6 +32,7 @@ export { security } from './security';
 export { settings } from './settings';
 export { signIn } from './sign-in';
 export { sites } from './sites';
+export { statements } from './statements';
 export { sync } from './sync';
 export { tableFile } from './table-file';
 export { tax } from './tax';
