@@ -3,7 +3,7 @@ import { isReversed, type Ledger, type Movement } from '../ledger/records';
 import type { Vehicle } from '../vehicles/records';
 import { type Payment, type PaymentCode, paymentMethods, paymentStatusAt } from './records';
 
-const unpaidCode = (code: PaymentCode, now: string): Payment => ({
+export const unpaidCode = (code: PaymentCode, now: string): Payment => ({
   ...code,
   method: 'qr',
   status: paymentStatusAt(code, now),
@@ -16,7 +16,7 @@ const unpaidCode = (code: PaymentCode, now: string): Payment => ({
 export function paymentOf(
   vehicleId: string,
   row: Movement,
-  { movements }: Ledger,
+  { movements }: Pick<Ledger, 'movements'>,
   code?: PaymentCode,
 ): Payment {
   const { kind, approvedBy, note, reverses, replaces, reportedRef, paidAt, ...shared } = row;

@@ -12,13 +12,14 @@ import {
   type PaymentReply,
   Refusal,
   requireVersion,
+  unpaidCode,
 } from '@keystand/shared';
 import { PaymentCodeEntity } from '../../database/entities/payment-codes.entity';
 import { PaymentEntity } from '../../database/entities/payments.entity';
 import { VehicleEntity } from '../../database/entities/vehicles.entity';
 import { type Requester, requireSite } from '../../shared/access';
 import type { Context } from '../../shared/context';
-import { readLedger, readMoney } from '../ledger/ledger.repository';
+import { readLedger } from '../ledger/ledger.repository';
 import { changeVehicle, runCommand, type Subject } from '../vehicles/commands.service';
 import type { Origin } from '../vehicles/origin';
 import type { CommandResult } from '../vehicles/repeats';
@@ -32,14 +33,14 @@ export async function vehicleIdOf({ db: { manager } }: Context, user: Requester,
   return found.vehicleId;
 }
 
-async function findPayment({ db, clock }: Context, vehicleId: string, paymentId: string | null) {
-  const { ledger, payments } = await readMoney(db.manager, vehicleId, clock.now());
-  const refunds = ledger.movements
-    .filter(({ kind }) => kind === 'refund')
-    .map((row) => paymentOf(vehicleId, row, ledger));
-  const payment = [...payments, ...refunds].find(({ id }) => id === paymentId);
-  if (!payment) throw new Refusal('not_found');
-  return payment;
+async function findPayment({ db: { manager }, clock }: Context, vehicleId: string, id: string | null) {
+  const movements = await manager.findBy(PaymentEntity, { vehicleId });
+  const row = movements.find((movement) => movement.id === id);
+  const codes = row && row.method !== 'qr' ? [] : await manager.findBy(PaymentCodeEntity, { vehicleId });
+  const code = codes.find((listed) => listed.id === id);
+  if (row && (row.kind === 'refund' || !row.reverses)) return paymentOf(vehicleId, row, { movements }, code);
+  if (!code) throw new Refusal('not_found');
+  return unpaidCode(code, clock.now());
 }
 
 /** The payment or refund that a command made, with the vehicle as it left it. */
@@ -52,11 +53,13 @@ export const paymentReply = async (
 });
 
 /** The vehicle is read second, so a paid payment never comes with a vehicle that has not heard of it. */
-export async function readPayment(context: Context, user: Requester, id: string): Promise<PaymentReply> {
-  const vehicleId = await vehicleIdOf(context, user, id);
+export async function readPaymentOf(context: Context, vehicleId: string, id: string): Promise<PaymentReply> {
   const payment = await findPayment(context, vehicleId, id);
   return { ...payment, vehicle: await context.db.manager.findOneByOrFail(VehicleEntity, { id: vehicleId }) };
 }
+
+export const readPayment = async (context: Context, user: Requester, id: string) =>
+  readPaymentOf(context, await vehicleIdOf(context, user, id), id);
 
 /** A code's payment takes the code's id, so no caller may give that id to another row. */
 export async function refuseCodeId({ db }: Context, id: string | undefined) {

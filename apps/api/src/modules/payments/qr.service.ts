@@ -1,10 +1,9 @@
-import { randomBytes, randomUUID } from 'node:crypto';
+import { randomBytes } from 'node:crypto';
 import {
   confirmableMinor,
   type ConfirmationInput,
   confirmByHand,
   holdFreeWait,
-  idFrom,
   issueCode,
   isWaitingFree,
   leftOnCode,
@@ -20,22 +19,20 @@ import { PaymentEntity } from '../../database/entities/payments.entity';
 import type { Requester } from '../../shared/access';
 import { publish } from '../../shared/change-feed';
 import type { Context } from '../../shared/context';
+import { newRecordId } from '../../shared/new-record-id';
 import { findTransferRows, withTransfersLocked } from '../ledger/transfers.repository';
 import { currencyOf } from '../organisations/organisations.service';
 import { changeVehicle } from '../vehicles/commands.service';
 import type { Origin } from '../vehicles/origin';
 import { findVisibleVehicle } from '../vehicles/vehicles.service';
 import { payeeOf } from './payees.service';
-import { changeLedger, readPayment, vehicleIdOf } from './payments.service';
+import { changeLedger, readPayment, readPaymentOf, vehicleIdOf } from './payments.service';
 
 /** Thirty-two characters, so each is equally likely, and none that is misread as another. */
 const REFERENCE_ALPHABET = '23456789ABCDEFGHJKLMNPQRSTUVWXYZ';
 
 const newReference = () =>
   `KS${Array.from(randomBytes(10), (byte) => REFERENCE_ALPHABET[byte % REFERENCE_ALPHABET.length]).join('')}`;
-
-/** One key always gives one id, so the primary key stops a repeated command from issuing a second code. */
-const codeIdFor = ({ sender, key }: Origin) => (key ? idFrom(`${sender.id} ${key}`) : randomUUID());
 
 /** A code changes no vehicle, so the site's phones are told of it apart. */
 export const announceCode = (manager: EntityManager, { siteId }: Pick<PaymentCode, 'siteId'>) =>
@@ -75,7 +72,7 @@ export async function storeCode(
 export async function startQr(context: Context, origin: Origin, input: QrInput): Promise<PaymentReply> {
   const { manager } = context.db;
   const { sender } = origin;
-  const id = input.id ?? codeIdFor(origin);
+  const id = input.id ?? newRecordId(sender, origin.key ?? undefined);
   const vehicle = await findVisibleVehicle(context, sender, input.vehicleId);
 
   const isRepeat =
@@ -88,13 +85,13 @@ export async function startQr(context: Context, origin: Origin, input: QrInput):
 
 export async function cancelQr(context: Context, user: Requester, id: string) {
   const { manager } = context.db;
-  await vehicleIdOf(context, user, id);
+  const vehicleId = await vehicleIdOf(context, user, id);
   const { affected } = await manager.update(
     PaymentCodeEntity,
     { id, status: 'pending' },
     { status: 'expired' },
   );
-  const cancelled = await readPayment(context, user, id);
+  const cancelled = await readPaymentOf(context, vehicleId, id);
   if (affected) await announceCode(manager, cancelled);
   return cancelled;
 }
@@ -130,5 +127,5 @@ export async function confirmQr(context: Context, origin: Origin, id: string, in
       return confirmByHand(outcome, code, ledger, input);
     });
   });
-  return readPayment(context, sender, paymentId ?? id);
+  return readPaymentOf(context, vehicleId, paymentId ?? id);
 }
