@@ -8,6 +8,10 @@ import { loadEnvironment, readDatabaseUrl } from '../src/config/settings';
 
 const SIGN_IN_TABLES = ['sessions', 'sign_in_codes'];
 
+/** A site's ordinal names its series of tax documents. The step passes over sites that were added since the backup. */
+const START_NEW_SERIES = `
+  UPDATE sites SET ordinal = ordinal + (SELECT (max(ordinal) + 5) / 10 * 10 + 10 FROM sites own WHERE own."orgId" = sites."orgId")`;
+
 const environment = loadEnvironment();
 const photoDirectory = environment.S3_BUCKET ? undefined : environment.PHOTO_DIR;
 const [action = '', folder = '.'] = process.argv.slice(2);
@@ -75,18 +79,21 @@ async function restore() {
   } finally {
     await rm(scratch, { recursive: true });
   }
-  return 'Restored. Everyone must sign in again.';
+  return `Restored. ${await afterRestore()}`;
 }
 
-async function endSignIns() {
+/** What was given out since the backup must not be valid, or be given out, again. */
+async function afterRestore() {
   await query(`TRUNCATE ${SIGN_IN_TABLES.join()}`);
+  // A backup of release 0.1.0 has no series.
+  if ((await query("SELECT to_regclass('tax_series')")).trim()) await query(START_NEW_SERIES);
   return 'Everyone must sign in again.';
 }
 
 const actions: Record<string, () => Promise<string>> = {
   backup: backUp,
   restore,
-  'end-sign-ins': endSignIns,
+  'after-restore': afterRestore,
 };
 
 const unknown = () => Promise.reject(new Error(`Name one of: ${Object.keys(actions).join(', ')}`));

@@ -76,8 +76,16 @@ test('they fail, naming the cause, with no database named or with one that is in
   await expect(follow(manual.restore, live())).rejects.toThrow('must name an empty database');
 });
 
-test('after a restore by other means, one command ends every sign-in', async () => {
-  const { manager } = await createStand(server);
+test('after a restore by other means, one command ends every sign-in and starts new series of receipts', async () => {
+  const stand = await createStand(server);
+  const paid = await stand.read(await stand.vehicleIn('handed_over', { minutesAgo: 40 }));
+  const owing = await stand.vehicleIn('release_requested', { minutesAgo: 40 });
   await follow(manual.afterSnapshot, live());
-  expect(await refusalOf(manager.get('/sites'))).toBe('401 unauthenticated');
+  expect(await refusalOf(stand.manager.get('/sites'))).toBe('401 unauthenticated');
+
+  const { accessToken } = await signInByMail(server, stand.supervisor.email);
+  const desk = clientFor(server.url, () => accessToken);
+  await dataOf(desk.post('/payments', { vehicleId: owing.id, method: 'cash', receivedMinor: 1000 }));
+  expect(paid.receiptNumber).toMatch(/^R1\/\d+\/00001$/);
+  expect((await dataOf(desk.get(`/vehicles/${owing.id}`))).receiptNumber).toMatch(/^R11\/\d+\/00001$/);
 });
