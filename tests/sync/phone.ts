@@ -45,7 +45,7 @@ export async function startPhone(
     photos: new Map(),
     board: undefined,
     credentials: null,
-    offsetMs: 0,
+    clock: { offsetMs: 0, reachedMs: 0 },
     isFull: false,
   };
   let life;
@@ -60,6 +60,7 @@ export async function startPhone(
     /** What the user was told of steps that had been shown as done. */
     told: [],
     hasSignal: true,
+    clockErrorMs,
     network: (send, _request) => send(),
 
     signIn(user, tokens = { accessToken: user.accessToken(), refreshToken: 'unused' }) {
@@ -159,10 +160,10 @@ export async function startPhone(
       (work) =>
       async (...args) =>
         app.isAlive ? work(...args) : never();
-    const clock = createServerClock(() => Date.now() + clockErrorMs);
+    const clock = createServerClock(() => Date.now() + phone.clockErrorMs);
     const { now } = exactClock ?? clock;
-    clock.store.setState({ offsetMs: disk.offsetMs });
-    clock.store.subscribe(({ offsetMs }) => (disk.offsetMs = offsetMs));
+    clock.restore(disk.clock);
+    clock.store.subscribe((kept) => (disk.clock = kept));
     const http = createTransport({ apiUrl: () => url, clock, onReachable: () => undefined });
 
     const api = createClient({

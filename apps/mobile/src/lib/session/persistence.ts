@@ -2,6 +2,7 @@ import { NO_PAYMENT_OPTIONS, NO_TAX_DETAILS } from '@keystand/shared';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { clock } from '../api/connection';
 import { credentials } from '../api/credentials';
+import type { KeptClock } from '../api/server-clock';
 import { onOtherTabWrite } from '../storage/other-tabs';
 import { forgetUser } from './actions';
 import { type Session, signedOut, useSession } from './store';
@@ -24,6 +25,10 @@ const upgradeSession = (session: Session): Session => ({
   sites: session.sites?.map((site) => ({ ...NO_PAYMENT_OPTIONS, ...NO_TAX_DETAILS, ...site })) ?? null,
 });
 
+/** Release 0.1.0 stored the offset alone. */
+const upgradeClock = (kept: KeptClock | number): KeptClock =>
+  typeof kept === 'number' ? { offsetMs: kept, reachedMs: 0 } : kept;
+
 async function storedSession(): Promise<Session> {
   const [session, tokens] = await Promise.all([
     read<Session>(SESSION_KEY),
@@ -42,13 +47,13 @@ async function followOtherTab(key: string) {
   useSession.setState(stored);
 }
 
-/** Opens the last session and clock offset with no network, and stores both from then on. */
+/** Opens the last session and clock with no network, and stores both from then on. */
 export async function restoreSession() {
-  const [session, offsetMs] = await Promise.all([storedSession(), read<number>(CLOCK_KEY)]);
-  clock.store.setState({ offsetMs: offsetMs ?? 0 });
+  const [session, kept] = await Promise.all([storedSession(), read<KeptClock | number>(CLOCK_KEY)]);
+  clock.restore(upgradeClock(kept ?? 0));
   useSession.setState(session);
 
-  clock.store.subscribe((next) => write(CLOCK_KEY, next.offsetMs));
+  clock.store.subscribe((next) => write(CLOCK_KEY, next));
   useSession.subscribe((next) => write(SESSION_KEY, { ...next, sitesError: null }));
   onOtherTabWrite(followOtherTab);
 }
