@@ -49,6 +49,7 @@ export function takingsParts(figures: ReportFigures) {
   const whereAny = [
     { part: 'refunded', amountMinor: figures.refundedMinor },
     { part: 'unpaid', amountMinor: -figures.unpaidMinor },
+    { part: 'onAccount', amountMinor: -figures.tenantMinor },
   ] as const;
   const parts = [...always, ...whereAny.filter(({ amountMinor }) => amountMinor !== 0)];
   const restMinor = takingsMinor(figures) - sumBy(parts, ({ amountMinor }) => amountMinor);
@@ -59,6 +60,8 @@ export function takingsParts(figures: ReportFigures) {
 export function otherFigures(figures: ReportFigures) {
   const all = [
     { figure: 'afterRefunds', amountMinor: takingsMinor(figures) - figures.refundedMinor },
+    { figure: 'tenantBilled', amountMinor: figures.tenantMinor },
+    { figure: 'tenantPaid', amountMinor: figures.tenantPaidMinor },
     { figure: 'tips', amountMinor: figures.tipMinor },
     { figure: 'paidOut', amountMinor: figures.paidOutMinor },
     { figure: 'goodwill', amountMinor: figures.goodwillMinor },
@@ -81,6 +84,8 @@ export function reportTables<Figure>(
     [
       ['cardMinor', t('terms.settlement.card')],
       ['refundedMinor', t('reports.parts.refunded')],
+      ['tenantMinor', t('reports.other.tenantBilled')],
+      ['tenantPaidMinor', t('reports.other.tenantPaid')],
     ] as const
   ).filter(([figure]) => report.days.some((row) => row[figure] !== 0));
   const figuresTable = <Row extends ReportFigures>(
@@ -178,6 +183,13 @@ export function reportTables<Figure>(
         money(row.waivedMinor),
       ]),
     },
+    ...(report.tenants.length > 0 && {
+      tenants: {
+        title: t('reports.byTenant'),
+        headings: [t('tenants.tenant'), t('statements.billed')],
+        rows: report.tenants.map(({ name, billedMinor }) => [name, money(billedMinor)]),
+      },
+    }),
     arrivals: {
       title: t('reports.byHour'),
       headings: [t('reports.hour'), t('reports.arrivals')],

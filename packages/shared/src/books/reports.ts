@@ -32,6 +32,7 @@ const reportSchema = figuresSchema.extend({
     .describe('From the release request to “At desk”'),
   drivers: z.array(z.object({ userId: id, name: staffName, parked: sum, fetched: sum })),
   companies: z.array(z.object({ company: z.string(), stays: sum, chargedMinor: sum, waivedMinor: sum })),
+  tenants: z.array(z.object({ tenantId: id, name: z.string(), lineCount: sum, billedMinor: sum })),
 });
 export type Report = z.output<typeof reportSchema>;
 

@@ -20,6 +20,7 @@ export const ledgerFiguresSchema = z.object({
   goodwillMinor: sum.describe('Taken off charges by refunds'),
   roundingMinor: sum.describe('Gained, or lost if negative, by rounding cash'),
   tenantMinor: sum.describe('Charged to tenants'),
+  tenantPaidMinor: sum.describe('Paid on tenants’ statements, which is no part of the takings'),
   passMinor: sum.describe('Passes, sold at the desk or charged to tenants, less those ended early'),
 });
 export type LedgerFigures = z.output<typeof ledgerFiguresSchema>;
@@ -30,8 +31,8 @@ export type LineSum = Pick<BillLine, 'kind' | 'payer' | 'feeMinor' | 'taxMinor'>
 /** One movement, or the sum of several that are alike. */
 export type MovementSum = Pick<
   Movement,
-  'kind' | 'method' | 'amountMinor' | 'tipMinor' | 'replaces' | 'approvedBy'
->;
+  'method' | 'amountMinor' | 'tipMinor' | 'replaces' | 'approvedBy'
+> & { kind: Movement['kind'] | 'remittance' };
 
 export const sumBy = <Row>(rows: readonly Row[], amountOf: (row: Row) => number) =>
   rows.reduce((total, row) => total + amountOf(row), 0);
@@ -48,7 +49,7 @@ export function ledgerFigures({
     sumBy(movements, ({ kind, method, amountMinor }) =>
       kind === 'payment' && method === by ? amountMinor : 0,
     );
-  const paidAway = (as: Movement['kind']) =>
+  const paidAway = (as: MovementSum['kind']) =>
     sumBy(movements, ({ kind, amountMinor }) => (kind === as ? -amountMinor : 0));
   const charged = (test: (line: LineSum) => boolean) => sumCharges(lines.filter(test)).totalMinor;
   const takenOff = (as: BillLine['kind']) => 0 - charged(({ kind }) => kind === as);
@@ -70,6 +71,7 @@ export function ledgerFigures({
     goodwillMinor: takenOff('goodwill'),
     roundingMinor: charged(({ kind }) => kind === 'rounding'),
     tenantMinor: charged(({ payer }) => payer === 'tenant'),
+    tenantPaidMinor: 0 - paidAway('remittance'),
     passMinor: charged(({ kind }) => kind === 'pass'),
   };
 }

@@ -33,6 +33,11 @@ const WAIVERS = `
       FROM waiver JOIN users ON users.id = "approvedBy"
       GROUP BY users.id ORDER BY "waivedMinor" DESC, name`)} AS "waivedByApprover"`;
 
+const TENANTS = `
+  SELECT "tenantId", name, sum(billed) AS "billedMinor", count(*) AS "lineCount"
+  FROM (${onDays('bill_lines', 'at', ['"tenantId"', '"feeMinor" + "taxMinor" AS billed'], '"tenantId" IS NOT NULL')}) line
+  JOIN tenants ON tenants.id = "tenantId" GROUP BY 1, 2 ORDER BY 3 DESC, 2`;
+
 // Open and finished stays have an index each.
 const ARRIVALS = `
   SELECT date_part('hour', local) AS hour, count(*) AS arrivals
@@ -107,6 +112,7 @@ export async function readReportRows(
     longRead(db, signal, async (manager) => ({
       movements: await manager.query<(SiteDay & MovementSum)[]>(MOVEMENTS, values),
       lines: await manager.query<(SiteDay & LineSum)[]>(LINES, values),
+      tenants: await manager.query<Report['tenants']>(TENANTS, values),
       ...(await manager.query<[Pick<Report, 'waivedByReason' | 'waivedByApprover'>]>(WAIVERS, values))[0],
       ...(await manager.query<[Handovers]>(HANDOVERS, values))[0],
     })),

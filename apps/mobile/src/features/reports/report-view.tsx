@@ -101,6 +101,13 @@ function Panels({ report }: { report: Report }) {
             detail: staysOf(row),
           }))}
         />
+        {tables.tenants && (
+          <Ranking
+            title={tables.tenants.title}
+            colour="green"
+            rows={report.tenants.map(({ name, lineCount, billedMinor }) => ({ name, ...byAmount(billedMinor), detail: t('statements.lineCount', { count: lineCount }) }))}
+          />
+        )}
       </PanelRow>
     </>
   );
