@@ -7,6 +7,7 @@ import { Tile, TileGrid } from '@/components/tile';
 import { useIsOnline } from '@/lib/api';
 import { useTranslation } from '@/lib/i18n';
 import { useProfile, useSession } from '@/lib/session';
+import { MonthEndTile } from './month-end/month-end-tile';
 import { sections } from './sections';
 
 const names = Object.keys(sections) as (keyof typeof sections)[];
@@ -76,6 +77,7 @@ export function AdminScreen() {
           subtitle={t('erasure.summary')}
           onPress={() => router.push('/admin/erase')}
         />
+        <MonthEndTile />
       </TileGrid>
     </Screen>
   );

@@ -1,0 +1,1 @@
+export { MonthEndScreen as default } from '@/features/admin/month-end/month-end-screen';
