@@ -11236,6 +11236,9 @@ paths:
                       tenantMinor:
                         type: integer
                         description: Charged to tenants
+                      tenantPaidMinor:
+                        type: integer
+                        description: Paid on tenants’ statements, which is no part of the takings
                       passMinor:
                         type: integer
                         description: Passes, sold at the desk or charged to tenants, less those ended early
@@ -11297,6 +11300,9 @@ paths:
                             tenantMinor:
                               type: integer
                               description: Charged to tenants
+                            tenantPaidMinor:
+                              type: integer
+                              description: Paid on tenants’ statements, which is no part of the takings
                             passMinor:
                               type: integer
                               description: Passes, sold at the desk or charged to tenants, less those ended early
@@ -11327,6 +11333,7 @@ paths:
                             - goodwillMinor
                             - roundingMinor
                             - tenantMinor
+                            - tenantPaidMinor
                             - passMinor
                             - stays
                             - refundDueMinor
@@ -11374,6 +11381,9 @@ paths:
                             tenantMinor:
                               type: integer
                               description: Charged to tenants
+                            tenantPaidMinor:
+                              type: integer
+                              description: Paid on tenants’ statements, which is no part of the takings
                             passMinor:
                               type: integer
                               description: Passes, sold at the desk or charged to tenants, less those ended early
@@ -11406,6 +11416,7 @@ paths:
                             - goodwillMinor
                             - roundingMinor
                             - tenantMinor
+                            - tenantPaidMinor
                             - passMinor
                             - stays
                             - refundDueMinor
@@ -11512,6 +11523,25 @@ paths:
                             - stays
                             - chargedMinor
                             - waivedMinor
+                      tenants:
+                        type: array
+                        items:
+                          type: object
+                          properties:
+                            tenantId:
+                              type: string
+                              format: uuid
+                            name:
+                              type: string
+                            lineCount:
+                              type: integer
+                            billedMinor:
+                              type: integer
+                          required:
+                            - tenantId
+                            - name
+                            - lineCount
+                            - billedMinor
                     required:
                       - cashMinor
                       - qrMinor
@@ -11527,6 +11557,7 @@ paths:
                       - goodwillMinor
                       - roundingMinor
                       - tenantMinor
+                      - tenantPaidMinor
                       - passMinor
                       - stays
                       - refundDueMinor
@@ -11542,6 +11573,7 @@ paths:
                       - fetchTime
                       - drivers
                       - companies
+                      - tenants
                 required:
                   - success
                   - data

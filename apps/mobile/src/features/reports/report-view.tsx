@@ -105,7 +105,11 @@ function Panels({ report }: { report: Report }) {
           <Ranking
             title={tables.tenants.title}
             colour="green"
-            rows={report.tenants.map(({ name, lineCount, billedMinor }) => ({ name, ...byAmount(billedMinor), detail: t('statements.lineCount', { count: lineCount }) }))}
+            rows={report.tenants.map(({ name, lineCount, billedMinor }) => ({
+              name,
+              ...byAmount(billedMinor),
+              detail: t('statements.lineCount', { count: lineCount }),
+            }))}
           />
         )}
       </PanelRow>

@@ -11,7 +11,13 @@ import { toast } from '@/lib/toast';
 import { makeStyles } from '@/theme';
 import { useSendAgain } from './queries';
 
-const kinds = { queued: 'info', sent: 'success', failed: 'error', refused: 'error', no_address: 'warning' } as const;
+const kinds = {
+  queued: 'info',
+  sent: 'success',
+  failed: 'error',
+  refused: 'error',
+  no_address: 'warning',
+} as const;
 
 /** How a statement's e-mail went, and the other ways to get it to its tenant. */
 export function DeliveryCard({ statement, issued }: { statement: TenantStatement; issued: StatementIssue }) {
@@ -35,18 +41,39 @@ export function DeliveryCard({ statement, issued }: { statement: TenantStatement
 
   return (
     <Card>
-      <Notice kind={kinds[mail]} icon="mail-outline" message={t(`statements.mail.${mail}`, { address: mailTo })} />
+      <Notice
+        kind={kinds[mail]}
+        icon="mail-outline"
+        message={t(`statements.mail.${mail}`, { address: mailTo })}
+      />
       <View style={styles.actions}>
         {!!email && (
-          <Button {...look} label={t(mailTo ? 'statements.sendAgain' : 'statements.send')} busy={sending.isPending} onPress={send} />
+          <Button
+            {...look}
+            label={t(mailTo ? 'statements.sendAgain' : 'statements.send')}
+            busy={sending.isPending}
+            onPress={send}
+          />
         )}
         {needsAddress && (
-          <Button {...look} label={t('statements.editAddress')} onPress={() => router.push(`/admin/tenants/${tenantId}`)} />
+          <Button
+            {...look}
+            label={t('statements.editAddress')}
+            onPress={() => router.push(`/admin/tenants/${tenantId}`)}
+          />
         )}
         {!!url && (
           <>
-            <Button {...look} label={t('statements.shareLink')} onPress={() => shareLink(url).catch(failed)} />
-            <Button {...look} label={t('statements.open')} onPress={() => Linking.openURL(url).catch(failed)} />
+            <Button
+              {...look}
+              label={t('statements.shareLink')}
+              onPress={() => shareLink(url).catch(failed)}
+            />
+            <Button
+              {...look}
+              label={t('statements.open')}
+              onPress={() => Linking.openURL(url).catch(failed)}
+            />
           </>
         )}
       </View>

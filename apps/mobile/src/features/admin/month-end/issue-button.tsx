@@ -56,7 +56,8 @@ export function IssueButton({ siteId, month, currentMonth, previews }: IssueButt
       confirmLabel: t('statements.issue.confirm'),
       danger: early,
     });
-    if (isMeant) issuing.mutate({ siteId, month, early, tenantIds: previews.map(({ tenantId }) => tenantId) });
+    if (isMeant)
+      issuing.mutate({ siteId, month, early, tenantIds: previews.map(({ tenantId }) => tenantId) });
   }
 
   if (issuing.isPending) {

@@ -52,7 +52,13 @@ export function MonthEndScreen() {
         return site ? (
           <SiteMonthEnd key={site.value} siteId={site.value}>
             {options.length > 1 ? (
-              <PickerField hideLabel label={t('statements.site')} options={options} value={site.value} onChange={choose} />
+              <PickerField
+                hideLabel
+                label={t('statements.site')}
+                options={options}
+                value={site.value}
+                onChange={choose}
+              />
             ) : (
               <Text variant="overline" colour="muted">
                 {site.label}
@@ -69,7 +75,8 @@ export function MonthEndScreen() {
   );
 }
 
-const isSending = (monthEnd?: MonthEnd) => monthEnd?.statements.some(({ issued }) => issued?.mail === 'queued');
+const isSending = (monthEnd?: MonthEnd) =>
+  monthEnd?.statements.some(({ issued }) => issued?.mail === 'queued');
 
 function SiteMonthEnd({ siteId, children }: { siteId: string; children: ReactNode }) {
   const { t } = useTranslation();
@@ -96,10 +103,14 @@ function SiteMonthEnd({ siteId, children }: { siteId: string; children: ReactNod
       id: id + statement.month,
       title: tenantName,
       subtitle: joined([
-        view === 'unsettled' ? formatMonth(statement.month, locale) : t('statements.lineCount', { count: lineCount }),
+        view === 'unsettled'
+          ? formatMonth(statement.month, locale)
+          : t('statements.lineCount', { count: lineCount }),
         issued?.number,
         mergedInto && t('statements.mergedInto', { name: mergedInto }),
-        !email && !issued?.mailTo ? t('statements.noAddress') : isUnsent(statement) && t('statements.notSent'),
+        !email && !issued?.mailTo
+          ? t('statements.noAddress')
+          : isUnsent(statement) && t('statements.notSent'),
       ]),
       trailing: (
         <View style={styles.amount}>
@@ -107,7 +118,8 @@ function SiteMonthEnd({ siteId, children }: { siteId: string; children: ReactNod
           <StatusPill statement={statement} />
         </View>
       ),
-      onPress: () => router.push({ pathname: '/admin/month-end/[id]', params: { id, siteId, month: statement.month } }),
+      onPress: () =>
+        router.push({ pathname: '/admin/month-end/[id]', params: { id, siteId, month: statement.month } }),
     };
   }
   const matches = ({ tenantName, mergedInto, issued }: StatementSummary) =>
@@ -122,7 +134,12 @@ function SiteMonthEnd({ siteId, children }: { siteId: string; children: ReactNod
         data &&
         previews.length > 0 &&
         data.month <= data.currentMonth && (
-          <IssueButton siteId={siteId} month={data.month} currentMonth={data.currentMonth} previews={previews} />
+          <IssueButton
+            siteId={siteId}
+            month={data.month}
+            currentMonth={data.currentMonth}
+            previews={previews}
+          />
         )
       }
     >
@@ -159,7 +176,10 @@ function SiteMonthEnd({ siteId, children }: { siteId: string; children: ReactNod
               search ? (
                 <EmptyState icon="search-outline" tone="neutral" title={t('common.noMatches')} />
               ) : (
-                <EmptyState icon="receipt-outline" {...t(`statements.empty.${view}`, { returnObjects: true })} />
+                <EmptyState
+                  icon="receipt-outline"
+                  {...t(`statements.empty.${view}`, { returnObjects: true })}
+                />
               )
             }
           />

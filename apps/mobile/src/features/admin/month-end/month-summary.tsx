@@ -1,4 +1,12 @@
-import { formatMonth, isUnsent, type MonthEnd, shiftMonth, type StatementSummary, sumBy, sumCharges } from '@keystand/shared';
+import {
+  formatMonth,
+  isUnsent,
+  type MonthEnd,
+  shiftMonth,
+  type StatementSummary,
+  sumBy,
+  sumCharges,
+} from '@keystand/shared';
 import { View } from 'react-native';
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
@@ -16,7 +24,13 @@ import { useSendAgain } from './queries';
 export const owedOn = (statements: StatementSummary[]) =>
   sumBy(statements, ({ issued }) => Math.max(0, issued?.owedMinor ?? 0));
 
-export function MonthSummary({ monthEnd, onMonth }: { monthEnd: MonthEnd; onMonth: (month: string) => void }) {
+export function MonthSummary({
+  monthEnd,
+  onMonth,
+}: {
+  monthEnd: MonthEnd;
+  onMonth: (month: string) => void;
+}) {
   const { t } = useTranslation();
   const { money, locale } = useFormat();
   const styles = useStyles();
@@ -29,7 +43,11 @@ export function MonthSummary({ monthEnd, onMonth }: { monthEnd: MonthEnd; onMont
     <>
       <Card>
         <View style={styles.stepper}>
-          <IconButton icon="chevron-back" label={t('statements.earlier')} onPress={() => onMonth(shiftMonth(month, -1))} />
+          <IconButton
+            icon="chevron-back"
+            label={t('statements.earlier')}
+            onPress={() => onMonth(shiftMonth(month, -1))}
+          />
           <Text role="heading" aria-level={2} variant="heading" align="center" style={styles.month}>
             {formatMonth(month, locale)}
           </Text>
@@ -46,7 +64,11 @@ export function MonthSummary({ monthEnd, onMonth }: { monthEnd: MonthEnd; onMont
         {issued.length > 0 && (
           <>
             <ValueRow label={t('statements.billed')} value={money(sumCharges(issued).totalMinor)} />
-            <ValueRow strong={previews.length === 0} label={t('statements.owed')} value={money(owedOn(issued))} />
+            <ValueRow
+              strong={previews.length === 0}
+              label={t('statements.owed')}
+              value={money(owedOn(issued))}
+            />
           </>
         )}
       </Card>
@@ -74,7 +96,8 @@ function Outbox({ statements }: { statements: StatementSummary[] }) {
   const sending = useSendAgain();
   const total = statements.filter(({ issued }) => issued?.mailTo).length;
   const done = total - statements.filter(({ issued }) => issued?.mail === 'queued').length;
-  if (done < total) return <ProgressBar label={t('statements.sending', { done, total })} done={done} total={total} />;
+  if (done < total)
+    return <ProgressBar label={t('statements.sending', { done, total })} done={done} total={total} />;
 
   const unsent = statements.filter(isUnsent);
   const ids = unsent.flatMap(({ issued, email }) => (issued && email ? issued.id : []));

@@ -49,7 +49,9 @@ export function PaymentList({ statementId, payments, timezone }: PaymentListProp
           );
         })}
       </Card>
-      {wrong && <ReversalSheet statementId={statementId} payment={wrong} onClose={() => setWrong(undefined)} />}
+      {wrong && (
+        <ReversalSheet statementId={statementId} payment={wrong} onClose={() => setWrong(undefined)} />
+      )}
     </Section>
   );
 }
@@ -79,7 +81,14 @@ function ReversalSheet({ statementId, payment, onClose }: ReversalSheetProps) {
       title={t('statements.reverse.title')}
       onClose={onClose}
       dirty={isDirty}
-      footer={<Button variant="danger" label={t('statements.reverse.confirm')} busy={isSubmitting} onPress={reverse} />}
+      footer={
+        <Button
+          variant="danger"
+          label={t('statements.reverse.confirm')}
+          busy={isSubmitting}
+          onPress={reverse}
+        />
+      }
     >
       <Notice message={t('statements.reverse.hint', { amount: money(payment.amountMinor) })} />
       <FormField multiline control={form.control} name="note" label={t('review.note')} />

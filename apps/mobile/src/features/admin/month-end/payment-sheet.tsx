@@ -1,4 +1,13 @@
-import { day, dayInZone, MINUTE_MS, remittanceInput, remittanceMethods, statementEndpoints, type StatementIssue, decimalAmount } from '@keystand/shared';
+import {
+  day,
+  dayInZone,
+  MINUTE_MS,
+  remittanceInput,
+  remittanceMethods,
+  statementEndpoints,
+  type StatementIssue,
+  decimalAmount,
+} from '@keystand/shared';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Button } from '@/components/button';
@@ -31,12 +40,15 @@ export function PaymentSheet({ issued, timezone, onClose }: PaymentSheetProps) {
   const today = dayInZone(useNow(MINUTE_MS), timezone);
   const owedMinor = Math.max(0, issued.owedMinor);
   const amount = positiveAmount(currency);
-  const form = useZodForm(remittanceInput.pick({ method: true, note: true }).extend({ amountMinor: amount, paidOn: day }), {
-    amountMinor: owedMinor > 0 ? decimalAmount(owedMinor, currency) : '',
-    method: 'transfer',
-    paidOn: today,
-    note: '',
-  });
+  const form = useZodForm(
+    remittanceInput.pick({ method: true, note: true }).extend({ amountMinor: amount, paidOn: day }),
+    {
+      amountMinor: owedMinor > 0 ? decimalAmount(owedMinor, currency) : '',
+      method: 'transfer',
+      paidOn: today,
+      note: '',
+    },
+  );
   const { control } = form;
   const { errors, isDirty, isSubmitting } = form.formState;
   const paidOn = useFieldProps(control, 'paidOn');
@@ -75,8 +87,17 @@ export function PaymentSheet({ issued, timezone, onClose }: PaymentSheetProps) {
       shielded
     >
       <ValueRow label={t('statements.toPay')} value={money(owedMinor)} />
-      <FormField control={control} name="amountMinor" label={t('payment.amount')} inputMode="decimal" display />
-      <Notice kind="warning" message={excessMinor > 0 ? t('statements.pay.excess', { amount: money(excessMinor) }) : null} />
+      <FormField
+        control={control}
+        name="amountMinor"
+        label={t('payment.amount')}
+        inputMode="decimal"
+        display
+      />
+      <Notice
+        kind="warning"
+        message={excessMinor > 0 ? t('statements.pay.excess', { amount: money(excessMinor) }) : null}
+      />
       <FormChoices
         control={control}
         name="method"
@@ -85,7 +106,12 @@ export function PaymentSheet({ issued, timezone, onClose }: PaymentSheetProps) {
         options={remittanceMethods.map((value) => ({ value, label: t(`statements.method.${value}`) }))}
       />
       <DateField {...paidOn} label={t('statements.pay.day')} max={today} />
-      <FormField control={control} name="note" label={t('statements.pay.note')} placeholder={t('common.optional')} />
+      <FormField
+        control={control}
+        name="note"
+        label={t('statements.pay.note')}
+        placeholder={t('common.optional')}
+      />
     </Sheet>
   );
 }

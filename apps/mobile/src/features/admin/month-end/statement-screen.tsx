@@ -76,7 +76,11 @@ function Statement({ siteId, statement }: { siteId: string; statement: TenantSta
         <ExportButton
           name={() => joined([t('statements.statement'), tenantName, month], ' ')}
           load={(format, options) =>
-            api(statementEndpoints.export, { params: { id: tenantId }, query: { siteId, month, format } }, options)
+            api(
+              statementEndpoints.export,
+              { params: { id: tenantId }, query: { siteId, month, format } },
+              options,
+            )
           }
         />
       }
@@ -102,14 +106,18 @@ function Statement({ siteId, statement }: { siteId: string; statement: TenantSta
           <View style={styles.header}>
             <Totals statement={statement} />
             {issued && <DeliveryCard statement={statement} issued={issued} />}
-            {issued && <PaymentList statementId={issued.id} payments={statement.payments} timezone={timezone} />}
+            {issued && (
+              <PaymentList statementId={issued.id} payments={statement.payments} timezone={timezone} />
+            )}
             <Section title={t('statements.lineCount', { count: lineCount })}>
               <Notice message={lines.length < lineCount ? t('statements.purged') : null} />
             </Section>
           </View>
         }
       />
-      {issued && paying && <PaymentSheet issued={issued} timezone={timezone} onClose={() => setPaying(false)} />}
+      {issued && paying && (
+        <PaymentSheet issued={issued} timezone={timezone} onClose={() => setPaying(false)} />
+      )}
     </Screen>
   );
 }
