@@ -2,7 +2,7 @@ import { dayInZone, pricePass, shiftDay } from '@keystand/shared';
 import { dataOf } from './client';
 
 export const passPrice = { monthlyMinor: 3000, taxRatePct: 10, taxInclusive: false };
-export const PASS_PLATE = 'KA 05 MN 4477';
+export const PASS_PLATE = 'KA05 MN 4477';
 
 export const setPassPrice = ({ manager, site }, price = passPrice) =>
   dataOf(manager.patch(`/sites/${site.id}`, { passPrice: price }));
@@ -25,3 +25,7 @@ export const passBody = ({ site }, fields) => ({
 
 export const addPass = (stand, fields, person = stand.manager) =>
   dataOf(person.post('/passes', passBody(stand, fields)));
+
+/** With the PIN that `booksOf` gives the manager. */
+export const endPass = ({ supervisor }, { id }, fields) =>
+  supervisor.post(`/passes/${id}/ending`, { pin: '2468', note: 'Moving away', ...fields });

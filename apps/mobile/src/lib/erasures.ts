@@ -1,6 +1,7 @@
 import { coalesced, type Erasure, erasureEndpoints } from '@keystand/shared';
 import { api, queryClient } from './api';
 import { engine, recovery } from './app-engine';
+import { HELD_PASSES } from './passes';
 import { dropPhoto } from './photos/kept-photos';
 import { dropCachedPhotos } from './photos/photo-cache';
 import { isMoney, photosOf, type QueueEntry } from './queue/entry';
@@ -23,7 +24,12 @@ async function letGoOf(erasures: Erasure[]) {
   if (unsent.length > 0) await engine.journal.commit({ put: [], remove: unsent });
   engine.board.forget(ids);
   if (engine.accepted.getState().accepted.some(isOfErased)) engine.accepted.setState({ accepted: [] });
-  await Promise.all([engine.board.saved(), recovery.forget(ids), removeCaches(KNOWN_CARS)]);
+  await Promise.all([
+    engine.board.saved(),
+    recovery.forget(ids),
+    removeCaches(KNOWN_CARS),
+    removeCaches(HELD_PASSES),
+  ]);
   await dropCachedPhotos(erasures.flatMap(({ photoIds }) => photoIds));
 
   queryClient.removeQueries({

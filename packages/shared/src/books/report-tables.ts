@@ -62,6 +62,7 @@ export function otherFigures(figures: ReportFigures) {
     { figure: 'afterRefunds', amountMinor: takingsMinor(figures) - figures.refundedMinor },
     { figure: 'tenantBilled', amountMinor: figures.tenantMinor },
     { figure: 'tenantPaid', amountMinor: figures.tenantPaidMinor },
+    { figure: 'passes', amountMinor: figures.passMinor },
     { figure: 'tips', amountMinor: figures.tipMinor },
     { figure: 'paidOut', amountMinor: figures.paidOutMinor },
     { figure: 'goodwill', amountMinor: figures.goodwillMinor },

@@ -6,9 +6,10 @@ import { roundCash } from '../payments/bill';
 import { linesTakingOff } from '../payments/refunds';
 import type { PaymentOptions, SiteWithServices } from '../sites/records';
 import { idFrom } from '../text';
+import { shiftDay } from '../time';
 import type { Stamp } from '../vehicles/outcome';
 import type { PassEndingInput, PassInput, PassPayment } from './inputs';
-import { passLength, pricePass } from './price';
+import { lastOfMonth, passLength, pricePass } from './price';
 import type { PassDays, PassPrice, PassTerms } from './records';
 
 export const usesPasses = ({ passPrice, hasPasses }: SiteWithServices) => Boolean(passPrice ?? hasPasses);
@@ -22,13 +23,13 @@ export const passNeedsManager = (
 ) =>
   Boolean(pass.tenantId ?? pass.monthlyMinor) || pass.firstDay < today || passLength(pass) < FEWEST_DESK_DAYS;
 
+/** The first month's end that a supervisor may sell up to. */
+export const usualLastDay = (firstDay: string) => lastOfMonth(shiftDay(firstDay, FEWEST_DESK_DAYS - 1));
+
 /** What the desk asks for a pass. */
-export function quotePass(pass: PassPrice & PassDays, method: PassPayment['method'], site: PaymentOptions) {
+export function quotePass(pass: PassPrice & PassDays, inCash: boolean, site: PaymentOptions) {
   const charge = pricePass(pass, pass);
-  return {
-    ...charge,
-    dueMinor: roundCash(charge.totalMinor, method === 'cash' ? site.cashRoundingMinor : 0),
-  };
+  return { ...charge, dueMinor: roundCash(charge.totalMinor, inCash ? site.cashRoundingMinor : 0) };
 }
 
 /** A sale or a refund. Its movement takes the id, and its lines' ids follow from that. */
@@ -49,7 +50,7 @@ const rowsOf = (
 export function sellPass(pass: PassTerms, payment: PassPayment, site: PaymentOptions, sale: Dealing): Ledger {
   const { method, quotedMinor, providerRef } = payment;
   if (method === 'card' && !site.cardsEnabled) throw new Refusal('cards_off');
-  const { feeMinor, taxMinor, totalMinor, dueMinor } = quotePass(pass, method, site);
+  const { feeMinor, taxMinor, totalMinor, dueMinor } = quotePass(pass, method === 'cash', site);
   if (quotedMinor !== dueMinor) throw new Refusal('quote_changed', { totalMinor, owedMinor: dueMinor });
   return rowsOf(
     pass,

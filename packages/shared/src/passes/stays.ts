@@ -9,7 +9,7 @@ import type { HeldPass, StayPass } from './records';
 /** For this long after a pass ends, its holder's claims say that it has lapsed. */
 export const LAPSE_SHOWN_MS = 31 * DAY_MS;
 
-export type Arrival = Pick<Vehicle, 'id' | 'plate' | 'employeeId' | 'claimedAt'>;
+export type Arrival = Pick<Vehicle, 'plate' | 'employeeId' | 'claimedAt'> & { id?: string };
 export type PassUser = Pick<
   Vehicle,
   'id' | 'token' | 'pass' | 'claimedAt' | 'parkedAt' | 'handedOverAt' | 'continuedAs'
@@ -62,6 +62,10 @@ export function passFor(car: Arrival, passes: readonly HeldPass[], stays: readon
 /** The first minutes of a stay, which its pass pays for. */
 export const passMinutes = ({ pass, claimedAt }: Vehicle) =>
   pass?.until ? stayMinutes(claimedAt, pass.until) : 0;
+
+/** The moment by which a stay's pass is shown. One that was priced within its pass stays so, whenever it left. */
+export const passMoment = ({ settlement, claimedAt, handedOverAt }: Vehicle, now: string) =>
+  settlement === 'pass' ? claimedAt : (handedOverAt ?? now);
 
 export function passStatus({ until, inUseBy }: StayPass, at: string) {
   if (until && until >= at) return 'covered';

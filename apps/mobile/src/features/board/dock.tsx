@@ -1,3 +1,4 @@
+import { usesPasses } from '@keystand/shared';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { View } from 'react-native';
@@ -14,13 +15,14 @@ import { useHasDraft } from '@/features/claim/use-has-draft';
 import { useReviewCount } from '@/features/review/use-review-count';
 import { useTranslation } from '@/lib/i18n';
 import { joined } from '@/lib/joined';
-import { useUser } from '@/lib/session';
+import { useSite, useUser } from '@/lib/session';
 import { makeStyles, useTheme, useWidth } from '@/theme';
 
 const places = [
   { name: 'history', href: '/history', icon: 'time-outline', tone: 'accent', managers: false },
   { name: 'drivers', href: '/drivers', icon: 'people-outline', tone: 'accent', managers: false },
   { name: 'cashUp', href: '/cash-up', icon: 'wallet-outline', tone: 'success', managers: false },
+  { name: 'passes', href: '/passes', icon: 'id-card-outline', tone: 'indigo', managers: false },
   { name: 'review', href: '/review', icon: 'flag-outline', tone: 'warning', managers: true },
   { name: 'reports', href: '/reports', icon: 'bar-chart-outline', tone: 'accent', managers: true },
   { name: 'admin', href: '/admin', icon: 'business-outline', tone: 'indigo', managers: true },
@@ -40,11 +42,14 @@ export function Dock({ listWidth }: { listWidth: number }) {
   const { medium, wide, width } = useWidth();
   const { textScale } = useTheme();
   const { role } = useUser();
+  const site = useSite();
   const toReview = useReviewCount();
   const hasDraft = useHasDraft();
   const [showMore, setShowMore] = useState(false);
 
-  const offered = places.filter(({ managers }) => !managers || role === 'manager');
+  const offered = places
+    .filter(({ managers }) => !managers || role === 'manager')
+    .filter(({ name }) => name !== 'passes' || usesPasses(site));
   const allFit = wide && width - listWidth >= offered.length * PLACE_WIDTH * textScale;
   const isNarrow = width < NARROW_WIDTH;
   const docked = allFit ? offered : offered.slice(0, isNarrow && textScale > 1 ? 1 : USUALLY_DOCKED);

@@ -49,11 +49,12 @@ function EntryRow({ entry, timezone }: { entry: CashUpEntry; timezone: string })
   const { t } = useTranslation();
   const { money } = useFormat();
   const shortMoment = useShortMoment(timezone);
-  const { vehicleId, tipMinor, note } = entry;
+  const { vehicleId, passId, tipMinor, note } = entry;
+  const open = () => router.push(passId ? `/passes/${passId}` : `/vehicle/${vehicleId}`);
   const tip = tipMinor !== 0 && t('cashUp.entry.tip', { amount: money(tipMinor) });
   return (
     <ListRow
-      title={entry.plate ?? t('cashUp.paidOut')}
+      title={entry.plate ?? t(passId ? 'passes.pass' : 'cashUp.paidOut')}
       subtitle={[shortMoment(entry.at), tip, note].filter(Boolean).join(' · ')}
       trailing={
         <View>
@@ -65,7 +66,7 @@ function EntryRow({ entry, timezone }: { entry: CashUpEntry; timezone: string })
           </Text>
         </View>
       }
-      onPress={vehicleId ? () => router.push(`/vehicle/${vehicleId}`) : undefined}
+      onPress={vehicleId || passId ? open : undefined}
     />
   );
 }

@@ -17,6 +17,7 @@ import { dropPhoto } from '@/lib/photos';
 import { useStand } from '@/lib/session';
 import { makeStyles } from '@/theme';
 import { Capture } from './capture';
+import { ClaimPass } from './claim-pass';
 import { type ClaimForm, claimSchema, isBegun, openingValues } from './claim-values';
 import { DetailFields } from './detail-fields';
 import { type Draft, useDraftKey } from './draft';
@@ -117,6 +118,7 @@ export function ClaimEditor({ draft, onSaved, onDiscarded, children }: ClaimEdit
         {draft && <Notice icon="time-outline" message={t('claim.restored')} />}
         <CameraDenied access={access} />
         <TokenAndPlate form={form} queuedId={isQueued ? savingId : undefined} autoFocus={!draft} />
+        <ClaimPass form={form} />
         <Capture form={form} camera={camera} access={access} onManualEntry={enterEmployee} />
         <DetailFields form={form} />
         {saving && <View style={styles.lock} />}

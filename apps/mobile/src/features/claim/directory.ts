@@ -9,12 +9,16 @@ import {
   type Directory,
   type DirectoryEntry,
 } from '@keystand/shared';
+import { useQuery } from '@tanstack/react-query';
 import { api, hasCode } from '@/lib/api';
 import { useSession } from '@/lib/session';
 import { storedQuery } from '@/lib/storage';
 import type { KnownEmployee } from './claim-values';
 
 const directoryOf = (orgId: string) => storedQuery<Directory>(`directory-${orgId}`, emptyDirectory);
+
+export const useDirectoryEntries = (orgId: string) =>
+  useQuery(directoryOf(orgId).options).data?.entries ?? [];
 
 /** Loads what has changed in the employee directory. A failure leaves the last copy in use. */
 export const refreshDirectory = coalesced(async () => {

@@ -1,12 +1,13 @@
-import { hasAccess } from '@keystand/shared';
+import { hasAccess, usesPasses } from '@keystand/shared';
 import { router } from 'expo-router';
 import { useEffect } from 'react';
 import { recoverPhoto } from '@/features/evidence/camera';
 import { photoFailureText } from '@/features/evidence/use-take-photo';
 import { useIsOnline } from '@/lib/api';
 import { guestsErased } from '@/lib/erasures';
+import { refreshPasses } from '@/lib/passes';
 import { submitPhotos } from '@/lib/queue';
-import { onChanged, useSession, useUser } from '@/lib/session';
+import { onChanged, useActiveSite, useSession, useUser } from '@/lib/session';
 import { toast } from '@/lib/toast';
 import { refreshDirectory } from './directory';
 import { addPhotoToDraft } from './draft';
@@ -26,6 +27,8 @@ async function resumeAfterCamera() {
 export function useCheckInReadiness() {
   const { role, orgId } = useUser();
   const siteId = useSession((session) => session.siteId);
+  const site = useActiveSite();
+  const hasPasses = !!site && usesPasses(site);
   const isOnline = useIsOnline();
 
   useEffect(() => void resumeAfterCamera().catch((error) => toast(photoFailureText(error), 'error')), []);
@@ -36,4 +39,11 @@ export function useCheckInReadiness() {
     const endings = [onChanged('employees', refreshDirectory), guestsErased.on(reloadKnownCars)];
     return () => endings.forEach((end) => end());
   }, [role, orgId, siteId, isOnline]);
+
+  useEffect(() => {
+    if (!hasPasses || !hasAccess(role, 'desk')) return;
+    void refreshPasses();
+    const endings = [onChanged('passes', refreshPasses), guestsErased.on(refreshPasses)];
+    return () => endings.forEach((end) => end());
+  }, [role, siteId, hasPasses, isOnline]);
 }

@@ -1,4 +1,4 @@
-import { settlements } from '@keystand/shared';
+import { settlements, usesPasses } from '@keystand/shared';
 import { View } from 'react-native';
 import { Choices } from '@/components/choices';
 import { DayFilterSheet, usePairStyles } from '@/components/day-filter-sheet';
@@ -11,10 +11,11 @@ export function FilterSheet({ filters, onChange, onClose }: FilterProps & { onCl
   const { t } = useTranslation();
   const styles = usePairStyles();
   const set = (changes: Filters) => onChange({ ...filters, ...changes });
-  const { cardsEnabled, tenants } = useSite();
+  const site = useSite();
   const methods = settlements
-    .filter((value) => value !== 'card' || cardsEnabled)
-    .filter((value) => value !== 'tenant' || tenants?.length)
+    .filter((value) => value !== 'card' || site.cardsEnabled)
+    .filter((value) => value !== 'tenant' || site.tenants?.length)
+    .filter((value) => value !== 'pass' || usesPasses(site))
     .map((value) => ({ value, label: t(`terms.settlement.${value}`) }));
   const term = (name: 'token' | 'plate' | 'name' | 'receipt') => ({
     label: t(`history.${name}`),

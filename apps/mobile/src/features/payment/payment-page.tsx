@@ -6,6 +6,7 @@ import { Screen } from '@/components/screen';
 import { Text } from '@/components/text';
 import { ValueRow } from '@/components/value-row';
 import { FeeBreakdown } from '@/features/vehicle/fee-breakdown';
+import { StayPassNotice } from '@/features/vehicle/pass-notice';
 import { useTranslation } from '@/lib/i18n';
 import { joined } from '@/lib/joined';
 import { useFormat } from '@/lib/use-format';
@@ -51,6 +52,7 @@ export function PaymentPage({ vehicle, pricing, dueMinor, children, ...screen }:
         </View>
       </View>
       {children}
+      <StayPassNotice vehicle={vehicle} now={pricing.pricedAt} />
       <Notice icon="location-outline" message={place && t('payment.unfetched', { place })} />
       <FeeBreakdown bill={bill} tariff={vehicle.tariff} tenantName={vehicle.validation?.tenantName}>
         {adjustedMinor !== 0 && <ValueRow label={t('payment.sum.adjusted')} value={money(adjustedMinor)} />}

@@ -8,7 +8,7 @@ import { ScreenStack } from './screen-stack';
 
 /** These lists go by a route's first segment. The server enforces access; this only spares a dead end. */
 const needNoSite = ['sites', 'settings', 'help', 'attention', 'admin'];
-const needNoService = ['history', 'cash-up', 'reports', 'review', 'vehicle'];
+const needNoService = ['history', 'cash-up', 'passes', 'reports', 'review', 'vehicle'];
 const accessBySection: Record<string, Access> = {
   admin: 'manager',
   review: 'manager',
@@ -17,6 +17,7 @@ const accessBySection: Record<string, Access> = {
   history: 'desk',
   drivers: 'desk',
   'cash-up': 'desk',
+  passes: 'desk',
 };
 
 export function SignedInLayout() {

@@ -13,6 +13,7 @@ import { EarlierCodes } from '@/features/payment/earlier-codes';
 import type { Pricing } from '@/features/payment/use-bill';
 import { ValidationCard } from '@/features/validation/validation-card';
 import { FeeBreakdown } from '@/features/vehicle/fee-breakdown';
+import { StayPassNotice } from '@/features/vehicle/pass-notice';
 import { useTranslation } from '@/lib/i18n';
 import { joined } from '@/lib/joined';
 import { useFormat } from '@/lib/use-format';
@@ -59,6 +60,7 @@ export function FeeSection({
         {bill.paidMinor <= 0 && rowIfAny(t('receipt.unpaid'), unpaidMinor(vehicle), 'danger')}
         {rowIfAny(t('vehicle.fee.refundDue'), refundDueMinor(vehicle), 'danger')}
       </FeeBreakdown>
+      <StayPassNotice vehicle={vehicle} now={now} />
       <ValidationCard vehicle={vehicle} now={now} />
       <EarlierCodes vehicle={vehicle} />
     </Section>

@@ -1,4 +1,12 @@
-import { isOnBoard, isPaidInAdvance, refundDueMinor, unpaidMinor, type Vehicle } from '@keystand/shared';
+import {
+  isOnBoard,
+  isPaidInAdvance,
+  passMoment,
+  passStatus,
+  refundDueMinor,
+  unpaidMinor,
+  type Vehicle,
+} from '@keystand/shared';
 import { View } from 'react-native';
 import type { IconName } from '@/components/icon';
 import { Pill } from '@/components/pill';
@@ -33,6 +41,7 @@ export function useMarks(vehicle: Vehicle, now: string) {
   const bookedTime = useBookedTime(now);
   const open = isOnBoard(vehicle);
   const { validation } = vehicle;
+  const pass = vehicle.pass && passStatus(vehicle.pass, passMoment(vehicle, now));
   const marks: (Mark | false)[] = [
     isOverdue(vehicle, now) && { label: t('board.overdue'), icon: 'alarm-outline', tone: 'danger' },
     isLeftOverADay(vehicle, now) && { label: t('checkOut.overADay'), icon: 'moon-outline', tone: 'warning' },
@@ -91,17 +100,24 @@ export function useMarks(vehicle: Vehicle, now: string) {
         icon: 'checkmark-outline',
         tone: 'success',
       },
-    !!validation && {
-      label: joined(
-        [
-          t('tenants.pays', { tenantName: validation.tenantName }),
-          validation.billedMinor > 0 && money(validation.billedMinor),
-        ],
-        ' ',
-      ),
-      icon: 'storefront-outline',
-      tone: 'neutral',
-    },
+    !!pass &&
+      vehicle.settlement !== 'pass' && {
+        label: t(`passes.status.${pass}`),
+        icon: 'id-card-outline',
+        tone: pass === 'covered' ? 'success' : 'warning',
+      },
+    !!validation &&
+      pass !== 'covered' && {
+        label: joined(
+          [
+            t('tenants.pays', { tenantName: validation.tenantName }),
+            validation.billedMinor > 0 && money(validation.billedMinor),
+          ],
+          ' ',
+        ),
+        icon: 'storefront-outline',
+        tone: 'neutral',
+      },
     wasRefunded(vehicle) && {
       label: t('historyExport.refunded'),
       icon: 'return-down-back-outline',

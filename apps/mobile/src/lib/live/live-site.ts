@@ -8,7 +8,7 @@ import { reloadOpenDetails } from '../board/use-vehicle-detail';
 import { changes } from '../session/actions';
 import { followSite } from './follow-site';
 
-const rarelyChangedTopics: ChangedTopic[] = ['profile', 'sites', 'employees', 'erasures'];
+const rarelyChangedTopics: ChangedTopic[] = ['profile', 'sites', 'employees', 'erasures', 'passes'];
 const POLLS_PER_FULL_LOAD = 20;
 
 /** Keeps the board, the drivers and the session in step with one site. */

@@ -1,7 +1,8 @@
-import type { ClaimInput } from '@keystand/shared';
+import { type ClaimInput, detailFields, detailsOf } from '@keystand/shared';
 import { useStore } from 'zustand';
-import { ApiError } from '../api';
+import { ApiError, serverNow } from '../api';
 import { engine } from '../app-engine';
+import { expectedPass } from '../passes';
 import { useSession } from '../session';
 import { isClaim, isMoney, type LocalPhoto } from './entry';
 
@@ -10,23 +11,20 @@ export type { Command, MoneyCommand } from './submit';
 
 export const { submitPhotos, applyAgain, discard, sendForAuthor } = engine;
 
-export const submitCommand: typeof engine.submitCommand = (seen, command) =>
-  engine.submitCommand(
-    seen,
-    command.action === 'correct'
-      ? {
-          ...command,
-          details: { ...command.details, sponsor: expectedSponsor(seen.siteId, command.details) },
-        }
-      : command,
-  );
+export const submitCommand: typeof engine.submitCommand = (seen, command) => {
+  if (command.action !== 'correct') return engine.submitCommand(seen, command);
+  const sponsor = expectedSponsor(seen.siteId, command.details);
+  const pass = expectedPass({ ...seen, ...detailFields({ ...detailsOf(seen), ...command.details }) });
+  return engine.submitCommand(seen, { ...command, details: { ...command.details, sponsor, pass } });
+};
 
 export async function submitClaim(claim: ClaimInput, photos: LocalPhoto[]) {
   const services = useSession.getState().sites?.flatMap((site) => site.services);
   const service = services?.find(({ id }) => id === claim.serviceId);
   if (!service) throw new ApiError('service_closed');
+  const pass = expectedPass({ ...detailFields(claim), siteId: claim.siteId, claimedAt: serverNow() });
   return engine.submitClaim(
-    { ...claim, sponsor: expectedSponsor(claim.siteId, claim) },
+    { ...claim, sponsor: expectedSponsor(claim.siteId, claim), pass },
     service.tariff,
     photos,
   );

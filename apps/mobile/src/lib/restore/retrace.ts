@@ -23,6 +23,7 @@ export function claimOf(vehicle: Vehicle, service: PricedService, newSecret: str
     conditionNote,
     ticketSecret: vehicle.ticketSecret || newSecret,
     sponsor: vehicle.validation?.by === 'employer' ? vehicle.validation : null,
+    pass: vehicle.pass && { ...vehicle.pass, version: null },
   };
   return { action: 'claim', claim, tariff: service.tariff, photos: [] };
 }

@@ -10,7 +10,6 @@ export const passes = defineMessages({
     creditLine_other: 'Pass ended early, {{count}} days of {{month}}',
     sold: 'Pass, {{from}} to {{to}}',
     days: '{{from}} to {{to}}',
-    perMonth: '{{amount}} a month',
     status: { covered: 'On a pass', in_use: 'Pass in use', lapsed: 'Pass lapsed' },
     forDesk: {
       covered: 'Nothing to pay. Its last day is {{day}}.',
@@ -26,6 +25,7 @@ export const passes = defineMessages({
     open: 'Open the pass',
     price: {
       off: 'Not sold here',
+      on: '{{amount}} a month',
       about: 'A pass lets one car at a time come and go free between two dates.',
       monthly: 'Monthly price',
       hint: 'Part of a month is charged by the day. Leave it empty to sell none; passes already issued keep their days and price.',
@@ -39,8 +39,8 @@ export const passes = defineMessages({
     anyCar: 'Any car that they bring, one at a time.',
     firstDay: 'First day',
     lastDay: 'Last day',
-    length_one: '1 day',
-    length_other: '{{count}} days',
+    length_one: '1 day at {{amount}} a month',
+    length_other: '{{count}} days at {{amount}} a month',
     payer: 'Payment',
     billedTo: 'Billed to',
     billedMonthly: 'Each month’s days go on that month’s statement.',
@@ -81,7 +81,6 @@ export const passes = defineMessages({
     creditLine_other: 'Baja anticipada de abono, {{count}} días de {{month}}',
     sold: 'Abono, del {{from}} al {{to}}',
     days: 'Del {{from}} al {{to}}',
-    perMonth: '{{amount}} al mes',
     status: { covered: 'Con abono', in_use: 'Abono en uso', lapsed: 'Abono vencido' },
     forDesk: {
       covered: 'Nada que pagar. Su último día es el {{day}}.',
@@ -97,6 +96,7 @@ export const passes = defineMessages({
     open: 'Ver el abono',
     price: {
       off: 'No se venden aquí',
+      on: '{{amount}} al mes',
       about: 'Con un abono, un vehículo a la vez entra y sale gratis entre dos fechas.',
       monthly: 'Precio mensual',
       hint: 'Un mes incompleto se cobra por días. Déjalo vacío para no vender ninguno; los ya emitidos conservan sus días y su precio.',
@@ -110,8 +110,8 @@ export const passes = defineMessages({
     anyCar: 'Cualquier vehículo que traiga, uno a la vez.',
     firstDay: 'Primer día',
     lastDay: 'Último día',
-    length_one: '1 día',
-    length_other: '{{count}} días',
+    length_one: '1 día a {{amount}} al mes',
+    length_other: '{{count}} días a {{amount}} al mes',
     payer: 'Pago',
     billedTo: 'A cargo de',
     billedMonthly: 'Los días de cada mes van en el estado de cuenta de ese mes.',

@@ -4,6 +4,7 @@ import type { Visit } from '../visit.service';
 import { bookingCard } from './booking-card';
 import { feeCard } from './fee-card';
 import { identityCard } from './identity-card';
+import { passCard } from './pass-card';
 import { payAtDeskNote, payCard } from './pay-card';
 import { pricesCard } from './prices-card';
 import { privacyNote } from './privacy-note';
@@ -26,6 +27,7 @@ export async function ticketPage(ticket: Visit, reader: Reader): Promise<Page> {
       status: statusCard(ticket, reader),
       booking: bookingCard(ticket, reader),
       pay: await payCard(ticket, reader),
+      pass: passCard(ticket, reader),
       tenant: tenantCard(ticket, reader),
       money: ticket.vehicle.handedOverAt ? receiptCard(ticket, reader) : feeCard(ticket, reader),
       desk: payAtDeskNote(ticket, reader),

@@ -5,11 +5,13 @@ import { ListRow } from '@/components/list-row';
 import { Section } from '@/components/section';
 import { useTranslation } from '@/lib/i18n';
 import { joined } from '@/lib/joined';
+import { useFormat } from '@/lib/use-format';
 import { sections } from '../sections';
 
 /** What belongs to a site and has an editor of its own. */
 export function SiteLinks({ site }: { site: SiteWithServices }) {
   const { t } = useTranslation();
+  const { money } = useFormat();
   const switchedOn = [
     site.cardsEnabled && t('admin.paymentOptions.cards'),
     site.tipsEnabled && t('admin.paymentOptions.tips'),
@@ -52,6 +54,17 @@ export function SiteLinks({ site }: { site: SiteWithServices }) {
           title={t('tax.site.title')}
           subtitle={joined([site.legalName, site.taxId], ' · ') || site.address || t('tax.site.off')}
           onPress={() => router.push(`/admin/tax-details/${site.id}`)}
+        />
+        <ListRow
+          icon="id-card-outline"
+          tone="success"
+          title={t('passes.title')}
+          subtitle={
+            site.passPrice
+              ? t('passes.price.on', { amount: money(site.passPrice.monthlyMinor) })
+              : t('passes.price.off')
+          }
+          onPress={() => router.push(`/admin/pass-price/${site.id}`)}
         />
         <ListRow
           icon="tv-outline"

@@ -1,0 +1,1 @@
+export { PassPriceScreen as default } from '@/features/passes/price-screen';
