@@ -1257,6 +1257,17 @@ components:
               type: string
             previousPlate:
               type: string
+            replaced:
+              type: array
+              items:
+                type: string
+              description: Which of the make, colour and name became another
+            badge:
+              type: string
+              enum:
+                - scanned
+                - typed
+              description: How the desk named the employee
             fetchStatus:
               type: string
               enum:
@@ -2291,9 +2302,23 @@ components:
         - object
         - 'null'
       properties:
+        previousPlate:
+          type: string
+        correctedPlate:
+          type: string
         note:
           type: string
           description: What the person who raised it wrote
+        badge:
+          type: string
+          enum:
+            - scanned
+            - typed
+          description: How the desk named the employee
+        deviceId:
+          type: string
+          format: uuid
+          description: The signed-in device that sent the steps
         day:
           type: string
           description: When the bank booked a deposit
@@ -3660,6 +3685,12 @@ paths:
                     - string
                     - 'null'
                   maxLength: 300
+                badge:
+                  type: string
+                  enum:
+                    - scanned
+                    - typed
+                  description: How the desk named the employee
                 tenantId:
                   type:
                     - string
@@ -7525,6 +7556,13 @@ paths:
                         type: integer
                         minimum: 0
                         maximum: 1000000000000
+                      carriedFloatMinor:
+                        type:
+                          - integer
+                          - 'null'
+                        minimum: 0
+                        maximum: 1000000000000
+                        description: The float of the drawer’s last cash-up or, for its first, of the site’s
                       cashMinor:
                         type: integer
                         description: Taken, with late cash and corrections, without tips and before refunds
@@ -7606,6 +7644,7 @@ paths:
                       - previousClosedAt
                       - closedAt
                       - floatMinor
+                      - carriedFloatMinor
                       - cashMinor
                       - cashCount
                       - lateMinor
@@ -7714,6 +7753,13 @@ paths:
                               type: integer
                               minimum: 0
                               maximum: 1000000000000
+                            carriedFloatMinor:
+                              type:
+                                - integer
+                                - 'null'
+                              minimum: 0
+                              maximum: 1000000000000
+                              description: The float of the drawer’s last cash-up or, for its first, of the site’s
                             cashMinor:
                               type: integer
                               description: Taken, with late cash and corrections, without tips and before refunds
@@ -7795,6 +7841,7 @@ paths:
                             - previousClosedAt
                             - closedAt
                             - floatMinor
+                            - carriedFloatMinor
                             - cashMinor
                             - cashCount
                             - lateMinor
@@ -7900,6 +7947,60 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Failure'
+  /cash-ups/float:
+    get:
+      tags:
+        - cash-ups
+      summary: The float that carries over to one’s own drawer or, for a manager, to anyone’s
+      description: 'Roles: supervisor, manager'
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: siteId
+          in: query
+        - schema:
+            type: string
+            format: uuid
+            description: A manager may count someone else’s drawer
+          required: false
+          description: A manager may count someone else’s drawer
+          name: userId
+          in: query
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  success:
+                    type: boolean
+                    enum:
+                      - true
+                  data:
+                    type: object
+                    properties:
+                      carriedFloatMinor:
+                        type:
+                          - integer
+                          - 'null'
+                        minimum: 0
+                        maximum: 1000000000000
+                        description: The float of the drawer’s last cash-up or, for its first, of the site’s
+                    required:
+                      - carriedFloatMinor
+                required:
+                  - success
+                  - data
+        default:
+          description: Failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Failure'
   /cash-ups/{id}:
     get:
       tags:
@@ -7964,6 +8065,13 @@ paths:
                         type: integer
                         minimum: 0
                         maximum: 1000000000000
+                      carriedFloatMinor:
+                        type:
+                          - integer
+                          - 'null'
+                        minimum: 0
+                        maximum: 1000000000000
+                        description: The float of the drawer’s last cash-up or, for its first, of the site’s
                       cashMinor:
                         type: integer
                         description: Taken, with late cash and corrections, without tips and before refunds
@@ -8045,6 +8153,7 @@ paths:
                       - previousClosedAt
                       - closedAt
                       - floatMinor
+                      - carriedFloatMinor
                       - cashMinor
                       - cashCount
                       - lateMinor
@@ -11670,9 +11779,13 @@ paths:
               - card_not_enabled
               - tip_not_enabled
               - price_changed
+              - late_handovers
+              - second_car
+              - another_car
               - unverified_employee
               - photo_missing
               - drawer_difference
+              - float_changed
               - terminal_difference
               - clock_jump
               - old_claim
@@ -11700,9 +11813,13 @@ paths:
               - card_not_enabled
               - tip_not_enabled
               - price_changed
+              - late_handovers
+              - second_car
+              - another_car
               - unverified_employee
               - photo_missing
               - drawer_difference
+              - float_changed
               - terminal_difference
               - clock_jump
               - old_claim
@@ -11766,9 +11883,13 @@ paths:
                                 - card_not_enabled
                                 - tip_not_enabled
                                 - price_changed
+                                - late_handovers
+                                - second_car
+                                - another_car
                                 - unverified_employee
                                 - photo_missing
                                 - drawer_difference
+                                - float_changed
                                 - terminal_difference
                                 - clock_jump
                                 - old_claim
@@ -11868,6 +11989,11 @@ paths:
                                   type: string
                                 plate:
                                   type: string
+                                photoUrls:
+                                  type: array
+                                  items:
+                                    type: string
+                                  description: Paths on this server; add `?size=thumb` for a thumbnail
                                 skip:
                                   type:
                                     - object
@@ -11930,6 +12056,7 @@ paths:
                               required:
                                 - token
                                 - plate
+                                - photoUrls
                                 - skip
                                 - employeeId
                                 - employeeCode
@@ -11937,6 +12064,23 @@ paths:
                                 - state
                                 - chargedMinor
                                 - paidMinor
+                            vehicles:
+                              type: array
+                              items:
+                                type: object
+                                properties:
+                                  id:
+                                    type: string
+                                    format: uuid
+                                  token:
+                                    type: string
+                                  plate:
+                                    type: string
+                                required:
+                                  - id
+                                  - token
+                                  - plate
+                              description: Those that its detail names
                           required:
                             - id
                             - siteId
@@ -11961,6 +12105,7 @@ paths:
                             - forAnotherManager
                             - providerRef
                             - vehicle
+                            - vehicles
                       nextCursor:
                         type:
                           - string
@@ -12020,9 +12165,13 @@ paths:
                                 - card_not_enabled
                                 - tip_not_enabled
                                 - price_changed
+                                - late_handovers
+                                - second_car
+                                - another_car
                                 - unverified_employee
                                 - photo_missing
                                 - drawer_difference
+                                - float_changed
                                 - terminal_difference
                                 - clock_jump
                                 - old_claim
@@ -12138,9 +12287,13 @@ paths:
                           - card_not_enabled
                           - tip_not_enabled
                           - price_changed
+                          - late_handovers
+                          - second_car
+                          - another_car
                           - unverified_employee
                           - photo_missing
                           - drawer_difference
+                          - float_changed
                           - terminal_difference
                           - clock_jump
                           - old_claim
@@ -12240,6 +12393,11 @@ paths:
                             type: string
                           plate:
                             type: string
+                          photoUrls:
+                            type: array
+                            items:
+                              type: string
+                            description: Paths on this server; add `?size=thumb` for a thumbnail
                           skip:
                             type:
                               - object
@@ -12302,6 +12460,7 @@ paths:
                         required:
                           - token
                           - plate
+                          - photoUrls
                           - skip
                           - employeeId
                           - employeeCode
@@ -12309,6 +12468,23 @@ paths:
                           - state
                           - chargedMinor
                           - paidMinor
+                      vehicles:
+                        type: array
+                        items:
+                          type: object
+                          properties:
+                            id:
+                              type: string
+                              format: uuid
+                            token:
+                              type: string
+                            plate:
+                              type: string
+                          required:
+                            - id
+                            - token
+                            - plate
+                        description: Those that its detail names
                     required:
                       - id
                       - siteId
@@ -12333,6 +12509,7 @@ paths:
                       - forAnotherManager
                       - providerRef
                       - vehicle
+                      - vehicles
                 required:
                   - success
                   - data
@@ -12406,9 +12583,13 @@ paths:
                             - card_not_enabled
                             - tip_not_enabled
                             - price_changed
+                            - late_handovers
+                            - second_car
+                            - another_car
                             - unverified_employee
                             - photo_missing
                             - drawer_difference
+                            - float_changed
                             - terminal_difference
                             - clock_jump
                             - old_claim
@@ -12508,6 +12689,11 @@ paths:
                               type: string
                             plate:
                               type: string
+                            photoUrls:
+                              type: array
+                              items:
+                                type: string
+                              description: Paths on this server; add `?size=thumb` for a thumbnail
                             skip:
                               type:
                                 - object
@@ -12570,6 +12756,7 @@ paths:
                           required:
                             - token
                             - plate
+                            - photoUrls
                             - skip
                             - employeeId
                             - employeeCode
@@ -12577,6 +12764,23 @@ paths:
                             - state
                             - chargedMinor
                             - paidMinor
+                        vehicles:
+                          type: array
+                          items:
+                            type: object
+                            properties:
+                              id:
+                                type: string
+                                format: uuid
+                              token:
+                                type: string
+                              plate:
+                                type: string
+                            required:
+                              - id
+                              - token
+                              - plate
+                          description: Those that its detail names
                       required:
                         - id
                         - siteId
@@ -12601,6 +12805,7 @@ paths:
                         - forAnotherManager
                         - providerRef
                         - vehicle
+                        - vehicles
                 required:
                   - success
                   - data

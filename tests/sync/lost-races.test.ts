@@ -142,7 +142,7 @@ describe('a handover made with no signal', () => {
   ])(
     'after %i minutes stays at %i, though the car is corrected once the fee has risen',
     async (minutesAgo, totalMinor, settlement) => {
-      const car = await stand.vehicleIn('parked', { minutesAgo });
+      const car = await stand.vehicleIn('parked', { minutesAgo, plate: 'ZZ 8' });
       const phone = await offlinePhone();
       await phone.act(car, 'correct', { details: { keyHook: 'H4' } });
       await phone.act(car, 'request_release');
@@ -162,7 +162,7 @@ describe('a handover made with no signal', () => {
   );
 
   test('is still its fetcher’s job, though the release lost a race', async () => {
-    const car = await stand.vehicleIn('parked', { minutesAgo: 40 });
+    const car = await stand.vehicleIn('parked', { minutesAgo: 40, plate: 'ZZ 8' });
     const phone = await offlinePhone();
     await phone.act(car, 'request_release', { driverId: stand.driver.id });
     await phone.takeCash(car);

@@ -350,6 +350,7 @@ export const routeTable = {
     (stand) => ({ body: { ...count(stand), userId: stand.supervisor.id } }),
   ],
   'GET /cash-ups': ['supervisor', 'site', atSite],
+  'GET /cash-ups/float': ['supervisor', 'site', atSite],
   'GET /cash-ups/open-drawers': ['manager', 'site', atSite],
   'GET /cash-ups/:id': ['supervisor', 'site', (stand) => cashUp(stand).then(byId)],
   'GET /cash-ups/:id/entries': ['supervisor', 'site', (stand) => cashUp(stand).then(byId)],

@@ -5,6 +5,7 @@ import { type Language, type Translate, translator } from '../i18n';
 import { formatMoney } from '../money';
 import { formatMoment } from '../time';
 import type { CashUp } from './cash-ups';
+import { floatChange } from './drawer';
 import { nameOrDeleted } from './staff-name';
 
 export const drawerVerdict = (differenceMinor: number) =>
@@ -78,6 +79,7 @@ export function cashUpRows(cashUp: CashUp, t: Translate, currency: string, local
       },
       cashUp.previousClosedAt !== null && moment(t('cashUp.previous'), cashUp.previousClosedAt),
       moment(t('cashUp.closed'), cashUp.closedAt),
+      floatChange(cashUp) !== 0 && amount(t('leaks.carriedFloat'), cashUp.carriedFloatMinor ?? 0),
     ),
   };
 }

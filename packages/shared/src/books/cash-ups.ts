@@ -6,6 +6,10 @@ import { paymentMethods, settlements } from '../payments/records';
 import { cursor, pageOf } from './paging';
 import { staffName } from './staff-name';
 
+const carriedFloatMinor = minor
+  .nullable()
+  .describe('The float of the drawer’s last cash-up or, for its first, of the site’s');
+
 const cashUpSchema = z.object({
   id,
   siteId: id,
@@ -18,6 +22,7 @@ const cashUpSchema = z.object({
   previousClosedAt: instant.nullable(),
   closedAt: instant,
   floatMinor: minor,
+  carriedFloatMinor,
   cashMinor: z.int().describe('Taken, with late cash and corrections, without tips and before refunds'),
   cashCount: z.int(),
   lateMinor: minor.describe('Cash taken before the previous cash-up that reached the server after it'),
@@ -134,6 +139,14 @@ export const cashUpEndpoints = {
     summary: 'Who has payments or skips at a site that are in no cash-up yet',
     query: z.object({ siteId: id }),
     reply: z.array(openDrawerSchema),
+  }),
+  float: endpoint({
+    method: 'get',
+    path: '/cash-ups/float',
+    access: 'desk',
+    summary: 'The float that carries over to one’s own drawer or, for a manager, to anyone’s',
+    query: cashUpInput.pick({ siteId: true, userId: true }),
+    reply: z.object({ carriedFloatMinor }),
   }),
   read: endpoint({
     method: 'get',

@@ -66,6 +66,11 @@ export function judgeCount(count: DrawerTotals & Pick<CashUp, 'floatMinor' | 'co
   return { expectedMinor, differenceMinor: count.countedMinor - expectedMinor };
 }
 
+export const floatChange = ({
+  floatMinor,
+  carriedFloatMinor,
+}: Pick<CashUp, 'floatMinor' | 'carriedFloatMinor'>) => floatMinor - (carriedFloatMinor ?? floatMinor);
+
 /** A counted row as its cash-up lists it. */
 export function cashUpEntry(
   row: Movement | BillLine,

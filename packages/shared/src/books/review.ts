@@ -23,6 +23,7 @@ const reviewItemSchema = flagSchema.extend({
     .pick({
       token: true,
       plate: true,
+      photoUrls: true,
       skip: true,
       employeeId: true,
       employeeCode: true,
@@ -32,6 +33,9 @@ const reviewItemSchema = flagSchema.extend({
       paidMinor: true,
     })
     .nullable(),
+  vehicles: z
+    .array(vehicleSchema.pick({ id: true, token: true, plate: true }))
+    .describe('Those that its detail names'),
 });
 export type ReviewItem = z.output<typeof reviewItemSchema>;
 

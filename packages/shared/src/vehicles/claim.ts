@@ -60,7 +60,8 @@ export function applyClaim(
     tariff: termsAt(tariff, stamp.at),
     createdBy: stamp.byUserId,
   };
-  const claimed = flagNewEmployee(record(begin(vehicle, stamp), 'claim', {}), claim);
+  const detail = claim.customerType === 'employee' && claim.badge ? { badge: claim.badge } : {};
+  const claimed = flagNewEmployee(record(begin(vehicle, stamp), 'claim', {}, detail), claim);
   const { driverId, sponsor } = claim;
   const assigned = driverId ? record(claimed, 'assign', { state: 'in_route', driverId }) : claimed;
   return sponsor && claim.tenantId ? addValidation(assigned, sponsor) : assigned;

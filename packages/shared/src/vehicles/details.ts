@@ -5,6 +5,7 @@ import { billAt } from '../payments/bill';
 import type { Tariff } from '../sites/records';
 import type { Sponsor } from '../tenants/records';
 import { validationBy } from '../tenants/validations';
+import { replacedDetails } from './another-car';
 import type { VehicleDetails } from './inputs';
 import { flagIf, type Outcome, record } from './outcome';
 import type { Vehicle } from './records';
@@ -107,10 +108,12 @@ export function correct(outcome: Outcome, details: Correction, tariff?: Tariff):
   const isOtherHolder = (isAnother || changed.includes('plate')) && before.state !== 'handed_over';
   const pass = isOtherHolder ? (details.pass ?? null) : before.pass;
   const changes = { ...fields, ...prices, validation, pass };
+  const replaced = replacedDetails(before, { ...before, ...fields });
   const corrected = record(outcome, 'correct', changes, {
     changed,
     ...(changed.includes('token') && { previousToken: before.token }),
     ...(changed.includes('plate') && { previousPlate: before.plate }),
+    ...(replaced.length > 0 && { replaced }),
   });
   // Another rate is flagged even while grace makes both prices zero.
   const isRepriced =

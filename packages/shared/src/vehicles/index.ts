@@ -1,3 +1,4 @@
+export * from './another-car';
 export * from './claim';
 export * from './commands';
 export * from './continuation';
@@ -5,6 +6,7 @@ export * from './decide';
 export * from './details';
 export * from './endpoints';
 export * from './inputs';
+export * from './late-handover';
 export * from './lifecycle';
 export * from './outcome';
 export * from './records';

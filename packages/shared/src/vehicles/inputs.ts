@@ -6,7 +6,7 @@ import { zoneName } from '../sites/inputs';
 import { validationInput } from '../tenants/inputs';
 import { asciiDigits, searchKey } from '../text';
 import { problem } from '../validation';
-import { fetchStatuses, type Sighting, vehicleStates } from './records';
+import { badgeEntry, fetchStatuses, type Sighting, vehicleStates } from './records';
 
 const MAX_PLATE_LENGTH = 12;
 const lengthOf = (text: string) => [...text].length;
@@ -65,6 +65,7 @@ export const claimInput = vehicleDetailsInput.safeExtend({
   serviceId: id,
   driverId: id.nullish(),
   conditionNote: optionalText(300),
+  badge: badgeEntry.optional(),
   tenantId: id.nullish().describe('Validates a visitor’s stay'),
   offline: validationInput.shape.offline,
   ticketSecret: ticketSecret.optional().describe('Random; lets a phone issue the guest’s ticket offline'),

@@ -16,6 +16,9 @@ export const fetchStatuses = ['on_its_way', 'at_desk'] as const;
 export const earlyReturnReasons = ['guest_returned', 'mistaken_claim'] as const;
 export type EarlyReturnReason = (typeof earlyReturnReasons)[number];
 
+export const badgeEntry = z.enum(['scanned', 'typed']).describe('How the desk named the employee');
+export type BadgeEntry = z.output<typeof badgeEntry>;
+
 const text = z.string().nullable();
 
 /** Where someone left a car, told after their step had lost a race. It is in a bay, or has a `fetchStatus`. */
@@ -152,6 +155,8 @@ export const stateEventSchema = z.object({
       changed: z.array(z.string()).describe('The corrected fields'),
       previousToken: z.string(),
       previousPlate: z.string(),
+      replaced: z.array(z.string()).describe('Which of the make, colour and name became another'),
+      badge: badgeEntry,
       fetchStatus: z.enum(fetchStatuses),
       note: z.string(),
       tenantName: z.string(),

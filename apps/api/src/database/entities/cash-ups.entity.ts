@@ -27,6 +27,7 @@ export const CashUpEntity = new EntitySchema<CashUpRow>({
     previousClosedAt: nullable(moment),
     closedAt: moment,
     floatMinor: amount,
+    carriedFloatMinor: nullable(amount),
     countedMinor: amount,
     cashMinor: amount,
     cashCount: integer,

@@ -85,6 +85,7 @@ export const PaymentEntity = new EntitySchema<MovementRow>({
     { name: 'payments_cash_up', columns: ['cashUpId', 'paidAt', 'id'], where: '"cashUpId" IS NOT NULL' },
     { name: 'payments_out', columns: ['siteId', 'paidAt'], where: "kind <> 'payment'" },
     { name: 'payments_statement', columns: ['statementId'], where: '"statementId" IS NOT NULL' },
+    { name: 'payments_offline', columns: ['vehicleId'], where: 'offline' },
     ...migrationIndexes('payments_takings'),
   ],
   checks: checks({

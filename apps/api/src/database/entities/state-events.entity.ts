@@ -36,6 +36,11 @@ export const StateEventEntity = new EntitySchema<StateEventRow>({
   indices: [
     { name: 'state_events_vehicle', columns: ['vehicleId'] },
     { name: 'state_events_claims', columns: ['recordedAt'], where: "kind = 'claim'" },
-    ...migrationIndexes('state_events_assigns'),
+    {
+      name: 'state_events_corrections',
+      columns: ['vehicleId'],
+      where: "kind IN ('correct', 'change_method')",
+    },
+    ...migrationIndexes('state_events_assigns', 'state_events_handovers'),
   ],
 });

@@ -116,7 +116,7 @@ export const VehicleEntity = new EntitySchema<VehicleRow>({
     })),
     { name: 'vehicles_of_employee', columns: ['employeeId', 'claimedAt'], where: '"employeeId" IS NOT NULL' },
     { name: 'vehicles_arrivals', columns: ['siteId', 'claimedAt'], where: IS_FINISHED },
-    ...migrationIndexes('vehicles_search', 'vehicles_open_pass'),
+    ...migrationIndexes('vehicles_search', 'vehicles_employee_on_site', 'vehicles_open_pass'),
   ],
   checks: checks({
     vehicles_state_check: "state IN ('claimed', 'in_route', 'parked', 'release_requested', 'handed_over')",

@@ -1,7 +1,7 @@
 import type { cashUpEndpoints } from '@keystand/shared';
 import type { Handler } from '../../shared/http/route';
 import { listCashUps, listEntries, readCashUp } from './cash-ups.service';
-import { closeDrawer, listOpenDrawers } from './drawers.service';
+import { closeDrawer, listOpenDrawers, readCarriedFloat } from './drawers.service';
 
 type Endpoints = typeof cashUpEndpoints;
 
@@ -19,3 +19,6 @@ export const read: Handler<Endpoints['read']> = ({ user, params }, context) =>
 
 export const entries: Handler<Endpoints['entries']> = async ({ user, params, query }, context) =>
   listEntries(context, await readCashUp(context, user, params.id), query.cursor);
+
+export const float: Handler<Endpoints['float']> = async ({ user, query }, context) =>
+  readCarriedFloat(context, user, { userId: user.id, ...query });

@@ -6,6 +6,7 @@ export const cashUpsRoutes = [
   route(cashUpEndpoints.close, controller.close),
   route(cashUpEndpoints.list, controller.list),
   route(cashUpEndpoints.openDrawers, controller.openDrawers),
+  route(cashUpEndpoints.float, controller.float),
   route(cashUpEndpoints.read, controller.read),
   route(cashUpEndpoints.entries, controller.entries),
 ];

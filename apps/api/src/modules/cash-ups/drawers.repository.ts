@@ -34,8 +34,18 @@ export async function markCounted(manager: EntityManager, cashUpId: string, { li
   await manager.update(BillLineEntity, { id: Any(lines.map(({ id }) => id)) }, { cashUpId });
 }
 
+const findLast = (manager: EntityManager, where: Partial<Drawer>) =>
+  manager.findOne(CashUpEntity, { where, order: { closedAt: 'DESC', id: 'DESC' } });
+
 export const findLastCashUp = (manager: EntityManager, { siteId, userId }: Drawer) =>
-  manager.findOne(CashUpEntity, { where: { siteId, userId }, order: { closedAt: 'DESC', id: 'DESC' } });
+  findLast(manager, { siteId, userId });
+
+/** Someone who has never counted at a site takes over the float that was last counted there. */
+export async function findCarriedFloat(manager: EntityManager, drawer: Drawer) {
+  const last =
+    (await findLastCashUp(manager, drawer)) ?? (await findLast(manager, { siteId: drawer.siteId }));
+  return { carriedFloatMinor: last?.floatMinor ?? null };
+}
 
 const HOLDERS = `
   SELECT "userId", users.name AS "userName", min(since) AS since

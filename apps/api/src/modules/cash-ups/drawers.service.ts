@@ -19,6 +19,7 @@ import type { Context } from '../../shared/context';
 import { readCashUp, requireDrawer } from './cash-ups.service';
 import {
   type Drawer,
+  findCarriedFloat,
   findDrawerHolders,
   findLastCashUp,
   markCounted,
@@ -40,8 +41,8 @@ function isRecount(count: Count, previous: CashUpRow, { movements }: Ledger) {
 }
 
 /**
- * Puts all that a drawer held at `closedAt` into a new cash-up, and flags a count that differs. The totals are those
- * of the very rows that it marks, so a payment that commits meanwhile waits for the next cash-up.
+ * Puts all that a drawer held at `closedAt` into a new cash-up, and flags a count or a float that differs. The totals
+ * are those of the very rows that it marks, so a payment that commits meanwhile waits for the next cash-up.
  */
 export async function storeCashUp(manager: EntityManager, count: Count) {
   const { previousId, terminalMinor = null, ...fields } = count;
@@ -50,7 +51,13 @@ export async function storeCashUp(manager: EntityManager, count: Count) {
   if (previous && isRecount(count, previous, drawer)) throw alreadyClosed(previous);
 
   const previousClosedAt = previous?.closedAt ?? null;
-  const cashUp = { ...fields, terminalMinor, previousClosedAt, ...drawerTotals(drawer, previousClosedAt) };
+  const cashUp = {
+    ...fields,
+    terminalMinor,
+    previousClosedAt,
+    ...(await findCarriedFloat(manager, count)),
+    ...drawerTotals(drawer, previousClosedAt),
+  };
   await manager.insert(CashUpEntity, cashUp);
   await markCounted(manager, count.id, drawer);
 
@@ -61,9 +68,11 @@ export async function storeCashUp(manager: EntityManager, count: Count) {
       expectedMinor: judgeCount(cashUp).expectedMinor,
     },
     { kind: 'terminal_difference', amountMinor: terminalMinor, expectedMinor: cashUp.expectedCardMinor },
+    { kind: 'float_changed', amountMinor: count.floatMinor, expectedMinor: cashUp.carriedFloatMinor },
   ] as const;
   for (const flag of comparisons) {
-    if (flag.amountMinor === null || flag.amountMinor === flag.expectedMinor) continue;
+    if (flag.amountMinor === null || flag.expectedMinor === null || flag.amountMinor === flag.expectedMinor)
+      continue;
     await manager.insert(FlagEntity, {
       ...flag,
       siteId: count.siteId,
@@ -100,6 +109,11 @@ export async function closeDrawer(context: Context, user: Requester, input: Cash
   const cashUp = await readCashUp(context, user, id);
   requireSameCount(cashUp, { ...input, userId });
   return cashUp;
+}
+
+export function readCarriedFloat({ db }: Context, user: Requester, drawer: Drawer) {
+  requireDrawer(user, drawer);
+  return findCarriedFloat(db.manager, drawer);
 }
 
 export async function listOpenDrawers({ db: { manager }, clock }: Context, user: Requester, siteId: string) {

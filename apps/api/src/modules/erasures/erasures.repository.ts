@@ -14,7 +14,8 @@ import type { OpenUpload } from '../photos/open-uploads.repository';
 /** Why a stay cannot be erased at moment $3. */
 const HELD_BACK = `CASE
   WHEN ${IS_ON_BOARD} THEN 'on_site'
-  WHEN EXISTS (SELECT FROM flags WHERE "vehicleId" = stay.id AND "closedAt" IS NULL) THEN 'under_review'
+  WHEN EXISTS (SELECT FROM flags WHERE "vehicleId" = stay.id AND "closedAt" IS NULL) OR stay.id::text IN (
+    SELECT jsonb_array_elements_text(detail -> 'vehicleIds') FROM flags WHERE "closedAt" IS NULL) THEN 'under_review'
   WHEN EXISTS (SELECT FROM passes used JOIN (${DATED_PASSES}) held USING ("siteId", "plateKey")
     WHERE used.id = (stay.pass ->> 'id')::uuid AND "endsAt" > $3) THEN 'has_pass' END`;
 

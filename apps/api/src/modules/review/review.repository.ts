@@ -22,8 +22,12 @@ const asReviewItems = (flags: string, reader: string) => `
       (SELECT "providerRef" FROM payments WHERE id = flag."paymentId"),
       (SELECT "providerRef" FROM payment_codes WHERE id = flag."paymentId")) AS "providerRef",
     (SELECT to_json(shown) FROM (
-       SELECT token, plate, skip, "employeeId", "employeeCode", "employeeName", state, "chargedMinor", "paidMinor") shown
-     WHERE vehicles.id IS NOT NULL) AS vehicle
+       SELECT token, plate, "photoUrls", skip, "employeeId", "employeeCode", "employeeName", state,
+         "chargedMinor", "paidMinor") shown
+     WHERE vehicles.id IS NOT NULL) AS vehicle,
+    (SELECT coalesce(json_agg(json_build_object('id', car.id, 'token', car.token, 'plate', car.plate) ORDER BY car.token), '[]')
+     FROM vehicles car
+     WHERE car.id = ANY(ARRAY(SELECT jsonb_array_elements_text(flag.detail -> 'vehicleIds')::uuid))) AS vehicles
   FROM (${flags}) flag
   JOIN sites site ON site.id = flag."siteId"
   LEFT JOIN vehicles ON vehicles.id = flag."vehicleId"

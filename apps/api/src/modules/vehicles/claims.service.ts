@@ -22,9 +22,11 @@ import { VehicleEntity } from '../../database/entities/vehicles.entity';
 import { violatedUniqueIndex } from '../../database/failures';
 import type { Context } from '../../shared/context';
 import { resolveEmployee } from '../employees/resolve-employee';
+import { flagAnotherCar } from './another-car.service';
 import { loadForClaim } from './commands.repository';
 import { canTakeJob, changeVehicle } from './commands.service';
 import { admitSender, claimFactsThen } from './late-steps';
+import { flagSecondCar } from './leak-checks.repository';
 import type { Origin } from './origin';
 import { saveOutcome } from './outcomes.repository';
 import { findPassFor, offerPassAgain } from './pass-stays.service';
@@ -33,7 +35,7 @@ import { judgeValidation, sponsorOfEmployee } from './sponsors.service';
 
 export const newTicketSecret = () => randomBytes(16).toString('base64url');
 
-export async function claimVehicle(context: Context, origin: Origin, input: ClaimInput): Promise<Vehicle> {
+async function storeClaim(context: Context, origin: Origin, input: ClaimInput): Promise<Vehicle> {
   const { siteId, serviceId, driverId, occurredAt, id = randomUUID() } = input;
   const { manager } = context.db;
   const now = context.clock.now();
@@ -81,9 +83,15 @@ export async function claimVehicle(context: Context, origin: Origin, input: Clai
     if (twin) return repeat(twin);
     // Another desk has just added the same employee or used the same pass, as a second try will find.
     if (index === 'employees_code' || index === 'vehicles_open_pass')
-      return claimVehicle(context, origin, input);
+      return storeClaim(context, origin, input);
     throw error;
   }
+}
+
+export async function claimVehicle(context: Context, origin: Origin, input: ClaimInput) {
+  const vehicle = await storeClaim(context, origin, input);
+  await flagSecondCar(context.db.manager, origin, vehicle, input.badge);
+  return vehicle;
 }
 
 /** The service that a stay moves to: as it stood at the correction, with its prices as they stood at the claim. */
@@ -138,11 +146,15 @@ export async function correctClaim(
       details: { ...details, serviceId, sponsor, pass },
       tariff: service?.tariff,
     } as const;
-    return {
-      ...decideCommand(vehicle, { expectedVersion, occurredAt, command }, { ...facts, ...service }),
-      newEmployee,
-    };
+    const corrected = decideCommand(
+      vehicle,
+      { expectedVersion, occurredAt, command },
+      { ...facts, ...service },
+    );
+    return { ...(await flagAnotherCar(context.db.manager, corrected)), newEmployee };
   });
   if (before) await offerPassAgain(context, before, origin.authorId);
+  if (before?.employeeId !== result.vehicle.employeeId)
+    await flagSecondCar(context.db.manager, origin, result.vehicle);
   return result;
 }

@@ -6,6 +6,7 @@ import {
   flagSwitchedOff,
   happenedAt,
   isAssignable,
+  lateHandover,
   Refusal,
   type Vehicle,
 } from '@keystand/shared';
@@ -13,6 +14,7 @@ import type { EntityManager } from 'typeorm';
 import type { Context } from '../../shared/context';
 import { loadForChange, type NamedDriver } from './commands.repository';
 import { admitSender, commandFactsThen } from './late-steps';
+import { flagLateHandover } from './leak-checks.repository';
 import type { Origin } from './origin';
 import { type Decision, saveOutcome } from './outcomes.repository';
 import { type CommandResult, repeatAnswer } from './repeats';
@@ -32,6 +34,22 @@ export interface Subject {
   occurredAt?: string;
   /** A transaction to make the change in. `decide` must then query through it alone. */
   manager?: EntityManager;
+}
+
+/** A late handover is stored together with its place on a flag that several share. */
+function saveChange(
+  manager: EntityManager,
+  decision: Decision,
+  change: { before: Vehicle; origin: Origin | null; now: string },
+) {
+  const { before, origin, now } = change;
+  const late = origin && lateHandover(before, decision, now);
+  if (!late) return saveOutcome(manager, decision, change);
+  return manager.transaction(async (transaction) => {
+    const saved = await saveOutcome(transaction, decision, change);
+    if (saved) await flagLateHandover(transaction, origin, before, late, now);
+    return saved;
+  });
 }
 
 /**
@@ -68,11 +86,7 @@ export async function changeVehicle(
     });
     if (!decision) return { vehicle, paymentId: null };
     const flagged = flagSwitchedOff({ ...decision, flags: [...decision.flags, ...lateFlags] }, setup);
-    const saved = await saveOutcome(manager, flagged, {
-      before: vehicle,
-      origin,
-      now: context.clock.now(),
-    });
+    const saved = await saveChange(manager, flagged, { before: vehicle, origin, now: context.clock.now() });
     if (saved) return saved;
   }
 }

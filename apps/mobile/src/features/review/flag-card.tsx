@@ -10,6 +10,7 @@ import { useVehicleDetail } from '@/lib/board';
 import { useTranslation } from '@/lib/i18n';
 import { useFormat } from '@/lib/use-format';
 import { makeStyles, type Tone } from '@/theme';
+import { FlagCars } from './flag-cars';
 import { ItemCard, useItemAction } from './item-card';
 import { NeverArrivedButton } from './never-arrived-button';
 import { isAboutBalance, useFlagWords } from './use-flag-words';
@@ -30,6 +31,10 @@ const looks: Record<FlagKind, { name: IconName; tone: Tone }> = {
   tip_not_enabled: { name: 'heart-outline', tone: 'warning' },
   offline_cash_differs: { name: 'cloud-offline-outline', tone: 'warning' },
   price_changed: { name: 'pricetag-outline', tone: 'warning' },
+  late_handovers: { name: 'cloud-offline-outline', tone: 'warning' },
+  second_car: { name: 'id-card-outline', tone: 'warning' },
+  another_car: { name: 'swap-horizontal-outline', tone: 'warning' },
+  float_changed: { name: 'cash-outline', tone: 'warning' },
   unverified_employee: { name: 'id-card-outline', tone: 'indigo' },
   photo_missing: { name: 'camera-outline', tone: 'indigo' },
   clock_jump: { name: 'time-outline', tone: 'neutral' },
@@ -125,6 +130,7 @@ export function FlagCard({ item, selected, onPick }: FlagCardProps) {
           </Text>
         )}
       </View>
+      <FlagCars item={item} />
       {!!closedAt && (
         <View style={styles.closing}>
           {!!item.closingNote && <Text variant="secondary">{item.closingNote}</Text>}

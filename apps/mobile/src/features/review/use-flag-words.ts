@@ -24,6 +24,14 @@ function evidenceOf(
   if ((kind === 'manual_qr' || kind === 'not_on_statement') && providerRef)
     return [t('review.bankReference', { reference: providerRef })];
   if (kind === 'unmatched_deposit') return [detail?.day && day(detail.day), detail?.reference];
+  if (kind === 'second_car')
+    return [vehicle?.employeeName, detail?.badge && t(`leaks.badge.${detail.badge}`)];
+  if (detail?.previousPlate) {
+    // The plate may have been changed further since, or back again.
+    const was = detail.previousPlate;
+    const now = [vehicle?.plate, detail.correctedPlate].find((plate) => plate !== was);
+    return [now && t('leaks.bothPlates', { was, now })];
+  }
   if (kind === 'unverified_employee') return [vehicle?.employeeName, vehicle?.employeeCode];
   return detail?.tenantName ? [detail.tenantName, detail.note] : [];
 }

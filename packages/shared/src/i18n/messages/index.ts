@@ -17,6 +17,7 @@ export { help } from './help';
 export { history } from './history';
 export { historyExport } from './history-export';
 export { invalid } from './invalid';
+export { leaks } from './leaks';
 export { mail } from './mail';
 export { passes } from './passes';
 export { payment } from './payment';

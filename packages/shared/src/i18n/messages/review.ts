@@ -8,6 +8,10 @@ export const review = defineMessages({
     kindFilter: 'Kind',
     allKinds: 'All',
     kind: {
+      late_handovers: 'Handovers synced late',
+      second_car: 'Employee’s second car',
+      another_car: 'Corrected to another car',
+      float_changed: 'Float changed',
       skip: 'Payment skipped',
       refund_due: 'Refund due',
       manual_qr: 'QR confirmed by hand',
@@ -34,6 +38,13 @@ export const review = defineMessages({
       validation_queried: 'Queried by a tenant',
     },
     what: {
+      late_handovers:
+        '{{name}} handed over with no signal, for {{amount}}. When the phone synced, the price was {{expected}}.',
+      second_car: '{{name}} put this under an employee who also had the car below on site.',
+      another_car:
+        'After corrections by {{name}}, this stay describes another car than the one that was claimed.',
+      float_changed:
+        'The drawer of {{name}} closed with a float of {{amount}}. The last cash-up had {{expected}}.',
       skip: '{{name}} skipped {{amount}}, approved by {{approver}}.',
       refund_due: 'The customer paid {{amount}} more than the stay cost.',
       manual_qr: '{{name}} confirmed {{amount}} without the bank’s notice. Check it against the statement.',
@@ -109,6 +120,10 @@ export const review = defineMessages({
     kindFilter: 'Tipo',
     allKinds: 'Todos',
     kind: {
+      late_handovers: 'Entregas sincronizadas tarde',
+      second_car: 'Segundo vehículo de un empleado',
+      another_car: 'Corregido a otro vehículo',
+      float_changed: 'Fondo cambiado',
       tenant_over_limit: 'Inquilino sobre su límite',
       validation_refused: 'Validación no aceptada',
       validation_queried: 'Consulta de un inquilino',
@@ -135,6 +150,14 @@ export const review = defineMessages({
       complaint: 'Reclamación',
     },
     what: {
+      late_handovers:
+        '{{name}} entregó sin señal, por {{amount}}. Al sincronizar el teléfono, el precio era {{expected}}.',
+      second_car:
+        '{{name}} lo puso a nombre de un empleado que también tenía en la sede el vehículo de abajo.',
+      another_car:
+        'Tras las correcciones de {{name}}, esta estancia describe un vehículo distinto del recibido.',
+      float_changed:
+        'La caja de {{name}} se cerró con un fondo de {{amount}}. El último cierre tenía {{expected}}.',
       tenant_over_limit:
         '{{name}} validó esto sin señal. El mes del inquilino llegó a {{amount}}, por encima de su límite de {{expected}}.',
       validation_refused:
