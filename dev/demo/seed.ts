@@ -4,6 +4,7 @@ import type { Context } from '../../apps/api/src/shared/context';
 import { addDemoActivity } from './activity';
 import { storeCarPictures } from './car-pictures';
 import { closeDemoBooks } from './cash-ups';
+import { addDemoFloor } from './floor';
 import { addDemoGuests } from './guests';
 import { createDemoOrganisation, DEMO_ORGANISATION_ID } from './organisation';
 import { storeStays } from './store-stays';
@@ -28,6 +29,7 @@ export async function seedDemo(context: Context) {
       ]);
     }
     await addDemoGuests(transaction, now);
+    await addDemoFloor(transaction);
     await closeDemoBooks(transaction, faker, now);
     return stands;
   });

@@ -193,18 +193,20 @@ test('a correction of some fields leaves the others, and must still make sense w
   expect(await dataOf(correct({ plate: 'zz 9' }))).toMatchObject({ ...rest, plate: 'ZZ 9' });
 });
 
-test('a driver’s sighting names them, shows them nothing of another’s car, and can be dismissed', async () => {
+test('a driver’s sighting names them, and shows them another’s car until it is dismissed', async () => {
   const car = await stand.vehicleIn('parked');
   const other = await stand.addPerson('driver', 'Rita Moss');
   expect(
     await dataOf(other.post(`/vehicles/${car.id}/sighting`, { ...place, driverId: stand.driver.id })),
-  ).toBeNull();
+  ).toMatchObject({ driverId: stand.driver.id, visitorPhone: null, ticketSecret: null });
+  expect(await stand.board(other)).toMatchObject([{ id: car.id, sighting: place }]);
   expect(await stand.board()).toMatchObject([{ bay: '7', sighting: { ...place, driverId: other.id } }]);
 
   const answer = (person, accept) =>
     person.post(`/vehicles/${car.id}/sighting/answer`, { accept, expectedVersion: car.version + 1 });
   expect(await refusalOf(answer(other, true))).toBe('403 forbidden');
   expect(await dataOf(answer(stand.supervisor, false))).toMatchObject({ bay: '7', sighting: null });
+  expect(await stand.board(other)).toEqual([]);
 });
 
 test('an early return goes forward through every state', async () => {

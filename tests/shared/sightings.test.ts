@@ -7,6 +7,7 @@ const facts = {
   author: { id: 'sam', role: 'supervisor' },
   now: minute(100),
   zones: ['A'],
+  driverAssignable: true,
 };
 const seenIn = (bay, at) => ({
   action: 'report_sighting',
@@ -30,6 +31,20 @@ test('a sighting that was accepted with no signal does not undo a later move', (
   ];
   expect(() => after(...steps, [11, { action: 'accept_sighting' }])).toThrow('stale_version');
   expect(after(...steps, [31, { action: 'accept_sighting' }])).toMatchObject({ bay: '70' });
+});
+
+test.each([
+  [22, 'on_its_way'],
+  [27, null],
+])('a bay from minute %i, accepted after "Bring to desk" at minute 25, leaves the fetch %s', (at, fetchStatus) => {
+  expect(
+    after(
+      [20, { action: 'request_release', driverId: 'eli' }],
+      [25, { action: 'start_fetch' }],
+      [30, seenIn('51', at)],
+      [31, { action: 'accept_sighting' }],
+    ),
+  ).toMatchObject({ bay: '51', fetchStatus, driverId: 'eli' });
 });
 
 test('offline cash leaves a bay from before a cancelled fetch to be confirmed, and the car a job', () => {

@@ -9,6 +9,7 @@ import { activityRoutes } from './activity-routes';
 import { bankStatementRoutes } from './bank-statement-routes';
 import { checkOutRoutes } from './check-out-routes';
 import { passRoutes } from './pass-routes';
+import { floorRoutes } from './floor-routes';
 import { plateRoutes } from './plate-routes';
 import { statementRoutes } from './statement-routes';
 import { taxRoutes } from './tax-routes';
@@ -92,6 +93,7 @@ export const routeTable = {
   ...activityRoutes,
   ...bankStatementRoutes,
   ...checkOutRoutes,
+  ...floorRoutes,
   ...plateRoutes,
   ...statementRoutes,
   ...taxRoutes,

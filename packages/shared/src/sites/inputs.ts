@@ -5,7 +5,7 @@ import { id, line, requiredText } from '../fields';
 import { passPriceSchema } from '../passes/records';
 import { timeZoneName } from '../time';
 import { problem } from '../validation';
-import { paymentOptionsSchema } from './records';
+import { capacitySchema, paymentOptionsSchema } from './records';
 import { taxDetailsInput } from './tax-details';
 
 export const zoneName = requiredText(30);
@@ -20,6 +20,11 @@ export const siteInput = z.object({
       (zones) => new Set(zones.map((zone) => zone.toUpperCase())).size === zones.length,
       problem('invalid.zoneTwice'),
     ),
+  capacities: z
+    .array(capacitySchema.extend({ zone: zoneName }))
+    .max(100)
+    .refine((counted) => new Set(counted.map(({ zone }) => zone)).size === counted.length, problem('invalid.zoneTwice'))
+    .optional(),
   timezone: timeZoneName,
   active: z.boolean().optional(),
   pickupPoint: line

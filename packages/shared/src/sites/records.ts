@@ -36,11 +36,16 @@ export const NO_PAYMENT_OPTIONS: PaymentOptions = {
   cashRoundingMinor: 0,
 };
 
+export const capacitySchema = z.object({ zone: z.string(), spaces: z.int().min(0).max(100_000) });
+export type Capacity = z.output<typeof capacitySchema>;
+
 export const siteSchema = z.object({
   id,
   orgId: id,
   name: z.string(),
   zones: z.array(z.string()),
+  // A phone may hold a site from before there were capacities.
+  capacities: z.array(capacitySchema).optional().describe('How many cars a zone holds, for those that are counted'),
   timezone: z.string(),
   active: z.boolean(),
   pickupPoint: z.string().nullable().describe('Where guests collect their cars'),

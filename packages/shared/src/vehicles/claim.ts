@@ -40,6 +40,7 @@ export function applyClaim(
     parkedAt: null,
     releaseRequestedAt: null,
     releaseCancelledAt: null,
+    setOffAt: null,
     atDeskAt: null,
     handedOverAt: null,
     validation: validationBy(claim.sponsor, stamp.at),

@@ -6,13 +6,13 @@ import { addValidation, dropValidation, keepStepsCurrent } from '../tenants/vali
 import { correct, type Correction } from './details';
 import { stateAfter } from './lifecycle';
 import { begin, flagIf, type Outcome, record, type Stamp } from './outcome';
-import type { EarlyReturnReason, Sighting, StateEvent, Vehicle } from './records';
+import type { EarlyReturnReason, HungKey, Sighting, StateEvent, Vehicle } from './records';
 import { cancelRelease, type ReleaseRequest, requestRelease, returnEarly } from './release';
-import { acceptSighting, fetchedFrom, reportSighting } from './sightings';
+import { acceptSighting, fetchedFrom, hookAfter, reportSighting } from './sightings';
 
 export type VehicleCommand =
   | { action: 'assign' | 'assign_fetcher'; driverId: string }
-  | { action: 'park' | 'move'; location: string; bay: string; driverId?: string | null }
+  | ({ action: 'park' | 'move'; location: string; bay: string; driverId?: string | null } & HungKey)
   | ({ action: 'request_release' } & ReleaseRequest)
   | { action: 'cancel_release' | 'start_fetch' | 'arrive' }
   | { action: 'early_return'; reason: EarlyReturnReason }
@@ -45,15 +45,17 @@ export function applyCommand(vehicle: Vehicle, command: VehicleCommand, stamp: S
     case 'move': {
       const place = { location: command.location, bay: command.bay };
       const driverId = command.action === 'park' ? vehicle.driverId : command.driverId;
-      const parked = { ...place, parkedAt: vehicle.parkedAt ?? at, sighting: null };
-      return step(command.action, driverId ? { ...parked, driverId } : parked, place);
+      const keyHook = hookAfter(vehicle, command);
+      const parked = { ...place, keyHook, parkedAt: vehicle.parkedAt ?? at, sighting: null };
+      const detail = command.keyHook ? { ...place, keyHook: command.keyHook } : place;
+      return step(command.action, driverId ? { ...parked, driverId } : parked, detail);
     }
     case 'request_release':
       return requestRelease(outcome, command);
     case 'cancel_release':
       return cancelRelease(outcome);
     case 'start_fetch':
-      return step(command.action, { ...fetchedFrom(vehicle), fetchStatus: 'on_its_way' });
+      return step(command.action, { ...fetchedFrom(vehicle), fetchStatus: 'on_its_way', setOffAt: at });
     case 'arrive':
       return step(command.action, {
         fetchStatus: 'at_desk',

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { endpoint, idParams } from '../endpoint';
-import { id, requiredText } from '../fields';
+import { id, instant, requiredText } from '../fields';
 import {
   claimInput,
   continuationInput,
@@ -11,6 +11,7 @@ import {
   vehicleDetailsInput,
   versioned,
 } from './inputs';
+import { placeSchema } from './places';
 import {
   earlyReturnReasons,
   fetchStatuses,
@@ -137,6 +138,23 @@ export const jobEndpoints = {
         .array(vehicleSchema)
         .describe('Paid cars that they may take because the fetcher is off duty, shown as unassigned'),
     }),
+  }),
+  shown: endpoint({
+    method: 'post',
+    path: '/vehicles/:id/shown',
+    access: 'staff',
+    summary: 'Say that a job was on its driver’s screen. It changes no version, and from anyone else nothing',
+    params: idParams,
+    body: z.object({ lastEventAt: instant.describe('That of the copy that was shown') }),
+    reply: z.null(),
+  }),
+  places: endpoint({
+    method: 'get',
+    path: '/sites/:id/places',
+    access: 'staff',
+    summary: 'The bays and key hooks of all the cars on a site’s board, without whose they are',
+    params: idParams,
+    reply: z.array(placeSchema),
   }),
 };
 

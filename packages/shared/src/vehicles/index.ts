@@ -9,6 +9,7 @@ export * from './inputs';
 export * from './late-handover';
 export * from './lifecycle';
 export * from './outcome';
+export * from './places';
 export * from './records';
 export { isInBay } from './release';
 export { agreesWith } from './sightings';

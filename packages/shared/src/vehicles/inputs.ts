@@ -26,14 +26,20 @@ export const plate = line
     problem('invalid.plate'),
   );
 
-export const placeInput = z.object({ location: zoneName, bay: requiredText(10) });
+const MAX_HOOK_LENGTH = 8;
+
+export const placeInput = z.object({
+  location: zoneName,
+  bay: requiredText(10),
+  keyHook: line.max(MAX_HOOK_LENGTH).describe('Where its key now hangs. Blank for none; left out, it stays'),
+});
 
 const detailInputs = z.object({
   token,
   plate,
   make: line.max(40).default(''),
   colour: line.max(30).default(''),
-  keyHook: optionalText(8),
+  keyHook: optionalText(MAX_HOOK_LENGTH),
   customerType: z.enum(customerTypes),
   visitorName: optionalText(100),
   visitorPhone: optionalPhone,
@@ -97,7 +103,7 @@ export const sightingInput = z
 
 export function sightingOf(input: z.output<typeof sightingInput>, now: string): Sighting {
   const { location = null, bay = null, fetchStatus = null, driverId = null, occurredAt: at = now } = input;
-  return { location, bay, fetchStatus, driverId, at };
+  return { location, bay, fetchStatus, keyHook: input.keyHook, driverId, at };
 }
 
 export const continuationInput = z.object({

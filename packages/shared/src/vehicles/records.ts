@@ -26,11 +26,15 @@ const sightingSchema = z.object({
   location: text,
   bay: text,
   fetchStatus: z.enum(fetchStatuses).nullable(),
+  keyHook: z.string().optional().describe('Where they hung its key, if they said'),
   driverId: id.nullable().describe('Who drove it there'),
   at: instant,
 });
 export type Sighting = z.output<typeof sightingSchema>;
 export type Whereabouts = Pick<Sighting, 'location' | 'bay' | 'fetchStatus'>;
+
+/** A park or a move may name the key's hook. Blank takes the key off its hook. */
+export type HungKey = Pick<Sighting, 'keyHook'>;
 
 export const vehicleSchema = z.object({
   id,
@@ -68,6 +72,7 @@ export const vehicleSchema = z.object({
   parkedAt: instant.nullable(),
   releaseRequestedAt: instant.nullable(),
   releaseCancelledAt: instant.nullable(),
+  setOffAt: instant.nullable().describe('When its fetcher said that it was on its way'),
   atDeskAt: instant.nullable(),
   handedOverAt: instant.nullable(),
   lastEventAt: instant,
@@ -144,6 +149,7 @@ export const stateEventSchema = z.object({
     .object({
       location: z.string(),
       bay: z.string(),
+      keyHook: z.string(),
       method: z.enum(paymentMethods),
       amountMinor: minor,
       tipMinor: minor,

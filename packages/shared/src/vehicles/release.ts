@@ -50,6 +50,7 @@ export function cancelRelease(outcome: Outcome): Outcome {
   return record(outcome, 'cancel_release', {
     ...(isInBay(vehicle) ? { state: 'parked', driverId: null } : toParkAgain(vehicle.driverId)),
     fetchStatus: null,
+    setOffAt: null,
     atDeskAt: null,
     requestedByGuest: false,
     requestedFor: null,

@@ -13,7 +13,7 @@ function actionOf(vehicle: Standing, { action, to }: Transition) {
 }
 
 export function commandForTransition(vehicle: Standing, transition: Transition): VehicleCommand {
-  const { driverId, location, bay, startedAt } = transition;
+  const { driverId, location, bay, keyHook, startedAt } = transition;
   const action = actionOf(vehicle, transition);
   switch (action) {
     case undefined:
@@ -25,7 +25,7 @@ export function commandForTransition(vehicle: Standing, transition: Transition):
     case 'park':
     case 'move':
       if (!location || !bay) throw new Refusal('place_required');
-      return { action, location, bay, ...(action === 'move' && { driverId }) };
+      return { action, location, bay, keyHook, ...(action === 'move' && { driverId }) };
     case 'request_release':
       return { action, driverId };
     case 'cancel_release':

@@ -1,4 +1,4 @@
-import { type Actor, isOnBoard, keeperOf, type Standing } from './lifecycle';
+import { type Actor, isOnBoard, type Standing } from './lifecycle';
 import type { Vehicle } from './records';
 
 /** Work that a driver has in hand: a car on its way to a bay or back to the desk. */
@@ -9,11 +9,11 @@ export const isUnassignedJob = ({ state, driverId, fetchStatus, stillToArrive }:
   driverId === null &&
   (state === 'claimed' || stillToArrive || (state === 'release_requested' && fetchStatus !== 'at_desk'));
 
-/** Within a site, the desk sees every vehicle, and a driver their own and those that nobody has. */
+/** Within a site, the desk sees every vehicle, and a driver their own, those that nobody has and any they were last seen with. */
 export const canSee = (viewer: Actor, vehicle: Standing) =>
   viewer.role !== 'driver' ||
   isUnassignedJob(vehicle) ||
-  (keeperOf(vehicle) === viewer.id && isOnBoard(vehicle));
+  ([vehicle.driverId, vehicle.sighting?.driverId].includes(viewer.id) && isOnBoard(vehicle));
 
 /** The one view per role that shapes replies and streams alike. */
 export const vehicleFor = ({ role }: Pick<Actor, 'role'>, vehicle: Vehicle): Vehicle =>

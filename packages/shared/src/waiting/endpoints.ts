@@ -19,12 +19,13 @@ export const waitEndpoints = {
     method: 'get',
     path: '/sites/:id/forecast',
     access: 'desk',
-    summary: 'The waits that a site’s guests are told, and the cars that are booked for a time',
+    summary: 'The waits that a site’s guests are told, its bookings, and the jobs that no driver has seen',
     params: idParams,
     reply: z.object({
       waits: z.record(z.string(), waitSchema).describe('By the id of each car in the queue'),
       nextMinutes: minutes.describe('The wait for a car that is asked for now'),
       bookings: z.array(bookingSchema).describe('Those yet to enter the queue, soonest first'),
+      unshown: z.record(z.string(), id).describe('By a car’s id, the driver whose phone has not shown the job in 45 seconds'),
     }),
   }),
 };

@@ -17,6 +17,7 @@ import { PaymentEntity } from './payments.entity';
 import { PhotoEntity } from './photos.entity';
 import { PrivateLinkEntity } from './private-links.entity';
 import { ServiceEntity } from './services.entity';
+import { ShownJobEntity } from './shown-jobs.entity';
 import { SiteEntity } from './sites.entity';
 import { StateEventEntity } from './state-events.entity';
 import { StatementEntity } from './statements.entity';
@@ -47,6 +48,7 @@ export const entities = [
   ServiceEntity,
   SessionEntity,
   SignInCodeEntity,
+  ShownJobEntity,
   SiteEntity,
   StateEventEntity,
   StatementEntity,

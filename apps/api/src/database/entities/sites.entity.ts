@@ -32,6 +32,7 @@ export const SiteEntity = new EntitySchema<SiteRow>({
     orgId: uuid,
     name: text,
     zones: listOf(text),
+    capacities: { ...json, default: [] },
     timezone: text,
     active: boolean,
     pickupPoint: nullable(text),

@@ -41,6 +41,6 @@ export const StateEventEntity = new EntitySchema<StateEventRow>({
       columns: ['vehicleId'],
       where: "kind IN ('correct', 'change_method')",
     },
-    ...migrationIndexes('state_events_assigns', 'state_events_handovers'),
+    ...migrationIndexes('state_events_parkers', 'state_events_handovers'),
   ],
 });

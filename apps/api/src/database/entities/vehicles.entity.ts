@@ -80,6 +80,7 @@ export const VehicleEntity = new EntitySchema<VehicleRow>({
     ticketSecret: { ...text, collation: 'C' },
     claimedAt: moment,
     requestedFor: nullable(moment),
+    setOffAt: nullable(moment),
     tariffId: uuid,
     tariff: json,
     validation: nullable(json),

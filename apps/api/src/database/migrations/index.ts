@@ -19,6 +19,7 @@ import { Tenants } from './1799280018000-tenants';
 import { Passes } from './1799280020000-passes';
 import { Statements } from './1799280021000-statements';
 import { Guests } from './1799280023000-guests';
+import { Floor } from './1799280024000-floor';
 import { LeakChecks } from './1799280026000-leak-checks';
 
 export const migrations = [
@@ -43,5 +44,6 @@ export const migrations = [
   Passes,
   Statements,
   Guests,
+  Floor,
   LeakChecks,
 ];

@@ -6,4 +6,6 @@ export const driversRoutes = [
   route(driverEndpoints.list, controller.list),
   route(driverEndpoints.update, controller.update),
   route(jobEndpoints.ofDriver, controller.jobs),
+  route(jobEndpoints.shown, controller.shown),
+  route(jobEndpoints.places, controller.places),
 ];

@@ -1,6 +1,7 @@
-import { type Driver, type DutyInput, isActiveJob, Refusal, vehicleFor } from '@keystand/shared';
+import { addMs, type Driver, type DutyInput, isActiveJob, Refusal, vehicleFor } from '@keystand/shared';
 import { ArrayContains, type EntityManager, In, IsNull } from 'typeorm';
 import { UserEntity, type UserRow } from '../../database/entities/users.entity';
+import { VehicleEntity } from '../../database/entities/vehicles.entity';
 import { type Requester, requireSite } from '../../shared/access';
 import { publish } from '../../shared/change-feed';
 import type { Context } from '../../shared/context';
@@ -8,6 +9,9 @@ import { adminWrite } from '../admin/admin.service';
 import { findUser } from '../users/users.service';
 import { findLeftByFetchers } from '../vehicles/jobs.repository';
 import { findOpenVehicles } from '../vehicles/open-vehicles';
+import { findPlaces, findUnshownJobs, noteShown } from './drivers.repository';
+
+const TIME_TO_SHOW_MS = 45_000;
 
 const driverRecord = ({ id, name, onDuty, available }: Driver): Driver => ({ id, name, onDuty, available });
 
@@ -48,6 +52,22 @@ export async function readJobs({ db: { manager } }: Context, user: Requester, id
       .filter(({ driverId }) => driverId !== id)
       .map((vehicle) => vehicleFor(user, { ...vehicle, driverId: null })),
   };
+}
+
+export async function markShown({ db: { manager } }: Context, user: Requester, id: string, lastEventAt: string) {
+  const vehicle = await manager.findOne(VehicleEntity, { select: { id: true, siteId: true }, where: { id } });
+  if (!vehicle) throw new Refusal('not_found');
+  requireSite(user, vehicle.siteId);
+  await noteShown(manager, user.id, id, lastEventAt);
+  return null;
+}
+
+export const listUnshownJobs = ({ db, clock }: Context, siteId: string) =>
+  findUnshownJobs(db.manager, siteId, addMs(clock.now(), -TIME_TO_SHOW_MS));
+
+export function listPlaces({ db }: Context, user: Requester, siteId: string) {
+  requireSite(user, siteId);
+  return findPlaces(db.manager, siteId);
 }
 
 /** Going off duty leaves a driver's jobs with them until the desk reassigns them. */

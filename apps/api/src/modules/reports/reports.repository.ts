@@ -78,12 +78,13 @@ const HANDOVERS = `
        SELECT count(wait) AS fetches, percentile_cont(ARRAY[0.5, 0.9]) WITHIN GROUP (ORDER BY wait) AS waits FROM stay
      ) timed) AS "fetchTime"`;
 
-// A finished stay names who fetched it; who parked it is the last driver that it was assigned to.
-// Taking stays by id reads each page of the events' index once.
+// A finished stay names who fetched it; who parked it is the last driver that it was assigned to, or whom an accepted
+// sighting left it with. That condition is the index's own, and taking stays by id reads each of its pages once.
 const DRIVER_JOBS = `
   WITH stay AS MATERIALIZED (
     SELECT "driverId" AS fetcher,
-      (SELECT "driverId" FROM state_events WHERE "vehicleId" = parked.id AND kind = 'assign'
+      (SELECT "driverId" FROM state_events WHERE "vehicleId" = parked.id AND (kind = 'assign'
+         OR kind = 'accept_sighting' AND "driverId" IS NOT NULL AND (detail ? 'bay' OR "to" = 'in_route'))
        ORDER BY id DESC LIMIT 1) AS parker
     FROM (${onDays('vehicles', 'handedOverAt', ['vehicles.id', '"driverId"'], '"parkedAt" IS NOT NULL')} ORDER BY id) parked
   )

@@ -13,7 +13,7 @@ const HAS_RECORDS = `(
   OR EXISTS (SELECT FROM payments WHERE "siteId" = $1 AND "cashUpId" IS NULL))`;
 
 const sitesWhere = (condition: string) => `
-  SELECT id, "orgId", name, zones, timezone, active, "pickupPoint", payee, "cardsEnabled", "tipsEnabled", "cashRoundingMinor",
+  SELECT id, "orgId", name, zones, capacities, timezone, active, "pickupPoint", payee, "cardsEnabled", "tipsEnabled", "cashRoundingMinor",
     country, "legalName", address, "taxId", "serviceCode", "taxParts", "financialYearStart", "passPrice",
     EXISTS (SELECT FROM passes WHERE "siteId" = site.id) AS "hasPasses", ARRAY(
     SELECT to_jsonb(service) - 'archivedAt' || jsonb_build_object('tariff',

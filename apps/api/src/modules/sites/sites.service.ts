@@ -42,8 +42,13 @@ export async function findSite(manager: EntityManager, orgId: string, id: string
   return site;
 }
 
+function requireKnownZones(zones: string[], capacities: SiteInput['capacities']) {
+  if (capacities?.some(({ zone }) => !zones.includes(zone))) throw new Refusal('unknown_zone');
+}
+
 export const createSite = (context: Context, user: Requester, { requestId, ...input }: Creation<SiteInput>) =>
   adminWrite(context, user, { subject: 'site', verb: 'create' }, async (manager) => {
+    requireKnownZones(input.zones, input.capacities);
     const id = newRecordId(user, requestId);
     if (!(await manager.existsBy(SiteEntity, { id }))) {
       await manager.insert(SiteEntity, { id, orgId: user.orgId, active: true, ...input });
@@ -58,8 +63,10 @@ export const updateSite = (context: Context, user: Requester, id: string, edit: 
     const after = { ...before, ...changes };
     const droppedZones = before.zones.filter((zone) => !after.zones.includes(zone));
     await requireNoOpenVehicle(manager, { siteId: id, location: In(droppedZones) });
-    await manager.save(SiteEntity, { id, ...changes });
-    return siteRecord(after);
+    requireKnownZones(after.zones, changes.capacities);
+    const capacities = after.capacities?.filter(({ zone }) => !droppedZones.includes(zone));
+    await manager.save(SiteEntity, { id, ...changes, capacities });
+    return siteRecord({ ...after, capacities });
   });
 
 /** The row stays for History and the reports. Its services go with it, and its staff lose it at once. */

@@ -8,7 +8,7 @@ type LaterFields =
   | 'continuedAs'
   | 'validation'
   | 'pass'
-  | 'requestedFor';
+  | 'requestedFor' | 'setOffAt';
 
 /** Release 0.1.0 cached its vehicles without these. */
 export type CachedVehicle = Omit<Vehicle, LaterFields> & Partial<Pick<Vehicle, LaterFields>>;
@@ -24,6 +24,7 @@ export function upgradeVehicle(cached: CachedVehicle): Vehicle {
     validation: null,
     pass: null,
     requestedFor: null,
+    setOffAt: null,
     ...cached,
   };
 }

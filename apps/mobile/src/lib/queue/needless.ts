@@ -1,10 +1,10 @@
-import { agreesWith, changedDetails, type Vehicle, type Whereabouts } from '@keystand/shared';
+import { agreesWith, changedDetails, type HungKey, type Vehicle, type Whereabouts } from '@keystand/shared';
 import type { QueuedStep } from './entry';
 
-/** Where a park, a move or a fetch's progress leaves the car. */
-export const whereaboutsAfter = (step: QueuedStep): Whereabouts =>
+/** Where a park, a move or a fetch's progress leaves the car and its key. */
+export const whereaboutsAfter = (step: QueuedStep): Whereabouts & HungKey =>
   'location' in step
-    ? { location: step.location, bay: step.bay, fetchStatus: null }
+    ? { location: step.location, bay: step.bay, keyHook: step.keyHook, fetchStatus: null }
     : { location: null, bay: null, fetchStatus: step.action === 'arrive' ? 'at_desk' : 'on_its_way' };
 
 /** Whether the vehicle is already as a step would have left it. */

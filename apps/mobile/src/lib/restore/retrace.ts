@@ -84,7 +84,7 @@ export function movesBetween({ from, to, driverId }: Route): TimedStep[] {
     add({ action: 'request_release', driverId }, releaseRequestedAt);
     add({ action: 'early_return', reason: 'guest_returned' }, releaseRequestedAt);
   }
-  if (to.fetchStatus === 'on_its_way') add({ action: 'start_fetch' }, releaseRequestedAt);
+  if (to.fetchStatus === 'on_its_way') add({ action: 'start_fetch' }, to.setOffAt ?? releaseRequestedAt);
   if (to.atDeskAt && to.atDeskAt <= (to.handedOverAt ?? to.atDeskAt)) add({ action: 'arrive' }, to.atDeskAt);
   return moves;
 }

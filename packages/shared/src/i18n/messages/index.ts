@@ -12,6 +12,7 @@ export { erasure } from './erasure';
 export { errors } from './errors';
 export { evidence } from './evidence';
 export { exporting } from './exporting';
+export { floor } from './floor';
 export { guest } from './guest';
 export { help } from './help';
 export { history } from './history';
