@@ -133,6 +133,9 @@ components:
                 - on_its_way
                 - at_desk
                 - null
+            keyHook:
+              type: string
+              description: Where they hung its key, if they said
             driverId:
               type:
                 - string
@@ -184,6 +187,12 @@ components:
             - string
             - 'null'
           format: date-time
+        setOffAt:
+          type:
+            - string
+            - 'null'
+          format: date-time
+          description: When its fetcher said that it was on its way
         atDeskAt:
           type:
             - string
@@ -410,6 +419,7 @@ components:
         - parkedAt
         - releaseRequestedAt
         - releaseCancelledAt
+        - setOffAt
         - atDeskAt
         - handedOverAt
         - lastEventAt
@@ -770,6 +780,9 @@ components:
                 - on_its_way
                 - at_desk
                 - null
+            keyHook:
+              type: string
+              description: Where they hung its key, if they said
             driverId:
               type:
                 - string
@@ -821,6 +834,12 @@ components:
             - string
             - 'null'
           format: date-time
+        setOffAt:
+          type:
+            - string
+            - 'null'
+          format: date-time
+          description: When its fetcher said that it was on its way
         atDeskAt:
           type:
             - string
@@ -1100,6 +1119,7 @@ components:
         - parkedAt
         - releaseRequestedAt
         - releaseCancelledAt
+        - setOffAt
         - atDeskAt
         - handedOverAt
         - lastEventAt
@@ -1212,6 +1232,8 @@ components:
             location:
               type: string
             bay:
+              type: string
+            keyHook:
               type: string
             method:
               type: string
@@ -2049,6 +2071,37 @@ components:
         - name
         - onDuty
         - available
+    Place:
+      type: object
+      properties:
+        token:
+          type: string
+        location:
+          type:
+            - string
+            - 'null'
+        bay:
+          type:
+            - string
+            - 'null'
+        keyHook:
+          type:
+            - string
+            - 'null'
+        fetchStatus:
+          type:
+            - string
+            - 'null'
+          enum:
+            - on_its_way
+            - at_desk
+            - null
+      required:
+        - token
+        - location
+        - bay
+        - keyHook
+        - fetchStatus
     Employee:
       type: object
       properties:
@@ -2378,6 +2431,11 @@ components:
           type: array
           items:
             type: string
+        capacities:
+          type: array
+          items:
+            $ref: '#/components/schemas/Capacity'
+          description: How many cars a zone holds, for those that are counted
         timezone:
           type: string
         active:
@@ -2518,6 +2576,18 @@ components:
         - taxParts
         - financialYearStart
         - services
+    Capacity:
+      type: object
+      properties:
+        zone:
+          type: string
+        spaces:
+          type: integer
+          minimum: 0
+          maximum: 100000
+      required:
+        - zone
+        - spaces
     Payee:
       oneOf:
         - type: object
@@ -2832,6 +2902,11 @@ components:
           type: array
           items:
             type: string
+        capacities:
+          type: array
+          items:
+            $ref: '#/components/schemas/Capacity'
+          description: How many cars a zone holds, for those that are counted
         timezone:
           type: string
         active:
@@ -3782,6 +3857,10 @@ paths:
                   type: string
                   minLength: 1
                   maxLength: 10
+                keyHook:
+                  type: string
+                  maxLength: 8
+                  description: Where its key now hangs. Blank for none; left out, it stays
                 action:
                   type: string
                   enum:
@@ -4312,6 +4391,10 @@ paths:
                   type: string
                   minLength: 1
                   maxLength: 10
+                keyHook:
+                  type: string
+                  maxLength: 8
+                  description: Where its key now hangs. Blank for none; left out, it stays
                 fetchStatus:
                   type: string
                   enum:
@@ -4460,6 +4543,9 @@ paths:
                               - on_its_way
                               - at_desk
                               - null
+                          keyHook:
+                            type: string
+                            description: Where they hung its key, if they said
                           driverId:
                             type:
                               - string
@@ -4511,6 +4597,12 @@ paths:
                           - string
                           - 'null'
                         format: date-time
+                      setOffAt:
+                        type:
+                          - string
+                          - 'null'
+                        format: date-time
+                        description: When its fetcher said that it was on its way
                       atDeskAt:
                         type:
                           - string
@@ -4737,6 +4829,7 @@ paths:
                       - parkedAt
                       - releaseRequestedAt
                       - releaseCancelledAt
+                      - setOffAt
                       - atDeskAt
                       - handedOverAt
                       - lastEventAt
@@ -8626,6 +8719,93 @@ paths:
                     required:
                       - sites
                       - leftByOthers
+                required:
+                  - success
+                  - data
+        default:
+          description: Failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Failure'
+  /vehicles/{id}/shown:
+    post:
+      tags:
+        - vehicles
+      summary: Say that a job was on its driver’s screen. It changes no version, and from anyone else nothing
+      description: 'Roles: supervisor, driver, manager'
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                lastEventAt:
+                  type: string
+                  format: date-time
+                  description: That of the copy that was shown
+              required:
+                - lastEventAt
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  success:
+                    type: boolean
+                    enum:
+                      - true
+                  data:
+                    type: 'null'
+                required:
+                  - success
+                  - data
+        default:
+          description: Failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Failure'
+  /sites/{id}/places:
+    get:
+      tags:
+        - sites
+      summary: The bays and key hooks of all the cars on a site’s board, without whose they are
+      description: 'Roles: supervisor, driver, manager'
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  success:
+                    type: boolean
+                    enum:
+                      - true
+                  data:
+                    type: array
+                    items:
+                      $ref: '#/components/schemas/Place'
                 required:
                   - success
                   - data
@@ -13061,6 +13241,23 @@ paths:
                     maxLength: 30
                   minItems: 1
                   maxItems: 100
+                capacities:
+                  type: array
+                  items:
+                    type: object
+                    properties:
+                      zone:
+                        type: string
+                        minLength: 1
+                        maxLength: 30
+                      spaces:
+                        type: integer
+                        minimum: 0
+                        maximum: 100000
+                    required:
+                      - zone
+                      - spaces
+                  maxItems: 100
                 timezone:
                   type: string
                 active:
@@ -13191,6 +13388,23 @@ paths:
                     minLength: 1
                     maxLength: 30
                   minItems: 1
+                  maxItems: 100
+                capacities:
+                  type: array
+                  items:
+                    type: object
+                    properties:
+                      zone:
+                        type: string
+                        minLength: 1
+                        maxLength: 30
+                      spaces:
+                        type: integer
+                        minimum: 0
+                        maximum: 100000
+                    required:
+                      - zone
+                      - spaces
                   maxItems: 100
                 timezone:
                   type: string
@@ -15732,7 +15946,7 @@ paths:
     get:
       tags:
         - sites
-      summary: The waits that a site’s guests are told, and the cars that are booked for a time
+      summary: The waits that a site’s guests are told, its bookings, and the jobs that no driver has seen
       description: 'Roles: supervisor, manager'
       parameters:
         - schema:
@@ -15797,10 +16011,17 @@ paths:
                             - vehicleId
                             - bringAt
                         description: Those yet to enter the queue, soonest first
+                      unshown:
+                        type: object
+                        additionalProperties:
+                          type: string
+                          format: uuid
+                        description: By a car’s id, the driver whose phone has not shown the job in 45 seconds
                     required:
                       - waits
                       - nextMinutes
                       - bookings
+                      - unshown
                 required:
                   - success
                   - data

@@ -41,6 +41,10 @@ const config: ExpoConfig = {
     ['expo-router', { sitemap: false }],
     ['expo-camera', { cameraPermission, microphonePermission: false, recordAudioAndroid: false }],
     ['expo-image-picker', { cameraPermission, microphonePermission: false, photosPermission: false }],
+    [
+      'expo-audio',
+      { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
+    ],
     ['expo-secure-store', { faceIDPermission: false }],
     ['expo-localization', { supportedLocales: ['en', 'es'] }],
     [

@@ -57,7 +57,9 @@ describe('a job that its driver’s phone has not shown', () => {
     expect(await unshownAfter(60)).toEqual({});
 
     await show(fetched);
-    const rows = await server.db.query('SELECT "vehicleId" FROM shown_jobs WHERE "driverId" = $1', [driver.id]);
+    const rows = await server.db.query('SELECT "vehicleId" FROM shown_jobs WHERE "driverId" = $1', [
+      driver.id,
+    ]);
     expect(rows).toEqual([{ vehicleId: fetched.id }]);
   });
 });
@@ -89,7 +91,13 @@ describe('a zone’s capacity', () => {
     await stand.vehicleIn('parked', { token: '1', keyHook: 'H1', minutesAgo: 5 });
     const leaving = [await dispatched(stand), await dispatched(stand)];
     expect(await dataOf(eli.get('/sites'))).toMatchObject([{ zones: ['A', 'B'], capacities }]);
-    expect((await places())[0]).toEqual({ token: '1', location: 'A', bay: '7', keyHook: 'H1', fetchStatus: null });
+    expect((await places())[0]).toEqual({
+      token: '1',
+      location: 'A',
+      bay: '7',
+      keyHook: 'H1',
+      fetchStatus: null,
+    });
     expect(freeSpaces(capacities, await places())).toMatchObject([{ free: 0 }, { free: 5 }]);
 
     for (const car of leaving) await stand.arrive(car);
@@ -114,7 +122,9 @@ test.each([
   const { version } = await dataOf(eli.post(`/vehicles/${id}/sighting`, { location: 'B', bay: '2' }));
   const answer = { accept, expectedVersion: version };
   const answered = await dataOf(stand.supervisor.post(`/vehicles/${id}/sighting/answer`, answer));
-  const parked = accept ? answered : await dataOf(stand.move(answered, 'parked', { location: 'A', bay: '1' }));
+  const parked = accept
+    ? answered
+    : await dataOf(stand.move(answered, 'parked', { location: 'A', bay: '1' }));
   await dataOf(stand.payCash(await dataOf(stand.move(parked, 'release_requested'))));
 
   const { drivers } = await dataOf(stand.manager.get('/reports/summary', { from: DAY, to: DAY }));

@@ -1,5 +1,7 @@
 /** @jest-environment <rootDir>/tests/native/support/server-environment.js */
 import { screen, waitFor } from '@testing-library/react-native';
+import { createAudioPlayer } from 'expo-audio';
+import { Vibration } from 'react-native';
 import { aimCameraAt } from './support/camera';
 import { createStand, expectText, makePhoto, openAppAs, press, type } from './support/app';
 
@@ -43,6 +45,17 @@ test('Driver home parks a job', async () => {
   await press(/^(Mark parked|Save bay)/);
   await expectText('No jobs right now');
   await expectOnServer(vehicle, { state: 'parked', location: 'B', bay: '14' });
+});
+
+test('a new job chimes and vibrates on a driver’s phone', async () => {
+  const vibrate = jest.spyOn(Vibration, 'vibrate').mockImplementation();
+  await openAppAs(stand.driver);
+  await expectText('No jobs right now');
+  await stand.vehicleIn('in_route', { token: '12' });
+
+  await expectText(/^Park token 12/);
+  await waitFor(() => expect(createAudioPlayer().play).toHaveBeenCalledTimes(1));
+  expect(vibrate.mock.calls).toEqual([[expect.arrayContaining([0])]]);
 });
 
 test('New claim needs a photo, then saves the car and uploads it', async () => {

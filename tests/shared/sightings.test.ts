@@ -36,16 +36,19 @@ test('a sighting that was accepted with no signal does not undo a later move', (
 test.each([
   [22, 'on_its_way'],
   [27, null],
-])('a bay from minute %i, accepted after "Bring to desk" at minute 25, leaves the fetch %s', (at, fetchStatus) => {
-  expect(
-    after(
-      [20, { action: 'request_release', driverId: 'eli' }],
-      [25, { action: 'start_fetch' }],
-      [30, seenIn('51', at)],
-      [31, { action: 'accept_sighting' }],
-    ),
-  ).toMatchObject({ bay: '51', fetchStatus, driverId: 'eli' });
-});
+])(
+  'a bay from minute %i, accepted after "Bring to desk" at minute 25, leaves the fetch %s',
+  (at, fetchStatus) => {
+    expect(
+      after(
+        [20, { action: 'request_release', driverId: 'eli' }],
+        [25, { action: 'start_fetch' }],
+        [30, seenIn('51', at)],
+        [31, { action: 'accept_sighting' }],
+      ),
+    ).toMatchObject({ bay: '51', fetchStatus, driverId: 'eli' });
+  },
+);
 
 test('offline cash leaves a bay from before a cancelled fetch to be confirmed, and the car a job', () => {
   const cash = { action: 'take_cash', id: 'cash', receivedMinor: 550, offline: true, handedOver: true };

@@ -31,6 +31,10 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   default: 'DateTimePicker',
   DateTimePickerAndroid: { open: jest.fn() },
 }));
+jest.mock('expo-audio', () => {
+  const player = { seekTo: jest.fn(), play: jest.fn() };
+  return { setAudioModeAsync: jest.fn(), createAudioPlayer: () => player };
+});
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
 
 globalThis.FormData = jest.requireActual('react-native/Libraries/Network/FormData').default;

@@ -1,17 +1,16 @@
-import type { Vehicle } from '@keystand/shared';
 import { isRefusal } from './api/api-error';
 import { sessionEnded, sessionForgotten, useConnection, useSessionEnd } from './api/connection';
 import { engine, recovery } from './app-engine';
 import { clearDrivers, refreshDrivers, restoreDrivers } from './board/drivers';
 import { forgetErasedGuests } from './erasures';
-import { jobMessage } from './live/job-message';
+import { announceChanges } from './live/announce';
 import { startLiveSync } from './live/live-site';
 import { watchReachability } from './live/reachability';
 import type { Notifier } from './notifier';
 import { keepThumbnails } from './photos/keep-thumbnails';
 import { dropPhotosExcept } from './photos/kept-photos';
 import { wipePhotoCache } from './photos/photo-cache';
-import { isPhotos, photosOf } from './queue/entry';
+import { photosOf } from './queue/entry';
 import { changes, forgetUser, onChanged, onSignOut, refreshProfile, refreshSites } from './session/actions';
 import { restoreSession } from './session/persistence';
 import { type Session, useSession } from './session/store';
@@ -54,15 +53,6 @@ function followSession(session: Session, before: Session, notifier: Notifier | u
   void Promise.all([refreshProfile(), refreshSites(), engine.drain.now(), notifier?.register(user.id)]);
 }
 
-function announce(notifier: Notifier, vehicle: Vehicle, before: Vehicle | undefined) {
-  const user = useSession.getState().profile?.user;
-  const isOwnDoing = engine.journal
-    .entries()
-    .some((entry) => entry.vehicle.id === vehicle.id && !isPhotos(entry) && !entry.refusal);
-  const message = user && !isOwnDoing && jobMessage(user, vehicle, before);
-  if (message) void notifier.notify(user.id, message);
-}
-
 async function wipe() {
   engine.board.clear();
   engine.accepted.setState({ accepted: [] });
@@ -92,7 +82,7 @@ export async function startSync({ apiUrl, notifier }: { apiUrl: string; notifier
   useSession.subscribe(({ sites }, before) => sites !== before.sites && recovery.check());
   engine.view.store.subscribe(({ board }, before) => board !== before.board && keepThumbnails());
   engine.board.store.subscribe(({ error }) => isRefusal(error) && changes.emit('profile'));
-  if (notifier) engine.board.onChange((vehicle, before) => announce(notifier, vehicle, before));
+  announceChanges(notifier);
 
   await Promise.allSettled([engine.open(), restoreDrivers()]);
   await restoreSession();

@@ -23,7 +23,10 @@ export const siteInput = z.object({
   capacities: z
     .array(capacitySchema.extend({ zone: zoneName }))
     .max(100)
-    .refine((counted) => new Set(counted.map(({ zone }) => zone)).size === counted.length, problem('invalid.zoneTwice'))
+    .refine(
+      (counted) => new Set(counted.map(({ zone }) => zone)).size === counted.length,
+      problem('invalid.zoneTwice'),
+    )
     .optional(),
   timezone: timeZoneName,
   active: z.boolean().optional(),

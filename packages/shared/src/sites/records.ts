@@ -45,7 +45,10 @@ export const siteSchema = z.object({
   name: z.string(),
   zones: z.array(z.string()),
   // A phone may hold a site from before there were capacities.
-  capacities: z.array(capacitySchema).optional().describe('How many cars a zone holds, for those that are counted'),
+  capacities: z
+    .array(capacitySchema)
+    .optional()
+    .describe('How many cars a zone holds, for those that are counted'),
   timezone: z.string(),
   active: z.boolean(),
   pickupPoint: z.string().nullable().describe('Where guests collect their cars'),

@@ -8,7 +8,12 @@ export const hookAfter = (vehicle: Vehicle, { keyHook }: HungKey) => (keyHook ??
 /** A car that was seen out of its bay may since have arrived, or be waiting for another. */
 export function agreesWith(vehicle: Vehicle, seen: Whereabouts & HungKey) {
   if (isInBay(seen))
-    return isInBay(vehicle) && vehicle.location === seen.location && vehicle.bay === seen.bay && vehicle.keyHook === hookAfter(vehicle, seen);
+    return (
+      isInBay(vehicle) &&
+      vehicle.location === seen.location &&
+      vehicle.bay === seen.bay &&
+      vehicle.keyHook === hookAfter(vehicle, seen)
+    );
   if (!vehicle.releaseRequestedAt) return vehicle.bay === null;
   return vehicle.fetchStatus === seen.fetchStatus || vehicle.fetchStatus === 'at_desk';
 }
@@ -20,7 +25,9 @@ function recordSighting(
   { location, bay, fetchStatus, keyHook, driverId }: Sighting,
   changes: Partial<Vehicle>,
 ) {
-  const detail = fetchStatus ? { fetchStatus } : { location: location ?? '', bay: bay ?? '', ...(keyHook && { keyHook }) };
+  const detail = fetchStatus
+    ? { fetchStatus }
+    : { location: location ?? '', bay: bay ?? '', ...(keyHook && { keyHook }) };
   return record(outcome, kind, changes, detail, driverId);
 }
 
@@ -43,16 +50,25 @@ export function reportSighting(outcome: Outcome, seen: Sighting): Outcome {
   const [earlier, latest] = open && open.at > seen.at ? [seen, open] : [open, seen];
   // A hook that contradicts none goes on record at once. Any other waits with the sighting, through later moves too.
   const keyHook = vehicle.keyHook ?? hookAfter(vehicle, seen);
-  const sighting = openSighting({ ...vehicle, keyHook }, { ...latest, keyHook: latest.keyHook ?? earlier?.keyHook });
+  const sighting = openSighting(
+    { ...vehicle, keyHook },
+    { ...latest, keyHook: latest.keyHook ?? earlier?.keyHook },
+  );
   const reported = recordSighting(outcome, 'report_sighting', seen, { sighting, keyHook });
   return sighting && isLeftWithFetcher(outcome, sighting) ? acceptSighting(reported) : reported;
 }
 
-const bayAndHook = (vehicle: Vehicle, seen: Sighting) => ({ location: seen.location, bay: seen.bay, keyHook: hookAfter(vehicle, seen) });
+const bayAndHook = (vehicle: Vehicle, seen: Sighting) => ({
+  location: seen.location,
+  bay: seen.bay,
+  keyHook: hookAfter(vehicle, seen),
+});
 
 /** A fetch starts from the bay where the car was last seen, which answers that sighting. */
 export const fetchedFrom = (vehicle: Vehicle): Partial<Vehicle> =>
-  vehicle.sighting && isInBay(vehicle.sighting) ? { ...bayAndHook(vehicle, vehicle.sighting), sighting: null } : {};
+  vehicle.sighting && isInBay(vehicle.sighting)
+    ? { ...bayAndHook(vehicle, vehicle.sighting), sighting: null }
+    : {};
 
 /** An early return has no bay, and only presumes that the car is on its way. */
 function wasFetchedSince({ bay, fetchStatus, atDeskAt, setOffAt }: Vehicle, seen: Sighting) {

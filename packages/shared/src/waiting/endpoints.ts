@@ -25,7 +25,9 @@ export const waitEndpoints = {
       waits: z.record(z.string(), waitSchema).describe('By the id of each car in the queue'),
       nextMinutes: minutes.describe('The wait for a car that is asked for now'),
       bookings: z.array(bookingSchema).describe('Those yet to enter the queue, soonest first'),
-      unshown: z.record(z.string(), id).describe('By a car’s id, the driver whose phone has not shown the job in 45 seconds'),
+      unshown: z
+        .record(z.string(), id)
+        .describe('By a car’s id, the driver whose phone has not shown the job in 45 seconds'),
     }),
   }),
 };

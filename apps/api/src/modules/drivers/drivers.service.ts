@@ -54,7 +54,12 @@ export async function readJobs({ db: { manager } }: Context, user: Requester, id
   };
 }
 
-export async function markShown({ db: { manager } }: Context, user: Requester, id: string, lastEventAt: string) {
+export async function markShown(
+  { db: { manager } }: Context,
+  user: Requester,
+  id: string,
+  lastEventAt: string,
+) {
   const vehicle = await manager.findOne(VehicleEntity, { select: { id: true, siteId: true }, where: { id } });
   if (!vehicle) throw new Refusal('not_found');
   requireSite(user, vehicle.siteId);

@@ -8,5 +8,10 @@ import { recentQueue } from './waits.service';
 export const forecast: Handler<typeof waitEndpoints.forecast> = async ({ user, params }, context) => {
   requireSite(user, params.id);
   const { waits, nextMinutes } = await recentQueue(context, params.id);
-  return { waits, nextMinutes, bookings: await listBookings(context, params.id), unshown: await listUnshownJobs(context, params.id) };
+  return {
+    waits,
+    nextMinutes,
+    bookings: await listBookings(context, params.id),
+    unshown: await listUnshownJobs(context, params.id),
+  };
 };

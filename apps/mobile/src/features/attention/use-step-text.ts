@@ -1,4 +1,4 @@
-import { placeText, sightingText } from '@/features/vehicle/place-text';
+import { placeAndHookText, sightingText } from '@/features/vehicle/place-text';
 import { useDrivers } from '@/lib/board';
 import { useTranslation } from '@/lib/i18n';
 import { joined } from '@/lib/joined';
@@ -23,7 +23,7 @@ export function useStepText() {
     if (step.action === 'take_card')
       return joined([money(step.amountMinor ?? step.quotedMinor ?? 0), step.providerRef], ', ');
     if (step.action === 'add_photos') return String(step.photos.length);
-    if ('location' in step) return placeText(step);
+    if ('location' in step) return placeAndHookText(step, t);
     return 'driverId' in step && drivers.find(({ id }) => id === step.driverId)?.name;
   }
 

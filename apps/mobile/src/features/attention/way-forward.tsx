@@ -3,6 +3,7 @@ import { Button } from '@/components/button';
 import { PickerSheet } from '@/components/picker-sheet';
 import { Sheet } from '@/components/sheet';
 import { DriverList } from '@/features/vehicle/driver-list';
+import { usePlaces } from '@/features/vehicle/use-places';
 import { useTranslation } from '@/lib/i18n';
 import { applyAgain } from '@/lib/queue';
 import type { QueueEntry } from '@/lib/queue/entry';
@@ -19,6 +20,7 @@ export function WayForward({ way: offered, refused }: { way: Way; refused: Queue
   const { role } = useUser();
   const site = useSession(({ sites }) => sites?.find(({ id }) => id === refused.siteId));
   const isAtSite = useSession(({ siteId }) => siteId === refused.siteId);
+  const { zoneOption } = usePlaces();
   const [open, setOpen] = useState(false);
 
   // A driver can only take a job themself, once they are available again.
@@ -65,7 +67,9 @@ export function WayForward({ way: offered, refused }: { way: Way; refused: Queue
       {way === 'zone' && (
         <PickerSheet
           {...sheet}
-          options={(site?.zones ?? []).map((zone) => ({ value: zone, label: zone }))}
+          options={(site?.zones ?? []).map((zone) =>
+            isAtSite ? zoneOption(zone) : { value: zone, label: zone },
+          )}
           value={null}
           onChange={(location) => apply({ location })}
         />

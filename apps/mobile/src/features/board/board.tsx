@@ -5,6 +5,7 @@ import { SearchField } from '@/components/search-field';
 import { Text } from '@/components/text';
 import { ScanOut } from '@/features/scan-out/scan-out';
 import type { StartStep } from '@/features/vehicle-steps/use-steps';
+import { FreeSpaces } from '@/features/vehicle/free-spaces';
 import { useIsStranded } from '@/features/vehicle/use-is-stranded';
 import { QueueList } from '@/features/waiting-queue/queue-list';
 import { serverNow } from '@/lib/api';
@@ -31,9 +32,6 @@ interface BoardProps {
   children: ReactNode;
 }
 
-const isGuestCall = ({ state, requestedByGuest }: Vehicle) =>
-  state === 'release_requested' && requestedByGuest;
-
 /** The vehicles by stage, under a search of the whole site. */
 export function Board({ vehicles, stages, stage, onStage, selectedId, onOpen, start, children }: BoardProps) {
   const { t } = useTranslation();
@@ -44,8 +42,7 @@ export function Board({ vehicles, stages, stage, onStage, selectedId, onOpen, st
 
   const stranded = vehicles.filter(useIsStranded());
   const sighted = vehicles.filter(({ sighting }) => sighting);
-  useAnnouncement(vehicles.filter(isGuestCall), 'guestCalled');
-  useAnnouncement(stranded, 'driverLeft');
+  useAnnouncement(stranded);
   useOwnClaims(vehicles, () => setSearch(''));
 
   // The search has done its job once the car that was picked from it is handed over.
@@ -96,6 +93,7 @@ export function Board({ vehicles, stages, stage, onStage, selectedId, onOpen, st
       ) : (
         <StageTabs stages={stages} value={stage} onChange={onStage} />
       )}
+      {!found && stage !== 'release_requested' && <FreeSpaces />}
       {found || stage !== 'release_requested' ? (
         <CardList
           key={stage}

@@ -4,8 +4,8 @@ import { haptics } from '@/lib/haptics';
 import { useTranslation } from '@/lib/i18n';
 import { toast } from '@/lib/toast';
 
-/** Announces a car that joins a list through nobody's doing at the desk, whichever tab is open. */
-export function useAnnouncement(vehicles: Vehicle[], news: 'guestCalled' | 'driverLeft') {
+/** Announces a job whose driver has just gone off duty, whichever tab is open. */
+export function useAnnouncement(vehicles: Vehicle[]) {
   const { t } = useTranslation();
   const known = useRef(vehicles);
   useEffect(() => {
@@ -13,7 +13,7 @@ export function useAnnouncement(vehicles: Vehicle[], news: 'guestCalled' | 'driv
     known.current = vehicles;
     const newcomer = vehicles.find(({ id }) => !heard.has(id));
     if (!newcomer) return;
-    toast(t(`board.${news}`, { token: newcomer.token }), 'info');
+    toast(t('board.driverLeft', { token: newcomer.token }), 'info');
     haptics.alert();
-  }, [vehicles, news, t]);
+  }, [vehicles, t]);
 }

@@ -5,10 +5,12 @@ import { Avatar } from '@/components/avatar';
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
 import { ListRow } from '@/components/list-row';
+import { Pill } from '@/components/pill';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { assignAction } from '@/features/vehicle-steps/steps';
 import { placeText } from '@/features/vehicle/place-text';
+import { useIsUnshown } from '@/features/vehicle/shown-jobs';
 import { useTranslation } from '@/lib/i18n';
 import { joined } from '@/lib/joined';
 import { useUser } from '@/lib/session';
@@ -45,13 +47,14 @@ function JobRow({ job, onReassign }: { job: Vehicle; onReassign: () => unknown }
   const styles = useStyles();
   const user = useUser();
   const { token, plate, fetchStatus } = job;
+  const unshown = useIsUnshown(job) && t('floor.unshown');
   const progress = fetchStatus
     ? t(`terms.fetch.${fetchStatus}`)
     : joined([t(`drivers.task.${taskOf(job)}`), placeText(job)]);
   return (
     <View style={styles.job}>
       <Touchable
-        aria-label={joined([t('vehicle.token', { token }), plate, progress], ', ')}
+        aria-label={joined([t('vehicle.token', { token }), plate, progress, unshown], ', ')}
         onPress={() => router.push(`/vehicle/${job.id}`)}
         style={styles.words}
       >
@@ -61,6 +64,7 @@ function JobRow({ job, onReassign }: { job: Vehicle; onReassign: () => unknown }
         <Text variant="caption" colour="muted">
           {progress}
         </Text>
+        {!!unshown && <Pill tone="danger" icon="eye-off-outline" label={unshown} />}
       </Touchable>
       {canDo(user, assignAction(job), job) && (
         <Button

@@ -1,7 +1,7 @@
 import { isAssignable, isInHand, isUnassignedJob, keeperOf, type Vehicle } from '@keystand/shared';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { router } from 'expo-router';
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { View } from 'react-native';
 import { Card } from '@/components/card';
 import { CountBadge } from '@/components/count-badge';
@@ -16,6 +16,9 @@ import { TapShield } from '@/components/tap-shield';
 import { Text } from '@/components/text';
 import type { VehicleStep } from '@/features/vehicle-steps/steps';
 import { useSteps } from '@/features/vehicle-steps/use-steps';
+import { FreeSpaces } from '@/features/vehicle/free-spaces';
+import { ReportShown } from '@/features/vehicle/shown-jobs';
+import { usePlaces } from '@/features/vehicle/use-places';
 import { VehicleCard } from '@/features/vehicle/vehicle-card';
 import { useOwnDuty } from '@/lib/board';
 import { useTranslation } from '@/lib/i18n';
@@ -27,7 +30,7 @@ import { JobsElsewhere, useOtherJobs } from './other-jobs';
 import { freeJobs, TakeNext } from './take-next';
 import { useNewJobs } from './use-new-jobs';
 
-type Group = 'myJobs' | 'unassigned' | 'parkedByMe';
+type Group = 'myJobs' | 'leftByMe' | 'unassigned' | 'parkedByMe';
 type JobListRow = { kind: 'heading'; group: Group; count: number } | { kind: Group; vehicle: Vehicle };
 
 const rowsOf = (group: Group, vehicles: Vehicle[]): JobListRow[] =>
@@ -41,6 +44,8 @@ const rowsOf = (group: Group, vehicles: Vehicle[]): JobListRow[] =>
 const keyOf = (row: JobListRow) => (row.kind === 'heading' ? row.group : `${row.kind} ${row.vehicle.id}`);
 const kindOf = (row: JobListRow) => row.kind;
 const isDelivered = ({ fetchStatus }: Vehicle) => Number(fetchStatus === 'at_desk');
+/** Enough of a card to read its token or its button. */
+const IN_VIEW = { itemVisiblePercentThreshold: 40 };
 const openVehicle = ({ id }: Vehicle) => router.navigate(`/vehicle/${id}`);
 
 export function DriverHome() {
@@ -59,6 +64,8 @@ function JobList({ vehicles }: { vehicles: Vehicle[] }) {
   const status = dutyStatus(me);
   const { start, sheet } = useSteps();
   const list = useRef<FlashListRef<JobListRow>>(null);
+  const [rowsInView, setRowsInView] = useState<(number | null)[]>([]);
+  usePlaces({ isParking: vehicles.some(({ state }) => state === 'in_route') });
 
   const toConfirm = vehicles.filter(
     (car) => car.driverId === null && keeperOf(car) === me.id && !isUnassignedJob(car),
@@ -70,6 +77,10 @@ function JobList({ vehicles }: { vehicles: Vehicle[] }) {
   const free = freeJobs(vehicles, leftByOthers);
   const rows = [
     ...rowsOf('myJobs', jobs),
+    ...rowsOf(
+      'leftByMe',
+      vehicles.filter((car) => car.sighting?.driverId === me.id && keeperOf(car) !== me.id),
+    ),
     ...rowsOf('unassigned', free),
     ...rowsOf(
       'parkedByMe',
@@ -106,6 +117,7 @@ function JobList({ vehicles }: { vehicles: Vehicle[] }) {
               <Pill tone="accent" icon="sparkles-outline" label={t('drivers.newJobs', { count: newJobs })} />
             )}
           </View>
+          {row.group === 'leftByMe' && <Notice message={t('floor.leftByMeHint')} />}
           {row.group === 'unassigned' && !isAssignable(me) && <Notice message={t('drivers.cannotTake')} />}
           {row.group === 'myJobs' && elsewhere.map((site) => <JobsElsewhere key={site.siteId} {...site} />)}
           {row.count === 0 && elsewhere.length === 0 && (
@@ -141,14 +153,24 @@ function JobList({ vehicles }: { vehicles: Vehicle[] }) {
         keyExtractor={keyOf}
         getItemType={kindOf}
         maintainVisibleContentPosition={{ disabled: true }}
+        viewabilityConfig={IN_VIEW}
+        onViewableItemsChanged={({ viewableItems }) => setRowsInView(viewableItems.map(({ index }) => index))}
         renderItem={({ item, index }) => <View style={styles.row}>{renderRow(item, index)}</View>}
         ListHeaderComponent={
-          <Card divided style={styles.duty}>
-            <DutyToggles driver={me} openJobs={jobs.length} />
-          </Card>
+          <>
+            <Card divided style={styles.duty}>
+              <DutyToggles driver={me} openJobs={jobs.length} />
+            </Card>
+            <FreeSpaces style={styles.spaces} />
+          </>
         }
         contentContainerStyle={styles.list}
       />
+      {rows.map(
+        (row, index) =>
+          row.kind === 'myJobs' &&
+          rowsInView.includes(index) && <ReportShown key={row.vehicle.id} vehicle={row.vehicle} />,
+      )}
       {free.length > 0 && isAssignable(me) && (
         <View style={styles.footer}>
           <TakeNext
@@ -174,6 +196,7 @@ const useStyles = makeStyles(({ colours, space }) => ({
     backgroundColor: colours.card,
   },
   list: { paddingVertical: space.sm },
+  spaces: { marginTop: space.xs },
   duty: { marginHorizontal: space.md },
   row: { gap: space.xs, paddingHorizontal: space.md, paddingVertical: 6 },
   heading: { flexDirection: 'row', alignItems: 'center', gap: space.xs, marginTop: space.xs },

@@ -12,11 +12,13 @@ import { submitCommand } from '@/lib/queue';
 import { useUser } from '@/lib/session';
 import { toast } from '@/lib/toast';
 
-/** The jobs that a driver may take, the most urgent first. `leftByOthers` are not on their board. */
+/** The jobs that a driver may take, the most urgent first. The board has the last word on `leftByOthers`. */
 export const freeJobs = (board: Vehicle[], leftByOthers: Vehicle[]) =>
   [
     ...board.filter(isUnassignedJob),
-    ...leftByOthers.filter((job) => !board.some(({ id }) => id === job.id)),
+    ...leftByOthers.filter(
+      (job) => !board.some(({ id, version }) => id === job.id && version !== job.version),
+    ),
   ].sort(byUrgency);
 
 const copyOf = ({ id, version }: Vehicle) => `${id} ${version}`;

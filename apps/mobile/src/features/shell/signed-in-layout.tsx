@@ -5,6 +5,7 @@ import { useCheckInReadiness } from '@/features/claim/use-check-in-readiness';
 import { ScreenQueries, useCurrentScreens, useCurrentSession } from '@/lib/current';
 import { useActiveService, useActiveSite, useUser } from '@/lib/session';
 import { ScreenStack } from './screen-stack';
+import { StayAwake } from './stay-awake';
 
 /** These lists go by a route's first segment. The server enforces access; this only spares a dead end. */
 const needNoSite = ['sites', 'settings', 'help', 'attention', 'admin'];
@@ -26,6 +27,7 @@ export function SignedInLayout() {
     <>
       <ScreenStack screenLayout={({ route, children }) => <Guard routeName={route.name}>{children}</Guard>} />
       <CheckInReadiness />
+      <StayAwake />
     </>
   );
 }

@@ -14,6 +14,7 @@ import { SightingNotice } from '@/features/vehicle-steps/sighting-notice';
 import { StepButton } from '@/features/vehicle-steps/step-button';
 import { rankSteps, stepsFor } from '@/features/vehicle-steps/steps';
 import { useSteps } from '@/features/vehicle-steps/use-steps';
+import { ReportShown } from '@/features/vehicle/shown-jobs';
 import { useSuggestedDriver } from '@/features/vehicle/use-driver-names';
 import { hasCode } from '@/lib/api';
 import { useOwnDuty, useVehicleDetail } from '@/lib/board';
@@ -132,6 +133,7 @@ function LoadedDetail({ vehicle, Frame, ...load }: TimelineProps & { Frame: Fram
           </View>
         </View>
       </Frame>
+      {user.role === 'driver' && <ReportShown vehicle={vehicle} />}
       {sheet}
     </>
   );

@@ -1,6 +1,6 @@
 import type { StateEvent, Translate, VehicleDetail } from '@keystand/shared';
 import { joined } from '@/lib/joined';
-import { placeText, sightingText } from './place-text';
+import { placeAndHookText, sightingText } from './place-text';
 
 type Stay = Pick<VehicleDetail, 'people' | 'skip'>;
 type Money = (amountMinor: number) => string;
@@ -67,7 +67,7 @@ function whatHappened(event: StateEvent, stay: Stay, t: Translate, money: Money)
         : t('vehicle.event.request_release');
     case 'park':
     case 'move':
-      return driven(t(`vehicle.event.${kind}`, { place: placeText(detail) }));
+      return driven(t(`vehicle.event.${kind}`, { place: placeAndHookText(detail, t) }));
     case 'correct':
       return correctionText(detail, t);
     case 'early_return':

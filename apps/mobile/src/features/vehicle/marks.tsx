@@ -17,6 +17,7 @@ import { useClaimRefusal, useIsPending } from '@/lib/queue';
 import { useFormat } from '@/lib/use-format';
 import { makeStyles, type Tone } from '@/theme';
 import { sightingText } from './place-text';
+import { useIsUnshown } from './shown-jobs';
 import { useBookedTime } from './use-booked-time';
 import { useIsStranded } from './use-is-stranded';
 import { isLeftOverADay, isOverdue } from './waiting';
@@ -36,6 +37,7 @@ export function useMarks(vehicle: Vehicle, now: string) {
   const { money } = useFormat();
   const pending = useIsPending(vehicle.id);
   const isStranded = useIsStranded();
+  const isUnshown = useIsUnshown(vehicle);
   const refusal = useClaimRefusal(vehicle.id);
   const bringAt = useBringAt(vehicle);
   const bookedTime = useBookedTime(now);
@@ -63,6 +65,8 @@ export function useMarks(vehicle: Vehicle, now: string) {
         tone: 'warning',
       },
     isStranded(vehicle) && { label: t('board.driverGone'), icon: 'person-remove-outline', tone: 'danger' },
+    isUnshown &&
+      !isStranded(vehicle) && { label: t('floor.unshownMark'), icon: 'eye-off-outline', tone: 'danger' },
     open &&
       vehicle.state === 'handed_over' && {
         label: t('board.stillToArrive'),

@@ -7,6 +7,7 @@ import { Touchable } from '@/components/touchable';
 import { VehiclePhoto } from '@/components/vehicle-photo';
 import { useMarks } from '@/features/vehicle/marks';
 import { placeText, sightingText } from '@/features/vehicle/place-text';
+import { useIsUnshown } from '@/features/vehicle/shown-jobs';
 import { Trait } from '@/features/vehicle/trait';
 import { useCallName } from '@/features/vehicle/use-driver-names';
 import { useIsStranded } from '@/features/vehicle/use-is-stranded';
@@ -39,6 +40,7 @@ function useRowSize() {
 function useProgress(vehicle: Vehicle) {
   const { t } = useTranslation();
   const isStranded = useIsStranded();
+  const isUnshown = useIsUnshown(vehicle);
   const callName = useCallName();
   const name = useDriverName(vehicle);
   const driver = name && callName(name);
@@ -51,6 +53,13 @@ function useProgress(vehicle: Vehicle) {
     return {
       icon: 'car-outline',
       text: t('checkOut.queue.driverGone'),
+      stress: 'danger',
+      tone: 'danger',
+    } as const;
+  if (isUnshown)
+    return {
+      icon: 'eye-off-outline',
+      text: joined([t('floor.unshown'), driver]),
       stress: 'danger',
       tone: 'danger',
     } as const;

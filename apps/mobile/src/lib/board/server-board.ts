@@ -36,6 +36,7 @@ const byId = (vehicles: Vehicle[]) => new Map(vehicles.map((vehicle) => [vehicle
 export function createServerBoard({ api, cache, siteId, saveDelayMs }: BoardPorts) {
   const store = createStore<BoardState>(() => ({ vehicles: new Map(), siteIds: [], error: null }));
   const changes = createSignal<[vehicle: Vehicle, before: Vehicle | undefined]>();
+  const departures = createSignal<[last: Vehicle]>();
   const leftAtVersion = new Map<string, number>();
   const receivedDuringLoad = new Set<string>();
   let saving: Promise<void> | undefined;
@@ -76,12 +77,14 @@ export function createServerBoard({ api, cache, siteId, saveDelayMs }: BoardPort
     const departed = [...vehicles.values()].filter((vehicle) => !isOnBoard(vehicle));
     departed.slice(0, -DEPARTED_KEPT).forEach(({ id }) => vehicles.delete(id));
 
+    const gone: Vehicle[] = [];
     for (const known of vehicles.values()) {
       if (before.siteIds.includes(known.siteId) && !siteIds.includes(known.siteId)) vehicles.delete(known.id);
       if (known.siteId !== loadedSiteId || listed.has(known.id) || receivedDuringLoad.has(known.id)) continue;
       leftAtVersion.set(known.id, UNKNOWN_VERSION);
-      if (isOnBoard(known)) vehicles.delete(known.id);
+      if (isOnBoard(known)) gone.push(known);
     }
+    gone.forEach(({ id }) => vehicles.delete(id));
 
     const changed = loaded.filter((vehicle) => {
       const known = before.vehicles.get(vehicle.id);
@@ -104,6 +107,7 @@ export function createServerBoard({ api, cache, siteId, saveDelayMs }: BoardPort
       publish({ vehicles, siteIds, error: null });
     }
     if (!before.siteIds.includes(loadedSiteId)) return;
+    gone.forEach((vehicle) => departures.emit(vehicle));
     changed.forEach((vehicle) => changes.emit(vehicle, before.vehicles.get(vehicle.id)));
   }
 
@@ -125,6 +129,8 @@ export function createServerBoard({ api, cache, siteId, saveDelayMs }: BoardPort
     receive,
     refresh,
     onChange: changes.on,
+    /** A vehicle has left this user's board, and they are not shown how. */
+    onGone: departures.on,
     knows: (id: string) => get(id) !== undefined || leftAtVersion.has(id),
     /** Resolves once all that has been received so far is in the cache. */
     saved: () => saved,
@@ -155,11 +161,15 @@ export function createServerBoard({ api, cache, siteId, saveDelayMs }: BoardPort
     },
 
     receiveGone({ id, version }: Pick<Vehicle, 'id' | 'version'>) {
-      if (version < (get(id)?.version ?? 0)) return;
+      const known = get(id);
+      if (version < (known?.version ?? 0)) return;
       leftAtVersion.set(id, version);
       receivedDuringLoad.add(id);
+      if (!known) return;
       const vehicles = new Map(store.getState().vehicles);
-      if (vehicles.delete(id)) publish({ vehicles });
+      vehicles.delete(id);
+      publish({ vehicles });
+      departures.emit(known);
     },
 
     forget(ids: ReadonlySet<string>) {

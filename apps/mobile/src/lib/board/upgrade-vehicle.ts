@@ -8,7 +8,8 @@ type LaterFields =
   | 'continuedAs'
   | 'validation'
   | 'pass'
-  | 'requestedFor' | 'setOffAt';
+  | 'requestedFor'
+  | 'setOffAt';
 
 /** Release 0.1.0 cached its vehicles without these. */
 export type CachedVehicle = Omit<Vehicle, LaterFields> & Partial<Pick<Vehicle, LaterFields>>;

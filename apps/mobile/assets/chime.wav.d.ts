@@ -1,0 +1,2 @@
+declare const asset: number;
+export default asset;

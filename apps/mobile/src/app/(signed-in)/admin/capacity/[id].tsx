@@ -1,0 +1,1 @@
+export { CapacityScreen as default } from '@/features/admin/sites/capacity-screen';
