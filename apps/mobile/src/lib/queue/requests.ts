@@ -47,8 +47,8 @@ export async function sendStep(
       return api(vehicleEndpoints.correctFields, { params, body }, options);
     }
     case 'report_sighting': {
-      const { location, bay, fetchStatus, driverId, at } = step.sighting;
-      const place = fetchStatus ? { fetchStatus } : { location: location ?? '', bay: bay ?? '' };
+      const { location, bay, fetchStatus, keyHook, driverId, at } = step.sighting;
+      const place = fetchStatus ? { fetchStatus } : { location: location ?? '', bay: bay ?? '', keyHook };
       return api(
         vehicleEndpoints.reportSighting,
         { params, body: { ...place, driverId, occurredAt: at } },
