@@ -2350,6 +2350,105 @@ components:
         - readings
         - sure
         - box
+    SiteCashiers:
+      type: object
+      properties:
+        siteId:
+          type: string
+          format: uuid
+        name:
+          type: string
+        timezone:
+          type: string
+        cashiers:
+          type: array
+          items:
+            type: object
+            properties:
+              userId:
+                type: string
+                format: uuid
+              name:
+                type: string
+                description: Empty for a deleted account
+              stays:
+                type: integer
+                description: Those that they ended, or whose QR they showed
+              paidMinor:
+                type: integer
+                description: What those stays’ guests paid, less refunds
+              traits:
+                type: object
+                properties:
+                  free:
+                    type: integer
+                  unparked:
+                    type: integer
+                  skipped:
+                    type: integer
+                  validated:
+                    type: integer
+                  refunded:
+                    type: integer
+                  offline:
+                    type: integer
+                  corrected:
+                    type: integer
+                  byHand:
+                    type: integer
+                description: How many of the stays have each. `free` left free after parking, and `unparked` without it
+              cashUps:
+                type: array
+                items:
+                  type: object
+                  properties:
+                    id:
+                      type: string
+                      format: uuid
+                    closedAt:
+                      type: string
+                      format: date-time
+                    differenceMinor:
+                      type: integer
+                    floatChangeMinor:
+                      type: integer
+                  required:
+                    - id
+                    - closedAt
+                    - differenceMinor
+                    - floatChangeMinor
+              standsOut:
+                type: array
+                items:
+                  type: string
+                  enum:
+                    - stays
+                    - takings
+                    - free
+                    - unparked
+                    - skipped
+                    - validated
+                    - refunded
+                    - offline
+                    - corrected
+                    - byHand
+                    - short
+                    - over
+                    - floats
+                description: Where they differ from the others beyond chance
+            required:
+              - userId
+              - name
+              - stays
+              - paidMinor
+              - traits
+              - cashUps
+              - standsOut
+      required:
+        - siteId
+        - name
+        - timezone
+        - cashiers
     FlagDetail:
       type:
         - object
@@ -10115,6 +10214,30 @@ paths:
           in: query
         - schema:
             type: string
+            format: uuid
+            description: Who ended the stay, or showed the QR that did
+          required: false
+          description: Who ended the stay, or showed the QR that did
+          name: cashierId
+          in: query
+        - schema:
+            type: string
+            enum:
+              - free
+              - unparked
+              - skipped
+              - validated
+              - refunded
+              - offline
+              - corrected
+              - byHand
+            description: The stays behind a figure of `/reports/cashiers`
+          required: false
+          description: The stays behind a figure of `/reports/cashiers`
+          name: trait
+          in: query
+        - schema:
+            type: string
             maxLength: 100
           required: false
           name: cursor
@@ -10142,6 +10265,12 @@ paths:
                         type:
                           - string
                           - 'null'
+                      cashiers:
+                        type: object
+                        additionalProperties:
+                          type: string
+                          description: Empty for a deleted account
+                        description: Each stay’s cashier, by the stay’s id
                     required:
                       - items
                       - nextCursor
@@ -10221,6 +10350,30 @@ paths:
               - pass
           required: false
           name: method
+          in: query
+        - schema:
+            type: string
+            format: uuid
+            description: Who ended the stay, or showed the QR that did
+          required: false
+          description: Who ended the stay, or showed the QR that did
+          name: cashierId
+          in: query
+        - schema:
+            type: string
+            enum:
+              - free
+              - unparked
+              - skipped
+              - validated
+              - refunded
+              - offline
+              - corrected
+              - byHand
+            description: The stays behind a figure of `/reports/cashiers`
+          required: false
+          description: The stays behind a figure of `/reports/cashiers`
+          name: trait
           in: query
         - schema:
             type: string
@@ -11872,11 +12025,67 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Failure'
+  /reports/cashiers:
+    get:
+      tags:
+        - reports
+      summary: Cashiers side by side, for each site that had several on these days
+      description: 'Roles: manager'
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+            description: Left out for every site
+          required: false
+          description: Left out for every site
+          name: siteId
+          in: query
+        - schema:
+            type: string
+            format: date
+            description: The first day, in each site’s own time zone
+          required: true
+          description: The first day, in each site’s own time zone
+          name: from
+          in: query
+        - schema:
+            type: string
+            format: date
+            description: The last day, included
+          required: true
+          description: The last day, included
+          name: to
+          in: query
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  success:
+                    type: boolean
+                    enum:
+                      - true
+                  data:
+                    type: array
+                    items:
+                      $ref: '#/components/schemas/SiteCashiers'
+                required:
+                  - success
+                  - data
+        default:
+          description: Failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Failure'
   /reports/export:
     get:
       tags:
         - reports
-      summary: The same report as CSV or xlsx
+      summary: The summary and the cashiers as CSV or xlsx
       description: 'Roles: manager'
       parameters:
         - schema:

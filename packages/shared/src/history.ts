@@ -1,5 +1,7 @@
 import { z } from 'zod';
+import { stayTraits } from './books/cashiers';
 import { exportQuery, exportReply } from './books/exports';
+import { staffName } from './books/staff-name';
 import { endpoint } from './endpoint';
 import { day, id, line } from './fields';
 import { settlements } from './payments/records';
@@ -23,6 +25,8 @@ const historyFilter = z
       .optional()
       .describe('The whole number of any of a stay’s tax documents'),
     method: z.enum(settlements).optional(),
+    cashierId: id.optional().describe('Who ended the stay, or showed the QR that did'),
+    trait: z.enum(stayTraits).optional().describe('The stays behind a figure of `/reports/cashiers`'),
   })
   .refine(({ from, to }) => !from || !to || from <= to, { path: ['to'], ...problem('invalid.dayOrder') });
 export type HistoryFilter = z.output<typeof historyFilter>;
@@ -35,7 +39,11 @@ export const historyEndpoints = {
     summary:
       'Handed-over vehicles, newest first. A token, or a term of one or two characters, matches as a prefix',
     query: historyFilter.safeExtend({ cursor: z.string().max(100).optional() }),
-    reply: z.object({ items: z.array(vehicleSchema), nextCursor: z.string().nullable() }),
+    reply: z.object({
+      items: z.array(vehicleSchema),
+      nextCursor: z.string().nullable(),
+      cashiers: z.record(id, staffName).optional().describe('Each stay’s cashier, by the stay’s id'),
+    }),
   }),
   export: endpoint({
     method: 'get',

@@ -367,5 +367,6 @@ export const routeTable = {
     },
   ],
   'GET /reports/summary': ['manager', 'site', finishedDays],
+  'GET /reports/cashiers': ['manager', 'site', finishedDays],
   'GET /reports/export': ['manager', 'site', finishedDays],
 };

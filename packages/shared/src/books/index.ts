@@ -2,6 +2,8 @@ export * from './bank-statement';
 export * from './bank-statement-findings';
 export * from './cash-up-slip';
 export * from './cash-ups';
+export * from './cashiers';
+export * from './compare-cashiers';
 export * from './drawer';
 export * from './exports';
 export * from './report-page';

@@ -4,6 +4,7 @@ import { day, id } from '../fields';
 import { ledgerFiguresSchema } from '../ledger/figures';
 import { type PaymentMethod, skipReasons } from '../payments/records';
 import { problem } from '../validation';
+import { siteCashiersSchema } from './cashiers';
 import { exportQuery, exportReply } from './exports';
 import { staffName } from './staff-name';
 
@@ -65,11 +66,19 @@ export const reportEndpoints = {
     query: reportFilter,
     reply: reportSchema,
   }),
+  cashiers: endpoint({
+    method: 'get',
+    path: '/reports/cashiers',
+    access: 'manager',
+    summary: 'Cashiers side by side, for each site that had several on these days',
+    query: reportFilter,
+    reply: z.array(siteCashiersSchema),
+  }),
   export: endpoint({
     method: 'get',
     path: '/reports/export',
     access: 'manager',
-    summary: 'The same report as CSV or xlsx',
+    summary: 'The summary and the cashiers as CSV or xlsx',
     query: reportFilter.safeExtend(exportQuery),
     ...exportReply,
   }),

@@ -2,6 +2,7 @@ import type { LineSum, MovementSum, Vehicle } from '@keystand/shared';
 import type { EntityManager } from 'typeorm';
 import type { SiteRow } from '../../database/entities/sites.entity';
 import { onDays } from '../../database/on-days';
+import { CASHIER_NAME } from './cashiers.repository';
 import type { PagedFilter } from './history-period';
 import { findHistoryPage } from './history.repository';
 
@@ -32,6 +33,7 @@ type Dated = { day: string };
 
 export interface ExportedStay extends Pick<Vehicle, (typeof fields)[number]> {
   receiptNumber: string | null;
+  cashier: string | null;
   claimed: string;
   handedOver: string;
   lines: (LineSum & Dated)[];
@@ -62,6 +64,7 @@ const BATCH = {
     local('handedOver'),
     LEDGER,
     RECEIPT_NUMBER,
+    `${CASHIER_NAME} AS cashier`,
   ].join(', '),
 };
 

@@ -3,6 +3,7 @@ import {
   type HistoryFilter,
   type LedgerFigures,
   ledgerFigures,
+  nameOrDeleted,
   refundDueMinor,
   settlementsOf,
   shiftDay,
@@ -79,6 +80,7 @@ function columnsFor(
     [t('receipt.rounding'), (_, sums) => money(sums.roundingMinor)],
     [t('tenants.tenant'), ({ validation }) => validation?.tenantName],
     [t('tenants.billed'), (_, sums) => money(sums.tenantMinor)],
+    [t('cashiers.cashier'), ({ cashier }) => (cashier === null ? null : nameOrDeleted(cashier, t))],
   ];
 }
 

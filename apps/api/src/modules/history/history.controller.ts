@@ -1,12 +1,13 @@
 import { type historyEndpoints, translator } from '@keystand/shared';
 import { sendTable } from '../../shared/exports';
+import { hangUpSignal } from '../../shared/http/hang-up';
 import type { Handler } from '../../shared/http/route';
 import { inReportTurns } from '../../shared/http/turns';
 import { historyRows } from './history-export.service';
 import { findHistorySite, listHistory } from './history.service';
 
-export const list: Handler<typeof historyEndpoints.list> = async ({ user, query }, context) =>
-  listHistory(context, user, query);
+export const list: Handler<typeof historyEndpoints.list> = async ({ user, query, res }, context) =>
+  listHistory(context, user, query, hangUpSignal(res));
 
 export const exportFile: Handler<typeof historyEndpoints.export> = async (
   { user, query, language, res },

@@ -4,6 +4,7 @@ import type { SiteRow } from '../../database/entities/sites.entity';
 import { VehicleEntity } from '../../database/entities/vehicles.entity';
 import { selectList } from '../../database/sql';
 import { toPage } from '../../shared/paging';
+import { CASHIER, TRAITS } from './cashiers.repository';
 import { type PagedFilter, staysInPeriod } from './history-period';
 import { hasTerms, whereTermsMatch } from './history-terms';
 import { CANDIDATES, searchBackwards } from './search-backwards';
@@ -20,6 +21,8 @@ export async function findHistoryPage<Row extends Pick<Vehicle, 'id' | 'handedOv
     const query = staysInPeriod(manager, site, filter, source)
       .select(columns)
       .orderBy({ '"handedOverAt"': 'DESC', 'vehicle.id': 'DESC' });
+    if (filter.trait) query.andWhere(TRAITS[filter.trait]);
+    if (filter.cashierId) query.andWhere(`${CASHIER} = :cashierId`, { cashierId: filter.cashierId });
     return filter.method ? query.andWhere(':method = ANY("methodKeys")', { method: filter.method }) : query;
   };
   const wanted = size + 1;

@@ -1,8 +1,42 @@
-import { type Report, reportScope, reportTables, type Translate } from '@keystand/shared';
+import {
+  cashierFigure,
+  cashierFigures,
+  nameOrDeleted,
+  type Report,
+  reportScope,
+  reportTables,
+  type SiteCashiers,
+  stayTraits,
+  type Translate,
+} from '@keystand/shared';
 import { type Cell, cells, type Table } from '../../shared/exports';
 
+function cashiersTable({ name, cashiers }: SiteCashiers, currency: string, t: Translate) {
+  const words = t('cashiers.figure', { returnObjects: true });
+  const notation = {
+    money: (amountMinor: number) => cells.money(amountMinor, currency),
+    count: Number,
+    share: (share: number) => Math.round(1000 * share) / 10,
+  };
+  return {
+    title: `${t('cashiers.title')}: ${name}`,
+    headings: [
+      t('cashiers.cashier'),
+      ...cashierFigures.map(
+        (figure) => words[figure] + (stayTraits.some((trait) => trait === figure) ? ' (%)' : ''),
+      ),
+      t('cashiers.standsOut'),
+    ],
+    rows: cashiers.map((cashier) => [
+      nameOrDeleted(cashier.name, t),
+      ...cashierFigures.map((figure) => cashierFigure<Cell>(cashier, figure, notation)),
+      cashier.standsOut.map((figure) => words[figure]).join('; '),
+    ]),
+  };
+}
+
 /** The report's tables one under another, with plain numbers that a spreadsheet can add up. */
-export function reportExport(report: Report, asOf: string, t: Translate): Table {
+export function reportExport(report: Report, compared: SiteCashiers[], asOf: string, t: Translate): Table {
   const tables = reportTables<Cell>(report, t, {
     money: (amountMinor) => cells.money(amountMinor, report.currency),
     count: Number,
@@ -17,7 +51,8 @@ export function reportExport(report: Report, asOf: string, t: Translate): Table 
     report.currency,
     t('reports.asOf', { moment: asOf }),
   ];
-  const below = Object.values(tables).flatMap(({ title, headings, rows }): Cell[][] => [
+  const cashiers = compared.map((site) => cashiersTable(site, report.currency, t));
+  const below = [...Object.values(tables), ...cashiers].flatMap(({ title, headings, rows }): Cell[][] => [
     [],
     [cells.heading(title)],
     headings.map(cells.heading),

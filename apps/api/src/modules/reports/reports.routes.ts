@@ -4,5 +4,6 @@ import * as controller from './reports.controller';
 
 export const reportsRoutes = [
   route(reportEndpoints.summary, controller.summary),
+  route(reportEndpoints.cashiers, controller.cashiers),
   route(reportEndpoints.export, controller.exportFile),
 ];

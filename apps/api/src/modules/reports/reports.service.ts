@@ -21,6 +21,13 @@ function totalsBy(key: 'siteId' | 'day', rows: (SiteDay & Partial<ReportFigures>
   return totals;
 }
 
+export async function findReportSites({ db }: Context, user: Requester, { siteId }: ReportFilter) {
+  if (siteId) requireSite(user, siteId);
+  const siteIds = siteId ? [siteId] : user.orgSiteIds;
+  const sites = await db.manager.find(SiteEntity, { where: { id: In(siteIds) }, order: { name: 'ASC' } });
+  return { sites, siteIds };
+}
+
 /** Money counts on the day that it was paid, and everything about a stay on the day of its handover. */
 export async function buildReport(
   context: Context,
@@ -30,11 +37,8 @@ export async function buildReport(
 ): Promise<Report> {
   const { db } = context;
   const { siteId, from, to } = filter;
-  if (siteId) requireSite(user, siteId);
-  const siteIds = siteId ? [siteId] : user.orgSiteIds;
-
+  const { sites, siteIds } = await findReportSites(context, user, filter);
   const currency = await currencyOf(context, user.orgId);
-  const sites = await db.manager.find(SiteEntity, { where: { id: In(siteIds) }, order: { name: 'ASC' } });
   const { movements, lines, balances, arrivals, drivers, ...handovers } = await reportTurn(user.orgId, () =>
     readReportRows(db, siteIds, filter, signal),
   );

@@ -3,12 +3,14 @@ import { admin } from './admin';
 import { payment } from './payment';
 import { prices } from './prices';
 import { tenantAdmin } from './tenant-admin';
+import { cashiers } from './cashiers';
 import { terms } from './terms';
 
 const values = (language: 'en' | 'es') => ({
   role: terms[language].role,
   customerTypes: terms[language].customerType,
   method: terms[language].settlement,
+  trait: cashiers[language].figure,
   scheme: payment[language].payee.schemes,
   weekdays: prices[language].weekday,
   kind: tenantAdmin[language].kind,
@@ -151,6 +153,8 @@ export const activity = defineMessages({
       token: 'Token',
       plate: 'Plate',
       method: 'Method',
+      cashierId: 'Cashier',
+      trait: 'Kind of stay',
       format: 'Format',
       month: 'Month',
       stays: 'Stays',
@@ -295,6 +299,8 @@ export const activity = defineMessages({
       token: 'Ficha',
       plate: 'Matrícula',
       method: 'Método',
+      cashierId: 'Cajero',
+      trait: 'Tipo de estancia',
       format: 'Formato',
       month: 'Mes',
       stays: 'Estancias',

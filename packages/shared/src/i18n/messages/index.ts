@@ -4,6 +4,7 @@ export { bankStatement } from './bank-statement';
 export { board } from './board';
 export { booking } from './booking';
 export { cashUp } from './cash-up';
+export { cashiers } from './cashiers';
 export { checkOut } from './check-out';
 export { claim } from './claim';
 export { common } from './common';
