@@ -3,6 +3,7 @@ import { allPages, sumOf } from '../../support/books';
 import { serverForFile } from '../../support/jest-server';
 import { playNight, totalsOf } from './night';
 import { checkRegister } from './register';
+import { checkStatements } from './statements';
 
 const server = serverForFile();
 
@@ -116,4 +117,5 @@ test.each(seeds)('seed %i: the books agree with the real money, and with each ot
   expect(report).toMatchObject(totalsOf(rows, IN_BOTH));
   await checkDays(night, report);
   await checkRegister(night, report);
+  await checkStatements(night, report);
 });
