@@ -7,11 +7,12 @@ import { closeDemoBooks } from './cash-ups';
 import { addDemoFloor } from './floor';
 import { addDemoGuests } from './guests';
 import { createDemoOrganisation, DEMO_ORGANISATION_ID } from './organisation';
+import { addDemoStatements } from './statements';
 import { storeStays } from './store-stays';
 import { setUpTenants } from './tenants';
 import { finishedStays, openStays } from './traffic';
 
-/** Adds the demo organisation unless it is there: two sites, cars in every stage and a month of history. */
+/** Adds the demo organisation unless it is there: two sites, cars in every stage and five weeks of history. */
 export async function seedDemo(context: Context) {
   const { db, photos, clock } = context;
   await storeCarPictures(photos);
@@ -24,7 +25,7 @@ export async function seedDemo(context: Context) {
     for (const staffed of stands) {
       const stand = { ...staffed, tenants: await setUpTenants(transaction, staffed) };
       await storeStays(transaction, [
-        ...finishedStays(faker, stand, now, 31, 35),
+        ...finishedStays(faker, stand, now, 35, 35),
         ...openStays(faker, stand, now, 14),
       ]);
     }
@@ -34,5 +35,6 @@ export async function seedDemo(context: Context) {
     return stands;
   });
   await addDemoActivity(context, tower);
+  await addDemoStatements(context, tower);
   await db.query('ANALYZE');
 }

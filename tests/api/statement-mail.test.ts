@@ -20,7 +20,11 @@ beforeEach(async () => {
   server.clock.stopAt('2027-02-10T12:00+05:30');
   stand = await createStand(server);
   acme = await addTenant(stand, { email });
-  await billedStay(stand, acme, { token: '007', visitorName: '=<b>Ann</b>', visitorPhone: '+91 98450 12345' });
+  await billedStay(stand, acme, {
+    token: '007',
+    visitorName: '=<b>Ann</b>',
+    visitorPhone: '+91 98450 12345',
+  });
   await billedStay(stand, await addTenant(stand, { name: 'Globex' }), { visitorName: 'Someone Else' });
   server.clock.stopAt('2027-03-02T09:00+05:30');
 });
@@ -31,7 +35,8 @@ async function settled() {
   const statement = await statementOf(stand, acme, month);
   return statement.issued.mail === 'queued' ? sleep(20).then(settled) : statement;
 }
-const sendAgain = ({ issued }) => dataOf(stand.manager.post('/statements/send', { ids: [issued.id] })).then(settled);
+const sendAgain = ({ issued }) =>
+  dataOf(stand.manager.post('/statements/send', { ids: [issued.id] })).then(settled);
 const setAddress = (address) => dataOf(stand.manager.patch(`/tenants/${acme.id}`, { email: address }));
 
 test('the e-mail has a private link and a typed spreadsheet, with the tenant’s own lines alone', async () => {
@@ -83,7 +88,9 @@ test('it goes once the tenant has an address, and sending it to another ends the
   await setAddress(email);
   const { url } = await sendAgain(statement);
   expect(server.mailbox.messages.map(({ to }) => to)).toEqual(['wrong@acme.example', email]);
-  const statuses = [statement.url, `${statement.url}/export`, url].map(async (link) => (await fetch(link)).status);
+  const statuses = [statement.url, `${statement.url}/export`, url].map(
+    async (link) => (await fetch(link)).status,
+  );
   expect(await Promise.all(statuses)).toEqual([404, 404, 200]);
 });
 

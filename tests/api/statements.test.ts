@@ -25,7 +25,8 @@ beforeEach(async () => {
 
 const read = (month = FEBRUARY, tenant = acme) => statementOf(stand, tenant, month);
 const issued = (month = FEBRUARY, fields = {}) => dataOf(issue(stand, month, fields)).then(() => read(month));
-const credit = ({ id }) => dataOf(stand.manager.post(`/vehicles/${id}/validation/credit`, { note: 'Not theirs' }));
+const credit = ({ id }) =>
+  dataOf(stand.manager.post(`/vehicles/${id}/validation/credit`, { note: 'Not theirs' }));
 const owing = async () =>
   (await monthEndOf(stand)).unsettled.map((row) => `${row.tenantName} ${row.month} ${row.issued.owedMinor}`);
 const pageOf = async ({ url }) => (await fetch(url)).text();
@@ -38,7 +39,13 @@ describe('issuing', () => {
       await billedStay(stand, acme);
     }
     const preview = await read();
-    expect(preview).toMatchObject({ feeMinor: 2200, taxMinor: 220, totalMinor: 2420, issued: null, url: null });
+    expect(preview).toMatchObject({
+      feeMinor: 2200,
+      taxMinor: 220,
+      totalMinor: 2420,
+      issued: null,
+      url: null,
+    });
     expect(preview.lines.map(({ localTime }) => localTime)).toEqual(['2027-02-10 12:00', '2027-02-28 23:59']);
     expect(await read('2027-01')).toMatchObject({ lines: [], totalMinor: 0 });
     expect((await read(MARCH)).totalMinor).toBe(1210);
@@ -53,9 +60,9 @@ describe('issuing', () => {
     expect(statement).toEqual(tenantStatementSchema.parse(statement));
     expect({ ...statement, issued: null, url: null }).toEqual(preview);
     expect(statement.issued).toMatchObject({ number: 'S1/2627/00001', owedMinor: 2420, mail: 'no_address' });
-    expect((await registerOf(stand.manager, { from: '2027-02-28', to: '2027-02-28' })).entries).toMatchObject([
-      { Document: 'Invoice', 'Billed to': 'Acme Ltd', CGST: '1.10', SGST: '1.10', Total: '24.20' },
-    ]);
+    expect((await registerOf(stand.manager, { from: '2027-02-28', to: '2027-02-28' })).entries).toMatchObject(
+      [{ Document: 'Invoice', 'Billed to': 'Acme Ltd', CGST: '1.10', SGST: '1.10', Total: '24.20' }],
+    );
     expect(await monthEndOf(stand)).toMatchObject({ month: FEBRUARY, unissuedMonths: [] });
   });
 
@@ -145,13 +152,17 @@ describe('issuing', () => {
   test('the database refuses to change a statement, or to take a line off it', async () => {
     await issued();
     await expect(server.db.query('UPDATE statements SET "feeMinor" = 0')).rejects.toThrow('never edited');
-    await expect(server.db.query('UPDATE bill_lines SET "statementId" = NULL')).rejects.toThrow('never edited');
+    await expect(server.db.query('UPDATE bill_lines SET "statementId" = NULL')).rejects.toThrow(
+      'never edited',
+    );
   });
 });
 
 describe('payments', () => {
   const reverse = (statement, payment) =>
-    stand.manager.post(`/statements/${statement.issued.id}/payments/${payment.id}/reversal`, { note: 'Bounced' });
+    stand.manager.post(`/statements/${statement.issued.id}/payments/${payment.id}/reversal`, {
+      note: 'Bounced',
+    });
 
   test('a part leaves a debt, an excess pays the next statement, and a reversal brings the debt back', async () => {
     const february = await issued();
@@ -187,7 +198,9 @@ describe('payments', () => {
 
   test('they are in no drawer and no takings, and Reports shows them beside what was billed', async () => {
     const days = { siteId: stand.site.id, from: '2027-02-01', to: '2027-03-31' };
-    const payment = await dataOf(payStatement(stand, await issued(), 1000, { method: 'cash', paidOn: '2027-03-01' }));
+    const payment = await dataOf(
+      payStatement(stand, await issued(), 1000, { method: 'cash', paidOn: '2027-03-01' }),
+    );
     expect(await dataOf(stand.manager.get('/reports/summary', days))).toMatchObject({
       cashMinor: 0,
       days: [
@@ -198,13 +211,21 @@ describe('payments', () => {
     });
     const rows = (await stand.manager.get('/reports/export', days)).text.split('\r\n');
     expect(rows).toEqual(
-      expect.arrayContaining(['Billed to tenants,12.10', 'Paid by tenants,10.00', 'Carried between days,0.00', 'Acme,12.10']),
+      expect.arrayContaining([
+        'Billed to tenants,12.10',
+        'Paid by tenants,10.00',
+        'Carried between days,0.00',
+        'Acme,12.10',
+      ]),
     );
     const without = await stand.manager.get('/reports/export', { ...days, from: '2027-03-02' });
     expect(without.text).not.toMatch(/(to|by) tenant/);
 
     const count = { id: randomUUID(), siteId: stand.site.id, floatMinor: 0, countedMinor: 0 };
-    expect(await dataOf(stand.manager.post('/cash-ups', count))).toMatchObject({ cashMinor: 0, differenceMinor: 0 });
+    expect(await dataOf(stand.manager.post('/cash-ups', count))).toMatchObject({
+      cashMinor: 0,
+      differenceMinor: 0,
+    });
     expect(await refusalOf(stand.supervisor.get(`/payments/${payment.id}`))).toBe('404 not_found');
   });
 });
@@ -220,7 +241,9 @@ describe('what changes afterwards', () => {
     await dataOf(stand.manager.post(`/tenants/${acme.id}/merge`, { intoId: globex.id }));
 
     expect(await read()).toEqual({ ...before, mergedInto: 'Globex' });
-    expect((await monthEndOf(stand, MARCH)).statements).toMatchObject([{ tenantId: globex.id, totalMinor: 1210 }]);
+    expect((await monthEndOf(stand, MARCH)).statements).toMatchObject([
+      { tenantId: globex.id, totalMinor: 1210 },
+    ]);
     await dataOf(payStatement(stand, await read(FEBRUARY, globex), 2000));
     expect(await owing()).toEqual(['Acme 2027-02 420']);
   });

@@ -37,11 +37,15 @@ test('a new tenant’s visitors reach it on an e-mailed statement, which it then
   await expect(entry(page, 'Globex.*No e-mail address')).toBeVisible();
   await expectAccessible(page);
 
-  expect(sheetsOf(mail.attachments[0].content).Statement[1]).toEqual(expect.arrayContaining(['Ann Lee', 12.1]));
+  expect(sheetsOf(mail.attachments[0].content).Statement[1]).toEqual(
+    expect.arrayContaining(['Ann Lee', 12.1]),
+  );
   const tenant = await newPhone();
   await tenant.setContent(mail.html);
   await tenant.getByRole('link', { name: 'View or print the statement' }).click();
-  await expect(tenant.getByRole('article')).toContainText(/Invoice.*S1\/\d+\/00001.*Acme.*Still to pay\s*₹12\.10/s);
+  await expect(tenant.getByRole('article')).toContainText(
+    /Invoice.*S1\/\d+\/00001.*Acme.*Still to pay\s*₹12\.10/s,
+  );
   await expectAccessible(tenant);
 
   await entry(page, 'Acme').click();

@@ -1,4 +1,4 @@
-import { openStates } from '@keystand/shared';
+import { openStates, statementStatus } from '@keystand/shared';
 import { DEMO_PIN, demoLogins } from '../../dev/demo/organisation';
 import { seedDemo } from '../../dev/demo/seed';
 import { listen } from '../../dev/listen';
@@ -46,6 +46,16 @@ describe('on an empty database', () => {
     expect(sites.map((site) => extras.filter((name) => site[`${name}Minor`] > 0))).toEqual([extras, []]);
     expect(sites.map(({ tenantMinor }) => tenantMinor > 0)).toEqual([false, true]);
     expect(await server.db.query(`SELECT FROM flags WHERE kind = 'terminal_difference'`)).toEqual([]);
+  });
+
+  test('last month’s statements are e-mailed, and paid, part paid or owing', async () => {
+    await seedDemo(server.context);
+    const { accessToken } = await signInByMail(server, demoLogins.manager);
+    const manager = clientFor(server.url, () => accessToken);
+    const [site] = await dataOf(manager.get('/statements/sites'));
+    const { statements } = await dataOf(manager.get('/statements', { siteId: site.id }));
+    expect(new Set(statements.map(statementStatus))).toEqual(new Set(['paid', 'partPaid', 'owing']));
+    expect(statements.filter(({ issued }) => issued.mail !== 'sent')).toEqual([]);
   });
 });
 

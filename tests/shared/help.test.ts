@@ -22,6 +22,12 @@ const named = {
   ],
   validate: ['tenants.validate', 'tenants.takeOff'],
   tenants: ['admin.tenants.title', 'tenantAdmin.link.title'],
+  monthEnd: [
+    'statements.title',
+    'statements.issue.confirm',
+    'statements.pay.title',
+    'statements.view.unsettled',
+  ],
   skip: ['vehicle.action.skip'],
   alreadyPaid: ['payment.paid.kept'],
   refund: ['vehicle.action.receipt', 'receipt.refund.title', 'receipt.changeMethod.title'],

@@ -14,7 +14,9 @@ export async function checkStatements({ server, stand, books, stays, random }, b
     await Promise.all([1, 2].map(() => dataOf(issue(stand, month, { early: true }))));
     for (const { tenantId: id } of (await monthEndOf(stand, month)).statements)
       statements.push(await statementOf(stand, { id }, month));
-    await dataOf(stand.manager.post(`/vehicles/${credited.vehicle.id}/validation/credit`, { note: 'Queried' }));
+    await dataOf(
+      stand.manager.post(`/vehicles/${credited.vehicle.id}/validation/credit`, { note: 'Queried' }),
+    );
     server.clock.stopAt(`${shiftMonth(month, 1)}-15`);
   }
 
@@ -29,7 +31,9 @@ export async function checkStatements({ server, stand, books, stays, random }, b
     expect(sumOf(statements, name)).toBe(sumOf(shares, name));
   }
 
-  const { amountMinor } = await dataOf(payStatement(stand, statements[0], random.int(1, 5000), { method: 'cash' }));
+  const { amountMinor } = await dataOf(
+    payStatement(stand, statements[0], random.int(1, 5000), { method: 'cash' }),
+  );
   const { cashMinor, qrMinor, cardMinor } = before;
   const tenantMinor = sumOf(statements, 'totalMinor');
   expect(await books.report()).toMatchObject({

@@ -38,10 +38,12 @@ table{width:100%;border-collapse:collapse;font-size:15px;font-variant-numeric:ta
 th,td{padding:8px 12px 8px 0;border-top:1px solid var(--line);text-align:left;vertical-align:top}
 th{border:0}
 tr{break-inside:avoid}
-tr>:first-child{overflow-wrap:normal}
+tr>:first-child{white-space:nowrap}
 tr>:last-child{padding-right:0;text-align:right;white-space:nowrap}
-small{display:block;color:var(--muted);font-size:inherit}
-@media(min-width:600px){small{display:inline;margin-left:8px}tr>:first-child{white-space:nowrap}}
+bdi{margin-right:8px}
+small{color:var(--muted);font-size:inherit}
+@media screen and (max-width:599px){thead{display:none}tr{display:grid;grid-template-columns:1fr auto}td{padding-bottom:0}
+  td:nth-child(2){grid-area:2/1/3/3;padding:0 0 8px;border:0}small{display:block}}
 @page{margin:16mm}
 @media print{:root{--muted:#475569;--line:#CBD5E1}html,body{padding:0;background:none}main{display:block;max-width:none}
   .card{display:block;padding:0 0 16px}#actions{display:none}.paper{font-size:13px}table{font-size:11px}th,td{padding-block:3px}
@@ -81,7 +83,7 @@ function linesCard({ lines, lineCount, timezone }: TenantStatement, { t, locale,
     const details = [
       name && words.title(line),
       token && t('statements.page.car', { token }),
-      ending && `…${ending}`,
+      ending && t('statements.page.plate', { ending }),
       minutes && formatMinutes(minutes),
       words.validator(line),
     ];

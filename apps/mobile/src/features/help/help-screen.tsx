@@ -40,6 +40,7 @@ const topics: Record<Role, Topic[]> = {
     ['setUp', 'business-outline', 'accent'],
     ['staff', 'people-outline', 'indigo'],
     ['tenants', 'storefront-outline', 'success'],
+    ['monthEnd', 'calendar-outline', 'accent'],
     ['pin', 'shield-checkmark-outline', 'warning'],
     ['payee', 'qr-code-outline', 'success'],
     ['review', 'file-tray-outline', 'warning'],

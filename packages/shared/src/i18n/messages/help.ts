@@ -77,6 +77,10 @@ export const help = defineMessages({
         title: 'Let tenants pay',
         text: 'In Admin, open Tenants and say what each company pays for. Share its Reception’s link, where it validates its own visitors and sees its month.',
       },
+      monthEnd: {
+        title: 'Bill tenants each month',
+        text: 'Once a tenant has terms, Admin has Month end. Check the statements and tap Issue to number and e-mail them. When a tenant pays, open its statement and tap Record payment. Who owes lists the rest.',
+      },
       pin: {
         title: 'Approve skipped fees',
         text: 'In Admin, set My PIN, and enter it on the supervisor’s phone to approve a skip. Keep it to yourself: every approval carries your name.',
@@ -170,6 +174,10 @@ export const help = defineMessages({
       tenants: {
         title: 'Que paguen los inquilinos',
         text: 'Abre Inquilinos e indica qué paga cada empresa. Comparte su Enlace de recepción, donde valida a sus visitantes y ve su mes.',
+      },
+      monthEnd: {
+        title: 'Facturar cada mes',
+        text: 'Cuando un inquilino tiene condiciones, aparece Cierre de mes en Administración. Revisa los estados y toca Emitir para numerarlos y enviarlos. Cuando uno pague, abre su estado y toca Registrar pago. Quién debe muestra el resto.',
       },
       pin: {
         title: 'Autorizar cobros omitidos',

@@ -109,6 +109,7 @@ export const statements = defineMessages({
     page: {
       month: 'Month',
       car: 'Token {{token}}',
+      plate: 'Plate ends in {{ending}}',
       download: 'Download the lines',
       more: 'The first {{shown, number}} lines are listed. The spreadsheet has them all.',
     },
@@ -239,6 +240,7 @@ export const statements = defineMessages({
     page: {
       month: 'Mes',
       car: 'Ficha {{token}}',
+      plate: 'Matrícula acabada en {{ending}}',
       download: 'Descargar las líneas',
       more: 'Se muestran las primeras {{shown, number}} líneas. La hoja de cálculo las tiene todas.',
     },

@@ -25,6 +25,7 @@ import { joined } from '@/lib/joined';
 import { useActiveSite } from '@/lib/session';
 import { useFormat } from '@/lib/use-format';
 import { makeStyles } from '@/theme';
+import { SEARCH_FROM } from '../records/list-screen';
 import { LoadedScreen } from '../records/loaded-screen';
 import { RowList } from '../records/row-list';
 import { IssueButton } from './issue-button';
@@ -33,7 +34,6 @@ import { billingSitesQuery, WHILE_SENDING_MS } from './queries';
 import { StatusPill } from './status-pill';
 
 const views = ['statements', 'unsettled'] as const;
-const SEARCH_FROM = 8;
 
 /** It has a site picker of its own, since Admin opens with no site chosen, and deleted sites are still billed. */
 export function MonthEndScreen() {
@@ -131,6 +131,7 @@ function SiteMonthEnd({ siteId, children }: { siteId: string; children: ReactNod
       siteChip={false}
       scroll={false}
       footer={
+        view === 'statements' &&
         data &&
         previews.length > 0 &&
         data.month <= data.currentMonth && (

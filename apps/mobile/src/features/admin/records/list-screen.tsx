@@ -13,7 +13,7 @@ import { sections } from '../sections';
 import type { RecordRow } from './row-card';
 import { RowList } from './row-list';
 
-const SEARCH_FROM = 8;
+export const SEARCH_FROM = 8;
 
 interface ListScreenProps<Item> {
   section: 'sites' | 'services' | 'tariffs' | 'tenants' | 'users';
