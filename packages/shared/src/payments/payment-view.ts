@@ -57,7 +57,7 @@ export function settlementsOf({ paidBy, settlement, validation, pass }: Settled)
   const wasReversed = paymentMethods.some((method) => method === settlement && !paidBy[method]);
   const ways = new Set(settlement && !wasReversed ? [...others, settlement] : others);
   if (validation?.billedMinor) ways.add('tenant');
-  if (pass?.until) ways.add('pass');
+  if (settlement && pass?.until) ways.add('pass');
   return [...ways];
 }
 

@@ -60,7 +60,11 @@ interface Booking extends Ledger {
 }
 
 /** Stores a sale or a refund with its tax document, whose series stays locked until the commit. */
-async function book(manager: EntityManager, { id: passId, siteId, taxRatePct }: PassTerms, booking: Booking) {
+export async function bookPass(
+  manager: EntityManager,
+  { id: passId, siteId, taxRatePct }: PassTerms,
+  booking: Booking,
+) {
   const { lines, movements, days, at, language } = booking;
   await manager.insert(
     BillLineEntity,
@@ -117,7 +121,7 @@ export function issuePass(context: Context, user: Requester, input: PassInput, l
 
     await manager.insert(PassEntity, pass);
     await reviewCarsOf(context, manager, user, pass);
-    if (sale) await book(manager, pass, { ...sale, days: pass, at, language });
+    if (sale) await bookPass(manager, pass, { ...sale, days: pass, at, language });
     return readPass(manager, user, id);
   });
 }
@@ -158,7 +162,7 @@ export async function endPass(
     await manager.update(PassEntity, passId, { lastDay, endedBy, heldUntil: earliest(at, pass.endsAt) });
     await reviewCarsOf(context, manager, user, pass);
     const days = { firstDay: shiftDay(lastDay, 1), lastDay: pass.lastDay };
-    if (refund) await book(manager, pass, { ...refund, days, at, language });
+    if (refund) await bookPass(manager, pass, { ...refund, days, at, language });
     return readPass(manager, user, passId);
   });
 }
