@@ -1,4 +1,4 @@
-import { cashUpEndpoints, cashUpRows, cashUpSlipHtml, type CashUp } from '@keystand/shared';
+import { cashUpEndpoints, cashUpRows, cashUpSlipHtml, floatChange, type CashUp } from '@keystand/shared';
 import { useQuery } from '@tanstack/react-query';
 import { View } from 'react-native';
 import { Button } from '@/components/button';
@@ -79,6 +79,15 @@ function Figures({ cashUp }: { cashUp: CashUp }) {
           {t(cashUp.differenceMinor === 0 ? 'cashUp.balancedHint' : 'cashUp.differenceHint')}
         </Text>
       </View>
+      {floatChange(cashUp) !== 0 && (
+        <Notice
+          kind="warning"
+          message={t('leaks.floatChanged', {
+            from: money(cashUp.carriedFloatMinor ?? 0),
+            to: money(cashUp.floatMinor),
+          })}
+        />
+      )}
       {terminal.tone !== 'success' && (
         <Notice
           kind="warning"

@@ -1,6 +1,14 @@
-import { cashUpEndpoints, drawerCountForm, nameOrDeleted, type OpenDrawer } from '@keystand/shared';
+import {
+  cashUpEndpoints,
+  decimalAmount,
+  drawerCountForm,
+  nameOrDeleted,
+  type OpenDrawer,
+} from '@keystand/shared';
+import { useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import { Button } from '@/components/button';
 import { FormField } from '@/components/form-field';
 import { Notice } from '@/components/notice';
@@ -14,6 +22,7 @@ import { useTranslation } from '@/lib/i18n';
 import { useQueueCounts } from '@/lib/queue';
 import { useSite, useUser } from '@/lib/session';
 import { useFormat } from '@/lib/use-format';
+import { FloatNotice } from './float-notice';
 
 /** `previousId` is left out where the screen has not seen the drawer's last cash-up. */
 export type Holder = Pick<OpenDrawer, 'userId' | 'userName'> & Partial<Pick<OpenDrawer, 'previousId'>>;
@@ -44,6 +53,19 @@ export function CountSheet({ holder, open, onClose }: CountSheetProps) {
     note: '',
   });
   const { errors, isDirty, isSubmitting } = form.formState;
+
+  const typedFloat = useWatch({ control: form.control, name: 'floatMinor' });
+  const carried = useQuery({
+    queryKey: ['cash-ups', 'float', siteId, userId],
+    queryFn: ({ signal }) => api(cashUpEndpoints.float, { query: { siteId, userId } }, { signal }),
+    gcTime: 0,
+  });
+  const carriedMinor = carried.data?.carriedFloatMinor ?? null;
+  const { getValues, resetField } = form;
+  useEffect(() => {
+    if (carriedMinor !== null && getValues('floatMinor') === '')
+      resetField('floatMinor', { defaultValue: decimalAmount(carriedMinor, currency) });
+  }, [carriedMinor, currency, getValues, resetField]);
 
   const close = form.handleSubmit(async (count) => {
     const confirmed = await confirm({
@@ -120,6 +142,7 @@ export function CountSheet({ holder, open, onClose }: CountSheetProps) {
         />
       )}
       <FormField {...amountField} name="floatMinor" label={t('cashUp.float')} hint={t('cashUp.floatHint')} />
+      {carriedMinor !== null && <FloatNotice typed={typedFloat} carriedMinor={carriedMinor} />}
       <FormField
         {...amountField}
         name="countedMinor"

@@ -1,4 +1,4 @@
-import { nameOrDeleted, type CashUp } from '@keystand/shared';
+import { floatChange, nameOrDeleted, type CashUp } from '@keystand/shared';
 import { router } from 'expo-router';
 import { Card } from '@/components/card';
 import { EmptyState } from '@/components/empty-state';
@@ -8,6 +8,7 @@ import { QueryView } from '@/components/query-view';
 import { Section } from '@/components/section';
 import { ShowMore } from '@/components/show-more';
 import { useTranslation } from '@/lib/i18n';
+import { joined } from '@/lib/joined';
 import { useUser } from '@/lib/session';
 import { useFormat } from '@/lib/use-format';
 import { usePastCashUps } from './use-past-cash-ups';
@@ -52,11 +53,12 @@ function CashUpRow({ cashUp }: { cashUp: CashUp }) {
   return (
     <ListRow
       title={shortMoment(cashUp.closedAt)}
-      subtitle={
+      subtitle={joined([
         seesEveryone
           ? nameOrDeleted(cashUp.userName, t)
-          : `${t('cashUp.counted')} ${money(cashUp.countedMinor)}`
-      }
+          : `${t('cashUp.counted')} ${money(cashUp.countedMinor)}`,
+        floatChange(cashUp) !== 0 && t('review.kind.float_changed'),
+      ])}
       trailing={<Pill label={label} tone={tone} />}
       onPress={() => router.push(`/cash-up/${cashUp.id}`)}
     />

@@ -11,7 +11,7 @@ import {
   translator,
   type VehicleDetail,
 } from '@keystand/shared';
-import { eventAuthor, eventText, timelineOf } from '@/features/vehicle/event-text';
+import { eventArrival, eventAuthor, eventText, timelineOf } from '@/features/vehicle/event-text';
 import { joined } from '@/lib/joined';
 import { captionPhotos } from './captions';
 
@@ -78,7 +78,7 @@ export function custodyReportHtml(facts: CustodyFacts) {
         (event) =>
           html`<tr>
             <td>${dateTime(event.at)}</td>
-            <td>${eventText(event, vehicle, t, money)}</td>
+            <td>${joined([eventText(event, vehicle, t, money), eventArrival(event, t, dateTime)])}</td>
             <td>${eventAuthor(event, vehicle, t)}</td>
           </tr>`,
       )}

@@ -11,17 +11,19 @@ import { makeStyles } from '@/theme';
 import { FilterSheet } from './filter-sheet';
 import { quickRanges, type FilterProps } from './filters';
 
-export function FilterBar({ filters, onChange }: FilterProps) {
+export function FilterBar({ filters, cashier, onChange }: FilterProps & { cashier: string }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const format = useFormat();
   const [open, setOpen] = useState(false);
 
-  const { from, to, token, name, receipt, method } = filters;
+  const { from, to, token, name, receipt, method, cashierId, trait } = filters;
   const ranges = quickRanges(dayInZone(useNow(MINUTE_MS), format.timeZone));
   const range = ranges.find((quick) => quick.from === from && quick.to === to);
   const days = [from, to].map((day) => (day ? format.day(day) : '…')).join(' – ');
   const setInSheet = [
+    { label: cashierId && cashier, without: { cashierId: undefined, siteId: undefined } },
+    { label: trait && t(`cashiers.figure.${trait}`), without: { trait: undefined } },
     { label: token && `${t('history.token')} ${token}`, without: { token: undefined } },
     { label: name, without: { name: undefined } },
     { label: receipt, without: { receipt: undefined } },

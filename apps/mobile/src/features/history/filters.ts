@@ -1,6 +1,7 @@
 import { shiftDay, type HistoryFilter } from '@keystand/shared';
 
-export type Filters = Omit<HistoryFilter, 'siteId'>;
+/** Only a report's figure names a site, which may not be the active one. */
+export type Filters = Partial<HistoryFilter>;
 
 export interface FilterProps {
   filters: Filters;

@@ -19,7 +19,7 @@ import { applied, type Filters } from './filters';
 const openVehicle = ({ id }: Vehicle) => router.push(`/vehicle/${id}`);
 
 /** The vehicles in their order, with each day's date before its first. */
-function underDays(vehicles: Vehicle[], dateOf: (moment: string) => string) {
+function underDays<Stay extends Vehicle>(vehicles: Stay[], dateOf: (moment: string) => string) {
   const dates = vehicles.map(({ handedOverAt, lastEventAt }) => dateOf(handedOverAt ?? lastEventAt));
   return vehicles.flatMap((vehicle, index) => {
     const date = dates[index];
@@ -32,13 +32,14 @@ interface HandoverListProps {
   onClear: () => void;
 }
 
-export function HandoverList({ filters, onClear }: HandoverListProps) {
+export function HandoverList({ filters, timezone, onClear }: HandoverListProps & { timezone: string }) {
   const styles = useStyles();
-  const format = useFormat();
+  const format = useFormat(timezone);
   const query = { siteId: useSite().id, ...applied(filters) };
-  const history = usePages(['history', query], (cursor, signal) =>
-    api(historyEndpoints.list, { query: { ...query, cursor } }, { signal }),
-  );
+  const history = usePages(['history', query], async (cursor, signal) => {
+    const page = await api(historyEndpoints.list, { query: { ...query, cursor } }, { signal });
+    return { ...page, items: page.items.map((stay) => ({ ...stay, cashier: page.cashiers?.[stay.id] })) };
+  });
   const paging = usePaging(history);
 
   return (
@@ -59,7 +60,7 @@ export function HandoverList({ filters, onClear }: HandoverListProps) {
                 </Text>
               ) : (
                 <View style={styles.row}>
-                  <VehicleCard vehicle={item} onPress={openVehicle} />
+                  <VehicleCard vehicle={item} cashier={item.cashier} onPress={openVehicle} />
                 </View>
               )
             }

@@ -1,20 +1,28 @@
-import { dayInZone, historyEndpoints } from '@keystand/shared';
+import { dayInZone, historyEndpoints, nameOrDeleted } from '@keystand/shared';
 import { useState } from 'react';
 import { ExportButton } from '@/components/export-button';
 import { Screen } from '@/components/screen';
 import { api, serverNow } from '@/lib/api';
 import { useTranslation } from '@/lib/i18n';
 import { joined } from '@/lib/joined';
-import { useSite } from '@/lib/session';
+import { useSession, useSite } from '@/lib/session';
 import { useDebounced } from '@/lib/use-debounced';
 import { FilterBar } from './filter-bar';
 import { applied, type Filters } from './filters';
 import { HandoverList } from './handover-list';
 
-export function HistoryScreen() {
+interface HistoryScreenProps {
+  opening?: Filters;
+  /** The name of the cashier that it opens with. */
+  cashier?: string;
+}
+
+export function HistoryScreen({ opening = {}, cashier = '' }: HistoryScreenProps) {
   const { t } = useTranslation();
-  const site = useSite();
-  const [filters, setFilters] = useState<Filters>({});
+  const active = useSite();
+  const [filters, setFilters] = useState(opening);
+  const site = useSession(({ sites }) => sites?.find(({ id }) => id === filters.siteId)) ?? active;
+  const whose = joined([nameOrDeleted(cashier, t), site.id !== active.id && site.name]);
   const clear = () => setFilters({});
   const settled = useDebounced(filters);
 
@@ -36,8 +44,8 @@ export function HistoryScreen() {
         />
       }
     >
-      <FilterBar filters={filters} onChange={setFilters} />
-      <HandoverList filters={settled} onClear={clear} />
+      <FilterBar filters={filters} cashier={whose} onChange={setFilters} />
+      <HandoverList filters={settled} timezone={site.timezone} onClear={clear} />
     </Screen>
   );
 }

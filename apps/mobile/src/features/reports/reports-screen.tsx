@@ -12,6 +12,7 @@ import { printHtml } from '@/lib/print';
 import { useProfile } from '@/lib/session';
 import { toast } from '@/lib/toast';
 import { useFormat } from '@/lib/use-format';
+import { CashierPanels } from './cashier-panels';
 import { ReportFilters, useReportFilter } from './report-filters';
 import { ReportView } from './report-view';
 import { TaxRegister } from './tax-register';
@@ -85,6 +86,7 @@ export function ReportsScreen() {
           }
         </QueryView>
       )}
+      {report && <CashierPanels query={query} timeoutMs={timeoutMs} />}
       {report && <TaxRegister query={query} />}
     </Screen>
   );

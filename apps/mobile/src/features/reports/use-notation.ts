@@ -7,6 +7,7 @@ export function useNotation() {
   return {
     ...notation,
     locale,
+    share: (share: number) => share.toLocaleString(locale, { style: 'percent', maximumSignificantDigits: 2 }),
     /** For a plural message: `count` picks its form, and `number` is what it shows. */
     plural: (count: number) => ({ count, number: notation.count(count) }),
   };

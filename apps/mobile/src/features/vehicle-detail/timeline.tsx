@@ -6,7 +6,7 @@ import { Loading } from '@/components/loading';
 import { Notice } from '@/components/notice';
 import { Section } from '@/components/section';
 import { Text } from '@/components/text';
-import { eventAuthor, eventText, timelineOf } from '@/features/vehicle/event-text';
+import { eventArrival, eventAuthor, eventText, timelineOf } from '@/features/vehicle/event-text';
 import { useSiteOf } from '@/features/vehicle/use-site-of';
 import { errorText, useIsOnline } from '@/lib/api';
 import { useTranslation } from '@/lib/i18n';
@@ -27,7 +27,8 @@ export function Timeline({ vehicle, complete, ...load }: TimelineProps) {
   const { money, timeZone, locale } = useFormat(useSiteOf(vehicle)?.timezone);
   const { tints } = useTheme();
   const styles = useStyles();
-  const events = timelineOf(vehicle);
+  const when = (moment: string) => formatMoment(moment, timeZone, locale, 'dayAndTime');
+  const events = timelineOf(vehicle).map((event) => ({ ...event, arrival: eventArrival(event, t, when) }));
   return (
     <Section title={t('vehicle.section.timeline')}>
       {!complete && <MissingEvents {...load} />}
@@ -42,11 +43,13 @@ export function Timeline({ vehicle, complete, ...load }: TimelineProps) {
               <View style={styles.words}>
                 <Text variant="label">{eventText(event, vehicle, t, money)}</Text>
                 <Text variant="caption" colour="muted">
-                  {joined([
-                    eventAuthor(event, vehicle, t),
-                    formatMoment(event.at, timeZone, locale, 'dayAndTime'),
-                  ])}
+                  {joined([eventAuthor(event, vehicle, t), when(event.at)])}
                 </Text>
+                {!!event.arrival && (
+                  <Text variant="caption" colour="warning">
+                    {event.arrival}
+                  </Text>
+                )}
               </View>
             </View>
           ))}

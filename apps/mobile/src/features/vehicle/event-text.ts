@@ -1,4 +1,12 @@
-import type { StateEvent, Translate, VehicleDetail } from '@keystand/shared';
+import {
+  arrivedLate,
+  formatMinutes,
+  MINUTE_MS,
+  msBetween,
+  type StateEvent,
+  type Translate,
+  type VehicleDetail,
+} from '@keystand/shared';
 import { joined } from '@/lib/joined';
 import { placeAndHookText, sightingText } from './place-text';
 
@@ -49,7 +57,10 @@ function whatHappened(event: StateEvent, stay: Stay, t: Translate, money: Money)
       : what;
   switch (kind) {
     case 'claim':
-      return t(detail.stayId ? 'vehicle.event.continued' : 'vehicle.event.claim');
+      return joined([
+        t(detail.stayId ? 'vehicle.event.continued' : 'vehicle.event.claim'),
+        detail.badge && t(`leaks.badge.${detail.badge}`),
+      ]);
     case 'cancel_release':
       return t(event.to === 'parked' ? 'vehicle.event.cancel_release' : 'vehicle.event.cancelledOutOfBay');
     case 'report_sighting':
@@ -134,4 +145,11 @@ export function eventAuthor({ byUserId, kind }: StateEvent, stay: Stay, t: Trans
   if (byUserId) return nameOf(byUserId, stay, t);
   if (kind === 'validate') return t('tenants.reception');
   return t(kind === 'payment' || kind === 'bank_correction' ? 'vehicle.by.bank' : 'vehicle.by.guest');
+}
+
+/** When the server heard of an event, if that was late. */
+export function eventArrival(event: StateEvent, t: Translate, format: (moment: string) => string) {
+  if (!arrivedLate(event)) return null;
+  const delay = formatMinutes(Math.round(msBetween(event.at, event.recordedAt) / MINUTE_MS));
+  return t('leaks.arrivedLate', { delay, moment: format(event.recordedAt) });
 }

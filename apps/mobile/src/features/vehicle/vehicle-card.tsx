@@ -3,6 +3,7 @@ import {
   formatMinutes,
   isOnBoard,
   isUnassignedJob,
+  nameOrDeleted,
   stayMinutes,
   type Vehicle,
   settlementText,
@@ -22,6 +23,7 @@ import { makeStyles, stageTones, useTheme } from '@/theme';
 import { Marks, useMarks } from './marks';
 import { placeText } from './place-text';
 import { Trait } from './trait';
+import { useSiteOf } from './use-site-of';
 import { guestWaitingSince, isLeftOverADay, isOverdue, TICK_MS } from './waiting';
 
 interface VehicleCardProps {
@@ -31,6 +33,8 @@ interface VehicleCardProps {
   withStage?: boolean;
   /** Its detail is open beside the list. */
   selected?: boolean;
+  /** Who ended the stay. */
+  cashier?: string;
   /** A button, at the card's foot. */
   children?: ReactNode;
 }
@@ -38,7 +42,7 @@ interface VehicleCardProps {
 /** Where the car is, who has it and for how long, or how and when its stay ended. */
 function useStanding(vehicle: Vehicle, now: string) {
   const { t } = useTranslation();
-  const { money, time } = useFormat();
+  const { money, time } = useFormat(useSiteOf(vehicle)?.timezone);
   const driverName = useDriverName(vehicle);
   const since = guestWaitingSince(vehicle, now);
   const elapsed = formatMinutes(stayMinutes(since ?? vehicle.claimedAt, now));
@@ -53,7 +57,7 @@ function useStanding(vehicle: Vehicle, now: string) {
   };
 }
 
-export function VehicleCard({ vehicle, onPress, withStage, selected, children }: VehicleCardProps) {
+export function VehicleCard({ vehicle, onPress, withStage, selected, cashier, children }: VehicleCardProps) {
   const { t } = useTranslation();
   const { tints } = useTheme();
   const styles = useStyles();
@@ -62,6 +66,7 @@ export function VehicleCard({ vehicle, onPress, withStage, selected, children }:
   const { settled, place, hook, driver, when } = useStanding(vehicle, now);
   const { token, plate, state } = vehicle;
   const customer = joined([customerName(vehicle), vehicle.employeeCompany]);
+  const endedBy = cashier !== undefined && t('cashiers.named', { name: nameOrDeleted(cashier, t) });
   const alarm = (isOverdue(vehicle, now) && 'danger') || (isLeftOverADay(vehicle, now) && 'warning');
   const spoken = [
     t('vehicle.token', { token }),
@@ -73,6 +78,7 @@ export function VehicleCard({ vehicle, onPress, withStage, selected, children }:
     customer,
     driver,
     when,
+    endedBy,
     ...marks.map(({ label }) => label),
   ];
 
@@ -99,6 +105,7 @@ export function VehicleCard({ vehicle, onPress, withStage, selected, children }:
               <Trait icon="location-outline" text={place} stress="text" />
               <Trait icon="key-outline" text={hook} />
               <Trait icon="time-outline" text={when} stress={alarm} />
+              <Trait icon="wallet-outline" text={endedBy} />
             </View>
           </View>
         </View>
