@@ -613,6 +613,9 @@ components:
             - no_payee
             - email_in_use
             - employee_code_in_use
+            - employee_ambiguous
+            - employee_codes_clash
+            - employees_listed_twice
             - badge_in_use
             - tenant_name_in_use
             - already_validated
@@ -9360,6 +9363,12 @@ paths:
                     - 'null'
                   minimum: 0
                   maximum: 20000
+                secondLastName:
+                  type:
+                    - integer
+                    - 'null'
+                  minimum: 0
+                  maximum: 20000
                 company:
                   type:
                     - integer
@@ -9378,6 +9387,18 @@ paths:
                     - 'null'
                   minimum: 0
                   maximum: 20000
+                companyName:
+                  type: string
+                  maxLength: 100
+                  description: Whose file it is, where it has no company column
+                statuses:
+                  type: object
+                  additionalProperties:
+                    type: boolean
+                  description: 'JSON: whether each status means active'
+                moves:
+                  type: boolean
+                  description: False adds anew those who have the same id and name under another tenant
               required:
                 - file
       responses:
@@ -9448,6 +9469,12 @@ paths:
                               - 'null'
                             minimum: 0
                             maximum: 20000
+                          secondLastName:
+                            type:
+                              - integer
+                              - 'null'
+                            minimum: 0
+                            maximum: 20000
                           company:
                             type:
                               - integer
@@ -9472,6 +9499,7 @@ paths:
                           - employeeCode
                           - name
                           - lastName
+                          - secondLastName
                           - company
                           - qrPayload
                           - status
@@ -9479,6 +9507,27 @@ paths:
                       hiddenRows:
                         type: integer
                         description: Rows that the workbook hides, which are left out
+                      statuses:
+                        type: array
+                        items:
+                          type: object
+                          properties:
+                            value:
+                              type: string
+                            rows:
+                              type: integer
+                            suggested:
+                              type:
+                                - boolean
+                                - 'null'
+                          required:
+                            - value
+                            - rows
+                            - suggested
+                        description: The status column’s commonest values, and whether each seems to mean active; null is unclear
+                      movable:
+                        type: integer
+                        description: How many have the same id and name under another tenant
                       counts:
                         type: object
                         properties:
@@ -9486,6 +9535,7 @@ paths:
                             type: integer
                           updated:
                             type: integer
+                            description: With those who move
                           unchanged:
                             type: integer
                           removed:
@@ -9525,6 +9575,63 @@ paths:
                             - employeeCode
                             - name
                         description: The first few people, as they were read
+                      affected:
+                        type: array
+                        items:
+                          type: object
+                          properties:
+                            outcome:
+                              type: string
+                              enum:
+                                - updated
+                                - moved
+                                - removed
+                            was:
+                              type: object
+                              properties:
+                                employeeCode:
+                                  type: string
+                                  minLength: 1
+                                  maxLength: 64
+                                name:
+                                  type: string
+                                  minLength: 1
+                                  maxLength: 100
+                                company:
+                                  type: string
+                                  maxLength: 100
+                                  default: ''
+                              required:
+                                - employeeCode
+                                - name
+                            now:
+                              type:
+                                - object
+                                - 'null'
+                              properties:
+                                employeeCode:
+                                  type: string
+                                  minLength: 1
+                                  maxLength: 64
+                                name:
+                                  type: string
+                                  minLength: 1
+                                  maxLength: 100
+                                company:
+                                  type: string
+                                  maxLength: 100
+                                  default: ''
+                              required:
+                                - employeeCode
+                                - name
+                            replacesBadge:
+                              type: boolean
+                          required:
+                            - outcome
+                            - was
+                            - now
+                            - replacesBadge
+                        description: Every employee who would be changed or deleted
                       problems:
                         type: array
                         items:
@@ -9565,17 +9672,23 @@ paths:
                                     - string
                                     - 'null'
                                   description: An existing badge’s text. Without it, a random badge is issued
+                                id:
+                                  type:
+                                    - string
+                                    - 'null'
+                                  format: uuid
+                                  description: The employee to update, or null for a new one. Left out, the code and company decide
                               required:
                                 - employeeCode
                                 - name
-                            description: Added, or updated by code. A blank company or badge is left as it is
+                            description: Added or updated. A blank company or badge is left as it is
                           leavers:
                             type: array
                             items:
                               type: string
                               minLength: 1
                               maxLength: 64
-                            description: The codes of employees to delete
+                            description: Employees to delete, each by their `id` or by a code that only they have
                         required:
                           - people
                           - leavers
@@ -9585,8 +9698,11 @@ paths:
                       - firstRow
                       - layout
                       - hiddenRows
+                      - statuses
+                      - movable
                       - counts
                       - examples
+                      - affected
                       - problems
                       - changes
                 required:
@@ -9633,12 +9749,18 @@ paths:
                           - string
                           - 'null'
                         description: An existing badge’s text. Without it, a random badge is issued
+                      id:
+                        type:
+                          - string
+                          - 'null'
+                        format: uuid
+                        description: The employee to update, or null for a new one. Left out, the code and company decide
                     required:
                       - employeeCode
                       - name
                   maxItems: 1000
                   default: []
-                  description: Added, or updated by code. A blank company or badge is left as it is
+                  description: Added or updated. A blank company or badge is left as it is
                 leavers:
                   type: array
                   items:
@@ -9647,7 +9769,7 @@ paths:
                     maxLength: 64
                   maxItems: 1000
                   default: []
-                  description: The codes of employees to delete
+                  description: Employees to delete, each by their `id` or by a code that only they have
       responses:
         '200':
           description: Success
@@ -15152,6 +15274,9 @@ paths:
                 intoId:
                   type: string
                   format: uuid
+                joinDuplicates:
+                  type: boolean
+                  description: Whoever has the same id and name under both keeps the other’s record and badge
               required:
                 - intoId
       responses:

@@ -1,5 +1,5 @@
 import writeWorkbook from 'write-excel-file/universal';
-import { chooseFile, entry, fillIn, openAdmin } from '../support/admin';
+import { chooseFile, entry, fillIn, openAdmin, sayWhose } from '../support/admin';
 import { expect, expectAccessible, test } from '../support/browser';
 import { dataOf } from '../support/client';
 import { button } from '../support/desk';
@@ -53,7 +53,7 @@ test('someone typed in at the desk is marked until a manager verifies them', asy
   await entry(page, 'Bo Chen').click();
   await fillIn(page, { 'Employee id': 'e1' });
   await button(page, 'Save and verify').click();
-  await expect(page.getByRole('alert')).toHaveText('Another employee has that id');
+  await expect(page.getByRole('alert')).toHaveText('Another employee of that company has that id');
   await fillIn(page, { 'Employee id': 'E2' });
   await button(page, 'Save and verify').click();
   await expect(page.getByText('Nothing matches')).toBeVisible();
@@ -124,6 +124,7 @@ test('a roster is previewed, its columns changed, and imported; a second import 
   ]).toBlob();
   await button(page, 'Import roster').click();
   await chooseFile(page, button(page, 'Choose file'), 'later.xlsx', await later.arrayBuffer());
+  await sayWhose(page);
   await button(page, 'Import 2 changes').click();
   await button(page, 'Import and delete').click();
   await expect(page.getByText('Imported: 0 added, 1 updated, 1 deleted')).toBeVisible();
@@ -145,6 +146,8 @@ test('a long import shows its progress, and can be finished after the connection
   );
   await button(page, 'Import roster').click();
   await chooseFile(page, button(page, 'Choose file'), 'staff.csv', csv);
+  await sayWhose(page, 'A new tenant');
+  await fillIn(page, { 'Tenant’s name': 'Acme' });
   await button(page, 'Import 2,500 changes').click();
 
   await expect(page.getByRole('progressbar', { name: 'Saved 1,000 of 2,500' })).toBeVisible();
@@ -153,4 +156,5 @@ test('a long import shows its progress, and can be finished after the connection
   await expect(page.getByRole('alert')).toContainText('Import again to finish');
   await button(page, 'Import 2,500 changes').click();
   await expect(page.getByText('2,500 employees')).toBeVisible();
+  await expect(entry(page, 'Person 0')).toContainText('E0 · Acme');
 });

@@ -2,7 +2,7 @@ import { execFile } from 'node:child_process';
 import { promisify } from 'node:util';
 import writeWorkbook from 'write-excel-file/universal';
 import { createInstallation } from '../../dev/installation';
-import { chooseFile, entry, fillIn, pickBySearch, typedTariff } from '../support/admin';
+import { chooseFile, entry, fillIn, pickBySearch, sayWhose, typedTariff } from '../support/admin';
 import { test as base, expect, pickSite, signIn } from '../support/browser';
 import { fillClaim } from '../support/claim';
 import { button, cardOf, jobOf, saveBay } from '../support/desk';
@@ -55,6 +55,7 @@ test('the production build goes from create-organisation to a handover in Histor
     await entry(desk, 'Employees').click();
     await button(desk, 'Import roster').click();
     await chooseFile(desk, button(desk, 'Choose file'), 'staff.xlsx', await roster.arrayBuffer());
+    await sayWhose(desk);
     await button(desk, 'Import 1 change').click();
     await expect(entry(desk, 'Bo Chen')).toBeVisible();
     await button(desk, 'Back').click();

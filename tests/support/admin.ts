@@ -33,6 +33,12 @@ export async function chooseFile(page, opener, name, content) {
   await chooser.setFiles({ name, mimeType: 'application/octet-stream', buffer: Buffer.from(content) });
 }
 
+/** Answers a roster that has no company column. */
+export async function sayWhose(page, name = 'Several tenants, or none') {
+  await entry(page, 'Whose employees').click();
+  await page.getByRole('radio', { name }).click();
+}
+
 /** The standard tariff, as a manager would type it. */
 export const typedTariff = {
   'Tariff name': 'Day rate',

@@ -19,5 +19,5 @@ export const employeeSchema = employeeDetails.extend({
 });
 export type Employee = z.output<typeof employeeSchema>;
 
-/** Two codes name the same employee when their keys are equal. Leading zeros and separators count. */
+/** Within a tenant, two codes name one employee when their keys are equal. Leading zeros and separators count. */
 export const employeeCodeKey = (code: string) => asciiDigits(code).trim().toUpperCase();

@@ -45,7 +45,13 @@ export const tenantEndpoints = {
     method: 'post',
     path: '/tenants/:id/merge',
     summary: 'Give a tenant’s employees and charges to another, whose details and terms stand',
-    body: z.object({ intoId: id }),
+    body: z.object({
+      intoId: id,
+      joinDuplicates: z
+        .boolean()
+        .optional()
+        .describe('Whoever has the same id and name under both keeps the other’s record and badge'),
+    }),
     reply: tenantSchema,
   }),
   remove: endpoint({

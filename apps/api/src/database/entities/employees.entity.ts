@@ -32,6 +32,12 @@ export const EmployeeEntity = new EntitySchema<EmployeeRow>({
   relations: { organisation: belongsTo('Organisation', 'orgId'), tenant: belongsTo('Tenant', 'tenantId') },
   indices: [
     { name: 'employees_tenant', columns: ['tenantId'] },
-    ...migrationIndexes('employees_code', 'employees_badge', 'employees_by_name', 'employees_revision'),
+    ...migrationIndexes(
+      'employees_code',
+      'employees_former',
+      'employees_badge',
+      'employees_by_name',
+      'employees_revision',
+    ),
   ],
 });

@@ -16,6 +16,7 @@ import { Activity } from './1799280014500-activity';
 import { TaxDocuments } from './1799280016000-tax-documents';
 import { BankStatements } from './1799280017000-bank-statements';
 import { Tenants } from './1799280018000-tenants';
+import { EmployeeCodes } from './1799280019000-employee-codes';
 import { Passes } from './1799280020000-passes';
 import { Statements } from './1799280021000-statements';
 import { Guests } from './1799280023000-guests';
@@ -41,6 +42,7 @@ export const migrations = [
   TaxDocuments,
   BankStatements,
   Tenants,
+  EmployeeCodes,
   Passes,
   Statements,
   Guests,

@@ -1,12 +1,7 @@
-import {
-  type RosterField,
-  type RosterLayout,
-  rosterLimits,
-  searchKey,
-  type Translate,
-} from '@keystand/shared';
+import { type RosterField, type RosterLayout, rosterLimits, type Translate } from '@keystand/shared';
 import { columnFinder, keys, pairs } from '../../shared/tables/headings';
-import { readTable, sampleOf } from '../../shared/tables/read-table';
+import { readTable, sampleOf, type UploadedTable } from '../../shared/tables/read-table';
+import { isCode, isContract, plainMeaning } from './roster-statuses';
 
 const person = 'employee, emp, worker, staff, personnel, payroll, associate, person';
 const persona = 'de empleado, empleado, del empleado, de trabajador, de personal, de nómina';
@@ -30,7 +25,14 @@ const headings = {
   ],
   lastName: [
     ...pairs('last, family, sur, legal last, employee last', 'name, '),
-    ...keys('name (last), apellidos, apellido, primer apellido, apellido paterno'),
+    ...keys('name (last), apellidos, apellido, primer apellido, apellido paterno, apellido 1, 1er apellido'),
+    ...keys('paterno, first surname, surname 1, last name 1'),
+  ],
+  secondLastName: [
+    ...pairs('second, 2nd, maternal', 'last name, surname'),
+    ...keys(
+      'last name 2, surname 2, segundo apellido, apellido materno, apellido 2, 2º apellido, 2do apellido, materno',
+    ),
   ],
   company: [
     ...pairs('company, tenant, employer, organisation, organization', ', name'),
@@ -46,26 +48,6 @@ const headings = {
   ],
 };
 
-const activeWords = new Set(
-  keys(
-    ', active, a, current, employed, enabled, on leave, leave, leave of absence, probation, yes, y, true, 1, ' +
-      'activo, activa, alta, vigente, sí, s, verdadero',
-  ),
-);
-const inactiveWords = new Set(
-  keys(
-    'inactive, i, not active, terminated, left, leaver, former, resigned, retired, suspended, disabled, ' +
-      'no, n, false, 0, inactivo, inactiva, baja, cesado, jubilado, suspendido, falso',
-  ),
-);
-
-/** Whether a status says that the person still works there. A blank one does; a strange one is undefined. */
-export function isActive(status: string) {
-  const word = searchKey(status);
-  if (activeWords.has(word)) return true;
-  return inactiveWords.has(word) ? false : undefined;
-}
-
 function suggestColumns(cells: string[]): Record<RosterField, number> {
   const column = columnFinder(cells);
   const fullName = column(headings.fullName);
@@ -75,17 +57,31 @@ function suggestColumns(cells: string[]): Record<RosterField, number> {
     employeeCode: column(headings.employeeCode) || column(headings.qrPayload),
     name: fullName || column(lastName ? [...firstName, ...anyName] : [...anyName, ...firstName]),
     lastName,
+    secondLastName: lastName && column(headings.secondLastName),
     company: column(headings.company),
     qrPayload: column(headings.qrPayload),
     status: column(headings.status),
   };
 }
 
+/** Of the columns headed like a status, the one whose values say most plainly who has left. */
+function statusColumn({ outline, lines }: UploadedTable<RosterField>) {
+  const column = columnFinder(outline.columns.map(({ heading }) => heading));
+  const candidates = [...new Set(headings.status.map((name) => column([name])))].flatMap((position) => {
+    const values = sampleOf(
+      lines.filter(({ cells }) => cells[position - 1]),
+      position,
+    );
+    const plain = values.filter((value) => plainMeaning(value) !== null).length / values.length;
+    // “Status” also heads kinds of contract, and “Estado” provinces.
+    const isOther = values.some(isContract) || (position === column(keys('estado')) && !values.every(isCode));
+    return values.length === 0 || (plain === 0 && isOther) ? [] : { position, plain };
+  });
+  return candidates.sort((a, b) => b.plain - a.plain)[0]?.position ?? 0;
+}
+
 export function readRoster(bytes: Buffer, chosen: Partial<RosterLayout>, t: Translate) {
   const table = readTable({ limits: rosterLimits, suggestColumns }, bytes, chosen, t);
-  // “Status” and “Estado” also head columns of contract types and provinces.
-  const statuses = chosen.status ? [] : sampleOf(table.lines, table.layout.status);
-  if (statuses.length > 0 && statuses.every((value) => isActive(value) === undefined))
-    table.layout.status = 0;
+  table.layout.status = chosen.status ?? statusColumn(table);
   return table;
 }

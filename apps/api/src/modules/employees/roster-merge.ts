@@ -1,8 +1,5 @@
-import { employeeCodeKey, type EmployeeInput } from '@keystand/shared';
+import type { EmployeeInput } from '@keystand/shared';
 import type { EmployeeRow } from '../../database/entities/employees.entity';
-
-export const byCode = (rows: EmployeeRow[]) =>
-  new Map(rows.map((row) => [employeeCodeKey(row.employeeCode), row]));
 
 /** An employee with a roster's details. A blank cell erases nothing, and being listed verifies them. */
 export const merged = (known: EmployeeRow, person: EmployeeInput): EmployeeRow => ({

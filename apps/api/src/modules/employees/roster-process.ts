@@ -1,18 +1,22 @@
 import { join } from 'node:path';
-import { type Language, type RosterLayout, rosterLimits } from '@keystand/shared';
+import { type Language, type RosterChoices, rosterLimits } from '@keystand/shared';
 import type { Context } from '../../shared/context';
 import { readApart } from '../../shared/tables/read-apart';
 import { employeeBatches } from './employees.repository';
+import type { TenantNames } from './roster-match';
+import { findTenantNames } from './roster.repository';
 
 export interface RosterUpload {
   bytes: Buffer;
-  chosen: Partial<RosterLayout>;
+  chosen: RosterChoices;
+  tenants: TenantNames[];
   language: Language;
 }
 
 /** What importing a file would change. */
-export const previewRoster = ({ db }: Context, orgId: string, upload: RosterUpload) =>
-  readApart({
+export async function previewRoster({ db }: Context, orgId: string, file: Omit<RosterUpload, 'tenants'>) {
+  const upload: RosterUpload = { ...file, tenants: await findTenantNames(db.manager, orgId) };
+  return readApart({
     worker: join(__dirname, 'roster.worker'),
     limits: rosterLimits,
     upload,
@@ -21,3 +25,4 @@ export const previewRoster = ({ db }: Context, orgId: string, upload: RosterUplo
         for await (const batch of employeeBatches(snapshot, orgId)) await send(batch);
       }),
   });
+}

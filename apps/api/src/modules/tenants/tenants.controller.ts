@@ -20,7 +20,7 @@ export const update: Handler<Endpoints['update']> = ({ user, params, body }, con
   updateTenant(context, user, params.id, body);
 
 export const merge: Handler<Endpoints['merge']> = ({ user, params, body }, context) =>
-  mergeTenant(context, user, params.id, body.intoId);
+  mergeTenant(context, user, params.id, body);
 
 export const remove: Handler<Endpoints['remove']> = ({ user, params }, context) =>
   archiveTenant(context, user, params.id);

@@ -22,6 +22,7 @@ import { lockEmployees } from '../admin/admin.repository';
 import { adminWrite } from '../admin/admin.service';
 import { requireNoOpenVehicle } from '../vehicles/open-vehicles';
 import { readCommitments } from '../vehicles/validations.repository';
+import { type MergeInput, settleSharedCodes } from './shared-codes';
 import { countEmployees, findByName, forgetFormerName, hasRunningPass } from './tenants.repository';
 
 const tenantRecord = ({ orgId, linkSecret, mergedInto, archivedAt, ...tenant }: TenantRow): Tenant => tenant;
@@ -118,13 +119,19 @@ export const archiveTenant = (context: Context, user: Requester, id: string) =>
   });
 
 /** Stays keep the name and cover that they were validated under, and the database bills them to the successor. */
-export const mergeTenant = (context: Context, user: Requester, id: string, intoId: string) =>
+export const mergeTenant = (
+  context: Context,
+  user: Requester,
+  id: string,
+  { intoId, joinDuplicates }: MergeInput,
+) =>
   tenantWrite(context, user, 'update', async (manager) => {
     if (id === intoId) throw new Refusal('invalid');
     const successor = await findTenant(manager, user.orgId, intoId);
     if (await manager.existsBy(TenantEntity, { id, mergedInto: intoId })) return successor;
     const { name, formerNames } = await findTenant(manager, user.orgId, id);
 
+    await settleSharedCodes(manager, id, { intoId, joinDuplicates }, context.clock.now());
     await manager.update(EmployeeEntity, { tenantId: id }, { company: successor.name });
     await manager.update(TenantEntity, id, { ...closed(context), formerNames: [], mergedInto: intoId });
     await manager.update(TenantEntity, { mergedInto: id }, { mergedInto: intoId });

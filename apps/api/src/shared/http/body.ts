@@ -18,7 +18,7 @@ export function bodyParserFor(
   storage?: StorageEngine,
 ): RequestHandler | undefined {
   if (!upload) return body && (form ? formFields : json);
-  const limits = { fileSize: upload.maxBytes, files: 1, fields: 10, fieldSize: 4096 };
+  const limits = { fileSize: upload.maxBytes, files: 1, fields: 16, fieldSize: 8192 };
   const parse = multer({ limits, storage }).single(upload.field);
   return (req, res, next) =>
     parse(req, res, (error?: unknown) => {

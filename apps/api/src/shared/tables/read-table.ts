@@ -11,6 +11,8 @@ export interface TableLine {
   row: number;
   cells: string[];
   isHidden: boolean;
+  /** The number that a workbook holds in a column, however it shows it. */
+  bareNumber: (column: number) => string | undefined;
 }
 
 export interface UploadedTable<Field extends string> {
@@ -64,7 +66,14 @@ export function readTable<Field extends string>(
   const lines = sheet.rows.flatMap((cells, index) =>
     index + 1 < firstRow || isBlank(cells) || repeatsHeadings(cells)
       ? []
-      : [{ row: index + 1, cells: cells.map(tidy), isHidden: sheet.isRowHidden?.(index) ?? false }],
+      : [
+          {
+            row: index + 1,
+            cells: cells.map(tidy),
+            isHidden: sheet.isRowHidden?.(index) ?? false,
+            bareNumber: (column: number) => sheet.bareNumber?.(index, column - 1),
+          },
+        ],
   );
   if (lines.length > kind.limits.rows) throw refuseFile(t('tableFile.tooLarge', { ...kind.limits }));
   if (lines.length === 0 && sheets.length === 1) throw refuseFile(t('tableFile.empty'));

@@ -5,6 +5,8 @@ export interface Sheet {
   rows: string[][];
   isHidden?: boolean;
   isRowHidden?: (index: number) => boolean;
+  /** The number in a cell without its format, by indexes from 0. */
+  bareNumber?: (row: number, column: number) => string | undefined;
 }
 
 /** What sets one kind of uploaded table apart. */

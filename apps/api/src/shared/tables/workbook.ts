@@ -50,5 +50,9 @@ export function readWorkbook(content: Buffer | string): Sheet[] {
     rows: Array.from(Sheets[name]?.['!data'] ?? [], rowText),
     isHidden: Boolean(Workbook?.Sheets?.[position]?.Hidden),
     isRowHidden: (index) => Boolean(Sheets[name]?.['!rows']?.[index]?.hidden),
+    bareNumber(row, column) {
+      const value = Sheets[name]?.['!data']?.[row]?.[column]?.v;
+      return typeof value === 'number' ? String(value) : undefined;
+    },
   }));
 }

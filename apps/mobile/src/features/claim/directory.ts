@@ -5,6 +5,7 @@ import {
   employeeCodeKey,
   employeeEndpoints,
   emptyDirectory,
+  indexBy,
   updateDirectory,
   type Directory,
   type DirectoryEntry,
@@ -42,21 +43,21 @@ const employeeIn = ([id, employeeCode, name, company]: DirectoryEntry): KnownEmp
   company,
 });
 
-const codeIndexes = new WeakMap<Directory, Map<string, DirectoryEntry>>();
+const codeIndexes = new WeakMap<Directory, (key: string) => DirectoryEntry[]>();
 
 /** Built once for each revision, so that a keystroke is one look-up however large the roster is. */
 function indexCodes(orgId: string) {
   const directory = directoryOf(orgId).current();
   const index =
-    codeIndexes.get(directory) ??
-    new Map(directory.entries.map((entry) => [employeeCodeKey(entry[1]), entry]));
+    codeIndexes.get(directory) ?? indexBy(directory.entries, (entry) => [employeeCodeKey(entry[1])]);
   codeIndexes.set(directory, index);
   return index;
 }
 
-export function employeeWithCode(orgId: string, code: string) {
-  const entry = indexCodes(orgId).get(employeeCodeKey(code));
-  return entry ? employeeIn(entry) : null;
+/** One for each tenant that uses the code. */
+export function employeesWithCode(code: string) {
+  const orgId = useSession.getState().profile?.user.orgId;
+  return orgId ? indexCodes(orgId)(employeeCodeKey(code)).map(employeeIn) : [];
 }
 
 /** Null only where it is certain that nobody holds the badge. If the server cannot say, this throws. */

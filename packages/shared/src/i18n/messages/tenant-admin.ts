@@ -48,6 +48,18 @@ export const tenantAdmin = defineMessages({
       hint: 'Its employees and charges go to {{into}}, whose terms, details and link stand. This cannot be undone.',
       confirm: 'Merge',
       done: 'Merged into {{into}}',
+      twice: {
+        title_one: '1 person is under both',
+        title_other: '{{count, number}} people are under both',
+        hint: 'Each keeps their passes, and their badge from {{into}}. Their badge from {{name}} stops working: to keep that one, merge the other way round.',
+        confirm: 'Join and merge',
+      },
+      clash: {
+        title_one: '1 id belongs to two people',
+        title_other: '{{count, number}} ids belong to two people each',
+        hint: 'Nothing was merged: within a tenant, an id is one person’s. Change one of their ids or delete one, then merge again. Companies that number their staff separately should stay two tenants.',
+        confirm: 'Open Employees',
+      },
     },
     delete: 'Delete tenant',
     deleteHint:
@@ -100,6 +112,18 @@ export const tenantAdmin = defineMessages({
       hint: 'Sus empleados y cargos pasan a {{into}}, que conserva sus condiciones, datos y enlace. No se puede deshacer.',
       confirm: 'Fusionar',
       done: 'Fusionado con {{into}}',
+      twice: {
+        title_one: '1 persona figura en ambos',
+        title_other: '{{count, number}} personas figuran en ambos',
+        hint: 'Cada una conserva sus abonos y su credencial de {{into}}. La de {{name}} deja de funcionar: para conservarla, fusiona en sentido contrario.',
+        confirm: 'Unir y fusionar',
+      },
+      clash: {
+        title_one: '1 código es de dos personas',
+        title_other: '{{count, number}} códigos son de dos personas cada uno',
+        hint: 'No se fusionó nada: en un inquilino, cada código es de una sola persona. Cambia uno de los códigos o elimina a una, y vuelve a fusionar. Las empresas que numeran a su personal por separado deben seguir siendo dos inquilinos.',
+        confirm: 'Abrir Empleados',
+      },
     },
     delete: 'Eliminar inquilino',
     deleteHint:

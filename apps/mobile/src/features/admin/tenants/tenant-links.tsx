@@ -1,16 +1,13 @@
-import { type Tenant, tenantEndpoints } from '@keystand/shared';
-import { useMutation, useQuery } from '@tanstack/react-query';
+import type { Tenant } from '@keystand/shared';
+import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { Card } from '@/components/card';
 import { ListRow } from '@/components/list-row';
 import { PickerSheet } from '@/components/picker-sheet';
-import { api, errorText } from '@/lib/api';
-import { confirm } from '@/lib/confirm';
-import { goBack } from '@/lib/go-back';
 import { useTranslation } from '@/lib/i18n';
-import { toast } from '@/lib/toast';
-import { refreshAdmin, tenantsQuery } from '../queries';
+import { tenantsQuery } from '../queries';
 import { LinkSheet } from './link-sheet';
+import { useMerge } from './use-merge';
 
 /** What a saved tenant has besides its form. */
 export function TenantLinks({ tenant }: { tenant: Tenant }) {
@@ -18,27 +15,7 @@ export function TenantLinks({ tenant }: { tenant: Tenant }) {
   const [sheet, setSheet] = useState<'link' | 'merge'>();
   const others = useQuery(tenantsQuery).data?.filter(({ id }) => id !== tenant.id) ?? [];
   const close = () => setSheet(undefined);
-  const merge = useMutation({
-    mutationFn: (intoId: string) =>
-      api(tenantEndpoints.merge, { params: { id: tenant.id }, body: { intoId } }),
-    onError: (error) => toast(errorText(error), 'error'),
-    async onSuccess({ name }) {
-      await refreshAdmin();
-      toast(t('tenantAdmin.merge.done', { into: name }));
-      goBack();
-    },
-  });
-
-  async function askToMerge(intoId: string) {
-    const names = { name: tenant.name, into: others.find(({ id }) => id === intoId)?.name };
-    const isMeant = await confirm({
-      title: t('tenantAdmin.merge.question', names),
-      message: t('tenantAdmin.merge.hint', names),
-      confirmLabel: t('tenantAdmin.merge.confirm'),
-      danger: true,
-    });
-    if (isMeant) merge.mutate(intoId);
-  }
+  const { mergeInto, isMerging } = useMerge(tenant, others);
 
   return (
     <>
@@ -55,7 +32,7 @@ export function TenantLinks({ tenant }: { tenant: Tenant }) {
             tone="indigo"
             title={t('tenantAdmin.merge.title')}
             subtitle={t('tenantAdmin.merge.summary')}
-            disabled={merge.isPending}
+            disabled={isMerging}
             onPress={() => setSheet('merge')}
           />
         )}
@@ -67,7 +44,7 @@ export function TenantLinks({ tenant }: { tenant: Tenant }) {
         title={t('tenantAdmin.merge.title')}
         options={others.map(({ id, name }) => ({ value: id, label: name }))}
         value={null}
-        onChange={askToMerge}
+        onChange={mergeInto}
       />
     </>
   );

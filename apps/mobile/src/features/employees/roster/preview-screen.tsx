@@ -1,36 +1,45 @@
-import { rosterFields, type RosterLayout, type RosterPreview } from '@keystand/shared';
+import { type RosterAnswers, rosterFields, type RosterLayout, type RosterPreview } from '@keystand/shared';
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { View } from 'react-native';
 import { Button } from '@/components/button';
 import { EmptyState } from '@/components/empty-state';
 import { Notice } from '@/components/notice';
 import { ProgressBar } from '@/components/progress-bar';
 import { Screen } from '@/components/screen';
-import { RowList } from '@/features/admin/records/row-list';
+import { ToggleRow } from '@/components/toggle-row';
 import { ColumnFields } from '@/features/table-file/column-fields';
 import { type ChosenFile, FileCard } from '@/features/table-file/file-card';
 import { errorText } from '@/lib/api';
 import { confirm } from '@/lib/confirm';
 import { haptics } from '@/lib/haptics';
 import { useTranslation } from '@/lib/i18n';
-import { joined } from '@/lib/joined';
 import { toast } from '@/lib/toast';
-import { makeStyles } from '@/theme';
+import { useDebounced } from '@/lib/use-debounced';
+import { PreviewList } from './preview-list';
 import { PreviewSummary } from './preview-summary';
+import { StatusFields } from './status-fields';
 import { changeCount, useRosterImport } from './use-roster-import';
+import { WhoseFile } from './whose-file';
+
+const LEAVERS_NAMED = 5;
+/** Each answer sends the file again, so a name that is being typed waits for a pause. */
+const TYPING_PAUSE_MS = 500;
 
 export function PreviewScreen({ file, onChooseAnother }: ChosenFile) {
   const { t } = useTranslation();
-  const styles = useStyles();
   const [chosen, setChosen] = useState<Partial<RosterLayout>>({});
-  const { preview, importing, saved } = useRosterImport(file, chosen);
+  const [answers, setAnswers] = useState<RosterAnswers>({});
+  const answer = (given: RosterAnswers) => setAnswers({ ...answers, ...given });
+  const companyName = useDebounced(answers.companyName, TYPING_PAUSE_MS);
+  const { preview, importing, saved } = useRosterImport(file, { ...chosen, ...answers, companyName });
   const { data } = preview;
 
-  async function start({ changes, counts }: RosterPreview) {
+  async function start({ changes, counts, affected }: RosterPreview) {
+    const leavers = affected.flatMap(({ was, now }) => (now ? [] : was.name));
+    const names = leavers.slice(0, LEAVERS_NAMED).join(', ') + (leavers.length > LEAVERS_NAMED ? '…' : '.');
     const question = {
       title: t('roster.removeQuestion', { count: counts.removed }),
-      message: t('roster.removeHint'),
+      message: `${names} ${t('roster.removeHint')}`,
       confirmLabel: t('roster.removeConfirm'),
       danger: true,
     };
@@ -64,6 +73,19 @@ export function PreviewScreen({ file, onChooseAnother }: ChosenFile) {
     );
   }
 
+  const { layout, statuses, movable } = data;
+  const asksWhose = layout.employeeCode > 0 && layout.name > 0 && !layout.company;
+  const isUnanswered = asksWhose && answers.companyName === undefined;
+  const hasUnclearStatus = statuses.some(({ suggested }) => suggested === null);
+  const statusFields = (
+    <StatusFields
+      statuses={statuses}
+      said={answers.statuses}
+      onChange={(said) => answer({ statuses: said })}
+    />
+  );
+  const action = total > 0 ? t('roster.apply', { count: total }) : t('roster.nothingToApply');
+
   return (
     <Screen
       title={t('roster.title')}
@@ -75,41 +97,42 @@ export function PreviewScreen({ file, onChooseAnother }: ChosenFile) {
             message={importing.error && t('roster.stopped', { cause: errorText(importing.error) })}
           />
           <Button
-            label={total > 0 ? t('roster.apply', { count: total }) : t('roster.nothingToApply')}
-            busy={preview.isFetching}
-            disabled={total === 0}
+            label={isUnanswered ? t('roster.whose.first') : action}
+            busy={preview.isFetching || companyName !== answers.companyName}
+            disabled={total === 0 || isUnanswered || preview.isPlaceholderData}
             onPress={() => start(data)}
           />
         </>
       }
     >
-      <RowList
-        data={data.problems}
-        toRow={({ row, who, cause }) => ({
-          id: String(row),
-          title: joined([t('tableFile.rowNumber', { row }), who]),
-          subtitle: cause,
-        })}
-        ListHeaderComponent={
-          <View style={styles.header}>
-            {fileCard}
-            <ColumnFields
-              fields={rosterFields}
-              labelOf={(field) =>
-                t(field === 'name' && data.layout.lastName ? 'roster.firstName' : `roster.field.${field}`)
-              }
-              preview={data}
-              chosen={chosen}
-              onChange={setChosen}
-            />
-            <PreviewSummary preview={data} />
-          </View>
-        }
-      />
+      <PreviewList preview={isUnanswered ? undefined : data}>
+        {fileCard}
+        {asksWhose && (
+          <WhoseFile company={answers.companyName} onChange={(name) => answer({ companyName: name })} />
+        )}
+        {hasUnclearStatus && statusFields}
+        {movable > 0 && (
+          <ToggleRow
+            label={t('roster.moves', { count: movable })}
+            hint={t('roster.movesHint')}
+            value={answers.moves ?? true}
+            onChange={(moves) => answer({ moves })}
+          />
+        )}
+        <ColumnFields
+          fields={rosterFields.filter(
+            (field) => field !== 'secondLastName' || layout.lastName || layout[field],
+          )}
+          labelOf={(field) =>
+            t(field === 'name' && layout.lastName ? 'roster.firstName' : `roster.field.${field}`)
+          }
+          preview={data}
+          chosen={chosen}
+          onChange={setChosen}
+        />
+        {!hasUnclearStatus && statusFields}
+        {!isUnanswered && <PreviewSummary preview={data} />}
+      </PreviewList>
     </Screen>
   );
 }
-
-const useStyles = makeStyles(({ space }) => ({
-  header: { gap: space.md, paddingHorizontal: space.md, paddingBottom: space.sm },
-}));

@@ -1,16 +1,16 @@
 import type { RosterPreview } from '@keystand/shared';
 import { Card } from '@/components/card';
-import { ListRow } from '@/components/list-row';
 import { Notice } from '@/components/notice';
 import { Section } from '@/components/section';
 import { ValueRow } from '@/components/value-row';
 import { useTranslation } from '@/lib/i18n';
-import { joined } from '@/lib/joined';
 import { useFormat } from '@/lib/use-format';
 
 const outcomes = [
   ['added', 'success'],
   ['updated', 'text'],
+  ['moved', 'text'],
+  ['badge', 'warning'],
   ['unchanged', 'text'],
   ['removed', 'danger'],
   ['inactive', 'text'],
@@ -20,45 +20,33 @@ const outcomes = [
 export function PreviewSummary({ preview }: { preview: RosterPreview }) {
   const { t } = useTranslation();
   const { locale } = useFormat();
-  const { layout, examples, problems, hiddenRows } = preview;
-  const counts = { ...preview.counts, problems: problems.length };
+  const { layout, affected, problems, hiddenRows } = preview;
+  const moved = affected.filter(({ outcome }) => outcome === 'moved').length;
+  const counts = {
+    ...preview.counts,
+    updated: preview.counts.updated - moved,
+    moved,
+    badge: affected.filter(({ replacesBadge }) => replacesBadge).length,
+    problems: problems.length,
+  };
 
   if (!layout.employeeCode || !layout.name) return <Notice message={t('roster.pickColumns')} />;
   return (
-    <>
-      <Section title={t('roster.preview')}>
-        <Card>
-          {outcomes
-            .filter(([outcome]) => outcome === 'added' || counts[outcome] > 0)
-            .map(([outcome, colour]) => (
-              <ValueRow
-                key={outcome}
-                label={t(`roster.count.${outcome}`)}
-                value={counts[outcome].toLocaleString(locale)}
-                colour={colour}
-              />
-            ))}
-        </Card>
-        {hiddenRows > 0 && <Notice message={t('roster.hiddenRows', { count: hiddenRows })} />}
-      </Section>
-      {examples.length > 0 && (
-        <Section title={t('roster.examples')}>
-          <Card divided>
-            {examples.map((person) => (
-              <ListRow
-                key={person.employeeCode}
-                title={person.name}
-                subtitle={joined([person.employeeCode, person.company])}
-              />
-            ))}
-          </Card>
-        </Section>
-      )}
-      {problems.length > 0 && (
-        <Section title={t('roster.problems')}>
-          <Notice kind="warning" message={t('roster.problemsHint')} />
-        </Section>
-      )}
-    </>
+    <Section title={t('roster.preview')}>
+      <Card>
+        {outcomes
+          .filter(([outcome]) => outcome === 'added' || counts[outcome] > 0)
+          .map(([outcome, colour]) => (
+            <ValueRow
+              key={outcome}
+              label={t(`roster.count.${outcome}`)}
+              value={counts[outcome].toLocaleString(locale)}
+              colour={colour}
+            />
+          ))}
+      </Card>
+      {hiddenRows > 0 && <Notice message={t('roster.hiddenRows', { count: hiddenRows })} />}
+      {problems.length > 0 && <Notice kind="warning" message={t('roster.problemsHint')} />}
+    </Section>
   );
 }

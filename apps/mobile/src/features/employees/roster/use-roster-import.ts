@@ -1,8 +1,8 @@
 import {
   rosterBatches,
   type RosterChanges,
+  type RosterChoices,
   rosterEndpoints,
-  type RosterLayout,
   rosterLimits,
 } from '@keystand/shared';
 import { useMutation } from '@tanstack/react-query';
@@ -13,7 +13,7 @@ import { api } from '@/lib/api';
 
 export const changeCount = ({ people, leavers }: RosterChanges) => people.length + leavers.length;
 
-export function useRosterImport(file: TableFile, chosen: Partial<RosterLayout>) {
+export function useRosterImport(file: TableFile, chosen: RosterChoices) {
   const [saved, setSaved] = useState(0);
 
   const preview = useTablePreview(file, rosterLimits, chosen, (options) =>
