@@ -640,6 +640,7 @@ components:
             - currency_fixed
             - last_manager
             - organisation_required
+            - ticket_replaced
             - too_large
             - too_many_requests
             - pin_locked
@@ -1184,6 +1185,7 @@ components:
             - accept_sighting
             - dismiss_sighting
             - complain
+            - name_collector
             - continue_stay
             - erase
             - validate
@@ -1300,6 +1302,17 @@ components:
                 - at_desk
             note:
               type: string
+            collector:
+              type: string
+              description: Who collects without a token
+            proof:
+              type: string
+              enum:
+                - ticket
+                - badge
+                - phone
+                - document
+                - none
             tenantName:
               type: string
             stayId:
@@ -2457,6 +2470,9 @@ components:
         - object
         - 'null'
       properties:
+        collector:
+          type: string
+          description: Who collected a car without its token
         previousPlate:
           type: string
         correctedPlate:
@@ -2485,6 +2501,28 @@ components:
           description: The bank’s reference for it
         tenantName:
           type: string
+        token:
+          type:
+            - string
+            - 'null'
+          description: On an extra key
+        keyHook:
+          type:
+            - string
+            - 'null'
+          description: Where a key was, or should have been
+        handedOverAt:
+          type: string
+          description: When an extra key’s car was handed over
+        cashierId:
+          type:
+            - string
+            - 'null'
+          format: uuid
+          description: Who handed it over; null for the bank
+        otherStays:
+          type: integer
+          description: How many other stays an extra key fits about as well
         vehicleIds:
           type: array
           items:
@@ -4350,6 +4388,10 @@ paths:
                   type: string
                   format: uuid
                   description: Another of the site’s services, whose tariff then prices the whole stay
+                ticketSecret:
+                  type: string
+                  pattern: ^[\w-]{22,64}$
+                  description: Random; replaces the guest’s link, and ends the old one
               required:
                 - expectedVersion
       responses:
@@ -6402,6 +6444,102 @@ paths:
                 - reason
                 - expectedVersion
                 - pin
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  success:
+                    type: boolean
+                    enum:
+                      - true
+                  data:
+                    $ref: '#/components/schemas/Vehicle'
+                required:
+                  - success
+                  - data
+        default:
+          description: Failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Failure'
+  /vehicles/{id}/collector:
+    post:
+      tags:
+        - vehicles
+      summary: Record who collects a car without its token. With no proof, or wrong digits, and no PIN, it is flagged
+      description: 'Roles: supervisor, manager'
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+        - schema:
+            type: string
+            description: A repeat gets the first answer
+          required: false
+          description: A repeat gets the first answer
+          name: Idempotency-Key
+          in: header
+        - schema:
+            type: string
+            format: uuid
+            description: The colleague whose queued command this is
+          required: false
+          description: The colleague whose queued command this is
+          name: On-Behalf-Of
+          in: header
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                name:
+                  type: string
+                  minLength: 1
+                  maxLength: 100
+                  description: Who collects the car
+                proof:
+                  type: string
+                  enum:
+                    - ticket
+                    - badge
+                    - phone
+                    - document
+                    - none
+                digits:
+                  type:
+                    - string
+                    - 'null'
+                  maxLength: 20
+                  description: 'For `phone`: at least the last four of the claim’s number. Never stored'
+                note:
+                  type:
+                    - string
+                    - 'null'
+                  maxLength: 300
+                  description: For `none`, unless a manager gives their PIN
+                occurredAt:
+                  type: string
+                  format: date-time
+                pin:
+                  type: string
+                approverId:
+                  type:
+                    - string
+                    - 'null'
+                  format: uuid
+              required:
+                - name
+                - proof
       responses:
         '200':
           description: Success
@@ -10522,6 +10660,224 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Failure'
+  /sites/{id}/key-checks:
+    post:
+      tags:
+        - sites
+      summary: Record a check of a site’s keys. Missing and extra ones go to Review
+      description: 'Roles: supervisor, manager'
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+        - schema:
+            type: string
+            description: A repeat gets the first answer
+          required: false
+          description: A repeat gets the first answer
+          name: Idempotency-Key
+          in: header
+        - schema:
+            type: string
+            format: uuid
+            description: The colleague whose queued command this is
+          required: false
+          description: The colleague whose queued command this is
+          name: On-Behalf-Of
+          in: header
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                id:
+                  type: string
+                  format: uuid
+                  description: Made by the caller, so that a repeat changes nothing
+                startedAt:
+                  type: string
+                  format: date-time
+                finishedAt:
+                  type: string
+                  format: date-time
+                found:
+                  type: array
+                  items:
+                    type: string
+                    format: uuid
+                  maxItems: 5000
+                  description: The stays whose keys were ticked
+                missing:
+                  type: array
+                  items:
+                    type: object
+                    properties:
+                      id:
+                        type: string
+                        format: uuid
+                      lastEventAt:
+                        type: string
+                        format: date-time
+                    required:
+                      - id
+                      - lastEventAt
+                  maxItems: 5000
+                  description: The stays whose keys should have been there, each as the checker knew it
+                extra:
+                  type: array
+                  items:
+                    type: object
+                    properties:
+                      token:
+                        type:
+                          - string
+                          - 'null'
+                        maxLength: 8
+                      keyHook:
+                        type:
+                          - string
+                          - 'null'
+                        maxLength: 8
+                      at:
+                        type: string
+                        format: date-time
+                    required:
+                      - at
+                  maxItems: 200
+              required:
+                - id
+                - startedAt
+                - finishedAt
+                - found
+                - missing
+                - extra
+      responses:
+        '201':
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  success:
+                    type: boolean
+                    enum:
+                      - true
+                  data:
+                    type: object
+                    properties:
+                      id:
+                        type: string
+                        format: uuid
+                      siteId:
+                        type: string
+                        format: uuid
+                      checkedBy:
+                        type: string
+                        format: uuid
+                      checkedByName:
+                        type: string
+                        description: Empty for a deleted account
+                      finishedAt:
+                        type: string
+                        format: date-time
+                      found:
+                        type: integer
+                      missing:
+                        type: integer
+                      extra:
+                        type: integer
+                    required:
+                      - id
+                      - siteId
+                      - checkedBy
+                      - checkedByName
+                      - finishedAt
+                      - found
+                      - missing
+                      - extra
+                required:
+                  - success
+                  - data
+        default:
+          description: Failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Failure'
+    get:
+      tags:
+        - sites
+      summary: A site’s last 30 key checks, the latest first
+      description: 'Roles: supervisor, manager'
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  success:
+                    type: boolean
+                    enum:
+                      - true
+                  data:
+                    type: array
+                    items:
+                      type: object
+                      properties:
+                        id:
+                          type: string
+                          format: uuid
+                        siteId:
+                          type: string
+                          format: uuid
+                        checkedBy:
+                          type: string
+                          format: uuid
+                        checkedByName:
+                          type: string
+                          description: Empty for a deleted account
+                        finishedAt:
+                          type: string
+                          format: date-time
+                        found:
+                          type: integer
+                        missing:
+                          type: integer
+                        extra:
+                          type: integer
+                      required:
+                        - id
+                        - siteId
+                        - checkedBy
+                        - checkedByName
+                        - finishedAt
+                        - found
+                        - missing
+                        - extra
+                required:
+                  - success
+                  - data
+        default:
+          description: Failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Failure'
   /lobby/{secret}:
     get:
       tags:
@@ -12303,6 +12659,9 @@ paths:
               - sent_for_author
               - left_site
               - complaint
+              - key_missing
+              - key_extra
+              - no_proof
               - tenant_over_limit
               - validation_refused
               - validation_queried
@@ -12337,6 +12696,9 @@ paths:
               - sent_for_author
               - left_site
               - complaint
+              - key_missing
+              - key_extra
+              - no_proof
               - tenant_over_limit
               - validation_refused
               - validation_queried
@@ -12407,6 +12769,9 @@ paths:
                                 - sent_for_author
                                 - left_site
                                 - complaint
+                                - key_missing
+                                - key_extra
+                                - no_proof
                                 - tenant_over_limit
                                 - validation_refused
                                 - validation_queried
@@ -12475,6 +12840,11 @@ paths:
                                 - string
                                 - 'null'
                               description: Empty for a deleted account
+                            cashierName:
+                              type:
+                                - string
+                                - 'null'
+                              description: Who handed over an extra key’s car
                             approverName:
                               type:
                                 - string
@@ -12611,6 +12981,7 @@ paths:
                             - timezone
                             - byName
                             - closedByName
+                            - cashierName
                             - approverName
                             - own
                             - forAnotherManager
@@ -12689,6 +13060,9 @@ paths:
                                 - sent_for_author
                                 - left_site
                                 - complaint
+                                - key_missing
+                                - key_extra
+                                - no_proof
                                 - tenant_over_limit
                                 - validation_refused
                                 - validation_queried
@@ -12811,6 +13185,9 @@ paths:
                           - sent_for_author
                           - left_site
                           - complaint
+                          - key_missing
+                          - key_extra
+                          - no_proof
                           - tenant_over_limit
                           - validation_refused
                           - validation_queried
@@ -12879,6 +13256,11 @@ paths:
                           - string
                           - 'null'
                         description: Empty for a deleted account
+                      cashierName:
+                        type:
+                          - string
+                          - 'null'
+                        description: Who handed over an extra key’s car
                       approverName:
                         type:
                           - string
@@ -13015,6 +13397,7 @@ paths:
                       - timezone
                       - byName
                       - closedByName
+                      - cashierName
                       - approverName
                       - own
                       - forAnotherManager
@@ -13107,6 +13490,9 @@ paths:
                             - sent_for_author
                             - left_site
                             - complaint
+                            - key_missing
+                            - key_extra
+                            - no_proof
                             - tenant_over_limit
                             - validation_refused
                             - validation_queried
@@ -13175,6 +13561,11 @@ paths:
                             - string
                             - 'null'
                           description: Empty for a deleted account
+                        cashierName:
+                          type:
+                            - string
+                            - 'null'
+                          description: Who handed over an extra key’s car
                         approverName:
                           type:
                             - string
@@ -13311,6 +13702,7 @@ paths:
                         - timezone
                         - byName
                         - closedByName
+                        - cashierName
                         - approverName
                         - own
                         - forAnotherManager

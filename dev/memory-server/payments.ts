@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import {
+  type Approval,
+  collectorEndpoint,
   begin,
   confirmByHand,
   deskPaymentOf,
@@ -14,7 +16,7 @@ import { runCommand } from './commands';
 import { found, type Memory } from './memory';
 import type { Serve } from './serve';
 
-/** Cash, QR payments and skips. */
+/** Cash, QR payments and what takes a PIN. */
 export function servePayments(serve: Serve, memory: Memory) {
   const { codes, now } = memory;
   const approvers = memory.users.flatMap(({ id, name, pinHash }) => (pinHash ? { id, name, pinHash } : []));
@@ -69,12 +71,23 @@ export function servePayments(serve: Serve, memory: Memory) {
 
   serve(skipEndpoints.approvers, () => approvers.map(({ id, name }) => ({ id, name })));
 
-  serve(skipEndpoints.skip, async (call) => {
-    const { approverId, pin, reason, note } = call.body;
+  async function approverOf({ approverId, pin }: Approval) {
     if (!approverId && approvers.length > 1) throw new Refusal('approver_required');
     const approver = approvers.find(({ id }) => id === (approverId ?? id));
     if (!approver || !(await bcrypt.compare(pin, approver.pinHash))) throw new Refusal('approval_refused');
-    const command = { action: 'skip', reason, note, approvedBy: approver.id } as const;
+    return approver.id;
+  }
+
+  serve(collectorEndpoint, async (call) => {
+    const { pin, approverId, occurredAt, ...collector } = call.body;
+    const approvedBy = pin && (await approverOf({ pin, approverId }));
+    const command = { action: 'name_collector', ...collector, approvedBy } as const;
+    return runCommand(memory, call, call.params.id, { occurredAt, command });
+  });
+
+  serve(skipEndpoints.skip, async (call) => {
+    const { reason, note } = call.body;
+    const command = { action: 'skip', reason, note, approvedBy: await approverOf(call.body) } as const;
     return runCommand(memory, call, call.params.id, { ...call.body, command });
   });
 }

@@ -47,6 +47,9 @@ test('nothing of the guest is left in any table, file, suggestion, export or rep
     stand.payCash(await stand.arrive(await dataOf(stand.move(corrected, 'release_requested')))),
   );
   await dataOf(supervisor.post(`/vehicles/${claim.id}/complaints`, { note: 'Mr Quux saw a scratch' }));
+  await dataOf(
+    supervisor.post(`/vehicles/${claim.id}/collector`, { name: 'Ida Quux', proof: 'none', note: 'Mrs Quux' }),
+  );
   await books.skip(await stand.arrive(await books.due(zeb)), { reason: 'Other', note: 'Quux is a friend' });
   const { currentPin: pin } = await provenPin(server, manager);
   await dataOf(
@@ -57,7 +60,7 @@ test('nothing of the guest is left in any table, file, suggestion, export or rep
       pin,
     }),
   );
-  await server.db.query(`UPDATE flags SET detail = '{"note": "Quux again"}'`);
+  await server.db.query(`UPDATE flags SET detail = '{"note": "Quux again"}' WHERE detail IS NULL`);
   await closeReview('Rang Quux');
   const other = await stand.read(await stand.vehicleIn('handed_over', { minutesAgo: 40 }));
   const today = server.clock.now().slice(0, 10);

@@ -11,6 +11,7 @@ import { erasuresRoutes } from './modules/erasures/erasures.routes';
 import { guestRoutes } from './modules/guest/guest.routes';
 import { healthRoutes } from './modules/health/health.routes';
 import { historyRoutes } from './modules/history/history.routes';
+import { keyChecksRoutes } from './modules/key-checks/key-checks.routes';
 import { lobbyRoutes } from './modules/lobby/lobby.routes';
 import { organisationsRoutes } from './modules/organisations/organisations.routes';
 import { passesRoutes } from './modules/passes/passes.routes';
@@ -51,6 +52,7 @@ export const routes = [
   ...guestRoutes,
   ...healthRoutes,
   ...historyRoutes,
+  ...keyChecksRoutes,
   ...lobbyRoutes,
   ...organisationsRoutes,
   ...passesRoutes,

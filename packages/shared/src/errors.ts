@@ -75,6 +75,7 @@ export const errorStatus: Record<ErrorCode, number> = {
   currency_fixed: 409,
   last_manager: 409,
   organisation_required: 409,
+  ticket_replaced: 410,
   too_large: 413,
   too_many_requests: 429,
   pin_locked: 429,

@@ -17,6 +17,7 @@ export * from './guest';
 export * from './history';
 export * from './html';
 export * from './i18n';
+export * from './keys';
 export * from './ledger';
 export * from './lists';
 export * from './money';

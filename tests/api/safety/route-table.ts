@@ -10,6 +10,7 @@ import { bankStatementRoutes } from './bank-statement-routes';
 import { checkOutRoutes } from './check-out-routes';
 import { passRoutes } from './pass-routes';
 import { floorRoutes } from './floor-routes';
+import { keyRoutes } from './key-routes';
 import { plateRoutes } from './plate-routes';
 import { statementRoutes } from './statement-routes';
 import { taxRoutes } from './tax-routes';
@@ -93,6 +94,7 @@ export const routeTable = {
   ...activityRoutes,
   ...bankStatementRoutes,
   ...checkOutRoutes,
+  ...keyRoutes,
   ...floorRoutes,
   ...plateRoutes,
   ...statementRoutes,

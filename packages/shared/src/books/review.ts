@@ -15,6 +15,7 @@ const reviewItemSchema = flagSchema.extend({
   timezone: z.string(),
   byName: staffName.nullable(),
   closedByName: staffName.nullable(),
+  cashierName: staffName.nullable().describe('Who handed over an extra key’s car'),
   approverName: staffName.nullable(),
   own: z.boolean().describe('It is about your own doing or, once closed, that of whoever closed it'),
   forAnotherManager: z.boolean().describe('It is your own, and there is a manager who had no part in it'),

@@ -3,6 +3,7 @@ import { type ApprovedSkip, handOver, skipPayment } from '../payments/settle';
 import type { Tariff } from '../sites/records';
 import type { Sponsor } from '../tenants/records';
 import { addValidation, dropValidation, keepStepsCurrent } from '../tenants/validations';
+import { type Collector, nameCollector } from './collector';
 import { correct, type Correction } from './details';
 import { stateAfter } from './lifecycle';
 import { begin, flagIf, type Outcome, record, type Stamp } from './outcome';
@@ -20,6 +21,7 @@ export type VehicleCommand =
   | { action: 'report_sighting'; sighting: Sighting }
   | { action: 'accept_sighting' | 'dismiss_sighting' }
   | { action: 'complain'; note: string }
+  | ({ action: 'name_collector' } & Collector)
   | { action: 'validate'; sponsor: Sponsor }
   | { action: 'remove_validation'; tenantId: string }
   | { action: 'hand_over'; startedAt?: string }
@@ -71,6 +73,8 @@ export function applyCommand(vehicle: Vehicle, command: VehicleCommand, stamp: S
       return step(command.action, { sighting: null });
     case 'complain':
       return flagIf(true, step(command.action, {}, { note: command.note }), { kind: 'complaint' });
+    case 'name_collector':
+      return nameCollector(outcome, command);
     case 'early_return':
       return returnEarly(outcome, command.reason);
     case 'correct':

@@ -77,7 +77,8 @@ function checkCommand(vehicle: Vehicle, command: VehicleCommand, facts: CommandF
       throw new Refusal('illegal_move');
     checkCustomerType(changes.serviceId ? { ...vehicle, ...changes } : changes, facts.customerTypes);
   }
-  if (command.action === 'complain' && !isRecent(vehicle, at)) throw new Refusal('illegal_move');
+  if ((command.action === 'complain' || command.action === 'name_collector') && !isRecent(vehicle, at))
+    throw new Refusal('illegal_move');
   if (command.action === 'hand_over') {
     const { totalMinor, owedMinor } = billAt(vehicle, pricingMoment(vehicle, command.startedAt, at));
     if (owedMinor > 0) throw new Refusal('payment_due', { totalMinor, owedMinor });

@@ -21,7 +21,7 @@ export type ResolvedDetails = VehicleDetails & {
   pass?: Vehicle['pass'];
 };
 
-export type Correction = Partial<ResolvedDetails & Pick<Vehicle, 'serviceId'>>;
+export type Correction = Partial<ResolvedDetails & Pick<Vehicle, 'serviceId'> & { ticketSecret: string }>;
 
 export function detailFields(details: ResolvedDetails) {
   const { token, plate, make, colour, keyHook, customerType } = details;
@@ -64,7 +64,8 @@ export function detailsOf(vehicle: Vehicle): ResolvedDetails {
 }
 
 function fieldsAfter(vehicle: Vehicle, { serviceId = vehicle.serviceId, ...changes }: Correction) {
-  const fields = { ...detailFields({ ...detailsOf(vehicle), ...changes }), serviceId };
+  const ticketSecret = changes.ticketSecret ?? vehicle.ticketSecret;
+  const fields = { ...detailFields({ ...detailsOf(vehicle), ...changes }), serviceId, ticketSecret };
   const names = Object.keys(fields) as (keyof typeof fields)[];
   return { fields, changed: names.filter((name) => fields[name] !== vehicle[name]) };
 }
@@ -81,9 +82,9 @@ export function changedDetails(vehicle: Vehicle, details: Correction): Correctio
 
 const FINDS_THE_CAR = ['plate', 'make', 'colour', 'keyHook'];
 
-/** The handover fixes the token and the customer. What a driver finds the car by can be corrected until it arrives. */
+/** The handover fixes the token and the customer. The ticket, and what a driver finds the car by, can change until it arrives. */
 export const isCorrectable = ({ state }: Vehicle, field: string) =>
-  state !== 'handed_over' || FINDS_THE_CAR.includes(field);
+  state !== 'handed_over' || field === 'ticketSecret' || FINDS_THE_CAR.includes(field);
 
 export function checkCustomerType({ customerType }: Partial<VehicleDetails>, taken: CustomerType[]) {
   if (customerType && !taken.includes(customerType)) throw new Refusal('customer_type_not_taken');

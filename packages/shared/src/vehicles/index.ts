@@ -1,5 +1,6 @@
 export * from './another-car';
 export * from './claim';
+export * from './collector';
 export * from './commands';
 export * from './continuation';
 export * from './decide';

@@ -83,6 +83,7 @@ export const detailChangesInput = detailInputs.partial().extend({
   serviceId: id
     .optional()
     .describe('Another of the site’s services, whose tariff then prices the whole stay'),
+  ticketSecret: ticketSecret.optional().describe('Random; replaces the guest’s link, and ends the old one'),
 });
 
 /** Parsing fills in defaults, which must not overwrite the fields that a correction left out. */

@@ -58,6 +58,7 @@ const lifecycle = {
   accept_sighting: answerSighting,
   dismiss_sighting: answerSighting,
   complain: { moves: keeping('handed_over') },
+  name_collector: { moves: keeping(...vehicleStates) },
   continue_stay: { moves: keeping('handed_over'), when: ({ continuedAs }) => !continuedAs },
   validate: { moves: keeping(...openStates), when: ({ validation }) => !validation },
   // An employer is taken off by correcting who the customer is.

@@ -19,6 +19,8 @@ export type EarlyReturnReason = (typeof earlyReturnReasons)[number];
 export const badgeEntry = z.enum(['scanned', 'typed']).describe('How the desk named the employee');
 export type BadgeEntry = z.output<typeof badgeEntry>;
 
+export const collectorProofs = ['ticket', 'badge', 'phone', 'document', 'none'] as const;
+
 const text = z.string().nullable();
 
 /** Where someone left a car, told after their step had lost a race. It is in a bay, or has a `fetchStatus`. */
@@ -126,6 +128,7 @@ const eventKinds = [
   'accept_sighting',
   'dismiss_sighting',
   'complain',
+  'name_collector',
   'continue_stay',
   'erase',
   'validate',
@@ -165,6 +168,8 @@ export const stateEventSchema = z.object({
       badge: badgeEntry,
       fetchStatus: z.enum(fetchStatuses),
       note: z.string(),
+      collector: z.string().describe('Who collects without a token'),
+      proof: z.enum(collectorProofs),
       tenantName: z.string(),
       stayId: id.describe('The linked stay'),
     })

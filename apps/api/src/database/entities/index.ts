@@ -9,6 +9,7 @@ import { CommandEntity } from './commands.entity';
 import { EmployeeEntity } from './employees.entity';
 import { ErasureEntity } from './erasures.entity';
 import { FlagEntity } from './flags.entity';
+import { KeyCheckEntity } from './key-checks.entity';
 import { OrganisationEntity } from './organisations.entity';
 import { PassEntity } from './passes.entity';
 import { PastSetupEntity } from './past-setups.entity';
@@ -16,6 +17,7 @@ import { PaymentCodeEntity } from './payment-codes.entity';
 import { PaymentEntity } from './payments.entity';
 import { PhotoEntity } from './photos.entity';
 import { PrivateLinkEntity } from './private-links.entity';
+import { ReplacedTicketEntity } from './replaced-tickets.entity';
 import { ServiceEntity } from './services.entity';
 import { ShownJobEntity } from './shown-jobs.entity';
 import { SiteEntity } from './sites.entity';
@@ -38,6 +40,7 @@ export const entities = [
   EmployeeEntity,
   ErasureEntity,
   FlagEntity,
+  KeyCheckEntity,
   OrganisationEntity,
   PassEntity,
   PastSetupEntity,
@@ -45,6 +48,7 @@ export const entities = [
   PaymentEntity,
   PhotoEntity,
   PrivateLinkEntity,
+  ReplacedTicketEntity,
   ServiceEntity,
   SessionEntity,
   SignInCodeEntity,

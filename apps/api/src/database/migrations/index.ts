@@ -22,6 +22,7 @@ import { Statements } from './1799280021000-statements';
 import { Guests } from './1799280023000-guests';
 import { Floor } from './1799280024000-floor';
 import { LeakChecks } from './1799280026000-leak-checks';
+import { Keys } from './1799280027000-keys';
 
 export const migrations = [
   Accounts,
@@ -48,4 +49,5 @@ export const migrations = [
   Guests,
   Floor,
   LeakChecks,
+  Keys,
 ];

@@ -61,8 +61,8 @@ const ERASE = `
       pass = pass || jsonb_build_object('id', id)
     WHERE id = ANY($1)
   ), timelines AS (
-    UPDATE state_events SET detail = detail - '{note,previousPlate}'::text[]
-    WHERE "vehicleId" = ANY($1) AND detail ?| '{note,previousPlate}'
+    UPDATE state_events SET detail = detail - '{note,collector,previousPlate}'::text[]
+    WHERE "vehicleId" = ANY($1) AND detail ?| '{note,collector,previousPlate}'
   ), money AS (
     UPDATE payments SET note = '' WHERE "vehicleId" = ANY($1) AND note <> ''
   ), reviews AS (

@@ -8,6 +8,7 @@ import {
   ticketSecret,
   type Vehicle,
 } from '@keystand/shared';
+import { ReplacedTicketEntity } from '../../database/entities/replaced-tickets.entity';
 import type { Context } from '../../shared/context';
 import type { Closure } from '../../shared/page/closed-page';
 import { isWithinPageLimits } from '../../shared/page/limits';
@@ -37,10 +38,10 @@ export async function openTicket(
 }
 
 export async function readTicket(context: Context, secret: string): Promise<Ticket | Closure> {
-  const found = await findTicketHolder(context.db.manager, secret);
-  if (!found) return 'inactive';
-  const { vehicle } = found;
   const { manager } = context.db;
+  const found = await findTicketHolder(manager, secret);
+  if (!found) return (await manager.existsBy(ReplacedTicketEntity, { secret })) ? 'replaced' : 'inactive';
+  const { vehicle } = found;
   const now = context.clock.now();
   if (!isRecent(vehicle, now)) return 'expired';
   // Before the release, the page needs only the vehicle's own sums.

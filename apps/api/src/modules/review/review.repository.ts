@@ -4,16 +4,16 @@ import { FlagEntity } from '../../database/entities/flags.entity';
 import type { Requester } from '../../shared/access';
 import { readCursor } from '../../shared/paging';
 
-/** Whose doing a flag is about. Recording a guest's complaint is not causing it. */
+/** Whose doing a flag is about. Recording a guest's complaint, or a stray key, is not causing it. */
 const PARTIES = `array_remove(ARRAY[
-  CASE WHEN flag.kind <> 'complaint' THEN flag."byUserId" END,
+  CASE WHEN flag.kind NOT IN ('complaint', 'key_missing', 'key_extra') THEN flag."byUserId" END, cashier.id,
   CASE WHEN flag.kind = 'skip' THEN approver.id END,
   (SELECT "closedBy" FROM cash_ups WHERE id = flag."cashUpId")], NULL)`;
 
 /** Names are joined, never copied, so deleting an account erases them here too. */
 const asReviewItems = (flags: string, reader: string) => `
   SELECT flag.*, site.name AS "siteName", site.timezone,
-    author.name AS "byName", closer.name AS "closedByName", approver.name AS "approverName",
+    author.name AS "byName", closer.name AS "closedByName", approver.name AS "approverName", cashier.name AS "cashierName",
     (CASE WHEN flag."closedAt" IS NULL THEN ${reader} ELSE flag."closedBy" END = ANY(parties)) IS TRUE AS own,
     flag."closedAt" IS NULL AND ${reader} = ANY(parties) AND EXISTS (
       SELECT FROM users WHERE "orgId" = site."orgId" AND role = 'manager' AND "deletedAt" IS NULL AND id <> ALL(parties)
@@ -34,6 +34,7 @@ const asReviewItems = (flags: string, reader: string) => `
   LEFT JOIN users author ON author.id = flag."byUserId"
   LEFT JOIN users closer ON closer.id = flag."closedBy"
   LEFT JOIN users approver ON approver.id = (skip ->> 'approvedBy')::uuid
+  LEFT JOIN users cashier ON cashier.id = (flag.detail ->> 'cashierId')::uuid
   CROSS JOIN LATERAL (SELECT ${PARTIES} AS parties) involved`;
 
 const lists = {

@@ -17,6 +17,7 @@ import { EmployeeEntity, type EmployeeRow } from '../../database/entities/employ
 import { FlagEntity } from '../../database/entities/flags.entity';
 import { PaymentEntity } from '../../database/entities/payments.entity';
 import { PhotoEntity, type PhotoRow } from '../../database/entities/photos.entity';
+import { ReplacedTicketEntity } from '../../database/entities/replaced-tickets.entity';
 import { StateEventEntity } from '../../database/entities/state-events.entity';
 import { TaxDocumentEntity } from '../../database/entities/tax-documents.entity';
 import { VehicleEntity, type VehicleRow } from '../../database/entities/vehicles.entity';
@@ -102,6 +103,10 @@ export async function saveOutcome(
   insert(FlagEntity, rows.flags);
   if (photo) insert(PhotoEntity, [photo]);
   if (newEmployee) insert(EmployeeEntity, [newEmployee]);
+  if (before?.ticketSecret && before.ticketSecret !== vehicle.ticketSecret && !vehicle.continuedAs)
+    insert(ReplacedTicketEntity, [
+      { secret: before.ticketSecret, vehicleId: before.id, version: before.version },
+    ]);
   insert(BillLineEntity, rows.lines);
   insert(PaymentEntity, rows.movements);
   for (const kind of settled) {

@@ -5,6 +5,7 @@ const answers = {
   broken: { status: 404 },
   inactive: { status: 404, live: true },
   expired: { status: 410 },
+  replaced: { status: 410 },
   ended: { status: 404 },
   noCar: { live: true },
   busy: { status: 429, live: true },

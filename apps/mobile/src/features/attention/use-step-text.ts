@@ -15,8 +15,13 @@ export function useStepText() {
     if (step.action === 'claim') return step.claim.visitorName ?? step.claim.employee?.name;
     if (step.action === 'correct') {
       const { token, plate, make, colour, keyHook, visitorName, visitorPhone, employee } = step.details;
-      return joined([token, plate, make, colour, keyHook, visitorName, visitorPhone, employee?.name], ', ');
+      const ticket = step.details.ticketSecret && t('noToken.replace.event');
+      return joined(
+        [ticket, token, plate, make, colour, keyHook, visitorName, visitorPhone, employee?.name],
+        ', ',
+      );
     }
+    if (step.action === 'name_collector') return step.name;
     if (step.action === 'validate') return step.sponsor.tenantName;
     if (step.action === 'report_sighting') return sightingText(step.sighting, t);
     if (step.action === 'take_cash') return money(step.quotedMinor ?? step.receivedMinor);

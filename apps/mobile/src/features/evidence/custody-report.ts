@@ -51,6 +51,10 @@ export function custodyReportHtml(facts: CustodyFacts) {
       label: t(`terms.customerType.${vehicle.customerType}`),
       value: joined([customerName(vehicle), vehicle.employeeCode, vehicle.employeeCompany]),
     },
+    {
+      label: t('noToken.collectedBy'),
+      value: vehicle.events.findLast(({ detail }) => detail.collector)?.detail.collector ?? '',
+    },
     { label: t('evidence.report.stage'), value: t(`terms.state.${vehicle.state}`) },
   ];
 

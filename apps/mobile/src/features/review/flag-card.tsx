@@ -6,6 +6,7 @@ import { Chip } from '@/components/chip';
 import type { IconName } from '@/components/icon';
 import { Pill } from '@/components/pill';
 import { Text } from '@/components/text';
+import { KeyFinding } from '@/features/key-check/key-finding';
 import { useVehicleDetail } from '@/lib/board';
 import { useTranslation } from '@/lib/i18n';
 import { useFormat } from '@/lib/use-format';
@@ -40,6 +41,9 @@ const looks: Record<FlagKind, { name: IconName; tone: Tone }> = {
   clock_jump: { name: 'time-outline', tone: 'neutral' },
   old_claim: { name: 'hourglass-outline', tone: 'neutral' },
   left_site: { name: 'business-outline', tone: 'neutral' },
+  key_missing: { name: 'key-outline', tone: 'danger' },
+  key_extra: { name: 'key-outline', tone: 'danger' },
+  no_proof: { name: 'id-card-outline', tone: 'warning' },
   complaint: { name: 'chatbox-ellipses-outline', tone: 'warning' },
   tenant_over_limit: { name: 'speedometer-outline', tone: 'warning' },
   validation_refused: { name: 'storefront-outline', tone: 'warning' },
@@ -116,6 +120,7 @@ export function FlagCard({ item, selected, onPick }: FlagCardProps) {
           <Text variant="label">{t('review.vehicle', { token: vehicle.token, plate: vehicle.plate })}</Text>
         )}
         <Text variant="secondary">{what}</Text>
+        {item.kind === 'key_extra' && <KeyFinding item={item} />}
         {item.kind === 'complaint' && !!item.vehicleId && (
           <ComplaintText vehicleId={item.vehicleId} at={item.at} />
         )}

@@ -32,6 +32,8 @@ function evidenceOf(
     const now = [vehicle?.plate, detail.correctedPlate].find((plate) => plate !== was);
     return [now && t('leaks.bothPlates', { was, now })];
   }
+  if (kind === 'key_missing') return [detail?.keyHook && t('keys.hook', { hook: detail.keyHook })];
+  if (kind === 'no_proof') return [detail?.collector, detail?.note];
   if (kind === 'unverified_employee') return [vehicle?.employeeName, vehicle?.employeeCode];
   return detail?.tenantName ? [detail.tenantName, detail.note] : [];
 }

@@ -21,7 +21,7 @@ export type Finding =
   | { kind: 'finished'; stay: Stay; at: string }
   | { kind: 'elsewhere'; stay: Stay }
   | { kind: 'noCar' | 'severalCars'; name: string; vehicles: Vehicle[] }
-  | { kind: 'unknownTicket' | 'unknownCode' | 'unchecked' };
+  | { kind: 'replaced' | 'unknownTicket' | 'unknownCode' | 'unchecked' };
 
 const awayFromHere = (stay: Stay): Finding =>
   stay.handedOverAt && !stay.stillToArrive
@@ -47,9 +47,10 @@ function recall(secret: string): Finding {
 async function findByTicket(secret: string, site: Site): Promise<Finding> {
   const vehicle = currentBoard().findLast(({ ticketSecret }) => ticketSecret === secret);
   if (vehicle) return { kind: 'car', vehicle };
-  return askServer(secret, site).catch((error) =>
-    hasCode(error, 'not_found') ? { kind: 'unknownTicket' } : recall(secret),
-  );
+  return askServer(secret, site).catch((error): Finding => {
+    if (hasCode(error, 'ticket_replaced')) return { kind: 'replaced' };
+    return hasCode(error, 'not_found') ? { kind: 'unknownTicket' } : recall(secret);
+  });
 }
 
 async function findByBadge(payload: string, site: Site): Promise<Finding> {

@@ -2,6 +2,7 @@ import { hasAccess, type Access } from '@keystand/shared';
 import { Redirect } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useCheckInReadiness } from '@/features/claim/use-check-in-readiness';
+import { useCheckDelivery } from '@/features/key-check/use-check-delivery';
 import { ScreenQueries, useCurrentScreens, useCurrentSession } from '@/lib/current';
 import { useActiveService, useActiveSite, useUser } from '@/lib/session';
 import { ScreenStack } from './screen-stack';
@@ -18,6 +19,7 @@ const accessBySection: Record<string, Access> = {
   history: 'desk',
   drivers: 'desk',
   'cash-up': 'desk',
+  'key-check': 'desk',
   passes: 'desk',
 };
 
@@ -26,14 +28,15 @@ export function SignedInLayout() {
   return (
     <>
       <ScreenStack screenLayout={({ route, children }) => <Guard routeName={route.name}>{children}</Guard>} />
-      <CheckInReadiness />
+      <Background />
       <StayAwake />
     </>
   );
 }
 
 /** A component of its own, so that its updates do not render the stack again. */
-function CheckInReadiness() {
+function Background() {
+  useCheckDelivery();
   useCheckInReadiness();
   return null;
 }

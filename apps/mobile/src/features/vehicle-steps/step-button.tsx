@@ -24,6 +24,8 @@ export const stepIcons: Record<VehicleStep, IconName> = {
   hand_over: 'key-outline',
   continue_stay: 'play-forward-outline',
   ticket: 'qr-code-outline',
+  name_collector: 'id-card-outline',
+  replace_ticket: 'refresh-outline',
   receipt: 'receipt-outline',
 };
 

@@ -27,6 +27,7 @@ export type VehicleStep =
   | 'collect'
   | 'collect_early'
   | 'ticket'
+  | 'replace_ticket'
   | 'receipt';
 
 export const assignAction = ({ releaseRequestedAt }: Vehicle) =>
@@ -57,6 +58,8 @@ export function stepsFor(user: Actor, vehicle: Vehicle, owesMoney: boolean): Veh
     correct: can('correct'),
     early_return: can('early_return'),
     cancel_release: can('cancel_release'),
+    name_collector: can('name_collector') && isOnBoard(vehicle),
+    replace_ticket: can('correct'),
     continue_stay: can('continue_stay') && isRecent(vehicle, serverNow()),
   };
   return (Object.keys(offered) as VehicleStep[]).filter((step) => offered[step]);

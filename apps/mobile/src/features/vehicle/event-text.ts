@@ -39,9 +39,10 @@ function correctionText({ changed = [], previousToken, previousPlate }: StateEve
       const field = t(`vehicle.field.${name}`).toLowerCase();
       return previous[name] ? t('vehicle.event.was', { field, value: previous[name] }) : field;
     });
-  return fields.length > 0
-    ? t('vehicle.event.corrected', { fields: [...new Set(fields)].join(', ') })
-    : t('vehicle.event.correct');
+  const corrected =
+    fields.length > 0 && t('vehicle.event.corrected', { fields: [...new Set(fields)].join(', ') });
+  const replaced = changed.includes('ticketSecret') && t('noToken.replace.event');
+  return joined([corrected, replaced], '. ') || t('vehicle.event.correct');
 }
 
 function whatHappened(event: StateEvent, stay: Stay, t: Translate, money: Money) {
@@ -68,6 +69,12 @@ function whatHappened(event: StateEvent, stay: Stay, t: Translate, money: Money)
       return driven(t(`vehicle.event.${kind}`, { sighting: sightingText(detail, t) }));
     case 'complain':
       return t('vehicle.event.complain', { note: detail.note });
+    case 'name_collector':
+      return joined([
+        t(`noToken.event.${detail.proof ?? 'none'}`, { name: detail.collector ?? t('noToken.someone') }),
+        detail.approvedBy && t('payment.correction.approved', { approver }),
+        detail.note,
+      ]);
     case 'assign':
       return t(event.from === 'in_route' ? 'vehicle.event.reassign' : 'vehicle.event.assign', { driver });
     case 'assign_fetcher':

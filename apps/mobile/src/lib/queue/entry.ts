@@ -84,6 +84,7 @@ export const isUnversioned = hasAction(
   'arrive',
   'report_sighting',
   'complain',
+  'name_collector',
   'validate',
   'remove_validation',
 );

@@ -1,4 +1,5 @@
 import {
+  collectorEndpoint,
   type DeskPayment,
   paymentEndpoints,
   validationEndpoints,
@@ -70,6 +71,8 @@ export async function sendStep(
     }
     case 'complain':
       return api(vehicleEndpoints.complain, { params, body: { note: step.note, occurredAt } }, options);
+    case 'name_collector':
+      return api(collectorEndpoint, { params, body: { ...step, occurredAt } }, options);
     case 'early_return': {
       const body = { reason: step.reason, ...versioned };
       return api(vehicleEndpoints.returnEarly, { params, body }, options);

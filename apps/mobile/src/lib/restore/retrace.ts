@@ -69,6 +69,8 @@ export function movesBetween({ from, to, driverId }: Route): TimedStep[] {
 
   if (from && spelt(from) !== spelt(to))
     add({ action: 'correct', details: { ...detailsOf(to), serviceId: to.serviceId } }, to.claimedAt);
+  if (from && to.ticketSecret && to.ticketSecret !== from.ticketSecret && !to.continuedAs)
+    add({ action: 'correct', details: { ticketSecret: to.ticketSecret } }, to.claimedAt);
   if (to.validation) add({ action: 'validate', sponsor: to.validation }, to.validation.at);
   if (driverId && driverId !== from?.driverId) add({ action: 'assign', driverId }, to.claimedAt);
   if (!releaseRequestedAt && to.releaseCancelledAt) add({ action: 'cancel_release' }, to.releaseCancelledAt);

@@ -77,6 +77,7 @@ export const errors = defineMessages({
     own_item: 'This is about your own work, so another manager must close it',
     not_erasable:
       'A stay cannot be erased while its car is on site, its plate has a pass or it has an open item in Review',
+    ticket_replaced: 'This ticket was replaced',
     guest_erased: 'This guest’s details have been erased',
     too_large: 'That is too large to send',
     too_many_requests: 'Too many tries. Wait a little and try again',
@@ -163,6 +164,7 @@ export const errors = defineMessages({
     own_item: 'Trata de tu propio trabajo, así que debe cerrarlo otro gerente',
     not_erasable:
       'Una estancia no se puede borrar mientras el vehículo siga en la sede, su matrícula tenga un abono o haya un aviso abierto en Revisión',
+    ticket_replaced: 'Este tique se ha reemplazado',
     guest_erased: 'Los datos de este cliente se han borrado',
     too_large: 'Es demasiado grande para enviarlo',
     too_many_requests: 'Demasiados intentos. Espera un poco e inténtalo de nuevo',

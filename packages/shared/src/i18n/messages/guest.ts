@@ -56,6 +56,7 @@ export const guest = defineMessages({
     },
     closed: {
       ended: { title: 'This link no longer works', hint: 'Ask the valet desk for the present one.' },
+      replaced: { title: 'This ticket was replaced', hint: 'Use your new ticket, or ask at the valet desk.' },
       noCar: {
         title: 'The valet does not have your car',
         hint: 'Keep this link. Your car appears here whenever you leave it with the valet.',
@@ -143,6 +144,10 @@ export const guest = defineMessages({
     },
     closed: {
       ended: { title: 'Este enlace ya no funciona', hint: 'Pide el actual en el mostrador de valet.' },
+      replaced: {
+        title: 'Este tique se ha reemplazado',
+        hint: 'Usa tu tique nuevo o pregunta en el mostrador de valet.',
+      },
       noCar: {
         title: 'El valet no tiene tu vehículo',
         hint: 'Guarda este enlace. Tu vehículo aparecerá aquí cada vez que lo dejes con el valet.',

@@ -8,8 +8,10 @@ import { AssignSheet } from './assign-sheet';
 import { ContinueSheet } from './continue-sheet';
 import { CorrectSheet } from './correct-sheet';
 import { EarlyReturnSheet } from './early-return-sheet';
+import { NoTokenSheet } from './no-token-sheet';
 import { ParkSheet } from './park-sheet';
 import { ReleaseSheet } from './release-sheet';
+import { ReplaceTicketSheet } from './replace-ticket-sheet';
 import type { VehicleSheetProps } from './use-sheet-command';
 
 const sheets = {
@@ -23,6 +25,8 @@ const sheets = {
   continue_stay: ContinueSheet,
   skip: SkipSheet,
   ticket: TicketSheet,
+  name_collector: NoTokenSheet,
+  replace_ticket: ReplaceTicketSheet,
 } satisfies Partial<Record<VehicleStep, ComponentType<VehicleSheetProps & { open: boolean }>>>;
 
 export interface OpenedStep {

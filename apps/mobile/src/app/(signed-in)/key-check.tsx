@@ -1,0 +1,1 @@
+export { KeyCheckScreen as default } from '@/features/key-check/key-check-screen';

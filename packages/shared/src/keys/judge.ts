@@ -1,0 +1,87 @@
+import { indexBy } from '../lists';
+import { addMs, DAY_MS, earliest, latest, MINUTE_MS, msBetween } from '../time';
+import type { StateEvent, Vehicle } from '../vehicles/records';
+import type { KeyCheckInput, KeyLabel } from './endpoints';
+import { rackKey } from './rack';
+
+/** No queue keeps a guest who has paid waiting for longer. */
+const LONGEST_FETCH_MS = 60 * MINUTE_MS;
+
+/** Whether, by the record, a stay's key had gone with its guest. */
+function hadLeft({ handedOverAt, atDeskAt, stillToArrive, continuedAs }: Vehicle, at: string) {
+  if (!handedOverAt || continuedAs) return false;
+  const fetchedAt = stillToArrive ? at : latest(handedOverAt, atDeskAt ?? handedOverAt);
+  return earliest(fetchedAt, addMs(handedOverAt, LONGEST_FETCH_MS)) < at;
+}
+
+export const isHandover = ({ from, to }: StateEvent) => to === 'handed_over' && from !== to;
+
+const MOVES = ['park', 'move', 'start_fetch', 'arrive', 'early_return', 'report_sighting', 'continue_stay'];
+const movesKey = (event: StateEvent) =>
+  MOVES.includes(event.kind) || event.driverId !== null || isHandover(event);
+
+const isOnHook = (key: KeyLabel, stay: Vehicle) =>
+  key.keyHook !== null && rackKey(key.keyHook) === rackKey(stay.keyHook);
+
+/** A key may hang on the wrong hook, so its token decides. */
+export const keyFits = (key: KeyLabel, stay: Vehicle) =>
+  !stay.continuedAs && (key.token ? rackKey(key.token) === rackKey(stay.token) : isOnHook(key, stay));
+
+interface ExtraKey extends KeyLabel {
+  stay?: Vehicle;
+  /** How many other stays it fits about as well. */
+  otherStays?: number;
+}
+
+/**
+ * Tokens and hooks are used again, so several stays may fit. The likeliest had the hook as well as the token, then
+ * left within a day, then left free of charge after being parked, then left last.
+ */
+function likeliestOwner({ at, ...key }: KeyCheckInput['extra'][number], gone: Vehicle[]): ExtraKey {
+  const ago = (stay: Vehicle) => msBetween(stay.handedOverAt ?? at, at);
+  const fit = (stay: Vehicle) => 2 * Number(isOnHook(key, stay)) + Number(ago(stay) < DAY_MS);
+  const leftFree = ({ settlement, parkedAt }: Vehicle) => Number(settlement === 'free' && parkedAt !== null);
+  const [stay, ...others] = gone.sort(
+    (a, b) => fit(b) - fit(a) || leftFree(b) - leftFree(a) || ago(a) - ago(b),
+  );
+  return stay ? { ...key, stay, otherStays: others.filter((other) => fit(other) === fit(stay)).length } : key;
+}
+
+/**
+ * What a check comes to, by how things stood while it was made. `stays` are those that it names or that an extra
+ * key may fit, and `events` those of the stays that it calls missing.
+ */
+export function judgeKeyCheck(check: KeyCheckInput, stays: Vehicle[], events: StateEvent[]) {
+  const eventsOf = indexBy(events.filter(movesKey), ({ vehicleId }) => [vehicleId]);
+  const knownUntil = new Map(check.missing.map(({ id, lastEventAt }) => [id, lastEventAt]));
+  /** A car that moved without the checker's hearing of it is not judged. */
+  function wasMissed({ id }: Vehicle) {
+    const since = knownUntil.get(id);
+    return since !== undefined && !eventsOf(id).some(({ at }) => at > since && at <= check.finishedAt);
+  }
+
+  const ticked = new Set(check.found);
+  const unseen = new Set(stays.filter(({ id }) => !ticked.has(id)));
+  const extra: ExtraKey[] = stays
+    .filter((stay) => ticked.has(stay.id) && hadLeft(stay, check.startedAt))
+    .map((stay) => ({ token: stay.token, keyHook: stay.keyHook, stay }));
+
+  for (const key of check.extra) {
+    const fitting = [...unseen].filter((stay) => keyFits(key, stay) && stay.claimedAt <= key.at);
+    // A stranger's key on a missed car's hook does not stand in for that car's.
+    const here = fitting.find((stay) => !hadLeft(stay, key.at) && (key.token || !wasMissed(stay)));
+    const stray = likeliestOwner(
+      key,
+      fitting.filter((stay) => hadLeft(stay, key.at)),
+    );
+    const owner = here ?? stray.stay;
+    if (owner) unseen.delete(owner);
+    if (!here) extra.push(stray);
+  }
+
+  return {
+    found: stays.length - unseen.size - extra.filter(({ stay }) => stay).length,
+    missing: [...unseen].filter(wasMissed),
+    extra,
+  };
+}
