@@ -2053,7 +2053,7 @@ components:
             - 'null'
         plateKey:
           type: string
-          description: The plate without case or separators
+          description: The plate without case or separators, and with look-alike characters as one
         seenAt:
           type: string
           format: date-time

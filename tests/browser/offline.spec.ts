@@ -94,14 +94,14 @@ test('full storage is shown before the car is driven off, and the claim is kept 
   const setFull = (isFull) => page.evaluate((full) => (window.isFull = full), isFull);
   const message = page.getByText(/storage is full/).first();
 
-  await button(page, 'New claim').click();
   await answerCamera(page, async () => {
-    await Promise.all([page.waitForEvent('filechooser'), button(page, 'Take photo').click()]);
+    await Promise.all([page.waitForEvent('filechooser'), button(page, 'New claim').click()]);
     await setFull(true);
   });
   await expect(message).toBeVisible();
 
   await setFull(false);
+  await button(page, 'Take photo').click();
   await fillClaim(page, { plate: 'KA 05 MX 42' });
   await expect(message).toBeHidden();
   await setFull(true);

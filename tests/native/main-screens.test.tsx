@@ -63,6 +63,7 @@ test('New claim needs a photo, then saves the car and uploads it', async () => {
   await openAppAs(stand.supervisor);
 
   await press('New claim');
+  await press('Remove photo 1');
   await type('Token', '12');
   await type('Plate', 'ka 01 1234');
   await type('Name', 'Ann Lee');

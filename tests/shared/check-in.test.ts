@@ -1,17 +1,22 @@
 import {
   carsMatching,
   describeCar,
+  foldPlate,
   makeCompleter,
   MAX_KNOWN_CARS,
   mergeKnownCars,
   nextFreeToken,
-  searchKey,
+  NO_PLATE,
+  platesToOffer,
+  plateToFill,
   translator,
+  twinOnSite,
+  withCarsOnSite,
 } from '@keystand/shared';
 
 const car = (plate, minute = 0, fields = {}) => ({
   plate,
-  plateKey: searchKey(plate),
+  plateKey: foldPlate(plate),
   seenAt: new Date(Date.UTC(2027, 0, 1, 0, minute)).toISOString(),
   ...fields,
 });
@@ -26,7 +31,55 @@ test.each([
   [['7', 'VIP'], '8'],
   [['1', '99999999'], '2'],
 ])('after the tokens %j, the next free one is %s', (tokens, next) => {
-  expect(nextFreeToken(tokens.map((token) => ({ token })))).toBe(next);
+  expect(
+    nextFreeToken(
+      tokens.map((token) => ({ token, serviceId: 'valet' })),
+      'valet',
+    ),
+  ).toBe(next);
+});
+
+test('each service follows its own series of tokens, past those that the site has in use', () => {
+  const board = [
+    { token: '101', serviceId: 'valet' },
+    { token: 'S40', serviceId: 'staff' },
+  ];
+  expect(['valet', 'staff', 'hotel'].map((id) => nextFreeToken(board, id))).toEqual(['102', 'S41', '1']);
+  expect(nextFreeToken([...board, { token: '102', serviceId: 'staff' }], 'valet')).toBe('103');
+});
+
+test.each([
+  ['ABO9XYZ', 'AB09 XYZ'],
+  ['BC4821AP', 'ВС 4821 АР'],
+  ['вс4821ар', 'BC 4821 AP'],
+])('%s is the known car, and the car on site, %s', (typed, plate) => {
+  const cars = [car('ZZ 77', 0, { id: 'other' }), car(plate, 0, { id: 'this' })];
+  expect(plates(carsMatching(cars, typed))).toEqual([plate]);
+  expect(twinOnSite(cars, { plate: typed })).toBe(cars[1]);
+  expect(twinOnSite(cars, { id: 'this', plate: typed })).toBeUndefined();
+});
+
+test('a car with no plate is neither known nor on site already', () => {
+  const board = [{ id: 'a', plate: NO_PLATE, claimedAt: '2027', handedOverAt: null }];
+  expect(twinOnSite(board, { plate: 'no plate' })).toBeUndefined();
+  expect(withCarsOnSite([], board)).toEqual([]);
+});
+
+test('a car on site is known by its plate as corrected, though it was paid for under the typo', () => {
+  const held = [car('AB 21', 9), car('CD 2', 3)];
+  const board = [{ plate: 'AB 12', handedOverAt: held[0].seenAt }];
+  expect(plates(withCarsOnSite(held, board))).toEqual(['AB 12', 'CD 2']);
+});
+
+test('a reading fills in a known car or a sure plate, and otherwise offers three as staff spell them', () => {
+  const readings = ['AB12CD', 'AB72CD', 'AB12CO'].map((plate) => ({ plate, confidence: 0.3 }));
+  const cars = [car('AB 72 CD'), car('AB 12 CD')];
+  expect(plateToFill([], { readings, sure: true })).toBe(readings[0]);
+  expect(plateToFill([], { readings, sure: false })).toBeUndefined();
+  expect(plateToFill([cars[0]], { readings, sure: false })).toBe(cars[0]);
+  expect(plateToFill(cars, { readings, sure: false })).toBeUndefined();
+  expect(plates(platesToOffer(cars, readings))).toEqual(['AB 12 CD', 'AB 72 CD', 'AB12CO']);
+  expect(plates(platesToOffer([cars[0]], readings))).toEqual(['AB 72 CD', 'AB12CD', 'AB12CO']);
 });
 
 test('a plate is found whatever its case, separators or digits, its start or end first', () => {

@@ -11,9 +11,11 @@ export { expect, pickSite, signIn };
 const isBrowserNoise = (text) => text.startsWith('Failed to load resource');
 
 export const test = base.extend({
+  readsPlates: [false, { option: true, scope: 'worker' }],
+
   server: [
-    async ({ browserName: _browserName }, use) => {
-      const server = await startServer({ webDirectory: resolve('apps/mobile/dist') });
+    async ({ readsPlates }, use) => {
+      const server = await startServer({ webDirectory: resolve('apps/mobile/dist'), readsPlates });
       await use(server);
       await server.stop();
     },
@@ -41,7 +43,8 @@ export const test = base.extend({
         if (['error', 'warning'].includes(message.type()) && !isBrowserNoise(message.text()))
           problems.push(message.text());
       });
-      return context.newPage();
+      // With a listener, a file chooser stays open until the test answers it.
+      return (await context.newPage()).on('filechooser', () => undefined);
     });
     await Promise.all(contexts.map((context) => context.close()));
     server.clock.reset();

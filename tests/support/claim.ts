@@ -10,13 +10,19 @@ export async function answerCamera(page, open, buffer = undefined) {
   await chooser.setFiles({ name: 'car.jpg', mimeType: 'image/jpeg', buffer: buffer ?? (await makePhoto()) });
 }
 
-/** Fills in an open New claim for a visitor, photo included, and leaves saving to the caller. */
+/** Answers the camera that New claim opens by itself. */
+export async function photograph(page, buffer = undefined) {
+  const file = { name: 'car.jpg', mimeType: 'image/jpeg', buffer: buffer ?? (await makePhoto()) };
+  await page.locator('input[capture]').last().setInputFiles(file);
+}
+
+/** Fills in a New claim that has just opened, for a visitor, photo included, and leaves saving to the caller. */
 export async function fillClaim(page, { token = '12', plate = 'KA 05 MX 42', name = 'Ann Lee' } = {}) {
+  await photograph(page);
+  await expect(button(page, 'Photo 1 of 1')).toBeVisible();
   await fieldOf(page, 'Token').fill(token);
   await fieldOf(page, 'Plate').fill(plate);
   await fieldOf(page, 'Name').fill(name);
-  await answerCamera(page, () => button(page, 'Take photo').click());
-  await expect(button(page, 'Photo 1 of 1')).toBeVisible();
 }
 
 /** From Home through New claim and back to Home. */

@@ -28,13 +28,14 @@ function movableClock() {
 
 /**
  * The real API on a throw-away database, with a real SMTP mailbox and photos on disk. `beforeStart` may fill
- * the empty database and photo folder first.
+ * the empty database and photo folder first. Without `readsPlates`, no photo starts the reader's large process.
  */
 export async function startServer({
   webDirectory = undefined,
   ports = {},
   environment = {},
   beforeStart = undefined,
+  readsPlates = true,
 } = {}) {
   const installation = await createInstallation();
   await beforeStart?.(installation.environment);
@@ -45,7 +46,11 @@ export async function startServer({
     clock,
     ...ports,
   });
-  http.server.on('request', createApp(context, webDirectory));
+  const app = createApp(context, webDirectory);
+  http.server.on('request', (request, response) => {
+    if (readsPlates || !request.url.endsWith('/plate-readings')) app(request, response);
+    else request.resume().on('end', () => response.writeHead(404).end());
+  });
 
   return {
     url: http.url,

@@ -10,7 +10,7 @@ module.exports = class ServerEnvironment extends require(testEnvironment) {
     this.global.setInterval = (...timer) => setInterval(...timer).unref();
 
     const load = (name) => requireTypeScript(`../../support/${name}.ts`, __filename);
-    const server = (this.server = await load('server').startServer());
+    const server = (this.server = await load('server').startServer({ readsPlates: false }));
     const { createStand } = load('stand');
     this.global.outside = {
       server,

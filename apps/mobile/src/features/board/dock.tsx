@@ -11,6 +11,7 @@ import { Sheet } from '@/components/sheet';
 import { Text } from '@/components/text';
 import { Tile, TileGrid } from '@/components/tile';
 import { Touchable } from '@/components/touchable';
+import { startClaim } from '@/features/claim/start-claim';
 import { useHasDraft } from '@/features/claim/use-has-draft';
 import { useReviewCount } from '@/features/review/use-review-count';
 import { useTranslation } from '@/lib/i18n';
@@ -88,7 +89,7 @@ export function Dock({ listWidth }: { listWidth: number }) {
             compact={isNarrow || (textScale > 1 && !medium)}
             icon={isNarrow ? undefined : 'add'}
             label={t('board.newClaim')}
-            onPress={() => router.navigate('/claim')}
+            onPress={startClaim}
             style={styles.claim}
           />
           {hasDraft && (

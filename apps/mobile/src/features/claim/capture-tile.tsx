@@ -4,6 +4,8 @@ import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { makeStyles, type Tone, useTheme } from '@/theme';
 
+export const TILE_HEIGHT = 76;
+
 interface CaptureTileProps {
   icon: IconName;
   label: string;
@@ -30,7 +32,7 @@ export function CaptureTile({ icon, label, tone, busy, disabled, onPress }: Capt
       ) : (
         <Icon name={icon} tone={tone} size={26} />
       )}
-      <Text variant="strong" tone={tone} style={styles.label}>
+      <Text variant="label" tone={tone} align="center">
         {label}
       </Text>
     </Touchable>
@@ -40,14 +42,13 @@ export function CaptureTile({ icon, label, tone, busy, disabled, onPress }: Capt
 const useStyles = makeStyles(({ radius, space }) => ({
   tile: {
     flexGrow: 1,
-    minHeight: 64,
-    flexDirection: 'row',
+    flexBasis: '30%',
+    minHeight: TILE_HEIGHT,
     alignItems: 'center',
     justifyContent: 'center',
-    gap: space.xs,
-    padding: space.xs,
+    gap: 2,
+    padding: space.xxs,
     borderRadius: radius.control,
     borderWidth: 1.5,
   },
-  label: { flexShrink: 1 },
 }));

@@ -1,18 +1,19 @@
 import { type KnownCar, MAX_PHOTOS_PER_STAGE } from '@keystand/shared';
 import { useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
-import { Keyboard } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { Field } from '@/components/field';
 import { Notice } from '@/components/notice';
 import type { CameraAccess } from '@/features/evidence/camera-access';
-import { PhotoGrid } from '@/features/evidence/photo-grid';
 import type { useTakePhoto } from '@/features/evidence/use-take-photo';
 import { useTranslation } from '@/lib/i18n';
 import { joined } from '@/lib/joined';
 import { useStand } from '@/lib/session';
+import { makeStyles } from '@/theme';
 import { BadgeScanner } from './badge-scanner';
+import { bringCar, keepCustomer } from './bring-car';
 import { CaptureTile } from './capture-tile';
-import { type ClaimForm, fillCar, fillEmployee } from './claim-values';
+import { type ClaimForm, fillEmployee } from './claim-values';
 import { employeeWithBadge } from './directory';
 import { DraftPhotos } from './draft-photos';
 import { KnownCarList } from './known-car-list';
@@ -28,6 +29,7 @@ interface CaptureProps {
 /** What the camera brings to a claim: the car's photos and the employee's badge. */
 export function Capture({ form, access, camera, onManualEntry }: CaptureProps) {
   const { t } = useTranslation();
+  const styles = useStyles();
   const { site, service } = useStand();
   const takesEmployees = service.customerTypes.includes('employee');
   const [scanning, setScanning] = useState(false);
@@ -47,7 +49,8 @@ export function Capture({ form, access, camera, onManualEntry }: CaptureProps) {
         error={fieldState.error?.message}
         hint={photos.length >= MAX_PHOTOS_PER_STAGE ? t('claim.photosFull') : undefined}
       >
-        <PhotoGrid>
+        <View style={styles.tiles}>
+          <DraftPhotos photos={photos} onChange={setPhotos} />
           <CaptureTile
             icon="camera-outline"
             label={t(photos.length > 0 ? 'evidence.addPhoto' : 'evidence.takePhoto')}
@@ -64,11 +67,10 @@ export function Capture({ form, access, camera, onManualEntry }: CaptureProps) {
               onPress={openScanner}
             />
           )}
-        </PhotoGrid>
+        </View>
       </Field>
       <Notice kind="error" message={camera.failure} />
       <Recognised form={form} onCarPicked={photos.length === 0 ? camera.take : undefined} />
-      <DraftPhotos photos={photos} onChange={setPhotos} />
       {scanning && (
         <BadgeScanner
           lookUp={(payload) => employeeWithBadge(site.orgId, payload)}
@@ -76,6 +78,7 @@ export function Capture({ form, access, camera, onManualEntry }: CaptureProps) {
           onFound={(employee) => {
             setScanning(false);
             fillEmployee(form, employee);
+            keepCustomer(form);
           }}
           onManual={() => {
             setScanning(false);
@@ -87,19 +90,20 @@ export function Capture({ form, access, camera, onManualEntry }: CaptureProps) {
   );
 }
 
-/** Says who was recognised, above the fold, and offers their last car. Taking the offer opens the camera too. */
+/** Says whose badge or id was recognised, and offers their last car. Taking the offer opens the camera too. */
 function Recognised({ form, onCarPicked }: { form: ClaimForm; onCarPicked?: () => unknown }) {
   const { t } = useTranslation();
   const cars = useKnownCars();
-  const [employee, customerType, plate] = useWatch({
+  const [employee, customerType, plate, brought] = useWatch({
     control: form.control,
-    name: ['knownEmployee', 'customerType', 'plate'],
+    name: ['knownEmployee', 'customerType', 'plate', 'brought'],
   });
-  if (!employee || customerType !== 'employee') return null;
+  if (!employee || customerType !== 'employee' || brought?.fields.knownEmployee?.id === employee.id)
+    return null;
   const lastCar = plate === '' && cars.find(({ employeeId }) => employeeId === employee.id);
 
   function pick(car: KnownCar) {
-    fillCar(form, car);
+    bringCar(form, car, []);
     onCarPicked?.();
   }
 
@@ -115,3 +119,7 @@ function Recognised({ form, onCarPicked }: { form: ClaimForm; onCarPicked?: () =
     </>
   );
 }
+
+const useStyles = makeStyles(({ space }) => ({
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs },
+}));

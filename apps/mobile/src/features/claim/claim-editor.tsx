@@ -1,6 +1,6 @@
 import { nextFreeToken, type Vehicle } from '@keystand/shared';
 import { type ReactNode, useState } from 'react';
-import { useFormState, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { Button } from '@/components/button';
 import { IconButton } from '@/components/icon-button';
@@ -9,6 +9,7 @@ import { Screen } from '@/components/screen';
 import { useCameraAccess } from '@/features/evidence/camera-access';
 import { CameraDenied } from '@/features/evidence/camera-denied';
 import { useTakePhoto } from '@/features/evidence/use-take-photo';
+import { useIsOnline } from '@/lib/api';
 import { currentBoard, useIsOnBoard } from '@/lib/board';
 import { confirm } from '@/lib/confirm';
 import { useZodForm } from '@/lib/form';
@@ -17,11 +18,14 @@ import { dropPhoto } from '@/lib/photos';
 import { useStand } from '@/lib/session';
 import { makeStyles } from '@/theme';
 import { Capture } from './capture';
-import { ClaimPass } from './claim-pass';
+import { ClaimNotices } from './claim-notices';
 import { type ClaimForm, claimSchema, isBegun, openingValues } from './claim-values';
 import { DetailFields } from './detail-fields';
 import { type Draft, useDraftKey } from './draft';
-import { TokenAndPlate } from './token-and-plate';
+import { DriverField } from './driver-field';
+import { PlateFields } from './plate-fields';
+import { useOpeningCamera } from './start-claim';
+import { TokenField } from './token-field';
 import { useKeptDraft } from './use-kept-draft';
 import { type AfterSave, useSaveClaim } from './use-save-claim';
 
@@ -29,7 +33,7 @@ interface ClaimEditorProps {
   draft: Draft | undefined;
   onSaved: (vehicle: Vehicle, then: AfterSave) => void;
   onDiscarded: () => void;
-  /** Shown above the fields. */
+  /** Shown above the fields until there is a photo. */
   children: ReactNode;
 }
 
@@ -38,14 +42,19 @@ export function ClaimEditor({ draft, onSaved, onDiscarded, children }: ClaimEdit
   const styles = useStyles();
   const { service } = useStand();
   const [opening] = useState(() =>
-    openingValues(nextFreeToken(currentBoard()), service.customerTypes, draft),
+    openingValues(nextFreeToken(currentBoard(), service.id), service.customerTypes, draft),
   );
   const form: ClaimForm = useZodForm(claimSchema, opening);
   const draftKey = useDraftKey();
   const access = useCameraAccess();
-  const camera = useTakePhoto(access, { draftKey }, (photo) =>
-    form.setValue('photos', [...form.getValues('photos'), photo], { shouldValidate: true }),
-  );
+  const isOnline = useIsOnline();
+  const camera = useTakePhoto(access, { draftKey }, (photo) => {
+    const values = form.getValues();
+    if (!isOnline && !isBegun(values)) form.setFocus('plate');
+    form.setValue('photos', [...values.photos, photo], { shouldValidate: true });
+  });
+  useOpeningCamera(draftKey, camera.takeUnasked);
+  const [hasGoneOn, setGoneOn] = useState(false);
   const hasPhoto = useWatch({
     control: form.control,
     name: 'photos',
@@ -79,7 +88,8 @@ export function ClaimEditor({ draft, onSaved, onDiscarded, children }: ClaimEdit
 
   const footer = (
     <>
-      <SaveError form={form} isDraftLost={isDraftLost} />
+      <ClaimNotices form={form} id={savingId} isDraftLost={isDraftLost} />
+      <DriverField form={form} />
       <View style={styles.actions}>
         <Button
           variant="secondary"
@@ -97,11 +107,13 @@ export function ClaimEditor({ draft, onSaved, onDiscarded, children }: ClaimEdit
           style={styles.save}
         />
       </View>
+      {saving && <View style={styles.lock} />}
     </>
   );
 
   return (
     <Screen
+      shielded
       title={t('claim.title')}
       action={
         <IconButton
@@ -114,33 +126,23 @@ export function ClaimEditor({ draft, onSaved, onDiscarded, children }: ClaimEdit
       footer={footer}
     >
       <View style={styles.fields}>
-        {children}
+        {!hasPhoto && children}
         {draft && <Notice icon="time-outline" message={t('claim.restored')} />}
         <CameraDenied access={access} />
-        <TokenAndPlate form={form} queuedId={isQueued ? savingId : undefined} autoFocus={!draft} />
-        <ClaimPass form={form} />
         <Capture form={form} camera={camera} access={access} onManualEntry={enterEmployee} />
-        <DetailFields form={form} />
+        <PlateFields form={form} hasGoneOn={hasGoneOn}>
+          <TokenField form={form} savingId={savingId} />
+        </PlateFields>
+        <DetailFields form={form} onEntered={() => setGoneOn(true)} />
         {saving && <View style={styles.lock} />}
       </View>
     </Screen>
   );
 }
 
-/** Why the claim cannot be saved, where the cause has no field to show it. */
-function SaveError({ form, isDraftLost }: { form: ClaimForm; isDraftLost: boolean }) {
-  const { t } = useTranslation();
-  const { errors } = useFormState({ control: form.control });
-  if (errors.root) return <Notice kind="error" message={errors.root.message} />;
-  if (isDraftLost) return <Notice kind="error" message={t('claim.draftNotKept')} />;
-  return (
-    <Notice kind="error" message={Object.keys(errors).join() === 'photos' ? t('claim.photoFirst') : null} />
-  );
-}
-
 const useStyles = makeStyles(({ space }) => ({
   fields: { gap: space.md },
-  // The queue now holds these photos, so none may be removed.
+  // The queue now holds the claim, so no photo may be removed and no driver changed.
   lock: { position: 'absolute', inset: 0, pointerEvents: 'box-only' },
   actions: { flexDirection: 'row', gap: space.xs },
   next: { flexGrow: 1, flexShrink: 1, paddingHorizontal: space.xs },

@@ -3,7 +3,8 @@ import { useNavigation } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { EmptyState } from '@/components/empty-state';
 import { Screen } from '@/components/screen';
-import { offerTicket, TicketStrip } from '@/features/guest-ticket/ticket-offer';
+import { LastTicket } from '@/features/guest-ticket/last-ticket';
+import { offerTicket } from '@/features/guest-ticket/ticket-offer';
 import { goBack } from '@/lib/go-back';
 import { useTranslation } from '@/lib/i18n';
 import { useStand } from '@/lib/session';
@@ -16,7 +17,6 @@ export function ClaimScreen() {
   const { t } = useTranslation();
   const { site } = useStand();
   const draftKey = useDraftKey();
-  useEffect(() => void refreshKnownCars(), [site.id]);
 
   if (site.active) return <RunOfClaims key={draftKey} draftKey={draftKey} />;
   return (
@@ -36,6 +36,7 @@ function RunOfClaims({ draftKey }: { draftKey: string }) {
   const navigation = useNavigation();
   const [round, setRound] = useState<{ number: number; draft?: Draft }>({ number: 0 });
   const [lastSaved, setLastSaved] = useState<Vehicle>();
+  useEffect(() => void refreshKnownCars(), [lastSaved]);
   // There is seldom a draft, so a blank form does not wait for the answer.
   useEffect(
     () => void readDraft(draftKey).then((draft) => draft && setRound({ number: -1, draft })),
@@ -60,7 +61,7 @@ function RunOfClaims({ draftKey }: { draftKey: string }) {
 
   return (
     <ClaimEditor key={round.number} draft={round.draft} onSaved={finish} onDiscarded={startNext}>
-      {lastSaved && <TicketStrip vehicle={lastSaved} onDone={() => setLastSaved(undefined)} />}
+      {lastSaved && <LastTicket vehicle={lastSaved} />}
     </ClaimEditor>
   );
 }

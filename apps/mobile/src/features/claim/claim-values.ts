@@ -3,7 +3,6 @@ import {
   type ClaimInput,
   type CustomerType,
   type EmployeeDetails,
-  type KnownCar,
   problem,
   vehicleDetailsInput,
 } from '@keystand/shared';
@@ -31,6 +30,15 @@ export interface ClaimValues {
   driverId: string | null;
   keyHook: string;
   conditionNote: string;
+  brought?: Brought | null;
+}
+
+/** What a known car filled in, which goes again with its plate. */
+export interface Brought {
+  plate: string;
+  fields: Partial<
+    Pick<ClaimValues, 'make' | 'colour' | 'visitorName' | 'visitorPhone' | 'employee' | 'knownEmployee'>
+  >;
 }
 
 /** A blank form or a draft, which may have been begun under a service that takes other customers. */
@@ -97,24 +105,5 @@ export function fillEmployee(form: ClaimForm, employee: KnownEmployee) {
   form.clearErrors('employee');
 }
 
-export function fillCar(form: ClaimForm, car: KnownCar) {
-  for (const name of ['plate', 'make', 'colour'] as const)
-    form.setValue(name, car[name], { shouldValidate: true });
-}
-
-/** A customer who was already scanned or typed in is kept: the car may have changed hands. */
-export function fillCustomer(form: ClaimForm, car: KnownCar) {
-  const { customerType, visitorName, employee } = form.getValues();
-  if (customerType === 'visitor' ? visitorName : employee.employeeCode) return;
-  const known = {
-    employeeCode: car.employeeCode ?? '',
-    name: car.employeeName ?? '',
-    company: car.employeeCompany ?? '',
-  };
-  if (car.employeeId) return fillEmployee(form, { ...known, id: car.employeeId });
-  form.setValue('customerType', car.customerType);
-  form.setValue('visitorName', car.visitorName ?? '');
-  form.setValue('visitorPhone', car.visitorPhone ?? '');
-  form.setValue('employee', known);
-  form.clearErrors(['visitorName', 'visitorPhone', 'employee']);
-}
+export const firstCustomerField = (form: ClaimForm) =>
+  form.getValues('customerType') === 'visitor' ? 'visitorName' : 'employee.employeeCode';

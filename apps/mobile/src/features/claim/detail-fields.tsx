@@ -1,20 +1,30 @@
+import { useWatch } from 'react-hook-form';
+import { View } from 'react-native';
 import { FormField } from '@/components/form-field';
+import { TapShield } from '@/components/tap-shield';
 import { useTranslation } from '@/lib/i18n';
+import { makeStyles } from '@/theme';
 import type { ClaimForm } from './claim-values';
 import { CustomerFields } from './customer-fields';
-import { DriverField } from './driver-field';
 import { MakeAndColour } from './make-and-colour';
 import { TenantField } from './tenant-field';
 
-/** The fields under the photos: the car, its customer and its driver. */
-export function DetailFields({ form }: { form: ClaimForm }) {
+/** The fields under the plate, which a known car fills in: its customer, and then all that is optional. */
+export function DetailFields({ form, onEntered }: { form: ClaimForm; onEntered: () => void }) {
   const { t } = useTranslation();
+  const styles = useStyles();
+  const brought = useWatch({ control: form.control, name: 'brought' });
+
+  function noteTouch() {
+    onEntered();
+    return false;
+  }
+
   return (
-    <>
-      <MakeAndColour form={form} />
+    <View style={styles.fields} onFocus={onEntered} onStartShouldSetResponderCapture={noteTouch}>
       <CustomerFields form={form} />
       <TenantField form={form} />
-      <DriverField form={form} />
+      <MakeAndColour form={form} />
       <FormField
         control={form.control}
         name="keyHook"
@@ -30,6 +40,11 @@ export function DetailFields({ form }: { form: ClaimForm }) {
         label={t('claim.conditionNote')}
         placeholder={t('claim.conditionHint')}
       />
-    </>
+      {brought && <TapShield key={brought.plate} />}
+    </View>
   );
 }
+
+const useStyles = makeStyles(({ space }) => ({
+  fields: { gap: space.md },
+}));

@@ -3,11 +3,11 @@ import { View } from 'react-native';
 import { IconButton } from '@/components/icon-button';
 import { Touchable } from '@/components/touchable';
 import { VehiclePhoto } from '@/components/vehicle-photo';
-import { PhotoGrid } from '@/features/evidence/photo-grid';
 import { PhotoViewer } from '@/features/evidence/photo-viewer';
 import { useTranslation } from '@/lib/i18n';
 import { dropPhoto, type LocalPhoto } from '@/lib/photos';
 import { makeStyles } from '@/theme';
+import { TILE_HEIGHT } from './capture-tile';
 
 interface DraftPhotosProps {
   photos: LocalPhoto[];
@@ -27,31 +27,30 @@ export function DraftPhotos({ photos, onChange }: DraftPhotosProps) {
 
   return (
     <>
-      <PhotoGrid>
-        {photos.map(({ id }, index) => (
-          <View key={id}>
-            <Touchable
-              aria-label={t('evidence.photo', { number: index + 1, count: photos.length })}
-              onPress={() => setViewed(index)}
-            >
-              <VehiclePhoto url={id} style={styles.photo} />
-            </Touchable>
-            <IconButton
-              variant="overlay"
-              icon="close"
-              label={t('evidence.removePhoto', { number: index + 1 })}
-              onPress={() => remove(id)}
-              style={styles.remove}
-            />
-          </View>
-        ))}
-      </PhotoGrid>
+      {photos.map(({ id }, index) => (
+        <View key={id} style={styles.cell}>
+          <Touchable
+            aria-label={t('evidence.photo', { number: index + 1, count: photos.length })}
+            onPress={() => setViewed(index)}
+          >
+            <VehiclePhoto url={id} style={styles.photo} />
+          </Touchable>
+          <IconButton
+            variant="overlay"
+            icon="close"
+            label={t('evidence.removePhoto', { number: index + 1 })}
+            onPress={() => remove(id)}
+            style={styles.remove}
+          />
+        </View>
+      ))}
       <PhotoViewer photos={photos.map(({ id }) => ({ url: id }))} index={viewed} onChange={setViewed} />
     </>
   );
 }
 
-const useStyles = makeStyles(({ radius, space }) => ({
-  photo: { aspectRatio: 16 / 10, borderRadius: radius.control },
-  remove: { position: 'absolute', top: space.xxs, right: space.xxs },
+const useStyles = makeStyles(({ radius }) => ({
+  cell: { flexGrow: 1, flexBasis: '30%' },
+  photo: { height: TILE_HEIGHT, borderRadius: radius.control },
+  remove: { position: 'absolute', top: 0, right: 0 },
 }));

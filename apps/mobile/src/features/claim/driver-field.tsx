@@ -1,12 +1,14 @@
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
-import { Chip } from '@/components/chip';
-import { Field } from '@/components/field';
+import { IconButton } from '@/components/icon-button';
 import { Sheet } from '@/components/sheet';
+import { Text } from '@/components/text';
+import { Touchable } from '@/components/touchable';
 import { DriverList } from '@/features/vehicle/driver-list';
 import { useAssignableDrivers } from '@/features/vehicle/use-assignable-drivers';
 import { useTranslation } from '@/lib/i18n';
+import { joined } from '@/lib/joined';
 import { makeStyles } from '@/theme';
 import type { ClaimForm } from './claim-values';
 
@@ -18,30 +20,46 @@ export function DriverField({ form }: { form: ClaimForm }) {
   const drivers = useAssignableDrivers();
   const [listing, setListing] = useState(false);
   const { value: chosenId, onChange } = useController({ control: form.control, name: 'driverId' }).field;
-  const atHand = drivers.filter(({ id }, index) => index < AT_HAND || id === chosenId);
-  const isChosenGone = chosenId !== null && !atHand.some(({ id }) => id === chosenId);
+  const chosenAt = drivers.findIndex(({ id }) => id === chosenId);
+  // One who was picked from the whole list takes the last place.
+  const atHand = drivers.filter(
+    (_, index) => index < AT_HAND - 1 || index === Math.max(AT_HAND - 1, chosenAt),
+  );
+  const isChosenGone = chosenId !== null && chosenAt < 0;
+  const hint = drivers.length > 0 ? 'claim.driverHint' : 'claim.noDrivers';
   const closeList = () => setListing(false);
 
   return (
-    <Field
-      label={t('claim.driver')}
-      error={isChosenGone ? t('errors.driver_unavailable') : undefined}
-      hint={t(drivers.length > 0 ? 'claim.driverHint' : 'claim.noDrivers')}
-    >
-      <View style={styles.chips}>
-        {atHand.map(({ id, name, jobs }) => (
-          <Chip
-            key={id}
-            role="radio"
-            label={`${name} · ${t('drivers.jobs', { count: jobs })}`}
-            selected={id === chosenId}
-            onPress={() => onChange(id === chosenId ? null : id)}
-          />
-        ))}
-        {drivers.length > AT_HAND && (
-          <Chip icon="people-outline" label={t('claim.allDrivers')} onPress={() => setListing(true)} />
-        )}
-      </View>
+    <View style={styles.field}>
+      <Text
+        role={isChosenGone ? 'alert' : undefined}
+        variant="caption"
+        colour={isChosenGone ? 'danger' : 'muted'}
+      >
+        {t(isChosenGone ? 'errors.driver_unavailable' : hint)}
+      </Text>
+      {drivers.length > 0 && (
+        <View style={styles.row}>
+          <View role="radiogroup" aria-label={t('claim.driver')} style={[styles.row, styles.choices]}>
+            {atHand.map(({ id, name, jobs }) => (
+              <DriverChoice
+                key={id}
+                name={name}
+                jobs={t('drivers.jobs', { count: jobs })}
+                selected={id === chosenId}
+                onPress={() => onChange(id === chosenId ? null : id)}
+              />
+            ))}
+          </View>
+          {drivers.length > AT_HAND && (
+            <IconButton
+              icon="people-outline"
+              label={t('claim.allDrivers')}
+              onPress={() => setListing(true)}
+            />
+          )}
+        </View>
+      )}
       <Sheet open={listing} title={t('claim.allDrivers')} onClose={closeList}>
         <DriverList
           selectedId={chosenId}
@@ -52,10 +70,54 @@ export function DriverField({ form }: { form: ClaimForm }) {
           }}
         />
       </Sheet>
-    </Field>
+    </View>
   );
 }
 
-const useStyles = makeStyles(({ space }) => ({
-  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs },
+interface DriverChoiceProps {
+  name: string;
+  jobs: string;
+  selected: boolean;
+  onPress: () => void;
+}
+
+function DriverChoice({ name, jobs, selected, onPress }: DriverChoiceProps) {
+  const styles = useStyles();
+  const tone = selected ? 'accent' : undefined;
+  return (
+    <Touchable
+      role="radio"
+      aria-label={joined([name, jobs])}
+      aria-checked={selected}
+      onPress={onPress}
+      style={[styles.choice, selected && styles.selected]}
+    >
+      <Text variant="label" tone={tone} numberOfLines={1} align="center">
+        {name}
+      </Text>
+      <Text variant="tag" colour="muted" tone={tone} numberOfLines={1} align="center">
+        {jobs}
+      </Text>
+    </Touchable>
+  );
+}
+
+const useStyles = makeStyles(({ colours, radius, size, space, tints }) => ({
+  field: { gap: space.xxs, marginTop: -space.xxs },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  choices: { flex: 1 },
+  choice: {
+    flex: 1,
+    minHeight: size.touch,
+    justifyContent: 'center',
+    padding: space.xxs,
+    borderRadius: radius.control,
+    borderWidth: 1,
+    borderColor: colours.control,
+  },
+  selected: {
+    borderColor: colours.accent,
+    boxShadow: `0 0 0 1px ${colours.accent}`,
+    backgroundColor: tints.accent.background,
+  },
 }));

@@ -6,7 +6,7 @@ import { Chip } from '@/components/chip';
 import { FormField } from '@/components/form-field';
 import { useTranslation } from '@/lib/i18n';
 import { makeStyles } from '@/theme';
-import type { ClaimForm } from './claim-values';
+import { type ClaimForm, firstCustomerField } from './claim-values';
 import { ColourPicker } from './colour-picker';
 import { useKnownCars } from './known-cars';
 
@@ -15,7 +15,7 @@ export function MakeAndColour({ form }: { form: ClaimForm }) {
   const [isTyping, setTyping] = useState(false);
 
   function moveToCustomer() {
-    const name = form.getValues('customerType') === 'visitor' ? 'visitorName' : 'employee.employeeCode';
+    const name = firstCustomerField(form);
     if (!form.getValues(name)) form.setFocus(name);
   }
 

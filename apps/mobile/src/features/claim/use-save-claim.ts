@@ -13,8 +13,8 @@ import { useStand } from '@/lib/session';
 import { toast } from '@/lib/toast';
 import type { ClaimForm, CompleteClaim } from './claim-values';
 import { useDraftKey, writeDraft } from './draft';
-import { rememberCar } from './known-cars';
-import { isTokenInUse } from './token-and-plate';
+import { isPlateMeant } from './plate-question';
+import { isTokenInUse } from './token-field';
 
 export type AfterSave = 'home' | 'next';
 
@@ -43,7 +43,7 @@ export function useSaveClaim(form: ClaimForm, onSaved: (vehicle: Vehicle, then: 
   async function submit({ photos, ...claim }: CompleteClaim, then: AfterSave) {
     if (isWaiting.current) return;
     if (isTokenInUse(currentBoard(), claim.token)) return refuseToken();
-    if (!(await isTokenMeant(claim.token)) || isWaiting.current) return;
+    if (!(await isTokenMeant(claim.token)) || !(await isPlateMeant(claim)) || isWaiting.current) return;
     const id = newId();
     const typed = form.getValues();
     isWaiting.current = true;
@@ -57,7 +57,6 @@ export function useSaveClaim(form: ClaimForm, onSaved: (vehicle: Vehicle, then: 
       if (claim.driverId && vehicle.state === 'claimed') toast(t('claim.savedWithoutDriver', car), 'error');
       else toast(t(pending ? 'claim.savedOffline' : 'claim.saved', car), pending ? 'info' : 'success');
       haptics.light();
-      void rememberCar(vehicle);
       onSaved(vehicle, then);
     } catch (error) {
       setSaving(undefined);

@@ -9,11 +9,13 @@ export type PhotoPurpose = { draftKey: string } | { vehicle: Vehicle; stage: Pho
 const awaited = createCache<PhotoPurpose>('awaited-photo');
 
 /** Opens the system camera. Resolves to undefined where the user backs out. */
-export async function takePhoto(purpose: PhotoPurpose) {
+export async function takePhoto(purpose: PhotoPurpose, onShot: () => void) {
   await awaited.write(purpose);
   try {
     const { assets } = await launchCameraAsync({ mediaTypes: 'images', cameraType: CameraType.back });
-    return assets?.[0] && (await keepAsJpeg(assets[0]));
+    if (!assets?.[0]) return undefined;
+    onShot();
+    return await keepAsJpeg(assets[0]);
   } finally {
     await awaited.remove();
   }

@@ -31,18 +31,11 @@ export function offerTicket(vehicleId: string) {
 export function TicketOffer({ style }: { style?: StyleProp<ViewStyle> }) {
   const vehicle = useVehicle(useOffer().vehicleId);
   if (!vehicle || vehicle.state === 'handed_over') return null;
-  return <TicketStrip vehicle={vehicle} onOpen={holdOffer} onDone={endOffer} style={style} />;
-}
-
-interface TicketStripProps {
-  vehicle: Vehicle;
-  onOpen?: () => void;
-  onDone: () => void;
-  style?: StyleProp<ViewStyle>;
+  return <TicketStrip vehicle={vehicle} style={style} />;
 }
 
 /** A ticket that the guest can scan as it is. It blocks nothing, so passing it over costs no tap. */
-export function TicketStrip({ vehicle, onOpen, onDone, style }: TicketStripProps) {
+function TicketStrip({ vehicle, style }: { vehicle: Vehicle; style?: StyleProp<ViewStyle> }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const [open, setOpen] = useState(false);
@@ -50,7 +43,7 @@ export function TicketStrip({ vehicle, onOpen, onDone, style }: TicketStripProps
   if (!ticket) return null;
 
   const openSheet = () => {
-    onOpen?.();
+    holdOffer();
     setOpen(true);
   };
   return (
@@ -64,8 +57,8 @@ export function TicketStrip({ vehicle, onOpen, onDone, style }: TicketStripProps
           </Text>
         </View>
       </Touchable>
-      <IconButton variant="plain" icon="close" label={t('guest.sheet.dismiss')} onPress={onDone} />
-      <TicketSheet vehicle={vehicle} open={open} onClose={onDone} />
+      <IconButton variant="plain" icon="close" label={t('guest.sheet.dismiss')} onPress={endOffer} />
+      <TicketSheet vehicle={vehicle} open={open} onClose={endOffer} />
     </Card>
   );
 }

@@ -13,6 +13,8 @@ export const evidence = defineMessages({
     none: 'No photo has reached the server yet',
     added: 'Photo added',
     failed: 'The photo could not be taken. Try again',
+    unreadable:
+      'This browser cannot open that file. If it is an iPhone’s HEIC photo, save it as JPEG or PNG first',
     cameraDenied: 'Camera access is off',
     cameraDeniedHint: 'Every claim needs a photo. Open settings and allow Keystand to use the camera.',
     cameraDeniedBrowserHint:
@@ -52,6 +54,8 @@ export const evidence = defineMessages({
     none: 'Aún no ha llegado ninguna foto al servidor',
     added: 'Foto añadida',
     failed: 'No se pudo hacer la foto. Inténtalo de nuevo',
+    unreadable:
+      'Este navegador no puede abrir ese archivo. Si es una foto HEIC de iPhone, guárdala antes como JPEG o PNG',
     cameraDenied: 'El acceso a la cámara está desactivado',
     cameraDeniedHint:
       'Cada recepción necesita una foto. Abre los ajustes y permite que Keystand use la cámara.',

@@ -6,6 +6,7 @@ import { EmptyState } from '@/components/empty-state';
 import { ListRow } from '@/components/list-row';
 import { Screen } from '@/components/screen';
 import { Section } from '@/components/section';
+import { startClaim } from '@/features/claim/start-claim';
 import { useTranslation } from '@/lib/i18n';
 import { selectService } from '@/lib/session';
 import { sections } from '../sections';
@@ -16,7 +17,7 @@ export function ReadyScreen({ site, service }: { site: Site; service: Service })
   function claimFirstVehicle() {
     selectService(site.id, service.id);
     router.dismissTo('/');
-    router.push('/claim');
+    startClaim();
   }
 
   return (

@@ -1,4 +1,11 @@
-import { customerTypes, isCorrectable, pricesAlike, termsAt, type Vehicle } from '@keystand/shared';
+import {
+  customerTypes,
+  isCorrectable,
+  isSamePlate,
+  pricesAlike,
+  termsAt,
+  type Vehicle,
+} from '@keystand/shared';
 import { useEffect, useRef, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
@@ -10,6 +17,7 @@ import { Notice } from '@/components/notice';
 import { correctionSchema, type ClaimValues } from '@/features/claim/claim-values';
 import { CustomerFields } from '@/features/claim/customer-fields';
 import { MakeAndColour } from '@/features/claim/make-and-colour';
+import { isPlateMeant } from '@/features/claim/plate-question';
 import { useSiteOf } from '@/features/vehicle/use-site-of';
 import { showRefusal, useZodForm } from '@/lib/form';
 import { useTranslation } from '@/lib/i18n';
@@ -78,10 +86,12 @@ export function CorrectSheet(props: VehicleSheetProps) {
     base.current = vehicle;
   }, [vehicle, getValues, setValue]);
 
-  const save = form.handleSubmit(({ photos, driverId, conditionNote, ...fields }) => {
+  const save = form.handleSubmit(async ({ photos, driverId, conditionNote, ...fields }) => {
     if (!dirty) return onClose();
     if (movedTo && !movedTo.customerTypes.includes(fields.customerType))
       return form.setError('root', { message: t('errors.customer_type_not_taken') });
+    const { plate } = fields;
+    if (!isSamePlate(plate, vehicle.plate) && !(await isPlateMeant({ id: vehicle.id, plate }))) return;
     const details = { ...fields, serviceId: movedTo?.id };
     return command.finish(
       vehicle,

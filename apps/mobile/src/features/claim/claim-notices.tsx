@@ -1,0 +1,43 @@
+import { twinOnSite } from '@keystand/shared';
+import { useFormState, useWatch } from 'react-hook-form';
+import { Notice } from '@/components/notice';
+import { useBoard } from '@/lib/board';
+import { useTranslation } from '@/lib/i18n';
+import { ClaimPass } from './claim-pass';
+import type { ClaimForm } from './claim-values';
+
+interface ClaimNoticesProps {
+  form: ClaimForm;
+  /** The claim's own, once it is being saved: the board shows it as soon as it is queued. */
+  id: string | undefined;
+  isDraftLost: boolean;
+}
+
+/** What must be known before saving. It stands in the footer, where it cannot scroll away or move a button. */
+export function ClaimNotices({ form, id, isDraftLost }: ClaimNoticesProps) {
+  return (
+    <>
+      <ClaimPass form={form} />
+      <PlateWarning form={form} id={id} />
+      <SaveError form={form} isDraftLost={isDraftLost} />
+    </>
+  );
+}
+
+function PlateWarning({ form, id }: Pick<ClaimNoticesProps, 'form' | 'id'>) {
+  const { t } = useTranslation();
+  const plate = useWatch({ control: form.control, name: 'plate' });
+  const twin = twinOnSite(useBoard().vehicles, { id, plate });
+  return <Notice kind="warning" message={twin && t('claim.plateOnSite', { token: twin.token })} />;
+}
+
+/** Why the claim cannot be saved, where the cause has no field to show it. */
+function SaveError({ form, isDraftLost }: Pick<ClaimNoticesProps, 'form' | 'isDraftLost'>) {
+  const { t } = useTranslation();
+  const { errors } = useFormState({ control: form.control });
+  if (errors.root) return <Notice kind="error" message={errors.root.message} />;
+  if (isDraftLost) return <Notice kind="error" message={t('claim.draftNotKept')} />;
+  return (
+    <Notice kind="error" message={Object.keys(errors).join() === 'photos' ? t('claim.photoFirst') : null} />
+  );
+}
