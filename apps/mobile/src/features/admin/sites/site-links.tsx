@@ -67,6 +67,13 @@ export function SiteLinks({ site }: { site: SiteWithServices }) {
           onPress={() => router.push(`/admin/pass-price/${site.id}`)}
         />
         <ListRow
+          icon="grid-outline"
+          tone="success"
+          title={t('floor.capacity.title')}
+          subtitle={joined((site.capacities ?? []).map(({ zone, spaces }) => `${zone}: ${spaces}`)) || t('floor.capacity.off')}
+          onPress={() => router.push(`/admin/capacity/${site.id}`)}
+        />
+        <ListRow
           icon="tv-outline"
           title={t('privateLinks.site.title')}
           subtitle={site.pickupPoint ?? t('privateLinks.site.subtitle')}
