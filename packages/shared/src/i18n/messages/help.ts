@@ -11,7 +11,7 @@ export const help = defineMessages({
       },
       assign: {
         title: 'Send it to be parked',
-        text: 'Pick a driver on the claim, or open the car later and tap Assign driver. Only drivers who are on duty and available are listed; you can change both under Drivers.',
+        text: 'Pick a driver on the claim, or open the car later and tap Assign driver. Only drivers who are on duty and available are listed; you can change both under Drivers. Not seen means that the driver’s phone has not shown the job in 45 seconds. A locked phone gives no alert, so call them.',
       },
       release: {
         title: 'Call a car back',
@@ -51,11 +51,11 @@ export const help = defineMessages({
       },
       duty: {
         title: 'Start your shift',
-        text: 'Switch on On duty and Available so that the desk can give you cars. Switch Available off for a break; jobs that you already have stay yours.',
+        text: 'Switch on On duty and Available so that the desk can give you cars. Switch Available off for a break; jobs that you already have stay yours. A new, changed or withdrawn job chimes and vibrates while the app is on screen. A locked phone gives no alert, so the screen stays on while you are on duty.',
       },
       park: {
         title: 'Park a car',
-        text: 'A new job appears under My jobs and the phone vibrates. When the car is in its place, tap Mark parked, pick the zone and enter the bay.',
+        text: 'A new job appears under My jobs. When the car is in its place, tap Mark parked, pick the zone and enter the bay and the key hook.',
       },
       fetch: {
         title: 'Fetch a car',
@@ -109,7 +109,7 @@ export const help = defineMessages({
       },
       assign: {
         title: 'Mandarlo a estacionar',
-        text: 'Elige un conductor en la recepción, o abre el vehículo después y toca Asignar conductor. Solo aparecen los conductores de turno y disponibles; puedes cambiar ambas cosas en Equipo.',
+        text: 'Elige un conductor en la recepción, o abre el vehículo después y toca Asignar conductor. Solo aparecen los conductores de turno y disponibles; puedes cambiar ambas cosas en Equipo. Sin ver indica que el teléfono del conductor no ha mostrado la tarea en 45 segundos. Un teléfono bloqueado no avisa, así que llámale.',
       },
       release: {
         title: 'Pedir un vehículo',
@@ -149,11 +149,11 @@ export const help = defineMessages({
       },
       duty: {
         title: 'Empezar el turno',
-        text: 'Activa De turno y Disponible para que el mostrador pueda asignarte vehículos. Desactiva Disponible en los descansos; las tareas que ya tienes siguen siendo tuyas.',
+        text: 'Activa De turno y Disponible para que el mostrador pueda asignarte vehículos. Desactiva Disponible en los descansos; las tareas que ya tienes siguen siendo tuyas. Una tarea nueva, cambiada o retirada suena y vibra mientras la app está en pantalla. Un teléfono bloqueado no avisa, así que la pantalla sigue encendida durante tu turno.',
       },
       park: {
         title: 'Estacionar un vehículo',
-        text: 'La tarea nueva aparece en Mis tareas y el teléfono vibra. Con el vehículo en su sitio, toca Marcar estacionado, elige la zona y escribe la plaza.',
+        text: 'La tarea nueva aparece en Mis tareas. Con el vehículo en su sitio, toca Marcar estacionado, elige la zona y escribe la plaza y el gancho de la llave.',
       },
       fetch: {
         title: 'Traer un vehículo',

@@ -70,7 +70,10 @@ export function SiteLinks({ site }: { site: SiteWithServices }) {
           icon="grid-outline"
           tone="success"
           title={t('floor.capacity.title')}
-          subtitle={joined((site.capacities ?? []).map(({ zone, spaces }) => `${zone}: ${spaces}`)) || t('floor.capacity.off')}
+          subtitle={
+            joined((site.capacities ?? []).map(({ zone, spaces }) => `${zone}: ${spaces}`)) ||
+            t('floor.capacity.off')
+          }
           onPress={() => router.push(`/admin/capacity/${site.id}`)}
         />
         <ListRow
