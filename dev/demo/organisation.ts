@@ -1,5 +1,11 @@
 import type { Faker } from '@faker-js/faker';
-import { type CustomerType, NO_PAYMENT_OPTIONS, type Role, type Tenant } from '@keystand/shared';
+import {
+  type CustomerType,
+  type HeldPass,
+  NO_PAYMENT_OPTIONS,
+  type Role,
+  type Tenant,
+} from '@keystand/shared';
 import bcrypt from 'bcryptjs';
 import type { EntityManager } from 'typeorm';
 import { EmployeeEntity } from '../../apps/api/src/database/entities/employees.entity';
@@ -152,4 +158,7 @@ export async function createDemoOrganisation(db: EntityManager, faker: Faker, cr
   ] as const;
 }
 
-export type DemoStand = Awaited<ReturnType<typeof createDemoOrganisation>>[number] & { tenants?: Tenant[] };
+export type DemoStand = Awaited<ReturnType<typeof createDemoOrganisation>>[number] & {
+  tenants?: Tenant[];
+  passes?: HeldPass[];
+};

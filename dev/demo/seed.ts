@@ -7,6 +7,7 @@ import { closeDemoBooks } from './cash-ups';
 import { addDemoFloor } from './floor';
 import { addDemoGuests } from './guests';
 import { createDemoOrganisation, DEMO_ORGANISATION_ID } from './organisation';
+import { setUpPasses } from './passes';
 import { addDemoStatements } from './statements';
 import { storeStays } from './store-stays';
 import { setUpTenants } from './tenants';
@@ -23,7 +24,8 @@ export async function seedDemo(context: Context) {
   const [tower] = await db.transaction(async (transaction) => {
     const stands = await createDemoOrganisation(transaction, faker, now);
     for (const staffed of stands) {
-      const stand = { ...staffed, tenants: await setUpTenants(transaction, staffed) };
+      const leased = { ...staffed, tenants: await setUpTenants(transaction, staffed) };
+      const stand = { ...leased, passes: await setUpPasses(transaction, leased, now) };
       await storeStays(transaction, [
         ...finishedStays(faker, stand, now, 35, 35),
         ...openStays(faker, stand, now, 14),

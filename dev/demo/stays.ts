@@ -5,8 +5,10 @@ import {
   addValidation,
   applyClaim,
   applyCommand,
+  detailFields,
   employerSponsor,
   MINUTE_MS,
+  passFor,
   type PricedService,
   type ResolvedDetails,
   tenantNamed,
@@ -34,7 +36,7 @@ export function playStay(
   stand: DemoStand,
   { service, details, claimedAt, minutes, driverId }: Visit,
 ) {
-  const { site, supervisor, tenants = [] } = stand;
+  const { site, supervisor, tenants = [], passes = [] } = stand;
   const anyDriver = () => driverId ?? faker.helpers.arrayElement(stand.drivers).id;
   const [parker, fetcher] = [anyDriver(), anyDriver()];
   const claim = {
@@ -44,6 +46,7 @@ export function playStay(
     serviceId: service.id,
     conditionNote: null,
     sponsor: employerSponsor(tenantNamed(tenants, details.employee?.company ?? '')),
+    pass: passFor({ ...detailFields(details), claimedAt }, passes, []),
     ticketSecret: randomBytes(16).toString('base64url'),
   };
 

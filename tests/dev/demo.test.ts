@@ -1,4 +1,4 @@
-import { openStates, statementStatus } from '@keystand/shared';
+import { openStates, passStatus, statementStatus } from '@keystand/shared';
 import { DEMO_PIN, demoLogins } from '../../dev/demo/organisation';
 import { seedDemo } from '../../dev/demo/seed';
 import { listen } from '../../dev/listen';
@@ -45,6 +45,10 @@ describe('on an empty database', () => {
     const extras = ['card', 'tip', 'rounding', 'refunded', 'paidOut', 'corrected'];
     expect(sites.map((site) => extras.filter((name) => site[`${name}Minor`] > 0))).toEqual([extras, []]);
     expect(sites.map(({ tenantMinor }) => tenantMinor > 0)).toEqual([false, true]);
+    expect(sites.map(({ passMinor }) => passMinor > 0)).toEqual([false, true]);
+    const board = await dataOf(manager.get('/vehicles', { siteId: sites[1].siteId }));
+    const standings = board.flatMap(({ pass }) => (pass ? passStatus(pass, server.clock.now()) : []));
+    expect(new Set(standings)).toEqual(new Set(['covered', 'lapsed']));
     expect(await server.db.query(`SELECT FROM flags WHERE kind = 'terminal_difference'`)).toEqual([]);
   });
 

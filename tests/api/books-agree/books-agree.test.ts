@@ -68,15 +68,16 @@ async function checkStay({ stand, money }, { vehicle, purse, account, charge, ow
   expect(Math.abs(row.taxMinor - exactTax)).toBeLessThanOrEqual(row.totalMinor === 0 ? 0 : 2);
 }
 
-async function checkDays({ stand, books, diary }, report) {
-  const everyRow = [];
+async function checkDays({ stand, books, diary, passes }, report) {
+  const everyRow = [...passes.sales];
   for (const { day, ...figures } of report.days) {
     const rows = await exportedBy(books, { from: day, to: day });
     expect(await books.report({ from: day, to: day })).toMatchObject(figures);
     expect(figures).toMatchObject(
       totalsOf(diary.filter(({ at }) => dayInZone(at, stand.site.timezone) === day)),
     );
-    expect(figures).toMatchObject(totalsOf(rows, IN_BOTH_BY_DAY));
+    const sales = passes.sales.filter((sale) => sale.day === day);
+    expect(figures).toMatchObject(totalsOf([...rows, ...sales], [...IN_BOTH_BY_DAY, 'pass']));
     expect(rows.filter((row) => row.day === day)).toHaveLength(figures.stays);
     everyRow.push(...rows);
   }
@@ -114,7 +115,7 @@ test.each(seeds)('seed %i: the books agree with the real money, and with each ot
 
   expect(await allPages(stand.manager, '/cash-ups', { siteId: stand.site.id })).toEqual(cashUps.toReversed());
   for (const counted of [diary, cashUps]) expect(report).toMatchObject(totalsOf(counted));
-  expect(report).toMatchObject(totalsOf(rows, IN_BOTH));
+  expect(report).toMatchObject(totalsOf([...rows, ...night.passes.sales], IN_BOTH));
   await checkDays(night, report);
   await checkRegister(night, report);
   await checkStatements(night, report);

@@ -4,6 +4,7 @@ import { dataOf } from '../../support/client';
 import { createStand } from '../../support/stand';
 import { gstDetails } from '../../support/tax';
 import { deskFor } from './desk';
+import { deskPass, setUpPasses } from './passes';
 import { FLOAT, placeOf, realMoney } from './real-money';
 import { afterwards, stories } from './stories';
 import { addTenants, coveredStay } from './tenants';
@@ -79,7 +80,7 @@ async function* wrongPayout({ server, books, diary, random }, person) {
   write(-slip.cash);
 }
 
-/** Plays one seed's stays, payouts and cash-ups at two desks. Any three seeds in a row tell every story. */
+/** Plays one seed's stays, passes, payouts and cash-ups at two desks. Any three seeds in a row tell every story. */
 export async function playNight(server, seed) {
   const random = randomFrom(seed);
   const { timezone, start } = random.pick(...evenings);
@@ -113,6 +114,8 @@ export async function playNight(server, seed) {
     unfinished.push(tell(allStories[(seed * STAYS + index) % allStories.length], desk));
   }
   unfinished.push(coveredStay(night, paysAll, people, stays));
+  const passes = await setUpPasses(night, random.pick(paysAll, ...payPart));
+  unfinished.push(deskPass({ ...night, passes }, people, stays));
   unfinished.push(wrongPayout(night, random.pick(...people)));
 
   while (unfinished.length > 0) {
@@ -124,5 +127,5 @@ export async function playNight(server, seed) {
     if (chance > 10) cashUps.push(await cashUp(night, random.pick(...people)));
   }
   for (const person of people) cashUps.push(await cashUp(night, person));
-  return { ...night, stays, cashUps };
+  return { ...night, stays, passes, cashUps };
 }

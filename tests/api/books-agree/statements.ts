@@ -5,12 +5,13 @@ import { issue, monthEndOf, monthOfStay, payStatement, statementOf } from '../..
 import { registerOf, reportFiguresOf } from '../../support/tax';
 
 /** The night's month is issued, a stay is then credited, and the next month takes that. Each line is on exactly one. */
-export async function checkStatements({ server, stand, books, stays, random }, before) {
+export async function checkStatements({ server, stand, books, stays, passes, random }, before) {
   const shared = stays.filter(({ share }) => share.feeMinor > 0);
   const credited = random.pick(...shared);
   const first = monthOfStay(stand, await stand.read(credited.vehicle));
   const statements = [];
-  for (const month of [first, shiftMonth(first, 1)]) {
+  const months = [first, shiftMonth(first, 1)];
+  for (const month of months) {
     await Promise.all([1, 2].map(() => dataOf(issue(stand, month, { early: true }))));
     for (const { tenantId: id } of (await monthEndOf(stand, month)).statements)
       statements.push(await statementOf(stand, { id }, month));
@@ -26,6 +27,7 @@ export async function checkStatements({ server, stand, books, stays, random }, b
   const idsOf = (lines) => lines.map(({ id }) => id).sort();
   expect(idsOf(statements.flatMap(({ lines }) => lines))).toEqual(idsOf(ledger));
   const shares = shared.filter((stay) => stay !== credited).map(({ share }) => share);
+  shares.push(...months.map(passes.billedIn));
   for (const name of ['feeMinor', 'taxMinor']) {
     for (const statement of statements) expect(statement[name]).toBe(sumOf(statement.lines, name));
     expect(sumOf(statements, name)).toBe(sumOf(shares, name));
