@@ -41,14 +41,23 @@ test('keys are in hook order however hooks were typed, and then by token', () =>
     keyHook,
     token: String(11 - id),
   }));
-  expect(inHookOrder(cars).map(({ keyHook, token }) => keyHook ?? token).join()).toBe('1-9,1-10,H01,H-2,h10,6,10');
+  expect(
+    inHookOrder(cars)
+      .map(({ keyHook, token }) => keyHook ?? token)
+      .join(),
+  ).toBe('1-9,1-10,H01,H-2,h10,6,10');
 });
 
 test('a key is due unless a driver has it or it has only just come', async () => {
   const paid = await handOverInBay(await parked('1'));
   const fetching = async (token) =>
     dataOf(stand.move(await parked(token), 'release_requested', { driverId: stand.driver.id }));
-  const due = [paid, await parked('2'), await stand.vehicleIn('claimed'), await stand.arrive(await fetching('3'))];
+  const due = [
+    paid,
+    await parked('2'),
+    await stand.vehicleIn('claimed'),
+    await stand.arrive(await fetching('3')),
+  ];
   const out = [await stand.vehicleIn('in_route'), await fetching('4')];
   const toPark = await stand.vehicleIn('in_route');
   later(5);
@@ -58,7 +67,11 @@ test('a key is due unless a driver has it or it has only just come', async () =>
   later(10);
 
   const excuses = (cars) => cars.map((car) => keyExcuse(car, startedAt, now()) ?? 'due').join();
-  expect([due, out, fresh].map(excuses)).toEqual(['due,due,due,due', 'withDriver,withDriver', 'justParked,justCame']);
+  expect([due, out, fresh].map(excuses)).toEqual([
+    'due,due,due,due',
+    'withDriver,withDriver',
+    'justParked,justCame',
+  ]);
 });
 
 test('missing and extra keys go to Review with who checked, once however often they are sent', async () => {
@@ -139,7 +152,12 @@ test('a manager may close what they found, but not what they handed over', async
 });
 
 test('cars that came and went while the checker was offline raise nothing, and later steps hide nothing', async () => {
-  const [left, fetched, ticked, lost] = [await parked('1'), await parked('2'), await parked('3'), await parked('4')];
+  const [left, fetched, ticked, lost] = [
+    await parked('1'),
+    await parked('2'),
+    await parked('3'),
+    await parked('4'),
+  ];
   await stand.vehicleIn('handed_over', { token: '5', keyHook: 'H6' });
   later(1);
   await stand.arrive(await handOverInBay(left));

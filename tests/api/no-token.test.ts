@@ -10,7 +10,8 @@ const PIN = '73915048';
 const server = serverForFile();
 let stand, car;
 
-const collect = (fields) => stand.supervisor.post(`/vehicles/${car.id}/collector`, { name: 'Bo Lee', ...fields });
+const collect = (fields) =>
+  stand.supervisor.post(`/vehicles/${car.id}/collector`, { name: 'Bo Lee', ...fields });
 const recorded = async () =>
   (await stand.read(car)).events.filter(({ kind }) => kind === 'name_collector').map(({ detail }) => detail);
 const replace = (stay, fields = {}) =>
@@ -59,7 +60,11 @@ describe('collecting without a token', () => {
     await dataOf(stand.payCash(await stand.arrive(await dataOf(stand.move(car, 'release_requested')))));
     await Promise.all([1, 2].map(() => dataOf(collect(offline).set('Idempotency-Key', 'lost reply'))));
     expect(await stand.flagsOf(car)).toMatchObject([
-      { kind: 'no_proof', byUserId: stand.supervisor.id, detail: { collector: 'Zeb Quux', note: 'Known to us' } },
+      {
+        kind: 'no_proof',
+        byUserId: stand.supervisor.id,
+        detail: { collector: 'Zeb Quux', note: 'Known to us' },
+      },
     ]);
 
     server.clock.advanceMinutes(740 * DAY_MINUTES);
@@ -90,7 +95,8 @@ describe('replacing a ticket', () => {
   test('of two desks the first wins, and the stay is paid for, replaced again and continued', async () => {
     const replaced = await dataOf(replace(car));
     expect(await refusalOf(replace(car))).toBe('409 stale_version');
-    const paid = (await dataOf(stand.payCash(await dataOf(stand.move(replaced, 'release_requested'))))).vehicle;
+    const paid = (await dataOf(stand.payCash(await dataOf(stand.move(replaced, 'release_requested')))))
+      .vehicle;
     const last = await dataOf(replace(paid));
     expect(last).toMatchObject({ paidMinor: 1210, chargedMinor: 1210 });
     await dataOf(stand.supervisor.post(`/vehicles/${car.id}/continue`, {}));

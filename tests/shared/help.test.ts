@@ -32,6 +32,8 @@ const named = {
   alreadyPaid: ['payment.paid.kept'],
   refund: ['vehicle.action.receipt', 'receipt.refund.title', 'receipt.changeMethod.title'],
   company: ['vehicle.action.receipt', 'tax.buyer.add'],
+  noToken: ['board.more', 'vehicle.action.name_collector', 'vehicle.action.replace_ticket'],
+  keys: ['board.place.keys', 'keys.add.title', 'keys.finish'],
   cashUp: ['board.more', 'board.place.cashUp', 'cashUp.countDrawer'],
   offline: ['sync.attention.title'],
   duty: ['drivers.onDuty', 'drivers.available'],

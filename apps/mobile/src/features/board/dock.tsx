@@ -23,6 +23,7 @@ const places = [
   { name: 'history', href: '/history', icon: 'time-outline', tone: 'accent', managers: false },
   { name: 'drivers', href: '/drivers', icon: 'people-outline', tone: 'accent', managers: false },
   { name: 'cashUp', href: '/cash-up', icon: 'wallet-outline', tone: 'success', managers: false },
+  { name: 'keys', href: '/key-check', icon: 'key-outline', tone: 'indigo', managers: false },
   { name: 'passes', href: '/passes', icon: 'id-card-outline', tone: 'indigo', managers: false },
   { name: 'review', href: '/review', icon: 'flag-outline', tone: 'warning', managers: true },
   { name: 'reports', href: '/reports', icon: 'bar-chart-outline', tone: 'accent', managers: true },

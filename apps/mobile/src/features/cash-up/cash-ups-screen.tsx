@@ -6,6 +6,7 @@ import { Card } from '@/components/card';
 import { IconCircle } from '@/components/icon-circle';
 import { Screen } from '@/components/screen';
 import { Text } from '@/components/text';
+import { KeyCheckOffer } from '@/features/key-check/key-check-offer';
 import { PayoutButton } from '@/features/payout/payout-button';
 import { useTranslation } from '@/lib/i18n';
 import { useUser } from '@/lib/session';
@@ -45,6 +46,7 @@ export function CashUpsScreen() {
         />
         <PayoutButton />
       </Card>
+      <KeyCheckOffer />
       {user.role === 'manager' && <OpenDrawers onCount={setCounting} />}
       <PastCashUps />
       {counting && <CountSheet holder={counting} open={focused} onClose={() => setCounting(undefined)} />}

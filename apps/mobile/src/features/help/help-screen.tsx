@@ -26,6 +26,8 @@ const topics: Record<Role, Topic[]> = {
     ['alreadyPaid', 'hand-left-outline', 'warning'],
     ['refund', 'return-down-back-outline', 'indigo'],
     ['company', 'business-outline', 'success'],
+    ['noToken', 'id-card-outline', 'warning'],
+    ['keys', 'key-outline', 'indigo'],
     ['cashUp', 'calculator-outline', 'accent'],
     offline,
   ],

@@ -41,6 +41,14 @@ export const help = defineMessages({
         title: 'Put a company on a receipt',
         text: 'Open the Receipt and tap Add company. A new receipt replaces the first. It needs a connection, and you can do it later from History.',
       },
+      noToken: {
+        title: 'A lost token or ticket',
+        text: 'Open the car and tap More. No token records who collects it and what proved it; with no proof it takes a manager’s PIN, or a note for review. Replace ticket ends a lost ticket’s link and shows a new one.',
+      },
+      keys: {
+        title: 'Check the keys',
+        text: 'At a change of shift, open Keys and tap each key that you see, with or without a signal. Tap Extra key for one that is not listed, then Finish. A manager reviews what is missing or extra.',
+      },
       cashUp: {
         title: 'End your shift',
         text: 'Open Cash-up, under More on a phone, and tap Count drawer. Enter the float and the cash that you counted. You then see what was expected and any difference, and can print the slip.',
@@ -138,6 +146,14 @@ export const help = defineMessages({
       company: {
         title: 'Poner una empresa en un recibo',
         text: 'Abre el Recibo y toca Añadir empresa. Un recibo nuevo sustituye al primero. Hace falta conexión, y puedes hacerlo luego desde el Historial.',
+      },
+      noToken: {
+        title: 'Ficha o tique perdidos',
+        text: 'Abre el vehículo y toca Más. Sin ficha registra quién lo recoge y qué lo acredita; sin prueba hace falta el PIN de un gerente o una nota para revisión. Reemplazar tique anula el enlace del tique perdido y muestra uno nuevo.',
+      },
+      keys: {
+        title: 'Comprobar las llaves',
+        text: 'En el cambio de turno, abre Llaves y toca cada llave que veas, con o sin señal. Toca Llave de más si alguna no está en la lista, y luego Terminar. Un gerente revisa las que faltan o sobran.',
       },
       cashUp: {
         title: 'Terminar el turno',

@@ -14,11 +14,13 @@ import { Button } from '@/components/button';
 import { Choices } from '@/components/choices';
 import { FormField } from '@/components/form-field';
 import { Notice } from '@/components/notice';
+import { ToggleRow } from '@/components/toggle-row';
 import { correctionSchema, type ClaimValues } from '@/features/claim/claim-values';
 import { CustomerFields } from '@/features/claim/customer-fields';
 import { MakeAndColour } from '@/features/claim/make-and-colour';
 import { isPlateMeant } from '@/features/claim/plate-question';
 import { useSiteOf } from '@/features/vehicle/use-site-of';
+import { newId } from '@/lib/api';
 import { showRefusal, useZodForm } from '@/lib/form';
 import { useTranslation } from '@/lib/i18n';
 import { makeStyles } from '@/theme';
@@ -55,6 +57,7 @@ export function CorrectSheet(props: VehicleSheetProps) {
   const styles = useStyles();
   const services = useSiteOf(vehicle)?.services ?? [];
   const [pickedId, setPickedId] = useState<string>();
+  const [keepsTicket, setKeepsTicket] = useState(false);
   const service = services.find(({ id }) => id === (pickedId ?? vehicle.serviceId));
   const movedTo = service?.id === vehicle.serviceId ? undefined : service;
   const types = customerTypes.filter(
@@ -92,11 +95,13 @@ export function CorrectSheet(props: VehicleSheetProps) {
       return form.setError('root', { message: t('errors.customer_type_not_taken') });
     const { plate } = fields;
     if (!isSamePlate(plate, vehicle.plate) && !(await isPlateMeant({ id: vehicle.id, plate }))) return;
-    const details = { ...fields, serviceId: movedTo?.id };
+    // Whoever found a lost ticket must not learn the new token from it.
+    const ticketSecret = fields.token === vehicle.token || keepsTicket ? undefined : newId();
+    const details = { ...fields, serviceId: movedTo?.id, ticketSecret };
     return command.finish(
       vehicle,
       { action: 'correct', details, tariff: movedTo?.tariff },
-      t('vehicle.done.correct'),
+      t(ticketSecret ? 'noToken.replace.corrected' : 'vehicle.done.correct'),
     );
   });
   const code = (name: 'token' | 'keyHook' | 'plate') =>
@@ -126,6 +131,14 @@ export function CorrectSheet(props: VehicleSheetProps) {
         {isCorrectable(opened, 'token') && <FormField {...code('token')} style={styles.half} />}
         <FormField {...code('keyHook')} style={styles.half} />
       </View>
+      {typed.token !== vehicle.token && (
+        <ToggleRow
+          label={t('noToken.replace.keep')}
+          hint={t('noToken.replace.keepHint')}
+          value={keepsTicket}
+          onChange={setKeepsTicket}
+        />
+      )}
       <FormField {...code('plate')} />
       <MakeAndColour form={form} />
       {isCorrectable(opened, 'serviceId') && services.length > 1 && (
