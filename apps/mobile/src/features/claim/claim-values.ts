@@ -9,6 +9,7 @@ import {
 import type { UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
 import type { LocalPhoto } from '@/lib/photos';
+import { employeesWithCode } from './directory';
 
 export type KnownEmployee = EmployeeDetails & { id: string };
 
@@ -70,7 +71,14 @@ export const isBegun = ({ token, customerType, photos, employee, ...typed }: Cla
 
 const { driverId, conditionNote, tenantId } = claimInput.shape;
 const photoList = z.array(z.custom<LocalPhoto>());
-const details = vehicleDetailsInput.safeExtend({ driverId, conditionNote, photos: photoList });
+const details = vehicleDetailsInput
+  .safeExtend({ driverId, conditionNote, photos: photoList })
+  // With no company, the server would take a typed id for whoever has it already.
+  .refine(
+    ({ employeeId, employee }) =>
+      employeeId || !employee || employee.company || employeesWithCode(employee.employeeCode).length === 0,
+    { path: ['employee', 'company'], ...problem('roster.desk.companyRequired') },
+  );
 
 /** What was typed for the other type of customer stays in the form, but is neither checked nor saved. */
 const chosenCustomer = z.transform(
