@@ -21,6 +21,7 @@ const named = {
     'receipt.stillToFetch',
   ],
   validate: ['tenants.validate', 'tenants.takeOff'],
+  passes: ['passes.title', 'passes.new', 'passes.end.title'],
   tenants: ['admin.tenants.title', 'tenantAdmin.link.title'],
   monthEnd: [
     'statements.title',

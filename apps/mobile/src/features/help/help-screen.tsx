@@ -22,6 +22,7 @@ const topics: Record<Role, Topic[]> = {
     ['release', 'key-outline', 'warning'],
     ['collect', 'cash-outline', 'success'],
     ['validate', 'storefront-outline', 'accent'],
+    ['passes', 'id-card-outline', 'indigo'],
     ['skip', 'shield-checkmark-outline', 'indigo'],
     ['alreadyPaid', 'hand-left-outline', 'warning'],
     ['refund', 'return-down-back-outline', 'indigo'],

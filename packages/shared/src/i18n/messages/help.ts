@@ -25,6 +25,10 @@ export const help = defineMessages({
         title: 'Bill a tenant',
         text: 'Where a tenant pays for its visitors, tap Bill to a tenant on the claim or at Payment, with or without a signal. The guest pays only the rest. Take off undoes a mistake until the handover.',
       },
+      passes: {
+        title: 'Sell a pass',
+        text: 'Once a manager has set the site’s price, open Passes and tap New pass. A claim then finds the pass by itself, with or without a signal, and one car at a time leaves free. End early takes a manager’s PIN.',
+      },
       skip: {
         title: 'Skip a fee',
         text: 'Tap Skip payment, pick the reason and pass the phone to a manager for their PIN. It needs a connection, and the approver is recorded.',
@@ -130,6 +134,10 @@ export const help = defineMessages({
       validate: {
         title: 'Cobrar a un inquilino',
         text: 'Si un inquilino paga por sus visitantes, toca Cargar a un inquilino al recibir el auto o al cobrar, con o sin señal. El cliente paga solo el resto. Quitar deshace un error hasta la entrega.',
+      },
+      passes: {
+        title: 'Vender un abono',
+        text: 'Cuando un gerente haya fijado el precio de la sede, abre Abonos y toca Nuevo abono. La recepción encuentra el abono sola, con o sin señal, y un vehículo a la vez sale gratis. Baja anticipada pide el PIN de un gerente.',
       },
       skip: {
         title: 'Omitir un cobro',
