@@ -10408,7 +10408,7 @@ paths:
     get:
       tags:
         - vehicles
-      summary: Handed-over vehicles, newest first. A token, or a term of one or two characters, matches as a prefix
+      summary: Handed-over vehicles that arrived or left on the given days, newest handover first. A token matches as a prefix
       description: 'Roles: supervisor, manager'
       parameters:
         - schema:

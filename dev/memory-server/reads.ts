@@ -7,6 +7,7 @@ import {
   HEARTBEAT_MS,
   historyEndpoints,
   isOnBoard,
+  foldPlate,
   searchKey,
   streamEndpoints,
   ticketUrl,
@@ -35,14 +36,12 @@ export function serveReads(serve: Serve, memory: Memory, publicUrl: string) {
     const { siteId, from = '', to = '9999', token = '', plate = '', name = '', method } = query;
     const { timezone } = memory.siteFor(user, siteId);
     const items = vehiclesAt(siteId).filter((vehicle) => {
-      const day = vehicle.handedOverAt && dayInZone(vehicle.handedOverAt, timezone);
+      const moments = vehicle.handedOverAt ? [vehicle.claimedAt, vehicle.handedOverAt] : [];
       return (
-        day &&
-        day >= from &&
-        day <= to &&
+        moments.map((at) => dayInZone(at, timezone)).some((day) => day >= from && day <= to) &&
         vehicle.token.startsWith(searchKey(token)) &&
-        searchKey(vehicle.plate).includes(searchKey(plate)) &&
-        searchKey(customerName(vehicle)).includes(searchKey(name)) &&
+        foldPlate(vehicle.plate).includes(foldPlate(plate)) &&
+        name.split(' ').every((word) => searchKey(customerName(vehicle)).includes(searchKey(word))) &&
         (!method || vehicle.settlement === method)
       );
     });

@@ -29,7 +29,7 @@ test('filters ignore case, separators, accents and the script of digits', async 
     [{ plate: '١٢٣٤' }, ['B2']],
     [{ plate: 'mh' }, ['B2']],
     [{ plate: 'm' }, ['B2']],
-    [{ plate: 'ab' }, []],
+    [{ plate: 'ab' }, ['B2', 'A1']],
     [{ plate: '%' }, []],
     [{ token: 'a' }, ['A1']],
     [{ token: 'b2' }, ['B2']],
@@ -101,15 +101,16 @@ test('a search of two years finds, page by page, just what reading every stay fi
     stays.push(await stand.vehicleIn('handed_over', { ...details, minutesAgo: index % 3 ? 0 : 40 }));
   }
 
-  const has = (term, text, ...otherStarts) =>
-    [...term].length < 3
+  const has = (term, shortest, text, ...otherStarts) =>
+    [...term].length < shortest
       ? [text, ...otherStarts].some((start) => searchKey(start).startsWith(term))
       : searchKey(text).includes(term);
   const expected = ({ token = '', plate = '', name = '', method = '', from = '', to = '9' }) =>
     stays
       .filter((stay) => stay.token.startsWith(token) && stay.settlement.startsWith(method))
       .filter(
-        (stay) => has(plate, stay.plate) && has(name, stay.visitorName, stay.visitorName.split(' ').at(-1)),
+        (stay) =>
+          has(plate, 2, stay.plate) && has(name, 3, stay.visitorName, stay.visitorName.split(' ').at(-1)),
       )
       .filter(({ handedOverAt }) => handedOverAt >= from && handedOverAt.slice(0, 10) <= to)
       .map((stay) => stay.token);

@@ -70,12 +70,12 @@ test.each([
   ['MH 12 AB 1234', 'MH12AB1234'],
   ['品川 300 あ', '品川 300 あ'],
   ['--', 'A plate is 2–12 characters'],
-  ['ABCDEFGHIJKLM', 'A plate is 2–12 characters'],
+  ['ABCDEFGHIJKLM', 'A plate takes 12 characters at most. Give its last 12'],
 ])('the plate %j is %j', (typed, expected) => expect(read(plate, typed)).toBe(expected));
 
 test('other fields are read as people type them', () => {
   expect(read(token, ' a١٢ ')).toBe('A12');
-  expect(read(email, ' Ann@Example.COM ')).toBe('ann@example.com');
+  expect(read(email, '\u200e Ann@Example.COM ')).toBe('ann@example.com');
   expect(read(optionalPhone, '+44 (20) 7946-0000')).toBe('+44 (20) 7946-0000');
   expect(read(optionalPhone, ' ')).toBeNull();
   expect(read(requiredText(9), 'a\0b')).toBe('Contains characters that cannot be stored');

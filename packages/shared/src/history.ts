@@ -37,7 +37,7 @@ export const historyEndpoints = {
     path: '/vehicles/history',
     access: 'desk',
     summary:
-      'Handed-over vehicles, newest first. A token, or a term of one or two characters, matches as a prefix',
+      'Handed-over vehicles that arrived or left on the given days, newest handover first. A token matches as a prefix',
     query: historyFilter.safeExtend({ cursor: z.string().max(100).optional() }),
     reply: z.object({
       items: z.array(vehicleSchema),

@@ -12,11 +12,19 @@ export const asciiDigits = (text: string) =>
     return String(before % 10);
   });
 
+/** Letters that have no accent to take off, each followed by what people type for it. */
+const spellings = 'ŁL ØO ĐD ÐD ĦH ŦT ŊN ƏA ÆAE ŒOE ÞTH ẞSS'.split(' ');
+const plainLetters = new Map(spellings.map((pair) => [pair.charAt(0), pair.slice(1)]));
+
+/** Without the marks of direction, joiners and soft hyphens that come along with a pasted text. */
+export const visible = (text: string) => text.replace(/\p{Cf}/gu, '');
+
 /** What searches compare: no case, accents or separators, and digits in one script. */
 export const searchKey = (text: string) =>
   asciiDigits(text.normalize('NFKD'))
     .toUpperCase()
     .replace(/[\u0300-\u036f]|[^\p{L}\p{M}\p{N}]/gu, '')
+    .replace(/[^A-Z0-9]/g, (letter) => plainLetters.get(letter) ?? letter)
     .normalize('NFC');
 
 export const sha256Hex = (text: string) => bytesToHex(sha256(utf8ToBytes(text)));

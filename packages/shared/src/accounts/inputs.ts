@@ -2,11 +2,11 @@ import { z } from 'zod';
 import { email, id, optionalPhone, optionalText, personName, requiredText } from '../fields';
 import { languages } from '../i18n';
 import { currencyCode } from '../money';
-import { asciiDigits } from '../text';
+import { asciiDigits, visible } from '../text';
 import { problem } from '../validation';
 import { roles } from './records';
 
-const typedDigits = z.string().overwrite((typed) => asciiDigits(typed).replace(/[\s-]/g, ''));
+const typedDigits = z.string().overwrite((typed) => asciiDigits(visible(typed)).replace(/[\s-]/g, ''));
 
 export const signInCode = typedDigits.refine((code) => /^\d{6}$/.test(code), problem('invalid.code'));
 

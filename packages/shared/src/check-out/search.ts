@@ -1,3 +1,4 @@
+import { foldPlate } from '../check-in/plate-readings';
 import { searchKey } from '../text';
 import { ticketSecret } from '../vehicles/inputs';
 import { customerName, type Vehicle } from '../vehicles/records';
@@ -6,19 +7,33 @@ import { customerName, type Vehicle } from '../vehicles/records';
 export const ticketSecretIn = (text: string) =>
   ticketSecret.safeParse(/^https?:\/\/\S+\/t\/([^/?#\s]+)/i.exec(text.trim())?.[1]).data;
 
-const searchTexts = new WeakMap<Vehicle, string>();
+const searchKeys = new WeakMap<Vehicle, { text: string; plate: string }>();
 
 /** Worked out once for each copy of a vehicle, and not at each keystroke. */
-function searchTextOf(vehicle: Vehicle) {
+function keysOf(vehicle: Vehicle) {
   const { token, plate, employeeCompany, colour, make, location, bay, keyHook } = vehicle;
-  const text =
-    searchTexts.get(vehicle) ??
-    [token, plate, customerName(vehicle), employeeCompany, colour + make, location && location + bay, keyHook]
+  const keys = searchKeys.get(vehicle) ?? {
+    text: [
+      token,
+      plate,
+      customerName(vehicle),
+      employeeCompany,
+      colour + make,
+      location && location + bay,
+      keyHook,
+    ]
       .map((field) => searchKey(field ?? ''))
-      .join(' ');
-  searchTexts.set(vehicle, text);
-  return text;
+      .join(' '),
+    plate: foldPlate(plate),
+  };
+  searchKeys.set(vehicle, keys);
+  return keys;
 }
+
+const termOf = (typed: string) => ({ text: searchKey(typed), plate: foldPlate(typed) });
+
+const holds = (vehicle: Vehicle, { text, plate }: ReturnType<typeof termOf>) =>
+  keysOf(vehicle).text.includes(text) || keysOf(vehicle).plate.includes(plate);
 
 /**
  * The vehicles that hold every typed word, in any order, or the one whose ticket link was typed. The likeliest
@@ -28,18 +43,18 @@ export function searchVehicles(vehicles: Vehicle[], typed: string) {
   const secret = ticketSecretIn(typed);
   if (secret) return vehicles.filter((vehicle) => vehicle.ticketSecret === secret);
 
-  const phrase = searchKey(typed);
-  if (phrase === '') return undefined;
-  const words = typed.split(/[\s,]+/).map(searchKey);
+  const phrase = termOf(typed);
+  if (phrase.text === '') return undefined;
+  const words = typed.split(/[\s,]+/).map(termOf);
   const rank = (vehicle: Vehicle) =>
     [
-      vehicle.token === phrase,
-      searchTextOf(vehicle).split(' ').includes(phrase),
-      vehicle.token.startsWith(phrase),
-      searchTextOf(vehicle).includes(phrase),
+      vehicle.token === phrase.text,
+      keysOf(vehicle).text.split(' ').includes(phrase.text) || keysOf(vehicle).plate === phrase.plate,
+      vehicle.token.startsWith(phrase.text),
+      keysOf(vehicle).text.includes(phrase.text),
       true,
     ].indexOf(true);
   return vehicles
-    .filter((vehicle) => words.every((word) => searchTextOf(vehicle).includes(word)))
+    .filter((vehicle) => words.every((word) => holds(vehicle, word)))
     .sort((a, b) => rank(a) - rank(b));
 }

@@ -1,10 +1,10 @@
 import { z } from 'zod';
-import { id, line, personName, requiredText } from '../fields';
-import { asciiDigits } from '../text';
+import { codeLine, id, line, personName } from '../fields';
+import { asciiDigits, visible } from '../text';
 
 /** What a person types for an employee, at the desk or in Admin. */
 export const employeeDetails = z.object({
-  employeeCode: requiredText(64).overwrite(asciiDigits),
+  employeeCode: codeLine.min(1).max(64).overwrite(asciiDigits),
   name: personName,
   company: line.max(100).default(''),
 });
@@ -20,4 +20,4 @@ export const employeeSchema = employeeDetails.extend({
 export type Employee = z.output<typeof employeeSchema>;
 
 /** Within a tenant, two codes name one employee when their keys are equal. Leading zeros and separators count. */
-export const employeeCodeKey = (code: string) => asciiDigits(code).trim().toUpperCase();
+export const employeeCodeKey = (code: string) => asciiDigits(visible(code)).trim().toUpperCase();

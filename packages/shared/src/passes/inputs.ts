@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { hasPlate } from '../check-in/plates';
 import { creationOf } from '../edits';
 import { day, id, minor, optionalText } from '../fields';
 import { refundInput, slipNumber } from '../payments/inputs';
@@ -21,6 +22,8 @@ export const passDayChecks = [
   }),
 ];
 
+export const passPlate = plate.refine(hasPlate, problem('passes.invalid.noPlate'));
+
 export const passSaleMethods = ['cash', 'card'] as const;
 
 const passPayment = z.object({
@@ -34,7 +37,7 @@ export const passInput = creationOf(
   z.object({
     siteId: id,
     employeeId: id.nullish(),
-    plate: plate.nullish().describe('In place of `employeeId`'),
+    plate: passPlate.nullish().describe('In place of `employeeId`'),
     firstDay: day,
     lastDay: day,
     payment: passPayment.nullish(),

@@ -1,5 +1,6 @@
 import leven from 'leven';
 import { foldPlate } from '../check-in/plate-readings';
+import { hasPlate } from '../check-in/plates';
 import { searchKey } from '../text';
 import { customerName, type StateEvent, type Vehicle } from './records';
 
@@ -30,7 +31,7 @@ export const replacedDetails = (before: Vehicle, after: Vehicle) =>
 
 function plateDifferences(typed: string, retyped: string) {
   const [was, now] = [foldPlate(typed), foldPlate(retyped)];
-  const isCompleted = typed === 'NOPLATE' || (was.length >= SHORTEST_PART && now.includes(was));
+  const isCompleted = !hasPlate(typed) || (was.length >= SHORTEST_PART && now.includes(was));
   if (isCompleted) return Number(was !== now);
   return isReplaced(was, now) ? ANOTHER_CAR : slipsBetween(was, now);
 }

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { endpoint, idParams } from '../endpoint';
-import { id, instant, requiredText } from '../fields';
+import { id, instant, paragraphs } from '../fields';
 import {
   claimInput,
   continuationInput,
@@ -104,7 +104,7 @@ export const vehicleEndpoints = {
     path: '/vehicles/:id/complaints',
     access: 'desk',
     summary: 'Record a guest’s complaint for Review, up to 7 days after the handover',
-    body: z.object({ ...timed, note: requiredText(500) }),
+    body: z.object({ ...timed, note: paragraphs.min(1).max(500) }),
   }),
   continueStay: endpoint({
     ...command,

@@ -1,10 +1,20 @@
 import { z } from 'zod';
 import { employeeDetails } from '../employees/records';
 import { customerTypes } from '../fees';
-import { id, instant, line, optionalPhone, optionalText, requiredText } from '../fields';
+import {
+  codeLine,
+  id,
+  instant,
+  line,
+  optional,
+  optionalPhone,
+  optionalText,
+  paragraphs,
+  requiredText,
+} from '../fields';
 import { zoneName } from '../sites/inputs';
 import { validationInput } from '../tenants/inputs';
-import { asciiDigits, searchKey } from '../text';
+import { asciiDigits, searchKey, visible } from '../text';
 import { problem } from '../validation';
 import { badgeEntry, fetchStatuses, type Sighting, vehicleStates } from './records';
 
@@ -13,18 +23,16 @@ const lengthOf = (text: string) => [...text].length;
 
 export const token = z
   .string()
-  .overwrite((typed) => asciiDigits(typed.normalize('NFKC')).trim().toUpperCase())
+  .overwrite((typed) => asciiDigits(visible(typed).normalize('NFKC')).trim().toUpperCase())
   .refine((tidy) => /^[A-Z0-9]{1,8}$/.test(tidy), problem('invalid.token'));
 
-export const plate = line
+export const plate = codeLine
   .toUpperCase()
   .overwrite((typed) =>
     lengthOf(typed) > MAX_PLATE_LENGTH ? typed.replace(/[^\p{L}\p{M}\p{N}]/gu, '') : typed,
   )
-  .refine(
-    (tidy) => lengthOf(tidy) >= 2 && lengthOf(tidy) <= MAX_PLATE_LENGTH && searchKey(tidy) !== '',
-    problem('invalid.plate'),
-  );
+  .refine((tidy) => lengthOf(tidy) <= MAX_PLATE_LENGTH, problem('invalid.plateTooLong'))
+  .refine((tidy) => lengthOf(tidy) >= 2 && searchKey(tidy) !== '', problem('invalid.plate'));
 
 const MAX_HOOK_LENGTH = 8;
 
@@ -70,7 +78,7 @@ export const claimInput = vehicleDetailsInput.safeExtend({
   siteId: id,
   serviceId: id,
   driverId: id.nullish(),
-  conditionNote: optionalText(300),
+  conditionNote: optional(paragraphs.max(300)),
   badge: badgeEntry.optional(),
   tenantId: id.nullish().describe('Validates a visitor’s stay'),
   offline: validationInput.shape.offline,

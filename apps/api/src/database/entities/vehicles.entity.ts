@@ -1,4 +1,4 @@
-import { settlements, type Vehicle } from '@keystand/shared';
+import { blankPlateKeys, settlements, type Vehicle } from '@keystand/shared';
 import { EntitySchema } from 'typeorm';
 import { amount, boolean, integer, json, listOf, moment, nullable, text, unread, uuid } from '../columns';
 import { checks, migrationIndexes, relationsFrom } from '../constraints';
@@ -55,6 +55,8 @@ export type Progress = Pick<Vehicle, keyof typeof progressColumns>;
 
 const IS_FINISHED = '"handedOverAt" IS NOT NULL';
 export const IS_ON_BOARD = '"handedOverAt" IS NULL OR "stillToArrive"';
+export const IS_LONG_STAY = `"handedOverAt" - "claimedAt" > interval '24 hours'`;
+export const HAS_PLATE = `"plateKey" NOT IN ('${blankPlateKeys.join("', '")}')`;
 
 export const VehicleEntity = new EntitySchema<VehicleRow>({
   name: 'Vehicle',
@@ -117,6 +119,7 @@ export const VehicleEntity = new EntitySchema<VehicleRow>({
     })),
     { name: 'vehicles_of_employee', columns: ['employeeId', 'claimedAt'], where: '"employeeId" IS NOT NULL' },
     { name: 'vehicles_arrivals', columns: ['siteId', 'claimedAt'], where: IS_FINISHED },
+    { name: 'vehicles_long_stays', columns: ['siteId', 'claimedAt', 'handedOverAt'], where: IS_LONG_STAY },
     ...migrationIndexes('vehicles_search', 'vehicles_employee_on_site', 'vehicles_open_pass'),
   ],
   checks: checks({

@@ -23,6 +23,7 @@ import { Guests } from './1799280023000-guests';
 import { Floor } from './1799280024000-floor';
 import { LeakChecks } from './1799280026000-leak-checks';
 import { Keys } from './1799280027000-keys';
+import { SearchKeys } from './1799280028000-search-keys';
 
 export const migrations = [
   Accounts,
@@ -50,4 +51,5 @@ export const migrations = [
   Floor,
   LeakChecks,
   Keys,
+  SearchKeys,
 ];

@@ -1,5 +1,6 @@
 import { MAX_KNOWN_CARS } from '@keystand/shared';
 import type { EntityManager } from 'typeorm';
+import { HAS_PLATE } from '../../database/entities/vehicles.entity';
 import { isoText } from '../../database/sql';
 
 /** Regulars fill most of a site's history, so finding distinct cars takes several stays for each. */
@@ -10,7 +11,7 @@ const KNOWN_CARS = `
   WITH stay AS (
     SELECT plate, "plateKey" COLLATE "C", make, colour, "customerType", "visitorName", "visitorPhone", "employeeId",
       "handedOverAt"
-    FROM vehicles WHERE "siteId" = $1 AND "handedOverAt" >= $2 AND "plateKey" <> ''
+    FROM vehicles WHERE "siteId" = $1 AND "handedOverAt" >= $2 AND ${HAS_PLATE}
     ORDER BY "handedOverAt" DESC LIMIT ${STAYS_READ}
   ), car AS (
     SELECT * FROM (SELECT DISTINCT ON ("plateKey") * FROM stay ORDER BY "plateKey", "handedOverAt" DESC) latest

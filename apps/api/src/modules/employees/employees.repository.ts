@@ -41,7 +41,9 @@ export async function searchEmployees(
   const matching = employeesOf(manager, orgId);
   if (unverified) matching.andWhere({ verified: false });
   search?.split(' ').forEach((word, index) => {
-    matching.andWhere(`strpos("searchText", folded(:word${index})) > 0`, { [`word${index}`]: word });
+    matching.andWhere(`strpos(plain_letters("searchText"), plain_letters(folded(:word${index}))) > 0`, {
+      [`word${index}`]: word,
+    });
   });
 
   const page = matching.clone().orderBy(NAME_ORDER).addOrderBy('employee.id').limit(limit);

@@ -7,7 +7,7 @@ import {
   searchKey,
 } from '@keystand/shared';
 import type { EntityManager } from 'typeorm';
-import { IS_ON_BOARD } from '../../database/entities/vehicles.entity';
+import { HAS_PLATE, IS_ON_BOARD } from '../../database/entities/vehicles.entity';
 import { DATED_PASSES } from '../ledger/pass-lines.repository';
 import type { OpenUpload } from '../photos/open-uploads.repository';
 
@@ -26,7 +26,7 @@ const STAYS_OF_GUEST = `
     site.name AS "siteName", site.timezone, jsonb_array_length("photoUrls") AS "photoCount", ${HELD_BACK} AS "heldBack",
     EXISTS (SELECT FROM employees WHERE id = "employeeId" AND "archivedAt" IS NULL) AS "inDirectory"
   FROM vehicles stay JOIN sites site ON site.id = "siteId"
-  WHERE "siteId" = ANY($1) AND ("plateKey" = $2 OR starts_with("nameKey", $2 || ' ')
+  WHERE "siteId" = ANY($1) AND (("plateKey" = $4 AND ${HAS_PLATE}) OR starts_with("nameKey", $2 || ' ')
     OR ($2 ~ '^\\d{5,}$' AND right(regexp_replace("visitorPhone", '\\D', '', 'g'), 9) = right($2, 9)))
   ORDER BY "claimedAt" DESC LIMIT ${MAX_STAYS_ERASED}`;
 
@@ -37,7 +37,7 @@ export async function findStaysOfGuest(
   now: string,
 ) {
   const key = searchKey(search);
-  return key ? manager.query<GuestStay[]>(STAYS_OF_GUEST, [siteIds, key, now]) : [];
+  return key ? manager.query<GuestStay[]>(STAYS_OF_GUEST, [siteIds, key, now, foldPlate(search)]) : [];
 }
 
 const LOCK_STAYS = `

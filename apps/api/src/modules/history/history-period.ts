@@ -1,6 +1,7 @@
 import { type HistoryFilter, shiftDay } from '@keystand/shared';
 import type { EntityManager, ObjectLiteral, SelectQueryBuilder } from 'typeorm';
 import type { SiteRow } from '../../database/entities/sites.entity';
+import { IS_LONG_STAY } from '../../database/entities/vehicles.entity';
 import { readCursor } from '../../shared/paging';
 
 export type Stays = SelectQueryBuilder<ObjectLiteral>;
@@ -31,3 +32,26 @@ export function staysInPeriod(
   if (cursor) query.andWhere('("handedOverAt", id) < (:cursorAt, :cursorId)', readCursor(cursor));
   return query;
 }
+
+// Of the cars that were there at midnight, most came that day, and the few others have an index of their own.
+const arrivals = (condition: string) => `
+  SELECT * FROM vehicles WHERE "siteId" = :siteId AND ${condition}
+    AND "claimedAt" >= ${startOf(':firstDay')} AND "claimedAt" < ${startOf(':from')}`;
+const LAST_ARRIVALS = `(
+  ${arrivals(`"handedOverAt" IS NOT NULL AND NOT ${IS_LONG_STAY} AND "claimedAt" >= ${startOf(':from')} - interval '24 hours'`)}
+  UNION ALL ${arrivals(`${IS_LONG_STAY} AND "handedOverAt" >= ${startOf(':from')}`)}
+  OFFSET 0)`;
+
+/** The stays that began on the filter's days and ended after `lastDay`. */
+export const staysPastPeriod = (
+  manager: EntityManager,
+  site: SiteRow,
+  filter: PagedFilter,
+  lastDay: string,
+) =>
+  staysInPeriod(
+    manager,
+    site,
+    { ...filter, from: shiftDay(lastDay, 1), to: undefined },
+    LAST_ARRIVALS,
+  ).setParameter('firstDay', filter.from ?? '2000-01-01');

@@ -5,6 +5,8 @@ const MAX_GROWTH = 12;
 /** Naming more weeks than this to the index costs more than it saves. */
 const LONGEST_WINDOW_MS = 120 * DAY_MS;
 
+const FRAGMENTS = 'search_fragments("siteId", "methodKeys", token, "plateKey", "nameKey")';
+
 /**
  * What the vehicles_search index finds. OFFSET 0 keeps the other conditions out: the table's statistics lack its
  * newest weeks, so PostgreSQL would take those for empty and read through them by date instead.
@@ -12,7 +14,7 @@ const LONGEST_WINDOW_MS = 120 * DAY_MS;
 export const CANDIDATES = `(
   SELECT * FROM vehicles
   WHERE "handedOverAt" IS NOT NULL
-    AND search_fragments("siteId", "methodKeys", token, "plateKey", "nameKey") @> :fragments
+    AND (${FRAGMENTS} @> :fragments OR ${FRAGMENTS} @> :otherFragments)
     AND (:isAllTheRest OR ARRAY[week_of("handedOverAt")] && ARRAY(SELECT generate_series(week_of(:start), week_of(:end))))
   OFFSET 0
 )`;

@@ -15,7 +15,8 @@ export const findPass = async (manager: EntityManager, id: string) =>
 
 const PAGE = `${PASSES}
   WHERE "siteId" = $1 AND (pass."createdAt", pass.id) < ($2, $3)
-    AND (strpos(folded(concat_ws(' ', "employeeName", "employeeCompany", tenant.name)), folded($4)) > 0
+    AND (strpos(folded(plain_letters(concat_ws(' ', "employeeName", "employeeCompany", tenant.name))),
+        folded(plain_letters($4))) > 0
       OR strpos("plateKey", nullif($5, '')) > 0)
   ORDER BY pass."createdAt" DESC, pass.id DESC LIMIT $6`;
 

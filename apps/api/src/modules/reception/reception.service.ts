@@ -1,6 +1,7 @@
 import {
   billAt,
   foldPlate,
+  hasPlate,
   idFrom,
   type ReceptionAnswer,
   receptionAnswers,
@@ -82,8 +83,9 @@ async function findAndValidate(
     state: Not('handed_over'),
     customerType: 'visitor',
   });
-  const [car, twin] = cars.filter(({ plate }) =>
-    isLongEnough ? foldPlate(plate).endsWith(ending) : foldPlate(plate) === ending,
+  const [car, twin] = cars.filter(
+    ({ plate }) =>
+      hasPlate(plate) && (isLongEnough ? foldPlate(plate).endsWith(ending) : foldPlate(plate) === ending),
   );
   if (!car || twin) return isLongEnough && !twin ? 'no_match' : 'too_short';
 

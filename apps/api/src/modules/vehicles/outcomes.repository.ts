@@ -4,6 +4,7 @@ import {
   type DocumentDraft,
   flagIf,
   type Outcome,
+  foldPlate,
   searchKey,
   settlementsOf,
   supplyOf,
@@ -41,7 +42,7 @@ function vehicleRow(vehicle: Vehicle): VehicleRow {
   const name = customerName(vehicle);
   const nameKey = `${searchKey(name)} ${searchKey(name.slice(name.lastIndexOf(' ') + 1))}`;
   const methodKeys = vehicle.state === 'handed_over' ? settlementsOf(vehicle) : [];
-  return { ...vehicle, plateKey: searchKey(vehicle.plate), nameKey, methodKeys };
+  return { ...vehicle, plateKey: foldPlate(vehicle.plate), nameKey, methodKeys };
 }
 
 /** An outcome as the rows of each table. */

@@ -21,6 +21,7 @@ const css = `
 .paper h2{margin:18px 0 6px;break-after:avoid}
 .paper dl{columns:2;column-gap:32px;border-top-style:solid}
 .paper dl div,tr,figure{break-inside:avoid}
+p,td{white-space:pre-line}
 table{width:100%;border-collapse:collapse;border-top:1px solid}
 th,td{padding:5px 12px 5px 0;border-bottom:1px dotted;text-align:left;vertical-align:top}
 td:first-child{white-space:nowrap}

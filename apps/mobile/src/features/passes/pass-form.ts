@@ -6,7 +6,7 @@ import {
   passDayChecks,
   type PassPrice,
   passSaleMethods,
-  plate,
+  passPlate,
   problem,
   shiftDay,
   slipNumber,
@@ -25,7 +25,7 @@ export const passForm = (currency: string) =>
   z
     .object({
       holder: z.discriminatedUnion('by', [
-        z.object({ by: z.literal('plate'), plate }),
+        z.object({ by: z.literal('plate'), plate: passPlate }),
         z.object({ by: z.literal('employee'), employeeId: chosen }),
       ]),
       firstDay: z.string(),

@@ -67,6 +67,7 @@ export const passes = defineMessages({
     },
     invalid: {
       holder: 'Name either a plate or an employee',
+      noPlate: 'A car with no plate cannot hold a pass. Its employee can',
       payer: 'Name either a payment or a tenant',
       tooLong: 'A pass lasts {{years}} years at most',
       notEarlier: 'Choose a day before its present last day',
@@ -138,6 +139,7 @@ export const passes = defineMessages({
     },
     invalid: {
       holder: 'Indica una matrícula o un empleado',
+      noPlate: 'Un vehículo sin matrícula no puede tener abono. Su empleado sí',
       payer: 'Indica un pago o un inquilino',
       tooLong: 'Un abono dura {{years}} años como máximo',
       notEarlier: 'Elige un día anterior a su último día actual',
