@@ -104,7 +104,8 @@ function JobList({ vehicles }: { vehicles: Vehicle[] }) {
   }
 
   function renderRow(row: JobListRow, index: number) {
-    if (row.kind === 'parkedByMe') return <VehicleCard vehicle={row.vehicle} onPress={openVehicle} />;
+    if (row.kind === 'parkedByMe' || row.kind === 'leftByMe')
+      return <VehicleCard vehicle={row.vehicle} onPress={openVehicle} />;
     if (row.kind === 'heading') {
       return (
         <>
