@@ -1,5 +1,6 @@
 import { sumCharges } from '../fees/price';
 import { type Language, type Translate, translator } from '../i18n';
+import { sumBy } from '../ledger/figures';
 import { passLineText } from '../passes/price';
 import type { DocumentLine } from '../tax/records';
 import { formatMoment } from '../time';
@@ -16,7 +17,7 @@ const purposes = [
   ['credit', 'goodwill'],
 ] as const;
 
-function purposeOf({ kind, validatedBy }: StatementLine) {
+function purposeOf({ kind, validatedBy }: Pick<StatementLine, 'kind' | 'validatedBy'>) {
   if (kind === 'parking') return validatedBy === 'employer' ? 'employee' : 'visitor';
   return kind === 'pass' ? 'pass' : 'credit';
 }
@@ -35,12 +36,20 @@ export function lineWords(t: Translate, locale: string) {
   };
 }
 
+/** The sum of some lines that are alike. */
+export interface LineGroup extends Pick<
+  StatementLine,
+  'kind' | 'validatedBy' | 'ratePct' | 'feeMinor' | 'taxMinor'
+> {
+  lineCount: number;
+}
+
 /**
  * A statement's lines summed by purpose and rate. They name nobody, since a tax document outlives an erasure.
  * `credited` has the numbers of the earlier invoices that its credits correct.
  */
 export function invoiceLines(
-  lines: StatementLine[],
+  lines: LineGroup[],
   { month, credited, language }: { month: string; credited: string[]; language: Language },
 ): DocumentLine[] {
   const t = translator(language);
@@ -50,7 +59,8 @@ export function invoiceLines(
     return [...new Set(alike.map((line) => line.ratePct))].map((ratePct) => {
       const atRate = alike.filter((line) => line.ratePct === ratePct);
       const { feeMinor, taxMinor } = sumCharges(atRate);
-      const description = `${t(`statements.sum.${purpose}`)} (${atRate.length}), ${about}`;
+      const count = sumBy(atRate, ({ lineCount }) => lineCount);
+      const description = `${t(`statements.sum.${purpose}`)} (${count}), ${about}`;
       return { kind, description, ratePct, feeMinor, taxMinor };
     });
   });

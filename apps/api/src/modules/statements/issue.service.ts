@@ -8,6 +8,7 @@ import {
   lastOfMonth,
   Refusal,
   STATEMENTS_AT_ONCE,
+  sumBy,
   sumCharges,
   type Supply,
 } from '@keystand/shared';
@@ -21,8 +22,8 @@ import { issueDocuments } from '../ledger/documents.repository';
 import { writePassLines } from '../ledger/pass-lines.service';
 import { newTicketSecret } from '../vehicles/claims.service';
 import { addressedTo } from './letters.service';
-import { type BillingSite, findInvoicesOf, putOnStatement } from './lines.repository';
-import { linesToIssue, previewSums } from './previews.service';
+import { type BillingSite, findInvoicesOf, groupUnissuedLines, putOnStatement } from './lines.repository';
+import { dueIn, previewSums } from './previews.service';
 import { findParties, momentOf } from './statements.repository';
 import { findBillingSite, monthAt, statementTurn } from './statements.service';
 
@@ -47,31 +48,35 @@ async function issueBatch(manager: EntityManager, { site, month, tenantIds, issu
     now,
     tenantId: tenantIds.length > 1 ? undefined : tenantIds[0],
   });
-  const taken = await linesToIssue(manager, site, { tenantIds, month });
-  const linesOf = indexBy(taken, ({ tenantId }) => [tenantId]);
+  const taken = await dueIn(manager, siteId, month, await groupUnissuedLines(manager, site, tenantIds));
+  const groupsOf = indexBy(taken, ({ tenantId }) => [tenantId]);
   const credits = taken.filter(({ kind }) => kind === 'goodwill');
   const creditedOf = await findInvoicesOf(
     manager,
-    credits.map(({ vehicleId }) => vehicleId),
+    credits.flatMap(({ ids }) => ids),
   );
   const { language } = await manager.findOneByOrFail(OrganisationEntity, { id: orgId });
   const at = earliest(now, await momentOf(manager, `${lastOfMonth(month)} 23:59`, timezone));
 
   const supplies: Supply[] = [];
   for (const { tenantId, email, buyer } of await findParties(manager, orgId, tenantIds)) {
-    const lines = linesOf(tenantId);
-    if (lines.length === 0) continue;
+    const groups = groupsOf(tenantId);
+    if (groups.length === 0) continue;
     const id = randomUUID();
     await manager.insert(StatementEntity, {
       ...{ id, siteId, tenantId, month, issuedBy, issuedAt: now },
-      ...sumCharges(lines),
+      ...sumCharges(groups),
       ...addressedTo(email),
-      lineCount: lines.length,
+      lineCount: sumBy(groups, ({ lineCount }) => lineCount),
       linkSecret: newTicketSecret(),
     });
-    await putOnStatement(manager, id, lines);
-    const summed = invoiceLines(lines, { month, language, credited: creditedOf(tenantId) });
-    supplies.push({ subjectId: id, at, lines: summed, buyer, onAccount: true });
+    await putOnStatement(
+      manager,
+      id,
+      groups.flatMap(({ ids }) => ids),
+    );
+    const lines = invoiceLines(groups, { month, language, credited: creditedOf(tenantId) });
+    supplies.push({ subjectId: id, at, lines, buyer, onAccount: true });
   }
   await issueDocuments(manager, siteId, supplies, now);
   return supplies.length;

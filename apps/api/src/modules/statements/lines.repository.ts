@@ -1,4 +1,10 @@
-import { indexBy, type Site, type StatementLine, type StatementSummary } from '@keystand/shared';
+import {
+  indexBy,
+  type LineGroup,
+  type Site,
+  type StatementLine,
+  type StatementSummary,
+} from '@keystand/shared';
 import type { EntityManager } from 'typeorm';
 
 export type BillingSite = Pick<Site, 'id' | 'orgId' | 'timezone'>;
@@ -22,12 +28,10 @@ const linesWhere = (condition: string) => `
 export const findIssuedLines = (manager: EntityManager, site: BillingSite, statementId: string) =>
   manager.query<TenantLine[]>(linesWhere('line."statementId" = $3'), [site.id, site.timezone, statementId]);
 
-export const findUnissuedLines = (manager: EntityManager, site: BillingSite, tenantIds: string[]) =>
-  manager.query<TenantLine[]>(linesWhere('line."statementId" IS NULL AND line."tenantId" = ANY($3)'), [
-    site.id,
-    site.timezone,
-    tenantIds,
-  ]);
+const UNISSUED = linesWhere('line."statementId" IS NULL AND line."tenantId" = ANY($3)');
+
+export const findUnissuedLines = (manager: EntityManager, site: BillingSite, tenantId: string) =>
+  manager.query<TenantLine[]>(UNISSUED, [site.id, site.timezone, [tenantId]]);
 
 const UNISSUED_SUMS = `
   SELECT "tenantId", to_char(at AT TIME ZONE $2, 'YYYY-MM') AS "localTime", count(*) AS "lineCount",
@@ -41,19 +45,29 @@ type MonthSum = Pick<TenantLine, 'tenantId' | 'localTime' | 'feeMinor' | 'taxMin
 export const sumUnissuedLines = (manager: EntityManager, site: BillingSite) =>
   manager.query<MonthSum[]>(UNISSUED_SUMS, [site.id, site.timezone]);
 
-/** Gives a function from a tenant to the numbers of its invoices that charged any of these stays. */
-export async function findInvoicesOf(manager: EntityManager, vehicleIds: (string | null)[]) {
+const UNISSUED_GROUPS = `
+  SELECT "tenantId", left("localTime", 7) AS "localTime", kind, "validatedBy", "ratePct", count(*) AS "lineCount",
+    sum("feeMinor") AS "feeMinor", sum("taxMinor") AS "taxMinor", json_agg(id) AS ids
+  FROM (${UNISSUED}) line GROUP BY 1, 2, 3, 4, 5 ORDER BY "ratePct"`;
+
+/** The same for some tenants, with lines summed only where an invoice would sum them. */
+export const groupUnissuedLines = (manager: EntityManager, site: BillingSite, tenantIds: string[]) =>
+  manager.query<(MonthSum & LineGroup & { ids: string[] })[]>(UNISSUED_GROUPS, [
+    site.id,
+    site.timezone,
+    tenantIds,
+  ]);
+
+/** Gives a function from a tenant to the numbers of its invoices that charged the stays of these lines. */
+export async function findInvoicesOf(manager: EntityManager, lineIds: string[]) {
   const invoices = await manager.query<{ tenantId: string; number: string }[]>(
     `SELECT DISTINCT "tenantId", number FROM bill_lines JOIN tax_documents ON "subjectId" = "statementId"
-     WHERE "vehicleId" = ANY($1) ORDER BY number`,
-    [vehicleIds],
+     WHERE "vehicleId" IN (SELECT "vehicleId" FROM bill_lines WHERE id = ANY($1)) ORDER BY number`,
+    [lineIds],
   );
   const invoicesOf = indexBy(invoices, ({ tenantId }) => [tenantId]);
   return (tenantId: string) => invoicesOf(tenantId).map(({ number }) => number);
 }
 
-export const putOnStatement = (manager: EntityManager, statementId: string, lines: StatementLine[]) =>
-  manager.query('UPDATE bill_lines SET "statementId" = $1 WHERE id = ANY($2)', [
-    statementId,
-    lines.map(({ id }) => id),
-  ]);
+export const putOnStatement = (manager: EntityManager, statementId: string, lineIds: string[]) =>
+  manager.query('UPDATE bill_lines SET "statementId" = $1 WHERE id = ANY($2)', [statementId, lineIds]);

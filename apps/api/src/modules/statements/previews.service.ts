@@ -36,15 +36,14 @@ async function passesToBill(
   });
 }
 
-/** The lines that these tenants' statements for a month would take, of those stored and any `unwritten`. */
-export async function linesToIssue(
+/** Of lines that are on no statement, or sums of them, those that a month's statements take. */
+export async function dueIn<Line extends Dated>(
   manager: EntityManager,
-  site: BillingSite,
-  { tenantIds, month }: { tenantIds: string[]; month: string },
-  unwritten: TenantLine[] = [],
+  siteId: string,
+  month: string,
+  lines: Line[],
 ) {
-  const lines = [...unwritten, ...(await findUnissuedLines(manager, site, tenantIds))];
-  const monthFor = await billingMonths(manager, site.id, lines);
+  const monthFor = await billingMonths(manager, siteId, lines);
   return lines.filter((line) => monthFor(line) === month);
 }
 
@@ -54,7 +53,8 @@ export async function previewLines(
   billing: { tenantId: string; month: string; now: string },
 ) {
   const passes = await passesToBill(manager, site, billing);
-  const lines = await linesToIssue(manager, site, { ...billing, tenantIds: [billing.tenantId] }, passes);
+  const stored = await findUnissuedLines(manager, site, billing.tenantId);
+  const lines = await dueIn(manager, site.id, billing.month, [...passes, ...stored]);
   return lines.sort((a, b) => Date.parse(a.at) - Date.parse(b.at));
 }
 
