@@ -6,6 +6,7 @@ import { storeCarPictures } from './car-pictures';
 import { closeDemoBooks } from './cash-ups';
 import { addDemoFloor } from './floor';
 import { addDemoGuests } from './guests';
+import { addDemoKeyChecks } from './key-checks';
 import { createDemoOrganisation, DEMO_ORGANISATION_ID } from './organisation';
 import { setUpPasses } from './passes';
 import { addDemoStatements } from './statements';
@@ -30,6 +31,7 @@ export async function seedDemo(context: Context) {
         ...finishedStays(faker, stand, now, 35, 35),
         ...openStays(faker, stand, now, 14),
       ]);
+      await addDemoKeyChecks(transaction, stand.site.id, stand.supervisor.id, now);
     }
     await addDemoGuests(transaction, now);
     await addDemoFloor(transaction);

@@ -128,10 +128,10 @@ test('More leads a supervisor to Cash-up and Help, and a manager to Admin too', 
   const tiles = (page) => sheetOf(page, 'More').getByRole('button').filter({ hasText: /\w/ });
 
   await button(desk, 'More').click();
-  await expect(tiles(desk)).toHaveText([/Cash-up/, /Help/]);
+  await expect(tiles(desk)).toHaveText([/Cash-up/, /Keys/, /Help/]);
 
   await button(office, 'More').click();
-  await expect(tiles(office)).toHaveText([/Cash-up/, /Review/, /Reports/, /Admin/, /Help/]);
+  await expect(tiles(office)).toHaveText([/Cash-up/, /Keys/, /Review/, /Reports/, /Admin/, /Help/]);
   await expectAccessible(office);
   await tiles(office).filter({ hasText: 'Admin' }).click();
   await expect(office.getByRole('heading', { name: 'Admin' })).toBeVisible();

@@ -84,19 +84,12 @@ function SiteKeyCheck() {
     <View style={styles.actions}>
       <Button
         variant="secondary"
-        icon="add"
         label={t('keys.add.title')}
         disabled={extra.length >= MAX_EXTRA_KEYS}
         onPress={() => setIsAdding(true)}
         style={styles.action}
       />
-      <Button
-        icon="checkmark-done"
-        label={t('keys.finish')}
-        busy={isFinished}
-        onPress={finish}
-        style={styles.action}
-      />
+      <Button label={t('keys.finish')} busy={isFinished} onPress={finish} style={styles.action} />
     </View>
   );
   const notes = (
@@ -140,7 +133,7 @@ function SiteKeyCheck() {
                 />
               </View>
               <IconButton
-                icon="refresh"
+                icon="trash-outline"
                 label={t('keys.restart')}
                 disabled={!rack.isStarted}
                 onPress={restart}

@@ -30,7 +30,7 @@ export function KeyGrid({ vehicles, here, ticked, startedAt, now, header, onTogg
   const { size, space, textScale } = useTheme();
   const styles = useStyles();
   const width = Math.min(useWidth().width, size.wide) - 2 * space.sm;
-  const columns = Math.floor(width / (TILE_WIDTH * textScale));
+  const columns = Math.max(1, Math.floor(width / (TILE_WIDTH * textScale)));
   const empty = here.size > 0 ? 'noMatch' : 'noCars';
 
   return (
