@@ -2255,7 +2255,7 @@ components:
             - string
             - 'null'
           format: date
-          description: When its employee or its site was deleted. It holds on no later day
+          description: When its site or employee was deleted, or its employee left its tenant. It holds on no later day
         startsAt:
           type: string
           format: date-time
@@ -11188,7 +11188,7 @@ paths:
                           - string
                           - 'null'
                         format: date
-                        description: When its employee or its site was deleted. It holds on no later day
+                        description: When its site or employee was deleted, or its employee left its tenant. It holds on no later day
                       startsAt:
                         type: string
                         format: date-time
@@ -11369,7 +11369,7 @@ paths:
                           - string
                           - 'null'
                         format: date
-                        description: When its employee or its site was deleted. It holds on no later day
+                        description: When its site or employee was deleted, or its employee left its tenant. It holds on no later day
                       startsAt:
                         type: string
                         format: date-time
@@ -11555,7 +11555,7 @@ paths:
                           - string
                           - 'null'
                         format: date
-                        description: When its employee or its site was deleted. It holds on no later day
+                        description: When its site or employee was deleted, or its employee left its tenant. It holds on no later day
                       startsAt:
                         type: string
                         format: date-time

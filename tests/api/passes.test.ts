@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import { pricePass, unusedPassMinor } from '@keystand/shared';
+import { DAY_MS, msBetween, pricePass, unusedPassMinor } from '@keystand/shared';
 import { duePassLines, writePassLines } from '../../apps/api/src/modules/ledger/pass-lines.service';
 import { billFinishedMonths } from '../../apps/api/src/modules/passes/passes.service';
 import { purgeOldHistory } from '../../apps/api/src/modules/retention/retention.service';
 import { allPages, booksOf } from '../support/books';
 import { dataOf } from '../support/client';
 import { serverForFile } from '../support/jest-server';
-import { addPass, endPass, PASS_PLATE, passBody, passPrice, setPassPrice } from '../support/passes';
+import { addPass, daysFrom, endPass, PASS_PLATE, passBody, passPrice, setPassPrice } from '../support/passes';
 import { createStand } from '../support/stand';
 import { addTenant, handOver } from '../support/tenants';
 
@@ -174,6 +174,19 @@ describe('billed to a tenant', () => {
     await dataOf(stand.manager.delete(`/tenants/${globex.id}`));
     await billFinishedMonths(server.context);
     expect(await linesOf(globex)).toEqual(['2027-02-01 5 500+50']);
+  });
+
+  test('it stops when its employee moves to another company, unless that turns out to be the same one', async () => {
+    const stand = await createStand(server);
+    await setPassPrice(stand);
+    const [acme, { id: employeeId }] = [await addTenant(stand), await addEmployee(stand)];
+    const pass = await addPass(stand, { ...daysFrom(stand), employeeId, tenantId: acme.id });
+    const read = () => dataOf(stand.manager.get(`/passes/${pass.id}`));
+    const moved = await dataOf(stand.manager.patch(`/employees/${employeeId}`, { company: 'Acme Inc' }));
+    expect(await read()).toMatchObject({ stoppedOn: expect.any(String) });
+    expect(msBetween(server.clock.now(), (await read()).endsAt)).toBeLessThanOrEqual(DAY_MS);
+    await dataOf(stand.manager.post(`/tenants/${acme.id}/merge`, { intoId: moved.tenantId }));
+    expect(await read()).toMatchObject({ stoppedOn: null, endsAt: pass.endsAt, tenantName: 'Acme Inc' });
   });
 
   test('a new currency keeps the prices as typed, until a month has been billed', async () => {

@@ -31,7 +31,10 @@ test('of two cars that left on one pass with no signal, the second to sync is un
   }
 
   server.clock.advanceMinutes(125);
-  for (const { phone } of desks) await phone.sync();
+  for (const { phone } of desks) {
+    phone.disk.credentials.accessToken = phone.user.accessToken();
+    await phone.sync();
+  }
   const [first, second] = await Promise.all(desks.map(({ vehicle }) => stand.read(vehicle)));
   expect(first).toMatchObject({ settlement: 'pass', totalMinor: 0 });
   expect(second).toMatchObject({ state: 'handed_over', totalMinor: 1210, pass: { inUseBy: first.token } });

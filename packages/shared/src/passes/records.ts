@@ -25,7 +25,11 @@ export const passSchema = passTermsSchema.extend({
   employeeName: z.string().nullable(),
   employeeCompany: z.string().nullable(),
   tenantName: z.string().nullable(),
-  stoppedOn: day.nullable().describe('When its employee or its site was deleted. It holds on no later day'),
+  stoppedOn: day
+    .nullable()
+    .describe(
+      'When its site or employee was deleted, or its employee left its tenant. It holds on no later day',
+    ),
   startsAt: instant,
   endsAt: instant,
 });

@@ -14,6 +14,8 @@ export interface PassRow extends PassTerms {
   plateKey: string | null;
   /** A pass that is ended early has held until that moment, whatever its new last day. */
   heldUntil: string | null;
+  /** A trigger notes when its employee's company last stopped being its tenant. */
+  leftTenantAt?: string | null;
   /** The manager whose PIN ended it. */
   endedBy: string | null;
   site?: SiteRow;
@@ -40,6 +42,7 @@ export const PassEntity = new EntitySchema<PassRow>({
     taxInclusive: boolean,
     createdAt: moment,
     heldUntil: unread(nullable(moment)),
+    leftTenantAt: unread(nullable(moment)),
     endedBy: nullable(uuid),
   },
   relations: {

@@ -21,12 +21,21 @@ export class Passes implements MigrationInterface {
         "taxInclusive" boolean NOT NULL,
         "createdAt" timestamptz NOT NULL,
         "heldUntil" timestamptz,
+        "leftTenantAt" timestamptz,
         "endedBy" uuid REFERENCES users,
         CONSTRAINT passes_holder CHECK (num_nonnulls("employeeId", plate) = 1),
         CONSTRAINT passes_days CHECK ("lastDay" >= "firstDay" - 1)
       );
       CREATE INDEX passes_site ON passes ("siteId", "plateKey");
       CREATE INDEX passes_employee ON passes ("employeeId");
+
+      CREATE FUNCTION note_leaving_tenant() RETURNS trigger LANGUAGE plpgsql AS $$
+        BEGIN
+          UPDATE passes SET "leftTenantAt" = now() WHERE "employeeId" = NEW.id AND "tenantId" = OLD."tenantId";
+          RETURN NULL;
+        END $$;
+      CREATE TRIGGER note_leaving AFTER UPDATE OF company ON employees
+        FOR EACH ROW WHEN (OLD."tenantId" IS DISTINCT FROM NEW."tenantId") EXECUTE FUNCTION note_leaving_tenant();
 
       ALTER TABLE bill_lines ALTER "vehicleId" DROP NOT NULL,
         ADD "passId" uuid REFERENCES passes ON DELETE CASCADE, ADD "passMonth" date, ADD "passDays" integer,
@@ -50,6 +59,7 @@ export class Passes implements MigrationInterface {
   /** The earlier ledger has no place for a pass's money. Its tax documents remain. */
   async down(runner: QueryRunner) {
     await runner.query(`
+      DROP FUNCTION note_leaving_tenant CASCADE;
       DELETE FROM passes;
       DROP INDEX vehicles_history_pass;
       ALTER TABLE vehicles DROP pass;

@@ -3,13 +3,19 @@ import type { EntityManager } from 'typeorm';
 import { BillLineEntity } from '../../database/entities/bill-lines.entity';
 import { insertFromJson } from '../../database/sql';
 
-/** Each pass, with the time that it holds. Deleting its employee or its site stops it at the end of that day. */
+/**
+ * Each pass, with the time that it holds. It stops at the end of the day on which its site or its employee is deleted,
+ * or its employee leaves its tenant. That is worked out, so putting a roster's mistake right brings the pass back.
+ */
 export const DATED_PASSES = `
   SELECT passes.*, timezone, employee.name AS "employeeName", employee.company AS "employeeCompany", "stoppedOn",
     "firstDay"::timestamp AT TIME ZONE timezone AS "startsAt",
     greatest((least("lastDay", "stoppedOn") + 1)::timestamp AT TIME ZONE timezone, "heldUntil") AS "endsAt"
   FROM passes JOIN sites site ON site.id = "siteId" LEFT JOIN employees employee ON employee.id = "employeeId",
-    LATERAL (SELECT (least(employee."archivedAt", site."archivedAt") AT TIME ZONE timezone)::date AS "stoppedOn") stopped`;
+    LATERAL (SELECT (
+      least(site."archivedAt", employee."archivedAt",
+        CASE WHEN employee."tenantId" IS DISTINCT FROM passes."tenantId" THEN "leftTenantAt" END)
+      AT TIME ZONE timezone)::date AS "stoppedOn") stopped`;
 
 const UNBILLED_MONTHS = `
   SELECT pass.id AS "passId", "tenantId", "monthlyMinor", "taxRatePct", "taxInclusive",

@@ -51,7 +51,7 @@ export const passes = defineMessages({
     offline: 'Selling or ending a pass needs a connection. What you have entered stays here.',
     overlaps: 'This holder already has a pass up to {{day}}',
     state: { coming: 'Not begun', running: 'Running', lapsed: 'Lapsed', cancelled: 'Cancelled' },
-    stopped: 'It stopped on {{day}}, when its employee or its site was deleted.',
+    stopped: 'It stopped on {{day}}, when its employee left or its site was deleted.',
     renew: 'Renew',
     end: {
       title: 'End early',
@@ -123,7 +123,7 @@ export const passes = defineMessages({
     offline: 'Vender un abono o darlo de baja requiere conexión. Lo que escribiste se conserva.',
     overlaps: 'Este titular ya tiene un abono hasta el {{day}}',
     state: { coming: 'Sin empezar', running: 'Vigente', lapsed: 'Vencido', cancelled: 'Anulado' },
-    stopped: 'Dejó de valer el {{day}}, al eliminarse su empleado o su sede.',
+    stopped: 'Dejó de valer el {{day}}, al irse su empleado o eliminarse su sede.',
     renew: 'Renovar',
     end: {
       title: 'Baja anticipada',
