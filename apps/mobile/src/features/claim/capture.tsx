@@ -77,7 +77,7 @@ export function Capture({ form, access, camera, onManualEntry }: CaptureProps) {
           onClose={() => setScanning(false)}
           onFound={(employee) => {
             setScanning(false);
-            fillEmployee(form, employee);
+            fillEmployee(form, { ...employee, scanned: true });
             keepCustomer(form);
           }}
           onManual={() => {

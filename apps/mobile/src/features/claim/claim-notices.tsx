@@ -5,6 +5,7 @@ import { useBoard } from '@/lib/board';
 import { useTranslation } from '@/lib/i18n';
 import { ClaimPass } from './claim-pass';
 import type { ClaimForm } from './claim-values';
+import { SecondCarWarning } from './second-car-warning';
 
 interface ClaimNoticesProps {
   form: ClaimForm;
@@ -19,6 +20,7 @@ export function ClaimNotices({ form, id, isDraftLost }: ClaimNoticesProps) {
     <>
       <ClaimPass form={form} />
       <PlateWarning form={form} id={id} />
+      <SecondCarWarning form={form} id={id} />
       <SaveError form={form} isDraftLost={isDraftLost} />
     </>
   );

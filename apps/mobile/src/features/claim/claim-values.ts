@@ -11,7 +11,7 @@ import { z } from 'zod';
 import type { LocalPhoto } from '@/lib/photos';
 import { employeesWithCode } from './directory';
 
-export type KnownEmployee = EmployeeDetails & { id: string };
+export type KnownEmployee = EmployeeDetails & { id: string; scanned?: boolean };
 
 /** New claim's fields, as typed. */
 export interface ClaimValues {
@@ -69,7 +69,7 @@ export const openingValues = (
 export const isBegun = ({ token, customerType, photos, employee, ...typed }: ClaimValues) =>
   photos.length > 0 || Object.values({ ...typed, ...employee }).some(Boolean);
 
-const { driverId, conditionNote, tenantId } = claimInput.shape;
+const { driverId, conditionNote, tenantId, badge } = claimInput.shape;
 const photoList = z.array(z.custom<LocalPhoto>());
 const details = vehicleDetailsInput
   .safeExtend({ driverId, conditionNote, photos: photoList })
@@ -89,16 +89,22 @@ const chosenCustomer = z.transform(
     knownEmployee,
     tenantId,
     ...car
-  }: ClaimValues): z.input<typeof details> & Pick<ClaimInput, 'tenantId'> =>
+  }: ClaimValues): z.input<typeof details> & Pick<ClaimInput, 'tenantId' | 'badge'> =>
     car.customerType === 'visitor'
       ? { ...car, visitorName, visitorPhone, tenantId }
-      : { ...car, employeeId: knownEmployee?.id, employee: knownEmployee ?? employee },
+      : {
+          ...car,
+          employeeId: knownEmployee?.id,
+          employee: knownEmployee ?? employee,
+          badge: knownEmployee?.scanned ? 'scanned' : 'typed',
+        },
 );
 
 export const correctionSchema = chosenCustomer.pipe(details);
 export const claimSchema = chosenCustomer.pipe(
   details.safeExtend({
     tenantId,
+    badge,
     photos: photoList.refine(({ length }) => length > 0, problem('claim.photoRequired')),
   }),
 );

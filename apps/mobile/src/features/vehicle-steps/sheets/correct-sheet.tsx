@@ -18,6 +18,7 @@ import { ToggleRow } from '@/components/toggle-row';
 import { correctionSchema, type ClaimValues } from '@/features/claim/claim-values';
 import { CustomerFields } from '@/features/claim/customer-fields';
 import { MakeAndColour } from '@/features/claim/make-and-colour';
+import { SecondCarWarning } from '@/features/claim/second-car-warning';
 import { isPlateMeant } from '@/features/claim/plate-question';
 import { useSiteOf } from '@/features/vehicle/use-site-of';
 import { newId } from '@/lib/api';
@@ -150,6 +151,7 @@ export function CorrectSheet(props: VehicleSheetProps) {
         />
       )}
       {isCorrectable(opened, 'customerType') && <CustomerFields form={form} types={types} />}
+      {typed.knownEmployee?.id !== vehicle.employeeId && <SecondCarWarning form={form} id={vehicle.id} />}
       {isRepriced && <Notice kind="warning" message={t('vehicle.correct.priceFlag')} />}
     </CommandSheet>
   );
