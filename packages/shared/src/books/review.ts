@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { endpoint, idParams } from '../endpoint';
-import { id, line } from '../fields';
+import { id, paragraphs } from '../fields';
 import { flagKinds, flagSchema } from '../flags';
 import { problem } from '../validation';
 import { vehicleSchema } from '../vehicles/records';
@@ -56,7 +56,7 @@ const awaitedSchema = reviewItemSchema.pick({ siteId: true, siteName: true, time
 export type AwaitedPayments = z.output<typeof awaitedSchema>;
 
 export const closeFlagInput = z.object({
-  note: line.max(500).refine((note) => note !== '', problem('invalid.noteRequired')),
+  note: paragraphs.max(500).refine((note) => note !== '', problem('invalid.noteRequired')),
 });
 
 export const reviewEndpoints = {

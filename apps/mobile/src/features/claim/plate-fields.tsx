@@ -28,13 +28,16 @@ export function PlateFields({ form, hasGoneOn, children }: PlateFieldsProps) {
   const styles = useStyles();
   const { customerTypes } = useStand().service;
   const cars = useKnownCars();
-  const [plate, photos] = useWatch({ control: form.control, name: ['plate', 'photos'] });
+  const [plate, photos, brought] = useWatch({ control: form.control, name: ['plate', 'photos', 'brought'] });
   const [source, setSource] = useState<{ plate: string; by: 'typing' | 'photo' }>();
   const [isFocused, setFocused] = useState(false);
   const cameBy = source?.plate === plate ? source.by : undefined;
+  const isUpToPhoto = !plate || cameBy === 'photo';
 
-  const { reading, isReading } = usePlateReading(photos, !plate || cameBy === 'photo', (answer) => {
-    if (isFocused) return;
+  const { reading, isReading } = usePlateReading(photos, isUpToPhoto, (answer) => {
+    // An employee's last car is on offer above a blank plate, and must not go from under a finger.
+    const employee = form.getValues('knownEmployee');
+    if (isFocused || (!plate && cars.some(({ employeeId }) => employeeId === employee?.id))) return;
     const found = plateToFill(cars, answer);
     const car = found && !('seenAt' in found && hasGoneOn) ? found : { plate: '' };
     bringCar(form, car, customerTypes);
@@ -49,7 +52,7 @@ export function PlateFields({ form, hasGoneOn, children }: PlateFieldsProps) {
 
   function onTyped(typed: string) {
     setSource({ plate: typed, by: 'typing' });
-    if (!isSamePlate(typed, form.getValues('brought')?.plate ?? '')) takeCarBack(form);
+    if (!isSamePlate(typed, brought?.plate ?? '')) takeCarBack(form);
   }
 
   return (
@@ -83,7 +86,7 @@ export function PlateFields({ form, hasGoneOn, children }: PlateFieldsProps) {
           style={styles.plate}
         />
       </View>
-      <ReadingRow form={form} reading={reading} isReading={isReading} onPick={pick} />
+      {(isUpToPhoto || reading || brought) && <ReadingRow form={form} reading={reading} isReading={isReading} onPick={pick} />}
       <KnownCarList
         label={t('claim.seenBefore')}
         icon="time-outline"

@@ -30,7 +30,6 @@ export function ReadingRow({ form, reading, isReading, onPick }: ReadingRowProps
     control: form.control,
     name: ['plate', 'photos', 'brought', 'make', 'colour'],
   });
-  if (plate && !reading && !isReading && !brought) return null;
 
   function status() {
     if (isReading) return t('claim.reading.busy');
