@@ -86,7 +86,9 @@ export function PlateFields({ form, hasGoneOn, children }: PlateFieldsProps) {
           style={styles.plate}
         />
       </View>
-      {(isUpToPhoto || reading || brought) && <ReadingRow form={form} reading={reading} isReading={isReading} onPick={pick} />}
+      {(isUpToPhoto || reading || brought) && (
+        <ReadingRow form={form} reading={reading} isReading={isReading} onPick={pick} />
+      )}
       <KnownCarList
         label={t('claim.seenBefore')}
         icon="time-outline"

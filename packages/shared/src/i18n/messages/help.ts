@@ -7,7 +7,7 @@ export const help = defineMessages({
     topics: {
       claim: {
         title: 'Claim a car',
-        text: 'Tap New claim, take a photo and enter the plate. The next free token is filled in for you. Add the visitor’s name, or tap Scan QR for an employee’s badge, then Save.',
+        text: 'Tap New claim and photograph the car with its plate. Check the plate that was read, or type it. The next free token is filled in, and so is a returning car’s customer. Add a new visitor’s name, or tap Scan QR for an employee’s badge, then Save.',
       },
       assign: {
         title: 'Send it to be parked',
@@ -117,7 +117,7 @@ export const help = defineMessages({
     topics: {
       claim: {
         title: 'Recibir un vehículo',
-        text: 'Toca Nueva recepción, haz una foto y escribe la matrícula. La siguiente ficha libre ya aparece escrita. Añade el nombre del visitante o toca Escanear QR para leer la credencial de un empleado, y luego Guardar.',
+        text: 'Toca Nueva recepción y fotografía el vehículo con su matrícula. Comprueba la matrícula leída o escríbela. La siguiente ficha libre ya aparece escrita, igual que el cliente de un vehículo conocido. Añade el nombre de un visitante nuevo o toca Escanear QR para leer la credencial de un empleado, y luego Guardar.',
       },
       assign: {
         title: 'Mandarlo a estacionar',
