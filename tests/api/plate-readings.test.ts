@@ -51,6 +51,22 @@ test('the site’s country tells O from 0, and a site with none goes by its time
   expect(await plateAt({ timezone: 'America/Sao_Paulo' })).toBe('BDO1258');
 });
 
+test('with two cars side by side, both plates are offered and neither is filled in', async () => {
+  const cars = [await platePicture('KA 05 MX 1277'), await platePicture('TS 09 EZ 9293', 'Red')];
+  const { readings, sure } = await dataOf(read(await sharp(cars, { join: { across: 2 } }).jpeg().toBuffer()));
+  expect(readings.map(({ plate }) => plate)).toEqual(expect.arrayContaining(['KA05MX1277', 'TS09EZ9293']));
+  expect(sure).toBe(false);
+});
+
+test('a plate from afar, or at a site of no known country, is offered but not filled in', async () => {
+  const photo = await platePicture('FG63 JPV');
+  for (const timezone of ['Asia/Kolkata', 'Asia/Ulaanbaatar']) {
+    const { site } = await stand.addSite(timezone, { timezone });
+    const { readings, sure } = await dataOf(read(photo, site));
+    expect([readings[0].plate, sure]).toEqual(['FG63JPV', false]);
+  }
+});
+
 test('a picture with no plate gives no readings, whatever its shape or colours', async () => {
   const grey = sharp(await makePhoto({ width: 3000, height: 2 })).toColourspace('grey16');
   for (const photo of [await makePhoto({ width: 1, height: 1 }), await grey.ensureAlpha().png().toBuffer()]) {

@@ -6,6 +6,7 @@ export const plateRoutes = {
     'site',
     async ({ site }) => ({
       params: { id: site.id },
+      body: {},
       file: ['photo', await makePhoto({ width: 64, height: 48 }), 'car.jpg'],
     }),
   ],

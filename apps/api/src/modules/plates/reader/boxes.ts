@@ -15,7 +15,7 @@ const turned = ({ x, y }: Point, angle: number) => ({
 });
 
 /** Where a point lies from a box's centre, along the box's own sides. */
-export const seenFrom = (box: Box, { x, y }: Point) => turned({ x: x - box.x, y: y - box.y }, -box.angle);
+const seenFrom = (box: Box, { x, y }: Point) => turned({ x: x - box.x, y: y - box.y }, -box.angle);
 
 /** The reverse of `seenFrom`. */
 export function placedIn(box: Box, offset: Point) {

@@ -45,6 +45,7 @@ export function layoutsIn(country: string | null) {
     (oddity?.test(text) ? ODDS.oddity : 1) *
     GAIN_PER_CHARACTER ** (text.length - LENGTH.usual);
   return {
+    isCountryKnown: home !== undefined,
     ofStart: (text: string) => oddsAmong(begun, text),
     ofPlate(text: string) {
       if (text.length < LENGTH.least || text.length > LENGTH.most) return 0;

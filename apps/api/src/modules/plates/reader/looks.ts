@@ -42,21 +42,20 @@ export interface Look {
   prominence: number;
 }
 
-/** A plate may be found as one line, as parts side by side, or as two rows. */
-function groupsOf(lines: Line[]) {
-  const rows: Line[][] = [];
-  for (const line of lines.toSorted((a, b) => a.box.x - b.box.x)) {
-    const row = rows.find((parts) => parts.slice(-1).some(({ box }) => isRightOf(box, line.box)));
-    if (row) row.push(line);
-    else rows.push([line]);
+/** A plate's parts may be found side by side. They are read as one line, because their boxes can share a character. */
+function rowsAmong(boxes: Box[]) {
+  const rows: Box[][] = [];
+  for (const box of boxes.toSorted((a, b) => a.x - b.x)) {
+    const row = rows.find((parts) => parts.slice(-1).some((last) => isRightOf(last, box)));
+    if (row) row.push(box);
+    else rows.push([box]);
   }
-  const stacked = rows.flatMap((upper) =>
-    rows.filter((lower) => isUnder(boxOf(upper), boxOf(lower))).map((lower) => [...upper, ...lower]),
-  );
-  return [...lines.map((line) => [line]), ...rows.filter((row) => row.length > 1), ...stacked];
+  return rows.filter((parts) => parts.length > 1).map((parts) => joined(parts));
 }
 
-const boxOf = (lines: Line[]) => joined(lines.map(({ box }) => box));
+/** A plate has one line or two. */
+const groupsOf = (lines: Line[]) =>
+  lines.flatMap((upper) => [[upper], ...lines.filter(({ box }) => isUnder(upper.box, box)).map((lower) => [upper, lower])]);
 
 const likeliestFirst = (looks: Look[]) =>
   looks.toSorted((a, b) => b.odds * b.prominence - a.odds * a.prominence);
@@ -69,7 +68,7 @@ export async function lookForPlates(models: TextModels, picture: Picture, layout
     Math.exp(-3 * ((box.x / width - 0.5) ** 2 + (box.y / height - 0.55) ** 2));
 
   const lookAt = (lines: Line[]): Look => {
-    const box = boxOf(lines);
+    const box = joined(lines.map((line) => line.box));
     const spellings = spell(
       lines.flatMap(({ steps }) => [...steps, {}]),
       layouts,
@@ -84,8 +83,9 @@ export async function lookForPlates(models: TextModels, picture: Picture, layout
   const search = async (area: Box, zoom: number, leastHeight = 0) => {
     const boxes = (await findText(models, picture, area, zoom))
       .filter((box) => box.height > leastHeight && box.width < 9 * box.height)
-      .sort((a, b) => prominenceOf(b) - prominenceOf(a));
-    return groupsOf(await read(boxes.slice(0, MOST_LINES), plain)).map(lookAt);
+      .sort((a, b) => prominenceOf(b) - prominenceOf(a))
+      .slice(0, MOST_LINES);
+    return groupsOf(await read([...boxes, ...rowsAmong(boxes)], plain)).map(lookAt);
   };
   const searchAround = ({ box, lines }: Look) => {
     const lineHeight = Math.max(...lines.map((line) => line.box.height));

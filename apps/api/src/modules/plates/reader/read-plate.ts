@@ -5,7 +5,8 @@ import { type Look, lookForPlates } from './looks';
 import type { TextModels } from './models';
 import type { Picture } from './picture';
 
-const CONFIDENCE = { offered: 0.02, sure: 0.88 };
+/** The least with which the best reading is offered, another one is, and the best is filled in. */
+const CONFIDENCE = { best: 0.002, other: 0.02, sure: 0.88 };
 /** The odds that a place holds no plate, or none that its looks spell. */
 const UNREAD = 0.005;
 
@@ -45,9 +46,11 @@ function cropOf(text: Box, picture: Picture) {
   return { left, top, width: right - left, height: bottom - top };
 }
 
-/** Another car's plate takes confidence from the best one, as far as it rivals it in size and place. */
-function verdictOn(looks: Look[], picture: Picture): PlateReadings {
-  const places = placesOf(looks).map((place) => ({
+/** Reads the plate of the car in a picture. `country` is an ISO 3166-1 alpha-2 code. */
+export async function readPlate(models: TextModels, picture: Picture, country: string | null): Promise<PlateReadings> {
+  const layouts = layoutsIn(country);
+  // Another car's plate takes confidence from the best one, as far as it rivals it in size and place.
+  const places = placesOf(await lookForPlates(models, picture, layouts)).map((place) => ({
     ...place,
     weight: place.lead.odds * place.lead.prominence ** 3,
   }));
@@ -60,18 +63,14 @@ function verdictOn(looks: Look[], picture: Picture): PlateReadings {
         box: lead.box,
       })),
     )
-    .filter(({ confidence }) => confidence >= CONFIDENCE.offered)
-    .sort((a, b) => b.confidence - a.confidence);
+    .sort((a, b) => b.confidence - a.confidence)
+    .filter(({ confidence }, rank) => confidence >= (rank === 0 ? CONFIDENCE.best : CONFIDENCE.other));
   const [best] = readings;
   return {
     readings: readings
       .slice(0, 3)
       .map(({ plate, confidence }) => ({ plate, confidence: Number(confidence.toFixed(3)) })),
-    sure: (best?.confidence ?? 0) >= CONFIDENCE.sure,
+    sure: layouts.isCountryKnown && (best?.confidence ?? 0) >= CONFIDENCE.sure,
     box: best ? cropOf(best.box, picture) : null,
   };
 }
-
-/** Reads the plate of the car in a picture. `country` is an ISO 3166-1 alpha-2 code. */
-export const readPlate = async (models: TextModels, picture: Picture, country: string | null) =>
-  verdictOn(await lookForPlates(models, picture, layoutsIn(country)), picture);

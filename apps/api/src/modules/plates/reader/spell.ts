@@ -7,14 +7,15 @@ const LEAST_CHANCE = 0.004;
 const SLIP = 0.005;
 /** The odds for text in which the model saw no digit, since a badge such as HONDA fits a layout once its O is a 0. */
 const WORD = 0.003;
+/** Most plates draw these pairs alike, so only the layout tells them apart. */
+const DRAWN_ALIKE = 'O0 0O I1 1I';
 
 /**
  * Pairs of what the model reads and what the plate may really bear. The second gains a share of the first's chance,
  * which can grow with the chance that the model itself gave it.
  */
 const mistakes = Object.entries<(hint: number) => number>({
-  // Most plates draw these alike, so only the layout tells them apart.
-  'O0 0O I1 1I': () => 0.9,
+  [DRAWN_ALIKE]: () => 0.9,
   // Plates squeeze M and W to the width of other letters, and the model learnt from ordinary print.
   'NM HM NW HW': (hint) => SLIP + 3 * Math.sqrt(hint),
   '0D OD 0Q OQ Z2 G6 L4 1L 8B': (hint) => SLIP + Math.sqrt(hint) / 2,
@@ -52,8 +53,9 @@ function advance(starts: Start[], step: Step, layouts: Layouts) {
   for (const [character, chance] of withLookAlikes(step)) {
     for (const { text, afterLast, onLast } of starts) {
       add(text + character, afterLast * chance);
-      // One character can span several steps, so a double one needs a gap.
-      add(text.endsWith(character) ? text : text + character, onLast * chance);
+      // One character can span several steps, so it needs a gap before another that is drawn alike.
+      if (text.endsWith(character)) add(text, onLast * chance);
+      else if (!DRAWN_ALIKE.includes(text.slice(-1) + character)) add(text + character, onLast * chance);
     }
   }
   return [...next.values()].sort((a, b) => chanceOf(b) * b.fit - chanceOf(a) * a.fit).slice(0, BEAM_WIDTH);
