@@ -53,7 +53,13 @@ test('the site’s country tells O from 0, and a site with none goes by its time
 
 test('with two cars side by side, both plates are offered and neither is filled in', async () => {
   const cars = [await platePicture('KA 05 MX 1277'), await platePicture('TS 09 EZ 9293', 'Red')];
-  const { readings, sure } = await dataOf(read(await sharp(cars, { join: { across: 2 } }).jpeg().toBuffer()));
+  const { readings, sure } = await dataOf(
+    read(
+      await sharp(cars, { join: { across: 2 } })
+        .jpeg()
+        .toBuffer(),
+    ),
+  );
   expect(readings.map(({ plate }) => plate)).toEqual(expect.arrayContaining(['KA05MX1277', 'TS09EZ9293']));
   expect(sure).toBe(false);
 });

@@ -12,7 +12,9 @@ test.each([
   ['IN', 'KAO5MX1277', 'KA05MX1277'],
   ['MN', '1234YHA', '1234YHA'],
   [null, 'AB12CDE', 'AB12CDE'],
-])('at a site in %s, %s is spelt %s', (country, text, plate) => expect(best(text, country).plate).toBe(plate));
+])('at a site in %s, %s is spelt %s', (country, text, plate) =>
+  expect(best(text, country).plate).toBe(plate),
+);
 
 test('a doubtful character is settled by what the country issues', () => {
   expect(best('K?05MX1277', 'IN', { '?': { R: 0.6, A: 0.4 } }).plate).toBe('KA05MX1277');

@@ -55,7 +55,10 @@ function rowsAmong(boxes: Box[]) {
 
 /** A plate has one line or two. */
 const groupsOf = (lines: Line[]) =>
-  lines.flatMap((upper) => [[upper], ...lines.filter(({ box }) => isUnder(upper.box, box)).map((lower) => [upper, lower])]);
+  lines.flatMap((upper) => [
+    [upper],
+    ...lines.filter(({ box }) => isUnder(upper.box, box)).map((lower) => [upper, lower]),
+  ]);
 
 const likeliestFirst = (looks: Look[]) =>
   looks.toSorted((a, b) => b.odds * b.prominence - a.odds * a.prominence);

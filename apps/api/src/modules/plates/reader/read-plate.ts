@@ -47,7 +47,11 @@ function cropOf(text: Box, picture: Picture) {
 }
 
 /** Reads the plate of the car in a picture. `country` is an ISO 3166-1 alpha-2 code. */
-export async function readPlate(models: TextModels, picture: Picture, country: string | null): Promise<PlateReadings> {
+export async function readPlate(
+  models: TextModels,
+  picture: Picture,
+  country: string | null,
+): Promise<PlateReadings> {
   const layouts = layoutsIn(country);
   // Another car's plate takes confidence from the best one, as far as it rivals it in size and place.
   const places = placesOf(await lookForPlates(models, picture, layouts)).map((place) => ({
