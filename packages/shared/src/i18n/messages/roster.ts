@@ -20,7 +20,7 @@ export const roster = defineMessages({
     },
     whose: {
       question: 'Whose employees are these?',
-      hint: 'The file has no company column. Other tenants’ people are left alone.',
+      hint: 'The file has no company column',
       new: 'A new tenant',
       name: 'Tenant’s name',
       none: 'Several tenants, or none',
@@ -121,7 +121,7 @@ export const roster = defineMessages({
     },
     whose: {
       question: '¿De quién son estos empleados?',
-      hint: 'El archivo no tiene columna de empresa. No se toca al personal de otros inquilinos.',
+      hint: 'El archivo no tiene columna de empresa',
       new: 'Un inquilino nuevo',
       name: 'Nombre del inquilino',
       none: 'Varios inquilinos, o ninguno',

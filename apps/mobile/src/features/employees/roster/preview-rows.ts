@@ -21,7 +21,7 @@ const looks = {
 export type RowKind = keyof typeof looks;
 export const rowKinds = Object.keys(looks) as RowKind[];
 
-export interface PreviewRow {
+interface PreviewRow {
   /** The first gives it its look. */
   kinds: [RowKind, ...RowKind[]];
   /** What a search reads. */
