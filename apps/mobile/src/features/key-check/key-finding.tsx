@@ -19,7 +19,7 @@ export function KeyFinding({ item: { detail, cashierName, timezone } }: { item: 
   return (
     <>
       <Text variant="secondary" colour="muted">
-        {keyText(key, t)}
+        {t('keys.review.found', { key: keyText(key, t) })}
       </Text>
       <Text variant="secondary">
         {joined([record, otherStays > 0 && t('keys.review.others', { count: otherStays })], ' ')}

@@ -50,6 +50,7 @@ export const keys = defineMessages({
     done: 'Key check finished',
     review: {
       left: 'By the record, {{name}} handed this car over on {{moment}}.',
+      found: 'Found as: {{key}}',
       leftPaid: 'By the record, this car was paid for by QR and handed over on {{moment}}.',
       unknown: 'No stay of the week before fits it.',
       others_one: '1 other stay had the same token or hook, so check the car’s plate.',
@@ -105,6 +106,7 @@ export const keys = defineMessages({
     done: 'Control de llaves terminado',
     review: {
       left: 'Según el registro, {{name}} entregó este vehículo el {{moment}}.',
+      found: 'Encontrada como: {{key}}',
       leftPaid: 'Según el registro, este vehículo se pagó por QR y se entregó el {{moment}}.',
       unknown: 'No coincide con ninguna estancia de la semana anterior.',
       others_one: 'Otra estancia tuvo la misma ficha o gancho: comprueba la matrícula.',
