@@ -184,9 +184,9 @@ test('a key on the wrong hook is neither missing nor extra, but a stranger on it
   expect(await check({ missing, extra })).toMatchObject({ found: 1, missing: 1, extra: 1 });
 });
 
-test('another site’s cars are passed over, and a key needs a label', async () => {
-  const theirs = await (await createStand(server)).vehicleIn('parked');
-  expect(await check({ found: [theirs], missing: [theirs] })).toMatchObject({ found: 0, missing: 0 });
+test('a car that never synced is passed over, and a key needs a label', async () => {
+  const unsynced = { id: randomUUID(), lastEventAt: now() };
+  expect(await check({ found: [unsynced], missing: [unsynced] })).toMatchObject({ found: 0, missing: 0 });
   expect(await refusalOf(send(checkOf({ extra: [{ token: ' ', keyHook: '-' }] })))).toBe('400 invalid');
 });
 

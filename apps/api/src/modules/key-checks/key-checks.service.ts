@@ -3,12 +3,12 @@ import {
   DAY_MS,
   earliest,
   type Flag,
-  idFrom,
   isHandover,
   judgeKeyCheck,
   type KeyCheck,
   type KeyCheckInput,
   rackKey,
+  Refusal,
 } from '@keystand/shared';
 import { Any, type EntityManager, IsNull } from 'typeorm';
 import { FlagEntity } from '../../database/entities/flags.entity';
@@ -84,7 +84,9 @@ async function notYetRaised(manager: EntityManager, siteId: string, flags: KeyFl
 async function storeCheck(manager: EntityManager, origin: Origin, siteId: string, check: KeyCheckInput) {
   const { id, finishedAt } = check;
   const named = idsOf([...check.missing, ...(await possibleOwners(manager, siteId, check))]);
-  const stays = await manager.findBy(VehicleEntity, { siteId, id: Any([...check.found, ...named]) });
+  const stays = await manager.findBy(VehicleEntity, { id: Any([...check.found, ...named]) });
+  // A car that no site has is passed over, since its claim may have been refused.
+  if (stays.some((stay) => stay.siteId !== siteId)) throw new Refusal('not_found');
   const verdict = judgeKeyCheck(check, stays, await eventsOf(manager, check.missing));
   const counts = { found: verdict.found, missing: verdict.missing.length, extra: verdict.extra.length };
   await manager.insert(KeyCheckEntity, { id, siteId, checkedBy: origin.authorId, finishedAt, ...counts });
@@ -101,12 +103,14 @@ async function storeCheck(manager: EntityManager, origin: Origin, siteId: string
 
 export function recordKeyCheck({ db, clock }: Context, origin: Origin, siteId: string, input: KeyCheckInput) {
   requireSite(origin.sender, siteId);
-  const id = idFrom(`${siteId} ${input.id}`);
+  const { id } = input;
   const finishedAt = earliest(input.finishedAt, clock.now());
-  const check = { ...input, id, finishedAt, startedAt: earliest(input.startedAt, finishedAt) };
+  const check = { ...input, finishedAt, startedAt: earliest(input.startedAt, finishedAt) };
   return db.transaction(async (manager) => {
     await lockKeyChecks(manager, siteId);
     if (!(await manager.existsBy(KeyCheckEntity, { id }))) await storeCheck(manager, origin, siteId, check);
-    return withName(await manager.findOneOrFail(KeyCheckEntity, { where: { id }, relations }));
+    const [stored] = await manager.find(KeyCheckEntity, { where: { id, siteId }, relations });
+    if (!stored) throw new Refusal('key_reused');
+    return withName(stored);
   });
 }
