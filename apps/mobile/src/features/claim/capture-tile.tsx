@@ -39,10 +39,11 @@ export function CaptureTile({ icon, label, tone, busy, disabled, onPress }: Capt
   );
 }
 
-const useStyles = makeStyles(({ radius, space }) => ({
+const useStyles = makeStyles(({ radius, space, textScale }) => ({
   tile: {
     flexGrow: 1,
     flexBasis: '30%',
+    minWidth: 88 * textScale,
     minHeight: TILE_HEIGHT,
     alignItems: 'center',
     justifyContent: 'center',

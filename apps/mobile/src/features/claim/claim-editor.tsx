@@ -1,7 +1,7 @@
 import { nextFreeToken, type Vehicle } from '@keystand/shared';
 import { type ReactNode, useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Button } from '@/components/button';
 import { IconButton } from '@/components/icon-button';
 import { Notice } from '@/components/notice';
@@ -16,9 +16,9 @@ import { useZodForm } from '@/lib/form';
 import { useTranslation } from '@/lib/i18n';
 import { dropPhoto } from '@/lib/photos';
 import { useStand } from '@/lib/session';
-import { makeStyles } from '@/theme';
+import { makeStyles, useTheme } from '@/theme';
 import { Capture } from './capture';
-import { ClaimNotices } from './claim-notices';
+import { ClaimNotices, SaveError } from './claim-notices';
 import { type ClaimForm, claimSchema, isBegun, openingValues } from './claim-values';
 import { DetailFields } from './detail-fields';
 import { type Draft, useDraftKey } from './draft';
@@ -28,6 +28,9 @@ import { useOpeningCamera } from './start-claim';
 import { TokenField } from './token-field';
 import { useKeptDraft } from './use-kept-draft';
 import { type AfterSave, useSaveClaim } from './use-save-claim';
+
+/** From this height the notices and drivers stand in the footer. Under it, the keyboard would leave the form no room. */
+const TALL_WINDOW = 660;
 
 interface ClaimEditorProps {
   draft: Draft | undefined;
@@ -40,6 +43,9 @@ interface ClaimEditorProps {
 export function ClaimEditor({ draft, onSaved, onDiscarded, children }: ClaimEditorProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { textScale } = useTheme();
+  const { height, fontScale } = useWindowDimensions();
+  const [isTall] = useState(height >= TALL_WINDOW * textScale * fontScale);
   const { service } = useStand();
   const [opening] = useState(() =>
     openingValues(nextFreeToken(currentBoard(), service.id), service.customerTypes, draft),
@@ -86,10 +92,13 @@ export function ClaimEditor({ draft, onSaved, onDiscarded, children }: ClaimEdit
     requestAnimationFrame(() => form.setFocus('employee.employeeCode'));
   }
 
+  const notices = <ClaimNotices form={form} id={savingId} />;
+  const drivers = <DriverField form={form} />;
   const footer = (
     <>
-      <ClaimNotices form={form} id={savingId} isDraftLost={isDraftLost} />
-      <DriverField form={form} />
+      {isTall && notices}
+      <SaveError form={form} isDraftLost={isDraftLost} />
+      {isTall && drivers}
       <View style={styles.actions}>
         <Button
           variant="secondary"
@@ -133,7 +142,10 @@ export function ClaimEditor({ draft, onSaved, onDiscarded, children }: ClaimEdit
         <PlateFields form={form} hasGoneOn={hasGoneOn}>
           <TokenField form={form} savingId={savingId} />
         </PlateFields>
-        <DetailFields form={form} onEntered={() => setGoneOn(true)} />
+        <DetailFields form={form} onEntered={() => setGoneOn(true)}>
+          {!isTall && drivers}
+          {!isTall && notices}
+        </DetailFields>
         {saving && <View style={styles.lock} />}
       </View>
     </Screen>

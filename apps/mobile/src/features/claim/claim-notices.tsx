@@ -11,22 +11,20 @@ interface ClaimNoticesProps {
   form: ClaimForm;
   /** The claim's own, once it is being saved: the board shows it as soon as it is queued. */
   id: string | undefined;
-  isDraftLost: boolean;
 }
 
-/** What must be known before saving. It stands in the footer, where it cannot scroll away or move a button. */
-export function ClaimNotices({ form, id, isDraftLost }: ClaimNoticesProps) {
+/** What must be known of the car before it is saved. */
+export function ClaimNotices({ form, id }: ClaimNoticesProps) {
   return (
     <>
       <ClaimPass form={form} />
       <PlateWarning form={form} id={id} />
       <SecondCarWarning form={form} id={id} />
-      <SaveError form={form} isDraftLost={isDraftLost} />
     </>
   );
 }
 
-function PlateWarning({ form, id }: Pick<ClaimNoticesProps, 'form' | 'id'>) {
+function PlateWarning({ form, id }: ClaimNoticesProps) {
   const { t } = useTranslation();
   const plate = useWatch({ control: form.control, name: 'plate' });
   const twin = twinOnSite(useBoard().vehicles, { id, plate });
@@ -34,7 +32,7 @@ function PlateWarning({ form, id }: Pick<ClaimNoticesProps, 'form' | 'id'>) {
 }
 
 /** Why the claim cannot be saved, where the cause has no field to show it. */
-function SaveError({ form, isDraftLost }: Pick<ClaimNoticesProps, 'form' | 'isDraftLost'>) {
+export function SaveError({ form, isDraftLost }: { form: ClaimForm; isDraftLost: boolean }) {
   const { t } = useTranslation();
   const { errors } = useFormState({ control: form.control });
   if (errors.root) return <Notice kind="error" message={errors.root.message} />;

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { FormField } from '@/components/form-field';
@@ -9,8 +10,15 @@ import { CustomerFields } from './customer-fields';
 import { MakeAndColour } from './make-and-colour';
 import { TenantField } from './tenant-field';
 
+interface DetailFieldsProps {
+  form: ClaimForm;
+  onEntered: () => void;
+  /** Follows the customer. */
+  children: ReactNode;
+}
+
 /** The fields under the plate, which a known car fills in: its customer, and then all that is optional. */
-export function DetailFields({ form, onEntered }: { form: ClaimForm; onEntered: () => void }) {
+export function DetailFields({ form, onEntered, children }: DetailFieldsProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const brought = useWatch({ control: form.control, name: 'brought' });
@@ -23,6 +31,7 @@ export function DetailFields({ form, onEntered }: { form: ClaimForm; onEntered: 
   return (
     <View style={styles.fields} onFocus={onEntered} onStartShouldSetResponderCapture={noteTouch}>
       <CustomerFields form={form} />
+      {children}
       <TenantField form={form} />
       <MakeAndColour form={form} />
       <FormField

@@ -26,16 +26,13 @@ export function ReadingRow({ form, reading, isReading, onPick }: ReadingRowProps
   const styles = useStyles();
   const { colours, size, textScale } = useTheme();
   const { fontScale } = useWindowDimensions();
-  const [plate, photos, brought, make, colour] = useWatch({
-    control: form.control,
-    name: ['plate', 'photos', 'brought', 'make', 'colour'],
-  });
+  const [plate, photos, brought] = useWatch({ control: form.control, name: ['plate', 'photos', 'brought'] });
 
-  function status() {
-    if (isReading) return t('claim.reading.busy');
-    if (reading) return t('claim.reading.check');
-    if (brought) return undefined;
-    return t(photos.length > 0 ? 'claim.reading.none' : 'claim.reading.ahead');
+  function words() {
+    if (isReading) return <Hint text={t('claim.reading.busy')} />;
+    if (brought) return <ReturningCar form={form} />;
+    if (reading) return <Hint text={t('claim.reading.check')} />;
+    return <Hint text={t(photos.length > 0 ? 'claim.reading.none' : 'claim.reading.ahead')} />;
   }
 
   function picture() {
@@ -51,19 +48,37 @@ export function ReadingRow({ form, reading, isReading, onPick }: ReadingRowProps
         <Offers reading={reading} onPick={onPick} />
       ) : (
         <View aria-live="polite" style={styles.rest}>
-          {!!brought && (
-            <Text variant="label" tone="success" numberOfLines={1}>
-              {joined([t('claim.returning'), describeCar({ make, colour }, t)])}
-            </Text>
-          )}
-          {!!status() && (
-            <Text variant="caption" colour="muted" numberOfLines={brought ? 1 : 2}>
-              {status()}
-            </Text>
-          )}
+          {words()}
         </View>
       )}
     </View>
+  );
+}
+
+const Hint = ({ text }: { text: string }) => (
+  <Text variant="caption" colour="muted" numberOfLines={2}>
+    {text}
+  </Text>
+);
+
+function ReturningCar({ form: { control } }: { form: ClaimForm }) {
+  const { t } = useTranslation();
+  const [make, colour, customerType, visitorName, employee] = useWatch({
+    control,
+    name: ['make', 'colour', 'customerType', 'visitorName', 'knownEmployee'],
+  });
+  const name = customerType === 'visitor' ? visitorName : employee?.name;
+  return (
+    <>
+      {!!name && (
+        <Text variant="label" tone="success" numberOfLines={1}>
+          {name}
+        </Text>
+      )}
+      <Text variant="caption" colour="muted" numberOfLines={1}>
+        {joined([t('claim.returning'), describeCar({ make, colour }, t)])}
+      </Text>
+    </>
   );
 }
 
