@@ -1,3 +1,4 @@
+import { setTimeout as pause } from 'node:timers/promises';
 import { billAt } from '@keystand/shared';
 import { booksOf } from '../support/books';
 import { dataOf } from '../support/client';
@@ -145,6 +146,28 @@ describe('work that syncs late', () => {
     await stand.leave(morning, { occurredAt: at('02-16 12:00') });
     const parked = await dataOf(stand.move(afternoon, 'parked', { location: 'A', bay: '1' }));
     expect(parked.pass).toMatchObject({ until: at('03-01 00:00'), inUseBy: null });
+  });
+
+  test('a claim that is still being stored as the earlier handover arrives gets the pass', async () => {
+    const stand = await tower();
+    await addPass(stand, february);
+    const morning = await stand.vehicleIn('release_requested', { plate });
+    goTo('02-16 14:00');
+    // The claim has looked for its pass by the time that it waits for its service's row.
+    const { afternoon } = await server.db.transaction(async (holder) => {
+      await holder.query('SELECT FROM services WHERE id = $1 FOR UPDATE', [stand.service.id]);
+      const claim = stand.vehicleIn('claimed', { plate });
+      const blocked =
+        'SELECT FROM pg_locks WHERE NOT granted AND pg_backend_pid() = ANY(pg_blocking_pids(pid))';
+      while ((await holder.query(blocked)).length === 0) await pause(10);
+      await dataOf(stand.move(morning, 'handed_over', { occurredAt: at('02-16 12:00') }));
+      return { afternoon: claim };
+    });
+    expect((await afternoon).pass).toMatchObject({ until: at('03-01 00:00'), inUseBy: null });
+    expect((await stand.read(await afternoon)).events.map(({ kind }) => kind)).toEqual([
+      'claim',
+      'review_pass',
+    ]);
   });
 
   test('a claim from before a pass was cancelled is free up to that moment', async () => {

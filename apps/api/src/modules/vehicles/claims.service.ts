@@ -29,7 +29,7 @@ import { admitSender, claimFactsThen } from './late-steps';
 import { flagSecondCar } from './leak-checks.repository';
 import type { Origin } from './origin';
 import { saveOutcome } from './outcomes.repository';
-import { findPassFor, offerPassAgain } from './pass-stays.service';
+import { findPassFor, offerPassAgain, retryPass } from './pass-stays.service';
 import { type EarlierCommand, repeatAnswer } from './repeats';
 import { judgeValidation, sponsorOfEmployee } from './sponsors.service';
 
@@ -91,7 +91,7 @@ async function storeClaim(context: Context, origin: Origin, input: ClaimInput): 
 export async function claimVehicle(context: Context, origin: Origin, input: ClaimInput) {
   const vehicle = await storeClaim(context, origin, input);
   await flagSecondCar(context.db.manager, origin, vehicle, input.badge);
-  return vehicle;
+  return retryPass(context, vehicle, origin.authorId);
 }
 
 /** The service that a stay moves to: as it stood at the correction, with its prices as they stood at the claim. */

@@ -36,3 +36,10 @@ export async function offerPassAgain(context: Context, { siteId, pass }: Vehicle
   const { manager } = context.db;
   await reviewPasses(context, manager, await findTurnedAway(manager, siteId, pass.id), byUserId);
 }
+
+/** The other car may have left while this claim was being stored, too early to offer it the pass. */
+export async function retryPass(context: Context, claimed: Vehicle, byUserId: string): Promise<Vehicle> {
+  if (!claimed.pass?.inUseBy) return claimed;
+  const [reviewed = claimed] = await reviewPasses(context, context.db.manager, [claimed], byUserId);
+  return { ...claimed, pass: reviewed.pass };
+}
