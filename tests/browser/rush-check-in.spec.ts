@@ -93,6 +93,7 @@ test('with no signal, a returning employee is claimed by badge, with a driver, i
       driverId: stand.driver.id,
     },
   ]);
+  expect((await stand.read((await stand.board())[0])).events[0].detail).toEqual({ badge: 'scanned' });
 });
 
 test('with no signal, a returning employee is claimed by plate, with a driver, in 4 taps', async ({

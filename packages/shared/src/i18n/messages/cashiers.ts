@@ -22,7 +22,7 @@ export const cashiers = defineMessages({
     },
     standsOut: 'Stands out',
     whoStandsOut: '{{name}} stands out',
-    hint: 'Tap a figure for what is behind it. One stands out when it is further from the others than chance explains. Shifts differ too, so look before you judge.',
+    hint: 'Tap a figure to open it, and scroll sideways for more cashiers. One stands out when it is further from the others than chance explains. Shifts differ too, so look before you judge.',
   },
   es: {
     title: 'Comparación de cajeros',
@@ -45,6 +45,6 @@ export const cashiers = defineMessages({
     },
     standsOut: 'Fuera de lo común',
     whoStandsOut: '{{name}} se sale de lo común',
-    hint: 'Toca una cifra para ver qué hay detrás. Se marca la que se aleja de las demás más de lo que explica el azar. Los turnos también difieren: mira antes de juzgar.',
+    hint: 'Toca una cifra para abrirla, y desliza para ver más cajeros. Se marca la que se aleja de las demás más de lo que explica el azar. Los turnos también difieren: mira antes de juzgar.',
   },
 });

@@ -55,7 +55,7 @@ export const help = defineMessages({
       },
       cashUp: {
         title: 'End your shift',
-        text: 'Open Cash-up, under More on a phone, and tap Count drawer. Enter the float and the cash that you counted. You then see what was expected and any difference, and can print the slip.',
+        text: 'Open Cash-up, under More on a phone, and tap Count drawer. Check the float, which carries over, and enter the cash that you counted. You then see what was expected and any difference, and can print the slip.',
       },
       offline: {
         title: 'With no signal',
@@ -165,7 +165,7 @@ export const help = defineMessages({
       },
       cashUp: {
         title: 'Terminar el turno',
-        text: 'Abre Cierre de caja, que en un teléfono está en Más, y toca Contar la caja. Escribe el fondo y el efectivo contado. Después verás lo esperado y la diferencia, y podrás imprimir el comprobante.',
+        text: 'Abre Cierre de caja, que en un teléfono está en Más, y toca Contar la caja. Revisa el fondo, que viene del último cierre, y escribe el efectivo contado. Después verás lo esperado y la diferencia, y podrás imprimir el comprobante.',
       },
       offline: {
         title: 'Sin señal',

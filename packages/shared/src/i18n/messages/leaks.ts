@@ -2,7 +2,7 @@ import { defineMessages } from '../define-messages';
 
 export const leaks = defineMessages({
   en: {
-    arrivedLate: 'Reached the server {{delay}} later, {{moment}}',
+    arrivedLate: 'Synced {{delay}} late, {{moment}}',
     badge: { scanned: 'Badge scanned', typed: 'Badge not scanned' },
     secondCar: '{{name}} already has a car here',
     secondCarHint: 'It is {{plate}}, with token {{token}}. A manager will review a second one.',
@@ -13,7 +13,7 @@ export const leaks = defineMessages({
     floatChanged: 'The float changed from {{from}} to {{to}}. That goes to the manager for review.',
   },
   es: {
-    arrivedLate: 'Llegó al servidor {{delay}} después, {{moment}}',
+    arrivedLate: 'Sincronizado {{delay}} tarde, {{moment}}',
     badge: { scanned: 'Credencial escaneada', typed: 'Credencial sin escanear' },
     secondCar: '{{name}} ya tiene un vehículo aquí',
     secondCarHint: 'Es {{plate}}, con la ficha {{token}}. Un gerente revisará el segundo.',
