@@ -21,8 +21,10 @@ interface ApprovalSheetProps<Input extends FieldValues, Output> {
   offlineMessage: string;
   /** Why it cannot be sent yet, though there is a connection. */
   obstacle?: string | false;
-  /** What is to be approved. Its fields are the children. */
+  /** What is to be approved. Its fields, bar the `note`, are the children. */
   form: UseFormReturn<Input, unknown, Output>;
+  noteHint?: string;
+  hideNote?: boolean;
   fieldByCode?: Partial<Record<ApiError['code'], Path<NoInfer<Input>>>>;
   /** Asks about a doubtful amount before it is sent. */
   isMeant?: (input: NoInfer<Output>) => Promise<boolean>;
@@ -34,7 +36,7 @@ interface ApprovalSheetProps<Input extends FieldValues, Output> {
   children: ReactNode;
 }
 
-/** A form that ends in a manager's PIN. Render it only while it is open, so that no PIN outlives it. */
+/** A form that ends in a note and a manager's PIN. Render it only while it is open, so that no PIN outlives it. */
 export function ApprovalSheet<Input extends FieldValues, Output>({
   form,
   onApprove,
@@ -104,6 +106,15 @@ export function ApprovalSheet<Input extends FieldValues, Output>({
       }
     >
       {children}
+      {!props.hideNote && (
+        <FormField
+          control={form.control}
+          name={'note' as Path<Input>}
+          label={t('payment.approval.note')}
+          hint={props.noteHint}
+          autoCorrect
+        />
+      )}
       {approvers && approvers.length > 1 && (
         <FormChoices
           control={approval.control}

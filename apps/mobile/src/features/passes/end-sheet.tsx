@@ -86,6 +86,7 @@ export function EndSheet({ pass: current, onClose }: { pass: PassDetail; onClose
       confirmLabel={t('passes.end.confirm')}
       offlineMessage={t('passes.offline')}
       form={form}
+      hideNote={!sale}
       fieldByCode={{ refund_too_high: 'refundMinor' }}
       onApprove={end}
       onClose={onClose}
@@ -128,7 +129,6 @@ export function EndSheet({ pass: current, onClose }: { pass: PassDetail; onClose
               .map((value) => ({ value, label: t(`receipt.refund.by.${value}`) }))}
             segmented
           />
-          <FormField control={form.control} name="note" label={t('payment.approval.note')} autoCorrect />
         </>
       )}
     </ApprovalSheet>

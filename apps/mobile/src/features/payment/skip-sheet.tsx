@@ -2,7 +2,6 @@ import { type Approval, skipEndpoints, skipReasonInput, skipReasons, type Vehicl
 import { useState } from 'react';
 import type { z } from 'zod';
 import { FormChoices } from '@/components/form-choices';
-import { FormField } from '@/components/form-field';
 import { Text } from '@/components/text';
 import { ApprovalSheet } from '@/features/approval/approval-sheet';
 import { api, newId } from '@/lib/api';
@@ -43,6 +42,7 @@ export function SkipSheet({ vehicle, follow = receiveReply, onClose }: SkipSheet
       offlineMessage={t('payment.skip.offline')}
       obstacle={obstacle}
       form={form}
+      noteHint={t('payment.skip.noteHint')}
       onApprove={skip}
       onClose={onClose}
     >
@@ -57,13 +57,6 @@ export function SkipSheet({ vehicle, follow = receiveReply, onClose }: SkipSheet
         label={t('payment.skip.reason')}
         options={skipReasons.map((value) => ({ value, label: t(`terms.skipReason.${value}`) }))}
         segmented
-      />
-      <FormField
-        control={form.control}
-        name="note"
-        label={t('payment.approval.note')}
-        hint={t('payment.skip.noteHint')}
-        autoCorrect
       />
     </ApprovalSheet>
   );

@@ -66,6 +66,7 @@ export function PayoutSheet({ siteId, onClose }: { siteId: string; onClose: () =
       confirmLabel={t('payment.payout.confirm')}
       offlineMessage={t('payment.payout.offline')}
       form={form}
+      noteHint={t('payment.payout.noteHint')}
       isMeant={isMeant}
       after={<PayoutList siteId={siteId} counted onCancel={cancel} />}
       onApprove={payOut}
@@ -81,13 +82,6 @@ export function PayoutSheet({ siteId, onClose }: { siteId: string; onClose: () =
         label={t('payment.amount')}
         inputMode="decimal"
         display
-      />
-      <FormField
-        control={form.control}
-        name="note"
-        label={t('payment.approval.note')}
-        hint={t('payment.payout.noteHint')}
-        autoCorrect
       />
     </ApprovalSheet>
   );

@@ -160,7 +160,6 @@ export function MethodSheet({ id, vehicle, onEarlierTry, ...sheet }: CorrectionP
           autoCapitalize="characters"
         />
       )}
-      <FormField control={control} name="note" label={t('payment.approval.note')} autoCorrect />
     </ApprovalSheet>
   );
 }

@@ -110,7 +110,6 @@ export function RefundSheet({
         options={methods.map((value) => ({ value, label: t(`receipt.refund.by.${value}`) }))}
         segmented
       />
-      <FormField control={form.control} name="note" label={t('payment.approval.note')} autoCorrect />
     </ApprovalSheet>
   );
 }

@@ -128,6 +128,7 @@ function ManagersApproval({ vehicle: { id, token, plate }, name, onBack, onClose
       offlineMessage={t('noToken.offline')}
       obstacle={isPending && t('noToken.offline')}
       form={form}
+      hideNote
       onApprove={approve}
       onClose={onBack}
     >
