@@ -7750,7 +7750,7 @@ paths:
     post:
       tags:
         - payments
-      summary: Reverse a QR payment that was confirmed by hand and never reached the bank
+      summary: Reverse a QR payment that was confirmed by hand and never reached the bank, with a manager’s PIN
       description: 'Roles: manager'
       parameters:
         - schema:
@@ -7759,6 +7759,26 @@ paths:
           required: true
           name: id
           in: path
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                note:
+                  type: string
+                  maxLength: 300
+                pin:
+                  type: string
+                approverId:
+                  type:
+                    - string
+                    - 'null'
+                  format: uuid
+              required:
+                - note
+                - pin
       responses:
         '200':
           description: Success

@@ -1,5 +1,5 @@
 import { dayInZone, shiftDay } from '@keystand/shared';
-import { chooseFile } from '../support/admin';
+import { chooseFile, fillIn } from '../support/admin';
 import { statementOf } from '../support/bank-statement';
 import { booksOf } from '../support/books';
 import { expect, expectAccessible, test } from '../support/browser';
@@ -46,7 +46,9 @@ test('a manager clears a day’s QR payments with the statement, and reviews onl
   await expect(groupOf(page, 'Not on the statement')).toContainText('716500000002');
   await expect(groupOf(page, 'Awaiting the bank statement')).toBeHidden();
   await button(page, 'Never arrived').click();
+  await fillIn(page, { Note: 'The bank has no trace of it', 'Manager PIN': '2468' });
   await button(page, 'Take it off').click();
+  await expect(page.getByRole('dialog')).toBeHidden();
   await expect(groupOf(page, 'Not on the statement')).toBeHidden();
   expect(await books.report()).toMatchObject({ qrMinor: 2760, unpaidMinor: 1420 });
 });

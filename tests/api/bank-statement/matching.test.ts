@@ -34,6 +34,8 @@ async function standing() {
   return { qrMinor, refundDueMinor, unpaidMinor, flags: await books.openFlags() };
 }
 const inOrder = (payments) => ({ qrMinor: 1210 * payments, refundDueMinor: 0, unpaidMinor: 0, flags: [] });
+const withdraw = ({ id }, fields = {}) =>
+  stand.manager.post(`/payments/${id}/withdraw`, { note: 'No trace', pin: '2468', ...fields });
 const doubtsOf = ({ suggestions }) => suggestions.map(({ row, doubt }) => `${row.row} ${doubt}`).sort();
 
 test('until a statement comes, Review can list one item a site, and still lists each flag by default', async () => {
@@ -240,14 +242,76 @@ test('a missing payment is flagged though it was closed unseen, can be taken off
   await upload([[MONDAY, 'BANK CHARGES', -100], RENT], { siteIds: [stand.site.id] });
   expect(await books.openFlags()).toEqual(['not_on_statement 1210']);
 
-  const withdraw = () => stand.manager.post(`/payments/${code.id}/withdraw`);
-  for (let tries = 0; tries < 2; tries++) await dataOf(withdraw());
+  for (let tries = 0; tries < 2; tries++) await dataOf(withdraw(code));
   expect(await standing()).toEqual({ ...inOrder(0), unpaidMinor: 1210, flags: ['unpaid 1210'] });
 
   await upload([['2027-06-17', `UPI/${utr(1)}`, 1210]]);
   expect(await standing()).toEqual(inOrder(1));
   const { paymentId } = await stand.read(code.vehicle);
-  expect(await refusalOf(stand.manager.post(`/payments/${paymentId}/withdraw`))).toBe('409 bank_confirmed');
+  expect(await refusalOf(withdraw({ id: paymentId }))).toBe('409 bank_confirmed');
+});
+
+test('taking a payment off needs a PIN and a note, which the ledger keeps, and a payment that still stands', async () => {
+  const [code, reallyCash] = [await typed(utr(1)), await typed(utr(2))];
+  expect((await withdraw(code, { note: ' ' })).body.errors).toHaveProperty('note');
+  expect(await refusalOf(withdraw(code, { pin: '1357' }))).toMatch(/approval_refused/);
+  await dataOf(books.changeMethod(reallyCash, { method: 'cash' }));
+  expect(await refusalOf(withdraw(reallyCash))).toBe('409 already_corrected');
+  expect(await standing()).toMatchObject({ qrMinor: 1210, unpaidMinor: 0 });
+
+  await dataOf(withdraw(code));
+  expect((await stand.read(code.vehicle)).ledger.movements).toContainEqual(
+    expect.objectContaining({ reverses: code.id, approvedBy: stand.manager.id, note: 'No trace' }),
+  );
+});
+
+test('Activity has what a statement confirmed and changed, once, though its upload was cut off', async () => {
+  for (const number of [1, 2, 3]) await typed(utr(number));
+  const file = statementOf([1210, 1210, 121].map((amount, index) => [MONDAY, utr(index + 1), amount]));
+  const { matches, corrections } = await previewStatement(stand.manager, file);
+  const transfers = [...matches, corrections[0].transfer];
+  for (const transfer of [...transfers, ...transfers])
+    await dataOf(stand.manager.post('/bank/statements', { transfers: [transfer] }));
+
+  const byUserId = stand.manager.id;
+  expect(await allPages(stand.manager, '/activity', { subject: 'bankStatement' })).toMatchObject([
+    { byUserId, after: { token: 'T3', enteredMinor: 1210, amountMinor: 121, providerRef: utr(3) } },
+    { byUserId, after: { confirmed: 2, amountMinor: 2420 } },
+  ]);
+});
+
+describe('two equal parts on one code count as two', () => {
+  const half = { amountMinor: 605 };
+  const heard = {
+    nobody: () => undefined,
+    desk: (code, number) => dataOf(books.confirm(code, utr(number), half)),
+    'desk, mistyped': (code, number) => dataOf(books.confirm(code, `ok${number}`, half)),
+    webhook: (code) => books.bankPays(code, half),
+  };
+  const rowsOf = ({ reference }) => [1, 2].map((number) => [MONDAY, `UPI ${reference}`, 605, utr(number)]);
+
+  test.each([
+    ['nobody', 'nobody'],
+    ['desk', 'desk, mistyped'],
+    ['webhook', 'nobody'],
+  ])('known first to: %s and %s', async (first, second) => {
+    const code = await shown();
+    await heard[first](code, 1);
+    await heard[second](code, 2);
+    for (let tries = 0; tries < 2; tries++)
+      await uploadStatement(stand.manager, statementOf(rowsOf(code)), { accepted: [2, 3] });
+    expect(await stand.read(code.vehicle)).toMatchObject({ state: 'handed_over', paidMinor: 1210 });
+    expect(await books.openFlags()).not.toContain('manual_qr 605');
+  });
+
+  test('where the rows are alike, the first statement has one, and the webhook comes last', async () => {
+    const code = await shown();
+    const row = [MONDAY, code.reference, 605];
+    for (const rows of [[row], [row, row], [row, row]])
+      await uploadStatement(stand.manager, statementOf(rows), { accepted: [2, 3] });
+    for (let parts = 0; parts < 2; parts++) await heard.webhook(code);
+    expect(await stand.read(code.vehicle)).toMatchObject({ state: 'handed_over', paidMinor: 1210 });
+  });
 });
 
 test('cash that was corrected to QR has no code, and is matched by the bank’s reference', async () => {

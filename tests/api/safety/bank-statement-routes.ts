@@ -1,3 +1,4 @@
+import { hashSync } from 'bcryptjs';
 import { statementOf } from '../../support/bank-statement';
 import { dataOf } from '../../support/client';
 import { connectBank, owing1210, startQr } from '../../support/payments';
@@ -32,6 +33,10 @@ export const bankStatementRoutes = {
   'POST /payments/:id/withdraw': [
     'manager',
     'site',
-    async (stand) => ({ params: { id: (await confirmedByHand(stand)).id } }),
+    async (stand) => {
+      const body = { note: 'Not at the bank', pin: '4711', approverId: stand.manager.id };
+      await stand.setPinHash(hashSync(body.pin, 4));
+      return { params: { id: (await confirmedByHand(stand)).id }, body };
+    },
   ],
 };

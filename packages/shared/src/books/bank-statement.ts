@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { endpoint, idParams } from '../endpoint';
 import { day, id, instant, minor, requiredText } from '../fields';
+import { reversalInput } from '../payments/correction-inputs';
 import { providerRef } from '../payments/inputs';
 import { tableOutline, tablePosition, tableUpload } from '../table-file';
 import { problem } from '../validation';
@@ -127,8 +128,10 @@ export const bankStatementEndpoints = {
     method: 'post',
     path: '/payments/:id/withdraw',
     access: 'manager',
-    summary: 'Reverse a QR payment that was confirmed by hand and never reached the bank',
+    summary:
+      'Reverse a QR payment that was confirmed by hand and never reached the bank, with a manager’s PIN',
     params: idParams,
+    body: reversalInput,
     reply: z.null(),
   }),
 };

@@ -8,5 +8,5 @@ export const paymentCorrectionInput = methodChangeInput.safeExtend({
 });
 export type PaymentCorrectionInput = z.output<typeof paymentCorrectionInput>;
 
-export const payoutCancellationInput = payoutInput.pick({ note: true, pin: true, approverId: true });
-export type PayoutCancellationInput = z.output<typeof payoutCancellationInput>;
+export const reversalInput = payoutInput.pick({ note: true, pin: true, approverId: true });
+export type ReversalInput = z.output<typeof reversalInput>;

@@ -15,7 +15,11 @@ export function reversalOf(wrong: Movement) {
   return { reverses, kind, method, takenBy, reference, amountMinor: 0 - amountMinor, tipMinor: 0 - tipMinor };
 }
 
-export const reverseMovement = (outcome: Outcome, wrong: Movement) => addMovement(outcome, reversalOf(wrong));
+/** Who approved a row, and why. */
+export type Sanction = Pick<Movement, 'approvedBy' | 'note'>;
+
+export const reverseMovement = (outcome: Outcome, wrong: Movement, sanction?: Sanction) =>
+  addMovement(outcome, { ...reversalOf(wrong), ...sanction });
 
 export const replaceMovement = (outcome: Outcome, wrong: Movement, changes: Partial<Movement>) =>
   addMovement(reverseMovement(outcome, wrong), {

@@ -4,7 +4,7 @@ import { endpoint, idParams } from '../endpoint';
 import { id } from '../fields';
 import { movementSchema } from '../ledger/records';
 import { vehicleSchema } from '../vehicles/records';
-import { paymentCorrectionInput, payoutCancellationInput } from './correction-inputs';
+import { paymentCorrectionInput, reversalInput } from './correction-inputs';
 import { confirmationInput, paymentInput, payoutInput, refundInput, skipInput } from './inputs';
 import { paymentSchema } from './records';
 
@@ -94,7 +94,7 @@ export const paymentEndpoints = {
     access: 'desk',
     summary: 'Reverse a payout, with a manager’s PIN. A repeat gets the same reversal',
     params: idParams,
-    body: payoutCancellationInput,
+    body: reversalInput,
     reply: movementSchema,
   }),
 };

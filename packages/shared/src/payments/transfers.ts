@@ -6,7 +6,7 @@ import { MINUTE_MS, msBetween } from '../time';
 import { flagIf, type Outcome, record } from '../vehicles/outcome';
 import type { Vehicle } from '../vehicles/records';
 import { billAt, isPayableInAdvance, wasCancelledSince } from './bill';
-import { replaceMovement, reverseMovement } from './corrections';
+import { replaceMovement, reverseMovement, type Sanction } from './corrections';
 import type { ConfirmationInput } from './inputs';
 import { confirmableMinor, leftOnCode } from './qr';
 import type { PaymentCode } from './records';
@@ -149,10 +149,10 @@ export function overruleAmount(outcome: Outcome, typed: Movement, transfer: Tran
   });
 }
 
-/** The bank says that a hand-confirmed transfer failed, or was for another car. */
-export const withdrawTransfer = (outcome: Outcome, typed: Movement) =>
+/** The bank says that a hand-confirmed transfer failed or was for another car, or a manager that it never came. */
+export const withdrawTransfer = (outcome: Outcome, typed: Movement, sanction?: Sanction) =>
   record(
-    reverseMovement(outcome, typed),
+    reverseMovement(outcome, typed, sanction),
     'bank_correction',
     {},
     { amountMinor: 0, previousMinor: typed.amountMinor + typed.tipMinor },

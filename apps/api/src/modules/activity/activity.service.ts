@@ -15,30 +15,34 @@ const stampOf = ({ clock }: Context, user: Requester) => ({
   at: clock.now(),
 });
 
-/** For what changes no record of Admin's, such as an export or an erasure. */
-export const logActivity = (
-  context: Context,
-  user: Requester,
-  entry: EntryDraft,
-  manager = context.db.manager,
-) => insertEntries(manager, [{ ...entry, ...stampOf(context, user), partOf: null }]);
-
-export function logExport(context: Context, user: Requester, path: string, request: object) {
-  const { params, query } = request as { params?: object; query?: object };
-  return logActivity(context, user, exportEntry(path, { ...params, ...query }));
-}
-
 /** A long list comes in batches. One that follows another within a minute is part of the same import. */
 async function importUnderWay(
   manager: EntityManager,
   { at, ...author }: ReturnType<typeof stampOf>,
-  subject: string,
+  { subject, verb }: Pick<EntryDraft, 'subject' | 'verb'>,
 ) {
+  if (verb !== 'import') return null;
   const batch = await manager.findOne(ActivityEntity, {
-    where: { ...author, subject, verb: 'import', at: MoreThan(addMs(at, -MINUTE_MS)) },
+    where: { ...author, subject, verb, at: MoreThan(addMs(at, -MINUTE_MS)) },
     order: { id: 'DESC' },
   });
   return batch && (batch.partOf ?? batch.id);
+}
+
+/** For what changes no record of Admin's, such as an export or an erasure. */
+export async function logActivity(
+  context: Context,
+  user: Requester,
+  entry: EntryDraft,
+  manager = context.db.manager,
+) {
+  const stamp = stampOf(context, user);
+  await insertEntries(manager, [{ ...entry, ...stamp, partOf: await importUnderWay(manager, stamp, entry) }]);
+}
+
+export function logExport(context: Context, user: Requester, path: string, request: object) {
+  const { params, query } = request as { params?: object; query?: object };
+  return logActivity(context, user, exportEntry(path, { ...params, ...query }));
 }
 
 /** Runs a change, and logs each record that it added, changed or deleted, in the manager's transaction. */
@@ -51,7 +55,7 @@ export async function loggingActivity<T>(
 ) {
   const { result, rows } = await withRowChanges(manager, change);
   const stamp = stampOf(context, user);
-  const partOf = action.verb === 'import' ? await importUnderWay(manager, stamp, action.subject) : null;
+  const partOf = await importUnderWay(manager, stamp, action);
   const entries = entriesFor(action, rows).map((entry) => ({ ...entry, ...stamp, partOf }));
   await insertEntries(manager, entries);
   return { result, entries };

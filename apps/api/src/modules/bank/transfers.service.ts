@@ -8,6 +8,8 @@ import {
   type PaymentCode,
   receiveTransfer,
   Refusal,
+  type ReversalInput,
+  type Sanction,
   standingMovements,
   type Transfer,
   transferKey,
@@ -19,6 +21,7 @@ import { type EntityManager, IsNull, Not } from 'typeorm';
 import { FlagEntity } from '../../database/entities/flags.entity';
 import { PaymentEntity } from '../../database/entities/payments.entity';
 import type { Context } from '../../shared/context';
+import { withApproval } from '../approvals/approvals.service';
 import { findTransferRows, withTransfersLocked } from '../ledger/transfers.repository';
 import { changeLedger, vehicleIdOf } from '../payments/payments.service';
 import type { Subject } from '../vehicles/commands.service';
@@ -30,28 +33,34 @@ export async function withdraw(
   context: Context,
   subject: Subject & { manager: EntityManager },
   isWrong: (typed: Movement) => boolean,
+  sanction?: Sanction,
 ) {
   await changeLedger(context, subject, (outcome, ledger) => {
     const wrong = unreportedTransfers(ledger).filter(isWrong);
-    return wrong.length > 0 ? wrong.reduce(withdrawTransfer, outcome) : null;
+    if (wrong.length === 0) return null;
+    return wrong.reduce((changed, typed) => withdrawTransfer(changed, typed, sanction), outcome);
   });
   await closeAnsweredFlags(subject.manager, 'vehicleId', [subject.vehicleId], context.clock.now());
 }
 
 /** A manager says that a hand-confirmed payment never reached the bank. */
-export async function withdrawPayment(context: Context, origin: Origin, id: string) {
+export async function withdrawPayment(context: Context, origin: Origin, id: string, input: ReversalInput) {
   const { sender } = origin;
+  const { note } = input;
   const vehicleId = await vehicleIdOf(context, sender, id);
+  const sanction = await withApproval(context, sender, input, (approvedBy) => ({ approvedBy, note }));
   await withTransfersLocked(context.db, sender.orgId, async (manager) => {
     const payment = await manager.findOneBy(PaymentEntity, { id });
     if (payment?.reportedRef) throw new Refusal('bank_confirmed');
     if (payment && !transferKeyOf(payment)) throw new Refusal('illegal_move');
+    if (await manager.existsBy(PaymentEntity, { vehicleId, replaces: id }))
+      throw new Refusal('already_corrected');
     await manager.update(
       FlagEntity,
       { vehicleId, paymentId: id, closedAt: IsNull() },
-      { closedAt: context.clock.now(), closedBy: sender.id, closingNote: '' },
+      { closedAt: context.clock.now(), closedBy: sender.id, closingNote: note },
     );
-    await withdraw(context, { vehicleId, origin, manager }, (typed) => typed.id === id);
+    await withdraw(context, { vehicleId, origin, manager }, (typed) => typed.id === id, sanction);
   });
   return null;
 }
@@ -59,7 +68,7 @@ export async function withdrawPayment(context: Context, origin: Origin, id: stri
 /** A transfer to a stay, from the webhook or, with its day, from a statement. */
 type Reported = Transfer & Partial<BankStatementTransfer> & { vehicleId: string; code: PaymentCode | null };
 
-/** Counts what the bank reports, once. The organisation's transfers must be locked. */
+/** Counts what the bank reports, once, and gives whether it was news. The organisation's transfers must be locked. */
 export async function applyTransfer(
   context: Context,
   manager: EntityManager,
@@ -79,11 +88,11 @@ export async function applyTransfer(
   if (counted) {
     if (!statementDay)
       await manager.update(PaymentEntity, { ...byStatement, id: counted.id }, { statementDay });
-    return;
+    return false;
   }
   if (reportedAtMost) {
     const standing = standingMovements(await manager.findBy(PaymentEntity, { vehicleId }));
-    if (standing.filter(({ reportedRef }) => reportedRef).length >= reportedAtMost) return;
+    if (standing.filter(({ reportedRef }) => reportedRef).length >= reportedAtMost) return false;
   }
   for (const { id, vehicleId: other } of recorded) {
     if (other && other !== vehicleId)
@@ -113,4 +122,5 @@ export async function applyTransfer(
   );
   if (paymentId && statementDay) await manager.update(PaymentEntity, paymentId, { statementDay });
   await closeAnsweredFlags(manager, 'vehicleId', [vehicleId], context.clock.now());
+  return true;
 }

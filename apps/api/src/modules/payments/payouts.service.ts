@@ -3,7 +3,7 @@ import {
   addMs,
   MINUTE_MS,
   newMovement,
-  type PayoutCancellationInput,
+  type ReversalInput,
   type PayoutInput,
   Refusal,
   reversalOf,
@@ -21,7 +21,7 @@ const LISTED_MS = 7 * 24 * 60 * MINUTE_MS;
 async function approveAndInsert(
   context: Context,
   user: Requester,
-  input: PayoutCancellationInput,
+  input: ReversalInput,
   draft: Parameters<typeof newMovement>[1],
 ) {
   const approvedBy = await withApproval(context, user, input, (approver) => approver);
@@ -56,12 +56,7 @@ export async function listPayouts({ db, clock }: Context, user: Requester, siteI
   return rows.map(({ cashUpId, ...payout }) => ({ ...payout, counted: cashUpId !== null }));
 }
 
-export async function reversePayout(
-  context: Context,
-  user: Requester,
-  id: string,
-  input: PayoutCancellationInput,
-) {
+export async function reversePayout(context: Context, user: Requester, id: string, input: ReversalInput) {
   const { manager } = context.db;
   const wrong = await manager.findOneBy(PaymentEntity, { id, kind: 'payout' });
   if (!wrong || wrong.reverses) throw new Refusal('not_found');

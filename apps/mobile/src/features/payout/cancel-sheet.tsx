@@ -1,5 +1,4 @@
-import { type Approval, type Movement, paymentEndpoints, payoutCancellationInput } from '@keystand/shared';
-import { FormField } from '@/components/form-field';
+import { type Approval, type Movement, paymentEndpoints, reversalInput } from '@keystand/shared';
 import { Text } from '@/components/text';
 import { ApprovalSheet } from '@/features/approval/approval-sheet';
 import { api } from '@/lib/api';
@@ -12,7 +11,7 @@ import { reloadDrawer } from './payout-list';
 export function CancelSheet({ payout, onClose }: { payout: Movement; onClose: () => void }) {
   const { t } = useTranslation();
   const { money } = useFormat();
-  const form = useZodForm(payoutCancellationInput.pick({ note: true }), { note: '' });
+  const form = useZodForm(reversalInput.pick({ note: true }), { note: '' });
 
   async function cancel(input: { note: string }, approval: Approval) {
     const request = { params: { id: payout.id }, body: { ...input, ...approval } };
@@ -32,7 +31,6 @@ export function CancelSheet({ payout, onClose }: { payout: Movement; onClose: ()
       <Text variant="secondary" colour="muted">
         {t('payment.payout.cancelIntro', { amount: money(-payout.amountMinor), note: payout.note })}
       </Text>
-      <FormField control={form.control} name="note" label={t('payment.approval.note')} autoCorrect />
     </ApprovalSheet>
   );
 }

@@ -89,7 +89,7 @@ export function FlagCard({ item, selected, onPick }: FlagCardProps) {
         />
       )}
       {!closedAt && item.kind === 'not_on_statement' && !!item.paymentId && (
-        <NeverArrivedButton paymentId={item.paymentId} />
+        <NeverArrivedButton paymentId={item.paymentId} amountMinor={item.amountMinor ?? 0} />
       )}
       {isClosable(item) &&
         (selected === undefined ? (

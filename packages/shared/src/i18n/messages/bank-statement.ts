@@ -74,8 +74,8 @@ export const bankStatement = defineMessages({
     },
     withdraw: {
       action: 'Never arrived',
-      question: 'Take this payment off the books?',
-      hint: 'It leaves the takings, and the stay shows what it still owes. A later statement that has the transfer puts it back.',
+      hint: '{{amount}} leaves the takings, and the stay shows what it still owes. A later statement that has the transfer puts it back.',
+      offline: 'Taking a payment off needs a connection.',
       confirm: 'Take it off',
       done: 'Payment taken off',
     },
@@ -153,8 +153,8 @@ export const bankStatement = defineMessages({
     },
     withdraw: {
       action: 'Nunca llegó',
-      question: '¿Quitar este pago de las cuentas?',
-      hint: 'Se resta de los ingresos y la estancia muestra lo que aún debe. Un extracto posterior que incluya la transferencia lo repone.',
+      hint: 'Se restan {{amount}} de los ingresos y la estancia muestra lo que aún debe. Un extracto posterior que incluya la transferencia lo repone.',
+      offline: 'Quitar un pago requiere conexión.',
       confirm: 'Quitarlo',
       done: 'Pago quitado',
     },

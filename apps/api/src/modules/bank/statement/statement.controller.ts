@@ -14,4 +14,4 @@ export const apply: Handler<Endpoints['apply']> = ({ user, body }, context) =>
   applyStatement(context, user, body);
 
 export const withdraw: Handler<Endpoints['withdraw']> = async (request, context) =>
-  withdrawPayment(context, await originOf(request, context), request.params.id);
+  withdrawPayment(context, await originOf(request, context), request.params.id, request.body);

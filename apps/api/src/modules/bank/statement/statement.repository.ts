@@ -65,27 +65,24 @@ const CONFIRM = `
     AND typed."amountMinor" + "tipMinor" = shown."amountMinor"
     AND NOT EXISTS (SELECT FROM payments WHERE reverses = typed.id)
     AND NOT EXISTS (SELECT FROM payments WHERE "transferKey" = key AND id <> typed.id AND "siteId" = ANY($1))
-  RETURNING "vehicleId"`;
+  RETURNING "vehicleId", shown."amountMinor"`;
 
 const REPORTED = `
   SELECT "transferKey" AS key FROM payments
   WHERE "transferKey" = ANY($2) AND "siteId" = ANY($1) AND "reportedRef" IS NOT NULL`;
 
-/** Marks as reported, all at once, the transfers that change no ledger. It gives their stays, and the others. */
+/** Marks as reported, all at once, the transfers that change no ledger. It gives those, and the others. */
 export async function confirmAgreed(
   manager: EntityManager,
   siteIds: string[],
   transfers: BankStatementTransfer[],
 ) {
   const keyed = transfers.map((transfer) => ({ ...transfer, key: transferKey(transfer.providerRef) }));
-  const [confirmed] = await manager.query<[{ vehicleId: string }[]]>(CONFIRM, [
+  const [confirmed] = await manager.query<[{ vehicleId: string; amountMinor: number }[]]>(CONFIRM, [
     siteIds,
     JSON.stringify(keyed),
   ]);
   const reported = await manager.query<{ key: string }[]>(REPORTED, [siteIds, keyed.map(({ key }) => key)]);
   const counted = new Set(reported.map(({ key }) => key));
-  return {
-    vehicleIds: confirmed.map(({ vehicleId }) => vehicleId),
-    others: keyed.filter(({ key }) => !counted.has(key)),
-  };
+  return { confirmed, others: keyed.filter(({ key }) => !counted.has(key)) };
 }

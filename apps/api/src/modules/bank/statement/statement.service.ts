@@ -7,6 +7,7 @@ import {
   idFrom,
   Refusal,
   type StrayDeposit,
+  sumBy,
   transferKey,
 } from '@keystand/shared';
 import { type EntityManager, In } from 'typeorm';
@@ -20,6 +21,8 @@ import { longRead } from '../../../database/long-read';
 import type { Requester } from '../../../shared/access';
 import type { Context } from '../../../shared/context';
 import { readApart } from '../../../shared/tables/read-apart';
+import { logActivity } from '../../activity/activity.service';
+import type { EntryDraft } from '../../activity/entries';
 import { adminWrite } from '../../admin/admin.service';
 import { withTransfersLocked } from '../../ledger/transfers.repository';
 import { currencyOf } from '../../organisations/organisations.service';
@@ -63,28 +66,44 @@ async function findStay(
 ) {
   const siteId = In(siteIds);
   const code = reference ? await manager.findOneBy(PaymentCodeEntity, { reference, siteId }) : null;
-  const { vehicleId } =
-    (paymentId ? await manager.findOneBy(PaymentEntity, { id: paymentId, siteId }) : code) ?? {};
+  const typed = paymentId
+    ? await manager.findOneBy(PaymentEntity, { id: paymentId, siteId, method: 'qr' })
+    : null;
+  const { vehicleId } = (paymentId ? typed : code) ?? {};
   if (!vehicleId || (code && code.vehicleId !== vehicleId)) throw new Refusal('not_found');
-  return { vehicleId, code };
+  return { vehicleId, code, enteredMinor: typed && typed.amountMinor + typed.tipMinor };
 }
 
+/** Nothing proves that a file came from the bank, so what it confirms or changes is logged under the manager's name. */
 async function confirmTransfers(context: Context, user: Requester, transfers: BankStatementTransfer[]) {
   const { db, clock } = context;
   const { orgId, orgSiteIds } = user;
+  const log = (manager: EntityManager, verb: EntryDraft['verb'], after: EntryDraft['after']) =>
+    logActivity(
+      context,
+      user,
+      { subject: 'bankStatement', verb, recordId: null, before: null, after },
+      manager,
+    );
+
   const changes = await withTransfersLocked(db, orgId, async (manager) => {
-    const { vehicleIds, others } = await confirmAgreed(manager, orgSiteIds, transfers);
+    const { confirmed, others } = await confirmAgreed(manager, orgSiteIds, transfers);
+    if (confirmed.length === 0) return others;
+    const vehicleIds = confirmed.map(({ vehicleId }) => vehicleId);
+    const amountMinor = sumBy(confirmed, (payment) => payment.amountMinor);
     await closeAnsweredFlags(manager, 'vehicleId', vehicleIds, clock.now());
+    await log(manager, 'import', { confirmed: confirmed.length, amountMinor });
     return others;
   });
   // Each takes the lock anew, so that a desk waits for one at most.
   for (const transfer of changes) {
-    await withTransfersLocked(db, orgId, async (manager) =>
-      applyTransfer(context, manager, orgId, {
-        ...transfer,
-        ...(await findStay(manager, orgSiteIds, transfer)),
-      }),
-    );
+    await withTransfersLocked(db, orgId, async (manager) => {
+      const { providerRef, amountMinor, day: bookedOn } = transfer;
+      const { enteredMinor, ...stay } = await findStay(manager, orgSiteIds, transfer);
+      if (!(await applyTransfer(context, manager, orgId, { ...transfer, ...stay }))) return;
+      const { token, siteId } = await manager.findOneByOrFail(VehicleEntity, { id: stay.vehicleId });
+      await log(manager, 'update', { siteId, token, amountMinor, enteredMinor, bookedOn, providerRef });
+    });
   }
 }
 
