@@ -102,12 +102,13 @@ function DriverChoice({ name, jobs, selected, onPress }: DriverChoiceProps) {
   );
 }
 
-const useStyles = makeStyles(({ colours, radius, size, space, tints }) => ({
+const useStyles = makeStyles(({ colours, radius, size, space, textScale, tints }) => ({
   field: { gap: space.xxs, marginTop: -space.xxs },
   row: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  choices: { flex: 1 },
+  choices: { flex: 1, flexWrap: 'wrap' },
   choice: {
-    flex: 1,
+    flexGrow: 1,
+    flexBasis: 90 * textScale,
     minHeight: size.touch,
     justifyContent: 'center',
     padding: space.xxs,
