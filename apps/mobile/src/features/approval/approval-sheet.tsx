@@ -2,11 +2,9 @@ import { type Approval, refundInput, skipEndpoints } from '@keystand/shared';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { type FieldValues, type Path, type UseFormReturn, useFormState, useWatch } from 'react-hook-form';
-import { Button } from '@/components/button';
 import { FormChoices } from '@/components/form-choices';
 import { FormField } from '@/components/form-field';
-import { Notice } from '@/components/notice';
-import { Sheet } from '@/components/sheet';
+import { FormSheet } from '@/components/form-sheet';
 import { api, type ApiError, hasCode, useIsOnline } from '@/lib/api';
 import { showRefusal, useZodForm } from '@/lib/form';
 import { haptics } from '@/lib/haptics';
@@ -52,7 +50,7 @@ export function ApprovalSheet<Input extends FieldValues, Output>({
     queryFn: () => api(skipEndpoints.approvers, {}),
     enabled: online,
   });
-  const { dirtyFields, isSubmitting, errors } = useFormState({ control: form.control });
+  const { dirtyFields, isSubmitting } = useFormState({ control: form.control });
   const approval = useZodForm(approvalInput, { pin: '', approverId: null });
   const approverId = useWatch({ control: approval.control, name: 'approverId' });
   const approver = approvers?.find(({ id }) => approvers.length === 1 || id === approverId);
@@ -82,29 +80,10 @@ export function ApprovalSheet<Input extends FieldValues, Output>({
   const obstacle =
     (!online && props.offlineMessage) ||
     (approvers?.length === 0 && t('payment.approval.noApprover')) ||
-    props.obstacle ||
-    null;
+    props.obstacle;
 
   return (
-    <Sheet
-      open
-      onClose={onClose}
-      dirty={'note' in dirtyFields}
-      title={props.title}
-      footer={
-        <>
-          <Notice kind="warning" message={obstacle} />
-          {!obstacle && <Notice kind="error" message={errors.root?.message} />}
-          <Button
-            label={props.confirmLabel}
-            icon="shield-checkmark-outline"
-            busy={isSubmitting}
-            disabled={!!obstacle}
-            onPress={submit}
-          />
-        </>
-      }
-    >
+    <FormSheet control={form.control} title={props.title} submitLabel={props.confirmLabel} submitIcon="shield-checkmark-outline" obstacle={obstacle} dirty={'note' in dirtyFields} onSubmit={submit} onClose={onClose}>
       {children}
       {!props.hideNote && (
         <FormField
@@ -141,6 +120,6 @@ export function ApprovalSheet<Input extends FieldValues, Output>({
         onSubmitEditing={() => !obstacle && !isSubmitting && submit()}
       />
       {props.after}
-    </Sheet>
+    </FormSheet>
   );
 }

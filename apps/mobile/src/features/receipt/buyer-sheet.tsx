@@ -7,11 +7,9 @@ import {
   taxTerms,
   type VehicleDetail,
 } from '@keystand/shared';
-import { useFormState } from 'react-hook-form';
-import { Button } from '@/components/button';
 import { FormField } from '@/components/form-field';
+import { FormSheet } from '@/components/form-sheet';
 import { Notice } from '@/components/notice';
-import { Sheet } from '@/components/sheet';
 import { api, useIsOnline } from '@/lib/api';
 import { reloadOpenDetails } from '@/lib/board';
 import { showRefusal, useZodForm } from '@/lib/form';
@@ -36,8 +34,7 @@ export function BuyerSheet({ vehicle, site, onClose }: BuyerSheetProps) {
     address: receipt?.buyer?.address ?? '',
   });
   const { control } = form;
-  const { errors, isDirty, isSubmitting } = useFormState({ control });
-  const obstacle = (!online && t('tax.buyer.offline')) || (!receipt && t('tax.buyer.unsent')) || null;
+  const obstacle = (!online && t('tax.buyer.offline')) || (!receipt && t('tax.buyer.unsent'));
 
   const submit = form.handleSubmit(async (body) => {
     try {
@@ -51,18 +48,7 @@ export function BuyerSheet({ vehicle, site, onClose }: BuyerSheetProps) {
   });
 
   return (
-    <Sheet
-      open
-      dirty={isDirty}
-      title={t('tax.buyer.title')}
-      onClose={onClose}
-      footer={
-        <>
-          <Notice kind={obstacle ? 'warning' : 'error'} message={obstacle ?? errors.root?.message} />
-          <Button label={t('tax.buyer.confirm')} busy={isSubmitting} disabled={!!obstacle} onPress={submit} />
-        </>
-      }
-    >
+    <FormSheet control={control} title={t('tax.buyer.title')} submitLabel={t('tax.buyer.confirm')} obstacle={obstacle} onSubmit={submit} onClose={onClose}>
       <FormField control={control} name="name" label={t('tax.buyer.name')} autoCapitalize="words" />
       <FormField
         control={control}
@@ -72,6 +58,6 @@ export function BuyerSheet({ vehicle, site, onClose }: BuyerSheetProps) {
       />
       <FormField control={control} name="address" label={t('tax.address')} autoCapitalize="words" />
       <Notice message={receipt && t('tax.buyer.hint', { number: receipt.number })} />
-    </Sheet>
+    </FormSheet>
   );
 }

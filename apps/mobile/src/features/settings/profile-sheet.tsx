@@ -1,8 +1,6 @@
 import { accountEndpoints, profileInput, type User } from '@keystand/shared';
-import { Button } from '@/components/button';
 import { FormField } from '@/components/form-field';
-import { Notice } from '@/components/notice';
-import { Sheet } from '@/components/sheet';
+import { FormSheet } from '@/components/form-sheet';
 import { api } from '@/lib/api';
 import { showRefusal } from '@/lib/form';
 import { useTranslation } from '@/lib/i18n';
@@ -19,7 +17,6 @@ export function ProfileSheet({ onClose }: { onClose: () => void }) {
     valuesOf: ({ name, phone }: User = user) => ({ name, phone: phone ?? '' }),
     update: (body) => api(accountEndpoints.update, { body }),
   });
-  const { errors, isDirty, isSubmitting } = form.formState;
 
   const submit = form.handleSubmit(async (profile) => {
     try {
@@ -33,13 +30,7 @@ export function ProfileSheet({ onClose }: { onClose: () => void }) {
   });
 
   return (
-    <Sheet
-      open
-      dirty={isDirty}
-      title={t('settings.editProfile')}
-      onClose={onClose}
-      footer={<Button label={t('common.save')} busy={isSubmitting} onPress={submit} />}
-    >
+    <FormSheet control={form.control} title={t('settings.editProfile')} submitLabel={t('common.save')} onSubmit={submit} onClose={onClose}>
       <FormField
         control={form.control}
         name="name"
@@ -55,7 +46,6 @@ export function ProfileSheet({ onClose }: { onClose: () => void }) {
         autoComplete="tel"
         inputMode="tel"
       />
-      <Notice kind="error" message={errors.root?.message} />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -1,8 +1,7 @@
 import { type Validation, validationEndpoints } from '@keystand/shared';
-import { Button } from '@/components/button';
 import { FormField } from '@/components/form-field';
+import { FormSheet } from '@/components/form-sheet';
 import { Notice } from '@/components/notice';
-import { Sheet } from '@/components/sheet';
 import { api } from '@/lib/api';
 import { receiveVehicle } from '@/lib/board';
 import { showRefusal, useZodForm } from '@/lib/form';
@@ -24,7 +23,6 @@ export function CreditSheet({
   const { t } = useTranslation();
   const { money } = useFormat();
   const form = useZodForm(validationEndpoints.credit.body, { note: '' });
-  const { errors, isDirty, isSubmitting } = form.formState;
 
   const credit = form.handleSubmit((body) =>
     api(validationEndpoints.credit, { params: { id: vehicleId }, body }).then(
@@ -38,16 +36,9 @@ export function CreditSheet({
   );
 
   return (
-    <Sheet
-      open
-      title={t('tenants.credit')}
-      onClose={onClose}
-      dirty={isDirty}
-      footer={<Button label={t('tenants.takeOff')} busy={isSubmitting} onPress={credit} />}
-    >
+    <FormSheet control={form.control} title={t('tenants.credit')} submitLabel={t('tenants.takeOff')} onSubmit={credit} onClose={onClose}>
       <Notice message={t('tenants.creditHint', { tenantName, amount: money(billedMinor) })} />
       <FormField multiline autoFocus control={form.control} name="note" label={t('review.note')} />
-      <Notice kind="error" message={errors.root?.message} />
-    </Sheet>
+    </FormSheet>
   );
 }

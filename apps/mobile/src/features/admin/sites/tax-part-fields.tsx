@@ -1,13 +1,10 @@
 import { MAX_TAX_PARTS, partsOfRate, type Tariff } from '@keystand/shared';
-import { type Control, useFieldArray, useFormState, useWatch } from 'react-hook-form';
+import { type Control, useWatch } from 'react-hook-form';
 import type { z } from 'zod';
-import { Button } from '@/components/button';
-import { Field } from '@/components/field';
-import { FormField } from '@/components/form-field';
 import { Notice } from '@/components/notice';
 import { Text } from '@/components/text';
 import { useTranslation } from '@/lib/i18n';
-import { FieldRow } from '../records/field-row';
+import { FieldList } from '../records/field-list';
 import { type TaxDetailsForm, taxDetailsForm } from './tax-details-form';
 
 interface TaxPartFieldsProps {
@@ -17,8 +14,6 @@ interface TaxPartFieldsProps {
 
 export function TaxPartFields({ control, tariffs }: TaxPartFieldsProps) {
   const { t, locale } = useTranslation();
-  const { fields, append, remove } = useFieldArray({ control, name: 'taxParts' });
-  const { taxParts: error } = useFormState({ control }).errors;
   const { data: parts = [] } = taxDetailsForm.shape.taxParts.safeParse(
     useWatch({ control, name: 'taxParts' }),
   );
@@ -26,36 +21,37 @@ export function TaxPartFields({ control, tariffs }: TaxPartFieldsProps) {
     parts.length > 0 &&
     tariffs.find(({ taxRatePct }) => taxRatePct > 0 && partsOfRate(taxRatePct, parts).length === 0);
 
+  const percent = (
+    <Text variant="label" colour="muted">
+      %
+    </Text>
+  );
+
   return (
-    <Field label={t('tax.site.parts')} hint={t('tax.site.partsHint')} error={(error?.root ?? error)?.message}>
-      {fields.map(({ id }, index) => (
-        <FieldRow
-          key={id}
-          removeLabel={t('tax.site.removePart', { number: index + 1 })}
-          onRemove={() => remove(index)}
-        >
-          <FormField
-            control={control}
-            name={`taxParts.${index}.name`}
-            label={t('tax.site.partName', { number: index + 1 })}
-            placeholder={t('tax.site.name')}
-            hideLabel
-            autoCapitalize="characters"
-          />
-          <FormField
-            control={control}
-            name={`taxParts.${index}.ratePct`}
-            label={t('tax.site.partRate', { number: index + 1 })}
-            hideLabel
-            inputMode="decimal"
-            trailing={
-              <Text variant="label" colour="muted">
-                %
-              </Text>
-            }
-          />
-        </FieldRow>
-      ))}
+    <FieldList
+      control={control}
+      name="taxParts"
+      label={t('tax.site.parts')}
+      hint={t('tax.site.partsHint')}
+      blankRow={{ name: '', ratePct: '' }}
+      maxRows={MAX_TAX_PARTS}
+      addLabel={t('tax.site.addPart')}
+      removeLabel={(index) => t('tax.site.removePart', { number: index + 1 })}
+      fieldsOf={(index) => [
+        {
+          name: `taxParts.${index}.name`,
+          label: t('tax.site.partName', { number: index + 1 }),
+          placeholder: t('tax.site.name'),
+          autoCapitalize: 'characters',
+        },
+        {
+          name: `taxParts.${index}.ratePct`,
+          label: t('tax.site.partRate', { number: index + 1 }),
+          inputMode: 'decimal',
+          trailing: percent,
+        },
+      ]}
+    >
       {unnamed && (
         <Notice
           kind="warning"
@@ -65,15 +61,6 @@ export function TaxPartFields({ control, tariffs }: TaxPartFieldsProps) {
           })}
         />
       )}
-      {fields.length < MAX_TAX_PARTS && (
-        <Button
-          compact
-          variant="secondary"
-          icon="add"
-          label={t('tax.site.addPart')}
-          onPress={() => append({ name: '', ratePct: '' })}
-        />
-      )}
-    </Field>
+    </FieldList>
   );
 }
