@@ -1,6 +1,8 @@
 import { addMs, MINUTE_MS } from '@keystand/shared';
 import { standardTariff } from '../../dev/demo/tariff';
+import { booksOf } from '../support/books';
 import { dataOf, refusalOf } from '../support/client';
+import { addEmployee } from '../support/guest';
 import { connectBank, flagsOn, startQr } from '../support/payments';
 import { serverForFile } from '../support/jest-server';
 import { createStand } from '../support/stand';
@@ -188,6 +190,47 @@ describe('the free wait', () => {
       expect(await stand.read(car)).toMatchObject({ state: 'handed_over', totalMinor: 550, paidMinor: 550 });
       expect(await flagsOn(stand, car)).toEqual([]);
     });
+  });
+});
+
+describe('a flat price', () => {
+  let books;
+  beforeEach(async () => {
+    stand = await createStand(server, { tariff: { flatMinor: 1000, employeeRateMinor: 1000 } });
+    books = await booksOf(server, stand);
+  });
+
+  async function leave(car) {
+    server.clock.advanceMinutes(90);
+    const released = await dataOf(stand.move(await stand.read(car), 'release_requested'));
+    return stand.move(released, 'handed_over');
+  }
+  async function continued(customerType) {
+    const employee = customerType === 'employee' && { employeeId: (await addEmployee(stand)).id };
+    const first = await stand.vehicleIn('handed_over', { minutesAgo: 30, customerType, ...employee });
+    return [first, await dataOf(stand.supervisor.post(`/vehicles/${first.id}/continue`, { inBay: true }))];
+  }
+
+  test('is paid on arrival by two cards, and gets its one receipt at the handover', async () => {
+    await books.setUp({ cardsEnabled: true });
+    const car = await stand.vehicleIn('parked');
+    await dataOf(books.card(car, { amountMinor: 400 }));
+    expect(await dataOf(books.card(car))).toMatchObject({ amountMinor: 700, vehicle: { state: 'parked' } });
+    await dataOf(leave(car));
+    expect(await stand.read(car)).toMatchObject({ settlement: 'card', documents: [{ kind: 'receipt' }] });
+    expect(await books.report()).toMatchObject({ cardMinor: 1100, unpaidMinor: 0, refundDueMinor: 0 });
+  });
+
+  test.each(['visitor', 'employee'])('is paid once by a continued %s', async (customerType) => {
+    const [first, next] = await continued(customerType);
+    expect([first.totalMinor, (await dataOf(leave(next))).totalMinor]).toEqual([1100, 0]);
+  });
+
+  test('is owed by the continued stay once the first is refunded in full', async () => {
+    const [first, next] = await continued('visitor');
+    await dataOf(books.refund({ id: first.paymentId }, { amountMinor: 1100 }));
+    expect((await leave(next)).status).toBe(409);
+    expect(await dataOf(stand.payCash(next, { receivedMinor: 2000 }))).toMatchObject({ amountMinor: 1100 });
   });
 });
 

@@ -19,9 +19,20 @@ interface Continuation {
   serviceOpen: boolean;
 }
 
+const wasCharged = ({ chargedMinor, skip, validation }: Vehicle) =>
+  Boolean(chargedMinor || skip || validation?.billedMinor);
+
 /** Time that was paid for or waived is not charged again. Any other, as after a full refund, still counts. */
-export const continuesFrom = ({ chargedMinor, skip, validation, claimedAt, handedOverAt }: Vehicle) =>
-  chargedMinor === 0 && !skip && !validation?.billedMinor ? claimedAt : (handedOverAt ?? claimedAt);
+export const continuesFrom = (vehicle: Vehicle) =>
+  (wasCharged(vehicle) && vehicle.handedOverAt) || vehicle.claimedAt;
+
+/** The figure that, where a tariff has it, is this customer's price for a stay of any length. */
+const flatFigure = ({ customerType }: Vehicle) =>
+  customerType === 'employee' ? 'employeeRateMinor' : 'flatMinor';
+
+/** A flat price that was paid or waived also covers the stay that continues it. */
+export const coversContinuation = (vehicle: Vehicle) =>
+  wasCharged(vehicle) && !!vehicle.tariff[flatFigure(vehicle)];
 
 /** A car that stays after its handover: that stay keeps its money, and a linked one takes the car over. */
 export function continueStay(
@@ -40,7 +51,11 @@ export function continueStay(
   const claim = { ...detailsOf(vehicle), id, siteId, serviceId, conditionNote, ticketSecret, token };
   const blank = applyClaim(
     { ...claim, sponsor: continuedSponsor(vehicle) },
-    { ...vehicle.tariff, id: vehicle.tariffId },
+    {
+      ...vehicle.tariff,
+      ...(coversContinuation(vehicle) && { [flatFigure(vehicle)]: 0 }),
+      id: vehicle.tariffId,
+    },
     stamp,
   );
   const claimedAt = continuesFrom(vehicle);
@@ -62,10 +77,13 @@ export function continueStay(
   };
 }
 
-/** An open stay takes over the time that the stay before it no longer charges. Null where there is none. */
+/** An open stay takes over the time, or flat price, that the stay before it no longer charges. Null where there is none. */
 export function backdateStay(stay: Vehicle, earlier: Vehicle) {
   const claimedAt = continuesFrom(earlier);
   if (stay.state === 'handed_over' || stay.claimedAt <= claimedAt) return null;
   const pass = stay.pass?.until ? stay.pass : earlier.pass && { ...earlier.pass, version: null };
-  return begin({ ...stay, claimedAt, pass }, { byUserId: null, at: stay.lastEventAt });
+  const flat = flatFigure(earlier);
+  const tariff =
+    stay.tariffId === earlier.tariffId ? { ...stay.tariff, [flat]: earlier.tariff[flat] } : stay.tariff;
+  return begin({ ...stay, claimedAt, pass, tariff }, { byUserId: null, at: stay.lastEventAt });
 }

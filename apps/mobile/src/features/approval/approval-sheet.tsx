@@ -83,7 +83,16 @@ export function ApprovalSheet<Input extends FieldValues, Output>({
     props.obstacle;
 
   return (
-    <FormSheet control={form.control} title={props.title} submitLabel={props.confirmLabel} submitIcon="shield-checkmark-outline" obstacle={obstacle} dirty={'note' in dirtyFields} onSubmit={submit} onClose={onClose}>
+    <FormSheet
+      control={form.control}
+      title={props.title}
+      submitLabel={props.confirmLabel}
+      submitIcon="shield-checkmark-outline"
+      obstacle={obstacle}
+      dirty={'note' in dirtyFields}
+      onSubmit={submit}
+      onClose={onClose}
+    >
       {children}
       {!props.hideNote && (
         <FormField

@@ -48,7 +48,14 @@ export function BuyerSheet({ vehicle, site, onClose }: BuyerSheetProps) {
   });
 
   return (
-    <FormSheet control={control} title={t('tax.buyer.title')} submitLabel={t('tax.buyer.confirm')} obstacle={obstacle} onSubmit={submit} onClose={onClose}>
+    <FormSheet
+      control={control}
+      title={t('tax.buyer.title')}
+      submitLabel={t('tax.buyer.confirm')}
+      obstacle={obstacle}
+      onSubmit={submit}
+      onClose={onClose}
+    >
       <FormField control={control} name="name" label={t('tax.buyer.name')} autoCapitalize="words" />
       <FormField
         control={control}

@@ -30,7 +30,13 @@ export function ProfileSheet({ onClose }: { onClose: () => void }) {
   });
 
   return (
-    <FormSheet control={form.control} title={t('settings.editProfile')} submitLabel={t('common.save')} onSubmit={submit} onClose={onClose}>
+    <FormSheet
+      control={form.control}
+      title={t('settings.editProfile')}
+      submitLabel={t('common.save')}
+      onSubmit={submit}
+      onClose={onClose}
+    >
       <FormField
         control={form.control}
         name="name"

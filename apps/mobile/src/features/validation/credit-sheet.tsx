@@ -36,7 +36,13 @@ export function CreditSheet({
   );
 
   return (
-    <FormSheet control={form.control} title={t('tenants.credit')} submitLabel={t('tenants.takeOff')} onSubmit={credit} onClose={onClose}>
+    <FormSheet
+      control={form.control}
+      title={t('tenants.credit')}
+      submitLabel={t('tenants.takeOff')}
+      onSubmit={credit}
+      onClose={onClose}
+    >
       <Notice message={t('tenants.creditHint', { tenantName, amount: money(billedMinor) })} />
       <FormField multiline autoFocus control={form.control} name="note" label={t('review.note')} />
     </FormSheet>

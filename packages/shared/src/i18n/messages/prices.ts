@@ -64,6 +64,8 @@ export const prices = defineMessages({
       days: 'Must be on or after the first day',
     },
     freeWait: '{{time}} of waiting is free',
+    continued:
+      'A linked stay keeps the photos and the guest’s ticket. The flat price covers it, so there is no more to pay.',
     advance: {
       hint: 'The price is fixed, so it can be paid now. The car stays on site.',
       paid: 'Paid in advance',
@@ -135,6 +137,8 @@ export const prices = defineMessages({
       days: 'Debe ser el primer día o uno posterior',
     },
     freeWait: '{{time}} de espera gratis',
+    continued:
+      'Una estancia enlazada conserva las fotos y el tique del cliente. El precio fijo la cubre: no hay nada más que pagar.',
     advance: {
       hint: 'El precio es fijo y se puede pagar ya. El vehículo sigue en la sede.',
       paid: 'Pagado por adelantado',

@@ -63,7 +63,13 @@ export function FieldList<Values extends FieldValues, Output, Name extends Array
       ))}
       {children}
       {fields.length < props.maxRows && (
-        <Button compact variant="secondary" icon="add" label={props.addLabel} onPress={() => append(props.blankRow)} />
+        <Button
+          compact
+          variant="secondary"
+          icon="add"
+          label={props.addLabel}
+          onPress={() => append(props.blankRow)}
+        />
       )}
     </Field>
   );

@@ -1,4 +1,10 @@
-import { continuationInput, continuesFrom, isInBay, vehicleEndpoints } from '@keystand/shared';
+import {
+  continuationInput,
+  continuesFrom,
+  coversContinuation,
+  isInBay,
+  vehicleEndpoints,
+} from '@keystand/shared';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { Button } from '@/components/button';
@@ -57,7 +63,13 @@ export function ContinueSheet({ vehicle, onClose }: VehicleSheetProps) {
         />
       }
     >
-      <Notice message={t('vehicle.continue.body', { since: dateTime(continuesFrom(vehicle)) })} />
+      <Notice
+        message={
+          coversContinuation(vehicle)
+            ? t('prices.continued')
+            : t('vehicle.continue.body', { since: dateTime(continuesFrom(vehicle)) })
+        }
+      />
       {vehicle.bay !== null && (
         <Choices
           segmented
