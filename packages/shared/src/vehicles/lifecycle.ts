@@ -8,8 +8,6 @@ export type Actor = Pick<User, 'id' | 'role'>;
 export type Standing = Pick<Vehicle, 'state' | 'driverId' | 'fetchStatus' | 'stillToArrive'> &
   Partial<Pick<Vehicle, 'sighting' | 'continuedAs' | 'validation'>>;
 
-export const isStillToArrive = ({ stillToArrive }: Standing) => stillToArrive;
-
 export const isOnBoard = (vehicle: Standing) => vehicle.state !== 'handed_over' || vehicle.stillToArrive;
 
 /** The driver who answers for a car: whoever has the job or, where nobody has, whoever was last seen with it. */

@@ -1,4 +1,4 @@
-import { isStillToArrive, type OpenState, type Vehicle } from '@keystand/shared';
+import { type OpenState, type Vehicle } from '@keystand/shared';
 import { byUrgency, isLeftOverADay } from '@/features/vehicle/waiting';
 
 export type Stages = Record<OpenState, Vehicle[]>;
@@ -6,7 +6,7 @@ export type Stages = Record<OpenState, Vehicle[]>;
 /** The cars that guests have asked for, in any service. One keeps its place until it is both paid for and here. */
 export const deskQueue = (vehicles: Vehicle[]) =>
   vehicles
-    .filter((vehicle) => vehicle.state === 'release_requested' || isStillToArrive(vehicle))
+    .filter((vehicle) => vehicle.state === 'release_requested' || vehicle.stillToArrive)
     .sort(byUrgency);
 
 /** What each tab lists, from a board with the oldest claim first. */

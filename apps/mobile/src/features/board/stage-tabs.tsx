@@ -1,4 +1,4 @@
-import { isStillToArrive, openStates, type OpenState } from '@keystand/shared';
+import { openStates, type OpenState } from '@keystand/shared';
 import { useRef } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Icon } from '@/components/icon';
@@ -43,7 +43,7 @@ export function StageTabs({ stages, value, onChange }: StageTabsProps) {
       <View role="tablist" aria-label={t('board.stages')} style={styles.tabs}>
         {openStates.map((state) => {
           const label = t(`terms.state.${state}`);
-          const paid = stages[state].filter(isStillToArrive).length;
+          const paid = stages[state].filter((vehicle) => vehicle.stillToArrive).length;
           const count = String(stages[state].length - paid);
           const leftOver = stages[state].filter((vehicle) => isLeftOverADay(vehicle, now)).length;
           const overdue = stages[state].filter((vehicle) => isOverdue(vehicle, now)).length;

@@ -1,4 +1,4 @@
-import { formatMinutes, isStillToArrive, stayMinutes, type Vehicle, waitingSince } from '@keystand/shared';
+import { formatMinutes, stayMinutes, type Vehicle, waitingSince } from '@keystand/shared';
 import { Card } from '@/components/card';
 import { Pill } from '@/components/pill';
 import { TapShield } from '@/components/tap-shield';
@@ -40,7 +40,7 @@ export function JobCard({ vehicle, index, isNew, disabled, onOpen, onStep }: Job
   const since = guestWaitingSince(vehicle, now);
   const news: (Mark | false)[] = [
     isNew && { label: t('drivers.newJob'), icon: 'sparkles-outline', tone: 'accent' },
-    isStillToArrive(vehicle) && {
+    vehicle.stillToArrive && {
       label: t('drivers.paid'),
       icon: 'checkmark-circle-outline',
       tone: 'success',

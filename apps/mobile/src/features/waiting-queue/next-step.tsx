@@ -1,4 +1,4 @@
-import { isStillToArrive, type Vehicle, waitingSince } from '@keystand/shared';
+import { type Vehicle, waitingSince } from '@keystand/shared';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { TapShield } from '@/components/tap-shield';
@@ -33,7 +33,7 @@ export function NextStep({ vehicle, start, place, spread }: NextStepProps) {
   const { token, state, driverId, fetchStatus } = vehicle;
   const needsDriver = state === 'parked' || (!!waitingSince(vehicle) && (!driverId || isStranded(vehicle)));
 
-  const settling = isStillToArrive(vehicle) ? 'arrive' : bill.owedMinor > 0 ? 'collect' : 'hand_over';
+  const settling = vehicle.stillToArrive ? 'arrive' : bill.owedMinor > 0 ? 'collect' : 'hand_over';
   const step = needsDriver ? (driver ? 'send' : 'assign') : settling;
   if (state === 'parked' && step !== 'send') return null;
 
