@@ -78,7 +78,7 @@ test('closing needs a note, records who and when, and happens once', async () =>
   expect(closed).toMatchObject({
     closedAt,
     closedByName: 'Mara Quinn',
-    closingNote: 'Agreed with the tenant',
+    closingNote: 'Agreed with\nthe tenant',
   });
   expect(await dataOf(close(flag, 'Me too', await stand.addPerson('manager', 'Noor Aziz')))).toEqual(closed);
   expect([await inbox(), await inbox({ status: 'closed' })]).toEqual([[], [closed]]);
