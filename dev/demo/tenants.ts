@@ -1,8 +1,9 @@
-import { randomBytes } from 'node:crypto';
 import type { Faker } from '@faker-js/faker';
 import { type Tenant, visitorSponsor } from '@keystand/shared';
 import { ArrayContains, type EntityManager } from 'typeorm';
+import { PrivateLinkEntity } from '../../apps/api/src/database/entities/private-links.entity';
 import { TenantEntity } from '../../apps/api/src/database/entities/tenants.entity';
+import { newLinkSecret } from '../../apps/api/src/shared/page/secret-link';
 import type { DemoStand } from './organisation';
 
 /** The employees' fifth company is left with no terms. */
@@ -30,11 +31,12 @@ export async function setUpTenants(
         billingName: `${name} Private Limited`,
         billingAddress: `Floor ${3 + 2 * index}, ${building}, Bengaluru`,
         taxId: `29DEMOT000${index}A1Z5`,
-        linkSecret: randomBytes(16).toString('base64url'),
       },
     );
   }
-  return db.find(TenantEntity, { where: { siteIds: ArrayContains([id]) }, order: { name: 'ASC' } });
+  const tenants = await db.find(TenantEntity, { where: { siteIds: ArrayContains([id]) }, order: { name: 'ASC' } });
+  await db.insert(PrivateLinkEntity, tenants.map((tenant) => ({ secret: newLinkSecret(), tenantId: tenant.id })));
+  return tenants;
 }
 
 /** About a third of visitors are validated, most of them by a reception. */

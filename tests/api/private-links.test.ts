@@ -69,9 +69,9 @@ describe('an employee’s standing link', () => {
     expect((await open(link)).status).toBe(404);
   });
 
-  test('opens no lobby, and a lobby’s link opens no car', async () => {
+  test('opens no lobby or reception, and a lobby’s link opens no car', async () => {
     const lobby = await issue(`/sites/${stand.site.id}/lobby-link`);
-    for (const crossed of [`/lobby/${link.secret}`, `/e/${lobby.secret}`])
+    for (const crossed of [`/lobby/${link.secret}`, `/r/${link.secret}`, `/e/${lobby.secret}`])
       expect((await open({ url: server.url + crossed })).status).toBe(404);
   });
 });

@@ -105,10 +105,21 @@ test('a query reaches Review once, and only for the tenant’s own visitor', asy
   expect(await wordsAt()).toContain('Queried');
 });
 
+test('a second manager who asks for the link does not end the one that was handed out', async () => {
+  expect(await receptionPath({ manager: await stand.addPerson('manager', 'Noor Ali') }, tenant)).toBe(path);
+});
+
 test.each([
-  ['replaced', () => receptionPath(stand, tenant)],
+  ['replaced', () => dataOf(stand.manager.post(`/tenants/${tenant.id}/link`, { replaces: path.split('/').at(-1) }))],
   ['switched off', () => dataOf(stand.manager.delete(`/tenants/${tenant.id}/link`))],
   ['of a deleted tenant', () => dataOf(stand.manager.delete(`/tenants/${tenant.id}`))],
+  [
+    'of a merged tenant',
+    async () => {
+      const intoId = (await addTenant(stand, { name: 'Globex' })).id;
+      await dataOf(stand.manager.post(`/tenants/${tenant.id}/merge`, { intoId }));
+    },
+  ],
 ])('a link that is %s does nothing', async (_, end) => {
   const car = await owing1210(stand, { token: '1', plate: 'AB 123' });
   await end();

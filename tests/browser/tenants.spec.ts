@@ -30,7 +30,7 @@ test('a manager sets a tenant up, its reception validates and queries, and the m
   await button(page, 'Merge').click();
   await entry(page, 'Acme.*The first 2 h.*1 employee').click();
   await entry(page, 'Reception’s link').click();
-  await button(page, 'Make a link').click();
+  await button(page, 'Create link').click();
   const link = await page.getByText(/\/r\//).innerText();
 
   const reception = await newPhone();

@@ -22,7 +22,7 @@ const named = {
   ],
   validate: ['tenants.validate', 'tenants.takeOff'],
   passes: ['passes.title', 'passes.new', 'passes.end.title'],
-  tenants: ['admin.tenants.title', 'tenantAdmin.link.title'],
+  tenants: ['admin.tenants.title', 'privateLinks.tenantLink.title'],
   monthEnd: [
     'statements.title',
     'statements.issue.confirm',

@@ -16,6 +16,6 @@ export const validate = (person, vehicle, tenant, fields = {}) =>
 
 export const handOver = (stand, vehicle) => stand.move(vehicle, 'handed_over');
 
-/** A new link for a tenant's reception, as a path. */
+/** The link of a tenant's reception, as a path. */
 export const receptionPath = async ({ manager }, tenant) =>
-  new URL((await dataOf(manager.post(`/tenants/${tenant.id}/link`))).url).pathname;
+  new URL((await dataOf(manager.post(`/tenants/${tenant.id}/link`, {}))).url).pathname;

@@ -1,12 +1,14 @@
 import { dayInZone, shiftDay } from '@keystand/shared';
 import { dataOf } from '../../support/client';
 import { addEmployee } from '../../support/guest';
+import { addTenant } from '../../support/tenants';
 
 const ticket = async (stand) => ({ params: { secret: (await stand.vehicleIn('parked')).ticketSecret } });
 
 const owners = {
   '/employees/:id/link': addEmployee,
   '/sites/:id/lobby-link': ({ site }) => site,
+  '/tenants/:id/link': addTenant,
 };
 
 async function linked(stand, path) {
@@ -46,4 +48,5 @@ export const guestRoutes = {
   'GET /sites/:id/forecast': ['supervisor', 'site', ({ site }) => ({ params: { id: site.id } })],
   ...linkRoutes('/employees/:id/link', 'supervisor', 'organisation'),
   ...linkRoutes('/sites/:id/lobby-link', 'manager', 'site'),
+  ...linkRoutes('/tenants/:id/link', 'manager', 'organisation'),
 };

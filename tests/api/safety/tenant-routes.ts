@@ -42,17 +42,6 @@ export const tenantRoutes = {
     ofTenant(async (stand) => ({ intoId: (await addTenant(stand, { name: 'Globex' })).id })),
   ],
   'DELETE /tenants/:id': ['manager', 'organisation', ofTenant()],
-  'GET /tenants/:id/link': ['manager', 'organisation', ofTenant()],
-  'POST /tenants/:id/link': ['manager', 'organisation', ofTenant()],
-  'DELETE /tenants/:id/link': [
-    'manager',
-    'organisation',
-    async (stand) => {
-      const tenant = await addTenant(stand);
-      await receptionPath(stand, tenant);
-      return { params: { id: tenant.id } };
-    },
-  ],
   'POST /vehicles/:id/validation': ['supervisor', 'site', ofStay(false)],
   'POST /vehicles/:id/validation/removal': ['supervisor', 'site', ofStay(true)],
   'POST /vehicles/:id/validation/credit': [

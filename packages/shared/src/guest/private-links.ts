@@ -35,5 +35,6 @@ const linkEndpoints = <const Who extends Access>(path: string, access: Who, name
 export const privateLinkEndpoints = {
   employeeLink: linkEndpoints('/employees/:id/link', 'desk', 'an employee’s standing link'),
   lobbyLink: linkEndpoints('/sites/:id/lobby-link', 'manager', 'the link to a site’s lobby screen'),
+  tenantLink: linkEndpoints('/tenants/:id/link', 'manager', 'the link of a tenant’s reception'),
 };
 export type PrivateLinkKind = keyof typeof privateLinkEndpoints;

@@ -9,11 +9,6 @@ import { tenantInput, validationInput } from './inputs';
 import { listedTenantSchema, tenantSchema } from './records';
 
 const ofTenant = { access: 'manager', params: idParams } as const;
-const link = {
-  ...ofTenant,
-  path: '/tenants/:id/link',
-  reply: z.object({ url: z.string().nullable() }),
-} as const;
 
 export const tenantEndpoints = {
   list: endpoint({
@@ -61,9 +56,6 @@ export const tenantEndpoints = {
     summary: 'Delete a tenant that covers no open stay; its employees and charges remain',
     reply: z.null(),
   }),
-  readLink: endpoint({ ...link, method: 'get', summary: 'The private link of a tenant’s reception, if any' }),
-  replaceLink: endpoint({ ...link, method: 'post', summary: 'Make a new link; the old one stops working' }),
-  removeLink: endpoint({ ...link, method: 'delete', summary: 'Switch the link off' }),
 };
 
 const command = { method: 'post', params: idParams, idempotent: true, reply: vehicleSchema } as const;

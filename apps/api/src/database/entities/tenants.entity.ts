@@ -1,14 +1,12 @@
 import type { Organisation, Tenant } from '@keystand/shared';
 import { EntitySchema } from 'typeorm';
-import { amount, boolean, json, listOf, moment, nullable, primaryId, text, unread, uuid } from '../columns';
+import { amount, boolean, json, listOf, moment, nullable, primaryId, text, uuid } from '../columns';
 import { checks, migrationIndexes, relationsFrom } from '../constraints';
 
 const belongsTo = relationsFrom('tenants');
 
 export interface TenantRow extends Tenant {
   orgId: string;
-  /** The last part of its reception's link. */
-  linkSecret?: string | null;
   /** Always a tenant that has not been merged itself. */
   mergedInto: string | null;
   archivedAt: string | null;
@@ -33,7 +31,6 @@ export const TenantEntity = new EntitySchema<TenantRow>({
     paysForEmployees: boolean,
     deskMayValidate: boolean,
     monthlyLimitMinor: nullable(amount),
-    linkSecret: unread(nullable(text)),
     mergedInto: nullable(uuid),
     archivedAt: nullable(moment),
   },
@@ -42,7 +39,6 @@ export const TenantEntity = new EntitySchema<TenantRow>({
     successor: belongsTo('Tenant', 'mergedInto'),
   },
   indices: [
-    { name: 'tenants_link', columns: ['linkSecret'], unique: true, where: '"linkSecret" IS NOT NULL' },
     { name: 'tenants_renamed', columns: ['orgId'], where: `"formerNames" <> '{}'` },
     { name: 'tenants_merged', columns: ['mergedInto'], where: '"mergedInto" IS NOT NULL' },
     ...migrationIndexes('tenants_name'),

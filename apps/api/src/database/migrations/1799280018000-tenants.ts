@@ -20,12 +20,10 @@ export class Tenants implements MigrationInterface {
         "paysForEmployees" boolean NOT NULL DEFAULT false,
         "deskMayValidate" boolean NOT NULL DEFAULT true,
         "monthlyLimitMinor" bigint CHECK ("monthlyLimitMinor" > 0),
-        "linkSecret" text,
         "mergedInto" uuid REFERENCES tenants,
         "archivedAt" timestamptz
       );
       CREATE UNIQUE INDEX tenants_name ON tenants ("orgId", folded(name)) WHERE "mergedInto" IS NULL;
-      CREATE UNIQUE INDEX tenants_link ON tenants ("linkSecret") WHERE "linkSecret" IS NOT NULL;
       CREATE INDEX tenants_renamed ON tenants ("orgId") WHERE "formerNames" <> '{}';
       CREATE INDEX tenants_merged ON tenants ("mergedInto") WHERE "mergedInto" IS NOT NULL;
 

@@ -1,6 +1,6 @@
 import type { MigrationInterface, QueryRunner } from 'typeorm';
 
-/** A roster can bring a deleted employee back, so their link is removed as they go, however that happens. */
+/** A roster can bring a deleted employee or tenant back, so their link is removed as they go, however that happens. */
 export class Guests implements MigrationInterface {
   name = 'Guests1799280023000';
 
@@ -18,17 +18,20 @@ export class Guests implements MigrationInterface {
         secret text PRIMARY KEY,
         "employeeId" uuid UNIQUE REFERENCES employees ON DELETE CASCADE,
         "siteId" uuid UNIQUE REFERENCES sites ON DELETE CASCADE,
-        CONSTRAINT private_links_owner CHECK (num_nonnulls("employeeId", "siteId") = 1)
+        "tenantId" uuid UNIQUE REFERENCES tenants ON DELETE CASCADE,
+        CONSTRAINT private_links_owner CHECK (num_nonnulls("employeeId", "siteId", "tenantId") = 1)
       );
-      CREATE FUNCTION end_employee_link() RETURNS trigger LANGUAGE plpgsql
-        AS 'BEGIN DELETE FROM private_links WHERE "employeeId" = NEW.id; RETURN NULL; END';
+      CREATE FUNCTION end_private_link() RETURNS trigger LANGUAGE plpgsql
+        AS 'BEGIN DELETE FROM private_links WHERE "employeeId" = NEW.id OR "tenantId" = NEW.id; RETURN NULL; END';
       CREATE TRIGGER end_link AFTER UPDATE ON employees
-        FOR EACH ROW WHEN (NEW."archivedAt" IS NOT NULL) EXECUTE FUNCTION end_employee_link()`);
+        FOR EACH ROW WHEN (NEW."archivedAt" IS NOT NULL) EXECUTE FUNCTION end_private_link();
+      CREATE TRIGGER end_link AFTER UPDATE ON tenants
+        FOR EACH ROW WHEN (NEW."archivedAt" IS NOT NULL) EXECUTE FUNCTION end_private_link()`);
   }
 
   async down(runner: QueryRunner) {
     await runner.query(`
-      DROP FUNCTION end_employee_link CASCADE;
+      DROP FUNCTION end_private_link CASCADE;
       DROP TABLE private_links, bookings;
       DROP INDEX vehicles_of_employee;
       ALTER TABLE vehicles DROP "requestedFor";

@@ -5,13 +5,12 @@ import {
   type Payment,
   type Site,
   type TaxDocument,
-  ticketSecret,
   type Vehicle,
 } from '@keystand/shared';
 import { ReplacedTicketEntity } from '../../database/entities/replaced-tickets.entity';
 import type { Context } from '../../shared/context';
 import type { Closure } from '../../shared/page/closed-page';
-import { isWithinPageLimits } from '../../shared/page/limits';
+import { turnAway } from '../../shared/page/secret-link';
 import { findDocuments } from '../ledger/documents.repository';
 import { NO_MONEY, readMoney } from '../ledger/ledger.repository';
 import { findTicketHolder } from './guest.repository';
@@ -32,8 +31,8 @@ export async function openTicket(
   secret: string,
   address: string,
 ): Promise<Ticket | Closure> {
-  if (!ticketSecret.safeParse(secret).success) return 'broken';
-  if (!(await isWithinPageLimits(context, secret, address))) return 'busy';
+  const closure = await turnAway(context, secret, address);
+  if (closure) return closure === 'ended' ? 'broken' : closure;
   return readTicket(context, secret);
 }
 

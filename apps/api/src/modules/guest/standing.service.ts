@@ -1,10 +1,10 @@
-import { isOnBoard, type Language, MINUTE_MS, msBetween, ticketSecret } from '@keystand/shared';
+import { isOnBoard, type Language, MINUTE_MS, msBetween } from '@keystand/shared';
 import { IsNull } from 'typeorm';
 import { PrivateLinkEntity } from '../../database/entities/private-links.entity';
 import { VehicleEntity } from '../../database/entities/vehicles.entity';
 import type { Context } from '../../shared/context';
 import type { Closure } from '../../shared/page/closed-page';
-import { isWithinPageLimits } from '../../shared/page/limits';
+import { turnAway } from '../../shared/page/secret-link';
 import { readTicket, type Ticket } from './guest.service';
 
 /** Long enough to read the receipt at home, and over before the next morning. */
@@ -18,8 +18,8 @@ export async function openStandingLink(
   secret: string,
   address: string,
 ): Promise<{ ticket: Ticket | Closure; language?: Language }> {
-  if (!ticketSecret.safeParse(secret).success) return { ticket: 'ended' };
-  if (!(await isWithinPageLimits(context, secret, address))) return { ticket: 'busy' };
+  const closure = await turnAway(context, secret, address);
+  if (closure) return { ticket: closure };
   const { manager } = context.db;
   const [link] = await manager.find(PrivateLinkEntity, {
     where: { secret, employee: { archivedAt: IsNull() } },

@@ -1,9 +1,9 @@
-import { byMoment, fetchQueue, isAwaitingGuest, type Language, ticketSecret } from '@keystand/shared';
+import { byMoment, fetchQueue, isAwaitingGuest, type Language } from '@keystand/shared';
 import { IsNull } from 'typeorm';
 import { PrivateLinkEntity } from '../../database/entities/private-links.entity';
 import type { Context } from '../../shared/context';
 import type { Closure } from '../../shared/page/closed-page';
-import { isWithinPageLimits } from '../../shared/page/limits';
+import { turnAway } from '../../shared/page/secret-link';
 import { recentQueue } from '../waits/waits.service';
 
 export interface Tile {
@@ -20,8 +20,8 @@ export interface Lobby {
 }
 
 export async function openLobby(context: Context, secret: string, address: string): Promise<Lobby | Closure> {
-  if (!ticketSecret.safeParse(secret).success) return 'ended';
-  if (!(await isWithinPageLimits(context, secret, address))) return 'busy';
+  const closure = await turnAway(context, secret, address);
+  if (closure) return closure;
   const [link] = await context.db.manager.find(PrivateLinkEntity, {
     where: { secret, site: { archivedAt: IsNull() } },
     relations: { site: { organisation: true } },

@@ -1,16 +1,18 @@
-import { randomBytes } from 'node:crypto';
-import { endpointPath, guestEndpoints, type PrivateLinkKind } from '@keystand/shared';
+import { endpointPath, guestEndpoints, type PrivateLinkKind, receptionEndpoints } from '@keystand/shared';
 import type { EntityManager } from 'typeorm';
 import { PrivateLinkEntity } from '../../database/entities/private-links.entity';
 import { type Requester, requireAnySite } from '../../shared/access';
 import type { Context } from '../../shared/context';
+import { newLinkSecret } from '../../shared/page/secret-link';
 import { adminWrite } from '../admin/admin.service';
 import { readEmployee } from '../employees/employees.service';
 import { findSite } from '../sites/sites.service';
+import { findTenant } from '../tenants/tenants.service';
 
 const kinds = {
   employeeLink: { column: 'employeeId', findOwner: readEmployee, page: guestEndpoints.standing },
   lobbyLink: { column: 'siteId', findOwner: findSite, page: guestEndpoints.lobby },
+  tenantLink: { column: 'tenantId', findOwner: findTenant, page: receptionEndpoints.show },
 };
 
 interface Owner {
@@ -46,7 +48,7 @@ export const issueLink = (context: Context, user: Requester, owner: Owner, repla
       const where = await whereOwned(manager, user, owner);
       const link = await manager.findOneBy(PrivateLinkEntity, where);
       if (link && link.secret !== replaces) return describe(context, owner, link.secret);
-      const secret = randomBytes(16).toString('base64url');
+      const secret = newLinkSecret();
       if (link) await manager.update(PrivateLinkEntity, where, { secret });
       else await manager.insert(PrivateLinkEntity, { ...where, secret });
       return describe(context, owner, secret);

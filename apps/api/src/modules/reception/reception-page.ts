@@ -8,7 +8,7 @@ interface Words extends Reader {
   path: string;
 }
 
-const css = `
+export const receptionCss = `
 #status .card{font-weight:600}
 .visit{padding-top:12px;border-top:1px solid var(--line)}
 .visit .split{flex-wrap:nowrap;align-items:start}
@@ -110,7 +110,7 @@ export function receptionPage(tenant: Reception, month: Month, view: ReceptionVi
     language,
     title: `${t('reception.title')} · ${name}`,
     live: true,
-    css,
+    css: receptionCss,
     sections: {
       identity: html`<p class="muted">${t('reception.title')} · ${organisation.name}</p>
         <h1 class="title" dir="auto">${name}</h1>`,

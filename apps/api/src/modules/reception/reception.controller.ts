@@ -1,9 +1,11 @@
 import type { receptionEndpoints } from '@keystand/shared';
 import type { Context } from '../../shared/context';
+import { clientAddress } from '../../shared/http/client-address';
 import type { ApiRequest, Handler } from '../../shared/http/route';
-import { messageCard, sendPage } from '../../shared/page/frame';
+import { closedPage } from '../../shared/page/closed-page';
+import { sendPage } from '../../shared/page/frame';
 import { readerOf } from '../../shared/page/reader';
-import { receptionPage } from './reception-page';
+import { receptionCss, receptionPage } from './reception-page';
 import { openReception, queryVisit, readMonth, validateVisitor } from './reception.service';
 
 type Endpoints = typeof receptionEndpoints;
@@ -13,12 +15,9 @@ async function admit(
   { params, req, res }: ApiRequest<Endpoints['show']> | ApiRequest<Endpoints['validate' | 'query']>,
   context: Context,
 ) {
-  const found = await openReception(context, params.secret);
+  const found = await openReception(context, params.secret, clientAddress(req));
   if (typeof found !== 'string') return found;
-  const { language, t } = readerOf(req, 'en');
-  const title = t(`reception.${found}.title`);
-  const sections = { status: messageCard(title, t(`reception.${found}.hint`)) };
-  sendPage(res, { language, title, status: found === 'busy' ? 429 : 404, sections });
+  sendPage(res, { ...closedPage(found, readerOf(req, 'en')), css: receptionCss });
   return null;
 }
 

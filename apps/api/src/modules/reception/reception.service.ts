@@ -8,14 +8,15 @@ import {
   Refusal,
   searchKey,
   sumBy,
-  ticketSecret,
   type TypedCar,
 } from '@keystand/shared';
 import { In, Not } from 'typeorm';
 import { FlagEntity } from '../../database/entities/flags.entity';
-import { TenantEntity, type TenantRow } from '../../database/entities/tenants.entity';
+import { PrivateLinkEntity } from '../../database/entities/private-links.entity';
+import type { TenantRow } from '../../database/entities/tenants.entity';
 import { VehicleEntity } from '../../database/entities/vehicles.entity';
 import type { Context } from '../../shared/context';
+import { turnAway } from '../../shared/page/secret-link';
 import { rateLimit } from '../../shared/rate-limit';
 import { validateStay } from '../tenants/validations.service';
 import { readCommitments } from '../vehicles/validations.repository';
@@ -24,21 +25,18 @@ import { findVisits, type Visit } from './reception.repository';
 const PAGE_SIZE = 30;
 export const PLATE_ENDING = 3;
 
-// An open page asks 12 times a minute.
-const requests = rateLimit({ name: 'reception', tries: 300, minutes: 1 });
 const guesses = rateLimit({ name: 'reception-guess', tries: 10, minutes: 15 });
 
 /** The tenant behind a link, or why there is none. */
-export async function openReception(context: Context, linkSecret: string) {
-  if (!ticketSecret.safeParse(linkSecret).success) return 'closed';
-  const [tenant] = await context.db.manager.find(TenantEntity, {
-    where: { linkSecret },
-    relations: { organisation: true },
+export async function openReception(context: Context, linkSecret: string, address: string) {
+  const closure = await turnAway(context, linkSecret, address);
+  if (closure) return closure;
+  const [link] = await context.db.manager.find(PrivateLinkEntity, {
+    where: { secret: linkSecret },
+    relations: { tenant: { organisation: true } },
   });
-  if (!tenant?.organisation) return 'closed';
-  return (await requests.allows(context, linkSecret))
-    ? { ...tenant, linkSecret, organisation: tenant.organisation }
-    : 'busy';
+  const tenant = link?.tenant;
+  return tenant?.organisation ? { ...tenant, linkSecret, organisation: tenant.organisation } : 'ended';
 }
 export type Reception = Exclude<Awaited<ReturnType<typeof openReception>>, string>;
 

@@ -1,8 +1,8 @@
-import { sellerOf, ticketSecret } from '@keystand/shared';
+import { sellerOf } from '@keystand/shared';
 import { OrganisationEntity } from '../../database/entities/organisations.entity';
 import { StatementEntity, type StatementRow } from '../../database/entities/statements.entity';
 import type { Context } from '../../shared/context';
-import { isWithinPageLimits } from '../../shared/page/limits';
+import { turnAway } from '../../shared/page/secret-link';
 import { findDocuments } from '../ledger/documents.repository';
 import { findBillingSite, readStatement } from './statements.service';
 
@@ -23,8 +23,8 @@ export type Copy = Awaited<ReturnType<typeof readCopy>>;
 
 /** The statement behind a link, or why there is none. */
 export async function openCopy(context: Context, linkSecret: string, address: string) {
-  if (!ticketSecret.safeParse(linkSecret).success) return 'ended';
-  if (!(await isWithinPageLimits(context, linkSecret, address))) return 'busy';
+  const closure = await turnAway(context, linkSecret, address);
+  if (closure) return closure;
   const row = await context.db.manager.findOneBy(StatementEntity, { linkSecret });
   return row ? readCopy(context, row) : 'ended';
 }

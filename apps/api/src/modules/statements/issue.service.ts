@@ -17,10 +17,10 @@ import { OrganisationEntity } from '../../database/entities/organisations.entity
 import { StatementEntity } from '../../database/entities/statements.entity';
 import { type Requester, requireSite } from '../../shared/access';
 import type { Context } from '../../shared/context';
+import { newLinkSecret } from '../../shared/page/secret-link';
 import { lockOrganisation } from '../admin/admin.repository';
 import { issueDocuments } from '../ledger/documents.repository';
 import { writePassLines } from '../ledger/pass-lines.service';
-import { newTicketSecret } from '../vehicles/claims.service';
 import { addressedTo } from './letters.service';
 import { type BillingSite, findInvoicesOf, groupUnissuedLines, putOnStatement } from './lines.repository';
 import { dueIn, previewSums } from './previews.service';
@@ -68,7 +68,7 @@ async function issueBatch(manager: EntityManager, { site, month, tenantIds, issu
       ...sumCharges(groups),
       ...addressedTo(email),
       lineCount: sumBy(groups, ({ lineCount }) => lineCount),
-      linkSecret: newTicketSecret(),
+      linkSecret: newLinkSecret(),
     });
     await putOnStatement(
       manager,

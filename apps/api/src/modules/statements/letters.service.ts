@@ -3,8 +3,8 @@ import { Any, In } from 'typeorm';
 import { StatementEntity, type StatementRow } from '../../database/entities/statements.entity';
 import type { Requester } from '../../shared/access';
 import type { Context } from '../../shared/context';
+import { newLinkSecret } from '../../shared/page/secret-link';
 import { turns } from '../../shared/http/turns';
-import { newTicketSecret } from '../vehicles/claims.service';
 import { readCopy } from './copies.service';
 import { statementLetter } from './statement-letter';
 import { findParties, takeNextLetter } from './statements.repository';
@@ -64,7 +64,7 @@ export const queueAgain = ({ db }: Context, user: Requester, ids: string[]) =>
     )) {
       for (const { id, mail, mailTo } of rowsOf(tenantId)) {
         if (mail === 'queued' && mailTo === email) continue;
-        const newLink = mailTo !== null && mailTo !== email && { linkSecret: newTicketSecret() };
+        const newLink = mailTo !== null && mailTo !== email && { linkSecret: newLinkSecret() };
         await manager.update(StatementEntity, id, { ...addressedTo(email), ...newLink });
       }
     }

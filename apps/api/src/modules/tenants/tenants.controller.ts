@@ -2,9 +2,7 @@ import { creditTenant, type tenantEndpoints, type validationEndpoints } from '@k
 import type { Handler } from '../../shared/http/route';
 import { keyedCreation } from '../../shared/new-record-id';
 import { changeLedger } from '../payments/payments.service';
-import { newTicketSecret } from '../vehicles/claims.service';
 import { originOf } from '../vehicles/origin';
-import * as links from './links.service';
 import { archiveTenant, createTenant, listTenants, mergeTenant, updateTenant } from './tenants.service';
 import { removeValidation, validateStay } from './validations.service';
 
@@ -24,15 +22,6 @@ export const merge: Handler<Endpoints['merge']> = ({ user, params, body }, conte
 
 export const remove: Handler<Endpoints['remove']> = ({ user, params }, context) =>
   archiveTenant(context, user, params.id);
-
-export const readLink: Handler<Endpoints['readLink']> = ({ user, params }, context) =>
-  links.readLink(context, user, params.id);
-
-export const replaceLink: Handler<Endpoints['replaceLink']> = ({ user, params }, context) =>
-  links.setLink(context, user, params.id, newTicketSecret());
-
-export const removeLink: Handler<Endpoints['removeLink']> = ({ user, params }, context) =>
-  links.setLink(context, user, params.id, null);
 
 export const validate: Handler<Validations['add']> = async (request, context) => {
   const { user, params, body } = request;

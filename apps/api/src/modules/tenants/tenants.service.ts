@@ -25,7 +25,7 @@ import { readCommitments } from '../vehicles/validations.repository';
 import { type MergeInput, settleSharedCodes } from './shared-codes';
 import { countEmployees, findByName, forgetFormerName, hasRunningPass } from './tenants.repository';
 
-const tenantRecord = ({ orgId, linkSecret, mergedInto, archivedAt, ...tenant }: TenantRow): Tenant => tenant;
+const tenantRecord = ({ orgId, mergedInto, archivedAt, ...tenant }: TenantRow): Tenant => tenant;
 
 export async function listTenants(
   { db: { manager } }: Context,
@@ -106,7 +106,7 @@ export const updateTenant = (
     return saveChanges(manager, user, before, mergeEdit(tenantInput, before, edit));
   });
 
-const closed = ({ clock }: Context) => ({ ...NO_TERMS, linkSecret: null, archivedAt: clock.now() });
+const closed = ({ clock }: Context) => ({ ...NO_TERMS, archivedAt: clock.now() });
 
 export const archiveTenant = (context: Context, user: Requester, id: string) =>
   tenantWrite(context, user, 'delete', async (manager) => {

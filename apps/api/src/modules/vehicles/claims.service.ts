@@ -1,4 +1,4 @@
-import { randomBytes, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import {
   type ClaimInput,
   type CommandRequest,
@@ -21,6 +21,7 @@ import type { EntityManager } from 'typeorm';
 import { VehicleEntity } from '../../database/entities/vehicles.entity';
 import { violatedUniqueIndex } from '../../database/failures';
 import type { Context } from '../../shared/context';
+import { newLinkSecret } from '../../shared/page/secret-link';
 import { resolveEmployee } from '../employees/resolve-employee';
 import { flagAnotherCar } from './another-car.service';
 import { loadForClaim } from './commands.repository';
@@ -32,8 +33,6 @@ import { saveOutcome } from './outcomes.repository';
 import { findPassFor, offerPassAgain, retryPass } from './pass-stays.service';
 import { type EarlierCommand, repeatAnswer } from './repeats';
 import { judgeValidation, sponsorOfEmployee } from './sponsors.service';
-
-export const newTicketSecret = () => randomBytes(16).toString('base64url');
 
 async function storeClaim(context: Context, origin: Origin, input: ClaimInput): Promise<Vehicle> {
   const { siteId, serviceId, driverId, occurredAt, id = randomUUID() } = input;
@@ -53,7 +52,7 @@ async function storeClaim(context: Context, origin: Origin, input: ClaimInput): 
   const { orgId, role: validator } = origin.sender;
   const { details, newEmployee, employer } = await resolveEmployee(context, orgId, input);
   const sponsor = await sponsorOfEmployee({ ...step, setupChanged: service.setupChanged }, employer);
-  const ticketSecret = input.ticketSecret ?? newTicketSecret();
+  const ticketSecret = input.ticketSecret ?? newLinkSecret();
   const outcome = decideClaim(
     { ...input, ...details, id, ticketSecret, sponsor },
     {

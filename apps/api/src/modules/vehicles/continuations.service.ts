@@ -3,7 +3,7 @@ import { type ContinuationInput, continueStay, eventTime, photoUrl, Refusal } fr
 import { PhotoEntity } from '../../database/entities/photos.entity';
 import { VehicleEntity } from '../../database/entities/vehicles.entity';
 import type { Context } from '../../shared/context';
-import { newTicketSecret } from './claims.service';
+import { newLinkSecret } from '../../shared/page/secret-link';
 import { loadForClaim } from './commands.repository';
 import { changeVehicle } from './commands.service';
 import type { Origin } from './origin';
@@ -29,7 +29,7 @@ export const continueVehicle = (
         const stamp = { byUserId: origin.authorId, at: eventTime(vehicle, undefined, now) };
         stays = continueStay(
           vehicle,
-          { ...input, id, spareSecret: newTicketSecret(), siteActive, serviceOpen },
+          { ...input, id, spareSecret: newLinkSecret(), siteActive, serviceOpen },
           stamp,
         );
         return stays.ended;

@@ -4,7 +4,7 @@ import { ListRow } from '@/components/list-row';
 import { useTranslation } from '@/lib/i18n';
 import { type LinkOwner, PrivateLinkSheet } from './private-link-sheet';
 
-const icons = { employeeLink: 'link-outline', lobbyLink: 'tv-outline' } as const;
+const icons = { employeeLink: 'link-outline', lobbyLink: 'tv-outline', tenantLink: 'link-outline' } as const;
 
 export function PrivateLinkRow(owner: LinkOwner) {
   const { t } = useTranslation();

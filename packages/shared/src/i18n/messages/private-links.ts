@@ -12,6 +12,11 @@ export const privateLinks = defineMessages({
       subtitle: 'Tokens that are coming and ready',
       hint: 'Open this link in the browser of a screen at {{name}}. It shows no names or plates.',
     },
+    tenantLink: {
+      title: 'Reception’s link',
+      subtitle: 'Where it validates its visitors',
+      hint: 'Whoever has this link can validate visitors at the cost of {{name}}, and see its list. Give it only to its reception.',
+    },
     code: 'QR code of the link',
     create: 'Create link',
     replace: 'Replace link',
@@ -43,6 +48,11 @@ export const privateLinks = defineMessages({
       title: 'Pantalla del vestíbulo',
       subtitle: 'Fichas en camino y listas',
       hint: 'Abre este enlace en el navegador de una pantalla de {{name}}. No muestra nombres ni matrículas.',
+    },
+    tenantLink: {
+      title: 'Enlace de recepción',
+      subtitle: 'Donde valida a sus visitantes',
+      hint: 'Quien tenga este enlace puede validar visitantes a cargo de {{name}} y ver su lista. Dáselo solo a su recepción.',
     },
     code: 'Código QR del enlace',
     create: 'Crear enlace',

@@ -37,11 +37,6 @@ export const reception = defineMessages({
     queryClosed: 'Queried, and looked into',
     newer: 'Newer',
     older: 'Older',
-    closed: {
-      title: 'This link does not work',
-      hint: 'It may have been replaced. Ask the valet manager for the new one.',
-    },
-    busy: { title: 'Too many requests', hint: 'Wait a minute, then load this page again.' },
   },
   es: {
     title: 'Estacionamiento de visitantes',
@@ -80,10 +75,5 @@ export const reception = defineMessages({
     queryClosed: 'Consultado y revisado',
     newer: 'Más recientes',
     older: 'Más antiguos',
-    closed: {
-      title: 'Este enlace no funciona',
-      hint: 'Puede que lo hayan cambiado. Pide el nuevo al gerente del valet.',
-    },
-    busy: { title: 'Demasiadas solicitudes', hint: 'Espera un minuto y vuelve a cargar esta página.' },
   },
 });

@@ -31,16 +31,6 @@ export const tenantAdmin = defineMessages({
     billingName: 'Legal name',
     billingAddress: 'Billing address',
     taxId: 'Tax id',
-    link: {
-      title: 'Reception’s link',
-      summary: 'Where it validates its visitors',
-      about:
-        'Anyone with this link can validate visitors at this tenant’s cost, and see its list. Give it to its reception alone.',
-      make: 'Make a link',
-      replace: 'Replace the link',
-      remove: 'Switch the link off',
-      stops: 'The present link stops working at once.',
-    },
     merge: {
       title: 'Merge into another tenant',
       summary: 'For one company under two names',
@@ -95,16 +85,6 @@ export const tenantAdmin = defineMessages({
     billingName: 'Razón social',
     billingAddress: 'Dirección de facturación',
     taxId: 'Identificación fiscal',
-    link: {
-      title: 'Enlace de recepción',
-      summary: 'Donde valida a sus visitantes',
-      about:
-        'Quien tenga este enlace puede validar visitantes a cargo de este inquilino y ver su lista. Dáselo solo a su recepción.',
-      make: 'Crear un enlace',
-      replace: 'Cambiar el enlace',
-      remove: 'Desactivar el enlace',
-      stops: 'El enlace actual deja de funcionar de inmediato.',
-    },
     merge: {
       title: 'Fusionar con otro inquilino',
       summary: 'Para una empresa con dos nombres',

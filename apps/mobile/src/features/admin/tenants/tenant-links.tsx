@@ -4,43 +4,34 @@ import { useState } from 'react';
 import { Card } from '@/components/card';
 import { ListRow } from '@/components/list-row';
 import { PickerSheet } from '@/components/picker-sheet';
+import { PrivateLinkRow } from '@/features/private-links/private-link-row';
 import { useTranslation } from '@/lib/i18n';
 import { tenantsQuery } from '../queries';
-import { LinkSheet } from './link-sheet';
 import { useMerge } from './use-merge';
 
 /** What a saved tenant has besides its form. */
 export function TenantLinks({ tenant }: { tenant: Tenant }) {
   const { t } = useTranslation();
-  const [sheet, setSheet] = useState<'link' | 'merge'>();
+  const [isPicking, setIsPicking] = useState(false);
   const others = useQuery(tenantsQuery).data?.filter(({ id }) => id !== tenant.id) ?? [];
-  const close = () => setSheet(undefined);
   const { mergeInto, isMerging } = useMerge(tenant, others);
 
   return (
     <>
-      <Card divided>
-        <ListRow
-          icon="link-outline"
-          title={t('tenantAdmin.link.title')}
-          subtitle={t('tenantAdmin.link.summary')}
-          onPress={() => setSheet('link')}
-        />
-        {others.length > 0 && (
+      <PrivateLinkRow kind="tenantLink" id={tenant.id} name={tenant.name} />
+{others.length > 0 && (<Card divided>
           <ListRow
             icon="git-merge-outline"
             tone="indigo"
             title={t('tenantAdmin.merge.title')}
             subtitle={t('tenantAdmin.merge.summary')}
             disabled={isMerging}
-            onPress={() => setSheet('merge')}
+            onPress={() => setIsPicking(true)}
           />
-        )}
-      </Card>
-      {sheet === 'link' && <LinkSheet tenantId={tenant.id} onClose={close} />}
+</Card>)}
       <PickerSheet
-        open={sheet === 'merge'}
-        onClose={close}
+        open={isPicking}
+        onClose={() => setIsPicking(false)}
         title={t('tenantAdmin.merge.title')}
         options={others.map(({ id, name }) => ({ value: id, label: name }))}
         value={null}
