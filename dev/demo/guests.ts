@@ -15,7 +15,7 @@ const QUARTER_MS = 15 * MINUTE_MS;
 /** Gives Tower A a pickup point, a lobby screen, a standing link and two bookings, and lets guests pay on their page. */
 export async function addDemoGuests(db: EntityManager, now: string) {
   const orgId = DEMO_ORGANISATION_ID;
-  const { id: siteId } = await db.findOneByOrFail(SiteEntity, { orgId, name: 'Tower A' });
+  const { id: siteId, payee } = await db.findOneByOrFail(SiteEntity, { orgId, name: 'Tower A' });
   const parked = await db.find(VehicleEntity, {
     where: { siteId, state: 'parked' },
     order: { employeeId: 'ASC' },
@@ -23,7 +23,7 @@ export async function addDemoGuests(db: EntityManager, now: string) {
   const toNextQuarterMs = QUARTER_MS - (Date.parse(now) % QUARTER_MS);
 
   await db.update(SiteEntity, siteId, { pickupPoint: 'North entrance' });
-  await db.upsert(BankConnectionEntity, { ...newConnection(orgId), lastNoticeAt: now }, ['orgId']);
+  await db.upsert(BankConnectionEntity, { ...newConnection(orgId), lastNoticeAt: now, heardPayees: payee ? [payee] : [] }, ['orgId']);
   await db.insert(PrivateLinkEntity, [
     { secret: demoLinks.lobby, siteId },
     { secret: demoLinks.employee, employeeId: parked[0]?.employeeId },

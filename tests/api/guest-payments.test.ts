@@ -28,6 +28,26 @@ test('a guest cannot pay before the bank’s webhook has been heard, before call
   for (const car of [unheard, parked, free]) expect(await codesOf(car)).toEqual([]);
 });
 
+test('a guest cannot pay a payee whose own bank has not reported, at another site or after a change', async () => {
+  const bank = await provenBank(stand);
+  const payee = { ...payees.upi, address: 'annex@quietbank' };
+  const { site, service } = await stand.addSite('Annex', { payee });
+  await dataOf(stand.manager.patch(`/users/${stand.supervisor.id}`, { siteIds: [stand.site.id, site.id] }));
+  const claimed = await stand.vehicleIn('claimed', { siteId: site.id, serviceId: service.id, minutesAgo: 130 });
+  const driverId = (await stand.addPerson('driver', 'Eli Stone', { siteIds: [site.id] })).id;
+  const taken = await dataOf(stand.move(claimed, 'in_route', { driverId }));
+  const parked = await dataOf(stand.move(taken, 'parked', { location: 'A', bay: '1' }));
+  expect(await wordsOf(pay(await dataOf(stand.move(parked, 'release_requested'))))).toContain('Pay at the valet desk');
+
+  const earlier = await dataOf(startQr(stand, await owing1210(stand)));
+  await server.db.query('UPDATE sites SET payee = $1 WHERE id = $2', [payee, stand.site.id]);
+  await bank.pay(earlier);
+  const car = await owing1210(stand);
+  expect(await page(car)).toContain('Pay at the valet desk');
+  await provenBank(stand, payee);
+  expect(await page(car)).toContain('Pay ₹12.10 now');
+});
+
 test('taps make one code, whose transfer settles the stay in nobody’s drawer and leaves the car coming', async () => {
   const bank = await provenBank(stand);
   const drawers = () => dataOf(stand.manager.get('/cash-ups/open-drawers', { siteId: stand.site.id }));

@@ -1,6 +1,6 @@
-import type { Organisation } from '@keystand/shared';
+import type { Organisation, Payee } from '@keystand/shared';
 import { EntitySchema } from 'typeorm';
-import { moment, nullable, text, uuid } from '../columns';
+import { json, moment, nullable, text, uuid } from '../columns';
 import { relationsFrom } from '../constraints';
 
 const belongsTo = relationsFrom('bank_connections');
@@ -9,12 +9,14 @@ export interface BankConnectionRow {
   orgId: string;
   secret: string;
   lastNoticeAt: string | null;
+  /** The payees whose payments the webhook has reported under this secret. */
+  heardPayees: Payee[];
   organisation?: Organisation;
 }
 
 export const BankConnectionEntity = new EntitySchema<BankConnectionRow>({
   name: 'BankConnection',
   tableName: 'bank_connections',
-  columns: { orgId: { ...uuid, primary: true }, secret: text, lastNoticeAt: nullable(moment) },
+  columns: { orgId: { ...uuid, primary: true }, secret: text, lastNoticeAt: nullable(moment), heardPayees: { ...json, default: [] } },
   relations: { organisation: belongsTo('Organisation', 'orgId') },
 });

@@ -7,6 +7,7 @@ export class Guests implements MigrationInterface {
   async up(runner: QueryRunner) {
     await runner.query(`
       ALTER TABLE sites ADD "pickupPoint" text;
+      ALTER TABLE bank_connections ADD "heardPayees" jsonb NOT NULL DEFAULT '[]';
       ALTER TABLE payment_codes ALTER "takenBy" DROP NOT NULL;
       ALTER TABLE vehicles ADD "requestedFor" timestamptz;
       CREATE INDEX vehicles_of_employee ON vehicles ("employeeId", "claimedAt") WHERE "employeeId" IS NOT NULL;
@@ -37,6 +38,7 @@ export class Guests implements MigrationInterface {
       ALTER TABLE vehicles DROP "requestedFor";
       UPDATE payment_codes SET "takenBy" = (SELECT "createdBy" FROM vehicles WHERE id = "vehicleId") WHERE "takenBy" IS NULL;
       ALTER TABLE payment_codes ALTER "takenBy" SET NOT NULL;
+      ALTER TABLE bank_connections DROP "heardPayees";
       ALTER TABLE sites DROP "pickupPoint"`);
   }
 }

@@ -12,7 +12,7 @@ const ENDINGS = ['archivedAt', 'deletedAt', 'endedAt'];
 /** What the server keeps for itself. */
 const BOOKKEEPING = [
   ...ENDINGS,
-  ...['id', 'orgId', 'userId', 'createdAt', 'lastNoticeAt'],
+  ...['id', 'orgId', 'userId', 'createdAt', 'lastNoticeAt', 'heardPayees'],
   ...['chosen', 'demotedAt', 'unprovenPinAt', 'generation', 'lastSeenAt', 'expiresAt'],
 ];
 

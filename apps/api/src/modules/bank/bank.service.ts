@@ -11,10 +11,12 @@ export const newConnection = (orgId: string): BankConnectionRow => ({
   orgId,
   secret: `whsec_${randomBytes(32).toString('base64')}`,
   lastNoticeAt: null,
+  heardPayees: [],
 });
 
-const describe = ({ settings }: Context, { orgId, ...connection }: BankConnectionRow): BankConnection => ({
-  ...connection,
+const describe = ({ settings }: Context, { orgId, secret, lastNoticeAt }: BankConnectionRow): BankConnection => ({
+  secret,
+  lastNoticeAt,
   url: settings.PUBLIC_URL + endpointPath(bankEndpoints.notify, { id: orgId }),
 });
 

@@ -4,6 +4,7 @@ import { PaymentCodeEntity } from '../../database/entities/payment-codes.entity'
 import type { Context } from '../../shared/context';
 import { withTransfersLocked } from '../ledger/transfers.repository';
 import { announceCode } from '../payments/qr.service';
+import { hearPayeeOf } from './heard-payees.service';
 import { applyTransfer, withdraw } from './transfers.service';
 
 /** A failure names no transfer. Should a repeated one take a good transfer off, that transfer's own notice puts it back. */
@@ -24,6 +25,7 @@ export const applyNotice = (context: Context, orgId: string, notice: BankNotice)
       site: { orgId },
     });
     if (!code) throw new Refusal('not_found');
-    if (notice.type === 'payment.failed') await applyFailure(context, manager, code);
-    else await applyTransfer(context, manager, orgId, { ...notice.data, vehicleId: code.vehicleId, code });
+    if (notice.type === 'payment.failed') return applyFailure(context, manager, code);
+    await hearPayeeOf(manager, orgId, code, notice.data.currency);
+    await applyTransfer(context, manager, orgId, { ...notice.data, vehicleId: code.vehicleId, code });
   });

@@ -1,7 +1,6 @@
 import { billAt, feeHeldAt, idFrom, liveCode, usablePayee } from '@keystand/shared';
-import { IsNull, Not } from 'typeorm';
-import { BankConnectionEntity } from '../../database/entities/bank.entity';
 import type { Context } from '../../shared/context';
+import { isPayeeHeard } from '../bank/heard-payees.service';
 import { storeCode } from '../payments/qr.service';
 import type { Ticket } from './guest.service';
 
@@ -9,16 +8,12 @@ const pricedAt = ({ vehicle, payments, now }: Ticket) => feeHeldAt(vehicle, paym
 
 export const owedOn = (ticket: Ticket) => billAt(ticket.vehicle, pricedAt(ticket)).owedMinor;
 
-/** Nobody at the desk sees a guest pay on their page, so it is offered only once the bank's webhook has been heard. */
+/** Nobody at the desk sees a guest pay on their page, so it is offered only where the payee's bank is known to report. */
 export async function payeeOnPage({ db }: Context, ticket: Ticket) {
   const { vehicle, site, organisation } = ticket;
   const payee = usablePayee(site.payee, organisation.currency);
   if (!payee || vehicle.state !== 'release_requested' || owedOn(ticket) === 0) return null;
-  const isHeard = await db.manager.existsBy(BankConnectionEntity, {
-    orgId: organisation.id,
-    lastNoticeAt: Not(IsNull()),
-  });
-  return isHeard ? payee : null;
+  return (await isPayeeHeard(db.manager, organisation.id, payee)) ? payee : null;
 }
 
 /** Gives a stay a code unless it has a live one. Taps that cross make the same id, and so one code. */
