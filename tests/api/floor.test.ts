@@ -104,6 +104,14 @@ describe('a zone’s capacity', () => {
     expect(freeSpaces(capacities, await places())).toMatchObject([{ free: 1 }, { free: 5 }]);
   });
 
+  test('follows a zone that is renamed', async () => {
+    await dataOf(edit({ capacities }));
+    expect((await dataOf(edit({ zones: ['A', 'Basement', 'Roof'] }))).capacities).toEqual([
+      capacities[0],
+      { ...capacities[1], zone: 'Basement' },
+    ]);
+  });
+
   test('names a zone of the site once, and goes with its zone', async () => {
     expect(await refusalOf(edit({ capacities: [{ zone: 'C', spaces: 1 }] }))).toMatch(/unknown_zone/);
     expect(await refusalOf(edit({ capacities: [capacities[0], capacities[0]] }))).toBe('400 invalid');

@@ -46,6 +46,15 @@ function requireKnownZones(zones: string[], capacities: SiteInput['capacities'])
   if (capacities?.some(({ zone }) => !zones.includes(zone))) throw new Refusal('unknown_zone');
 }
 
+/** A capacity goes with its zone, unless a new name was typed over that zone's and no other zone moved. */
+function carryCapacities({ zones: before, capacities = [] }: Site, zones: string[]) {
+  const isInPlace = zones.length >= before.length && before.every((zone, row) => zones[row] === zone || !zones.includes(zone));
+  return capacities.flatMap(({ zone, spaces }) => {
+    const name = isInPlace ? zones[before.indexOf(zone)] : zones.find((kept) => kept === zone);
+    return name ? { zone: name, spaces } : [];
+  });
+}
+
 export const createSite = (context: Context, user: Requester, { requestId, ...input }: Creation<SiteInput>) =>
   adminWrite(context, user, { subject: 'site', verb: 'create' }, async (manager) => {
     requireKnownZones(input.zones, input.capacities);
@@ -64,7 +73,7 @@ export const updateSite = (context: Context, user: Requester, id: string, edit: 
     const droppedZones = before.zones.filter((zone) => !after.zones.includes(zone));
     await requireNoOpenVehicle(manager, { siteId: id, location: In(droppedZones) });
     requireKnownZones(after.zones, changes.capacities);
-    const capacities = after.capacities?.filter(({ zone }) => !droppedZones.includes(zone));
+    const capacities = changes.capacities ?? carryCapacities(before, after.zones);
     await manager.save(SiteEntity, { id, ...changes, capacities });
     return siteRecord({ ...after, capacities });
   });
