@@ -7,12 +7,14 @@ import { doubleTap, tapAll } from '../support/payment-screen';
 import { connectBank, startQr } from '../support/payments';
 import { rushCar, tapsFor } from '../support/rush';
 
-test('the taps that each departure takes, from Home and back to it', async ({ stand, server, phoneOf }) => {
+for (const tab of ['Release requested', 'Parked'])
+test(`the taps that each departure takes, from Home’s ${tab} and back to it`, async ({ stand, server, phoneOf }) => {
   const walkUp = await rushCar(stand, server, 71);
   const owing = await stand.arrive(await rushCar(stand, server, 72, { waited: 3 }));
   const free = await stand.arrive(await rushCar(stand, server, 73, { waited: 0, minutesAgo: 0 }));
   const requested = await rushCar(stand, server, 74, { waited: 2 });
   const desk = await phoneOf(stand.supervisor);
+  await stageTab(desk, tab).click();
   const search = desk.getByRole('searchbox');
   const taps = (work) => tapsFor(desk, () => work().then(() => expect(search).toHaveValue('')));
 

@@ -5,7 +5,7 @@ import { Keyboard, View } from 'react-native';
 import { TicketOffer } from '@/features/guest-ticket/ticket-offer';
 import { useSteps } from '@/features/vehicle-steps/use-steps';
 import { TICK_MS } from '@/features/vehicle/waiting';
-import { DispatchBar } from '@/features/waiting-queue/dispatch-bar';
+import { QueueBars } from '@/features/waiting-queue/queue-bars';
 import { useNow } from '@/lib/api';
 import { currentBoard } from '@/lib/board';
 import { useStand } from '@/lib/session';
@@ -52,7 +52,7 @@ export function Panes({ vehicles, listWidth }: { vehicles: Vehicle[]; listWidth:
           onOpen={open}
           start={start}
         >
-          {!isQueueInSight && <DispatchBar queue={stages.release_requested} start={start} />}
+          {!isQueueInSight && <QueueBars queue={stages.release_requested} start={start} />}
         </Board>
         <TicketOffer style={styles.offer} />
       </View>
