@@ -17,6 +17,14 @@ export const help = defineMessages({
         title: 'Call a car back',
         text: 'Tap Scan out for a ticket or a badge, or search Home. Tap Send for the suggested driver, or Request release to pick one. Guests can also ask from their ticket page. The queue under Release requested has each car’s next step, and shows On its way, then At desk.',
       },
+      bookings: {
+        title: 'Cars booked for a time',
+        text: 'A guest can book a time on their ticket page. The car waits under Booked for later, below the queue, and joins it in time by itself. From then on only you can stop it, with Cancel release.',
+      },
+      standingLink: {
+        title: 'Give an employee one link',
+        text: 'Open their car and tap Guest ticket, then Standing link. It shows their car every day, and lets them call for it. Tap Replace link if someone else has got hold of it.',
+      },
       collect: {
         title: 'Collect and hand over',
         text: 'Tap Collect payment, then Exact cash. Or choose Cash to see the change, QR, or Card if your site takes them; each holds the fee for 15 minutes. Once it is paid, the car is handed over and you can print or share the receipt. If it has not reached the desk, tap Car is here or Still to fetch: a paid car stays a job until it arrives.',
@@ -97,6 +105,10 @@ export const help = defineMessages({
         title: 'Approve skipped fees',
         text: 'In Admin, set My PIN, and enter it on the supervisor’s phone to approve a skip. Keep it to yourself: every approval carries your name.',
       },
+      lobby: {
+        title: 'Put tokens on a lobby screen',
+        text: 'In Admin, open a site and tap Guests, then Lobby screen. Open its link in the screen’s browser. It shows the tokens that are coming and ready, and the Pickup point if you set one, with no names or plates.',
+      },
       payee: {
         title: 'Take QR payments',
         text: 'Give each site a payee in Admin: UPI, Pix, SEPA or a payment link. Your bank confirms each payment, or a supervisor enters its reference and you upload the bank’s statement in Review.',
@@ -126,6 +138,14 @@ export const help = defineMessages({
       release: {
         title: 'Pedir un vehículo',
         text: 'Toca Escanear para leer un tique o una credencial, o busca en Inicio. Toca Enviar a para mandar al conductor sugerido, o Solicitar salida para elegirlo. El cliente también puede pedirlo desde su tique. La cola de Salida solicitada tiene el siguiente paso de cada vehículo y muestra En camino y luego En el mostrador.',
+      },
+      bookings: {
+        title: 'Vehículos pedidos para una hora',
+        text: 'El cliente puede elegir una hora en la página de su tique. El vehículo espera en Pedidos para más tarde, bajo la cola, y entra en ella a tiempo por sí solo. Desde entonces solo tú puedes pararlo, con Cancelar salida.',
+      },
+      standingLink: {
+        title: 'Un solo enlace para un empleado',
+        text: 'Abre su vehículo y toca Tique del cliente y luego Enlace permanente. Muestra su vehículo cada día y le permite pedirlo. Toca Sustituir enlace si ha llegado a otras manos.',
       },
       collect: {
         title: 'Cobrar y entregar',
@@ -206,6 +226,10 @@ export const help = defineMessages({
       pin: {
         title: 'Autorizar cobros omitidos',
         text: 'En Administración, configura Mi PIN y escríbelo en el teléfono del supervisor para autorizar. No lo compartas: cada autorización lleva tu nombre.',
+      },
+      lobby: {
+        title: 'Mostrar las fichas en el vestíbulo',
+        text: 'En Administración, abre una sede y toca Clientes y luego Pantalla del vestíbulo. Abre su enlace en el navegador de la pantalla. Muestra las fichas en camino y listas, y el Punto de recogida si lo indicas, sin nombres ni matrículas.',
       },
       payee: {
         title: 'Cobrar por QR',
