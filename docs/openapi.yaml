@@ -11900,6 +11900,141 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Failure'
+  /tenants/{id}/link:
+    get:
+      tags:
+        - tenants
+      summary: Read the link of a tenant’s reception, or null while there is none
+      description: 'Roles: manager'
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  success:
+                    type: boolean
+                    enum:
+                      - true
+                  data:
+                    type:
+                      - object
+                      - 'null'
+                    properties:
+                      secret:
+                        type: string
+                      url:
+                        type: string
+                    required:
+                      - secret
+                      - url
+                required:
+                  - success
+                  - data
+        default:
+          description: Failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Failure'
+    post:
+      tags:
+        - tenants
+      summary: Make the link of a tenant’s reception unless there is one. A repeat gets the same link
+      description: 'Roles: manager'
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                replaces:
+                  type: string
+                  pattern: ^[\w-]{22,64}$
+                  description: The secret of a link to end first
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  success:
+                    type: boolean
+                    enum:
+                      - true
+                  data:
+                    type: object
+                    properties:
+                      secret:
+                        type: string
+                      url:
+                        type: string
+                    required:
+                      - secret
+                      - url
+                required:
+                  - success
+                  - data
+        default:
+          description: Failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Failure'
+    delete:
+      tags:
+        - tenants
+      summary: End the link of a tenant’s reception
+      description: 'Roles: manager'
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  success:
+                    type: boolean
+                    enum:
+                      - true
+                  data:
+                    type: 'null'
+                required:
+                  - success
+                  - data
+        default:
+          description: Failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Failure'
   /r/{secret}:
     get:
       tags:
@@ -15705,133 +15840,6 @@ paths:
                       - true
                   data:
                     $ref: '#/components/schemas/Tenant'
-                required:
-                  - success
-                  - data
-        default:
-          description: Failure
-          content:
-            application/json:
-              schema:
-                $ref: '#/components/schemas/Failure'
-  /tenants/{id}/link:
-    get:
-      tags:
-        - tenants
-      summary: The private link of a tenant’s reception, if any
-      description: 'Roles: manager'
-      parameters:
-        - schema:
-            type: string
-            format: uuid
-          required: true
-          name: id
-          in: path
-      responses:
-        '200':
-          description: Success
-          content:
-            application/json:
-              schema:
-                type: object
-                properties:
-                  success:
-                    type: boolean
-                    enum:
-                      - true
-                  data:
-                    type: object
-                    properties:
-                      url:
-                        type:
-                          - string
-                          - 'null'
-                    required:
-                      - url
-                required:
-                  - success
-                  - data
-        default:
-          description: Failure
-          content:
-            application/json:
-              schema:
-                $ref: '#/components/schemas/Failure'
-    post:
-      tags:
-        - tenants
-      summary: Make a new link; the old one stops working
-      description: 'Roles: manager'
-      parameters:
-        - schema:
-            type: string
-            format: uuid
-          required: true
-          name: id
-          in: path
-      responses:
-        '200':
-          description: Success
-          content:
-            application/json:
-              schema:
-                type: object
-                properties:
-                  success:
-                    type: boolean
-                    enum:
-                      - true
-                  data:
-                    type: object
-                    properties:
-                      url:
-                        type:
-                          - string
-                          - 'null'
-                    required:
-                      - url
-                required:
-                  - success
-                  - data
-        default:
-          description: Failure
-          content:
-            application/json:
-              schema:
-                $ref: '#/components/schemas/Failure'
-    delete:
-      tags:
-        - tenants
-      summary: Switch the link off
-      description: 'Roles: manager'
-      parameters:
-        - schema:
-            type: string
-            format: uuid
-          required: true
-          name: id
-          in: path
-      responses:
-        '200':
-          description: Success
-          content:
-            application/json:
-              schema:
-                type: object
-                properties:
-                  success:
-                    type: boolean
-                    enum:
-                      - true
-                  data:
-                    type: object
-                    properties:
-                      url:
-                        type:
-                          - string
-                          - 'null'
-                    required:
-                      - url
                 required:
                   - success
                   - data

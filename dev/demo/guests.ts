@@ -23,18 +23,20 @@ export async function addDemoGuests(db: EntityManager, now: string) {
   const toNextQuarterMs = QUARTER_MS - (Date.parse(now) % QUARTER_MS);
 
   await db.update(SiteEntity, siteId, { pickupPoint: 'North entrance' });
-  await db.upsert(BankConnectionEntity, { ...newConnection(orgId), lastNoticeAt: now, heardPayees: payee ? [payee] : [] }, ['orgId']);
+  await db.upsert(
+    BankConnectionEntity,
+    { ...newConnection(orgId), lastNoticeAt: now, heardPayees: payee ? [payee] : [] },
+    ['orgId'],
+  );
   await db.insert(PrivateLinkEntity, [
     { secret: demoLinks.lobby, siteId },
     { secret: demoLinks.employee, employeeId: parked[0]?.employeeId },
   ]);
   await db.insert(
     BookingEntity,
-    parked
-      .slice(-2)
-      .map(({ id }, turn) => ({
-        vehicleId: id,
-        bringAt: addMs(now, toNextQuarterMs + (turn + 2) * QUARTER_MS),
-      })),
+    parked.slice(-2).map(({ id }, turn) => ({
+      vehicleId: id,
+      bringAt: addMs(now, toNextQuarterMs + (turn + 2) * QUARTER_MS),
+    })),
   );
 }

@@ -34,8 +34,14 @@ export async function setUpTenants(
       },
     );
   }
-  const tenants = await db.find(TenantEntity, { where: { siteIds: ArrayContains([id]) }, order: { name: 'ASC' } });
-  await db.insert(PrivateLinkEntity, tenants.map((tenant) => ({ secret: newLinkSecret(), tenantId: tenant.id })));
+  const tenants = await db.find(TenantEntity, {
+    where: { siteIds: ArrayContains([id]) },
+    order: { name: 'ASC' },
+  });
+  await db.insert(
+    PrivateLinkEntity,
+    tenants.map((tenant) => ({ secret: newLinkSecret(), tenantId: tenant.id })),
+  );
   return tenants;
 }
 

@@ -33,11 +33,17 @@ test('a guest cannot pay a payee whose own bank has not reported, at another sit
   const payee = { ...payees.upi, address: 'annex@quietbank' };
   const { site, service } = await stand.addSite('Annex', { payee });
   await dataOf(stand.manager.patch(`/users/${stand.supervisor.id}`, { siteIds: [stand.site.id, site.id] }));
-  const claimed = await stand.vehicleIn('claimed', { siteId: site.id, serviceId: service.id, minutesAgo: 130 });
+  const claimed = await stand.vehicleIn('claimed', {
+    siteId: site.id,
+    serviceId: service.id,
+    minutesAgo: 130,
+  });
   const driverId = (await stand.addPerson('driver', 'Eli Stone', { siteIds: [site.id] })).id;
   const taken = await dataOf(stand.move(claimed, 'in_route', { driverId }));
   const parked = await dataOf(stand.move(taken, 'parked', { location: 'A', bay: '1' }));
-  expect(await wordsOf(pay(await dataOf(stand.move(parked, 'release_requested'))))).toContain('Pay at the valet desk');
+  expect(await wordsOf(pay(await dataOf(stand.move(parked, 'release_requested'))))).toContain(
+    'Pay at the valet desk',
+  );
 
   const earlier = await dataOf(startQr(stand, await owing1210(stand)));
   await server.db.query('UPDATE sites SET payee = $1 WHERE id = $2', [payee, stand.site.id]);

@@ -110,7 +110,10 @@ test('a second manager who asks for the link does not end the one that was hande
 });
 
 test.each([
-  ['replaced', () => dataOf(stand.manager.post(`/tenants/${tenant.id}/link`, { replaces: path.split('/').at(-1) }))],
+  [
+    'replaced',
+    () => dataOf(stand.manager.post(`/tenants/${tenant.id}/link`, { replaces: path.split('/').at(-1) })),
+  ],
   ['switched off', () => dataOf(stand.manager.delete(`/tenants/${tenant.id}/link`))],
   ['of a deleted tenant', () => dataOf(stand.manager.delete(`/tenants/${tenant.id}`))],
   [

@@ -42,6 +42,7 @@ describe('the wait', () => {
     const arrival = await stand.vehicleIn('in_route', { driverId: stand.driver.id });
     setClock('18:01');
     expect(await tap(first)).toContain('Ready in about 9 min');
+    setClock('18:01:01');
     expect(await tap(second)).toContain('Ready in about 15 min 1 car is ahead of yours');
 
     setClock('18:04');

@@ -8,35 +8,39 @@ import { connectBank, startQr } from '../support/payments';
 import { rushCar, tapsFor } from '../support/rush';
 
 for (const tab of ['Release requested', 'Parked'])
-test(`the taps that each departure takes, from Home’s ${tab} and back to it`, async ({ stand, server, phoneOf }) => {
-  const walkUp = await rushCar(stand, server, 71);
-  const owing = await stand.arrive(await rushCar(stand, server, 72, { waited: 3 }));
-  const free = await stand.arrive(await rushCar(stand, server, 73, { waited: 0, minutesAgo: 0 }));
-  const requested = await rushCar(stand, server, 74, { waited: 2 });
-  const desk = await phoneOf(stand.supervisor);
-  await stageTab(desk, tab).click();
-  const search = desk.getByRole('searchbox');
-  const taps = (work) => tapsFor(desk, () => work().then(() => expect(search).toHaveValue('')));
+  test(`the taps that each departure takes, from Home’s ${tab} and back to it`, async ({
+    stand,
+    server,
+    phoneOf,
+  }) => {
+    const walkUp = await rushCar(stand, server, 71);
+    const owing = await stand.arrive(await rushCar(stand, server, 72, { waited: 3 }));
+    const free = await stand.arrive(await rushCar(stand, server, 73, { waited: 0, minutesAgo: 0 }));
+    const requested = await rushCar(stand, server, 74, { waited: 2 });
+    const desk = await phoneOf(stand.supervisor);
+    await stageTab(desk, tab).click();
+    const search = desk.getByRole('searchbox');
+    const taps = (work) => tapsFor(desk, () => work().then(() => expect(search).toHaveValue('')));
 
-  expect({
-    exactCash: await taps(() => tapAll(desk, 'Collect: token 72', 'Exact cash', 'Done')),
-    nothingToPay: await taps(() => tapAll(desk, 'Hand over: token 73')),
-    dispatch: await taps(() => tapAll(desk, 'Send Dev for token 74')),
-    walkUp: await taps(async () => {
-      await search.click();
-      await desk.keyboard.type('71');
-      await tapAll(desk, 'Send Dev and collect', 'Exact cash', 'Still to fetch');
-    }),
-  }).toEqual({ walkUp: 4, exactCash: 3, nothingToPay: 1, dispatch: 1 });
+    expect({
+      exactCash: await taps(() => tapAll(desk, 'Collect: token 72', 'Exact cash', 'Done')),
+      nothingToPay: await taps(() => tapAll(desk, 'Hand over: token 73')),
+      dispatch: await taps(() => tapAll(desk, 'Send Dev for token 74')),
+      walkUp: await taps(async () => {
+        await search.click();
+        await desk.keyboard.type('71');
+        await tapAll(desk, 'Send Dev and collect', 'Exact cash', 'Still to fetch');
+      }),
+    }).toEqual({ walkUp: 4, exactCash: 3, nothingToPay: 1, dispatch: 1 });
 
-  const driverId = stand.driver.id;
-  expect(await Promise.all([walkUp, owing, free, requested].map(stand.read))).toMatchObject([
-    { state: 'handed_over', paidMinor: 1210, stillToArrive: true, driverId },
-    { state: 'handed_over', paidMinor: 1210, stillToArrive: false },
-    { state: 'handed_over', settlement: 'free' },
-    { state: 'release_requested', driverId },
-  ]);
-});
+    const driverId = stand.driver.id;
+    expect(await Promise.all([walkUp, owing, free, requested].map(stand.read))).toMatchObject([
+      { state: 'handed_over', paidMinor: 1210, stillToArrive: true, driverId },
+      { state: 'handed_over', paidMinor: 1210, stillToArrive: false },
+      { state: 'handed_over', settlement: 'free' },
+      { state: 'release_requested', driverId },
+    ]);
+  });
 
 test('a desk and two drivers work a rush of 27', async ({ stand, server, phoneOf }) => {
   const eli = await stand.addPerson('driver', 'Eli Stone');

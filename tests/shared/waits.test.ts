@@ -54,7 +54,11 @@ test('cars given at once are timed one after another, and a forgotten tap is lef
 test.each([
   ['one tapped from start to end in a second', [job('ana', 100.01, 100)], null],
   ['one of those straight after a real one', [job('ana', 106, 100), job('ana', 99.9, 99.8)], 6],
-  ['eight held for 40 minutes, then marked at once', Array.from({ length: 8 }, (_, tap) => job('ana', 140, 100 - tap / 30)), 5],
+  [
+    'eight held for 40 minutes, then marked at once',
+    Array.from({ length: 8 }, (_, tap) => job('ana', 140, 100 - tap / 30)),
+    5,
+  ],
 ])('fetches that were tapped after the fact: %s', (_, finished, minutes) => {
   expect(minutesAt({ vehicles: queueOf(1), finished })).toEqual([minutes]);
 });

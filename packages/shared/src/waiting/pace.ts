@@ -37,7 +37,9 @@ function timeJobs(finished: FinishedJob[]) {
     else spells.push({ driverId, kinds: [kind], begunAt: latest(givenAt, last?.doneAt ?? givenAt), doneAt });
   }
   return spells
-    .flatMap(({ kinds, begunAt, doneAt }) => kinds.map((kind) => ({ kind, ms: msBetween(begunAt, doneAt) / kinds.length })))
+    .flatMap(({ kinds, begunAt, doneAt }) =>
+      kinds.map((kind) => ({ kind, ms: msBetween(begunAt, doneAt) / kinds.length })),
+    )
     .filter(({ ms }) => ms >= SHORTEST_JOB_MS && ms <= LONGEST_JOB_MS);
 }
 

@@ -17,6 +17,11 @@ export interface BankConnectionRow {
 export const BankConnectionEntity = new EntitySchema<BankConnectionRow>({
   name: 'BankConnection',
   tableName: 'bank_connections',
-  columns: { orgId: { ...uuid, primary: true }, secret: text, lastNoticeAt: nullable(moment), heardPayees: { ...json, default: [] } },
+  columns: {
+    orgId: { ...uuid, primary: true },
+    secret: text,
+    lastNoticeAt: nullable(moment),
+    heardPayees: { ...json, default: [] },
+  },
   relations: { organisation: belongsTo('Organisation', 'orgId') },
 });

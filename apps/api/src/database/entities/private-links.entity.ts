@@ -21,7 +21,12 @@ interface PrivateLinkRow {
 export const PrivateLinkEntity = new EntitySchema<PrivateLinkRow>({
   name: 'PrivateLink',
   tableName: 'private_links',
-  columns: { secret: { ...text, primary: true }, employeeId: nullable(uuid), siteId: nullable(uuid), tenantId: nullable(uuid) },
+  columns: {
+    secret: { ...text, primary: true },
+    employeeId: nullable(uuid),
+    siteId: nullable(uuid),
+    tenantId: nullable(uuid),
+  },
   relations: {
     employee: belongsTo('Employee', 'employeeId', 'CASCADE'),
     site: belongsTo('Site', 'siteId', 'CASCADE'),

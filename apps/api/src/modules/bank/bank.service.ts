@@ -14,7 +14,10 @@ export const newConnection = (orgId: string): BankConnectionRow => ({
   heardPayees: [],
 });
 
-const describe = ({ settings }: Context, { orgId, secret, lastNoticeAt }: BankConnectionRow): BankConnection => ({
+const describe = (
+  { settings }: Context,
+  { orgId, secret, lastNoticeAt }: BankConnectionRow,
+): BankConnection => ({
   secret,
   lastNoticeAt,
   url: settings.PUBLIC_URL + endpointPath(bankEndpoints.notify, { id: orgId }),

@@ -48,7 +48,9 @@ function requireKnownZones(zones: string[], capacities: SiteInput['capacities'])
 
 /** A capacity goes with its zone, unless a new name was typed over that zone's and no other zone moved. */
 function carryCapacities({ zones: before, capacities = [] }: Site, zones: string[]) {
-  const isInPlace = zones.length >= before.length && before.every((zone, row) => zones[row] === zone || !zones.includes(zone));
+  const isInPlace =
+    zones.length >= before.length &&
+    before.every((zone, row) => zones[row] === zone || !zones.includes(zone));
   return capacities.flatMap(({ zone, spaces }) => {
     const name = isInPlace ? zones[before.indexOf(zone)] : zones.find((kept) => kept === zone);
     return name ? { zone: name, spaces } : [];

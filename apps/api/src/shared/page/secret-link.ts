@@ -12,6 +12,7 @@ export const newLinkSecret = () => randomBytes(16).toString('base64url');
 /** Counts a request for the page at a secret link, and gives the reason if its secret is not to be looked up. */
 export async function turnAway(context: Context, secret: string, address: string) {
   if (!ticketSecret.safeParse(secret).success) return 'ended';
-  const isAllowed = (await addressLimit.allows(context, address)) && (await linkLimit.allows(context, secret));
+  const isAllowed =
+    (await addressLimit.allows(context, address)) && (await linkLimit.allows(context, secret));
   return isAllowed ? null : 'busy';
 }

@@ -24,22 +24,26 @@ export function QueueBars({ queue, start }: QueueBarsProps) {
     { name: 'atDesk', tone: 'success', cars: atDesk, detail: ({ plate }: Vehicle) => plate },
   ] as const;
 
-  return <View>{bars.map(
-    ({ name, tone, cars, detail }) =>
-      cars[0] && (
-        <View key={name} style={[styles.bar, { borderLeftColor: tints[tone].solid }]}>
-          <View style={styles.words}>
-            <Text variant="label" numberOfLines={1}>
-              {joined([t('vehicle.token', { token: cars[0].token }), detail(cars[0])])}
-            </Text>
-            <Text variant="caption" colour={tone} numberOfLines={1}>
-              {t(`checkOut.queue.${name}`, { count: cars.length })}
-            </Text>
-          </View>
-          <NextStep key={cars[0].id} vehicle={cars[0]} start={start} place={String(atDesk.length > 0)} />
-        </View>
-      ),
-  )}</View>;
+  return (
+    <View>
+      {bars.map(
+        ({ name, tone, cars, detail }) =>
+          cars[0] && (
+            <View key={name} style={[styles.bar, { borderLeftColor: tints[tone].solid }]}>
+              <View style={styles.words}>
+                <Text variant="label" numberOfLines={1}>
+                  {joined([t('vehicle.token', { token: cars[0].token }), detail(cars[0])])}
+                </Text>
+                <Text variant="caption" colour={tone} numberOfLines={1}>
+                  {t(`checkOut.queue.${name}`, { count: cars.length })}
+                </Text>
+              </View>
+              <NextStep key={cars[0].id} vehicle={cars[0]} start={start} place={String(atDesk.length > 0)} />
+            </View>
+          ),
+      )}
+    </View>
+  );
 }
 
 const useStyles = makeStyles(({ colours, space }) => ({

@@ -19,7 +19,8 @@ export function TenantLinks({ tenant }: { tenant: Tenant }) {
   return (
     <>
       <PrivateLinkRow kind="tenantLink" id={tenant.id} name={tenant.name} />
-{others.length > 0 && (<Card divided>
+      {others.length > 0 && (
+        <Card divided>
           <ListRow
             icon="git-merge-outline"
             tone="indigo"
@@ -28,7 +29,8 @@ export function TenantLinks({ tenant }: { tenant: Tenant }) {
             disabled={isMerging}
             onPress={() => setIsPicking(true)}
           />
-</Card>)}
+        </Card>
+      )}
       <PickerSheet
         open={isPicking}
         onClose={() => setIsPicking(false)}
