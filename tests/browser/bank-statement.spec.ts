@@ -36,10 +36,10 @@ test('a manager clears a day’s QR payments with the statement, and reviews onl
   await button(page, 'Deposit or amount: None').click();
   await page.getByRole('radio', { name: /Received/ }).click();
 
-  await expect(groupOf(page, 'Go to Review')).toContainText('2');
+  await expect(groupOf(page, 'Go to Review')).toContainText('3');
   await expect(page.getByText('The desk entered ₹12.10')).toBeVisible();
   await page.getByRole('switch', { name: /Token T4/ }).click();
-  await expect(groupOf(page, 'Go to Review')).toContainText('1');
+  await expect(groupOf(page, 'Go to Review')).toContainText('2');
   await expectAccessible(page);
   await button(page, 'Confirm 3 payments').click();
 

@@ -31,7 +31,8 @@ export function FindingsScreen({ preview, isStale, children }: FindingsScreenPro
   const accepted = acceptance.preview === preview ? acceptance.rows : new Set<number>();
   const findings = bankStatementFindings(preview, accepted, siteIds);
   const { requests, confirmed, suggestions, missing, strays } = findings;
-  const review = missing.length + strays.length;
+  const differing = preview.corrections.filter(({ row, payment }) => row.amountMinor !== payment.amountMinor);
+  const review = differing.length + missing.length + strays.length;
 
   const applying = useMutation({
     async mutationFn() {
