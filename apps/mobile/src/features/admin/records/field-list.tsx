@@ -49,7 +49,7 @@ export function FieldList<Values extends FieldValues, Output, Name extends Array
         <View key={id} style={styles.row}>
           <View style={styles.fields}>
             {props.fieldsOf(index).map((field, place) => (
-              <FormField key={place} {...field} control={control} hideLabel style={styles.field} />
+              <FormField key={place} {...field} control={control} hideLabel style={place === 0 ? styles.words : styles.figure} />
             ))}
           </View>
           <IconButton
@@ -78,6 +78,7 @@ export function FieldList<Values extends FieldValues, Output, Name extends Array
 const useStyles = makeStyles(({ size, space, textScale }) => ({
   row: { flexDirection: 'row', gap: space.xs, marginBottom: space.xs },
   fields: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: space.xs, rowGap: space.xxs },
-  field: { flexGrow: 1, flexBasis: 120 * textScale },
+  words: { flexGrow: 1, flexBasis: 132 * textScale },
+  figure: { flexGrow: 1, flexBasis: 108 * textScale },
   remove: { height: size.control, marginHorizontal: -space.xs },
 }));
