@@ -1,9 +1,11 @@
+import { addMs, MINUTE_MS } from '@keystand/shared';
 import { standardTariff } from '../../dev/demo/tariff';
 import { entry, fillIn, openAdmin } from '../support/admin';
 import { expect, expectAccessible, test } from '../support/browser';
 import { fieldOf } from '../support/claim';
 import { dataOf } from '../support/client';
 import { button, moreAction, sheetOf } from '../support/desk';
+import { printedPage } from '../support/payment-screen';
 import { connectBank, flagsOn } from '../support/payments';
 import { createStand } from '../support/stand';
 
@@ -113,6 +115,9 @@ test('with no signal, a car is moved to a flat-price service and paid for; it le
   await button(page, 'Confirm cash').click();
   await expect(page.getByText('Paid in advance', { exact: true }).filter({ visible: true })).toBeVisible();
   await expect(page.getByText('₹2.90')).toBeVisible();
+  await button(page, 'Print').click();
+  await expect(printedPage(page)).toContainText(/Payment slip.*Paid in cash\s*₹12\.10/s);
+  await expect(printedPage(page)).not.toContainText('Refund');
   await page.context().setOffline(false);
   await expect.poll(() => stand.read(car)).toMatchObject({ state: 'parked', paidMinor: 1210 });
 
@@ -142,4 +147,23 @@ test('paying in advance: a QR is followed until the bank confirms it, and a seco
   await button(page, 'Cash').click();
   await dataOf(stand.payCash(twice, { receivedMinor: 1210 }, stand.manager));
   await expect(page.getByRole('alert')).toContainText('Already paid');
+});
+
+test('with no signal, the wait for the car is free, and the server agrees', async ({ server, phoneOf }) => {
+  const stand = await createStand(server, { tariff: { freeWait: true } });
+  let car = await stand.vehicleIn('claimed', { minutesAgo: 70 });
+  const occurredAt = addMs(car.claimedAt, 40 * MINUTE_MS);
+  car = await dataOf(stand.move(car, 'in_route', { driverId: stand.driver.id, occurredAt }));
+  car = await dataOf(stand.move(car, 'parked', { location: 'A', bay: '7', occurredAt }));
+  await stand.arrive(await dataOf(stand.move(car, 'release_requested', { occurredAt })));
+  const page = await phoneOf(stand.supervisor);
+  await page.goto(`/app/vehicle/${car.id}/payment`);
+  await expect(page.getByText('of waiting is free')).toBeVisible();
+
+  await page.context().setOffline(true);
+  await button(page, 'Exact cash').click();
+  await expect(group(page, 'Time charged')).toBeVisible();
+  await page.context().setOffline(false);
+  await expect.poll(() => stand.read(car)).toMatchObject({ totalMinor: 550, paidMinor: 550 });
+  expect(await flagsOn(stand, car)).toEqual([]);
 });

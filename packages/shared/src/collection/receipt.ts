@@ -19,7 +19,6 @@ import { paperRow as row } from './paper';
 import type { SalesPaper } from './sales-paper';
 
 export interface ReceiptFacts extends Wording {
-  /** A vehicle that has been handed over. */
   vehicle: Vehicle;
   ledger: Ledger;
   /** None until the server has numbered its receipt, and none where the guest was charged nothing. */
@@ -126,7 +125,10 @@ export function receiptRows(facts: ReceiptFacts) {
         ]
       : [],
     charge: [
-      ...row(t('terms.charge.duration'), formatMinutes(bill.minutes)),
+      ...row(
+        t(vehicle.tariff.freeWait ? 'prices.timeCharged' : 'terms.charge.duration'),
+        formatMinutes(bill.minutes),
+      ),
       ...row(t('terms.charge.fee'), money(price.feeMinor)),
       ...row(
         t('receipt.tax', { rate: vehicle.tariff.taxRatePct.toLocaleString(locale) }),
@@ -174,5 +176,19 @@ export function receiptPaper(facts: ReceiptFacts): SalesPaper {
     name: `${t(isDue ? 'tax.slip' : 'receipt.title')} ${stayReference(vehicle.id)}`,
     groups,
     note: isDue && t('tax.slipNote'),
+  };
+}
+
+/** What a guest who pays on arrival takes away. Nothing is charged until the handover, so it shows only the money. */
+export function advanceSlip(facts: Omit<ReceiptFacts, 'documents'>): SalesPaper {
+  const unissued = { ...facts, documents: [], forGuest: true };
+  const { stay, payment } = receiptRows(unissued);
+  const t = translator(facts.language);
+  return {
+    ...receiptPaper(unissued),
+    title: t('tax.slip'),
+    name: `${t('tax.slip')} ${stayReference(facts.vehicle.id)}`,
+    groups: [stay, payment],
+    note: t('prices.advance.slipNote'),
   };
 }

@@ -2,11 +2,11 @@ import { documentPaper, standingSale, sumCharges, type TaxDocument } from '@keys
 import { useState } from 'react';
 import { Card } from '@/components/card';
 import { ListRow } from '@/components/list-row';
+import { PrintButtons } from '@/components/print-buttons';
 import { Section } from '@/components/section';
 import { Sheet } from '@/components/sheet';
 import { useTranslation } from '@/lib/i18n';
 import { useFormat } from '@/lib/use-format';
-import { PrintButtons } from './print-buttons';
 import { ReceiptCard } from './receipt-card';
 
 /** A stay's notes and vouchers, and any receipt that was replaced. Each opens to be printed. */

@@ -14,6 +14,7 @@ import { Button } from '@/components/button';
 import { Card } from '@/components/card';
 import { IconCircle } from '@/components/icon-circle';
 import { Notice } from '@/components/notice';
+import { PrintButtons } from '@/components/print-buttons';
 import { Screen } from '@/components/screen';
 import { TapShield } from '@/components/tap-shield';
 import { Text } from '@/components/text';
@@ -29,7 +30,6 @@ import { BalanceNotice } from './balance-notice';
 import { BuyerSheet } from './buyer-sheet';
 import { Exits } from './exits';
 import { OtherDocuments } from './other-documents';
-import { PrintButtons } from './print-buttons';
 import { ReceiptCard } from './receipt-card';
 import { useCorrections } from './use-corrections';
 

@@ -66,7 +66,9 @@ export const prices = defineMessages({
     freeWait: '{{time}} of waiting is free',
     continued:
       'A linked stay keeps the photos and the guest’s ticket. The flat price covers it, so there is no more to pay.',
+    timeCharged: 'Time charged',
     advance: {
+      slipNote: 'Paid in advance. The receipt is issued when the car is collected.',
       hint: 'The price is fixed, so it can be paid now. The car stays on site.',
       paid: 'Paid in advance',
       paidHint: 'The car stays on site. When the guest returns, request its release and hand it over.',
@@ -139,7 +141,9 @@ export const prices = defineMessages({
     freeWait: '{{time}} de espera gratis',
     continued:
       'Una estancia enlazada conserva las fotos y el tique del cliente. El precio fijo la cubre: no hay nada más que pagar.',
+    timeCharged: 'Tiempo cobrado',
     advance: {
+      slipNote: 'Pagado por adelantado. El recibo se emite al recoger el vehículo.',
       hint: 'El precio es fijo y se puede pagar ya. El vehículo sigue en la sede.',
       paid: 'Pagado por adelantado',
       paidHint: 'El vehículo sigue en la sede. Cuando vuelva el cliente, solicita la salida y entrégalo.',

@@ -49,7 +49,13 @@ export function FieldList<Values extends FieldValues, Output, Name extends Array
         <View key={id} style={styles.row}>
           <View style={styles.fields}>
             {props.fieldsOf(index).map((field, place) => (
-              <FormField key={place} {...field} control={control} hideLabel style={place === 0 ? styles.words : styles.figure} />
+              <FormField
+                key={place}
+                {...field}
+                control={control}
+                hideLabel
+                style={place === 0 ? styles.words : styles.figure}
+              />
             ))}
           </View>
           <IconButton

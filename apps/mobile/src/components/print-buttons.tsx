@@ -1,13 +1,13 @@
 import { Html, html, salesHtml, type SalesPaper } from '@keystand/shared';
 import { toString as renderQrCode } from 'qrcode';
 import { View } from 'react-native';
-import { Button } from '@/components/button';
 import { serverNow } from '@/lib/api';
 import { useTranslation } from '@/lib/i18n';
 import { printHtml, shareHtmlAsPdf } from '@/lib/print';
 import { toast } from '@/lib/toast';
 import { useFormat } from '@/lib/use-format';
 import { makeStyles } from '@/theme';
+import { Button } from './button';
 
 interface PrintButtonsProps {
   paper: SalesPaper;
