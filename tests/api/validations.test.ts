@@ -276,6 +276,15 @@ describe('the monthly limit', () => {
     await dataOf(validate(stand.supervisor, await owing1210(stand), tenant));
   });
 
+  test('flags a stay that was validated within it and ends beyond it', async () => {
+    const { id: tenantId } = await addTenant(stand, { monthlyLimitMinor: 2000 });
+    const cars = await Promise.all([1, 2].map(() => stand.vehicleIn('release_requested', { tenantId })));
+    wait(130);
+    for (const car of cars) await dataOf(handOver(stand, car));
+    expect(await flagsOn(stand, cars[0])).toEqual([]);
+    expect(await flagsOn(stand, cars[1])).toEqual(['tenant_over_limit 2420 for 2000']);
+  });
+
   test('refuses online, flags offline, and starts again with the site’s month', async () => {
     const { validation, ...first } = await validated({ monthlyLimitMinor: 2000 });
     const tenant = { id: validation.tenantId };

@@ -18,6 +18,7 @@ import { flagLateHandover } from './leak-checks.repository';
 import type { Origin } from './origin';
 import { type Decision, saveOutcome } from './outcomes.repository';
 import { type CommandResult, repeatAnswer } from './repeats';
+import { flagOverrun } from './sponsors.service';
 
 export function canTakeJob(driverId: string | null | undefined, driver: NamedDriver | null) {
   if (driverId && !driver) throw new Refusal('not_found');
@@ -85,7 +86,8 @@ export async function changeVehicle(
       driverAssignable: canTakeJob(driverId, setup.driver),
     });
     if (!decision) return { vehicle, paymentId: null };
-    const flagged = flagSwitchedOff({ ...decision, flags: [...decision.flags, ...lateFlags] }, setup);
+    const { flags } = await flagOverrun(manager, decision);
+    const flagged = flagSwitchedOff({ ...decision, flags: [...flags, ...lateFlags] }, setup);
     const saved = await saveChange(manager, flagged, { before: vehicle, origin, now: context.clock.now() });
     if (saved) return saved;
   }

@@ -11,6 +11,7 @@ import {
   visitorSponsor,
 } from '@keystand/shared';
 import type { EntityManager } from 'typeorm';
+import { FlagEntity } from '../../database/entities/flags.entity';
 import { TenantEntity, type TenantRow } from '../../database/entities/tenants.entity';
 import { setupsAt } from '../past-setups/past-setups.repository';
 import { lockLimit, readCommitments } from './validations.repository';
@@ -45,6 +46,14 @@ export async function sponsorOfEmployee(
   return employer.siteIds.includes(siteId) ? employerSponsor(employer) : null;
 }
 
+const flagIfOver = (outcome: Outcome, { name }: TenantRow, amountMinor: number, limitMinor: number) =>
+  flagIf(amountMinor > limitMinor, outcome, {
+    kind: 'tenant_over_limit',
+    amountMinor,
+    expectedMinor: limitMinor,
+    detail: { tenantName: name },
+  });
+
 async function holdToLimit(
   manager: EntityManager,
   validated: Outcome,
@@ -61,14 +70,23 @@ async function holdToLimit(
   const { billedMinor, open } = await readCommitments(manager, payerId, stamp.at);
   const stays = [vehicle, ...open.filter(({ id }) => id !== vehicle.id)];
   const amountMinor = billedMinor + sumBy(stays, (stay) => reservedMinor(stay, stamp.at));
-  const isOver = amountMinor > limitMinor;
-  if (isOver && !offline) throw new Refusal('tenant_limit_reached');
-  return flagIf(isOver, validated, {
-    kind: 'tenant_over_limit',
-    amountMinor,
-    expectedMinor: limitMinor,
-    detail: { tenantName: tenant.name },
-  });
+  if (amountMinor > limitMinor && !offline) throw new Refusal('tenant_limit_reached');
+  return flagIfOver(validated, tenant, amountMinor, limitMinor);
+}
+
+/** A cover of all has no bound, so a stay that was validated within the limit may end beyond it. */
+export async function flagOverrun(manager: EntityManager, outcome: Outcome) {
+  const { id: vehicleId, validation } = outcome.vehicle;
+  const charge = outcome.lines.find(({ kind, payer }) => kind === 'parking' && payer === 'tenant');
+  if (!charge || validation?.cover.kind !== 'all' || validation.by === 'employer') return outcome;
+
+  const find = (id: string) => manager.findOneByOrFail(TenantEntity, { id });
+  const named = await find(validation.tenantId);
+  const payer = named.mergedInto ? await find(named.mergedInto) : named;
+  if (!payer.monthlyLimitMinor || (await manager.existsBy(FlagEntity, { vehicleId, kind: 'tenant_over_limit' })))
+    return outcome;
+  const { billedMinor } = await readCommitments(manager, payer.id, charge.at);
+  return flagIfOver(outcome, payer, billedMinor + validation.billedMinor, payer.monthlyLimitMinor);
 }
 
 /**

@@ -77,7 +77,7 @@ export const review = defineMessages({
       sent_for_author: '{{name}} sent a step that a colleague had left waiting on the phone.',
       left_site: '{{name}} did this with no signal, and no longer worked at the site when it arrived.',
       tenant_over_limit:
-        '{{name}} validated this with no signal. It took the tenant’s month to {{amount}}, past its limit of {{expected}}.',
+        'This stay took the tenant’s month to {{amount}}, past its limit of {{expected}}. It ran long, or was validated with no signal.',
       validation_refused:
         '{{name}} validated this with no signal, which the tenant’s terms did not allow. The tenant is not billed.',
       validation_queried:
@@ -168,7 +168,7 @@ export const review = defineMessages({
       float_changed:
         'La caja de {{name}} se cerró con un fondo de {{amount}}. El último cierre tenía {{expected}}.',
       tenant_over_limit:
-        '{{name}} validó esto sin señal. El mes del inquilino llegó a {{amount}}, por encima de su límite de {{expected}}.',
+        'Con esta estancia el mes del inquilino llegó a {{amount}}, por encima de su límite de {{expected}}. Se alargó, o se validó sin señal.',
       validation_refused:
         '{{name}} validó esto sin señal, y las condiciones del inquilino no lo permitían. No se le cobra al inquilino.',
       validation_queried:
