@@ -97,10 +97,35 @@ test('a second car pays the ordinary rate, even after the first has left, and th
   const second = await stand.vehicleIn('parked', stand.eva);
   expect(second.pass).toMatchObject({ until: null, inUseBy: first.token });
   goTo('02-16 12:10');
-  await stand.leave(first);
+  await stand.arrive(await stand.leave(first));
   const third = await stand.vehicleIn('parked', stand.eva);
   goTo('02-16 15:00');
   expect([await stand.owes(second), await stand.owes(third)]).toEqual([220, 0]);
+});
+
+test.each([
+  ['12:10', 0],
+  ['17:00', 220],
+])('a car that is handed over at noon, and fetched at %s, leaves a second to pay %i', async (time, owed) => {
+  const stand = await tower();
+  await addPass(stand, { ...february, employeeId: stand.employeeId });
+  const parked = await stand.vehicleIn('parked', stand.eva);
+  goTo('02-16 12:00');
+  const first = await stand.leave(parked);
+  const second = await stand.vehicleIn('parked', stand.eva);
+  expect(second.pass).toMatchObject({ until: null, inUseBy: first.token });
+  goTo(`02-16 ${time}`);
+  await stand.arrive(first);
+  goTo('02-16 18:00');
+  expect(await stand.owes(second)).toBe(owed);
+});
+
+test('a car that comes back has the pass, though nobody marked it as at the desk', async () => {
+  const stand = await tower();
+  await addPass(stand, { ...february, employeeId: stand.employeeId });
+  await stand.leave(await stand.vehicleIn('parked', { ...stand.eva, plate }));
+  goTo('02-17 09:00');
+  expect((await stand.vehicleIn('claimed', { ...stand.eva, plate })).pass.inUseBy).toBeNull();
 });
 
 test('of eight desks at once, one gets the pass, and the database refuses a second', async () => {

@@ -12,18 +12,29 @@ export const LAPSE_SHOWN_MS = 31 * DAY_MS;
 export type Arrival = Pick<Vehicle, 'plate' | 'employeeId' | 'claimedAt'> & { id?: string };
 export type PassUser = Pick<
   Vehicle,
-  'id' | 'token' | 'pass' | 'claimedAt' | 'parkedAt' | 'handedOverAt' | 'continuedAs'
+  'id' | 'token' | 'plate' | 'pass' | 'claimedAt' | 'parkedAt' | 'handedOverAt' | 'stillToArrive' | 'atDeskAt' | 'continuedAs'
 >;
 
+/** A holder who changes cars at the desk has this long to be brought the one that they leave in. */
+const SWAP_MS = 30 * MINUTE_MS;
+
+/** Paid is not gone: a car is on site until it reaches the desk, unless it is the very car that arrives. */
+const isStillHere = ({ plate, stillToArrive, atDeskAt }: PassUser, car: Arrival) =>
+  foldPlate(plate) !== foldPlate(car.plate) &&
+  (stillToArrive || (atDeskAt ?? '') > addMs(car.claimedAt, SWAP_MS));
+
 /** A claim that ended with its car never parked used no pass, and a continued stay's use goes on as the later one's. */
-function usesAfter({ pass, parkedAt, handedOverAt, continuedAs }: PassUser, current: HeldPass, at: string) {
+function usesAfter(stay: PassUser, current: HeldPass, car: Arrival) {
+  const { pass, parkedAt, handedOverAt, continuedAs } = stay;
+  const at = car.claimedAt;
   if (!pass?.until || continuedAs) return false;
-  if (handedOverAt) return parkedAt !== null && earliest(pass.until, handedOverAt) > at;
+  if (handedOverAt) return parkedAt !== null && pass.until > at && (handedOverAt > at || isStillHere(stay, car));
   return pass.until > at || (pass.id === current.id && !pass.inUseBy);
 }
 
 /** `own` are the passes of one plate or one employee. Those that follow on without a gap count as one. */
-function standingUnder(own: HeldPass[], { id, claimedAt }: Arrival, stays: readonly PassUser[]): StayPass[] {
+function standingUnder(own: HeldPass[], car: Arrival, stays: readonly PassUser[]): StayPass[] {
+  const { id, claimedAt } = car;
   const inOrder = own
     .filter(({ startsAt, endsAt }) => startsAt < endsAt)
     .sort((a, b) => a.endsAt.localeCompare(b.endsAt));
@@ -38,7 +49,7 @@ function standingUnder(own: HeldPass[], { id, claimedAt }: Arrival, stays: reado
   );
   const [rival] = stays
     .filter((stay) => stay.id !== id && own.some((pass) => pass.id === stay.pass?.id))
-    .filter((stay) => usesAfter(stay, current, claimedAt))
+    .filter((stay) => usesAfter(stay, current, car))
     .sort((a, b) => a.claimedAt.localeCompare(b.claimedAt));
   if (!rival) return [{ ...found, lastDay, until: endsAt }];
   // A claim that syncs late has the pass until the car that got it first had arrived.

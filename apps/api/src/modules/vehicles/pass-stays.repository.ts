@@ -1,5 +1,6 @@
 import { type Arrival, foldPlate, type HeldPass, type PassUser } from '@keystand/shared';
 import type { EntityManager } from 'typeorm';
+import { IS_ON_BOARD } from '../../database/entities/vehicles.entity';
 import { queryPrepared } from '../../database/prepared';
 import { isoText } from '../../database/sql';
 import { DATED_PASSES } from '../ledger/pass-lines.repository';
@@ -12,15 +13,22 @@ export const heldPasses = (condition: string) => `
     ("endsAt" AT TIME ZONE timezone - interval '1 second')::date AS "lastDay"
   FROM (${DATED_PASSES}) pass WHERE "siteId" = $1 AND ${condition}`;
 
-// Open and finished stays have an index each.
+// Each has an index of its own. Only an employee's pass is for two plates, and so can be held by a car that is fetched late.
+const ON_SITE_SINCE = [
+  IS_ON_BOARD,
+  '"handedOverAt" > $4',
+  `"employeeId" = $3 AND "claimedAt" > $4::timestamptz - interval '31 days' AND "atDeskAt" > $4`,
+];
+
 const users = (condition: string) => `
-  SELECT id, token, pass, "continuedAs", ${asText('claimedAt', 'parkedAt', 'handedOverAt')} FROM vehicles
-  WHERE EXISTS (SELECT FROM own) AND "siteId" = $1 AND ${condition} AND pass ->> 'id' IN (SELECT id::text FROM own)`;
+  SELECT id, token, plate, pass, "continuedAs", "stillToArrive",
+    ${asText('claimedAt', 'parkedAt', 'handedOverAt', 'atDeskAt')} FROM vehicles
+  WHERE EXISTS (SELECT FROM own) AND "siteId" = $1 AND (${condition}) AND pass ->> 'id' IN (SELECT id::text FROM own)`;
 
 const PASS_FACTS = `
   WITH own AS (${heldPasses('"plateKey" = $2')} UNION ALL ${heldPasses('"employeeId" = $3')})
   SELECT ARRAY(SELECT to_json(own) FROM own) AS passes, ARRAY(
-    SELECT to_json(stay) FROM (${users('"handedOverAt" IS NULL')} UNION ALL ${users('"handedOverAt" > $4')}) stay
+    SELECT to_json(stay) FROM (${ON_SITE_SINCE.map(users).join(' UNION ALL ')}) stay
   ) AS stays`;
 
 /** The passes of a car's plate and of its employee, and the stays that have been under them since it arrived. */
