@@ -1,8 +1,10 @@
 import { backUp } from '../support/backup';
 import { dataOf } from '../support/client';
 import { serverForFile } from '../support/jest-server';
+import { flagsOn } from '../support/payments';
 import { signInByMail } from '../support/sign-in';
 import { createStand } from '../support/stand';
+import { addTenant, receptionPath } from '../support/tenants';
 import { startPhone } from './phone';
 
 const server = serverForFile();
@@ -210,3 +212,23 @@ test('a phone that was signed out on purpose keeps nothing, and another user is 
   expect(lostOn(await signIn(shared, stand.manager))).toEqual([]);
   expect(lostOn(await signIn(shared, stand.supervisor))).toHaveLength(1);
 });
+
+test.each([
+  [true, { billedMinor: 880 }, []],
+  [false, null, ['offline_cash_differs 330 for 1210', 'validation_refused null']],
+])(
+  'a reception’s lost validation comes back on the desk’s word, where that counts: %s',
+  async (deskMayValidate, validation, flags) => {
+    const tenant = await addTenant(stand, { deskMayValidate, visitorCover: { kind: 'minutes', minutes: 120 } });
+    const link = server.url + (await receptionPath(stand, tenant));
+    restoreBackup = await backUp(server);
+    const car = await stand.arrive(await owing());
+    await fetch(link, { method: 'POST', body: new URLSearchParams({ token: car.token, plate: car.plate }) });
+    const phone = await phoneOf(stand.supervisor);
+    await phone.takeCash(car);
+    await restore(phone);
+    await sendAll(phone);
+    expect(await stand.read(car)).toMatchObject({ state: 'handed_over', paidMinor: 330, validation });
+    expect(await flagsOn(stand, car)).toEqual(flags);
+  },
+);
