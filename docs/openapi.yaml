@@ -2182,6 +2182,12 @@ components:
             maxItems: 5
             description: id, employeeCode, name, company and the badge’s hash
           description: Added or changed
+        unverifiedIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          description: Those of these entries that no manager or roster has vouched for
         removedIds:
           type: array
           items:
@@ -2191,6 +2197,7 @@ components:
         - revision
         - whole
         - entries
+        - unverifiedIds
         - removedIds
     Pass:
       type: object

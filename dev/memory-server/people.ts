@@ -61,6 +61,7 @@ export function servePeople(serve: Serve, memory: Memory) {
   serve(employeeEndpoints.directory, () => ({
     revision: employees.length,
     whole: true,
+    unverifiedIds: employees.filter(({ verified }) => !verified).map(({ id }) => id),
     removedIds: [],
     entries: employees.map(({ id, employeeCode, name, company, orgId, qrPayload }): DirectoryEntry => [
       id,

@@ -219,7 +219,10 @@ test.each([
 ])(
   'a reception’s lost validation comes back on the desk’s word, where that counts: %s',
   async (deskMayValidate, validation, flags) => {
-    const tenant = await addTenant(stand, { deskMayValidate, visitorCover: { kind: 'minutes', minutes: 120 } });
+    const tenant = await addTenant(stand, {
+      deskMayValidate,
+      visitorCover: { kind: 'minutes', minutes: 120 },
+    });
     const link = server.url + (await receptionPath(stand, tenant));
     restoreBackup = await backUp(server);
     const car = await stand.arrive(await owing());

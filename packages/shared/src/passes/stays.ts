@@ -12,7 +12,16 @@ export const LAPSE_SHOWN_MS = 31 * DAY_MS;
 export type Arrival = Pick<Vehicle, 'plate' | 'employeeId' | 'claimedAt'> & { id?: string };
 export type PassUser = Pick<
   Vehicle,
-  'id' | 'token' | 'plate' | 'pass' | 'claimedAt' | 'parkedAt' | 'handedOverAt' | 'stillToArrive' | 'atDeskAt' | 'continuedAs'
+  | 'id'
+  | 'token'
+  | 'plate'
+  | 'pass'
+  | 'claimedAt'
+  | 'parkedAt'
+  | 'handedOverAt'
+  | 'stillToArrive'
+  | 'atDeskAt'
+  | 'continuedAs'
 >;
 
 /** A holder who changes cars at the desk has this long to be brought the one that they leave in. */
@@ -28,7 +37,8 @@ function usesAfter(stay: PassUser, current: HeldPass, car: Arrival) {
   const { pass, parkedAt, handedOverAt, continuedAs } = stay;
   const at = car.claimedAt;
   if (!pass?.until || continuedAs) return false;
-  if (handedOverAt) return parkedAt !== null && pass.until > at && (handedOverAt > at || isStillHere(stay, car));
+  if (handedOverAt)
+    return parkedAt !== null && pass.until > at && (handedOverAt > at || isStillHere(stay, car));
   return pass.until > at || (pass.id === current.id && !pass.inUseBy);
 }
 

@@ -13,17 +13,19 @@ const readDirectory = ({ db }: Context, orgId: string, since: number) =>
     const whole = since > revision || (since === 0 && revision > 0);
     // Each batch's entries are kept as JSON, which takes a fraction of their room as objects.
     const written: string[] = [];
+    const unverifiedIds: string[] = [];
     const removedIds: string[] = [];
     for await (const batch of employeeBatches(snapshot, orgId, whole ? 0 : since)) {
       const entries: DirectoryEntry[] = [];
-      for (const { id, employeeCode, name, company, qrPayload, archivedAt } of batch) {
+      for (const { id, employeeCode, name, company, qrPayload, verified, archivedAt } of batch) {
+        if (!verified && !archivedAt) unverifiedIds.push(id);
         if (archivedAt) removedIds.push(id);
         else entries.push([id, employeeCode, name, company, badgeHash(orgId, qrPayload, sha256)]);
       }
       if (entries.length > 0) written.push(JSON.stringify(entries).slice(1, -1));
     }
     return new JsonText(
-      `{"revision":${revision},"whole":${whole},"entries":[${written.join()}],"removedIds":${JSON.stringify(removedIds)}}`,
+      `{"revision":${revision},"whole":${whole},"entries":[${written.join()}],"unverifiedIds":${JSON.stringify(unverifiedIds)},"removedIds":${JSON.stringify(removedIds)}}`,
     );
   });
 

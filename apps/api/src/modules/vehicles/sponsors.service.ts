@@ -83,7 +83,10 @@ export async function flagOverrun(manager: EntityManager, outcome: Outcome) {
   const find = (id: string) => manager.findOneByOrFail(TenantEntity, { id });
   const named = await find(validation.tenantId);
   const payer = named.mergedInto ? await find(named.mergedInto) : named;
-  if (!payer.monthlyLimitMinor || (await manager.existsBy(FlagEntity, { vehicleId, kind: 'tenant_over_limit' })))
+  if (
+    !payer.monthlyLimitMinor ||
+    (await manager.existsBy(FlagEntity, { vehicleId, kind: 'tenant_over_limit' }))
+  )
     return outcome;
   const { billedMinor } = await readCommitments(manager, payer.id, charge.at);
   return flagIfOver(outcome, payer, billedMinor + validation.billedMinor, payer.monthlyLimitMinor);

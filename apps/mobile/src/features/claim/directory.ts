@@ -4,7 +4,6 @@ import {
   coalesced,
   employeeCodeKey,
   employeeEndpoints,
-  emptyDirectory,
   indexBy,
   updateDirectory,
   type Directory,
@@ -12,11 +11,9 @@ import {
 } from '@keystand/shared';
 import { useQuery } from '@tanstack/react-query';
 import { api, hasCode } from '@/lib/api';
+import { directoryOf } from '@/lib/directory';
 import { useSession } from '@/lib/session';
-import { storedQuery } from '@/lib/storage';
 import type { KnownEmployee } from './claim-values';
-
-const directoryOf = (orgId: string) => storedQuery<Directory>(`directory-${orgId}`, emptyDirectory);
 
 export const useDirectoryEntries = (orgId: string) =>
   useQuery(directoryOf(orgId).options).data?.entries ?? [];
@@ -31,8 +28,8 @@ export const refreshDirectory = coalesced(async () => {
 
 async function loadChanges(orgId: string) {
   const directory = directoryOf(orgId);
-  const { revision } = await directory.read();
-  const changes = await api(employeeEndpoints.directory, { query: { since: revision } });
+  const { revision, unverifiedIds } = await directory.read();
+  const changes = await api(employeeEndpoints.directory, { query: { since: unverifiedIds ? revision : 0 } });
   await directory.update((stored) => updateDirectory(stored, changes));
 }
 
