@@ -7,13 +7,9 @@ import { KeyCheckEntity } from '../../apps/api/src/database/entities/key-checks.
 export const addDemoKeyChecks = (db: EntityManager, siteId: string, checkedBy: string, now: string) =>
   db.insert(
     KeyCheckEntity,
-    [3, 11, 8].map((found, shift) => ({
-      id: randomUUID(),
-      siteId,
-      checkedBy,
-      finishedAt: addMs(now, (-(shift + 1) * DAY_MS) / 3),
-      found,
-      missing: 0,
-      extra: 0,
-    })),
+    [3, 11, 8].map((found, shift) => {
+      const check = { id: randomUUID(), finishedAt: addMs(now, (-(shift + 1) * DAY_MS) / 3) };
+      const report = { ...check, startedAt: check.finishedAt, found: [], missing: [], extra: [] };
+      return { ...check, siteId, checkedBy, report, found, missing: 0, extra: 0 };
+    }),
   );

@@ -109,8 +109,8 @@ describe('a parked car handed over within the grace, for cash to be taken later'
     later(20);
     expect(await check({ found: [car] })).toMatchObject({ found: 1, extra: 0 });
     later(300);
-    await check({ found: [car] });
-    expect(await review()).toMatchObject(pointsAtIt());
+    expect(await check({ found: [car] })).toMatchObject({ found: 1, extra: 0 });
+    expect(await review()).toMatchObject([{ ...pointsAtIt()[0], kind: 'key_overdue' }]);
   });
 
   test.each([{ token: '12' }, { keyHook: 'h 07' }, { token: '12', keyHook: 'H3' }])(
@@ -176,6 +176,47 @@ test('cars that came and went while the checker was offline raise nothing, and l
   later(90);
   expect(await dataOf(send(offline))).toMatchObject({ found: 3, missing: 1, extra: 0 });
   expect(await review()).toMatchObject([{ kind: 'key_missing', vehicleId: lost.id, at: offline.finishedAt }]);
+});
+
+describe('steps that wait on another phone during a check', () => {
+  const lastCheck = async () => (await dataOf(checker.get(`/sites/${stand.site.id}/key-checks`)))[0];
+  async function leftAt(car, occurredAt) {
+    const released = await dataOf(stand.move(car, 'release_requested', { occurredAt }));
+    await dataOf(stand.move(released, 'handed_over', { occurredAt }));
+    await dataOf(stand.supervisor.post(`/vehicles/${car.id}/fetch`, { status: 'at_desk', occurredAt }));
+  }
+
+  test('withdraw the missing and the extra key that they explain, and no other', async () => {
+    const [left, lost] = [await parked('1'), await parked('2')];
+    later(1);
+    const before = now();
+    later(1);
+    await check({ missing: [left, lost], extra: [{ token: '3' }] });
+    later(1);
+    const after = now();
+    later(1);
+    await leftAt(left, before);
+    await leftAt(lost, after);
+    await stand.vehicleIn('claimed', { token: '3', occurredAt: before });
+
+    expect(await review()).toMatchObject([{ kind: 'key_missing', vehicleId: lost.id }]);
+    expect(await allPages(stand.manager, '/flags', { status: 'closed' })).toMatchObject([
+      { closedBy: null },
+      { closedBy: null },
+    ]);
+    expect(await lastCheck()).toMatchObject({ found: 1, missing: 1, extra: 0 });
+  });
+
+  test('do not hide a key whose car they hand over, nor reopen what a manager has closed', async () => {
+    const [kept, lost] = [await parked('1'), await parked('2')];
+    const before = now();
+    later(1);
+    await check({ found: [kept], missing: [lost] });
+    await dataOf(stand.manager.post(`/flags/${(await review())[0].id}/close`, { note: 'Found' }));
+    later(1);
+    await leftAt(kept, before);
+    expect(await review()).toMatchObject([{ kind: 'key_extra', vehicleId: kept.id, cashierName: 'Sam Okafor' }]);
+  });
 });
 
 test('a key on the wrong hook is neither missing nor extra, but a stranger on its hook is', async () => {

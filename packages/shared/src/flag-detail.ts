@@ -18,6 +18,7 @@ const lasting = {
   reference: z.string().describe('The payment code that the deposit names'),
   providerRef: z.string().describe('The bank’s reference for it'),
   tenantName: z.string(),
+  checkId: id.describe('The key check that raised it'),
   token: z.string().nullable().describe('On an extra key'),
   keyHook: z.string().nullable().describe('Where a key was, or should have been'),
   handedOverAt: z.string().describe('When an extra key’s car was handed over'),

@@ -30,12 +30,15 @@ export const flagKinds = [
   'complaint',
   'key_missing',
   'key_extra',
+  'key_overdue',
   'no_proof',
   'tenant_over_limit',
   'validation_refused',
   'validation_queried',
 ] as const;
 export type FlagKind = (typeof flagKinds)[number];
+
+export const keyFlagKinds: FlagKind[] = ['key_missing', 'key_extra', 'key_overdue'];
 
 /** A mark for the manager to review. It never blocks the desk. */
 export const flagSchema = z.object({
@@ -51,7 +54,7 @@ export const flagSchema = z.object({
   detail: flagDetailSchema.nullable(),
   at: instant,
   closedAt: instant.nullable(),
-  closedBy: id.nullable().describe('Null on a closed flag where the bank’s money settled it'),
+  closedBy: id.nullable().describe('Null on a closed flag where the bank’s money, or a step that synced late, settled it'),
   closingNote: z.string().nullable(),
 });
 export type Flag = z.output<typeof flagSchema>;

@@ -7,12 +7,14 @@ import { rackKey } from './rack';
 /** No queue keeps a guest who has paid waiting for longer. */
 const LONGEST_FETCH_MS = 60 * MINUTE_MS;
 
-/** Whether, by the record, a stay's key had gone with its guest. */
-function hadLeft({ handedOverAt, atDeskAt, stillToArrive, continuedAs }: Vehicle, at: string) {
+/** Whether a stay's key should have gone with its guest: the car has been to the desk, or has had the time to. */
+function wasDueGone({ handedOverAt, atDeskAt, stillToArrive, continuedAs }: Vehicle, at: string) {
   if (!handedOverAt || continuedAs) return false;
   const fetchedAt = stillToArrive ? at : latest(handedOverAt, atDeskAt ?? handedOverAt);
   return earliest(fetchedAt, addMs(handedOverAt, LONGEST_FETCH_MS)) < at;
 }
+
+const wasStillToArrive = ({ stillToArrive, atDeskAt }: Vehicle, at: string) => stillToArrive || (atDeskAt ?? '') > at;
 
 export const isHandover = ({ from, to }: StateEvent) => to === 'handed_over' && from !== to;
 
@@ -26,6 +28,9 @@ const isOnHook = (key: KeyLabel, stay: Vehicle) =>
 /** A key may hang on the wrong hook, so its token decides. */
 export const keyFits = (key: KeyLabel, stay: Vehicle) =>
   !stay.continuedAs && (key.token ? rackKey(key.token) === rackKey(stay.token) : isOnHook(key, stay));
+
+export const bearsOn = ({ found, missing, extra }: KeyCheckInput, stay: Vehicle) =>
+  found.includes(stay.id) || missing.some(({ id }) => id === stay.id) || extra.some((key) => keyFits(key, stay));
 
 interface ExtraKey extends KeyLabel {
   stay?: Vehicle;
@@ -62,26 +67,30 @@ export function judgeKeyCheck(check: KeyCheckInput, stays: Vehicle[], events: St
 
   const ticked = new Set(check.found);
   const unseen = new Set(stays.filter(({ id }) => !ticked.has(id)));
-  const extra: ExtraKey[] = stays
-    .filter((stay) => ticked.has(stay.id) && hadLeft(stay, check.startedAt))
+  const strays: ExtraKey[] = stays
+    .filter((stay) => ticked.has(stay.id) && wasDueGone(stay, check.startedAt))
     .map((stay) => ({ token: stay.token, keyHook: stay.keyHook, stay }));
 
   for (const key of check.extra) {
     const fitting = [...unseen].filter((stay) => keyFits(key, stay) && stay.claimedAt <= key.at);
     // A stranger's key on a missed car's hook does not stand in for that car's.
-    const here = fitting.find((stay) => !hadLeft(stay, key.at) && (key.token || !wasMissed(stay)));
+    const here = fitting.find((stay) => !wasDueGone(stay, key.at) && (key.token || !wasMissed(stay)));
     const stray = likeliestOwner(
       key,
-      fitting.filter((stay) => hadLeft(stay, key.at)),
+      fitting.filter((stay) => wasDueGone(stay, key.at)),
     );
     const owner = here ?? stray.stay;
     if (owner) unseen.delete(owner);
-    if (!here) extra.push(stray);
+    if (!here) strays.push(stray);
   }
 
+  // Paid is not gone: such a key is on the list, and what wants reviewing is the time since its handover.
+  const overdue = strays.filter(({ stay }) => stay && wasStillToArrive(stay, check.startedAt));
+  const extra = strays.filter((key) => !overdue.includes(key));
   return {
     found: stays.length - unseen.size - extra.filter(({ stay }) => stay).length,
     missing: [...unseen].filter(wasMissed),
     extra,
+    overdue,
   };
 }

@@ -1,6 +1,6 @@
-import type { KeyCheck } from '@keystand/shared';
+import type { KeyCheck, KeyCheckInput } from '@keystand/shared';
 import { EntitySchema } from 'typeorm';
-import { integer, moment, uuid } from '../columns';
+import { integer, json, moment, uuid } from '../columns';
 import { relationsFrom } from '../constraints';
 import type { SiteRow } from './sites.entity';
 import type { UserRow } from './users.entity';
@@ -8,6 +8,8 @@ import type { UserRow } from './users.entity';
 const belongsTo = relationsFrom('key_checks');
 
 export interface KeyCheckRow extends Omit<KeyCheck, 'checkedByName'> {
+  /** What the checker sent, kept so that it can be judged again. */
+  report: KeyCheckInput;
   site?: SiteRow;
   checker?: UserRow;
 }
@@ -23,6 +25,7 @@ export const KeyCheckEntity = new EntitySchema<KeyCheckRow>({
     found: integer,
     missing: integer,
     extra: integer,
+    report: json,
   },
   relations: { site: belongsTo('Site', 'siteId', 'CASCADE'), checker: belongsTo('User', 'checkedBy') },
   indices: [{ name: 'key_checks_site', columns: ['siteId', 'finishedAt'] }],

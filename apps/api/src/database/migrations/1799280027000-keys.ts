@@ -12,7 +12,8 @@ export class Keys implements MigrationInterface {
         "finishedAt" timestamptz NOT NULL,
         found integer NOT NULL,
         missing integer NOT NULL,
-        extra integer NOT NULL
+        extra integer NOT NULL,
+        report jsonb NOT NULL
       );
       CREATE INDEX key_checks_site ON key_checks ("siteId", "finishedAt");
       CREATE TABLE replaced_tickets (

@@ -6,7 +6,7 @@ import { readCursor } from '../../shared/paging';
 
 /** Whose doing a flag is about. Recording a guest's complaint, or a stray key, is not causing it. */
 const PARTIES = `array_remove(ARRAY[
-  CASE WHEN flag.kind NOT IN ('complaint', 'key_missing', 'key_extra') THEN flag."byUserId" END, cashier.id,
+  CASE WHEN flag.kind NOT IN ('complaint', 'key_missing', 'key_extra', 'key_overdue') THEN flag."byUserId" END, cashier.id,
   CASE WHEN flag.kind = 'skip' THEN approver.id END,
   (SELECT "closedBy" FROM cash_ups WHERE id = flag."cashUpId")], NULL)`;
 

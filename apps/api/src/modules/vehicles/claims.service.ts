@@ -23,6 +23,7 @@ import { violatedUniqueIndex } from '../../database/failures';
 import type { Context } from '../../shared/context';
 import { newLinkSecret } from '../../shared/page/secret-link';
 import { resolveEmployee } from '../employees/resolve-employee';
+import { reviseKeyChecks } from '../key-verdicts/key-verdicts.service';
 import { flagAnotherCar } from './another-car.service';
 import { loadForClaim } from './commands.repository';
 import { canTakeJob, changeVehicle } from './commands.service';
@@ -90,6 +91,7 @@ async function storeClaim(context: Context, origin: Origin, input: ClaimInput): 
 export async function claimVehicle(context: Context, origin: Origin, input: ClaimInput) {
   const vehicle = await storeClaim(context, origin, input);
   await flagSecondCar(context.db.manager, origin, vehicle, input.badge);
+  await reviseKeyChecks(context.db.manager, vehicle, context.clock.now(), input.occurredAt);
   return retryPass(context, vehicle, origin.authorId);
 }
 

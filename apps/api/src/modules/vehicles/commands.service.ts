@@ -12,6 +12,7 @@ import {
 } from '@keystand/shared';
 import type { EntityManager } from 'typeorm';
 import type { Context } from '../../shared/context';
+import { reviseKeyChecks } from '../key-verdicts/key-verdicts.service';
 import { loadForChange, type NamedDriver } from './commands.repository';
 import { admitSender, commandFactsThen } from './late-steps';
 import { flagLateHandover } from './leak-checks.repository';
@@ -62,6 +63,10 @@ export async function changeVehicle(
   { vehicleId, origin, driverId, occurredAt, manager = context.db.manager }: Subject,
   decide: (vehicle: Vehicle, facts: CommandFacts) => Decision | null | Promise<Decision | null>,
 ): Promise<CommandResult> {
+  async function stored(result: CommandResult) {
+    await reviseKeyChecks(manager, result.vehicle, context.clock.now(), occurredAt);
+    return result;
+  }
   for (;;) {
     const today = await loadForChange(manager, { vehicleId, origin, driverId, occurredAt });
     const { vehicle, earlier } = today;
@@ -76,7 +81,7 @@ export async function changeVehicle(
       at: happenedAt(vehicle, occurredAt, now),
     };
     const lateFlags = step ? await admitSender(step, vehicleId, now) : [];
-    if (origin && earlier) return repeatAnswer(origin, earlier, vehicle);
+    if (origin && earlier) return stored(repeatAnswer(origin, earlier, vehicle));
 
     const setup = step ? await commandFactsThen(step, today) : today;
     const decision = await decide(vehicle, {
@@ -89,7 +94,7 @@ export async function changeVehicle(
     const { flags } = await flagOverrun(manager, decision);
     const flagged = flagSwitchedOff({ ...decision, flags: [...flags, ...lateFlags] }, setup);
     const saved = await saveChange(manager, flagged, { before: vehicle, origin, now: context.clock.now() });
-    if (saved) return saved;
+    if (saved) return stored(saved);
   }
 }
 

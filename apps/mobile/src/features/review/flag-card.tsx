@@ -1,4 +1,4 @@
-import { nameOrDeleted, type FlagKind, type ReviewItem } from '@keystand/shared';
+import { keyFlagKinds, nameOrDeleted, type FlagKind, type ReviewItem } from '@keystand/shared';
 import { router } from 'expo-router';
 import { View } from 'react-native';
 import { Button } from '@/components/button';
@@ -43,6 +43,7 @@ const looks: Record<FlagKind, { name: IconName; tone: Tone }> = {
   left_site: { name: 'business-outline', tone: 'neutral' },
   key_missing: { name: 'key-outline', tone: 'danger' },
   key_extra: { name: 'key-outline', tone: 'danger' },
+  key_overdue: { name: 'key-outline', tone: 'warning' },
   no_proof: { name: 'id-card-outline', tone: 'warning' },
   complaint: { name: 'chatbox-ellipses-outline', tone: 'warning' },
   tenant_over_limit: { name: 'speedometer-outline', tone: 'warning' },
@@ -77,6 +78,7 @@ export function FlagCard({ item, selected, onPick }: FlagCardProps) {
   const { vehicle, closedAt } = item;
   const subject = subjectOf(item);
   const action = useItemAction();
+  const closedByItself = keyFlagKinds.includes(item.kind) ? 'keys.review.withdrawn' : 'review.settledByBank';
 
   const actions = (
     <>
@@ -120,7 +122,7 @@ export function FlagCard({ item, selected, onPick }: FlagCardProps) {
           <Text variant="label">{t('review.vehicle', { token: vehicle.token, plate: vehicle.plate })}</Text>
         )}
         <Text variant="secondary">{what}</Text>
-        {item.kind === 'key_extra' && <KeyFinding item={item} />}
+        {(item.kind === 'key_extra' || item.kind === 'key_overdue') && <KeyFinding item={item} />}
         {item.kind === 'complaint' && !!item.vehicleId && (
           <ComplaintText vehicleId={item.vehicleId} at={item.at} />
         )}
@@ -140,7 +142,7 @@ export function FlagCard({ item, selected, onPick }: FlagCardProps) {
         <View style={styles.closing}>
           {!!item.closingNote && <Text variant="secondary">{item.closingNote}</Text>}
           <Text variant="caption" colour="muted">
-            {t(item.closedBy ? 'review.closedBy' : 'review.settledByBank', {
+            {t(item.closedBy ? 'review.closedBy' : closedByItself, {
               name: nameOrDeleted(item.closedByName, t),
               moment: dateTime(closedAt),
             })}
