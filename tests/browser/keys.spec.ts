@@ -2,7 +2,7 @@ import { addMs, MINUTE_MS, ticketUrl } from '@keystand/shared';
 import { expect, expectAccessible, test } from '../support/browser';
 import { dataOf } from '../support/client';
 import { button, moreAction, sheetOf, timelineOf } from '../support/desk';
-import { goOffline, goOnline, untilAppIsStored } from '../support/offline';
+import { banner, goOffline, goOnline, untilAppIsStored } from '../support/offline';
 
 const field = (page, name) => page.getByRole('dialog').getByRole('textbox', { name });
 const pick = (page, name) => page.getByRole('radio', { name }).click();
@@ -43,6 +43,12 @@ test('a key check survives no signal and a restart, and finds a car that never l
   await expect(desk.getByText('2 keys are missing')).toBeVisible();
   await button(desk, 'Report missing').click();
   await expect(desk.getByText('Key check finished')).toBeVisible();
+  await expect(banner(desk)).toContainText('1 pending');
+  await banner(desk).click();
+  await expect(desk.getByText('Key check', { exact: true })).toBeVisible();
+  await desk.goto('/app/settings');
+  await button(desk, 'Sign out').click();
+  await expect(desk.getByText('1 change is not sent yet')).toBeVisible();
   await goOnline(desk);
   await desk.goto('/app/cash-up');
   await expect(desk.getByText(/by Mara Quinn: 2 found, 1 missing, 1 extra/)).toBeVisible();

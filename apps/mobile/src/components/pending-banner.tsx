@@ -4,9 +4,9 @@ import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { useIsOnline } from '@/lib/api';
 import { useTranslation } from '@/lib/i18n';
-import { useQueueCounts } from '@/lib/queue';
 import { useUnqueuedLostCount } from '@/lib/restore';
 import { useSession } from '@/lib/session';
+import { useUnsentCounts } from '@/lib/use-unsent-counts';
 import { makeStyles, useTheme, type Tone } from '@/theme';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
@@ -49,7 +49,7 @@ function useBanner({ pending = 0, attention = 0, others = 0 }): { tone: Tone; ic
 
 /** Says that the phone is offline or holds work that the server lacks, and leads to that work. */
 export function PendingBanner() {
-  const counts = useQueueCounts();
+  const counts = useUnsentCounts();
   const lost = useUnqueuedLostCount();
   const leadsOn = useRoute().name !== 'attention' && counts.total + lost > 0;
   const { tone, icon, text } = useBanner(leadsOn ? { ...counts, attention: counts.attention + lost } : {});

@@ -5,6 +5,7 @@ import { Screen } from '@/components/screen';
 import { Section } from '@/components/section';
 import { goBack } from '@/lib/go-back';
 import { useTranslation } from '@/lib/i18n';
+import { useUnsentChecks } from '@/lib/kept-checks';
 import { useQueueEntries } from '@/lib/queue';
 import { isSentBy } from '@/lib/queue/entry';
 import { blockedChain, blockedSteps } from '@/lib/queue/order';
@@ -20,6 +21,7 @@ export function AttentionScreen() {
   const isMine = isSentBy(useUser().id);
   const lost = useLostCars();
   const entries = useQueueEntries();
+  const checks = useUnsentChecks();
   useEffect(() => void checkForLostCars(), []);
 
   const mine = entries
@@ -33,7 +35,7 @@ export function AttentionScreen() {
   return (
     <Screen title={t('sync.attention.title')}>
       {lost.length > 0 && <LostCars cars={lost} />}
-      {entries.length + lost.length === 0 && (
+      {entries.length + lost.length + checks.length === 0 && (
         <EmptyState
           icon="cloud-done-outline"
           tone="success"
@@ -48,9 +50,9 @@ export function AttentionScreen() {
       {[...authors].map(([id, name]) => (
         <LeftByAuthor key={id} name={name} entries={others.filter(({ author }) => author.id === id)} />
       ))}
-      {pending.length > 0 && (
+      {pending.length + checks.length > 0 && (
         <Section title={t('sync.attention.pending')} hint={t('sync.attention.pendingHint')}>
-          <EntryList entries={pending} />
+          <EntryList entries={pending} checks={checks} />
         </Section>
       )}
     </Screen>

@@ -2,13 +2,14 @@ import { Card } from '@/components/card';
 import { ListRow } from '@/components/list-row';
 import { useTranslation } from '@/lib/i18n';
 import { joined } from '@/lib/joined';
+import type { FinishedCheck } from '@/lib/kept-checks';
 import type { QueueEntry } from '@/lib/queue/entry';
 import { useFormat } from '@/lib/use-format';
 import { useStepText } from './use-step-text';
 
 const MOST_SHOWN = 30;
 
-export function EntryList({ entries }: { entries: QueueEntry[] }) {
+export function EntryList({ entries, checks }: { entries: QueueEntry[]; checks?: FinishedCheck[] }) {
   const { t } = useTranslation();
   const { time } = useFormat();
   const stepText = useStepText();
@@ -23,6 +24,7 @@ export function EntryList({ entries }: { entries: QueueEntry[] }) {
         />
       ))}
       {hidden > 0 && <ListRow title={t('sync.attention.more', { count: hidden })} />}
+      {checks?.map(({ check }) => (<ListRow key={check.id} title={t('keys.title')} subtitle={time(check.finishedAt)} />))}
     </Card>
   );
 }

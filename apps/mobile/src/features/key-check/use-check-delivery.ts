@@ -1,9 +1,8 @@
-import { hasAccess, keyCheckEndpoints } from '@keystand/shared';
+import { keyCheckEndpoints } from '@keystand/shared';
 import { useEffect } from 'react';
 import { api, queryClient, useIsOnline } from '@/lib/api';
+import { type FinishedCheck, forgetSent, useUnsentChecks } from '@/lib/kept-checks';
 import { useQueueCounts } from '@/lib/queue';
-import { useSession, useUser } from '@/lib/session';
-import { type FinishedCheck, forgetSent, useKeptChecks } from './kept-checks';
 
 const RETRY_MS = 15_000;
 
@@ -13,20 +12,17 @@ async function send({ siteId, authorId, check }: FinishedCheck) {
   await forgetSent(check.id);
 }
 
-/** Sends finished checks, a colleague's too. They wait for the queue, which may hold cars that they name. */
+/** Sends finished checks. They wait for the queue, which may hold cars that they name. */
 export function useCheckDelivery() {
-  const unsent = useKeptChecks((kept) => kept.unsent);
-  const sites = useSession((session) => session.sites);
-  const isOnline = useIsOnline();
+  const unsent = useUnsentChecks();
   const { pending } = useQueueCounts();
-  const canSend = hasAccess(useUser().role, 'desk') && isOnline && pending === 0;
+  const canSend = useIsOnline() && pending === 0;
 
   useEffect(() => {
-    const ready = unsent.filter(({ siteId }) => canSend && sites?.some(({ id }) => id === siteId));
-    if (ready.length === 0) return undefined;
-    const sendAll = () => void Promise.allSettled(ready.map(send));
+    if (!canSend || unsent.length === 0) return undefined;
+    const sendAll = () => void Promise.allSettled(unsent.map(send));
     sendAll();
     const timer = setInterval(sendAll, RETRY_MS);
     return () => clearInterval(timer);
-  }, [unsent, sites, canSend]);
+  }, [unsent, canSend]);
 }

@@ -3,14 +3,14 @@ import { useQuery } from '@tanstack/react-query';
 import { api } from '@/lib/api';
 import { useTranslation } from '@/lib/i18n';
 import { joined } from '@/lib/joined';
+import { useUnsentChecks } from '@/lib/kept-checks';
 import { useStand } from '@/lib/session';
-import { useKeptChecks } from './kept-checks';
 
 /** The active site's checks, and in words when its keys were last checked. */
 export function usePastChecks() {
   const { t, locale } = useTranslation();
   const { site } = useStand();
-  const unsent = useKeptChecks((kept) => kept.unsent.findLast(({ siteId }) => siteId === site.id));
+  const unsent = useUnsentChecks().findLast(({ siteId }) => siteId === site.id);
   const query = useQuery({
     queryKey: ['key-checks', site.id],
     queryFn: ({ signal }) => api(keyCheckEndpoints.list, { params: { id: site.id } }, { signal }),

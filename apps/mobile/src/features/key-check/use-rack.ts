@@ -2,7 +2,7 @@ import { inHookOrder, keyExcuse, type KeyLabel, rackKey, type Vehicle } from '@k
 import { useState } from 'react';
 import { serverNow, useNow } from '@/lib/api';
 import { haptics } from '@/lib/haptics';
-import { useDraftCheck } from './kept-checks';
+import { useDraftCheck } from '@/lib/kept-checks';
 
 const without = <Key extends KeyLabel>(keys: Key[], { token, keyHook }: KeyLabel) =>
   keys.filter((key) => rackKey(key.token) !== rackKey(token) || rackKey(key.keyHook) !== rackKey(keyHook));

@@ -6,14 +6,14 @@ import { hasDraft } from '@/features/claim/draft';
 import { DevicesSheet } from '@/features/security/devices-sheet';
 import { confirm } from '@/lib/confirm';
 import { useTranslation } from '@/lib/i18n';
-import { useQueueCounts } from '@/lib/queue';
 import { signOut, switchOrganisation, useSession, useUser } from '@/lib/session';
+import { useUnsentCounts } from '@/lib/use-unsent-counts';
 import { DeleteAccountSheet } from './delete-account-sheet';
 import { EmailSheet } from './email-sheet';
 
 export function AccountSection() {
   const { t } = useTranslation();
-  const { mine } = useQueueCounts();
+  const { mine } = useUnsentCounts();
   const user = useUser();
   const canSwitch = useSession((session) => session.hasOtherOrganisations);
   const [sheet, setSheet] = useState<'devices' | 'email' | 'delete'>();

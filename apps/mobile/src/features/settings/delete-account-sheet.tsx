@@ -7,13 +7,13 @@ import { Sheet } from '@/components/sheet';
 import { Text } from '@/components/text';
 import { api, errorText } from '@/lib/api';
 import { useTranslation } from '@/lib/i18n';
-import { useQueueCounts } from '@/lib/queue';
 import { signOut } from '@/lib/session';
 import { toast } from '@/lib/toast';
+import { useUnsentCounts } from '@/lib/use-unsent-counts';
 
 export function DeleteAccountSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation();
-  const { total: unsent } = useQueueCounts();
+  const { total: unsent } = useUnsentCounts();
   const deletion = useMutation({
     mutationFn: () => api(accountEndpoints.remove, {}),
     async onSuccess() {

@@ -1,11 +1,12 @@
-import { type KeyCheckInput, MINUTE_MS, msBetween } from '@keystand/shared';
+import { hasAccess, type KeyCheckInput, MINUTE_MS, msBetween } from '@keystand/shared';
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { useMemo } from 'react';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
-import { ApiError, newId, serverNow } from '@/lib/api';
-import { useStand, useUser } from '@/lib/session';
-import { onOtherTabWrite } from '@/lib/storage/other-tabs';
-import { toast } from '@/lib/toast';
+import { ApiError, newId, serverNow } from './api';
+import { useSession, useStand, useUser } from './session';
+import { onOtherTabWrite } from './storage/other-tabs';
+import { toast } from './toast';
 
 const STORAGE_KEY = 'keystand.key-checks';
 /** Older ticks say nothing of the keys that are there now. */
@@ -26,7 +27,7 @@ interface KeptChecks {
 }
 
 /** A check is about no one vehicle, so it waits here and not in the queue. Like the queue, it outlasts a sign-out. */
-export const useKeptChecks = create<KeptChecks>()(
+const useKeptChecks = create<KeptChecks>()(
   persist((): KeptChecks => ({ drafts: {}, unsent: [] }), {
     name: STORAGE_KEY,
     storage: createJSONStorage(() => AsyncStorage),
@@ -40,6 +41,13 @@ async function keep(change: (kept: KeptChecks) => Partial<KeptChecks>) {
   } catch {
     toast(new ApiError('storage_full').message, 'error');
   }
+}
+
+/** The finished checks that this user can send: those of their sites, a colleague's too. */
+export function useUnsentChecks() {
+  const unsent = useKeptChecks((kept) => kept.unsent);
+  const sites = useSession(({ profile, sites }) => (profile && hasAccess(profile.user.role, 'desk') ? sites : null));
+  return useMemo(() => unsent.filter(({ siteId }) => sites?.some(({ id }) => id === siteId)), [unsent, sites]);
 }
 
 export const forgetSent = (id: string) =>
