@@ -6,6 +6,7 @@ import { fieldOf, fillClaim } from '../support/claim';
 import { dataOf } from '../support/client';
 import { button, cardOf, stageTab, timelineOf } from '../support/desk';
 import { goOffline, goOnline, payExactCash, untilAppIsStored } from '../support/offline';
+import { printedPage } from '../support/payment-screen';
 
 const itemOf = (page, name) => page.getByRole('group', { name, exact: true });
 
@@ -102,6 +103,8 @@ test('the odd cashier stands out, and a figure opens its stays or its cash-ups',
 
   await expect(page.getByText(/stands out$/)).toHaveText(['Sam Okafor stands out']);
   await expectAccessible(page);
+  await button(page, 'Print').click();
+  await expect(printedPage(page)).toContainText(/Cashier\s*Sam Okafor.*Free after parking \(%\)\s*40/s);
   await button(page, 'Sam Okafor, Free after parking, 40%, Stands out').click();
   await expect(cardOf(page).first()).toHaveAccessibleName(/^Token FREE,.*Cashier: Sam Okafor/);
   await expect(button(page, 'Remove filter: Free after parking')).toBeVisible();

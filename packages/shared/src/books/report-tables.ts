@@ -2,6 +2,8 @@ import type { Translate } from '../i18n';
 import { sumBy } from '../ledger/figures';
 import { formatMoney } from '../money';
 import { formatMinutes, formatMoment } from '../time';
+import { cashierFigures, type SiteCashiers, stayTraits } from './cashiers';
+import { cashierFigure } from './compare-cashiers';
 import { type Report, type ReportFigures, takingsMinor } from './reports';
 import { nameOrDeleted } from './staff-name';
 
@@ -73,6 +75,29 @@ export function otherFigures(figures: ReportFigures) {
   return all.filter(
     ({ figure, amountMinor }) => (figure === 'afterRefunds' ? figures.refundedMinor : amountMinor) !== 0,
   );
+}
+
+/** A row for each cashier, for the printed page and the export. */
+export function cashiersTable<Figure>(
+  { name, cashiers }: SiteCashiers,
+  t: Translate,
+  { money, count }: ReportNotation<Figure>,
+): ReportTable<Figure> {
+  const words = t('cashiers.figure', { returnObjects: true });
+  const notation = { money, count, share: (share: number) => count(Math.round(1000 * share) / 10) };
+  return {
+    title: `${t('cashiers.title')}: ${name}`,
+    headings: [
+      t('cashiers.cashier'),
+      ...cashierFigures.map((figure) => words[figure] + (stayTraits.some((trait) => trait === figure) ? ' (%)' : '')),
+      t('cashiers.standsOut'),
+    ],
+    rows: cashiers.map((cashier) => [
+      nameOrDeleted(cashier.name, t),
+      ...cashierFigures.map((figure) => cashierFigure(cashier, figure, notation)),
+      cashier.standsOut.map((figure) => words[figure]).join('; '),
+    ]),
+  };
 }
 
 /** The report as tables, which the screen, the printed page and the export share. */

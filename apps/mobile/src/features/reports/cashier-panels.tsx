@@ -4,11 +4,10 @@ import {
   cashUpsOf,
   formatDifference,
   nameOrDeleted,
-  reportEndpoints,
   type ReportFilter,
   type SiteCashiers,
 } from '@keystand/shared';
-import { useQuery } from '@tanstack/react-query';
+import type { UseQueryResult } from '@tanstack/react-query';
 import { router, useIsFocused } from 'expo-router';
 import { useState } from 'react';
 import { ErrorState } from '@/components/error-state';
@@ -16,7 +15,6 @@ import { ListRow } from '@/components/list-row';
 import { Notice } from '@/components/notice';
 import { Sheet } from '@/components/sheet';
 import { Text } from '@/components/text';
-import { api } from '@/lib/api';
 import { useTranslation } from '@/lib/i18n';
 import { joined } from '@/lib/joined';
 import { useFormat } from '@/lib/use-format';
@@ -24,12 +22,8 @@ import { CashierTable } from './cashier-table';
 import { Panel, PanelRow } from './panel';
 
 /** Most sites have nothing to compare, so nothing shows while it loads. */
-export function CashierPanels({ query, timeoutMs }: { query: ReportFilter; timeoutMs: number }) {
-  const { data, error, refetch } = useQuery({
-    queryKey: ['cashiers', query],
-    queryFn: ({ signal }) => api(reportEndpoints.cashiers, { query }, { signal, timeoutMs }),
-    gcTime: 0,
-  });
+export function CashierPanels({ query, compared }: { query: ReportFilter; compared: UseQueryResult<SiteCashiers[]> }) {
+  const { data, error, refetch } = compared;
   if (error && !data) return <ErrorState error={error} onRetry={refetch} />;
   return data?.map((site) => <SitePanel key={site.siteId} site={site} query={query} />);
 }

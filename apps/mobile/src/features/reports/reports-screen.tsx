@@ -41,12 +41,18 @@ export function ReportsScreen() {
     gcTime: 0,
   });
   const report = summary.data;
+  const compared = useQuery({
+    queryKey: ['cashiers', query],
+    queryFn: ({ signal }) => api(reportEndpoints.cashiers, { query }, { signal, timeoutMs }),
+    enabled: report !== undefined,
+    gcTime: 0,
+  });
 
   const printing = useMutation({
     // The paper gets the figures that an export would get now. With no connection, it gets the last ones and their date.
     async mutationFn() {
-      const { data } = await summary.refetch();
-      if (data) await printHtml(reportPageHtml({ ...data, timeZone }, organisation, language, locale));
+      const [{ data }, { data: cashiers = [] }] = await Promise.all([summary.refetch(), compared.refetch()]);
+      if (data) await printHtml(reportPageHtml({ ...data, timeZone, cashiers }, organisation, language, locale));
     },
     onError: () => toast(t('reports.printFailed'), 'error'),
   });
@@ -86,7 +92,7 @@ export function ReportsScreen() {
           }
         </QueryView>
       )}
-      {report && <CashierPanels query={query} timeoutMs={timeoutMs} />}
+      {report && <CashierPanels query={query} compared={compared} />}
       {report && <TaxRegister query={query} />}
     </Screen>
   );
