@@ -585,6 +585,7 @@ components:
             - proof_required
             - wrong_proof
             - pin_too_new
+            - manager_too_new
             - own_email
             - own_item
             - desk_may_not_validate
@@ -2508,6 +2509,10 @@ components:
           description: The bank’s reference for it
         tenantName:
           type: string
+        checkId:
+          type: string
+          format: uuid
+          description: The key check that raised it
         token:
           type:
             - string
@@ -12823,6 +12828,7 @@ paths:
               - complaint
               - key_missing
               - key_extra
+              - key_overdue
               - no_proof
               - tenant_over_limit
               - validation_refused
@@ -12860,6 +12866,7 @@ paths:
               - complaint
               - key_missing
               - key_extra
+              - key_overdue
               - no_proof
               - tenant_over_limit
               - validation_refused
@@ -12933,6 +12940,7 @@ paths:
                                 - complaint
                                 - key_missing
                                 - key_extra
+                                - key_overdue
                                 - no_proof
                                 - tenant_over_limit
                                 - validation_refused
@@ -12983,7 +12991,7 @@ paths:
                                 - string
                                 - 'null'
                               format: uuid
-                              description: Null on a closed flag where the bank’s money settled it
+                              description: Null on a closed flag where the bank’s money, or a step that synced late, settled it
                             closingNote:
                               type:
                                 - string
@@ -13224,6 +13232,7 @@ paths:
                                 - complaint
                                 - key_missing
                                 - key_extra
+                                - key_overdue
                                 - no_proof
                                 - tenant_over_limit
                                 - validation_refused
@@ -13349,6 +13358,7 @@ paths:
                           - complaint
                           - key_missing
                           - key_extra
+                          - key_overdue
                           - no_proof
                           - tenant_over_limit
                           - validation_refused
@@ -13399,7 +13409,7 @@ paths:
                           - string
                           - 'null'
                         format: uuid
-                        description: Null on a closed flag where the bank’s money settled it
+                        description: Null on a closed flag where the bank’s money, or a step that synced late, settled it
                       closingNote:
                         type:
                           - string
@@ -13654,6 +13664,7 @@ paths:
                             - complaint
                             - key_missing
                             - key_extra
+                            - key_overdue
                             - no_proof
                             - tenant_over_limit
                             - validation_refused
@@ -13704,7 +13715,7 @@ paths:
                             - string
                             - 'null'
                           format: uuid
-                          description: Null on a closed flag where the bank’s money settled it
+                          description: Null on a closed flag where the bank’s money, or a step that synced late, settled it
                         closingNote:
                           type:
                             - string

@@ -215,7 +215,9 @@ describe('steps that wait on another phone during a check', () => {
     await dataOf(stand.manager.post(`/flags/${(await review())[0].id}/close`, { note: 'Found' }));
     later(1);
     await leftAt(kept, before);
-    expect(await review()).toMatchObject([{ kind: 'key_extra', vehicleId: kept.id, cashierName: 'Sam Okafor' }]);
+    expect(await review()).toMatchObject([
+      { kind: 'key_extra', vehicleId: kept.id, cashierName: 'Sam Okafor' },
+    ]);
   });
 });
 

@@ -71,6 +71,16 @@ describe('there is no way round by', () => {
     expect(await refusalOf(manager.put(`/sites/${site.id}/payee`, mine))).toBe('403 proof_required');
   });
 
+  test('appointing a manager, until a day has passed', async () => {
+    const { supervisor: finder } = stand;
+    await dataOf(manager.patch(`/users/${finder.id}`, { role: 'manager' }));
+    const proof = await provenPin(server, finder);
+    expect(await refusalOf(finder.put(path, { ...mine, ...proof }))).toBe('403 manager_too_new');
+    expect(await refusalOf(finder.post('/bank/connection/rotate', proof))).toBe('403 manager_too_new');
+    server.clock.advanceMinutes(24 * 60 + 1);
+    expect(await dataOf(finder.put(path, { ...mine, ...proof }))).toEqual(mine);
+  });
+
   test('setting a PIN, first or second, until it is a day old', async () => {
     await dataOf(manager.put('/users/me/pin', { pin: '1111' }));
     await dataOf(manager.put('/users/me/pin', { pin: '2222', currentPin: '1111' }));

@@ -20,6 +20,7 @@ export const errorStatus: Record<ErrorCode, number> = {
   proof_required: 403,
   wrong_proof: 403,
   pin_too_new: 403,
+  manager_too_new: 403,
   own_email: 403,
   own_item: 403,
   desk_may_not_validate: 403,

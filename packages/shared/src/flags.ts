@@ -54,7 +54,9 @@ export const flagSchema = z.object({
   detail: flagDetailSchema.nullable(),
   at: instant,
   closedAt: instant.nullable(),
-  closedBy: id.nullable().describe('Null on a closed flag where the bank’s money, or a step that synced late, settled it'),
+  closedBy: id
+    .nullable()
+    .describe('Null on a closed flag where the bank’s money, or a step that synced late, settled it'),
   closingNote: z.string().nullable(),
 });
 export type Flag = z.output<typeof flagSchema>;

@@ -46,8 +46,13 @@ async function keep(change: (kept: KeptChecks) => Partial<KeptChecks>) {
 /** The finished checks that this user can send: those of their sites, a colleague's too. */
 export function useUnsentChecks() {
   const unsent = useKeptChecks((kept) => kept.unsent);
-  const sites = useSession(({ profile, sites }) => (profile && hasAccess(profile.user.role, 'desk') ? sites : null));
-  return useMemo(() => unsent.filter(({ siteId }) => sites?.some(({ id }) => id === siteId)), [unsent, sites]);
+  const sites = useSession(({ profile, sites }) =>
+    profile && hasAccess(profile.user.role, 'desk') ? sites : null,
+  );
+  return useMemo(
+    () => unsent.filter(({ siteId }) => sites?.some(({ id }) => id === siteId)),
+    [unsent, sites],
+  );
 }
 
 export const forgetSent = (id: string) =>

@@ -5,7 +5,13 @@ import { type Language, translator } from '../i18n';
 import { inSlices } from '../lists';
 import { formatMoment } from '../time';
 import type { SiteCashiers } from './cashiers';
-import { cashiersTable, readableNotation, reportScope, type ReportTable, reportTables } from './report-tables';
+import {
+  cashiersTable,
+  readableNotation,
+  reportScope,
+  type ReportTable,
+  reportTables,
+} from './report-tables';
 import type { Report } from './reports';
 
 const css = `
@@ -69,6 +75,8 @@ export function reportPageHtml(
       <p>${t('reports.asOf', { moment })}</p>
     </header>
     <main>${Object.values(reportTables(report, t, notation)).map(tableHtml)}</main>
-    <div class="cashiers">${report.cashiers.flatMap((site) => turned(cashiersTable(site, t, notation))).map(tableHtml)}</div>`;
+    <div class="cashiers">
+      ${report.cashiers.flatMap((site) => turned(cashiersTable(site, t, notation))).map(tableHtml)}
+    </div>`;
   return paperPage({ title: `${t('reports.document')} ${days}`, language, size: 'sheet', body, css });
 }

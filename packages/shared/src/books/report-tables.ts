@@ -89,7 +89,9 @@ export function cashiersTable<Figure>(
     title: `${t('cashiers.title')}: ${name}`,
     headings: [
       t('cashiers.cashier'),
-      ...cashierFigures.map((figure) => words[figure] + (stayTraits.some((trait) => trait === figure) ? ' (%)' : '')),
+      ...cashierFigures.map(
+        (figure) => words[figure] + (stayTraits.some((trait) => trait === figure) ? ' (%)' : ''),
+      ),
       t('cashiers.standsOut'),
     ],
     rows: cashiers.map((cashier) => [

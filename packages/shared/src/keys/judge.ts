@@ -14,7 +14,8 @@ function wasDueGone({ handedOverAt, atDeskAt, stillToArrive, continuedAs }: Vehi
   return earliest(fetchedAt, addMs(handedOverAt, LONGEST_FETCH_MS)) < at;
 }
 
-const wasStillToArrive = ({ stillToArrive, atDeskAt }: Vehicle, at: string) => stillToArrive || (atDeskAt ?? '') > at;
+const wasStillToArrive = ({ stillToArrive, atDeskAt }: Vehicle, at: string) =>
+  stillToArrive || (atDeskAt ?? '') > at;
 
 export const isHandover = ({ from, to }: StateEvent) => to === 'handed_over' && from !== to;
 
@@ -30,7 +31,9 @@ export const keyFits = (key: KeyLabel, stay: Vehicle) =>
   !stay.continuedAs && (key.token ? rackKey(key.token) === rackKey(stay.token) : isOnHook(key, stay));
 
 export const bearsOn = ({ found, missing, extra }: KeyCheckInput, stay: Vehicle) =>
-  found.includes(stay.id) || missing.some(({ id }) => id === stay.id) || extra.some((key) => keyFits(key, stay));
+  found.includes(stay.id) ||
+  missing.some(({ id }) => id === stay.id) ||
+  extra.some((key) => keyFits(key, stay));
 
 interface ExtraKey extends KeyLabel {
   stay?: Vehicle;

@@ -31,15 +31,33 @@ async function storeCheck(manager: EntityManager, origin: Origin, siteId: string
   if (await manager.existsBy(KeyCheckEntity, { id })) return;
   // A car that no site has is passed over, since its claim may have been refused.
   const named = Any([...found, ...missing.map((stay) => stay.id)]);
-  if (await manager.existsBy(VehicleEntity, { id: named, siteId: Not(siteId) })) throw new Refusal('not_found');
+  if (await manager.existsBy(VehicleEntity, { id: named, siteId: Not(siteId) }))
+    throw new Refusal('not_found');
 
   const counts = { found: found.length, missing: missing.length, extra: report.extra.length };
-  await manager.insert(KeyCheckEntity, { id, siteId, checkedBy: origin.authorId, finishedAt, report, ...counts });
+  await manager.insert(KeyCheckEntity, {
+    id,
+    siteId,
+    checkedBy: origin.authorId,
+    finishedAt,
+    report,
+    ...counts,
+  });
   if (origin.authorId !== origin.sender.id)
-    await manager.insert(FlagEntity, { siteId, at: finishedAt, kind: 'sent_for_author', byUserId: origin.sender.id });
+    await manager.insert(FlagEntity, {
+      siteId,
+      at: finishedAt,
+      kind: 'sent_for_author',
+      byUserId: origin.sender.id,
+    });
 }
 
-export async function recordKeyCheck({ db, clock }: Context, origin: Origin, siteId: string, input: KeyCheckInput) {
+export async function recordKeyCheck(
+  { db, clock }: Context,
+  origin: Origin,
+  siteId: string,
+  input: KeyCheckInput,
+) {
   requireSite(origin.sender, siteId);
   const finishedAt = earliest(input.finishedAt, clock.now());
   const report = { ...input, finishedAt, startedAt: earliest(input.startedAt, finishedAt) };

@@ -51,7 +51,11 @@ async function flagsFor(manager: EntityManager, { missing, extra, overdue }: Ver
       const { stay, ...key } = stray;
       const handover = handovers.find(({ vehicleId }) => vehicleId === stay?.id);
       const detail = { ...key, cashierId: handover?.byUserId, handedOverAt: handover?.at };
-      return { kind: overdue.includes(stray) ? 'key_overdue' : 'key_extra', vehicleId: stay?.id ?? null, detail };
+      return {
+        kind: overdue.includes(stray) ? 'key_overdue' : 'key_extra',
+        vehicleId: stay?.id ?? null,
+        detail,
+      };
     }),
   ];
 }
@@ -81,7 +85,13 @@ async function setFlags(manager: EntityManager, check: ReportedCheck, due: KeyFl
   );
   await manager.insert(
     FlagEntity,
-    notAmong(due, raised).map((flag) => ({ ...flag, siteId, at, byUserId, detail: { ...flag.detail, checkId } })),
+    notAmong(due, raised).map((flag) => ({
+      ...flag,
+      siteId,
+      at,
+      byUserId,
+      detail: { ...flag.detail, checkId },
+    })),
   );
 }
 

@@ -1,4 +1,6 @@
-import { DAY_MS, type Language, msBetween, type Proof, Refusal } from '@keystand/shared';
+import { addMs, DAY_MS, type Language, msBetween, type Proof, Refusal } from '@keystand/shared';
+import { JsonContains, MoreThan } from 'typeorm';
+import { ActivityEntity } from '../../database/entities/activity.entity';
 import { UserEntity, type UserRow } from '../../database/entities/users.entity';
 import type { Requester } from '../../shared/access';
 import type { Context } from '../../shared/context';
@@ -42,7 +44,16 @@ export async function requireFirmProof(context: Context, requester: Requester, o
   await requireProof(context, requester, owner, proof);
 }
 
+const isNewManager = ({ db, clock }: Context, { id }: Requester) =>
+  db.manager.existsBy(ActivityEntity, {
+    recordId: id,
+    after: JsonContains({ role: 'manager' }),
+    at: MoreThan(addMs(clock.now(), -DAY_MS)),
+  });
+
+/** Whoever finds a phone can also appoint themselves, so a new manager waits while the others have a day to object. */
 export async function requireOwnProof(context: Context, user: Requester, proof: Proof) {
+  if (await isNewManager(context, user)) throw new Refusal('manager_too_new');
   const owner = await context.db.manager.findOneByOrFail(UserEntity, { id: user.id });
   await requireFirmProof(context, user, owner, proof);
 }

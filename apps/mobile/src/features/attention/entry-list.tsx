@@ -24,7 +24,9 @@ export function EntryList({ entries, checks }: { entries: QueueEntry[]; checks?:
         />
       ))}
       {hidden > 0 && <ListRow title={t('sync.attention.more', { count: hidden })} />}
-      {checks?.map(({ check }) => (<ListRow key={check.id} title={t('keys.title')} subtitle={time(check.finishedAt)} />))}
+      {checks?.map(({ check }) => (
+        <ListRow key={check.id} title={t('keys.title')} subtitle={time(check.finishedAt)} />
+      ))}
     </Card>
   );
 }

@@ -22,7 +22,13 @@ import { CashierTable } from './cashier-table';
 import { Panel, PanelRow } from './panel';
 
 /** Most sites have nothing to compare, so nothing shows while it loads. */
-export function CashierPanels({ query, compared }: { query: ReportFilter; compared: UseQueryResult<SiteCashiers[]> }) {
+export function CashierPanels({
+  query,
+  compared,
+}: {
+  query: ReportFilter;
+  compared: UseQueryResult<SiteCashiers[]>;
+}) {
   const { data, error, refetch } = compared;
   if (error && !data) return <ErrorState error={error} onRetry={refetch} />;
   return data?.map((site) => <SitePanel key={site.siteId} site={site} query={query} />);

@@ -52,7 +52,8 @@ export function ReportsScreen() {
     // The paper gets the figures that an export would get now. With no connection, it gets the last ones and their date.
     async mutationFn() {
       const [{ data }, { data: cashiers = [] }] = await Promise.all([summary.refetch(), compared.refetch()]);
-      if (data) await printHtml(reportPageHtml({ ...data, timeZone, cashiers }, organisation, language, locale));
+      if (data)
+        await printHtml(reportPageHtml({ ...data, timeZone, cashiers }, organisation, language, locale));
     },
     onError: () => toast(t('reports.printFailed'), 'error'),
   });

@@ -73,6 +73,8 @@ export const errors = defineMessages({
     proof_required: 'This takes the manager’s current PIN, or a code sent to their e-mail',
     wrong_proof: 'That PIN or code is wrong or expired',
     pin_too_new: 'A first PIN cannot confirm this until it is a day old. Use an e-mailed code',
+    manager_too_new:
+      'You can change this once you have been a manager for a day. Until then, ask another manager',
     own_email: 'Change your own e-mail in Settings, where a code proves the new address',
     own_item: 'This is about your own work, so another manager must close it',
     not_erasable:
@@ -160,6 +162,8 @@ export const errors = defineMessages({
     proof_required: 'Hace falta el PIN actual del gerente o un código enviado a su correo',
     wrong_proof: 'El PIN o el código es incorrecto o ha caducado',
     pin_too_new: 'Un primer PIN no puede confirmar esto hasta que pase un día. Usa un código por correo',
+    manager_too_new:
+      'Podrás cambiar esto cuando lleves un día como gerente. Hasta entonces, pídeselo a otro gerente',
     own_email: 'Cambia tu propio correo en Ajustes, donde un código confirma la nueva dirección',
     own_item: 'Trata de tu propio trabajo, así que debe cerrarlo otro gerente',
     not_erasable:

@@ -74,7 +74,8 @@ export const review = defineMessages({
       old_claim: '{{name}} claimed this vehicle more than 7 days before the claim reached the server.',
       key_missing: '{{name}} did not find this car’s key in a key check.',
       key_extra: '{{name}} found a key that should not have been there.',
-      key_overdue: '{{name}} found this car’s key over an hour after its stay ended. Nothing is charged for the time since, unless the stay is continued.',
+      key_overdue:
+        '{{name}} found this car’s key over an hour after its stay ended. Nothing is charged for the time since, unless the stay is continued.',
       no_proof: '{{name}} accepted someone with no token and no proof, without a manager’s PIN.',
       sent_for_author: '{{name}} sent a step that a colleague had left waiting on the phone.',
       left_site: '{{name}} did this with no signal, and no longer worked at the site when it arrived.',
@@ -203,7 +204,8 @@ export const review = defineMessages({
         '{{name}} recibió este vehículo más de 7 días antes de que la recepción llegara al servidor.',
       key_missing: '{{name}} no encontró la llave de este vehículo en un control.',
       key_extra: '{{name}} encontró una llave que no debía estar.',
-      key_overdue: '{{name}} encontró la llave de este vehículo más de una hora después de terminar su estancia. Ese tiempo no se cobra, salvo que se continúe la estancia.',
+      key_overdue:
+        '{{name}} encontró la llave de este vehículo más de una hora después de terminar su estancia. Ese tiempo no se cobra, salvo que se continúe la estancia.',
       no_proof: '{{name}} aceptó a alguien sin ficha ni prueba, y sin el PIN de un gerente.',
       sent_for_author: '{{name}} envió un paso que otra persona había dejado pendiente en el teléfono.',
       left_site: '{{name}} hizo esto sin conexión y ya no trabajaba en la sede cuando llegó.',
