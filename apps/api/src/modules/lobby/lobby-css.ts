@@ -25,4 +25,6 @@ h1,.title{font-size:6.5vmin;word-spacing:.1em}
 .panel small{font-size:min(20cqh,17cqw,6vmin);font-weight:600}
 .ready h2{color:var(--good)}
 .ready li{background:#047857;color:#FFF}
+@media (orientation:portrait){#tokens{flex-direction:column}.panel{min-height:28vmin}
+  .panel ol{grid:auto-flow 1fr/repeat(var(--rows),1fr)}}
 ${sizes}`;

@@ -126,7 +126,7 @@ export const checkOut = defineMessages({
       hand_over: 'Entregar',
       arrive: 'Ya llegó',
     },
-    takeNext: 'Tomar la siguiente',
+    takeNext: 'Siguiente',
     allTaken: 'Todos los vehículos en espera ya tienen conductor',
     overADay: 'Más de un día',
     overADayCount: '{{count}} de más de un día',

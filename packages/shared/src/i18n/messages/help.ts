@@ -205,7 +205,7 @@ export const help = defineMessages({
       },
       takeJob: {
         title: 'Tomar una tarea libre',
-        text: 'Mientras estés disponible, toca Tomar la siguiente para el vehículo más urgente, o Tomar tarea en cualquiera de Esperan conductor. Pasa a ser tuyo cuando el servidor lo confirma.',
+        text: 'Mientras estés disponible, toca Siguiente para el vehículo más urgente, o Tomar tarea en cualquiera de Esperan conductor. Pasa a ser tuyo cuando el servidor lo confirma.',
       },
       setUp: {
         title: 'Preparar una sede',
