@@ -85,7 +85,11 @@ describe('the lobby screen', () => {
     await stand.vehicleIn('parked', { token: 'PARKED' });
     const paid = await stand.vehicleIn('release_requested', { token: '21', minutesAgo: 40 });
     await dataOf(stand.payCash(paid));
+    server.clock.advanceMinutes(1);
     await stand.arrive(paid);
+    const drivenOff = await stand.vehicleIn('release_requested', { token: 'GONE', minutesAgo: 40 });
+    await dataOf(stand.payCash(drivenOff));
+    await stand.arrive(drivenOff);
     await stand.arrive(await stand.vehicleIn('release_requested', { token: '22' }));
     const coming = await dispatched(stand, stand.driver, { token: '23' });
 

@@ -19,11 +19,16 @@ export const waitingSince = (vehicle: Queued) =>
 
 /** A car that was paid for on its way leaves the board as it arrives, and nothing records when its guest drives off. */
 const TIME_TO_COLLECT_MS = 5 * MINUTE_MS;
+/** A car that is marked as here so soon after the desk settled its stay went straight to its guest. */
+const STILL_AT_DESK_MS = MINUTE_MS / 2;
 
-export function isAwaitingGuest(vehicle: Standing & Pick<Vehicle, 'atDeskAt' | 'handedOverAt'>, now: string) {
-  const { fetchStatus, atDeskAt, handedOverAt } = vehicle;
+export function isAwaitingGuest(vehicle: Standing & Pick<Vehicle, 'atDeskAt' | 'handedOverAt' | 'settlement'>, now: string) {
+  const { fetchStatus, atDeskAt, handedOverAt, settlement } = vehicle;
   if (fetchStatus !== 'at_desk' || !atDeskAt) return false;
-  return !handedOverAt || (atDeskAt > handedOverAt && msBetween(atDeskAt, now) < TIME_TO_COLLECT_MS);
+  if (!handedOverAt) return true;
+  // A QR can be paid from anywhere.
+  const cameLater = msBetween(handedOverAt, atDeskAt) > (settlement === 'qr' ? 0 : STILL_AT_DESK_MS);
+  return cameLater && msBetween(atDeskAt, now) < TIME_TO_COLLECT_MS;
 }
 
 /** The cars that guests are waiting for, across a site's services: first asked, first fetched. */

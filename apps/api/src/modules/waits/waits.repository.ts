@@ -3,7 +3,7 @@ import type { EntityManager } from 'typeorm';
 import { IS_ON_BOARD } from '../../database/entities/vehicles.entity';
 import { isoText } from '../../database/sql';
 
-type MovingCar = GivenCar & Pick<Vehicle, 'version' | 'token' | 'atDeskAt' | 'handedOverAt'>;
+type MovingCar = GivenCar & Pick<Vehicle, 'version' | 'token' | 'atDeskAt' | 'handedOverAt' | 'settlement'>;
 
 const moments = (...names: string[]) =>
   names.map((name) => `${isoText(`"${name}"`)} AS "${name}"`).join(', ');
@@ -16,7 +16,7 @@ const MOVING = `(${ON_BOARD} AND state <> 'parked')
 const LAST_PARKED = `${ON_BOARD} AND state = 'parked' ORDER BY "parkedAt" DESC LIMIT ${JOBS_TO_KNOW}`;
 
 const CARS = `
-  SELECT id, version, token, state, "driverId", "fetchStatus", "stillToArrive",
+  SELECT id, version, token, state, "driverId", "fetchStatus", "stillToArrive", settlement,
     ${moments('releaseRequestedAt', 'lastEventAt', 'atDeskAt', 'handedOverAt', 'givenAt')}
   FROM vehicles car, LATERAL (
     SELECT coalesce(max(at), car."lastEventAt") AS "givenAt" FROM state_events event
