@@ -39,6 +39,7 @@ test('no stage shows a bay, key hook, phone number, name or the vehicle’s id',
     () => dataOf(stand.payCash(vehicle)),
     () => stand.arrive(claimed),
   ]) {
+    server.clock.advanceMinutes(1);
     vehicle = await step();
     pages.push((await open(claimed)).text);
   }
@@ -71,6 +72,7 @@ test('a car that is paid for while being fetched shows its receipt and is still 
   await dataOf(stand.move(parked, 'release_requested', { driverId: stand.driver.id }));
   await dataOf(stand.payCash(await report(parked, 'on_its_way'), { receivedMinor: 1500 }));
   expect(await wordsOf(open(parked))).toMatch(/On its way .*Total ₹12.10 .*₹2.90/);
+  server.clock.advanceMinutes(1);
   await report(parked, 'at_desk');
   expect(await wordsOf(open(parked))).toContain('Your car is waiting');
   server.clock.advanceMinutes(5);

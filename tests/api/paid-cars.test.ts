@@ -35,6 +35,7 @@ describe('a car that is paid for in its bay', () => {
     expect(await guestPage(car)).toContain('paid and coming');
 
     await dataOf(giveTo(car, stand.driver, stand.driver));
+    server.clock.advanceMinutes(1);
     await stand.arrive(car, stand.driver);
     expect(await stand.board()).toEqual([]);
     expect(await guestPage(car)).toContain('Your car is waiting');
