@@ -43,7 +43,8 @@ describe('the wait', () => {
     setClock('18:01');
     expect(await tap(first)).toContain('Ready in about 9 min');
     setClock('18:01:01');
-    expect(await tap(second)).toContain('Ready in about 15 min 1 car is ahead of yours');
+    // Nine minutes, a fetch of six, and 48 seconds for the cars that are expected to arrive meanwhile.
+    expect(await tap(second)).toContain('Ready in about 16 min 1 car is ahead of yours');
 
     setClock('18:04');
     await dataOf(stand.move(arrival, 'parked', { location: 'A', bay: '9' }));

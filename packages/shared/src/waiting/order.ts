@@ -22,7 +22,10 @@ const TIME_TO_COLLECT_MS = 5 * MINUTE_MS;
 /** A car that is marked as here so soon after the desk settled its stay went straight to its guest. */
 const STILL_AT_DESK_MS = MINUTE_MS / 2;
 
-export function isAwaitingGuest(vehicle: Standing & Pick<Vehicle, 'atDeskAt' | 'handedOverAt' | 'settlement'>, now: string) {
+export function isAwaitingGuest(
+  vehicle: Standing & Pick<Vehicle, 'atDeskAt' | 'handedOverAt' | 'settlement'>,
+  now: string,
+) {
   const { fetchStatus, atDeskAt, handedOverAt, settlement } = vehicle;
   if (fetchStatus !== 'at_desk' || !atDeskAt) return false;
   if (!handedOverAt) return true;

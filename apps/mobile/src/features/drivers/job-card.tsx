@@ -54,7 +54,9 @@ export function JobCard({ vehicle, index, isNew, disabled, onOpen, onStep }: Job
         onPress={() => onOpen(vehicle)}
       >
         <Identity vehicle={vehicle}>
-          {vehicle.fetchStatus !== 'at_desk' && <Pill label={t(`drivers.task.${task}`)} tone={task === 'fetch' ? 'warning' : 'accent'} />}
+          {vehicle.fetchStatus !== 'at_desk' && (
+            <Pill label={t(`drivers.task.${task}`)} tone={task === 'fetch' ? 'warning' : 'accent'} />
+          )}
         </Identity>
       </Touchable>
       <Marks marks={[...news.filter((mark) => mark !== false), ...marks]} />

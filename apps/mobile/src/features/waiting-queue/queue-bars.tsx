@@ -27,7 +27,9 @@ export function QueueBars({ queue, start }: QueueBarsProps) {
     { name: 'unsent', tone: 'warning', cars: fetchQueue(queue).filter(isUnassignedJob), detail: placeText },
     { name: 'atDesk', tone: 'success', cars: atDesk, detail: ({ plate }: Vehicle) => plate },
   ] as const;
-  const shown = bars.filter(({ cars }) => cars.length > 0).slice(0, height / textScale / fontScale < LEAST_HEIGHT ? 1 : 2);
+  const shown = bars
+    .filter(({ cars }) => cars.length > 0)
+    .slice(0, height / textScale / fontScale < LEAST_HEIGHT ? 1 : 2);
 
   return (
     <View>
@@ -43,7 +45,12 @@ export function QueueBars({ queue, start }: QueueBarsProps) {
                   {t(`checkOut.queue.${name}`, { count: cars.length })}
                 </Text>
               </View>
-              <NextStep key={cars[0].id} vehicle={cars[0]} start={start} place={String(shown.at(-1)?.name === name)} />
+              <NextStep
+                key={cars[0].id}
+                vehicle={cars[0]}
+                start={start}
+                place={String(shown.at(-1)?.name === name)}
+              />
             </View>
           ),
       )}
