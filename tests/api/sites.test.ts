@@ -32,6 +32,7 @@ test('a new site, tariff and service are listed for the manager, and for staff o
   expect((await sitesOf(manager))[0]).toEqual({
     ...site,
     tenants: [],
+    hasPasses: false,
     services: [{ ...service, tariff: { ...tariff, timezone: 'Europe/London' } }],
   });
 

@@ -102,9 +102,10 @@ test.each([200, 401, 403, 502])(
   },
 );
 
-test('a text reply comes back as text, and its refusal as an error', async () => {
+test('a file comes back as its bytes, and its refusal as an error', async () => {
   const { plate } = await stand.vehicleIn('handed_over', { minutesAgo: 40 });
-  expect(await phone.api(historyEndpoints.export, { query: { siteId: stand.site.id } })).toContain(plate);
+  const bytes = await phone.api(historyEndpoints.export, { query: { siteId: stand.site.id } });
+  expect(Buffer.from(bytes).toString()).toContain(plate);
   await expect(phone.api(historyEndpoints.export, { query: { siteId: 'x' } })).rejects.toMatchObject({
     code: 'invalid',
     errors: { siteId: expect.any(String) },

@@ -34,10 +34,9 @@ const cashUp = (stand) => dataOf(stand.supervisor.post('/cash-ups', count(stand)
 
 const setPayee = ({ manager, site }) => dataOf(manager.put(`/sites/${site.id}/payee`, payee));
 
-async function qrPayment(stand) {
-  await setPayee(stand);
-  return dataOf(stand.supervisor.post('/payments', { vehicleId: (await owing(stand)).id, method: 'qr' }));
-}
+const showCode = async (stand) =>
+  dataOf(stand.supervisor.post('/payments', { vehicleId: (await owing(stand)).id, method: 'qr' }));
+const qrPayment = (stand) => setPayee(stand).then(() => showCode(stand));
 
 const approved = (stand, fields) =>
   stand.setPinHash(hashSync(PIN, 4)).then(() => ({ body: { note: 'Agreed', pin: PIN, ...fields } }));
@@ -47,8 +46,9 @@ const ofPayment = (fields) => async (stand) => {
 };
 
 async function overpayment(stand) {
-  const code = await qrPayment(stand);
-  await (await connectBank(stand)).pay(code, { amountMinor: 600 });
+  const bank = await connectBank(stand);
+  const code = await showCode(stand);
+  await bank.pay(code, { amountMinor: 600 });
   return byId({ id: (await stand.read(code.vehicle)).paymentId });
 }
 

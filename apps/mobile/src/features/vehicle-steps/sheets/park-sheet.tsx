@@ -1,4 +1,4 @@
-import { carInBay, carOnHook, placeInput, type Vehicle } from '@keystand/shared';
+import { carInBay, carOnHook, placeInput } from '@keystand/shared';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
