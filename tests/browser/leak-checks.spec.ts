@@ -74,6 +74,9 @@ test('a second car and a smaller float warn the desk, and reach Review beside a 
   await button(page, 'Close drawer').click();
   await button(page, 'Yes, close it').click();
   await expect(page.getByText('The float changed from ₹50.00 to ₹40.00')).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Float changed' })).toBeVisible();
+  await button(page, 'Print slip').click();
+  await expect(printedPage(page)).toContainText('Cash-up · Float changed');
 
   await page.goto('/app/review');
   await expect(itemOf(page, 'Float changed')).toContainText('-₹10.00');

@@ -8,8 +8,11 @@ import type { CashUp } from './cash-ups';
 import { floatChange } from './drawer';
 import { nameOrDeleted } from './staff-name';
 
-export const drawerVerdict = (differenceMinor: number) =>
-  differenceMinor === 0 ? 'balanced' : differenceMinor > 0 ? 'over' : 'short';
+/** Any count can be made to match by changing the float, so that is not called balanced. */
+export function drawerVerdict(differenceMinor: number, floatChangeMinor = 0) {
+  if (differenceMinor !== 0) return differenceMinor > 0 ? 'over' : 'short';
+  return floatChangeMinor === 0 ? 'balanced' : 'floatChanged';
+}
 
 export const formatDifference = (differenceMinor: number, currency: string, locale: string) =>
   `${differenceMinor > 0 ? '+' : ''}${formatMoney(differenceMinor, currency, locale)}`;
@@ -95,7 +98,7 @@ export function cashUpSlipHtml(
   const groups = [shift, ...Object.values(money)].filter((rows) => rows.length > 0);
   const body = html`<header>
       <h1>${organisation.name}</h1>
-      <p>${t('cashUp.title')} · ${t(`cashUp.verdict.${drawerVerdict(cashUp.differenceMinor)}`)}</p>
+      <p>${t('cashUp.title')} · ${t(`cashUp.verdict.${drawerVerdict(cashUp.differenceMinor, floatChange(cashUp))}`)}</p>
     </header>
     ${groups.map(paperRows)}
     <footer>

@@ -62,9 +62,10 @@ function Figures({ cashUp }: { cashUp: CashUp }) {
   const styles = useStyles();
   const { currency, locale, money } = useFormat();
   const verdictOn = useVerdict();
-  const { label, tone, icon } = verdictOn(cashUp.differenceMinor);
+  const { label, tone, icon } = verdictOn(cashUp.differenceMinor, floatChange(cashUp));
   const { terminalMinor, expectedCardMinor } = cashUp;
   const terminal = verdictOn((terminalMinor ?? expectedCardMinor) - expectedCardMinor);
+  const matchHint = floatChange(cashUp) === 0 ? 'cashUp.balancedHint' : 'leaks.matchesNewFloat';
   const rows = cashUpRows(cashUp, t, currency, locale);
   const groups = (Object.keys(rows) as (keyof typeof rows)[]).filter((group) => rows[group].length > 0);
 
@@ -76,7 +77,7 @@ function Figures({ cashUp }: { cashUp: CashUp }) {
           {label}
         </Text>
         <Text variant="secondary" colour="muted" align="center">
-          {t(cashUp.differenceMinor === 0 ? 'cashUp.balancedHint' : 'cashUp.differenceHint')}
+          {t(cashUp.differenceMinor === 0 ? matchHint : 'cashUp.differenceHint')}
         </Text>
       </View>
       {floatChange(cashUp) !== 0 && (

@@ -48,7 +48,7 @@ function CashUpRow({ cashUp }: { cashUp: CashUp }) {
   const { t } = useTranslation();
   const { money } = useFormat();
   const shortMoment = useShortMoment();
-  const { label, tone } = useVerdict()(cashUp.differenceMinor);
+  const { label, tone } = useVerdict()(cashUp.differenceMinor, floatChange(cashUp));
   const seesEveryone = useUser().role === 'manager';
   return (
     <ListRow
@@ -57,7 +57,7 @@ function CashUpRow({ cashUp }: { cashUp: CashUp }) {
         seesEveryone
           ? nameOrDeleted(cashUp.userName, t)
           : `${t('cashUp.counted')} ${money(cashUp.countedMinor)}`,
-        floatChange(cashUp) !== 0 && t('review.kind.float_changed'),
+        cashUp.differenceMinor !== 0 && floatChange(cashUp) !== 0 && t('review.kind.float_changed'),
       ])}
       trailing={<Pill label={label} tone={tone} />}
       onPress={() => router.push(`/cash-up/${cashUp.id}`)}

@@ -4,6 +4,7 @@ import { useFormat } from '@/lib/use-format';
 
 const looks = {
   balanced: { tone: 'success', icon: 'checkmark' },
+  floatChanged: { tone: 'warning', icon: 'swap-vertical' },
   over: { tone: 'warning', icon: 'arrow-up' },
   short: { tone: 'danger', icon: 'arrow-down' },
 } as const;
@@ -12,8 +13,8 @@ const looks = {
 export function useVerdict() {
   const { t } = useTranslation();
   const { money } = useFormat();
-  return (differenceMinor: number) => {
-    const verdict = drawerVerdict(differenceMinor);
+  return (differenceMinor: number, floatChangeMinor?: number) => {
+    const verdict = drawerVerdict(differenceMinor, floatChangeMinor);
     return {
       ...looks[verdict],
       label: t(`cashUp.result.${verdict}`, { amount: money(Math.abs(differenceMinor)) }),

@@ -25,6 +25,7 @@ p,td{white-space:pre-line}
 table{width:100%;border-collapse:collapse;border-top:1px solid}
 th,td{padding:5px 12px 5px 0;border-bottom:1px dotted;text-align:left;vertical-align:top}
 td:first-child{white-space:nowrap}
+td:last-child{width:22%}
 figure{display:inline-block;box-sizing:border-box;width:50%;margin:0;padding:0 8px 12px 0;vertical-align:top}
 img{display:block;max-width:100%;max-height:70mm}
 .paper footer{margin-top:12px;font-size:12px}`;

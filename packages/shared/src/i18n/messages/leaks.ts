@@ -10,6 +10,7 @@ export const leaks = defineMessages({
     claimPhoto: 'The car as it was claimed',
     carriedFloat: 'Float at the last cash-up',
     floatDiffers: 'The last cash-up had a float of {{amount}}. A manager will review the change.',
+    matchesNewFloat: 'The count matches only with the new float.',
     floatChanged: 'The float changed from {{from}} to {{to}}. That goes to the manager for review.',
   },
   es: {
@@ -21,6 +22,7 @@ export const leaks = defineMessages({
     claimPhoto: 'El vehículo al recibirlo',
     carriedFloat: 'Fondo del último cierre',
     floatDiffers: 'El último cierre tenía un fondo de {{amount}}. Un gerente revisará el cambio.',
+    matchesNewFloat: 'El recuento solo cuadra con el nuevo fondo.',
     floatChanged: 'El fondo cambió de {{from}} a {{to}}. Pasa a revisión del gerente.',
   },
 });
