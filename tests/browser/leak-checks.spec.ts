@@ -4,7 +4,7 @@ import { expect, expectAccessible, test } from '../support/browser';
 import { endStays } from '../support/cashiers';
 import { fieldOf, fillClaim } from '../support/claim';
 import { dataOf } from '../support/client';
-import { button, cardOf, stageTab, timelineOf } from '../support/desk';
+import { button, cardOf, moreAction, stageTab, timelineOf } from '../support/desk';
 import { goOffline, goOnline, payExactCash, untilAppIsStored } from '../support/offline';
 import { printedPage } from '../support/payment-screen';
 
@@ -64,6 +64,12 @@ test('a second car and a smaller float warn the desk, and reach Review beside a 
   await expect(page.getByText('Ines Roy already has a car here')).toBeVisible();
   await button(page, 'Save').click();
   await page.waitForURL(/\/app\/?$/);
+
+  await page.goto(`/app/vehicle/${(await stand.vehicleIn('parked')).id}`);
+  await moreAction(page, 'Correct details');
+  await page.getByRole('radio', { name: 'Employee' }).click();
+  await fieldOf(page, 'Employee id').fill('e-7');
+  await expect(page.getByText('Ines Roy already has a car here')).toBeInViewport();
 
   await page.goto('/app/cash-up');
   await button(page, 'Count drawer').click();
