@@ -138,6 +138,13 @@ test('an erasure is logged and told to phones once, and a photo that arrives aft
   expect(await refusalOf(manager.post(`/vehicles/${stay.id}/continue`, {}))).toBe('409 illegal_move');
 });
 
+test('the ticket page says who keeps what, and for how long', async () => {
+  const { ticketUrl } = await stand.read(await stand.vehicleIn('parked'));
+  expect(await (await fetch(ticketUrl)).text()).toMatch(
+    /Harbour Estates keeps your name, phone number, plate and the photos .* for 24 months.* for 10 years/,
+  );
+});
+
 test('a continued stay keeps the photos that it shares, and a store that fails is cleared later', async () => {
   const filesBefore = await photoFiles();
   const [first, alone] = [await finished(), await finished()];

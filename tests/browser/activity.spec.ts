@@ -3,7 +3,7 @@ import { expect, expectAccessible, test } from '../support/browser';
 import { claimCar, fieldOf } from '../support/claim';
 import { dataOf } from '../support/client';
 import { button, cardOf } from '../support/desk';
-import { goOffline, goOnline, payExactCash, storedFiles } from '../support/offline';
+import { banner, goOffline, goOnline, payExactCash, storedFiles } from '../support/offline';
 
 /** All the text that a phone has stored. */
 const storedOn = (page) =>
@@ -57,7 +57,13 @@ test('an erased guest leaves a desk phone that had no signal at the time', async
   await payExactCash(desk);
   await expect.poll(() => storedFiles(desk, 'caches')).toContain('paid-cars.json');
   await stand.vehicleIn('parked', { plate: 'KA 01 OTHER', visitorName: 'ZEBEDEE QUUX' });
+  await desk.goto(`/app/vehicle/${id}`);
+  await button(desk, 'Record a complaint').waitFor();
   await goOffline(desk);
+  await button(desk, 'Record a complaint').click();
+  await fieldOf(desk, 'What does the guest say?').fill('Zebedee Quux saw a scratch');
+  await button(desk, 'Save').click();
+  await expect(banner(desk)).toContainText('1 pending');
 
   const page = await phoneOf(stand.manager);
   await page.goto('/app/admin');
@@ -77,6 +83,8 @@ test('an erased guest leaves a desk phone that had no signal at the time', async
   await goOnline(desk);
   await expect.poll(() => storedOn(desk)).not.toMatch(traces);
   await expect.poll(() => photosOn(desk)).toEqual([]);
+  await expect(banner(desk)).toBeHidden();
+  expect(JSON.stringify(await stand.read({ id }))).not.toMatch(traces);
   await expect(desk.locator('body')).not.toContainText(traces);
   await expect.poll(() => storedOn(page)).not.toMatch(traces);
 });

@@ -75,6 +75,18 @@ test('a waiting guest’s car keeps its bay, though nobody knows who parked it',
   expect(await stand.read(car)).toMatchObject({ state: 'release_requested', location: 'A', bay: '7' });
 });
 
+test('an erased guest’s car is no longer held for a restore, and the others are', async () => {
+  const [erased, kept] = [await owing(), await owing()];
+  const phone = await phoneOf(stand.supervisor);
+  await phone.takeCash(erased);
+  await phone.recovery.setAside();
+  const held = () => JSON.stringify([phone.disk.setAside, phone.disk.paidCars]);
+  expect(held()).toContain(erased.plate);
+  await phone.recovery.forget(new Set([erased.id]));
+  expect(held()).not.toContain(erased.plate);
+  expect(held()).toContain(kept.plate);
+});
+
 test('cash taken online and offline, on one token, is counted once each and leaves the queue empty', async () => {
   const phone = await phoneOf(stand.supervisor);
   const cars = [];

@@ -98,7 +98,10 @@ export function cashUpSlipHtml(
   const groups = [shift, ...Object.values(money)].filter((rows) => rows.length > 0);
   const body = html`<header>
       <h1>${organisation.name}</h1>
-      <p>${t('cashUp.title')} · ${t(`cashUp.verdict.${drawerVerdict(cashUp.differenceMinor, floatChange(cashUp))}`)}</p>
+      <p>
+        ${t('cashUp.title')} ·
+        ${t(`cashUp.verdict.${drawerVerdict(cashUp.differenceMinor, floatChange(cashUp))}`)}
+      </p>
     </header>
     ${groups.map(paperRows)}
     <footer>

@@ -116,24 +116,28 @@ export function CorrectSheet(props: VehicleSheetProps) {
       autoComplete: 'off',
     }) as const;
 
-  const warnings = (<>
+  const warnings = (
+    <>
       {typed.knownEmployee?.id !== vehicle.employeeId && <SecondCarWarning form={form} id={vehicle.id} />}
       {isRepriced && <Notice kind="warning" message={t('vehicle.correct.priceFlag')} />}
-</>);
+    </>
+  );
 
   return (
     <CommandSheet
       command={{ ...command, error: form.formState.errors.root?.message }}
       title={t('vehicle.action.correct')}
       dirty={dirty && !command.blocked}
-      footer={<>
-{isTall && warnings}
-        <Button
-          label={t('vehicle.correct.save')}
-          busy={command.busy}
-          disabled={command.blocked}
-          onPress={save}
-        /></>
+      footer={
+        <>
+          {isTall && warnings}
+          <Button
+            label={t('vehicle.correct.save')}
+            busy={command.busy}
+            disabled={command.blocked}
+            onPress={save}
+          />
+        </>
       }
     >
       <View style={styles.pair}>
