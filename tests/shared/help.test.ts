@@ -47,6 +47,8 @@ const named = {
   setUp: ['board.place.admin'],
   pin: ['board.place.admin', 'admin.pin.title'],
   review: ['board.place.review', 'review.close'],
+  activity: ['board.place.admin', 'activity.title'],
+  erase: ['board.place.admin', 'erasure.title', 'erasure.find'],
   reports: ['board.place.reports', 'board.place.history'],
 };
 

@@ -51,6 +51,8 @@ const topics: Record<Role, Topic[]> = {
     ['lobby', 'tv-outline', 'indigo'],
     ['review', 'file-tray-outline', 'warning'],
     ['reports', 'bar-chart-outline', 'accent'],
+    ['activity', 'time-outline', 'indigo'],
+    ['erase', 'person-remove-outline', 'neutral'],
   ],
 };
 

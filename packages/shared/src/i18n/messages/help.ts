@@ -117,6 +117,14 @@ export const help = defineMessages({
         title: 'Review what stands out',
         text: 'Skips, refunds due, drawer differences and other unusual things wait in Review. Check each one, then tap Close item and leave a note.',
       },
+      activity: {
+        title: 'See who changed what',
+        text: 'Activity, in Admin, lists every change, export and erasure, with who made it and the values before and after. Nobody can edit it. Look there for a price that was lowered and put back.',
+      },
+      erase: {
+        title: 'When a guest asks to be forgotten',
+        text: 'In Admin, open Erase a guest, type their plate, name or phone number and tap Find stays. Untick any that are someone else’s. Their details and photos go for good, and the amounts stay.',
+      },
       reports: {
         title: 'See where the money went',
         text: 'Reports shows takings, waived fees and fetch times for any days, for one site or all. History exports each handover for Excel or as CSV.',
@@ -238,6 +246,14 @@ export const help = defineMessages({
       review: {
         title: 'Revisar lo inusual',
         text: 'Los cobros omitidos, los reembolsos pendientes, las diferencias de caja y otros casos esperan en Revisión. Comprueba cada uno, toca Cerrar aviso y deja una nota.',
+      },
+      activity: {
+        title: 'Ver quién cambió qué',
+        text: 'Actividad, en Administración, muestra cada cambio, exportación y borrado, con quién lo hizo y los valores de antes y después. Nadie puede editarla. Busca ahí un precio que se bajó y se volvió a subir.',
+      },
+      erase: {
+        title: 'Si un cliente pide borrar sus datos',
+        text: 'En Administración, abre Borrar a un cliente, escribe su matrícula, nombre o teléfono y toca Buscar estancias. Desmarca las de otra persona. Sus datos y fotos se borran para siempre, y los importes quedan.',
       },
       reports: {
         title: 'Ver adónde fue el dinero',
