@@ -6,7 +6,7 @@ import type { TextModels } from './models';
 import type { Picture } from './picture';
 
 /** The least with which the best reading is offered, another one is, and the best is filled in. */
-const CONFIDENCE = { best: 0.002, other: 0.02, sure: 0.88 };
+const CONFIDENCE = { best: 0.002, other: 0.02, sure: 0.85 };
 /** The odds that a place holds no plate, or none that its looks spell. */
 const UNREAD = 0.005;
 
