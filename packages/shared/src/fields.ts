@@ -30,7 +30,7 @@ export const line = z.string().overwrite(tidyLine).check(storable);
 /** A line that identifies something, and so has no invisible characters. A name may need its joiners. */
 export const codeLine = z.string().overwrite(visible).overwrite(tidyLine).check(storable);
 
-/** Tidied lines, with at most one empty line in a row. */
+/** A note or a postal address: tidied lines, with at most one empty line in a row. */
 export const paragraphs = z
   .string()
   .overwrite((typed) =>
@@ -49,6 +49,8 @@ export const requiredText = (max: number) => line.min(1).max(max);
 export const optional = (text: z.ZodString) => text.nullish().transform((value) => value || null);
 
 export const optionalText = (max: number) => optional(line.max(max));
+
+export const optionalParagraphs = (max: number) => optional(paragraphs.max(max));
 
 export const personName = requiredText(100);
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { endpoint, idParams } from '../endpoint';
-import { id, instant, line, MAX_AMOUNT_MINOR, minor, optionalText } from '../fields';
+import { id, instant, line, MAX_AMOUNT_MINOR, minor, optionalParagraphs } from '../fields';
 import { typedAmount } from '../money';
 import { paymentMethods, settlements } from '../payments/records';
 import { cursor, pageOf } from './paging';
@@ -102,7 +102,7 @@ const cashUpInput = z.object({
     .describe(
       'The drawer’s last cash-up as the caller knows it, or null for none. A later one gets `already_closed`',
     ),
-  note: optionalText(300),
+  note: optionalParagraphs(300),
 });
 export type CashUpInput = z.output<typeof cashUpInput>;
 

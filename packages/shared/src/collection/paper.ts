@@ -20,6 +20,7 @@ export const paperCss = `
 .paper{font:14px/1.4 system-ui,-apple-system,Roboto,sans-serif;overflow-wrap:anywhere}
 .paper header,.paper footer{text-align:center;padding:10px 0}
 .paper h1,.paper h2,.paper p{margin:0}
+.paper header p,.paper footer p,.paper dd{white-space:pre-line}
 .paper h1,.paper header h2{font-size:20px;line-height:1.25}
 .paper h2{font-size:15px}
 .paper h3{margin:8px 0 0;font-size:16px;letter-spacing:.06em;text-transform:uppercase}

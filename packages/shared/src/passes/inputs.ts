@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { hasPlate } from '../check-in/plates';
 import { creationOf } from '../edits';
-import { day, id, minor, optionalText } from '../fields';
+import { day, id, minor, optionalParagraphs } from '../fields';
 import { refundInput, slipNumber } from '../payments/inputs';
 import { problem } from '../validation';
 import { plate } from '../vehicles/inputs';
@@ -63,7 +63,7 @@ export const passEndingInput = creationOf(
     lastDay: day.describe('The day before its first cancels all of it'),
     refundMinor: minor.default(0),
     method: refundInput.shape.method.default('cash'),
-    note: optionalText(300),
+    note: optionalParagraphs(300),
   }),
 ).refine(({ refundMinor, note }) => refundMinor === 0 || note, {
   path: ['note'],

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { pin } from '../accounts/inputs';
-import { id, instant, line, minor, optionalText, requiredText } from '../fields';
+import { id, instant, line, minor, optionalParagraphs, paragraphs, requiredText } from '../fields';
 import { searchKey } from '../text';
 import { problem } from '../validation';
 import { timed, versioned } from '../vehicles/inputs';
@@ -66,7 +66,7 @@ const approval = { pin, approverId: id.nullish() };
 export type Approval = z.output<z.ZodObject<typeof approval>>;
 
 export const skipReasonInput = z
-  .object({ reason: z.enum(skipReasons), note: optionalText(300) })
+  .object({ reason: z.enum(skipReasons), note: optionalParagraphs(300) })
   .refine(({ reason, note }) => reason !== 'Other' || note, {
     path: ['note'],
     ...problem('invalid.noteRequired'),
@@ -81,7 +81,7 @@ export type SkipInput = z.output<typeof skipInput>;
 
 const approvedWithNote = {
   id: id.optional().describe('Made by the caller, so that a repeat changes nothing'),
-  note: line.max(300).refine((note) => note !== '', problem('invalid.noteRequired')),
+  note: paragraphs.max(300).refine((note) => note !== '', problem('invalid.noteRequired')),
   ...approval,
 };
 

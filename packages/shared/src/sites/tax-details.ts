@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { tariffTermsSchema } from '../fees/tariff';
-import { line, requiredText } from '../fields';
+import { line, paragraphs, requiredText } from '../fields';
 import { timeZones } from '../time';
 import { problem } from '../validation';
 
@@ -51,7 +51,7 @@ const orBlank = (typed: z.ZodString) => typed.nullable().transform((value) => va
 export const taxDetailsInput = taxDetailsSchema.extend({
   country: orBlank(line.toUpperCase().refine((code) => code === '' || countryNames.has(code))),
   legalName: orBlank(line.max(120)),
-  address: orBlank(line.max(200)),
+  address: orBlank(paragraphs.max(200)),
   taxId: orBlank(line.max(40)),
   serviceCode: orBlank(line.max(20)),
   taxParts: z

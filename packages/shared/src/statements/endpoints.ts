@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { exportQuery, exportReply } from '../books/exports';
 import { creationOf } from '../edits';
 import { endpoint, idParams } from '../endpoint';
-import { day, id, minor, optionalText, requiredText } from '../fields';
+import { day, id, minor, optionalParagraphs, paragraphs } from '../fields';
 import { calendarMonth, monthEndSchema, remittanceSchema, tenantStatementSchema } from './records';
 
 const siteMonth = z.object({ siteId: id, month: calendarMonth });
@@ -20,7 +20,7 @@ export const remittanceInput = z.object({
   amountMinor: minor.min(1),
   method: remittanceSchema.shape.method,
   paidOn: day.optional().describe('Today, by the site’s clocks, unless it is given'),
-  note: optionalText(200),
+  note: optionalParagraphs(200),
   paidBeforeMinor: minor
     .optional()
     .describe('What the sender saw as paid, so that two people record it once'),
@@ -89,7 +89,7 @@ export const statementEndpoints = {
     path: '/statements/:id/payments/:paymentId/reversal',
     summary: 'Reverse a payment that was recorded by mistake, or that bounced',
     params: idParams.extend({ paymentId: id }),
-    body: z.object({ note: requiredText(200) }),
+    body: z.object({ note: paragraphs.min(1).max(200) }),
     reply: remittanceSchema,
   }),
   page: endpoint({

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { exportQuery, exportReply } from '../books/exports';
 import { reportEndpoints } from '../books/reports';
 import { endpoint, idParams } from '../endpoint';
-import { line, optional, optionalText, requiredText } from '../fields';
+import { line, optional, optionalParagraphs, requiredText } from '../fields';
 import { searchKey } from '../text';
 import { problem } from '../validation';
 import { type Seller, taxDocumentSchema } from './records';
@@ -11,7 +11,7 @@ import { isUnderGst } from './seller';
 const buyerInput = z.object({
   name: requiredText(120),
   taxId: optional(line.max(40).toUpperCase()),
-  address: optionalText(200),
+  address: optionalParagraphs(200),
 });
 
 /** India's rules ask for the address of a buyer who has a GSTIN. */

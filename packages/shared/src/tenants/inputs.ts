@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { email, id, minor, optionalText, requiredText } from '../fields';
+import { email, id, minor, optionalParagraphs, optionalText, requiredText } from '../fields';
 import { coverSchema } from './records';
 
 export const tenantInput = z.object({
@@ -10,7 +10,7 @@ export const tenantInput = z.object({
     .overwrite((ids) => [...new Set(ids)]),
   email: email.nullish(),
   billingName: optionalText(150).optional(),
-  billingAddress: optionalText(300).optional(),
+  billingAddress: optionalParagraphs(300).optional(),
   taxId: optionalText(40).optional(),
   visitorCover: coverSchema.nullish(),
   paysForEmployees: z.boolean().optional(),

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { endpoint } from '../endpoint';
-import { id, line, optionalText } from '../fields';
+import { id, line, optionalParagraphs } from '../fields';
 
 /** What the page says of the form that was last sent. */
 export const receptionAnswers = [
@@ -57,6 +57,6 @@ export const receptionEndpoints = {
     path: '/r/:secret/queries',
     summary: 'Send one of this month’s validations to Review, then redirect to the page',
     form: true,
-    body: z.object({ vehicleId: id, note: optionalText(300) }),
+    body: z.object({ vehicleId: id, note: optionalParagraphs(300) }),
   }),
 };

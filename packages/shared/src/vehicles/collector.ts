@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { pin } from '../accounts/inputs';
 import { endpoint, idParams } from '../endpoint';
-import { id, optionalText, personName } from '../fields';
+import { id, optionalParagraphs, optionalText, personName } from '../fields';
 import { searchKey } from '../text';
 import { problem } from '../validation';
 import { timed } from './inputs';
@@ -16,7 +16,7 @@ const collectorFields = z.object({
   digits: optionalText(20).describe(
     'For `phone`: at least the last four of the claim’s number. Never stored',
   ),
-  note: optionalText(300).describe('For `none`, unless a manager gives their PIN'),
+  note: optionalParagraphs(300).describe('For `none`, unless a manager gives their PIN'),
 });
 
 const noteRequired = { path: ['note'], ...problem('invalid.noteRequired') };

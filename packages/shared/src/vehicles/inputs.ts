@@ -1,17 +1,7 @@
 import { z } from 'zod';
 import { employeeDetails } from '../employees/records';
 import { customerTypes } from '../fees';
-import {
-  codeLine,
-  id,
-  instant,
-  line,
-  optional,
-  optionalPhone,
-  optionalText,
-  paragraphs,
-  requiredText,
-} from '../fields';
+import { codeLine, id, instant, line, optionalParagraphs, optionalPhone, optionalText, requiredText } from '../fields';
 import { zoneName } from '../sites/inputs';
 import { validationInput } from '../tenants/inputs';
 import { asciiDigits, searchKey, visible } from '../text';
@@ -78,7 +68,7 @@ export const claimInput = vehicleDetailsInput.safeExtend({
   siteId: id,
   serviceId: id,
   driverId: id.nullish(),
-  conditionNote: optional(paragraphs.max(300)),
+  conditionNote: optionalParagraphs(300),
   badge: badgeEntry.optional(),
   tenantId: id.nullish().describe('Validates a visitor’s stay'),
   offline: validationInput.shape.offline,
