@@ -1,16 +1,18 @@
 import { type CustomerType, isSameValue, type KnownCar } from '@keystand/shared';
 import { type Brought, type ClaimForm, fillEmployee, openingValues } from './claim-values';
+import { employeeOfCar } from './directory';
 
 type Name = keyof Brought['fields'];
 
-const blank = () => openingValues('', []);
-
 /** Empties what a known car brought, bar anything that has been changed since. */
-export function takeCarBack(form: ClaimForm) {
+export function takeCarBack(form: ClaimForm, taken: CustomerType[]) {
   const { brought, ...values } = form.getValues();
   if (!brought) return;
-  for (const name of Object.keys(brought.fields) as Name[])
-    if (isSameValue(values[name], brought.fields[name])) form.setValue(name, blank()[name]);
+  const blank = openingValues('', taken);
+  const names = Object.keys(brought.fields) as Name[];
+  const unchanged = names.filter((name) => isSameValue(values[name], brought.fields[name]));
+  for (const name of unchanged) form.setValue(name, blank[name]);
+  if (unchanged.includes('knownEmployee')) form.setValue('customerType', blank.customerType);
   form.setValue('brought', null);
 }
 
@@ -26,15 +28,12 @@ export function keepCustomer(form: ClaimForm) {
 function bringCustomer(form: ClaimForm, car: KnownCar): Name[] {
   const { customerType, visitorName, visitorPhone, employee } = form.getValues();
   if (customerType === 'visitor' ? visitorName : Object.values(employee).some(Boolean)) return [];
+  const returning = employeeOfCar(car);
+  if (car.customerType === 'employee' && !returning) return [];
   form.setValue('customerType', car.customerType);
   form.clearErrors(['visitorName', 'visitorPhone', 'employee']);
-  if (car.employeeId) {
-    fillEmployee(form, {
-      id: car.employeeId,
-      employeeCode: car.employeeCode ?? '',
-      name: car.employeeName ?? '',
-      company: car.employeeCompany ?? '',
-    });
+  if (returning) {
+    fillEmployee(form, returning);
     return ['employee', 'knownEmployee'];
   }
   form.setValue('visitorName', car.visitorName ?? '');
@@ -45,7 +44,7 @@ function bringCustomer(form: ClaimForm, car: KnownCar): Name[] {
 
 /** Sets the plate. A known car also fills the blank fields, in place of the last one's, if `taken` has its customer. */
 export function bringCar(form: ClaimForm, car: KnownCar | { plate: string }, taken: CustomerType[]) {
-  takeCarBack(form);
+  takeCarBack(form, taken);
   form.setValue('plate', car.plate);
   form.clearErrors('plate');
   if (!('seenAt' in car)) return;

@@ -4,10 +4,12 @@ import {
   coalesced,
   employeeCodeKey,
   employeeEndpoints,
+  emptyDirectory,
   indexBy,
   updateDirectory,
   type Directory,
   type DirectoryEntry,
+  type KnownCar,
 } from '@keystand/shared';
 import { useQuery } from '@tanstack/react-query';
 import { api, hasCode } from '@/lib/api';
@@ -55,6 +57,17 @@ function indexCodes(orgId: string) {
 export function employeesWithCode(code: string) {
   const orgId = useSession.getState().profile?.user.orgId;
   return orgId ? indexCodes(orgId)(employeeCodeKey(code)).map(employeeIn) : [];
+}
+
+/** Who last brought a car, as the directory has them now: it hears at once of a leaver, and the known cars do not. */
+export function employeeOfCar({ employeeId, employeeCode, employeeName, employeeCompany }: KnownCar) {
+  const orgId = useSession.getState().profile?.user.orgId;
+  if (!orgId || !employeeId) return undefined;
+  const { revision, entries } = directoryOf(orgId).current();
+  if (revision === emptyDirectory.revision)
+    return employeeIn([employeeId, employeeCode ?? '', employeeName ?? '', employeeCompany ?? '', '']);
+  const entry = entries.find(([id]) => id === employeeId);
+  return entry && employeeIn(entry);
 }
 
 /** Null only where it is certain that nobody holds the badge. If the server cannot say, this throws. */

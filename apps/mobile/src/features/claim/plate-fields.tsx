@@ -6,7 +6,7 @@ import { Button } from '@/components/button';
 import { FormField } from '@/components/form-field';
 import { useTranslation } from '@/lib/i18n';
 import { useStand } from '@/lib/session';
-import { makeStyles } from '@/theme';
+import { makeStyles, useWidth } from '@/theme';
 import { bringCar, takeCarBack } from './bring-car';
 import { type ClaimForm, firstCustomerField } from './claim-values';
 import { KnownCarList } from './known-car-list';
@@ -26,6 +26,7 @@ interface PlateFieldsProps {
 export function PlateFields({ form, hasGoneOn, children }: PlateFieldsProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { narrow } = useWidth();
   const { customerTypes } = useStand().service;
   const cars = useKnownCars();
   const [plate, photos, brought] = useWatch({ control: form.control, name: ['plate', 'photos', 'brought'] });
@@ -52,7 +53,7 @@ export function PlateFields({ form, hasGoneOn, children }: PlateFieldsProps) {
 
   function onTyped(typed: string) {
     setSource({ plate: typed, by: 'typing' });
-    if (!isSamePlate(typed, brought?.plate ?? '')) takeCarBack(form);
+    if (!isSamePlate(typed, brought?.plate ?? '')) takeCarBack(form, customerTypes);
   }
 
   return (
@@ -60,7 +61,7 @@ export function PlateFields({ form, hasGoneOn, children }: PlateFieldsProps) {
       <View style={styles.row}>
         {children}
         <FormField
-          display
+          display={!narrow}
           control={form.control}
           name="plate"
           label={t('claim.plate')}
@@ -83,7 +84,7 @@ export function PlateFields({ form, hasGoneOn, children }: PlateFieldsProps) {
               />
             )
           }
-          style={styles.plate}
+          style={[styles.plate, narrow && styles.narrowPlate]}
         />
       </View>
       {(isUpToPhoto || reading || brought) && (
@@ -102,5 +103,6 @@ export function PlateFields({ form, hasGoneOn, children }: PlateFieldsProps) {
 const useStyles = makeStyles(({ space, textScale }) => ({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs },
   plate: { flexGrow: 3, flexBasis: 220 * textScale },
+  narrowPlate: { flexBasis: 180 * textScale },
   noPlate: { paddingHorizontal: space.xs },
 }));

@@ -1,3 +1,4 @@
+import { isSamePlate } from '@keystand/shared';
 import { useWatch } from 'react-hook-form';
 import { Notice } from '@/components/notice';
 import { useBoard } from '@/lib/board';
@@ -8,12 +9,13 @@ import type { ClaimForm } from './claim-values';
 export function SecondCarWarning({ form, id }: { form: ClaimForm; id: string | undefined }) {
   const { t } = useTranslation();
   const { vehicles } = useBoard();
-  const [employee, customerType] = useWatch({
+  const [employee, customerType, plate] = useWatch({
     control: form.control,
-    name: ['knownEmployee', 'customerType'],
+    name: ['knownEmployee', 'customerType', 'plate'],
   });
   if (!employee || customerType !== 'employee') return null;
-  const other = vehicles.find((car) => car.employeeId === employee.id && car.id !== id && !car.handedOverAt);
+  // The same car again has a warning of its own.
+  const other = vehicles.find((car) => car.employeeId === employee.id && car.id !== id && !car.handedOverAt && !isSamePlate(car.plate, plate));
   return (
     <Notice
       kind="warning"
