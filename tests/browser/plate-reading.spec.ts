@@ -78,7 +78,7 @@ test('a late reading moves nothing, gives way to typing, and never reaches the n
   await expect(fieldOf(page, 'Token')).toHaveValue('2');
   await answer(['GJ9A77']);
 
-  await answerCamera(page, () => button(page, 'Take photo').click());
+  await photograph(page);
   await expectAsked(2);
   await fieldOf(page, 'Name').fill('Bo Chen');
   const before = await places();
@@ -94,6 +94,41 @@ test('a late reading moves nothing, gives way to typing, and never reaches the n
     { plate: 'ZZ 1', make: '' },
     { plate: 'GJ 9 A 77', make: 'Honda', visitorName: 'Bo Chen' },
   ]);
+});
+
+test('a run of claims on a small phone keeps the drivers in view, and brings back no employee who has left', async ({
+  stand,
+  phoneOf,
+}) => {
+  for (const name of ['Abdul Karim', 'Abdul Rahman']) await stand.addPerson('driver', name);
+  async function addRegular(employeeCode, name, plate) {
+    const { id } = await dataOf(stand.manager.post('/employees', { employeeCode, name }));
+    await stand.vehicleIn('handed_over', { plate, customerType: 'employee', employeeId: id });
+    return id;
+  }
+  await addRegular('E1', 'Ines Roy', 'MX 71');
+  const leaverId = await addRegular('E2', 'Gus Hale', 'GJ 42');
+  const page = await phoneOf(stand.supervisor, { viewport: { width: 320, height: 568 } });
+  const plates = ['MX71', 'GJ42'];
+  await page.route('**/plate-readings', (route) => {
+    const readings = [{ plate: plates.shift(), confidence: 1 }];
+    return route.fulfill({ json: { success: true, data: { readings, sure: true, box: null } } });
+  });
+  const drivers = page.getByRole('radiogroup', { name: 'Driver' });
+
+  await answerCamera(page, () => button(page, 'New claim').click());
+  await expect(fieldOf(page, 'Name')).toHaveValue('Ines Roy');
+  await expect(drivers).toBeInViewport({ ratio: 1 });
+  await expect(drivers.getByRole('radio')).toHaveText([/^Karim/, /^Rahman/]);
+
+  const told = page.waitForResponse(/\/directory/);
+  await dataOf(stand.manager.delete(`/employees/${leaverId}`));
+  await told;
+  await answerCamera(page, () => button(page, 'Save and next').click());
+  await expect(fieldOf(page, 'Plate')).toHaveValue('GJ 42');
+  await expect(page.getByRole('radio', { name: 'Visitor' })).toBeChecked();
+  await expect(fieldOf(page, 'Name')).toHaveValue('');
+  await expect(button(page, 'Last ticket: 1 · MX 71')).toBeVisible();
 });
 
 test('a reading waits until the last claim’s photo has been sent', async ({ stand, phoneOf }) => {
@@ -138,6 +173,7 @@ test('a wrong pick leaves nothing behind, a plate on site asks first, and a typo
       ['MX 73', 'Bo Chen'],
     ]) {
       await fieldOf(page, 'Plate').fill('mx7');
+      await expect(page.getByRole('radio', { name: 'Visitor' })).toBeChecked();
       await knownCars(page).filter({ hasText: plate }).click();
       await expect(fieldOf(page, 'Name')).toHaveValue(name);
     }

@@ -12,7 +12,9 @@ export function TapShield() {
   }, []);
   return (
     isUp && (
-      <View collapsable={false} onStartShouldSetResponder={() => true} style={StyleSheet.absoluteFill} />
+      <View collapsable={false} onStartShouldSetResponder={() => true} style={styles.shield} />
     )
   );
 }
+
+const styles = StyleSheet.create({ shield: { position: 'absolute', inset: 0, userSelect: 'none' } });

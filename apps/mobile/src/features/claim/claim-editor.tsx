@@ -2,6 +2,7 @@ import { nextFreeToken, type Vehicle } from '@keystand/shared';
 import { type ReactNode, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useWindowDimensions, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Button } from '@/components/button';
 import { IconButton } from '@/components/icon-button';
 import { Notice } from '@/components/notice';
@@ -29,14 +30,14 @@ import { TokenField } from './token-field';
 import { useKeptDraft } from './use-kept-draft';
 import { type AfterSave, useSaveClaim } from './use-save-claim';
 
-/** From this height the notices and drivers stand in the footer. Under it, the keyboard would leave the form no room. */
-const TALL_WINDOW = 660;
+/** The heights of window that have room for the notices and drivers in the footer, and for a keyboard as well. */
+const LEAST_HEIGHT = { footer: 540, keyboard: 660 };
 
 interface ClaimEditorProps {
   draft: Draft | undefined;
   onSaved: (vehicle: Vehicle, then: AfterSave) => void;
   onDiscarded: () => void;
-  /** Shown above the fields until there is a photo. */
+  /** Shown above the fields until there is a photo, and then under them. */
   children: ReactNode;
 }
 
@@ -45,7 +46,10 @@ export function ClaimEditor({ draft, onSaved, onDiscarded, children }: ClaimEdit
   const styles = useStyles();
   const { textScale } = useTheme();
   const { height, fontScale } = useWindowDimensions();
-  const [isTall] = useState(height >= TALL_WINDOW * textScale * fontScale);
+  const [room] = useState(height / (textScale * fontScale));
+  const isTyping = useKeyboardState(({ isVisible }) => isVisible);
+  const isTall = room >= LEAST_HEIGHT.footer;
+  const hasFullFooter = isTyping ? room >= LEAST_HEIGHT.keyboard : isTall;
   const { service } = useStand();
   const [opening] = useState(() =>
     openingValues(nextFreeToken(currentBoard(), service.id), service.customerTypes, draft),
@@ -96,9 +100,9 @@ export function ClaimEditor({ draft, onSaved, onDiscarded, children }: ClaimEdit
   const drivers = <DriverField form={form} />;
   const footer = (
     <>
-      {isTall && notices}
+      {hasFullFooter && notices}
       <SaveError form={form} isDraftLost={isDraftLost} />
-      {isTall && drivers}
+      {hasFullFooter && drivers}
       <View style={styles.actions}>
         <Button
           variant="secondary"
@@ -146,6 +150,7 @@ export function ClaimEditor({ draft, onSaved, onDiscarded, children }: ClaimEdit
           {!isTall && drivers}
           {!isTall && notices}
         </DetailFields>
+        {hasPhoto && children}
         {saving && <View style={styles.lock} />}
       </View>
     </Screen>
@@ -155,7 +160,7 @@ export function ClaimEditor({ draft, onSaved, onDiscarded, children }: ClaimEdit
 const useStyles = makeStyles(({ space }) => ({
   fields: { gap: space.md },
   // The queue now holds the claim, so no photo may be removed and no driver changed.
-  lock: { position: 'absolute', inset: 0, pointerEvents: 'box-only' },
+  lock: { position: 'absolute', inset: 0, pointerEvents: 'box-only', userSelect: 'none' },
   actions: { flexDirection: 'row', gap: space.xs },
   next: { flexGrow: 1, flexShrink: 1, paddingHorizontal: space.xs },
   save: { flexGrow: 3 },

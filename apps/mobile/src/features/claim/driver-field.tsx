@@ -1,29 +1,36 @@
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { IconButton } from '@/components/icon-button';
 import { Sheet } from '@/components/sheet';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { DriverList } from '@/features/vehicle/driver-list';
 import { useAssignableDrivers } from '@/features/vehicle/use-assignable-drivers';
+import { useCallName } from '@/features/vehicle/use-driver-names';
 import { useTranslation } from '@/lib/i18n';
 import { joined } from '@/lib/joined';
-import { makeStyles } from '@/theme';
+import { makeStyles, useTheme } from '@/theme';
 import type { ClaimForm } from './claim-values';
 
-const AT_HAND = 3;
+const MOST_AT_HAND = 3;
+/** The share of the window that one driver needs, margins included. */
+const WIDTH_EACH = 120;
 
 export function DriverField({ form }: { form: ClaimForm }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const drivers = useAssignableDrivers();
+  const callName = useCallName();
+  const { textScale } = useTheme();
+  const { width, fontScale } = useWindowDimensions();
+  const places = Math.min(MOST_AT_HAND, Math.floor(width / (WIDTH_EACH * textScale * fontScale)) || 1);
   const [listing, setListing] = useState(false);
   const { value: chosenId, onChange } = useController({ control: form.control, name: 'driverId' }).field;
   const chosenAt = drivers.findIndex(({ id }) => id === chosenId);
   // One who was picked from the whole list takes the last place.
   const atHand = drivers.filter(
-    (_, index) => index < AT_HAND - 1 || index === Math.max(AT_HAND - 1, chosenAt),
+    (_, index) => index < places - 1 || index === Math.max(places - 1, chosenAt),
   );
   const isChosenGone = chosenId !== null && chosenAt < 0;
   const hint = drivers.length > 0 ? 'claim.driverHint' : 'claim.noDrivers';
@@ -45,13 +52,14 @@ export function DriverField({ form }: { form: ClaimForm }) {
               <DriverChoice
                 key={id}
                 name={name}
+                callName={callName(name)}
                 jobs={t('drivers.jobs', { count: jobs })}
                 selected={id === chosenId}
                 onPress={() => onChange(id === chosenId ? null : id)}
               />
             ))}
           </View>
-          {drivers.length > AT_HAND && (
+          {drivers.length > places && (
             <IconButton
               icon="people-outline"
               label={t('claim.allDrivers')}
@@ -76,12 +84,13 @@ export function DriverField({ form }: { form: ClaimForm }) {
 
 interface DriverChoiceProps {
   name: string;
+  callName: string;
   jobs: string;
   selected: boolean;
   onPress: () => void;
 }
 
-function DriverChoice({ name, jobs, selected, onPress }: DriverChoiceProps) {
+function DriverChoice({ name, callName, jobs, selected, onPress }: DriverChoiceProps) {
   const styles = useStyles();
   const tone = selected ? 'accent' : undefined;
   return (
@@ -93,7 +102,7 @@ function DriverChoice({ name, jobs, selected, onPress }: DriverChoiceProps) {
       style={[styles.choice, selected && styles.selected]}
     >
       <Text variant="label" tone={tone} numberOfLines={1} align="center">
-        {name}
+        {callName}
       </Text>
       <Text variant="tag" colour="muted" tone={tone} numberOfLines={1} align="center">
         {jobs}
@@ -105,10 +114,11 @@ function DriverChoice({ name, jobs, selected, onPress }: DriverChoiceProps) {
 const useStyles = makeStyles(({ colours, radius, size, space, textScale, tints }) => ({
   field: { gap: space.xxs, marginTop: -space.xxs },
   row: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  choices: { flex: 1, flexWrap: 'wrap' },
+  choices: { flex: 1 },
   choice: {
     flexGrow: 1,
-    flexBasis: 90 * textScale,
+    flexShrink: 1,
+    minWidth: 76 * textScale,
     minHeight: size.touch,
     justifyContent: 'center',
     padding: space.xxs,

@@ -4,13 +4,17 @@ import { readDraft } from './draft';
 
 let isCameraDue = false;
 
+export function openCameraWithNextForm() {
+  isCameraDue = true;
+}
+
 /** Opens New claim, and with it the camera. A link or a reload opens the form alone. */
 export function startClaim() {
-  isCameraDue = true;
+  openCameraWithNextForm();
   router.navigate('/claim');
 }
 
-/** Calls `open` once after `startClaim`, unless a half-made claim is waiting. */
+/** Calls `open` once where the camera is due, unless a half-made claim is waiting. */
 export function useOpeningCamera(draftKey: string, open: () => unknown) {
   const onDue = useEffectEvent(open);
   useEffect(() => {

@@ -14,6 +14,7 @@ import { toast } from '@/lib/toast';
 import type { ClaimForm, CompleteClaim } from './claim-values';
 import { useDraftKey, writeDraft } from './draft';
 import { isPlateMeant } from './plate-question';
+import { openCameraWithNextForm } from './start-claim';
 import { isTokenInUse } from './token-field';
 
 export type AfterSave = 'home' | 'next';
@@ -54,9 +55,12 @@ export function useSaveClaim(form: ClaimForm, onSaved: (vehicle: Vehicle, then: 
         photos,
       ).finally(() => (isWaiting.current = false));
       const car = { plate: vehicle.plate, token: vehicle.token };
-      if (claim.driverId && vehicle.state === 'claimed') toast(t('claim.savedWithoutDriver', car), 'error');
+      const isDriverLost = claim.driverId && vehicle.state === 'claimed';
+      if (isDriverLost) toast(t('claim.savedWithoutDriver', car), 'error');
       else toast(t(pending ? 'claim.savedOffline' : 'claim.saved', car), pending ? 'info' : 'success');
       haptics.light();
+      // The camera would hide that nobody is coming for the car.
+      if (then === 'next' && !isDriverLost && navigation.isFocused()) openCameraWithNextForm();
       onSaved(vehicle, then);
     } catch (error) {
       setSaving(undefined);
