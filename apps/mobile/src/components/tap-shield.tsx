@@ -10,11 +10,7 @@ export function TapShield() {
     const timer = setTimeout(() => setIsUp(false), DOUBLE_TAP_MS);
     return () => clearTimeout(timer);
   }, []);
-  return (
-    isUp && (
-      <View collapsable={false} onStartShouldSetResponder={() => true} style={styles.shield} />
-    )
-  );
+  return isUp && <View collapsable={false} onStartShouldSetResponder={() => true} style={styles.shield} />;
 }
 
 const styles = StyleSheet.create({ shield: { position: 'absolute', inset: 0, userSelect: 'none' } });

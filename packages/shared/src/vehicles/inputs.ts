@@ -1,7 +1,16 @@
 import { z } from 'zod';
 import { employeeDetails } from '../employees/records';
 import { customerTypes } from '../fees';
-import { codeLine, id, instant, line, optionalParagraphs, optionalPhone, optionalText, requiredText } from '../fields';
+import {
+  codeLine,
+  id,
+  instant,
+  line,
+  optionalParagraphs,
+  optionalPhone,
+  optionalText,
+  requiredText,
+} from '../fields';
 import { zoneName } from '../sites/inputs';
 import { validationInput } from '../tenants/inputs';
 import { asciiDigits, searchKey, visible } from '../text';

@@ -29,9 +29,7 @@ export function DriverField({ form }: { form: ClaimForm }) {
   const { value: chosenId, onChange } = useController({ control: form.control, name: 'driverId' }).field;
   const chosenAt = drivers.findIndex(({ id }) => id === chosenId);
   // One who was picked from the whole list takes the last place.
-  const atHand = drivers.filter(
-    (_, index) => index < places - 1 || index === Math.max(places - 1, chosenAt),
-  );
+  const atHand = drivers.filter((_, index) => index < places - 1 || index === Math.max(places - 1, chosenAt));
   const isChosenGone = chosenId !== null && chosenAt < 0;
   const hint = drivers.length > 0 ? 'claim.driverHint' : 'claim.noDrivers';
   const closeList = () => setListing(false);

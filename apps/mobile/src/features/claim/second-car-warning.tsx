@@ -15,7 +15,10 @@ export function SecondCarWarning({ form, id }: { form: ClaimForm; id: string | u
   });
   if (!employee || customerType !== 'employee') return null;
   // The same car again has a warning of its own.
-  const other = vehicles.find((car) => car.employeeId === employee.id && car.id !== id && !car.handedOverAt && !isSamePlate(car.plate, plate));
+  const other = vehicles.find(
+    (car) =>
+      car.employeeId === employee.id && car.id !== id && !car.handedOverAt && !isSamePlate(car.plate, plate),
+  );
   return (
     <Notice
       kind="warning"

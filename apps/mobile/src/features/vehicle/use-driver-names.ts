@@ -5,7 +5,9 @@ import { useAssignableDrivers } from './use-assignable-drivers';
 export function useCallName() {
   const { drivers } = useDrivers();
   return (name: string) => {
-    const taken = drivers.flatMap((other) => (other.onDuty && other.name !== name ? other.name.split(' ') : []));
+    const taken = drivers.flatMap((other) =>
+      other.onDuty && other.name !== name ? other.name.split(' ') : [],
+    );
     const words = name.split(' ');
     return [words[0], words.at(-1)].find((word) => word && !taken.includes(word)) ?? name;
   };
