@@ -54,6 +54,22 @@ export const erasureEndpoints = {
     body: z.object({ vehicleIds: z.array(id).min(1).max(MAX_STAYS_ERASED) }),
     reply: z.null(),
   }),
+  passes: endpoint({
+    method: 'get',
+    path: '/erasures/passes',
+    access: 'manager',
+    summary: 'How many passes have a plate, at every site',
+    query: guestSearch,
+    reply: z.object({ ended: z.int(), unended: z.int() }),
+  }),
+  erasePasses: endpoint({
+    method: 'post',
+    path: '/erasures/passes',
+    access: 'manager',
+    summary: 'Take a plate off its passes that have ended, as erasing one of its stays does',
+    body: guestSearch,
+    reply: z.null(),
+  }),
   list: endpoint({
     method: 'get',
     path: '/erasures',

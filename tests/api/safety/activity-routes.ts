@@ -1,9 +1,16 @@
 import { randomUUID } from 'node:crypto';
 import { dataOf } from '../../support/client';
+import { addPass, PASS_PLATE, setPassPrice } from '../../support/passes';
 
 const finishedStay = async (stand) => ({
   body: { vehicleIds: [(await stand.vehicleIn('handed_over', { minutesAgo: 40 })).id] },
 });
+
+async function lapsedPlate(stand) {
+  await setPassPrice(stand);
+  await addPass(stand, { firstDay: '2026-02-01', lastDay: '2026-02-28' });
+  return { search: PASS_PLATE };
+}
 
 export const activityRoutes = {
   'GET /activity': [
@@ -31,6 +38,8 @@ export const activityRoutes = {
     (stand) => finishedStay(stand).then(() => ({ query: { search: 'Ann Lee' } })),
   ],
   'POST /erasures': ['manager', 'site', finishedStay],
+  'GET /erasures/passes': ['manager', 'own', async (stand) => ({ query: await lapsedPlate(stand) })],
+  'POST /erasures/passes': ['manager', 'own', async (stand) => ({ body: await lapsedPlate(stand) })],
   'GET /erasures': [
     'driver',
     'own',

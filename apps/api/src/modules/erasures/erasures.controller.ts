@@ -1,7 +1,7 @@
 import type { erasureEndpoints } from '@keystand/shared';
 import { hangUpSignal } from '../../shared/http/hang-up';
 import type { Handler } from '../../shared/http/route';
-import { eraseGuest, listErasures, listStaysOfGuest } from './erasures.service';
+import { countPassesOfPlate, eraseGuest, erasePassesOfPlate, listErasures, listStaysOfGuest } from './erasures.service';
 
 type Endpoints = typeof erasureEndpoints;
 
@@ -10,6 +10,12 @@ export const stays: Handler<Endpoints['stays']> = ({ user, query, res }, context
 
 export const create: Handler<Endpoints['create']> = ({ user, body }, context) =>
   eraseGuest(context, user, body.vehicleIds);
+
+export const passes: Handler<Endpoints['passes']> = ({ user, query }, context) =>
+  countPassesOfPlate(context, user, query.search);
+
+export const erasePasses: Handler<Endpoints['erasePasses']> = ({ user, body }, context) =>
+  erasePassesOfPlate(context, user, body.search);
 
 export const list: Handler<Endpoints['list']> = ({ user, query }, context) =>
   listErasures(context, user, query.after);

@@ -97,10 +97,21 @@ const FORGET_DELETED_EMPLOYEES = `
 export const forgetDeletedEmployees = (manager: EntityManager, ids: string[]) =>
   manager.query(FORGET_DELETED_EMPLOYEES, [ids]);
 
+const PASSES_OF_PLATES = `(${DATED_PASSES}) pass WHERE "siteId" = ANY($1) AND "plateKey" = ANY($2)`;
+
+export async function countPasses(manager: EntityManager, siteIds: string[], plate: string, now: string) {
+  const [counts] = await manager.query<[{ ended: number; unended: number }]>(
+    `SELECT count(*) FILTER (WHERE "endsAt" <= $3) AS ended, count(*) FILTER (WHERE "endsAt" > $3) AS unended
+     FROM ${PASSES_OF_PLATES}`,
+    [siteIds, [foldPlate(plate)], now],
+  );
+  return counts;
+}
+
 const ERASE_PASSES = `
   WITH erased AS (
     UPDATE passes SET plate = '${ERASED_PLATE}', "plateKey" = NULL WHERE id IN (
-      SELECT id FROM (${DATED_PASSES}) pass WHERE "siteId" = ANY($1) AND "plateKey" = ANY($2) AND "endsAt" <= $3)
+      SELECT id FROM ${PASSES_OF_PLATES} AND "endsAt" <= $3)
     RETURNING id)
   UPDATE payments SET note = '' WHERE "passId" IN (SELECT id FROM erased) AND note <> ''`;
 

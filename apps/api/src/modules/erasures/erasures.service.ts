@@ -10,6 +10,7 @@ import { adminWrite } from '../admin/admin.service';
 import { openUploads } from '../photos/open-uploads.repository';
 import { settleUpload } from '../photos/photo-files.service';
 import {
+  countPasses,
   erasePasses,
   eraseStays,
   findStaysOfGuest,
@@ -17,6 +18,7 @@ import {
   lockStays,
 } from './erasures.repository';
 
+const action = { subject: 'guest', verb: 'erase' } as const;
 const removalTurn = turns(4);
 
 /** It reads every stay: so rare a search is not worth an index that each claim would pay for. */
@@ -32,7 +34,6 @@ export const listStaysOfGuest = (
 
 /** An open item in Review holds a stay back, or erasing would be a way to destroy its evidence. */
 export async function eraseGuest(context: Context, user: Requester, vehicleIds: string[]) {
-  const action = { subject: 'guest', verb: 'erase' } as const;
   const unusedFiles = await adminWrite(context, user, action, async (manager) => {
     const now = context.clock.now();
     const named = await lockStays(manager, user.orgSiteIds, vehicleIds, now);
@@ -66,6 +67,20 @@ export async function eraseGuest(context: Context, user: Requester, vehicleIds: 
   // They are noted as open uploads, so the hourly job removes any that the store will not just now.
   await Promise.allSettled(unusedFiles.map((file) => removalTurn(() => settleUpload(context, file))));
   return null;
+}
+
+export const countPassesOfPlate = ({ db, clock }: Context, user: Requester, plate: string) =>
+  countPasses(db.manager, user.orgSiteIds, plate, clock.now());
+
+export function erasePassesOfPlate(context: Context, user: Requester, plate: string) {
+  return adminWrite(context, user, action, async (manager) => {
+    const now = context.clock.now();
+    const { ended: passes } = await countPasses(manager, user.orgSiteIds, plate, now);
+    if (passes === 0) return null;
+    await erasePasses(manager, user.orgSiteIds, [plate], now);
+    await logActivity(context, user, { ...action, recordId: null, before: null, after: { passes } }, manager);
+    return null;
+  });
 }
 
 export const listErasures = ({ db }: Context, { orgId }: Requester, after = '-infinity') =>

@@ -13,6 +13,7 @@ import { confirm } from '@/lib/confirm';
 import { useZodForm } from '@/lib/form';
 import { useTranslation } from '@/lib/i18n';
 import { makeStyles } from '@/theme';
+import { NoStays } from './no-stays';
 import { StayRow } from './stay-row';
 
 /** The search reads every stay, and an erasure may remove thousands of photos. */
@@ -82,7 +83,7 @@ export function EraseScreen() {
       {erasing.isSuccess ? (
         <Notice kind="success" message={t('erasure.done', { count: erasing.variables.length })} />
       ) : (
-        found.data?.length === 0 && <Notice message={t('erasure.none')} />
+        found.data?.length === 0 && <NoStays key={found.dataUpdatedAt} search={search} />
       )}
       {stays.some(({ inDirectory }) => inDirectory) && (
         <Notice kind="warning" message={t('erasure.inDirectory')} />

@@ -2,6 +2,7 @@ import { defineMessages } from '../define-messages';
 import { admin } from './admin';
 import { payment } from './payment';
 import { prices } from './prices';
+import { statements } from './statements';
 import { tenantAdmin } from './tenant-admin';
 import { cashiers } from './cashiers';
 import { terms } from './terms';
@@ -9,7 +10,7 @@ import { terms } from './terms';
 const values = (language: 'en' | 'es') => ({
   role: terms[language].role,
   customerTypes: terms[language].customerType,
-  method: terms[language].settlement,
+  method: { ...statements[language].method, ...terms[language].settlement },
   trait: cashiers[language].figure,
   scheme: payment[language].payee.schemes,
   weekdays: prices[language].weekday,
@@ -66,6 +67,9 @@ export const activity = defineMessages({
       tenant: 'Tenant',
       tenantLink: 'Reception’s link',
       pass: 'Pass',
+      statement: 'Statements',
+      tenantPayment: 'Tenant’s payment',
+      tenantReversal: 'Reversal of a tenant’s payment',
       export: 'Export',
       guest: 'Guest’s details',
     },
@@ -129,6 +133,7 @@ export const activity = defineMessages({
       qrPayload: 'Badge',
       verified: 'Verified',
       tenantId: 'Tenant',
+      tenantIds: 'Tenants',
       mergedInto: 'Merged into',
       formerNames: 'Also known as',
       billingName: 'Legal name',
@@ -161,6 +166,7 @@ export const activity = defineMessages({
       format: 'Format',
       month: 'Month',
       stays: 'Stays',
+      passes: 'Passes',
       photos: 'Photos',
     },
     value: {
@@ -215,6 +221,9 @@ export const activity = defineMessages({
       tenant: 'Inquilino',
       tenantLink: 'Enlace de recepción',
       pass: 'Abono',
+      statement: 'Estados de cuenta',
+      tenantPayment: 'Pago de un inquilino',
+      tenantReversal: 'Anulación del pago de un inquilino',
       export: 'Exportación',
       guest: 'Datos de un cliente',
     },
@@ -278,6 +287,7 @@ export const activity = defineMessages({
       qrPayload: 'Credencial',
       verified: 'Verificado',
       tenantId: 'Inquilino',
+      tenantIds: 'Inquilinos',
       mergedInto: 'Fusionado con',
       formerNames: 'También figura como',
       billingName: 'Razón social',
@@ -310,6 +320,7 @@ export const activity = defineMessages({
       format: 'Formato',
       month: 'Mes',
       stays: 'Estancias',
+      passes: 'Abonos',
       photos: 'Fotos',
     },
     value: {

@@ -30,6 +30,13 @@ export const erasure = defineMessages({
     done_one: 'Erased from 1 stay. If they have another car or number, search for that too.',
     done_other:
       'Erased from {{count, number}} stays. If they have another car or number, search for that too.',
+    passes: {
+      ended: 'That plate has no stay, but is on a pass that has ended.',
+      unended: 'That plate has no stay, but is on a pass. Erase it once the pass has ended.',
+      erase: 'Erase the plate',
+      question: 'Erase the plate from its passes for good?',
+      done: 'The plate is erased.',
+    },
     kept: {
       title: 'What we keep',
       body: '{{organisation}} keeps your name, phone number, plate and the photos of your car for {{months}} months after you collect it. Ask at the desk to have them erased sooner. Receipts are kept for {{years}} years, with none of these, but with any billing details that you gave.',
@@ -65,6 +72,13 @@ export const erasure = defineMessages({
     done_one: 'Borrado de 1 estancia. Si tiene otro vehículo u otro número, búscalo también.',
     done_other:
       'Borrado de {{count, number}} estancias. Si tiene otro vehículo u otro número, búscalo también.',
+    passes: {
+      ended: 'Esa matrícula no tiene estancias, pero figura en un abono que ya terminó.',
+      unended: 'Esa matrícula no tiene estancias, pero figura en un abono. Bórrala cuando haya terminado.',
+      erase: 'Borrar la matrícula',
+      question: '¿Borrar para siempre la matrícula de sus abonos?',
+      done: 'La matrícula está borrada.',
+    },
     kept: {
       title: 'Qué guardamos',
       body: '{{organisation}} guarda tu nombre, teléfono, matrícula y las fotos de tu vehículo durante {{months}} meses desde que lo recoges. Pide en el mostrador que se borren antes. Los recibos se guardan {{years}} años sin esos datos, pero con los de facturación que hayas dado.',
