@@ -1,9 +1,9 @@
 import { entry, fillIn, openAdmin } from '../support/admin';
 import { expect, expectAccessible, pickSite, test } from '../support/browser';
-import { fieldOf, fillClaim } from '../support/claim';
+import { answerCamera, fieldOf, fillClaim } from '../support/claim';
 import { dataOf } from '../support/client';
-import { button, sheetOf } from '../support/desk';
-import { goOffline, goOnline } from '../support/offline';
+import { button, cardOf, sheetOf } from '../support/desk';
+import { goOffline, goOnline, untilAppIsStored } from '../support/offline';
 import { figure, openPayment } from '../support/payment-screen';
 import { owing1210 } from '../support/payments';
 import { addTenant } from '../support/tenants';
@@ -95,4 +95,27 @@ test('with no signal, the desk bills a tenant on the claim and at Payment, and h
   await expect.poll(() => stand.board()).toMatchObject([{ token: '12', validation: { tenantName: 'Acme' } }]);
   expect(await stand.read(car)).toMatchObject({ settlement: 'tenant', validation: { billedMinor: 1210 } });
   expect(await stand.flagsOf(car)).toEqual([]);
+});
+
+test('with no signal, a tenant pays for its employee only once they are verified', async ({ stand, phoneOf }) => {
+  await addTenant(stand, { paysForEmployees: true });
+  await dataOf(stand.manager.post('/employees', { employeeCode: '71', name: 'Eva', company: 'Acme' }));
+  const employee = { employeeCode: '72', name: 'Ivo', company: 'Acme' };
+  await stand.vehicleIn('claimed', { customerType: 'employee', employee });
+  const page = await phoneOf(stand.supervisor);
+  await untilAppIsStored(page, { caches: 'directory-' });
+  await goOffline(page);
+
+  for (const [code, visible] of [['71', true], ['72', false]]) {
+    await button(page, 'New claim').click();
+    await radio(page, 'Employee').click();
+    await fillIn(page, { Token: code, Plate: `AB${code}`, 'Employee id': code });
+    await answerCamera(page, () => button(page, 'Take photo').click());
+    await expect(button(page, 'Photo 1 of 1')).toBeVisible();
+    await button(page, 'Save').click();
+    await cardOf(page, code).click();
+    await expect(page.getByRole('heading', { name: 'Timeline' })).toBeVisible();
+    await expect(page.getByText('Pays for its employees')).toBeVisible({ visible });
+    await button(page, 'Back').click();
+  }
 });

@@ -31,6 +31,7 @@ export const tenantAdmin = defineMessages({
     billingName: 'Legal name',
     billingAddress: 'Billing address',
     taxId: 'Tax id',
+    addressWithTaxId: 'An invoice with a tax id needs an address too',
     merge: {
       title: 'Merge into another tenant',
       summary: 'For one company under two names',
@@ -83,6 +84,7 @@ export const tenantAdmin = defineMessages({
     billing: 'Datos de facturación',
     email: 'Correo para los estados de cuenta',
     billingName: 'Razón social',
+    addressWithTaxId: 'Una factura con identificación fiscal necesita también una dirección',
     billingAddress: 'Dirección de facturación',
     taxId: 'Identificación fiscal',
     merge: {

@@ -27,6 +27,10 @@ export function TenantEditor({ tenant, sites }: { tenant?: Tenant; sites: Site[]
     update: (body, { id }) => api(tenantEndpoints.update, { params: { id }, body }),
   });
   const siteIds = useFieldProps(form.control, 'siteIds');
+  // A company from a roster has no site yet, and its first terms would hold nowhere.
+  function ensureSite() {
+    if (siteId && siteIds.value.length === 0) siteIds.onChange([siteId]);
+  }
   const formerNames = tenant?.formerNames.join(', ');
   const detail = (name: 'email' | 'billingName' | 'billingAddress' | 'taxId') =>
     ({
@@ -65,9 +69,9 @@ export function TenantEditor({ tenant, sites }: { tenant?: Tenant; sites: Site[]
         label={t('tenantAdmin.sites')}
         options={sites.map(({ id, name }) => ({ value: id, label: name }))}
       />
-      {siteIds.value.length === 0 && <Notice kind="warning" message={t('tenantAdmin.noSiteHint')} />}
       <Section title={t('tenantAdmin.terms')} hint={tenant && t('tenantAdmin.fromNowOn')}>
-        <TermsFields form={form} />
+        <TermsFields form={form} onPays={ensureSite} />
+        {siteIds.value.length === 0 && <Notice kind="warning" message={t('tenantAdmin.noSiteHint')} />}
       </Section>
       <Section title={t('tenantAdmin.billing')}>
         <FormField {...detail('email')} inputMode="email" autoCapitalize="none" />

@@ -37,6 +37,11 @@ export function tenantForm(currency: string) {
         z.object({ kind: z.literal('amount'), amountMinor: amount(MAX_PRICE_MINOR) }),
       ])
       .transform((cover) => (cover.kind === 'none' ? null : cover)),
+  })
+  // An invoice that names a buyer's tax id must give its address too, and can never be changed.
+  .refine(({ taxId, billingAddress }) => !taxId || billingAddress, {
+    path: ['billingAddress'],
+    ...problem('tenantAdmin.addressWithTaxId'),
   });
 }
 

@@ -14,8 +14,8 @@ const figures = {
   limit: 'monthlyLimitMinor',
 } as const;
 
-/** What a tenant pays for. */
-export function TermsFields({ form: { control } }: { form: TenantForm }) {
+/** What a tenant pays for. `onPays` is called when one that paid for nothing takes something on. */
+export function TermsFields({ form: { control }, onPays }: { form: TenantForm; onPays: () => void }) {
   const { t } = useTranslation();
   const { currency } = useFormat();
   const kind = useFieldProps(control, 'visitorCover.kind');
@@ -23,6 +23,11 @@ export function TermsFields({ form: { control } }: { form: TenantForm }) {
   const employees = useFieldProps(control, 'paysForEmployees');
   const limit = useFieldProps(control, 'monthlyLimitMinor');
   const coversVisitors = kind.value !== 'none';
+
+  const choose = (field: typeof kind | typeof employees) => (value: string | boolean) => {
+    if (!coversVisitors && !employees.value && value !== 'none') onPays();
+    field.onChange(value);
+  };
 
   const figure = (name: keyof typeof figures) => (
     <FormField
@@ -44,6 +49,7 @@ export function TermsFields({ form: { control } }: { form: TenantForm }) {
     <>
       <Choices
         {...kind}
+        onChange={choose(kind)}
         label={t('tenantAdmin.cover')}
         options={coverKinds.map((value) => ({ value, label: t(`tenantAdmin.kind.${value}`) }))}
       />
@@ -59,6 +65,7 @@ export function TermsFields({ form: { control } }: { form: TenantForm }) {
         )}
         <ToggleRow
           {...employees}
+          onChange={choose(employees)}
           label={t('tenantAdmin.paysForEmployees')}
           hint={t('tenantAdmin.paysForEmployeesHint')}
         />
