@@ -10160,6 +10160,95 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Failure'
+  /erasures/passes:
+    get:
+      tags:
+        - erasures
+      summary: How many passes have a plate, at every site
+      description: 'Roles: manager'
+      parameters:
+        - schema:
+            type: string
+            minLength: 1
+            maxLength: 100
+            description: A whole plate, name or phone number
+          required: true
+          description: A whole plate, name or phone number
+          name: search
+          in: query
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  success:
+                    type: boolean
+                    enum:
+                      - true
+                  data:
+                    type: object
+                    properties:
+                      ended:
+                        type: integer
+                      unended:
+                        type: integer
+                    required:
+                      - ended
+                      - unended
+                required:
+                  - success
+                  - data
+        default:
+          description: Failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Failure'
+    post:
+      tags:
+        - erasures
+      summary: Take a plate off its passes that have ended, as erasing one of its stays does
+      description: 'Roles: manager'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                search:
+                  type: string
+                  minLength: 1
+                  maxLength: 100
+                  description: A whole plate, name or phone number
+              required:
+                - search
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  success:
+                    type: boolean
+                    enum:
+                      - true
+                  data:
+                    type: 'null'
+                required:
+                  - success
+                  - data
+        default:
+          description: Failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Failure'
   /t/{secret}:
     get:
       tags:

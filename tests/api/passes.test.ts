@@ -255,9 +255,13 @@ test('a plate that never had a stay is erased from its ended passes, in its own 
   const [stand, other] = [await tower(), await tower()];
   const typed = { search: 'ka05-mn4477' };
   const passesAt = ({ manager }) => dataOf(manager.get('/erasures/passes', typed));
-  for (const at of [stand, other]) await dataOf(endPass(at, await addPass(at, toMarch), { lastDay: '2027-02-15' }));
+  for (const at of [stand, other])
+    await dataOf(endPass(at, await addPass(at, toMarch), { lastDay: '2027-02-15' }));
   await addPass(stand, toMarch);
   expect(await passesAt(stand)).toEqual({ ended: 1, unended: 1 });
   await dataOf(stand.manager.post('/erasures/passes', typed));
-  expect([await passesAt(stand), await passesAt(other)]).toEqual([{ ended: 0, unended: 1 }, { ended: 1, unended: 0 }]);
+  expect([await passesAt(stand), await passesAt(other)]).toEqual([
+    { ended: 0, unended: 1 },
+    { ended: 1, unended: 0 },
+  ]);
 });

@@ -97,7 +97,10 @@ test('with no signal, the desk bills a tenant on the claim and at Payment, and h
   expect(await stand.flagsOf(car)).toEqual([]);
 });
 
-test('with no signal, a tenant pays for its employee only once they are verified', async ({ stand, phoneOf }) => {
+test('with no signal, a tenant pays for its employee only once they are verified', async ({
+  stand,
+  phoneOf,
+}) => {
   await addTenant(stand, { paysForEmployees: true });
   await dataOf(stand.manager.post('/employees', { employeeCode: '71', name: 'Eva', company: 'Acme' }));
   const employee = { employeeCode: '72', name: 'Ivo', company: 'Acme' };
@@ -106,7 +109,10 @@ test('with no signal, a tenant pays for its employee only once they are verified
   await untilAppIsStored(page, { caches: 'directory-' });
   await goOffline(page);
 
-  for (const [code, visible] of [['71', true], ['72', false]]) {
+  for (const [code, visible] of [
+    ['71', true],
+    ['72', false],
+  ]) {
     await button(page, 'New claim').click();
     await radio(page, 'Employee').click();
     await fillIn(page, { Token: code, Plate: `AB${code}`, 'Employee id': code });

@@ -36,17 +36,19 @@ export function ListRow({
   const content = (
     <>
       {icon ? <IconCircle name={icon} tone={tone} size={40} /> : leading}
-      <View style={styles.words}>
-        <Text variant="strong" colour={tone === 'danger' ? 'danger' : 'text'}>
-          {title}
-        </Text>
-        {!!subtitle && (
-          <Text variant="secondary" colour="muted">
-            {subtitle}
+      <View style={styles.body}>
+        <View style={styles.words}>
+          <Text variant="strong" colour={tone === 'danger' ? 'danger' : 'text'}>
+            {title}
           </Text>
-        )}
+          {!!subtitle && (
+            <Text variant="secondary" colour="muted">
+              {subtitle}
+            </Text>
+          )}
+        </View>
+        {trailing}
       </View>
-      {trailing}
     </>
   );
   if (!onPress) return <View style={styles.row}>{content}</View>;
@@ -74,7 +76,7 @@ export function ListRow({
   );
 }
 
-const useStyles = makeStyles(({ size, space }) => ({
+const useStyles = makeStyles(({ size, space, type }) => ({
   row: {
     minHeight: size.control,
     flexDirection: 'row',
@@ -82,5 +84,15 @@ const useStyles = makeStyles(({ size, space }) => ({
     gap: space.sm,
     paddingVertical: space.sm,
   },
-  words: { flex: 1 },
+  // What trails goes under the words where it would leave them too narrow to read.
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: space.sm,
+    rowGap: space.xxs,
+  },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 6.5 * type.strong.fontSize },
 }));

@@ -13,15 +13,22 @@ interface ValueRowProps {
 
 export function ValueRow({ label, value, strong, colour }: ValueRowProps) {
   const styles = useStyles();
+  // An amount is never broken across lines: where it does not fit, it goes under its label.
+  const isOneWord = typeof value === 'string' && !value.includes(' ');
   return (
-    <View role="group" aria-label={label} style={styles.row}>
+    <View role="group" aria-label={label} style={[styles.row, isOneWord && styles.wrapping]}>
       <Text variant={strong ? 'strong' : 'secondary'} colour={strong ? 'text' : 'muted'} style={styles.label}>
         {label}
       </Text>
       {typeof value === 'object' ? (
         value
       ) : (
-        <Text variant={strong ? 'title' : 'label'} colour={colour} align="right" style={styles.value}>
+        <Text
+          variant={strong ? 'title' : 'label'}
+          colour={colour}
+          align="right"
+          style={isOneWord ? styles.word : styles.value}
+        >
           {value}
         </Text>
       )}
@@ -30,7 +37,9 @@ export function ValueRow({ label, value, strong, colour }: ValueRowProps) {
 }
 
 const useStyles = makeStyles(({ space }) => ({
-  row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: space.md },
+  row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', columnGap: space.md },
+  wrapping: { flexWrap: 'wrap' },
   label: { maxWidth: '55%' },
   value: { flex: 1, minWidth: 0 },
+  word: { flexGrow: 1, maxWidth: '100%' },
 }));

@@ -1,7 +1,13 @@
 import type { erasureEndpoints } from '@keystand/shared';
 import { hangUpSignal } from '../../shared/http/hang-up';
 import type { Handler } from '../../shared/http/route';
-import { countPassesOfPlate, eraseGuest, erasePassesOfPlate, listErasures, listStaysOfGuest } from './erasures.service';
+import {
+  countPassesOfPlate,
+  eraseGuest,
+  erasePassesOfPlate,
+  listErasures,
+  listStaysOfGuest,
+} from './erasures.service';
 
 type Endpoints = typeof erasureEndpoints;
 

@@ -19,7 +19,11 @@ export function NoStays({ search }: { search: string }) {
   const failure = erasing.error ?? error;
 
   async function erase() {
-    const question = { title: t('erasure.passes.question'), confirmLabel: t('erasure.confirm'), danger: true };
+    const question = {
+      title: t('erasure.passes.question'),
+      confirmLabel: t('erasure.confirm'),
+      danger: true,
+    };
     if (await confirm(question)) erasing.mutate();
   }
 
@@ -31,7 +35,13 @@ export function NoStays({ search }: { search: string }) {
   return (
     <>
       <Notice message={t('erasure.passes.ended')} />
-      <Button variant="danger" icon="eye-off-outline" label={t('erasure.passes.erase')} busy={erasing.isPending} onPress={erase} />
+      <Button
+        variant="danger"
+        icon="eye-off-outline"
+        label={t('erasure.passes.erase')}
+        busy={erasing.isPending}
+        onPress={erase}
+      />
     </>
   );
 }

@@ -26,23 +26,27 @@ const minutes = line
 export function tenantForm(currency: string) {
   const amount = (maxMinor?: number) =>
     typedAmount(currency, maxMinor).refine((typed) => typed > 0, problem('tenantAdmin.aboveZero'));
-  return tenantInput.required({ paysForEmployees: true, deskMayValidate: true }).extend({
-    email: nullIfBlank.pipe(tenantInput.shape.email.unwrap()),
-    monthlyLimitMinor: nullIfBlank.pipe(amount().nullable()),
-    visitorCover: z
-      .discriminatedUnion('kind', [
-        z.object({ kind: z.literal('none') }),
-        z.object({ kind: z.literal('all') }),
-        z.object({ kind: z.literal('minutes'), minutes }),
-        z.object({ kind: z.literal('amount'), amountMinor: amount(MAX_PRICE_MINOR) }),
-      ])
-      .transform((cover) => (cover.kind === 'none' ? null : cover)),
-  })
-  // An invoice that names a buyer's tax id must give its address too, and can never be changed.
-  .refine(({ taxId, billingAddress }) => !taxId || billingAddress, {
-    path: ['billingAddress'],
-    ...problem('tenantAdmin.addressWithTaxId'),
-  });
+  return (
+    tenantInput
+      .required({ paysForEmployees: true, deskMayValidate: true })
+      .extend({
+        email: nullIfBlank.pipe(tenantInput.shape.email.unwrap()),
+        monthlyLimitMinor: nullIfBlank.pipe(amount().nullable()),
+        visitorCover: z
+          .discriminatedUnion('kind', [
+            z.object({ kind: z.literal('none') }),
+            z.object({ kind: z.literal('all') }),
+            z.object({ kind: z.literal('minutes'), minutes }),
+            z.object({ kind: z.literal('amount'), amountMinor: amount(MAX_PRICE_MINOR) }),
+          ])
+          .transform((cover) => (cover.kind === 'none' ? null : cover)),
+      })
+      // An invoice that names a buyer's tax id must give its address too, and can never be changed.
+      .refine(({ taxId, billingAddress }) => !taxId || billingAddress, {
+        path: ['billingAddress'],
+        ...problem('tenantAdmin.addressWithTaxId'),
+      })
+  );
 }
 
 type Schema = ReturnType<typeof tenantForm>;
