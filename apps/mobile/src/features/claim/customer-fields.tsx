@@ -1,4 +1,5 @@
 import type { CustomerType } from '@keystand/shared';
+import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { Choices } from '@/components/choices';
 import { FormField } from '@/components/form-field';
@@ -9,7 +10,14 @@ import { EmployeeFields } from './employee-fields';
 
 const icons = { visitor: 'person-outline', employee: 'id-card-outline' } as const;
 
-export function CustomerFields({ form, types }: { form: ClaimForm; types?: CustomerType[] }) {
+interface CustomerFieldsProps {
+  form: ClaimForm;
+  types?: CustomerType[];
+  /** Shown right under the employee's id. */
+  employeeNotice?: ReactNode;
+}
+
+export function CustomerFields({ form, types, employeeNotice }: CustomerFieldsProps) {
   const { t } = useTranslation();
   const { customerTypes } = useStand().service;
   const { field, fieldState } = useController({ control: form.control, name: 'customerType' });
@@ -27,7 +35,11 @@ export function CustomerFields({ form, types }: { form: ClaimForm; types?: Custo
         onChange={field.onChange}
         error={fieldState.error?.message}
       />
-      {field.value === 'visitor' ? <VisitorFields form={form} /> : <EmployeeFields form={form} />}
+      {field.value === 'visitor' ? (
+        <VisitorFields form={form} />
+      ) : (
+        <EmployeeFields form={form} notice={employeeNotice} />
+      )}
     </>
   );
 }

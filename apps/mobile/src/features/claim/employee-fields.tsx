@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Choices } from '@/components/choices';
 import { FormField } from '@/components/form-field';
@@ -8,7 +9,7 @@ import { joined } from '@/lib/joined';
 import type { ClaimForm, KnownEmployee } from './claim-values';
 import { employeesWithCode } from './directory';
 
-export function EmployeeFields({ form }: { form: ClaimForm }) {
+export function EmployeeFields({ form, notice }: { form: ClaimForm; notice?: ReactNode }) {
   const { t } = useTranslation();
   const [known, code] = useWatch({ control: form.control, name: ['knownEmployee', 'employee.employeeCode'] });
   const holders = known ? [] : employeesWithCode(code);
@@ -46,6 +47,7 @@ export function EmployeeFields({ form }: { form: ClaimForm }) {
         onChangeText={lookUp}
         onSubmitEditing={() => known || holders.length > 1 || form.setFocus('employee.name')}
       />
+      {notice}
       {holders.length > 0 && (
         <Choices
           label={t('roster.desk.which')}

@@ -20,7 +20,6 @@ import { CustomerFields } from '@/features/claim/customer-fields';
 import { MakeAndColour } from '@/features/claim/make-and-colour';
 import { SecondCarWarning } from '@/features/claim/second-car-warning';
 import { isPlateMeant } from '@/features/claim/plate-question';
-import { useIsTall } from '@/features/claim/use-is-tall';
 import { useSiteOf } from '@/features/vehicle/use-site-of';
 import { newId } from '@/lib/api';
 import { showRefusal, useZodForm } from '@/lib/form';
@@ -57,7 +56,6 @@ export function CorrectSheet(props: VehicleSheetProps) {
   const { vehicle, onClose } = props;
   const { t } = useTranslation();
   const styles = useStyles();
-  const isTall = useIsTall();
   const services = useSiteOf(vehicle)?.services ?? [];
   const [pickedId, setPickedId] = useState<string>();
   const [keepsTicket, setKeepsTicket] = useState(false);
@@ -116,28 +114,18 @@ export function CorrectSheet(props: VehicleSheetProps) {
       autoComplete: 'off',
     }) as const;
 
-  const warnings = (
-    <>
-      {typed.knownEmployee?.id !== vehicle.employeeId && <SecondCarWarning form={form} id={vehicle.id} />}
-      {isRepriced && <Notice kind="warning" message={t('vehicle.correct.priceFlag')} />}
-    </>
-  );
-
   return (
     <CommandSheet
       command={{ ...command, error: form.formState.errors.root?.message }}
       title={t('vehicle.action.correct')}
       dirty={dirty && !command.blocked}
       footer={
-        <>
-          {isTall && warnings}
-          <Button
-            label={t('vehicle.correct.save')}
-            busy={command.busy}
-            disabled={command.blocked}
-            onPress={save}
-          />
-        </>
+        <Button
+          label={t('vehicle.correct.save')}
+          busy={command.busy}
+          disabled={command.blocked}
+          onPress={save}
+        />
       }
     >
       <View style={styles.pair}>
@@ -162,8 +150,16 @@ export function CorrectSheet(props: VehicleSheetProps) {
           onChange={setPickedId}
         />
       )}
-      {isCorrectable(opened, 'customerType') && <CustomerFields form={form} types={types} />}
-      {!isTall && warnings}
+      {isCorrectable(opened, 'customerType') && (
+        <CustomerFields
+          form={form}
+          types={types}
+          employeeNotice={
+            typed.knownEmployee?.id !== vehicle.employeeId && <SecondCarWarning form={form} id={vehicle.id} />
+          }
+        />
+      )}
+      {isRepriced && <Notice kind="warning" message={t('vehicle.correct.priceFlag')} />}
     </CommandSheet>
   );
 }
