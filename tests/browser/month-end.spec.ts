@@ -5,7 +5,6 @@ import { button, sheetOf } from '../support/desk';
 import { sheetsOf } from '../support/exports';
 import { figure } from '../support/payment-screen';
 import { billedStay, monthOfStay } from '../support/statements';
-import { addTenant } from '../support/tenants';
 import { dataOf } from '../support/client';
 
 test('a new tenant’s visitors reach it on an e-mailed statement, which it then pays', async ({
@@ -14,6 +13,7 @@ test('a new tenant’s visitors reach it on an e-mailed statement, which it then
   newPhone,
 }) => {
   const email = `accounts.${stand.site.id}@acme.example`;
+  await dataOf(stand.manager.post('/employees', { employeeCode: 'E1', name: 'Eva', company: 'Globex' }));
   const page = await openAdmin({ newPhone, server }, stand.manager);
   await expect(entry(page, 'Tenants')).toBeVisible();
   await expect(entry(page, 'Month end')).toBeHidden();
@@ -23,10 +23,19 @@ test('a new tenant’s visitors reach it on an e-mailed statement, which it then
   await fillIn(page, { 'Company name': 'Acme', 'E-mail for statements': email });
   await button(page, 'Save').click();
   await expect(entry(page, 'Acme')).toBeVisible();
+  await entry(page, 'Globex.*No terms yet').click();
+  await page.getByRole('radio', { name: 'All of it' }).click();
+  await fillIn(page, { 'Tax id': '29aabfa5678k1z2' });
+  await button(page, 'Save').click();
+  await expect(page.getByText('needs an address too')).toBeVisible();
+  await fillIn(page, { 'Billing address': '2 MG Road' });
+  await button(page, 'Save').click();
+  await expect(entry(page, 'Globex.*The whole stay')).toBeVisible();
 
-  const [acme] = await dataOf(stand.manager.get('/tenants'));
+  const [acme, globex] = await dataOf(stand.manager.get('/tenants'));
   const month = monthOfStay(stand, await billedStay(stand, acme));
-  await billedStay(stand, await addTenant(stand, { name: 'Globex' }));
+  expect(globex.taxId).toBe('29AABFA5678K1Z2');
+  await billedStay(stand, globex);
   server.clock.stopAt(`${shiftMonth(month, 1)}-02T06:00Z`);
   await button(page, 'Back').click();
   await entry(page, 'Month end').click();
