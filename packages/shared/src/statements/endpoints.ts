@@ -18,10 +18,11 @@ export type IssueInput = z.output<typeof issueInput>;
 
 export const remittanceInput = z.object({
   amountMinor: minor.min(1),
+  payBack: z.boolean().optional().describe('The money went to the tenant, out of this statement’s credit'),
   method: remittanceSchema.shape.method,
   paidOn: day.optional().describe('Today, by the site’s clocks, unless it is given'),
   note: optionalParagraphs(200),
-  paidBeforeMinor: minor
+  paidBeforeMinor: z.int()
     .optional()
     .describe('What the sender saw as paid, so that two people record it once'),
 });

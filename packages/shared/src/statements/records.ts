@@ -31,11 +31,11 @@ export type StatementLine = z.output<typeof statementLineSchema>;
 
 export const remittanceMethods = ['transfer', 'cheque', 'cash', 'card'] as const;
 
-/** A tenant's payment, or the row that reverses one. It is in no drawer. */
+/** A tenant's payment, a credit paid back to it, or the row that reverses either. It is in no drawer. */
 export const remittanceSchema = z.object({
   id,
   method: z.enum(remittanceMethods),
-  amountMinor: z.int().describe('Negative for a reversal'),
+  amountMinor: z.int().describe('Negative where it goes to the tenant'),
   paidAt: instant,
   note: text,
   reverses: id.nullable(),

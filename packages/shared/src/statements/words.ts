@@ -70,7 +70,7 @@ export function invoiceLines(
 export function accountRows(totalMinor: number, { paidMinor, owedMinor }: StatementIssue, t: Translate) {
   const setOffMinor = totalMinor - paidMinor - owedMinor;
   const steps = [
-    { label: t('terms.charge.paid'), amountMinor: paidMinor },
+    { label: t(paidMinor < 0 ? 'statements.payBack.done' : 'terms.charge.paid'), amountMinor: paidMinor },
     {
       label: t(setOffMinor > 0 ? 'statements.creditUsed' : 'statements.creditMoved'),
       amountMinor: setOffMinor,

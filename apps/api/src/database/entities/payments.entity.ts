@@ -19,7 +19,7 @@ interface MovementRow extends Movement {
   /** Its day on the bank's statement, where no webhook has reported it too. */
   statementDay: string | null;
   cashUpId: string | null;
-  /** Set on a row of kind `remittance`: what a tenant paid on that statement. */
+  /** Set on a row of kind `remittance`: what a tenant paid, or was paid back, on that statement. */
   statementId: string | null;
   passId: string | null;
   pass?: PassRow;
@@ -91,7 +91,7 @@ export const PaymentEntity = new EntitySchema<MovementRow>({
   checks: checks({
     payments_kind_check: "kind IN ('payment', 'refund', 'payout', 'remittance')",
     payments_method_check: "method IN ('cash', 'qr', 'card', 'transfer', 'cheque')",
-    payments_direction: `"amountMinor" = 0 OR ("amountMinor" > 0) = ((kind IN ('payment', 'remittance')) = (reverses IS NULL))`,
+    payments_direction: `"amountMinor" = 0 OR kind = 'remittance' OR ("amountMinor" > 0) = ((kind = 'payment') = (reverses IS NULL))`,
     payments_received: '"receivedMinor" >= "amountMinor" + "tipMinor"',
     payments_subject: `num_nonnulls("vehicleId", "passId") = (kind IN ('payment', 'refund'))::int`,
     payments_remittance: `("statementId" IS NOT NULL) = (kind = 'remittance')`,

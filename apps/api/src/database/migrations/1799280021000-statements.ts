@@ -45,7 +45,7 @@ export class Statements implements MigrationInterface {
         ${paymentChecks({
           kind_check: "kind IN ('payment', 'refund', 'payout', 'remittance')",
           method_check: "method IN ('cash', 'qr', 'card', 'transfer', 'cheque')",
-          direction: `"amountMinor" = 0 OR ("amountMinor" > 0) = ((kind IN ('payment', 'remittance')) = (reverses IS NULL))`,
+          direction: `"amountMinor" = 0 OR kind = 'remittance' OR ("amountMinor" > 0) = ((kind = 'payment') = (reverses IS NULL))`,
           subject: `num_nonnulls("vehicleId", "passId") = (kind IN ('payment', 'refund'))::int`,
         })};
       CREATE INDEX payments_statement ON payments ("statementId") WHERE "statementId" IS NOT NULL;

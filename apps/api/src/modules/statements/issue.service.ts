@@ -18,6 +18,7 @@ import { StatementEntity } from '../../database/entities/statements.entity';
 import { type Requester, requireSite } from '../../shared/access';
 import type { Context } from '../../shared/context';
 import { newLinkSecret } from '../../shared/page/secret-link';
+import { logActivity } from '../activity/activity.service';
 import { lockOrganisation } from '../admin/admin.repository';
 import { issueDocuments } from '../ledger/documents.repository';
 import { writePassLines } from '../ledger/pass-lines.service';
@@ -31,15 +32,14 @@ interface Batch {
   site: BillingSite;
   month: string;
   tenantIds: string[];
-  issuedBy: string;
-  now: string;
 }
 
 /**
  * A statement, its lines, its number and its place in the outbox are stored together or not at all. Batches take turns
  * with each other and with Admin, so one that comes second finds no lines left for the month, and no merge is half seen.
  */
-async function issueBatch(manager: EntityManager, { site, month, tenantIds, issuedBy, now }: Batch) {
+async function issueBatch(context: Context, user: Requester, manager: EntityManager, { site, month, tenantIds }: Batch) {
+  const now = context.clock.now();
   const { id: siteId, orgId, timezone } = site;
   await lockOrganisation(manager, orgId);
   await writePassLines(manager, {
@@ -49,6 +49,7 @@ async function issueBatch(manager: EntityManager, { site, month, tenantIds, issu
     tenantId: tenantIds.length > 1 ? undefined : tenantIds[0],
   });
   const taken = await dueIn(manager, siteId, month, await groupUnissuedLines(manager, site, tenantIds));
+  if (taken.length === 0) return 0;
   const groupsOf = indexBy(taken, ({ tenantId }) => [tenantId]);
   const credits = taken.filter(({ kind }) => kind === 'goodwill');
   const creditedOf = await findInvoicesOf(
@@ -64,7 +65,7 @@ async function issueBatch(manager: EntityManager, { site, month, tenantIds, issu
     if (groups.length === 0) continue;
     const id = randomUUID();
     await manager.insert(StatementEntity, {
-      ...{ id, siteId, tenantId, month, issuedBy, issuedAt: now },
+      ...{ id, siteId, tenantId, month, issuedBy: user.id, issuedAt: now },
       ...sumCharges(groups),
       ...addressedTo(email),
       lineCount: sumBy(groups, ({ lineCount }) => lineCount),
@@ -78,11 +79,15 @@ async function issueBatch(manager: EntityManager, { site, month, tenantIds, issu
     const lines = invoiceLines(groups, { month, language, credited: creditedOf(tenantId) });
     supplies.push({ subjectId: id, at, lines, buyer, onAccount: true });
   }
+  const billed = [...new Set(taken.map(({ tenantId }) => tenantId))];
+  const after = { siteId, month, tenantIds: billed, amountMinor: sumCharges(taken).totalMinor };
+  await logActivity(context, user, { subject: 'statement', verb: 'create', recordId: null, before: null, after }, manager);
   await issueDocuments(manager, siteId, supplies, now);
   return supplies.length;
 }
 
-export async function issueStatements({ db, clock }: Context, user: Requester, input: IssueInput) {
+export async function issueStatements(context: Context, user: Requester, input: IssueInput) {
+  const { db, clock } = context;
   const { siteId, month, early } = input;
   requireSite(user, siteId);
   const site = await findBillingSite(db.manager, siteId);
@@ -102,7 +107,7 @@ export async function issueStatements({ db, clock }: Context, user: Requester, i
   )) {
     issuedCount += await statementTurn(user.orgId, () =>
       db.transaction((manager) =>
-        issueBatch(manager, { site, month, tenantIds, issuedBy: user.id, now: clock.now() }),
+        issueBatch(context, user, manager, { site, month, tenantIds }),
       ),
     );
   }

@@ -16,7 +16,7 @@ import {
 } from '@keystand/shared';
 import type { EntityManager } from 'typeorm';
 import { SiteEntity } from '../../database/entities/sites.entity';
-import { StatementEntity } from '../../database/entities/statements.entity';
+import { StatementEntity, type StatementRow } from '../../database/entities/statements.entity';
 import { TenantEntity } from '../../database/entities/tenants.entity';
 import { longRead } from '../../database/long-read';
 import type { Context } from '../../shared/context';
@@ -63,6 +63,18 @@ function withDebts(rows: IssuedRow[]) {
   return [...new Set(rows.map(({ payerId }) => payerId))].flatMap((payerId) =>
     setOffCredits(rowsOf(payerId)),
   );
+}
+
+async function findIssuedTo(manager: EntityManager, { tenantId, payerId }: Party, { siteId, month }: SiteMonth) {
+  const rows = withDebts(await findIssued(manager, siteId, month, payerId));
+  return rows.find((row) => row.tenantId === tenantId && row.month === month);
+}
+
+/** What a statement has in credit, once its tenant's debts are met. */
+export async function creditOn(manager: EntityManager, orgId: string, statement: StatementRow) {
+  const [party] = await findParties(manager, orgId, [statement.tenantId]);
+  const row = party && (await findIssuedTo(manager, party, statement));
+  return Math.max(0, -(row?.owedMinor ?? 0));
 }
 
 const tenantOf = ({ payerId, buyer, ...tenant }: Party) => tenant;
@@ -125,9 +137,7 @@ export const readStatement = (
     const now = context.clock.now();
     const [party] = await findParties(manager, site.orgId, [tenantId]);
     if (!party) throw new Refusal('not_found');
-    const row = withDebts(await findIssued(manager, siteId, month, party.payerId)).find(
-      (issued) => issued.tenantId === tenantId && issued.month === month,
-    );
+    const row = await findIssuedTo(manager, party, { siteId, month });
     const lines = row
       ? await findIssuedLines(manager, site, row.id)
       : await previewLines(manager, site, { tenantId, month, now });

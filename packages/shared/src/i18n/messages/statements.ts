@@ -88,6 +88,7 @@ export const statements = defineMessages({
       confirm: 'Record',
       done: '{{amount}} recorded',
     },
+    payBack: { title: 'Record repayment', done: 'Paid back', tooMuch: 'That is more than it has in credit' },
     reverse: {
       title: 'Reverse payment',
       hint: 'The payment of {{amount}} stays in the list, and a later row cancels it.',
@@ -209,6 +210,7 @@ export const statements = defineMessages({
       confirm: 'Registrar',
       done: 'Pago de {{amount}} registrado',
     },
+    payBack: { title: 'Registrar devolución', done: 'Devuelto', tooMuch: 'Es más que su saldo a favor' },
     reverse: {
       title: 'Anular pago',
       hint: 'El pago de {{amount}} sigue en la lista, y una línea posterior lo anula.',

@@ -39,6 +39,7 @@ export function PaymentList({ statementId, payments, timezone }: PaymentListProp
             <ListRow
               key={id}
               title={joined([
+                !reverses && amountMinor < 0 && t('statements.payBack.done'),
                 t(reverses ? 'statements.reverse.reversal' : `statements.method.${method}`),
                 isReversed && t('statements.reverse.reversed'),
               ])}
@@ -90,7 +91,7 @@ function ReversalSheet({ statementId, payment, onClose }: ReversalSheetProps) {
         />
       }
     >
-      <Notice message={t('statements.reverse.hint', { amount: money(payment.amountMinor) })} />
+      <Notice message={t('statements.reverse.hint', { amount: money(Math.abs(payment.amountMinor)) })} />
       <FormField multiline control={form.control} name="note" label={t('review.note')} />
       <Notice kind="error" message={errors.root?.message} />
     </Sheet>

@@ -28,17 +28,19 @@ import { reloadStatements } from './queries';
 
 interface PaymentSheetProps {
   issued: StatementIssue;
+  /** The money goes to the tenant, out of the statement's credit. */
+  payBack: boolean;
   timezone: string;
   onClose: () => void;
 }
 
 const attemptAfter = (paidBeforeMinor: number) => ({ requestId: newId(), paidBeforeMinor });
 
-export function PaymentSheet({ issued, timezone, onClose }: PaymentSheetProps) {
+export function PaymentSheet({ issued, payBack, timezone, onClose }: PaymentSheetProps) {
   const { t } = useTranslation();
   const { money, currency } = useFormat();
   const today = dayInZone(useNow(MINUTE_MS), timezone);
-  const owedMinor = Math.max(0, issued.owedMinor);
+  const owedMinor = Math.max(0, payBack ? -issued.owedMinor : issued.owedMinor);
   const amount = positiveAmount(currency);
   const form = useZodForm(
     remittanceInput.pick({ method: true, note: true }).extend({ amountMinor: amount, paidOn: day }),
@@ -56,11 +58,11 @@ export function PaymentSheet({ issued, timezone, onClose }: PaymentSheetProps) {
   const [attempt, setAttempt] = useState(() => attemptAfter(issued.paidMinor));
 
   const record = form.handleSubmit((input) =>
-    api(statementEndpoints.pay, { params: { id: issued.id }, body: { ...input, ...attempt } })
+    api(statementEndpoints.pay, { params: { id: issued.id }, body: { ...input, ...attempt, payBack } })
       .finally(reloadStatements)
       .then(
         ({ amountMinor }) => {
-          toast(t('statements.pay.done', { amount: money(amountMinor) }));
+          toast(t('statements.pay.done', { amount: money(Math.abs(amountMinor)) }));
           onClose();
         },
         (error: unknown) => {
@@ -75,7 +77,7 @@ export function PaymentSheet({ issued, timezone, onClose }: PaymentSheetProps) {
   return (
     <Sheet
       open
-      title={t('statements.pay.title')}
+      title={t(payBack ? 'statements.payBack.title' : 'statements.pay.title')}
       onClose={onClose}
       dirty={isDirty}
       footer={
@@ -86,7 +88,7 @@ export function PaymentSheet({ issued, timezone, onClose }: PaymentSheetProps) {
       }
       shielded
     >
-      <ValueRow label={t('statements.toPay')} value={money(owedMinor)} />
+      <ValueRow label={t(payBack ? 'statements.status.credit' : 'statements.toPay')} value={money(owedMinor)} />
       <FormField
         control={control}
         name="amountMinor"
@@ -96,7 +98,7 @@ export function PaymentSheet({ issued, timezone, onClose }: PaymentSheetProps) {
       />
       <Notice
         kind="warning"
-        message={excessMinor > 0 ? t('statements.pay.excess', { amount: money(excessMinor) }) : null}
+        message={excessMinor > 0 && !payBack ? t('statements.pay.excess', { amount: money(excessMinor) }) : null}
       />
       <FormChoices
         control={control}

@@ -55,7 +55,7 @@ function Statement({ siteId, statement }: { siteId: string; statement: TenantSta
   const { money, dateTime, locale } = useFormat(timezone);
   const styles = useStyles();
   const hasSite = useActiveSite() !== undefined;
-  const [paying, setPaying] = useState(false);
+  const [paying, setPaying] = useState<'in' | 'back'>();
   const words = lineWords(t, locale);
 
   const toRow = (line: StatementLine) => ({
@@ -89,7 +89,7 @@ function Statement({ siteId, statement }: { siteId: string; statement: TenantSta
           <Button
             variant={issued.owedMinor > 0 ? 'primary' : 'secondary'}
             label={t('statements.pay.title')}
-            onPress={() => setPaying(true)}
+            onPress={() => setPaying('in')}
           />
         ) : (
           lineCount > 0 &&
@@ -105,6 +105,9 @@ function Statement({ siteId, statement }: { siteId: string; statement: TenantSta
         ListHeaderComponent={
           <View style={styles.header}>
             <Totals statement={statement} />
+            {issued && issued.owedMinor < 0 && (
+              <Button variant="secondary" icon="arrow-undo-outline" label={t('statements.payBack.title')} onPress={() => setPaying('back')} />
+            )}
             {issued && <DeliveryCard statement={statement} issued={issued} />}
             {issued && (
               <PaymentList statementId={issued.id} payments={statement.payments} timezone={timezone} />
@@ -116,7 +119,7 @@ function Statement({ siteId, statement }: { siteId: string; statement: TenantSta
         }
       />
       {issued && paying && (
-        <PaymentSheet issued={issued} timezone={timezone} onClose={() => setPaying(false)} />
+        <PaymentSheet issued={issued} payBack={paying === 'back'} timezone={timezone} onClose={() => setPaying(undefined)} />
       )}
     </Screen>
   );
