@@ -3577,7 +3577,7 @@ components:
             - card
         amountMinor:
           type: integer
-          description: Negative for a reversal
+          description: Negative where it goes to the tenant
         paidAt:
           type: string
           format: date-time
@@ -15031,6 +15031,9 @@ paths:
                   type: integer
                   minimum: 1
                   maximum: 1000000000000
+                payBack:
+                  type: boolean
+                  description: The money went to the tenant, out of this statement’s credit
                 method:
                   type: string
                   enum:
@@ -15049,8 +15052,6 @@ paths:
                   maxLength: 200
                 paidBeforeMinor:
                   type: integer
-                  minimum: 0
-                  maximum: 1000000000000
                   description: What the sender saw as paid, so that two people record it once
                 requestId:
                   type: string

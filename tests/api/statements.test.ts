@@ -194,17 +194,27 @@ describe('payments', () => {
     expect(await refusalOf(payStatement(stand, march, 1001, request))).toBe('400 invalid');
     expect(await refusalOf(payStatement(stand, february, 1, request))).toBe('400 invalid');
 
-    const [repayment] = await Promise.all([1, 2].map(() => dataOf(payStatement(stand, march, 1000, request))));
+    const [repayment] = await Promise.all(
+      [1, 2].map(() => dataOf(payStatement(stand, march, 1000, request))),
+    );
     expect(await owing()).toEqual([]);
     expect(await pageOf(march)).toMatch(/Paid back.*₹10\.00/s);
     const days = { siteId: stand.site.id, from: '2027-02-01', to: '2027-04-01' };
-    expect(await dataOf(stand.manager.get('/reports/summary', days))).toMatchObject({ tenantMinor: 0, tenantPaidMinor: 0, refundedMinor: 0 });
+    expect(await dataOf(stand.manager.get('/reports/summary', days))).toMatchObject({
+      tenantMinor: 0,
+      tenantPaidMinor: 0,
+      refundedMinor: 0,
+    });
 
     await dataOf(reverse(march, repayment));
     expect(await owing()).toEqual(['Acme 2027-03 -1000']);
     const { items } = await dataOf(stand.manager.get('/activity'));
     expect(items.slice(0, 5).map(({ subject, after }) => `${subject} ${after.amountMinor}`)).toEqual([
-      'tenantReversal 1000', 'tenantPayment -1000', 'statement -1210', 'tenantPayment 1000', 'statement 1210',
+      'tenantReversal 1000',
+      'tenantPayment -1000',
+      'statement -1210',
+      'tenantPayment 1000',
+      'statement 1210',
     ]);
   });
 

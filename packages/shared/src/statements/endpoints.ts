@@ -22,7 +22,8 @@ export const remittanceInput = z.object({
   method: remittanceSchema.shape.method,
   paidOn: day.optional().describe('Today, by the site’s clocks, unless it is given'),
   note: optionalParagraphs(200),
-  paidBeforeMinor: z.int()
+  paidBeforeMinor: z
+    .int()
     .optional()
     .describe('What the sender saw as paid, so that two people record it once'),
 });

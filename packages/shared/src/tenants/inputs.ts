@@ -11,7 +11,9 @@ export const tenantInput = z.object({
   email: email.nullish(),
   billingName: optionalText(150).optional(),
   billingAddress: optionalParagraphs(300).optional(),
-  taxId: optionalText(40).overwrite((typed) => typed && typed.toUpperCase()).optional(),
+  taxId: optionalText(40)
+    .overwrite((typed) => typed && typed.toUpperCase())
+    .optional(),
   visitorCover: coverSchema.nullish(),
   paysForEmployees: z.boolean().optional(),
   deskMayValidate: z.boolean().optional(),

@@ -38,7 +38,12 @@ interface Batch {
  * A statement, its lines, its number and its place in the outbox are stored together or not at all. Batches take turns
  * with each other and with Admin, so one that comes second finds no lines left for the month, and no merge is half seen.
  */
-async function issueBatch(context: Context, user: Requester, manager: EntityManager, { site, month, tenantIds }: Batch) {
+async function issueBatch(
+  context: Context,
+  user: Requester,
+  manager: EntityManager,
+  { site, month, tenantIds }: Batch,
+) {
   const now = context.clock.now();
   const { id: siteId, orgId, timezone } = site;
   await lockOrganisation(manager, orgId);
@@ -81,7 +86,12 @@ async function issueBatch(context: Context, user: Requester, manager: EntityMana
   }
   const billed = [...new Set(taken.map(({ tenantId }) => tenantId))];
   const after = { siteId, month, tenantIds: billed, amountMinor: sumCharges(taken).totalMinor };
-  await logActivity(context, user, { subject: 'statement', verb: 'create', recordId: null, before: null, after }, manager);
+  await logActivity(
+    context,
+    user,
+    { subject: 'statement', verb: 'create', recordId: null, before: null, after },
+    manager,
+  );
   await issueDocuments(manager, siteId, supplies, now);
   return supplies.length;
 }
@@ -106,9 +116,7 @@ export async function issueStatements(context: Context, user: Requester, input: 
     STATEMENTS_AT_ONCE,
   )) {
     issuedCount += await statementTurn(user.orgId, () =>
-      db.transaction((manager) =>
-        issueBatch(context, user, manager, { site, month, tenantIds }),
-      ),
+      db.transaction((manager) => issueBatch(context, user, manager, { site, month, tenantIds })),
     );
   }
   return { issuedCount };

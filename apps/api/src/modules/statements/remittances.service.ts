@@ -41,7 +41,11 @@ async function enter(
   const after = { siteId, month, amountMinor: entry.amountMinor, method: entry.method };
   const subject = entry.reverses ? 'tenantReversal' : 'tenantPayment';
   await logActivity(context, user, { subject, verb: 'create', recordId, before: null, after }, manager);
-  return insertRemittance(manager, statement, { ...entry, approvedBy: user.id, recordedAt: context.clock.now() });
+  return insertRemittance(manager, statement, {
+    ...entry,
+    approvedBy: user.id,
+    recordedAt: context.clock.now(),
+  });
 }
 
 export const recordPayment = (

@@ -65,7 +65,11 @@ function withDebts(rows: IssuedRow[]) {
   );
 }
 
-async function findIssuedTo(manager: EntityManager, { tenantId, payerId }: Party, { siteId, month }: SiteMonth) {
+async function findIssuedTo(
+  manager: EntityManager,
+  { tenantId, payerId }: Party,
+  { siteId, month }: SiteMonth,
+) {
   const rows = withDebts(await findIssued(manager, siteId, month, payerId));
   return rows.find((row) => row.tenantId === tenantId && row.month === month);
 }

@@ -88,7 +88,10 @@ export function PaymentSheet({ issued, payBack, timezone, onClose }: PaymentShee
       }
       shielded
     >
-      <ValueRow label={t(payBack ? 'statements.status.credit' : 'statements.toPay')} value={money(owedMinor)} />
+      <ValueRow
+        label={t(payBack ? 'statements.status.credit' : 'statements.toPay')}
+        value={money(owedMinor)}
+      />
       <FormField
         control={control}
         name="amountMinor"
@@ -98,7 +101,9 @@ export function PaymentSheet({ issued, payBack, timezone, onClose }: PaymentShee
       />
       <Notice
         kind="warning"
-        message={excessMinor > 0 && !payBack ? t('statements.pay.excess', { amount: money(excessMinor) }) : null}
+        message={
+          excessMinor > 0 && !payBack ? t('statements.pay.excess', { amount: money(excessMinor) }) : null
+        }
       />
       <FormChoices
         control={control}

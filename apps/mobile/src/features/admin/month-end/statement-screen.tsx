@@ -106,7 +106,12 @@ function Statement({ siteId, statement }: { siteId: string; statement: TenantSta
           <View style={styles.header}>
             <Totals statement={statement} />
             {issued && issued.owedMinor < 0 && (
-              <Button variant="secondary" icon="arrow-undo-outline" label={t('statements.payBack.title')} onPress={() => setPaying('back')} />
+              <Button
+                variant="secondary"
+                icon="arrow-undo-outline"
+                label={t('statements.payBack.title')}
+                onPress={() => setPaying('back')}
+              />
             )}
             {issued && <DeliveryCard statement={statement} issued={issued} />}
             {issued && (
@@ -119,7 +124,12 @@ function Statement({ siteId, statement }: { siteId: string; statement: TenantSta
         }
       />
       {issued && paying && (
-        <PaymentSheet issued={issued} payBack={paying === 'back'} timezone={timezone} onClose={() => setPaying(undefined)} />
+        <PaymentSheet
+          issued={issued}
+          payBack={paying === 'back'}
+          timezone={timezone}
+          onClose={() => setPaying(undefined)}
+        />
       )}
     </Screen>
   );
