@@ -119,7 +119,11 @@ test('with no active site, Admin’s lists, the payee row and the bank screen st
   stand,
 }) => {
   const open = (section) => openAdmin({ server, newPhone }, stand.manager, section);
-  const [list, editor, connection] = [await open('Sites'), await open('Sites'), await open('Bank')];
+  const [list, editor, connection] = [
+    await open('Sites'),
+    await open('Sites'),
+    await open('Bank connection'),
+  ];
   await entry(editor, 'Tower A').click();
   await expect(editor.getByText('Not set: no QR payments')).toBeVisible();
   const silent = await connection.getByRole('status').filter({ hasText: /bank/i }).textContent();
