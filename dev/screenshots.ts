@@ -6,6 +6,7 @@ import { closeContext, openContext } from '../apps/api/src/shared/context';
 import { createLog } from '../apps/api/src/shared/log';
 import { launchOptions, phoneViewport, pickSite, signIn } from './browser';
 import { demoLogins } from './demo/organisation';
+import { platePicture } from './demo/plate-pictures';
 import { seedDemo } from './demo/seed';
 import { createInstallation } from './installation';
 
@@ -38,15 +39,19 @@ async function main() {
     const desk = await homeOf(demoLogins.supervisor, 'light');
     await desk.getByRole('tab', { name: /^Parked/ }).click();
     await shoot(desk, 'home');
-    await tap(desk, 'New claim');
-    await desk.emulateMedia({ colorScheme: 'dark' });
-    await shoot(desk, 'claim');
-    await desk.emulateMedia({ colorScheme: 'light' });
-    await desk.goBack();
     await desk.getByRole('tab', { name: /^Release requested/ }).click();
     for (const name of [/^Token/, 'Collect payment', 'Cash']) await tap(desk, name);
     await desk.getByRole('textbox', { name: 'Amount received' }).fill('500');
     await shoot(desk, 'payment');
+
+    const kerb = await homeOf(demoLogins.supervisor, 'dark');
+    const [camera] = await Promise.all([kerb.waitForEvent('filechooser'), tap(kerb, 'New claim')]);
+    const buffer = await platePicture('KA05MX4217');
+    await Promise.all([
+      kerb.waitForResponse(/plate-readings/),
+      camera.setFiles({ name: 'car.jpg', mimeType: 'image/jpeg', buffer }),
+    ]);
+    await shoot(kerb, 'claim');
 
     await shoot(await homeOf(demoLogins.driver, 'dark'), 'driver');
 
