@@ -70,7 +70,8 @@ test('every kind of flag has its own words and filter', async ({ server, stand, 
     const title = translator('en')(`review.kind.${kind}`);
     await page.getByRole('radio', { name: `${title} (1)` }).click();
     await expect(button(page, 'Close item')).toHaveCount(1);
-    await expect(itemOf(page, title)).toContainText(/Sam Okafor|₹8\.80/);
+    const cause = kind === 'validation_queried' ? /reception does not recognise/ : /Sam Okafor|₹8\.80/;
+    await expect(itemOf(page, title)).toContainText(cause);
   }
   await button(page, 'Open vehicle').click();
   await expect(summaryOf(page, 'T1')).toBeVisible();
