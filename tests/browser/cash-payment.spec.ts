@@ -1,6 +1,7 @@
 import { stayReference } from '@keystand/shared';
 import { expect, expectAccessible, test } from '../support/browser';
 import { dataOf } from '../support/client';
+import { passMinutes } from '../support/clocks';
 import { button, cardOf, sheetOf, stageTab } from '../support/desk';
 import {
   doubleTap,
@@ -68,15 +69,13 @@ test('the fee freezes on choosing Cash and thaws on backing out', async ({ serve
   await page.clock.install();
   await openPayment(page, await owing1210(stand, { minutesAgo: 175 }));
   await button(page, 'Cash').click();
-  server.clock.advanceMinutes(10);
-  await page.clock.fastForward('10:00');
+  await passMinutes(server, page, 10);
   await button(page, 'Exact').click();
   await expect(figure(page, 'To pay')).toContainText(/₹12\.10.*Held until/);
   await button(page, 'Back').click();
   await expect(figure(page, 'To pay')).toContainText('₹15.40');
 
-  server.clock.advanceMinutes(60);
-  await page.clock.fastForward('01:00:00');
+  await passMinutes(server, page, 60);
   await expect(figure(page, 'To pay')).toContainText('₹18.70');
 });
 
@@ -85,8 +84,7 @@ test('the fee thaws after 15 minutes, and the screen says so', async ({ server, 
   await page.clock.install();
   await openPayment(page, await owing1210(stand, { minutesAgo: 175 }));
   await button(page, 'Cash').click();
-  server.clock.advanceMinutes(16);
-  await page.clock.fastForward('16:00');
+  await passMinutes(server, page, 16);
   await expect(noticeOf(page, 'The amount to pay is now ₹15.40')).toBeVisible();
 });
 

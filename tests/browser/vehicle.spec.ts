@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { expect, expectAccessible, pickSite, signIn, test } from '../support/browser';
 import { dataOf } from '../support/client';
+import { passMinutes } from '../support/clocks';
 import {
   button,
   cardOf,
@@ -43,8 +44,7 @@ test('Vehicle detail shows every field, and its fee follows the clock', async ({
   await expect(timelineOf(desk)).toHaveText([/Claimed.*Sam Okafor/, /Given to Dev Patel/, /Parked at A\/7/]);
   await expectAccessible(desk);
 
-  server.clock.advanceMinutes(12);
-  await desk.clock.fastForward('12:00');
+  await passMinutes(server, desk, 12);
   await expect(row(desk, 'Base fee')).toContainText('11.00');
   await expect(row(desk, 'Tax (10%)')).toContainText('1.10');
   await expect(row(desk, 'Total')).toContainText('12.10');
