@@ -128,6 +128,15 @@ test('a tenant’s stays and charges add up however its name was typed', async (
   ]);
 });
 
+test('an export says as of when by the clocks of the sites that it covers', async () => {
+  const { site } = await stand.addSite('Wharf', { timezone: 'Pacific/Auckland' });
+  await stand.addSite('Annex');
+  const asOf = async (query) =>
+    Papa.parse((await stand.manager.get('/reports/export', { from: DAY, to: DAY, ...query })).text).data[0].at(-1);
+  expect(await asOf({ siteId: site.id })).toBe('As of 2027-06-16 00:00 (Pacific/Auckland)');
+  expect(await asOf({})).toBe('As of 2027-06-15 13:00 (Europe/London), 2027-06-16 00:00 (Pacific/Auckland)');
+});
+
 test('the CSV keeps users’ text as text and amounts as numbers', async () => {
   const company = '=SUM(A1), "Ü"';
   const vehicle = await books.due(employeeOf(company, 'E1'));
@@ -140,7 +149,7 @@ test('the CSV keeps users’ text as text and amounts as numbers', async () => {
   expect([type, text[0]]).toEqual(['text/csv', '\ufeff']);
   expect(Papa.parse(text, { delimiter: ',' }).data).toEqual(
     expect.arrayContaining([
-      ['Valet report', 'Tower A', DAY, DAY, 'GBP', expect.stringMatching(/^As of 20.*Z$/)],
+      ['Valet report', 'Tower A', DAY, DAY, 'GBP', 'As of 2027-06-16 13:00 (Europe/London)'],
       [DAY, '2.20', '2.20', '0.00', '0.20', '0.00', '1'],
       ['Carried between days', '-2.20'],
       [`'${company}`, '1', '2.20', '0.00'],

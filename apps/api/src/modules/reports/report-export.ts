@@ -5,8 +5,18 @@ import {
   reportTables,
   type SiteCashiers,
   type Translate,
+  wallClock,
 } from '@keystand/shared';
 import { type Cell, cells, type Table } from '../../shared/exports';
+
+/** A moment by the clocks of each of the sites' time zones. */
+export const siteTimes = (moment: string, sites: { timezone: string }[]) =>
+  [...new Set(sites.map(({ timezone }) => timezone))]
+    .map((zone) => {
+      const { day, time } = wallClock(moment, zone);
+      return `${day} ${time} (${zone})`;
+    })
+    .join(', ');
 
 /** The report's tables one under another, with plain numbers that a spreadsheet can add up. */
 export function reportExport(report: Report, compared: SiteCashiers[], asOf: string, t: Translate): Table {
