@@ -132,7 +132,9 @@ test('an export says as of when by the clocks of the sites that it covers', asyn
   const { site } = await stand.addSite('Wharf', { timezone: 'Pacific/Auckland' });
   await stand.addSite('Annex');
   const asOf = async (query) =>
-    Papa.parse((await stand.manager.get('/reports/export', { from: DAY, to: DAY, ...query })).text).data[0].at(-1);
+    Papa.parse(
+      (await stand.manager.get('/reports/export', { from: DAY, to: DAY, ...query })).text,
+    ).data[0].at(-1);
   expect(await asOf({ siteId: site.id })).toBe('As of 2027-06-16 00:00 (Pacific/Auckland)');
   expect(await asOf({})).toBe('As of 2027-06-15 13:00 (Europe/London), 2027-06-16 00:00 (Pacific/Auckland)');
 });

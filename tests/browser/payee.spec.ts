@@ -24,8 +24,9 @@ test('with no payee QR says who can set one, and a manager sets it and carries o
   await expect(noticeOf(page, 'Enter a UPI id')).toBeVisible();
   await expect(page.getByRole('radio')).toHaveText(['UPI', 'Payment link']);
   await address.fill(' Harbour@OKBank ');
+  await page.getByRole('textbox', { name: 'Merchant code' }).fill('7523');
   expect(await readQr(page.getByRole('img', { name: 'Sample payment QR' }))).toContain(
-    'pa=harbour@okbank&pn=Harbour%20Estates',
+    'pa=harbour@okbank&pn=Harbour%20Estates&mc=7523',
   );
   await expectAccessible(page);
 
@@ -56,6 +57,35 @@ test('a manager changes the payee to a link with their PIN, then removes it', as
   await button(page, 'Remove payee').click();
   await button(page.getByRole('dialog'), 'Remove').click();
   await expect.poll(() => payeeOf(stand)).toBeNull();
+});
+
+test('a Pix key that could be a CPF or a mobile number asks which, once', async ({ stand, phoneOf }) => {
+  await dataOf(stand.manager.patch('/organisation', { currency: 'BRL' }));
+  const page = await phoneOf(stand.manager);
+  await page.goto(`/app/admin/payee/${stand.site.id}`);
+  const key = page.getByRole('textbox', { name: 'Pix key' });
+  const question = page.getByRole('radiogroup', { name: 'Is this key a CPF or a mobile number?' });
+  const preview = page.getByRole('img', { name: 'Sample payment QR' });
+  await page.getByRole('textbox', { name: 'City' }).fill('Santos');
+  await key.fill('119.876.543-74');
+  await expect(preview).toBeVisible();
+  await expect(question).toBeHidden();
+
+  await key.fill('11987654374');
+  await button(page, 'Save').click();
+  await expect(noticeOf(page, 'could be a CPF or a mobile number')).toBeVisible();
+  await expect(preview).toBeHidden();
+  await question.getByRole('radio', { name: 'Mobile number' }).click();
+  await expect(key).toHaveValue('+55 11 98765-4374');
+  await question.getByRole('radio', { name: 'CPF' }).click();
+  await button(page, 'Save').click();
+  await expect.poll(async () => (await payeeOf(stand))?.key).toBe('11987654374');
+  await expect(key).toBeHidden();
+
+  await page.goto(`/app/admin/payee/${stand.site.id}`);
+  await expect(key).toHaveValue('11987654374');
+  await expect(preview).toBeVisible();
+  await expect(question).toBeHidden();
 });
 
 test('the bank connection hides its secret until asked, and replaces it', async ({

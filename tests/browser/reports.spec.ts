@@ -125,5 +125,7 @@ test('a print has the figures of its CSV though the screen is behind, and both a
 
   await button(page, 'Print').click();
   await expect(printedPage(page)).toContainText(/As of .*\d:\d\d.*\(Asia\/Kolkata\).*Takings\s*₹24\.20/s);
-  expect((await exportFrom(page)).text).toMatch(/,INR,As of 20\S+ \d\d:\d\d \(Asia\/Kolkata\).*Takings,24\.20/s);
+  expect((await exportFrom(page)).text).toMatch(
+    /,INR,As of 20\S+ \d\d:\d\d \(Asia\/Kolkata\).*Takings,24\.20/s,
+  );
 });

@@ -21,6 +21,37 @@ test('a UPI code keeps the @, and no name can add a parameter', () => {
   );
 });
 
+test.each([
+  [' 0742 ', '&mc=0742'],
+  ['७५२३', '&mc=7523'],
+  ['', ''],
+  [null, ''],
+])('a merchant code typed as "%s" adds "%s" to a UPI code', (mc, added) => {
+  expect(codeFor({ ...payees.upi, name: 'Ann', mc }, 'INR')).toBe(
+    `upi://pay?pa=harbour.valet@okbank&pn=Ann${added}&tr=KS7Q2M&tn=KS7Q2M&am=12.10&cu=INR`,
+  );
+});
+
+test.each([
+  ['119.876.543-74', '11987654374'],
+  ['119876543-74', '11987654374'],
+  ['+55 11 98765-4374', '+5511987654374'],
+  ['11 98765-4374', '+5511987654374'],
+  ['12345678909', '12345678909'],
+  ['11987654321', '+5511987654321'],
+])('the Pix key "%s" is in no doubt, and pays %s', (key, pixKey) => {
+  expect(parsePix(codeFor({ ...payees.pix, key }, 'BRL'))).toMatchObject({ pixKey });
+});
+
+test.each([
+  'CH9300762011623852957',
+  'GB29NWBK60161331926819',
+  'ME25505000012345678951',
+  'RS35260005601001611379',
+])('%s is in SEPA, though not in the EU', (iban) =>
+  expect(codeFor({ ...payees.sepa, iban }, 'EUR')).toContain(iban),
+);
+
 test('a Pix code passes an independent parser', () => {
   expect(parsePix(codeFor(payees.pix, 'BRL'))).toMatchObject({
     pixKey: payees.pix.key,
@@ -61,6 +92,10 @@ test.each([
   ['upi', 'INR', 'address', 'harbour@okbank&am=1', /UPI id/],
   ['upi', 'EUR', 'scheme', 'upi', /cannot be paid in EUR/],
   ['pix', 'BRL', 'key', '123.456.789-00', /valid CPF/],
+  ['upi', 'INR', 'mc', '752', /four digits/],
+  ['upi', 'INR', 'mc', '7523&am=1', /four digits/],
+  ['pix', 'BRL', 'key', ' 11987654374 ', /119\.876\.543-74 for the CPF, or \+55 11 98765-4374 for/],
+  ['sepa', 'EUR', 'iban', 'TR33 0006 1005 1978 6457 8413 26', /outside SEPA/],
   ['pix', 'BRL', 'name', '代客泊车', /Latin letters/],
   ['sepa', 'EUR', 'iban', 'DE71110220330123456780', /not a valid IBAN/],
   ['sepa', 'EUR', 'iban', '', /Required/],

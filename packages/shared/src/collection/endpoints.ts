@@ -5,7 +5,7 @@ import { instant, minor, requiredText } from '../fields';
 import { currencyCode } from '../money';
 import { providerRef } from '../payments/inputs';
 import { searchKey } from '../text';
-import { payeeSchema } from './payee';
+import { payeeInput, payeeSchema } from './payee';
 
 export const payeeEndpoints = {
   set: endpoint({
@@ -14,7 +14,7 @@ export const payeeEndpoints = {
     access: 'manager',
     summary: 'Set who a site’s QR payments go to. Replacing a payee takes your PIN or a code',
     params: idParams,
-    body: payeeSchema.and(proofInput),
+    body: payeeInput.and(proofInput),
     reply: payeeSchema,
   }),
   remove: endpoint({

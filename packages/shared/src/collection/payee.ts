@@ -1,8 +1,8 @@
 import { getPixKeyInfo } from '@brazilian-utils/brazilian-utils/get-pix-key-info';
-import { isValidIBAN } from 'ibantools';
+import { isSEPACountry, isValidIBAN } from 'ibantools';
 import { z } from 'zod';
 import { line, requiredText } from '../fields';
-import { searchKey } from '../text';
+import { asciiDigits, searchKey } from '../text';
 import { problem } from '../validation';
 
 export const payeeSchemes = ['upi', 'pix', 'sepa', 'link'] as const;
@@ -26,9 +26,28 @@ const upiAddress = requiredText(100)
     problem('payment.invalid.upiAddress'),
   );
 
-const pixKey = requiredText(77)
-  .overwrite((typed) => getPixKeyInfo(typed)?.value ?? typed)
-  .refine((key) => getPixKeyInfo(key) !== null, problem('payment.invalid.pixKey'));
+const merchantCode = line
+  .overwrite(asciiDigits)
+  .refine((code) => /^(\d{4})?$/.test(code), problem('payment.invalid.mc'))
+  .nullish()
+  .overwrite((code) => code || undefined)
+  .describe('The four digits of a merchant’s category, as its bank gave them');
+
+const pixKey = requiredText(77).refine(
+  (key) => getPixKeyInfo(key) !== null,
+  problem('payment.invalid.pixKey'),
+);
+
+export const tidyPixKey = (typed: string) => getPixKeyInfo(typed)?.value ?? typed;
+
+/** For eleven bare digits that are both a CPF and a mobile number: how to write each so that it is only that. */
+export function pixKeyReadings(typed: string) {
+  const digits = typed.trim();
+  if (!/^\d{11}$/.test(digits)) return null;
+  const cpf = digits.replace(/(...)(...)(...)/, '$1.$2.$3-');
+  const mobile = digits.replace(/(..)(.....)/, '+55 $1 $2-');
+  return getPixKeyInfo(cpf)?.type === 'cpf' && getPixKeyInfo(mobile) ? { cpf, mobile } : null;
+}
 
 /** A Pix code drops accents and everything else outside ASCII, and something must be left. */
 const pixText = (max: number) =>
@@ -42,6 +61,10 @@ const iban = line
   .overwrite((typed) => searchKey(typed).replace(/^IBAN/, ''))
   .min(1)
   .refine((account) => isValidIBAN(account), problem('payment.invalid.iban'));
+
+/** These joined SEPA in 2024 and 2025, and ibantools does not list them. */
+const NEWER_SEPA_COUNTRIES = ['AL', 'MD', 'ME', 'MK', 'RS'];
+const isInSepa = (country: string) => isSEPACountry(country) || NEWER_SEPA_COUNTRIES.includes(country);
 
 export const LINK_PLACEHOLDER = /\{[^{}]*\}/g;
 const linkPlaceholders = ['{amount}', '{amount_minor}', '{currency}', '{reference}'] as const;
@@ -59,20 +82,34 @@ const linkTemplate = requiredText(300)
     problem('payment.invalid.linkPlaceholder', { names: linkPlaceholders.join(', ') }),
   );
 
-/** Who a site's QR payments go to. */
-export const payeeSchema = z.discriminatedUnion('scheme', [
-  z.object({ scheme: z.literal('upi'), name: requiredText(70), address: upiAddress }),
-  z.object({ scheme: z.literal('pix'), name: pixText(25), key: pixKey, city: pixText(15) }),
-  z.object({ scheme: z.literal('sepa'), name: requiredText(70), iban }),
-  z.object({ scheme: z.literal('link'), template: linkTemplate }),
-]);
+const payeeWith = (key: typeof pixKey) =>
+  z.discriminatedUnion('scheme', [
+    z.object({ scheme: z.literal('upi'), name: requiredText(70), address: upiAddress, mc: merchantCode }),
+    z.object({ scheme: z.literal('pix'), name: pixText(25), key, city: pixText(15) }),
+    z.object({ scheme: z.literal('sepa'), name: requiredText(70), iban }),
+    z.object({ scheme: z.literal('link'), template: linkTemplate }),
+  ]);
+
+/** Who a site's QR payments go to, as it is stored. */
+export const payeeSchema = payeeWith(pixKey.overwrite(tidyPixKey));
 export type Payee = z.output<typeof payeeSchema>;
 
-/** A payee that can be paid in an organisation's currency. */
-export const payeeIn = (currency: string) =>
-  payeeSchema.refine(({ scheme }) => suitsCurrency(scheme, currency), {
-    path: ['scheme'],
-    ...problem('payment.invalid.scheme', { currency }),
+/** A Pix key keeps its spelling here, which may be all that tells a CPF from a mobile number. */
+export const payeeInput = payeeWith(pixKey);
+
+/** A payee that can be paid in an organisation's currency. The Pix key that the site already has is in no doubt. */
+export const payeeIn = (currency: string, stored: Payee | null = null) =>
+  payeeInput.superRefine((payee, context) => {
+    const refuse = (field: string, ...why: Parameters<typeof problem>) =>
+      context.addIssue({ code: 'custom', path: [field], ...problem(...why) });
+
+    if (!suitsCurrency(payee.scheme, currency)) refuse('scheme', 'payment.invalid.scheme', { currency });
+    if (payee.scheme === 'sepa' && isValidIBAN(payee.iban) && !isInSepa(payee.iban.slice(0, 2)))
+      refuse('iban', 'payment.invalid.outsideSepa');
+    if (payee.scheme === 'pix' && !(stored?.scheme === 'pix' && stored.key === payee.key)) {
+      const readings = pixKeyReadings(payee.key);
+      if (readings) refuse('key', 'payment.invalid.pixKeyUnclear', readings);
+    }
   });
 
 /** The currency can change until the first claim, which may leave a site with a payee that no longer suits it. */

@@ -14,9 +14,11 @@ interface Demand {
 export function paymentCode(payee: Payee, { amountMinor, currency, reference }: Demand): string {
   const amount = decimalAmount(amountMinor, currency);
   switch (payee.scheme) {
-    case 'upi':
+    case 'upi': {
+      const merchant = payee.mc ? `&mc=${payee.mc}` : '';
       // UPI apps want `@` as it is and a space as %20, so this is no job for URLSearchParams.
-      return `upi://pay?pa=${payee.address}&pn=${encodeURIComponent(payee.name)}&tr=${reference}&tn=${reference}&am=${amount}&cu=${currency}`;
+      return `upi://pay?pa=${payee.address}&pn=${encodeURIComponent(payee.name)}${merchant}&tr=${reference}&tn=${reference}&am=${amount}&cu=${currency}`;
+    }
     case 'pix': {
       const { key, name: merchantName, city: merchantCity } = payee;
       const code = generatePixPayload({

@@ -47,6 +47,7 @@ export const payeeChanges = z.object({
   scheme: z.enum(payeeSchemes).optional(),
   name: detail,
   address: detail,
+  mc: detail.nullable(),
   key: detail,
   city: detail,
   iban: detail,

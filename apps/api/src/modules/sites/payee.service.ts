@@ -7,8 +7,10 @@ import {
   type PayeeChanges,
   payeeChanges,
   payeeIn,
+  payeeSchema,
   type Proof,
   Refusal,
+  tidyPixKey,
   type Translate,
   usablePayee,
 } from '@keystand/shared';
@@ -42,7 +44,8 @@ async function savePayee(
   async function decide(manager: EntityManager) {
     const { currency } = await manager.findOneByOrFail(OrganisationEntity, { id: user.orgId });
     const site = await findSite(manager, user.orgId, siteId);
-    const payee = parseInput(payeeIn(currency), typed(usablePayee(site.payee, currency) ?? {}), t);
+    const input = typed(usablePayee(site.payee, currency) ?? {});
+    const payee = payeeSchema.parse(parseInput(payeeIn(currency, site.payee), input, t));
     return { payee, replaces: !isSameValue(payee, site.payee) && (await hasHadPayee(manager, site)) };
   }
 
@@ -71,10 +74,12 @@ export const updatePayee = (
   { currentPin, currentCode, ...edit }: Edit<PayeeChanges> & Proof,
   t: Translate,
 ) =>
-  savePayee(context, user, { siteId, proof: { currentPin, currentCode }, t }, (before) => ({
-    ...before,
-    ...mergeEdit(payeeChanges, before, edit),
-  }));
+  savePayee(context, user, { siteId, proof: { currentPin, currentCode }, t }, (before) => {
+    // A key is compared as it would be stored, so that a repeat does not clash with itself, and checked as it was typed.
+    const { key } = edit;
+    const changes = mergeEdit(payeeChanges, before, { ...edit, ...(key && { key: tidyPixKey(key) }) });
+    return { ...before, ...changes, ...(key && { key }) };
+  });
 
 export const removePayee = (context: Context, user: Requester, siteId: string) =>
   adminWrite(context, user, { subject: 'payee', verb: 'delete' }, async (manager) => {

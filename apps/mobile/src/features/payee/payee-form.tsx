@@ -10,7 +10,7 @@ import {
   suitsCurrency,
   usablePayee,
 } from '@keystand/shared';
-import { useState } from 'react';
+import { Fragment, useState } from 'react';
 import { Controller, useWatch } from 'react-hook-form';
 import { Button } from '@/components/button';
 import { Choices } from '@/components/choices';
@@ -29,9 +29,10 @@ import { toast } from '@/lib/toast';
 import { useLeaveGuard } from '@/lib/use-leave-guard';
 import { useRecordForm } from '@/lib/use-record-form';
 import { PayeePreview } from './payee-preview';
+import { PixKeyQuestion } from './pix-key-question';
 
 const fieldsOf = {
-  upi: ['name', 'address'],
+  upi: ['name', 'address', 'mc'],
   pix: ['name', 'key', 'city'],
   sepa: ['name', 'iban'],
   link: ['template'],
@@ -40,6 +41,7 @@ const fieldsOf = {
 const keyboards = {
   name: { autoCapitalize: 'words' },
   address: { autoCapitalize: 'none', inputMode: 'email' },
+  mc: { inputMode: 'numeric' },
   key: { autoCapitalize: 'none' },
   city: { autoCapitalize: 'words' },
   iban: { autoCapitalize: 'characters' },
@@ -51,7 +53,7 @@ export function PayeeForm({ site }: { site: Site }) {
   const { name, currency } = useProfile().organisation;
   const online = useIsOnline();
   const schemes = payeeSchemes.filter((scheme) => suitsCurrency(scheme, currency));
-  const schema = payeeIn(currency);
+  const schema = payeeIn(currency, site.payee);
   const blank = {
     scheme: schemes[0] ?? 'link',
     name,
@@ -67,7 +69,7 @@ export function PayeeForm({ site }: { site: Site }) {
   const { form, save } = useRecordForm({
     schema,
     record: usablePayee(site.payee, currency) ?? {},
-    valuesOf: (saved) => ({ ...blank, ...saved }),
+    valuesOf: (saved?: PayeeChanges) => ({ ...blank, ...saved, mc: saved?.mc ?? '' }),
     update: (body) =>
       api(siteEndpoints.editPayee, { params, body }).catch((error: unknown) => {
         if (hasCode(error, 'proof_required')) setUnproven(body);
@@ -135,14 +137,22 @@ export function PayeeForm({ site }: { site: Site }) {
         )}
       />
       {fieldsOf[typed.scheme ?? 'link'].map((field) => (
-        <FormField
-          key={field}
-          control={control}
-          name={field}
-          label={t(`payment.payee.${field}`)}
-          hint={t(`payment.payee.${field}Hint`)}
-          {...keyboards[field]}
-        />
+        <Fragment key={field}>
+          <FormField
+            control={control}
+            name={field}
+            label={t(`payment.payee.${field}`)}
+            hint={t(`payment.payee.${field}Hint`)}
+            {...keyboards[field]}
+          />
+          {field === 'key' && typed.scheme === 'pix' && (
+            <PixKeyQuestion
+              typed={typed.key ?? ''}
+              stored={site.payee}
+              onAnswer={(key) => form.setValue('key', key, { shouldDirty: true, shouldValidate: true })}
+            />
+          )}
+        </Fragment>
       ))}
       <PayeePreview payee={schema.safeParse(typed).data} />
       {site.payee && (

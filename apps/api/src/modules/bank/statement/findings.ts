@@ -45,7 +45,8 @@ function shownPayment({
 }
 
 /** Two sites may name one account's holder in different words. */
-const accountOf = (payee: Payee | null) => payee && JSON.stringify({ ...payee, name: null, city: null });
+const accountOf = (payee: Payee | null) =>
+  payee && JSON.stringify({ ...payee, name: null, city: null, mc: undefined });
 
 function nextWorkingDay(day: string) {
   const weekday = new Date(day).getUTCDay();
