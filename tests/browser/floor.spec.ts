@@ -102,7 +102,7 @@ test('a manager gives zones a capacity, and a driver parks in a full one with a 
   await expect(jobOf(floor, '2')).toBeVisible();
   await expect(spacesOn(floor)).toBeHidden();
 
-  await desk.goto(`/app/admin/sites/${stand.site.id}`);
+  await desk.goto(`/app/admin/extras/${stand.site.id}`);
   await desk.getByRole('button', { name: /^Zone capacity/ }).click();
   await fieldOf(desk, 'Spaces in A').fill('1');
   await fieldOf(desk, 'Spaces in B').fill('4.5');

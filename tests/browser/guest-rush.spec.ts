@@ -82,7 +82,7 @@ test('a manager sets up a lobby screen, which fits 40 tokens and says when it ha
     await phoneOf(stand.manager),
     await newPhone({ viewport: { width: 1920, height: 1080 } }),
   ];
-  await admin.goto(`/app/admin/sites/${stand.site.id}`);
+  await admin.goto(`/app/admin/extras/${stand.site.id}`);
   await admin.getByRole('button', { name: /^Guests/ }).click();
   await admin.getByRole('textbox', { name: 'Pickup point' }).fill('North entrance');
   await button(admin, 'Save').click();

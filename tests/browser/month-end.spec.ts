@@ -15,8 +15,9 @@ test('a new tenant’s visitors reach it on an e-mailed statement, which it then
   const email = `accounts.${stand.site.id}@acme.example`;
   await dataOf(stand.manager.post('/employees', { employeeCode: 'E1', name: 'Eva', company: 'Globex' }));
   const page = await openAdmin({ newPhone, server }, stand.manager);
-  await expect(entry(page, 'Tenants')).toBeVisible();
+  await expect(entry(page, 'Extras')).toBeVisible();
   await expect(entry(page, 'Month end')).toBeHidden();
+  await entry(page, 'Extras').click();
   await entry(page, 'Tenants').click();
   await button(page, 'Add tenant').click();
   await page.getByRole('radio', { name: 'All of it' }).click();
@@ -37,6 +38,8 @@ test('a new tenant’s visitors reach it on an e-mailed statement, which it then
   expect(globex.taxId).toBe('29AABFA5678K1Z2');
   await billedStay(stand, globex);
   server.clock.stopAt(`${shiftMonth(month, 1)}-02T06:00Z`);
+  await button(page, 'Back').click();
+  await page.waitForURL('**/extras/*');
   await button(page, 'Back').click();
   await entry(page, 'Month end').click();
   await expect(figure(page, 'To issue')).toContainText('₹24.20');

@@ -24,8 +24,7 @@ test('a manager sets the price, and the desk sells a pass and later refunds part
   await expect(entry(page, 'Cash-up')).toBeVisible();
   await expect(entry(page, 'Passes')).toBeHidden();
 
-  const admin = await openAdmin({ newPhone, server }, stand.manager, 'Sites');
-  await entry(admin, 'Tower A').click();
+  const admin = await openAdmin({ newPhone, server }, stand.manager, 'Extras');
   await entry(admin, 'Passes').click();
   await fillIn(admin, { 'Monthly price': '30,00' });
   await button(admin, 'Save').click();

@@ -8,7 +8,7 @@ test('a manager switches on cards and rounding, and leaves a colleague’s chang
   phoneOf,
 }) => {
   const page = await phoneOf(manager);
-  await page.goto(`/app/admin/sites/${site.id}`);
+  await page.goto(`/app/admin/extras/${site.id}`);
   const link = page.getByRole('button', { name: /^Cards, tips and rounding/ });
   await expect(link).toContainText('All off');
   await link.click();

@@ -94,7 +94,8 @@ test('a merge names who is under both tenants, and joins them', async ({ server,
     ['1', 'Asha Rao', 'Acme'],
     ['1', 'Asha Rao', 'Old Acme'],
   ]);
-  const page = await openAdmin({ server, newPhone }, stand.manager, 'Tenants');
+  const page = await openAdmin({ server, newPhone }, stand.manager, 'Extras');
+  await entry(page, 'Tenants').click();
   await entry(page, 'Old Acme').click();
   await entry(page, 'Merge into another tenant').click();
   await radio(page, /^Acme/).click();

@@ -10,8 +10,7 @@ test('a site set up for GST gives a tax invoice, names a company on request and 
   newPhone,
   phoneOf,
 }) => {
-  const admin = await openAdmin({ newPhone, server }, stand.manager, 'Sites');
-  await entry(admin, 'Tower A').click();
+  const admin = await openAdmin({ newPhone, server }, stand.manager, 'Extras');
   await entry(admin, 'Tax details').click();
   await expect(button(admin, 'Country: India')).toBeVisible();
   await expect(button(admin, 'Financial year starts in: April')).toBeVisible();

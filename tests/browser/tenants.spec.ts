@@ -17,7 +17,8 @@ test('a manager sets a tenant up, its reception validates and queries, and the m
 }) => {
   await dataOf(stand.manager.post('/employees', { employeeCode: 'E1', name: 'Eva', company: 'Acme Inc' }));
   const car = await owing1210(stand, { token: '12', plate: 'KA 05 MX 421' });
-  const page = await openAdmin({ newPhone, server }, stand.manager, 'Tenants');
+  const page = await openAdmin({ newPhone, server }, stand.manager, 'Extras');
+  await entry(page, 'Tenants').click();
   await button(page, 'Add tenant').click();
   await radio(page, 'The first minutes').click();
   await fillIn(page, { 'Company name': 'Acme', 'Minutes covered': '120', 'Monthly limit': '500,00' });

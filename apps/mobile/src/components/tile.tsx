@@ -4,6 +4,7 @@ import { makeStyles, useTheme, useWidth, type Tone } from '@/theme';
 import { CountBadge } from './count-badge';
 import type { IconName } from './icon';
 import { IconCircle } from './icon-circle';
+import { Section } from './section';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
@@ -41,9 +42,10 @@ export function Tile({ icon, title, subtitle, count, tone = 'accent', onPress }:
   );
 }
 
-/** Lays tiles out in as many columns as fit. */
-export function TileGrid({ children }: { children: ReactNode }) {
-  return <View style={useStyles().grid}>{children}</View>;
+/** Lays tiles out in as many columns as fit, under a heading if it has a `title`. */
+export function TileGrid({ title, children }: { title?: string; children: ReactNode }) {
+  const grid = <View style={useStyles().grid}>{children}</View>;
+  return title ? <Section title={title}>{grid}</Section> : grid;
 }
 
 const useStyles = makeStyles(({ colours, radius, shadow, space, textScale }) => ({

@@ -13,8 +13,10 @@ export const NO_TERMS = {
 } satisfies Partial<Tenant>;
 export type TenantTerms = Pick<Tenant, keyof typeof NO_TERMS>;
 
-export const hasTerms = ({ siteIds, visitorCover, paysForEmployees }: TenantTerms) =>
-  siteIds.length > 0 && (visitorCover !== null || paysForEmployees);
+export const paysForAnything = (terms: Pick<Tenant, 'visitorCover' | 'paysForEmployees'>) =>
+  terms.visitorCover !== null || terms.paysForEmployees;
+
+export const hasTerms = (terms: TenantTerms) => terms.siteIds.length > 0 && paysForAnything(terms);
 
 export function mapTenantAmounts<Terms extends TenantTerms>(
   terms: Terms,

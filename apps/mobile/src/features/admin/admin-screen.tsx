@@ -1,21 +1,21 @@
+import { useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { Button } from '@/components/button';
 import { Notice } from '@/components/notice';
 import { Screen } from '@/components/screen';
-import { Text } from '@/components/text';
 import { Tile, TileGrid } from '@/components/tile';
 import { useIsOnline } from '@/lib/api';
 import { useTranslation } from '@/lib/i18n';
 import { useProfile, useSession } from '@/lib/session';
-import { MonthEndTile } from './month-end/month-end-tile';
+import { billingSitesQuery } from './month-end/queries';
 import { sections } from './sections';
-
-const names = Object.keys(sections) as (keyof typeof sections)[];
+import { SiteTile } from './site-tile';
 
 export function AdminScreen() {
   const { t } = useTranslation();
-  const { user, organisation } = useProfile();
+  const { organisation } = useProfile();
   const sites = useSession((session) => session.sites)?.filter(({ past }) => past !== 'deleted');
+  const billsTenants = Boolean(useQuery(billingSitesQuery).data?.length);
   const isOnline = useIsOnline();
 
   return (
@@ -36,25 +36,43 @@ export function AdminScreen() {
           }
         />
       )}
-      <Text variant="overline" colour="muted">
-        {organisation.name}
-      </Text>
-      <TileGrid>
-        {names.map((name) => (
+      <TileGrid title={t('admin.groups.sites')}>
+        <SectionTile name="sites" />
+        <SectionTile name="tariffs" />
+        <SectionTile name="services" />
+        <SiteTile
+          icon="options-outline"
+          tone="warning"
+          title={t('admin.extras.title')}
+          subtitle={t('admin.extras.summary')}
+          sites={sites}
+          onOpen={(id) => router.push(`/admin/extras/${id}`)}
+        />
+      </TileGrid>
+      <TileGrid title={t('admin.groups.people')}>
+        <SectionTile name="users" />
+        <SectionTile name="employees" />
+      </TileGrid>
+      {billsTenants && (
+        <TileGrid title={t('admin.groups.billing')}>
+          <SectionTile name="tenants" />
           <Tile
-            key={name}
-            {...sections[name]}
-            title={t(`admin.${name}.title`)}
-            subtitle={t(name === 'pin' && !user.hasPin ? 'admin.pin.unset' : `admin.${name}.summary`)}
-            onPress={() => router.push(`/admin/${name}`)}
+            icon="calendar-outline"
+            title={t('statements.title')}
+            subtitle={t('statements.summary')}
+            onPress={() => router.push('/admin/month-end')}
           />
-        ))}
-        <Tile
-          icon="document-text-outline"
+        </TileGrid>
+      )}
+      <TileGrid title={t('admin.groups.payments')}>
+        <SectionTile name="pin" />
+        <SiteTile
+          icon="qr-code-outline"
           tone="success"
-          title={t('bankStatement.title')}
-          subtitle={t('bankStatement.summary')}
-          onPress={() => router.push('/admin/bank-statement')}
+          title={t('payment.payee.title')}
+          subtitle={t('admin.setup.payee')}
+          sites={sites}
+          onOpen={(id) => router.push(`/admin/payee/${id}`)}
         />
         <Tile
           icon="link-outline"
@@ -63,6 +81,16 @@ export function AdminScreen() {
           subtitle={t('payment.bank.summary')}
           onPress={() => router.push('/admin/bank')}
         />
+        <Tile
+          icon="document-text-outline"
+          tone="success"
+          title={t('bankStatement.title')}
+          subtitle={t('bankStatement.summary')}
+          onPress={() => router.push('/admin/bank-statement')}
+        />
+      </TileGrid>
+      <TileGrid title={organisation.name}>
+        <SectionTile name="organisation" />
         <Tile
           icon="footsteps-outline"
           tone="indigo"
@@ -77,8 +105,20 @@ export function AdminScreen() {
           subtitle={t('erasure.summary')}
           onPress={() => router.push('/admin/erase')}
         />
-        <MonthEndTile />
       </TileGrid>
     </Screen>
+  );
+}
+
+function SectionTile({ name }: { name: keyof typeof sections }) {
+  const { t } = useTranslation();
+  const { hasPin } = useProfile().user;
+  return (
+    <Tile
+      {...sections[name]}
+      title={t(`admin.${name}.title`)}
+      subtitle={t(name === 'pin' && !hasPin ? 'admin.pin.unset' : `admin.${name}.summary`)}
+      onPress={() => router.push(`/admin/${name}`)}
+    />
   );
 }

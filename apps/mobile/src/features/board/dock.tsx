@@ -62,6 +62,19 @@ export function Dock({ listWidth }: { listWidth: number }) {
     router.navigate(href);
   }
 
+  const firstManagers = more.findIndex(({ managers }) => managers);
+  const tiles = more.map(({ name, href, icon, tone }) => (
+    <Tile
+      key={name}
+      icon={icon}
+      tone={tone}
+      title={t(`board.place.${name}`)}
+      subtitle={t(`board.placeHint.${name}`)}
+      count={name === 'review' ? toReview : 0}
+      onPress={() => go(href)}
+    />
+  ));
+
   return (
     // The dock's colour runs under the home bar, which the screen has left clear.
     <View role="navigation" style={[styles.dock, { paddingBottom: bottom, marginBottom: -bottom }]}>
@@ -101,19 +114,14 @@ export function Dock({ listWidth }: { listWidth: number }) {
         </View>
       </View>
       <Sheet open={showMore} onClose={() => setShowMore(false)} title={t('board.more')}>
-        <TileGrid>
-          {more.map(({ name, href, icon, tone }) => (
-            <Tile
-              key={name}
-              icon={icon}
-              tone={tone}
-              title={t(`board.place.${name}`)}
-              subtitle={t(`board.placeHint.${name}`)}
-              count={name === 'review' ? toReview : 0}
-              onPress={() => go(href)}
-            />
-          ))}
-        </TileGrid>
+        {firstManagers > 0 ? (
+          <>
+            <TileGrid title={t('board.group.desk')}>{tiles.slice(0, firstManagers)}</TileGrid>
+            <TileGrid title={t('board.group.managers')}>{tiles.slice(firstManagers)}</TileGrid>
+          </>
+        ) : (
+          <TileGrid>{tiles}</TileGrid>
+        )}
       </Sheet>
     </View>
   );

@@ -1,4 +1,4 @@
-import { roles, type Catalogue, type Role } from '@keystand/shared';
+import { paysForAnything, roles, usesPasses, type Catalogue, type Role } from '@keystand/shared';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Card } from '@/components/card';
@@ -8,7 +8,7 @@ import { IconCircle } from '@/components/icon-circle';
 import { Screen } from '@/components/screen';
 import { Text } from '@/components/text';
 import { useTranslation } from '@/lib/i18n';
-import { useUser } from '@/lib/session';
+import { useSession, useUser } from '@/lib/session';
 import { makeStyles, type Tone } from '@/theme';
 
 type Topic = [name: keyof Catalogue['help']['topics'], icon: IconName, tone: Tone];
@@ -44,22 +44,34 @@ const topics: Record<Role, Topic[]> = {
   manager: [
     ['setUp', 'business-outline', 'accent'],
     ['staff', 'people-outline', 'indigo'],
-    ['tenants', 'storefront-outline', 'success'],
-    ['monthEnd', 'calendar-outline', 'accent'],
     ['pin', 'shield-checkmark-outline', 'warning'],
     ['payee', 'qr-code-outline', 'success'],
-    ['lobby', 'tv-outline', 'indigo'],
     ['review', 'file-tray-outline', 'warning'],
     ['reports', 'bar-chart-outline', 'accent'],
+    ['extras', 'options-outline', 'warning'],
+    ['tenants', 'storefront-outline', 'success'],
+    ['monthEnd', 'calendar-outline', 'accent'],
     ['activity', 'time-outline', 'indigo'],
     ['erase', 'person-remove-outline', 'neutral'],
   ],
 };
 
+/** The topics on extras that none of the user's sites has. */
+function useUnusedTopics(): Topic[0][] {
+  const sites = useSession((session) => session.sites) ?? [];
+  const billsTenants = sites.some(({ tenants }) => tenants?.some(paysForAnything));
+  return [
+    ...(billsTenants ? [] : (['validate', 'tenants', 'monthEnd'] as const)),
+    ...(sites.some(usesPasses) ? [] : (['passes'] as const)),
+  ];
+}
+
 export function HelpScreen() {
   const { t } = useTranslation();
   const styles = useStyles();
   const [role, setRole] = useState(useUser().role);
+  const unused = useUnusedTopics();
+  const shown = topics[role].filter(([name]) => !unused.includes(name));
   return (
     <Screen title={t('help.title')}>
       <Choices
@@ -70,7 +82,7 @@ export function HelpScreen() {
         value={role}
         onChange={setRole}
       />
-      {topics[role].map(([name, icon, tone]) => (
+      {shown.map(([name, icon, tone]) => (
         <Card key={name}>
           <View style={styles.heading}>
             <IconCircle name={icon} tone={tone} size={40} />

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { Icon } from '@/components/icon';
 import { ListRow } from '@/components/list-row';
+import { Section } from '@/components/section';
 import { Sheet } from '@/components/sheet';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
@@ -14,6 +15,17 @@ interface MoreStepsProps {
   steps: VehicleStep[];
   onPick: (step: VehicleStep) => unknown;
 }
+
+const groups = ['car', 'payment', 'guest'] as const;
+const paymentSteps: VehicleStep[] = ['collect', 'collect_early', 'skip', 'receipt'];
+const guestSteps: VehicleStep[] = ['ticket', 'name_collector', 'replace_ticket'];
+const groupOf = (step: VehicleStep) =>
+  paymentSteps.includes(step) ? 'payment' : guestSteps.includes(step) ? 'guest' : 'car';
+
+/** The steps whose names do not say when they are needed. */
+const explained = ['early_return', 'continue_stay', 'name_collector', 'replace_ticket'] as const;
+const isExplained = (step: VehicleStep): step is (typeof explained)[number] =>
+  explained.some((name) => name === step);
 
 /** The steps that are seldom needed, in a sheet behind one button. */
 export function MoreSteps({ steps, onPick }: MoreStepsProps) {
@@ -35,17 +47,27 @@ export function MoreSteps({ steps, onPick }: MoreStepsProps) {
         </Text>
       </Touchable>
       <Sheet shielded open={open} onClose={() => setOpen(false)} title={t('vehicle.moreActions')}>
-        <View>
-          {steps.map((step) => (
-            <ListRow
-              key={step}
-              icon={stepIcons[step]}
-              title={t(`vehicle.action.${step}`)}
-              aria-label={t(`vehicle.action.${step}`)}
-              onPress={() => pick(step)}
-            />
-          ))}
-        </View>
+        {groups.map((group) => {
+          const rows = steps.filter((step) => groupOf(step) === group);
+          return (
+            rows.length > 0 && (
+              <Section key={group} title={t(`vehicle.group.${group}`)}>
+                <View>
+                  {rows.map((step) => (
+                    <ListRow
+                      key={step}
+                      icon={stepIcons[step]}
+                      title={t(`vehicle.action.${step}`)}
+                      subtitle={isExplained(step) ? t(`vehicle.when.${step}`) : undefined}
+                      aria-label={t(`vehicle.action.${step}`)}
+                      onPress={() => pick(step)}
+                    />
+                  ))}
+                </View>
+              </Section>
+            )
+          );
+        })}
       </Sheet>
     </>
   );

@@ -47,6 +47,7 @@ export const board = defineMessages({
     more: 'More',
     toReview_one: '{{count}} to review',
     toReview_other: '{{count}} to review',
+    group: { desk: 'At the desk', managers: 'For managers' },
     place: {
       history: 'History',
       drivers: 'Drivers',
@@ -117,6 +118,7 @@ export const board = defineMessages({
     more: 'Más',
     toReview_one: '{{count}} por revisar',
     toReview_other: '{{count}} por revisar',
+    group: { desk: 'En el mostrador', managers: 'Para gerentes' },
     place: {
       history: 'Historial',
       drivers: 'Equipo',

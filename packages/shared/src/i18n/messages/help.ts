@@ -27,7 +27,7 @@ export const help = defineMessages({
       },
       collect: {
         title: 'Collect and hand over',
-        text: 'Tap Collect payment, then Exact cash. Or choose Cash to see the change, QR, or Card if your site takes them; each holds the fee for 15 minutes. Once it is paid, the car is handed over and you can print or share the receipt. If it has not reached the desk, tap Car is here or Still to fetch: a paid car stays a job until it arrives.',
+        text: 'Tap Collect payment, then Exact cash. Or choose Cash to see the change, QR, or any other way that your site takes; each holds the fee for 15 minutes. Once it is paid, the car is handed over and you can print or share the receipt. If it has not reached the desk, tap Car is here or Still to fetch: a paid car stays a job until it arrives.',
       },
       validate: {
         title: 'Bill a tenant',
@@ -35,7 +35,7 @@ export const help = defineMessages({
       },
       passes: {
         title: 'Sell a pass',
-        text: 'Once a manager has set the site’s price, open Passes and tap New pass. A claim then finds the pass by itself, with or without a signal, and one car at a time leaves free. End early takes a manager’s PIN.',
+        text: 'Open Passes, under More on a phone, and tap New pass. A claim then finds the pass by itself, with or without a signal, and one car at a time leaves free. End early takes a manager’s PIN.',
       },
       skip: {
         title: 'Skip a fee',
@@ -67,7 +67,7 @@ export const help = defineMessages({
       },
       offline: {
         title: 'With no signal',
-        text: 'Keep working. Claims, moves, cash and cards are stored on this phone and sent when the signal returns; the banner counts them. If one is refused, it waits under Needs attention with a way to put it right. Where you left a car always reaches the desk.',
+        text: 'Keep working. Claims, moves and the money that you take are stored on this phone and sent when the signal returns; the banner counts them. If one is refused, it waits under Needs attention with a way to put it right. Where you left a car always reaches the desk.',
       },
       duty: {
         title: 'Start your shift',
@@ -91,7 +91,7 @@ export const help = defineMessages({
       },
       staff: {
         title: 'Staff and employees',
-        text: 'Add supervisors and drivers by e-mail and tick their sites; each gets an invitation. Import your tenants’ employees from a CSV or xlsx file, and print badges for those who have none.',
+        text: 'Add supervisors and drivers by e-mail and tick their sites; each gets an invitation. Import the building’s employees from a CSV or xlsx file, and print badges for those who have none.',
       },
       tenants: {
         title: 'Let tenants pay',
@@ -99,19 +99,19 @@ export const help = defineMessages({
       },
       monthEnd: {
         title: 'Bill tenants each month',
-        text: 'Once a tenant has terms, Admin has Month end. Check the statements and tap Issue to number and e-mail them. When a tenant pays, open its statement and tap Record payment. Who owes lists the rest.',
+        text: 'In Admin, open Month end. Check the statements and tap Issue to number and e-mail them. When a tenant pays, open its statement and tap Record payment. Who owes lists the rest.',
       },
       pin: {
         title: 'Approve skipped fees',
         text: 'In Admin, set My PIN, and enter it on the supervisor’s phone to approve a skip. Keep it to yourself: every approval carries your name.',
       },
-      lobby: {
-        title: 'Put tokens on a lobby screen',
-        text: 'In Admin, open a site and tap Guests, then Lobby screen. Open its link in the screen’s browser. It shows the tokens that are coming and ready, and the Pickup point if you set one, with no names or plates.',
+      extras: {
+        title: 'When the site needs more',
+        text: 'Extras, in Admin, has other ways to pay and bill, each zone’s free spaces, and a lobby screen for the tokens that are coming. Nobody sees any of it until you set it up.',
       },
       payee: {
         title: 'Take QR payments',
-        text: 'Give each site a payee in Admin: UPI, Pix, SEPA or a payment link. Your bank confirms each payment, or a supervisor enters its reference and you upload the bank’s statement in Review.',
+        text: 'In Admin, open QR payee and give each site one: UPI, Pix, SEPA or a payment link. Your bank confirms each payment, or a supervisor enters its reference and you upload the bank’s statement in Review.',
       },
       review: {
         title: 'Review what stands out',
@@ -157,7 +157,7 @@ export const help = defineMessages({
       },
       collect: {
         title: 'Cobrar y entregar',
-        text: 'Toca Cobrar y luego Efectivo exacto. O elige Efectivo para ver el cambio, QR, o Tarjeta si tu sede las acepta: el importe se mantiene 15 minutos. Al pagar, el vehículo queda entregado y puedes imprimir o compartir el recibo. Si no ha llegado al mostrador, toca Ya está aquí o Falta traerlo: un vehículo pagado sigue siendo una tarea hasta que llega.',
+        text: 'Toca Cobrar y luego Efectivo exacto. O elige Efectivo para ver el cambio, QR u otra forma que acepte tu sede: el importe se mantiene 15 minutos. Al pagar, el vehículo queda entregado y puedes imprimir o compartir el recibo. Si no ha llegado al mostrador, toca Ya está aquí o Falta traerlo: un vehículo pagado sigue siendo una tarea hasta que llega.',
       },
       validate: {
         title: 'Cobrar a un inquilino',
@@ -165,7 +165,7 @@ export const help = defineMessages({
       },
       passes: {
         title: 'Vender un abono',
-        text: 'Cuando un gerente haya fijado el precio de la sede, abre Abonos y toca Nuevo abono. La recepción encuentra el abono sola, con o sin señal, y un vehículo a la vez sale gratis. Baja anticipada pide el PIN de un gerente.',
+        text: 'Abre Abonos, que en un teléfono está en Más, y toca Nuevo abono. La recepción encuentra el abono sola, con o sin señal, y un vehículo a la vez sale gratis. Baja anticipada pide el PIN de un gerente.',
       },
       skip: {
         title: 'Omitir un cobro',
@@ -197,7 +197,7 @@ export const help = defineMessages({
       },
       offline: {
         title: 'Sin señal',
-        text: 'Sigue trabajando. Las recepciones, los movimientos y los cobros en efectivo o con tarjeta se guardan en este teléfono y se envían al volver la señal; el aviso los cuenta. Si se rechaza alguno, espera en Requiere atención con una forma de resolverlo. El mostrador siempre se entera de dónde dejaste un vehículo.',
+        text: 'Sigue trabajando. Las recepciones, los movimientos y lo que cobras en el mostrador se guardan en este teléfono y se envían al volver la señal; el aviso los cuenta. Si se rechaza alguno, espera en Requiere atención con una forma de resolverlo. El mostrador siempre se entera de dónde dejaste un vehículo.',
       },
       duty: {
         title: 'Empezar el turno',
@@ -221,7 +221,7 @@ export const help = defineMessages({
       },
       staff: {
         title: 'Equipo y empleados',
-        text: 'Añade supervisores y conductores con su correo y marca sus sedes; cada uno recibe una invitación. Importa los empleados de tus inquilinos desde un CSV o xlsx e imprime credenciales para quien no tenga.',
+        text: 'Añade supervisores y conductores con su correo y marca sus sedes; cada uno recibe una invitación. Importa los empleados del edificio desde un CSV o xlsx e imprime credenciales para quien no tenga.',
       },
       tenants: {
         title: 'Que paguen los inquilinos',
@@ -229,19 +229,19 @@ export const help = defineMessages({
       },
       monthEnd: {
         title: 'Facturar cada mes',
-        text: 'Cuando un inquilino tiene condiciones, aparece Cierre de mes en Administración. Revisa los estados y toca Emitir para numerarlos y enviarlos. Cuando uno pague, abre su estado y toca Registrar pago. Quién debe muestra el resto.',
+        text: 'En Administración, abre Cierre de mes. Revisa los estados y toca Emitir para numerarlos y enviarlos. Cuando uno pague, abre su estado y toca Registrar pago. Quién debe muestra el resto.',
       },
       pin: {
         title: 'Autorizar cobros omitidos',
         text: 'En Administración, configura Mi PIN y escríbelo en el teléfono del supervisor para autorizar. No lo compartas: cada autorización lleva tu nombre.',
       },
-      lobby: {
-        title: 'Mostrar las fichas en el vestíbulo',
-        text: 'En Administración, abre una sede y toca Clientes y luego Pantalla del vestíbulo. Abre su enlace en el navegador de la pantalla. Muestra las fichas en camino y listas, y el Punto de recogida si lo indicas, sin nombres ni matrículas.',
+      extras: {
+        title: 'Si la sede necesita más',
+        text: 'Extras, en Administración, tiene otras formas de cobrar y facturar, las plazas libres de cada zona y una pantalla para el vestíbulo con las fichas en camino. Nadie ve nada de ello hasta que lo configures.',
       },
       payee: {
         title: 'Cobrar por QR',
-        text: 'Asigna a cada sede un beneficiario en Administración: UPI, Pix, SEPA o un enlace de pago. Tu banco confirma cada pago, o un supervisor escribe su referencia y tú subes el extracto en Revisión.',
+        text: 'En Administración, abre Beneficiario QR y asigna uno a cada sede: UPI, Pix, SEPA o un enlace de pago. Tu banco confirma cada pago, o un supervisor escribe su referencia y tú subes el extracto en Revisión.',
       },
       review: {
         title: 'Revisar lo inusual',

@@ -9,6 +9,13 @@ export const vehicle = defineMessages({
     goneHint: 'It has left, belongs to another site, or is with another driver.',
     home: 'Go to Home',
     moreActions: 'More actions',
+    group: { car: 'The car', payment: 'Payment', guest: 'Ticket and token' },
+    when: {
+      early_return: 'Back before it is parked, or a mistake',
+      continue_stay: 'Handed over, but still here',
+      name_collector: 'Record who collects without it',
+      replace_ticket: 'Ends a lost ticket’s link',
+    },
     action: {
       collect_early: 'Pay in advance',
       assign: 'Assign driver',
@@ -176,6 +183,13 @@ export const vehicle = defineMessages({
     goneHint: 'Ya salió, es de otra sede o lo tiene otro conductor.',
     home: 'Ir al inicio',
     moreActions: 'Más acciones',
+    group: { car: 'El vehículo', payment: 'Cobro', guest: 'Tique y ficha' },
+    when: {
+      early_return: 'Vuelve antes de estacionar, o fue un error',
+      continue_stay: 'Entregado, pero sigue aquí',
+      name_collector: 'Registra quién lo recoge sin ella',
+      replace_ticket: 'Anula el enlace de un tique perdido',
+    },
     action: {
       collect_early: 'Cobrar ahora',
       assign: 'Asignar conductor',
