@@ -22,12 +22,14 @@ export const selectList = <Row>(entity: EntitySchema<Row>, alias: string) =>
 export const isoText = (moment: string) =>
   `to_char(${moment} AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
 
-/** The same columns as `selectList`, for a row that PostgreSQL turns into JSON. */
-export function jsonSelectList<Row>(entity: EntitySchema<Row>) {
+/** SQL for the row that a query calls `alias`, as JSON with the fields that a repository would give it. */
+export function rowJson<Row>(entity: EntitySchema<Row>, alias: string) {
   const moments = columnsOf(entity, ({ type }) => type === 'timestamptz');
-  return columnsOf(entity, isRead)
-    .map((name) => (moments.includes(name) ? `${isoText(`"${name}"`)} AS "${name}"` : `"${name}"`))
-    .join(', ');
+  const fields = columnsOf(entity, isRead).map((name) => {
+    const column = `${alias}."${name}"`;
+    return moments.includes(name) ? `${isoText(column)} AS "${name}"` : column;
+  });
+  return `(SELECT to_json(fields) FROM (SELECT ${fields.join(', ')}) fields)`;
 }
 
 /** Inserts a JSON array of rows shaped like `sample`. The statement ends in its FROM clause, so a WHERE may follow. */

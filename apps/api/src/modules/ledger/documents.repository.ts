@@ -8,16 +8,15 @@ import {
 import type { EntityManager } from 'typeorm';
 import { TaxDocumentEntity } from '../../database/entities/tax-documents.entity';
 import { queryPrepared } from '../../database/prepared';
-import { insertFromJson, jsonSelectList } from '../../database/sql';
+import { insertFromJson, rowJson } from '../../database/sql';
 
 export const findDocuments = (manager: EntityManager, subjectId: string): Promise<TaxDocument[]> =>
   manager.find(TaxDocumentEntity, { where: { subjectId }, order: { position: 'ASC' } });
 
 const ISSUE_FACTS = `
   SELECT to_json(site) AS site, site.ordinal AS "siteOrdinal", to_json(organisation) AS organisation, ARRAY(
-    SELECT to_json(issued) FROM (
-      SELECT ${jsonSelectList(TaxDocumentEntity)} FROM tax_documents WHERE "subjectId" = ANY($2) ORDER BY position
-    ) issued) AS earlier
+    SELECT ${rowJson(TaxDocumentEntity, 'issued')} FROM tax_documents issued WHERE "subjectId" = ANY($2) ORDER BY position
+  ) AS earlier
   FROM sites site JOIN organisations organisation ON organisation.id = site."orgId" WHERE site.id = $1`;
 
 /** All that a site's next documents for these subjects are drafted from. */

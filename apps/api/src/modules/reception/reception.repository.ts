@@ -1,7 +1,7 @@
 import type { Validation, Vehicle } from '@keystand/shared';
 import type { EntityManager } from 'typeorm';
 import { VehicleEntity } from '../../database/entities/vehicles.entity';
-import { jsonSelectList } from '../../database/sql';
+import { rowJson } from '../../database/sql';
 import { BILLED_VISITS, OPEN_STAYS } from '../vehicles/validations.repository';
 
 export interface Visit {
@@ -10,7 +10,7 @@ export interface Visit {
 }
 
 const VISITS = `
-  SELECT (SELECT to_json(stay) FROM (SELECT ${jsonSelectList(VehicleEntity)} FROM vehicles WHERE id = page.id) stay) AS stay,
+  SELECT (SELECT ${rowJson(VehicleEntity, 'vehicles')} FROM vehicles WHERE id = page.id) AS stay,
     (SELECT timezone FROM sites WHERE id = page."siteId")
   FROM (
     SELECT * FROM (

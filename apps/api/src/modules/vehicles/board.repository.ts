@@ -3,13 +3,13 @@ import { LRUCache } from 'lru-cache';
 import type { EntityManager } from 'typeorm';
 import { IS_ON_BOARD, VehicleEntity } from '../../database/entities/vehicles.entity';
 import { queryPrepared } from '../../database/prepared';
-import { jsonSelectList } from '../../database/sql';
+import { rowJson } from '../../database/sql';
 
 // Writing JSON is most of a board's cost, so it is left out for the rows that the server holds unchanged. PostgreSQL
 // gives a row a new xmin at every write, whoever makes it.
 const BOARD = `
   SELECT revision, CASE WHEN revision NOT IN (SELECT unnest(string_to_array($2, ',')))
-    THEN (SELECT to_json(vehicle)::text FROM (SELECT ${jsonSelectList(VehicleEntity)}) vehicle) END AS json
+    THEN ${rowJson(VehicleEntity, 'vehicles')}::text END AS json
   FROM vehicles, LATERAL (SELECT id || ':' || xmin AS revision) stamped
   WHERE "siteId" = $1 AND (${IS_ON_BOARD})
   ORDER BY vehicles."claimedAt"`;
@@ -34,9 +34,7 @@ export async function boardJson(manager: EntityManager, siteId: string) {
   return `[${[...board.values()].join()}]`;
 }
 
-const BY_ID = `
-  SELECT to_json(vehicle) AS vehicle
-  FROM (SELECT ${jsonSelectList(VehicleEntity)} FROM vehicles WHERE id = ANY($1)) vehicle`;
+const BY_ID = `SELECT ${rowJson(VehicleEntity, 'vehicles')} AS vehicle FROM vehicles WHERE id = ANY($1)`;
 
 export const findVehicles = async (manager: EntityManager, ids: string[]) =>
   (await queryPrepared<{ vehicle: Vehicle }>(manager, BY_ID, [ids])).map(({ vehicle }) => vehicle);

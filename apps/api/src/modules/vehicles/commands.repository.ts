@@ -11,7 +11,7 @@ import type { EntityManager } from 'typeorm';
 import { CommandEntity } from '../../database/entities/commands.entity';
 import { VehicleEntity } from '../../database/entities/vehicles.entity';
 import { queryPrepared } from '../../database/prepared';
-import { jsonSelectList } from '../../database/sql';
+import { rowJson } from '../../database/sql';
 import { hasChangedSince } from '../past-setups/past-setups.repository';
 import { FETCHER_OFF_DUTY } from './jobs.repository';
 import type { Origin } from './origin';
@@ -40,8 +40,7 @@ const COMMON_FACTS = `
   (SELECT json_build_object('onDuty', "onDuty", 'available', available,
      'worksHere', role = 'driver' AND "deletedAt" IS NULL AND site.id = ANY("siteIds"))
    FROM users WHERE id = $1 AND "orgId" = site."orgId") AS driver,
-  (SELECT to_json(command)
-   FROM (SELECT ${jsonSelectList(CommandEntity)} FROM commands WHERE "authorId" = $2 AND key = $3) command) AS earlier,
+  (SELECT ${rowJson(CommandEntity, 'commands')} FROM commands WHERE "authorId" = $2 AND key = $3) AS earlier,
   ${hasChangedSince('site."orgId"', '$4')} AS "setupChanged"`;
 
 const commonValues = ({ driverId, origin, occurredAt }: CommandSubject) => [
@@ -83,11 +82,10 @@ export interface LoadedVehicle
 
 // pg reads one JSON value faster than the vehicle's many columns.
 const FOR_CHANGE = `
-  SELECT to_json(vehicle) AS vehicle, site.zones, "cardsEnabled", "tipsEnabled", "cashRoundingMinor",
+  SELECT ${rowJson(VehicleEntity, 'vehicle')} AS vehicle, site.zones, "cardsEnabled", "tipsEnabled", "cashRoundingMinor",
     ${FETCHER_OFF_DUTY} AS "fetcherOffDuty",
     (SELECT "customerTypes" FROM services WHERE id = vehicle."serviceId") AS "customerTypes", ${COMMON_FACTS}
-  FROM (SELECT ${jsonSelectList(VehicleEntity)} FROM vehicles WHERE id = $5) vehicle
-  JOIN sites site ON site.id = vehicle."siteId"`;
+  FROM vehicles vehicle JOIN sites site ON site.id = vehicle."siteId" WHERE vehicle.id = $5`;
 
 export async function loadForChange(manager: EntityManager, subject: CommandSubject & { vehicleId: string }) {
   const values = [...commonValues(subject), subject.vehicleId];

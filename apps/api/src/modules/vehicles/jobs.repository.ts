@@ -2,7 +2,7 @@ import type { Vehicle } from '@keystand/shared';
 import type { EntityManager } from 'typeorm';
 import { VehicleEntity } from '../../database/entities/vehicles.entity';
 import { queryPrepared } from '../../database/prepared';
-import { jsonSelectList } from '../../database/sql';
+import { rowJson } from '../../database/sql';
 
 /** SQL for whether `vehicle` is paid for, and waits for a driver who is not on duty at its site. */
 export const FETCHER_OFF_DUTY = `(vehicle."stillToArrive" AND coalesce((
@@ -10,9 +10,8 @@ export const FETCHER_OFF_DUTY = `(vehicle."stillToArrive" AND coalesce((
   FROM users WHERE id = vehicle."driverId"), false))`;
 
 const LEFT_BY_FETCHERS = `
-  SELECT to_json(vehicle) AS vehicle
-  FROM (SELECT ${jsonSelectList(VehicleEntity)} FROM vehicles WHERE "siteId" = ANY($1)) vehicle
-  WHERE ${FETCHER_OFF_DUTY}`;
+  SELECT ${rowJson(VehicleEntity, 'vehicle')} AS vehicle FROM vehicles vehicle
+  WHERE "siteId" = ANY($1) AND ${FETCHER_OFF_DUTY}`;
 
 export const findLeftByFetchers = async (manager: EntityManager, siteIds: string[]) =>
   (await queryPrepared<{ vehicle: Vehicle }>(manager, LEFT_BY_FETCHERS, [siteIds])).map(

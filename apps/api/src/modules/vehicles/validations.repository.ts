@@ -1,7 +1,7 @@
 import type { Vehicle } from '@keystand/shared';
 import type { EntityManager } from 'typeorm';
 import { VehicleEntity } from '../../database/entities/vehicles.entity';
-import { jsonSelectList } from '../../database/sql';
+import { rowJson } from '../../database/sql';
 
 /** Validations under one limit take turns until their transactions end. */
 export const lockLimit = (manager: EntityManager, tenantId: string) =>
@@ -25,8 +25,7 @@ export const BILLED_VISITS = `
 // One statement, so that a stay which ends meanwhile counts exactly once.
 const COMMITMENTS = `
   SELECT count(*) AS "billedCount", coalesce(sum((validation ->> 'billedMinor')::bigint), 0) AS "billedMinor",
-    (SELECT coalesce(json_agg(stay), '[]')
-     FROM (SELECT ${jsonSelectList(VehicleEntity)} FROM (${OPEN_STAYS}) covered) stay) AS open
+    ARRAY(SELECT ${rowJson(VehicleEntity, 'stay')} FROM (${OPEN_STAYS}) stay) AS open
   FROM (${BILLED_VISITS}) visit`;
 
 /** What a tenant has been billed for its visitors in a moment's month, and the open stays that it covers. */
