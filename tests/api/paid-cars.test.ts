@@ -108,6 +108,13 @@ describe('a stay that is continued', () => {
     expect(lost.body).toMatchObject({ code: 'already_continued', errors: { stayId: won.body.data.id } });
   });
 
+  test('by one request that is sent several times at once gives each the same stay', async () => {
+    const car = await paidInItsBay();
+    const id = randomUUID();
+    const stays = await Promise.all([1, 2, 3, 4].map(() => dataOf(goOn(car, { id }))));
+    expect(stays).toEqual(Array(4).fill((await stand.board())[0]));
+  });
+
   test('needs a service that exists, at an active site', async () => {
     const car = await stand.arrive(await paidInItsBay());
     const refusal = () => refusalOf(stand.manager.post(`/vehicles/${car.id}/continue`, {}));

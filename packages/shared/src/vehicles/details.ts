@@ -80,6 +80,13 @@ export function changedDetails(vehicle: Vehicle, details: Correction): Correctio
   return Object.fromEntries(Object.entries(details).filter(([name]) => differs(name)));
 }
 
+const HOLDS_THE_PASS = ['plate', 'customerType', 'employeeId'];
+
+/** Whether a correction has the stay's pass judged afresh. */
+export const changesPassHolder = (vehicle: Vehicle, details: Correction) =>
+  vehicle.state !== 'handed_over' &&
+  fieldsAfter(vehicle, details).changed.some((field) => HOLDS_THE_PASS.includes(field));
+
 const FINDS_THE_CAR = ['plate', 'make', 'colour', 'keyHook'];
 
 /** The handover fixes the token and the customer. The ticket, and what a driver finds the car by, can change until it arrives. */
@@ -106,8 +113,7 @@ export function correct(outcome: Outcome, details: Correction, tariff?: Tariff):
   // A tenant's promise was for one customer.
   const isAnother = changed.includes('customerType') || changed.includes('employeeId');
   const validation = isAnother ? validationBy(details.sponsor, outcome.stamp.at) : before.validation;
-  const isOtherHolder = (isAnother || changed.includes('plate')) && before.state !== 'handed_over';
-  const pass = isOtherHolder ? (details.pass ?? null) : before.pass;
+  const pass = changesPassHolder(before, details) ? (details.pass ?? null) : before.pass;
   const changes = { ...fields, ...prices, validation, pass };
   const replaced = replacedDetails(before, { ...before, ...fields });
   const corrected = record(outcome, 'correct', changes, {

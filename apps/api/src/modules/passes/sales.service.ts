@@ -35,7 +35,7 @@ import { issueDocuments } from '../ledger/documents.repository';
 import { expireLiveCodes } from '../payments/qr.service';
 import { findSite } from '../sites/sites.service';
 import { findTenant } from '../tenants/tenants.service';
-import { reviewPasses } from '../vehicles/pass-stays.service';
+import { reviewPassOf } from '../vehicles/commands.service';
 import { findOverlapping } from './passes.repository';
 import { readPass } from './passes.service';
 
@@ -49,7 +49,10 @@ async function reviewCarsOf(context: Context, manager: EntityManager, user: Requ
   const own = open.filter(({ plate, employeeId }) =>
     pass.plate ? foldPlate(plate) === foldPlate(pass.plate) : employeeId === pass.employeeId,
   );
-  for (const stay of await reviewPasses(context, manager, own, user.id)) await expireLiveCodes(manager, stay);
+  for (const { id } of own) {
+    const { vehicle, replaced } = await reviewPassOf(context, manager, id, user.id);
+    if (replaced) await expireLiveCodes(manager, vehicle);
+  }
 }
 
 interface Booking extends Ledger {

@@ -16,6 +16,7 @@ import {
 import type { EntityManager } from 'typeorm';
 import { PaymentCodeEntity } from '../../database/entities/payment-codes.entity';
 import { PaymentEntity } from '../../database/entities/payments.entity';
+import { SiteEntity } from '../../database/entities/sites.entity';
 import type { Requester } from '../../shared/access';
 import { publish } from '../../shared/change-feed';
 import type { Context } from '../../shared/context';
@@ -25,7 +26,6 @@ import { currencyOf } from '../organisations/organisations.service';
 import { changeVehicle } from '../vehicles/commands.service';
 import type { Origin } from '../vehicles/origin';
 import { findVisibleVehicle } from '../vehicles/vehicles.service';
-import { payeeOf } from './payees.service';
 import { changeLedger, readPayment, readPaymentOf, vehicleIdOf } from './payments.service';
 
 /** Thirty-two characters, so each is equally likely, and none that is misread as another. */
@@ -53,7 +53,10 @@ export async function storeCode(
   { id, takenBy, orgId }: Pick<PaymentCode, 'id' | 'takenBy'> & { orgId: string },
 ) {
   const { manager } = context.db;
-  const [payee, currency] = await Promise.all([payeeOf(context, vehicle.siteId), currencyOf(context, orgId)]);
+  const [{ payee }, currency] = await Promise.all([
+    manager.findOneByOrFail(SiteEntity, { id: vehicle.siteId }),
+    currencyOf(context, orgId),
+  ]);
   const now = context.clock.now();
   const code = issueCode(vehicle, input, {
     id,

@@ -16,21 +16,19 @@ import { judgeValidation, type ValidationRequest } from '../vehicles/sponsors.se
 /** The same tenant's again changes nothing, and nor does an offline one that another, or the payment, has beaten. */
 export const validateStay = (context: Context, subject: Subject, request: ValidationRequest) =>
   context.db.transaction(async (manager) => {
-    let isNew = false;
-    const { vehicle } = await changeVehicle(
+    const { vehicle, replaced } = await changeVehicle(
       context,
       { ...subject, manager },
       async (stay, { author, now }) => {
         const at = happenedAt(stay, subject.occurredAt, now);
         const obstacle = validationObstacle(stay, at);
-        isNew = !obstacle;
         if (obstacle && (request.offline || stay.validation?.tenantId === request.tenantId)) return null;
         if (obstacle) throw new Refusal(obstacle);
         const outcome = begin(stay, { byUserId: author?.id ?? null, at });
         return keepStepsCurrent(await judgeValidation(manager, outcome, request), stay);
       },
     );
-    if (isNew && vehicle.validation && vehicle.releaseRequestedAt) await expireLiveCodes(manager, vehicle);
+    if (replaced && vehicle.validation && vehicle.releaseRequestedAt) await expireLiveCodes(manager, vehicle);
     return vehicle;
   });
 

@@ -1,22 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import {
-  type ClaimInput,
-  type CommandRequest,
-  type Correction,
-  decideClaim,
-  decideCommand,
-  detailFields,
-  detailsOf,
-  happenedAt,
-  type Language,
-  type Outcome,
-  parseInput,
-  Refusal,
-  requireVersion,
-  translator,
-  type Vehicle,
-  vehicleDetailsInput,
-} from '@keystand/shared';
+import { type ClaimInput, decideClaim, type Outcome, Refusal, type Vehicle } from '@keystand/shared';
 import type { EntityManager } from 'typeorm';
 import { VehicleEntity } from '../../database/entities/vehicles.entity';
 import { violatedUniqueIndex } from '../../database/failures';
@@ -24,14 +7,13 @@ import type { Context } from '../../shared/context';
 import { newLinkSecret } from '../../shared/page/secret-link';
 import { resolveEmployee } from '../employees/resolve-employee';
 import { reviseKeyChecks } from '../key-verdicts/key-verdicts.service';
-import { flagAnotherCar } from './another-car.service';
 import { loadForClaim } from './commands.repository';
-import { canTakeJob, changeVehicle } from './commands.service';
+import { canTakeJob, reviewPassOf } from './commands.service';
 import { admitSender, claimFactsThen } from './late-steps';
 import { flagSecondCar } from './leak-checks.repository';
 import type { Origin } from './origin';
 import { saveOutcome } from './outcomes.repository';
-import { findPassFor, offerPassAgain, retryPass } from './pass-stays.service';
+import { findPassFor } from './pass-stays.service';
 import { type EarlierCommand, repeatAnswer } from './repeats';
 import { judgeValidation, sponsorOfEmployee } from './sponsors.service';
 
@@ -88,74 +70,16 @@ async function storeClaim(context: Context, origin: Origin, input: ClaimInput): 
   }
 }
 
+/** The other car may have left while this claim was being stored, too early to offer it the pass. */
+async function retryPass(context: Context, claimed: Vehicle, byUserId: string): Promise<Vehicle> {
+  if (!claimed.pass?.inUseBy) return claimed;
+  const { vehicle, replaced } = await reviewPassOf(context, context.db.manager, claimed.id, byUserId);
+  return replaced ? { ...claimed, pass: vehicle.pass } : claimed;
+}
+
 export async function claimVehicle(context: Context, origin: Origin, input: ClaimInput) {
   const vehicle = await storeClaim(context, origin, input);
   await flagSecondCar(context.db.manager, origin, vehicle, input.badge);
   await reviseKeyChecks(context.db.manager, vehicle, context.clock.now(), input.occurredAt);
   return retryPass(context, vehicle, origin.authorId);
-}
-
-/** The service that a stay moves to: as it stood at the correction, with its prices as they stood at the claim. */
-async function otherService(
-  { db: { manager } }: Context,
-  origin: Origin,
-  stay: Vehicle,
-  correctedAt: string,
-) {
-  async function asItStood(at: string) {
-    const step = { manager, origin, siteId: stay.siteId, serviceId: stay.serviceId, driverId: null, at };
-    return claimFactsThen(step, await loadForClaim(manager, { ...step, occurredAt: at }));
-  }
-  const { serviceOpen, customerTypes } = await asItStood(correctedAt);
-  if (!serviceOpen) throw new Refusal('service_closed');
-  return { customerTypes, tariff: (await asItStood(stay.claimedAt)).tariff };
-}
-
-/** Fields that are left out stay as they are. */
-export async function correctClaim(
-  context: Context,
-  origin: Origin,
-  vehicleId: string,
-  { expectedVersion, occurredAt, ...changes }: Correction & Omit<CommandRequest, 'command'>,
-  language: Language,
-) {
-  const namesEmployee = Boolean(changes.employeeId ?? changes.employee);
-  let before: Vehicle | undefined;
-  const result = await changeVehicle(context, { vehicleId, origin, occurredAt }, async (vehicle, facts) => {
-    before = vehicle;
-    requireVersion(vehicle, expectedVersion);
-    const merged = {
-      ...detailsOf(vehicle),
-      ...(namesEmployee && { employeeId: null, employee: null }),
-      ...changes,
-    };
-    parseInput(vehicleDetailsInput, merged, translator(language));
-    const { details, newEmployee, employer } = namesEmployee
-      ? await resolveEmployee(context, origin.sender.orgId, merged)
-      : { details: merged };
-    const arrival = { manager: context.db.manager, siteId: vehicle.siteId, at: vehicle.claimedAt };
-    const sponsor = await sponsorOfEmployee(arrival, employer);
-    const pass = await findPassFor(context.db.manager, { ...vehicle, ...detailFields(details) });
-    const { serviceId = vehicle.serviceId } = changes;
-    const at = happenedAt(vehicle, occurredAt, facts.now);
-    const service =
-      serviceId === vehicle.serviceId
-        ? null
-        : await otherService(context, origin, { ...vehicle, serviceId }, at);
-    const command = {
-      action: 'correct',
-      details: { ...details, serviceId, sponsor, pass },
-      tariff: service?.tariff,
-    } as const;
-    const corrected = decideCommand(
-      vehicle,
-      { expectedVersion, occurredAt, command },
-      { ...facts, ...service },
-    );
-    return { ...(await flagAnotherCar(context.db.manager, corrected)), newEmployee };
-  });
-  if (before) await offerPassAgain(context, before, origin.authorId);
-  if (before?.employeeId !== result.vehicle.employeeId)
-    await flagSecondCar(context.db.manager, origin, result.vehicle);
-  return result;
 }

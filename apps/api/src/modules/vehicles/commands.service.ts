@@ -8,6 +8,7 @@ import {
   isAssignable,
   lateHandover,
   Refusal,
+  reviewPass,
   type Vehicle,
 } from '@keystand/shared';
 import type { EntityManager } from 'typeorm';
@@ -18,8 +19,9 @@ import { admitSender, commandFactsThen } from './late-steps';
 import { flagLateHandover } from './leak-checks.repository';
 import type { Origin } from './origin';
 import { type Decision, saveOutcome } from './outcomes.repository';
+import { findPassFor, findWaitingForPass } from './pass-stays.service';
 import { type CommandResult, repeatAnswer } from './repeats';
-import { flagOverrun } from './sponsors.service';
+import { flagOverrun } from './tenant-limits.service';
 
 export function canTakeJob(driverId: string | null | undefined, driver: NamedDriver | null) {
   if (driverId && !driver) throw new Refusal('not_found');
@@ -36,6 +38,11 @@ export interface Subject {
   occurredAt?: string;
   /** A transaction to make the change in. `decide` must then query through it alone. */
   manager?: EntityManager;
+}
+
+interface Change extends CommandResult {
+  /** The vehicle as it was. Null where nothing was stored: the command was a repeat, or had nothing to change. */
+  replaced: Vehicle | null;
 }
 
 /** A late handover is stored together with its place on a flag that several share. */
@@ -62,10 +69,15 @@ export async function changeVehicle(
   context: Context,
   { vehicleId, origin, driverId, occurredAt, manager = context.db.manager }: Subject,
   decide: (vehicle: Vehicle, facts: CommandFacts) => Decision | null | Promise<Decision | null>,
-): Promise<CommandResult> {
-  async function stored(result: CommandResult) {
-    await reviseKeyChecks(manager, result.vehicle, context.clock.now(), occurredAt);
-    return result;
+): Promise<Change> {
+  // A repeat does this too, in case the first try stopped short of it.
+  async function followUp(change: Change) {
+    const { vehicle, replaced } = change;
+    await reviseKeyChecks(manager, vehicle, context.clock.now(), occurredAt);
+    if (origin)
+      for (const { id } of await findWaitingForPass(manager, replaced ?? vehicle, vehicle))
+        await reviewPassOf(context, manager, id, origin.authorId);
+    return change;
   }
   for (;;) {
     const today = await loadForChange(manager, { vehicleId, origin, driverId, occurredAt });
@@ -81,7 +93,7 @@ export async function changeVehicle(
       at: happenedAt(vehicle, occurredAt, now),
     };
     const lateFlags = step ? await admitSender(step, vehicleId, now) : [];
-    if (origin && earlier) return stored(repeatAnswer(origin, earlier, vehicle));
+    if (origin && earlier) return followUp({ ...repeatAnswer(origin, earlier, vehicle), replaced: null });
 
     const setup = step ? await commandFactsThen(step, today) : today;
     const decision = await decide(vehicle, {
@@ -90,13 +102,19 @@ export async function changeVehicle(
       now,
       driverAssignable: canTakeJob(driverId, setup.driver),
     });
-    if (!decision) return { vehicle, paymentId: null };
+    if (!decision) return { vehicle, paymentId: null, replaced: null };
     const { flags } = await flagOverrun(manager, decision);
     const flagged = flagSwitchedOff({ ...decision, flags: [...flags, ...lateFlags] }, setup);
     const saved = await saveChange(manager, flagged, { before: vehicle, origin, now: context.clock.now() });
-    if (saved) return stored(saved);
+    if (saved) return followUp({ ...saved, replaced: vehicle });
   }
 }
+
+/** Judges an open stay's pass again. */
+export const reviewPassOf = (context: Context, manager: EntityManager, vehicleId: string, byUserId: string) =>
+  changeVehicle(context, { vehicleId, origin: null, manager }, async (stay, { now }) =>
+    reviewPass(stay, await findPassFor(manager, stay), { byUserId, at: now }),
+  );
 
 /** Runs one of the rule book's commands. */
 export function runCommand(

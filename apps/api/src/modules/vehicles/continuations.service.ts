@@ -20,7 +20,7 @@ export const continueVehicle = (
   context.db.transaction(async (manager) => {
     const { id = randomUUID() } = input;
     let stays: ReturnType<typeof continueStay> | undefined;
-    const { vehicle: ended } = await changeVehicle(
+    const { vehicle: ended, replaced } = await changeVehicle(
       context,
       { vehicleId, origin, manager },
       async (vehicle, { now }) => {
@@ -35,7 +35,7 @@ export const continueVehicle = (
         return stays.ended;
       },
     );
-    if (!stays) {
+    if (!replaced || !stays) {
       const repeated =
         ended.continuedAs && (await manager.findOneBy(VehicleEntity, { id: ended.continuedAs }));
       if (!repeated) throw new Refusal('not_found');

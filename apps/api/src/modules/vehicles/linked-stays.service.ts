@@ -36,16 +36,12 @@ export const recordSighting = (context: Context, origin: Origin, vehicleId: stri
   context.db.transaction(async (manager) => {
     const { driverId, at: occurredAt } = seen;
     const command = { action: 'report_sighting', sighting: seen } as const;
-    let isRepeat = true;
-    const { vehicle } = await changeVehicle(
+    const { vehicle, replaced } = await changeVehicle(
       context,
       { vehicleId, origin, driverId, occurredAt, manager },
-      (named, facts) => {
-        isRepeat = false;
-        return decideCommand(named, { command, occurredAt }, facts);
-      },
+      (named, facts) => decideCommand(named, { command, occurredAt }, facts),
     );
-    if (isRepeat) return vehicle;
+    if (!replaced) return vehicle;
     const author = { id: origin.authorId, role: origin.sender.role };
     await changeLaterStays(context, manager, vehicle, (stay, { now }) =>
       applyCommand(

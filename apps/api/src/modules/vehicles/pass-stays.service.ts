@@ -1,7 +1,5 @@
-import { type Arrival, passFor, reviewPass, type Vehicle } from '@keystand/shared';
+import { type Arrival, isSameValue, passFor, type Vehicle } from '@keystand/shared';
 import type { EntityManager } from 'typeorm';
-import type { Context } from '../../shared/context';
-import { changeVehicle } from './commands.service';
 import { findTurnedAway, loadPassFacts } from './pass-stays.repository';
 
 export async function findPassFor(manager: EntityManager, car: Arrival & { siteId: string }) {
@@ -9,37 +7,11 @@ export async function findPassFor(manager: EntityManager, car: Arrival & { siteI
   return passFor(car, passes, stays);
 }
 
-/** Judges open stays' passes again, in the order given, and gives the stays that it changed. */
-export async function reviewPasses(
-  context: Context,
-  manager: EntityManager,
-  stays: { id: string }[],
-  byUserId: string,
-) {
-  const changed: Vehicle[] = [];
-  for (const { id } of stays) {
-    await changeVehicle(context, { vehicleId: id, origin: null, manager }, async (stay, { now }) => {
-      const outcome = reviewPass(stay, await findPassFor(manager, stay), { byUserId, at: now });
-      if (outcome) changed.push(outcome.vehicle);
-      return outcome;
-    });
-  }
-  return changed;
-}
-
 /**
- * For a stay that has given its pass up. A car that found the pass in use gets it if the stay was a mistake, or had
- * ended by then on a phone with no signal.
+ * The cars that found a stay's pass in use, once that stay has given it up. One of them gets it if the stay was a
+ * mistake, or had ended by then on a phone with no signal. A continued stay hands its pass on to the next.
  */
-export async function offerPassAgain(context: Context, { siteId, pass }: Vehicle, byUserId: string) {
-  if (!pass?.until) return;
-  const { manager } = context.db;
-  await reviewPasses(context, manager, await findTurnedAway(manager, siteId, pass.id), byUserId);
-}
-
-/** The other car may have left while this claim was being stored, too early to offer it the pass. */
-export async function retryPass(context: Context, claimed: Vehicle, byUserId: string): Promise<Vehicle> {
-  if (!claimed.pass?.inUseBy) return claimed;
-  const [reviewed = claimed] = await reviewPasses(context, context.db.manager, [claimed], byUserId);
-  return { ...claimed, pass: reviewed.pass };
+export async function findWaitingForPass(manager: EntityManager, { siteId, pass }: Vehicle, after: Vehicle) {
+  const isGivenUp = after.handedOverAt ? !after.continuedAs : !isSameValue(pass, after.pass);
+  return pass?.until && isGivenUp ? findTurnedAway(manager, siteId, pass.id) : [];
 }

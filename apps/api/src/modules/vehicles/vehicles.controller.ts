@@ -8,12 +8,12 @@ import {
 } from '@keystand/shared';
 import type { Context } from '../../shared/context';
 import type { ApiRequest, Handler } from '../../shared/http/route';
-import { claimVehicle, correctClaim } from './claims.service';
+import { claimVehicle } from './claims.service';
 import { runCommand } from './commands.service';
 import { continueVehicle } from './continuations.service';
+import { correctClaim } from './corrections.service';
 import { recordSighting } from './linked-stays.service';
 import { originOf } from './origin';
-import { offerPassAgain } from './pass-stays.service';
 import { listBoard, readVehicle } from './vehicles.service';
 
 type Endpoints = typeof vehicleEndpoints;
@@ -31,14 +31,13 @@ export const claim: Handler<Endpoints['claim']> = async (request, context) => {
 
 export const correct: Handler<Endpoints['correct']> = async (request, context) => {
   const { params, body, language } = request;
-  return (await correctClaim(context, await originOf(request, context), params.id, body, language)).vehicle;
+  return correctClaim(context, await originOf(request, context), params.id, body, language);
 };
 
 export const correctFields: Handler<Endpoints['correctFields']> = async (request, context) => {
   const { params, body, req, language } = request;
   const changes = onlySent(body, req.body);
-  return (await correctClaim(context, await originOf(request, context), params.id, changes, language))
-    .vehicle;
+  return correctClaim(context, await originOf(request, context), params.id, changes, language);
 };
 
 export const continueStay: Handler<Endpoints['continueStay']> = async (request, context) =>
@@ -50,15 +49,12 @@ export const continueStay: Handler<Endpoints['continueStay']> = async (request, 
   );
 
 async function run(
-  request: ApiRequest<
-    Endpoints['transition' | 'fetch' | 'returnEarly' | 'reportSighting' | 'answerSighting' | 'complain']
-  >,
+  request: ApiRequest<Endpoints['transition' | 'fetch' | 'returnEarly' | 'answerSighting' | 'complain']>,
   context: Context,
   command: CommandRequest['command'],
 ) {
   const origin = await originOf(request, context);
   const { vehicle } = await runCommand(context, origin, request.params.id, { ...request.body, command });
-  if (vehicle.handedOverAt) await offerPassAgain(context, vehicle, origin.authorId);
   return vehicleFor(request.user, vehicle);
 }
 
