@@ -44,12 +44,7 @@ export async function createDemoOrganisation(db: EntityManager, faker: Faker, cr
     createdAt,
   });
 
-  const tariff = (
-    name: string,
-    firstHourMinor: number,
-    taxInclusive: boolean,
-    more: Partial<TariffRow> = {},
-  ) =>
+  const tariff = (name: string, firstHourMinor: number, taxInclusive: boolean) =>
     db.save(TariffEntity, {
       orgId,
       name,
@@ -60,19 +55,9 @@ export async function createDemoOrganisation(db: EntityManager, faker: Faker, cr
       employeeRateMinor: 6000,
       taxRatePct: 18,
       taxInclusive,
-      ...more,
     });
   const office = await tariff('Office', 10_000, false);
   const retail = await tariff('Retail', 14_900, true);
-  const lateShow = { firstHourMinor: 0, perHourMinor: 0, dailyCapMinor: 0, flatMinor: 25_000 };
-  await tariff('Cinema', 0, true, {
-    steps: [
-      { upToMinutes: 180, priceMinor: 15_000 },
-      { upToMinutes: 360, priceMinor: 25_000 },
-    ],
-    otherPrices: [{ ...lateShow, weekdays: ['fri', 'sat'], fromTime: '19:00', untilTime: '02:00' }],
-    freeWait: true,
-  });
 
   const site = (name: string, zones: string[], options = NO_PAYMENT_OPTIONS) =>
     db.save(SiteEntity, {

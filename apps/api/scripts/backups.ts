@@ -1,12 +1,9 @@
 import { execFile } from 'node:child_process';
 import { existsSync } from 'node:fs';
-import { mkdir, mkdtemp, rename, rm, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join, resolve } from 'node:path';
+import { mkdir, rename } from 'node:fs/promises';
+import { resolve } from 'node:path';
 import { promisify } from 'node:util';
 import { loadEnvironment, readDatabaseUrl } from '../src/config/settings';
-
-const SIGN_IN_TABLES = ['sessions', 'sign_in_codes'];
 
 /** A site's ordinal names its series of tax documents. The step passes over sites that were added since the backup. */
 const START_NEW_SERIES = `
@@ -58,10 +55,10 @@ async function backUp() {
   return photoDirectory ? `Wrote ${dump} and ${photos}.` : `Wrote ${dump}. Now copy the bucket.`;
 }
 
-/** Sign-ins are left out, since the backup holds some that have been ended since. */
+/** A dump that cannot be read stops it before any photo is written. */
 async function restore() {
   requirePhotoStore();
-  const contents = (await run('pg_restore', '--list', dump)).split('\n');
+  await run('pg_restore', '--list', dump);
   if ((await query('SELECT 1 FROM pg_tables WHERE schemaname = current_schema()')).trim())
     throw new Error('DATABASE_URL must name an empty database');
   if (photoDirectory) {
@@ -69,22 +66,13 @@ async function restore() {
     await mkdir(photoDirectory, { recursive: true });
     await run('tar', '-C', photoDirectory, '-xf', photos);
   }
-
-  const signIns = new RegExp(` TABLE DATA \\S+ (${SIGN_IN_TABLES.join('|')}) `);
-  const scratch = await mkdtemp(join(tmpdir(), 'keystand-'));
-  const list = join(scratch, 'contents');
-  try {
-    await writeFile(list, contents.filter((line) => !signIns.test(line)).join('\n'));
-    await onDatabase('pg_restore', '--no-owner', '--single-transaction', `--use-list=${list}`, dump);
-  } finally {
-    await rm(scratch, { recursive: true });
-  }
+  await onDatabase('pg_restore', '--no-owner', '--single-transaction', dump);
   return `Restored. ${await afterRestore()}`;
 }
 
-/** What was given out since the backup must not be valid, or be given out, again. */
+/** A sign-in that was ended since the backup must not come back, nor a number that was printed be given again. */
 async function afterRestore() {
-  await query(`TRUNCATE ${SIGN_IN_TABLES.join()}`);
+  await query('TRUNCATE sessions, sign_in_codes');
   // A backup of release 0.1.0 has no series.
   if ((await query("SELECT to_regclass('tax_series')")).trim()) await query(START_NEW_SERIES);
   return 'Everyone must sign in again.';
