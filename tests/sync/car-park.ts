@@ -24,9 +24,11 @@ export function createCarPark() {
       return true;
     },
 
-    record(action, seen, { user, at, ...fields }) {
+    record(action, seen, { user, at, shown, ...fields }) {
       const car = carOf(seen);
-      if (['take_cash', 'hand_over'].includes(action)) car.isHandedOver = true;
+      // A desk that is told its cash is only a credit keeps the car.
+      if (action === 'hand_over' || (action === 'take_cash' && shown.state === 'handed_over'))
+        car.isHandedOver = true;
       if (action === 'park' || action === 'move') {
         const driverId = action === 'park' ? seen.driverId : (fields.driverId ?? user.id);
         Object.assign(car, { bay: bayOf(fields), driverId, atDeskSince: undefined });

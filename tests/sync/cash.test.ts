@@ -105,6 +105,19 @@ test('a car paid for offline while its release was cancelled elsewhere is handed
   expect([phone.entries(), await stand.flagsOf(car)]).toEqual([[], []]);
 });
 
+test.each([
+  ['hears the answer is shown a credit', undefined, 'claimed'],
+  ['loses the answer has let the car go', '/payments', 'handed_over'],
+])('cash for a release just cancelled elsewhere: a desk that %s', async (_, lostReplyTo, state) => {
+  const { stand, car, phone } = await deskWithCar();
+  await dataOf(stand.move(car, 'parked'));
+  if (lostReplyTo) phone.network = losingFirstReplyTo(lostReplyTo);
+  expect((await phone.takeCash(car)).vehicle).toMatchObject({ state, paidMinor: 1210 });
+  await phone.sync();
+  expect(await stand.read(car)).toMatchObject({ state, paidMinor: 1210 });
+  expect(phone.entries()).toEqual([]);
+});
+
 test('two desks that take cash offline both get recorded, with one handover and a refund due', async () => {
   const { stand, car, phone } = await deskWithCar();
   const phones = [phone, await startPhone(server.url, stand, stand.manager)];

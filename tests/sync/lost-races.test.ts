@@ -66,6 +66,22 @@ describe('a driver with no signal leaves a car', () => {
     expect([phone.told, phone.entries()]).toEqual([['Vehicle was updated'], []]);
   });
 
+  test('at the desk after its release was cancelled, and older news of a bay does not park it', async () => {
+    const car = await stand.vehicleIn('in_route');
+    const early = { reason: 'guest_returned', expectedVersion: car.version };
+    const returned = await dataOf(stand.supervisor.post(`/vehicles/${car.id}/early-return`, early));
+    const phone = await offlinePhone(stand.driver);
+    await dataOf(stand.move(returned, 'parked'));
+    const desk = await offlinePhone();
+    await desk.act(car, 'park', bay);
+    server.clock.advanceMinutes(1);
+    await phone.act(car, 'arrive');
+    await phone.sync();
+    await desk.sync();
+    expect(await stand.board()).toMatchObject([{ state: 'in_route', bay: null, sighting: bay }]);
+    expect([phone.told, desk.told]).toEqual([['Vehicle was updated'], ['Vehicle was updated']]);
+  });
+
   test('out of its bay, and is asked to confirm it where the desk has placed the car since', async () => {
     const driverId = stand.driver.id;
     const car = await dataOf(stand.move(await stand.vehicleIn('parked'), 'release_requested', { driverId }));

@@ -107,7 +107,8 @@ export async function simulateShift(server, seed) {
     const can = (action) => canDo(phone.user, action, vehicle) && carPark.allows(action, vehicle);
     const allowed = Object.keys(moves).filter(can);
     const doer = { user: phone.user, at: phone.now() };
-    const happened = (action, fields) => () => carPark.record(action, vehicle, { ...doer, ...fields });
+    const happened = (action, fields) => (result) =>
+      carPark.record(action, vehicle, { ...doer, ...fields, shown: result.vehicle });
 
     if (can('take_cash') && datatype.boolean(0.6)) {
       // No two payments are handed the same amount, which tells them apart afterwards.

@@ -7,6 +7,9 @@ export const whereaboutsAfter = (step: QueuedStep): Whereabouts & HungKey =>
     ? { location: step.location, bay: step.bay, keyHook: step.keyHook, fetchStatus: null }
     : { location: null, bay: null, fetchStatus: step.action === 'arrive' ? 'at_desk' : 'on_its_way' };
 
+const standsAsAfter = (step: QueuedStep, vehicle: Vehicle) =>
+  !vehicle.sighting && !vehicle.continuedAs && agreesWith(vehicle, whereaboutsAfter(step));
+
 /** Whether the vehicle is already as a step would have left it. */
 export function isNeedless(step: QueuedStep, vehicle: Vehicle) {
   switch (step.action) {
@@ -15,9 +18,11 @@ export function isNeedless(step: QueuedStep, vehicle: Vehicle) {
       return vehicle.driverId === step.driverId;
     case 'park':
     case 'move':
+      return standsAsAfter(step, vehicle);
     case 'start_fetch':
     case 'arrive':
-      return !vehicle.sighting && !vehicle.continuedAs && agreesWith(vehicle, whereaboutsAfter(step));
+      // Once its release is cancelled, a fetch is news: older word of a bay may still be on its way.
+      return vehicle.releaseRequestedAt !== null && standsAsAfter(step, vehicle);
     case 'request_release':
     case 'early_return':
       return vehicle.releaseRequestedAt !== null;
