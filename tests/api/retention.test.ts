@@ -1,12 +1,17 @@
+import { randomUUID } from 'node:crypto';
 import { readdir } from 'node:fs/promises';
+import { setImmediate } from 'node:timers/promises';
 import { forgetExpiredSignIns, startSession } from '../../apps/api/src/modules/auth/sessions.service';
 import { purgeOldHistory } from '../../apps/api/src/modules/retention/retention.service';
+import { sendQueuedStatements } from '../../apps/api/src/modules/statements/letters.service';
 import { forgetLapsedLimits } from '../../apps/api/src/shared/rate-limit';
 import { allPages, booksOf } from '../support/books';
 import { dataOf, refusalOf } from '../support/client';
 import { serverForFile } from '../support/jest-server';
 import { createStand } from '../support/stand';
+import { billedStay, issue } from '../support/statements';
 import { everythingStored } from '../support/stored';
+import { addTenant } from '../support/tenants';
 
 const server = serverForFile();
 const photoFiles = async () =>
@@ -113,4 +118,33 @@ test('a purged payout takes with it the later row that cancelled it', async () =
   server.clock.stopAt(between.toISOString());
   await purgeOldHistory(server.context);
   expect(await server.db.query('SELECT id FROM payments WHERE "siteId" = $1', [stand.site.id])).toEqual([]);
+});
+
+test('the purge takes key checks, and the address of a tenant that has gone or has another', async () => {
+  server.clock.stopAt('2027-03-10T12:00:00Z');
+  const stand = await createStand(server);
+  const { manager, site } = stand;
+  const [tenants, at] = [{}, server.clock.now()];
+  for (const name of ['gone', 'moved', 'stays']) {
+    tenants[name] = await addTenant(stand, { name, email: `${name}@tenant.example` });
+    await billedStay(stand, tenants[name]);
+  }
+  const check = { id: randomUUID(), startedAt: at, finishedAt: at, found: [], missing: [], extra: [] };
+  await dataOf(manager.post(`/sites/${site.id}/key-checks`, check));
+  server.clock.stopAt('2027-04-10T12:00:00Z');
+  await dataOf(issue(stand, '2027-03'));
+  await sendQueuedStatements(server.context);
+  while ((await server.db.query(`SELECT FROM statements WHERE mail = 'queued'`)).length > 0) await setImmediate();
+  await dataOf(manager.delete(`/tenants/${tenants.gone.id}`));
+  await dataOf(manager.patch(`/tenants/${tenants.moved.id}`, { email: 'new@tenant.example' }));
+
+  async function keptOn(day) {
+    server.clock.stopAt(`${day}T12:00:00Z`);
+    await purgeOldHistory(server.context);
+    const stored = await everythingStored(server);
+    return [stored.includes(check.id), ...[...new Set(stored.match(/\w+(?=@tenant\.example)/g))].sort()];
+  }
+  expect(await keptOn('2029-03-09')).toEqual([true, 'gone', 'moved', 'new', 'stays']);
+  expect(await keptOn('2029-04-11')).toEqual([false, 'new', 'stays']);
+  await manager.get('/statements', { siteId: site.id, month: '2027-03' }).expect(200);
 });

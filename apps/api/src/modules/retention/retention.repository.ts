@@ -30,3 +30,15 @@ export const purgePasses = (manager: EntityManager, endedBefore: string) =>
     `DELETE FROM passes WHERE id IN (SELECT id FROM (${DATED_PASSES}) pass WHERE "endsAt" < $1 AND "createdAt" < $1)`,
     [endedBefore],
   );
+
+// A statement that is still to be sent needs its address, and one that the tenant still has is no old detail.
+const FORGET_TENANT_ADDRESSES = [
+  'UPDATE tenants SET email = NULL WHERE "archivedAt" < $1 AND email IS NOT NULL',
+  `UPDATE statements SET "mailTo" = '—' FROM tenants tenant
+   WHERE tenant.id = "tenantId" AND "mailAt" < $1 AND mail <> 'queued' AND "mailTo" NOT IN ('—', coalesce(email, ''))`,
+];
+
+/** The e-mail addresses of tenants that were deleted before a moment, and former ones that were last written to before it. */
+export async function forgetTenantAddresses(manager: EntityManager, before: string) {
+  for (const statement of FORGET_TENANT_ADDRESSES) await manager.query(statement, [before]);
+}

@@ -3,6 +3,7 @@ import { In, IsNull, LessThan, Not } from 'typeorm';
 import { CashUpEntity } from '../../database/entities/cash-ups.entity';
 import { EmployeeEntity } from '../../database/entities/employees.entity';
 import { FlagEntity } from '../../database/entities/flags.entity';
+import { KeyCheckEntity } from '../../database/entities/key-checks.entity';
 import { PastSetupEntity } from '../../database/entities/past-setups.entity';
 import { PaymentEntity } from '../../database/entities/payments.entity';
 import { PhotoEntity } from '../../database/entities/photos.entity';
@@ -13,7 +14,7 @@ import type { Context } from '../../shared/context';
 import { purgeActivity } from '../activity/activity.repository';
 import { removeFiles } from '../photos/photo-files.service';
 import { clearRemittanceNotes } from '../statements/remittances.repository';
-import { archiveTypedEmployees, clearFlagDetails, purgePasses } from './retention.repository';
+import { archiveTypedEmployees, clearFlagDetails, forgetTenantAddresses, purgePasses } from './retention.repository';
 
 const BATCH = 200;
 
@@ -46,13 +47,14 @@ async function purgeStays(context: Context, siteId: string, cutOff: string) {
   }
 }
 
-/** What hangs on no stay: payouts go, and cash-ups and flags keep their figures and lose their notes. */
+/** What hangs on no stay: payouts and key checks go, and cash-ups and flags keep their figures and lose their notes. */
 async function purgeNotes({ db: { manager } }: Context, siteId: string, cutOff: string) {
   const old = LessThan(cutOff);
   const payouts = { siteId, kind: 'payout', paidAt: old } as const;
   for (const { id } of await manager.findBy(PaymentEntity, { reversed: payouts }))
     await manager.delete(PaymentEntity, id);
   await manager.delete(PaymentEntity, payouts);
+  await manager.delete(KeyCheckEntity, { siteId, finishedAt: old });
   await manager.update(CashUpEntity, { siteId, closedAt: old, note: Not(IsNull()) }, { note: null });
   await manager.update(FlagEntity, { siteId, at: old, closingNote: Not('') }, { closingNote: '' });
   await clearFlagDetails(manager, siteId, cutOff);
@@ -75,6 +77,7 @@ export async function purgeOldHistory(context: Context) {
       at: LessThan(monthsAgo(context, DOCUMENTS_KEPT_MONTHS)),
     });
   }
+  await forgetTenantAddresses(manager, cutOff);
   await purgeActivity(manager, cutOff);
   await manager.delete(PastSetupEntity, { until: LessThan(cutOff) });
   await manager.update(
