@@ -134,7 +134,8 @@ test('the purge takes key checks, and the address of a tenant that has gone or h
   server.clock.stopAt('2027-04-10T12:00:00Z');
   await dataOf(issue(stand, '2027-03'));
   await sendQueuedStatements(server.context);
-  while ((await server.db.query(`SELECT FROM statements WHERE mail = 'queued'`)).length > 0) await setImmediate();
+  while ((await server.db.query(`SELECT FROM statements WHERE mail = 'queued'`)).length > 0)
+    await setImmediate();
   await dataOf(manager.delete(`/tenants/${tenants.gone.id}`));
   await dataOf(manager.patch(`/tenants/${tenants.moved.id}`, { email: 'new@tenant.example' }));
 

@@ -1,4 +1,7 @@
 import { rawTimeZones } from '@vvo/tzdb';
+import { addDays } from 'date-fns/addDays';
+import { formatISO } from 'date-fns/formatISO';
+import { parseISO } from 'date-fns/parseISO';
 import { z } from 'zod';
 import { problem } from './validation';
 
@@ -85,7 +88,8 @@ export function wallClock(moment: string, zone: string) {
   return { day: standard.slice(0, 10), time: standard.slice(11, 16) };
 }
 
-export const shiftDay = (day: string, days: number) => addMs(day, days * DAY_MS).slice(0, 10);
+export const shiftDay = (day: string, days: number) =>
+  formatISO(addDays(parseISO(day), days), { representation: 'date' });
 
 /** `40 min`, `2 h 10 min` or `1 d 3 h`. The unit symbols read the same in every language we ship. */
 export function formatMinutes(minutes: number) {

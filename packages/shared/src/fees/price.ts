@@ -1,4 +1,5 @@
-import { DAY_MINUTES, MINUTE_MS, msBetween } from '../time';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+import { DAY_MINUTES } from '../time';
 import { ratePrice } from './rate';
 import type { CustomerType, TariffTerms } from './tariff';
 
@@ -59,4 +60,4 @@ export const priceStay = (tariff: TariffTerms, customerType: CustomerType, minut
 
 /** Elapsed minutes, rounded up. */
 export const stayMinutes = (claimedAt: string, at: string) =>
-  Math.max(0, Math.ceil(msBetween(claimedAt, at) / MINUTE_MS));
+  Math.max(0, differenceInMinutes(at, claimedAt, { roundingMethod: 'ceil' }));

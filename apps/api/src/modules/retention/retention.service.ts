@@ -14,7 +14,12 @@ import type { Context } from '../../shared/context';
 import { purgeActivity } from '../activity/activity.repository';
 import { removeFiles } from '../photos/photo-files.service';
 import { clearRemittanceNotes } from '../statements/remittances.repository';
-import { archiveTypedEmployees, clearFlagDetails, forgetTenantAddresses, purgePasses } from './retention.repository';
+import {
+  archiveTypedEmployees,
+  clearFlagDetails,
+  forgetTenantAddresses,
+  purgePasses,
+} from './retention.repository';
 
 const BATCH = 200;
 
