@@ -1,3 +1,4 @@
+import { booksOf } from '../support/books';
 import { clientFor, dataOf } from '../support/client';
 import { provenBank, wordsOf } from '../support/guest';
 import { serverForFile } from '../support/jest-server';
@@ -72,6 +73,16 @@ test('taps make one code, whose transfer settles the stay in nobody’s drawer a
     stand.manager.get('/reports/summary', { from: '2020-01-01', to: '2099-01-01' }),
   );
   expect(report.qrMinor).toBe(2420);
+});
+
+test('a guest’s code that the desk confirmed, and that was really cash, is expected in the desk’s drawer', async () => {
+  const books = await booksOf(server, stand);
+  await provenBank(stand, payees.link);
+  const car = await owing1210(stand);
+  await pay(car);
+  const typed = await dataOf(books.confirm((await codesOf(car))[0], 'UTR 7'));
+  await dataOf(books.changeMethod(typed, { method: 'cash' }, stand.manager));
+  expect(await dataOf(books.close())).toMatchObject({ cashMinor: 1210, expectedMinor: 1210 });
 });
 
 test('the desk’s live code is the guest’s too, and a failed or expired one can be started again', async () => {

@@ -83,7 +83,9 @@ export function confirmByHand(
   const { providerRef, amountMinor = owedMinor } = input;
   const tipMinor = input.tipMinor ?? (amountMinor < owedMinor ? 0 : code.tipMinor);
   if (amountMinor > owedMinor) throw new Refusal('quote_changed', { owedMinor });
-  const paid = payCode(outcome, code, ledger, { amountMinor, tipMinor, providerRef });
+  // A guest's own code has no taker, and typed money needs one: it may turn out to have been cash.
+  const takenBy = code.takenBy ?? outcome.stamp.byUserId;
+  const paid = payCode(outcome, { ...code, takenBy }, ledger, { amountMinor, tipMinor, providerRef });
   return flagIf(true, paid, { kind: 'manual_qr', amountMinor, paymentId: paid.movements.at(-1)?.id });
 }
 
