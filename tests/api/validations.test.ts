@@ -257,6 +257,7 @@ describe('the tenant’s terms', () => {
       handOver(stand, await correct(await owing1210(stand, theirs), { make: 'Kia' })),
     );
     expect(await linesOf(done)).toEqual(['guest parking 0+0', 'tenant parking 200+20']);
+    expect((await report()).companies).toMatchObject([{ stays: 1, chargedMinor: 220 }]);
   });
 
   test('do not cover a continued stay again, whose time starts where the billed one ended', async () => {

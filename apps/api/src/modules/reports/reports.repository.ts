@@ -52,6 +52,8 @@ const stayColumns = [
   '"chargedMinor"',
   '"paidMinor"',
   '"employeeCompany"',
+  `CASE WHEN "employeeCompany" IS NOT NULL
+    THEN "chargedMinor" + coalesce((validation ->> 'billedMinor')::bigint, 0) END AS "companyCharged"`,
   `coalesce((skip ->> 'waivedMinor')::bigint, 0) AS waived`,
   // A guest who came back before the car was parked made no fetch.
   `CASE WHEN "parkedAt" IS NOT NULL THEN date_part('epoch', "atDeskAt" - "releaseRequestedAt") END AS wait`,
@@ -69,7 +71,7 @@ const HANDOVERS = `
       SELECT (array_agg(spelling ORDER BY stays DESC, spelling))[1] AS company, sum(stays) AS stays,
         sum(charged) AS "chargedMinor", sum(waived) AS "waivedMinor"
       FROM (
-        SELECT "employeeCompany", count(*), sum("chargedMinor"), sum(waived)
+        SELECT "employeeCompany", count(*), sum("companyCharged"), sum(waived)
         FROM stay WHERE "employeeCompany" IS NOT NULL GROUP BY 1
       ) spelt (spelling, stays, charged, waived)
       GROUP BY lower(spelling) ORDER BY stays DESC, company`)} AS companies,
