@@ -41,6 +41,13 @@ test('an employee’s company is a tenant however it is spelt, and no desk sees 
   expect(await refusalOf(twin)).toBe('409 tenant_name_in_use');
 });
 
+test('a new tenant is one entry in Activity, with its terms', async () => {
+  await addTenant(stand);
+  expect((await dataOf(stand.manager.get('/activity'))).items).toMatchObject([
+    { verb: 'create', after: { name: 'Acme', siteIds: [stand.site.id], visitorCover: { kind: 'all' } } },
+  ]);
+});
+
 test('a phone and the database agree on which spellings are one company', async () => {
   const names = ['O’Neil-Díaz & Co.', "Ｓｏｎｙ's", '株式会社', 'A B'];
   const rows = await server.db.query('SELECT folded(unnest($1::text[])) AS key', [names]);

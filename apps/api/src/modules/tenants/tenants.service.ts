@@ -91,7 +91,7 @@ export const createTenant = (
     const known = await findByName(manager, orgId, input.name);
     const isRepeat = requestId !== undefined && isSameValue(known, { ...known, ...input });
     if (known?.siteIds.length && !isRepeat) throw new Refusal('tenant_name_in_use');
-    if (!known) await manager.insert(TenantEntity, { id, orgId, name: input.name });
+    if (!known) await manager.insert(TenantEntity, { ...input, id, orgId });
     return saveChanges(manager, user, known ?? (await findTenant(manager, orgId, id)), input);
   });
 
