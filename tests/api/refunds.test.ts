@@ -54,6 +54,13 @@ describe('a refund', () => {
     });
   });
 
+  test('can name the code that was paid too much, and not one that was never paid', async () => {
+    const [unpaid, code] = [await books.startQr(vehicle), await books.startQr(vehicle)];
+    await books.bankPays(code, { amountMinor: 1500 });
+    expect(await refusalOf(books.refund(unpaid, { amountMinor: 290 }))).toBe('409 illegal_move');
+    expect((await dataOf(books.refund(code, { amountMinor: 290 }))).vehicle.paidMinor).toBe(1210);
+  });
+
   test('never exceeds what was paid, even when several are sent at once', async () => {
     const payment = await payCash();
     expect((await books.refund(payment, { amountMinor: 1211 })).body).toMatchObject({

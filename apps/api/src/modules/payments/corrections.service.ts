@@ -3,6 +3,7 @@ import {
   findStanding,
   keepExcessAsTip,
   type Ledger,
+  type Movement,
   type Outcome,
   type PaymentCorrectionInput,
   refund,
@@ -11,6 +12,7 @@ import {
   transferKey,
   transferKeyOf,
 } from '@keystand/shared';
+import { PaymentCodeEntity } from '../../database/entities/payment-codes.entity';
 import { SiteEntity } from '../../database/entities/sites.entity';
 import type { Context } from '../../shared/context';
 import { withApproval } from '../approvals/approvals.service';
@@ -25,9 +27,12 @@ export async function refundPayment(context: Context, origin: Origin, id: string
   const vehicleId = await vehicleIdOf(context, origin.sender, id);
   await refuseCodeId(context, input.id);
   const subject = { vehicleId, origin, expectedVersion: input.expectedVersion };
+  // A code that was paid in parts, or with another amount, is known to its rows by its reference alone.
+  const code = await context.db.manager.findOneBy(PaymentCodeEntity, { id });
+  const isNamed = (row: Movement) => row.id === id || row.reference === code?.reference;
   let approvedBy = '';
   function decide(outcome: Outcome, ledger: Ledger) {
-    if (!ledger.movements.some((row) => row.id === id && row.kind === 'payment'))
+    if (!ledger.movements.some((row) => row.kind === 'payment' && isNamed(row)))
       throw new Refusal('illegal_move');
     return refund(outcome, ledger, input, approvedBy);
   }
