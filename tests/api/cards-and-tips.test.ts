@@ -91,6 +91,21 @@ describe('with cards and tips on', () => {
     expect(await books.openFlags()).toEqual([]);
   });
 
+  test.each(['cash', 'card', 'qr'])(
+    'a part holds the fee for 15 minutes, for %s that names no start or quote too',
+    async (method) => {
+      server.clock.stopAt(server.clock.now());
+      const rests = [];
+      for (const minutes of [14, 16]) {
+        const { id } = await books.due({ minutesAgo: 175 });
+        await dataOf(books.card({ id }, { amountMinor: 1000 }));
+        server.clock.advanceMinutes(minutes);
+        rests.push(await dataOf(stand.supervisor.post('/payments', { vehicleId: id, method, receivedMinor: 540 })));
+      }
+      expect(rests).toMatchObject([{ amountMinor: 210 }, { amountMinor: 540 }]);
+    },
+  );
+
   test('offline, a part by card is a credit, and a whole quote that is too low an undercharge', async () => {
     await dataOf(books.card(vehicle, { offline: true, quotedMinor: 1210, amountMinor: 330 }));
     expect(await linesOf(vehicle)).toEqual([]);

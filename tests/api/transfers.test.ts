@@ -204,6 +204,18 @@ test('the guest’s page shows a held QR’s amount while the hour turns, until 
   expect(await shown()).toBe('15.40');
 });
 
+test('a correction puts a live QR away if it changes the price, and not otherwise', async () => {
+  await books.startQr(vehicle);
+  async function statusAfter(changes) {
+    const { version: expectedVersion } = await stand.read(vehicle);
+    await dataOf(stand.supervisor.patch(`/vehicles/${vehicle.id}/details`, { ...changes, expectedVersion }));
+    return (await stand.read(vehicle)).payments[0].status;
+  }
+  const employee = { employeeCode: 'E1', name: 'Eve Rao', company: 'Acme' };
+  expect(await statusAfter({ plate: 'KA 01 9999' })).toBe('pending');
+  expect(await statusAfter({ customerType: 'employee', employee })).toBe('expired');
+});
+
 test('a payment cannot take the id of a code, and a vehicle’s id as a payment’s does that car no harm', async () => {
   const { id } = await books.startQr(vehicle);
   expect(await refusalOf(stand.payCash(vehicle, { id }))).toBe('409 key_reused');

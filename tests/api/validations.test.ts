@@ -202,6 +202,14 @@ describe('a validation that meets a payment', () => {
     await bank.pay(code);
     expect(await flagsOn(stand, code.vehicle)).toEqual(['refund_due 880']);
   });
+
+  test('puts away a QR that was shown for paying in advance', async () => {
+    stand = await createStand(server, { tariff: { flatMinor: 1100 } });
+    await connectBank(stand);
+    const { vehicle } = await dataOf(startQr(stand, await stand.vehicleIn('parked')));
+    await dataOf(validate(stand.manager, vehicle, await addTenant(stand)));
+    expect((await stand.read(vehicle)).payments).toMatchObject([{ status: 'expired' }]);
+  });
 });
 
 describe('the tenant’s terms', () => {
@@ -284,6 +292,15 @@ describe('the monthly limit', () => {
     for (const car of cars) await dataOf(handOver(stand, car));
     expect(await flagsOn(stand, cars[0])).toEqual([]);
     expect(await flagsOn(stand, cars[1])).toEqual(['tenant_over_limit 2420 for 2000']);
+  });
+
+  test('flags handovers that pass it together, at one instant', async () => {
+    const { id: tenantId } = await addTenant(stand, { monthlyLimitMinor: 4000 });
+    const cars = await Promise.all([1, 2, 3, 4].map(() => stand.vehicleIn('release_requested', { tenantId })));
+    wait(130);
+    await Promise.all(cars.map((car) => dataOf(handOver(stand, car))));
+    const flags = await Promise.all(cars.map((car) => flagsOn(stand, car)));
+    expect(flags.flat()).toContain('tenant_over_limit 4840 for 4000');
   });
 
   test('refuses online, flags offline, and starts again with the site’s month', async () => {

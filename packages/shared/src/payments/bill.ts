@@ -1,3 +1,4 @@
+import { isSameValue } from '../edits';
 import { type Charge, chargedMinutes, isPriceFixed, priceStay, stayMinutes } from '../fees';
 import { sumCharges } from '../fees/price';
 import { isSettled, unpaidMinor } from '../ledger/balance';
@@ -32,6 +33,12 @@ export function quoteLines(vehicle: Vehicle, at: string): LineDraft[] {
     lines.push({ kind: 'parking', tenantId: vehicle.validation?.tenantId, ...tenant });
   return lines;
 }
+
+const PRICED_BY = ['tariff', 'customerType', 'validation', 'pass'] as const;
+
+/** Whether a change gave an open stay other prices, or another payer. */
+export const hasNewTerms = (before: Vehicle, after: Vehicle) =>
+  after.state !== 'handed_over' && PRICED_BY.some((name) => !isSameValue(before[name], after[name]));
 
 /** What a vehicle costs and owes at a moment. After the handover these are the stored figures. */
 export function billAt(vehicle: Vehicle, at: string): Bill {
@@ -132,7 +139,19 @@ export function feeHeldAt(vehicle: Vehicle, payments: Payment[], now: string) {
   if (vehicle.state !== 'release_requested') return null;
   const holder =
     liveCode(vehicle, payments, now) ?? payments.filter(({ status }) => status === 'paid').at(-1);
-  return holder && isFrozen(vehicle, holder.startedAt, now) && !isPayableInAdvance(vehicle, holder.startedAt)
-    ? pricingMoment(vehicle, holder.startedAt, now)
-    : null;
+  // What began before this release was a payment in advance or a credit, and holds nothing.
+  const holds = holder && holder.startedAt >= (vehicle.releaseRequestedAt ?? now);
+  return holds && isFrozen(vehicle, holder.startedAt, now) ? pricingMoment(vehicle, holder.startedAt, now) : null;
+}
+
+export interface PaymentStart {
+  startedAt?: string;
+  quotedMinor?: number;
+}
+
+/** A payment that names neither its start nor its quote pays the rest of the fee that a part has frozen. */
+export function startOfPayment(vehicle: Vehicle, sent: PaymentStart, payments: Payment[], now: string) {
+  if (sent.startedAt || sent.quotedMinor !== undefined) return sent.startedAt;
+  const parts = payments.filter(({ status }) => status === 'paid');
+  return feeHeldAt(vehicle, parts, now) ?? undefined;
 }

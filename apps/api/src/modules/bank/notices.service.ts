@@ -2,8 +2,8 @@ import { type BankNotice, type PaymentCode, Refusal } from '@keystand/shared';
 import type { EntityManager } from 'typeorm';
 import { PaymentCodeEntity } from '../../database/entities/payment-codes.entity';
 import type { Context } from '../../shared/context';
+import { announceCode } from '../ledger/codes.service';
 import { withTransfersLocked } from '../ledger/transfers.repository';
-import { announceCode } from '../payments/qr.service';
 import { hearPayeeOf } from './heard-payees.service';
 import { applyTransfer, withdraw } from './transfers.service';
 

@@ -32,7 +32,6 @@ import { newRecordId } from '../../shared/new-record-id';
 import { adminWrite } from '../admin/admin.service';
 import { withApproval } from '../approvals/approvals.service';
 import { issueDocuments } from '../ledger/documents.repository';
-import { expireLiveCodes } from '../payments/qr.service';
 import { findSite } from '../sites/sites.service';
 import { findTenant } from '../tenants/tenants.service';
 import { reviewPassOf } from '../vehicles/commands.service';
@@ -49,10 +48,7 @@ async function reviewCarsOf(context: Context, manager: EntityManager, user: Requ
   const own = open.filter(({ plate, employeeId }) =>
     pass.plate ? foldPlate(plate) === foldPlate(pass.plate) : employeeId === pass.employeeId,
   );
-  for (const { id } of own) {
-    const { vehicle, replaced } = await reviewPassOf(context, manager, id, user.id);
-    if (replaced) await expireLiveCodes(manager, vehicle);
-  }
+  for (const { id } of own) await reviewPassOf(context, manager, id, user.id);
 }
 
 interface Booking extends Ledger {

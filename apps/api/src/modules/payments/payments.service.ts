@@ -4,23 +4,27 @@ import {
   type CardInput,
   type CashInput,
   type CommandRequest,
+  decideCommand,
   deskPaymentOf,
   eventTime,
   type Ledger,
   type Outcome,
   paymentOf,
   type PaymentReply,
+  type PaymentStart,
   Refusal,
   requireVersion,
+  startOfPayment,
   unpaidCode,
+  type Vehicle,
 } from '@keystand/shared';
 import { PaymentCodeEntity } from '../../database/entities/payment-codes.entity';
 import { PaymentEntity } from '../../database/entities/payments.entity';
 import { VehicleEntity } from '../../database/entities/vehicles.entity';
 import { type Requester, requireSite } from '../../shared/access';
 import type { Context } from '../../shared/context';
-import { readLedger } from '../ledger/ledger.repository';
-import { changeVehicle, runCommand, type Subject } from '../vehicles/commands.service';
+import { NO_MONEY, readLedger, readMoney } from '../ledger/ledger.repository';
+import { changeVehicle, type Subject } from '../vehicles/commands.service';
 import type { Origin } from '../vehicles/origin';
 import type { CommandResult } from '../vehicles/repeats';
 
@@ -66,11 +70,21 @@ export async function refuseCodeId({ db }: Context, id: string | undefined) {
   if (id && (await db.manager.existsBy(PaymentCodeEntity, { id }))) throw new Refusal('key_reused');
 }
 
+/** Only a stay with a part paid costs a query. */
+export async function startOf({ db, clock }: Context, vehicle: Vehicle, sent: PaymentStart) {
+  const now = clock.now();
+  const { payments } = vehicle.paidMinor > 0 ? await readMoney(db.manager, vehicle.id, now) : NO_MONEY;
+  return startOfPayment(vehicle, sent, payments, now);
+}
+
 export async function recordDeskPayment(context: Context, origin: Origin, input: CashInput | CardInput) {
   const { id = randomUUID(), vehicleId, occurredAt } = input;
   await refuseCodeId(context, id);
-  const command = deskPaymentOf(input, id);
-  return paymentReply(context, await runCommand(context, origin, vehicleId, { command, occurredAt }));
+  const result = await changeVehicle(context, { vehicleId, origin, occurredAt }, async (vehicle, facts) => {
+    const command = deskPaymentOf({ ...input, startedAt: await startOf(context, vehicle, input) }, id);
+    return decideCommand(vehicle, { command, occurredAt }, facts);
+  });
+  return paymentReply(context, result);
 }
 
 /** Changes a stay's money, deciding on its whole ledger. Each such change is a new version, so none is missed. */

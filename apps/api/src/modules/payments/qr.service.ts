@@ -18,32 +18,21 @@ import { PaymentCodeEntity } from '../../database/entities/payment-codes.entity'
 import { PaymentEntity } from '../../database/entities/payments.entity';
 import { SiteEntity } from '../../database/entities/sites.entity';
 import type { Requester } from '../../shared/access';
-import { publish } from '../../shared/change-feed';
 import type { Context } from '../../shared/context';
 import { newRecordId } from '../../shared/new-record-id';
+import { announceCode } from '../ledger/codes.service';
 import { findTransferRows, withTransfersLocked } from '../ledger/transfers.repository';
 import { currencyOf } from '../organisations/organisations.service';
 import { changeVehicle } from '../vehicles/commands.service';
 import type { Origin } from '../vehicles/origin';
 import { findVisibleVehicle } from '../vehicles/vehicles.service';
-import { changeLedger, readPayment, readPaymentOf, vehicleIdOf } from './payments.service';
+import { changeLedger, readPayment, readPaymentOf, startOf, vehicleIdOf } from './payments.service';
 
 /** Thirty-two characters, so each is equally likely, and none that is misread as another. */
 const REFERENCE_ALPHABET = '23456789ABCDEFGHJKLMNPQRSTUVWXYZ';
 
 const newReference = () =>
   `KS${Array.from(randomBytes(10), (byte) => REFERENCE_ALPHABET[byte % REFERENCE_ALPHABET.length]).join('')}`;
-
-/** A code changes no vehicle, so the site's phones are told of it apart. */
-export const announceCode = (manager: EntityManager, { siteId }: Pick<PaymentCode, 'siteId'>) =>
-  publish(manager, { kind: 'changed', siteId, topic: 'payments' });
-
-/** For a stay that someone else now pays for: a QR on show asks for more than its guest owes. */
-export async function expireLiveCodes(manager: EntityManager, vehicle: Vehicle) {
-  const live = { vehicleId: vehicle.id, status: 'pending' } as const;
-  const { affected } = await manager.update(PaymentCodeEntity, live, { status: 'expired' });
-  if (affected) await announceCode(manager, vehicle);
-}
 
 /** Issues a code, for the desk or for a guest, and tells the site's phones. */
 export async function storeCode(
@@ -58,7 +47,8 @@ export async function storeCode(
     currencyOf(context, orgId),
   ]);
   const now = context.clock.now();
-  const code = issueCode(vehicle, input, {
+  const request = { ...input, startedAt: await startOf(context, vehicle, input) };
+  const code = issueCode(vehicle, request, {
     id,
     takenBy,
     reference: newReference(),

@@ -8,7 +8,6 @@ import {
   validationObstacle,
 } from '@keystand/shared';
 import type { Context } from '../../shared/context';
-import { expireLiveCodes } from '../payments/qr.service';
 import { changeVehicle, type Subject } from '../vehicles/commands.service';
 import type { Origin } from '../vehicles/origin';
 import { judgeValidation, type ValidationRequest } from '../vehicles/sponsors.service';
@@ -16,7 +15,7 @@ import { judgeValidation, type ValidationRequest } from '../vehicles/sponsors.se
 /** The same tenant's again changes nothing, and nor does an offline one that another, or the payment, has beaten. */
 export const validateStay = (context: Context, subject: Subject, request: ValidationRequest) =>
   context.db.transaction(async (manager) => {
-    const { vehicle, replaced } = await changeVehicle(
+    const { vehicle } = await changeVehicle(
       context,
       { ...subject, manager },
       async (stay, { author, now }) => {
@@ -28,7 +27,6 @@ export const validateStay = (context: Context, subject: Subject, request: Valida
         return keepStepsCurrent(await judgeValidation(manager, outcome, request), stay);
       },
     );
-    if (replaced && vehicle.validation && vehicle.releaseRequestedAt) await expireLiveCodes(manager, vehicle);
     return vehicle;
   });
 

@@ -5,6 +5,7 @@ import {
   driverNamedBy,
   flagSwitchedOff,
   happenedAt,
+  hasNewTerms,
   isAssignable,
   lateHandover,
   Refusal,
@@ -14,6 +15,7 @@ import {
 import type { EntityManager } from 'typeorm';
 import type { Context } from '../../shared/context';
 import { reviseKeyChecks } from '../key-verdicts/key-verdicts.service';
+import { expireLiveCodes } from '../ledger/codes.service';
 import { loadForChange, type NamedDriver } from './commands.repository';
 import { admitSender, commandFactsThen } from './late-steps';
 import { flagLateHandover } from './leak-checks.repository';
@@ -103,10 +105,12 @@ export async function changeVehicle(
       driverAssignable: canTakeJob(driverId, setup.driver),
     });
     if (!decision) return { vehicle, paymentId: null, replaced: null };
-    const { flags } = await flagOverrun(manager, decision);
-    const flagged = flagSwitchedOff({ ...decision, flags: [...flags, ...lateFlags] }, setup);
+    const flagged = flagSwitchedOff({ ...decision, flags: [...decision.flags, ...lateFlags] }, setup);
     const saved = await saveChange(manager, flagged, { before: vehicle, origin, now: context.clock.now() });
-    if (saved) return followUp({ ...saved, replaced: vehicle });
+    if (!saved) continue;
+    if (hasNewTerms(vehicle, saved.vehicle)) await expireLiveCodes(manager, vehicle);
+    await flagOverrun(manager, decision);
+    return followUp({ ...saved, replaced: vehicle });
   }
 }
 

@@ -4,13 +4,8 @@ import { FlagEntity } from '../../database/entities/flags.entity';
 import { TenantEntity, type TenantRow } from '../../database/entities/tenants.entity';
 import { lockLimit, readCommitments } from './validations.repository';
 
-const flagIfOver = (outcome: Outcome, { name }: TenantRow, amountMinor: number, limitMinor: number) =>
-  flagIf(amountMinor > limitMinor, outcome, {
-    kind: 'tenant_over_limit',
-    amountMinor,
-    expectedMinor: limitMinor,
-    detail: { tenantName: name },
-  });
+const overLimit = ({ name }: TenantRow, amountMinor: number, limitMinor: number) =>
+  ({ kind: 'tenant_over_limit', amountMinor, expectedMinor: limitMinor, detail: { tenantName: name } }) as const;
 
 /** The highest limit among `terms` counts. Beyond it a validation is refused, or flagged where the desk had no signal. */
 export async function holdToLimit(
@@ -30,23 +25,24 @@ export async function holdToLimit(
   const stays = [vehicle, ...open.filter(({ id }) => id !== vehicle.id)];
   const amountMinor = billedMinor + sumBy(stays, (stay) => reservedMinor(stay, stamp.at));
   if (amountMinor > limitMinor && !offline) throw new Refusal('tenant_limit_reached');
-  return flagIfOver(validated, tenant, amountMinor, limitMinor);
+  return flagIf(amountMinor > limitMinor, validated, overLimit(tenant, amountMinor, limitMinor));
 }
 
-/** A cover of all has no bound, so a stay that was validated within the limit may end beyond it. */
-export async function flagOverrun(manager: EntityManager, outcome: Outcome) {
-  const { id: vehicleId, validation } = outcome.vehicle;
-  const charge = outcome.lines.find(({ kind, payer }) => kind === 'parking' && payer === 'tenant');
-  if (!charge || validation?.cover.kind !== 'all' || validation.by === 'employer') return outcome;
+/**
+ * A cover of all has no bound, so a stay that was validated within the limit may end beyond it. This looks once the
+ * handover is stored: of two at one instant, the later look sees both, and neither waits for the other.
+ */
+export async function flagOverrun(manager: EntityManager, { vehicle, lines, stamp }: Outcome) {
+  const { id: vehicleId, siteId, validation } = vehicle;
+  const charge = lines.find(({ kind, payer }) => kind === 'parking' && payer === 'tenant');
+  if (!charge || validation?.cover.kind !== 'all' || validation.by === 'employer') return;
 
   const find = (id: string) => manager.findOneByOrFail(TenantEntity, { id });
   const named = await find(validation.tenantId);
   const payer = named.mergedInto ? await find(named.mergedInto) : named;
-  if (
-    !payer.monthlyLimitMinor ||
-    (await manager.existsBy(FlagEntity, { vehicleId, kind: 'tenant_over_limit' }))
-  )
-    return outcome;
+  const limitMinor = payer.monthlyLimitMinor;
+  if (!limitMinor || (await manager.existsBy(FlagEntity, { vehicleId, kind: 'tenant_over_limit' }))) return;
   const { billedMinor } = await readCommitments(manager, payer.id, charge.at);
-  return flagIfOver(outcome, payer, billedMinor + validation.billedMinor, payer.monthlyLimitMinor);
+  if (billedMinor > limitMinor)
+    await manager.insert(FlagEntity, { ...stamp, siteId, vehicleId, ...overLimit(payer, billedMinor, limitMinor) });
 }
