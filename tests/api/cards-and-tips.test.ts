@@ -100,7 +100,9 @@ describe('with cards and tips on', () => {
         const { id } = await books.due({ minutesAgo: 175 });
         await dataOf(books.card({ id }, { amountMinor: 1000 }));
         server.clock.advanceMinutes(minutes);
-        rests.push(await dataOf(stand.supervisor.post('/payments', { vehicleId: id, method, receivedMinor: 540 })));
+        rests.push(
+          await dataOf(stand.supervisor.post('/payments', { vehicleId: id, method, receivedMinor: 540 })),
+        );
       }
       expect(rests).toMatchObject([{ amountMinor: 210 }, { amountMinor: 540 }]);
     },

@@ -296,7 +296,9 @@ describe('the monthly limit', () => {
 
   test('flags handovers that pass it together, at one instant', async () => {
     const { id: tenantId } = await addTenant(stand, { monthlyLimitMinor: 4000 });
-    const cars = await Promise.all([1, 2, 3, 4].map(() => stand.vehicleIn('release_requested', { tenantId })));
+    const cars = await Promise.all(
+      [1, 2, 3, 4].map(() => stand.vehicleIn('release_requested', { tenantId })),
+    );
     wait(130);
     await Promise.all(cars.map((car) => dataOf(handOver(stand, car))));
     const flags = await Promise.all(cars.map((car) => flagsOn(stand, car)));

@@ -141,7 +141,9 @@ export function feeHeldAt(vehicle: Vehicle, payments: Payment[], now: string) {
     liveCode(vehicle, payments, now) ?? payments.filter(({ status }) => status === 'paid').at(-1);
   // What began before this release was a payment in advance or a credit, and holds nothing.
   const holds = holder && holder.startedAt >= (vehicle.releaseRequestedAt ?? now);
-  return holds && isFrozen(vehicle, holder.startedAt, now) ? pricingMoment(vehicle, holder.startedAt, now) : null;
+  return holds && isFrozen(vehicle, holder.startedAt, now)
+    ? pricingMoment(vehicle, holder.startedAt, now)
+    : null;
 }
 
 export interface PaymentStart {

@@ -5,7 +5,12 @@ import { TenantEntity, type TenantRow } from '../../database/entities/tenants.en
 import { lockLimit, readCommitments } from './validations.repository';
 
 const overLimit = ({ name }: TenantRow, amountMinor: number, limitMinor: number) =>
-  ({ kind: 'tenant_over_limit', amountMinor, expectedMinor: limitMinor, detail: { tenantName: name } }) as const;
+  ({
+    kind: 'tenant_over_limit',
+    amountMinor,
+    expectedMinor: limitMinor,
+    detail: { tenantName: name },
+  }) as const;
 
 /** The highest limit among `terms` counts. Beyond it a validation is refused, or flagged where the desk had no signal. */
 export async function holdToLimit(
@@ -44,5 +49,10 @@ export async function flagOverrun(manager: EntityManager, { vehicle, lines, stam
   if (!limitMinor || (await manager.existsBy(FlagEntity, { vehicleId, kind: 'tenant_over_limit' }))) return;
   const { billedMinor } = await readCommitments(manager, payer.id, charge.at);
   if (billedMinor > limitMinor)
-    await manager.insert(FlagEntity, { ...stamp, siteId, vehicleId, ...overLimit(payer, billedMinor, limitMinor) });
+    await manager.insert(FlagEntity, {
+      ...stamp,
+      siteId,
+      vehicleId,
+      ...overLimit(payer, billedMinor, limitMinor),
+    });
 }
