@@ -13,7 +13,7 @@ import { servePhotos } from './photos';
 import { serveReads } from './reads';
 import { serveOn } from './serve';
 
-/** The desk's and the drivers' routes with no database. Every decision is the shared rule book's. */
+/** The routes behind sign-in, a stay, History and Drivers, with no database. Every decision is the shared rule book's. */
 export function createMemoryApp(world: World, ports: { mailer: Mailer; publicUrl: string }) {
   const app = express();
   const memory = createMemory(world);

@@ -1,28 +1,21 @@
 import { randomUUID } from 'node:crypto';
 import {
-  applyCommand,
   canSee,
   type CommandRequest,
-  continueStay,
   decideClaim,
   decideCommand,
-  detailsOf,
   driverNamedBy,
-  eventTime,
-  onlySent,
-  photoUrl,
   Refusal,
-  type ResolvedDetails,
   sightingOf,
   type VehicleDetails,
   vehicleEndpoints,
   vehicleFor,
-  witnessed,
 } from '@keystand/shared';
+import { draftEmployee } from '../../apps/api/src/modules/employees/draft-employee';
 import { found, type Memory } from './memory';
 import type { Caller, Serve } from './serve';
 
-export function runCommand(
+export function decide(
   memory: Memory,
   { user, authorId }: Caller,
   vehicleId: string,
@@ -30,11 +23,8 @@ export function runCommand(
 ) {
   const vehicle = found(memory.vehicles.get(vehicleId));
   const site = memory.siteFor(user, vehicle.siteId);
-  const correction = 'details' in request.command ? request.command : undefined;
-  const serviceId = correction?.details.serviceId ?? vehicle.serviceId;
-  const { customerTypes, tariff } = found(site.services.find(({ id }) => id === serviceId));
-  const priced = correction ? { ...request, command: { ...correction, tariff } } : request;
-  const outcome = decideCommand(vehicle, priced, {
+  const { customerTypes } = found(site.services.find(({ id }) => id === vehicle.serviceId));
+  return decideCommand(vehicle, request, {
     ...site,
     author: { id: authorId, role: user.role },
     now: memory.now(),
@@ -42,29 +32,23 @@ export function runCommand(
     driverAssignable: memory.canTakeJob(driverNamedBy(request), site.id),
     fetcherOffDuty: memory.isLeftByFetcher(vehicle),
   });
-  memory.save(outcome);
-  return vehicleFor(user, outcome.vehicle);
 }
 
-function withEmployee({ employees, organisation }: Memory, details: VehicleDetails): ResolvedDetails {
-  const { customerType, employeeId, employee: typed } = details;
-  if (customerType !== 'employee') return details;
-  const listed = employees.find(({ id, employeeCode }) =>
-    employeeId ? id === employeeId : employeeCode === typed?.employeeCode,
-  );
-  if (listed) return { ...details, employeeId: listed.id, employee: listed };
-  if (employeeId || !typed) throw new Refusal('employee_not_found');
+export function runCommand(memory: Memory, caller: Caller, vehicleId: string, request: CommandRequest) {
+  const outcome = decide(memory, caller, vehicleId, request);
+  memory.save(outcome);
+  return vehicleFor(caller.user, outcome.vehicle);
+}
 
-  const id = randomUUID();
-  employees.push({
-    ...typed,
-    id,
-    orgId: organisation.id,
-    tenantId: null,
-    qrPayload: randomUUID(),
-    verified: false,
-  });
-  return { ...details, employeeId: id, newEmployee: true };
+/** Someone typed in who is not known is drafted, unverified. */
+function employeeNamed({ employees, organisation }: Memory, { employeeId, employee: typed }: VehicleDetails) {
+  const listed = employees.find(({ id, employeeCode }) =>
+    employeeId ? id === employeeId : employeeCode.toUpperCase() === typed?.employeeCode.toUpperCase(),
+  );
+  if (listed) return listed;
+  if (employeeId || !typed) throw new Refusal('employee_not_found');
+  const { archivedAt, ...drafted } = draftEmployee(organisation.id, typed);
+  return { ...drafted, verified: false };
 }
 
 /** Claims and moves. */
@@ -73,8 +57,10 @@ export function serveCommands(serve: Serve, memory: Memory) {
     const site = memory.siteFor(user, body.siteId);
     const { id = randomUUID(), ticketSecret = randomUUID() } = body;
     if (memory.vehicles.has(id)) throw new Refusal('already_exists');
+    const employee = body.customerType === 'employee' ? employeeNamed(memory, body) : null;
+    const newEmployee = employee !== null && !memory.employees.includes(employee);
     const outcome = decideClaim(
-      { ...body, ...withEmployee(memory, body), id, ticketSecret },
+      { ...body, employeeId: employee?.id, employee, newEmployee, id, ticketSecret },
       {
         authorId,
         now: memory.now(),
@@ -84,6 +70,7 @@ export function serveCommands(serve: Serve, memory: Memory) {
       },
     );
     memory.save(outcome);
+    if (newEmployee) memory.employees.push(employee);
     return outcome.vehicle;
   });
 
@@ -95,50 +82,13 @@ export function serveCommands(serve: Serve, memory: Memory) {
   serve(vehicleEndpoints.fetch, (call) =>
     run(call, { action: call.body.status === 'at_desk' ? 'arrive' : 'start_fetch' }),
   );
-  serve(vehicleEndpoints.returnEarly, (call) =>
-    run(call, { action: 'early_return', reason: call.body.reason }),
-  );
-  serve(vehicleEndpoints.correct, (call) =>
-    run(call, { action: 'correct', details: withEmployee(memory, call.body) }),
-  );
-  serve(vehicleEndpoints.correctFields, (call) => {
-    const before = detailsOf(found(memory.vehicles.get(call.params.id)));
-    const details = withEmployee(memory, { ...before, ...onlySent(call.body, call.res.req.body) });
-    return run(call, { action: 'correct', details });
-  });
+
+  // What the app sends, and the desk answers, once a driver has lost a race for a vehicle.
   serve(vehicleEndpoints.reportSighting, (call) => {
-    const now = memory.now();
-    const seen = sightingOf(call.body, now);
-    const vehicle = run(call, { action: 'report_sighting', sighting: seen });
-    const sighting = witnessed(vehicle, seen, { author: call.user, now });
-    for (const stay of memory.staysAfter(vehicle)) {
-      const stamp = { byUserId: call.authorId, at: eventTime(stay, seen.at, now) };
-      memory.save(applyCommand(stay, { action: 'report_sighting', sighting }, stamp));
-    }
+    const vehicle = run(call, { action: 'report_sighting', sighting: sightingOf(call.body, memory.now()) });
     return canSee(call.user, vehicle) ? vehicle : null;
   });
   serve(vehicleEndpoints.answerSighting, (call) =>
     run(call, { action: call.body.accept ? 'accept_sighting' : 'dismiss_sighting' }),
   );
-  serve(vehicleEndpoints.complain, (call) => run(call, { action: 'complain', note: call.body.note }));
-
-  serve(vehicleEndpoints.continueStay, ({ user, authorId, params, body }) => {
-    const { id = randomUUID() } = body;
-    const earlier = memory.visibleVehicle(user, params.id);
-    const site = memory.siteFor(user, earlier.siteId);
-    const serviceOpen = site.services.some((service) => service.id === earlier.serviceId);
-    const { ended, begun } = continueStay(
-      earlier,
-      { ...body, id, spareSecret: randomUUID(), siteActive: site.active, serviceOpen },
-      { byUserId: authorId, at: memory.now() },
-    );
-    const photos = [...memory.photos.values()]
-      .filter(({ vehicleId }) => vehicleId === params.id)
-      .map((photo) => ({ ...photo, vehicleId: id, url: photoUrl(id, photo.id) }));
-    const vehicle = { ...begun.vehicle, photoUrls: photos.map(({ url }) => url) };
-    memory.save({ ...begun, vehicle });
-    memory.save(ended);
-    photos.forEach((photo) => memory.photos.set(photo.url, photo));
-    return vehicle;
-  });
 }

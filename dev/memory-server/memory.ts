@@ -64,11 +64,6 @@ export function createMemory(world: World) {
     return vehicle;
   }
 
-  function staysAfter({ continuedAs }: Vehicle): Vehicle[] {
-    const next = continuedAs && vehicles.get(continuedAs);
-    return next ? [next, ...staysAfter(next)] : [];
-  }
-
   function moneyOf(vehicleId: string) {
     const ledger = ledgers.get(vehicleId) ?? EMPTY_LEDGER;
     const shown = [...codes.values()].filter((code) => code.vehicleId === vehicleId);
@@ -100,10 +95,11 @@ export function createMemory(world: World) {
     changes.emit('vehicle', vehicle, before);
   }
 
-  const canTakeJob = (driverId: string | null | undefined, siteId: string) =>
-    world.users.some(
-      (user) => user.id === driverId && user.role === 'driver' && worksAt(user, siteId) && isAssignable(user),
-    );
+  function canTakeJob(driverId: string | null | undefined, siteId: string) {
+    if (!driverId) return false;
+    const user = found(world.users.find(({ id }) => id === driverId));
+    return user.role === 'driver' && worksAt(user, siteId) && isAssignable(user);
+  }
 
   return {
     ...world,
@@ -116,7 +112,6 @@ export function createMemory(world: World) {
     now,
     siteFor,
     visibleVehicle,
-    staysAfter,
     save,
     canTakeJob,
     isLeftByFetcher,

@@ -1,7 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import {
-  type Approval,
-  collectorEndpoint,
   begin,
   confirmByHand,
   deskPaymentOf,
@@ -9,14 +7,16 @@ import {
   paymentEndpoints,
   Refusal,
   skipEndpoints,
+  transferKey,
+  transferKeyOf,
   type User,
 } from '@keystand/shared';
 import bcrypt from 'bcryptjs';
-import { runCommand } from './commands';
+import { decide, runCommand } from './commands';
 import { found, type Memory } from './memory';
 import type { Serve } from './serve';
 
-/** Cash, QR payments and what takes a PIN. */
+/** Cash, QR payments and skips. */
 export function servePayments(serve: Serve, memory: Memory) {
   const { codes, now } = memory;
   const approvers = memory.users.flatMap(({ id, name, pinHash }) => (pinHash ? { id, name, pinHash } : []));
@@ -34,7 +34,10 @@ export function servePayments(serve: Serve, memory: Memory) {
   serve(paymentEndpoints.create, (call) => {
     const { user, body } = call;
     const { id = randomUUID(), vehicleId, occurredAt } = body;
-    if (find(id)) return read(user, id);
+    const earlier = find(id);
+    if (earlier && (earlier.vehicleId !== vehicleId || earlier.method !== body.method))
+      throw new Refusal('key_reused');
+    if (earlier) return read(user, id);
     if (body.method === 'qr') {
       const vehicle = memory.visibleVehicle(user, vehicleId);
       const { payee } = memory.siteFor(user, vehicle.siteId);
@@ -56,11 +59,16 @@ export function servePayments(serve: Serve, memory: Memory) {
     const { vehicle, status } = read(user, params.id);
     const code = codes.get(params.id);
     if (!code) throw new Refusal('illegal_move');
-    if (status !== 'paid') {
-      const outcome = begin(vehicle, { byUserId: authorId, at: now() });
-      memory.save(confirmByHand(outcome, code, memory.moneyOf(vehicle.id).ledger, body));
-    }
-    return read(user, params.id);
+    if (status === 'paid') return read(user, code.id);
+    const holder = [...memory.vehicles.keys()].find((id) =>
+      memory.moneyOf(id).ledger.movements.map(transferKeyOf).includes(transferKey(body.providerRef)),
+    );
+    if (holder) throw new Refusal(holder === vehicle.id ? 'already_exists' : 'reference_used');
+    const begun = begin(vehicle, { byUserId: authorId, at: now() });
+    const outcome = confirmByHand(begun, code, memory.moneyOf(vehicle.id).ledger, body);
+    memory.save(outcome);
+    if (outcome.movements.length === 0) codes.set(code.id, { ...code, providerRef: body.providerRef });
+    return read(user, outcome.movements.at(-1)?.id ?? code.id);
   });
 
   serve(paymentEndpoints.cancel, ({ user, params }) => {
@@ -71,23 +79,14 @@ export function servePayments(serve: Serve, memory: Memory) {
 
   serve(skipEndpoints.approvers, () => approvers.map(({ id, name }) => ({ id, name })));
 
-  async function approverOf({ approverId, pin }: Approval) {
-    if (!approverId && approvers.length > 1) throw new Refusal('approver_required');
+  serve(skipEndpoints.skip, (call) => {
+    const { reason, note, startedAt, pin, approverId } = call.body;
     const approver = approvers.find(({ id }) => id === (approverId ?? id));
-    if (!approver || !(await bcrypt.compare(pin, approver.pinHash))) throw new Refusal('approval_refused');
-    return approver.id;
-  }
-
-  serve(collectorEndpoint, async (call) => {
-    const { pin, approverId, occurredAt, ...collector } = call.body;
-    const approvedBy = pin && (await approverOf({ pin, approverId }));
-    const command = { action: 'name_collector', ...collector, approvedBy } as const;
-    return runCommand(memory, call, call.params.id, { occurredAt, command });
-  });
-
-  serve(skipEndpoints.skip, async (call) => {
-    const { reason, note } = call.body;
-    const command = { action: 'skip', reason, note, approvedBy: await approverOf(call.body) } as const;
-    return runCommand(memory, call, call.params.id, { ...call.body, command });
+    const command = { action: 'skip', reason, note, startedAt, approvedBy: approver?.id ?? '' } as const;
+    const outcome = decide(memory, call, call.params.id, { ...call.body, command });
+    if (!approverId && approvers.length > 1) throw new Refusal('approver_required');
+    if (!approver || !bcrypt.compareSync(pin, approver.pinHash)) throw new Refusal('approval_refused');
+    memory.save(outcome);
+    return outcome.vehicle;
   });
 }

@@ -21,7 +21,11 @@ export function servePeople(serve: Serve, memory: Memory) {
   const { sites, users, employees, siteFor, changes } = memory;
   const drivers = users.filter(({ role }) => role === 'driver');
 
-  serve(siteEndpoints.list, ({ user }) => sites.filter(({ id }) => worksAt(user, id)));
+  serve(siteEndpoints.list, ({ user }) =>
+    sites
+      .filter(({ id }) => worksAt(user, id))
+      .map((site) => ({ ...site, tenants: user.role === 'driver' ? undefined : [] })),
+  );
 
   serve(driverEndpoints.list, ({ user, query }) => {
     const site = siteFor(user, query.siteId);

@@ -1,22 +1,25 @@
 import { randomUUID } from 'node:crypto';
-import { photoEndpoints, photoUrl, Refusal } from '@keystand/shared';
+import { photoEndpoints, photoUrl } from '@keystand/shared';
 import { developPhoto } from '../../apps/api/src/modules/photos/develop-photo';
 import { found, type Memory } from './memory';
 import type { Serve } from './serve';
 
-export function servePhotos(serve: Serve, { photos, visibleVehicle, staysAfter, save, now }: Memory) {
+export function servePhotos(serve: Serve, memory: Memory) {
+  const { photos, vehicles, events, visibleVehicle, save, now } = memory;
+
   serve(photoEndpoints.add, async ({ user, authorId, params, body, file }) => {
-    if (!file) throw new Refusal('invalid');
     const { full: bytes } = await developPhoto(file);
-    const vehicle = visibleVehicle(user, params.id);
+    const hasDriven = events.some(
+      ({ vehicleId, driverId }) => vehicleId === params.id && driverId === user.id,
+    );
+    const vehicle = hasDriven ? found(vehicles.get(params.id)) : visibleVehicle(user, params.id);
     const { id = randomUUID(), stage, occurredAt: takenAt = now() } = body;
-    for (const stay of [vehicle, ...staysAfter(vehicle)]) {
-      const url = photoUrl(stay.id, id);
-      if (photos.has(url)) continue;
-      photos.set(url, { id, url, stage, takenBy: authorId, takenAt, vehicleId: stay.id, bytes });
-      save({ vehicle: { ...stay, photoUrls: [...stay.photoUrls, url] }, events: [] });
+    const url = photoUrl(vehicle.id, id);
+    if (!photos.has(url)) {
+      photos.set(url, { id, url, stage, takenBy: authorId, takenAt, vehicleId: vehicle.id, bytes });
+      save({ vehicle: { ...vehicle, photoUrls: [...vehicle.photoUrls, url] }, events: [] });
     }
-    return { photoUrls: visibleVehicle(user, params.id).photoUrls };
+    return { photoUrls: found(vehicles.get(vehicle.id)).photoUrls };
   });
 
   serve(photoEndpoints.read, ({ user, params, res }) => {

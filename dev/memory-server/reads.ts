@@ -6,9 +6,12 @@ import {
   feeHeldAt,
   HEARTBEAT_MS,
   historyEndpoints,
+  isHandover,
   isOnBoard,
   foldPlate,
+  peopleNamedBy,
   searchKey,
+  settlementsOf,
   streamEndpoints,
   ticketUrl,
   type User,
@@ -24,7 +27,11 @@ import type { Serve } from './serve';
 /** The board, History, a vehicle's detail and the stream. */
 export function serveReads(serve: Serve, memory: Memory, publicUrl: string) {
   const vehiclesAt = (siteId: string) =>
-    [...memory.vehicles.values()].filter((vehicle) => vehicle.siteId === siteId);
+    [...memory.vehicles.values()]
+      .filter((vehicle) => vehicle.siteId === siteId)
+      .sort((a, b) => a.claimedAt.localeCompare(b.claimedAt));
+  const namesOf = (ids: (string | null)[]) =>
+    memory.users.filter(({ id }) => ids.includes(id)).map(({ id, name }) => [id, name] as const);
 
   serve(vehicleEndpoints.board, ({ user, query }) =>
     vehiclesAt(memory.siteFor(user, query.siteId).id)
@@ -42,12 +49,20 @@ export function serveReads(serve: Serve, memory: Memory, publicUrl: string) {
         vehicle.token.startsWith(searchKey(token)) &&
         foldPlate(vehicle.plate).includes(foldPlate(plate)) &&
         name.split(' ').every((word) => searchKey(customerName(vehicle)).includes(searchKey(word))) &&
-        (!method || vehicle.settlement === method)
+        (!method || settlementsOf(vehicle).includes(method))
       );
     });
+    const handovers = memory.events.filter(
+      (event) => isHandover(event) && items.some(({ id }) => id === event.vehicleId),
+    );
     return {
       items: items.sort((a, b) => String(b.handedOverAt).localeCompare(String(a.handedOverAt))),
       nextCursor: null,
+      cashiers: Object.fromEntries(
+        handovers.flatMap(({ vehicleId, byUserId }) =>
+          namesOf([byUserId]).map(([, cashier]) => [vehicleId, cashier]),
+        ),
+      ),
     };
   });
 
@@ -55,15 +70,18 @@ export function serveReads(serve: Serve, memory: Memory, publicUrl: string) {
     const vehicle = vehicleFor(user, memory.visibleVehicle(user, params.id));
     const its = <T extends { vehicleId: string }>(records: Iterable<T>) =>
       [...records].filter(({ vehicleId }) => vehicleId === vehicle.id);
+    const events = its(memory.events);
+    const photos = its(memory.photos.values()).map(({ vehicleId, bytes, ...photo }) => photo);
+    const money = user.role === 'driver' ? NO_MONEY : memory.moneyOf(vehicle.id);
     return {
       ...vehicle,
-      events: its(memory.events),
-      ...(user.role === 'driver' ? NO_MONEY : memory.moneyOf(vehicle.id)),
+      ...money,
+      events,
+      photos,
       feeHeldAt: feeHeldAt(vehicle, memory.moneyOf(vehicle.id).payments, memory.now()),
       receiptNumber: null,
       documents: [],
-      photos: its(memory.photos.values()).map(({ vehicleId, bytes, ...photo }) => photo),
-      people: Object.fromEntries(memory.users.map(({ id, name }) => [id, name])),
+      people: Object.fromEntries(namesOf(peopleNamedBy(vehicle, events, [...photos, ...money.payments]))),
       ticketUrl: vehicle.ticketSecret && ticketUrl(publicUrl, vehicle.ticketSecret),
     };
   });

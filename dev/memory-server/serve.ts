@@ -7,6 +7,7 @@ import {
   Refusal,
   type Reply,
   translator,
+  vehicleEndpoints,
   withoutBlanks,
 } from '@keystand/shared';
 import type { Response, Router } from 'express';
@@ -20,7 +21,10 @@ export interface Caller {
 }
 
 type Call<E extends Endpoint> = ParsedInput<E> &
-  (E['access'] extends 'public' ? unknown : Caller) & { file: Buffer | undefined; res: Response };
+  (E['access'] extends 'public' ? unknown : Caller) & {
+    file: E extends { upload: object } ? Buffer : undefined;
+    res: Response;
+  };
 
 type Answer<E extends Endpoint> = E extends { media: string } ? unknown : Reply<E>;
 
@@ -31,7 +35,7 @@ export type Serve = <E extends Endpoint>(
 
 /** Puts a handler behind its endpoint's sign-in, role check, validation and envelope, and remembers commands. */
 export function serveOn(router: Router, bearers: Map<string, Member>): Serve {
-  const answers = new Map<string, unknown>();
+  const answers = new Map<string, { path: string; data: unknown }>();
 
   return (endpoint, handler) => {
     const bodyParser = bodyParserFor(endpoint);
@@ -45,17 +49,23 @@ export function serveOn(router: Router, bearers: Map<string, Member>): Serve {
         if (!mayAct) throw new Refusal('forbidden');
       }
       if (bodyParser) await readBody(bodyParser, req, res);
+      const t = translator(languageOf(req));
+      if (endpoint.upload && !req.file)
+        throw new Refusal('invalid', { [endpoint.upload.field]: t('invalid.required') });
 
       const sent = { params: req.params, query: withoutBlanks(req.query), body: req.body ?? {} };
       const parts = (['params', 'query', 'body'] as const).map((part) => {
         const schema = endpoint[part];
-        return [part, schema && parseInput(schema, sent[part], translator(languageOf(req)))];
+        return [part, schema && parseInput(schema, sent[part], t)];
       });
-      const commandId = endpoint.idempotent && req.get(headerNames.commandId);
-      const key = `${authorId} ${req.path} ${commandId}`;
+      const claimId = endpoint === (vehicleEndpoints.claim as Endpoint) ? sent.body.id : undefined;
+      const commandId = endpoint.idempotent && (req.get(headerNames.commandId) ?? claimId);
+      const key = `${authorId} ${commandId}`;
+      const earlier = answers.get(key);
+      if (earlier && earlier.path !== req.path) throw new Refusal('key_reused');
       const call = { ...Object.fromEntries(parts), user, authorId, file: req.file?.buffer, res };
-      const data = answers.get(key) ?? (await handler(call));
-      if (commandId) answers.set(key, data);
+      const data = earlier ? earlier.data : await handler(call);
+      if (commandId) answers.set(key, { path: req.path, data });
       if (!endpoint.media) res.status(endpoint.status ?? 200).json({ success: true, data });
     });
   };

@@ -1,5 +1,7 @@
+import bcrypt from 'bcryptjs';
 import express from 'express';
 import { createApp } from '../../apps/api/src/app';
+import { webApp } from '../../apps/api/src/shared/http/web-app';
 import { createLog } from '../../apps/api/src/shared/log';
 import { smtpMailer } from '../../apps/api/src/shared/ports/mailer';
 import { DEMO_PIN } from '../../dev/demo/organisation';
@@ -29,11 +31,24 @@ export const servers = {
     return behindSwitch(createApp(server.context), { ...server, users: [manager, supervisor, driver] });
   },
 
-  async memory() {
+  async memory(world = demoWorld(), webDirectory = undefined) {
     const mailbox = await startMailbox();
-    const world = demoWorld();
     const mailer = smtpMailer(mailbox.smtpUrl, 'keystand@example.com', createLog('silent'));
     const app = createMemoryApp(world, { mailer, publicUrl: 'https://valet.example.com' });
-    return behindSwitch(app, { mailbox, users: world.users, stop: mailbox.close });
+    const pages = webDirectory ? [express.Router().use('/app', webApp(webDirectory))] : [];
+    return behindSwitch([...pages, app], { mailbox, users: world.users, stop: mailbox.close });
   },
 };
+
+/** What the real server has been set up with, ids and all. */
+export async function worldOf({ users }) {
+  const [manager] = users;
+  const profiles = await Promise.all(users.map((user) => dataOf(user.get('/users/me'))));
+  const pinHash = await bcrypt.hash(DEMO_PIN, 4);
+  return {
+    organisation: profiles[0].organisation,
+    sites: await dataOf(manager.get('/sites')),
+    users: profiles.map(({ user }) => (user.hasPin ? { ...user, pinHash } : user)),
+    employees: [await dataOf(manager.get('/employees/by-qr', { payload: 'E1001' }))],
+  };
+}

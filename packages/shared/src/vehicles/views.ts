@@ -1,5 +1,5 @@
 import { type Actor, isOnBoard, type Standing } from './lifecycle';
-import type { Vehicle } from './records';
+import type { StateEvent, Vehicle } from './records';
 
 /** Work that a driver has in hand: a car on its way to a bay or back to the desk. */
 export const isActiveJob = (vehicle: Standing) =>
@@ -18,6 +18,18 @@ export const canSee = (viewer: Actor, vehicle: Standing) =>
 /** The one view per role that shapes replies and streams alike. */
 export const vehicleFor = ({ role }: Pick<Actor, 'role'>, vehicle: Vehicle): Vehicle =>
   role === 'driver' ? { ...vehicle, visitorPhone: null, ticketSecret: null } : vehicle;
+
+/** The ids of the staff whom a vehicle's detail names. */
+export const peopleNamedBy = (
+  { skip }: Vehicle,
+  events: Omit<StateEvent, 'id'>[],
+  taken: { takenBy: string | null }[],
+) =>
+  [
+    ...events.flatMap(({ byUserId, driverId, detail }) => [byUserId, driverId, detail.approvedBy]),
+    ...taken.map(({ takenBy }) => takenBy),
+    skip?.approvedBy,
+  ].flatMap((id) => id ?? []);
 
 /** Photos change no version and are never removed, so they break the tie between two copies. */
 export const isNewer = (copy: Vehicle, held: Vehicle) =>

@@ -2,6 +2,7 @@ import {
   canSee,
   feeHeldAt,
   hasAccess,
+  peopleNamedBy,
   photoUrl,
   Refusal,
   standingSale,
@@ -50,14 +51,9 @@ export async function readVehicle(
     vehicle.paymentId || vehicle.handedOverAt ? findDocuments(manager, vehicleId) : [],
   ]);
   const { ledger, payments } = user.role === 'driver' ? NO_MONEY : money;
-  const userIds = new Set([
-    ...events.flatMap(({ byUserId, driverId, detail }) => [byUserId, driverId, detail.approvedBy]),
-    ...[...photos, ...payments].map(({ takenBy }) => takenBy),
-    vehicle.skip?.approvedBy,
-  ]);
   const people = await manager.find(UserEntity, {
     select: { id: true, name: true },
-    where: { id: In([...userIds].filter(Boolean)), deletedAt: IsNull() },
+    where: { id: In(peopleNamedBy(vehicle, events, [...photos, ...payments])), deletedAt: IsNull() },
   });
   return {
     ...vehicle,
