@@ -25,6 +25,17 @@ const noCyclesAmong = (folders) => ({
   rules: { 'keystand/no-folder-cycles': ['error', fileURLToPath(new URL(folders, import.meta.url))] },
 });
 
+/** Node and browsers have these, so only a phone would find them missing. */
+const missingFromHermes = [
+  { property: 'toSorted' },
+  { property: 'formatToParts' },
+  { property: 'formatRange' },
+  { object: 'Array', property: 'fromAsync' },
+  { object: 'Map', property: 'groupBy' },
+  { object: 'Object', property: 'groupBy' },
+  { object: 'Intl', allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat', 'getCanonicalLocales'] },
+].map((restriction) => ({ ...restriction, message: 'Hermes, the phones’ engine, lacks it.' }));
+
 export default defineConfig(
   globalIgnores(['**/dist/', '**/.expo/', '**/android/', '**/ios/', '.data/', 'test-results/']),
   { extends: [js.configs.recommended], ignores: phoneCode, languageOptions: { globals: globals.node } },
@@ -59,6 +70,11 @@ export default defineConfig(
       'keystand/no-stray-text': 'error',
       '@typescript-eslint/no-floating-promises': 'error',
     },
+  },
+  {
+    files: [...phoneCode, 'packages/shared/src/**/*.ts'],
+    ignores: ['**/*.web.{ts,tsx}'],
+    rules: { 'no-restricted-properties': ['error', ...missingFromHermes] },
   },
   mayNotImport(['packages/shared/**'], [...tooling, ...api, ...mobile, 'node:*']),
   mayNotImport(['dev/**'], ['**/tests/**', '**/bench/**']),
