@@ -1,6 +1,20 @@
 import type { ExpoConfig } from 'expo/config';
 
-const cameraPermission = 'Keystand photographs each vehicle and scans employee badges.';
+/** The App Store wants a text for all that a library links, so the photo library and the microphone have one unused. */
+const usageTexts = {
+  en: {
+    NSCameraUsageDescription: 'Keystand photographs each vehicle and scans badges and tickets.',
+    NSLocalNetworkUsageDescription: 'Keystand connects to its server, if that is on this network.',
+    NSMicrophoneUsageDescription: 'Keystand plays a chime for new jobs. It does not record sound.',
+    NSPhotoLibraryUsageDescription: 'Keystand takes its photos with the camera. It does not read your library.',
+  },
+  es: {
+    NSCameraUsageDescription: 'Keystand fotografía cada vehículo y escanea credenciales y tiques.',
+    NSLocalNetworkUsageDescription: 'Keystand se conecta a su servidor, si está en esta red.',
+    NSMicrophoneUsageDescription: 'Keystand avisa de las tareas nuevas con un tono. No graba sonido.',
+    NSPhotoLibraryUsageDescription: 'Keystand hace sus fotos con la cámara. No lee tu fototeca.',
+  },
+};
 
 const config: ExpoConfig = {
   name: 'Keystand',
@@ -9,7 +23,12 @@ const config: ExpoConfig = {
   icon: './assets/icon.png',
   orientation: 'default',
   userInterfaceStyle: 'automatic',
-  ios: { bundleIdentifier: 'app.keystand', supportsTablet: true, config: { usesNonExemptEncryption: false } },
+  ios: {
+    bundleIdentifier: 'app.keystand',
+    supportsTablet: true,
+    config: { usesNonExemptEncryption: false },
+    infoPlist: { ...usageTexts.en },
+  },
   android: {
     package: 'app.keystand',
     // A restored backup would bring another phone's queue and customers' details with it.
@@ -21,31 +40,23 @@ const config: ExpoConfig = {
     },
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.RECORD_AUDIO',
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.USE_BIOMETRIC',
       'android.permission.USE_FINGERPRINT',
     ],
   },
   web: { output: 'single', favicon: './assets/favicon.png' },
-  locales: {
-    es: {
-      ios: {
-        NSCameraUsageDescription:
-          'Keystand fotografía cada vehículo y escanea las credenciales de los empleados.',
-      },
-    },
-  },
+  locales: { en: { ios: usageTexts.en }, es: { ios: usageTexts.es } },
   // The API serves the web build here, clear of its own routes.
   experiments: { baseUrl: '/app', reactCompiler: true },
   plugins: [
     ['expo-router', { sitemap: false }],
-    ['expo-camera', { cameraPermission, microphonePermission: false, recordAudioAndroid: false }],
-    ['expo-image-picker', { cameraPermission, microphonePermission: false, photosPermission: false }],
-    [
-      'expo-audio',
-      { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
-    ],
-    ['expo-secure-store', { faceIDPermission: false }],
+    ['expo-camera', { recordAudioAndroid: false }],
+    'expo-image-picker',
+    ['expo-audio', { recordAudioAndroid: false, enableBackgroundPlayback: false }],
+    // `allowBackup` does not stop a transfer to a new phone. This plugin's rules leave files and databases out of one.
+    ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: true }],
     ['expo-localization', { supportedLocales: ['en', 'es'] }],
     [
       'expo-splash-screen',

@@ -5,7 +5,7 @@ const app = '../../apps/mobile';
 /** The app's own native settings under another id, so that a development build installs beside a release. */
 export default function devConfig({ projectRoot }: ConfigContext): ExpoConfig {
   const released = JSON.stringify(getConfig(`${projectRoot}/${app}`).exp);
-  const { name, version, icon, userInterfaceStyle, ios, android, web, plugins, experiments }: ExpoConfig =
+  const { name, version, icon, userInterfaceStyle, ios, android, web, locales, plugins, experiments }: ExpoConfig =
     JSON.parse(released.replaceAll('./assets/', `${app}/assets/`));
   return {
     name: `${name} Dev`,
@@ -17,6 +17,7 @@ export default function devConfig({ projectRoot }: ConfigContext): ExpoConfig {
     ios: { ...ios, bundleIdentifier: 'app.keystand.dev' },
     android: { ...android, package: 'app.keystand.dev' },
     web,
+    locales,
     plugins,
     experiments: { reactCompiler: experiments?.reactCompiler },
   };
