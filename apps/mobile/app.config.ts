@@ -6,7 +6,8 @@ const usageTexts = {
     NSCameraUsageDescription: 'Keystand photographs each vehicle and scans badges and tickets.',
     NSLocalNetworkUsageDescription: 'Keystand connects to its server, if that is on this network.',
     NSMicrophoneUsageDescription: 'Keystand plays a chime for new jobs. It does not record sound.',
-    NSPhotoLibraryUsageDescription: 'Keystand takes its photos with the camera. It does not read your library.',
+    NSPhotoLibraryUsageDescription:
+      'Keystand takes its photos with the camera. It does not read your library.',
   },
   es: {
     NSCameraUsageDescription: 'Keystand fotografía cada vehículo y escanea credenciales y tiques.',

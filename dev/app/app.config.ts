@@ -5,8 +5,18 @@ const app = '../../apps/mobile';
 /** The app's own native settings under another id, so that a development build installs beside a release. */
 export default function devConfig({ projectRoot }: ConfigContext): ExpoConfig {
   const released = JSON.stringify(getConfig(`${projectRoot}/${app}`).exp);
-  const { name, version, icon, userInterfaceStyle, ios, android, web, locales, plugins, experiments }: ExpoConfig =
-    JSON.parse(released.replaceAll('./assets/', `${app}/assets/`));
+  const {
+    name,
+    version,
+    icon,
+    userInterfaceStyle,
+    ios,
+    android,
+    web,
+    locales,
+    plugins,
+    experiments,
+  }: ExpoConfig = JSON.parse(released.replaceAll('./assets/', `${app}/assets/`));
   return {
     name: `${name} Dev`,
     slug: 'keystand-dev',
