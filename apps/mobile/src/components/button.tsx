@@ -30,7 +30,7 @@ export function Button({
   style,
   ...aria
 }: ButtonProps) {
-  const { colours } = useTheme();
+  const { colours, cramped } = useTheme();
   const styles = useStyles();
   const colour = labelColours[variant];
   return (
@@ -44,7 +44,7 @@ export function Button({
       {busy ? (
         <ActivityIndicator aria-hidden color={colours[colour]} />
       ) : (
-        icon && <Icon name={icon} colour={colour} size={compact ? 20 : 24} />
+        icon && !cramped && <Icon name={icon} colour={colour} size={compact ? 20 : 24} />
       )}
       <Text variant={compact ? 'label' : 'button'} colour={colour} align="center" style={styles.label}>
         {label}
@@ -53,14 +53,14 @@ export function Button({
   );
 }
 
-const useStyles = makeStyles(({ colours, dark, radius, size, space }) => ({
+const useStyles = makeStyles(({ colours, cramped, dark, radius, size, space }) => ({
   button: {
     minHeight: size.control,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: space.xs,
-    paddingHorizontal: space.md,
+    paddingHorizontal: cramped ? space.sm : space.md,
     paddingVertical: space.xxs,
     borderRadius: radius.control,
   },

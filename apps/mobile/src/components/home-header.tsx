@@ -18,23 +18,25 @@ export function HomeHeader({ actions, children }: HomeHeaderProps) {
   const { gradients, space } = useTheme();
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
-  const { medium } = useWidth();
+  const { narrow, medium } = useWidth();
+  // The smallest phones give the wordmark's line to the list.
+  const oneLine = narrow || medium;
   return (
     <LinearGradient
       colors={gradients.header}
       start={{ x: 0, y: 0 }}
       end={{ x: 1, y: 1 }}
-      style={[styles.header, { paddingTop: top + space.xs, paddingBottom: medium ? space.xs : 0 }]}
+      style={[styles.header, { paddingTop: top + space.xs, paddingBottom: oneLine ? space.xs : 0 }]}
     >
       <View style={styles.row}>
         <View style={styles.brand}>
-          <Wordmark />
-          {medium && <SiteChip />}
+          {!narrow && <Wordmark />}
+          {oneLine && <SiteChip />}
         </View>
         {actions}
         <AccountButton />
       </View>
-      {!medium && <SiteChip />}
+      {!oneLine && <SiteChip />}
       {children}
     </LinearGradient>
   );

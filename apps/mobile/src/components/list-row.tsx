@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { makeStyles, type Tone } from '@/theme';
+import { makeStyles, useTheme, type Tone } from '@/theme';
 import { Icon, type IconName } from './icon';
 import { IconCircle } from './icon-circle';
 import { Text } from './text';
@@ -32,10 +32,11 @@ export function ListRow({
   selected,
   ...props
 }: ListRowProps) {
+  const { cramped } = useTheme();
   const styles = useStyles();
   const content = (
     <>
-      {icon ? <IconCircle name={icon} tone={tone} size={40} /> : leading}
+      {icon ? !cramped && <IconCircle name={icon} tone={tone} size={40} /> : leading}
       <View style={styles.body}>
         <View style={styles.words}>
           <Text variant="strong" colour={tone === 'danger' ? 'danger' : 'text'}>

@@ -54,14 +54,14 @@ export function PendingBanner() {
   const leadsOn = useRoute().name !== 'attention' && counts.total + lost > 0;
   const { tone, icon, text } = useBanner(leadsOn ? { ...counts, attention: counts.attention + lost } : {});
   const isSignedIn = useSession(({ status }) => status === 'signed_in');
-  const { tints } = useTheme();
+  const { cramped, tints } = useTheme();
   const styles = useStyles();
   if (!text || !isSignedIn) return null;
 
   const content = (
     <>
       <Icon name={icon} tone={tone} size={20} />
-      <Text variant="label" tone={tone} style={styles.words}>
+      <Text variant={cramped ? 'tag' : 'label'} tone={tone} style={styles.words}>
         {text}
       </Text>
     </>

@@ -11,13 +11,18 @@ interface PillProps {
 }
 
 export function Pill({ label, tone = 'neutral', icon, style }: PillProps) {
-  const { tints } = useTheme();
+  const { cramped, tints } = useTheme();
   const styles = useStyles();
   return (
     <View style={[styles.hug, style]}>
       <View style={[styles.pill, { backgroundColor: tints[tone].background }]}>
         {icon && <Icon name={icon} tone={tone} size={15} />}
-        <Text variant="tag" tone={tone} numberOfLines={1} style={styles.label}>
+        <Text
+          variant="tag"
+          tone={tone}
+          numberOfLines={cramped && label.includes(' ') ? 2 : 1}
+          style={styles.label}
+        >
           {label}
         </Text>
       </View>

@@ -22,7 +22,7 @@ export function ScreenHeader({ title, action, onBack = goBack, siteChip = true }
   const { t } = useTranslation();
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
-  const { medium } = useWidth();
+  const { narrow, medium } = useWidth();
   const stacked = siteChip && !medium;
   return (
     <View style={[styles.header, { paddingTop: top }]}>
@@ -32,7 +32,7 @@ export function ScreenHeader({ title, action, onBack = goBack, siteChip = true }
           <Text
             role="heading"
             aria-level={1}
-            variant="title"
+            variant={narrow ? 'heading' : 'title'}
             numberOfLines={2}
             style={[styles.title, stacked && styles.overChip]}
           >

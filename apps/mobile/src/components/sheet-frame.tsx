@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTranslation } from '@/lib/i18n';
-import { makeStyles } from '@/theme';
+import { makeStyles, useWidth } from '@/theme';
 import { IconButton } from './icon-button';
 import { Layer } from './layer';
 import { SheetBody } from './sheet-body';
@@ -29,6 +29,7 @@ const HEADROOM = 48;
 export function SheetFrame({ onClose, title, header, footer, shielded, children }: SheetFrameProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { narrow } = useWidth();
   const insets = useSafeAreaInsets();
   const keyboard = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
   const maxHeight = useWindowDimensions().height - keyboard - insets.top - HEADROOM;
@@ -44,7 +45,7 @@ export function SheetFrame({ onClose, title, header, footer, shielded, children 
         <SlidingPanel onSwipedAway={onClose}>
           <View style={{ maxHeight, paddingBottom: keyboard ? 0 : insets.bottom }}>
             <View style={styles.heading}>
-              <Text role="heading" aria-level={2} variant="title" style={styles.title}>
+              <Text role="heading" aria-level={2} variant={narrow ? 'heading' : 'title'} style={styles.title}>
                 {title}
               </Text>
               <IconButton icon="close" label={t('common.close')} onPress={onClose} />

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { View } from 'react-native';
 import { useTranslation } from '@/lib/i18n';
 import { useActiveService, useActiveSite } from '@/lib/session';
-import { makeStyles } from '@/theme';
+import { makeStyles, useTheme } from '@/theme';
 import { Icon } from './icon';
 import { Text } from './text';
 import { Touchable } from './touchable';
@@ -12,6 +12,7 @@ const SHORT_NAME = 8;
 /** Names the active site and service, and opens the Site picker. */
 export function SiteChip() {
   const { t } = useTranslation();
+  const { cramped } = useTheme();
   const styles = useStyles();
   const site = useActiveSite();
   const service = useActiveService();
@@ -23,7 +24,7 @@ export function SiteChip() {
       style={styles.target}
     >
       <View style={styles.chip}>
-        <Icon name="location" tone="accent" size={15} />
+        {!cramped && <Icon name="location" tone="accent" size={15} />}
         <Text
           variant="caption"
           tone="accent"

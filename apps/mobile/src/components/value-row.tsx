@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { makeStyles, type Colour } from '@/theme';
+import { makeStyles, useTheme, type Colour } from '@/theme';
 import { Text } from './text';
 
 interface ValueRowProps {
@@ -12,12 +12,18 @@ interface ValueRowProps {
 }
 
 export function ValueRow({ label, value, strong, colour }: ValueRowProps) {
+  const { cramped } = useTheme();
   const styles = useStyles();
   // An amount is never broken across lines: where it does not fit, it goes under its label.
-  const isOneWord = typeof value === 'string' && !value.includes(' ');
+  // With large text on a small phone, so does any value.
+  const staysWhole = typeof value === 'string' && (cramped || !value.includes(' '));
   return (
-    <View role="group" aria-label={label} style={[styles.row, isOneWord && styles.wrapping]}>
-      <Text variant={strong ? 'strong' : 'secondary'} colour={strong ? 'text' : 'muted'} style={styles.label}>
+    <View role="group" aria-label={label} style={[styles.row, staysWhole && styles.wrapping]}>
+      <Text
+        variant={strong ? 'strong' : 'secondary'}
+        colour={strong ? 'text' : 'muted'}
+        style={cramped && staysWhole ? styles.wholeLabel : styles.label}
+      >
         {label}
       </Text>
       {typeof value === 'object' ? (
@@ -27,7 +33,7 @@ export function ValueRow({ label, value, strong, colour }: ValueRowProps) {
           variant={strong ? 'title' : 'label'}
           colour={colour}
           align="right"
-          style={isOneWord ? styles.word : styles.value}
+          style={staysWhole ? styles.whole : styles.value}
         >
           {value}
         </Text>
@@ -36,10 +42,16 @@ export function ValueRow({ label, value, strong, colour }: ValueRowProps) {
   );
 }
 
-const useStyles = makeStyles(({ space }) => ({
-  row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', columnGap: space.md },
+const useStyles = makeStyles(({ cramped, space }) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: cramped ? space.xs : space.md,
+  },
   wrapping: { flexWrap: 'wrap' },
   label: { maxWidth: '55%' },
+  wholeLabel: { maxWidth: '100%' },
   value: { flex: 1, minWidth: 0 },
-  word: { flexGrow: 1, maxWidth: '100%' },
+  whole: { flexGrow: 1, maxWidth: '100%' },
 }));

@@ -1,4 +1,4 @@
 export { stageTones, type Tone } from './colours';
 export { makeStyles, ThemeProvider, useTheme, type Colour, type Theme } from './theme';
-export type { TextVariant } from './typography';
+export { typography, type TextVariant } from './typography';
 export { useWidth } from './use-width';

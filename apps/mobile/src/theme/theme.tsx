@@ -1,12 +1,15 @@
 import { createContext, use, type ReactNode } from 'react';
-import { StyleSheet, useColorScheme } from 'react-native';
+import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { usePreferences } from '@/lib/preferences';
 import { palettes } from './colours';
 import { radius, size, space } from './metrics';
 import { textScales, typography } from './typography';
 
-const buildTheme = (dark: boolean, textScale: number, reducedMotion: boolean) => ({
+/** A window narrower than this, measured in normal-sized text, has no room for ornaments. */
+const ROOMY_WIDTH = 310;
+
+const buildTheme = (dark: boolean, textScale: number, cramped: boolean, reducedMotion: boolean) => ({
   ...palettes[dark ? 'dark' : 'light'],
   type: typography(textScale),
   space,
@@ -14,13 +17,15 @@ const buildTheme = (dark: boolean, textScale: number, reducedMotion: boolean) =>
   size,
   dark,
   textScale,
+  /** Large text on a small phone: icons and padding give way to words. */
+  cramped,
   reducedMotion,
 });
 
 export type Theme = ReturnType<typeof buildTheme>;
 export type Colour = keyof Theme['colours'];
 
-const ThemeContext = createContext(buildTheme(false, 1, false));
+const ThemeContext = createContext(buildTheme(false, 1, false, false));
 
 export function ThemeProvider({ children }: { children: ReactNode }) {
   const preferences = usePreferences();
@@ -28,7 +33,9 @@ export function ThemeProvider({ children }: { children: ReactNode }) {
   const dark = (preferences.theme === 'system' ? systemScheme : preferences.theme) === 'dark';
   const textScale = textScales[preferences.textSize];
   const reducedMotion = useReducedMotion() || preferences.reducedMotion;
-  const theme = buildTheme(dark, textScale, reducedMotion);
+  const { width, fontScale } = useWindowDimensions();
+  const cramped = width / textScale / fontScale < ROOMY_WIDTH;
+  const theme = buildTheme(dark, textScale, cramped, reducedMotion);
   return <ThemeContext value={theme}>{children}</ThemeContext>;
 }
 

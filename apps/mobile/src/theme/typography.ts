@@ -9,14 +9,15 @@ export function typography(scale: number) {
     fontSize: Math.round(fontSize),
     lineHeight: Math.round(fontSize * leading),
   });
-  // Titles are large already, so they grow half as much and stay on one line.
+  // Titles and buttons are large already, so they grow half as much and stay on one line.
+  const halfScale = (1 + scale) / 2;
   const display = (fontSize: number) => ({
-    ...sized((fontSize * (1 + scale)) / 2, 1.25),
+    ...sized(fontSize * halfScale, 1.25),
     fontFamily: displayFont,
     letterSpacing: 0.3,
   });
-  const system = (fontSize: number, fontWeight: TextStyle['fontWeight']) => ({
-    ...sized(fontSize * scale, 1.35),
+  const system = (fontSize: number, fontWeight: TextStyle['fontWeight'], growth = scale) => ({
+    ...sized(fontSize * growth, 1.35),
     fontWeight,
   });
 
@@ -25,7 +26,7 @@ export function typography(scale: number) {
     hero: display(28),
     title: display(26),
     heading: display(20),
-    button: system(19, '600'),
+    button: system(19, '600', halfScale),
     body: system(18, '400'),
     strong: system(18, '600'),
     secondary: system(16, '400'),

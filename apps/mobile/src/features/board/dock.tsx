@@ -33,15 +33,13 @@ const places = [
 
 const USUALLY_DOCKED = 2;
 const PLACE_WIDTH = 80;
-/** Below this, New claim has room for its longest word and no icon. */
-const NARROW_WIDTH = 360;
 
 /** New claim under the thumb, beside the other places. Those that do not fit are behind "More". */
 export function Dock({ listWidth }: { listWidth: number }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
-  const { medium, wide, width } = useWidth();
+  const { narrow, medium, wide, width } = useWidth();
   const { textScale } = useTheme();
   const { role } = useUser();
   const site = useSite();
@@ -53,8 +51,7 @@ export function Dock({ listWidth }: { listWidth: number }) {
     .filter(({ managers }) => !managers || role === 'manager')
     .filter(({ name }) => name !== 'passes' || usesPasses(site));
   const allFit = wide && width - listWidth >= offered.length * PLACE_WIDTH * textScale;
-  const isNarrow = width < NARROW_WIDTH;
-  const docked = allFit ? offered : offered.slice(0, isNarrow && textScale > 1 ? 1 : USUALLY_DOCKED);
+  const docked = allFit ? offered : offered.slice(0, narrow && textScale > 1 ? 1 : USUALLY_DOCKED);
   const more = offered.slice(docked.length);
 
   function go(href: (typeof places)[number]['href']) {
@@ -100,8 +97,8 @@ export function Dock({ listWidth }: { listWidth: number }) {
         </View>
         <View style={wide ? [styles.padded, { width: listWidth }] : [styles.rest, styles.end]}>
           <Button
-            compact={isNarrow || (textScale > 1 && !medium)}
-            icon={isNarrow ? undefined : 'add'}
+            compact={narrow || (textScale > 1 && !medium)}
+            icon={narrow ? undefined : 'add'}
             label={t('board.newClaim')}
             onPress={startClaim}
             style={styles.claim}
@@ -113,7 +110,7 @@ export function Dock({ listWidth }: { listWidth: number }) {
           )}
         </View>
       </View>
-      <Sheet open={showMore} onClose={() => setShowMore(false)} title={t('board.more')}>
+      <Sheet open={showMore && more.length > 0} onClose={() => setShowMore(false)} title={t('board.more')}>
         {firstManagers > 0 ? (
           <>
             <TileGrid title={t('board.group.desk')}>{tiles.slice(0, firstManagers)}</TileGrid>
@@ -175,7 +172,8 @@ const useStyles = makeStyles(({ colours, radius, size, space }) => ({
   count: { position: 'absolute', top: -8, left: 14 },
   draft: {
     position: 'absolute',
-    top: -12,
+    bottom: '100%',
+    marginBottom: -space.xs,
     left: space.xs,
     borderRadius: radius.round,
     backgroundColor: colours.card,

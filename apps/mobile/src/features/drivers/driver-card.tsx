@@ -80,6 +80,14 @@ function JobRow({ job, onReassign }: { job: Vehicle; onReassign: () => unknown }
 }
 
 const useStyles = makeStyles(({ space }) => ({
-  job: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  words: { flex: 1, paddingVertical: space.xs },
+  job: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: space.sm,
+    rowGap: space.xxs,
+    paddingVertical: space.xs,
+  },
+  words: { flexGrow: 1, flexShrink: 1 },
 }));

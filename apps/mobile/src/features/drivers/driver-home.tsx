@@ -22,7 +22,7 @@ import { usePlaces } from '@/features/vehicle/use-places';
 import { VehicleCard } from '@/features/vehicle/vehicle-card';
 import { useOwnDuty } from '@/lib/board';
 import { useTranslation } from '@/lib/i18n';
-import { makeStyles } from '@/theme';
+import { makeStyles, useTheme, useWidth } from '@/theme';
 import { dutyStatus, dutyTones, jobsOf } from './duty';
 import { DutyToggles } from './duty-toggles';
 import { JobCard } from './job-card';
@@ -31,7 +31,10 @@ import { freeJobs, TakeNext } from './take-next';
 import { useNewJobs } from './use-new-jobs';
 
 type Group = 'myJobs' | 'leftByMe' | 'unassigned' | 'parkedByMe';
-type JobListRow = { kind: 'heading'; group: Group; count: number } | { kind: Group; vehicle: Vehicle };
+type JobListRow =
+  { kind: 'duty' } | { kind: 'heading'; group: Group; count: number } | { kind: Group; vehicle: Vehicle };
+
+const DUTY: JobListRow = { kind: 'duty' };
 
 const rowsOf = (group: Group, vehicles: Vehicle[]): JobListRow[] =>
   vehicles.length === 0 && group !== 'myJobs'
@@ -41,7 +44,10 @@ const rowsOf = (group: Group, vehicles: Vehicle[]): JobListRow[] =>
         ...vehicles.map((vehicle) => ({ kind: group, vehicle })),
       ];
 
-const keyOf = (row: JobListRow) => (row.kind === 'heading' ? row.group : `${row.kind} ${row.vehicle.id}`);
+function keyOf(row: JobListRow) {
+  if (row.kind === 'duty') return row.kind;
+  return row.kind === 'heading' ? row.group : `${row.kind} ${row.vehicle.id}`;
+}
 const kindOf = (row: JobListRow) => row.kind;
 const isDelivered = ({ fetchStatus }: Vehicle) => Number(fetchStatus === 'at_desk');
 /** Enough of a card to read its token or its button. */
@@ -60,6 +66,8 @@ export function DriverHome() {
 function JobList({ vehicles }: { vehicles: Vehicle[] }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { cramped } = useTheme();
+  const { narrow, medium } = useWidth();
   const me = useOwnDuty();
   const status = dutyStatus(me);
   const { start, sheet } = useSteps();
@@ -75,8 +83,11 @@ function JobList({ vehicles }: { vehicles: Vehicle[] }) {
   const newJobs = jobs.filter(isNew).length;
   const { elsewhere, leftByOthers } = useOtherJobs(me.id);
   const free = freeJobs(vehicles, leftByOthers);
+  const myJobs = rowsOf('myJobs', jobs);
+  // A small phone has room for the switches or for a job's button, and the job matters more.
+  const jobsLead = (narrow || cramped) && jobs.length > 0;
   const rows = [
-    ...rowsOf('myJobs', jobs),
+    ...(jobsLead ? [...myJobs, DUTY] : [DUTY, ...myJobs]),
     ...rowsOf(
       'leftByMe',
       vehicles.filter((car) => car.sighting?.driverId === me.id && keeperOf(car) !== me.id),
@@ -104,6 +115,16 @@ function JobList({ vehicles }: { vehicles: Vehicle[] }) {
   }
 
   function renderRow(row: JobListRow, index: number) {
+    if (row.kind === 'duty') {
+      return (
+        <>
+          <Card divided>
+            <DutyToggles driver={me} openJobs={jobs.length} />
+          </Card>
+          <FreeSpaces style={styles.spaces} />
+        </>
+      );
+    }
     if (row.kind === 'parkedByMe' || row.kind === 'leftByMe')
       return <VehicleCard vehicle={row.vehicle} onPress={openVehicle} />;
     if (row.kind === 'heading') {
@@ -157,14 +178,6 @@ function JobList({ vehicles }: { vehicles: Vehicle[] }) {
         viewabilityConfig={IN_VIEW}
         onViewableItemsChanged={({ viewableItems }) => setRowsInView(viewableItems.map(({ index }) => index))}
         renderItem={({ item, index }) => <View style={styles.row}>{renderRow(item, index)}</View>}
-        ListHeaderComponent={
-          <>
-            <Card divided style={styles.duty}>
-              <DutyToggles driver={me} openJobs={jobs.length} />
-            </Card>
-            <FreeSpaces style={styles.spaces} />
-          </>
-        }
         contentContainerStyle={styles.list}
       />
       {rows.map(
@@ -173,7 +186,7 @@ function JobList({ vehicles }: { vehicles: Vehicle[] }) {
           rowsInView.includes(index) && <ReportShown key={row.vehicle.id} vehicle={row.vehicle} />,
       )}
       {free.length > 0 && isAssignable(me) && (
-        <View style={styles.footer}>
+        <View style={[styles.footer, !medium && styles.docked]}>
           <TakeNext
             waiting={free.length}
             leftByOthers={leftByOthers}
@@ -192,13 +205,14 @@ const useStyles = makeStyles(({ colours, space }) => ({
   footer: {
     paddingHorizontal: space.md,
     paddingVertical: space.sm,
+  },
+  docked: {
     borderTopWidth: 1,
     borderColor: colours.divider,
     backgroundColor: colours.card,
   },
-  list: { paddingVertical: space.sm },
-  spaces: { marginTop: space.xs },
-  duty: { marginHorizontal: space.md },
+  list: { paddingTop: 6, paddingBottom: space.sm },
+  spaces: { marginHorizontal: -space.md },
   row: { gap: space.xs, paddingHorizontal: space.md, paddingVertical: 6 },
   heading: { flexDirection: 'row', alignItems: 'center', gap: space.xs, marginTop: space.xs },
 }));

@@ -9,7 +9,7 @@ import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { useVehicle } from '@/lib/board';
 import { useTranslation } from '@/lib/i18n';
-import { makeStyles } from '@/theme';
+import { makeStyles, useTheme } from '@/theme';
 import { TicketSheet } from './ticket-sheet';
 import { useTicket } from './use-ticket';
 
@@ -37,6 +37,7 @@ export function TicketOffer({ style }: { style?: StyleProp<ViewStyle> }) {
 /** A ticket that the guest can scan as it is. It blocks nothing, so passing it over costs no tap. */
 function TicketStrip({ vehicle, style }: { vehicle: Vehicle; style?: StyleProp<ViewStyle> }) {
   const { t } = useTranslation();
+  const { cramped } = useTheme();
   const styles = useStyles();
   const [open, setOpen] = useState(false);
   const ticket = useTicket(vehicle);
@@ -52,9 +53,11 @@ function TicketStrip({ vehicle, style }: { vehicle: Vehicle; style?: StyleProp<V
         <QrCode value={ticket.url} label={t('guest.sheet.code')} size={100} />
         <View style={styles.words}>
           <Text variant="heading">{t('guest.sheet.offer', { token: vehicle.token })}</Text>
-          <Text variant="caption" colour="muted">
-            {t(ticket.active ? 'guest.sheet.offerHint' : 'guest.sheet.inactive')}
-          </Text>
+          {!(cramped && ticket.active) && (
+            <Text variant="caption" colour="muted">
+              {t(ticket.active ? 'guest.sheet.offerHint' : 'guest.sheet.inactive')}
+            </Text>
+          )}
         </View>
       </Touchable>
       <IconButton variant="plain" icon="close" label={t('guest.sheet.dismiss')} onPress={endOffer} />

@@ -7,12 +7,13 @@ import { SearchField } from '@/components/search-field';
 import { useNow } from '@/lib/api';
 import { useTranslation } from '@/lib/i18n';
 import { useFormat } from '@/lib/use-format';
-import { makeStyles } from '@/theme';
+import { makeStyles, useTheme } from '@/theme';
 import { FilterSheet } from './filter-sheet';
 import { quickRanges, type FilterProps } from './filters';
 
 export function FilterBar({ filters, cashier, onChange }: FilterProps & { cashier: string }) {
   const { t } = useTranslation();
+  const { cramped } = useTheme();
   const styles = useStyles();
   const format = useFormat();
   const [open, setOpen] = useState(false);
@@ -36,6 +37,7 @@ export function FilterBar({ filters, cashier, onChange }: FilterProps & { cashie
       <View style={styles.search}>
         <SearchField
           label={t('history.searchPlate')}
+          placeholder={cramped ? t('history.plate') : undefined}
           maxLength={30}
           value={filters.plate ?? ''}
           onChangeText={(plate) => onChange({ ...filters, plate })}

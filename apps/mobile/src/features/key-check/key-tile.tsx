@@ -42,7 +42,7 @@ export function KeyTile({ vehicle, mark, due, ticked, onToggle }: KeyTileProps) 
       <Text variant="tag" tone={tone}>
         {keyHook ? t('vehicle.token', { token }) : t('keys.noHook')}
       </Text>
-      <Text variant="caption" colour={remark && due ? 'warning' : 'muted'} tone={tone} numberOfLines={1}>
+      <Text variant="caption" colour={remark && due ? 'warning' : 'muted'} tone={tone}>
         {remark ?? plate}
       </Text>
     </Touchable>

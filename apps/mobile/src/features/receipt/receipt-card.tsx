@@ -16,7 +16,7 @@ export function ReceiptCard({ paper }: { paper: SalesPaper }) {
         <Text role="heading" aria-level={2} variant="heading" align="center">
           {paper.seller}
         </Text>
-        <Text variant="secondary" colour="muted" align="center">
+        <Text variant="caption" colour="muted" align="center">
           {joined(paper.details, '\n')}
         </Text>
         {!!paper.title && (

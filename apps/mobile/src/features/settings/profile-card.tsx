@@ -7,11 +7,12 @@ import { ListRow } from '@/components/list-row';
 import { Text } from '@/components/text';
 import { useTranslation } from '@/lib/i18n';
 import { useProfile } from '@/lib/session';
-import { makeStyles } from '@/theme';
+import { makeStyles, useTheme } from '@/theme';
 import { ProfileSheet } from './profile-sheet';
 
 export function ProfileCard() {
   const { t } = useTranslation();
+  const { cramped } = useTheme();
   const styles = useStyles();
   const { user, organisation } = useProfile();
   const [editing, setEditing] = useState(false);
@@ -20,7 +21,7 @@ export function ProfileCard() {
     <>
       <Card divided>
         <View style={styles.person}>
-          <Avatar name={user.name} size={60} />
+          {!cramped && <Avatar name={user.name} size={60} />}
           <View style={styles.words}>
             <Text variant="heading">{user.name}</Text>
             {facts.filter(Boolean).map((fact) => (

@@ -26,12 +26,12 @@ export function Facts({ facts }: { facts: Fact[] }) {
   );
 }
 
-const useStyles = makeStyles(({ colours, radius, space }) => ({
-  facts: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs },
+const useStyles = makeStyles(({ colours, cramped, radius, space }) => ({
+  facts: { flexDirection: 'row', flexWrap: 'wrap', gap: cramped ? space.xxs : space.xs },
   fact: {
     flexGrow: 1,
     maxWidth: '100%',
-    paddingHorizontal: space.sm,
+    paddingHorizontal: cramped ? 6 : space.sm,
     paddingVertical: space.xs,
     borderRadius: radius.small,
     backgroundColor: colours.page,

@@ -116,7 +116,7 @@ export function VehicleCard({ vehicle, onPress, withStage, selected, cashier, ch
   );
 }
 
-const useStyles = makeStyles(({ colours, radius, shadow, space }) => ({
+const useStyles = makeStyles(({ colours, cramped, radius, shadow, space }) => ({
   card: {
     overflow: 'hidden',
     borderRadius: radius.card,
@@ -136,7 +136,7 @@ const useStyles = makeStyles(({ colours, radius, shadow, space }) => ({
     outlineOffset: -2,
   },
   main: { flexDirection: 'row', alignItems: 'center', gap: 10 },
-  photo: { width: 68, height: 68, borderRadius: radius.small },
+  photo: { width: cramped ? 48 : 68, aspectRatio: 1, borderRadius: radius.small },
   words: { flex: 1, gap: 1 },
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 10 },
   plate: { flexGrow: 1 },

@@ -60,6 +60,7 @@ export function NextStep({ vehicle, start, place, spread }: NextStepProps) {
         onPress={press}
         style={[
           styles.button,
+          spread && styles.padded,
           tone && { backgroundColor: tints[tone].background, borderColor: tints[tone].solid },
         ]}
       >
@@ -88,6 +89,7 @@ const useStyles = makeStyles(({ colours, dark, radius, size, space, textScale })
     borderColor: colours.border,
     backgroundColor: dark ? colours.well : colours.card,
   },
+  padded: { paddingHorizontal: space.sm, paddingVertical: space.xxs },
   narrow: { width: 72 * textScale },
   spread: { marginLeft: 14, marginRight: space.sm, marginBottom: space.xs },
   label: { fontWeight: '700' },

@@ -13,7 +13,7 @@ export const ticketCss = `
 .pair{display:grid;grid-template-columns:repeat(auto-fit,minmax(140px,1fr));gap:12px}
 .button{display:grid;place-content:center;min-height:56px;padding:0 12px;border-radius:14px;background:#2563EB;color:#FFF;
   font-size:19px;font-weight:600;text-align:center;text-decoration:none}
-.copy{display:grid;grid-template-columns:1fr 96px;align-items:center;gap:12px}
-.copy code{font-size:15px;user-select:all}
-.copy button{min-height:44px;font-size:16px}
+.copy{display:grid;grid-template-columns:1fr auto;align-items:center;gap:8px}
+.copy code{font-size:clamp(14px,4vw,15px);user-select:all}
+.copy button{min-height:44px;padding:0 10px;font-size:16px}
 @media print{main>:not(#money){display:none}}`;
