@@ -76,8 +76,8 @@ export const board = defineMessages({
     search: 'Buscar vehículos',
     searchHint: 'Ficha o matrícula',
     stages: 'Etapas',
-    found_one: '{{count}} vehículo encontrado en esta sede',
-    found_other: '{{count}} vehículos encontrados en esta sede',
+    found_one: '{{count}} resultado en esta sede',
+    found_other: '{{count}} resultados en esta sede',
     noMatch: 'Ningún vehículo coincide',
     noMatchHint:
       'La búsqueda abarca todas las etapas y servicios de esta sede. Los vehículos entregados están en Historial.',

@@ -114,10 +114,10 @@ export const cashUp = defineMessages({
     none: 'Aún no hay cierres de caja',
     noneHint: 'Cada caja cerrada se guarda aquí con su comprobante.',
     showMore: 'Mostrar más',
-    verdict: { balanced: 'Cuadra', floatChanged: 'Otro fondo', over: 'Sobrante', short: 'Faltante' },
+    verdict: { balanced: 'Cuadra', floatChanged: 'Fondo distinto', over: 'Sobrante', short: 'Faltante' },
     result: {
       balanced: 'Cuadra',
-      floatChanged: 'Otro fondo',
+      floatChanged: 'Fondo distinto',
       over: 'Sobran {{amount}}',
       short: 'Faltan {{amount}}',
     },

@@ -126,10 +126,10 @@ export const checkOut = defineMessages({
       hand_over: 'Entregar',
       arrive: 'Ya llegó',
     },
-    takeNext: 'Siguiente',
+    takeNext: 'Tomar siguiente',
     allTaken: 'Todos los vehículos en espera ya tienen conductor',
     overADay: 'Más de un día',
     overADayCount: '{{count}} de más de un día',
-    draft: 'Hay un borrador',
+    draft: 'Borrador',
   },
 });

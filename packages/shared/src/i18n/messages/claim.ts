@@ -152,7 +152,7 @@ export const claim = defineMessages({
     savedOffline: '{{plate}} guardado en este teléfono. Se sincronizará solo',
     savedWithoutDriver: '{{plate}} recibido, pero ese conductor ya no está disponible',
     refused: '{{plate}} no se guardó: {{cause}}. Te espera en Nueva recepción',
-    restored: 'Esta es tu recepción sin terminar',
+    restored: 'Tienes una recepción sin terminar',
     startOver: 'Empezar de nuevo',
     startOverTitle: '¿Descartar esta recepción?',
     startOverMessage: 'Sus datos y fotos no se han guardado.',

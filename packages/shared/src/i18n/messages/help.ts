@@ -153,7 +153,7 @@ export const help = defineMessages({
       },
       standingLink: {
         title: 'Un solo enlace para un empleado',
-        text: 'Abre su vehículo y toca Tique del cliente y luego Enlace permanente. Muestra su vehículo cada día y le permite pedirlo. Toca Sustituir enlace si ha llegado a otras manos.',
+        text: 'Abre su vehículo y toca Tique del cliente y luego Enlace permanente. Muestra su vehículo cada día y le permite pedirlo. Toca Reemplazar enlace si ha llegado a otras manos.',
       },
       collect: {
         title: 'Cobrar y entregar',
@@ -161,7 +161,7 @@ export const help = defineMessages({
       },
       validate: {
         title: 'Cobrar a un inquilino',
-        text: 'Si un inquilino paga por sus visitantes, toca Cargar a un inquilino al recibir el auto o al cobrar, con o sin señal. El cliente paga solo el resto. Quitar deshace un error hasta la entrega.',
+        text: 'Si un inquilino paga por sus visitantes, toca Cargar a un inquilino al recibir el vehículo o al cobrar, con o sin señal. El cliente paga solo el resto. Quitar deshace un error hasta la entrega.',
       },
       passes: {
         title: 'Vender un abono',
@@ -213,7 +213,7 @@ export const help = defineMessages({
       },
       takeJob: {
         title: 'Tomar una tarea libre',
-        text: 'Mientras estés disponible, toca Siguiente para el vehículo más urgente, o Tomar tarea en cualquiera de Esperan conductor. Pasa a ser tuyo cuando el servidor lo confirma.',
+        text: 'Mientras estés disponible, toca Tomar siguiente para el vehículo más urgente, o Tomar tarea en cualquiera de Esperan conductor. Pasa a ser tuyo cuando el servidor lo confirma.',
       },
       setUp: {
         title: 'Preparar una sede',

@@ -102,7 +102,7 @@ export const keys = defineMessages({
     question_one: 'Falta 1 llave',
     question_other: 'Faltan {{count, number}} llaves',
     warning: '{{keys}}. Un gerente lo revisará.',
-    report: 'Dar parte',
+    report: 'Avisar al gerente',
     lookAgain: 'Volver a mirar',
     done: 'Control de llaves terminado',
     review: {

@@ -117,7 +117,7 @@ export const receipt = defineMessages({
       dueHint: 'Hay {{due}} pendientes. Lo demás, hasta {{paid}}, reduce el cargo',
       paidHint: 'Hasta los {{paid}} que se pagaron',
       method: 'Forma de devolución',
-      methodHint: 'El efectivo sale de tu caja. Las demás, Keystand solo las registra',
+      methodHint: 'El efectivo sale de tu caja. Las otras formas solo se registran',
       by: { cash: 'Efectivo', qr: 'Transferencia', card: 'Tarjeta' },
       earlier: 'Ya se han reembolsado {{amount}}.',
       confirm: 'Autorizar reembolso',

@@ -39,7 +39,7 @@ export const security = defineMessages({
   },
   es: {
     devices: {
-      title: 'Dispositivos con sesión',
+      title: 'Sesiones abiertas',
       hint: 'Al cerrar su sesión, un dispositivo deja de funcionar al instante. Lo que no ha enviado se queda en él.',
       none: 'Ningún dispositivo tiene la sesión abierta.',
       unnamed: 'Dispositivo sin nombre',

@@ -49,7 +49,7 @@ export const settings = defineMessages({
     textSize: 'Tamaño del texto',
     textSizes: { normal: 'Normal', large: 'Grande', largest: 'Máximo' },
     reducedMotion: 'Reducir el movimiento',
-    reducedMotionHint: 'Quita fundidos y deslizamientos',
+    reducedMotionHint: 'Sin animaciones',
     account: 'Cuenta',
     switchOrganisation: 'Cambiar de organización',
     switchHint: 'Cierra la sesión y pide un código nuevo',

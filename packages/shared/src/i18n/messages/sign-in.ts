@@ -29,7 +29,7 @@ export const signIn = defineMessages({
     title: 'Iniciar sesión',
     tagline: 'Servicio de valet',
     email: 'Correo',
-    emailExample: 'nombre@empresa.com',
+    emailExample: 'tu@empresa.com',
     emailHint: 'Te enviaremos un código de un solo uso.',
     ended: 'Se cerró la sesión en este dispositivo.',
     forgotten:

@@ -104,7 +104,7 @@ export const tax = defineMessages({
     replaced: 'Recibo sustituido',
     others: 'Otros documentos',
     slip: 'Justificante de pago',
-    slipNote: 'No es una factura. El recibo numerado estará en el enlace del ticket.',
+    slipNote: 'No es una factura. El recibo numerado estará en el enlace del tique.',
     reference: 'Ref. de estancia',
     number: 'Número',
     date: 'Fecha',

@@ -250,8 +250,8 @@ export const vehicle = defineMessages({
     cannotCall: 'Este dispositivo no puede hacer llamadas',
     elsewhere: 'Este vehículo está en otra sede. Cambia a esa sede para atenderlo.',
     fee: {
-      tax: 'Impuesto ({{rate}} %)',
-      taxIncluded: 'Impuesto ({{rate}} %, incluido)',
+      tax: 'Impuesto ({{rate}}\u00a0%)',
+      taxIncluded: 'Impuesto ({{rate}}\u00a0%, incluido)',
       grace: 'Gratis durante {{time}}',
       method: 'Pago',
       waived: 'Condonado',
