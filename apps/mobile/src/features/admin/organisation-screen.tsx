@@ -1,5 +1,4 @@
 import {
-  currencies,
   languages,
   type Organisation,
   organisationEndpoints,
@@ -13,17 +12,12 @@ import { api } from '@/lib/api';
 import { useTranslation } from '@/lib/i18n';
 import { useProfile } from '@/lib/session';
 import { useRecordForm } from '@/lib/use-record-form';
+import { currencyOptions } from './names/options';
 import { EditorScreen } from './records/editor-screen';
 import { useFieldProps } from './records/use-field-props';
 
-const currencyOptions = currencies.map(({ code, name, countries }) => ({
-  value: code,
-  label: `${code} · ${name}`,
-  keywords: countries.join(' '),
-}));
-
 export function OrganisationScreen() {
-  const { t } = useTranslation();
+  const { t, language: shownIn } = useTranslation();
   const saved = useProfile().organisation;
   const languageName = (lng: string) => t('admin.organisation.languageName', { lng });
   const { form, save } = useRecordForm({
@@ -65,7 +59,7 @@ export function OrganisationScreen() {
         {...currency}
         label={t('admin.organisation.currency')}
         hint={t('errors.currency_fixed')}
-        options={currencyOptions}
+        options={currencyOptions(shownIn)}
       />
       {currency.value !== saved.currency && !currency.error && (
         <Notice kind="warning" message={t('admin.organisation.currencyWarning')} />

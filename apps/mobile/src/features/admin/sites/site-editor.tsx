@@ -3,31 +3,27 @@ import { Card } from '@/components/card';
 import { FormField } from '@/components/form-field';
 import { PickerField } from '@/components/picker-field';
 import { ToggleRow } from '@/components/toggle-row';
-import { api, ApiError } from '@/lib/api';
+import { api } from '@/lib/api';
 import { useTranslation } from '@/lib/i18n';
 import { useRecordForm } from '@/lib/use-record-form';
+import { timeZoneOptions } from '../names/options';
 import { EditorScreen, type WizardStep } from '../records/editor-screen';
 import { useFieldProps } from '../records/use-field-props';
-import { siteForm, siteValues, timeZoneOptions } from './site-form';
+import { siteForm, siteValues } from './site-form';
 import { SiteLinks } from './site-links';
 import { ZoneFields } from './zone-fields';
 
 export function SiteEditor({ site, step }: { site?: SiteWithServices; step?: WizardStep<Site> }) {
-  const { t } = useTranslation();
+  const { t, language } = useTranslation();
   const { form, save } = useRecordForm({
     schema: siteForm,
     record: site as Site | undefined,
     valuesOf: siteValues,
     create: (body) => api(siteEndpoints.create, { body }),
-    update: (body, { id }) => api(siteEndpoints.update, { params: { id }, body }).catch(blameZone),
+    update: (body, { id }) => api(siteEndpoints.update, { params: { id }, body }),
   });
   const timezone = useFieldProps(form.control, 'timezone');
   const active = useFieldProps(form.control, 'active');
-
-  function blameZone(error: unknown): never {
-    if (!(error instanceof ApiError) || error.code !== 'has_open_vehicles') throw error;
-    throw new ApiError(error.code, error.errors, t('admin.sites.zoneInUse'));
-  }
 
   return (
     <EditorScreen
@@ -45,7 +41,7 @@ export function SiteEditor({ site, step }: { site?: SiteWithServices; step?: Wiz
       }
     >
       <FormField control={form.control} name="name" label={t('admin.sites.name')} autoCapitalize="words" />
-      <PickerField {...timezone} label={t('admin.sites.timezone')} options={timeZoneOptions} />
+      <PickerField {...timezone} label={t('admin.sites.timezone')} options={timeZoneOptions(language)} />
       <ZoneFields form={form} />
       {site && (
         <>

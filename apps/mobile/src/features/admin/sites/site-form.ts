@@ -13,19 +13,9 @@ export const siteForm = siteInput.extend({
 });
 export type SiteForm = typeof siteForm;
 
-export const timeZoneOptions = [
-  ...timeZones.map(({ name, group, countryName, alternativeName, mainCities, abbreviation }) => ({
-    value: name,
-    label: name.replaceAll('_', ' '),
-    subtitle: `${countryName} · ${alternativeName}`,
-    keywords: [...mainCities, ...group, abbreviation].join(' '),
-  })),
-  { value: 'UTC', label: 'UTC' },
-].sort((a, b) => (a.label < b.label ? -1 : 1));
-
 /** A phone may know a zone by an older name, such as Asia/Calcutta. */
 const listedName = (zone: string) =>
-  timeZoneOptions.find(({ value }) => value === zone)?.value ??
+  ['UTC', ...timeZones.map(({ name }) => name)].find((name) => name === zone) ??
   timeZones.find(({ group }) => group.includes(zone))?.name ??
   '';
 

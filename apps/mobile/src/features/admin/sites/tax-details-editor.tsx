@@ -1,5 +1,4 @@
 import {
-  countryNames,
   financialYearStartOf,
   type Site,
   siteCountry,
@@ -13,17 +12,19 @@ import { api } from '@/lib/api';
 import { useTranslation } from '@/lib/i18n';
 import { useProfile } from '@/lib/session';
 import { useRecordForm } from '@/lib/use-record-form';
+import { countryOptions } from '../names/options';
 import { EditorScreen } from '../records/editor-screen';
 import { useFieldProps } from '../records/use-field-props';
-import { countryOptions, monthOptions, taxDetailsForm, taxDetailsValues } from './tax-details-form';
+import { monthOptions, taxDetailsForm, taxDetailsValues } from './tax-details-form';
 import { TaxPartFields } from './tax-part-fields';
 
 export function TaxDetailsEditor({ site }: { site: SiteWithServices }) {
-  const { t, locale } = useTranslation();
+  const { t, language, locale } = useTranslation();
   const { organisation } = useProfile();
   const months = monthOptions(locale);
   const monthName = (month: string | number | null) => months[Number(month) - 1]?.label;
-  const countryName = (code: string | null) => countryNames.get(code ?? '');
+  const countries = countryOptions(language);
+  const countryName = (code: string | null) => countries.find(({ value }) => value === code)?.label;
   const { form, save } = useRecordForm({
     schema: taxDetailsForm,
     record: site as Site,
@@ -48,7 +49,7 @@ export function TaxDetailsEditor({ site }: { site: SiteWithServices }) {
       <PickerField
         {...country}
         label={t('tax.site.country')}
-        options={countryOptions}
+        options={countries}
         placeholder={countryName(siteCountry(place))}
       />
       <FormField

@@ -1,4 +1,4 @@
-import { countryNames, line, type Site, taxDetailsInput, taxPartInput } from '@keystand/shared';
+import { line, type Site, taxDetailsInput, taxPartInput } from '@keystand/shared';
 import { z } from 'zod';
 import { typedPercent } from '../tariffs/tariff-form';
 
@@ -26,10 +26,6 @@ export const taxDetailsValues = (site: Site) => ({
   taxParts: site.taxParts.map(({ name, ratePct }) => ({ name, ratePct: String(ratePct) })),
   financialYearStart: site.financialYearStart?.toString() ?? null,
 });
-
-export const countryOptions = [...countryNames]
-  .map(([value, label]) => ({ value, label, keywords: value }))
-  .sort((a, b) => (a.label < b.label ? -1 : 1));
 
 export function monthOptions(locale: string) {
   const names = new Intl.DateTimeFormat(locale, { month: 'long' });
