@@ -103,6 +103,7 @@ test('a tenant is deleted once its cars have left, and comes back with no terms'
   expect((await remove()).body).toMatchObject({
     code: 'has_open_vehicles',
     errors: { tokens: vehicle.token },
+    message: expect.stringMatching(/^This tenant still pays for a vehicle/),
   });
   await dataOf(handOver(stand, vehicle));
   await dataOf(remove());

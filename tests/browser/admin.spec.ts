@@ -57,10 +57,10 @@ test('sites: zones are edited, refusals give their reason, and an idle site is d
   await entry(page, 'Tower A').click();
 
   await remove(page, 'Delete site');
-  await expect(page.getByRole('alert')).toContainText('in use by a vehicle that is still on site (token 12)');
+  await expect(page.getByRole('alert')).toContainText('a vehicle on site (token 12). Delete the site once');
   await button(page, 'Remove zone 1').click();
   await button(page, 'Save').click();
-  await expect(page.getByRole('alert')).toContainText('while a vehicle is parked in it (token 12)');
+  await expect(page.getByRole('alert')).toContainText('(token 12). Move its vehicles to another zone first');
   await button(page, 'Add zone').click();
   await fillIn(page, { 'Zone 2': 'b' });
   await button(page, 'Save').click();
@@ -219,4 +219,20 @@ test('a supervisor who opens an Admin address is sent Home', async ({ phoneOf, s
   await page.goto('/app/admin/users');
   await expect(button(page, 'New claim')).toBeVisible();
   await expect(page).toHaveURL(/\/app\/?$/);
+});
+
+test('in Spanish, currencies are listed in Spanish and found in either language, with no help from Intl', async ({ phoneOf, stand }) => {
+  const page = await phoneOf(stand.manager);
+  await page.addInitScript(() => Reflect.deleteProperty(Intl, 'DisplayNames'));
+  await page.goto('/app/settings');
+  await page.getByRole('radio', { name: 'Español' }).click();
+  await page.goto('/app/admin/organisation');
+  for (const [search, found] of [
+    ['espana', 'EUR · Euro'],
+    ['pound sterling', 'GBP · Libra esterlina'],
+    ['dolar canadiense', 'CAD · Dólar canadiense'],
+  ]) {
+    await pickBySearch(page, 'Moneda', search);
+    await expect(entry(page, 'Moneda:')).toContainText(found);
+  }
 });

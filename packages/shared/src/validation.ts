@@ -1,7 +1,7 @@
 import type { ParseKeys } from 'i18next';
 import type { z } from 'zod';
-import { type Failure, Refusal } from './errors';
-import type { Translate } from './i18n';
+import { type ErrorDetails, type Failure, Refusal } from './errors';
+import type { Catalogue, Translate } from './i18n';
 
 /** Names the message for a failed `refine` or a custom issue; it is translated when the input is parsed. */
 export const problem = (key: ParseKeys, values: Record<string, string | number> = {}) => ({
@@ -42,11 +42,25 @@ export function parseInput<S extends z.ZodType>(schema: S, input: unknown, t: Tr
 export const withoutBlanks = (query: object) =>
   Object.fromEntries(Object.entries(query).filter(([, value]) => value !== ''));
 
-/** A refusal in words, with the limit where an upload passed one. */
+/** What cannot be deleted while one of its vehicles is on site. */
+export type HeldRecord = keyof Catalogue['admin']['heldBy'];
+
+/** What stands in the way of a deletion, and what to do about it. */
+function obstacles({ record, count, tokens, services }: ErrorDetails, t: Translate) {
+  const vehicles = tokens && t('admin.vehiclesNamed', { count: Number(count), tokens });
+  return [
+    services && t('admin.usedBy', { services }),
+    record && t(`admin.heldBy.${record as HeldRecord}`, { vehicles }),
+  ].filter(Boolean);
+}
+
+/** A refusal in words, with the limit that an upload passed or what holds a deletion up. */
 export function refusalText({ code, errors }: Pick<Refusal, 'code' | 'errors'>, t: Translate): string {
   const { maxBytes, maxPixels, maxSide } = (code === 'too_large' && errors) || {};
   if (maxBytes) return t('invalid.fileTooLarge', { megabytes: Number(maxBytes) / 2 ** 20 });
   if (maxPixels) return t('invalid.pictureTooLarge', { megapixels: Number(maxPixels) / 1e6, maxSide });
+  if (errors && (code === 'has_open_vehicles' || code === 'tariff_in_use'))
+    return obstacles(errors, t).join('. ') || t(`errors.${code}`);
   return t(`errors.${code}`);
 }
 

@@ -66,7 +66,7 @@ export const updateService = (
 export const archiveService = (context: Context, user: Requester, id: string) =>
   adminWrite(context, user, { subject: 'service', verb: 'delete' }, async (manager) => {
     const { siteId } = await findService(manager, user, id);
-    await requireNoOpenVehicle(manager, { siteId, serviceId: id });
+    await requireNoOpenVehicle(manager, 'service', { siteId, serviceId: id });
     await manager.update(ServiceEntity, id, { archivedAt: context.clock.now() });
     return null;
   });

@@ -73,7 +73,7 @@ export const updateSite = (context: Context, user: Requester, id: string, edit: 
     const changes = mergeEdit(siteInput, before, edit);
     const after = { ...before, ...changes };
     const droppedZones = before.zones.filter((zone) => !after.zones.includes(zone));
-    await requireNoOpenVehicle(manager, { siteId: id, location: In(droppedZones) });
+    await requireNoOpenVehicle(manager, 'zone', { siteId: id, location: In(droppedZones) });
     requireKnownZones(after.zones, changes.capacities);
     const capacities = changes.capacities ?? carryCapacities(before, after.zones);
     await manager.save(SiteEntity, { id, ...changes, capacities });
@@ -84,7 +84,7 @@ export const updateSite = (context: Context, user: Requester, id: string, edit: 
 export const archiveSite = (context: Context, user: Requester, id: string) =>
   adminWrite(context, user, { subject: 'site', verb: 'delete' }, async (manager) => {
     await findSite(manager, user.orgId, id);
-    await requireNoOpenVehicle(manager, { siteId: id });
+    await requireNoOpenVehicle(manager, 'site', { siteId: id });
     const archivedAt = context.clock.now();
     await manager.update(SiteEntity, id, { archivedAt, active: false });
     await manager.update(ServiceEntity, { siteId: id, archivedAt: IsNull() }, { archivedAt });

@@ -84,7 +84,7 @@ export const archiveTariff = (context: Context, user: Requester, id: string) =>
     });
     const services = priced.map(({ site, name }) => `${site?.name} – ${name}`).sort();
     const named = services.length > 0 ? { services: services.join(', ') } : undefined;
-    await requireNoOpenVehicle(manager, { siteId: In(user.orgSiteIds), tariffId: id }, named);
+    await requireNoOpenVehicle(manager, 'tariff', { siteId: In(user.orgSiteIds), tariffId: id }, named);
     if (named) throw new Refusal('tariff_in_use', named);
     await manager.update(TariffEntity, id, { archivedAt: context.clock.now() });
     return null;

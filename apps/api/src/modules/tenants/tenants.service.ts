@@ -112,7 +112,7 @@ export const archiveTenant = (context: Context, user: Requester, id: string) =>
   tenantWrite(context, user, 'delete', async (manager) => {
     await findTenant(manager, user.orgId, id);
     const { open } = await readCommitments(manager, id, context.clock.now());
-    await requireNoOpenVehicle(manager, { id: In(open.map((stay) => stay.id)) });
+    await requireNoOpenVehicle(manager, 'tenant', { id: In(open.map((stay) => stay.id)) });
     if (await hasRunningPass(manager, id, context.clock.now())) throw new Refusal('tenant_has_passes');
     await manager.update(TenantEntity, id, closed(context));
     return null;

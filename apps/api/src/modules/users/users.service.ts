@@ -116,7 +116,8 @@ export async function updateUser(
 export const eraseUser = (context: Context, user: Requester, id: string) =>
   adminWrite(context, user, { subject: 'user', verb: 'delete' }, async (manager) => {
     await requireAnotherManager(manager, await findUser(manager, user.orgId, id));
-    await requireNoOpenVehicle(manager, { siteId: In(user.orgSiteIds), driverId: id });
+    const record = id === user.id ? 'account' : 'driver';
+    await requireNoOpenVehicle(manager, record, { siteId: In(user.orgSiteIds), driverId: id });
     await manager.update(UserEntity, id, {
       name: '',
       email: '',

@@ -1,4 +1,4 @@
-import { type ErrorDetails, Refusal, type Vehicle } from '@keystand/shared';
+import { type ErrorDetails, type HeldRecord, Refusal, type Vehicle } from '@keystand/shared';
 import { type EntityManager, type FindOptionsWhere, IsNull } from 'typeorm';
 import { VehicleEntity } from '../../database/entities/vehicles.entity';
 
@@ -17,6 +17,7 @@ export const findOpenVehicles = (manager: EntityManager, where: FindOptionsWhere
 /** Refuses, naming their tokens, while there are any. */
 export async function requireNoOpenVehicle(
   manager: EntityManager,
+  record: HeldRecord,
   where: FindOptionsWhere<Vehicle>,
   otherCauses?: ErrorDetails,
 ) {
@@ -24,6 +25,7 @@ export async function requireNoOpenVehicle(
   if (vehicles.length === 0) return;
   const tokens = vehicles.slice(0, TOKENS_NAMED).map(({ token }) => token);
   throw new Refusal('has_open_vehicles', {
+    record,
     count: vehicles.length,
     tokens: tokens.join(', '),
     ...otherCauses,

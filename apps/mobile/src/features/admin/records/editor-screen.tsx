@@ -6,7 +6,7 @@ import { ListRow } from '@/components/list-row';
 import { Notice } from '@/components/notice';
 import { Screen } from '@/components/screen';
 import { Text } from '@/components/text';
-import { ApiError, hasCode, useIsOnline } from '@/lib/api';
+import { hasCode, useIsOnline } from '@/lib/api';
 import { confirm } from '@/lib/confirm';
 import { showRefusal } from '@/lib/form';
 import { haptics } from '@/lib/haptics';
@@ -61,15 +61,8 @@ export function EditorScreen<Input extends FieldValues, Output, Saved>({
   const leave = useLeaveGuard(isDirty);
   const { root: refusal, ...fieldErrors } = errors;
 
-  function reasonFor({ code, message: reason, errors: { tokens, count, services } = {} }: ApiError) {
-    if (services) return t('admin.usedBy', { reason: t('errors.tariff_in_use'), services });
-    if (tokens) return t('admin.inUse', { reason, tokens, count: Number(count) });
-    return code === 'not_found' && t('admin.partGone');
-  }
-
   function explain(error: unknown) {
-    const message = error instanceof ApiError && reasonFor(error);
-    if (message) form.setError('root', { message });
+    if (hasCode(error, 'not_found')) form.setError('root', { message: t('admin.partGone') });
     else showRefusal(form, error, fieldByCode);
   }
 
