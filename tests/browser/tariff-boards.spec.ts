@@ -49,6 +49,12 @@ test('a board of steps with an event night is typed in, previewed, saved and cha
   await button(page, 'Add prices for certain times').click();
   const event = group(page, 'Other prices 1');
   await event.getByRole('switch', { name: 'Only on certain dates' }).click();
+  await event.getByLabel('First day').fill('2031-12-01');
+  await event.getByLabel('Last day').fill('2031-12-31');
+  await event.getByLabel('First day').fill('2032-12-31');
+  await expect(event.getByLabel('Last day')).toHaveValue('2032-12-31');
+  await event.getByLabel('First day').fill('2031-12-30');
+  await expect(event.getByLabel('Last day')).toHaveValue('2031-12-31');
   await event.getByLabel('First day').fill('2031-12-31');
   await fillIn(event, { 'Arriving from': '6 pm', 'Arriving before': '2', 'Flat price': '99' });
   await expect(group(page, 'Dec 31, 2031 · 18:00–02:00')).toContainText('₹99.00');

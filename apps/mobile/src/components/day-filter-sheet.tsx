@@ -1,5 +1,4 @@
-import { earliest, latest } from '@keystand/shared';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { useTranslation } from '@/lib/i18n';
 import { makeStyles } from '@/theme';
@@ -22,6 +21,21 @@ interface DayFilterSheetProps {
 export function DayFilterSheet({ days, onChange, onClear, onClose, children }: DayFilterSheetProps) {
   const { t } = useTranslation();
   const styles = usePairStyles();
+  // A date that is being typed passes through other days, so a span that runs backwards waits here.
+  const [backwards, setBackwards] = useState<Days>();
+  const { from, to } = backwards ?? days;
+
+  function set(span: Days) {
+    const isBackwards = span.from && span.to && span.from > span.to;
+    setBackwards(isBackwards ? span : undefined);
+    if (!isBackwards) onChange(span);
+  }
+
+  function clear() {
+    setBackwards(undefined);
+    onClear();
+  }
+
   return (
     <Sheet
       open
@@ -29,22 +43,23 @@ export function DayFilterSheet({ days, onChange, onClear, onClose, children }: D
       onClose={onClose}
       footer={
         <View style={styles.row}>
-          <Button variant="secondary" label={t('common.clear')} onPress={onClear} />
-          <Button label={t('history.showResults')} onPress={onClose} style={styles.half} />
+          <Button variant="secondary" label={t('common.clear')} onPress={clear} />
+          <Button label={t('history.showResults')} disabled={!!backwards} onPress={onClose} style={styles.half} />
         </View>
       }
     >
       <View style={styles.row}>
         <DateField
           label={t('history.from')}
-          value={days.from}
-          onChange={(from) => onChange({ from, to: days.to && latest(from, days.to) })}
+          value={from}
+          onChange={(day) => set({ from: day, to })}
           style={styles.half}
         />
         <DateField
           label={t('history.to')}
-          value={days.to}
-          onChange={(to) => onChange({ to, from: days.from && earliest(days.from, to) })}
+          value={to}
+          error={backwards && t('invalid.dayOrder')}
+          onChange={(day) => set({ from, to: day })}
           style={styles.half}
         />
       </View>

@@ -30,6 +30,7 @@ import { haptics } from '@/lib/haptics';
 import { useTranslation } from '@/lib/i18n';
 import { refreshSites, useSite, useUser } from '@/lib/session';
 import { toast } from '@/lib/toast';
+import { useDaySpan } from '@/lib/use-day-span';
 import { useFormat } from '@/lib/use-format';
 import { useLeaveGuard } from '@/lib/use-leave-guard';
 import { HolderFields } from './holder-fields';
@@ -50,6 +51,7 @@ export function PassEditor({ price, renewed }: { price: PassPrice; renewed?: Pas
   const leave = useLeaveGuard(isDirty);
   const firstDay = useFieldProps(control, 'firstDay');
   const lastDay = useFieldProps(control, 'lastDay');
+  const startOn = useDaySpan(firstDay, lastDay, usualLastDay);
   const tenant = useFieldProps(control, 'payer.tenantId');
   const [method, typedPrice] = useWatch({ control, name: ['payer.method', 'monthlyMinor'] });
 
@@ -66,12 +68,6 @@ export function PassEditor({ price, renewed }: { price: PassPrice; renewed?: Pas
     (!isOnline && t('passes.offline')) ||
     (!isManager && passNeedsManager(days, today) && t('errors.pass_needs_manager')) ||
     null;
-
-  function startOn(first: string) {
-    if (days.lastDay < first || days.lastDay === usualLastDay(days.firstDay))
-      lastDay.onChange(usualLastDay(first));
-    firstDay.onChange(first);
-  }
 
   async function issue({ holder: { by, ...holder }, payer }: CompletePass) {
     const wanted = { ...holder, ...days, tenantId: payer.method === 'tenant' ? payer.tenantId : null };

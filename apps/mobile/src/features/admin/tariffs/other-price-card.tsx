@@ -10,6 +10,7 @@ import { Text } from '@/components/text';
 import { ToggleRow } from '@/components/toggle-row';
 import { serverNow } from '@/lib/api';
 import { useTranslation } from '@/lib/i18n';
+import { useDaySpan } from '@/lib/use-day-span';
 import { useFormat } from '@/lib/use-format';
 import { makeStyles } from '@/theme';
 import { FieldGrid } from '../records/field-grid';
@@ -29,12 +30,7 @@ function ArrivalFields({ control, path }: OtherPriceProps) {
   const days = useFieldProps(control, `${path}weekdays`);
   const firstDay = useFieldProps(control, `${path}firstDay`);
   const lastDay = useFieldProps(control, `${path}lastDay`);
-
-  function startOn(day: string) {
-    const isOneDay = !day || lastDay.value === firstDay.value || lastDay.value < day;
-    firstDay.onChange(day);
-    if (isOneDay) lastDay.onChange(day);
-  }
+  const startOn = useDaySpan(firstDay, lastDay, (day) => day);
 
   return (
     <>
