@@ -11,7 +11,8 @@ const OUT = 'apps/mobile/src/features/admin/names';
 const folder = mkdtempSync(join(tmpdir(), 'cldr-'));
 execSync('npm install --prefix . --no-audit cldr-core@48.2.0 cldr-dates-full@48.2.0', { cwd: folder });
 const read = (file: string) => readFileSync(join(folder, 'node_modules', file), 'utf8');
-const { zone: cities } = JSON.parse(read('cldr-dates-full/main/es/timeZoneNames.json')).main.es.dates.timeZoneNames;
+const { zone: cities } = JSON.parse(read('cldr-dates-full/main/es/timeZoneNames.json')).main.es.dates
+  .timeZoneNames;
 const tender: Record<string, Record<string, { _to?: string }>[]> = JSON.parse(
   read('cldr-core/supplemental/currencyData.json'),
 ).supplemental.currencyData.region;
@@ -52,7 +53,9 @@ function timeZone(name: string) {
 }
 
 const names = {
-  countries: Object.fromEntries([...countryNames.keys()].sort().map((code) => [code, nameOf('region', code)])),
+  countries: Object.fromEntries(
+    [...countryNames.keys()].sort().map((code) => [code, nameOf('region', code)]),
+  ),
   currencies: Object.fromEntries(currencies.map(({ code, name }) => [code, currency(code, name)])),
   timeZones: Object.fromEntries(timeZones.map(({ name }) => [name, timeZone(name)])),
 };

@@ -126,12 +126,16 @@ describe('deleting an account', () => {
     const fetching = await dataOf(stand.move(requested, 'release_requested', { driverId: driver.id }));
     expect((await driver.delete('/users/me')).body).toMatchObject({
       code: 'has_open_vehicles',
-      message: expect.stringMatching(/^You are the driver of a vehicle on site \(token 12\)\. Finish your jobs/),
+      message: expect.stringMatching(
+        /^You are the driver of a vehicle on site \(token 12\)\. Finish your jobs/,
+      ),
     });
     const { vehicle } = await dataOf(stand.payCash(fetching));
     expect((await manager.delete(`/users/${driver.id}`)).body).toMatchObject({
       errors: { record: 'driver', count: 1, tokens: '12' },
-      message: expect.stringMatching(/^This person is the driver of .*token 12.* Give their jobs to another driver/),
+      message: expect.stringMatching(
+        /^This person is the driver of .*token 12.* Give their jobs to another driver/,
+      ),
     });
 
     await dataOf(

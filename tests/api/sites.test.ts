@@ -63,18 +63,21 @@ test.each([
   ['site', () => manager.delete(`/sites/${stand.site.id}`)],
   ['service', () => manager.delete(`/services/${stand.service.id}`)],
   ['zone', () => manager.patch(`/sites/${stand.site.id}`, { zones: ['B'] })],
-])('a %s with an open vehicle cannot be deleted; afterwards History keeps the stay', async (record, remove) => {
-  const vehicle = await stand.vehicleIn('release_requested', { token: '12', minutesAgo: 40 });
-  expect((await remove()).body).toMatchObject({
-    code: 'has_open_vehicles',
-    errors: { record, count: 1, tokens: '12' },
-    message: expect.stringMatching(new RegExp(`token 12.*${record === 'service' ? 'Delete it' : record}`)),
-  });
-  await dataOf(stand.payCash(await stand.arrive(vehicle)));
-  await dataOf(remove());
-  const history = await dataOf(manager.get('/vehicles/history', { siteId: stand.site.id }));
-  expect(history.items).toMatchObject([{ id: vehicle.id, location: 'A', totalMinor: 550 }]);
-});
+])(
+  'a %s with an open vehicle cannot be deleted; afterwards History keeps the stay',
+  async (record, remove) => {
+    const vehicle = await stand.vehicleIn('release_requested', { token: '12', minutesAgo: 40 });
+    expect((await remove()).body).toMatchObject({
+      code: 'has_open_vehicles',
+      errors: { record, count: 1, tokens: '12' },
+      message: expect.stringMatching(new RegExp(`token 12.*${record === 'service' ? 'Delete it' : record}`)),
+    });
+    await dataOf(stand.payCash(await stand.arrive(vehicle)));
+    await dataOf(remove());
+    const history = await dataOf(manager.get('/vehicles/history', { siteId: stand.site.id }));
+    expect(history.items).toMatchObject([{ id: vehicle.id, location: 'A', totalMinor: 550 }]);
+  },
+);
 
 test('an empty zone can go while another is in use', async () => {
   await stand.vehicleIn('parked');

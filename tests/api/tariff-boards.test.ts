@@ -94,7 +94,9 @@ test('refusing to delete a tariff names its service while a car is on site too',
   await stand.vehicleIn('claimed', { token: '12' });
   const { body } = await stand.manager.delete(`/tariffs/${stand.tariff.id}`);
   expect(body.errors).toEqual({ record: 'tariff', count: 1, tokens: '12', services: 'Tower A – Valet' });
-  expect(body.message).toMatch(/Tower A – Valet\. Give each another tariff first\. This tariff still prices a vehicle/);
+  expect(body.message).toMatch(
+    /Tower A – Valet\. Give each another tariff first\. This tariff still prices a vehicle/,
+  );
 });
 
 describe('changing the currency', () => {

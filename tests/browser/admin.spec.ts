@@ -221,7 +221,10 @@ test('a supervisor who opens an Admin address is sent Home', async ({ phoneOf, s
   await expect(page).toHaveURL(/\/app\/?$/);
 });
 
-test('in Spanish, currencies are listed in Spanish and found in either language, with no help from Intl', async ({ phoneOf, stand }) => {
+test('in Spanish, currencies are listed in Spanish and found in either language, with no help from Intl', async ({
+  phoneOf,
+  stand,
+}) => {
   const page = await phoneOf(stand.manager);
   await page.addInitScript(() => Reflect.deleteProperty(Intl, 'DisplayNames'));
   await page.goto('/app/settings');

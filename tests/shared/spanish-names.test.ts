@@ -1,5 +1,9 @@
 import { countryNames, currencies, timeZones } from '@keystand/shared';
-import { countryOptions, currencyOptions, timeZoneOptions } from '../../apps/mobile/src/features/admin/names/options';
+import {
+  countryOptions,
+  currencyOptions,
+  timeZoneOptions,
+} from '../../apps/mobile/src/features/admin/names/options';
 import spanish from '../../apps/mobile/src/features/admin/names/spanish.json';
 
 test('every country, currency and time zone has a Spanish entry; if not, run dev/write-spanish-names.ts', () => {
@@ -21,5 +25,9 @@ test.each([
 
 test('an accent does not move a name down the list', () => {
   const labels = countryOptions('es').map(({ label }) => label);
-  expect(labels.filter((label) => ['Bélgica', 'Belice', 'Brasil'].includes(label))).toEqual(['Bélgica', 'Belice', 'Brasil']);
+  expect(labels.filter((label) => ['Bélgica', 'Belice', 'Brasil'].includes(label))).toEqual([
+    'Bélgica',
+    'Belice',
+    'Brasil',
+  ]);
 });

@@ -44,7 +44,12 @@ export function DayFilterSheet({ days, onChange, onClear, onClose, children }: D
       footer={
         <View style={styles.row}>
           <Button variant="secondary" label={t('common.clear')} onPress={clear} />
-          <Button label={t('history.showResults')} disabled={!!backwards} onPress={onClose} style={styles.half} />
+          <Button
+            label={t('history.showResults')}
+            disabled={!!backwards}
+            onPress={onClose}
+            style={styles.half}
+          />
         </View>
       }
     >

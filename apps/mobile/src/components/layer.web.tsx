@@ -1,6 +1,7 @@
 import { FocusScope } from '@radix-ui/react-focus-scope';
 import { useEffect, useEffectEvent, useRef, useState, type CSSProperties } from 'react';
 import { createPortal } from 'react-dom';
+import { focusScreen } from './browser-focus';
 import { useLayerStack } from './layer-stack';
 import type { LayerHostProps, LayerProps } from './layer.types';
 
@@ -26,6 +27,7 @@ export function Layer({ label, onClose, children }: LayerProps) {
     event.preventDefault();
     // A field that took the focus as the layer closed keeps it.
     if (document.activeElement === document.body) opener?.focus({ preventScroll: true });
+    if (document.activeElement === document.body) focusScreen();
   }
 
   return createPortal(

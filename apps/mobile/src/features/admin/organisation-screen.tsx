@@ -1,9 +1,4 @@
-import {
-  languages,
-  type Organisation,
-  organisationEndpoints,
-  organisationInput,
-} from '@keystand/shared';
+import { languages, type Organisation, organisationEndpoints, organisationInput } from '@keystand/shared';
 import { Choices } from '@/components/choices';
 import { FormField } from '@/components/form-field';
 import { Notice } from '@/components/notice';

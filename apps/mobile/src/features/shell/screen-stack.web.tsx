@@ -3,7 +3,8 @@ import {
   unstable_createStandardRouterNavigator as createNavigator,
   type NavigatorContentProps,
 } from 'expo-router';
-import type { CSSProperties } from 'react';
+import type { CSSProperties, ReactNode } from 'react';
+import { useScreenFocus } from '@/components/browser-focus';
 
 const topScreen: CSSProperties = {
   position: 'absolute',
@@ -12,18 +13,25 @@ const topScreen: CSSProperties = {
   display: 'flex',
   flexDirection: 'column',
   contain: 'strict',
+  outline: 'none',
 };
 const coveredScreen: CSSProperties = { ...topScreen, zIndex: 0, contentVisibility: 'hidden' };
 
+function StackedScreen({ covered, children }: { covered: boolean; children: ReactNode }) {
+  const ref = useScreenFocus(!covered);
+  return (
+    <div ref={ref} tabIndex={-1} aria-hidden={covered} style={covered ? coveredScreen : topScreen}>
+      {children}
+    </div>
+  );
+}
+
 function StackedScreens({ state, descriptors }: NavigatorContentProps<object>) {
-  return state.routes.map(({ key }, index) => {
-    const covered = index !== state.index;
-    return (
-      <div key={key} aria-hidden={covered} style={covered ? coveredScreen : topScreen}>
-        {descriptors[key]?.render()}
-      </div>
-    );
-  });
+  return state.routes.map(({ key }, index) => (
+    <StackedScreen key={key} covered={index !== state.index}>
+      {descriptors[key]?.render()}
+    </StackedScreen>
+  ));
 }
 
 /**

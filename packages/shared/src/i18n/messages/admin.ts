@@ -16,8 +16,10 @@ export const admin = defineMessages({
       service: 'This service still has {{vehicles}}. Delete it once its vehicles have left',
       tariff: 'This tariff still prices {{vehicles}}. Delete it once its vehicles have left',
       tenant: 'This tenant still pays for {{vehicles}}. Delete it once its vehicles have left',
-      driver: 'This person is the driver of {{vehicles}}. Give their jobs to another driver, and wait until the cars that they parked are called for. To end their access now, take away their sites',
-      account: 'You are the driver of {{vehicles}}. Finish your jobs or ask the desk to reassign them, and wait until the cars that you parked are called for',
+      driver:
+        'This person is the driver of {{vehicles}}. Give their jobs to another driver, and wait until the cars that they parked are called for. To end their access now, take away their sites',
+      account:
+        'You are the driver of {{vehicles}}. Finish your jobs or ask the desk to reassign them, and wait until the cars that you parked are called for',
     },
     usedBy: 'A service still uses this tariff: {{services}}. Give each another tariff first',
     replaceQuestion: 'Replace the other change with yours?',
@@ -260,8 +262,10 @@ export const admin = defineMessages({
       service: 'Este servicio tiene {{vehicles}}. Elimínalo cuando hayan salido sus vehículos',
       tariff: 'Esta tarifa se aplica a {{vehicles}}. Elimínala cuando hayan salido sus vehículos',
       tenant: 'Este inquilino paga por {{vehicles}}. Elimínalo cuando hayan salido sus vehículos',
-      driver: 'Esta persona tiene a su cargo {{vehicles}}. Pasa sus tareas a otro conductor y espera a que pidan los vehículos que estacionó. Para quitarle el acceso ya, retírale sus sedes',
-      account: 'Tienes a tu cargo {{vehicles}}. Termina tus tareas o pide que las reasignen, y espera a que pidan los vehículos que estacionaste',
+      driver:
+        'Esta persona tiene a su cargo {{vehicles}}. Pasa sus tareas a otro conductor y espera a que pidan los vehículos que estacionó. Para quitarle el acceso ya, retírale sus sedes',
+      account:
+        'Tienes a tu cargo {{vehicles}}. Termina tus tareas o pide que las reasignen, y espera a que pidan los vehículos que estacionaste',
     },
     usedBy: 'Un servicio aún usa esta tarifa: {{services}}. Asigna antes otra tarifa a cada uno',
     replaceQuestion: '¿Sustituir el otro cambio por el tuyo?',
