@@ -130,7 +130,8 @@ export function createDelivery({ api, journal, waiters, board, photos, user, new
     const finish = (change: QueueChange, answer: ApiError | 'pending', isTold: boolean) => {
       void journal.applyAnswer(change);
       chain.forEach(({ key }) => waiters.answer(key, answer));
-      if (isTold) onRefused(error);
+      // Whoever moved a car that had changed meanwhile hears the same, whichever rule refused them.
+      if (isTold) onRefused(tellsWhereabouts(entry) && lostRace ? new ApiError('stale_version') : error);
     };
 
     // A user who is still looking sees their wish undone. One that lost a race has shown as done, and is kept below.
