@@ -69,7 +69,7 @@ test('a second car and a smaller float warn the desk, and reach Review beside a 
   await moreAction(page, 'Correct details');
   await page.getByRole('radio', { name: 'Employee' }).click();
   await fieldOf(page, 'Employee id').fill('e-7');
-  await expect(page.getByText('Ines Roy already has a car here')).toBeInViewport();
+  await expect(page.getByText('Ines Roy already has a car here')).toBeInViewport({ ratio: 1 });
 
   await page.goto('/app/cash-up');
   await button(page, 'Count drawer').click();

@@ -79,10 +79,11 @@ test('the last manager can delete their account only after appointing another', 
   phoneOf,
   stand,
 }) => {
-  const page = await openSettings(phoneOf(stand.manager));
+  const page = await openSettings(phoneOf(stand.manager, { viewport: { width: 320, height: 568 } }));
   await button(page, 'Delete account').click();
   await button(page, 'Delete my account').click();
   await expect(page.getByRole('alert')).toContainText('Appoint another manager first');
+  await expect(page.getByRole('alert')).toBeInViewport({ ratio: 1 });
 
   const successor = await stand.addPerson('manager', 'Ines Duarte');
   await button(page, 'Delete my account').click();

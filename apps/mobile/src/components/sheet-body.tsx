@@ -1,20 +1,26 @@
 import { useRef, type ReactNode } from 'react';
-import { ScrollView, TextInput, View, type LayoutChangeEvent } from 'react-native';
-import { KeyboardController } from 'react-native-keyboard-controller';
+import { ScrollView, View } from 'react-native';
 import { useTheme } from '@/theme';
+import { focusedInput } from './focused-input';
 import { keyboardScrollable } from './keyboard-scrollable';
 
-/** The part of a sheet that scrolls. When the keyboard shrinks it, it keeps the focused field in view. */
+/** Room for a field's label above it, and for a warning or an error below. */
+const ABOVE = 36;
+const BELOW = 140;
+
+/** The part of a sheet that scrolls. When it shrinks or its content grows, the focused field stays in view. */
 export function SheetBody({ children }: { children: ReactNode }) {
   const { space } = useTheme();
   const scroller = useRef<ScrollView>(null);
   const content = useRef<View>(null);
+  const shown = useRef({ top: 0, height: 0 });
 
-  function revealFocus({ nativeEvent: { layout } }: LayoutChangeEvent) {
-    if (!KeyboardController.isVisible() || !content.current) return;
-    TextInput.State.currentlyFocusedInput()?.measureLayout(content.current, (_left, top, _width, height) =>
-      scroller.current?.scrollTo({ y: Math.max(0, top + height + space.lg - layout.height) }),
-    );
+  function revealFocus() {
+    if (!content.current) return;
+    focusedInput()?.measureLayout(content.current, (_left, top, _width, height) => {
+      const y = Math.min(top - ABOVE, top + height + BELOW - shown.current.height);
+      if (y > shown.current.top) scroller.current?.scrollTo({ y, animated: false });
+    });
   }
 
   return (
@@ -22,7 +28,13 @@ export function SheetBody({ children }: { children: ReactNode }) {
       {...keyboardScrollable}
       ref={scroller}
       keyboardShouldPersistTaps="handled"
-      onLayout={revealFocus}
+      scrollEventThrottle={16}
+      onScroll={({ nativeEvent }) => (shown.current.top = nativeEvent.contentOffset.y)}
+      onLayout={({ nativeEvent }) => {
+        shown.current.height = nativeEvent.layout.height;
+        revealFocus();
+      }}
+      onContentSizeChange={revealFocus}
     >
       <View
         ref={content}

@@ -2,7 +2,6 @@ import { token } from '@keystand/shared';
 import { z } from 'zod';
 import { Button } from '@/components/button';
 import { FormField } from '@/components/form-field';
-import { Notice } from '@/components/notice';
 import { Sheet } from '@/components/sheet';
 import { useBoard } from '@/lib/board';
 import { showRefusal, useZodForm } from '@/lib/form';
@@ -39,6 +38,7 @@ export function TokenSheet({ refused, title, onClose }: TokenSheetProps) {
       title={title}
       onClose={onClose}
       dirty={isDirty}
+      error={errors.root?.message}
       footer={<Button label={t('common.save')} busy={isSubmitting} onPress={save} />}
     >
       <FormField
@@ -50,7 +50,6 @@ export function TokenSheet({ refused, title, onClose }: TokenSheetProps) {
         autoCorrect={false}
         onSubmitEditing={save}
       />
-      <Notice kind="error" message={errors.root?.message} />
     </Sheet>
   );
 }

@@ -108,17 +108,15 @@ export function CountSheet({ holder, open, onClose }: CountSheetProps) {
       title={isOwn ? t('cashUp.yourDrawer') : t('cashUp.drawerOf', { name: nameOrDeleted(userName, t) })}
       dirty={isDirty}
       onClose={onClose}
+      error={errors.root?.message}
       footer={
-        <>
-          <Notice kind="error" message={errors.root?.message} />
-          <Button
-            label={t('cashUp.close')}
-            icon="lock-closed-outline"
-            busy={isSubmitting}
-            disabled={unsent > 0}
-            onPress={close}
-          />
-        </>
+        <Button
+          label={t('cashUp.close')}
+          icon="lock-closed-outline"
+          busy={isSubmitting}
+          disabled={unsent > 0}
+          onPress={close}
+        />
       }
     >
       {wasClosed && (

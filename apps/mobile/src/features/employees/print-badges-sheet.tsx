@@ -2,7 +2,6 @@ import { employeeEndpoints, type EmployeeSearch } from '@keystand/shared';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { Button } from '@/components/button';
-import { Notice } from '@/components/notice';
 import { Sheet } from '@/components/sheet';
 import { Text } from '@/components/text';
 import { api, errorText } from '@/lib/api';
@@ -50,6 +49,7 @@ export function PrintBadgesSheet({ filter, total, onClose }: PrintBadgesSheetPro
       open
       title={t('admin.badges.printAll')}
       onClose={onClose}
+      error={printing.error && errorText(printing.error)}
       footer={runs.map((run) => (
         <Button
           key={run.first}
@@ -63,7 +63,6 @@ export function PrintBadgesSheet({ filter, total, onClose }: PrintBadgesSheetPro
       ))}
     >
       <Text colour="muted">{t('admin.badges.printHint')}</Text>
-      <Notice kind="error" message={printing.error && errorText(printing.error)} />
     </Sheet>
   );
 }

@@ -2,7 +2,6 @@ import { isOnBoard, isRecent, type Vehicle, vehicleEndpoints } from '@keystand/s
 import { useState } from 'react';
 import { Button } from '@/components/button';
 import { FormField } from '@/components/form-field';
-import { Notice } from '@/components/notice';
 import { Sheet } from '@/components/sheet';
 import { serverNow } from '@/lib/api';
 import { showRefusal, useZodForm } from '@/lib/form';
@@ -52,6 +51,7 @@ function ComplaintSheet({ vehicle, onClose }: { vehicle: Vehicle; onClose: () =>
       title={t('evidence.complaint.title')}
       onClose={onClose}
       dirty={isDirty}
+      error={errors.root?.message}
       footer={<Button label={t('common.save')} busy={isSubmitting} onPress={save} />}
     >
       <FormField
@@ -62,7 +62,6 @@ function ComplaintSheet({ vehicle, onClose }: { vehicle: Vehicle; onClose: () =>
         label={t('evidence.complaint.note')}
         hint={t('evidence.complaint.hint')}
       />
-      <Notice kind="error" message={errors.root?.message} />
     </Sheet>
   );
 }

@@ -2,7 +2,6 @@ import { privateLinkEndpoints, type PrivateLinkKind } from '@keystand/shared';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { View } from 'react-native';
 import { Button } from '@/components/button';
-import { Notice } from '@/components/notice';
 import { QrCode } from '@/components/qr-code';
 import { QueryView } from '@/components/query-view';
 import { Sheet } from '@/components/sheet';
@@ -70,11 +69,16 @@ export function PrivateLinkSheet({
   );
 
   return (
-    <Sheet open={open} onClose={onClose} title={t(`privateLinks.${kind}.title`)} footer={footer}>
+    <Sheet
+      open={open}
+      onClose={onClose}
+      title={t(`privateLinks.${kind}.title`)}
+      error={change.error && errorText(change.error)}
+      footer={footer}
+    >
       <Text variant="secondary" colour="muted">
         {t(`privateLinks.${kind}.hint`, { name })}
       </Text>
-      {change.error && <Notice kind="error" message={errorText(change.error)} />}
       <QueryView query={query}>
         {() =>
           link && (

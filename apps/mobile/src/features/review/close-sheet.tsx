@@ -78,11 +78,11 @@ export function CloseSheet({ items, onSaved, onClose }: CloseSheetProps) {
       title={only ? t(`review.kind.${only.kind}`) : t('review.items', { count: items.length })}
       dirty={isDirty}
       onClose={onClose}
+      error={errors.root?.message}
       footer={
         <Button label={t('review.closeWithNote')} icon="checkmark" busy={isSubmitting} onPress={save} />
       }
     >
-      <Notice kind="error" message={errors.root?.message} />
       {only ? <OneItem item={only} /> : <SeveralItems items={items} />}
       {items.some(({ own }) => own) && <Notice message={t('review.willBeOwn')} />}
       <FormField

@@ -4,7 +4,6 @@ import { View } from 'react-native';
 import { Button } from '@/components/button';
 import { IconButton } from '@/components/icon-button';
 import { ListRow } from '@/components/list-row';
-import { Notice } from '@/components/notice';
 import { QueryView } from '@/components/query-view';
 import { Sheet } from '@/components/sheet';
 import { Text } from '@/components/text';
@@ -69,6 +68,7 @@ export function DevicesSheet({ userId: id, onClose }: { userId: string; onClose:
       open
       title={t('security.devices.title')}
       onClose={onClose}
+      error={ending.error && errorText(ending.error)}
       footer={
         others.length > 0 && (
           <Button
@@ -84,7 +84,6 @@ export function DevicesSheet({ userId: id, onClose }: { userId: string; onClose:
         {t(query.data?.length === 0 ? 'security.devices.none' : 'security.devices.hint')}
       </Text>
       <QueryView query={query}>{(devices) => <View>{devices.map(rowOf)}</View>}</QueryView>
-      <Notice kind="error" message={ending.error && errorText(ending.error)} />
     </Sheet>
   );
 }

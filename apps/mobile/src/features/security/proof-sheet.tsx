@@ -1,7 +1,6 @@
 import type { Proof } from '@keystand/shared';
 import { z } from 'zod';
 import { Button } from '@/components/button';
-import { Notice } from '@/components/notice';
 import { Sheet } from '@/components/sheet';
 import { Text } from '@/components/text';
 import { showRefusal, useZodForm } from '@/lib/form';
@@ -36,9 +35,9 @@ export function ProofSheet({ title, hint, confirmLabel, send, onClose }: ProofSh
       open
       title={title}
       onClose={onClose}
+      error={errors.root?.message}
       footer={<Button label={confirmLabel} busy={isSubmitting} onPress={submit} />}
     >
-      <Notice kind="error" message={errors.root?.message} />
       <Text variant="secondary">
         {hint} {t('security.proof.allAreTold')}
       </Text>

@@ -32,6 +32,7 @@ export function DeleteAccountSheet({ onClose }: { onClose: () => void }) {
       open
       title={t('settings.deleteAccount')}
       onClose={onClose}
+      error={deletion.error && errorText(deletion.error)}
       footer={
         <>
           {unsent > 0 ? (
@@ -48,7 +49,6 @@ export function DeleteAccountSheet({ onClose }: { onClose: () => void }) {
         </>
       }
     >
-      <Text colour="muted">{t('settings.deleteHint')}</Text>
       {unsent > 0 && (
         <Notice
           kind="warning"
@@ -56,7 +56,7 @@ export function DeleteAccountSheet({ onClose }: { onClose: () => void }) {
           message={t('settings.sendFirst')}
         />
       )}
-      <Notice kind="error" message={deletion.error && errorText(deletion.error)} />
+      <Text colour="muted">{t('settings.deleteHint')}</Text>
     </Sheet>
   );
 }

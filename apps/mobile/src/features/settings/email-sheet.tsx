@@ -4,7 +4,6 @@ import { useFormState } from 'react-hook-form';
 import { z } from 'zod';
 import { Button } from '@/components/button';
 import { FormField } from '@/components/form-field';
-import { Notice } from '@/components/notice';
 import { Sheet } from '@/components/sheet';
 import { ProofField, proofRefusals, typedProof } from '@/features/security/proof-field';
 import { api } from '@/lib/api';
@@ -54,6 +53,7 @@ export function EmailSheet({ onClose }: { onClose: () => void }) {
       dirty={addressState.isDirty}
       title={t('security.email.change')}
       onClose={onClose}
+      error={errors.root?.message}
       footer={
         <Button
           label={t(sentTo ? 'common.save' : 'common.continue')}
@@ -90,7 +90,6 @@ export function EmailSheet({ onClose }: { onClose: () => void }) {
           <Button compact variant="quiet" label={t('security.email.other')} onPress={() => setSentTo('')} />
         </>
       )}
-      <Notice kind="error" message={errors.root?.message} />
     </Sheet>
   );
 }

@@ -82,6 +82,7 @@ function ReversalSheet({ statementId, payment, onClose }: ReversalSheetProps) {
       title={t('statements.reverse.title')}
       onClose={onClose}
       dirty={isDirty}
+      error={errors.root?.message}
       footer={
         <Button
           variant="danger"
@@ -93,7 +94,6 @@ function ReversalSheet({ statementId, payment, onClose }: ReversalSheetProps) {
     >
       <Notice message={t('statements.reverse.hint', { amount: money(Math.abs(payment.amountMinor)) })} />
       <FormField multiline control={form.control} name="note" label={t('review.note')} />
-      <Notice kind="error" message={errors.root?.message} />
     </Sheet>
   );
 }

@@ -80,12 +80,8 @@ export function PaymentSheet({ issued, payBack, timezone, onClose }: PaymentShee
       title={t(payBack ? 'statements.payBack.title' : 'statements.pay.title')}
       onClose={onClose}
       dirty={isDirty}
-      footer={
-        <>
-          <Notice kind="error" message={errors.root?.message} />
-          <Button label={t('statements.pay.confirm')} busy={isSubmitting} onPress={record} />
-        </>
-      }
+      error={errors.root?.message}
+      footer={<Button label={t('statements.pay.confirm')} busy={isSubmitting} onPress={record} />}
       shielded
     >
       <ValueRow

@@ -54,6 +54,7 @@ export function ContinueSheet({ vehicle, onClose }: VehicleSheetProps) {
       open
       title={t('vehicle.action.continue_stay')}
       onClose={onClose}
+      error={form.formState.errors.root?.message}
       footer={
         <Button
           label={t('vehicle.continue.save')}
@@ -90,7 +91,6 @@ export function ContinueSheet({ vehicle, onClose }: VehicleSheetProps) {
         autoComplete="off"
       />
       {mustWait && <Notice kind="warning" message={t('vehicle.continue.offline')} />}
-      <Notice kind="error" message={form.formState.errors.root?.message} />
     </Sheet>
   );
 }

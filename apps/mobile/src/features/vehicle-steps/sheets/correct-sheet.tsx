@@ -9,6 +9,7 @@ import {
 import { useEffect, useRef, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { shallow } from 'zustand/shallow';
 import { Button } from '@/components/button';
 import { Choices } from '@/components/choices';
@@ -56,6 +57,7 @@ export function CorrectSheet(props: VehicleSheetProps) {
   const { vehicle, onClose } = props;
   const { t } = useTranslation();
   const styles = useStyles();
+  const isTyping = useKeyboardState(({ isVisible }) => isVisible);
   const services = useSiteOf(vehicle)?.services ?? [];
   const [pickedId, setPickedId] = useState<string>();
   const [keepsTicket, setKeepsTicket] = useState(false);
@@ -120,12 +122,15 @@ export function CorrectSheet(props: VehicleSheetProps) {
       title={t('vehicle.action.correct')}
       dirty={dirty && !command.blocked}
       footer={
-        <Button
-          label={t('vehicle.correct.save')}
-          busy={command.busy}
-          disabled={command.blocked}
-          onPress={save}
-        />
+        <>
+          {isRepriced && !isTyping && <Notice kind="warning" message={t('vehicle.correct.priceFlag')} />}
+          <Button
+            label={t('vehicle.correct.save')}
+            busy={command.busy}
+            disabled={command.blocked}
+            onPress={save}
+          />
+        </>
       }
     >
       <View style={styles.pair}>
@@ -159,7 +164,6 @@ export function CorrectSheet(props: VehicleSheetProps) {
           }
         />
       )}
-      {isRepriced && <Notice kind="warning" message={t('vehicle.correct.priceFlag')} />}
     </CommandSheet>
   );
 }
