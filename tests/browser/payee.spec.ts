@@ -24,6 +24,7 @@ test('with no payee QR says who can set one, and a manager sets it and carries o
   await expect(noticeOf(page, 'Enter a UPI id')).toBeVisible();
   await expect(page.getByRole('radio')).toHaveText(['UPI', 'Payment link']);
   await address.fill(' Harbour@OKBank ');
+  await page.getByRole('button', { name: 'Merchant code' }).click();
   await page.getByRole('textbox', { name: 'Merchant code' }).fill('7523');
   expect(await readQr(page.getByRole('img', { name: 'Sample payment QR' }))).toContain(
     'pa=harbour@okbank&pn=Harbour%20Estates&mc=7523',

@@ -31,12 +31,13 @@ const IN_BOTH = Object.keys(HEADINGS);
 const IN_BOTH_BY_DAY = IN_BOTH.filter((name) => !['cash', 'qr', 'card', 'tip'].includes(name));
 
 async function exportedBy(books, days = {}) {
+  // An extra that the night did not use has no column.
   const columns = Object.entries({ ...HEADINGS, total: 'Total', price: 'Tariff price' });
   return (await books.exported(days)).map((row) => ({
     token: row.Token,
     day: row['Handed over'].slice(0, 10),
     ...Object.fromEntries(
-      columns.map(([name, heading]) => [`${name}Minor`, Number(row[heading].replace('.', ''))]),
+      columns.map(([name, heading]) => [`${name}Minor`, Number((row[heading] ?? '0').replace('.', ''))]),
     ),
   }));
 }

@@ -47,6 +47,8 @@ function entryOf(subject: string, row: RowChange): EntryDraft | undefined {
       ({ isSelect, propertyName }) =>
         (isSelect || SECRET.test(propertyName)) && !BOOKKEEPING.includes(propertyName),
     )
+    // A new record's entry does not list the switches that it leaves off.
+    .filter(({ propertyName, default: usual }) => before || usual || after?.[propertyName] !== usual)
     .map(({ propertyName }) => propertyName)
     .filter((name) => !isSameValue(before?.[name], after?.[name]));
   const isUpdate = before && after;

@@ -82,6 +82,25 @@ export async function* exportBatches(manager: EntityManager, site: SiteRow, filt
   } while (cursor);
 }
 
+export type UsedExtras = Record<'cards' | 'tips' | 'rounding' | 'tenants', boolean>;
+
+const hasRow = (table: string, condition: string) =>
+  `EXISTS (SELECT FROM ${table} WHERE "siteId" = $1 AND ${condition})`;
+
+const USED_EXTRAS = `
+  SELECT "cardsEnabled" OR ${hasRow('payments', "method = 'card'")} AS cards,
+    "tipsEnabled" OR ${hasRow('payments', '"tipMinor" <> 0')} AS tips,
+    "cashRoundingMinor" > 0 OR ${hasRow('bill_lines', "kind = 'rounding'")} AS rounding,
+    EXISTS (SELECT FROM tenants WHERE $1 = ANY("siteIds") AND ("visitorCover" IS NOT NULL OR "paysForEmployees"))
+      OR ${hasRow('bill_lines', "payer = 'tenant'")} AS tenants
+  FROM sites WHERE id = $1`;
+
+/** What a site has switched on, or has ever had money from. */
+export async function findUsedExtras(manager: EntityManager, siteId: string) {
+  const [used] = await manager.query<[UsedExtras]>(USED_EXTRAS, [siteId]);
+  return used;
+}
+
 const CHANGED_LATER = `
   SELECT "vehicleId" FROM (${onDays('payments', 'paidAt', ['"vehicleId"'], "kind = 'refund'")}) refund
   UNION SELECT "vehicleId" FROM (${onDays('bill_lines', 'at', ['"vehicleId"'], "kind <> 'parking'")}) line`;

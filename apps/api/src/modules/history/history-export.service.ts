@@ -15,7 +15,13 @@ import type { SiteRow } from '../../database/entities/sites.entity';
 import type { Context } from '../../shared/context';
 import { type Cell, cells } from '../../shared/exports';
 import { currencyOf } from '../organisations/organisations.service';
-import { exportBatches, type ExportedStay, findChangedLater } from './history-export.repository';
+import {
+  exportBatches,
+  type ExportedStay,
+  findChangedLater,
+  findUsedExtras,
+  type UsedExtras,
+} from './history-export.repository';
 
 type StaySums = LedgerFigures & Record<'priceMinor' | 'refundDueMinor' | 'unpaidMinor', number>;
 
@@ -35,10 +41,10 @@ function sumsFor(stay: ExportedStay, { from = '', to = '9999' }: HistoryFilter):
   });
 }
 
-function columnsFor(
-  currency: string,
-  t: Translate,
-): [string, (stay: ExportedStay, sums: StaySums) => Cell][] {
+/** One that belongs to an extra is left out at a site that has never used it. */
+type Column = [heading: string, cell: (stay: ExportedStay, sums: StaySums) => Cell, extra?: keyof UsedExtras];
+
+function columnsFor(currency: string, t: Translate): Column[] {
   const money = (amountMinor: number) => cells.money(amountMinor, currency);
   const terms = t('terms', { returnObjects: true });
   return [
@@ -70,16 +76,16 @@ function columnsFor(
     [t('historyExport.refundDue'), (_, sums) => money(sums.refundDueMinor)],
     [t('historyExport.skipReason'), ({ skip }) => skip && terms.skipReason[skip.reason]],
     [t('historyExport.skipNote'), ({ skip }) => skip?.note],
-    [terms.settlement.card, (_, sums) => money(sums.cardMinor)],
-    [t('receipt.tip'), (_, sums) => money(sums.tipMinor)],
+    [terms.settlement.card, (_, sums) => money(sums.cardMinor), 'cards'],
+    [t('receipt.tip'), (_, sums) => money(sums.tipMinor), 'tips'],
     [t('historyExport.refunded'), (_, sums) => money(sums.refundedMinor)],
     [t('receipt.unpaid'), (_, sums) => money(sums.unpaidMinor)],
     [t('receipt.tariffPrice'), (_, sums) => money(sums.priceMinor)],
     [t('receipt.undercharge'), (_, sums) => money(sums.underchargedMinor)],
     [t('receipt.goodwill'), (_, sums) => money(sums.goodwillMinor)],
-    [t('receipt.rounding'), (_, sums) => money(sums.roundingMinor)],
-    [t('tenants.tenant'), ({ validation }) => validation?.tenantName],
-    [t('tenants.billed'), (_, sums) => money(sums.tenantMinor)],
+    [t('receipt.rounding'), (_, sums) => money(sums.roundingMinor), 'rounding'],
+    [t('tenants.tenant'), ({ validation }) => validation?.tenantName, 'tenants'],
+    [t('tenants.billed'), (_, sums) => money(sums.tenantMinor), 'tenants'],
     [t('cashiers.cashier'), ({ cashier }) => (cashier === null ? null : nameOrDeleted(cashier, t))],
   ];
 }
@@ -89,14 +95,17 @@ function columnsFor(
  * Earlier stays that had a refund or a line in the period follow it.
  */
 export async function* historyRows(context: Context, site: SiteRow, filter: HistoryFilter, t: Translate) {
-  const columns = columnsFor(await currencyOf(context, site.orgId), t);
+  const { manager } = context.db;
+  const used = await findUsedExtras(manager, site.id);
+  const columns = columnsFor(await currencyOf(context, site.orgId), t).filter(
+    ([, , extra]) => !extra || used[extra],
+  );
   yield [columns.map(([heading]) => cells.heading(heading))];
 
   function cellsOf(stay: ExportedStay) {
     const sums = sumsFor(stay, filter);
     return columns.map(([, cell]) => cell(stay, sums));
   }
-  const { manager } = context.db;
   for await (const stays of exportBatches(manager, site, filter)) yield stays.map(cellsOf);
 
   if (!filter.from) return;

@@ -1,7 +1,8 @@
-import { settlements, usesPasses } from '@keystand/shared';
+import { paysForAnything, settlements, usesPasses } from '@keystand/shared';
 import { View } from 'react-native';
 import { Choices } from '@/components/choices';
 import { DayFilterSheet, usePairStyles } from '@/components/day-filter-sheet';
+import { OnRequest } from '@/components/on-request';
 import { TextField } from '@/components/text-field';
 import { useTranslation } from '@/lib/i18n';
 import { useSite } from '@/lib/session';
@@ -14,7 +15,7 @@ export function FilterSheet({ filters, onChange, onClose }: FilterProps & { onCl
   const site = useSite();
   const methods = settlements
     .filter((value) => value !== 'card' || site.cardsEnabled)
-    .filter((value) => value !== 'tenant' || site.tenants?.length)
+    .filter((value) => value !== 'tenant' || site.tenants?.some(paysForAnything))
     .filter((value) => value !== 'pass' || usesPasses(site))
     .map((value) => ({ value, label: t(`terms.settlement.${value}`) }));
   const term = (name: 'token' | 'plate' | 'name' | 'receipt') => ({
@@ -31,7 +32,6 @@ export function FilterSheet({ filters, onChange, onClose }: FilterProps & { onCl
         <TextField {...term('plate')} autoCapitalize="characters" style={styles.half} />
       </View>
       <TextField {...term('name')} autoCapitalize="words" placeholder={t('history.nameHint')} />
-      <TextField {...term('receipt')} autoCapitalize="characters" />
       <Choices
         segmented
         label={t('history.method')}
@@ -39,6 +39,9 @@ export function FilterSheet({ filters, onChange, onClose }: FilterProps & { onCl
         value={filters.method ?? 'any'}
         onChange={(method) => set({ method: method === 'any' ? undefined : method })}
       />
+      <OnRequest label={t('history.receipt')} isInUse={Boolean(filters.receipt)}>
+        {(focus) => <TextField {...term('receipt')} {...focus} autoCapitalize="characters" />}
+      </OnRequest>
     </DayFilterSheet>
   );
 }

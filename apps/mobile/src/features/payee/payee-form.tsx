@@ -16,6 +16,7 @@ import { Button } from '@/components/button';
 import { Choices } from '@/components/choices';
 import { FormField } from '@/components/form-field';
 import { Notice } from '@/components/notice';
+import { OnRequest } from '@/components/on-request';
 import { Screen } from '@/components/screen';
 import { Text } from '@/components/text';
 import { refreshAdmin } from '@/features/admin/queries';
@@ -32,7 +33,7 @@ import { PayeePreview } from './payee-preview';
 import { PixKeyQuestion } from './pix-key-question';
 
 const fieldsOf = {
-  upi: ['name', 'address', 'mc'],
+  upi: ['name', 'address'],
   pix: ['name', 'key', 'city'],
   sepa: ['name', 'iban'],
   link: ['template'],
@@ -41,7 +42,6 @@ const fieldsOf = {
 const keyboards = {
   name: { autoCapitalize: 'words' },
   address: { autoCapitalize: 'none', inputMode: 'email' },
-  mc: { inputMode: 'numeric' },
   key: { autoCapitalize: 'none' },
   city: { autoCapitalize: 'words' },
   iban: { autoCapitalize: 'characters' },
@@ -154,6 +154,20 @@ export function PayeeForm({ site }: { site: Site }) {
           )}
         </Fragment>
       ))}
+      {typed.scheme === 'upi' && (
+        <OnRequest label={t('payment.payee.mc')} isInUse={Boolean(typed.mc)}>
+          {(focus) => (
+            <FormField
+              {...focus}
+              control={control}
+              name="mc"
+              label={t('payment.payee.mc')}
+              hint={t('payment.payee.mcHint')}
+              inputMode="numeric"
+            />
+          )}
+        </OnRequest>
+      )}
       <PayeePreview payee={schema.safeParse(typed).data} />
       {site.payee && (
         <Button label={t('payment.payee.remove')} icon="trash-outline" variant="secondary" onPress={remove} />

@@ -92,15 +92,17 @@ function Panels({ report }: { report: Report }) {
             detail: t('reports.jobSplit', { parked: count(parked), fetched: count(fetched) }),
           }))}
         />
-        <Ranking
-          title={tables.companies.title}
-          colour="blue"
-          rows={report.companies.map((row) => ({
-            name: row.company || t('reports.noCompany'),
-            ...byAmount(row.chargedMinor),
-            detail: staysOf(row),
-          }))}
-        />
+        {report.companies.length > 0 && (
+          <Ranking
+            title={tables.companies.title}
+            colour="blue"
+            rows={report.companies.map((row) => ({
+              name: row.company || t('reports.noCompany'),
+              ...byAmount(row.chargedMinor),
+              detail: staysOf(row),
+            }))}
+          />
+        )}
         {tables.tenants && (
           <Ranking
             title={tables.tenants.title}

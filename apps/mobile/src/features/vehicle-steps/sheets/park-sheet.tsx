@@ -6,6 +6,7 @@ import { Button } from '@/components/button';
 import { Choices } from '@/components/choices';
 import { FormField } from '@/components/form-field';
 import { Notice } from '@/components/notice';
+import { OnRequest } from '@/components/on-request';
 import { AddPhotoButton } from '@/features/evidence/add-photo-button';
 import { placeAndHookText, placeText } from '@/features/vehicle/place-text';
 import { useAssignableDrivers } from '@/features/vehicle/use-assignable-drivers';
@@ -95,7 +96,14 @@ export function ParkSheet(props: VehicleSheetProps) {
       />
       <View style={styles.codes}>
         <FormField {...codeField} name="bay" label={t('vehicle.park.bay')} />
-        <FormField {...codeField} name="keyHook" label={t('vehicle.field.keyHook')} />
+        <OnRequest
+          label={t('vehicle.field.keyHook')}
+          isInUse={[vehicle, ...others].some((car) => car.keyHook)}
+        >
+          {(focus) => (
+            <FormField {...codeField} {...focus} name="keyHook" label={t('vehicle.field.keyHook')} />
+          )}
+        </OnRequest>
       </View>
       <Notice kind="warning" message={isZoneFull ? t('floor.zoneFull', { zone: location }) : null} />
       <Notice
