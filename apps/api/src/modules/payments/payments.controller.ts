@@ -23,13 +23,13 @@ export const confirm: Handler<Endpoints['confirm']> = async (request, context) =
 export const cancel: Handler<Endpoints['cancel']> = ({ user, params }, context) =>
   cancelQr(context, user, params.id);
 
-export const payBack: Handler<Endpoints['refund']> = async (request, context) =>
+export const refund: Handler<Endpoints['refund']> = async (request, context) =>
   refundPayment(context, await originOf(request, context, request.body.id), request.params.id, request.body);
 
-export const setMethod: Handler<Endpoints['changeMethod']> = async (request, context) =>
+export const changeMethod: Handler<Endpoints['changeMethod']> = async (request, context) =>
   correctMethod(context, await originOf(request, context, request.body.id), request.params.id, request.body);
 
-export const tip: Handler<Endpoints['keepExcess']> = async (request, context) =>
+export const keepAsTip: Handler<Endpoints['keepExcess']> = async (request, context) =>
   keepExcess(context, await originOf(request, context), request.params.id);
 
 export const payOut: Handler<Endpoints['payOut']> = ({ user, body }, context) =>

@@ -24,34 +24,34 @@ async function driverThen(step: LateStep, today: NamedDriver | null) {
   return couldTakeJob ? { ...then, worksHere: true } : today;
 }
 
-export async function claimFactsThen(step: LateStep, today: LoadedService): Promise<LoadedService> {
-  if (!today.setupChanged) return today;
+async function setupThen(step: LateStep, today: LoadedService | LoadedVehicle) {
   const past = pastOf(step);
   const site = await past<'site'>(step.siteId);
   const service = await past<'service'>(step.serviceId);
+  const customerTypes = [...today.customerTypes, ...(service?.customerTypes ?? [])];
+  return { site, service, customerTypes, driver: await driverThen(step, today.driver) };
+}
+
+export async function claimFactsThen(step: LateStep, today: LoadedService): Promise<LoadedService> {
+  if (!today.setupChanged) return today;
+  const { site, service, customerTypes, driver } = await setupThen(step, today);
   const id = service?.tariffId ?? today.tariff.id;
-  const tariff = (await past<'tariff'>(id)) ?? (await step.manager.findOneByOrFail(TariffEntity, { id }));
+  const tariff =
+    (await pastOf(step)<'tariff'>(id)) ?? (await step.manager.findOneByOrFail(TariffEntity, { id }));
   return {
     ...today,
+    customerTypes,
+    driver,
     siteActive: today.siteActive || site?.active === true,
     serviceOpen: today.serviceOpen || service?.open === true,
-    customerTypes: [...today.customerTypes, ...(service?.customerTypes ?? [])],
     tariff: { ...tariff, timezone: today.tariff.timezone },
-    driver: await driverThen(step, today.driver),
   };
 }
 
 export async function commandFactsThen(step: LateStep, today: LoadedVehicle): Promise<LoadedVehicle> {
   if (!today.setupChanged) return today;
-  const past = pastOf(step);
-  const site = await past<'site'>(step.siteId);
-  const service = await past<'service'>(step.serviceId);
-  return {
-    ...today,
-    zones: [...today.zones, ...(site?.zones ?? [])],
-    customerTypes: [...today.customerTypes, ...(service?.customerTypes ?? [])],
-    driver: await driverThen(step, today.driver),
-  };
+  const { site, customerTypes, driver } = await setupThen(step, today);
+  return { ...today, customerTypes, driver, zones: [...today.zones, ...(site?.zones ?? [])] };
 }
 
 /**
