@@ -2756,6 +2756,11 @@ components:
               type: string
               minLength: 1
               maxLength: 100
+            mc:
+              type:
+                - string
+                - 'null'
+              description: The four digits of a merchant’s category, as its bank gave them
           required:
             - scheme
             - name
@@ -14570,6 +14575,11 @@ paths:
                 address:
                   type: string
                   maxLength: 300
+                mc:
+                  type:
+                    - string
+                    - 'null'
+                  maxLength: 300
                 key:
                   type: string
                   maxLength: 300
@@ -14649,7 +14659,84 @@ paths:
           application/json:
             schema:
               allOf:
-                - $ref: '#/components/schemas/Payee'
+                - oneOf:
+                    - type: object
+                      properties:
+                        scheme:
+                          type: string
+                          enum:
+                            - upi
+                        name:
+                          type: string
+                          minLength: 1
+                          maxLength: 70
+                        address:
+                          type: string
+                          minLength: 1
+                          maxLength: 100
+                        mc:
+                          type:
+                            - string
+                            - 'null'
+                          description: The four digits of a merchant’s category, as its bank gave them
+                      required:
+                        - scheme
+                        - name
+                        - address
+                    - type: object
+                      properties:
+                        scheme:
+                          type: string
+                          enum:
+                            - pix
+                        name:
+                          type: string
+                          minLength: 1
+                          maxLength: 25
+                        key:
+                          type: string
+                          minLength: 1
+                          maxLength: 77
+                        city:
+                          type: string
+                          minLength: 1
+                          maxLength: 15
+                      required:
+                        - scheme
+                        - name
+                        - key
+                        - city
+                    - type: object
+                      properties:
+                        scheme:
+                          type: string
+                          enum:
+                            - sepa
+                        name:
+                          type: string
+                          minLength: 1
+                          maxLength: 70
+                        iban:
+                          type: string
+                          minLength: 1
+                          maxLength: 60
+                      required:
+                        - scheme
+                        - name
+                        - iban
+                    - type: object
+                      properties:
+                        scheme:
+                          type: string
+                          enum:
+                            - link
+                        template:
+                          type: string
+                          minLength: 1
+                          maxLength: 300
+                      required:
+                        - scheme
+                        - template
                 - type: object
                   properties:
                     currentPin:

@@ -41,7 +41,7 @@ Keystand is running.
                  ${demoLogins.manager} (PIN ${DEMO_PIN})
   Read the code  ${tools.url}
 
-  API            ${localUrl}${values.memory ? ' (in memory: no Admin, Cash-up, Review, Reports or guest page)' : ''}
+  API            ${localUrl}${values.memory ? ' (in memory: only claims, moves, payments, History and Drivers)' : ''}
   Fault switch   ${localUrl}/dev/faults
   ${bank ? `Test bank      ${tools.url}/bank\n  Lobby screen   ${localUrl}/lobby/${demoLinks.lobby}\n  An employee    ${localUrl}/e/${demoLinks.employee}\n` : ''}`);
 }
