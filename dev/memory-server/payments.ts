@@ -7,6 +7,7 @@ import {
   paymentEndpoints,
   Refusal,
   skipEndpoints,
+  startOfPayment,
   transferKey,
   transferKeyOf,
   type User,
@@ -38,17 +39,21 @@ export function servePayments(serve: Serve, memory: Memory) {
     if (earlier && (earlier.vehicleId !== vehicleId || earlier.method !== body.method))
       throw new Refusal('key_reused');
     if (earlier) return read(user, id);
-    if (body.method === 'qr') {
-      const vehicle = memory.visibleVehicle(user, vehicleId);
+    const vehicle = memory.visibleVehicle(user, vehicleId);
+    const input = {
+      ...body,
+      startedAt: startOfPayment(vehicle, body, memory.moneyOf(vehicleId).payments, now()),
+    };
+    if (input.method === 'qr') {
       const { payee } = memory.siteFor(user, vehicle.siteId);
       const { currency } = memory.organisation;
       const reference = `KS${String(codes.size + 1).padStart(10, '0')}`;
       codes.set(
         id,
-        issueCode(vehicle, body, { id, takenBy: user.id, now: now(), reference, payee, currency }),
+        issueCode(vehicle, input, { id, takenBy: user.id, now: now(), reference, payee, currency }),
       );
     } else {
-      runCommand(memory, call, vehicleId, { command: deskPaymentOf(body, id), occurredAt });
+      runCommand(memory, call, vehicleId, { command: deskPaymentOf(input, id), occurredAt });
     }
     return read(user, id);
   });

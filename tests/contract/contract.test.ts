@@ -139,6 +139,13 @@ describe.each(Object.entries(servers))('the %s server', (_name, start) => {
     ).toMatchObject({ status: 'paid', vehicle: { state: 'handed_over' } });
   });
 
+  test('prices the rest of a bill at the moment of its first part', async () => {
+    const { id: vehicleId } = await released();
+    const pay = (fields) => dataOf(desk.post('/payments', { vehicleId, ...fields }));
+    const { startedAt } = await pay({ method: 'card', amountMinor: 1000 });
+    expect(await pay({ method: 'cash', receivedMinor: 210 })).toMatchObject({ amountMinor: 210, startedAt });
+  });
+
   test('skips a payment only with the manager’s PIN', async () => {
     const { id, version: expectedVersion } = await released();
     const skip = (pin) =>
