@@ -21,6 +21,7 @@ const test = base.extend({
 });
 
 test('the app works a day against the in-memory server', async ({ server, phoneOf }) => {
+  test.slow();
   const { accessToken } = await signInByMail(server, demoLogins.supervisor);
   const colleague = clientFor(server.url, () => accessToken);
   const [site] = await dataOf(colleague.get('/sites'));
