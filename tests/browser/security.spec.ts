@@ -1,9 +1,9 @@
 import { entry, fillIn, openAdmin } from '../support/admin';
 import { expect, expectAccessible, pickSite, signIn, test } from '../support/browser';
-import { claimCar, fillClaim } from '../support/claim';
+import { claimCar, fieldOf, fillClaim } from '../support/claim';
 import { dataOf } from '../support/client';
 import { button, sheetOf } from '../support/desk';
-import { goOffline, goOnline } from '../support/offline';
+import { goOffline, goOnline, storedFiles } from '../support/offline';
 import { signInByMail } from '../support/sign-in';
 import { createStand } from '../support/stand';
 
@@ -57,7 +57,7 @@ test('a phone that was signed out with a queue says so, and sends it once its us
   await expect.poll(() => stand.board(stand.manager)).toMatchObject([{ token: '12' }]);
 });
 
-test('signing out with a half-made claim asks first', async ({ phoneOf, stand }) => {
+test('signing out with a half-made claim asks first, and then discards it', async ({ phoneOf, stand }) => {
   const page = await phoneOf(stand.supervisor);
   await button(page, 'New claim').click();
   await fillClaim(page);
@@ -65,7 +65,78 @@ test('signing out with a half-made claim asks first', async ({ phoneOf, stand })
   await button(page, 'Sign out').click();
   await button(sheetOf(page, 'A claim is not saved yet'), 'Sign out anyway').click();
   await expect(page).toHaveURL('/app/sign-in');
+  await expect.poll(() => storedFiles(page, 'photos')).toEqual([]);
+  expect(await storedFiles(page, 'caches')).not.toContainEqual(expect.stringContaining('draft'));
 });
+
+async function endSessionInMidClaim(stand, phoneOf) {
+  const page = await phoneOf(stand.supervisor);
+  await button(page, 'New claim').click();
+  await fillClaim(page, { plate: 'GJ 9' });
+  await dataOf(stand.manager.delete(`/users/${stand.supervisor.id}/sessions`));
+  await expect(page).toHaveURL('/app/sign-in');
+  return page;
+}
+
+test('a half-made claim outlasts a session that is ended, for its author alone', async ({
+  server,
+  phoneOf,
+  stand,
+}) => {
+  const page = await endSessionInMidClaim(stand, phoneOf);
+  await signIn(page, server, stand.manager.email);
+  await pickSite(page);
+  await button(page, 'New claim').click();
+  await expect(fieldOf(page, 'Plate')).toHaveValue('');
+  await page.goto('/app/settings');
+  await button(page, 'Sign out').click();
+  await expect(page).toHaveURL('/app/sign-in');
+
+  await signIn(page, server, stand.supervisor.email);
+  await pickSite(page);
+  await page.goto('/app/claim');
+  await expect(page.getByText('This is your unfinished claim')).toBeVisible();
+  await button(page, 'Save').click();
+  await expect
+    .poll(() => stand.board(stand.manager))
+    .toMatchObject([{ plate: 'GJ 9', photoUrls: [expect.any(String)] }]);
+});
+
+test('a half-made claim whose author stays away for a week leaves the phone', async ({
+  server,
+  phoneOf,
+  stand,
+}) => {
+  const page = await endSessionInMidClaim(stand, phoneOf);
+  expect(await storedFiles(page, 'photos')).toHaveLength(1);
+  server.clock.advanceMinutes(8 * 24 * 60);
+  await signIn(page, server, stand.manager.email);
+  await expect.poll(() => storedFiles(page, 'photos')).toEqual([]);
+  expect(await storedFiles(page, 'caches')).not.toContainEqual(expect.stringContaining('draft'));
+});
+
+for (const isRestarted of [false, true]) {
+  test(`a sign-out with no signal reaches the server ${isRestarted ? 'after a restart' : 'once it is back'}`, async ({
+    phoneOf,
+    stand,
+  }) => {
+    const sessions = `/users/${stand.driver.id}/sessions`;
+    const devices = () => dataOf(stand.manager.get(sessions));
+    await dataOf(stand.manager.delete(sessions));
+    const page = await phoneOf(stand.driver);
+    await button(page, 'Settings').click();
+    await page.context().setOffline(true);
+    await Promise.all([page.waitForRequest('**/auth/sign-out'), button(page, 'Sign out').click()]);
+    await expect(page).toHaveURL('/app/sign-in');
+    expect(await devices()).toHaveLength(1);
+
+    if (isRestarted) await page.goto('about:blank');
+    await goOnline(page);
+    if (isRestarted) await page.goto('/app/');
+    await expect.poll(devices).toEqual([]);
+    await expect.poll(() => page.evaluate(() => localStorage.getItem('keystand.sign-outs'))).toBeNull();
+  });
+}
 
 test('a sign-in whose reply was lost works on a retry, and makes one device', async ({
   server,

@@ -1,5 +1,6 @@
 import { expect, expectAccessible, pickSite, signIn, test } from '../support/browser';
 import { dataOf } from '../support/client';
+import { cardOf, summaryOf } from '../support/desk';
 
 test('the chip in any header switches site, and the choice survives a reload', async ({ phoneOf, stand }) => {
   await stand.addSite('Quay Mall');
@@ -40,4 +41,19 @@ test('a user with no site is told whom to ask, and follows the manager’s chang
 
   await assign([]);
   await expect(page.getByText('Ask your manager to add you')).toBeVisible();
+});
+
+test('the cars of a site that is taken away leave the phone', async ({ phoneOf, stand }) => {
+  await stand.vehicleIn('parked', { token: '12' });
+  const { site } = await stand.addSite('Quay Mall');
+  const page = await phoneOf(stand.supervisor);
+  await cardOf(page, '12').click();
+  await expect(summaryOf(page, '12')).toBeVisible();
+  const address = page.url();
+
+  await dataOf(stand.manager.patch(`/users/${stand.supervisor.id}`, { siteIds: [site.id] }));
+  await pickSite(page, 'Quay Mall – Valet');
+  await expect(page.getByText('No vehicles on site')).toBeVisible();
+  await page.goto(address);
+  await expect(page.getByText('This vehicle is not available')).toBeVisible();
 });

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { api, newId, serverNow } from './api';
+import { api, newId, queryClient, serverNow } from './api';
 import { useConnection } from './api/connection';
 import { createEngine } from './engine';
 import { haptics } from './haptics';
@@ -31,6 +31,16 @@ export const engine = createEngine({
   },
   answerTimeoutMs: 4000,
   saveDelayMs: 500,
+});
+
+// The cars of a site that the user has lost are no longer theirs to see.
+useSession.subscribe(({ sites }, before) => {
+  if (!sites || sites === before.sites) return;
+  const held = [...engine.board.store.getState().vehicles.values()];
+  const lost = held.filter(({ siteId }) => !sites.some(({ id }) => id === siteId));
+  if (lost.length === 0) return;
+  engine.board.forget(new Set(lost.map(({ id }) => id)));
+  void queryClient.resetQueries({ queryKey: ['vehicle'] });
 });
 
 export const recovery = createRecovery(engine, {

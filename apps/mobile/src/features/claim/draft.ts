@@ -1,15 +1,13 @@
 import { serial } from '@keystand/shared';
+import { draftKey } from '@/lib/drafts';
 import type { LocalPhoto } from '@/lib/photos';
-import { useSession, useStand, useUser } from '@/lib/session';
+import { useStand, useUser } from '@/lib/session';
 import { createCache } from '@/lib/storage';
 import type { ClaimValues } from './claim-values';
 
 export type Draft = Partial<ClaimValues>;
 
 const inTurn = serial();
-
-/** A half-made claim belongs to one user at one site. */
-const draftKey = (userId: string, siteId: string) => `claim-draft-${userId}-${siteId}`;
 
 export const useDraftKey = () => draftKey(useUser().id, useStand().site.id);
 
@@ -20,9 +18,4 @@ export const removeDraft = (key: string) => inTurn(createCache(key).remove);
 export async function addPhotoToDraft(key: string, photo: LocalPhoto) {
   const draft = await readDraft(key);
   await writeDraft(key, { ...draft, photos: [...(draft?.photos ?? []), photo] });
-}
-
-export async function hasDraft(userId: string) {
-  const sites = useSession.getState().sites ?? [];
-  return (await Promise.all(sites.map(({ id }) => readDraft(draftKey(userId, id))))).some(Boolean);
 }

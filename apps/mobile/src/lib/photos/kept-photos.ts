@@ -1,4 +1,5 @@
 import { ApiError, newId, serverNow } from '../api';
+import { pruneDrafts } from '../drafts';
 import type { LocalPhoto } from '../queue/entry';
 import { openFolder } from '../storage/folder';
 
@@ -17,8 +18,9 @@ export const dropPhoto = (id: string) => folder.remove(fileName(id));
 export const openPhoto = (id: string) => folder.upload(fileName(id));
 export const linkKeptPhoto = (id: string) => folder.link(fileName(id));
 
-export async function dropPhotosExcept(photos: LocalPhoto[]) {
-  const needed = new Set(photos.map(({ id }) => fileName(id)));
+/** The photos of drafts that still wait for their authors stay too. */
+export async function dropPhotosExcept(queued: LocalPhoto[]) {
+  const needed = new Set([...queued, ...(await pruneDrafts())].map(({ id }) => fileName(id)));
   const unneeded = (await folder.names()).filter((name) => !needed.has(name));
   await Promise.all(unneeded.map(folder.remove));
 }

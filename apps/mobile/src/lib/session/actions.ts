@@ -12,8 +12,10 @@ import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 import { api, queryClient } from '../api';
 import { credentials } from '../api/credentials';
+import { discardDrafts, isDraft } from '../drafts';
 import { createSignal } from '../signal';
-import { wipeCaches } from '../storage/cache';
+import { wipeCachesExcept } from '../storage/cache';
+import { endSession } from './sign-outs';
 import { activeService, activeSite, signedOut, useSession, useSwitching } from './store';
 
 const signOuts = createSignal();
@@ -43,21 +45,19 @@ export async function signIn(attempt: Pick<SignInInput, 'email' | 'code' | 'orgI
   useSession.setState({ ...signedOut, status: 'signed_in', profile, hasOtherOrganisations });
 }
 
-/** Forgets the user and all that was cached for them. Their queue stays. */
+/** Forgets the user and all that was cached for them. Their queue and their drafts stay. */
 export async function forgetUser() {
   useSession.setState(signedOut);
   signOuts.emit();
   queryClient.clear();
-  await wipeCaches();
+  await wipeCachesExcept(isDraft);
 }
 
 export async function signOut() {
   const ending = await credentials.read();
   await credentials.write(null);
+  if (ending) await Promise.allSettled([endSession(ending.refreshToken), discardDrafts(ending.userId)]);
   await forgetUser();
-  if (!ending) return;
-  // With no signal the token is only forgotten here, and expires on the server in its own time.
-  api(authEndpoints.signOut, { body: { refreshToken: ending.refreshToken } }).catch(() => undefined);
 }
 
 export function switchOrganisation() {

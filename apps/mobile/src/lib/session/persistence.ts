@@ -5,6 +5,7 @@ import { credentials } from '../api/credentials';
 import type { KeptClock } from '../api/server-clock';
 import { onOtherTabWrite } from '../storage/other-tabs';
 import { forgetUser } from './actions';
+import { sendSignOuts } from './sign-outs';
 import { type Session, signedOut, useSession } from './store';
 
 const SESSION_KEY = 'keystand.session';
@@ -56,4 +57,5 @@ export async function restoreSession() {
   clock.store.subscribe((next) => write(CLOCK_KEY, next));
   useSession.subscribe((next) => write(SESSION_KEY, { ...next, sitesError: null }));
   onOtherTabWrite(followOtherTab);
+  void sendSignOuts();
 }

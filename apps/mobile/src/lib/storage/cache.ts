@@ -19,9 +19,14 @@ export function createCache<T>(name: string, folder = wipedAtSignOut): Cache<T> 
   };
 }
 
-export const wipeCaches = () => wipedAtSignOut.keepNewest(0);
+export const cacheNames = async (prefix: string) =>
+  (await wipedAtSignOut.names())
+    .filter((file) => file.startsWith(prefix) && file.endsWith('.json'))
+    .map((file) => file.slice(0, -'.json'.length));
 
-export async function removeCaches(prefix: string) {
-  const names = (await wipedAtSignOut.names()).filter((name) => name.startsWith(prefix));
+export async function removeCaches(prefix: string, isSpared = (_name: string) => false) {
+  const names = (await wipedAtSignOut.names()).filter((name) => name.startsWith(prefix) && !isSpared(name));
   await Promise.all(names.map(wipedAtSignOut.remove));
 }
+
+export const wipeCachesExcept = (isSpared: (name: string) => boolean) => removeCaches('', isSpared);

@@ -24,3 +24,9 @@ export interface Cache<T> {
   write(value: T): Promise<void>;
   remove(): Promise<void>;
 }
+
+/** A small value in the system's secure storage. */
+export interface Secret<T> {
+  read(): Promise<T | null>;
+  write(value: T | null): Promise<void>;
+}
