@@ -1,8 +1,9 @@
 import type { PaperSize } from '@keystand/shared';
-import { File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import { printAsync, printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { Platform, Share } from 'react-native';
+import { exchangedFile } from './storage/exchanged';
 
 const marginsOf = (points: number) => ({ top: points, right: points, bottom: points, left: points });
 
@@ -13,32 +14,31 @@ const layouts = {
   slip: { width: 227, margins: marginsOf(11) },
 };
 
-/** Names come from sites and plates, which may hold characters that a path cannot. */
-function freshCacheFile(name: string) {
-  const file = new File(Paths.cache, name.replace(/[^\p{L}\p{N}._-]+/gu, '-'));
-  if (file.exists) file.delete();
-  return file;
+/** A page takes a moment to lay out before its dialog opens, and a second tap meanwhile joins the first. */
+function oneAtATime<Values extends unknown[]>(open: (...values: Values) => Promise<void>) {
+  let opened: Promise<void> | undefined;
+  return (...values: Values) => (opened ??= open(...values).finally(() => (opened = undefined)));
 }
 
-export async function printHtml(html: string, size: PaperSize = 'sheet'): Promise<void> {
+export const printHtml = oneAtATime(async (html: string, size: PaperSize = 'sheet') => {
   try {
     await printAsync({ html, ...layouts[size] });
   } catch (error) {
     // iOS rejects when the user closes the print dialog, which is no failure.
     if ((error as { code?: string }).code !== 'ERR_PRINT_INCOMPLETE') throw error;
   }
-}
+});
 
 /** `name` has no extension. */
-export async function shareHtmlAsPdf(html: string, name: string, size: PaperSize = 'sheet'): Promise<void> {
+export const shareHtmlAsPdf = oneAtATime(async (html: string, name: string, size: PaperSize = 'sheet') => {
   const { uri } = await printToFileAsync({ html, ...layouts[size] });
-  const file = freshCacheFile(`${name}.pdf`);
+  const file = exchangedFile(`${name}.pdf`);
   await new File(uri).move(file);
   await shareAsync(file.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
-}
+});
 
 export async function shareFile(name: string, bytes: ArrayBuffer, mimeType: string): Promise<void> {
-  const file = freshCacheFile(name);
+  const file = exchangedFile(name);
   file.create();
   file.write(new Uint8Array(bytes));
   await shareAsync(file.uri, { mimeType });

@@ -14,6 +14,7 @@ import { photosOf } from './queue/entry';
 import { changes, forgetUser, onChanged, onSignOut, refreshProfile, refreshSites } from './session/actions';
 import { restoreSession } from './session/persistence';
 import { type Session, useSession } from './session/store';
+import { wipeExchangedFiles } from './storage/exchanged';
 import { onOtherTabWrite } from './storage/other-tabs';
 
 const PROBE_MS = 3000;
@@ -58,6 +59,7 @@ async function wipe() {
   engine.accepted.setState({ accepted: [] });
   clearDrivers();
   recovery.store.setState({ lost: [] });
+  wipeExchangedFiles();
   if (await recovery.holdsNothing()) await wipePhotoCache();
   if (engine.journal.isFullyLoaded()) await dropPhotosExcept(engine.journal.entries().flatMap(photosOf));
 }

@@ -1,21 +1,13 @@
-import { getDocumentAsync } from 'expo-document-picker';
 import { type ComponentType, useState } from 'react';
 import { Button } from '@/components/button';
 import { EmptyState } from '@/components/empty-state';
 import { Screen } from '@/components/screen';
-import { errorText, newId } from '@/lib/api';
+import { errorText } from '@/lib/api';
 import { useTranslation } from '@/lib/i18n';
 import { toast } from '@/lib/toast';
 import type { ChosenFile } from './file-card';
+import { pickFile } from './pick-file';
 import type { TableFile } from './use-table-preview';
-
-/** Any type may be picked: phones label CSV files in many ways, and the server goes by the content. */
-async function pickFile(): Promise<TableFile | undefined> {
-  const [asset] = (await getDocumentAsync({ base64: false })).assets ?? [];
-  if (!asset) return undefined;
-  const { name, uri, file, size = 0, mimeType = 'application/octet-stream' } = asset;
-  return { id: newId(), name, size, upload: file ?? { uri, name: 'table', type: mimeType } };
-}
 
 interface ChooseFileScreenProps {
   title: string;

@@ -1,0 +1,2 @@
+/** A browser keeps no copy of what it downloads or uploads. */
+export function wipeExchangedFiles() {}
