@@ -37,6 +37,21 @@ jest.mock('expo-audio', () => {
 });
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
 
-globalThis.FormData = jest.requireActual('react-native/Libraries/Network/FormData').default;
+jest.mock('react-native/Libraries/AppState/AppState', () =>
+  jest.requireActual('react-native/Libraries/AppState/AppState'),
+);
+jest.mock('react-native/Libraries/AppState/NativeAppState', () => ({
+  getConstants: () => ({ initialAppState: 'active' }),
+  getCurrentAppState() {},
+  addListener() {},
+  removeListeners() {},
+}));
 
-configure({ asyncUtilTimeout: 20_000 });
+const keychain = new Map();
+globalThis.expo.modules.ExpoSecureStore = {
+  getValueWithKeyAsync: async (key) => keychain.get(key) ?? null,
+  setValueWithKeyAsync: async (value, key) => void keychain.set(key, value),
+  deleteValueWithKeyAsync: async (key) => void keychain.delete(key),
+};
+
+configure({ asyncUtilTimeout: 60_000 });

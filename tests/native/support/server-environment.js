@@ -16,6 +16,11 @@ module.exports = class ServerEnvironment extends require(testEnvironment) {
       server,
       createStand: () => createStand(server),
       makePhoto: load('photos').makePhoto,
+      payments: load('payments'),
+      statementOf: load('bank-statement').statementOf,
+      workbookOf: load('workbooks').workbookOf,
+      sheetsOf: load('exports').sheetsOf,
+      readQrInSvg: load('read-qr').readQrInSvg,
       fetch,
       FormData,
     };
