@@ -113,7 +113,7 @@ test('a price list has a line for each price that can apply', () => {
   ]);
   expect(listOf(standardTariff, 'employee')).toEqual({
     rows: [['The whole stay', 200]],
-    smallPrint: 'A stay of up to 10 min is free. 10 % tax is added.',
+    smallPrint: 'A stay of up to 10 min is free. Tax of 10% is added.',
   });
 });
 

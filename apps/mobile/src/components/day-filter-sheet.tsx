@@ -76,5 +76,6 @@ export function DayFilterSheet({ days, onChange, onClear, onClose, children }: D
 /** For two fields side by side, or one above the other where they do not fit. */
 export const usePairStyles = makeStyles(({ space, textScale }) => ({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  rest: { flexGrow: 1 },
   half: { flexGrow: 1, flexBasis: 150 * textScale },
 }));

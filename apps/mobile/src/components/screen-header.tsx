@@ -46,14 +46,14 @@ export function ScreenHeader({ title, action, onBack = goBack, siteChip = true }
   );
 }
 
-const useStyles = makeStyles(({ colours, space }) => ({
+const useStyles = makeStyles(({ colours, cramped, space }) => ({
   header: { borderBottomWidth: 1, borderColor: colours.divider, backgroundColor: colours.card },
   row: {
     minHeight: 64,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: space.sm,
-    paddingHorizontal: space.md,
+    gap: cramped ? space.xs : space.sm,
+    paddingHorizontal: cramped ? space.sm : space.md,
   },
   names: { flex: 1 },
   sideBySide: { flexDirection: 'row', alignItems: 'center', gap: space.md },

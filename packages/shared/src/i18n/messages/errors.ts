@@ -132,7 +132,7 @@ export const errors = defineMessages({
     employee_ambiguous: 'Varios inquilinos usan ese código de empleado. Indica también la empresa',
     employee_codes_clash:
       'Personas distintas tienen el mismo código en estos inquilinos. Cambia antes sus códigos',
-    employees_listed_twice: 'Hay personas que figuran en ambos inquilinos. Acepta unir sus fichas',
+    employees_listed_twice: 'Hay personas que figuran en ambos inquilinos. Acepta unir sus registros',
     badge_in_use: 'Otro empleado tiene esa credencial',
     tenant_name_in_use: 'Otro inquilino tiene ese nombre',
     already_validated: 'Otro inquilino ya paga esta estancia',

@@ -13,8 +13,8 @@ export const prices = defineMessages({
       grace: 'A stay of up to {{time}} is free.',
       again: 'Prices start again after {{time}}.',
       freeWait: 'Up to an hour of waiting for your car is free, if you pay within 15 minutes of its arrival.',
-      taxInside: 'Prices include {{rate}} % tax.',
-      taxOnTop: '{{rate}} % tax is added.',
+      taxInside: 'Prices include {{rate}}% tax.',
+      taxOnTop: 'Tax of {{rate}}% is added.',
     },
     form: {
       more: 'More prices',
