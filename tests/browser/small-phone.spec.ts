@@ -47,7 +47,7 @@ test('the desk sees all four stages, and a receipt has its tax id and its button
   for (const tab of await page.getByRole('tab').all()) await expect(tab).toBeInViewport({ ratio: 1 });
 
   await page.goto(`/app/vehicle/${id}/receipt`);
-  expect(await linesOf(page, gstDetails.taxId)).toBe(1);
+  expect(await linesOf(page, `GSTIN ${gstDetails.taxId}`)).toBe(1);
   const topOf = async (name) => (await button(page, name).boundingBox()).y;
   await expect.poll(async () => (await topOf('Compartir')) - (await topOf('Imprimir'))).toBe(0);
 });

@@ -48,7 +48,7 @@ export function DayFilterSheet({ days, onChange, onClear, onClose, children }: D
             label={t('history.showResults')}
             disabled={!!backwards}
             onPress={onClose}
-            style={styles.half}
+            style={styles.rest}
           />
         </View>
       }
