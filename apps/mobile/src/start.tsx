@@ -5,6 +5,7 @@ import type { ComponentType } from 'react';
 import { OverlayContext } from '@/features/shell/root-layout';
 import type { Notifier } from '@/lib/notifier';
 import { startSync } from '@/lib/start-sync';
+import { keepOutOfBackups } from '@/lib/storage/backups';
 
 interface Ports {
   apiUrl: string;
@@ -18,6 +19,7 @@ const routes = require.context('./app');
 /** Starts the app with what its entry point hands in. */
 export function start({ Overlay, ...ports }: Ports) {
   void preventAutoHideAsync();
+  void keepOutOfBackups();
   void startSync(ports);
   registerRootComponent(function App() {
     return (
