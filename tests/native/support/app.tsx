@@ -36,6 +36,17 @@ afterEach(async () => {
   expect(complaints.flatMap((spy) => spy.mock.calls.splice(0))).toEqual([]);
 });
 
+/** Nothing wakes the app after this: no timer, and no reply to what it has sent or was about to. */
+async function killApp() {
+  setSignal(false, { told: false });
+  silenceAll();
+  await new Promise(setImmediate);
+  silenceAll();
+  endAllTimers();
+}
+
+afterAll(killApp);
+
 export async function press(name, role = 'button') {
   const control = await screen.findByRole(role, { name, disabled: false });
   await act(async () => void fireEvent.press(control));
@@ -91,11 +102,7 @@ const outlastingTheApp = {
 
 /** Kills the app and starts it again: every module is loaded afresh, and only what was stored is left. */
 export async function restartApp() {
-  silenceAll();
-  setSignal(false, { told: false });
-  await act(async () => screen.unmount());
-  silenceAll();
-  endAllTimers();
+  await Promise.all([killApp(), screen.unmount()]);
   jest.resetModules();
   for (const [name, module] of Object.entries(outlastingTheApp)) jest.doMock(name, () => module);
 
