@@ -60,7 +60,7 @@ export const security = defineMessages({
       code: 'Código enviado a {{email}}',
       needed: 'Un código enviado a {{email}} confirma este cambio.',
       sendCode: 'Enviar un código',
-      useCode: 'Recibir un código por correo',
+      useCode: 'Pedir código por correo',
       usePin: 'Usar el PIN',
     },
     email: {
