@@ -264,6 +264,29 @@ test('a claim made twice by mistake leaves the pass to the one that stands', asy
   expect(await stand.owes(real)).toBe(0);
 });
 
+test.each([
+  ['cash', (stand, car) => dataOf(stand.payCash(car))],
+  ['a card', (stand, car) => dataOf(stand.books.card(car, { amountMinor: 1210 }))],
+  ['a skip', (stand, car) => stand.books.skip(car)],
+  ['the bank', async (stand, car) => stand.books.bankPays(await stand.books.startQr(car))],
+])('a car that was never parked, and is settled by %s, leaves the pass to the other', async (_, settle) => {
+  const stand = await tower();
+  await stand.books.setUp({ cardsEnabled: true });
+  await addPass(stand, february);
+  goTo('02-28 09:00');
+  const first = await stand.vehicleIn('claimed', { plate });
+  const other = await stand.vehicleIn('parked', { plate });
+  goTo('03-01 02:10');
+  const body = { reason: 'guest_returned', expectedVersion: first.version };
+  const leaving = await dataOf(stand.supervisor.post(`/vehicles/${first.id}/early-return`, body));
+  expect([await stand.owes(leaving), (await stand.read(other)).pass.inUseBy]).toEqual([1210, first.token]);
+
+  await settle(stand, leaving);
+  expect((await stand.read(first)).state).toBe('handed_over');
+  expect((await stand.read(other)).pass).toMatchObject({ until: at('03-01 00:00'), inUseBy: null });
+  expect(await stand.owes(other)).toBe(1210);
+});
+
 test('a continued stay keeps its pass, up to the arrival of any car that took it meanwhile', async () => {
   const stand = await tower();
   await addPass(stand, february);

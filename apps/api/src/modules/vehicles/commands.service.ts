@@ -76,9 +76,8 @@ export async function changeVehicle(
   async function followUp(change: Change) {
     const { vehicle, replaced } = change;
     await reviseKeyChecks(manager, vehicle, context.clock.now(), occurredAt);
-    if (origin)
-      for (const { id } of await findWaitingForPass(manager, replaced ?? vehicle, vehicle))
-        await reviewPassOf(context, manager, id, origin.authorId);
+    for (const { id } of await findWaitingForPass(manager, replaced ?? vehicle, vehicle))
+      await reviewPassOf(context, manager, id, origin?.authorId ?? null);
     return change;
   }
   for (;;) {
@@ -115,7 +114,12 @@ export async function changeVehicle(
 }
 
 /** Judges an open stay's pass again. */
-export const reviewPassOf = (context: Context, manager: EntityManager, vehicleId: string, byUserId: string) =>
+export const reviewPassOf = (
+  context: Context,
+  manager: EntityManager,
+  vehicleId: string,
+  byUserId: string | null,
+) =>
   changeVehicle(context, { vehicleId, origin: null, manager }, async (stay, { now }) =>
     reviewPass(stay, await findPassFor(manager, stay), { byUserId, at: now }),
   );

@@ -151,7 +151,8 @@ export function eventText(event: StateEvent, stay: Stay, t: Translate, money: Mo
 export function eventAuthor({ byUserId, kind }: StateEvent, stay: Stay, t: Translate): string {
   if (byUserId) return nameOf(byUserId, stay, t);
   if (kind === 'validate') return t('tenants.reception');
-  return t(kind === 'payment' || kind === 'bank_correction' ? 'vehicle.by.bank' : 'vehicle.by.guest');
+  const isBanks = kind === 'payment' || kind === 'bank_correction' || kind === 'review_pass';
+  return t(isBanks ? 'vehicle.by.bank' : 'vehicle.by.guest');
 }
 
 /** When the server heard of an event, if that was late. */
