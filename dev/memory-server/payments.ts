@@ -11,6 +11,7 @@ import {
   transferKey,
   transferKeyOf,
   type User,
+  withMoneyOnCode,
 } from '@keystand/shared';
 import bcrypt from 'bcryptjs';
 import { decide, runCommand } from './commands';
@@ -29,7 +30,8 @@ export function servePayments(serve: Serve, memory: Memory) {
 
   function read(user: User, id: string) {
     const payment = found(find(id));
-    return { ...payment, vehicle: memory.visibleVehicle(user, payment.vehicleId) };
+    const vehicle = memory.visibleVehicle(user, payment.vehicleId);
+    return { ...withMoneyOnCode(payment, memory.moneyOf(vehicle.id).ledger), vehicle };
   }
 
   serve(paymentEndpoints.create, (call) => {

@@ -10,6 +10,8 @@ let stand, bank, vehicle, code;
 
 const confirmByHand = (providerRef) => stand.supervisor.post(`/payments/${code.id}/confirm`, { providerRef });
 
+const readCode = () => dataOf(stand.supervisor.get(`/payments/${code.id}`));
+
 async function outcome() {
   const detail = await stand.read(vehicle);
   return {
@@ -117,7 +119,9 @@ describe('a wrong amount is recorded and flagged', () => {
 
   test('two transfers that clear the balance hand over', async () => {
     await bank.pay(code, { amountMinor: 1000 });
+    expect(await readCode()).toMatchObject({ status: 'pending', amountMinor: 1210, paidAt: null });
     await bank.pay(code, { amountMinor: 210 });
+    expect(await readCode()).toMatchObject({ id: code.id, status: 'paid', amountMinor: 1210 });
     expect(await outcome()).toEqual({
       ...paidOnce,
       money: ['qr 1000', 'qr 210'],
@@ -126,7 +130,14 @@ describe('a wrong amount is recorded and flagged', () => {
   });
 
   test('too much hands over, with a refund due', async () => {
-    await bank.pay(code, { amountMinor: 1500 });
+    await bank.pay(code, { amountMinor: 1500, providerRef: 'E2E-1' });
+    expect(await readCode()).toMatchObject({
+      id: code.id,
+      status: 'paid',
+      amountMinor: 1500,
+      providerRef: 'E2E-1',
+      paidAt: expect.any(String),
+    });
     expect(await outcome()).toEqual({
       ...paidOnce,
       money: ['qr 1500'],

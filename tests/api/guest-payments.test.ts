@@ -99,6 +99,17 @@ test('the desk’s live code is the guest’s too, and a failed or expired one c
   expect(await page(car)).toContain('Pay ₹15.40 now');
 });
 
+test('after a short transfer the page asks for the rest of the frozen fee, on a new code', async () => {
+  const bank = await provenBank(stand);
+  const car = await owing1210(stand, { minutesAgo: 175 });
+  await pay(car);
+  const [code] = await codesOf(car);
+  await bank.pay(code, { amountMinor: 1000 });
+  server.clock.advanceMinutes(10);
+  expect(await page(car)).toContain('Pay ₹2.10 now');
+  expect(await wordsOf(pay(car))).toContain('Pay ₹2.10 Open my UPI app');
+});
+
 test.each([
   ['upi', 'INR', /href="upi:\/\/pay\?pa=harbour.valet@okbank&amp;.*am=12.10/],
   ['link', 'USD', /href="https:\/\/pay.example.com\/valet\?sum=12.10&amp;/],

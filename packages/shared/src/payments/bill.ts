@@ -123,13 +123,14 @@ export function pricingMoment(vehicle: Vehicle, startedAt: string | undefined, n
   return earliest(latest(startedAt, vehicle.releaseRequestedAt ?? vehicle.claimedAt), now);
 }
 
-/** The newest QR that is waiting to be paid. While there is one, every screen shows the fee as it froze it. */
+/** The newest QR that is waiting, with nothing paid on it. While there is one, every screen shows the fee as it froze it. */
 export const liveCode = (vehicle: Vehicle, payments: Payment[], now: string) =>
   payments
     .filter(
       (code) =>
         (vehicle.state === 'release_requested' || owesInAdvance(vehicle, now)) &&
         paymentStatusAt(code, now) === 'pending' &&
+        !payments.some(({ status, reference }) => status === 'paid' && reference === code.reference) &&
         !wasCancelledSince(vehicle, code.startedAt),
     )
     .at(-1);

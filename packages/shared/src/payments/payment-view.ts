@@ -1,5 +1,6 @@
 import type { Translate } from '../i18n';
-import { isReversed, type Ledger, type Movement } from '../ledger/records';
+import { sumBy } from '../ledger/figures';
+import { isReversed, type Ledger, type Movement, standingMovements } from '../ledger/records';
 import type { Vehicle } from '../vehicles/records';
 import { type Payment, type PaymentCode, paymentMethods, paymentStatusAt } from './records';
 
@@ -11,6 +12,25 @@ export const unpaidCode = (code: PaymentCode, now: string): Payment => ({
   offline: false,
   paidAt: null,
 });
+
+/** A code that was overpaid, or paid in parts, has rows with ids of their own. Read by its id, it is paid with their sum. */
+export function withMoneyOnCode(code: Payment, { movements }: Pick<Ledger, 'movements'>): Payment {
+  const rows = standingMovements(movements)
+    .filter(({ reference }) => reference === code.reference)
+    .sort((a, b) => a.paidAt.localeCompare(b.paidAt));
+  const amountMinor = sumBy(rows, (row) => row.amountMinor);
+  const last = rows.at(-1);
+  if (code.status === 'paid' || !last || amountMinor < code.amountMinor) return code;
+  const tipMinor = sumBy(rows, (row) => row.tipMinor);
+  return {
+    ...code,
+    status: 'paid',
+    amountMinor,
+    tipMinor,
+    providerRef: last.providerRef,
+    paidAt: last.paidAt,
+  };
+}
 
 /** A row of a stay's ledger as the API gives it, with a refund's amount as a positive one. */
 export function paymentOf(

@@ -17,6 +17,7 @@ import {
   startOfPayment,
   unpaidCode,
   type Vehicle,
+  withMoneyOnCode,
 } from '@keystand/shared';
 import { PaymentCodeEntity } from '../../database/entities/payment-codes.entity';
 import { PaymentEntity } from '../../database/entities/payments.entity';
@@ -44,7 +45,7 @@ async function findPayment({ db: { manager }, clock }: Context, vehicleId: strin
   const code = codes.find((listed) => listed.id === id);
   if (row && (row.kind === 'refund' || !row.reverses)) return paymentOf(vehicleId, row, { movements }, code);
   if (!code) throw new Refusal('not_found');
-  return unpaidCode(code, clock.now());
+  return withMoneyOnCode(unpaidCode(code, clock.now()), { movements });
 }
 
 /** The payment or refund that a command made, with the vehicle as it left it. */
