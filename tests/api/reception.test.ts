@@ -37,6 +37,15 @@ test('a reception validates a visitor as people type it, and the guest’s page 
   expect(await wordsAt(ticket)).toMatch(/whole stay ₹12.10 Billed to Acme ₹8.80 .* Total ₹3.30/);
 });
 
+test('the guest’s page says that tax comes on top of a tenant’s amount', async () => {
+  const visitorCover = { kind: 'amount', amountMinor: 500 };
+  const { id: tenantId } = await addTenant(stand, { name: 'Birch', visitorCover });
+  const car = await owing1210(stand, { tenantId });
+  expect(await wordsAt(`/t/${car.ticketSecret}`)).toContain(
+    'Birch pays ₹5.50 Up to ₹5.00, plus tax You pay ₹6.60',
+  );
+});
+
 test('it lists this month’s visitors and their total, says where the desk did it, and shows nothing else', async () => {
   const theirs = { tenantId: tenant.id, minutesAgo: 130 };
   server.clock.stopAt('2027-03-31T18:29:00Z');

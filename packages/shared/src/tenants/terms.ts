@@ -1,4 +1,5 @@
 import type { Role } from '../accounts/records';
+import type { TariffTerms } from '../fees/tariff';
 import type { Translate } from '../i18n';
 import { formatMinutes } from '../time';
 import type { Cover, SiteTenant, Sponsor, Tenant } from './records';
@@ -30,11 +31,17 @@ export function mapTenantAmounts<Terms extends TenantTerms>(
   };
 }
 
-export function coverText(cover: Cover, t: Translate, money: (amountMinor: number) => string): string {
+/** An amount is part of the tariff's price, so beside a stay's figures it says where tax comes on top. */
+export function coverText(
+  cover: Cover,
+  t: Translate,
+  money: (amountMinor: number) => string,
+  tariff?: TariffTerms,
+): string {
   if (cover.kind === 'minutes') return t('tenants.cover.minutes', { time: formatMinutes(cover.minutes) });
-  return cover.kind === 'all'
-    ? t('tenants.cover.all')
-    : t('tenants.cover.amount', { amount: money(cover.amountMinor) });
+  if (cover.kind === 'all') return t('tenants.cover.all');
+  const addsTax = tariff && tariff.taxRatePct > 0 && !tariff.taxInclusive;
+  return t(`tenants.cover.${addsTax ? 'amountAndTax' : 'amount'}`, { amount: money(cover.amountMinor) });
 }
 
 /** Two spellings name one company when their keys are equal. The database's `folded` does the same. */

@@ -95,7 +95,7 @@ function Validated({ vehicle, validation }: { vehicle: Vehicle; validation: Vali
       <Notice
         icon="storefront-outline"
         title={tenantName}
-        message={joined([coverText(cover, t, money), t(`tenants.validatedBy.${by}`)])}
+        message={joined([coverText(cover, t, money, vehicle.tariff), t(`tenants.validatedBy.${by}`)])}
         action={action}
       />
       {crediting && (

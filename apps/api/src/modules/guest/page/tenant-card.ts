@@ -11,7 +11,7 @@ export function tenantCard({ vehicle, payments, organisation, now }: Ticket, { l
   return html`<div class="card">
     <div>
       <p class="split good"><b>${t('tenants.pays', { tenantName })}</b> <b>${money(tenantMinor)}</b></p>
-      <p class="muted">${coverText(cover, t, money)}</p>
+      <p class="muted">${coverText(cover, t, money, vehicle.tariff)}</p>
     </div>
     <p class="split stub"><b>${t('tenants.youPay')}</b> <span class="amount">${money(guestMinor)}</span></p>
   </div>`;
