@@ -23,7 +23,7 @@ export const help = defineMessages({
       },
       standingLink: {
         title: 'Give an employee one link',
-        text: 'Open their car and tap Guest ticket, then Standing link. It shows their car every day, and lets them call for it. Tap Replace link if someone else has got hold of it.',
+        text: 'Open their car and tap Guest ticket, then Standing link. It shows their car every day, and lets them call for it. If someone else has got hold of it, tap Replace link, and also Replace ticket on a car that is on site.',
       },
       collect: {
         title: 'Collect and hand over',
@@ -59,7 +59,7 @@ export const help = defineMessages({
       },
       keys: {
         title: 'Check the keys',
-        text: 'At a change of shift, open Keys and tap each key that you see, with or without a signal. Tap Extra key for one that is not listed, then Finish. A manager reviews what is missing or extra.',
+        text: 'At a change of shift, open Keys, under More on a phone, and tap each key that you see, with or without a signal. Tap Extra key for one that is not listed, then Finish. A manager reviews what is missing or extra.',
       },
       cashUp: {
         title: 'End your shift',
@@ -67,7 +67,7 @@ export const help = defineMessages({
       },
       offline: {
         title: 'With no signal',
-        text: 'Keep working. Claims, moves and the money that you take are stored on this phone and sent when the signal returns; the banner counts them. If one is refused, it waits under Needs attention with a way to put it right. Where you left a car always reaches the desk.',
+        text: 'Keep working. Claims, moves and cash are stored on this phone and sent when the signal returns; the banner counts them. If one is refused, it waits under Needs attention with a way to put it right. Where you left a car always reaches the desk.',
       },
       duty: {
         title: 'Start your shift',
@@ -91,7 +91,7 @@ export const help = defineMessages({
       },
       staff: {
         title: 'Staff and employees',
-        text: 'Add supervisors and drivers by e-mail and tick their sites; each gets an invitation. Import the building’s employees from a CSV or xlsx file, and print badges for those who have none.',
+        text: 'Add supervisors and drivers by e-mail and tick their sites; each gets an invitation. Import the building’s employees from a CSV or Excel file, and print badges for those who have none.',
       },
       tenants: {
         title: 'Let tenants pay',
@@ -102,8 +102,8 @@ export const help = defineMessages({
         text: 'In Admin, open Month end. Check the statements and tap Issue to number and e-mail them. When a tenant pays, open its statement and tap Record payment. Who owes lists the rest.',
       },
       pin: {
-        title: 'Approve skipped fees',
-        text: 'In Admin, set My PIN, and enter it on the supervisor’s phone to approve a skip. Keep it to yourself: every approval carries your name.',
+        title: 'Approve skips and refunds',
+        text: 'In Admin, set My PIN, and enter it on the supervisor’s phone to approve a skip, a refund or a payout. Keep it to yourself: every approval carries your name.',
       },
       extras: {
         title: 'When the site needs more',
@@ -153,7 +153,7 @@ export const help = defineMessages({
       },
       standingLink: {
         title: 'Un solo enlace para un empleado',
-        text: 'Abre su vehículo y toca Tique del cliente y luego Enlace permanente. Muestra su vehículo cada día y le permite pedirlo. Toca Reemplazar enlace si ha llegado a otras manos.',
+        text: 'Abre su vehículo y toca Tique del cliente y luego Enlace permanente. Muestra su vehículo cada día y le permite pedirlo. Si ha llegado a otras manos, toca Reemplazar enlace, y también Reemplazar tique en el vehículo que esté en la sede.',
       },
       collect: {
         title: 'Cobrar y entregar',
@@ -189,7 +189,7 @@ export const help = defineMessages({
       },
       keys: {
         title: 'Comprobar las llaves',
-        text: 'En el cambio de turno, abre Llaves y toca cada llave que veas, con o sin señal. Toca Llave de más si alguna no está en la lista, y luego Terminar. Un gerente revisa las que faltan o sobran.',
+        text: 'En el cambio de turno, abre Llaves, que en un teléfono está en Más, y toca cada llave que veas, con o sin señal. Toca Llave de más si alguna no está en la lista, y luego Terminar. Un gerente revisa las que faltan o sobran.',
       },
       cashUp: {
         title: 'Terminar el turno',
@@ -197,7 +197,7 @@ export const help = defineMessages({
       },
       offline: {
         title: 'Sin señal',
-        text: 'Sigue trabajando. Las recepciones, los movimientos y lo que cobras en el mostrador se guardan en este teléfono y se envían al volver la señal; el aviso los cuenta. Si se rechaza alguno, espera en Requiere atención con una forma de resolverlo. El mostrador siempre se entera de dónde dejaste un vehículo.',
+        text: 'Sigue trabajando. Las recepciones, los movimientos y el efectivo se guardan en este teléfono y se envían al volver la señal; el aviso los cuenta. Si se rechaza alguno, espera en Requiere atención con una forma de resolverlo. El mostrador siempre se entera de dónde dejaste un vehículo.',
       },
       duty: {
         title: 'Empezar el turno',
@@ -221,19 +221,19 @@ export const help = defineMessages({
       },
       staff: {
         title: 'Equipo y empleados',
-        text: 'Añade supervisores y conductores con su correo y marca sus sedes; cada uno recibe una invitación. Importa los empleados del edificio desde un CSV o xlsx e imprime credenciales para quien no tenga.',
+        text: 'Añade supervisores y conductores con su correo y marca sus sedes; cada uno recibe una invitación. Importa los empleados del edificio desde un CSV o Excel e imprime credenciales para quien no tenga.',
       },
       tenants: {
         title: 'Que paguen los inquilinos',
-        text: 'Abre Inquilinos e indica qué paga cada empresa. Comparte su Enlace de recepción, donde valida a sus visitantes y ve su mes.',
+        text: 'En Administración, abre Inquilinos e indica qué paga cada empresa. Comparte su Enlace de recepción, donde valida a sus visitantes y ve su mes.',
       },
       monthEnd: {
         title: 'Facturar cada mes',
         text: 'En Administración, abre Cierre de mes. Revisa los estados y toca Emitir para numerarlos y enviarlos. Cuando uno pague, abre su estado y toca Registrar pago. Quién debe muestra el resto.',
       },
       pin: {
-        title: 'Autorizar cobros omitidos',
-        text: 'En Administración, configura Mi PIN y escríbelo en el teléfono del supervisor para autorizar. No lo compartas: cada autorización lleva tu nombre.',
+        title: 'Autorizar con tu PIN',
+        text: 'En Administración, configura Mi PIN y escríbelo en el teléfono del supervisor para autorizar un cobro omitido, un reembolso o una salida de efectivo. No lo compartas: cada autorización lleva tu nombre.',
       },
       extras: {
         title: 'Si la sede necesita más',
