@@ -21,7 +21,12 @@ const named = {
     'receipt.stillToFetch',
   ],
   bookings: ['checkOut.queue.later', 'vehicle.action.cancel_release'],
-  standingLink: ['vehicle.action.ticket', 'privateLinks.employeeLink.title', 'privateLinks.replace', 'vehicle.action.replace_ticket'],
+  standingLink: [
+    'vehicle.action.ticket',
+    'privateLinks.employeeLink.title',
+    'privateLinks.replace',
+    'vehicle.action.replace_ticket',
+  ],
   extras: ['board.place.admin', 'admin.extras.title'],
   payee: ['board.place.admin', 'payment.payee.title'],
   validate: ['tenants.validate', 'tenants.takeOff'],
