@@ -45,6 +45,6 @@ export const cashiers = defineMessages({
     },
     standsOut: 'Fuera de lo común',
     whoStandsOut: '{{name}} se sale de lo común',
-    hint: 'Toca una cifra para abrirla, y desliza para ver más cajeros. Se marca la que se aleja de las demás más de lo que explica el azar. Los turnos también difieren: mira antes de juzgar.',
+    hint: 'Toca una cifra para abrirla, y desliza para ver más cajeros. Se marcan las diferencias que el azar no explica. Los turnos también difieren: mira antes de juzgar.',
   },
 });

@@ -61,23 +61,22 @@ export const erasure = defineMessages({
       under_review: 'Tiene un aviso abierto en Revisión. Ciérralo primero.',
       has_pass: 'Su matrícula tiene un abono. Borra esta estancia cuando el abono haya terminado.',
     },
-    inDirectory:
-      'Esta persona también figura en Empleados. Para borrar también esa ficha, elimínala primero.',
+    inDirectory: 'Esta persona también figura en Empleados. Para borrar ese registro, elimínalo primero.',
     erase_one: 'Borrar 1 estancia',
     erase_other: 'Borrar {{count, number}} estancias',
     question_one: '¿Borrar al cliente de 1 estancia?',
     question_other: '¿Borrar al cliente de {{count, number}} estancias?',
     warning: 'No se puede deshacer. Las fotos ya no estarán para responder a una reclamación por daños.',
     confirm: 'Borrar',
-    done_one: 'Borrado de 1 estancia. Si tiene otro vehículo u otro número, búscalo también.',
+    done_one: 'Se borraron sus datos de 1 estancia. Si tiene otro vehículo u otro número, búscalo también.',
     done_other:
-      'Borrado de {{count, number}} estancias. Si tiene otro vehículo u otro número, búscalo también.',
+      'Se borraron sus datos de {{count, number}} estancias. Si tiene otro vehículo u otro número, búscalo también.',
     passes: {
       ended: 'Esa matrícula no tiene estancias, pero figura en un abono que ya terminó.',
       unended: 'Esa matrícula no tiene estancias, pero figura en un abono. Bórrala cuando haya terminado.',
       erase: 'Borrar la matrícula',
       question: '¿Borrar para siempre la matrícula de sus abonos?',
-      done: 'La matrícula está borrada.',
+      done: 'Se borró la matrícula.',
     },
     kept: {
       title: 'Qué guardamos',

@@ -396,7 +396,7 @@ export const payment = defineMessages({
       title: 'Beneficiario QR',
       intro: 'Los pagos por QR de {{site}} van directos a esta cuenta.',
       scheme: 'Tipo de código',
-      schemeHint: 'Estos se pueden pagar en {{currency}}',
+      schemeHint: 'Los que admiten pagos en {{currency}}',
       schemes: { upi: 'UPI', pix: 'Pix', sepa: 'SEPA', link: 'Enlace de pago' },
       name: 'Titular de la cuenta',
       nameHint: 'Tal como figura en el banco',
@@ -424,7 +424,7 @@ export const payment = defineMessages({
       remove: 'Quitar beneficiario',
       removeTitle: '¿Quitar este beneficiario?',
       removeHint: '{{site}} solo cobrará en efectivo.',
-      removed: 'Beneficiario quitado',
+      removed: 'Se quitó el beneficiario',
     },
     bank: {
       title: 'Conexión bancaria',

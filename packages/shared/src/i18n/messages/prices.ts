@@ -94,7 +94,7 @@ export const prices = defineMessages({
       more: 'Más precios',
       moreHint: 'Tramos, otras unidades, fines de semana, eventos, espera gratis',
       flat: 'Precio único',
-      flatHint: 'Dure lo que dure',
+      flatHint: 'Para cualquier duración',
       unit: 'Cobrar cada',
       unitHint: 'Como 1 min o 1 d',
       unused: 'No se usa',
@@ -102,7 +102,8 @@ export const prices = defineMessages({
       lowCap: 'El tope diario es menor que el primer precio: todo visitante paga {{cap}} al día.',
       cappedSteps: 'El tope diario es menor que el último tramo: ningún día cuesta más de {{cap}}.',
       steps: 'Tramos',
-      stepsHint: 'El precio total de una estancia de hasta cada duración. Sustituyen a la primera hora.',
+      stepsHint:
+        'Cada tramo fija el precio total de una estancia de hasta esa duración. Los tramos sustituyen a la primera hora.',
       stepLength: 'Tramo {{number}}: hasta',
       stepLengthHint: 'Hasta: 6 h',
       stepPrice: 'Tramo {{number}}: precio',
@@ -114,7 +115,7 @@ export const prices = defineMessages({
         'Desde la solicitud hasta que llega al mostrador, una hora como máximo, si el cliente paga en 15 minutos',
       other: 'Otros precios {{number}}',
       otherHint:
-        'Para visitantes que llegan ciertos días, horas o fechas, según la hora de la sede. Las fechas mandan sobre las horas, y las horas sobre los días.',
+        'Para visitantes que llegan ciertos días, horas o fechas, según la hora de la sede. Las fechas tienen prioridad sobre las horas, y las horas sobre los días.',
       addOther: 'Añadir precios por horario',
       removeOther: 'Quitar otros precios {{number}}',
       weekdays: 'Días de llegada',

@@ -51,7 +51,7 @@ export const privateLinks = defineMessages({
     },
     tenantLink: {
       title: 'Enlace de recepción',
-      subtitle: 'Donde valida a sus visitantes',
+      subtitle: 'Para validar a sus visitantes',
       hint: 'Quien tenga este enlace puede validar visitantes a cargo de {{name}} y ver su lista. Dáselo solo a su recepción.',
     },
     code: 'Código QR del enlace',

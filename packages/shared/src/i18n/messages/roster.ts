@@ -77,6 +77,7 @@ export const roster = defineMessages({
     problemsHint: 'Bad rows are left out. Fix them and import the file again: nobody is added twice.',
     apply_one: 'Import 1 change',
     apply_other: 'Import {{count, number}} changes',
+    checking: 'Checking…',
     nothingToApply: 'Nothing to import',
     removeQuestion_one: 'Delete 1 inactive employee?',
     removeQuestion_other: 'Delete {{count, number}} inactive employees?',
@@ -103,7 +104,7 @@ export const roster = defineMessages({
     },
   },
   es: {
-    title: 'Importar plantilla',
+    title: 'Importar empleados',
     import: 'Importar',
     intro: 'Añade a todos desde un archivo',
     introHint:
@@ -151,7 +152,7 @@ export const roster = defineMessages({
       unchanged: 'Sin cambios',
       removed: 'Inactivos, se eliminan',
       inactive: 'Inactivos, se omiten',
-      problems: 'Filas con errores, se omiten',
+      problems: 'Con errores, se omiten',
     },
     hiddenRows_one: 'Se omite 1 fila oculta. Muéstrala en tu hoja de cálculo para importarla.',
     hiddenRows_other:
@@ -179,10 +180,11 @@ export const roster = defineMessages({
       'Las filas con errores se omiten. Corrígelas e importa el archivo otra vez: nadie se añade dos veces.',
     apply_one: 'Importar 1 cambio',
     apply_other: 'Importar {{count, number}} cambios',
+    checking: 'Comprobando…',
     nothingToApply: 'Nada que importar',
     removeQuestion_one: '¿Eliminar a 1 empleado inactivo?',
     removeQuestion_other: '¿Eliminar a {{count, number}} empleados inactivos?',
-    removeHint: 'Sus credenciales no funcionarán hasta que otra plantilla los incluya como activos.',
+    removeHint: 'Sus credenciales no funcionarán hasta que otro archivo los incluya como activos.',
     removeConfirm: 'Importar y eliminar',
     importing: 'Importando…',
     importingHint: 'No cierres la aplicación hasta que termine.',

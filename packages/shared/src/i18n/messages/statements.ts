@@ -131,7 +131,7 @@ export const statements = defineMessages({
     site: 'Sede',
     deletedSite: '{{name}} (eliminada)',
     show: 'Mostrar',
-    view: { statements: 'Estados', unsettled: 'Quién debe' },
+    view: { statements: 'Por mes', unsettled: 'Quién debe' },
     earlier: 'Mes anterior',
     later: 'Mes siguiente',
     billed: 'Facturado',
@@ -242,7 +242,7 @@ export const statements = defineMessages({
     page: {
       month: 'Mes',
       car: 'Ficha {{token}}',
-      plate: 'Matrícula acabada en {{ending}}',
+      plate: 'Matrícula terminada en {{ending}}',
       download: 'Descargar las líneas',
       more: 'Se muestran las primeras {{shown, number}} líneas. La hoja de cálculo las tiene todas.',
     },

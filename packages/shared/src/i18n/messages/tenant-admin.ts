@@ -84,9 +84,9 @@ export const tenantAdmin = defineMessages({
     billing: 'Datos de facturación',
     email: 'Correo para los estados de cuenta',
     billingName: 'Razón social',
-    addressWithTaxId: 'Una factura con identificación fiscal necesita también una dirección',
+    addressWithTaxId: 'Una factura con id. fiscal necesita también una dirección',
     billingAddress: 'Dirección de facturación',
-    taxId: 'Identificación fiscal',
+    taxId: 'Id. fiscal',
     merge: {
       title: 'Fusionar con otro inquilino',
       summary: 'Para una empresa con dos nombres',

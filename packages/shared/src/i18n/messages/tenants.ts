@@ -60,8 +60,8 @@ export const tenants = defineMessages({
     takeOffQuestion: '¿Quitar a {{tenantName}} de esta estancia?',
     takeOffHint: 'El cliente pagará entonces toda la tarifa.',
     credit: 'Quitar de la cuenta del inquilino',
-    creditHint: 'Se abona {{amount}} a {{tenantName}}. Al cliente no se le pide nada más.',
-    credited: 'Abonado a {{tenantName}}',
+    creditHint: 'Se descuentan {{amount}} de la cuenta de {{tenantName}}. Al cliente no se le pide nada más.',
+    credited: 'Descontado a {{tenantName}}',
     event: {
       validate: 'Validado para {{tenantName}}',
       remove_validation: 'Validación de {{tenantName}} retirada',

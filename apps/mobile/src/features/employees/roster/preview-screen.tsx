@@ -84,7 +84,11 @@ export function PreviewScreen({ file, onChooseAnother }: ChosenFile) {
       onChange={(said) => answer({ statuses: said })}
     />
   );
-  const action = total > 0 ? t('roster.apply', { count: total }) : t('roster.nothingToApply');
+  const isChecking = preview.isFetching || companyName !== answers.companyName;
+  const action =
+    total > 0
+      ? t('roster.apply', { count: total })
+      : t(isChecking ? 'roster.checking' : 'roster.nothingToApply');
 
   return (
     <Screen
@@ -98,7 +102,7 @@ export function PreviewScreen({ file, onChooseAnother }: ChosenFile) {
           />
           <Button
             label={isUnanswered ? t('roster.whose.first') : action}
-            busy={preview.isFetching || companyName !== answers.companyName}
+            busy={isChecking}
             disabled={total === 0 || isUnanswered || preview.isPlaceholderData}
             onPress={() => start(data)}
           />
