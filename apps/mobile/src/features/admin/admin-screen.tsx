@@ -1,5 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
+import { View } from 'react-native';
 import { Button } from '@/components/button';
 import { Notice } from '@/components/notice';
 import { Screen } from '@/components/screen';
@@ -7,6 +8,7 @@ import { Tile, TileGrid } from '@/components/tile';
 import { useIsOnline } from '@/lib/api';
 import { useTranslation } from '@/lib/i18n';
 import { useProfile, useSession } from '@/lib/session';
+import { makeStyles, useTheme, useWidth } from '@/theme';
 import { billingSitesQuery } from './month-end/queries';
 import { sections } from './sections';
 import { SiteTile } from './site-tile';
@@ -17,9 +19,13 @@ export function AdminScreen() {
   const sites = useSession((session) => session.sites)?.filter(({ past }) => past !== 'deleted');
   const billsTenants = Boolean(useQuery(billingSitesQuery).data?.length);
   const isOnline = useIsOnline();
+  const styles = useStyles();
+  const { width, wide } = useWidth();
+  const hasFourColumns = width >= useTheme().size.wide;
+  const column = [styles.column, wide && (hasFourColumns ? styles.quarter : styles.half)];
 
   return (
-    <Screen title={t('admin.title')}>
+    <Screen title={t('admin.title')} width={wide ? 'wide' : 'form'}>
       {!isOnline && (
         <Notice kind="warning" icon="cloud-offline-outline" message={t('admin.needsConnection')} />
       )}
@@ -36,76 +42,86 @@ export function AdminScreen() {
           }
         />
       )}
-      <TileGrid title={t('admin.groups.sites')}>
-        <SectionTile name="sites" />
-        <SectionTile name="tariffs" />
-        <SectionTile name="services" />
-        <SiteTile
-          icon="options-outline"
-          tone="warning"
-          title={t('admin.extras.title')}
-          subtitle={t('admin.extras.summary')}
-          sites={sites}
-          onOpen={(id) => router.push(`/admin/extras/${id}`)}
-        />
-      </TileGrid>
-      <TileGrid title={t('admin.groups.people')}>
-        <SectionTile name="users" />
-        <SectionTile name="employees" />
-      </TileGrid>
-      {billsTenants && (
-        <TileGrid title={t('admin.groups.billing')}>
-          <SectionTile name="tenants" />
-          <Tile
-            icon="calendar-outline"
-            title={t('statements.title')}
-            subtitle={t('statements.summary')}
-            onPress={() => router.push('/admin/month-end')}
-          />
-        </TileGrid>
-      )}
-      <TileGrid title={t('admin.groups.payments')}>
-        <SectionTile name="pin" />
-        <SiteTile
-          icon="qr-code-outline"
-          tone="success"
-          title={t('payment.payee.title')}
-          subtitle={t('admin.setup.payee')}
-          sites={sites}
-          onOpen={(id) => router.push(`/admin/payee/${id}`)}
-        />
-        <Tile
-          icon="link-outline"
-          tone="success"
-          title={t('payment.bank.title')}
-          subtitle={t('payment.bank.summary')}
-          onPress={() => router.push('/admin/bank')}
-        />
-        <Tile
-          icon="document-text-outline"
-          tone="success"
-          title={t('bankStatement.title')}
-          subtitle={t('bankStatement.summary')}
-          onPress={() => router.push('/admin/bank-statement')}
-        />
-      </TileGrid>
-      <TileGrid title={organisation.name}>
-        <SectionTile name="organisation" />
-        <Tile
-          icon="footsteps-outline"
-          tone="indigo"
-          title={t('activity.title')}
-          subtitle={t('activity.summary')}
-          onPress={() => router.push('/admin/activity')}
-        />
-        <Tile
-          icon="eye-off-outline"
-          tone="warning"
-          title={t('erasure.title')}
-          subtitle={t('erasure.summary')}
-          onPress={() => router.push('/admin/erase')}
-        />
-      </TileGrid>
+      <View style={[styles.column, wide && styles.columns]}>
+        <View style={column}>
+          <TileGrid stacked={wide} title={t('admin.groups.sites')}>
+            <SectionTile name="sites" />
+            <SectionTile name="tariffs" />
+            <SectionTile name="services" />
+            <SiteTile
+              icon="options-outline"
+              tone="warning"
+              title={t('admin.extras.title')}
+              subtitle={t('admin.extras.summary')}
+              sites={sites}
+              onOpen={(id) => router.push(`/admin/extras/${id}`)}
+            />
+          </TileGrid>
+        </View>
+        <View style={column}>
+          <TileGrid stacked={wide} title={t('admin.groups.people')}>
+            <SectionTile name="users" />
+            <SectionTile name="employees" />
+          </TileGrid>
+          {billsTenants && (
+            <TileGrid stacked={wide} title={t('admin.groups.billing')}>
+              <SectionTile name="tenants" />
+              <Tile
+                icon="calendar-outline"
+                title={t('statements.title')}
+                subtitle={t('statements.summary')}
+                onPress={() => router.push('/admin/month-end')}
+              />
+            </TileGrid>
+          )}
+        </View>
+        <View style={column}>
+          <TileGrid stacked={wide} title={t('admin.groups.payments')}>
+            <SectionTile name="pin" />
+            <SiteTile
+              icon="qr-code-outline"
+              tone="success"
+              title={t('payment.payee.title')}
+              subtitle={t('admin.setup.payee')}
+              sites={sites}
+              onOpen={(id) => router.push(`/admin/payee/${id}`)}
+            />
+            <Tile
+              icon="link-outline"
+              tone="success"
+              title={t('payment.bank.title')}
+              subtitle={t('payment.bank.summary')}
+              onPress={() => router.push('/admin/bank')}
+            />
+            <Tile
+              icon="document-text-outline"
+              tone="success"
+              title={t('bankStatement.title')}
+              subtitle={t('bankStatement.summary')}
+              onPress={() => router.push('/admin/bank-statement')}
+            />
+          </TileGrid>
+        </View>
+        <View style={column}>
+          <TileGrid stacked={wide} title={organisation.name}>
+            <SectionTile name="organisation" />
+            <Tile
+              icon="footsteps-outline"
+              tone="indigo"
+              title={t('activity.title')}
+              subtitle={t('activity.summary')}
+              onPress={() => router.push('/admin/activity')}
+            />
+            <Tile
+              icon="eye-off-outline"
+              tone="warning"
+              title={t('erasure.title')}
+              subtitle={t('erasure.summary')}
+              onPress={() => router.push('/admin/erase')}
+            />
+          </TileGrid>
+        </View>
+      </View>{' '}
     </Screen>
   );
 }
@@ -122,3 +138,10 @@ function SectionTile({ name }: { name: keyof typeof sections }) {
     />
   );
 }
+
+const useStyles = makeStyles(({ space }) => ({
+  columns: { flexDirection: 'row', flexWrap: 'wrap' },
+  column: { gap: space.md },
+  quarter: { flexGrow: 1, flexBasis: '20%' },
+  half: { flexGrow: 1, flexBasis: '40%' },
+}));

@@ -11,7 +11,7 @@ import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { useTranslation } from '@/lib/i18n';
 import { joined } from '@/lib/joined';
-import { makeStyles, useTheme } from '@/theme';
+import { makeStyles, useTheme, useWidth } from '@/theme';
 import { useNotation } from './use-notation';
 
 type OpenFigure = (cashier: Cashier, figure: CashierFigure) => void;
@@ -29,12 +29,13 @@ export function CashierTable({ cashiers, onOpen }: { cashiers: Cashier[]; onOpen
   const { t } = useTranslation();
   const styles = useStyles();
   const height = useRowHeight();
+  const columnWidth = (useWidth().wide ? 3.5 : 2.1) * height;
   const figures = cashierFigures.filter((figure) =>
     cashiers.some((cashier) => cashierFigure(cashier, figure, asNumbers) !== 0),
   );
   return (
     <View style={styles.table}>
-      <View style={{ width: 2.1 * height, paddingTop: height }}>
+      <View style={{ width: columnWidth, paddingTop: height }}>
         {figures.map((figure) => (
           <View key={figure} style={[styles.row, { height }]}>
             <Text variant="caption" colour="muted" numberOfLines={2}>
@@ -51,7 +52,7 @@ export function CashierTable({ cashiers, onOpen }: { cashiers: Cashier[]; onOpen
             aria-label={nameOrDeleted(cashier.name, t)}
             style={styles.fill}
           >
-            <View style={[styles.name, { height, width: 2 * height }]}>
+            <View style={[styles.name, { height, width: columnWidth }]}>
               <Text variant="tag" align="right" numberOfLines={2}>
                 {nameOrDeleted(cashier.name, t)}
               </Text>

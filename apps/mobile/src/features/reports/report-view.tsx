@@ -53,9 +53,8 @@ function Panels({ report }: { report: Report }) {
         <TakingsPanel report={report} table={tables.days} />
         <Breakdown report={report} />
       </PanelRow>
-      <PanelRow>
-        <OtherFigures report={report} />
-        {report.sites.length > 1 && (
+      {report.sites.length > 1 && (
+        <PanelRow>
           <Ranking
             title={tables.sites.title}
             colour="blue"
@@ -65,7 +64,10 @@ function Panels({ report }: { report: Report }) {
               detail: staysOf(site),
             }))}
           />
-        )}
+        </PanelRow>
+      )}
+      <PanelRow>
+        <OtherFigures report={report} />
         <Ranking
           title={tables.reasons.title}
           colour="orange"
