@@ -14,7 +14,12 @@ const log = (query = {}) => allPages(manager, '/activity', query);
 const setTariff = (changes, person = manager) => dataOf(person.patch(`/tariffs/${stand.tariff.id}`, changes));
 
 function worded(entry, language = 'en') {
-  const formats = { money: (minor) => formatMoney(minor, 'INR', 'en'), day: String, dateTime: String };
+  const formats = {
+    locale: language,
+    money: (minor) => formatMoney(minor, 'INR', 'en'),
+    day: String,
+    dateTime: String,
+  };
   const { title, record, lines } = activityWords(entry, formats, translator(language));
   return [
     title,
@@ -27,6 +32,12 @@ const read = async (query = {}) => (await log(query)).map((entry) => worded(entr
 beforeEach(async () => {
   stand = await createStand(server);
   manager = stand.manager;
+});
+
+test('a month is named in the reader’s language', () => {
+  const entry = { subject: 'statement', names: {}, before: null, after: { month: '2026-12' } };
+  expect(worded(entry)).toContain('Month: December 2026');
+  expect(worded(entry, 'es')).toContain('Mes: diciembre de 2026');
 });
 
 test('a grace of 600 minutes that is put back leaves both changes, with who and when', async () => {

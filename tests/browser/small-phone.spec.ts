@@ -2,6 +2,7 @@ import { expect, test } from '../support/browser';
 import { dataOf } from '../support/client';
 import { button } from '../support/desk';
 import { gstDetails } from '../support/tax';
+import { addTenant, receptionPath, validate } from '../support/tenants';
 
 /** The least room that the app is made for, and its longest words. */
 const smallPhone = {
@@ -50,4 +51,29 @@ test('the desk sees all four stages, and a receipt has its tax id and its button
   expect(await linesOf(page, `GSTIN ${gstDetails.taxId}`)).toBe(1);
   const topOf = async (name) => (await button(page, name).boundingBox()).y;
   await expect.poll(async () => (await topOf('Compartir')) - (await topOf('Imprimir'))).toBe(0);
+});
+
+test('a manager’s hints take the whole row, and a filter’s buttons share one', async ({ stand, phoneOf }) => {
+  const page = await phoneOf(stand.manager, smallPhone);
+
+  await page.goto(`/app/admin/payment-options/${stand.site.id}`);
+  const tips = page.getByRole('switch', { name: 'Propinas' });
+  const hint = await tips.getByText('El mostrador puede').boundingBox();
+  expect(hint.width).toBeCloseTo((await tips.boundingBox()).width, 0);
+
+  await page.goto('/app/admin/activity');
+  await button(page, 'Filtros').click();
+  const topOf = async (name) => (await button(page, name).boundingBox()).y;
+  await expect.poll(async () => (await topOf('Ver resultados')) - (await topOf('Borrar'))).toBe(0);
+});
+
+test('a reception reads a long surname whole', async ({ stand, newPhone }) => {
+  const tenant = await addTenant(stand);
+  const visitorName = 'Shresthi Chattopadhyay';
+  const car = await stand.vehicleIn('parked', { visitorName, minutesAgo: 3 * 24 * 60 });
+  await dataOf(validate(stand.supervisor, car, tenant));
+  const page = await newPhone({ viewport: smallPhone.viewport, locale: 'es-MX' });
+
+  await page.goto(await receptionPath(stand, tenant));
+  expect(await linesOf(page, 'Chattopadhyay')).toBe(1);
 });

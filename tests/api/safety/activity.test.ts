@@ -65,7 +65,7 @@ test.each(mustLog)('%s is in Activity, in words, under its author and without a 
     ...(subject === 'export' ? [`activity.value.file.${after.file}`] : []),
   ]);
   expect(keys.filter((key) => !i18n.exists(key))).toEqual([]);
-  const formats = { money: String, day: String, dateTime: String };
+  const formats = { locale: 'en', money: String, day: String, dateTime: String };
   const words = entries.map((entry) => activityWords(entry, formats, translator('en')));
   expect(JSON.stringify(words)).not.toMatch(/\b[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}(?!@)|\[object/);
 });

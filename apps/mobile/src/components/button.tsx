@@ -56,6 +56,7 @@ export function Button({
 const useStyles = makeStyles(({ colours, cramped, dark, radius, size, space }) => ({
   button: {
     minHeight: size.control,
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

@@ -42,7 +42,7 @@ export function DayFilterSheet({ days, onChange, onClear, onClose, children }: D
       title={t('history.filters')}
       onClose={onClose}
       footer={
-        <View style={styles.row}>
+        <View style={styles.buttons}>
           <Button variant="secondary" label={t('common.clear')} onPress={clear} />
           <Button
             label={t('history.showResults')}
@@ -76,6 +76,7 @@ export function DayFilterSheet({ days, onChange, onClear, onClose, children }: D
 /** For two fields side by side, or one above the other where they do not fit. */
 export const usePairStyles = makeStyles(({ space, textScale }) => ({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  rest: { flexGrow: 1 },
+  buttons: { flexDirection: 'row', gap: space.xs },
+  rest: { flex: 1 },
   half: { flexGrow: 1, flexBasis: 150 * textScale },
 }));

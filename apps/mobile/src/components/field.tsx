@@ -64,5 +64,5 @@ export const useFieldStyles = makeStyles(({ colours, radius, size, space, type }
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
-  value: { flex: 1 },
+  value: { flex: 1, paddingVertical: space.xs },
 }));

@@ -36,7 +36,7 @@ export function ListRow({
   const styles = useStyles();
   const content = (
     <>
-      {icon ? !cramped && <IconCircle name={icon} tone={tone} size={40} /> : leading}
+      {!cramped && (icon ? <IconCircle name={icon} tone={tone} size={40} /> : leading)}
       <View style={styles.body}>
         <View style={styles.words}>
           <Text variant="strong" colour={tone === 'danger' ? 'danger' : 'text'}>

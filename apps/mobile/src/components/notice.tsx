@@ -22,7 +22,7 @@ interface NoticeProps {
 
 export function Notice({ kind = 'info', title, message, icon, action }: NoticeProps) {
   const look = kinds[kind];
-  const { tints } = useTheme();
+  const { cramped, tints } = useTheme();
   const styles = useStyles();
   if (!message) return null;
   return (
@@ -31,7 +31,7 @@ export function Notice({ kind = 'info', title, message, icon, action }: NoticePr
       aria-live="polite"
       style={[styles.notice, { backgroundColor: tints[look.tone].background }]}
     >
-      <Icon name={icon ?? look.icon} tone={look.tone} />
+      {!cramped && <Icon name={icon ?? look.icon} tone={look.tone} />}
       <View style={styles.words}>
         {!!title && (
           <Text variant="label" tone={look.tone}>

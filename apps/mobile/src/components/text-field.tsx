@@ -4,10 +4,13 @@ import { makeStyles } from '@/theme';
 import { Field, useFieldStyles, type FieldProps } from './field';
 import { Icon, type IconName } from './icon';
 import { Input } from './input';
+import { Text } from './text';
 
 export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'> {
   icon?: IconName;
   trailing?: ReactNode;
+  /** What a number is counted in, shown after it: a currency, `%` or `min`. */
+  unit?: string;
   /** Large type in the display face, for tokens, codes and money. */
   display?: boolean;
   ref?: Ref<TextInput>;
@@ -21,6 +24,7 @@ export function TextField({
   style,
   icon,
   trailing,
+  unit,
   display,
   ...input
 }: TextFieldProps) {
@@ -46,14 +50,19 @@ export function TextField({
           }}
           style={[field.input, display && styles.display, input.multiline && styles.multiline]}
         />
+        {!!unit && (
+          <Text variant="caption" colour="muted">
+            {unit}
+          </Text>
+        )}
         {!!trailing && <View style={styles.trailing}>{trailing}</View>}
       </View>
     </Field>
   );
 }
 
-const useStyles = makeStyles(({ size, space, type }) => ({
+const useStyles = makeStyles(({ size, space, textScale, type }) => ({
   display: { fontFamily: type.title.fontFamily, fontSize: type.title.fontSize, letterSpacing: 1 },
-  multiline: { minHeight: 92, paddingVertical: 14, textAlignVertical: 'top' },
+  multiline: { minHeight: 28 + 64 * textScale, paddingVertical: 14, textAlignVertical: 'top' },
   trailing: { minWidth: size.touch, alignItems: 'center', marginRight: -space.xs },
 }));

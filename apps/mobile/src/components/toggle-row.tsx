@@ -1,5 +1,5 @@
 import { View, type StyleProp, type ViewStyle } from 'react-native';
-import { makeStyles } from '@/theme';
+import { makeStyles, useTheme } from '@/theme';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
@@ -15,7 +15,13 @@ interface ToggleRowProps {
 
 /** The whole row is the switch, so a thumb cannot miss it. */
 export function ToggleRow({ label, hint, value, onChange, style, ...props }: ToggleRowProps) {
+  const { cramped } = useTheme();
   const styles = useStyles();
+  const note = !!hint && (
+    <Text variant="caption" colour="muted" style={cramped && styles.hint}>
+      {hint}
+    </Text>
+  );
   return (
     <Touchable
       aria-label={label}
@@ -23,19 +29,16 @@ export function ToggleRow({ label, hint, value, onChange, style, ...props }: Tog
       role="switch"
       aria-checked={value}
       onPress={() => onChange(!value)}
-      style={[styles.row, style]}
+      style={[styles.row, cramped && !!hint && styles.overHint, style]}
     >
       <View style={styles.words}>
         <Text variant="label">{label}</Text>
-        {!!hint && (
-          <Text variant="caption" colour="muted">
-            {hint}
-          </Text>
-        )}
+        {!cramped && note}
       </View>
       <View style={[styles.track, value && styles.on]}>
         <View style={styles.thumb} />
       </View>
+      {cramped && note}
     </Touchable>
   );
 }
@@ -45,10 +48,12 @@ const useStyles = makeStyles(({ colours, radius, shadow, size, space }) => ({
     minHeight: size.control,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: space.sm,
+    columnGap: space.sm,
     paddingVertical: space.xs,
   },
   words: { flex: 1 },
+  overHint: { flexWrap: 'wrap', rowGap: space.xxs },
+  hint: { width: '100%' },
   track: { width: 52, padding: 3, borderRadius: radius.round, backgroundColor: colours.control },
   on: { alignItems: 'flex-end', backgroundColor: colours.primary },
   thumb: {

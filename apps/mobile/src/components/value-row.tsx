@@ -11,18 +11,23 @@ interface ValueRowProps {
   colour?: Colour;
 }
 
+/** A value this short, such as a count, leaves the rest of the row to its label. */
+const SHORT_VALUE = 6;
+
 export function ValueRow({ label, value, strong, colour }: ValueRowProps) {
   const { cramped } = useTheme();
   const styles = useStyles();
   // An amount is never broken across lines: where it does not fit, it goes under its label.
   // With large text on a small phone, so does any value.
   const staysWhole = typeof value === 'string' && (cramped || !value.includes(' '));
+  const isShort = typeof value === 'string' && value.length <= SHORT_VALUE;
+  const labelWidth = cramped && staysWhole ? styles.wholeLabel : styles.label;
   return (
     <View role="group" aria-label={label} style={[styles.row, staysWhole && styles.wrapping]}>
       <Text
         variant={strong ? 'strong' : 'secondary'}
         colour={strong ? 'text' : 'muted'}
-        style={cramped && staysWhole ? styles.wholeLabel : styles.label}
+        style={isShort ? styles.value : labelWidth}
       >
         {label}
       </Text>
@@ -33,7 +38,7 @@ export function ValueRow({ label, value, strong, colour }: ValueRowProps) {
           variant={strong ? 'title' : 'label'}
           colour={colour}
           align="right"
-          style={staysWhole ? styles.whole : styles.value}
+          style={!isShort && (staysWhole ? styles.whole : styles.value)}
         >
           {value}
         </Text>

@@ -2,10 +2,12 @@ import { isSameValue } from '../edits';
 import { id } from '../fields';
 import type { Translate } from '../i18n';
 import { activity } from '../i18n/messages';
+import { formatMonth } from '../statements/words';
 import { formatMinutes } from '../time';
 import { type ActivityEntry, WITHHELD } from './endpoints';
 
 interface Formats {
+  locale: string;
   money(amountMinor: number): string;
   day(day: string): string;
   dateTime(moment: string): string;
@@ -61,6 +63,7 @@ function valueText(field: string, value: unknown, names: Fields, formats: Format
   if (field.endsWith('At')) return formats.dateTime(plain);
   if (/^(from|to)$|(On|Day|From|Until)$/.test(field) && /^\d{4}-\d\d-\d\d$/.test(plain))
     return formats.day(plain);
+  if (field === 'month' && /^\d{4}-\d\d$/.test(plain)) return formatMonth(plain, formats.locale);
   if (holdsIds(field) && id.safeParse(plain).success) return String(names[plain] || t('activity.gone'));
   const known: unknown = t(`activity.value.${field}`, { returnObjects: true, defaultValue: '' });
   return isFields(known) && Object.hasOwn(known, plain) ? String(known[plain]) : plain;

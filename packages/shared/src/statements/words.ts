@@ -9,6 +9,10 @@ import type { StatementIssue, StatementLine } from './records';
 export const formatMonth = (month: string, locale: string) =>
   formatMoment(`${month}-01`, 'UTC', locale, 'month');
 
+/** For a month that starts a line: Spanish writes it in lower case elsewhere. */
+export const monthTitle = (month: string, locale: string) =>
+  formatMonth(month, locale).replace(/^./, (first) => first.toUpperCase());
+
 /** What a line is for, in the order of an invoice, with its kind in the ledger. */
 const purposes = [
   ['pass', 'pass'],

@@ -11,7 +11,8 @@ interface Words extends Reader {
 export const receptionCss = `
 #status .card{font-weight:600}
 .visit{padding-top:12px;border-top:1px solid var(--line)}
-.visit .split{flex-wrap:nowrap;align-items:start}
+.visit .split{align-items:start}
+.visit .split>:first-child{flex:1 1 min-content;min-width:0;overflow-wrap:break-word}
 .visit .split>:last-child{white-space:nowrap}
 summary,nav a{display:flex;align-items:center;width:fit-content;min-height:44px;color:var(--link);font-size:16px;font-weight:600;cursor:pointer}
 details:not([open]){margin-bottom:-12px}`;

@@ -29,16 +29,14 @@ export function EntryCard({ entry }: { entry: ActivityEntry }) {
 
   return (
     <Card role="group" aria-label={heading} style={styles.card}>
-      <View>
-        <View style={styles.spread}>
-          <Text variant="strong" style={styles.shrinking}>
-            {heading}
+      <View style={styles.heading}>
+        <View style={styles.names}>
+          <Text variant="strong">{heading}</Text>
+          <Text variant="caption" colour="muted">
+            {nameOrDeleted(entry.byName, t)} · {format.dateTime(entry.at)}
           </Text>
-          <Pill {...looks[verb]} label={t(`activity.verb.${verb}`)} />
         </View>
-        <Text variant="caption" colour="muted">
-          {nameOrDeleted(entry.byName, t)} · {format.dateTime(entry.at)}
-        </Text>
+        <Pill {...looks[verb]} label={t(`activity.verb.${verb}`)} />
       </View>
       {lines.length > 0 && (
         <View style={styles.lines}>
@@ -63,8 +61,10 @@ export function EntryCard({ entry }: { entry: ActivityEntry }) {
   );
 }
 
-const useStyles = makeStyles(({ colours, radius, space }) => ({
+const useStyles = makeStyles(({ colours, radius, space, textScale }) => ({
   card: { marginBottom: space.sm },
+  heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', gap: space.xs },
+  names: { flexGrow: 1, flexShrink: 1, flexBasis: 190 * textScale },
   spread: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: space.sm },
   shrinking: { flexShrink: 1, maxWidth: '100%' },
   lines: { gap: space.xs, padding: space.sm, borderRadius: radius.small, backgroundColor: colours.page },

@@ -13,7 +13,6 @@ import { Button } from '@/components/button';
 import { FormField } from '@/components/form-field';
 import { Notice } from '@/components/notice';
 import { Sheet } from '@/components/sheet';
-import { Text } from '@/components/text';
 import { api, ApiError, newId, queryClient, useIsOnline } from '@/lib/api';
 import { confirm } from '@/lib/confirm';
 import { showRefusal, useZodForm } from '@/lib/form';
@@ -95,11 +94,7 @@ export function CountSheet({ holder, open, onClose }: CountSheetProps) {
     control: form.control,
     display: true,
     inputMode: 'decimal',
-    trailing: (
-      <Text variant="label" colour="muted">
-        {currency}
-      </Text>
-    ),
+    unit: currency,
   } as const;
 
   return (

@@ -19,13 +19,14 @@ import { useTranslation } from '@/lib/i18n';
 import { joined } from '@/lib/joined';
 import { useDebounced } from '@/lib/use-debounced';
 import { usePaging } from '@/lib/use-pages';
-import { makeStyles } from '@/theme';
+import { makeStyles, useTheme } from '@/theme';
 import { type EmployeeFilter, PrintBadgesSheet } from './print-badges-sheet';
 
 const open = (page: string) => router.push(`/admin/employees/${page}`);
 
 export function EmployeesScreen() {
   const { t } = useTranslation();
+  const { cramped } = useTheme();
   const styles = useStyles();
   const [search, setSearch] = useState('');
   const [onlyUnverified, setOnlyUnverified] = useState(false);
@@ -107,7 +108,7 @@ export function EmployeesScreen() {
             </Text>
             <Chip
               role="checkbox"
-              icon="funnel-outline"
+              icon={cramped ? undefined : 'funnel-outline'}
               label={t('admin.employees.unverified')}
               selected={onlyUnverified}
               onPress={() => setOnlyUnverified(!onlyUnverified)}
@@ -138,11 +139,18 @@ export function EmployeesScreen() {
 /** Reports the search once the typing pauses. */
 function EmployeeSearch({ onSettled }: { onSettled: (search: string) => void }) {
   const { t } = useTranslation();
+  const { cramped } = useTheme();
   const [typed, setTyped] = useState('');
   const settled = useDebounced(typed.trim());
   useEffect(() => onSettled(settled), [onSettled, settled]);
   return (
-    <SearchField label={t('admin.employees.search')} value={typed} onChangeText={setTyped} maxLength={100} />
+    <SearchField
+      label={t('admin.employees.search')}
+      placeholder={cramped ? t('common.search') : undefined}
+      value={typed}
+      onChangeText={setTyped}
+      maxLength={100}
+    />
   );
 }
 

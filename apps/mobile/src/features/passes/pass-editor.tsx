@@ -125,6 +125,7 @@ export function PassEditor({ price, renewed }: { price: PassPrice; renewed?: Pas
           name="monthlyMinor"
           label={t('passes.price.monthly')}
           inputMode="decimal"
+          unit={currency}
         />
       )}
       {methods.length > 1 && (

@@ -59,18 +59,15 @@ function PriceEditor({ site }: { site: SiteWithServices }) {
   });
   const taxInclusive = useFieldProps(form.control, 'passPrice.taxInclusive');
   const { errors } = useFormState({ control: form.control });
-  const unit = (symbol: string) => (
-    <Text variant="label" colour="muted">
-      {symbol}
-    </Text>
-  );
 
   return (
     <EditorScreen title={t('passes.title')} form={form} save={save}>
       <Text variant="overline" colour="muted">
         {site.name}
       </Text>
-      <Text variant="secondary">{t('passes.price.about')}</Text>
+      <Text variant="secondary" colour="muted">
+        {t('passes.price.about')}
+      </Text>
       <FormField
         control={form.control}
         name="passPrice.monthlyMinor"
@@ -78,14 +75,14 @@ function PriceEditor({ site }: { site: SiteWithServices }) {
         hint={t('passes.price.hint')}
         error={errors.passPrice?.message}
         inputMode="decimal"
-        trailing={unit(currency)}
+        unit={currency}
       />
       <FormField
         control={form.control}
         name="passPrice.taxRatePct"
         label={t('admin.tariffs.figure.taxRatePct')}
         inputMode="decimal"
-        trailing={unit('%')}
+        unit="%"
       />
       <Card divided>
         <ToggleRow {...taxInclusive} label={t('admin.tariffs.taxInclusive')} />

@@ -4,7 +4,7 @@ import { Card } from '@/components/card';
 import type { IconName } from '@/components/icon';
 import { IconCircle } from '@/components/icon-circle';
 import { Text } from '@/components/text';
-import { makeStyles, type Tone, useWidth } from '@/theme';
+import { makeStyles, type Tone, useTheme, useWidth } from '@/theme';
 
 interface ItemCardProps {
   look: { name: IconName; tone: Tone };
@@ -16,11 +16,12 @@ interface ItemCardProps {
 }
 
 export function ItemCard({ look, title, sum, caption, actions, children }: ItemCardProps) {
+  const { cramped } = useTheme();
   const styles = useStyles();
   return (
     <Card role="group" aria-label={title} style={styles.card}>
       <View style={styles.heading}>
-        <IconCircle {...look} size={40} />
+        {!cramped && <IconCircle {...look} size={40} />}
         <View style={styles.names}>
           <View style={styles.titleLine}>
             <Text variant="strong" style={styles.title}>

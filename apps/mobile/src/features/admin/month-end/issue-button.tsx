@@ -52,7 +52,7 @@ export function IssueButton({ siteId, month, currentMonth, previews }: IssueButt
     const amount = money(sumCharges(previews).totalMinor);
     const isMeant = await confirm({
       title: t('statements.issue.question', { count, month: formatMonth(month, locale) }),
-      message: joined([early && t('statements.issue.notOver'), t('statements.issue.hint', { amount })], ' '),
+      message: joined([t('statements.issue.hint', { amount }), early && t('statements.issue.notOver')], ' '),
       confirmLabel: t('statements.issue.confirm'),
       danger: early,
     });

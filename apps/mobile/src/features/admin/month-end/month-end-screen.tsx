@@ -1,7 +1,7 @@
 import {
-  formatMonth,
   isUnsent,
   type MonthEnd,
+  monthTitle,
   searchKey,
   statementEndpoints,
   type StatementSummary,
@@ -104,7 +104,7 @@ function SiteMonthEnd({ siteId, children }: { siteId: string; children: ReactNod
       title: tenantName,
       subtitle: joined([
         view === 'unsettled'
-          ? formatMonth(statement.month, locale)
+          ? monthTitle(statement.month, locale)
           : t('statements.lineCount', { count: lineCount }),
         issued?.number,
         mergedInto && t('statements.mergedInto', { name: mergedInto }),
@@ -190,7 +190,15 @@ function SiteMonthEnd({ siteId, children }: { siteId: string; children: ReactNod
   );
 }
 
-const useStyles = makeStyles(({ space }) => ({
+const useStyles = makeStyles(({ cramped, space }) => ({
   header: { gap: space.sm, paddingHorizontal: space.md, paddingBottom: space.sm },
-  amount: { alignItems: 'flex-end', gap: space.xxs },
+  amount: cramped
+    ? {
+        width: '100%',
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        justifyContent: 'space-between',
+        gap: space.xxs,
+      }
+    : { alignItems: 'flex-end', gap: space.xxs },
 }));

@@ -2,6 +2,7 @@ import {
   formatMonth,
   isUnsent,
   type MonthEnd,
+  monthTitle,
   shiftMonth,
   type StatementSummary,
   sumBy,
@@ -49,7 +50,7 @@ export function MonthSummary({
             onPress={() => onMonth(shiftMonth(month, -1))}
           />
           <Text role="heading" aria-level={2} variant="heading" align="center" style={styles.month}>
-            {formatMonth(month, locale)}
+            {monthTitle(month, locale)}
           </Text>
           <IconButton
             icon="chevron-forward"

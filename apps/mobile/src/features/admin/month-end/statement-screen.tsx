@@ -1,6 +1,6 @@
 import {
   accountRows,
-  formatMonth,
+  monthTitle,
   lineWords,
   statementEndpoints,
   type StatementLine,
@@ -143,7 +143,7 @@ function Totals({ statement }: { statement: TenantStatement }) {
   return (
     <Card>
       <View style={styles.title}>
-        <Text variant="heading">{formatMonth(month, locale)}</Text>
+        <Text variant="heading">{monthTitle(month, locale)}</Text>
         <StatusPill statement={statement} />
       </View>
       <Notice message={mergedInto && t('statements.mergedInto', { name: mergedInto })} />

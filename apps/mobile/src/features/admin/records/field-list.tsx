@@ -49,13 +49,7 @@ export function FieldList<Values extends FieldValues, Output, Name extends Array
         <View key={id} style={styles.row}>
           <View style={styles.fields}>
             {props.fieldsOf(index).map((field, place) => (
-              <FormField
-                key={place}
-                {...field}
-                control={control}
-                hideLabel
-                style={place === 0 ? styles.words : styles.figure}
-              />
+              <FormField key={place} {...field} control={control} hideLabel style={styles.field} />
             ))}
           </View>
           <IconButton
@@ -84,7 +78,6 @@ export function FieldList<Values extends FieldValues, Output, Name extends Array
 const useStyles = makeStyles(({ size, space, textScale }) => ({
   row: { flexDirection: 'row', gap: space.xs, marginBottom: space.xs },
   fields: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: space.xs, rowGap: space.xxs },
-  words: { flexGrow: 1, flexBasis: 132 * textScale },
-  figure: { flexGrow: 1, flexBasis: 108 * textScale },
+  field: { flexGrow: 1, flexBasis: 132 * textScale },
   remove: { height: size.control, marginHorizontal: -space.xs },
 }));

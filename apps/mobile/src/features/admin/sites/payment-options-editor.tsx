@@ -63,11 +63,7 @@ export function PaymentOptionsEditor({ site }: { site: Site }) {
         label={t('admin.paymentOptions.rounding')}
         hint={t('admin.paymentOptions.roundingHint')}
         inputMode="decimal"
-        trailing={
-          <Text variant="label" colour="muted">
-            {currency}
-          </Text>
-        }
+        unit={currency}
       />
     </EditorScreen>
   );

@@ -2,7 +2,6 @@ import { MAX_TAX_PARTS, partsOfRate, type Tariff } from '@keystand/shared';
 import { type Control, useWatch } from 'react-hook-form';
 import type { z } from 'zod';
 import { Notice } from '@/components/notice';
-import { Text } from '@/components/text';
 import { useTranslation } from '@/lib/i18n';
 import { FieldList } from '../records/field-list';
 import { type TaxDetailsForm, taxDetailsForm } from './tax-details-form';
@@ -20,12 +19,6 @@ export function TaxPartFields({ control, tariffs }: TaxPartFieldsProps) {
   const unnamed =
     parts.length > 0 &&
     tariffs.find(({ taxRatePct }) => taxRatePct > 0 && partsOfRate(taxRatePct, parts).length === 0);
-
-  const percent = (
-    <Text variant="label" colour="muted">
-      %
-    </Text>
-  );
 
   return (
     <FieldList
@@ -48,7 +41,7 @@ export function TaxPartFields({ control, tariffs }: TaxPartFieldsProps) {
           name: `taxParts.${index}.ratePct`,
           label: t('tax.site.partRate', { number: index + 1 }),
           inputMode: 'decimal',
-          trailing: percent,
+          unit: '%',
         },
       ]}
     >

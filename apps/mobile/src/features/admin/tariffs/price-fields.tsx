@@ -3,7 +3,6 @@ import type { ComponentProps } from 'react';
 import { useWatch } from 'react-hook-form';
 import { FormField } from '@/components/form-field';
 import { Notice } from '@/components/notice';
-import { Text } from '@/components/text';
 import { useTranslation } from '@/lib/i18n';
 import { useFormat } from '@/lib/use-format';
 import { type RateProps, type TariffOutput, type TariffValues, typedRate } from './tariff-form';
@@ -12,19 +11,9 @@ import { typedLength } from './typed-times';
 type FieldProps = ComponentProps<typeof FormField<TariffValues, TariffOutput>>;
 
 /** A number, with its unit beside it: the currency, unless another is named. */
-export function FigureField({ unit, ...field }: FieldProps & { unit?: string }) {
+export function FigureField({ unit, ...field }: FieldProps) {
   const { currency } = useFormat();
-  return (
-    <FormField
-      inputMode="decimal"
-      trailing={
-        <Text variant="caption" colour="muted">
-          {unit ?? currency}
-        </Text>
-      }
-      {...field}
-    />
-  );
+  return <FormField inputMode="decimal" unit={unit ?? currency} {...field} />;
 }
 
 function useTypedRate({ control, path }: RateProps) {

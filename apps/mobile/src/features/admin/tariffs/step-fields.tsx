@@ -1,10 +1,12 @@
 import { MAX_STEPS } from '@keystand/shared';
 import { useTranslation } from '@/lib/i18n';
+import { useFormat } from '@/lib/use-format';
 import { FieldList } from '../records/field-list';
 import type { RateProps } from './tariff-form';
 
 export function StepFields({ control, path }: RateProps) {
   const { t } = useTranslation();
+  const { currency } = useFormat();
   const name = `${path}steps` as const;
 
   return (
@@ -29,6 +31,7 @@ export function StepFields({ control, path }: RateProps) {
           label: t('prices.form.stepPrice', { number: index + 1 }),
           placeholder: t('prices.form.stepPriceHint'),
           inputMode: 'decimal',
+          unit: currency,
         },
       ]}
     />

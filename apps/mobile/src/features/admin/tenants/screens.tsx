@@ -31,10 +31,13 @@ export function TenantsScreen() {
         ...(!hasTerms(tenant) && { tone: 'neutral' }),
         id: tenant.id,
         title: tenant.name,
-        subtitle: joined([
-          hasTerms(tenant) ? termsText(tenant) : t('tenantAdmin.noTerms'),
-          tenant.employeeCount > 0 && t('tenantAdmin.employees', { count: tenant.employeeCount }),
-        ]),
+        subtitle: joined(
+          [
+            hasTerms(tenant) ? termsText(tenant) : t('tenantAdmin.noTerms'),
+            tenant.employeeCount > 0 && t('tenantAdmin.employees', { count: tenant.employeeCount }),
+          ],
+          '\n',
+        ),
       })}
     />
   );

@@ -1,7 +1,6 @@
 import { Card } from '@/components/card';
 import { Choices } from '@/components/choices';
 import { FormField } from '@/components/form-field';
-import { Text } from '@/components/text';
 import { ToggleRow } from '@/components/toggle-row';
 import { useTranslation } from '@/lib/i18n';
 import { useFormat } from '@/lib/use-format';
@@ -37,11 +36,7 @@ export function TermsFields({ form: { control }, onPays }: { form: TenantForm; o
       label={t(`tenantAdmin.${name}`)}
       hint={t(`tenantAdmin.${name}Hint`)}
       inputMode={name === 'minutes' ? 'numeric' : 'decimal'}
-      trailing={
-        <Text variant="caption" colour="muted">
-          {name === 'minutes' ? 'min' : currency}
-        </Text>
-      }
+      unit={name === 'minutes' ? 'min' : currency}
     />
   );
 
