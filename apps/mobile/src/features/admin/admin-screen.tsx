@@ -121,7 +121,7 @@ export function AdminScreen() {
             />
           </TileGrid>
         </View>
-      </View>{' '}
+      </View>
     </Screen>
   );
 }
