@@ -60,6 +60,33 @@ test('a manager changes the payee to a link with their PIN, then removes it', as
   await expect.poll(() => payeeOf(stand)).toBeNull();
 });
 
+test('a payee that another manager replaces while the PIN is asked for is shown, and can still be replaced', async ({
+  server,
+  stand,
+  phoneOf,
+}) => {
+  const { currentPin } = await provenPin(server, stand.manager);
+  await connectBank(stand);
+  const page = await phoneOf(stand.manager);
+  const prove = async () => {
+    await page.getByLabel('Your PIN').fill(currentPin);
+    await button(page, 'Replace payee').click();
+  };
+  await page.goto(`/app/admin/payee/${stand.site.id}`);
+  await page.getByRole('textbox', { name: 'UPI id' }).fill('mine@okbank');
+  await button(page, 'Save').click();
+  await expect(page.getByLabel('Your PIN')).toBeVisible();
+  await dataOf(stand.manager.patch(`/sites/${stand.site.id}/payee`, { address: 'theirs@okbank', currentPin }));
+  await prove();
+  await expect(noticeOf(page, 'theirs@okbank')).toBeVisible();
+  await expect(page.getByRole('dialog')).toBeHidden();
+
+  await button(page, 'Save').click();
+  await button(page.getByRole('dialog'), 'Replace it').click();
+  await prove();
+  await expect.poll(() => payeeOf(stand)).toMatchObject({ address: 'mine@okbank' });
+});
+
 test('a Pix key that could be a CPF or a mobile number asks which, once', async ({ stand, phoneOf }) => {
   await dataOf(stand.manager.patch('/organisation', { currency: 'BRL' }));
   const page = await phoneOf(stand.manager);

@@ -1,7 +1,7 @@
 import { getPixKeyInfo } from '@brazilian-utils/brazilian-utils/get-pix-key-info';
 import { isSEPACountry, isValidIBAN } from 'ibantools';
 import { z } from 'zod';
-import { line, requiredText } from '../fields';
+import { codeLine, line, requiredText } from '../fields';
 import { asciiDigits, searchKey } from '../text';
 import { problem } from '../validation';
 
@@ -33,12 +33,20 @@ const merchantCode = line
   .overwrite((code) => code || undefined)
   .describe('The four digits of a merchant’s category, as its bank gave them');
 
-const pixKey = requiredText(77).refine(
-  (key) => getPixKeyInfo(key) !== null,
-  problem('payment.invalid.pixKey'),
-);
+/** Digits that are grouped as a CPF's are one or nothing: the library would take a mistyped CPF for a mobile number. */
+function readPixKey(typed: string) {
+  const isGroupedAsCpf = /\D/.test(typed) && /^(\d{3}[ ./-]*){3}\d\d$/.test(typed);
+  const key = getPixKeyInfo(isGroupedAsCpf ? typed.replace(/\D/g, '') : typed);
+  return isGroupedAsCpf && key?.type !== 'cpf' ? undefined : key?.value;
+}
 
-export const tidyPixKey = (typed: string) => getPixKeyInfo(typed)?.value ?? typed;
+const pixKey = codeLine
+  .overwrite((typed) => typed.replace(/\p{Pd}/gu, '-'))
+  .min(1)
+  .max(77)
+  .refine(readPixKey, problem('payment.invalid.pixKey'));
+
+export const tidyPixKey = (typed: string) => readPixKey(typed) ?? typed;
 
 /** For eleven bare digits that are both a CPF and a mobile number: how to write each so that it is only that. */
 export function pixKeyReadings(typed: string) {

@@ -1,7 +1,7 @@
 import { generatePixPayload } from '@brazilian-utils/brazilian-utils/generate-pix-payload';
 import { Refusal } from '../errors';
 import { decimalAmount } from '../money';
-import { LINK_PLACEHOLDER, type LinkPlaceholder, type Payee } from './payee';
+import { LINK_PLACEHOLDER, type LinkPlaceholder, type Payee, tidyPixKey } from './payee';
 
 interface Demand {
   amountMinor: number;
@@ -22,7 +22,7 @@ export function paymentCode(payee: Payee, { amountMinor, currency, reference }: 
     case 'pix': {
       const { key, name: merchantName, city: merchantCity } = payee;
       const code = generatePixPayload({
-        key,
+        key: tidyPixKey(key),
         merchantName,
         merchantCity,
         amount: Number(amount),

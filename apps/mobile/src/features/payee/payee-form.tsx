@@ -181,7 +181,8 @@ export function PayeeForm({ site }: { site: Site }) {
             finish(
               api(siteEndpoints.editPayee, { params, body: { ...unproven, ...proof } }),
               t('payment.payee.saved'),
-            )
+              // Only the form can show what the other manager set, and offer to replace it.
+            ).catch((error: unknown) => (hasCode(error, 'edit_clash') ? submit() : Promise.reject(error)))
           }
           onClose={() => setUnproven(undefined)}
         />
