@@ -38,7 +38,7 @@ test('Back, Save and Discard give the focus back to what opened the screen', asy
   await expect(entry(page, 'Sites')).toBeFocused();
 });
 
-test('a Save that is refused keeps the focus', async ({ server, newPhone, stand }) => {
+test('a Save or a Delete that is refused keeps the focus', async ({ server, newPhone, stand }) => {
   await stand.vehicleIn('parked');
   const page = await openAdmin({ server, newPhone }, stand.manager, 'Sites');
   await entry(page, 'Tower A').click();
@@ -46,6 +46,11 @@ test('a Save that is refused keeps the focus', async ({ server, newPhone, stand 
   await button(page, 'Save').press('Enter');
   await expect(page.getByRole('alert')).toContainText('another zone');
   await expect(button(page, 'Save')).toBeFocused();
+
+  await entry(page, 'Delete site').press('Enter');
+  await button(page.getByRole('dialog'), 'Delete').press('Enter');
+  await expect(page.getByRole('alert')).toContainText('every vehicle has left');
+  await expect(entry(page, 'Delete site')).toBeFocused();
 });
 
 test('typing History’s To date leaves From alone', async ({ phoneOf, stand }) => {

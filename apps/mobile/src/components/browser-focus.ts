@@ -17,12 +17,14 @@ export function useScreenFocus(isShowing: boolean) {
     const screen = ref.current;
     if (!screen || !isShowing) return;
     const isLost = () =>
-      !screen.contains(document.activeElement) && !document.activeElement?.closest('[aria-modal]');
+      document.activeElement === screen ||
+      (!screen.contains(document.activeElement) && !document.activeElement?.closest('[aria-modal]'));
     const recover = () => {
       if (isLost()) lastUsed.current?.focus({ preventScroll: true });
       if (isLost()) screen.focus({ preventScroll: true });
     };
     const remember = ({ target }: FocusEvent) => {
+      if (target === screen) return;
       lastUsed.current = target instanceof HTMLElement && !target.matches('input, textarea') ? target : null;
     };
     // A button is disabled while it is busy.
