@@ -1,4 +1,4 @@
-import { entry, pickBySearch } from '../support/admin';
+import { entry } from '../support/admin';
 import { expect, expectAccessible, test } from '../support/browser';
 import { claimCar, fieldOf } from '../support/claim';
 import { dataOf } from '../support/client';
@@ -31,7 +31,9 @@ test('a manager reads who changed and exported what, and filters it', async ({ s
   await expect(change).toContainText(/Mara Quinn.*First hour₹5.00 → ₹0.50Grace period10 min → 10 h/);
   await expectAccessible(page);
   await button(page, 'Filters').click();
-  await pickBySearch(page, 'What', 'export');
+  await entry(page, 'What:').click();
+  await expect(page.getByRole('radio')).toHaveText([/Anything/, /Tariff/, /Export/]);
+  await page.getByRole('radio', { name: 'Export' }).click();
   await button(page, 'Show results').click();
   await expect(page.getByRole('group', { name: 'Export' })).toContainText(/Sam Okafor.*History.*Tower A/);
   await expect(change).toBeHidden();

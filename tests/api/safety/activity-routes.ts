@@ -21,6 +21,14 @@ export const activityRoutes = {
       return { query: { subject: 'tariff', from: '2020-01-01', timezone: 'Asia/Kolkata' } };
     },
   ],
+  'GET /activity/subjects': [
+    'manager',
+    'own',
+    async ({ manager, tariff }) => {
+      await dataOf(manager.patch(`/tariffs/${tariff.id}`, { graceMinutes: 600 }));
+      return {};
+    },
+  ],
   'POST /flags/close': [
     'manager',
     'site',

@@ -47,4 +47,11 @@ export const activityEndpoints = {
     query: activityFilter,
     reply: pageOf(activityEntrySchema),
   }),
+  subjects: endpoint({
+    method: 'get',
+    path: '/activity/subjects',
+    access: 'manager',
+    summary: 'The subjects that the organisation’s activity has entries about',
+    reply: z.array(z.string()),
+  }),
 };

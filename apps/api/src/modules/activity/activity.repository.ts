@@ -39,6 +39,14 @@ export const findEntries = (
     limit,
   ]);
 
+export async function findSubjects(manager: EntityManager, orgId: string) {
+  const rows = await manager.query<{ subject: string }[]>(
+    'SELECT DISTINCT subject FROM activity WHERE "orgId" = $1 ORDER BY subject',
+    [orgId],
+  );
+  return rows.map(({ subject }) => subject);
+}
+
 /** The names of an organisation's records of any kind, archived ones too. */
 export function findNames(manager: EntityManager, { orgId, orgSiteIds }: Requester, ids: string[]) {
   const lookups = manager.dataSource.entityMetadatas.flatMap((entity) => {

@@ -4,7 +4,7 @@ import { ActivityEntity } from '../../database/entities/activity.entity';
 import { withRowChanges } from '../../database/row-changes';
 import type { Requester } from '../../shared/access';
 import type { Context } from '../../shared/context';
-import { findEntries, findNames, insertEntries } from './activity.repository';
+import { findEntries, findNames, findSubjects, insertEntries } from './activity.repository';
 import { entriesFor, type EntryDraft, exportEntry } from './entries';
 
 const PAGE_SIZE = 30;
@@ -78,3 +78,5 @@ export async function listActivity({ db: { manager } }: Context, user: Requester
   });
   return { items, nextCursor: (rows.length > PAGE_SIZE && page.at(-1)?.id) || null };
 }
+
+export const listSubjects = ({ db }: Context, { orgId }: Requester) => findSubjects(db.manager, orgId);

@@ -1,8 +1,9 @@
-import type { ActivityFilter } from '@keystand/shared';
+import { activityEndpoints, type ActivityFilter } from '@keystand/shared';
 import { useQuery } from '@tanstack/react-query';
 import { DayFilterSheet } from '@/components/day-filter-sheet';
 import { PickerField } from '@/components/picker-field';
 import { usersQuery } from '@/features/admin/queries';
+import { api } from '@/lib/api';
 import { useTranslation } from '@/lib/i18n';
 
 export type Filters = Pick<ActivityFilter, 'subject' | 'byUserId' | 'from' | 'to'>;
@@ -16,7 +17,13 @@ interface FilterSheetProps {
 export function FilterSheet({ filters, onChange, onClose }: FilterSheetProps) {
   const { t } = useTranslation();
   const users = useQuery(usersQuery).data ?? [];
-  const subjects = Object.entries(t('activity.subject', { returnObjects: true }));
+  const logged = useQuery({
+    queryKey: ['activity-subjects'],
+    queryFn: () => api(activityEndpoints.subjects, {}),
+  }).data;
+  const subjects = Object.entries(t('activity.subject', { returnObjects: true })).filter(([subject]) =>
+    logged?.includes(subject),
+  );
   const set = (changes: Filters) => onChange({ ...filters, ...changes });
 
   return (
