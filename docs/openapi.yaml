@@ -6353,6 +6353,37 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Failure'
+  /activity/subjects:
+    get:
+      tags:
+        - activity
+      summary: The subjects that the organisation’s activity has entries about
+      description: 'Roles: manager'
+      responses:
+        '200':
+          description: Success
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  success:
+                    type: boolean
+                    enum:
+                      - true
+                  data:
+                    type: array
+                    items:
+                      type: string
+                required:
+                  - success
+                  - data
+        default:
+          description: Failure
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Failure'
   /approvers:
     get:
       tags:
@@ -12723,6 +12754,9 @@ paths:
                             - name
                             - lineCount
                             - billedMinor
+                      hasTaxDetails:
+                        type: boolean
+                        description: Whether one of these sites has tax details, or has had them
                     required:
                       - cashMinor
                       - qrMinor
@@ -12755,6 +12789,7 @@ paths:
                       - drivers
                       - companies
                       - tenants
+                      - hasTaxDetails
                 required:
                   - success
                   - data

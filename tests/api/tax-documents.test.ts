@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { stayReference } from '@keystand/shared';
+import { NO_TAX_DETAILS, stayReference } from '@keystand/shared';
 import { issueDocuments } from '../../apps/api/src/modules/ledger/documents.repository';
 import { purgeOldHistory } from '../../apps/api/src/modules/retention/retention.service';
 import { booksOf, sumOf } from '../support/books';
@@ -297,4 +297,19 @@ test('documents outlive their stay by eight years, and name only the buyer', asy
   expect(JSON.stringify(kept)).toContain(company.name);
   expect(JSON.stringify(kept)).not.toMatch(/Ann Lee|KA 01|98450 12345/);
   expect(await keptAt('2037-04-02T12:00Z')).toEqual([]);
+});
+
+test('a report says whether one of its sites has tax details, or has had them', async () => {
+  const { site: plain } = await stand.addSite('Annexe');
+  const has = async (site) => {
+    const query = { siteId: site?.id, from: '2027-03-01', to: '2027-03-31' };
+    return (await dataOf(stand.manager.get('/reports/summary', query))).hasTaxDetails;
+  };
+  const answers = () => Promise.all([stand.site, plain, undefined].map(has));
+  await dataOf(stand.manager.patch(`/sites/${plain.id}`, { country: 'IN' }));
+  expect(await answers()).toEqual([true, false, true]);
+
+  await dataOf(stand.manager.patch(`/sites/${stand.site.id}`, NO_TAX_DETAILS));
+  await dataOf(stand.manager.patch(`/sites/${stand.site.id}`, { name: 'Tower One' }));
+  expect(await answers()).toEqual([true, false, true]);
 });

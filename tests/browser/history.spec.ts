@@ -36,7 +36,7 @@ test('acceptance check 12: searching History by plate shows only the matching re
   const csv = (await exportFrom(page)).text;
   expect(csv).toMatch(/^\uFEFF[^\uFEFF].*MH 12 AB 123/s);
   expect(csv).not.toContain('KA 05 ZZ 987');
-  const workbook = await exportFrom(page, 'Excel workbook');
+  const workbook = await exportFrom(page, 'Excel');
   expect(workbook.name).toMatch(/^History Tower A .*\.xlsx$/);
   expect(sheetsOf(workbook.bytes).History[1]).toContain('MH 12 AB 123');
 

@@ -76,7 +76,9 @@ test('a payee that another manager replaces while the PIN is asked for is shown,
   await page.getByRole('textbox', { name: 'UPI id' }).fill('mine@okbank');
   await button(page, 'Save').click();
   await expect(page.getByLabel('Your PIN')).toBeVisible();
-  await dataOf(stand.manager.patch(`/sites/${stand.site.id}/payee`, { address: 'theirs@okbank', currentPin }));
+  await dataOf(
+    stand.manager.patch(`/sites/${stand.site.id}/payee`, { address: 'theirs@okbank', currentPin }),
+  );
   await prove();
   await expect(noticeOf(page, 'theirs@okbank')).toBeVisible();
   await expect(page.getByRole('dialog')).toBeHidden();

@@ -29,7 +29,8 @@ const RELEASED = {
   Settings: { steps: 1, fields: 4 },
 };
 
-const EXTRAS = /\b(tenants?|passes|pass(?! the phone)|cards?|tips?|rounding|tax parts?|[CS]GST)\b/i;
+const EXTRAS =
+  /\b(tenants?|passes|pass(?! the phone)|cards?|tips?|rounding|tax (parts?|register)|(add|put a) company|[CS]GST)\b/i;
 
 /** "Tenant agreement" is one of the four reasons for a skip at every site. */
 const expectPlain = (text) => expect(text.replaceAll('Tenant agreement', '')).not.toMatch(EXTRAS);

@@ -49,7 +49,7 @@ test('a site set up for GST gives a tax invoice, names a company on request and 
   await expect(printedPage(page)).toContainText('Total credited ₹12.10');
 
   await page.goto('/app/reports');
-  await button(page, 'Export the tax register').click();
-  const [download] = await Promise.all([page.waitForEvent('download'), entry(page, 'Excel').click()]);
+  const register = button(page, 'Export the tax register as Excel');
+  const [download] = await Promise.all([page.waitForEvent('download'), register.click()]);
   expect(download.suggestedFilename()).toMatch(/^Tax register .*\.xlsx$/);
 });

@@ -95,7 +95,9 @@ test('History’s exports are shared whole, under the site’s name in any scrip
   await stand.manager.patch(`/sites/${stand.site.id}`, { name: 'टावर ए/२' });
   await stand.vehicleIn('handed_over', { minutesAgo: 130, plate: 'GJ 9', visitorName: 'Zoë Li' });
   await openAppAs(stand.supervisor, 'टावर ए/२');
-  await pressAll('History', 'Export', /^Excel workbook/, 'Export', /^CSV/);
+  await pressAll('History', 'Export as Excel');
+  await waitFor(() => expect(handed.files).toHaveLength(1));
+  await pressAll('Export as CSV');
   await waitFor(() => expect(handed.files).toHaveLength(2));
 
   const [workbook, csv] = handed.files;

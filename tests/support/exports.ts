@@ -12,8 +12,7 @@ export function sheetsOf(bytes, { shown = false } = {}) {
 /** Exports what a browser's page shows, and gives the file. */
 export async function exportFrom(page, format = 'CSV') {
   const started = page.waitForEvent('download');
-  await page.getByRole('button', { name: 'Export', exact: true }).click();
-  await page.getByRole('button', { name: format }).click();
+  await page.getByRole('button', { name: `Export as ${format}` }).click();
   const download = await started;
   const bytes = await readFile(await download.path());
   return { name: download.suggestedFilename(), bytes, text: bytes.toString() };

@@ -1,19 +1,19 @@
 import { type ExportFormat, exportFormats, exportMedia } from '@keystand/shared';
 import { useMutation } from '@tanstack/react-query';
-import { useState } from 'react';
 import { View } from 'react-native';
 import { errorText } from '@/lib/api';
 import { useTranslation } from '@/lib/i18n';
 import { shareFile } from '@/lib/print';
 import { toast } from '@/lib/toast';
-import { IconButton } from './icon-button';
-import { ListRow } from './list-row';
-import { Sheet } from './sheet';
+import { makeStyles } from '@/theme';
+import { Icon } from './icon';
+import { Text } from './text';
+import { Touchable } from './touchable';
 
 /** Years of a busy site take longer than an ordinary request may. */
 const timeoutMs = 120_000;
 
-const icons = { xlsx: 'grid-outline', csv: 'document-text-outline' } as const;
+const formatNames = { xlsx: 'Excel', csv: 'CSV' };
 
 interface ExportButtonProps {
   /** Gives the file's name, without an extension. */
@@ -21,15 +21,14 @@ interface ExportButtonProps {
   load: (format: ExportFormat, options: { timeoutMs: number }) => Promise<ArrayBuffer>;
   /** Where a screen has more than one. */
   label?: string;
-  disabled?: boolean;
   onExported?: () => unknown;
 }
 
-/** Asks for a format, and then shares the file on a phone or saves it in a browser. */
-export function ExportButton({ name, load, label, disabled, onExported }: ExportButtonProps) {
+/** Has a half for each format, which shares the file on a phone or saves it in a browser. */
+export function ExportButton({ name, load, label, onExported }: ExportButtonProps) {
   const { t } = useTranslation();
-  const [choosing, setChoosing] = useState(false);
-  const exporting = useMutation({
+  const styles = useStyles();
+  const { mutate, isPending, variables } = useMutation({
     mutationFn: async (format: ExportFormat) =>
       shareFile(`${name()}.${format}`, await load(format, { timeoutMs }), exportMedia[format]),
     onSuccess: () => void onExported?.(),
@@ -37,29 +36,45 @@ export function ExportButton({ name, load, label, disabled, onExported }: Export
   });
 
   return (
-    <>
-      <IconButton
-        icon={exporting.isPending ? 'hourglass-outline' : 'download-outline'}
-        label={label ?? t('exporting.title')}
-        disabled={disabled || exporting.isPending}
-        onPress={() => setChoosing(true)}
-      />
-      <Sheet open={choosing} onClose={() => setChoosing(false)} title={label ?? t('exporting.title')}>
-        <View>
-          {exportFormats.map((format) => (
-            <ListRow
-              key={format}
-              icon={icons[format]}
-              title={t(`exporting.format.${format}`)}
-              subtitle={t(`exporting.hint.${format}`)}
-              onPress={() => {
-                setChoosing(false);
-                exporting.mutate(format);
-              }}
-            />
-          ))}
-        </View>
-      </Sheet>
-    </>
+    <View style={styles.halves}>
+      {exportFormats.map((format, index) => (
+        <Touchable
+          key={format}
+          aria-label={t('exporting.as', {
+            action: label ?? t('exporting.title'),
+            format: formatNames[format],
+          })}
+          disabled={isPending}
+          onPress={() => mutate(format)}
+          style={[styles.half, index > 0 && styles.divided]}
+        >
+          <Icon
+            name={isPending && variables === format ? 'hourglass-outline' : 'download-outline'}
+            size={18}
+          />
+          <Text variant="tag" maxFontSizeMultiplier={1.2}>
+            {formatNames[format]}
+          </Text>
+        </Touchable>
+      ))}
+    </View>
   );
 }
+
+const useStyles = makeStyles(({ colours, radius, size, space }) => ({
+  halves: {
+    flexDirection: 'row',
+    borderWidth: 1,
+    borderColor: colours.divider,
+    borderRadius: radius.control,
+    backgroundColor: colours.page,
+  },
+  half: {
+    minWidth: size.touch,
+    minHeight: size.touch,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: space.xxs,
+  },
+  divided: { borderLeftWidth: 1, borderColor: colours.divider },
+}));

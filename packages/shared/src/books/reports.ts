@@ -34,6 +34,7 @@ const reportSchema = figuresSchema.extend({
   drivers: z.array(z.object({ userId: id, name: staffName, parked: sum, fetched: sum })),
   companies: z.array(z.object({ company: z.string(), stays: sum, chargedMinor: sum, waivedMinor: sum })),
   tenants: z.array(z.object({ tenantId: id, name: z.string(), lineCount: sum, billedMinor: sum })),
+  hasTaxDetails: z.boolean().describe('Whether one of these sites has tax details, or has had them'),
 });
 export type Report = z.output<typeof reportSchema>;
 

@@ -39,6 +39,11 @@ export const NO_TAX_DETAILS: TaxDetails = {
   financialYearStart: null,
 };
 
+/** The country alone does not count, since it also serves the plate reader. */
+export const hasTaxDetails = (site: TaxDetails) =>
+  site.taxParts.length > 0 ||
+  [site.legalName, site.address, site.taxId, site.serviceCode, site.financialYearStart].some(Boolean);
+
 export const MAX_TAX_PARTS = 4;
 
 export const taxPartInput = z.object({

@@ -20,6 +20,8 @@ const belongsTo = relationsFrom('sites');
 export interface SiteRow extends Site {
   /** Its place among the organisation's sites, which a trigger gives it. It is in each document's number. */
   ordinal?: number;
+  /** It had tax details before some edit, so its register stays on offer when they are cleared. */
+  hadTaxDetails?: boolean;
   archivedAt: string | null;
   organisation?: Organisation;
 }
@@ -49,6 +51,7 @@ export const SiteEntity = new EntitySchema<SiteRow>({
     taxParts: { ...json, default: [] },
     financialYearStart: nullable(integer),
     ordinal: unread(integer),
+    hadTaxDetails: { ...boolean, default: false, select: false },
     archivedAt: nullable(moment),
   },
   relations: { organisation: belongsTo('Organisation', 'orgId') },

@@ -2,7 +2,8 @@ import type { MigrationInterface, QueryRunner } from 'typeorm';
 
 const SITE_DETAILS = `
   ALTER TABLE sites ADD country text, ADD "legalName" text, ADD address text, ADD "taxId" text, ADD "serviceCode" text,
-    ADD "taxParts" jsonb NOT NULL DEFAULT '[]', ADD "financialYearStart" integer, ADD ordinal integer;
+    ADD "taxParts" jsonb NOT NULL DEFAULT '[]', ADD "financialYearStart" integer, ADD ordinal integer,
+    ADD "hadTaxDetails" boolean NOT NULL DEFAULT false;
   UPDATE sites SET ordinal = placed.ordinal
   FROM (SELECT id, row_number() OVER (PARTITION BY "orgId" ORDER BY name, id) AS ordinal FROM sites) placed
   WHERE sites.id = placed.id;
@@ -92,6 +93,6 @@ export class TaxDocuments implements MigrationInterface {
       DROP TABLE tax_documents, tax_series;
       DROP FUNCTION number_site, number_tax_document, refuse_document_edit CASCADE;
       ALTER TABLE sites DROP country, DROP "legalName", DROP address, DROP "taxId", DROP "serviceCode",
-        DROP "taxParts", DROP "financialYearStart", DROP ordinal`);
+        DROP "taxParts", DROP "financialYearStart", DROP ordinal, DROP "hadTaxDetails"`);
   }
 }

@@ -1,5 +1,6 @@
 import {
   addFigures,
+  hasTaxDetails,
   ledgerFigures,
   refundDueMinor,
   type Report,
@@ -66,6 +67,9 @@ export async function buildReport(
       (_, hour) => arrivals.find((row) => row.hour === hour)?.arrivals ?? 0,
     ),
     drivers,
+    hasTaxDetails:
+      sites.some(hasTaxDetails) ||
+      (await db.manager.existsBy(SiteEntity, { id: In(siteIds), hadTaxDetails: true })),
     ...handovers,
   };
 }

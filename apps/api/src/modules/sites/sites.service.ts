@@ -1,6 +1,7 @@
 import {
   type Creation,
   type Edit,
+  hasTaxDetails,
   mergeEdit,
   Refusal,
   type Site,
@@ -76,7 +77,12 @@ export const updateSite = (context: Context, user: Requester, id: string, edit: 
     await requireNoOpenVehicle(manager, 'zone', { siteId: id, location: In(droppedZones) });
     requireKnownZones(after.zones, changes.capacities);
     const capacities = changes.capacities ?? carryCapacities(before, after.zones);
-    await manager.save(SiteEntity, { id, ...changes, capacities });
+    await manager.save(SiteEntity, {
+      id,
+      ...changes,
+      capacities,
+      ...(hasTaxDetails(before) && { hadTaxDetails: true }),
+    });
     return siteRecord({ ...after, capacities });
   });
 

@@ -1,4 +1,11 @@
-import { paysForAnything, roles, usesPasses, type Catalogue, type Role } from '@keystand/shared';
+import {
+  hasTaxDetails,
+  paysForAnything,
+  roles,
+  usesPasses,
+  type Catalogue,
+  type Role,
+} from '@keystand/shared';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Card } from '@/components/card';
@@ -63,6 +70,7 @@ function useUnusedTopics(): Topic[0][] {
   return [
     ...(billsTenants ? [] : (['validate', 'tenants', 'monthEnd'] as const)),
     ...(sites.some(usesPasses) ? [] : (['passes'] as const)),
+    ...(sites.some(hasTaxDetails) ? [] : (['company'] as const)),
   ];
 }
 

@@ -1,5 +1,5 @@
 import { dayInZone, MINUTE_MS } from '@keystand/shared';
-import { useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Chip } from '@/components/chip';
 import { IconButton } from '@/components/icon-button';
@@ -11,7 +11,13 @@ import { makeStyles, useTheme } from '@/theme';
 import { FilterSheet } from './filter-sheet';
 import { quickRanges, type FilterProps } from './filters';
 
-export function FilterBar({ filters, cashier, onChange }: FilterProps & { cashier: string }) {
+interface FilterBarProps extends FilterProps {
+  cashier: string;
+  /** Stands at the end of the chips. */
+  action: ReactNode;
+}
+
+export function FilterBar({ filters, cashier, action, onChange }: FilterBarProps) {
   const { t } = useTranslation();
   const { cramped } = useTheme();
   const styles = useStyles();
@@ -51,32 +57,35 @@ export function FilterBar({ filters, cashier, onChange }: FilterProps & { cashie
           style={styles.more}
         />
       </View>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.chips}
-      >
-        {setInSheet.map(({ label, without }) => (
-          <Chip
-            key={Object.keys(without)[0]}
-            selected
-            icon="close"
-            label={label}
-            aria-label={t('history.removeFilter', { label })}
-            onPress={() => onChange({ ...filters, ...without })}
-          />
-        ))}
-        {ranges.map((quick) => (
-          <Chip
-            key={quick.name}
-            role="radio"
-            selected={quick === range}
-            label={t(`history.ranges.${quick.name}`)}
-            onPress={() => onChange({ ...filters, from: quick.from, to: quick.to })}
-          />
-        ))}
-      </ScrollView>
+      <View style={styles.chipRow}>
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.chips}
+        >
+          {setInSheet.map(({ label, without }) => (
+            <Chip
+              key={Object.keys(without)[0]}
+              selected
+              icon="close"
+              label={label}
+              aria-label={t('history.removeFilter', { label })}
+              onPress={() => onChange({ ...filters, ...without })}
+            />
+          ))}
+          {ranges.map((quick) => (
+            <Chip
+              key={quick.name}
+              role="radio"
+              selected={quick === range}
+              label={t(`history.ranges.${quick.name}`)}
+              onPress={() => onChange({ ...filters, from: quick.from, to: quick.to })}
+            />
+          ))}
+        </ScrollView>
+        {action && <View style={styles.action}>{action}</View>}
+      </View>
       {open && <FilterSheet filters={filters} onChange={onChange} onClose={() => setOpen(false)} />}
     </View>
   );
@@ -92,5 +101,7 @@ const useStyles = makeStyles(({ colours, radius, space }) => ({
     borderColor: colours.border,
     backgroundColor: colours.card,
   },
+  chipRow: { flexDirection: 'row', alignItems: 'center' },
+  action: { paddingLeft: space.xs, paddingRight: space.md },
   chips: { gap: space.xs, paddingHorizontal: space.md, paddingVertical: space.xs },
 }));

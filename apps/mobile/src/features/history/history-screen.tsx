@@ -7,6 +7,7 @@ import { useTranslation } from '@/lib/i18n';
 import { joined } from '@/lib/joined';
 import { useSession, useSite } from '@/lib/session';
 import { useDebounced } from '@/lib/use-debounced';
+import { useWidth } from '@/theme';
 import { FilterBar } from './filter-bar';
 import { applied, type Filters } from './filters';
 import { HandoverList } from './handover-list';
@@ -19,6 +20,7 @@ interface HistoryScreenProps {
 
 export function HistoryScreen({ opening = {}, cashier = '' }: HistoryScreenProps) {
   const { t } = useTranslation();
+  const { narrow } = useWidth();
   const active = useSite();
   const [filters, setFilters] = useState(opening);
   const site = useSession(({ sites }) => sites?.find(({ id }) => id === filters.siteId)) ?? active;
@@ -31,20 +33,19 @@ export function HistoryScreen({ opening = {}, cashier = '' }: HistoryScreenProps
     return joined([t('history.title'), site.name, filters.from, filters.to, asOf], ' ');
   }
 
-  return (
-    <Screen
-      title={t('history.title')}
-      scroll={false}
-      action={
-        <ExportButton
-          name={fileName}
-          load={(format, options) =>
-            api(historyEndpoints.export, { query: { siteId: site.id, ...applied(filters), format } }, options)
-          }
-        />
+  // A narrow header has no room for it beside the site's chip.
+  const exportButton = (
+    <ExportButton
+      name={fileName}
+      load={(format, options) =>
+        api(historyEndpoints.export, { query: { siteId: site.id, ...applied(filters), format } }, options)
       }
-    >
-      <FilterBar filters={filters} cashier={whose} onChange={setFilters} />
+    />
+  );
+
+  return (
+    <Screen title={t('history.title')} scroll={false} action={!narrow && exportButton}>
+      <FilterBar filters={filters} cashier={whose} onChange={setFilters} action={narrow && exportButton} />
       <HandoverList filters={settled} timezone={site.timezone} onClear={clear} />
     </Screen>
   );

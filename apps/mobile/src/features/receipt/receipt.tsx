@@ -1,5 +1,6 @@
 import {
   changeMinor,
+  hasTaxDetails,
   receiptPaper,
   refundDueMinor,
   type Site,
@@ -58,6 +59,7 @@ export function Receipt({ vehicle, site, justPaid }: ReceiptProps) {
   const justTaken = ledger.movements.slice(-1).filter(({ takenBy }) => takenBy === user.id);
   const change = changeMinor({ lines: [], movements: justTaken });
   const place = unfetchedPlace(vehicle);
+  const buyer = standingSale(documents)?.buyer;
 
   const corrections = (refund || changeMethod) && (
     <View style={styles.corrections}>
@@ -124,10 +126,10 @@ export function Receipt({ vehicle, site, justPaid }: ReceiptProps) {
       <BalanceNotice vehicle={vehicle} onRefund={refund} />
       {unsent && <Notice icon="cloud-upload-outline" message={t('receipt.unsent')} />}
       {!justPaid && corrections}
-      {vehicle.chargedMinor > 0 && (
+      {vehicle.chargedMinor > 0 && (buyer || hasTaxDetails(site)) && (
         <View>
           <Button
-            label={t(standingSale(documents)?.buyer ? 'tax.buyer.change' : 'tax.buyer.add')}
+            label={t(buyer ? 'tax.buyer.change' : 'tax.buyer.add')}
             icon="business-outline"
             variant="secondary"
 

@@ -1,10 +1,12 @@
 import { reportEndpoints, reportPageHtml, reportScope, type Report } from '@keystand/shared';
 import { useMutation, useQuery } from '@tanstack/react-query';
+import { View } from 'react-native';
 import { EmptyState } from '@/components/empty-state';
 import { ExportButton } from '@/components/export-button';
 import { IconButton } from '@/components/icon-button';
 import { QueryView } from '@/components/query-view';
 import { Screen } from '@/components/screen';
+import { Text } from '@/components/text';
 import { api, serverNow } from '@/lib/api';
 import { useTranslation } from '@/lib/i18n';
 import { joined } from '@/lib/joined';
@@ -12,6 +14,7 @@ import { printHtml } from '@/lib/print';
 import { useProfile } from '@/lib/session';
 import { toast } from '@/lib/toast';
 import { useFormat } from '@/lib/use-format';
+import { makeStyles } from '@/theme';
 import { CashierPanels } from './cashier-panels';
 import { ReportFilters, useReportFilter } from './report-filters';
 import { ReportView } from './report-view';
@@ -25,7 +28,8 @@ const isEmpty = ({ days, arrivalsByHour }: Report) => days.length === 0 && !arri
 export function ReportsScreen() {
   const { t } = useTranslation();
   const { organisation } = useProfile();
-  const { language, locale, timeZone } = useFormat();
+  const { language, locale, timeZone, day } = useFormat();
+  const styles = useStyles();
   const filter = useReportFilter();
   const { query } = filter;
   const daysInOrder = query.from <= query.to;
@@ -63,25 +67,27 @@ export function ReportsScreen() {
       title={t('reports.title')}
       width="wide"
       action={
-        <>
-          <IconButton
-            icon={printing.isPending ? 'hourglass-outline' : 'print-outline'}
-            label={t('common.print')}
-            disabled={!report || printing.isPending}
-            onPress={() => printing.mutate()}
-          />
-          <ExportButton
-            name={() =>
-              joined([t('reports.document'), report && reportScope(report, t), query.from, query.to], ' ')
-            }
-            load={(format, options) => api(reportEndpoints.export, { query: { ...query, format } }, options)}
-            disabled={!report}
-            onExported={summary.refetch}
-          />
-        </>
+        <IconButton
+          icon={printing.isPending ? 'hourglass-outline' : 'print-outline'}
+          label={t('common.print')}
+          disabled={!report || printing.isPending}
+          onPress={() => printing.mutate()}
+        />
       }
     >
       <ReportFilters {...filter} />
+      {report && (
+        <View style={styles.export}>
+          <Text variant="secondary" colour="muted" style={styles.days}>
+            {joined([day(query.from), query.to !== query.from && day(query.to)], ' – ')}
+          </Text>
+          <ExportButton
+            name={() => joined([t('reports.document'), reportScope(report, t), query.from, query.to], ' ')}
+            load={(format, options) => api(reportEndpoints.export, { query: { ...query, format } }, options)}
+            onExported={summary.refetch}
+          />
+        </View>
+      )}
       {daysInOrder && (
         <QueryView query={summary}>
           {(loaded) =>
@@ -94,7 +100,12 @@ export function ReportsScreen() {
         </QueryView>
       )}
       {report && <CashierPanels query={query} compared={compared} />}
-      {report && <TaxRegister query={query} />}
+      {report?.hasTaxDetails && <TaxRegister query={query} />}
     </Screen>
   );
 }
+
+const useStyles = makeStyles(({ space }) => ({
+  export: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  days: { flex: 1 },
+}));
