@@ -1,7 +1,7 @@
 import { expect, expectAccessible, test } from '../support/browser';
 import { dataOf } from '../support/client';
 import { button } from '../support/desk';
-import { figure, noticeOf, openPayment, qrOn, tapAll } from '../support/payment-screen';
+import { figure, noticeOf, openPayment, qrOn, tapAll, typeIn } from '../support/payment-screen';
 import { connectBank, flagsOn, moneyIn, owing1210 } from '../support/payments';
 
 async function takingCashAsTheBankPays(stand, phoneOf, amount) {
@@ -45,6 +45,32 @@ test('a desk that has only opened Payment is stopped when another takes cash', a
   await expect(noticeOf(page, 'Already paid in cash')).toBeVisible();
   await button(page, 'Kept as a refund due').click();
   await expect(figure(page, 'Refund due')).toContainText('₹12.10');
+});
+
+test('a desk whose own skip or bank reference lost its reply is not asked about cash', async ({
+  stand,
+  phoneOf,
+}) => {
+  await connectBank(stand);
+  await dataOf(stand.manager.put('/users/me/pin', { pin: '4821' }));
+  const [skipped, confirmed] = [await owing1210(stand), await owing1210(stand)];
+  await dataOf(stand.manager.post('/payments', { vehicleId: confirmed.id, method: 'qr' }));
+  const page = await phoneOf(stand.supervisor);
+  await page.route(/\/(skip|confirm)$/, (route) => route.fetch().then(() => route.abort()));
+
+  await openPayment(page, skipped);
+  await expect(button(page, 'Cash')).toBeVisible();
+  await button(page, 'Skip payment').click();
+  await page.getByRole('radio', { name: 'Management guest' }).click();
+  await page.getByLabel('Manager PIN').fill('4821');
+  await button(page, 'Approve skip').click();
+  await expect(figure(page, 'Waived')).toContainText('₹12.10');
+
+  await page.goto(`/app/vehicle/${confirmed.id}/payment`);
+  await button(page, 'Confirm an earlier QR').click();
+  await typeIn(page, 'Bank reference', 'UTR 1');
+  await button(page, 'Confirm payment').click();
+  await expect(figure(page, 'Paid by QR')).toContainText('₹12.10');
 });
 
 test('with no stream, the server’s refusal stops the desk, which is not shown another desk’s change', async ({

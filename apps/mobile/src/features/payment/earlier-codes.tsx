@@ -5,16 +5,16 @@ import { useTranslation } from '@/lib/i18n';
 import { BankReferenceSheet } from './bank-reference-sheet';
 import { openCodes } from './open-codes';
 import { useBill } from './use-bill';
-import { type Follow, receiveReply } from './use-till';
+import { receiveReply } from './use-till';
+
+interface EarlierCodesProps {
+  vehicle: VehicleDetail;
+  /** For a caller that shows the sheet itself. */
+  onPress?: () => void;
+}
 
 /** Offered for as long as a QR that the stay was shown could still turn out to have been paid. */
-export function EarlierCodes({
-  vehicle,
-  follow = receiveReply,
-}: {
-  vehicle: VehicleDetail;
-  follow?: Follow;
-}) {
+export function EarlierCodes({ vehicle, onPress }: EarlierCodesProps) {
   const { t } = useTranslation();
   const { now } = useBill(vehicle);
   const [open, setOpen] = useState(false);
@@ -26,9 +26,9 @@ export function EarlierCodes({
         icon="qr-code-outline"
         variant="secondary"
         compact
-        onPress={() => setOpen(true)}
+        onPress={onPress ?? (() => setOpen(true))}
       />
-      {open && <BankReferenceSheet vehicle={vehicle} follow={follow} onClose={() => setOpen(false)} />}
+      {open && <BankReferenceSheet vehicle={vehicle} follow={receiveReply} onClose={() => setOpen(false)} />}
     </>
   );
 }

@@ -10,12 +10,14 @@ import { errorText } from '@/lib/api';
 import { useTranslation } from '@/lib/i18n';
 import { useFormat } from '@/lib/use-format';
 import { makeStyles } from '@/theme';
+import { BankReferenceSheet } from './bank-reference-sheet';
 import { EarlierCodes } from './earlier-codes';
 import { Interruption } from './interruption';
 import { PartSheet } from './part-sheet';
 import { PaymentPage } from './payment-page';
 import { SkipSheet } from './skip-sheet';
 import { type DeskStepProps, exactCash } from './step';
+import { ToReceipt } from './to-receipt';
 import { usePaymentOptions } from './use-payment-options';
 
 const icons = { cash: 'calculator-outline', qr: 'qr-code-outline', card: 'card-outline' } as const;
@@ -31,11 +33,13 @@ export function MethodStep({ till, pricing, take, onChoose, onPartByQr }: Method
   const { money } = useFormat();
   const styles = useStyles();
   const { cardsEnabled, cashRoundingMinor, hasPayee } = usePaymentOptions(vehicle);
-  const [sheet, setSheet] = useState<'skip' | 'part'>();
+  const [sheet, setSheet] = useState<'skipped' | 'qr' | 'part'>();
   const exact = useMutation({ mutationFn: take });
   const { owedMinor } = pricing.bill;
   const cash = exactCash(pricing, cashRoundingMinor);
   const roundsAway = cash.quotedMinor === 0;
+  // It was settled in the way that the open sheet asks for, as when the sheet's reply is lost. No cash is in hand.
+  if (sheet && settledElsewhere?.settlement === sheet) return <ToReceipt vehicle={settledElsewhere} />;
   if (settledElsewhere)
     return <Interruption till={till} pricing={pricing} taking={roundsAway ? undefined : cash} />;
 
@@ -89,7 +93,7 @@ export function MethodStep({ till, pricing, take, onChoose, onPartByQr }: Method
               label={t('payment.skip.title')}
               variant="quiet"
               compact
-              onPress={() => setSheet('skip')}
+              onPress={() => setSheet('skipped')}
             />
           )}
         </>
@@ -104,8 +108,9 @@ export function MethodStep({ till, pricing, take, onChoose, onPartByQr }: Method
       )}
       {!vehicle.releaseRequestedAt && <Notice message={t('prices.advance.hint')} />}
       <ValidationCard vehicle={vehicle} now={pricing.now} />
-      <EarlierCodes vehicle={vehicle} follow={follow} />
-      {sheet === 'skip' && <SkipSheet vehicle={vehicle} follow={follow} onClose={closeSheet} />}
+      <EarlierCodes vehicle={vehicle} onPress={() => setSheet('qr')} />
+      {sheet === 'qr' && <BankReferenceSheet vehicle={vehicle} follow={follow} onClose={closeSheet} />}
+      {sheet === 'skipped' && <SkipSheet vehicle={vehicle} follow={follow} onClose={closeSheet} />}
       {sheet === 'part' && <PartSheet owedMinor={owedMinor} onShow={onPartByQr} onClose={closeSheet} />}
     </PaymentPage>
   );
