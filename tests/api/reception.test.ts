@@ -114,6 +114,17 @@ test('a query reaches Review once, and only for the tenant’s own visitor', asy
   expect(await wordsAt()).toContain('Queried');
 });
 
+test('taking a queried stay off the bill closes that query, and no other', async () => {
+  const stay = () => stand.vehicleIn('handed_over', { minutesAgo: 130, tenantId: tenant.id });
+  const [credited, other] = [await stay(), await stay()];
+  for (const { id } of [credited, other]) await answerTo({ vehicleId: id, note: '' }, `${path}/queries`);
+  await dataOf(stand.manager.post(`/vehicles/${credited.id}/validation/credit`, { note: 'Agreed' }));
+
+  expect(await stand.flagsOf(credited)).toMatchObject([{ closedBy: stand.manager.id, closingNote: 'Agreed' }]);
+  expect((await dataOf(stand.manager.get('/flags'))).items).toMatchObject([{ vehicleId: other.id }]);
+  expect(await wordsAt()).toContain('Queried, and looked into');
+});
+
 test('a second manager who asks for the link does not end the one that was handed out', async () => {
   expect(await receptionPath({ manager: await stand.addPerson('manager', 'Noor Ali') }, tenant)).toBe(path);
 });

@@ -65,6 +65,10 @@ test('a new tenant’s visitors reach it on an e-mailed statement, which it then
   await button(page, 'Record payment').click();
   await fillIn(page, { Amount: '121,00' });
   await expect(page.getByText('₹108.90 more than is owed')).toBeVisible();
+  await page.route('**/payments', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await button(page, 'Record').click();
+  await expect(page.getByText('payments have just changed')).toBeVisible();
+  await expect(page.getByText('more than is owed')).toBeHidden();
   await button(page, 'Record').click();
   await entry(page, 'Bank transfer').click();
   await fillIn(sheetOf(page, 'Reverse payment'), { Note: 'Mistyped' });

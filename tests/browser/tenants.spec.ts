@@ -2,7 +2,7 @@ import { entry, fillIn, openAdmin } from '../support/admin';
 import { expect, expectAccessible, pickSite, test } from '../support/browser';
 import { answerCamera, fieldOf, fillClaim } from '../support/claim';
 import { dataOf } from '../support/client';
-import { button, cardOf, sheetOf } from '../support/desk';
+import { button, cardOf, sheetOf, summaryOf } from '../support/desk';
 import { goOffline, goOnline, untilAppIsStored } from '../support/offline';
 import { figure, openPayment } from '../support/payment-screen';
 import { owing1210 } from '../support/payments';
@@ -55,11 +55,15 @@ test('a manager sets a tenant up, its reception validates and queries, and the m
   await expect(page.getByText('Acme · Wrong floor')).toBeVisible();
   await button(page, 'Open vehicle').click();
   await expect(figure(page, 'Acme pays')).toContainText('₹8.80');
+  await expect(summaryOf(page, '12')).toContainText('Acme pays ₹8.80');
   await button(page, 'Take off the tenant’s bill').click();
   const sheet = sheetOf(page, 'Take off the tenant’s bill');
   await fieldOf(sheet, 'Note').fill('Agreed');
+  await page.route('**/credit', (route) => route.fetch().then(() => route.abort()));
   await button(sheet, 'Take off').click();
+  await expect(sheet).toBeHidden();
   await expect(figure(page, 'Acme pays')).toContainText('₹0.00');
+  await expect(summaryOf(page, '12')).not.toContainText('Acme pays');
   await expect(figure(page, 'Guest pays')).toContainText('₹3.30');
 });
 

@@ -1,10 +1,9 @@
-import { creditTenant, type tenantEndpoints, type validationEndpoints } from '@keystand/shared';
+import type { tenantEndpoints, validationEndpoints } from '@keystand/shared';
 import type { Handler } from '../../shared/http/route';
 import { keyedCreation } from '../../shared/new-record-id';
-import { changeLedger } from '../payments/payments.service';
 import { originOf } from '../vehicles/origin';
 import { archiveTenant, createTenant, listTenants, mergeTenant, updateTenant } from './tenants.service';
-import { removeValidation, validateStay } from './validations.service';
+import { creditStay, removeValidation, validateStay } from './validations.service';
 
 type Endpoints = typeof tenantEndpoints;
 type Validations = typeof validationEndpoints;
@@ -36,10 +35,5 @@ export const validate: Handler<Validations['add']> = async (request, context) =>
 export const takeOff: Handler<Validations['remove']> = async (request, context) =>
   removeValidation(context, await originOf(request, context), request.params.id, request.body);
 
-export const credit: Handler<Validations['credit']> = async (request, context) => {
-  const subject = { vehicleId: request.params.id, origin: await originOf(request, context) };
-  const { vehicle } = await changeLedger(context, subject, (outcome, ledger) =>
-    creditTenant(outcome, ledger, request.body.note),
-  );
-  return vehicle;
-};
+export const credit: Handler<Validations['credit']> = async (request, context) =>
+  creditStay(context, await originOf(request, context), request.params.id, request.body.note);

@@ -1,5 +1,6 @@
 import {
   begin,
+  creditTenant,
   decideCommand,
   happenedAt,
   keepStepsCurrent,
@@ -7,7 +8,10 @@ import {
   type ValidationInput,
   validationObstacle,
 } from '@keystand/shared';
+import { IsNull } from 'typeorm';
+import { FlagEntity } from '../../database/entities/flags.entity';
 import type { Context } from '../../shared/context';
+import { changeLedger } from '../payments/payments.service';
 import { changeVehicle, type Subject } from '../vehicles/commands.service';
 import type { Origin } from '../vehicles/origin';
 import { judgeValidation, type ValidationRequest } from '../vehicles/sponsors.service';
@@ -44,5 +48,18 @@ export async function removeValidation(
     if (isOvertaken) throw new Refusal('stale_version');
     return decideCommand(stay, { command, occurredAt }, facts);
   });
+  return vehicle;
+}
+
+/** Takes a finished stay off its tenant's bill, which answers the tenant's query of it. */
+export async function creditStay(context: Context, origin: Origin, vehicleId: string, note: string) {
+  const { vehicle } = await changeLedger(context, { vehicleId, origin }, (outcome, ledger) =>
+    creditTenant(outcome, ledger, note),
+  );
+  await context.db.manager.update(
+    FlagEntity,
+    { vehicleId, kind: 'validation_queried', closedAt: IsNull() },
+    { closedAt: context.clock.now(), closedBy: origin.sender.id, closingNote: note },
+  );
   return vehicle;
 }

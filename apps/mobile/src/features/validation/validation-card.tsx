@@ -98,7 +98,8 @@ function Validated({ vehicle, validation }: { vehicle: Vehicle; validation: Vali
         message={joined([coverText(cover, t, money, vehicle.tariff), t(`tenants.validatedBy.${by}`)])}
         action={action}
       />
-      {crediting && (
+      {/* Where a reply is lost, or a colleague was first, the credit still arrives with the stay. */}
+      {crediting && billedMinor > 0 && (
         <CreditSheet vehicleId={vehicle.id} validation={validation} onClose={() => setCrediting(false)} />
       )}
     </>

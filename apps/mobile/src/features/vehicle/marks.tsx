@@ -111,7 +111,7 @@ export function useMarks(vehicle: Vehicle, now: string) {
         tone: pass === 'covered' ? 'success' : 'warning',
       },
     !!validation &&
-      pass !== 'covered' && {
+      (vehicle.handedOverAt ? validation.billedMinor > 0 : pass !== 'covered') && {
         label: joined(
           [
             t('tenants.pays', { tenantName: validation.tenantName }),

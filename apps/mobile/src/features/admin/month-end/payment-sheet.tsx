@@ -74,6 +74,12 @@ export function PaymentSheet({ issued, payBack, timezone, onClose }: PaymentShee
       ),
   );
 
+  function warning() {
+    // The new payment may be this form's own, whose reply was lost.
+    if (issued.paidMinor !== attempt.paidBeforeMinor) return isSubmitting ? null : t('errors.paid_meanwhile');
+    return excessMinor > 0 && !payBack ? t('statements.pay.excess', { amount: money(excessMinor) }) : null;
+  }
+
   return (
     <Sheet
       open
@@ -95,12 +101,7 @@ export function PaymentSheet({ issued, payBack, timezone, onClose }: PaymentShee
         inputMode="decimal"
         display
       />
-      <Notice
-        kind="warning"
-        message={
-          excessMinor > 0 && !payBack ? t('statements.pay.excess', { amount: money(excessMinor) }) : null
-        }
-      />
+      <Notice kind="warning" message={warning()} />
       <FormChoices
         control={control}
         name="method"
