@@ -8,7 +8,7 @@ import { keyboardScrollable } from './keyboard-scrollable';
 const ABOVE = 36;
 const BELOW = 140;
 
-/** The part of a sheet that scrolls. When it shrinks or its content grows, the focused field stays in view. */
+/** The part of a sheet that scrolls. It keeps the focused field in view, with what is said under it. */
 export function SheetBody({ children }: { children: ReactNode }) {
   const { space } = useTheme();
   const scroller = useRef<ScrollView>(null);
@@ -16,7 +16,7 @@ export function SheetBody({ children }: { children: ReactNode }) {
   const shown = useRef({ top: 0, height: 0 });
 
   function revealFocus() {
-    if (!content.current) return;
+    if (!content.current || !shown.current.height) return;
     focusedInput()?.measureLayout(content.current, (_left, top, _width, height) => {
       const y = Math.min(top - ABOVE, top + height + BELOW - shown.current.height);
       if (y > shown.current.top) scroller.current?.scrollTo({ y, animated: false });
@@ -39,6 +39,7 @@ export function SheetBody({ children }: { children: ReactNode }) {
       <View
         ref={content}
         collapsable={false}
+        onFocus={revealFocus}
         style={{ gap: space.md, padding: space.lg, paddingTop: space.xs }}
       >
         {children}

@@ -26,6 +26,7 @@ export function useZodForm<Input extends FieldValues, Output>(
 
 /**
  * Shows why a save failed: at the fields that the server named, or else in `formState.errors.root`.
+ * The first such field takes the focus, which brings it into view.
  * `fieldByCode` places refusals that concern one field, as in `{ email_in_use: 'email' }`.
  */
 export function showRefusal<Input extends FieldValues>(
@@ -37,8 +38,10 @@ export function showRefusal<Input extends FieldValues>(
   const atFields = Object.entries((refusal?.code === 'invalid' && refusal.errors) || {}).filter(
     ([name]) => get(form.getValues(), name) !== undefined,
   );
-  for (const [name, message] of atFields) form.setError(name as Path<Input>, { message: String(message) });
+  for (const [index, [name, message]] of atFields.entries())
+    form.setError(name as Path<Input>, { message: String(message) }, { shouldFocus: index === 0 });
   if (atFields.length === 0) {
-    form.setError((refusal && fieldByCode[refusal.code]) ?? 'root', { message: errorText(error) });
+    const field = refusal && fieldByCode[refusal.code];
+    form.setError(field ?? 'root', { message: errorText(error) }, { shouldFocus: !!field });
   }
 }
