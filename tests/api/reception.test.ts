@@ -120,7 +120,9 @@ test('taking a queried stay off the bill closes that query, and no other', async
   for (const { id } of [credited, other]) await answerTo({ vehicleId: id, note: '' }, `${path}/queries`);
   await dataOf(stand.manager.post(`/vehicles/${credited.id}/validation/credit`, { note: 'Agreed' }));
 
-  expect(await stand.flagsOf(credited)).toMatchObject([{ closedBy: stand.manager.id, closingNote: 'Agreed' }]);
+  expect(await stand.flagsOf(credited)).toMatchObject([
+    { closedBy: stand.manager.id, closingNote: 'Agreed' },
+  ]);
   expect((await dataOf(stand.manager.get('/flags'))).items).toMatchObject([{ vehicleId: other.id }]);
   expect(await wordsAt()).toContain('Queried, and looked into');
 });

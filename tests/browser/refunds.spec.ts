@@ -202,7 +202,9 @@ test('a mistyped tip is put right, and the timeline says so', async ({ stand, ph
   await fillApproval(page);
   await page.getByLabel('Manager PIN').fill('1111');
   // The sheet is taller than the phone, and this leaves its PIN below the fold.
-  await page.getByRole('radio', { name: 'Card', exact: true }).evaluate((radio) => radio.scrollIntoView({ block: 'end' }));
+  await page
+    .getByRole('radio', { name: 'Card', exact: true })
+    .evaluate((radio) => radio.scrollIntoView({ block: 'end' }));
   await button(page, 'Approve change').click();
   await expect(noticeOf(page, 'Approval refused')).toBeInViewport({ ratio: 1 });
   await expect(page.getByLabel('Manager PIN')).toBeFocused();
