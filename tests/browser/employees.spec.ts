@@ -146,8 +146,9 @@ test('a long import shows its progress, and can be finished after the connection
   );
   await button(page, 'Import roster').click();
   await chooseFile(page, button(page, 'Choose file'), 'staff.csv', csv);
-  await sayWhose(page, 'A new tenant');
-  await fillIn(page, { 'Tenant’s name': 'Acme' });
+  await sayWhose(page, 'A new company');
+  await fillIn(page, { 'Company’s name': 'Acme' });
+  await expect(page.getByRole('main')).not.toContainText(/tenant/i);
   await button(page, 'Import 2,500 changes').click();
 
   await expect(page.getByRole('progressbar', { name: 'Saved 1,000 of 2,500' })).toBeVisible();

@@ -36,7 +36,7 @@ test('a roster asks whose it is and what its codes mean, and names whom it chang
   await radio(page.getByRole('radiogroup', { name: '“3”' }), 'Active').click();
   await radio(page.getByRole('radiogroup', { name: '“0”' }), 'Inactive').click();
   await expect(button(page, 'Import 9 changes')).toBeEnabled({ timeout: 30_000 });
-  await expect(page.getByRole('switch', { name: 'Move 1 person from another tenant' })).toBeChecked();
+  await expect(page.getByRole('switch', { name: 'Move 1 person from another company' })).toBeChecked();
   //shot answered
 
   await radio(page, 'Badge replaced').click();

@@ -34,7 +34,7 @@ export async function chooseFile(page, opener, name, content) {
 }
 
 /** Answers a roster that has no company column. */
-export async function sayWhose(page, name = 'Several tenants, or none') {
+export async function sayWhose(page, name = 'Several companies, or none') {
   await entry(page, 'Whose employees').click();
   await page.getByRole('radio', { name }).click();
 }

@@ -84,7 +84,7 @@ export function FilterBar({ filters, cashier, action, onChange }: FilterBarProps
             />
           ))}
         </ScrollView>
-        {action && <View style={styles.action}>{action}</View>}
+        {!!action && <View style={styles.action}>{action}</View>}
       </View>
       {open && <FilterSheet filters={filters} onChange={onChange} onClose={() => setOpen(false)} />}
     </View>
