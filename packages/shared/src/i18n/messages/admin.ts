@@ -68,8 +68,7 @@ export const admin = defineMessages({
       noPayee: 'Not set: no QR payments',
     },
     paymentOptions: {
-      title: 'Payment options',
-      link: 'Cards, tips and rounding',
+      title: 'Cards, tips and rounding',
       off: 'All off',
       cards: 'Cards',
       cardsHint: 'Your own terminal takes the money, and the desk records it.',
@@ -314,8 +313,7 @@ export const admin = defineMessages({
       noPayee: 'Sin configurar: no hay pagos con QR',
     },
     paymentOptions: {
-      title: 'Opciones de pago',
-      link: 'Tarjetas, propinas y redondeo',
+      title: 'Tarjetas, propinas y redondeo',
       off: 'Todo desactivado',
       cards: 'Tarjetas',
       cardsHint: 'Se cobra con tu propio terminal y el mostrador lo anota.',

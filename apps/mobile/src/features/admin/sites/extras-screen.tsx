@@ -41,7 +41,7 @@ function Extras({ site }: { site: SiteWithServices }) {
           <ListRow
             icon="card-outline"
             tone="warning"
-            title={t('admin.paymentOptions.link')}
+            title={t('admin.paymentOptions.title')}
             subtitle={joined(switchedOn, ' · ') || t('admin.paymentOptions.off')}
             onPress={() => router.push(`/admin/payment-options/${site.id}`)}
           />
