@@ -13,6 +13,9 @@ export const readQr = async (shown) => readQrIn(await shown.screenshot());
 
 const svgToPng = `process.stdin.pipe(require('sharp')().resize(600).flatten({ background: 'white' }).png()).pipe(process.stdout)`;
 
-/** It is drawn in a process of its own, since the API switches off sharp's SVG reader in this one. */
+/**
+ * It is drawn in a process of its own, since the API switches off sharp's SVG reader in this one.
+ * @public The native presets' environment loads it by name.
+ */
 export const readQrInSvg = (svg) =>
   readQrIn(execFileSync(process.execPath, ['-e', svgToPng], { input: svg }));

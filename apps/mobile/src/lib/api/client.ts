@@ -13,7 +13,7 @@ import type { RequestOptions, Transport } from './transport';
 
 export type Credentials = Tokens & { userId: string };
 
-export interface CredentialStore {
+interface CredentialStore {
   read(): Promise<Credentials | null>;
   write(credentials: Credentials | null): Promise<void>;
 }
