@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { addMs, dayInZone, MINUTE_MS, shiftDay } from '@keystand/shared';
 import { DEMO_PIN } from '../../dev/demo/organisation';
-import { clientFor, dataOf } from '../support/client';
+import { clientFor } from '../support/client';
 import { makePhoto } from '../support/photos';
-import { signInByMail } from '../support/sign-in';
 import { servers, worldOf } from './servers';
+import { signInStaff } from './staff';
 
 // Each script is played against both servers, which must answer every request with the same status and body.
 
@@ -30,36 +30,15 @@ function comparable(transcript) {
 }
 
 async function stageFor(server) {
-  const people = {};
-  for (const { email } of server.users) {
-    const session = await signInByMail(server, email);
-    people[session.user.role] = {
-      ...session.user,
-      session,
-      ...clientFor(server.url, () => session.accessToken),
-    };
-  }
+  const { people, site, claimBody } = await signInStaff(server);
   const { supervisor: desk, driver, manager } = people;
-  const [site] = await dataOf(desk.get('/sites'));
   const transcript = [];
-  let claims = 0;
 
   async function ask(request) {
     const { status, body } = await request;
     transcript.push({ request: `${request.method} ${new URL(request.url).pathname}`, status, body });
     return body.data;
   }
-  const claimBody = (fields = {}) => ({
-    siteId: site.id,
-    serviceId: site.services[0].id,
-    token: `c${++claims}`,
-    plate: `ka ${1000 + claims}`,
-    customerType: 'visitor',
-    visitorName: 'Ann Lee',
-    visitorPhone: '+91 98450 12345',
-    occurredAt: addMs(new Date().toISOString(), -130 * MINUTE_MS),
-    ...fields,
-  });
   const claim = (fields = {}) => ask(desk.post('/vehicles', claimBody(fields)));
   const moving = ({ id, version }, to, fields = {}, person = desk) =>
     person.post(`/vehicles/${id}/transition`, { to, expectedVersion: version, ...fields });

@@ -1,55 +1,25 @@
 import { randomUUID } from 'node:crypto';
-import {
-  addMs,
-  authEndpoints,
-  MINUTE_MS,
-  paymentReplySchema,
-  siteEndpoints,
-  vehicleDetailSchema,
-} from '@keystand/shared';
+import { authEndpoints, paymentReplySchema, siteEndpoints, vehicleDetailSchema } from '@keystand/shared';
 import { DEMO_PIN } from '../../dev/demo/organisation';
 import { clientFor, dataOf, refusalOf } from '../support/client';
 import { makePhoto } from '../support/photos';
-import { signInByMail } from '../support/sign-in';
 import { openStream } from '../support/stream';
 import { servers } from './servers';
+import { signInStaff } from './staff';
 
 /** The reply has every field of its schema, and no other. */
 const expectShape = (reply, schema) => expect(schema.parse(reply)).toEqual(reply);
 
 describe.each(Object.entries(servers))('the %s server', (_name, start) => {
-  const people = {};
-  let server, site, desk, driver;
-  let claims = 0;
+  let server, people, site, claimBody, desk, driver;
 
   beforeAll(async () => {
     server = await start();
-    for (const { email } of server.users) {
-      const session = await signInByMail(server, email);
-      const accessToken = () => session.accessToken;
-      people[session.user.role] = {
-        ...session.user,
-        session,
-        accessToken,
-        ...clientFor(server.url, accessToken),
-      };
-    }
+    ({ people, site, claimBody } = await signInStaff(server));
     ({ supervisor: desk, driver } = people);
-    [site] = await dataOf(desk.get('/sites'));
   });
   afterAll(() => server.stop());
 
-  const claimBody = (fields = {}) => ({
-    siteId: site.id,
-    serviceId: site.services[0].id,
-    token: `c${++claims}`,
-    plate: `ka ${1000 + claims}`,
-    customerType: 'visitor',
-    visitorName: 'Ann Lee',
-    visitorPhone: '+91 98450 12345',
-    occurredAt: addMs(new Date().toISOString(), -130 * MINUTE_MS),
-    ...fields,
-  });
   const claim = (fields = {}) => dataOf(desk.post('/vehicles', claimBody(fields)));
   const move = ({ id, version }, to, fields = {}, person = desk) =>
     person.post(`/vehicles/${id}/transition`, { to, expectedVersion: version, ...fields });
