@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { useTranslation } from '@/lib/i18n';
-import { makeStyles } from '@/theme';
+import { makeStyles, useTheme } from '@/theme';
 import { useFieldStyles } from './field';
 import { Icon } from './icon';
 import { IconButton } from './icon-button';
@@ -17,8 +17,9 @@ interface SearchFieldProps {
   style?: StyleProp<ViewStyle>;
 }
 
-export function SearchField({ label, placeholder = label, style, ...input }: SearchFieldProps) {
+export function SearchField({ label, placeholder, style, ...input }: SearchFieldProps) {
   const { t } = useTranslation();
+  const { cramped } = useTheme();
   const field = useFieldStyles();
   const styles = useStyles();
   const [focused, setFocused] = useState(false);
@@ -29,7 +30,7 @@ export function SearchField({ label, placeholder = label, style, ...input }: Sea
         {...input}
         role="searchbox"
         aria-label={label}
-        placeholder={placeholder}
+        placeholder={placeholder ?? (cramped ? t('common.search') : label)}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"

@@ -139,18 +139,11 @@ export function EmployeesScreen() {
 /** Reports the search once the typing pauses. */
 function EmployeeSearch({ onSettled }: { onSettled: (search: string) => void }) {
   const { t } = useTranslation();
-  const { cramped } = useTheme();
   const [typed, setTyped] = useState('');
   const settled = useDebounced(typed.trim());
   useEffect(() => onSettled(settled), [onSettled, settled]);
   return (
-    <SearchField
-      label={t('admin.employees.search')}
-      placeholder={cramped ? t('common.search') : undefined}
-      value={typed}
-      onChangeText={setTyped}
-      maxLength={100}
-    />
+    <SearchField label={t('admin.employees.search')} value={typed} onChangeText={setTyped} maxLength={100} />
   );
 }
 

@@ -16,13 +16,12 @@ import { useSite } from '@/lib/session';
 import { useDebounced } from '@/lib/use-debounced';
 import { useFormat } from '@/lib/use-format';
 import { usePages, usePaging } from '@/lib/use-pages';
-import { makeStyles, useTheme } from '@/theme';
+import { makeStyles } from '@/theme';
 import { holderOf, lastDayOf, standingOf } from './standing';
 
 export function PassesScreen() {
   const { t } = useTranslation();
   const { day } = useFormat();
-  const { cramped } = useTheme();
   const styles = useStyles();
   const now = useNow(MINUTE_MS);
   const { id: siteId, passPrice } = useSite();
@@ -67,7 +66,6 @@ export function PassesScreen() {
     >
       <SearchField
         label={t('passes.search')}
-        placeholder={cramped ? t('common.search') : undefined}
         value={typed}
         onChangeText={setTyped}
         maxLength={100}
