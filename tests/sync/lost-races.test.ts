@@ -241,6 +241,25 @@ test('a refused move that is sent again does not erase a later one', async () =>
   expect(await stand.board()).toMatchObject([{ ...bay, sighting: { location: 'A', bay: '1' } }]);
 });
 
+test.each([
+  ['is hidden from', false],
+  ['was last seen by', true],
+])('a paid car that %s a driver who took it stays with a fetcher who is back on duty', async (_, isSeen) => {
+  const { id: driverId } = stand.driver;
+  const car = await dataOf(stand.move(await stand.vehicleIn('parked'), 'release_requested', { driverId }));
+  await dataOf(stand.payCash(car));
+  await dataOf(stand.manager.patch(`/drivers/${driverId}`, { onDuty: false }));
+  const eli = await stand.addPerson('driver', 'Eli Stone');
+  if (isSeen) await dataOf(eli.post(`/vehicles/${car.id}/sighting`, bay));
+  const phone = await offlinePhone(eli);
+  await dataOf(stand.manager.patch(`/drivers/${driverId}`, { onDuty: true }));
+  const seen = { ...(await stand.read(car)), driverId: null };
+  await phone.engine.submitCommand(seen, { action: 'assign_fetcher', driverId: eli.id });
+  await phone.sync();
+  expect([phone.told, phone.entries()]).toEqual([['Vehicle was updated'], []]);
+  expect(await stand.board()).toMatchObject([{ driverId }]);
+});
+
 test('a step that someone else has already done goes quietly', async () => {
   const car = await stand.vehicleIn('parked');
   const phone = await offlinePhone();

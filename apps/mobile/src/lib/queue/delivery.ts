@@ -7,6 +7,7 @@ import {
   hasOfflineForm,
   isMoney,
   isPhotos,
+  isTakingJob,
   isUnversioned,
   needsAnswerFirst,
   type PhotoStep,
@@ -28,8 +29,9 @@ const ACCEPTED_KEPT = 100;
 /** A move was legal when it was queued, so the user is told why it no longer is: the vehicle changed. */
 function explainRefusal(entry: QueueEntry, error: ApiError) {
   const isOutdatedMove = error.code === 'illegal_move' && !isUnversioned(entry) && !isPhotos(entry);
-  const isAnothersFetch = error.code === 'forbidden' && isUnversioned(entry) && tellsWhereabouts(entry);
-  return isOutdatedMove || isAnothersFetch ? new ApiError('stale_version') : error;
+  const isFetch = isUnversioned(entry) && tellsWhereabouts(entry);
+  const isAnothersJob = error.code === 'forbidden' && (isFetch || isTakingJob(entry));
+  return isOutdatedMove || isAnothersJob ? new ApiError('stale_version') : error;
 }
 
 /** Sends one entry and acts on the answer. */

@@ -104,7 +104,7 @@ export const needsAnswerFirst = (entry: QueueEntry) =>
 
 export const givesJob = hasAction('assign', 'assign_fetcher');
 
-const isTakingJob = (entry: QueueEntry) =>
+export const isTakingJob = (entry: QueueEntry) =>
   givesJob(entry) && 'driverId' in entry.step && entry.step.driverId === entry.author.id;
 
 export const handsOver = ({ step, preview }: QueueEntry) =>

@@ -10,6 +10,7 @@ import { ApiError } from '../api/api-error';
 import {
   type QueueEntry,
   isMoney,
+  isTakingJob,
   isUnversioned,
   previewOf,
   type QueuedCommand,
@@ -55,7 +56,7 @@ function stillOpen(step: QueuedCommand, vehicle: Vehicle): QueuedCommand {
 
 /** The commands that reach a step's goal from the vehicle's present state. */
 function equivalentCommands(step: QueuedCommand, entry: QueueEntry, vehicle: Vehicle): QueuedCommand[] {
-  if (isNeedless(step, vehicle)) return [];
+  if (isNeedless(step, vehicle) || (isTakingJob(entry) && vehicle.driverId)) return [];
   if (step.action === 'early_return' && vehicle.state === 'parked') return [{ action: 'request_release' }];
   if (step.action === 'request_release' && vehicle.state !== 'parked' && vehicle.sighting?.bay)
     return [{ action: 'accept_sighting' }, step];
