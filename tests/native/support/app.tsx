@@ -13,6 +13,9 @@ export const { server, createStand } = globalThis.outside;
 /** A module as the running app has it, which after a restart is not the one that an import would give. */
 export const current = jest.requireActual;
 
+// With an empty cache, the first test also waits minutes for Babel to compile the whole app.
+jest.setTimeout(600_000);
+
 const complaints = [jest.spyOn(console, 'error'), jest.spyOn(console, 'warn')];
 
 const startSync = () => current('@/lib/start-sync').startSync({ apiUrl: server.url });
